@@ -1,0 +1,63 @@
+"""Geometry on a spherical Earth. Coordinates and bearings are in degrees."""
+
+from dataclasses import dataclass
+from math import asin, atan2, cos, degrees, radians, sin, sqrt
+
+EARTH_RADIUS_M = 6_371_008.8
+
+
+@dataclass(frozen=True, slots=True)
+class Point:
+    lat: float
+    lng: float
+
+
+@dataclass(frozen=True, slots=True)
+class BoundingBox:
+    south: float
+    west: float
+    north: float
+    east: float
+
+
+def calculate_distance_m(a: Point, b: Point) -> float:
+    """Return the great-circle distance, by the haversine formula."""
+    haversine = (
+        sin(radians(b.lat - a.lat) / 2) ** 2
+        + cos(radians(a.lat)) * cos(radians(b.lat)) * sin(radians(b.lng - a.lng) / 2) ** 2
+    )
+    return 2 * EARTH_RADIUS_M * asin(min(1.0, sqrt(haversine)))
+
+
+def calculate_bearing(a: Point, b: Point) -> float:
+    """Return the initial bearing from a to b, clockwise from north, in [0, 360)."""
+    lat_a, lat_b, lng_delta = radians(a.lat), radians(b.lat), radians(b.lng - a.lng)
+    east = sin(lng_delta) * cos(lat_b)
+    north = cos(lat_a) * sin(lat_b) - sin(lat_a) * cos(lat_b) * cos(lng_delta)
+    return (degrees(atan2(east, north)) + 360) % 360
+
+
+def move_point(point: Point, bearing: float, distance_m: float) -> Point:
+    """Return the point distance_m away along the great circle with this initial bearing."""
+    lat, direction, angle = radians(point.lat), radians(bearing), distance_m / EARTH_RADIUS_M
+    new_lat_sine = sin(lat) * cos(angle) + cos(lat) * sin(angle) * cos(direction)
+    lng_delta = atan2(sin(direction) * sin(angle) * cos(lat), cos(angle) - sin(lat) * new_lat_sine)
+    return Point(
+        lat=degrees(asin(max(-1.0, min(1.0, new_lat_sine)))),
+        lng=(point.lng + degrees(lng_delta) + 180) % 360 - 180,
+    )
+
+
+def get_bounding_box(center: Point, radius_m: float) -> BoundingBox:
+    """Return a box that contains every point within radius_m of center.
+
+    A circle that reaches a pole or the antimeridian gets all longitudes, so west <= east holds.
+    """
+    angle = radius_m / EARTH_RADIUS_M
+    south, north = center.lat - degrees(angle), center.lat + degrees(angle)
+    if south <= -90 or north >= 90:
+        return BoundingBox(max(south, -90), -180, min(north, 90), 180)
+    lng_delta = degrees(asin(sin(angle) / cos(radians(center.lat))))
+    if abs(center.lng) + lng_delta > 180:
+        return BoundingBox(south, -180, north, 180)
+    return BoundingBox(south, center.lng - lng_delta, north, center.lng + lng_delta)
