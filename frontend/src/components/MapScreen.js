@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { mapColors, spacing } from '../theme';
+import { IconButton } from './IconButton';
+import { MapSheet } from './MapSheet';
+
+/**
+ * A map under a sheet, with `header` floating at the top. `renderMap` receives the height that
+ * the sheet covers, so that the map can fit its content above it.
+ */
+export function MapScreen({ renderMap, header, onRecenter, footer, hasTabBar, children }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [bottomInset, setBottomInset] = useState(0);
+
+  return (
+    <View style={styles.screen}>
+      {renderMap(bottomInset)}
+      <View style={[styles.header, { top: insets.top + spacing.md }]}>{header}</View>
+      {onRecenter && (
+        <View style={[styles.recenter, { bottom: bottomInset + spacing.lg }]}>
+          <IconButton
+            isFloating
+            icon="crosshairs-gps"
+            label={t('common.recenterMap')}
+            onPress={onRecenter}
+          />
+        </View>
+      )}
+      <MapSheet footer={footer} hasTabBar={hasTabBar} onHeightChange={setBottomInset}>
+        {children}
+      </MapSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: mapColors.land },
+  header: {
+    position: 'absolute',
+    left: spacing.xl,
+    right: spacing.xl,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  recenter: { position: 'absolute', right: spacing.xl },
+});

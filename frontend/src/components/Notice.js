@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { tones } from './tones';
+
+/** An inline message with an icon. Screen readers announce the `danger` tone as an alert. */
+export function Notice({ message, icon = 'alert-circle', tone = 'neutral', style }) {
+  const { foreground } = tones[tone];
+  return (
+    <View style={[styles.notice, style]}>
+      <Icon name={icon} size={sizes.iconSmall} color={foreground} style={styles.icon} />
+      <Text
+        role={tone === 'danger' ? 'alert' : undefined}
+        aria-live="polite"
+        variant={tone === 'accent' ? 'bodySmallStrong' : 'bodySmall'}
+        color={foreground}
+        style={styles.message}
+      >
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  icon: { marginTop: sizes.border },
+  message: { flexShrink: 1 },
+});

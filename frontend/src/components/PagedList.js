@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { spacing } from '../theme';
+import { ErrorState } from './ErrorState';
+import { SkeletonRows } from './Skeleton';
+
+const LOADING_ROW_COUNT = 5;
+
+/**
+ * An endless list with loading, empty and error states. `query` is the result of
+ * `useInfiniteQuery` over pages of `{items}`; `renderItem` also receives all loaded `items`.
+ */
+export function PagedList({
+  query,
+  errorMessage,
+  emptyState,
+  renderItem,
+  contentContainerStyle,
+  ...listProps
+}) {
+  // query.isRefetching is also true during background refetches, which must show no spinner.
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const items = query.data?.pages.flatMap((page) => page.items) ?? [];
+
+  async function refreshItems() {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  }
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching && !query.isError) {
+      query.fetchNextPage();
+    }
+  }
+
+  function renderEmptyState() {
+    if (query.isPending) {
+      return <SkeletonRows rowCount={LOADING_ROW_COUNT} />;
+    }
+    if (query.isError) {
+      return <ErrorState message={errorMessage} onRetry={() => query.refetch()} />;
+    }
+    return emptyState;
+  }
+
+  function renderFooter() {
+    if (query.isFetchingNextPage) {
+      return <SkeletonRows rowCount={1} />;
+    }
+    if (query.isError && items.length > 0) {
+      const retry = query.isFetchNextPageError ? query.fetchNextPage : query.refetch;
+      return <ErrorState isCompact message={errorMessage} onRetry={() => retry()} />;
+    }
+    return null;
+  }
+
+  return (
+    <FlatList
+      data={items}
+      renderItem={({ item, index }) => renderItem({ item, index, items })}
+      refreshing={isRefreshing}
+      onRefresh={refreshItems}
+      onEndReached={loadNextPage}
+      ListEmptyComponent={renderEmptyState()}
+      ListFooterComponent={renderFooter()}
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingBottom: spacing.lg },
+});

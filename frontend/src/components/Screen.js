@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, sizes, spacing } from '../theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { useBottomPadding } from './useBottomPadding';
+
+/**
+ * A full-page layout: header, content and a footer that stays above the keyboard.
+ * Pass `isScrollable={false}` when the content is a list that scrolls by itself.
+ */
+export function Screen({
+  title,
+  onBack,
+  headerContent,
+  headerRight,
+  footer,
+  isScrollable = true,
+  hasTabBar = false,
+  contentStyle,
+  children,
+}) {
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding({ hasTabBar });
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>
+      {/* Android draws edge to edge, so its window does not resize for the keyboard either. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={spacing.md}
+        style={styles.fill}
+      >
+        {(title || onBack || headerContent) && (
+          <ScreenHeader title={title} onBack={onBack} content={headerContent} right={headerRight} />
+        )}
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, styles.scrollContent, contentStyle]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.content, styles.fill, contentStyle]}>{children}</View>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+function ScreenHeader({ title, onBack, content, right }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.header}>
+      {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
+      <View style={styles.fill}>{content ?? (title && <Text variant="title">{title}</Text>)}</View>
+      {right}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  fill: { flex: 1 },
+  header: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginTop: spacing.md,
+    marginBottom: spacing.xs,
+    paddingHorizontal: spacing.xl,
+  },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
+  scrollContent: { flexGrow: 1, paddingBottom: spacing.lg },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
+});

@@ -1,0 +1,79 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, Text, Touchable } from '../components';
+import { colors, MAX_FIXED_FONT_SCALE, radii, sizes, spacing } from '../theme';
+
+/**
+ * Each tab screen sets the options `title` and `tabBarIconName`.
+ *
+ * @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props
+ */
+export function TabBar({ state, descriptors, navigation, insets }) {
+  function selectTab(route) {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!event.defaultPrevented) {
+      navigation.navigate(route.name, route.params);
+    }
+  }
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => (
+        <Tab
+          key={route.key}
+          options={descriptors[route.key].options}
+          isSelected={index === state.index}
+          onPress={() => selectTab(route)}
+        />
+      ))}
+    </View>
+  );
+}
+
+function Tab({ options, isSelected, onPress }) {
+  const color = isSelected ? 'accent' : 'textMuted';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={options.title}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      {isSelected && <View style={styles.indicator} />}
+      <Icon name={options.tabBarIconName} size={sizes.iconLarge} color={color} />
+      <Text
+        variant={isSelected ? 'captionStrong' : 'caption'}
+        color={color}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+      >
+        {options.title}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: sizes.border,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tab: {
+    flex: 1,
+    minHeight: sizes.tabBar,
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+  indicator: {
+    position: 'absolute',
+    top: -sizes.border,
+    width: sizes.tabIndicatorWidth,
+    height: sizes.tabIndicatorHeight,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
+});

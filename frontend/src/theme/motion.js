@@ -1,0 +1,11 @@
+export const motion = {
+  pressMs: 100,
+  pressScale: 0.98,
+  pressOpacity: 0.8,
+  sheetMs: 280,
+  toastMs: 200,
+  toastVisibleMs: 3000,
+  searchRingMs: 2000,
+  skeletonMs: 800,
+  countdownTickMs: 1000,
+};
