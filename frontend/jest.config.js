@@ -1,0 +1,25 @@
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@gorhom',
+];
+
+function defineProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/**/*.test.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    clearMocks: true,
+  };
+}
+
+module.exports = {
+  projects: [defineProject('ios'), defineProject('android')],
+  testTimeout: 60_000,
+};
