@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, sizes, spacing } from '../../theme';
+import { formatDistance, formatRupees } from '../../utils/format';
+import { Badge } from '../Badge';
+import { Card } from '../Card';
+import { Text } from '../Text';
+import { VehicleImage } from '../VehicleImage';
+import { PaymentStatusBadge } from './PaymentStatusBadge';
+
+/** `timeLabel` is the ride's date or time, whichever its group's heading does not state. */
+export function HistoryItem({ ride, timeLabel, onPress }) {
+  const { t } = useTranslation();
+  const isCompleted = ride.status === 'completed';
+  const detail = isCompleted
+    ? formatDistance(ride.drivenDistanceM)
+    : t(`common.rideType.${ride.rideType}`);
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <View style={styles.thumbnail}>
+        <VehicleImage rideType={ride.rideType} width={sizes.vehicleThumbnail} />
+      </View>
+      <View style={styles.texts}>
+        <Text variant="label" numberOfLines={1}>
+          {ride.drop.label}
+        </Text>
+        <Text variant="bodySmall" color="textSecondary">{`${timeLabel} · ${detail}`}</Text>
+      </View>
+      <View style={styles.outcome}>
+        {isCompleted && <Text variant="heading">{formatRupees(ride.totalAmount)}</Text>}
+        {ride.payment && <PaymentStatusBadge payment={ride.payment} />}
+        {ride.status === 'cancelled' && <Badge label={t('history.cancelled')} />}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  thumbnail: {
+    height: sizes.control,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.compact,
+    backgroundColor: colors.surfaceMuted,
+  },
+  texts: { flex: 1, gap: spacing.xxs },
+  outcome: { alignItems: 'flex-end', gap: spacing.xs },
+});

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatTime } from '../../utils/format';
+import { Timeline } from './Timeline';
+
+/** What happened when. Both stops always appear; an event appears only if it took place. */
+export function RideTimeline({ ride: { statusTimes, pickup, drop } }) {
+  const { t } = useTranslation();
+  const entries = [
+    { type: 'event', title: t('history.detail.booked'), time: statusTimes.requested },
+    { type: 'event', title: t('history.detail.driverArrived'), time: statusTimes.arrived },
+    { type: 'pickup', title: pickup.label, time: statusTimes.in_trip },
+    { type: 'drop', title: drop.label, time: statusTimes.completed },
+    { type: 'event', title: t('history.cancelled'), time: statusTimes.cancelled },
+  ]
+    .filter(({ type, time }) => type !== 'event' || time)
+    .map(({ time, ...entry }) => ({ ...entry, trailing: time && formatTime(time) }));
+
+  return <Timeline entries={entries} />;
+}

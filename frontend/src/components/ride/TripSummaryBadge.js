@@ -1,0 +1,7 @@
+import { formatRouteSummary } from '../../utils/format';
+import { Badge } from '../Badge';
+
+/** The driven distance and duration of a completed ride. */
+export function TripSummaryBadge({ ride }) {
+  return <Badge label={formatRouteSummary(ride.drivenDistanceM, ride.drivenDurationS)} />;
+}
