@@ -37,4 +37,5 @@ export const mapColors = {
   water: '#C6DBEA',
   label: '#5F6775',
   travelledRoute: '#AEB4BF',
+  vehicleRoof: '#9A5683',
 };

@@ -1,4 +1,5 @@
 export * from './colors';
 export * from './layout';
+export * from './map';
 export * from './motion';
 export * from './typography';

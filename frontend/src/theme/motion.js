@@ -6,6 +6,7 @@ export const motion = {
   toastMs: 200,
   toastVisibleMs: 3000,
   searchRingMs: 2000,
+  vehicleGlideMs: 5000,
   skeletonMs: 800,
   countdownTickMs: 1000,
 };

@@ -1,0 +1,25 @@
+import { createContext } from 'react';
+
+/**
+ * What RideMap passes to the device's map component.
+ *
+ * @typedef {import('../../utils/geo').Point} Point
+ *
+ * @typedef {object} MapViewProps
+ * @property {import('./viewport').Viewport} viewport The camera moves when this object changes.
+ * @property {number} bottomInset Height that a sheet covers.
+ * @property {{id: string, points: Point[], color: string, width: number}[]} polylines
+ * @property {MapMarker[]} markers
+ * @property {boolean} isInteractive
+ * @property {(center: Point) => void} [onCenterChange] Called when a gesture ends.
+ *
+ * @typedef {object} MapMarker
+ * @property {string} id
+ * @property {Point} point
+ * @property {import('react').ReactElement} view Centred on `point`.
+ * @property {number} [glideDurationMs] Duration of the move to a new `point`; a jump when absent.
+ */
+
+export const MapContext = createContext(null);
+
+export const MapProvider = MapContext.Provider;

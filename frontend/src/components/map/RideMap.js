@@ -1,0 +1,80 @@
+import { useContext, useImperativeHandle, useMemo, useReducer } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, mapColors, mapSizes, motion } from '../../theme';
+import { MapContext } from './MapContext';
+import { DropMarker, PickupMarker, VehicleMarker } from './markers';
+import { SearchRings } from './SearchRings';
+import { calculateViewport } from './viewport';
+
+function buildPolylines(route, travelledRoute) {
+  const { route: width, routeCasing } = mapSizes;
+  return [
+    { id: 'travelled', points: travelledRoute, color: mapColors.travelledRoute, width },
+    { id: 'casing', points: route, color: colors.surface, width: routeCasing },
+    { id: 'route', points: route, color: colors.accent, width },
+  ].filter(({ points }) => points?.length > 1);
+}
+
+function buildMarkers(pickup, drop, vehicle) {
+  return [
+    pickup && { id: 'pickup', point: pickup, view: <PickupMarker {...pickup} /> },
+    drop && { id: 'drop', point: drop, view: <DropMarker {...drop} /> },
+    vehicle && {
+      id: 'vehicle',
+      point: vehicle,
+      view: <VehicleMarker {...vehicle} />,
+      glideDurationMs: motion.vehicleGlideMs,
+    },
+  ].filter(Boolean);
+}
+
+/**
+ * Fills its parent with the device's map. The camera fits `fitTo` into the area above
+ * `bottomInset`, again when those values change and on `ref.recenter()`. While `isSearching`, it
+ * stays centred on `pickup`.
+ */
+export function RideMap({
+  ref,
+  fitTo = [],
+  bottomInset = 0,
+  pickup,
+  drop,
+  route,
+  travelledRoute,
+  vehicle,
+  isSearching = false,
+  isCloseUp = false,
+  isInteractive = true,
+  onCenterChange,
+}) {
+  const MapView = useContext(MapContext);
+  const topInset = useSafeAreaInsets().top;
+  const [recenterCount, recenter] = useReducer((count) => count + 1, 0);
+  useImperativeHandle(ref, () => ({ recenter }), []);
+
+  const points = isSearching ? [pickup] : fitTo.filter(Boolean);
+  // Memoised by value: a new array of the same points must not undo the user's drag.
+  const viewportJson = JSON.stringify({
+    ...calculateViewport(points, { topInset, isCloseUp }),
+    recenterCount,
+  });
+  const viewport = useMemo(() => JSON.parse(viewportJson), [viewportJson]);
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.map]}>
+      <MapView
+        viewport={viewport}
+        bottomInset={bottomInset}
+        polylines={buildPolylines(route, travelledRoute)}
+        markers={buildMarkers(pickup, drop, vehicle)}
+        isInteractive={isInteractive && !isSearching}
+        onCenterChange={onCenterChange}
+      />
+      {isSearching && <SearchRings bottomInset={bottomInset} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ map: { backgroundColor: mapColors.land } });

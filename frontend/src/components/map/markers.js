@@ -1,0 +1,122 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
+
+import {
+  colors,
+  mapColors,
+  mapSizes,
+  radii,
+  sizes,
+  spacing,
+  STALE_MARKER_OPACITY,
+} from '../../theme';
+import { MapLabel } from './MapLabel';
+
+// Apple Maps and Google Maps anchor a marker differently unless the anchor is its centre, so the
+// frame is symmetric around the symbol and leaves room for the label.
+function MarkerFrame({ label, symbolHeight, children }) {
+  const labelBottom = (mapSizes.markerFrameHeight + symbolHeight) / 2 + spacing.xs;
+  return (
+    <View collapsable={false} style={styles.frame}>
+      {children}
+      {label && <View style={[styles.labelRow, { bottom: labelBottom }]}>{label}</View>}
+    </View>
+  );
+}
+
+function StopSymbol({ label, badge, shapeStyle, centerStyle }) {
+  return (
+    <MarkerFrame
+      symbolHeight={mapSizes.stop + spacing.sm}
+      label={label ? <MapLabel text={label} badge={badge} /> : null}
+    >
+      <View style={[styles.stop, shapeStyle]}>
+        <View style={[styles.stopCenter, centerStyle]} />
+      </View>
+    </MarkerFrame>
+  );
+}
+
+export function PickupMarker({ label, badge }) {
+  return (
+    <StopSymbol label={label} badge={badge} shapeStyle={styles.pickup} centerStyle={styles.round} />
+  );
+}
+
+export function DropMarker({ label, badge }) {
+  return <StopSymbol label={label} badge={badge} shapeStyle={styles.drop} />;
+}
+
+// Vector paths, not an image: Android captures a marker before an image has finished loading.
+function VehicleSymbol() {
+  return (
+    <Svg width={mapSizes.vehicleWidth} height={mapSizes.vehicleHeight} viewBox="0 0 32 56">
+      <Rect x={1.5} y={18} width={29} height={3.5} rx={1.7} fill={colors.accent} />
+      <Path
+        d="M5 13Q5 2 16 2Q27 2 27 13V45Q27 53 16 53Q5 53 5 45Z"
+        fill={colors.accent}
+        stroke={colors.surface}
+        strokeWidth={1.4}
+      />
+      <Path
+        d="M7.5 17Q16 12.5 24.5 17L22.5 24.5Q16 22.5 9.5 24.5ZM9.5 42Q16 43.5 22.5 42L23.5 47Q16 50 8.5 47ZM7 22L8.6 27V39L7 43ZM25 22L23.4 27V39L25 43Z"
+        fill={colors.textPrimary}
+      />
+      <Rect x={10.3} y={26} width={11.4} height={14.5} rx={2.5} fill={mapColors.vehicleRoof} />
+      <Path
+        d="M8.5 7.5L11 5.3M23.5 7.5L21 5.3"
+        stroke={colors.surface}
+        strokeWidth={1.7}
+        strokeLinecap="round"
+      />
+    </Svg>
+  );
+}
+
+export function VehicleMarker({ heading, isStale, isAvailable, label }) {
+  // Apple Maps ignores a marker's `rotation` prop, so the child view rotates.
+  const rotation = { transform: [{ rotate: `${heading ?? 0}deg` }] };
+  return (
+    <MarkerFrame
+      symbolHeight={mapSizes.halo}
+      label={label ? <MapLabel text={label} icon="clock" isDark /> : null}
+    >
+      <View style={[styles.halo, isAvailable && styles.availableHalo, isStale && styles.staleHalo]}>
+        <View style={[rotation, isStale && styles.staleVehicle]}>
+          <VehicleSymbol />
+        </View>
+      </View>
+    </MarkerFrame>
+  );
+}
+
+const centered = { alignItems: 'center', justifyContent: 'center' };
+
+const styles = StyleSheet.create({
+  frame: { ...centered, width: mapSizes.markerFrameWidth, height: mapSizes.markerFrameHeight },
+  labelRow: { position: 'absolute', left: 0, right: 0, alignItems: 'center' },
+  stop: {
+    ...centered,
+    width: mapSizes.stop,
+    height: mapSizes.stop,
+    borderWidth: mapSizes.stopCasing,
+    borderColor: colors.surface,
+  },
+  stopCenter: {
+    width: mapSizes.stopCenter,
+    height: mapSizes.stopCenter,
+    backgroundColor: colors.surface,
+  },
+  round: { borderRadius: radii.pill },
+  pickup: { borderRadius: radii.pill, backgroundColor: colors.accent },
+  drop: { borderRadius: mapSizes.stopRadius, backgroundColor: colors.textPrimary },
+  halo: { ...centered, width: mapSizes.halo, height: mapSizes.halo, borderRadius: radii.pill },
+  availableHalo: { backgroundColor: colors.successHalo },
+  staleHalo: {
+    borderWidth: sizes.border,
+    borderStyle: 'dashed',
+    borderColor: colors.textSecondary,
+    backgroundColor: colors.surface,
+  },
+  staleVehicle: { opacity: STALE_MARKER_OPACITY },
+});

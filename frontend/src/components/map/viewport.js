@@ -1,0 +1,53 @@
+/**
+ * @typedef {import('../../utils/geo').Point} Point
+ *
+ * @typedef {object} Viewport
+ * @property {Point} southWest
+ * @property {Point} northEast
+ * @property {{top: number, right: number, bottom: number, left: number}} padding
+ */
+
+const BENGALURU_CENTER = { lat: 12.9716, lng: 77.5946 };
+const CITY_SPAN_DEGREES = 0.12;
+const NEIGHBOURHOOD_SPAN_DEGREES = 0.012;
+const STREET_SPAN_DEGREES = 0.004;
+
+const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
+// Room for a marker's label, which is drawn above it.
+const MARKER_PADDING = { top: 72, right: 80, bottom: 36, left: 80 };
+
+function calculateRange(values, minimumSpan) {
+  const lowest = Math.min(...values);
+  const highest = Math.max(...values);
+  const margin = Math.max(0, minimumSpan - (highest - lowest)) / 2;
+  return [lowest - margin, highest + margin];
+}
+
+function calculateBounds(points, minimumSpan) {
+  const latitudes = points.map((point) => point.lat);
+  const longitudes = points.map((point) => point.lng);
+  const [south, north] = calculateRange(latitudes, minimumSpan);
+  const [west, east] = calculateRange(longitudes, minimumSpan);
+  return { southWest: { lat: south, lng: west }, northEast: { lat: north, lng: east } };
+}
+
+/**
+ * A single point is centred exactly, so that an overlay can mark it. No point shows the city.
+ *
+ * @param {Point[]} points
+ * @param {{topInset: number, isCloseUp: boolean}} options
+ * @returns {Viewport}
+ */
+export function calculateViewport(points, { topInset, isCloseUp }) {
+  if (points.length === 0) {
+    return { ...calculateBounds([BENGALURU_CENTER], CITY_SPAN_DEGREES), padding: NO_PADDING };
+  }
+  if (points.length === 1) {
+    const span = isCloseUp ? STREET_SPAN_DEGREES : NEIGHBOURHOOD_SPAN_DEGREES;
+    return { ...calculateBounds(points, span), padding: NO_PADDING };
+  }
+  return {
+    ...calculateBounds(points, STREET_SPAN_DEGREES),
+    padding: { ...MARKER_PADDING, top: MARKER_PADDING.top + topInset },
+  };
+}

@@ -1,0 +1,52 @@
+/**
+ * The adapters that differ between a phone, the browser preview and tests.
+ *
+ * @typedef {object} Device
+ * @property {string} apiUrl Origin of the server, without a trailing slash.
+ * @property {import('react').ComponentType<any>} MapView
+ * @property {LocationAdapter} location
+ * @property {SecureStorage} secureStorage
+ * @property {(url: string, token: string) => WebSocket} createSocket
+ * @property {Haptics} haptics
+ *
+ * @typedef {'granted' | 'denied' | 'undetermined'} Permission
+ * @typedef {{lat: number, lng: number, heading: ?number, accuracyM: ?number, timestamp: number}} Position
+ *
+ * @typedef {object} LocationAdapter
+ * @property {() => Promise<Permission>} getPermission
+ * @property {() => Promise<Permission>} requestPermission
+ * @property {() => Promise<Permission>} getBackgroundPermission
+ * @property {() => Promise<Permission>} requestBackgroundPermission
+ * @property {() => Promise<Position>} getCurrentPosition
+ * @property {(listener: (positions: Position[]) => Promise<void>) => void} setPositionListener
+ * @property {(notification: {title: string, body: string}) => Promise<void>} startUpdates
+ * @property {() => Promise<void>} stopUpdates
+ *
+ * @typedef {object} SecureStorage
+ * @property {(key: string) => Promise<string | null>} getItem
+ * @property {(key: string, value: string) => Promise<void>} setItem
+ * @property {(key: string) => Promise<void>} removeItem
+ *
+ * @typedef {Record<'playSelection' | 'playSuccess' | 'playError' | 'playAlert', () => void>} Haptics
+ */
+
+/** @type {Device | undefined} */
+let currentDevice;
+
+/**
+ * An entry point calls this before anything else. The device is module state, not React context,
+ * because a background location task runs without a mounted view.
+ *
+ * @param {Device} device
+ */
+export function setDevice(device) {
+  currentDevice = device;
+}
+
+/** @returns {Device} */
+export function getDevice() {
+  if (!currentDevice) {
+    throw new Error('getDevice() requires that the entry point has called setDevice(device)');
+  }
+  return currentDevice;
+}

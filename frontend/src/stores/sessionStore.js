@@ -1,0 +1,80 @@
+import { create } from 'zustand';
+
+import { fetchUser } from '../services/account';
+import { revokeSession } from '../services/auth';
+import { clearLocalData } from '../services/localData';
+import { deleteSessionToken, loadSessionToken, saveSessionToken } from '../services/sessionToken';
+import { stopTracking } from '../services/tracking';
+import { useBookingStore } from './bookingStore';
+import { resetRideStore } from './rideStore';
+
+/** @typedef {import('../services/apiTypes').components['schemas']['UserView']} User */
+
+export const useSessionStore = create(() => ({
+  /** @type {'restoring' | 'restoreFailed' | 'signedOut' | 'registering' | 'signedIn'} */
+  status: 'restoring',
+  /** @type {string | null} */
+  token: null,
+  /** @type {User | null} */
+  user: null,
+  /** @type {Error | null} */
+  restoreError: null,
+  isSigningOut: false,
+}));
+
+const { setState } = useSessionStore;
+
+function setSession({ token, user }) {
+  setState({ status: user ? 'signedIn' : 'registering', token, user });
+}
+
+export async function restoreSession() {
+  setState({ status: 'restoring', restoreError: null });
+  try {
+    const token = await loadSessionToken();
+    if (token) {
+      setSession({ token, user: await fetchUser() });
+    } else {
+      setState({ status: 'signedOut' });
+    }
+  } catch (error) {
+    // useSessionLifecycle ends the session on any 401.
+    if (error.status !== 401) {
+      setState({ status: 'restoreFailed', restoreError: error });
+    }
+  }
+}
+
+/** @param {{token: string, user: User | null}} session `user` is null until she registers. */
+export async function startSession({ token, user }) {
+  resetUserStores();
+  await saveSessionToken(token);
+  setSession({ token, user });
+}
+
+/** @param {User} user */
+export function completeRegistration(user) {
+  setState({ status: 'signedIn', user });
+}
+
+/** Removes the session and all of its data from this phone. */
+export async function endSession() {
+  await deleteSessionToken();
+  setState({ status: 'signedOut', token: null, user: null, isSigningOut: false });
+  resetUserStores();
+  await stopTracking();
+  await clearLocalData();
+}
+
+export async function signOut() {
+  setState({ isSigningOut: true });
+  // Signing out must work without a connection. The only copy of the token is deleted either way.
+  await revokeSession().catch(() => {});
+  await endSession();
+}
+
+// Also runs when a session starts: a response that was in flight at sign-out can refill a store.
+function resetUserStores() {
+  resetRideStore();
+  useBookingStore.getState().resetBooking();
+}
