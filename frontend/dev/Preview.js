@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+
+import { App } from '../src/App';
+import { colors } from '../src/theme';
+import { TestLogins } from './TestLogins';
+
+const MAX_PHONE_WIDTH = 430;
+
+/** The app at a phone's width, below the development controls. */
+export function Preview() {
+  return (
+    <View style={styles.page}>
+      <View style={styles.phone}>
+        <TestLogins />
+        <App />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, alignItems: 'center', backgroundColor: colors.border },
+  phone: { flex: 1, width: '100%', maxWidth: MAX_PHONE_WIDTH, overflow: 'hidden' },
+});

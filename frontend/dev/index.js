@@ -1,0 +1,23 @@
+import { registerRootComponent } from 'expo';
+
+import { initializeLocales } from '../src/locales';
+import { setDevice } from '../src/services/device';
+import { connectTracking } from '../src/services/tracking';
+import { browserSecureStorage, createBrowserSocket, silentHaptics } from './fakes/browserAdapters';
+import { FakeMap } from './fakes/FakeMap';
+import { createPreviewLocation } from './fakes/location';
+import { Preview } from './Preview';
+
+const searchParams = new URLSearchParams(window.location.search);
+
+setDevice({
+  apiUrl: searchParams.get('server') ?? `http://${window.location.hostname}:8000`,
+  MapView: FakeMap,
+  location: createPreviewLocation(searchParams),
+  secureStorage: browserSecureStorage,
+  createSocket: createBrowserSocket,
+  haptics: silentHaptics,
+});
+initializeLocales();
+connectTracking();
+registerRootComponent(Preview);

@@ -1,0 +1,90 @@
+/**
+ * Calls the dev server directly, to arrange what a test does not do through the screens.
+ *
+ * @param {import('@playwright/test').APIRequestContext} request
+ */
+export function createApi(request) {
+  const accounts = [];
+
+  function sendRequest(method, path, { account, data, params } = {}) {
+    const headers = account && { Authorization: `Bearer ${account.token}` };
+    return request.fetch(process.env.E2E_SERVER_URL + path, { method, headers, data, params });
+  }
+
+  /** Returns the response body, and throws unless the request succeeds. */
+  async function requestJson(method, path, options) {
+    const response = await sendRequest(method, path, options);
+    const body = await response.text();
+    if (!response.ok()) {
+      throw new Error(`${method} ${path} returned status=${response.status()}: ${body}`);
+    }
+    return body ? JSON.parse(body) : null;
+  }
+
+  async function createAccount(data) {
+    const account = await requestJson('POST', '/dev/accounts', { data });
+    accounts.push(account);
+    return account;
+  }
+
+  async function readServerTime() {
+    const response = await sendRequest('GET', '/health');
+    return response.headers()['server-time'];
+  }
+
+  async function postPing(driver, { lat, lng }) {
+    const ping = { lat, lng, heading: 0, at: await readServerTime() };
+    await requestJson('POST', '/driver/pings', { account: driver, data: [ping] });
+  }
+
+  return {
+    requestJson,
+    postPing,
+
+    createPassenger: () => createAccount({ role: 'passenger' }),
+
+    createDriver: (options) => createAccount({ role: 'driver', rideType: 'mini', ...options }),
+
+    async goOnline(driver, position) {
+      await requestJson('PUT', '/driver/availability', { account: driver, data: { online: true } });
+      await postPing(driver, position);
+    },
+
+    async bookRide(passenger, { pickup, drop, rideType = 'mini' }) {
+      const account = passenger;
+      const quote = await requestJson('POST', '/quotes', { account, data: { pickup, drop } });
+      return requestJson('POST', '/rides', {
+        account,
+        data: { quoteId: quote.id, rideType, paymentMethod: 'cash', womanTravellerConfirmed: true },
+      });
+    },
+
+    acceptOffer: (driver, ride) =>
+      requestJson('POST', '/driver/offer/response', {
+        account: driver,
+        data: { rideId: ride.id, accepted: true },
+      }),
+
+    /** @param {'arrive' | 'start' | 'complete' | 'cancel' | 'cash-confirmation'} action */
+    postRideAction: (account, ride, action, data = {}) =>
+      requestJson('POST', `/rides/${ride.id}/${action}`, { account, data }),
+
+    advanceClock: (seconds) => requestJson('POST', '/dev/clock/advance', { data: { seconds } }),
+
+    async readSignInCode(phone) {
+      const [newestSms] = await requestJson('GET', '/dev/sms', { params: { phone } });
+      return newestSms.text.match(/\d{6}/)[0];
+    },
+
+    /** Ends searches and takes drivers offline, so that the next test is not matched with them. */
+    async releaseAccounts() {
+      for (const account of accounts) {
+        const ride = await (await sendRequest('GET', '/rides/current', { account })).json();
+        if (ride?.status === 'requested') {
+          await sendRequest('POST', `/rides/${ride.id}/cancel`, { account, data: {} });
+        }
+        await sendRequest('POST', '/auth/sign-out', { account });
+      }
+    },
+  };
+}

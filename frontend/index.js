@@ -1,0 +1,25 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from './src/App';
+import { resolveApiUrl } from './src/device/apiUrl';
+import { phoneHaptics } from './src/device/haptics';
+import { createPhoneLocation } from './src/device/location';
+import { PhoneMap } from './src/device/PhoneMap';
+import { phoneSecureStorage } from './src/device/secureStorage';
+import { createPhoneSocket } from './src/device/socket';
+import { initializeLocales } from './src/locales';
+import { setDevice } from './src/services/device';
+import { connectTracking } from './src/services/tracking';
+
+setDevice({
+  apiUrl: resolveApiUrl(),
+  MapView: PhoneMap,
+  location: createPhoneLocation(),
+  secureStorage: phoneSecureStorage,
+  createSocket: createPhoneSocket,
+  haptics: phoneHaptics,
+});
+initializeLocales();
+// A background launch for a location update runs this module but mounts no view.
+connectTracking();
+registerRootComponent(App);

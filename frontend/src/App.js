@@ -1,0 +1,56 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { iconFontAssets, Toast } from './components';
+import { MapProvider } from './components/map/MapContext';
+import { useRefetchOnForeground } from './hooks/useRefetchOnForeground';
+import { useSessionLifecycle } from './hooks/useSessionLifecycle';
+import { useVisibleToast } from './hooks/useVisibleToast';
+import { RootNavigator } from './navigation/RootNavigator';
+import { getDevice } from './services/device';
+import { queryClient } from './services/queryClient';
+import { fontAssets } from './theme';
+
+SplashScreen.preventAutoHideAsync();
+
+export function App() {
+  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...iconFontAssets });
+  // After a font error the system font is better than no app.
+  const isReady = areFontsLoaded || Boolean(fontError);
+  useSessionLifecycle();
+  useRefetchOnForeground();
+
+  useEffect(() => {
+    if (isReady) {
+      SplashScreen.hide();
+    }
+  }, [isReady]);
+
+  if (!isReady) {
+    return null;
+  }
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <QueryClientProvider client={queryClient}>
+          <MapProvider value={getDevice().MapView}>
+            <StatusBar style="dark" />
+            <RootNavigator />
+            <ToastOverlay />
+          </MapProvider>
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function ToastOverlay() {
+  const { toast, hideToast } = useVisibleToast();
+  return toast && <Toast {...toast} onDismiss={hideToast} />;
+}

@@ -1,0 +1,52 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { requestSignInCode } from '../services/auth';
+import { getErrorMessage } from '../utils/errorMessage';
+import { parsePhone } from '../utils/phone';
+
+// A refusal inside the resend delay means that a code is already on its way to this number.
+async function ensureCodeIsSent(phone) {
+  try {
+    return await requestSignInCode(phone);
+  } catch (error) {
+    if (error.code === 'resend_too_soon') {
+      return { phone, resendAt: error.details.retryAt };
+    }
+    throw error;
+  }
+}
+
+/** @param {{countryCode: string, onCodeSent: (sent: {phone: string, resendAt: string}) => void}} options */
+export function usePhoneForm({ countryCode, onCodeSent }) {
+  const { t } = useTranslation();
+  const [phoneText, setPhoneText] = useState('');
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const sending = useMutation({ mutationFn: ensureCodeIsSent, onSuccess: onCodeSent });
+  const phone = parsePhone(phoneText, countryCode);
+
+  function changePhoneText(text) {
+    setPhoneText(text);
+    setWasSubmitted(false);
+    sending.reset();
+  }
+
+  function submitPhone() {
+    setWasSubmitted(true);
+    if (phone && !sending.isPending) {
+      sending.mutate(phone);
+    }
+  }
+
+  const isInvalid = (wasSubmitted && !phone) || sending.error?.code === 'invalid_input';
+  const requestError = sending.error && getErrorMessage(sending.error);
+
+  return {
+    phoneText,
+    changePhoneText,
+    submitPhone,
+    isSending: sending.isPending,
+    errorMessage: isInvalid ? t('auth.welcome.invalidPhone') : requestError,
+  };
+}

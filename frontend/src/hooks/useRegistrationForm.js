@@ -1,0 +1,57 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { fetchUser, registerUser } from '../services/account';
+import { completeRegistration } from '../stores/sessionStore';
+import { getErrorMessage } from '../utils/errorMessage';
+import { NAME_LENGTH, parseName } from '../utils/personName';
+import { useHaptics } from './useHaptics';
+
+// The account already exists when the response to an earlier attempt was lost.
+async function ensureUserIsRegistered(registration) {
+  try {
+    return await registerUser(registration);
+  } catch (error) {
+    if (error.code === 'already_registered') {
+      return fetchUser();
+    }
+    throw error;
+  }
+}
+
+export function useRegistrationForm() {
+  const { t } = useTranslation();
+  const haptics = useHaptics();
+  const [nameText, setNameText] = useState('');
+  const [role, setRole] = useState('passenger');
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const saving = useMutation({
+    mutationFn: ensureUserIsRegistered,
+    onSuccess: completeRegistration,
+  });
+  const name = parseName(nameText);
+
+  function selectRole(nextRole) {
+    haptics.playSelection();
+    setRole(nextRole);
+  }
+
+  function submitRegistration() {
+    setWasSubmitted(true);
+    if (name) {
+      saving.mutate({ name, role });
+    }
+  }
+
+  return {
+    nameText,
+    setNameText,
+    nameError: wasSubmitted && !name ? t('auth.registration.invalidName', NAME_LENGTH) : null,
+    role,
+    selectRole,
+    submitRegistration,
+    isSaving: saving.isPending,
+    saveError: saving.error && getErrorMessage(saving.error),
+  };
+}

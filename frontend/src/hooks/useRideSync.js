@@ -1,0 +1,78 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { queryClient } from '../services/queryClient';
+import {
+  connectSocket,
+  disconnectSocket,
+  subscribeToEvent,
+  subscribeToSocketStatus,
+} from '../services/socket';
+import {
+  applyDriverPing,
+  refreshOffer,
+  refreshRide,
+  setOffer,
+  withdrawOffer,
+} from '../stores/rideStore';
+import { useSessionStore } from '../stores/sessionStore';
+import { useSocketStatus } from './useSocketStatus';
+
+const POLL_INTERVAL_MS = 5000;
+
+function refetchRideData() {
+  queryClient.invalidateQueries({ queryKey: ['rides'] });
+  queryClient.invalidateQueries({ queryKey: ['driver'] });
+}
+
+function subscribeToRideEvents() {
+  const unsubscribeFunctions = [
+    subscribeToSocketStatus((status) => status === 'open' && refetchRideData()),
+    subscribeToEvent('resync', refetchRideData),
+    subscribeToEvent('ride.update', refetchRideData),
+    subscribeToEvent('driver.ping', applyDriverPing),
+    subscribeToEvent('offer', ({ type, ...offer }) => setOffer(offer)),
+    subscribeToEvent('offer.withdrawn', ({ rideId }) => withdrawOffer(rideId)),
+  ];
+  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+}
+
+async function refreshSnapshot(role) {
+  await Promise.all([refreshRide(), role === 'driver' && refreshOffer()]);
+  // The data goes to the ride store; the query only schedules and retries the requests.
+  return null;
+}
+
+/**
+ * Keeps the ride store equal to the server while a user is signed in. A ride event only triggers a
+ * snapshot, so a missed or late event cannot leave a wrong screen. Snapshots are polled while the
+ * socket is down or the last one failed.
+ */
+export function useRideSync() {
+  const token = useSessionStore((state) => state.token);
+  const role = useSessionStore((state) => state.user?.role);
+  const isSocketOpen = useSocketStatus() === 'open';
+
+  const snapshot = useQuery({
+    queryKey: ['rides', 'snapshot'],
+    queryFn: () => refreshSnapshot(role),
+    refetchInterval: ({ state }) => (isSocketOpen && !state.error ? false : POLL_INTERVAL_MS),
+  });
+  const hasSnapshot = snapshot.data !== undefined;
+
+  // Connect after the first snapshot: invalidation does not restart a query's first fetch, so an
+  // event during it would be lost.
+  useEffect(() => {
+    if (!hasSnapshot) {
+      return undefined;
+    }
+    const unsubscribe = subscribeToRideEvents();
+    connectSocket(token);
+    return () => {
+      unsubscribe();
+      disconnectSocket();
+    };
+  }, [hasSnapshot, token]);
+
+  return { hasSnapshot, error: snapshot.error, retry: () => snapshot.refetch() };
+}

@@ -1,0 +1,15 @@
+import { useEffect, useReducer } from 'react';
+
+import { getServerNow } from '../services/serverClock';
+
+/** Returns the server's time in epoch milliseconds, and renders again every `intervalMs`. */
+export function useServerNow(intervalMs = 1000) {
+  const [, requestRender] = useReducer((tickCount) => tickCount + 1, 0);
+
+  useEffect(() => {
+    const timer = setInterval(requestRender, intervalMs);
+    return () => clearInterval(timer);
+  }, [intervalMs]);
+
+  return getServerNow();
+}

@@ -1,0 +1,32 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { subscribeToUnauthorized } from '../services/apiClient';
+import { SESSION_REVOKED_EVENT, subscribeToEvent } from '../services/socket';
+import { endSession, restoreSession, useSessionStore } from '../stores/sessionStore';
+import { showToast } from '../stores/toastStore';
+
+/** Restores the stored session at launch, and ends it when the server no longer accepts it. */
+export function useSessionLifecycle() {
+  const { t } = useTranslation();
+
+  useEffect(() => {
+    restoreSession();
+  }, []);
+
+  useEffect(() => {
+    function handleRevocation() {
+      const { status, isSigningOut } = useSessionStore.getState();
+      if (status !== 'signedOut' && !isSigningOut) {
+        showToast({ message: t('auth.sessionEnded'), tone: 'error' });
+        endSession();
+      }
+    }
+    const unsubscribeFromApi = subscribeToUnauthorized(handleRevocation);
+    const unsubscribeFromSocket = subscribeToEvent(SESSION_REVOKED_EVENT, handleRevocation);
+    return () => {
+      unsubscribeFromApi();
+      unsubscribeFromSocket();
+    };
+  }, [t]);
+}

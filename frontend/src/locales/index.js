@@ -1,0 +1,23 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import auth from './en/auth.json';
+import booking from './en/booking.json';
+import common from './en/common.json';
+import driver from './en/driver.json';
+import errors from './en/errors.json';
+import history from './en/history.json';
+import profile from './en/profile.json';
+import ride from './en/ride.json';
+
+export function initializeLocales() {
+  i18next.use(initReactI18next).init({
+    lng: 'en',
+    fallbackLng: 'en',
+    resources: {
+      en: { translation: { auth, booking, common, driver, errors, history, profile, ride } },
+    },
+    // React Native renders strings as text, so HTML escaping would only corrupt names.
+    interpolation: { escapeValue: false },
+  });
+}

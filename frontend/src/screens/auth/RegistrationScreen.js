@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Notice, Text, TextField } from '../../components';
+import { useRegistrationForm } from '../../hooks/useRegistrationForm';
+import { useSession } from '../../hooks/useSession';
+import { spacing } from '../../theme';
+import { RoleOption } from './RoleOption';
+import { SignInStep } from './SignInStep';
+
+const ROLES = ['passenger', 'driver'];
+
+export function RegistrationScreen() {
+  const { t } = useTranslation();
+  const { signOut } = useSession();
+  const form = useRegistrationForm();
+
+  return (
+    <SignInStep
+      step={3}
+      title={t('auth.registration.title')}
+      subtitle={t(`auth.registration.subtitle.${form.role}`)}
+      onBack={signOut}
+      footer={
+        <>
+          {form.saveError && <Notice tone="danger" message={form.saveError} />}
+          <Button
+            label={t('common.continue')}
+            isLoading={form.isSaving}
+            onPress={form.submitRegistration}
+          />
+        </>
+      }
+    >
+      <TextField
+        label={t('auth.registration.nameLabel')}
+        value={form.nameText}
+        onChangeText={form.setNameText}
+        error={form.nameError}
+        autoCapitalize="words"
+        autoComplete="name"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      <View role="radiogroup" aria-label={t('auth.registration.roleLabel')} style={styles.roles}>
+        <Text variant="bodySmallStrong">{t('auth.registration.roleLabel')}</Text>
+        {ROLES.map((role) => (
+          <RoleOption
+            key={role}
+            userRole={role}
+            isSelected={role === form.role}
+            onPress={() => form.selectRole(role)}
+          />
+        ))}
+      </View>
+      <Notice icon="shield-check" message={t('auth.registration.womanTravellerRule')} />
+    </SignInStep>
+  );
+}
+
+const styles = StyleSheet.create({
+  roles: { gap: spacing.md, marginTop: spacing.sm },
+});

@@ -1,0 +1,115 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { Trans, useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+
+import { Button, Icon, Text, TextField, Touchable } from '../../components';
+import { fieldStyles } from '../../components/fieldStyles';
+import { useBottomPadding } from '../../components/useBottomPadding';
+import { useConfig } from '../../hooks/useConfig';
+import { usePhoneForm } from '../../hooks/usePhoneForm';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { DEFAULT_COUNTRY_CODE, formatCallingCode } from '../../utils/phone';
+import { WelcomeHero } from './WelcomeHero';
+
+export function WelcomeScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const paddingBottom = useBottomPadding();
+  const config = useConfig();
+  const countryCode = route.params?.countryCode ?? DEFAULT_COUNTRY_CODE;
+  const form = usePhoneForm({
+    countryCode,
+    onCodeSent: ({ phone, resendAt }) => navigation.navigate('SignInCode', { phone, resendAt }),
+  });
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {isFocused && <StatusBar style="light" />}
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <WelcomeHero cityName={config?.cityName} />
+        <View style={[styles.sheet, { paddingBottom }]}>
+          <Text variant="display">{t('auth.welcome.title')}</Text>
+          <Text color="textSecondary">{t('auth.welcome.subtitle')}</Text>
+          <TextField
+            label={t('auth.welcome.phoneLabel')}
+            leading={
+              <CallingCodeButton
+                countryCode={countryCode}
+                onPress={() => navigation.navigate('Country', { countryCode })}
+              />
+            }
+            value={form.phoneText}
+            onChangeText={form.changePhoneText}
+            onSubmitEditing={form.submitPhone}
+            error={form.errorMessage}
+            inputMode="tel"
+            autoComplete="tel"
+            style={styles.field}
+          />
+          <Button
+            label={t('auth.welcome.sendCode')}
+            isLoading={form.isSending}
+            onPress={form.submitPhone}
+          />
+          <PrivacyLink onPress={() => navigation.navigate('Privacy')} />
+        </View>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+function CallingCodeButton({ countryCode, onPress }) {
+  const { t } = useTranslation();
+  const callingCode = formatCallingCode(countryCode);
+  return (
+    <Touchable
+      aria-label={t('auth.welcome.countryLabel', { callingCode })}
+      onPress={onPress}
+      style={[fieldStyles.frame, styles.callingCode]}
+    >
+      <Text style={fieldStyles.text}>{callingCode}</Text>
+      <Icon name="chevron-down" color="textSecondary" />
+    </Touchable>
+  );
+}
+
+function PrivacyLink({ onPress }) {
+  return (
+    <Touchable role="link" onPress={onPress} style={styles.privacyLink}>
+      <Text variant="caption" color="textMuted" align="center">
+        <Trans
+          i18nKey="auth.welcome.privacyLink"
+          components={{ strong: <Text variant="captionStrong" /> }}
+        />
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  content: { flexGrow: 1 },
+  sheet: {
+    gap: spacing.sm,
+    marginTop: -radii.sheet,
+    paddingTop: spacing.xxxl,
+    paddingHorizontal: spacing.xl,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  field: { marginTop: spacing.lg, marginBottom: spacing.sm },
+  callingCode: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+  },
+  privacyLink: { minHeight: sizes.touchTarget, justifyContent: 'center', marginTop: -spacing.xs },
+});

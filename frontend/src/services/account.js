@@ -1,0 +1,20 @@
+import { requestJson } from './apiClient';
+
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
+
+/** @returns {Promise<Schemas['UserView'] | null>} null when the verified number has no account yet. */
+export async function fetchUser() {
+  try {
+    return await requestJson({ url: '/me' });
+  } catch (error) {
+    if (error.code === 'registration_required') {
+      return null;
+    }
+    throw error;
+  }
+}
+
+/** @returns {Promise<Schemas['UserView']>} */
+export function registerUser({ name, role }) {
+  return requestJson({ method: 'post', url: '/me', data: { name, role } });
+}

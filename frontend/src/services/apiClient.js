@@ -1,0 +1,78 @@
+import { AxiosError, create } from 'axios';
+
+import { ApiError } from './ApiError';
+import { getDevice } from './device';
+import { syncServerClock } from './serverClock';
+import { loadSessionToken } from './sessionToken';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+const SERVER_TIME_HEADER = 'server-time';
+
+const unauthorizedListeners = new Set();
+
+export const apiClient = create({
+  timeout: REQUEST_TIMEOUT_MS,
+  transitional: { clarifyTimeoutError: true },
+});
+
+apiClient.interceptors.request.use(async (config) => {
+  const token = await loadSessionToken();
+  config.baseURL = getDevice().apiUrl;
+  if (token) {
+    config.headers.set(buildAuthorizationHeader(token));
+  }
+  return config;
+});
+
+apiClient.interceptors.response.use(
+  (response) => {
+    syncServerClock(response.headers[SERVER_TIME_HEADER]);
+    return response;
+  },
+  async (error) => {
+    syncServerClock(error.response?.headers[SERVER_TIME_HEADER]);
+    if (error.response?.status === 401 && (await usesCurrentToken(error.config))) {
+      unauthorizedListeners.forEach((listener) => listener());
+    }
+    throw convertToApiError(error);
+  },
+);
+
+// A late 401 for the previous session must not end the one that replaced it.
+async function usesCurrentToken(config) {
+  const { Authorization } = buildAuthorizationHeader(await loadSessionToken());
+  return config.headers.Authorization === Authorization;
+}
+
+function convertToApiError({ response, code, message }) {
+  if (!response) {
+    const isTimeout = code === AxiosError.ETIMEDOUT;
+    return new ApiError({ code: isTimeout ? 'timeout' : 'network_error', message });
+  }
+  return new ApiError({
+    status: response.status,
+    code: response.data?.code ?? 'unknown',
+    message: response.data?.message ?? message,
+    details: response.data?.details,
+  });
+}
+
+export function buildAuthorizationHeader(token) {
+  return { Authorization: `Bearer ${token}` };
+}
+
+/**
+ * Resolves to the response body, or rejects with an ApiError.
+ *
+ * @param {import('axios').AxiosRequestConfig} config
+ */
+export async function requestJson(config) {
+  const response = await apiClient.request(config);
+  return response.data;
+}
+
+/** Calls `listener` when the server refuses the stored session. Returns the unsubscribe function. */
+export function subscribeToUnauthorized(listener) {
+  unauthorizedListeners.add(listener);
+  return () => unauthorizedListeners.delete(listener);
+}

@@ -1,0 +1,20 @@
+import { requestJson } from './apiClient';
+
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
+
+/**
+ * @param {{query: string, near?: {lat: number, lng: number} | null}} search
+ * @returns {Promise<Schemas['PlaceResult'][]>}
+ */
+export function searchPlaces({ query, near }) {
+  return requestJson({ url: '/places', params: { q: query, lat: near?.lat, lng: near?.lng } });
+}
+
+/** @returns {Promise<Schemas['Place']>} */
+export function fetchNearestPlace({ lat, lng }) {
+  return requestJson({ url: '/places/nearest', params: { lat, lng } });
+}
+
+export function fetchPickupEstimate({ lat, lng }) {
+  return requestJson({ url: '/pickup-estimate', params: { lat, lng } });
+}

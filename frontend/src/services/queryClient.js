@@ -1,0 +1,17 @@
+import { QueryClient } from '@tanstack/react-query';
+
+const MAX_RETRY_COUNT = 1;
+
+// A timeout has already cost 10 s, so the screen offers Retry instead of waiting again.
+function shouldRetryQuery(retryCount, error) {
+  return retryCount < MAX_RETRY_COUNT && error.isTransient === true && error.code !== 'timeout';
+}
+
+// networkMode 'always': a phone can report offline on a working connection, and a paused mutation
+// would be sent later, when its consequences may have changed.
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { networkMode: 'always', retry: shouldRetryQuery },
+    mutations: { networkMode: 'always' },
+  },
+});

@@ -1,0 +1,109 @@
+import { create } from 'zustand';
+
+import { fetchOffer } from '../services/driver';
+import { fetchCurrentRide, fetchRide } from '../services/rides';
+
+/** @typedef {import('../services/apiTypes').components['schemas']} Schemas */
+
+const ENDED_STATUSES = ['completed', 'cancelled'];
+
+export const useRideStore = create(() => ({
+  /** @type {Schemas['RideView'] | null} Kept after it ends, until dismissRide(). */
+  ride: null,
+  /** @type {Schemas['PositionView'] | null} */
+  driverPosition: null,
+  /** @type {Schemas['OfferView'] | null} */
+  offer: null,
+  /** Rides that have left the screen. A late response or event must not bring them back. */
+  dismissedRideIds: [],
+}));
+
+const { getState, setState } = useRideStore;
+
+function hasEnded(ride) {
+  return ENDED_STATUSES.includes(ride.status);
+}
+
+function isOutdated(ride) {
+  const { ride: shownRide, dismissedRideIds } = getState();
+  if (ride.id === shownRide?.id) {
+    return ride.version < shownRide.version;
+  }
+  return dismissedRideIds.includes(ride.id) || (shownRide !== null && hasEnded(ride));
+}
+
+/**
+ * Shows a ride from the server. Responses arrive in any order, so outdated ones are ignored.
+ *
+ * @param {Schemas['RideView']} ride
+ */
+export function applyRide(ride) {
+  if (isOutdated(ride)) {
+    return;
+  }
+  if (ride.id !== getState().ride?.id) {
+    dismissRide();
+  }
+  setState({ ride });
+  withdrawOffer(ride.id);
+  if (hasEnded(ride)) {
+    setState({ driverPosition: null });
+  } else if (ride.driverPosition) {
+    applyDriverPing({ rideId: ride.id, ...ride.driverPosition });
+  }
+}
+
+export function dismissRide() {
+  const { ride, dismissedRideIds } = getState();
+  if (ride) {
+    setState({
+      ride: null,
+      driverPosition: null,
+      dismissedRideIds: [...dismissedRideIds, ride.id],
+    });
+  }
+}
+
+export function applyDriverPing({ rideId, lat, lng, heading, at }) {
+  const { ride, driverPosition } = getState();
+  const isNewest = !driverPosition || Date.parse(at) > Date.parse(driverPosition.at);
+  if (rideId === ride?.id && !hasEnded(ride) && isNewest) {
+    setState({ driverPosition: { lat, lng, heading, at } });
+  }
+}
+
+/** @param {Schemas['OfferView'] | null} offer */
+export function setOffer(offer) {
+  setState({ offer });
+}
+
+export function withdrawOffer(rideId) {
+  if (getState().offer?.rideId === rideId) {
+    setOffer(null);
+  }
+}
+
+/** Loads the server's current ride and, if the shown ride is no longer that one, how it ended. */
+export async function refreshRide() {
+  const currentRide = await fetchCurrentRide();
+  if (currentRide) {
+    applyRide(currentRide);
+  }
+  const shownRide = getState().ride;
+  if (shownRide && shownRide.id !== currentRide?.id) {
+    applyRide(await fetchRide(shownRide.id));
+  }
+}
+
+export async function refreshOffer() {
+  const offerBeforeRequest = getState().offer;
+  const offer = await fetchOffer();
+  // An event that arrived during the request is newer than the response.
+  if (getState().offer === offerBeforeRequest) {
+    setOffer(offer);
+  }
+}
+
+export function resetRideStore() {
+  setState(useRideStore.getInitialState());
+}

@@ -1,0 +1,23 @@
+import { t } from 'i18next';
+
+import { formatTime } from './format';
+
+const MINUTE_MS = 60_000;
+
+/**
+ * Returns the user's text for a failed request. The server's own message is technical English and
+ * is never shown.
+ *
+ * @param {{code?: string, details?: object} | null | undefined} error
+ */
+export function getErrorMessage(error) {
+  const { attemptsLeft, retryAt } = error?.details ?? {};
+  return t([`errors.${error?.code}`, 'errors.unknown'], {
+    count: attemptsLeft,
+    retryTime: retryAt && formatTime(roundUpToMinute(retryAt)),
+  });
+}
+
+function roundUpToMinute(time) {
+  return Math.ceil(Date.parse(time) / MINUTE_MS) * MINUTE_MS;
+}

@@ -1,0 +1,36 @@
+const ABNORMAL_CLOSE_CODE = 1006;
+
+/** The part of WebSocket that the app uses, with the server's end open to tests. */
+export class FakeSocket {
+  isOpen = false;
+  answersHeartbeats = true;
+  sentMessages = [];
+
+  constructor({ url, token, isAccepted }) {
+    this.url = url;
+    this.token = token;
+    Promise.resolve().then(() => (isAccepted ? this.open() : this.close(ABNORMAL_CLOSE_CODE)));
+  }
+
+  open() {
+    this.isOpen = true;
+    this.onopen?.();
+  }
+
+  close(code) {
+    this.isOpen = false;
+    this.onclose?.({ code });
+  }
+
+  send(data) {
+    const message = JSON.parse(data);
+    this.sentMessages.push(message);
+    if (message.type === 'heartbeat' && this.answersHeartbeats) {
+      this.receive({ type: 'heartbeat', serverTime: new Date().toISOString() });
+    }
+  }
+
+  receive(event) {
+    this.onmessage?.({ data: JSON.stringify(event) });
+  }
+}

@@ -1,0 +1,140 @@
+import polyline from '@mapbox/polyline';
+
+export const PICKUP = { lat: 12.9719, lng: 77.6412, label: '12th Main Road', area: 'Indiranagar' };
+export const DROP = { lat: 12.9346, lng: 77.6113, label: 'Forum Mall', area: 'Koramangala' };
+
+/** Returns an ISO time `seconds` from now; negative values are in the past. */
+export function buildTime(seconds = 0) {
+  return new Date(Date.now() + seconds * 1000).toISOString();
+}
+
+export function buildPolyline(...points) {
+  return polyline.encode(points.map(({ lat, lng }) => [lat, lng]));
+}
+
+export function buildPage(items = [], nextCursor = null) {
+  return { items, nextCursor };
+}
+
+export function buildConfig(overrides) {
+  return {
+    cityName: 'Bengaluru',
+    cityCenter: { lat: 12.9716, lng: 77.5946 },
+    emergencyNumber: '112',
+    paymentMethods: ['cash'],
+    searchRadiusM: 5000,
+    idlePingIntervalS: 15,
+    ridePingIntervalS: 5,
+    stalePositionAgeS: 15,
+    ...overrides,
+  };
+}
+
+export function buildUser(overrides) {
+  return {
+    id: 'user-1',
+    phone: '+919000000001',
+    name: 'Ananya Rao',
+    role: 'passenger',
+    status: 'active',
+    createdAt: '2026-01-05T04:30:00Z',
+    ...overrides,
+  };
+}
+
+export function buildDriverProfile(overrides) {
+  return {
+    verification: 'approved',
+    online: false,
+    ratingAvg: 4.9,
+    vehicle: { type: 'mini', model: 'Maruti Swift', plate: 'KA01AB1234', seats: 4 },
+    selfieUrl: null,
+    ...overrides,
+  };
+}
+
+export function buildOffer(overrides) {
+  return {
+    rideId: 'ride-1',
+    offeredAt: buildTime(),
+    expiresAt: buildTime(20),
+    rideType: 'mini',
+    paymentMethod: 'cash',
+    estimatedFare: 125,
+    carriedFee: 0,
+    pickupArea: PICKUP.area,
+    pickupDistanceM: 2000,
+    pickupDurationS: 360,
+    dropArea: DROP.area,
+    distanceM: 5000,
+    durationS: 900,
+    ...overrides,
+  };
+}
+
+/** A ride that is searching for a driver. */
+export function buildRide(overrides) {
+  return {
+    id: 'ride-1',
+    version: 1,
+    status: 'requested',
+    statusTimes: { requested: buildTime() },
+    rideType: 'mini',
+    passengerId: 'user-1',
+    passenger: { firstName: 'Ananya' },
+    womanTravellerConfirmed: true,
+    pickup: PICKUP,
+    drop: DROP,
+    distanceM: 5000,
+    durationS: 900,
+    routePolyline: buildPolyline(PICKUP, DROP),
+    searchExpiresAt: buildTime(120),
+    driverId: null,
+    driver: null,
+    driverPosition: null,
+    approachPolyline: null,
+    approachDistanceM: null,
+    approachDurationS: null,
+    code: '4821',
+    codeLockedUntil: null,
+    estimatedFare: 125,
+    maximumFare: 150,
+    carriedFee: 0,
+    finalFare: null,
+    totalAmount: null,
+    fareLines: [],
+    drivenDistanceM: null,
+    drivenDurationS: null,
+    paymentMethod: 'cash',
+    payment: null,
+    rating: null,
+    freeCancellationUntil: null,
+    cancelledBy: null,
+    cancelReason: null,
+    ...overrides,
+  };
+}
+
+/** A ride whose driver is on her way to the pickup. */
+export function buildAssignedRide(overrides) {
+  const driverStart = { lat: 12.9899, lng: 77.6412 };
+  return buildRide({
+    version: 2,
+    status: 'arriving',
+    statusTimes: { requested: buildTime(-10), matched: buildTime(), arriving: buildTime() },
+    driverId: 'driver-1',
+    driver: {
+      name: 'Lakshmi Devi',
+      plate: 'KA01AB1234',
+      vehicleModel: 'Maruti Swift',
+      ratingAvg: 4.9,
+      photoUrl: null,
+    },
+    driverPosition: { ...driverStart, heading: 180, at: buildTime() },
+    approachPolyline: buildPolyline(driverStart, PICKUP),
+    approachDistanceM: 2000,
+    approachDurationS: 360,
+    freeCancellationUntil: buildTime(120),
+    ...overrides,
+  });
+}

@@ -1,0 +1,32 @@
+import { FakeMap } from '../../dev/fakes/FakeMap';
+import { createFakeLocation } from '../../dev/fakes/location';
+import { setDevice } from '../../src/services/device';
+
+function createMemoryStorage() {
+  const items = new Map();
+  return {
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => items.set(key, value),
+    removeItem: async (key) => items.delete(key),
+  };
+}
+
+/** Makes the app use fake adapters that are connected to `server`, and returns them. */
+export function installFakeDevice(server, overrides) {
+  const device = {
+    apiUrl: 'https://api.test',
+    MapView: FakeMap,
+    location: createFakeLocation({}),
+    secureStorage: createMemoryStorage(),
+    createSocket: server.createSocket,
+    haptics: {
+      playSelection: jest.fn(),
+      playSuccess: jest.fn(),
+      playError: jest.fn(),
+      playAlert: jest.fn(),
+    },
+    ...overrides,
+  };
+  setDevice(device);
+  return device;
+}

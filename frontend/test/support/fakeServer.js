@@ -1,0 +1,123 @@
+import { act, waitFor } from '@testing-library/react-native';
+import MockAdapter from 'axios-mock-adapter';
+
+import { apiClient } from '../../src/services/apiClient';
+import { buildConfig, buildDriverProfile, buildPage, PICKUP } from './factories';
+import { FakeSocket } from './FakeSocket';
+
+/** A reply that the server refuses with, for example `new ErrorReply(409, 'quote_expired')`. */
+export class ErrorReply {
+  constructor(status, code, details = {}) {
+    this.status = status;
+    this.body = { code, message: code, details };
+  }
+}
+
+/** A reply that never arrives because the connection fails. */
+export function failConnection() {
+  throw Object.assign(new Error('Network Error'), { code: 'ERR_NETWORK' });
+}
+
+/** A reply that the client stops waiting for. */
+export function timeOut() {
+  throw Object.assign(new Error('timeout exceeded'), { code: 'ETIMEDOUT' });
+}
+
+function buildDefaultReplies() {
+  return {
+    'GET /config': buildConfig(),
+    'GET /rides': buildPage(),
+    'GET /rides/current': null,
+    'GET /places': [],
+    'GET /places/nearest': PICKUP,
+    'GET /pickup-estimate': { pickupEtaS: 240 },
+    'GET /driver/profile': buildDriverProfile(),
+    'GET /driver/offer': null,
+    'GET /driver/earnings/today': { amount: 0, tripCount: 0 },
+    'GET /driver/requests': buildPage(),
+    'POST /driver/pings': null,
+    'POST /auth/sign-out': null,
+  };
+}
+
+function isCurrentRide({ status, payment }) {
+  return status !== 'cancelled' && payment?.status !== 'paid';
+}
+
+/** Answers the app's HTTP requests with scripted replies and replays events over its socket. */
+export function createFakeServer() {
+  const replies = buildDefaultReplies();
+  const requests = [];
+  const sockets = [];
+
+  new MockAdapter(apiClient).onAny().reply(async ({ method, url, params, data, headers }) => {
+    const route = `${method.toUpperCase()} ${url}`;
+    const request = { route, params, headers, body: data && JSON.parse(data) };
+    requests.push(request);
+    const reply = route in replies ? replies[route] : new ErrorReply(404, 'not_found');
+    const result = typeof reply === 'function' ? await reply(request) : reply;
+    return result instanceof ErrorReply ? [result.status, result.body] : [200, result];
+  });
+
+  async function waitForSocket() {
+    await waitFor(() => expect(sockets.at(-1)?.isOpen).toBe(true));
+    return sockets.at(-1);
+  }
+
+  const server = {
+    sockets,
+    acceptsSockets: true,
+
+    createSocket(url, token) {
+      sockets.push(new FakeSocket({ url, token, isAccepted: server.acceptsSockets }));
+      return sockets.at(-1);
+    },
+
+    /**
+     * @param {string} route Method and path, such as `POST /rides/ride-1/cancel`.
+     * @param reply A body, an ErrorReply, or a function of `{body, params}` that returns either.
+     */
+    setReply(route, reply) {
+      replies[route] = reply;
+    },
+
+    setDefaultReply(route, reply) {
+      replies[route] ??= reply;
+    },
+
+    /** Stores `ride` without announcing it. */
+    setRide(ride) {
+      server.setReply(`GET /rides/${ride.id}`, ride);
+      server.setReply('GET /rides/current', isCurrentRide(ride) ? ride : null);
+    },
+
+    /** Stores `ride` and sends its ride.update event. */
+    updateRide(ride) {
+      const { id: rideId, status, version } = ride;
+      server.setRide(ride);
+      return server.emit({ type: 'ride.update', rideId, status, version });
+    },
+
+    /** Sends `events` in order, once the app's socket is open. */
+    async emit(...events) {
+      const socket = await waitForSocket();
+      await act(async () => events.forEach((event) => socket.receive(event)));
+    },
+
+    async closeSocket(code = 1006) {
+      const socket = await waitForSocket();
+      await act(async () => socket.close(code));
+    },
+
+    getRequests(route) {
+      return requests.filter((request) => request.route === route);
+    },
+
+    getSocketMessages(type) {
+      return sockets
+        .flatMap(({ sentMessages }) => sentMessages)
+        .filter((message) => message.type === type);
+    },
+  };
+  return server;
+}

@@ -1,0 +1,62 @@
+import { act, render } from '@testing-library/react-native';
+
+import { App } from '../../src/App';
+import { queryClient } from '../../src/services/queryClient';
+import { syncServerClock } from '../../src/services/serverClock';
+import { saveSessionToken } from '../../src/services/sessionToken';
+import { connectTracking } from '../../src/services/tracking';
+import { useBookingStore } from '../../src/stores/bookingStore';
+import { resetRideStore } from '../../src/stores/rideStore';
+import { useSessionStore } from '../../src/stores/sessionStore';
+import { hideToast } from '../../src/stores/toastStore';
+import { buildTime, buildUser } from './factories';
+import { installFakeDevice } from './fakeDevice';
+import { createFakeServer } from './fakeServer';
+
+export const SESSION_TOKEN = 'session-token';
+
+// Garbage-collection timers would keep Jest running, and retry delays would only slow tests down.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity, retryDelay: 0 },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
+function resetAppState() {
+  queryClient.clear();
+  resetRideStore();
+  hideToast();
+  useBookingStore.getState().resetBooking();
+  useSessionStore.setState(useSessionStore.getInitialState());
+  syncServerClock(buildTime());
+}
+
+/**
+ * Launches the whole app against a fake server. Await the first screen with a `findBy` query.
+ *
+ * @param {object} [options]
+ * @param {ReturnType<typeof createFakeServer>} [options.server]
+ * @param {object | null} [options.user] The signed-in user; null for a fresh install.
+ * @param {object} [options.ride] The ride that the server holds for her.
+ * @param {object} [options.device] Adapters that replace the default fakes.
+ */
+export async function renderApp({
+  server = createFakeServer(),
+  user = buildUser(),
+  ride,
+  device,
+} = {}) {
+  resetAppState();
+  const fakeDevice = installFakeDevice(server, device);
+  if (user) {
+    server.setDefaultReply('GET /me', user);
+    await saveSessionToken(SESSION_TOKEN);
+  }
+  if (ride) {
+    server.setRide(ride);
+  }
+  connectTracking();
+  render(<App />);
+  await act(async () => {});
+  return { server, device: fakeDevice };
+}
