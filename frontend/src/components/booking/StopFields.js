@@ -1,0 +1,112 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { colors, sizes, spacing } from '../../theme';
+import { Divider } from '../Divider';
+import { fieldStyles, inputAppearanceProps } from '../fieldStyles';
+import { Icon } from '../Icon';
+import { StopMarker } from '../StopMarker';
+import { Touchable } from '../Touchable';
+
+const FIELDS = ['pickup', 'drop'];
+// The server refuses a longer query.
+const MAX_QUERY_LENGTH = 100;
+
+/** The pickup and destination inputs. `activeField` has the keyboard focus; null means neither. */
+export function StopFields({ values, activeField, onActivate, onChangeText }) {
+  return (
+    <View style={styles.container}>
+      <View style={styles.markers}>
+        <StopMarker type="pickup" />
+        <Divider isVertical style={styles.connector} />
+        <StopMarker type="drop" />
+      </View>
+      <View style={styles.fields}>
+        {FIELDS.map((field) => (
+          <StopField
+            key={field}
+            field={field}
+            value={values[field]}
+            isActive={field === activeField}
+            onFocus={() => onActivate(field)}
+            onChangeText={(text) => onChangeText(field, text)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function StopField({ field, value, isActive, onFocus, onChangeText }) {
+  const { t } = useTranslation();
+  const inputRef = useRef(null);
+
+  useEffect(() => {
+    if (isActive) {
+      inputRef.current.focus();
+    } else {
+      inputRef.current.blur();
+    }
+  }, [isActive]);
+
+  return (
+    <View>
+      <TextInput
+        ref={inputRef}
+        aria-label={t(`booking.search.label.${field}`)}
+        placeholder={t(`booking.search.placeholder.${field}`)}
+        value={value}
+        onChangeText={onChangeText}
+        onFocus={onFocus}
+        maxLength={MAX_QUERY_LENGTH}
+        autoCorrect={false}
+        enterKeyHint="search"
+        selectTextOnFocus
+        style={[
+          fieldStyles.frame,
+          fieldStyles.text,
+          styles.input,
+          isActive ? [fieldStyles.active, styles.activeInput] : styles.inactiveInput,
+        ]}
+        {...inputAppearanceProps}
+      />
+      {isActive && value !== '' && (
+        <Touchable
+          aria-label={t(`booking.search.clear.${field}`)}
+          onPress={() => onChangeText('')}
+          style={styles.clearButton}
+        >
+          <Icon name="close-circle" color="textMuted" />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexDirection: 'row', gap: spacing.md },
+  markers: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: (sizes.fieldCompact - sizes.stopMarker) / 2,
+  },
+  connector: { flex: 1, alignSelf: 'center', width: sizes.borderSelected },
+  fields: { flex: 1, gap: spacing.sm },
+  input: { minHeight: sizes.fieldCompact, paddingLeft: spacing.lg },
+  activeInput: { paddingRight: sizes.fieldCompact },
+  inactiveInput: {
+    paddingRight: spacing.lg,
+    borderColor: colors.surfaceMuted,
+    backgroundColor: colors.surfaceMuted,
+  },
+  clearButton: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: sizes.fieldCompact,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,60 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useHaptics } from './useHaptics';
+import { useQuote } from './useQuote';
+import { bookRide } from '../services/rides';
+import { useBookingStore } from '../stores/bookingStore';
+import { applyRide, refreshRide } from '../stores/rideStore';
+
+const OUTDATED_QUOTE_CODES = ['quote_expired', 'quote_spent'];
+
+/**
+ * Quotes the booking draft and books the selected option. A retry sends the same quoteId, for
+ * which the server returns the same ride.
+ */
+export function useRideBooking() {
+  const { pickup, drop, rideType, setRideType } = useBookingStore();
+  const haptics = useHaptics();
+  const quoteQuery = useQuote(pickup, drop);
+  // A quote that is being replaced is hidden, so that its fare cannot change during a tap.
+  const quote = quoteQuery.isSuccess && !quoteQuery.isFetching ? quoteQuery.data : null;
+
+  const booking = useMutation({
+    mutationFn: bookRide,
+    onSuccess: applyRide,
+    onError: (error) => {
+      if (OUTDATED_QUOTE_CODES.includes(error.code)) {
+        quoteQuery.refetch();
+      }
+      if (error.code === 'active_ride_exists') {
+        // If this fails too, the booking error stays on screen and Book repeats both requests.
+        refreshRide().catch(() => {});
+      }
+    },
+  });
+  const isQuoteRefreshed = OUTDATED_QUOTE_CODES.includes(booking.error?.code);
+
+  function selectRideType(selectedRideType) {
+    haptics.playSelection();
+    setRideType(selectedRideType);
+  }
+
+  function submitBooking({ womanTravellerConfirmed }) {
+    booking.mutate({ quoteId: quote.id, rideType, paymentMethod: 'cash', womanTravellerConfirmed });
+  }
+
+  return {
+    pickup,
+    drop,
+    rideType,
+    selectRideType,
+    quote,
+    selectedOption: quote?.options.find((option) => option.rideType === rideType),
+    quoteError: quoteQuery.isFetching ? null : quoteQuery.error,
+    retryQuote: () => quoteQuery.refetch(),
+    isQuoteRefreshed,
+    submitBooking,
+    isBooking: booking.isPending,
+    bookingError: isQuoteRefreshed ? null : booking.error,
+  };
+}

@@ -1,0 +1,120 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, ListRow, Logo, MapScreen, Notice, SkeletonRows, Text } from '../../components';
+import { WhereToButton } from '../../components/booking/WhereToButton';
+import { RideMap } from '../../components/map/RideMap';
+import { useConfig } from '../../hooks/useConfig';
+import { useCurrentPlace } from '../../hooks/useCurrentPlace';
+import { usePickupEta } from '../../hooks/usePickupEta';
+import { useServerNow } from '../../hooks/useServerNow';
+import { useSession } from '../../hooks/useSession';
+import { useBookingStore } from '../../stores/bookingStore';
+import { colors, radii, shadows, sizes, spacing } from '../../theme';
+import { getDayPeriod } from '../../utils/dayPeriod';
+import { formatDuration, getFirstName } from '../../utils/format';
+
+const GREETING_REFRESH_INTERVAL_MS = 60_000;
+
+export function HomeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  const config = useConfig();
+  const now = useServerNow(GREETING_REFRESH_INTERVAL_MS);
+  const { position, place, isLoading, refreshPosition } = useCurrentPlace();
+  const pickupEtaS = usePickupEta(position);
+  const resetBooking = useBookingStore((state) => state.resetBooking);
+  const mapRef = useRef(null);
+
+  const mapCenter = position ?? config?.cityCenter;
+  const pickupMarker = position && {
+    ...position,
+    label: t('booking.home.pickupHere'),
+    badge: pickupEtaS === null ? undefined : formatDuration(pickupEtaS),
+  };
+
+  function startBooking(screenName, field) {
+    resetBooking();
+    navigation.navigate(screenName, { field });
+  }
+
+  function recenterMap() {
+    refreshPosition();
+    mapRef.current.recenter();
+  }
+
+  return (
+    <MapScreen
+      hasTabBar
+      onRecenter={position && recenterMap}
+      header={
+        <View style={styles.logo}>
+          <Logo />
+        </View>
+      }
+      renderMap={(bottomInset) => (
+        <RideMap
+          ref={mapRef}
+          fitTo={mapCenter ? [mapCenter] : []}
+          pickup={pickupMarker}
+          bottomInset={bottomInset}
+        />
+      )}
+    >
+      <Text variant="title" numberOfLines={2}>
+        {t(`booking.home.greeting.${getDayPeriod(now)}`, { name: getFirstName(user.name) })}
+      </Text>
+      <WhereToButton
+        onPress={() => startBooking('PlaceSearch', place || isLoading ? 'drop' : 'pickup')}
+      />
+      <PickupRow
+        place={place}
+        isLoading={isLoading}
+        onAdjust={() => startBooking('PinPicker', 'pickup')}
+        onEnter={() => startBooking('PlaceSearch', 'pickup')}
+      />
+      <Card isMuted style={styles.promise}>
+        <Notice tone="accent" icon="check-decagram" message={t('booking.home.promise')} />
+      </Card>
+    </MapScreen>
+  );
+}
+
+function PickupRow({ place, isLoading, onAdjust, onEnter }) {
+  const { t } = useTranslation();
+
+  if (isLoading) {
+    return <SkeletonRows rowCount={1} />;
+  }
+  if (!place) {
+    return (
+      <ListRow
+        icon="edit-2"
+        title={t('booking.home.enterPickup')}
+        subtitle={t('booking.home.locationUnavailable')}
+        onPress={onEnter}
+      />
+    );
+  }
+  return (
+    <ListRow
+      icon="map-pin"
+      title={place.label}
+      subtitle={t('booking.home.adjustPickupHint')}
+      onPress={onAdjust}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  logo: {
+    height: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+    ...shadows.floating,
+  },
+  promise: { padding: spacing.md },
+});

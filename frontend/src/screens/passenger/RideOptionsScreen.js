@@ -1,0 +1,143 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Button,
+  Checkbox,
+  ErrorState,
+  IconButton,
+  MapScreen,
+  Notice,
+  Pill,
+  SkeletonRows,
+  Text,
+} from '../../components';
+import { FareTerms } from '../../components/booking/FareTerms';
+import { RideOptionList } from '../../components/booking/RideOptionList';
+import { RideMap } from '../../components/map/RideMap';
+import { useRideBooking } from '../../hooks/useRideBooking';
+import { colors, shadows, sizes, spacing } from '../../theme';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { formatRouteSummary, formatRupees } from '../../utils/format';
+import { decodePolyline } from '../../utils/geo';
+
+export function RideOptionsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const booking = useRideBooking();
+  const { pickup, drop, quote } = booking;
+  const route = useMemo(() => (quote ? decodePolyline(quote.polyline) : []), [quote]);
+
+  return (
+    <MapScreen
+      header={
+        <>
+          <IconButton
+            isFloating
+            icon="arrow-left"
+            label={t('common.back')}
+            onPress={navigation.goBack}
+          />
+          <Pill
+            icon="map-pin"
+            label={t('booking.options.adjustPickup')}
+            onPress={() => navigation.navigate('PinPicker', { field: 'pickup' })}
+            style={styles.adjustPickup}
+          />
+        </>
+      }
+      renderMap={(bottomInset) => (
+        <RideMap
+          fitTo={[pickup, drop, ...route].filter(Boolean)}
+          pickup={pickup}
+          drop={drop}
+          route={route}
+          bottomInset={bottomInset}
+        />
+      )}
+      footer={<BookingFooter booking={booking} />}
+    >
+      <View style={styles.titleRow}>
+        <Text variant="title">{t('booking.options.title')}</Text>
+        {quote && (
+          <Text variant="bodySmallStrong" color="textSecondary">
+            {formatRouteSummary(quote.distanceM, quote.durationS)}
+          </Text>
+        )}
+      </View>
+      <QuoteOptions booking={booking} />
+    </MapScreen>
+  );
+}
+
+function QuoteOptions({ booking }) {
+  const { t } = useTranslation();
+  const { quote, quoteError } = booking;
+
+  if (quoteError) {
+    return (
+      <ErrorState
+        isCompact
+        title={t('booking.options.fareUnavailable')}
+        message={getErrorMessage(quoteError)}
+        onRetry={quoteError.isTransient ? booking.retryQuote : undefined}
+      />
+    );
+  }
+  if (!quote) {
+    return <SkeletonRows rowHeight={sizes.rideOption} />;
+  }
+  return (
+    <RideOptionList
+      options={quote.options}
+      selectedRideType={booking.rideType}
+      onSelect={booking.selectRideType}
+      disabled={booking.isBooking}
+    />
+  );
+}
+
+// The fare limit and any carried fee are pinned with Book, so they cannot scroll out of view.
+function BookingFooter({ booking }) {
+  const { t } = useTranslation();
+  const [womanTravellerConfirmed, setWomanTravellerConfirmed] = useState(false);
+  const { quote, selectedOption, bookingError } = booking;
+
+  return (
+    <>
+      {selectedOption && (
+        <FareTerms maximumFare={selectedOption.maximumFare} carriedFee={quote.carriedFee} />
+      )}
+      {selectedOption && booking.isQuoteRefreshed && (
+        <Notice icon="refresh-cw" message={t('booking.options.quoteRefreshed')} />
+      )}
+      {bookingError && <Notice tone="danger" message={getErrorMessage(bookingError)} />}
+      <Checkbox
+        label={t('booking.options.womanTraveller')}
+        value={womanTravellerConfirmed}
+        onValueChange={setWomanTravellerConfirmed}
+        disabled={booking.isBooking}
+      />
+      <Button
+        label={t('booking.options.book', { rideType: t(`common.rideType.${booking.rideType}`) })}
+        trailingLabel={
+          selectedOption && formatRupees(selectedOption.estimatedFare + quote.carriedFee)
+        }
+        disabled={!selectedOption || !womanTravellerConfirmed}
+        isLoading={booking.isBooking}
+        onPress={() => booking.submitBooking({ womanTravellerConfirmed })}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  adjustPickup: { backgroundColor: colors.surface, ...shadows.floating },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+});

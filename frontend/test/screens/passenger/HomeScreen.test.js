@@ -1,0 +1,52 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeLocation } from '../../../dev/fakes/location';
+import { pressButton } from '../../support/booking';
+import { createFakeServer, failConnection } from '../../support/fakeServer';
+import { renderApp } from '../../support/renderApp';
+
+it('greets the passenger by her first name', async () => {
+  await renderApp();
+
+  expect(await screen.findByRole('heading', { name: /^Good \w+, Ananya$/ })).toBeOnTheScreen();
+});
+
+it('names the current location as the pickup', async () => {
+  await renderApp();
+
+  expect(await screen.findByRole('button', { name: /12th Main Road/ })).toBeOnTheScreen();
+});
+
+it('uses the current location once she grants the permission', async () => {
+  await renderApp({ device: { location: createFakeLocation({ permission: 'undetermined' }) } });
+
+  expect(await screen.findByRole('button', { name: /12th Main Road/ })).toBeOnTheScreen();
+});
+
+it('keeps the current location as the pickup when its name cannot be loaded', async () => {
+  const server = createFakeServer();
+  server.setReply('GET /places/nearest', failConnection);
+
+  await renderApp({ server });
+
+  expect(await screen.findByRole('button', { name: /Pinned location/ })).toBeOnTheScreen();
+});
+
+it('leaves the pickup for her to type when the permission is denied', async () => {
+  await renderApp({ device: { location: createFakeLocation({ permission: 'denied' }) } });
+
+  await pressButton(/Type your pickup/);
+
+  expect(await screen.findByLabelText('Pickup')).toHaveDisplayValue('');
+});
+
+it('asks her to type the pickup when the phone finds no position', async () => {
+  const location = {
+    ...createFakeLocation({}),
+    getCurrentPosition: () => Promise.reject(new Error('Location services are disabled')),
+  };
+
+  await renderApp({ device: { location } });
+
+  expect(await screen.findByRole('button', { name: /Type your pickup/ })).toBeOnTheScreen();
+});

@@ -1,0 +1,72 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  createBookingServer,
+  openPlaceSearch,
+  openRideOptions,
+  pressButton,
+} from '../../support/booking';
+import { failConnection } from '../../support/fakeServer';
+import { renderApp } from '../../support/renderApp';
+
+const DRAGGED_POINT = { lat: 12.961, lng: 77.6387 };
+const NEAREST_PLACE = { ...DRAGGED_POINT, label: 'Near Domlur Club', area: 'Domlur' };
+
+let server;
+
+beforeEach(async () => {
+  server = createBookingServer();
+  await renderApp({ server });
+});
+
+async function dragPin() {
+  await screen.findByText('Drag to adjust');
+  fireEvent(screen.getByTestId('map'), 'centerChange', DRAGGED_POINT);
+}
+
+async function waitForQuoteRequest() {
+  await screen.findByRole('radio', { name: /^Mini/ });
+  return server.getRequests('POST /quotes').at(-1).body;
+}
+
+it('shows the address of the dragged pin', async () => {
+  await pressButton(/12th Main Road/);
+  server.setReply('GET /places/nearest', NEAREST_PLACE);
+
+  await dragPin();
+
+  expect(await screen.findByText('Near Domlur Club')).toBeOnTheScreen();
+});
+
+it('asks for the destination after the pickup is confirmed', async () => {
+  await pressButton(/12th Main Road/);
+
+  await pressButton('Confirm pickup');
+
+  expect(await screen.findByLabelText('Destination')).toHaveDisplayValue('');
+});
+
+it('quotes again from the adjusted pickup', async () => {
+  await openRideOptions();
+  await pressButton('Adjust pickup');
+  server.setReply('GET /places/nearest', NEAREST_PLACE);
+  await dragPin();
+
+  await pressButton('Confirm pickup');
+
+  expect((await waitForQuoteRequest()).pickup).toEqual(NEAREST_PLACE);
+});
+
+it('quotes the dragged point when its address cannot be loaded', async () => {
+  await openPlaceSearch();
+  server.setReply('GET /places/nearest', failConnection);
+  await pressButton('Choose on map');
+  await dragPin();
+
+  await pressButton('Confirm destination');
+
+  expect((await waitForQuoteRequest()).drop).toEqual({
+    ...DRAGGED_POINT,
+    label: 'Pinned location',
+  });
+});

@@ -1,0 +1,173 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  buildQuote,
+  buildQuoteOption,
+  createBookingServer,
+  openRideOptions,
+  pressButton,
+} from '../../support/booking';
+import { buildRide } from '../../support/factories';
+import { ErrorReply, failConnection, timeOut } from '../../support/fakeServer';
+import { renderApp } from '../../support/renderApp';
+
+let server;
+
+beforeEach(async () => {
+  server = createBookingServer();
+  server.setReply('POST /rides', buildRide());
+  await renderApp({ server });
+});
+
+function confirmWomanTraveller() {
+  fireEvent.press(screen.getByRole('checkbox', { name: 'A woman traveller will ride' }));
+}
+
+async function prepareBooking() {
+  await openRideOptions();
+  await screen.findByRole('radio', { name: /^Mini/ });
+  confirmWomanTraveller();
+}
+
+function getBookedQuoteIds() {
+  return server.getRequests('POST /rides').map(({ body }) => body.quoteId);
+}
+
+describe('the quote', () => {
+  it.each([
+    'Auto, ₹95, 3 seats, 4 min away',
+    'Mini, ₹125, 4 seats, 4 min away',
+    'Sedan, ₹180, 4 seats, None nearby right now',
+  ])('lists the option "%s"', async (name) => {
+    await openRideOptions();
+
+    expect(await screen.findByRole('radio', { name })).toBeOnTheScreen();
+  });
+
+  it('shows the distance and duration', async () => {
+    await openRideOptions();
+
+    expect(await screen.findByText('5.0 km · 15 min')).toBeOnTheScreen();
+  });
+
+  it('shows the maximum fare of the selected option', async () => {
+    await openRideOptions();
+
+    fireEvent.press(await screen.findByRole('radio', { name: /^Auto/ }));
+
+    expect(screen.getByText('Never more than ₹114')).toBeOnTheScreen();
+  });
+
+  it('adds a carried fee to the total and to the maximum fare', async () => {
+    server.setReply('POST /quotes', buildQuote({ carriedFee: 30 }));
+
+    await openRideOptions();
+
+    expect(await screen.findByText('+ ₹30')).toBeOnTheScreen();
+    expect(screen.getByText('Never more than ₹180, fee included')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Book Mini, ₹155' })).toBeOnTheScreen();
+  });
+
+  it('disables Book while the fare is unavailable', async () => {
+    server.setReply('POST /quotes', failConnection);
+    await openRideOptions();
+    await screen.findByText('Fare unavailable');
+
+    confirmWomanTraveller();
+
+    expect(screen.getByRole('button', { name: 'Book Mini' })).toBeDisabled();
+  });
+
+  it('loads the fare on retry', async () => {
+    server.setReply('POST /quotes', timeOut);
+    await openRideOptions();
+    await screen.findByText('Fare unavailable');
+    server.setReply('POST /quotes', buildQuote());
+
+    await pressButton('Try again');
+
+    expect(await screen.findByRole('radio', { name: /^Mini, ₹125/ })).toBeOnTheScreen();
+  });
+
+  it('explains a trip that is too short, without a retry', async () => {
+    server.setReply('POST /quotes', new ErrorReply(422, 'trip_too_short'));
+
+    await openRideOptions();
+
+    expect(await screen.findByText(/too close together/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Try again' })).not.toBeOnTheScreen();
+  });
+});
+
+describe('booking', () => {
+  it('disables Book until the traveller box is checked', async () => {
+    await openRideOptions();
+
+    expect(await screen.findByRole('button', { name: 'Book Mini, ₹125' })).toBeDisabled();
+  });
+
+  it('books the selected option for cash', async () => {
+    await prepareBooking();
+    fireEvent.press(screen.getByRole('radio', { name: /^Auto/ }));
+
+    await pressButton('Book Auto, ₹95');
+
+    await screen.findByText('Finding your driver');
+    expect(server.getRequests('POST /rides').map(({ body }) => body)).toEqual([
+      {
+        quoteId: 'quote-1',
+        rideType: 'auto',
+        paymentMethod: 'cash',
+        womanTravellerConfirmed: true,
+      },
+    ]);
+  });
+
+  it('ignores a second tap while the booking is pending', async () => {
+    server.setReply('POST /rides', () => new Promise(() => {}));
+    await prepareBooking();
+    await pressButton(/^Book Mini/);
+
+    fireEvent.press(await screen.findByRole('button', { name: /^Book Mini/, busy: true }));
+
+    await screen.findByRole('button', { name: /^Book Mini/, busy: true });
+    expect(getBookedQuoteIds()).toEqual(['quote-1']);
+  });
+
+  it('retries a lost booking with the same quote', async () => {
+    server.setReply('POST /rides', timeOut);
+    await prepareBooking();
+    server.setReply('POST /quotes', buildQuote({ id: 'quote-2' }));
+    await pressButton(/^Book Mini/);
+    await screen.findByText(/That took too long/);
+    server.setReply('POST /rides', buildRide());
+
+    await pressButton(/^Book Mini/);
+
+    await screen.findByText('Finding your driver');
+    expect(getBookedQuoteIds()).toEqual(['quote-1', 'quote-1']);
+  });
+
+  it('shows the ride that the server already holds', async () => {
+    await prepareBooking();
+    server.setReply('POST /rides', new ErrorReply(409, 'active_ride_exists'));
+    server.setRide(buildRide());
+
+    await pressButton(/^Book Mini/);
+
+    expect(await screen.findByText('Finding your driver')).toBeOnTheScreen();
+  });
+
+  it('shows the new fare instead of booking it when the quote has expired', async () => {
+    await prepareBooking();
+    server.setReply('POST /rides', new ErrorReply(409, 'quote_expired'));
+    const options = [buildQuoteOption({ estimatedFare: 140 })];
+    server.setReply('POST /quotes', buildQuote({ id: 'quote-2', options }));
+
+    await pressButton('Book Mini, ₹125');
+
+    expect(await screen.findByRole('button', { name: 'Book Mini, ₹140' })).toBeEnabled();
+    expect(screen.getByText(/That fare expired/)).toBeOnTheScreen();
+    expect(getBookedQuoteIds()).toEqual(['quote-1']);
+  });
+});

@@ -1,0 +1,69 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildPolyline, buildTime, DROP, PICKUP } from './factories';
+import { createFakeServer } from './fakeServer';
+
+export function buildQuoteOption(overrides) {
+  return {
+    rideType: 'mini',
+    seats: 4,
+    estimatedFare: 125,
+    maximumFare: 150,
+    pickupEtaS: 240,
+    ...overrides,
+  };
+}
+
+export function buildQuote(overrides) {
+  return {
+    id: 'quote-1',
+    pickup: PICKUP,
+    drop: DROP,
+    distanceM: 5000,
+    durationS: 900,
+    polyline: buildPolyline(PICKUP, DROP),
+    expiresAt: buildTime(300),
+    carriedFee: 0,
+    options: [
+      buildQuoteOption({ rideType: 'auto', seats: 3, estimatedFare: 95, maximumFare: 114 }),
+      buildQuoteOption(),
+      buildQuoteOption({
+        rideType: 'sedan',
+        estimatedFare: 180,
+        maximumFare: 216,
+        pickupEtaS: null,
+      }),
+    ],
+    ...overrides,
+  };
+}
+
+/** A fake server that finds DROP for any search and quotes any trip. */
+export function createBookingServer() {
+  const server = createFakeServer();
+  server.setReply('GET /places', [{ ...DROP, distanceM: 5200 }]);
+  server.setReply('POST /quotes', buildQuote());
+  return server;
+}
+
+export async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+/** Goes from Home to the place search, once the current location is known. */
+export async function openPlaceSearch() {
+  await screen.findByText(PICKUP.label);
+  await pressButton('Where to?');
+}
+
+export async function typeDestination(text) {
+  fireEvent.changeText(await screen.findByLabelText('Destination'), text);
+}
+
+/** Goes from Home to the ride options for the trip from the current location to DROP. */
+export async function openRideOptions() {
+  await openPlaceSearch();
+  await typeDestination('forum');
+  await pressButton(/Forum Mall/);
+  await screen.findByText('Choose a ride');
+}
