@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 const SCREEN_GROUPS = ['auth', 'passenger', 'driver', 'operations'];
@@ -47,15 +47,15 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
-          'newlines-between': 'always',
+          groups: ['builtin', 'external', 'parent', 'sibling', 'index'],
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],
     },
   },
+  { files: ['*.config.mjs'], rules: { 'import/no-default-export': 'off' } },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
-  { files: ['*.config.js', 'e2e/**', 'scripts/**'], languageOptions: { globals: globals.node } },
+  { files: ['*.config.{js,mjs}', 'e2e/**', 'scripts/**'], languageOptions: { globals: globals.node } },
   {
     // Playwright names a fixture's callback `use`, which the rule takes for React's hook.
     files: ['e2e/**'],

@@ -1,4 +1,4 @@
-import i18next from 'i18next';
+import { use as registerPlugin } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import auth from './en/auth.json';
@@ -11,7 +11,7 @@ import profile from './en/profile.json';
 import ride from './en/ride.json';
 
 export function initializeLocales() {
-  i18next.use(initReactI18next).init({
+  registerPlugin(initReactI18next).init({
     lng: 'en',
     fallbackLng: 'en',
     resources: {

@@ -138,3 +138,52 @@ export function buildAssignedRide(overrides) {
     ...overrides,
   });
 }
+
+/** A trip under way, with the vehicle still at the pickup. */
+export function buildStartedRide(overrides) {
+  return buildAssignedRide({
+    version: 4,
+    status: 'in_trip',
+    driverPosition: { lat: PICKUP.lat, lng: PICKUP.lng, heading: 200, at: buildTime() },
+    freeCancellationUntil: null,
+    ...overrides,
+  });
+}
+
+export function buildPayment(overrides) {
+  return { id: 'payment-1', status: 'pending', method: 'cash', amount: 125, paidAt: null, ...overrides };
+}
+
+/** A completed ride whose cash has not been confirmed. */
+export function buildCompletedRide(overrides) {
+  return buildStartedRide({
+    version: 5,
+    status: 'completed',
+    statusTimes: { requested: buildTime(-1200), in_trip: buildTime(-900), completed: buildTime() },
+    driverPosition: null,
+    approachPolyline: null,
+    finalFare: 125,
+    totalAmount: 125,
+    fareLines: [
+      { kind: 'base', amount: 50, rate: null },
+      { kind: 'distance', amount: 60, rate: 12 },
+      { kind: 'time', amount: 15, rate: 1 },
+    ],
+    drivenDistanceM: 5000,
+    drivenDurationS: 900,
+    payment: buildPayment(),
+    ...overrides,
+  });
+}
+
+/** A ride that its passenger cancelled during the search. */
+export function buildCancelledRide(overrides) {
+  return buildRide({
+    version: 9,
+    status: 'cancelled',
+    statusTimes: { requested: buildTime(-30), cancelled: buildTime() },
+    cancelledBy: 'passenger',
+    cancelReason: 'other',
+    ...overrides,
+  });
+}

@@ -1,5 +1,5 @@
-import { FakeMap } from '../../dev/fakes/FakeMap';
 import { createFakeLocation } from '../../dev/fakes/location';
+import { PhoneMap } from '../../src/device/PhoneMap';
 import { setDevice } from '../../src/services/device';
 
 function createMemoryStorage() {
@@ -15,7 +15,7 @@ function createMemoryStorage() {
 export function installFakeDevice(server, overrides) {
   const device = {
     apiUrl: 'https://api.test',
-    MapView: FakeMap,
+    MapView: PhoneMap,
     location: createFakeLocation({}),
     secureStorage: createMemoryStorage(),
     createSocket: server.createSocket,

@@ -4,7 +4,7 @@ import { App } from '../../src/App';
 import { queryClient } from '../../src/services/queryClient';
 import { syncServerClock } from '../../src/services/serverClock';
 import { saveSessionToken } from '../../src/services/sessionToken';
-import { connectTracking } from '../../src/services/tracking';
+import { connectTracking, stopTracking } from '../../src/services/tracking';
 import { useBookingStore } from '../../src/stores/bookingStore';
 import { resetRideStore } from '../../src/stores/rideStore';
 import { useSessionStore } from '../../src/stores/sessionStore';
@@ -21,6 +21,12 @@ queryClient.setDefaultOptions({
   queries: { ...queries, gcTime: Infinity, retryDelay: 0 },
   mutations: { ...mutations, gcTime: Infinity },
 });
+
+// stopTracking() requires a device, also after a test that did not launch the app.
+beforeAll(() => {
+  installFakeDevice({});
+});
+afterEach(stopTracking);
 
 function resetAppState() {
   queryClient.clear();
@@ -46,8 +52,8 @@ export async function renderApp({
   ride,
   device,
 } = {}) {
-  resetAppState();
   const fakeDevice = installFakeDevice(server, device);
+  resetAppState();
   if (user) {
     server.setDefaultReply('GET /me', user);
     await saveSessionToken(SESSION_TOKEN);
