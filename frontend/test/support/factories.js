@@ -151,7 +151,14 @@ export function buildStartedRide(overrides) {
 }
 
 export function buildPayment(overrides) {
-  return { id: 'payment-1', status: 'pending', method: 'cash', amount: 125, paidAt: null, ...overrides };
+  return {
+    id: 'payment-1',
+    status: 'pending',
+    method: 'cash',
+    amount: 125,
+    paidAt: null,
+    ...overrides,
+  };
 }
 
 /** A completed ride whose cash has not been confirmed. */

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Notice, Text } from '../../components';
+import { DriverCard } from '../../components/ride/DriverCard';
+import { RideCode } from '../../components/ride/RideCode';
+import { useAuthorizedImage } from '../../hooks/useAuthorizedImage';
+import { useDriverPosition } from '../../hooks/useDriverPosition';
+import { useRouteProgress } from '../../hooks/useRouteProgress';
+import { spacing } from '../../theme';
+import { formatDuration, getFirstName } from '../../utils/format';
+import { FreeCancellation } from './ride/FreeCancellation';
+import { StalePositionNotice } from './ride/StalePositionNotice';
+import { TrackingLayout } from './ride/TrackingLayout';
+
+export function DriverAssignedScreen({ ride }) {
+  const { t } = useTranslation();
+  const photo = useAuthorizedImage(ride.driver.photoUrl);
+
+  const footer =
+    ride.status === 'arrived' ? (
+      <Notice tone="accent" icon="shield-check" message={t('ride.assigned.checkPlate')} />
+    ) : (
+      <FreeCancellation ride={ride} />
+    );
+
+  return (
+    <TrackingLayout ride={ride} footer={footer}>
+      <View style={styles.heading}>
+        <ArrivalTitle ride={ride} />
+        <Text color="textSecondary" numberOfLines={2}>
+          {t('ride.assigned.meetAt', { pickup: ride.pickup.label })}
+        </Text>
+      </View>
+      <DriverCard driver={ride.driver} photo={photo} rideType={ride.rideType} />
+      <RideCode code={ride.code} />
+      <StalePositionNotice />
+    </TrackingLayout>
+  );
+}
+
+function ArrivalTitle({ ride }) {
+  const { t } = useTranslation();
+  const { remainingDurationS } = useRouteProgress(ride, useDriverPosition());
+  const name = getFirstName(ride.driver.name);
+
+  return (
+    <Text variant="title" aria-live="polite">
+      {ride.status === 'arrived'
+        ? t('ride.assigned.arrived', { name })
+        : t('ride.assigned.away', { name, duration: formatDuration(remainingDurationS) })}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xxs },
+});

@@ -1,0 +1,125 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Avatar,
+  Button,
+  Icon,
+  ListRow,
+  Notice,
+  Screen,
+  Text,
+  TextField,
+  VehicleImage,
+} from '../../components';
+import { FareBreakdown } from '../../components/ride/FareBreakdown';
+import { PaymentStatusBadge } from '../../components/ride/PaymentStatusBadge';
+import { StarInput } from '../../components/ride/StarInput';
+import { TripSummaryBadge } from '../../components/ride/TripSummaryBadge';
+import { useAuthorizedImage } from '../../hooks/useAuthorizedImage';
+import { useRatingForm } from '../../hooks/useRatingForm';
+import { sizes, spacing } from '../../theme';
+import { formatRupees } from '../../utils/format';
+
+// Equal to the maxLength of RatingRequest.comment in openapi.json.
+const MAX_COMMENT_LENGTH = 500;
+
+export function PayAndRateScreen({ ride }) {
+  const { t } = useTranslation();
+  const form = useRatingForm(ride);
+  const submitLabel =
+    ride.payment.status === 'paid'
+      ? t('ride.payment.done')
+      : t('ride.payment.payDriver', { amount: formatRupees(ride.totalAmount) });
+
+  return (
+    <Screen
+      title={t('ride.payment.title')}
+      headerRight={<TripSummaryBadge ride={ride} />}
+      footer={
+        <>
+          {form.errorMessage && <Notice tone="danger" message={form.errorMessage} />}
+          <Button label={submitLabel} isLoading={form.isSubmitting} onPress={form.submitForm} />
+          {form.errorMessage && (
+            <Button
+              isCompact
+              variant="text"
+              label={t('ride.rating.skip')}
+              onPress={form.skipRating}
+            />
+          )}
+        </>
+      }
+    >
+      <FinalFare ride={ride} />
+      <FareBreakdown ride={ride}>
+        <View style={styles.row}>
+          <Icon name="cash" />
+          <Text variant="label" style={styles.fill}>
+            {t(`common.paymentMethod.${ride.payment.method}`)}
+          </Text>
+          <PaymentStatusBadge payment={ride.payment} />
+        </View>
+      </FareBreakdown>
+      <RatingFields driver={ride.driver} form={form} />
+    </Screen>
+  );
+}
+
+function FinalFare({ ride }) {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <View style={styles.row}>
+        <View accessible style={styles.fill}>
+          <Text variant="label" color="textSecondary">
+            {t('ride.payment.finalFare')}
+          </Text>
+          <Text variant="amount">{formatRupees(ride.totalAmount)}</Text>
+        </View>
+        <VehicleImage rideType={ride.rideType} width={sizes.vehicleImageLarge} />
+      </View>
+      <Notice
+        tone="accent"
+        icon="shield-check"
+        message={t('ride.payment.withinLimit', {
+          limit: formatRupees(ride.maximumFare + ride.carriedFee),
+        })}
+      />
+    </View>
+  );
+}
+
+function RatingFields({ driver, form }) {
+  const { t } = useTranslation();
+  const photo = useAuthorizedImage(driver.photoUrl);
+  const prompt = t('ride.rating.prompt', { name: driver.name });
+
+  return (
+    <View style={styles.rating}>
+      <ListRow
+        leading={<Avatar isVerified name={driver.name} source={photo} />}
+        title={t('ride.rating.title')}
+        subtitle={prompt}
+      />
+      <StarInput label={prompt} value={form.stars} onValueChange={form.selectStars} />
+      <TextField
+        multiline
+        isLabelHidden
+        label={t('ride.rating.comment')}
+        placeholder={t('ride.rating.comment')}
+        maxLength={MAX_COMMENT_LENGTH}
+        value={form.comment}
+        onChangeText={form.setComment}
+        style={styles.comment}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
+  rating: { gap: spacing.xs },
+  comment: { marginTop: spacing.md },
+});

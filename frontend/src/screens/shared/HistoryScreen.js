@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState, PagedList, Pill, Screen, Text } from '../../components';
+import { HistoryItem } from '../../components/ride/HistoryItem';
+import { useRideHistory } from '../../hooks/useRideHistory';
+import { useServerNow } from '../../hooks/useServerNow';
+import { useSession } from '../../hooks/useSession';
+import { spacing } from '../../theme';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { getHistoryGroup } from '../../utils/historyGroups';
+
+const FILTERS = ['all', 'completed', 'cancelled'];
+const GROUP_REFRESH_MS = 60_000;
+
+export function HistoryScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState('all');
+  const query = useRideHistory(filter);
+  const now = useServerNow(GROUP_REFRESH_MS);
+  const areFiltersShown = filter !== 'all' || query.data?.pages[0].items.length > 0;
+
+  function renderRide({ item: ride, index, items: rides }) {
+    const getGroup = ({ statusTimes }) => getHistoryGroup(statusTimes.requested, now);
+    const { heading, timeLabel } = getGroup(ride);
+    const isFirstInGroup = index === 0 || heading !== getGroup(rides[index - 1]).heading;
+    return (
+      <View style={styles.item}>
+        {isFirstInGroup && (
+          <Text
+            role="heading"
+            variant="bodySmallStrong"
+            color="textSecondary"
+            style={styles.heading}
+          >
+            {heading}
+          </Text>
+        )}
+        <HistoryItem
+          ride={ride}
+          timeLabel={timeLabel}
+          onPress={() => navigation.navigate('RideDetail', { rideId: ride.id })}
+        />
+      </View>
+    );
+  }
+
+  const emptyState =
+    filter === 'all' ? (
+      <NoRides onAction={() => navigation.navigate('Home')} />
+    ) : (
+      <EmptyState
+        illustration="emptyHistory"
+        title={t(`history.noMatches.${filter}`)}
+        message={t('history.noMatches.message')}
+        actionLabel={t('history.noMatches.action')}
+        onAction={() => setFilter('all')}
+      />
+    );
+
+  return (
+    <Screen hasTabBar isScrollable={false} title={t('history.title')} contentStyle={styles.content}>
+      {areFiltersShown && <FilterPills selectedFilter={filter} onSelect={setFilter} />}
+      <PagedList
+        // A new key resets the scroll position for the new filter.
+        key={filter}
+        query={query}
+        errorMessage={query.error && getErrorMessage(query.error)}
+        emptyState={emptyState}
+        renderItem={renderRide}
+      />
+    </Screen>
+  );
+}
+
+function FilterPills({ selectedFilter, onSelect }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.filters}>
+      {FILTERS.map((filter) => (
+        <Pill
+          key={filter}
+          label={t(`history.filter.${filter}`)}
+          isSelected={filter === selectedFilter}
+          onPress={() => onSelect(filter)}
+        />
+      ))}
+    </View>
+  );
+}
+
+function NoRides({ onAction }) {
+  const { t } = useTranslation();
+  const { role } = useSession().user;
+  return (
+    <EmptyState
+      illustration="emptyHistory"
+      title={t('history.empty.title')}
+      message={t(`history.empty.${role}`)}
+      actionLabel={t(`history.empty.${role}Action`)}
+      onAction={onAction}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xs },
+  filters: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingBottom: spacing.xs },
+  item: { marginBottom: spacing.sm },
+  heading: { marginTop: spacing.md, marginBottom: spacing.sm },
+});

@@ -1,0 +1,141 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Avatar,
+  Card,
+  Divider,
+  ErrorState,
+  ListRow,
+  Screen,
+  Skeleton,
+  SkeletonRows,
+  Text,
+} from '../../components';
+import { RideMap } from '../../components/map/RideMap';
+import { FareBreakdown } from '../../components/ride/FareBreakdown';
+import { PaymentStatusBadge } from '../../components/ride/PaymentStatusBadge';
+import { RideTimeline } from '../../components/ride/RideTimeline';
+import { StarScore } from '../../components/ride/StarScore';
+import { useAuthorizedImage } from '../../hooks/useAuthorizedImage';
+import { useRide } from '../../hooks/useRide';
+import { useSession } from '../../hooks/useSession';
+import { radii, sizes, spacing } from '../../theme';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { formatDate, formatPlate } from '../../utils/format';
+import { decodePolyline } from '../../utils/geo';
+
+export function RideDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { data: ride, error, isFetching, refetch } = useRide(route.params.rideId);
+
+  return (
+    <Screen
+      title={ride ? formatDate(ride.statusTimes.requested) : t('history.detail.title')}
+      onBack={() => navigation.goBack()}
+    >
+      {ride && <RideRecord ride={ride} />}
+      {!ride && isFetching && (
+        <>
+          <Skeleton height={sizes.mapPreviewHeight} />
+          <SkeletonRows />
+        </>
+      )}
+      {!ride && !isFetching && error && (
+        <ErrorState message={getErrorMessage(error)} onRetry={() => refetch()} />
+      )}
+    </Screen>
+  );
+}
+
+function RideRecord({ ride }) {
+  const { role } = useSession().user;
+  return (
+    <>
+      {/* A driver's ended ride has no route, so that her history reveals no address. */}
+      {ride.routePolyline && <RoutePreview ride={ride} />}
+      <RideTimeline ride={ride} />
+      {ride.driver && (
+        <View style={styles.person}>
+          <Divider />
+          {role === 'driver' ? <PassengerRow ride={ride} /> : <DriverRow ride={ride} />}
+        </View>
+      )}
+      {ride.status === 'completed' && (
+        <FareBreakdown
+          ride={ride}
+          totalBadge={<PaymentStatusBadge isMethodShown payment={ride.payment} />}
+        />
+      )}
+      {ride.status === 'cancelled' && <CancellationCard ride={ride} role={role} />}
+    </>
+  );
+}
+
+function RoutePreview({ ride: { pickup, drop, routePolyline } }) {
+  const { t } = useTranslation();
+  const points = decodePolyline(routePolyline);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('history.detail.map', { pickup: pickup.label, drop: drop.label })}
+      style={styles.map}
+    >
+      <RideMap
+        isInteractive={false}
+        fitTo={points}
+        route={points}
+        pickup={{ lat: pickup.lat, lng: pickup.lng }}
+        drop={{ lat: drop.lat, lng: drop.lng }}
+      />
+    </View>
+  );
+}
+
+function DriverRow({ ride: { driver, rideType, rating } }) {
+  const { t } = useTranslation();
+  const photo = useAuthorizedImage(driver.photoUrl);
+  return (
+    <ListRow
+      leading={<Avatar isVerified name={driver.name} source={photo} />}
+      title={driver.name}
+      subtitle={`${t(`common.rideType.${rideType}`)} · ${formatPlate(driver.plate)}`}
+      trailing={rating && <StarScore score={rating.stars} caption={t('history.detail.youRated')} />}
+    />
+  );
+}
+
+function PassengerRow({ ride: { passenger } }) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      leading={<Avatar name={passenger.firstName} />}
+      title={passenger.firstName}
+      subtitle={t('history.detail.passenger')}
+    />
+  );
+}
+
+function CancellationCard({ ride: { cancelledBy, cancelReason }, role }) {
+  const { t } = useTranslation();
+  const party = cancelledBy === role ? 'self' : cancelledBy;
+  return (
+    <Card isMuted style={styles.cancellation}>
+      <Text variant="label">
+        {cancelReason === 'no_driver'
+          ? t('history.detail.noDriver')
+          : t(`history.detail.cancelledBy.${party}`)}
+      </Text>
+      <Text variant="bodySmall" color="textSecondary">
+        {t('history.detail.noCharge')}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: sizes.mapPreviewHeight, borderRadius: radii.control, overflow: 'hidden' },
+  person: { gap: spacing.sm, marginBottom: -spacing.sm },
+  cancellation: { gap: spacing.xxs },
+});

@@ -1,0 +1,110 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildCompletedRide, buildPayment } from '../../support/factories';
+import { failConnection } from '../../support/fakeServer';
+import { renderApp } from '../../support/renderApp';
+
+const RATING_ROUTE = 'PUT /rides/ride-1/rating';
+
+async function renderCompletedRide(overrides) {
+  const ride = buildCompletedRide(overrides);
+  const { server } = await renderApp({ ride });
+  server.setReply(RATING_ROUTE, ride);
+  await screen.findByText('You’ve arrived');
+  return server;
+}
+
+function getCommentField() {
+  return screen.getByLabelText('Add a comment (optional)');
+}
+
+function selectFourStars() {
+  fireEvent.press(screen.getByRole('radio', { name: '4 stars' }));
+}
+
+function pressPay() {
+  fireEvent.press(screen.getByRole('button', { name: 'Pay driver ₹125' }));
+}
+
+describe('PayAndRateScreen', () => {
+  it('itemises the fare with quantities and rates', async () => {
+    await renderCompletedRide({ drivenDistanceM: 7034, drivenDurationS: 1770 });
+
+    expect(screen.getByText('Distance, 7.03 km × ₹12')).toBeOnTheScreen();
+    expect(screen.getByText('Time, 29.5 min × ₹1')).toBeOnTheScreen();
+  });
+
+  it('shows a cap reduction as a negative line', async () => {
+    await renderCompletedRide({ fareLines: [{ kind: 'cap_reduction', amount: -18, rate: null }] });
+
+    expect(screen.getByText('Reduced to the fare limit')).toBeOnTheScreen();
+    expect(screen.getByText('−₹18')).toBeOnTheScreen();
+  });
+
+  it('sends the stars and the trimmed comment', async () => {
+    const server = await renderCompletedRide();
+    selectFourStars();
+    fireEvent.changeText(getCommentField(), ' Careful driver ');
+
+    pressPay();
+    await screen.findByRole('tab', { name: 'Home' });
+
+    expect(server.getRequests(RATING_ROUTE)[0].body).toEqual({
+      stars: 4,
+      comment: 'Careful driver',
+    });
+  });
+
+  it('returns to Home without a rating when she chooses no stars', async () => {
+    const server = await renderCompletedRide();
+
+    pressPay();
+    await screen.findByRole('tab', { name: 'Home' });
+
+    expect(server.getRequests(RATING_ROUTE)).toEqual([]);
+  });
+
+  it('asks for stars instead of discarding a comment', async () => {
+    await renderCompletedRide();
+    fireEvent.changeText(getCommentField(), 'Careful driver');
+
+    pressPay();
+
+    expect(screen.getByText('Choose a star rating to send your comment.')).toBeOnTheScreen();
+  });
+
+  it('keeps the comment when the rating fails to save', async () => {
+    const server = await renderCompletedRide();
+    server.setReply(RATING_ROUTE, failConnection);
+    selectFourStars();
+    fireEvent.changeText(getCommentField(), 'Careful driver');
+
+    pressPay();
+    await screen.findByText(/We can’t reach Vahini/);
+
+    expect(getCommentField()).toHaveDisplayValue('Careful driver');
+  });
+
+  it('lets her leave when the rating cannot be saved', async () => {
+    const server = await renderCompletedRide();
+    server.setReply(RATING_ROUTE, failConnection);
+    selectFourStars();
+    pressPay();
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Continue without rating' }));
+
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+
+  it('keeps her rating on screen when the driver confirms the cash', async () => {
+    const server = await renderCompletedRide();
+    selectFourStars();
+
+    await server.updateRide(
+      buildCompletedRide({ version: 6, payment: buildPayment({ status: 'paid' }) }),
+    );
+    await screen.findByRole('button', { name: 'Done' });
+
+    expect(screen.getByRole('radio', { name: '4 stars' })).toBeChecked();
+  });
+});

@@ -1,0 +1,37 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildCancelledRide, buildRide, buildTime } from '../../support/factories';
+import { failConnection } from '../../support/fakeServer';
+import { renderApp } from '../../support/renderApp';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('SearchingScreen', () => {
+  it('counts from the booking, not from the launch', async () => {
+    const statusTimes = { requested: buildTime(-42) };
+
+    await renderApp({ ride: buildRide({ statusTimes, searchExpiresAt: buildTime(78) }) });
+
+    expect(await screen.findByRole('timer')).toHaveTextContent('0:42');
+  });
+
+  it('returns to Home after Cancel request', async () => {
+    const { server } = await renderApp({ ride: buildRide() });
+    server.setReply('POST /rides/ride-1/cancel', buildCancelledRide());
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Cancel request' }));
+
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+
+  it('stays and says that the cancellation was not sent while offline', async () => {
+    const { server } = await renderApp({ ride: buildRide() });
+    server.setReply('POST /rides/ride-1/cancel', failConnection);
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Cancel request' }));
+
+    expect(await screen.findByText(/We couldn’t send your cancellation/)).toBeOnTheScreen();
+    expect(screen.getByText('Finding your driver')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,102 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  buildCancelledRide,
+  buildCompletedRide,
+  buildPage,
+  buildPayment,
+  buildUser,
+} from '../../support/factories';
+import { createFakeServer, failConnection } from '../../support/fakeServer';
+import { renderApp } from '../../support/renderApp';
+
+function buildPaidRide(dropLabel) {
+  return buildCompletedRide({
+    id: dropLabel,
+    drop: { lat: 12.97, lng: 77.59, label: dropLabel, area: 'Central' },
+    payment: buildPayment({ status: 'paid' }),
+  });
+}
+
+async function renderHistory(reply, user = buildUser()) {
+  const server = createFakeServer();
+  server.setReply('GET /rides', reply);
+  await renderApp({ server, user });
+  fireEvent.press(await screen.findByRole('tab', { name: 'Rides' }));
+  return server;
+}
+
+describe('HistoryScreen', () => {
+  it('leads from an empty history to Home', async () => {
+    await renderHistory(buildPage());
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Book a ride' }));
+
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+
+  it('does not ask a driver to book a ride', async () => {
+    await renderHistory(buildPage(), buildUser({ role: 'driver' }));
+
+    expect(await screen.findByRole('button', { name: 'Go to Home' })).toBeOnTheScreen();
+  });
+
+  it('lists a ride with its distance, total and payment status', async () => {
+    await renderHistory(buildPage([buildPaidRide('Cubbon Park')]));
+
+    const item = await screen.findByRole('button', { name: /Cubbon Park/ });
+
+    expect(item).toHaveTextContent(/5\.0 km₹125.*Paid/);
+  });
+
+  it('shows one heading for rides of the same day', async () => {
+    await renderHistory(buildPage([buildPaidRide('Cubbon Park'), buildPaidRide('Lalbagh')]));
+
+    expect(await screen.findAllByRole('heading', { name: /Today|Yesterday/ })).toHaveLength(1);
+  });
+
+  it('loads the next page at the end of the list', async () => {
+    const pages = {
+      first: buildPage([buildPaidRide('Cubbon Park')], 'second'),
+      second: buildPage([buildPaidRide('Lalbagh')]),
+    };
+    await renderHistory(({ params }) => pages[params.cursor ?? 'first']);
+
+    fireEvent(await screen.findByText('Cubbon Park'), 'endReached');
+
+    expect(await screen.findByText('Lalbagh')).toBeOnTheScreen();
+  });
+
+  it('reloads on pull to refresh', async () => {
+    const server = await renderHistory(buildPage([buildPaidRide('Cubbon Park')]));
+    const item = await screen.findByText('Cubbon Park');
+    server.setReply('GET /rides', buildPage([buildPaidRide('Lalbagh')]));
+
+    await act(() => fireEvent(item, 'refresh'));
+
+    expect(await screen.findByText('Lalbagh')).toBeOnTheScreen();
+  });
+
+  it('shows only the rides of the selected filter', async () => {
+    const pages = {
+      all: buildPage([buildPaidRide('Cubbon Park'), buildCancelledRide()]),
+      cancelled: buildPage([buildCancelledRide()]),
+    };
+    await renderHistory(({ params }) => pages[params.status ?? 'all']);
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Cancelled' }));
+    await screen.findByText('Forum Mall');
+
+    expect(screen.queryByText('Cubbon Park')).not.toBeOnTheScreen();
+  });
+
+  it('loads the rides on retry after a failure', async () => {
+    const server = await renderHistory(failConnection);
+    const retryButton = await screen.findByRole('button', { name: 'Try again' });
+    server.setReply('GET /rides', buildPage([buildPaidRide('Cubbon Park')]));
+
+    fireEvent.press(retryButton);
+
+    expect(await screen.findByText('Cubbon Park')).toBeOnTheScreen();
+  });
+});

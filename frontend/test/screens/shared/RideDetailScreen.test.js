@@ -1,0 +1,93 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  buildCancelledRide,
+  buildCompletedRide,
+  buildPage,
+  buildPayment,
+  buildUser,
+} from '../../support/factories';
+import { createFakeServer, failConnection } from '../../support/fakeServer';
+import { renderApp } from '../../support/renderApp';
+
+// Without an offset, these are times in the phone's time zone.
+const STATUS_TIMES = {
+  requested: '2026-01-11T20:41:00',
+  arrived: '2026-01-11T20:46:00',
+  in_trip: '2026-01-11T20:47:00',
+  completed: '2026-01-11T21:16:00',
+};
+
+function buildPaidRide(overrides) {
+  const payment = buildPayment({ status: 'paid' });
+  return buildCompletedRide({ statusTimes: STATUS_TIMES, payment, ...overrides });
+}
+
+async function renderRideDetail(ride, { user, reply = ride } = {}) {
+  const server = createFakeServer();
+  server.setReply('GET /rides', buildPage([ride]));
+  server.setReply('GET /rides/ride-1', reply);
+  await renderApp({ server, user });
+  fireEvent.press(await screen.findByRole('tab', { name: 'Rides' }));
+  fireEvent.press(await screen.findByText(ride.drop.label));
+  return server;
+}
+
+describe('RideDetailScreen', () => {
+  it('lists the times in order', async () => {
+    await renderRideDetail(buildPaidRide());
+
+    const times = await screen.findAllByText(/^\d+:\d+ pm$/);
+
+    expect(times.map((time) => time.props.children)).toEqual([
+      '8:41 pm',
+      '8:46 pm',
+      '8:47 pm',
+      '9:16 pm',
+    ]);
+  });
+
+  it('shows how the fare was paid', async () => {
+    await renderRideDetail(buildPaidRide());
+
+    expect(await screen.findByText('Paid in cash')).toBeOnTheScreen();
+  });
+
+  it('shows her rating', async () => {
+    await renderRideDetail(buildPaidRide({ rating: { stars: 4, comment: null } }));
+
+    expect(await screen.findByLabelText('Rated 4 out of 5')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ cancelledBy: 'passenger', cancelReason: 'other' }, 'You cancelled this ride'],
+    [{ cancelledBy: 'system', cancelReason: 'no_driver' }, 'No driver was available'],
+  ])('explains the cancellation %j', async (cancellation, expectedText) => {
+    await renderRideDetail(buildCancelledRide(cancellation));
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('shows a driver the areas without a map', async () => {
+    const ride = buildPaidRide({
+      pickup: { lat: null, lng: null, label: 'Indiranagar', area: 'Indiranagar' },
+      drop: { lat: null, lng: null, label: 'Koramangala', area: 'Koramangala' },
+      routePolyline: null,
+    });
+
+    await renderRideDetail(ride, { user: buildUser({ role: 'driver' }) });
+
+    expect(await screen.findByText('Indiranagar')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/Map of the route/)).not.toBeOnTheScreen();
+  });
+
+  it('loads the ride on retry after a failure', async () => {
+    const server = await renderRideDetail(buildPaidRide(), { reply: failConnection });
+    const retryButton = await screen.findByRole('button', { name: 'Try again' });
+    server.setReply('GET /rides/ride-1', buildPaidRide());
+
+    fireEvent.press(retryButton);
+
+    expect(await screen.findByRole('heading', { name: 'Sun 11 Jan' })).toBeOnTheScreen();
+  });
+});
