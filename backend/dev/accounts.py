@@ -1,0 +1,61 @@
+import secrets
+from pathlib import Path
+
+from vahini.domain.enums import RideType, Role, Verification
+from vahini.models.account import User
+from vahini.models.driver import DriverProfile, Vehicle
+from vahini.schemas.accounts import SessionView, UserView
+from vahini.services.context import Context
+from vahini.services.sessions import create_session
+
+SELFIE_PATH = Path(__file__).parent / "selfies" / "avatar-1.jpg"
+DEFAULT_NAMES = {Role.PASSENGER: "Test Passenger", Role.DRIVER: "Test Driver", Role.OPS: "Test Ops"}
+VEHICLE_MODELS = {
+    RideType.AUTO: "Bajaj RE",
+    RideType.MINI: "Maruti Swift",
+    RideType.SEDAN: "Honda Amaze",
+}
+
+
+def generate_phone() -> str:
+    return f"+9198{secrets.randbelow(10**8):08d}"
+
+
+async def create_account(
+    context: Context,
+    role: Role,
+    *,
+    name: str | None = None,
+    phone: str | None = None,
+    ride_type: RideType = RideType.MINI,
+    verification: Verification = Verification.APPROVED,
+    selfie_path: Path = SELFIE_PATH,
+) -> SessionView:
+    """Create a signed-in user. A driver has her documents and is offline."""
+    user = User(
+        phone=phone or generate_phone(),
+        name=name or DEFAULT_NAMES[role],
+        role=role,
+        created_at=context.get_now(),
+    )
+    async with context.begin_transaction() as session:
+        session.add(user)
+        await session.flush()
+        if role is Role.DRIVER:
+            session.add(await build_profile(context, user, ride_type, verification, selfie_path))
+        token = create_session(context, session, user.phone)
+    return SessionView(token=token, user=UserView.model_validate(user))
+
+
+async def build_profile(
+    context: Context, user: User, ride_type: RideType, verification: Verification, selfie_path: Path
+) -> DriverProfile:
+    return DriverProfile(
+        user_id=user.id,
+        verification=verification,
+        verified_name=user.name,
+        selfie_path=await context.file_storage.save_image(selfie_path.read_bytes()),
+        vehicle=Vehicle(
+            type=ride_type, model=VEHICLE_MODELS[ride_type], plate=f"KA01TS{user.phone[-4:]}"
+        ),
+    )

@@ -1,0 +1,74 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+
+from vahini.adapters import Adapters
+from vahini.jobs.runner import JobRunner
+from vahini.realtime.hub import SocketHub
+from vahini.realtime.listener import EventListener
+from vahini.routers import auth, driver, me, places, quotes, rides, socket, system
+from vahini.routers.error_handlers import add_error_handlers
+from vahini.routers.middleware import ServerTimeMiddleware
+from vahini.schemas.base import ErrorView
+from vahini.services.context import Context
+from vahini.services.ping_buffer import PingBuffer
+from vahini.settings import Settings
+
+ROUTER_MODULES = [system, auth, me, places, quotes, rides, driver, socket]
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    app = create_api()
+    app.state.context = context = Context(settings, adapters)
+    app.state.hub = SocketHub()
+    app.state.ping_buffer = PingBuffer(context)
+    app.state.job_runner = JobRunner(context)
+    app.add_middleware(ServerTimeMiddleware, clock=adapters.clock)
+    return app
+
+
+def create_api() -> FastAPI:
+    """The routes alone, which is enough to export the OpenAPI file."""
+    app = FastAPI(
+        title="Vahini",
+        version=version("vahini"),
+        lifespan=lifespan,
+        webhooks=socket.event_declarations,
+        responses={"4XX": {"model": ErrorView}},
+        generate_unique_id_function=lambda route: route.name,
+        # The documentation pages load their scripts from another host.
+        docs=None,
+    )
+    for module in ROUTER_MODULES:
+        app.include_router(module.router)
+    add_error_handlers(app)
+    return app
+
+
+@asynccontextmanager
+async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    async with run_realtime(app):
+        app.state.job_runner.start_schedule()
+        yield
+        await app.state.job_runner.stop_schedule()
+    await app.state.context.engine.dispose()
+
+
+@asynccontextmanager
+async def run_realtime(app: FastAPI) -> AsyncIterator[None]:
+    """Forward events to sockets and store buffered pings, with a last flush at the end."""
+    ping_buffer: PingBuffer = app.state.ping_buffer
+    listener = EventListener(app.state.context.settings.database_url, app.state.hub)
+    tasks = [
+        asyncio.create_task(listener.forward_events()),
+        asyncio.create_task(ping_buffer.flush_periodically()),
+    ]
+    await listener.has_connected.wait()
+    yield
+    for task in tasks:
+        task.cancel()
+    await asyncio.wait(tasks)
+    await ping_buffer.flush_pings()

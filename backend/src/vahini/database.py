@@ -1,0 +1,49 @@
+import psycopg
+from alembic import command
+from alembic.config import Config
+from sqlalchemy import URL, make_url
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+
+POOL_SIZE = 15
+POOL_TIMEOUT_S = 8
+CONNECT_TIMEOUT_S = 5
+
+
+def parse_database_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(database_url: str) -> AsyncEngine:
+    return create_async_engine(
+        parse_database_url(database_url),
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_S,
+        pool_pre_ping=True,
+        # Parameters hold phone numbers and positions, which must stay out of logged errors.
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_S, "options": "-c timezone=UTC"},
+    )
+
+
+async def open_direct_connection(database_url: str) -> psycopg.AsyncConnection:
+    """Open a connection outside the pool, with keepalives that detect a vanished server."""
+    libpq_url = make_url(database_url).set(drivername="postgresql")
+    return await psycopg.AsyncConnection.connect(
+        libpq_url.render_as_string(hide_password=False),
+        autocommit=True,
+        connect_timeout=CONNECT_TIMEOUT_S,
+        keepalives_idle=5,
+        keepalives_interval=2,
+        keepalives_count=3,
+    )
+
+
+def create_migration_config(database_url: str) -> Config:
+    config = Config(attributes={"database_url": database_url})
+    config.set_main_option("script_location", "vahini:migrations")
+    return config
+
+
+def migrate_database(database_url: str) -> None:
+    command.upgrade(create_migration_config(database_url), "head")

@@ -1,0 +1,134 @@
+"""Every refusal that the API can give. The app maps `code` to the text that users read."""
+
+
+class VahiniError(Exception):
+    status_code: int
+    code: str
+
+    def __init__(self, message: str, **details: object) -> None:
+        super().__init__(message)
+        self.message = message
+        self.details = details
+
+
+class UnauthenticatedError(VahiniError):
+    status_code = 401
+    code = "unauthenticated"
+
+
+class ForbiddenError(VahiniError):
+    status_code = 403
+    code = "forbidden"
+
+
+class RegistrationRequiredError(ForbiddenError):
+    code = "registration_required"
+
+
+class DriverNotApprovedError(ForbiddenError):
+    code = "driver_not_approved"
+
+
+class NotFoundError(VahiniError):
+    status_code = 404
+    code = "not_found"
+
+
+class WrongStateError(VahiniError):
+    status_code = 409
+    code = "wrong_state"
+
+
+class AlreadyRegisteredError(WrongStateError):
+    code = "already_registered"
+
+
+class QuoteExpiredError(WrongStateError):
+    code = "quote_expired"
+
+
+class QuoteSpentError(WrongStateError):
+    code = "quote_spent"
+
+
+class ActiveRideExistsError(WrongStateError):
+    code = "active_ride_exists"
+
+
+class OfferUnavailableError(WrongStateError):
+    code = "offer_unavailable"
+
+
+class CancellationNotFreeError(WrongStateError):
+    code = "cancellation_not_free"
+
+
+class InvalidInputError(VahiniError):
+    """details: `fields`, a message for each invalid field, when the request failed validation."""
+
+    status_code = 422
+    code = "invalid_input"
+
+
+class WrongSignInCodeError(InvalidInputError):
+    """details: `attemptsLeft`."""
+
+    code = "wrong_sign_in_code"
+
+
+class SignInCodeExpiredError(InvalidInputError):
+    code = "sign_in_code_expired"
+
+
+class WrongRideCodeError(InvalidInputError):
+    """details: `attemptsLeft`."""
+
+    code = "wrong_ride_code"
+
+
+class TripTooShortError(InvalidInputError):
+    """details: `minimumDistanceM`."""
+
+    code = "trip_too_short"
+
+
+class TripTooLongError(InvalidInputError):
+    """details: `maximumDistanceM`."""
+
+    code = "trip_too_long"
+
+
+class WomanTravellerRequiredError(InvalidInputError):
+    code = "woman_traveller_required"
+
+
+class PaymentMethodUnavailableError(InvalidInputError):
+    code = "payment_method_unavailable"
+
+
+class RateLimitedError(VahiniError):
+    """details, in every subclass too: `retryAt`."""
+
+    status_code = 429
+    code = "rate_limited"
+
+
+class ResendTooSoonError(RateLimitedError):
+    code = "resend_too_soon"
+
+
+class SignInLockedError(RateLimitedError):
+    code = "sign_in_locked"
+
+
+class RideCodeLockedError(RateLimitedError):
+    code = "ride_code_locked"
+
+
+class ServiceUnavailableError(VahiniError):
+    status_code = 503
+    code = "service_unavailable"
+
+
+class SmsUnavailableError(ServiceUnavailableError):
+    code = "sms_unavailable"

@@ -1,0 +1,43 @@
+import asyncio
+from collections.abc import Awaitable, Callable
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from vahini.services.context import Context
+from vahini.services.dispatch import advance_due_searches
+
+Job = Callable[[Context], Awaitable[None]]
+
+# Every worker runs every job. A job finds its work by deadline columns and skips locked rows.
+JOB_INTERVALS_S: dict[Job, int] = {
+    advance_due_searches: 1,
+}
+
+
+class JobRunner:
+    def __init__(self, context: Context) -> None:
+        self._context = context
+        self._scheduler = AsyncIOScheduler()
+        self._locks = {job: asyncio.Lock() for job in JOB_INTERVALS_S}
+
+    def start_schedule(self) -> None:
+        for job, interval_s in JOB_INTERVALS_S.items():
+            self._scheduler.add_job(
+                self._run_job, "interval", [job], seconds=interval_s, misfire_grace_time=None
+            )
+        self._scheduler.start()
+
+    async def stop_schedule(self) -> None:
+        """Let running jobs finish first: shutting the scheduler down cancels them."""
+        self._scheduler.pause()
+        for lock in self._locks.values():
+            await lock.acquire()
+        self._scheduler.shutdown()
+
+    async def run_all_jobs(self) -> None:
+        for job in JOB_INTERVALS_S:
+            await self._run_job(job)
+
+    async def _run_job(self, job: Job) -> None:
+        async with self._locks[job]:
+            await job(self._context)

@@ -1,0 +1,151 @@
+from datetime import datetime
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Double, ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from vahini.domain.enums import CancelledBy, CancelReason, OfferStatus, PaymentMethod, RideType
+from vahini.domain.fare import FareLine, Tariff
+from vahini.domain.ride_status import ACTIVE_STATUSES, RideStatus
+from vahini.domain.stop import Stop
+from vahini.models.account import User
+from vahini.models.base import Base, TypedJson, UuidPrimaryKey, inline_values
+from vahini.models.driver import DriverProfile
+from vahini.models.payment import Payment
+
+
+class Rating(Base):
+    __tablename__ = "ratings"
+    __table_args__ = (CheckConstraint("stars BETWEEN 1 AND 5", name="stars"),)
+
+    ride_id: Mapped[UUID] = mapped_column(ForeignKey("rides.id"), primary_key=True)
+    from_user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    stars: Mapped[int]
+    comment: Mapped[str | None]
+
+
+class Ride(Base):
+    __tablename__ = "rides"
+    __table_args__ = (
+        CheckConstraint("woman_traveller_confirmed", name="woman_traveller_confirmed"),
+        Index(None, "passenger_id", "requested_at", "id"),
+        Index(None, "driver_id", "requested_at", "id"),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    # Rises with every published change, so that clients can ignore stale data.
+    version: Mapped[int] = mapped_column(default=0)
+    status: Mapped[RideStatus]
+    passenger_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # No foreign key: a ride outlives its quote.
+    quote_id: Mapped[UUID]
+    ride_type: Mapped[RideType]
+    payment_method: Mapped[PaymentMethod]
+    woman_traveller_confirmed: Mapped[bool]
+
+    pickup: Mapped[Stop] = mapped_column(TypedJson(Stop))
+    drop: Mapped[Stop] = mapped_column(TypedJson(Stop))
+    distance_m: Mapped[int]
+    duration_s: Mapped[int]
+    route_polyline: Mapped[str]
+    search_expires_at: Mapped[datetime]
+
+    driver_id: Mapped[UUID | None] = mapped_column(ForeignKey("driver_profiles.user_id"))
+    vehicle_model: Mapped[str | None]
+    vehicle_plate: Mapped[str | None]
+    approach_polyline: Mapped[str | None]
+    approach_distance_m: Mapped[int | None]
+    approach_duration_s: Mapped[int | None]
+
+    code: Mapped[str]
+    failed_code_attempt_count: Mapped[int] = mapped_column(default=0)
+    code_locked_until: Mapped[datetime | None]
+
+    tariff: Mapped[Tariff] = mapped_column(TypedJson(Tariff))
+    estimated_fare: Mapped[Decimal]
+    maximum_fare: Mapped[Decimal]
+    carried_fee: Mapped[Decimal] = mapped_column(default=Decimal(0))
+    final_fare: Mapped[Decimal | None]
+    fare_lines: Mapped[list[FareLine]] = mapped_column(TypedJson(list[FareLine]), default=list)
+    driven_distance_m: Mapped[int | None]
+    driven_duration_s: Mapped[int | None]
+
+    cancelled_by: Mapped[CancelledBy | None]
+    cancel_reason: Mapped[CancelReason | None]
+
+    # One column for each RideStatus, named "<status>_at".
+    requested_at: Mapped[datetime]
+    matched_at: Mapped[datetime | None]
+    arriving_at: Mapped[datetime | None]
+    arrived_at: Mapped[datetime | None]
+    in_trip_at: Mapped[datetime | None]
+    completed_at: Mapped[datetime | None]
+    cancelled_at: Mapped[datetime | None]
+
+    passenger: Mapped[User] = relationship(lazy="raise", viewonly=True)
+    driver: Mapped[DriverProfile | None] = relationship(lazy="raise", viewonly=True)
+    payment: Mapped[Payment | None] = relationship(lazy="raise", viewonly=True)
+    rating: Mapped[Rating | None] = relationship(lazy="raise", viewonly=True)
+
+    @property
+    def is_active(self) -> bool:
+        return self.status in ACTIVE_STATUSES
+
+    @property
+    def total_amount(self) -> Decimal | None:
+        return None if self.final_fare is None else self.final_fare + self.carried_fee
+
+    @property
+    def status_times(self) -> dict[RideStatus, datetime]:
+        times = {status: getattr(self, f"{status}_at") for status in RideStatus}
+        return {status: time for status, time in times.items() if time is not None}
+
+    def set_status(self, status: RideStatus, at: datetime) -> None:
+        self.status = status
+        setattr(self, f"{status}_at", at)
+
+
+RIDE_IS_ACTIVE = Ride.status.in_(inline_values(ACTIVE_STATUSES))
+RIDE_IS_SEARCHING = Ride.status.in_(inline_values([RideStatus.REQUESTED]))
+
+Index("uq_rides_active_passenger", Ride.passenger_id, unique=True, postgresql_where=RIDE_IS_ACTIVE)
+Index("uq_rides_active_driver", Ride.driver_id, unique=True, postgresql_where=RIDE_IS_ACTIVE)
+Index("ix_rides_searching", Ride.requested_at, postgresql_where=RIDE_IS_SEARCHING)
+
+
+class Offer(Base):
+    __tablename__ = "offers"
+    __table_args__ = (Index(None, "driver_id", "offered_at", "ride_id"),)
+
+    ride_id: Mapped[UUID] = mapped_column(ForeignKey("rides.id"), primary_key=True)
+    driver_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    status: Mapped[OfferStatus]
+    pickup_distance_m: Mapped[int]
+    pickup_duration_s: Mapped[int]
+    offered_at: Mapped[datetime]
+    expires_at: Mapped[datetime]
+
+    ride: Mapped[Ride] = relationship(lazy="raise", viewonly=True)
+
+
+OFFER_OCCUPIES_DRIVER = Offer.status.in_(inline_values([OfferStatus.OPEN, OfferStatus.ACCEPTED]))
+
+# An offer stays accepted until the driver has collected, so this one index gives her at most
+# one open offer or one ride.
+Index("uq_offers_driver", Offer.driver_id, unique=True, postgresql_where=OFFER_OCCUPIES_DRIVER)
+Index("uq_offers_ride", Offer.ride_id, unique=True, postgresql_where=OFFER_OCCUPIES_DRIVER)
+
+
+class LocationPing(Base):
+    """No foreign keys: checking them would lock two rows for every ping."""
+
+    __tablename__ = "location_pings"
+
+    ride_id: Mapped[UUID] = mapped_column(primary_key=True)
+    at: Mapped[datetime] = mapped_column(primary_key=True)
+    driver_id: Mapped[UUID]
+    lat: Mapped[float] = mapped_column(Double)
+    lng: Mapped[float] = mapped_column(Double)
+    heading: Mapped[float | None] = mapped_column(Double)
+    accuracy_m: Mapped[float | None] = mapped_column(Double)

@@ -1,0 +1,57 @@
+"""Events reach every worker through NOTIFY, which PostgreSQL sends only on commit.
+
+A payload is a list of lines, each `<recipient> <JSON message>`. A recipient is the ID of a user
+or of a session.
+"""
+
+from collections.abc import Iterable, Iterator
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Text, bindparam, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vahini.schemas.events import ServerEvent
+
+CHANNEL = "vahini_events"
+MAX_PAYLOAD_BYTES = 7999
+# Sent in place of a message: close the recipient's sockets.
+REVOCATION = "revoked"
+
+NOTIFY_STATEMENT = select(
+    func.pg_notify(CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text))))
+)
+
+Recipient = UUID | str
+
+
+async def publish_event(session: AsyncSession, recipient: Recipient, event: ServerEvent) -> None:
+    await publish_events(session, [(recipient, event)])
+
+
+async def publish_events(
+    session: AsyncSession, deliveries: Iterable[tuple[Recipient, ServerEvent]]
+) -> None:
+    lines = [f"{recipient} {event.model_dump_json()}" for recipient, event in deliveries]
+    await notify_lines(session, lines)
+
+
+async def publish_revocation(session: AsyncSession, recipient: Recipient) -> None:
+    await notify_lines(session, [f"{recipient} {REVOCATION}"])
+
+
+async def notify_lines(session: AsyncSession, lines: list[str]) -> None:
+    if lines:
+        await session.execute(NOTIFY_STATEMENT, {"payloads": list(pack_payloads(lines))})
+
+
+def pack_payloads(lines: list[str]) -> Iterator[str]:
+    chunk: list[str] = []
+    chunk_bytes = 0
+    for line in lines:
+        line_bytes = len(line.encode()) + 1
+        if chunk and chunk_bytes + line_bytes > MAX_PAYLOAD_BYTES:
+            yield "\n".join(chunk)
+            chunk, chunk_bytes = [], 0
+        chunk.append(line)
+        chunk_bytes += line_bytes
+    yield "\n".join(chunk)

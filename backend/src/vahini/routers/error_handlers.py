@@ -1,0 +1,71 @@
+"""Gives every failure the same body: `{code, message, details}`."""
+
+import logging
+from collections.abc import Sequence
+from http import HTTPStatus
+
+from fastapi import FastAPI, Request, Response
+from fastapi.exceptions import RequestValidationError
+from pydantic.alias_generators import to_camel
+from pydantic_core import ErrorDetails
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from starlette.exceptions import HTTPException
+
+from vahini.errors import InvalidInputError, NotFoundError, ServiceUnavailableError, VahiniError
+from vahini.schemas.base import ErrorView
+
+MAX_REPORTED_FIELD_COUNT = 10
+
+logger = logging.getLogger(__name__)
+
+
+def build_error_view(error: VahiniError) -> ErrorView:
+    details = {to_camel(name): value for name, value in error.details.items()}
+    return ErrorView(code=error.code, message=error.message, details=details)
+
+
+def build_error_response(status_code: int, view: ErrorView) -> Response:
+    return Response(view.model_dump_json(), status_code, media_type="application/json")
+
+
+def describe_invalid_fields(problems: Sequence[ErrorDetails]) -> InvalidInputError:
+    """Name each field and its problem. The input is not echoed: it can be large or secret."""
+    fields = {
+        ".".join(map(str, problem["loc"][1:] or problem["loc"])) or "message": problem["msg"]
+        for problem in problems[:MAX_REPORTED_FIELD_COUNT]
+    }
+    message = "; ".join(f"{name}: {problem}" for name, problem in fields.items())
+    return InvalidInputError(message, fields=fields)
+
+
+def add_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(VahiniError)
+    async def handle_refusal(_request: Request, error: VahiniError) -> Response:
+        return build_error_response(error.status_code, build_error_view(error))
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_invalid_request(request: Request, error: RequestValidationError) -> Response:
+        problems = error.errors()
+        if any(problem["loc"][0] == "path" for problem in problems):
+            return await handle_refusal(request, NotFoundError("path names no resource"))
+        return await handle_refusal(request, describe_invalid_fields(problems))
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_error(_request: Request, error: HTTPException) -> Response:
+        code = HTTPStatus(error.status_code).name.lower()
+        view = ErrorView(code=code, message=error.detail, details={})
+        response = build_error_response(error.status_code, view)
+        response.headers.update(error.headers or {})
+        return response
+
+    @app.exception_handler(OperationalError)
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_database_failure(request: Request, error: Exception) -> Response:
+        logger.error("Database is unavailable: %s", error)
+        return await handle_refusal(request, ServiceUnavailableError("database is unavailable"))
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> Response:
+        view = ErrorView(code="internal_error", message="request failed unexpectedly", details={})
+        return build_error_response(HTTPStatus.INTERNAL_SERVER_ERROR, view)

@@ -1,0 +1,94 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from vahini.domain.ride_status import RideStatus
+from vahini.routers.dependencies import (
+    AppContext,
+    CurrentDriver,
+    CurrentPassenger,
+    CurrentUser,
+    Cursor,
+)
+from vahini.routers.responses import PrivateImageResponse
+from vahini.schemas.base import Page
+from vahini.schemas.rides import (
+    BookingRequest,
+    RatingRequest,
+    RideView,
+    TripCompletionRequest,
+    TripStartRequest,
+)
+from vahini.services import booking, cancellation, payments, ratings, ride_history, trips
+
+router = APIRouter(prefix="/rides", tags=["rides"])
+
+
+@router.post("")
+async def book_ride(
+    context: AppContext, passenger: CurrentPassenger, body: BookingRequest
+) -> RideView:
+    return await booking.book_ride(context, passenger, body)
+
+
+@router.get("")
+async def list_rides(
+    context: AppContext, user: CurrentUser, status: RideStatus | None = None, cursor: Cursor = None
+) -> Page[RideView]:
+    return await ride_history.list_rides(context, user, status, cursor)
+
+
+@router.get("/current")
+async def find_current_ride(context: AppContext, user: CurrentUser) -> RideView | None:
+    return await ride_history.find_current_ride(context, user)
+
+
+@router.get("/{ride_id}")
+async def get_ride(context: AppContext, user: CurrentUser, ride_id: UUID) -> RideView:
+    return await ride_history.get_ride(context, user, ride_id)
+
+
+@router.get("/{ride_id}/driver-photo", response_class=PrivateImageResponse)
+async def get_driver_photo(
+    context: AppContext, user: CurrentUser, ride_id: UUID
+) -> PrivateImageResponse:
+    return PrivateImageResponse(await ride_history.read_driver_photo(context, user, ride_id))
+
+
+@router.post("/{ride_id}/arrive")
+async def mark_arrived(context: AppContext, driver: CurrentDriver, ride_id: UUID) -> RideView:
+    return await trips.mark_arrived(context, driver, ride_id)
+
+
+@router.post("/{ride_id}/start")
+async def start_trip(
+    context: AppContext, driver: CurrentDriver, ride_id: UUID, body: TripStartRequest
+) -> RideView:
+    return await trips.start_trip(context, driver, ride_id, body.code)
+
+
+@router.post("/{ride_id}/complete")
+async def complete_trip(
+    context: AppContext,
+    driver: CurrentDriver,
+    ride_id: UUID,
+    body: TripCompletionRequest | None = None,
+) -> RideView:
+    return await trips.complete_trip(context, driver, ride_id, body.position if body else None)
+
+
+@router.post("/{ride_id}/cancel")
+async def cancel_ride(context: AppContext, passenger: CurrentPassenger, ride_id: UUID) -> RideView:
+    return await cancellation.cancel_by_passenger(context, passenger, ride_id)
+
+
+@router.post("/{ride_id}/cash-confirmation")
+async def confirm_cash(context: AppContext, driver: CurrentDriver, ride_id: UUID) -> RideView:
+    return await payments.confirm_cash(context, driver, ride_id)
+
+
+@router.put("/{ride_id}/rating")
+async def rate_ride(
+    context: AppContext, passenger: CurrentPassenger, ride_id: UUID, body: RatingRequest
+) -> RideView:
+    return await ratings.rate_ride(context, passenger, ride_id, body)

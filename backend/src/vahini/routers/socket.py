@@ -1,0 +1,104 @@
+import asyncio
+from contextlib import suppress
+
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect
+from fastapi.security.utils import get_authorization_scheme_param
+from pydantic import TypeAdapter, ValidationError
+
+from vahini.domain.enums import Role
+from vahini.errors import VahiniError
+from vahini.models.account import User
+from vahini.realtime.hub import SocketHub, Subscription
+from vahini.routers.dependencies import AppContext, get_user, require_role
+from vahini.routers.error_handlers import build_error_view, describe_invalid_fields
+from vahini.schemas.events import (
+    ClientMessage,
+    ErrorEvent,
+    HeartbeatEvent,
+    HeartbeatMessage,
+    OfferAnswerMessage,
+    PingMessage,
+    ServerEvent,
+)
+from vahini.services.context import Context
+from vahini.services.offers import answer_offer
+from vahini.services.ping_buffer import PingBuffer
+from vahini.services.sessions import authenticate_session, decode_session_id
+
+# A browser cannot set headers, so it offers the subprotocols ["bearer", <token>] instead.
+BEARER_SUBPROTOCOL = "bearer"
+CLIENT_MESSAGE_ADAPTER: TypeAdapter[ClientMessage] = TypeAdapter(ClientMessage)
+
+router = APIRouter()
+# Declaring the events as a webhook puts their models into the OpenAPI file.
+event_declarations = APIRouter(tags=["socket"])
+
+
+@event_declarations.post("socket-message")
+async def declare_socket_messages(message: ClientMessage) -> ServerEvent:
+    """The request lists what a client sends on `/ws`; the response, what the server sends."""
+    raise NotImplementedError
+
+
+@router.websocket("/ws")
+async def serve_socket(websocket: WebSocket, context: AppContext) -> None:
+    hub: SocketHub = websocket.app.state.hub
+    with hub.open_subscription() as subscription:
+        try:
+            session_id = decode_session_id(context, read_token(websocket))
+            # Subscribe first, so that a revocation during authentication is not missed.
+            hub.add_recipient(subscription, session_id)
+            user = await get_user(await authenticate_session(context, session_id))
+        except VahiniError:
+            await websocket.close()
+            return
+        hub.add_recipient(subscription, user.id)
+        offers_bearer = BEARER_SUBPROTOCOL in websocket.scope["subprotocols"]
+        await websocket.accept(BEARER_SUBPROTOCOL if offers_bearer else None)
+
+        writer = asyncio.create_task(write_messages(websocket, subscription))
+        try:
+            await read_messages(websocket, context, user, subscription)
+        finally:
+            writer.cancel()
+
+
+def read_token(websocket: WebSocket) -> str:
+    _scheme, token = get_authorization_scheme_param(websocket.headers.get("Authorization"))
+    subprotocols = (name for name in websocket.scope["subprotocols"] if name != BEARER_SUBPROTOCOL)
+    return token or next(subprotocols, "")
+
+
+async def write_messages(websocket: WebSocket, subscription: Subscription) -> None:
+    # The server raises RuntimeError for a write after it has closed the connection itself.
+    with suppress(WebSocketDisconnect, RuntimeError):
+        while subscription.close_code is None:
+            for message in await subscription.take_messages():
+                await websocket.send_text(message)
+        await websocket.close(subscription.close_code)
+
+
+async def read_messages(
+    websocket: WebSocket, context: Context, user: User, subscription: Subscription
+) -> None:
+    ping_buffer: PingBuffer = websocket.app.state.ping_buffer
+    while (frame := await websocket.receive())["type"] == "websocket.receive":
+        try:
+            match parse_message(frame.get("text") or frame.get("bytes") or ""):
+                case PingMessage() as ping:
+                    await ping_buffer.add_ping(require_role(user, Role.DRIVER).id, ping)
+                case OfferAnswerMessage() as answer:
+                    await answer_offer(context, require_role(user, Role.DRIVER), answer)
+                case HeartbeatMessage():
+                    heartbeat = HeartbeatEvent(server_time=context.get_now())
+                    subscription.queue_message(heartbeat.model_dump_json())
+        except VahiniError as error:
+            event = ErrorEvent.model_validate(build_error_view(error))
+            subscription.queue_message(event.model_dump_json())
+
+
+def parse_message(data: str | bytes) -> ClientMessage:
+    try:
+        return CLIENT_MESSAGE_ADAPTER.validate_json(data)
+    except ValidationError as error:
+        raise describe_invalid_fields(error.errors()) from error

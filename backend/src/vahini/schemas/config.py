@@ -1,0 +1,20 @@
+from typing import Literal
+
+from vahini.domain.enums import PaymentMethod
+from vahini.schemas.base import Schema
+from vahini.schemas.places import Coordinates
+
+
+class HealthView(Schema):
+    status: Literal["ok"]
+
+
+class ConfigView(Schema):
+    city_name: str
+    city_center: Coordinates
+    emergency_number: str
+    payment_methods: list[PaymentMethod]
+    search_radius_m: int
+    idle_ping_interval_s: int
+    ride_ping_interval_s: int
+    stale_position_age_s: int

@@ -1,0 +1,67 @@
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import StrictBool
+
+from vahini.domain.enums import OfferStatus, PaymentMethod, PaymentStatus, RideType, Verification
+from vahini.domain.ride_status import RideStatus
+from vahini.schemas.base import Schema
+
+
+class AvailabilityRequest(Schema):
+    online: StrictBool
+
+
+class OfferAnswer(Schema):
+    ride_id: UUID
+    accepted: StrictBool
+
+
+class VehicleView(Schema):
+    type: RideType
+    model: str
+    plate: str
+    seats: int
+
+
+class DriverProfileView(Schema):
+    # Null until she has submitted her documents.
+    verification: Verification | None
+    online: bool
+    rating_avg: float | None
+    vehicle: VehicleView | None
+    selfie_url: str | None
+
+
+class OfferView(Schema):
+    ride_id: UUID
+    offered_at: datetime
+    expires_at: datetime
+    ride_type: RideType
+    payment_method: PaymentMethod
+    estimated_fare: float
+    carried_fee: float
+    pickup_area: str
+    pickup_distance_m: int
+    pickup_duration_s: int
+    drop_area: str
+    distance_m: int
+    duration_s: int
+
+
+class PastOfferView(Schema):
+    ride_id: UUID
+    offered_at: datetime
+    status: OfferStatus
+    pickup_area: str
+    drop_area: str
+    fare: float
+    payment_method: PaymentMethod
+    # Both are null unless she took the ride.
+    ride_status: RideStatus | None
+    payment_status: PaymentStatus | None
+
+
+class TodayEarningsView(Schema):
+    amount: float
+    trip_count: int

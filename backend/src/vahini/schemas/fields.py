@@ -1,0 +1,33 @@
+"""Input rules, each declared once."""
+
+from collections.abc import Callable
+from typing import Annotated
+
+from pydantic import AfterValidator, BeforeValidator, Field, StringConstraints
+
+from vahini.domain.text import normalize_digits, normalize_phone, normalize_spacing
+
+# PostgreSQL cannot store NUL in text.
+WITHOUT_NUL = r"^[^\x00]*$"
+
+
+def normalize_first(normalize: Callable[[str], str]) -> BeforeValidator:
+    """Apply `normalize` ahead of the constraints, and leave other types for them to reject."""
+    return BeforeValidator(lambda value: normalize(value) if isinstance(value, str) else value)
+
+
+def constrain_text(min_length: int, max_length: int) -> StringConstraints:
+    return StringConstraints(
+        strip_whitespace=True, min_length=min_length, max_length=max_length, pattern=WITHOUT_NUL
+    )
+
+
+Latitude = Annotated[float, Field(ge=-90, le=90)]
+Longitude = Annotated[float, Field(ge=-180, le=180)]
+Phone = Annotated[str, constrain_text(1, 40), AfterValidator(normalize_phone)]
+PersonName = Annotated[str, constrain_text(2, 50), normalize_first(normalize_spacing)]
+PlaceLabel = Annotated[str, constrain_text(1, 200), normalize_first(normalize_spacing)]
+SearchQuery = Annotated[str, constrain_text(0, 100)]
+Comment = Annotated[str, constrain_text(0, 500)]
+SignInCode = Annotated[str, Field(pattern=r"^[0-9]{6}$"), normalize_first(normalize_digits)]
+RideCode = Annotated[str, Field(pattern=r"^[0-9]{4}$"), normalize_first(normalize_digits)]

@@ -1,0 +1,38 @@
+from vahini.domain.geo import Point
+from vahini.schemas.base import Schema
+from vahini.schemas.fields import Latitude, Longitude, PlaceLabel, SearchQuery
+
+
+class Coordinates(Schema):
+    lat: Latitude
+    lng: Longitude
+
+    @property
+    def point(self) -> Point:
+        return Point(self.lat, self.lng)
+
+
+class PlaceInput(Coordinates):
+    label: PlaceLabel
+
+
+class PlaceSearchRequest(Schema):
+    q: SearchQuery
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+
+    @property
+    def near(self) -> Point | None:
+        return None if self.lat is None or self.lng is None else Point(self.lat, self.lng)
+
+
+class Place(Schema):
+    lat: float
+    lng: float
+    label: str
+    area: str
+
+
+class PlaceResult(Place):
+    # Straight-line distance from the search's `lat` and `lng`, when they were given.
+    distance_m: int | None

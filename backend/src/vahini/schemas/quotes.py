@@ -1,0 +1,43 @@
+from datetime import datetime
+from uuid import UUID
+
+from vahini.domain.enums import RideType
+from vahini.schemas.base import Schema
+from vahini.schemas.places import Coordinates, Place, PlaceInput
+
+
+class RouteRequest(Schema):
+    pickup: Coordinates
+    drop: Coordinates
+
+
+class RouteView(Schema):
+    distance_m: int
+    duration_s: int
+    polyline: str
+
+
+class QuoteRequest(Schema):
+    pickup: PlaceInput
+    drop: PlaceInput
+
+
+class PickupEstimateView(Schema):
+    # Null when no driver is free nearby.
+    pickup_eta_s: int | None
+
+
+class QuoteOptionView(PickupEstimateView):
+    ride_type: RideType
+    seats: int
+    estimated_fare: float
+    maximum_fare: float
+
+
+class QuoteView(RouteView):
+    id: UUID
+    pickup: Place
+    drop: Place
+    expires_at: datetime
+    carried_fee: float
+    options: list[QuoteOptionView]

@@ -1,0 +1,40 @@
+from contextlib import AbstractAsyncContextManager
+from datetime import datetime
+
+import jwt
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
+
+from vahini.adapters import Adapters
+from vahini.adapters.file_storage import FileStorage
+from vahini.database import create_database_engine
+from vahini.domain.geo import Point
+from vahini.domain.route_model import Route
+from vahini.settings import Settings
+
+TOKEN_ALGORITHM = "HS256"
+
+
+class Context:
+    """What every use case needs. One exists per worker."""
+
+    def __init__(self, settings: Settings, adapters: Adapters) -> None:
+        self.settings = settings
+        self.adapters = adapters
+        self.token_key = jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+        self.file_storage = FileStorage(settings.upload_directory)
+        self.engine = create_database_engine(settings.database_url)
+        self._session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
+
+    def begin_transaction(self) -> AbstractAsyncContextManager[AsyncSession]:
+        """Commit when the block ends, or roll back if it raises."""
+        return self._session_factory.begin()
+
+    def get_now(self) -> datetime:
+        return self.adapters.clock.get_now()
+
+    def get_local_now(self) -> datetime:
+        return self.get_now().astimezone(self.settings.time_zone)
+
+    async def plan_route(self, origin: Point, destination: Point) -> Route:
+        planner = self.adapters.route_planner
+        return await planner.plan_route(origin, destination, self.get_local_now())

@@ -1,0 +1,145 @@
+"""The search for a driver: one offer at a time, nearest driver first."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import exists, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vahini.domain.enums import CancelledBy, CancelReason, OfferStatus
+from vahini.domain.ride_status import RideStatus
+from vahini.models.driver import DriverPosition, DriverProfile, Vehicle
+from vahini.models.ride import OFFER_OCCUPIES_DRIVER, RIDE_IS_SEARCHING, Offer, Ride
+from vahini.realtime.publisher import publish_event
+from vahini.schemas.drivers import OfferView
+from vahini.schemas.events import OfferEvent, OfferWithdrawnEvent
+from vahini.services.context import Context
+from vahini.services.nearby_drivers import express_distance_m, select_free_drivers
+from vahini.services.ride_state import transition_ride
+
+OFFER_TIMEOUT = timedelta(seconds=20)
+SEARCH_TIMEOUT = timedelta(seconds=120)
+
+
+async def advance_due_searches(context: Context) -> None:
+    """Move on every search that is not waiting for a driver's answer."""
+    awaits_answer = exists().where(
+        Offer.ride_id == Ride.id, OFFER_OCCUPIES_DRIVER, Offer.expires_at > context.get_now()
+    )
+    async with context.begin_transaction() as session:
+        ride_ids = await session.scalars(
+            select(Ride.id).where(RIDE_IS_SEARCHING, ~awaits_answer).order_by(Ride.requested_at)
+        )
+    for ride_id in ride_ids:
+        async with context.begin_transaction() as session:
+            ride = await session.scalar(
+                select(Ride)
+                .where(Ride.id == ride_id, RIDE_IS_SEARCHING)
+                .with_for_update(key_share=True, skip_locked=True)
+            )
+            if ride is not None:
+                await advance_search(context, session, ride)
+
+
+async def advance_search(context: Context, session: AsyncSession, ride: Ride) -> None:
+    """`ride` must be locked and requested."""
+    now = context.get_now()
+    offer = await find_occupying_offer(session, ride.id)
+    if offer is not None:
+        if offer.expires_at > now:
+            return
+        await close_offer(session, offer, OfferStatus.EXPIRED)
+
+    if ride.search_expires_at > now:
+        await offer_to_nearest_driver(context, session, ride)
+    else:
+        ride.cancelled_by = CancelledBy.SYSTEM
+        ride.cancel_reason = CancelReason.NO_DRIVER
+        await transition_ride(session, ride, RideStatus.CANCELLED, now)
+
+
+async def offer_to_nearest_driver(context: Context, session: AsyncSession, ride: Ride) -> None:
+    now = context.get_now()
+    while position := await lock_nearest_driver(session, ride, now):
+        approach = await context.plan_route(position.point, ride.pickup.point)
+        # Another search can commit an offer to her between the query's snapshot and its lock.
+        offer = await session.scalar(
+            insert(Offer)
+            .values(
+                ride_id=ride.id,
+                driver_id=position.driver_id,
+                status=OfferStatus.OPEN,
+                pickup_distance_m=approach.distance_m,
+                pickup_duration_s=approach.duration_s,
+                offered_at=now,
+                expires_at=min(now + OFFER_TIMEOUT, ride.search_expires_at),
+            )
+            .on_conflict_do_nothing(
+                index_elements=[Offer.driver_id], index_where=OFFER_OCCUPIES_DRIVER
+            )
+            .returning(Offer)
+        )
+        if offer is not None:
+            event = OfferEvent.model_validate(build_offer_view(offer, ride))
+            await publish_event(session, offer.driver_id, event)
+            return
+
+
+async def lock_nearest_driver(
+    session: AsyncSession, ride: Ride, now: datetime
+) -> DriverPosition | None:
+    was_offered = exists().where(
+        Offer.ride_id == ride.id, Offer.driver_id == DriverPosition.driver_id
+    )
+    result = await session.scalars(
+        select_free_drivers(ride.pickup.point, now)
+        .where(Vehicle.type == ride.ride_type, ~was_offered)
+        .order_by(express_distance_m(ride.pickup.point))
+        .limit(1)
+        .with_for_update(of=DriverProfile, key_share=True, skip_locked=True)
+    )
+    return result.one_or_none()
+
+
+async def find_occupying_offer(session: AsyncSession, ride_id: UUID) -> Offer | None:
+    result = await session.scalars(
+        select(Offer)
+        .where(Offer.ride_id == ride_id, OFFER_OCCUPIES_DRIVER)
+        .execution_options(populate_existing=True)
+    )
+    return result.one_or_none()
+
+
+async def close_offer(session: AsyncSession, offer: Offer, status: OfferStatus) -> None:
+    offer.status = status
+    await publish_event(session, offer.driver_id, OfferWithdrawnEvent(ride_id=offer.ride_id))
+
+
+async def release_driver(session: AsyncSession, ride: Ride) -> None:
+    """Free the driver whom the locked `ride` occupies, if there is one."""
+    offer = await find_occupying_offer(session, ride.id)
+    if offer is None:
+        return
+    if offer.status is OfferStatus.OPEN:
+        await close_offer(session, offer, OfferStatus.WITHDRAWN)
+    else:
+        offer.status = OfferStatus.FINISHED
+
+
+def build_offer_view(offer: Offer, ride: Ride) -> OfferView:
+    return OfferView(
+        ride_id=ride.id,
+        offered_at=offer.offered_at,
+        expires_at=offer.expires_at,
+        ride_type=ride.ride_type,
+        payment_method=ride.payment_method,
+        estimated_fare=ride.estimated_fare,
+        carried_fee=ride.carried_fee,
+        pickup_area=ride.pickup.area,
+        pickup_distance_m=offer.pickup_distance_m,
+        pickup_duration_s=offer.pickup_duration_s,
+        drop_area=ride.drop.area,
+        distance_m=ride.distance_m,
+        duration_s=ride.duration_s,
+    )

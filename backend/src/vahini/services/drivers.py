@@ -1,0 +1,92 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from vahini.domain.enums import OfferStatus, Verification
+from vahini.errors import DriverNotApprovedError, NotFoundError
+from vahini.models.account import User
+from vahini.models.driver import DriverProfile
+from vahini.models.ride import OFFER_OCCUPIES_DRIVER, Offer
+from vahini.schemas.drivers import DriverProfileView
+from vahini.services.context import Context
+from vahini.services.dispatch import advance_search, close_offer
+from vahini.services.ride_state import lock_ride
+
+WITH_VEHICLE = [joinedload(DriverProfile.vehicle, innerjoin=True)]
+
+
+async def get_driver_profile(context: Context, driver: User) -> DriverProfileView:
+    async with context.begin_transaction() as session:
+        return build_profile_view(await session.get(DriverProfile, driver.id, options=WITH_VEHICLE))
+
+
+async def read_own_selfie(context: Context, driver: User) -> bytes:
+    async with context.begin_transaction() as session:
+        profile = await session.get(DriverProfile, driver.id)
+    if profile is None:
+        raise NotFoundError(f"driver_id={driver.id} has no selfie")
+    return await context.file_storage.read_image(profile.selfie_path)
+
+
+async def go_online(context: Context, driver: User) -> DriverProfileView:
+    async with context.begin_transaction() as session:
+        profile = await lock_driver_profile(session, driver.id)
+        if profile is None or profile.verification is not Verification.APPROVED:
+            raise DriverNotApprovedError("going online requires verification=approved")
+        profile.online = True
+        return build_profile_view(profile)
+
+
+async def go_offline(context: Context, driver: User) -> DriverProfileView:
+    async with context.begin_transaction() as session:
+        return build_profile_view(await take_driver_offline(context, session, driver.id))
+
+
+async def take_driver_offline(
+    context: Context, session: AsyncSession, driver_id: UUID
+) -> DriverProfile | None:
+    """Stop her offers and pass an open one on. A ride that she has accepted continues.
+
+    Locks a ride, so the caller must not hold her profile's lock yet.
+    """
+    offer = await session.scalar(
+        select(Offer).where(
+            Offer.driver_id == driver_id, OFFER_OCCUPIES_DRIVER, Offer.status == OfferStatus.OPEN
+        )
+    )
+    ride = None if offer is None else await lock_ride(session, offer.ride_id)
+    profile = await lock_driver_profile(session, driver_id)
+    if profile is not None:
+        profile.online = False
+    if offer is not None and ride is not None:
+        await session.refresh(offer)
+        if offer.status is OfferStatus.OPEN:
+            await close_offer(session, offer, OfferStatus.WITHDRAWN)
+            await advance_search(context, session, ride)
+    return profile
+
+
+async def lock_driver_profile(session: AsyncSession, driver_id: UUID) -> DriverProfile | None:
+    return await session.get(
+        DriverProfile,
+        driver_id,
+        options=WITH_VEHICLE,
+        with_for_update={"of": DriverProfile, "key_share": True},
+        populate_existing=True,
+    )
+
+
+def build_profile_view(profile: DriverProfile | None) -> DriverProfileView:
+    if profile is None:
+        return DriverProfileView(
+            verification=None, online=False, rating_avg=None, vehicle=None, selfie_url=None
+        )
+    return DriverProfileView(
+        verification=profile.verification,
+        online=profile.online,
+        rating_avg=profile.rating_avg,
+        vehicle=profile.vehicle,
+        selfie_url="/driver/selfie",
+    )

@@ -1,0 +1,86 @@
+from datetime import timedelta
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vahini.domain.enums import RideType
+from vahini.domain.fare import SEAT_COUNTS, calculate_fare, calculate_maximum_fare
+from vahini.domain.geo import Point, calculate_distance_m
+from vahini.domain.route_model import Route
+from vahini.domain.stop import Stop
+from vahini.errors import TripTooLongError, TripTooShortError
+from vahini.models.account import User
+from vahini.models.fare import FareRule, Quote
+from vahini.schemas.places import PlaceInput
+from vahini.schemas.quotes import QuoteOptionView, QuoteRequest, QuoteView
+from vahini.services.context import Context
+from vahini.services.nearby_drivers import estimate_pickup_times
+from vahini.services.places import find_area_name
+
+QUOTE_LIFETIME = timedelta(minutes=5)
+MIN_TRIP_DISTANCE_M = 100
+MAX_TRIP_DISTANCE_M = 150_000
+
+
+async def plan_trip(context: Context, pickup: Point, drop: Point) -> Route:
+    if calculate_distance_m(pickup, drop) <= MIN_TRIP_DISTANCE_M:
+        raise TripTooShortError(
+            f"pickup and drop must be more than {MIN_TRIP_DISTANCE_M} m apart",
+            minimum_distance_m=MIN_TRIP_DISTANCE_M,
+        )
+    route = await context.plan_route(pickup, drop)
+    if route.distance_m > MAX_TRIP_DISTANCE_M:
+        raise TripTooLongError(
+            f"distance_m={route.distance_m} exceeds {MAX_TRIP_DISTANCE_M}",
+            maximum_distance_m=MAX_TRIP_DISTANCE_M,
+        )
+    return route
+
+
+async def create_quote(context: Context, passenger: User, request: QuoteRequest) -> QuoteView:
+    route = await plan_trip(context, request.pickup.point, request.drop.point)
+    async with context.begin_transaction() as session:
+        fare_rules = await session.scalars(select(FareRule))
+        quote = Quote(
+            passenger_id=passenger.id,
+            pickup=await resolve_stop(session, request.pickup),
+            drop=await resolve_stop(session, request.drop),
+            distance_m=route.distance_m,
+            duration_s=route.duration_s,
+            polyline=route.polyline,
+            tariffs={rule.ride_type: rule.tariff for rule in fare_rules},
+            expires_at=context.get_now() + QUOTE_LIFETIME,
+        )
+        session.add(quote)
+        pickup_times = await estimate_pickup_times(context, session, request.pickup.point)
+    return QuoteView(
+        id=quote.id,
+        pickup=quote.pickup,
+        drop=quote.drop,
+        distance_m=quote.distance_m,
+        duration_s=quote.duration_s,
+        polyline=quote.polyline,
+        expires_at=quote.expires_at,
+        carried_fee=0,
+        options=[
+            build_option_view(quote, ride_type, pickup_times.get(ride_type))
+            for ride_type in RideType
+        ],
+    )
+
+
+async def resolve_stop(session: AsyncSession, place: PlaceInput) -> Stop:
+    return Stop(place.lat, place.lng, place.label, await find_area_name(session, place.point))
+
+
+def build_option_view(
+    quote: Quote, ride_type: RideType, pickup_eta_s: int | None
+) -> QuoteOptionView:
+    estimated_fare = calculate_fare(quote.tariffs[ride_type], quote.distance_m, quote.duration_s)
+    return QuoteOptionView(
+        ride_type=ride_type,
+        seats=SEAT_COUNTS[ride_type],
+        estimated_fare=estimated_fare,
+        maximum_fare=calculate_maximum_fare(estimated_fare),
+        pickup_eta_s=pickup_eta_s,
+    )

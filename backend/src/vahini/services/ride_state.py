@@ -1,0 +1,74 @@
+"""Locking a ride, changing its status and announcing the change.
+
+Lock order, in every transaction: passenger, ride, driver, fees, payment.
+"""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vahini.domain.enums import Role
+from vahini.domain.ride_status import RideStatus, is_transition_allowed
+from vahini.errors import NotFoundError, WrongStateError
+from vahini.models.account import User
+from vahini.models.ride import Ride
+from vahini.realtime.publisher import publish_events
+from vahini.schemas.events import RideUpdateEvent
+
+
+def filter_rides_of(user: User) -> ColumnElement[bool]:
+    return (Ride.driver_id if user.role is Role.DRIVER else Ride.passenger_id) == user.id
+
+
+async def lock_own_ride(session: AsyncSession, user: User, ride_id: UUID) -> Ride:
+    return await lock_ride(session, ride_id, filter_rides_of(user))
+
+
+async def lock_ride(
+    session: AsyncSession, ride_id: UUID, condition: ColumnElement[bool] | None = None
+) -> Ride:
+    """Lock the ride's passenger, then the ride. `condition` limits who may find it."""
+    passenger_id = await session.scalar(
+        select(User.id)
+        .join(Ride, Ride.passenger_id == User.id)
+        .where(Ride.id == ride_id, true() if condition is None else condition)
+        .with_for_update(of=User, key_share=True)
+    )
+    if passenger_id is None:
+        raise NotFoundError(f"ride_id={ride_id} was not found")
+    return await session.get_one(
+        Ride, ride_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+
+
+def check_transition(ride: Ride, next_status: RideStatus) -> None:
+    if not is_transition_allowed(ride.status, next_status):
+        raise WrongStateError(
+            f"ride_id={ride.id} has status={ride.status} and cannot change to {next_status}",
+            status=ride.status,
+        )
+
+
+def check_status(ride: Ride, required_status: RideStatus) -> None:
+    if ride.status is not required_status:
+        raise WrongStateError(
+            f"ride_id={ride.id} has status={ride.status}; this requires status={required_status}",
+            status=ride.status,
+        )
+
+
+async def transition_ride(
+    session: AsyncSession, ride: Ride, next_status: RideStatus, at: datetime
+) -> None:
+    check_transition(ride, next_status)
+    ride.set_status(next_status, at)
+    await publish_ride_update(session, ride)
+
+
+async def publish_ride_update(session: AsyncSession, ride: Ride) -> None:
+    ride.version += 1
+    event = RideUpdateEvent(ride_id=ride.id, status=ride.status, version=ride.version)
+    participant_ids = [ride.passenger_id, ride.driver_id]
+    await publish_events(session, [(user_id, event) for user_id in participant_ids if user_id])

@@ -1,0 +1,99 @@
+"""What each participant may see of a ride."""
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from vahini.domain.cancellation import get_free_cancellation_deadline
+from vahini.domain.enums import Role
+from vahini.domain.ride_status import RideStatus
+from vahini.domain.stop import Stop
+from vahini.domain.text import get_first_name
+from vahini.models.account import User
+from vahini.models.driver import DriverPosition
+from vahini.models.ride import Ride
+from vahini.schemas.pings import PositionView
+from vahini.schemas.rides import RideDriverView, RidePassengerView, RideView, StopView
+
+RIDE_VIEW_QUERY = select(Ride).options(
+    joinedload(Ride.passenger, innerjoin=True),
+    joinedload(Ride.driver),
+    joinedload(Ride.payment),
+    joinedload(Ride.rating),
+)
+
+
+async def load_ride_view(session: AsyncSession, ride: Ride, viewer: User) -> RideView:
+    """Reload `ride` with its relations, and add the driver's position while it is active."""
+    query = RIDE_VIEW_QUERY.where(Ride.id == ride.id).execution_options(populate_existing=True)
+    view = build_ride_view((await session.scalars(query)).one(), viewer)
+    if ride.is_active and ride.driver_id is not None:
+        position = await session.get(DriverPosition, ride.driver_id)
+        view.driver_position = None if position is None else PositionView.model_validate(position)
+    return view
+
+
+def build_ride_view(ride: Ride, viewer: User) -> RideView:
+    """`ride` must come from RIDE_VIEW_QUERY."""
+    is_passenger = viewer.id == ride.passenger_id
+    shows_exact_stops = ride.is_active or viewer.role is not Role.DRIVER
+    build_stop_view = StopView.model_validate if shows_exact_stops else build_area_view
+    return RideView(
+        id=ride.id,
+        version=ride.version,
+        status=ride.status,
+        status_times=ride.status_times,
+        ride_type=ride.ride_type,
+        passenger_id=ride.passenger_id,
+        passenger=RidePassengerView(first_name=get_first_name(ride.passenger.name)),
+        woman_traveller_confirmed=ride.woman_traveller_confirmed,
+        pickup=build_stop_view(ride.pickup),
+        drop=build_stop_view(ride.drop),
+        distance_m=ride.distance_m,
+        duration_s=ride.duration_s,
+        route_polyline=ride.route_polyline if shows_exact_stops else None,
+        search_expires_at=ride.search_expires_at,
+        driver_id=ride.driver_id,
+        driver=build_driver_view(ride),
+        driver_position=None,
+        approach_polyline=ride.approach_polyline if ride.is_active else None,
+        approach_distance_m=ride.approach_distance_m,
+        approach_duration_s=ride.approach_duration_s,
+        code=ride.code if is_passenger else None,
+        code_locked_until=ride.code_locked_until,
+        estimated_fare=ride.estimated_fare,
+        maximum_fare=ride.maximum_fare,
+        carried_fee=ride.carried_fee,
+        final_fare=ride.final_fare,
+        total_amount=ride.total_amount,
+        fare_lines=ride.fare_lines,
+        driven_distance_m=ride.driven_distance_m,
+        driven_duration_s=ride.driven_duration_s,
+        payment_method=ride.payment_method,
+        payment=ride.payment,
+        # A driver who could read one ride's rating would know who gave it.
+        rating=None if viewer.role is Role.DRIVER else ride.rating,
+        free_cancellation_until=get_free_cancellation_deadline(ride.status, ride.matched_at),
+        cancelled_by=ride.cancelled_by,
+        cancel_reason=ride.cancel_reason,
+    )
+
+
+def build_area_view(stop: Stop) -> StopView:
+    return StopView(lat=None, lng=None, label=stop.area, area=stop.area)
+
+
+def build_driver_view(ride: Ride) -> RideDriverView | None:
+    if ride.driver is None:
+        return None
+    return RideDriverView(
+        name=ride.driver.verified_name,
+        plate=ride.vehicle_plate,
+        vehicle_model=ride.vehicle_model,
+        rating_avg=ride.driver.rating_avg,
+        photo_url=f"/rides/{ride.id}/driver-photo" if is_driver_photo_visible(ride) else None,
+    )
+
+
+def is_driver_photo_visible(ride: Ride) -> bool:
+    return ride.status is not RideStatus.CANCELLED

@@ -1,0 +1,28 @@
+from sqlalchemy import select
+
+from vahini.schemas.config import ConfigView, HealthView
+from vahini.schemas.places import Coordinates
+from vahini.services.context import Context
+from vahini.services.nearby_drivers import SEARCH_RADIUS_M
+from vahini.services.payments import PAYMENT_METHODS
+from vahini.services.pings import IDLE_PING_INTERVAL_S, RIDE_PING_INTERVAL_S, STALE_POSITION_AGE_S
+
+
+async def check_health(context: Context) -> HealthView:
+    async with context.begin_transaction() as session:
+        await session.execute(select(1))
+    return HealthView(status="ok")
+
+
+def get_config(context: Context) -> ConfigView:
+    settings = context.settings
+    return ConfigView(
+        city_name=settings.city_name,
+        city_center=Coordinates(lat=settings.city_lat, lng=settings.city_lng),
+        emergency_number=settings.emergency_number,
+        payment_methods=PAYMENT_METHODS,
+        search_radius_m=SEARCH_RADIUS_M,
+        idle_ping_interval_s=IDLE_PING_INTERVAL_S,
+        ride_ping_interval_s=RIDE_PING_INTERVAL_S,
+        stale_position_age_s=STALE_POSITION_AGE_S,
+    )

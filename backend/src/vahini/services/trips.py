@@ -1,0 +1,107 @@
+"""The driver's steps from the pickup to the drop. Repeating a step returns the ride unchanged."""
+
+import secrets
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vahini.domain.driven_distance import Fix, calculate_driven_distance_m
+from vahini.domain.fare import itemize_fare, sum_fare_lines
+from vahini.domain.geo import Point
+from vahini.domain.ride_status import RideStatus
+from vahini.errors import RideCodeLockedError, VahiniError, WrongRideCodeError
+from vahini.models.account import User
+from vahini.models.ride import LocationPing, Ride
+from vahini.schemas.pings import Ping
+from vahini.schemas.rides import RideView
+from vahini.services.context import Context
+from vahini.services.payments import open_payment
+from vahini.services.ride_state import check_transition, lock_own_ride, transition_ride
+from vahini.services.ride_views import load_ride_view
+
+MAX_FAILED_CODE_ATTEMPTS = 5
+CODE_LOCK_DURATION = timedelta(seconds=60)
+
+
+async def mark_arrived(context: Context, driver: User, ride_id: UUID) -> RideView:
+    async with context.begin_transaction() as session:
+        ride = await lock_own_ride(session, driver, ride_id)
+        if ride.status is not RideStatus.ARRIVED:
+            await transition_ride(session, ride, RideStatus.ARRIVED, context.get_now())
+        return await load_ride_view(session, ride, driver)
+
+
+async def start_trip(context: Context, driver: User, ride_id: UUID, code: str) -> RideView:
+    async with context.begin_transaction() as session:
+        ride = await lock_own_ride(session, driver, ride_id)
+        is_code_correct = secrets.compare_digest(code, ride.code)
+        if ride.status is RideStatus.IN_TRIP and is_code_correct:
+            return await load_ride_view(session, ride, driver)
+
+        check_transition(ride, RideStatus.IN_TRIP)
+        now = context.get_now()
+        if ride.code_locked_until is not None and ride.code_locked_until > now:
+            raise RideCodeLockedError("code entry is locked", retry_at=ride.code_locked_until)
+        if is_code_correct:
+            await transition_ride(session, ride, RideStatus.IN_TRIP, now)
+            return await load_ride_view(session, ride, driver)
+        refusal = record_failed_code_attempt(ride, now)
+    # Commit before raising: a rollback would reset failed_code_attempt_count.
+    raise refusal
+
+
+def record_failed_code_attempt(ride: Ride, now: datetime) -> VahiniError:
+    ride.failed_code_attempt_count += 1
+    attempts_left = MAX_FAILED_CODE_ATTEMPTS - ride.failed_code_attempt_count
+    if attempts_left > 0:
+        return WrongRideCodeError("code does not match", attempts_left=attempts_left)
+    ride.failed_code_attempt_count = 0
+    ride.code_locked_until = now + CODE_LOCK_DURATION
+    return RideCodeLockedError(
+        f"code entry is locked after {MAX_FAILED_CODE_ATTEMPTS} wrong codes",
+        retry_at=ride.code_locked_until,
+    )
+
+
+async def complete_trip(
+    context: Context, driver: User, ride_id: UUID, position: Ping | None
+) -> RideView:
+    async with context.begin_transaction() as session:
+        ride = await lock_own_ride(session, driver, ride_id)
+        if ride.status is not RideStatus.COMPLETED:
+            await finish_trip(session, ride, position, context.get_now())
+        return await load_ride_view(session, ride, driver)
+
+
+async def finish_trip(
+    session: AsyncSession, ride: Ride, position: Ping | None, now: datetime
+) -> None:
+    check_transition(ride, RideStatus.COMPLETED)
+    started_at = ride.status_times[RideStatus.IN_TRIP]
+    ended_at = max(started_at, now if position is None else min(position.at, now))
+    final_fix = None if position is None else Fix(position.point, ended_at, position.accuracy_m)
+
+    fixes = await load_fixes(session, ride.id, started_at, ended_at)
+    ride.driven_distance_m = calculate_driven_distance_m(
+        fixes, ride.pickup.point, final_fix, ride.distance_m, started_at
+    )
+    ride.driven_duration_s = round((ended_at - started_at).total_seconds())
+    ride.fare_lines = itemize_fare(
+        ride.tariff, ride.driven_distance_m, ride.driven_duration_s, ride.maximum_fare
+    )
+    ride.final_fare = sum_fare_lines(ride.fare_lines)
+    open_payment(session, ride, now)
+    await transition_ride(session, ride, RideStatus.COMPLETED, ended_at)
+
+
+async def load_fixes(
+    session: AsyncSession, ride_id: UUID, start: datetime, end: datetime
+) -> list[Fix]:
+    rows = await session.execute(
+        select(LocationPing.lat, LocationPing.lng, LocationPing.at, LocationPing.accuracy_m)
+        .where(LocationPing.ride_id == ride_id, LocationPing.at.between(start, end))
+        .order_by(LocationPing.at)
+    )
+    return [Fix(Point(lat, lng), at, accuracy_m) for lat, lng, at, accuracy_m in rows]

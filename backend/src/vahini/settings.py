@@ -1,0 +1,58 @@
+from pathlib import Path
+from typing import Annotated, Literal
+from zoneinfo import ZoneInfo
+
+from pydantic import AfterValidator, Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_SECRET_LENGTH = 32
+MIN_DISTINCT_SECRET_CHARACTERS = 10
+PLACEHOLDER_WORDS = ("change", "replace", "placeholder", "example")
+
+
+def reject_placeholder(secret: SecretStr) -> SecretStr:
+    text = secret.get_secret_value().lower()
+    is_repetitive = len(set(text)) < MIN_DISTINCT_SECRET_CHARACTERS
+    if is_repetitive or any(word in text for word in PLACEHOLDER_WORDS):
+        raise ValueError("looks like a placeholder; generate one with `openssl rand -hex 32`")
+    return secret
+
+
+Secret = Annotated[
+    SecretStr, Field(min_length=MIN_SECRET_LENGTH), AfterValidator(reject_placeholder)
+]
+
+
+class DatabaseSettings(BaseSettings):
+    """Each field is read from the environment variable of the same name, in upper case."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: Annotated[str, Field(pattern=r"^postgres(ql)?(\+psycopg)?://")]
+
+
+class Settings(DatabaseSettings):
+    secret_key: Secret
+    upload_directory: Path
+    time_zone: ZoneInfo = ZoneInfo("Asia/Kolkata")
+    city_name: str = "Bengaluru"
+    city_lat: float = 12.9716
+    city_lng: float = 77.5946
+    emergency_number: str = "112"
+
+
+class SmtpSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr = SecretStr("")
+    smtp_sender: str
+    # A message for +919876543210 is mailed to 919876543210@<sms_gateway_domain>.
+    sms_gateway_domain: str
+
+
+class ProductionSettings(Settings, SmtpSettings):
+    pass

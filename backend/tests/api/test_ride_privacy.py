@@ -1,0 +1,93 @@
+import pytest
+
+RIDE_CALLS = [
+    ("passenger", "GET", "", None),
+    ("passenger", "GET", "/driver-photo", None),
+    ("passenger", "POST", "/cancel", None),
+    ("passenger", "PUT", "/rating", {"stars": 1}),
+    ("driver", "GET", "", None),
+    ("driver", "POST", "/arrive", None),
+    ("driver", "POST", "/start", {"code": "1234"}),
+    ("driver", "POST", "/complete", None),
+    ("driver", "POST", "/cash-confirmation", None),
+]
+
+
+@pytest.mark.parametrize(("role", "method", "suffix", "body"), RIDE_CALLS)
+async def test_other_user_cannot_reach_ride(scenario, role, method, suffix, body):
+    ride = await scenario.create_arrived_ride()
+    other_user = await scenario.create_actor(role)
+
+    assert (await other_user.send_request(method, ride.path + suffix, body)).status_code == 404
+
+
+async def test_offered_driver_cannot_read_ride(scenario):
+    driver = await scenario.create_online_driver()
+    ride = await scenario.book_ride()
+
+    assert (await driver.get(ride.path)).status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("method", "path"),
+    [
+        ("GET", "/rides"),
+        ("GET", "/rides/current"),
+        ("GET", "/rides/{id}"),
+        ("POST", "/rides/{id}/arrive"),
+        ("GET", "/driver/requests"),
+    ],
+)
+async def test_driver_never_receives_code(scenario, method, path):
+    ride = await scenario.create_arriving_ride()
+
+    response = await ride.driver.send_request(method, path.format(id=ride.id))
+
+    assert ride.id in response.text
+    assert f'"{ride.code}"' not in response.text
+
+
+async def test_driver_sees_only_first_name(scenario):
+    passenger = await scenario.create_passenger(name="Asha Rao")
+    ride = await scenario.create_arriving_ride(passenger=passenger)
+
+    assert (await ride.driver.fetch_json(ride.path))["passenger"] == {"firstName": "Asha"}
+
+
+async def test_driver_history_shows_only_areas(scenario):
+    ride = await scenario.create_paid_ride()
+
+    [view] = (await ride.driver.fetch_json("/rides"))["items"]
+
+    area = "Indiranagar"
+    assert view["pickup"] == {"lat": None, "lng": None, "label": area, "area": area}
+    assert view["routePolyline"] is None
+
+
+async def test_driver_cannot_read_rating_of_ride(scenario):
+    ride = await scenario.create_paid_ride()
+    await ride.passenger.put(f"{ride.path}/rating", {"stars": 2})
+
+    assert (await ride.driver.fetch_json(ride.path))["rating"] is None
+
+
+async def test_ended_ride_loses_driver_position(scenario):
+    view = await (await scenario.create_completed_ride()).fetch_view()
+
+    assert (view["driverPosition"], view["approachPolyline"]) == (None, None)
+
+
+async def test_matched_passenger_gets_driver_photo(scenario):
+    ride = await scenario.create_arriving_ride()
+
+    response = await ride.passenger.get((await ride.fetch_view())["driver"]["photoUrl"])
+
+    assert response.headers["content-type"] == "image/jpeg"
+
+
+async def test_cancelled_ride_has_no_driver_photo(scenario):
+    ride = await scenario.create_arriving_ride()
+
+    await ride.passenger.post(f"{ride.path}/cancel")
+
+    assert (await ride.passenger.get(f"{ride.path}/driver-photo")).status_code == 404

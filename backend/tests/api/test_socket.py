@@ -1,0 +1,123 @@
+import pytest
+from sqlalchemy import func, select, text
+from websockets import InvalidStatus
+from websockets.asyncio.client import connect
+
+from tests.support.actor import read_json
+from tests.support.scenario import PICKUP, move_north
+from vahini.models.ride import LocationPing
+
+
+async def test_handshake_accepts_token_as_subprotocol(scenario):
+    passenger = await scenario.create_passenger()
+
+    subprotocols = ["bearer", passenger.token]
+    async with connect(scenario.socket_url, subprotocols=subprotocols, proxy=None) as connection:
+        assert connection.subprotocol == "bearer"
+
+
+async def test_handshake_refuses_token_in_url(scenario):
+    passenger = await scenario.create_passenger()
+
+    with pytest.raises(InvalidStatus):
+        await connect(f"{scenario.socket_url}?token={passenger.token}", proxy=None)
+
+
+async def test_booking_sends_offer_event(scenario):
+    socket = await scenario.open_socket(await scenario.create_online_driver())
+
+    ride = await scenario.book_ride()
+
+    offer = await socket.receive_event("offer")
+    assert (offer["rideId"], offer["expiresAt"]) == (ride.id, "2027-01-11T04:30:20Z")
+
+
+async def test_offer_response_event_matches_ride(scenario):
+    driver_socket = await scenario.open_socket(await scenario.create_online_driver())
+    ride = await scenario.book_ride()
+
+    await driver_socket.send_message(
+        {"type": "offer.response", "rideId": ride.id, "accepted": True}
+    )
+
+    event = await driver_socket.receive_event("ride.update")
+    assert event == {"type": "ride.update", "rideId": ride.id, "status": "matched", "version": 2}
+
+
+async def test_socket_ping_reaches_passenger(scenario):
+    ride = await scenario.create_started_ride()
+    passenger_socket = await scenario.open_socket(ride.passenger)
+    driver_socket = await scenario.open_socket(ride.driver)
+
+    await driver_socket.send_message({"type": "driver.ping", **scenario.build_ping(PICKUP)})
+
+    event = await passenger_socket.receive_event("driver.ping")
+    assert (event["rideId"], event["lat"], event["lng"]) == (ride.id, 12.9719, 77.6412)
+
+
+async def test_repeated_pings_are_stored_once(scenario, context):
+    ride = await scenario.create_started_ride()
+    pings = [scenario.build_ping(PICKUP)] * 2
+    await ride.driver.post("/driver/pings", pings)
+
+    read_json(await ride.driver.post("/driver/pings", pings))
+
+    async with context.begin_transaction() as session:
+        assert await session.scalar(select(func.count()).select_from(LocationPing)) == 1
+
+
+async def test_future_ping_does_not_outrank_later_ones(scenario):
+    ride = await scenario.create_started_ride()
+    await scenario.send_ping(ride.driver, move_north(500), at="2030-01-01T00:00:00Z")
+    await scenario.advance_clock(5)
+
+    await scenario.send_ping(ride.driver, PICKUP)
+
+    assert (await ride.fetch_view())["driverPosition"]["lat"] == 12.9719
+
+
+async def test_ping_batch_is_limited_to_thousand(scenario):
+    driver = await scenario.create_driver()
+
+    response = await driver.post("/driver/pings", [scenario.build_ping(PICKUP)] * 1001)
+
+    assert response.status_code == 422
+
+
+async def test_passenger_cannot_send_ping(scenario):
+    socket = await scenario.open_socket(await scenario.create_passenger())
+
+    await socket.send_message({"type": "driver.ping", **scenario.build_ping(PICKUP)})
+
+    assert (await socket.receive_event("error"))["code"] == "forbidden"
+
+
+@pytest.mark.parametrize("data", ["not json", b"\xff", '{"type": "driver.ping", "lat": 91}', "[]"])
+async def test_invalid_message_gets_error_event(scenario, data):
+    socket = await scenario.open_socket(await scenario.create_driver())
+
+    await socket.connection.send(data)
+
+    assert (await socket.receive_event("error"))["code"] == "invalid_input"
+
+
+async def test_heartbeat_is_answered_with_server_time(scenario):
+    socket = await scenario.open_socket(await scenario.create_passenger())
+
+    await socket.send_message({"type": "heartbeat"})
+
+    assert (await socket.receive_event("heartbeat"))["serverTime"] == "2027-01-11T04:30:00Z"
+
+
+async def test_lost_listen_connection_makes_clients_reconnect(scenario, context):
+    socket = await scenario.open_socket(await scenario.create_passenger())
+
+    async with context.begin_transaction() as session:
+        await session.execute(
+            text(
+                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+                " WHERE datname = current_database() AND query LIKE 'LISTEN %'"
+            )
+        )
+
+    assert await socket.wait_for_close_code() == 1013

@@ -1,0 +1,98 @@
+"""One app, on a throwaway database, serves all tests. Its state is reset before each test."""
+
+import os
+
+import httpx
+import pytest
+from sqlalchemy import delete, insert, select
+
+from dev.database import DEFAULT_DATABASE_URL, create_throwaway_database
+from tests.support.fakes import FrozenClock, SwitchableSmsSender
+from tests.support.scenario import Scenario
+from tests.support.server import serve_on_loopback
+from vahini.adapters import Adapters
+from vahini.adapters.routing import SimpleRoutePlanner
+from vahini.app import create_app, run_realtime
+from vahini.models.base import Base
+from vahini.services.database_setup import prepare_database
+from vahini.settings import Settings
+
+FARE_RULES = Base.metadata.tables["fare_rules"]
+MAP_TABLE_PREFIX = "map_"
+
+
+@pytest.fixture(scope="session")
+def server_url():
+    return os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)
+
+
+@pytest.fixture(scope="session")
+async def settings(server_url, tmp_path_factory):
+    with create_throwaway_database(server_url) as database_url:
+        await prepare_database(database_url)
+        yield Settings(
+            database_url=database_url,
+            secret_key="0123456789abcdef" * 4,
+            upload_directory=tmp_path_factory.mktemp("uploads"),
+        )
+
+
+@pytest.fixture(scope="session")
+async def shared_app(settings):
+    """The app without its schedule: jobs run when a test advances the clock."""
+    app = create_app(settings, Adapters(FrozenClock(), SwitchableSmsSender(), SimpleRoutePlanner()))
+    async with run_realtime(app):
+        yield app
+    await app.state.context.engine.dispose()
+
+
+@pytest.fixture(scope="session")
+async def shared_client(shared_app):
+    async with (
+        serve_on_loopback(shared_app) as base_url,
+        httpx.AsyncClient(base_url=base_url, trust_env=False, timeout=30) as client,
+    ):
+        yield client
+
+
+@pytest.fixture(scope="session")
+async def initial_fare_rules(shared_app):
+    async with shared_app.state.context.begin_transaction() as session:
+        return [dict(row) for row in (await session.execute(select(FARE_RULES))).mappings()]
+
+
+@pytest.fixture
+async def app(shared_app, initial_fare_rules):
+    context = shared_app.state.context
+    await shared_app.state.ping_buffer.flush_pings()
+    context.adapters.clock.reset_time()
+    context.adapters.sms_sender.reset_state()
+    async with context.begin_transaction() as session:
+        for table in reversed(Base.metadata.sorted_tables):
+            if not table.name.startswith(MAP_TABLE_PREFIX):
+                await session.execute(delete(table))
+        await session.execute(insert(FARE_RULES), initial_fare_rules)
+    return shared_app
+
+
+@pytest.fixture
+def context(app):
+    return app.state.context
+
+
+@pytest.fixture
+def client(app, shared_client):
+    """An HTTP client with no session."""
+    return shared_client
+
+
+@pytest.fixture
+def sms(context):
+    return context.adapters.sms_sender
+
+
+@pytest.fixture
+async def scenario(app, client):
+    scenario = Scenario(app, client)
+    yield scenario
+    await scenario.close_sockets()

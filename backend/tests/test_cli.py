@@ -1,0 +1,34 @@
+import sys
+from pathlib import Path
+
+import pytest
+from alembic import command
+from click.testing import CliRunner
+
+from vahini.cli import cli
+from vahini.database import create_migration_config
+
+OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
+
+
+@pytest.mark.parametrize("secret_key", [None, "short", "a" * 64, "change-me-0123456789" * 2])
+def test_serve_refuses_missing_or_placeholder_secret(secret_key):
+    result = CliRunner().invoke(cli, ["serve"], env={"SECRET_KEY": secret_key})
+
+    assert result.exit_code == 1
+    assert "SECRET_KEY:" in result.output
+
+
+def test_openapi_file_is_current():
+    result = CliRunner().invoke(cli, ["export-openapi"])
+
+    assert result.output == OPENAPI_PATH.read_text(), "run `npm run generate:api`"
+
+
+def test_migrations_match_models(settings, capsys):
+    config = create_migration_config(settings.database_url)
+    config.stdout = sys.stdout
+
+    command.check(config)
+
+    assert capsys.readouterr().out == "No new upgrade operations detected.\n"
