@@ -12,6 +12,7 @@ const SETTINGS_KEY = 'trackingSettings';
 const INTERVAL_TOLERANCE_MS = 500;
 // The socket does not acknowledge pings, so those of this period are posted again on request.
 const RESEND_PERIOD_MS = 60_000;
+const POSITION_TIMEOUT_MS = 90_000;
 
 const pingListeners = new Set();
 /** @type {number | null} Null while stopped, and in a background launch until it is restored. */
@@ -20,6 +21,9 @@ let pingIntervalMs = null;
 let newestPing = null;
 /** @type {Ping[]} */
 let sentPings = [];
+/** @type {number | null} Epoch milliseconds on the phone's clock; null while updates are stopped. */
+let positionDeadline = null;
+let isStalled = false;
 
 /** An entry point calls this at module scope, because a background launch mounts no view. */
 export function connectTracking() {
@@ -27,12 +31,24 @@ export function connectTracking() {
 }
 
 /**
- * Starts location updates. Android allows that only while the app is in the foreground.
+ * Starts location updates unless they run, and restarts them after POSITION_TIMEOUT_MS without a
+ * position. Android allows a start only while the app is in the foreground.
  *
  * @param {{title: string, body: string}} notification Shown by Android while updates run.
+ * @returns {Promise<{isStalled: boolean}>} `isStalled` lasts from the timeout to the next position.
  */
-export function startLocationUpdates(notification) {
-  return getDevice().location.startUpdates(notification);
+export async function ensureLocationUpdates(notification) {
+  const { location } = getDevice();
+  if (positionDeadline !== null && Date.now() >= positionDeadline) {
+    isStalled = true;
+    positionDeadline = null;
+    await location.stopUpdates();
+  }
+  if (positionDeadline === null) {
+    await location.startUpdates(notification);
+    positionDeadline = Date.now() + POSITION_TIMEOUT_MS;
+  }
+  return { isStalled };
 }
 
 /** Sets the time between pings, and stores what a background launch needs to continue. */
@@ -44,6 +60,8 @@ export function setPingInterval(intervalMs) {
 
 export async function stopTracking() {
   pingIntervalMs = null;
+  positionDeadline = null;
+  isStalled = false;
   newestPing = null;
   setSentPings([]);
   await Promise.all([AsyncStorage.removeItem(SETTINGS_KEY), getDevice().location.stopUpdates()]);
@@ -79,6 +97,9 @@ async function recordPositions(positions) {
     await stopTracking();
     return;
   }
+
+  positionDeadline = Date.now() + POSITION_TIMEOUT_MS;
+  isStalled = false;
 
   const duePings = [];
   for (const ping of convertToPings(positions)) {

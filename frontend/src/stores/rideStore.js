@@ -20,7 +20,7 @@ export const useRideStore = create(() => ({
 
 const { getState, setState } = useRideStore;
 
-function hasEnded(ride) {
+export function hasEnded(ride) {
   return ENDED_STATUSES.includes(ride.status);
 }
 

@@ -27,6 +27,7 @@ export const sizes = {
   icon: 20,
   iconLarge: 24,
   iconCircle: 40,
+  statusDot: 10,
   stopMarker: 12,
   stopMarkerStroke: 3,
 
@@ -38,7 +39,7 @@ export const sizes = {
   vehicleThumbnail: 54,
   vehicleImageSmall: 72,
   illustration: 260,
-  illustrationMedium: 200,
+  shortScreenHeight: 720,
   illustrationSmall: 116,
   pinWidth: 40,
   pinHeight: 58,

@@ -1,4 +1,4 @@
-import { createContext } from 'react';
+import { createContext, useMemo } from 'react';
 
 /**
  * What RideMap passes to the device's map component.
@@ -22,4 +22,8 @@ import { createContext } from 'react';
 
 export const MapContext = createContext(null);
 
-export const MapProvider = MapContext.Provider;
+/** `value` is the device's map component. */
+export function MapProvider({ value: MapView, children }) {
+  const context = useMemo(() => ({ MapView }), [MapView]);
+  return <MapContext value={context}>{children}</MapContext>;
+}

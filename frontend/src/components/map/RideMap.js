@@ -49,7 +49,7 @@ export function RideMap({
   isInteractive = true,
   onCenterChange,
 }) {
-  const MapView = useContext(MapContext);
+  const { MapView } = useContext(MapContext);
   const topInset = useSafeAreaInsets().top;
   const [recenterCount, recenter] = useReducer((count) => count + 1, 0);
   useImperativeHandle(ref, () => ({ recenter }), []);

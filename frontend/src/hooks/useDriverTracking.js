@@ -1,0 +1,80 @@
+import { useQuery } from '@tanstack/react-query';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ensureLocationUpdates, setPingInterval, stopTracking } from '../services/tracking';
+import { hasEnded } from '../stores/rideStore';
+import { useConfig } from './useConfig';
+import { useCurrentRide } from './useCurrentRide';
+import { useDriverProfile } from './useDriverProfile';
+
+const UPDATES_CHECK_INTERVAL_MS = 5000;
+
+/** Returns the seconds between pings: null when she must not be tracked, undefined while unknown. */
+function usePingIntervalS() {
+  const config = useConfig();
+  const ride = useCurrentRide();
+  const profile = useDriverProfile().data;
+
+  if (ride && !hasEnded(ride)) {
+    return config?.ridePingIntervalS;
+  }
+  if (profile) {
+    return profile.online ? config?.idlePingIntervalS : null;
+  }
+  return undefined;
+}
+
+// A query, because it repeats only in the foreground and again on each return to it.
+function useLocationUpdates(isEnabled) {
+  const { t } = useTranslation();
+  return useQuery({
+    queryKey: ['locationUpdates', isEnabled],
+    queryFn: () =>
+      ensureLocationUpdates({
+        title: t('driver.tracking.notificationTitle'),
+        body: t('driver.tracking.notificationBody'),
+      }),
+    enabled: isEnabled,
+    refetchInterval: UPDATES_CHECK_INTERVAL_MS,
+  });
+}
+
+// A request shows only on a screen that is on. A refusal by the system leaves its usual timeout.
+function useScreenAwake(isEnabled) {
+  useEffect(() => {
+    if (!isEnabled) {
+      return undefined;
+    }
+    activateKeepAwakeAsync().catch(() => {});
+    return () => {
+      deactivateKeepAwake().catch(() => {});
+    };
+  }, [isEnabled]);
+}
+
+/**
+ * Sends pings while the driver is online or on a ride. Unmounting does not stop them, because
+ * Android unmounts the app when it is swiped away and the location service keeps running.
+ */
+export function useDriverTracking() {
+  const intervalS = usePingIntervalS();
+
+  useEffect(() => {
+    if (intervalS === null) {
+      stopTracking();
+    } else if (intervalS !== undefined) {
+      setPingInterval(intervalS * 1000);
+    }
+  }, [intervalS]);
+
+  useLocationUpdates(Boolean(intervalS));
+  useScreenAwake(Boolean(intervalS));
+}
+
+/** Whether she should be tracked, but location updates failed to start or have stopped arriving. */
+export function useIsTrackingInterrupted() {
+  const { data, isError } = useLocationUpdates(Boolean(usePingIntervalS()));
+  return isError || Boolean(data?.isStalled);
+}

@@ -1,0 +1,57 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { respondToOffer } from '../services/driver';
+import { applyRide, useRideStore, withdrawOffer } from '../stores/rideStore';
+import { useCountdown } from './useCountdown';
+import { useHaptics } from './useHaptics';
+import { useToast } from './useToast';
+
+const ALERT_INTERVAL_MS = 2000;
+
+export function useOpenOffer() {
+  return useRideStore((state) => state.offer);
+}
+
+function useRepeatingAlert() {
+  const haptics = useHaptics();
+  useEffect(() => {
+    haptics.playAlert();
+    const timer = setInterval(haptics.playAlert, ALERT_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [haptics]);
+}
+
+/** @param {import('../services/apiTypes').components['schemas']['OfferView']} offer */
+export function useOfferResponse({ rideId, offeredAt, expiresAt }) {
+  const { showError } = useToast();
+  const remainingSeconds = useCountdown(expiresAt);
+  useRepeatingAlert();
+
+  const { mutate, isPending, variables } = useMutation({
+    mutationFn: ({ accepted }) => respondToOffer({ rideId, accepted }),
+    onSuccess: (ride) => (ride ? applyRide(ride) : withdrawOffer(rideId)),
+    onError(error) {
+      showError(error);
+      if (!error.isTransient) {
+        withdrawOffer(rideId);
+      }
+    },
+  });
+
+  // The offer.withdrawn event does not arrive while the socket is down.
+  useEffect(() => {
+    if (remainingSeconds === 0 && !isPending) {
+      withdrawOffer(rideId);
+    }
+  }, [remainingSeconds, isPending, rideId]);
+
+  return {
+    remainingSeconds,
+    totalSeconds: (Date.parse(expiresAt) - Date.parse(offeredAt)) / 1000,
+    acceptOffer: () => mutate({ accepted: true }),
+    declineOffer: () => mutate({ accepted: false }),
+    isAccepting: isPending && variables.accepted,
+    isDeclining: isPending && !variables.accepted,
+  };
+}

@@ -1,0 +1,21 @@
+import { useQuery } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+import { getDevice } from '../services/device';
+import { getLastSentPing, subscribeToSentPings } from '../services/tracking';
+
+async function readPositionIfPermitted() {
+  const { location } = getDevice();
+  return (await location.getPermission()) === 'granted' ? location.getCurrentPosition() : null;
+}
+
+/** The driver's last ping or, before the first one, her phone's position. Null when unknown. */
+export function useOwnPosition() {
+  const lastPing = useSyncExternalStore(subscribeToSentPings, getLastSentPing);
+  const phonePosition = useQuery({
+    queryKey: ['ownPosition'],
+    queryFn: readPositionIfPermitted,
+    enabled: lastPing === null,
+  });
+  return lastPing ?? phonePosition.data ?? null;
+}

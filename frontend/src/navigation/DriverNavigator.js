@@ -1,0 +1,60 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useCurrentRide } from '../hooks/useCurrentRide';
+import { useDriverTracking } from '../hooks/useDriverTracking';
+import { useMilestoneHaptics } from '../hooks/useMilestoneHaptics';
+import { useOpenOffer } from '../hooks/useOffer';
+import { CollectScreen } from '../screens/driver/CollectScreen';
+import { HomeScreen } from '../screens/driver/HomeScreen';
+import { OfferScreen } from '../screens/driver/OfferScreen';
+import { PastOffersScreen } from '../screens/driver/PastOffersScreen';
+import { PickupScreen } from '../screens/driver/PickupScreen';
+import { RideCodeScreen } from '../screens/driver/RideCodeScreen';
+import { TripScreen } from '../screens/driver/TripScreen';
+import { RideDetailScreen } from '../screens/shared/RideDetailScreen';
+import { RoleTabs } from './RoleTabs';
+
+const Stack = createNativeStackNavigator();
+
+// A cancelled ride has no screen: the tabs return, and Home shows a notice.
+const RIDE_SCREENS = {
+  matched: PickupScreen,
+  arriving: PickupScreen,
+  arrived: RideCodeScreen,
+  in_trip: TripScreen,
+  completed: CollectScreen,
+};
+
+function renderJobScreen(ride, offer) {
+  const RideScreen = ride && RIDE_SCREENS[ride.status];
+  if (RideScreen) {
+    return <RideScreen key={ride.id} ride={ride} />;
+  }
+  return offer && <OfferScreen key={offer.rideId} offer={offer} />;
+}
+
+/** During a ride or an offer the stack holds only its screen, so a restart lands on it too. */
+export function DriverNavigator() {
+  const ride = useCurrentRide();
+  const jobScreen = renderJobScreen(ride, useOpenOffer());
+  useDriverTracking();
+  useMilestoneHaptics(ride);
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {jobScreen ? (
+        <Stack.Screen name="Job" options={{ animation: 'fade' }}>
+          {() => jobScreen}
+        </Stack.Screen>
+      ) : (
+        <>
+          <Stack.Screen name="Tabs" options={{ animation: 'fade' }}>
+            {() => <RoleTabs homeScreen={HomeScreen} />}
+          </Stack.Screen>
+          <Stack.Screen name="PastOffers" component={PastOffersScreen} />
+          <Stack.Screen name="RideDetail" component={RideDetailScreen} />
+        </>
+      )}
+    </Stack.Navigator>
+  );
+}

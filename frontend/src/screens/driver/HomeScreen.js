@@ -1,0 +1,49 @@
+import { ErrorState, MapScreen } from '../../components';
+import { useDriverProfile } from '../../hooks/useDriverProfile';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { AvailabilityToggle } from './home/AvailabilityToggle';
+import { CancellationNotice } from './home/CancellationNotice';
+import { RecentOffers } from './home/RecentOffers';
+import { TodaySummary } from './home/TodaySummary';
+import { VerificationStatus } from './home/VerificationStatus';
+import { OwnPositionMap } from './OwnPositionMap';
+import { TrackingNotice } from './TrackingNotice';
+
+export function HomeScreen({ navigation }) {
+  const profileQuery = useDriverProfile();
+  const profile = profileQuery.data;
+
+  return (
+    <>
+      <MapScreen
+        hasTabBar
+        header={profile && <AvailabilityToggle profile={profile} />}
+        renderMap={(bottomInset) => (
+          <OwnPositionMap isAvailable={profile?.online} bottomInset={bottomInset} />
+        )}
+      >
+        <HomeContent
+          profileQuery={profileQuery}
+          onShowAllOffers={() => navigation.navigate('PastOffers')}
+        />
+      </MapScreen>
+      <CancellationNotice />
+    </>
+  );
+}
+
+function HomeContent({ profileQuery: { data: profile, error, refetch }, onShowAllOffers }) {
+  if (!profile && error) {
+    return <ErrorState isCompact message={getErrorMessage(error)} onRetry={() => refetch()} />;
+  }
+  if (profile && profile.verification !== 'approved') {
+    return <VerificationStatus verification={profile.verification} />;
+  }
+  return (
+    <>
+      <TrackingNotice />
+      <TodaySummary ratingAvg={profile?.ratingAvg} />
+      <RecentOffers isOnline={profile?.online} onShowAll={onShowAllOffers} />
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, Button, Card, CountdownRing, MapScreen, Text } from '../../components';
+import { RouteStops } from '../../components/ride/RouteStops';
+import { useOfferResponse } from '../../hooks/useOffer';
+import { spacing } from '../../theme';
+import { formatDistance, formatDuration, formatRupees } from '../../utils/format';
+import { OwnPositionMap } from './OwnPositionMap';
+
+/** Shows areas only, also on the map: the exact points follow acceptance. */
+export function OfferScreen({ offer }) {
+  const { t } = useTranslation();
+  const response = useOfferResponse(offer);
+
+  return (
+    <MapScreen
+      renderMap={(bottomInset) => <OwnPositionMap isAvailable bottomInset={bottomInset} />}
+      footer={<OfferActions {...response} />}
+    >
+      <View style={styles.row}>
+        <View style={styles.fill}>
+          <Text variant="label" color="textSecondary" role="heading" aria-live="assertive">
+            {t('driver.offer.title')}
+          </Text>
+          <Text variant="amount">{formatRupees(offer.estimatedFare)}</Text>
+        </View>
+        <CountdownRing
+          remainingSeconds={response.remainingSeconds}
+          totalSeconds={response.totalSeconds}
+        />
+      </View>
+      <View style={styles.badges}>
+        <Badge label={t(`common.rideType.${offer.rideType}`)} />
+        <Badge icon="cash" label={t(`common.paymentMethod.${offer.paymentMethod}`)} />
+        <Badge icon="shield-check" tone="accent" label={t('driver.offer.womanTraveller')} />
+      </View>
+      <Card>
+        <RouteStops
+          pickup={{
+            title: t('driver.offer.pickup', {
+              distance: formatDistance(offer.pickupDistanceM),
+              duration: formatDuration(offer.pickupDurationS),
+            }),
+            subtitle: offer.pickupArea,
+          }}
+          drop={{
+            title: t('driver.offer.trip', {
+              distance: formatDistance(offer.distanceM),
+              duration: formatDuration(offer.durationS),
+            }),
+            subtitle: offer.dropArea,
+          }}
+        />
+      </Card>
+      {offer.carriedFee > 0 && (
+        <Text variant="bodySmall" color="textSecondary">
+          {t('driver.offer.carriedFee', { amount: formatRupees(offer.carriedFee) })}
+        </Text>
+      )}
+    </MapScreen>
+  );
+}
+
+function OfferActions({ acceptOffer, declineOffer, isAccepting, isDeclining }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      <Button
+        variant="secondary"
+        label={t('driver.offer.decline')}
+        isLoading={isDeclining}
+        disabled={isAccepting}
+        onPress={declineOffer}
+      />
+      <Button
+        label={t('driver.offer.accept')}
+        isLoading={isAccepting}
+        disabled={isDeclining}
+        onPress={acceptOffer}
+        style={styles.fill}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  fill: { flex: 1 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: -spacing.sm },
+});

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { ConfirmSheet, Switch, Text } from '../../../components';
+import { useAvailability } from '../../../hooks/useAvailability';
+import { colors, radii, shadows, sizes, spacing } from '../../../theme';
+
+export function AvailabilityToggle({ profile: { online, verification } }) {
+  const { t } = useTranslation();
+  const availability = useAvailability();
+  const { permissionPrompt, isSaving } = availability;
+
+  return (
+    <View style={styles.toggle}>
+      <View style={[styles.dot, online && styles.onlineDot]} />
+      <Text variant="heading" aria-live="polite" style={styles.status}>
+        {t(online ? 'driver.availability.online' : 'driver.availability.offline')}
+      </Text>
+      {isSaving && <ActivityIndicator aria-label={t('common.loading')} color={colors.textMuted} />}
+      <Switch
+        label={t('driver.availability.label')}
+        value={online}
+        disabled={verification !== 'approved' || isSaving}
+        onValueChange={availability.setOnline}
+      />
+      {permissionPrompt && (
+        <ConfirmSheet
+          isVisible
+          title={t(`driver.permission.${permissionPrompt}.title`)}
+          message={t(`driver.permission.${permissionPrompt}.message`)}
+          confirmLabel={t(`driver.permission.${permissionPrompt}.confirm`)}
+          cancelLabel={t('driver.permission.notNow')}
+          onConfirm={availability.confirmPermissionPrompt}
+          onCancel={availability.closePermissionPrompt}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: {
+    flex: 1,
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+    ...shadows.floating,
+  },
+  dot: {
+    width: sizes.statusDot,
+    height: sizes.statusDot,
+    borderRadius: radii.pill,
+    backgroundColor: colors.borderInput,
+  },
+  onlineDot: { backgroundColor: colors.success },
+  status: { flex: 1 },
+});

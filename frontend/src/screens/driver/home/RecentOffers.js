@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ErrorState, ListRow, SkeletonRows, Text, TextLink } from '../../../components';
+import { usePastOffers } from '../../../hooks/usePastOffers';
+import { sizes } from '../../../theme';
+import { getErrorMessage } from '../../../utils/errorMessage';
+import { PastOfferRow } from '../PastOfferRow';
+
+const RECENT_OFFER_COUNT = 3;
+
+export function RecentOffers({ isOnline, onShowAll }) {
+  const { t } = useTranslation();
+  const query = usePastOffers();
+  const offers = query.data?.pages[0].items;
+
+  return (
+    <View>
+      <View style={styles.header}>
+        <Text variant="heading" role="heading" style={styles.title}>
+          {t('driver.requests.recent')}
+        </Text>
+        {offers?.length > RECENT_OFFER_COUNT && (
+          <TextLink label={t('driver.requests.showAll')} onPress={onShowAll} />
+        )}
+      </View>
+      {offers ? <OfferRows offers={offers} isOnline={isOnline} /> : <LoadingState query={query} />}
+    </View>
+  );
+}
+
+function LoadingState({ query: { error, refetch } }) {
+  return error ? (
+    <ErrorState isCompact message={getErrorMessage(error)} onRetry={() => refetch()} />
+  ) : (
+    <SkeletonRows rowCount={1} />
+  );
+}
+
+function OfferRows({ offers, isOnline }) {
+  const { t } = useTranslation();
+  if (offers.length === 0) {
+    return (
+      <ListRow
+        icon="inbox"
+        title={t('driver.requests.empty')}
+        subtitle={t(isOnline ? 'driver.requests.emptyOnline' : 'driver.requests.emptyOffline')}
+      />
+    );
+  }
+  return offers
+    .slice(0, RECENT_OFFER_COUNT)
+    .map((offer, index) => <PastOfferRow key={offer.rideId} offer={offer} isFirst={index === 0} />);
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: sizes.pill, flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+});

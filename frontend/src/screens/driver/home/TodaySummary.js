@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Divider, ErrorState, Skeleton, Text } from '../../../components';
+import { useTodayEarnings } from '../../../hooks/useTodayEarnings';
+import { spacing, typography } from '../../../theme';
+import { getErrorMessage } from '../../../utils/errorMessage';
+import { formatRupees } from '../../../utils/format';
+
+export function TodaySummary({ ratingAvg }) {
+  const { t } = useTranslation();
+  const { data: earnings, error, refetch } = useTodayEarnings();
+
+  if (!earnings && error) {
+    return (
+      <ErrorState
+        isCompact
+        title={t('driver.home.earningsFailed')}
+        message={getErrorMessage(error)}
+        onRetry={() => refetch()}
+      />
+    );
+  }
+  return (
+    <>
+      <View accessible>
+        <Text variant="label" color="textSecondary">
+          {t('driver.home.earnings')}
+        </Text>
+        {earnings ? (
+          <Text variant="amount">{formatRupees(earnings.amount)}</Text>
+        ) : (
+          <Skeleton width="40%" height={typography.amount.lineHeight} />
+        )}
+      </View>
+      <Card style={styles.statistics}>
+        <Statistic
+          value={earnings?.tripCount}
+          label={t('driver.home.trips', { count: earnings?.tripCount ?? 0 })}
+        />
+        <Divider isVertical />
+        <Statistic
+          value={ratingAvg === null ? t('driver.home.notRated') : ratingAvg?.toFixed(1)}
+          label={t('driver.home.rating')}
+        />
+      </Card>
+    </>
+  );
+}
+
+function Statistic({ value, label }) {
+  return (
+    <View accessible style={styles.statistic}>
+      {value === undefined ? (
+        <Skeleton width="30%" height={typography.heading.lineHeight} />
+      ) : (
+        <Text variant="heading">{value}</Text>
+      )}
+      <Text variant="bodySmall" color="textSecondary">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  statistics: { flexDirection: 'row', gap: spacing.lg, paddingVertical: spacing.md },
+  statistic: { flex: 1 },
+});
