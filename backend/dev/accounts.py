@@ -1,3 +1,4 @@
+import asyncio
 import secrets
 from pathlib import Path
 
@@ -50,11 +51,12 @@ async def create_account(
 async def build_profile(
     context: Context, user: User, ride_type: RideType, verification: Verification, selfie_path: Path
 ) -> DriverProfile:
+    selfie = await asyncio.to_thread(selfie_path.read_bytes)
     return DriverProfile(
         user_id=user.id,
         verification=verification,
         verified_name=user.name,
-        selfie_path=await context.file_storage.save_image(selfie_path.read_bytes()),
+        selfie_path=await context.file_storage.save_image(selfie),
         vehicle=Vehicle(
             type=ride_type, model=VEHICLE_MODELS[ride_type], plate=f"KA01TS{user.phone[-4:]}"
         ),

@@ -1,5 +1,9 @@
 from collections import defaultdict
+from dataclasses import replace
 from datetime import UTC, datetime, timedelta
+
+from vahini.domain.geo import Point
+from vahini.domain.route_model import Route, estimate_route
 
 
 class FakeClock:
@@ -24,3 +28,22 @@ class FakeSmsSender:
     async def send_sms(self, phone: str, text: str) -> None:
         self.texts_by_phone[phone].append(text)
         print(f"SMS to {phone}: {text}", flush=True)
+
+
+class FakeRoutePlanner:
+    """The simple route model, except for the pairs of points whose route was fixed."""
+
+    def __init__(self) -> None:
+        self._fixed_figures: dict[tuple[Point, Point], tuple[int, int]] = {}
+
+    def fix_route(
+        self, origin: Point, destination: Point, distance_m: int, duration_s: int
+    ) -> None:
+        self._fixed_figures[origin, destination] = (distance_m, duration_s)
+
+    async def plan_route(self, origin: Point, destination: Point, local_time: datetime) -> Route:
+        route = estimate_route(origin, destination, local_time)
+        if (origin, destination) not in self._fixed_figures:
+            return route
+        distance_m, duration_s = self._fixed_figures[origin, destination]
+        return replace(route, distance_m=distance_m, duration_s=duration_s)

@@ -1,0 +1,48 @@
+"""The production app, with fake adapters, seeded accounts, simulated drivers and /dev routes."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import APIRouter, FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from dev import routes
+from dev.fakes import FakeClock, FakeRoutePlanner, FakeSmsSender
+from dev.seed import seed_test_accounts
+from dev.settings import DevSettings
+from dev.simulation.fleet import Fleet
+from vahini.adapters import Adapters
+from vahini.app import create_app
+
+PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
+
+
+def create_dev_app(settings: DevSettings) -> FastAPI:
+    adapters = Adapters(
+        clock=FakeClock(), sms_sender=FakeSmsSender(), route_planner=FakeRoutePlanner()
+    )
+    app = create_app(settings, adapters)
+    app.include_router(routes.router)
+    # Including a router is how FastAPI nests a second lifespan inside the app's own.
+    app.include_router(APIRouter(lifespan=run_simulation))
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origin_regex=PREVIEW_ORIGIN_PATTERN,
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["Server-Time"],
+    )
+    return app
+
+
+@asynccontextmanager
+async def run_simulation(app: FastAPI) -> AsyncIterator[None]:
+    context = app.state.context
+    await seed_test_accounts(context)
+    fleet = Fleet(context)
+    await fleet.seed_drivers(context.settings.simulated_driver_count)
+    task = asyncio.create_task(fleet.run_steps())
+    yield
+    task.cancel()
+    await asyncio.wait([task])

@@ -1,0 +1,80 @@
+"""A simulated driver's ride, from the approach to the cash, on a compressed timeline.
+
+Her progress follows from the ride's status times, so it survives a restart of the server.
+"""
+
+from datetime import timedelta
+
+import polyline
+
+from vahini.domain.driven_distance import MAX_ACCURACY_M
+from vahini.domain.geo import Point, calculate_bearing, calculate_distance_m, move_point
+from vahini.domain.ride_status import RideStatus
+from vahini.models.account import User
+from vahini.models.ride import Ride
+from vahini.schemas.pings import Ping
+from vahini.services import payments, trips
+from vahini.services.context import Context
+from vahini.services.pings import store_pings
+
+STATUS_DURATIONS = {
+    RideStatus.ARRIVING: timedelta(seconds=20),
+    RideStatus.ARRIVED: timedelta(seconds=10),
+    RideStatus.IN_TRIP: timedelta(seconds=40),
+    RideStatus.COMPLETED: timedelta(seconds=15),
+}
+# She moves faster than any car. Pings too inaccurate to be priced still move her on the map,
+# and leave the trip charged at its quoted distance.
+PING_ACCURACY_M = MAX_ACCURACY_M + 1
+
+
+async def advance_ride(context: Context, driver: User, ride: Ride) -> None:
+    """Report her position, and take the next step once the current status has run its time."""
+    elapsed_time = context.get_now() - ride.status_times[ride.status]
+    fraction = elapsed_time / STATUS_DURATIONS[ride.status]
+    await send_position(context, driver, *_locate_driver(ride, fraction))
+    if fraction < 1:
+        return
+    match ride.status:
+        case RideStatus.ARRIVING:
+            await trips.mark_arrived(context, driver, ride.id)
+        case RideStatus.ARRIVED:
+            await trips.start_trip(context, driver, ride.id, ride.code)
+        case RideStatus.IN_TRIP:
+            await trips.complete_trip(context, driver, ride.id, position=None)
+        case RideStatus.COMPLETED:
+            await payments.confirm_cash(context, driver, ride.id)
+
+
+async def send_position(context: Context, driver: User, point: Point, heading: float) -> None:
+    ping = Ping(
+        lat=point.lat,
+        lng=point.lng,
+        heading=heading,
+        accuracy_m=PING_ACCURACY_M,
+        at=context.get_now(),
+    )
+    await store_pings(context, [(driver.id, ping)])
+
+
+def _locate_driver(ride: Ride, fraction: float) -> tuple[Point, float]:
+    match ride.status:
+        case RideStatus.ARRIVING:
+            return _interpolate_path(ride.approach_polyline, fraction)
+        case RideStatus.ARRIVED:
+            return _interpolate_path(ride.approach_polyline, 1)
+        case RideStatus.IN_TRIP:
+            return _interpolate_path(ride.route_polyline, fraction)
+        case _:
+            return _interpolate_path(ride.route_polyline, 1)
+
+
+def _interpolate_path(encoded_path: str, fraction: float) -> tuple[Point, float]:
+    """Return the point and heading at `fraction` of the path. Each segment takes equal time."""
+    points = [Point(lat, lng) for lat, lng in polyline.decode(encoded_path)]
+    progress = min(max(fraction, 0), 1) * (len(points) - 1)
+    index = min(int(progress), len(points) - 2)
+    start, end = points[index], points[index + 1]
+    heading = calculate_bearing(start, end)
+    distance_m = calculate_distance_m(start, end) * (progress - index)
+    return move_point(start, heading, distance_m), heading

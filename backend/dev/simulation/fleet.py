@@ -1,0 +1,177 @@
+"""Simulated drivers wait around the latest pickup, and take the rides that no real driver can."""
+
+import asyncio
+import logging
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import exists, select
+from sqlalchemy.orm import joinedload
+
+from dev.accounts import SELFIE_PATH
+from dev.seed import SeedAccount, find_or_create_user
+from dev.simulation import SIMULATED_PHONE_PREFIX, USER_IS_SIMULATED
+from dev.simulation.driving import advance_ride, send_position
+from vahini.domain.enums import OfferStatus, RideType, Role
+from vahini.domain.geo import Point, move_point
+from vahini.errors import WrongStateError
+from vahini.models.account import User
+from vahini.models.driver import DriverPosition, Vehicle
+from vahini.models.fare import Quote
+from vahini.models.ride import OFFER_OCCUPIES_DRIVER, RIDE_IS_SEARCHING, Offer, Ride
+from vahini.schemas.drivers import OfferAnswer
+from vahini.services.context import Context
+from vahini.services.drivers import go_offline, go_online
+from vahini.services.nearby_drivers import select_free_drivers
+from vahini.services.offers import answer_offer
+
+STEP_INTERVAL_S = 1
+ACCEPT_DELAY = timedelta(seconds=3)
+# Indiranagar, where the preview's fake location starts.
+INITIAL_PICKUP = Point(12.9719, 77.6412)
+WAITING_DISTANCES_M = [700, 600, 1_100, 1_300, 900]
+# The golden angle spreads any number of drivers evenly around the pickup.
+WAITING_BEARING_STEP = 137.5
+
+DRIVER_NAMES = [
+    "Lakshmi Gowda",
+    "Meena Kumari",
+    "Shabana Begum",
+    "Roopa Shetty",
+    "Geetha Murthy",
+    "Mary Joseph",
+]
+RIDE_TYPES = [RideType.MINI, RideType.AUTO, RideType.SEDAN]
+SELFIE_PATHS = sorted(SELFIE_PATH.parent.glob("*.jpg"))
+SIMULATED_USER_IDS = select(User.id).where(USER_IS_SIMULATED)
+
+logger = logging.getLogger(__name__)
+
+
+@dataclass(frozen=True)
+class SimulatedDriver:
+    user: User
+    ride_type: RideType
+    waiting_bearing: float
+    waiting_distance_m: int
+
+
+@dataclass(frozen=True)
+class Demand:
+    pickup: Point
+    # None before the booking.
+    ride_id: UUID | None = None
+
+
+class Fleet:
+    def __init__(self, context: Context) -> None:
+        self._context = context
+        self._drivers: list[SimulatedDriver] = []
+
+    async def seed_drivers(self, driver_count: int) -> None:
+        """Take those of an earlier run offline first: it may have had more than driver_count."""
+        async with self._context.begin_transaction() as session:
+            users = await session.scalars(
+                select(User).where(USER_IS_SIMULATED, User.role == Role.DRIVER)
+            )
+        for user in users:
+            await go_offline(self._context, user)
+        self._drivers = [await self._seed_driver(index) for index in range(driver_count)]
+
+    async def run_steps(self) -> None:
+        while self._drivers:
+            try:
+                await self.run_step()
+            except Exception:
+                logger.exception("Simulation step failed")
+            await asyncio.sleep(STEP_INTERVAL_S)
+
+    async def run_step(self) -> None:
+        demand = await self._find_latest_demand()
+        for driver in self._drivers:
+            try:
+                await self._advance_driver(driver, demand)
+            except WrongStateError as error:
+                logger.info("Ride changed during the step, as on a cancellation: %s", error)
+
+    async def _seed_driver(self, index: int) -> SimulatedDriver:
+        account = SeedAccount(
+            role=Role.DRIVER,
+            name=DRIVER_NAMES[index % len(DRIVER_NAMES)],
+            phone=f"{SIMULATED_PHONE_PREFIX}{4821 + 37 * index}",
+            ride_type=RIDE_TYPES[index % len(RIDE_TYPES)],
+            selfie_path=SELFIE_PATHS[index % len(SELFIE_PATHS)],
+        )
+        return SimulatedDriver(
+            user=await find_or_create_user(self._context, account),
+            ride_type=account.ride_type,
+            waiting_bearing=index * WAITING_BEARING_STEP % 360,
+            waiting_distance_m=WAITING_DISTANCES_M[index % len(WAITING_DISTANCES_M)],
+        )
+
+    async def _advance_driver(self, driver: SimulatedDriver, demand: Demand) -> None:
+        async with self._context.begin_transaction() as session:
+            offer = await session.scalar(
+                select(Offer)
+                .options(joinedload(Offer.ride).joinedload(Ride.passenger))
+                .where(Offer.driver_id == driver.user.id, OFFER_OCCUPIES_DRIVER)
+            )
+        if offer is None:
+            await self._wait_near_pickup(driver, demand)
+        elif offer.status is OfferStatus.OPEN:
+            await self._answer_offer(driver, offer)
+        else:
+            await advance_ride(self._context, driver.user, offer.ride)
+
+    async def _wait_near_pickup(self, driver: SimulatedDriver, demand: Demand) -> None:
+        """Make way by going offline: after declining, she could not be offered the ride again."""
+        if await self._has_real_candidate(demand, driver.ride_type):
+            await go_offline(self._context, driver.user)
+            return
+        point = move_point(demand.pickup, driver.waiting_bearing, driver.waiting_distance_m)
+        await send_position(self._context, driver.user, point, driver.waiting_bearing)
+        await go_online(self._context, driver.user)
+
+    async def _answer_offer(self, driver: SimulatedDriver, offer: Offer) -> None:
+        ride = offer.ride
+        has_simulated_passenger = ride.passenger.phone.startswith(SIMULATED_PHONE_PREFIX)
+        demand = Demand(ride.pickup.point, ride.id)
+        if has_simulated_passenger or await self._has_real_candidate(demand, ride.ride_type):
+            answer = OfferAnswer(ride_id=ride.id, accepted=False)
+        elif self._context.get_now() >= offer.offered_at + ACCEPT_DELAY:
+            answer = OfferAnswer(ride_id=ride.id, accepted=True)
+        else:
+            return
+        await answer_offer(self._context, driver.user, answer)
+
+    async def _find_latest_demand(self) -> Demand:
+        """Return a real passenger's newest search, or else her newest quote."""
+        async with self._context.begin_transaction() as session:
+            ride = await session.scalar(
+                select(Ride)
+                .where(RIDE_IS_SEARCHING, Ride.passenger_id.not_in(SIMULATED_USER_IDS))
+                .order_by(Ride.requested_at.desc())
+                .limit(1)
+            )
+            if ride is not None:
+                return Demand(ride.pickup.point, ride.id)
+            pickup = await session.scalar(
+                select(Quote.pickup)
+                .where(Quote.passenger_id.not_in(SIMULATED_USER_IDS))
+                .order_by(Quote.expires_at.desc())
+                .limit(1)
+            )
+        return Demand(pickup.point if pickup else INITIAL_PICKUP)
+
+    async def _has_real_candidate(self, demand: Demand, ride_type: RideType) -> bool:
+        was_offered = exists().where(
+            Offer.ride_id == demand.ride_id, Offer.driver_id == DriverPosition.driver_id
+        )
+        candidates = select_free_drivers(demand.pickup, self._context.get_now()).where(
+            Vehicle.type == ride_type,
+            DriverPosition.driver_id.not_in(SIMULATED_USER_IDS),
+            ~was_offered,
+        )
+        async with self._context.begin_transaction() as session:
+            return await session.scalar(candidates.limit(1)) is not None
