@@ -1,7 +1,10 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 
 import { App } from '../src/App';
+import { queryClient } from '../src/services/queryClient';
 import { colors } from '../src/theme';
+import { TestDriverControl } from './TestDriverControl';
 import { TestLogins } from './TestLogins';
 
 const MAX_PHONE_WIDTH = 430;
@@ -11,7 +14,10 @@ export function Preview() {
   return (
     <View style={styles.page}>
       <View style={styles.phone}>
-        <TestLogins />
+        <QueryClientProvider client={queryClient}>
+          <TestLogins />
+          <TestDriverControl />
+        </QueryClientProvider>
         <App />
       </View>
     </View>

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../src/components';
+import { colors, sizes, spacing } from '../src/theme';
+
+/** A strip of development controls above the app. */
+export function ControlBar({ label, children }) {
+  return (
+    <View style={styles.bar}>
+      <Text variant="caption" color="textInverseMuted" style={styles.label}>
+        {label}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.md,
+    backgroundColor: colors.surfaceInverse,
+  },
+  label: { flex: 1 },
+});

@@ -1,0 +1,68 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { Pill } from '../src/components';
+import { useCurrentRide } from '../src/hooks/useCurrentRide';
+import { useDriverProfile } from '../src/hooks/useDriverProfile';
+import { useOpenOffer } from '../src/hooks/useOffer';
+import { useSession } from '../src/hooks/useSession';
+import { useToast } from '../src/hooks/useToast';
+import { requestJson } from '../src/services/apiClient';
+import { getDevice } from '../src/services/device';
+import { postRecentPings } from '../src/services/tracking';
+import { hasEnded } from '../src/stores/rideStore';
+import { decodePolyline } from '../src/utils/geo';
+import { ControlBar } from './ControlBar';
+import { driveAlongPath } from './driveAlongPath';
+import { useTestAccounts } from './useTestAccounts';
+
+/** Sends the test driver a request, shows her the passenger's code and drives her vehicle. */
+export function TestDriverControl() {
+  const { user } = useSession();
+  return user?.role === 'driver' && <DriverControl phone={user.phone} />;
+}
+
+function DriverControl({ phone }) {
+  const ride = useCurrentRide();
+  const isTestAccount = useTestAccounts()?.some((account) => account.phone === phone);
+  if (!isTestAccount) {
+    return null;
+  }
+  return ride && !hasEnded(ride) ? <RideBar ride={ride} /> : <RequestBar isBusy={Boolean(ride)} />;
+}
+
+async function requestRide() {
+  // The simulated passenger books near the driver's stored position.
+  await postRecentPings();
+  return requestJson({ method: 'post', url: '/dev/ride-requests' });
+}
+
+function RequestBar({ isBusy }) {
+  const { showError } = useToast();
+  const offer = useOpenOffer();
+  const isOnline = useDriverProfile().data?.online;
+  const request = useMutation({ mutationFn: requestRide, onError: showError });
+
+  return (
+    <ControlBar label={isOnline ? 'Preview' : 'Preview: go online to get a test request'}>
+      {isOnline && !isBusy && !offer && !request.isPending && (
+        <Pill label="Send a request" onPress={() => request.mutate()} />
+      )}
+    </ControlBar>
+  );
+}
+
+function RideBar({ ride }) {
+  const { data } = useQuery({
+    queryKey: ['testRideCode', ride.id],
+    queryFn: () => requestJson({ url: `/dev/rides/${ride.id}/code` }),
+  });
+  const polyline = ride.status === 'in_trip' ? ride.routePolyline : ride.approachPolyline;
+
+  useEffect(() => {
+    const points = decodePolyline(polyline);
+    return points.length > 1 ? driveAlongPath(getDevice().location, points) : undefined;
+  }, [polyline]);
+
+  return <ControlBar label={`Preview drives for you. Passenger’s code: ${data?.code ?? '…'}`} />;
+}
