@@ -54,12 +54,7 @@ export function HomeScreen({ navigation }) {
         </View>
       }
       renderMap={(bottomInset) => (
-        <RideMap
-          ref={mapRef}
-          fitTo={mapCenter ? [mapCenter] : []}
-          pickup={pickupMarker}
-          bottomInset={bottomInset}
-        />
+        <RideMap ref={mapRef} fitTo={[mapCenter]} pickup={pickupMarker} bottomInset={bottomInset} />
       )}
     >
       <Text variant="title" numberOfLines={2}>

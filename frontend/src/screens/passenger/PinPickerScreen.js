@@ -2,17 +2,9 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  Button,
-  Card,
-  IconButton,
-  ListRow,
-  MapScreen,
-  StopMarker,
-  Text,
-  TextLink,
-} from '../../components';
+import { Button, IconButton, MapScreen, Text } from '../../components';
 import { CenterPin } from '../../components/booking/CenterPin';
+import { PinAddress } from '../../components/booking/PinAddress';
 import { RideMap } from '../../components/map/RideMap';
 import { useConfig } from '../../hooks/useConfig';
 import { useCurrentPlace } from '../../hooks/useCurrentPlace';
@@ -30,17 +22,18 @@ export function PinPickerScreen({ navigation, route }) {
   const { position } = useCurrentPlace();
   const selectStop = useStopSelection();
   const mapRef = useRef(null);
-  const [draggedPoint, setDraggedPoint] = useState(null);
+  const [drag, setDrag] = useState(null);
 
-  const startPoint = booking[field] ?? booking.pickup ?? position ?? config?.cityCenter;
+  // The map refits when startPoint changes, so a position that arrives after a drag is ignored.
+  const startPoint =
+    drag?.startPoint ?? booking[field] ?? booking.pickup ?? position ?? config?.cityCenter;
   // A stop that she has not moved keeps the name under which she chose it.
-  const unmovedPlace = draggedPoint ? null : booking[field];
-  const lookup = usePlaceAtPoint(unmovedPlace ? null : (draggedPoint ?? startPoint));
+  const unmovedPlace = drag ? null : booking[field];
+  const lookup = usePlaceAtPoint(unmovedPlace ? null : (drag?.endPoint ?? startPoint));
   const place = unmovedPlace ?? lookup.place;
-  const pendingTitle = t(lookup.isLoading ? 'booking.findingAddress' : 'booking.pin.dragToChoose');
 
   function recenterMap() {
-    setDraggedPoint(null);
+    setDrag(null);
     mapRef.current.recenter();
   }
 
@@ -72,10 +65,9 @@ export function PinPickerScreen({ navigation, route }) {
           <RideMap
             ref={mapRef}
             isCloseUp
-            isInteractive
-            fitTo={startPoint ? [startPoint] : []}
+            fitTo={[startPoint]}
             bottomInset={bottomInset}
-            onCenterChange={setDraggedPoint}
+            onCenterChange={(endPoint) => setDrag({ startPoint, endPoint })}
           />
           <CenterPin label={t('booking.pin.dragToAdjust')} bottomInset={bottomInset} />
         </>
@@ -92,20 +84,11 @@ export function PinPickerScreen({ navigation, route }) {
       <Text color="textSecondary" style={styles.advice}>
         {t(`booking.pin.advice.${field}`)}
       </Text>
-      <Card isMuted style={styles.address}>
-        <ListRow
-          aria-live="polite"
-          leading={<StopMarker type={field} />}
-          title={place?.label ?? pendingTitle}
-          subtitle={place?.area}
-          trailing={<TextLink label={t('booking.pin.search')} onPress={openSearch} />}
-        />
-      </Card>
+      <PinAddress field={field} place={place} onSearch={openSearch} />
     </MapScreen>
   );
 }
 
 const styles = StyleSheet.create({
   advice: { marginTop: -spacing.sm },
-  address: { paddingVertical: 0 },
 });

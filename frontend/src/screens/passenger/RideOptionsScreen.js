@@ -17,7 +17,7 @@ import { FareTerms } from '../../components/booking/FareTerms';
 import { RideOptionList } from '../../components/booking/RideOptionList';
 import { RideMap } from '../../components/map/RideMap';
 import { useRideBooking } from '../../hooks/useRideBooking';
-import { colors, shadows, sizes, spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatRouteSummary, formatRupees } from '../../utils/format';
 import { decodePolyline } from '../../utils/geo';
@@ -31,24 +31,16 @@ export function RideOptionsScreen({ navigation }) {
   return (
     <MapScreen
       header={
-        <>
-          <IconButton
-            isFloating
-            icon="arrow-left"
-            label={t('common.back')}
-            onPress={navigation.goBack}
-          />
-          <Pill
-            icon="map-pin"
-            label={t('booking.options.adjustPickup')}
-            onPress={() => navigation.navigate('PinPicker', { field: 'pickup' })}
-            style={styles.adjustPickup}
-          />
-        </>
+        <IconButton
+          isFloating
+          icon="arrow-left"
+          label={t('common.back')}
+          onPress={navigation.goBack}
+        />
       }
       renderMap={(bottomInset) => (
         <RideMap
-          fitTo={[pickup, drop, ...route].filter(Boolean)}
+          fitTo={[pickup, drop, ...route]}
           pickup={pickup}
           drop={drop}
           route={route}
@@ -65,23 +57,40 @@ export function RideOptionsScreen({ navigation }) {
           </Text>
         )}
       </View>
-      <QuoteOptions booking={booking} />
+      <QuoteOptions
+        booking={booking}
+        onAdjustStop={(field) => navigation.navigate('PinPicker', { field })}
+      />
     </MapScreen>
   );
 }
 
-function QuoteOptions({ booking }) {
+function QuoteOptions({ booking, onAdjustStop }) {
   const { t } = useTranslation();
   const { quote, quoteError } = booking;
 
   if (quoteError) {
     return (
-      <ErrorState
-        isCompact
-        title={t('booking.options.fareUnavailable')}
-        message={getErrorMessage(quoteError)}
-        onRetry={quoteError.isTransient ? booking.retryQuote : undefined}
-      />
+      <>
+        <ErrorState
+          isCompact
+          title={t('booking.options.fareUnavailable')}
+          message={getErrorMessage(quoteError)}
+          onRetry={quoteError.isTransient ? booking.retryQuote : undefined}
+        />
+        <View style={styles.adjustments}>
+          <Pill
+            icon="map-pin"
+            label={t('booking.options.adjustPickup')}
+            onPress={() => onAdjustStop('pickup')}
+          />
+          <Pill
+            icon="flag"
+            label={t('booking.options.adjustDrop')}
+            onPress={() => onAdjustStop('drop')}
+          />
+        </View>
+      </>
     );
   }
   if (!quote) {
@@ -132,7 +141,7 @@ function BookingFooter({ booking }) {
 }
 
 const styles = StyleSheet.create({
-  adjustPickup: { backgroundColor: colors.surface, ...shadows.floating },
+  adjustments: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
+  buildQuote,
   createBookingServer,
   openPlaceSearch,
   openRideOptions,
@@ -21,7 +22,8 @@ beforeEach(async () => {
 
 async function dragPin() {
   await screen.findByText('Drag to adjust');
-  fireEvent(screen.getByTestId('map'), 'centerChange', DRAGGED_POINT);
+  const region = { latitude: DRAGGED_POINT.lat, longitude: DRAGGED_POINT.lng };
+  fireEvent(screen.getByTestId('phone-map'), 'regionChangeComplete', region, { isGesture: true });
 }
 
 async function waitForQuoteRequest() {
@@ -46,9 +48,11 @@ it('asks for the destination after the pickup is confirmed', async () => {
   expect(await screen.findByLabelText('Destination')).toHaveDisplayValue('');
 });
 
-it('quotes again from the adjusted pickup', async () => {
+it('quotes again from a pickup that is adjusted after routing failed', async () => {
+  server.setReply('POST /quotes', failConnection);
   await openRideOptions();
   await pressButton('Adjust pickup');
+  server.setReply('POST /quotes', buildQuote());
   server.setReply('GET /places/nearest', NEAREST_PLACE);
   await dragPin();
 
