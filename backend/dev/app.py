@@ -12,6 +12,7 @@ from dev.fakes import FakeClock, FakeRoutePlanner, FakeSmsSender
 from dev.seed import seed_test_accounts
 from dev.settings import DevSettings
 from dev.simulation.fleet import Fleet
+from dev.simulation.middleware import move_fleet_to_pickup
 from vahini.adapters import Adapters
 from vahini.app import create_app
 
@@ -23,6 +24,8 @@ def create_dev_app(settings: DevSettings) -> FastAPI:
         clock=FakeClock(), sms_sender=FakeSmsSender(), route_planner=FakeRoutePlanner()
     )
     app = create_app(settings, adapters)
+    app.state.fleet = Fleet(app.state.context)
+    app.middleware("http")(move_fleet_to_pickup)
     app.include_router(routes.router)
     # Including a router is how FastAPI nests a second lifespan inside the app's own.
     app.include_router(APIRouter(lifespan=run_simulation))
@@ -38,9 +41,8 @@ def create_dev_app(settings: DevSettings) -> FastAPI:
 
 @asynccontextmanager
 async def run_simulation(app: FastAPI) -> AsyncIterator[None]:
-    context = app.state.context
+    context, fleet = app.state.context, app.state.fleet
     await seed_test_accounts(context)
-    fleet = Fleet(context)
     await fleet.seed_drivers(context.settings.simulated_driver_count)
     task = asyncio.create_task(fleet.run_steps())
     yield

@@ -18,7 +18,6 @@ from vahini.domain.geo import Point, move_point
 from vahini.errors import WrongStateError
 from vahini.models.account import User
 from vahini.models.driver import DriverPosition, Vehicle
-from vahini.models.fare import Quote
 from vahini.models.ride import OFFER_OCCUPIES_DRIVER, RIDE_IS_SEARCHING, Offer, Ride
 from vahini.schemas.drivers import OfferAnswer
 from vahini.services.context import Context
@@ -68,6 +67,8 @@ class Fleet:
     def __init__(self, context: Context) -> None:
         self._context = context
         self._drivers: list[SimulatedDriver] = []
+        self._latest_pickup = INITIAL_PICKUP
+        self._step_lock = asyncio.Lock()
 
     async def seed_drivers(self, driver_count: int) -> None:
         """Take those of an earlier run offline first: it may have had more than driver_count."""
@@ -88,12 +89,18 @@ class Fleet:
             await asyncio.sleep(STEP_INTERVAL_S)
 
     async def run_step(self) -> None:
-        demand = await self._find_latest_demand()
-        for driver in self._drivers:
-            try:
-                await self._advance_driver(driver, demand)
-            except WrongStateError as error:
-                logger.info("Ride changed during the step, as on a cancellation: %s", error)
+        async with self._step_lock:
+            demand = await self._find_latest_demand()
+            for driver in self._drivers:
+                try:
+                    await self._advance_driver(driver, demand)
+                except WrongStateError as error:
+                    logger.info("Ride changed during the step, as on a cancellation: %s", error)
+
+    async def move_to_pickup(self, pickup: Point) -> None:
+        if self._drivers and pickup != self._latest_pickup:
+            self._latest_pickup = pickup
+            await self.run_step()
 
     async def _seed_driver(self, index: int) -> SimulatedDriver:
         account = SeedAccount(
@@ -146,7 +153,7 @@ class Fleet:
         await answer_offer(self._context, driver.user, answer)
 
     async def _find_latest_demand(self) -> Demand:
-        """Return a real passenger's newest search, or else her newest quote."""
+        """Return a real passenger's newest search, or else the pickup last asked about."""
         async with self._context.begin_transaction() as session:
             ride = await session.scalar(
                 select(Ride)
@@ -154,15 +161,7 @@ class Fleet:
                 .order_by(Ride.requested_at.desc())
                 .limit(1)
             )
-            if ride is not None:
-                return Demand(ride.pickup.point, ride.id)
-            pickup = await session.scalar(
-                select(Quote.pickup)
-                .where(Quote.passenger_id.not_in(SIMULATED_USER_IDS))
-                .order_by(Quote.expires_at.desc())
-                .limit(1)
-            )
-        return Demand(pickup.point if pickup else INITIAL_PICKUP)
+        return Demand(ride.pickup.point, ride.id) if ride else Demand(self._latest_pickup)
 
     async def _has_real_candidate(self, demand: Demand, ride_type: RideType) -> bool:
         was_offered = exists().where(

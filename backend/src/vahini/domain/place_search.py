@@ -13,8 +13,9 @@ CITY_NAMES = ("bengaluru", "bangalore")
 class MatchRank(IntEnum):
     WHOLE_NAME = 0
     NAME_PREFIX = 1
-    NAME_WORDS = 2
-    AREA = 3
+    CATEGORY = 2
+    NAME_WORDS = 3
+    AREA = 4
 
 
 def split_words(text: str) -> list[str]:
@@ -41,13 +42,16 @@ def build_search_text(*texts: str) -> str:
     )
 
 
-def rank_match(query: str, name: str) -> MatchRank:
+def rank_match(query: str, name: str, category: str) -> MatchRank:
     """Rank a place whose name or area is known to match query. Lower is better."""
     joined_query, joined_name = "".join(split_query(query)), "".join(split_query(name))
     if joined_name == joined_query:
         return MatchRank.WHOLE_NAME
     if joined_name.startswith(joined_query):
         return MatchRank.NAME_PREFIX
+    # "airport" means the airport itself, not a hospital on Old Airport Road.
+    if category.startswith(joined_query):
+        return MatchRank.CATEGORY
     name_search_text = build_search_text(name)
     if all(f" {word}" in name_search_text for word in split_query(query)):
         return MatchRank.NAME_WORDS

@@ -70,15 +70,15 @@ async def search_places(context: Context, query: str, near: Point | None) -> lis
         places = await session.scalars(
             select(MapPlace).where(or_(has_every_word, has_joined_words)).order_by(MapPlace.id)
         )
-        results = [_build_result(place, near) for place in places]
-    results.sort(
-        key=lambda result: (
-            rank_match(query, result.label),
-            result.distance_m or 0,
-            len(result.label),
-        )
+    ranked_places = sorted(
+        places,
+        key=lambda place: (
+            rank_match(query, place.name, place.category),
+            _measure_distance_m(place, near) if near else 0,
+            len(place.name),
+        ),
     )
-    return results[:MAX_RESULT_COUNT]
+    return [_build_result(place, near) for place in ranked_places[:MAX_RESULT_COUNT]]
 
 
 async def find_nearest_place(context: Context, point: Point) -> Place:

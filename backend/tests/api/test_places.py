@@ -1,0 +1,126 @@
+import pytest
+from sqlalchemy import func, select
+
+from tests.support.actor import get_error, read_json
+from vahini.models.place import MapPlace
+from vahini.services.places import load_bundled_places
+
+
+@pytest.fixture
+async def passenger(scenario):
+    return await scenario.create_passenger()
+
+
+async def search_labels(passenger, query, **params):
+    results = read_json(await passenger.get("/places", params={"q": query, **params}))
+    return [result["label"] for result in results]
+
+
+async def find_nearest(passenger, lat, lng):
+    return read_json(await passenger.get("/places/nearest", params={"lat": lat, "lng": lng}))
+
+
+async def test_search_returns_position_area_and_distance(passenger):
+    results = await passenger.fetch_json("/places?q=mg road metro&lat=12.9855&lng=77.6068")
+
+    assert results[0] == {
+        "label": "MG Road Metro Station",
+        "area": "MG Road",
+        "lat": 12.9755,
+        "lng": 77.6068,
+        "distanceM": 1112,
+    }
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_label"),
+    [
+        ("Koram", "Koramangala"),
+        ("  KORAMANGALA   5th ", "Koramangala 5th Block"),
+        ("5th block, koramangala", "Koramangala 5th Block"),
+        ("koramangala ೫", "Koramangala 5th Block"),
+        ("m.g. road", "MG Road Metro Station"),
+        ("mgroad", "MG Road Metro Station"),
+        ("Indira Nagar", "Indiranagar"),
+        ("Indiranagar, Bangalore", "Indiranagar"),
+        ("st johns", "St John's Medical College Hospital"),
+        ("St John’s", "St John's Medical College Hospital"),
+        ("airport", "Kempegowda International Airport Terminal 1"),
+        ("itpl", "International Tech Park (ITPL)"),
+        ("cubbon park", "Cubbon Park"),
+    ],
+)
+async def test_search_accepts_query_as_people_type_it(passenger, query, expected_label):
+    assert (await search_labels(passenger, query))[0] == expected_label
+
+
+@pytest.mark.parametrize("query", ["", "   ", "%", "_", "k_ramangala", "k%gala", "\\", "' OR 1=1"])
+async def test_search_treats_wildcards_and_sql_as_text(passenger, query):
+    assert await search_labels(passenger, query) == []
+
+
+async def test_search_does_not_match_inside_word(passenger):
+    assert await search_labels(passenger, "mangala") == []
+
+
+async def test_search_lists_name_matches_before_area_matches(passenger):
+    assert await search_labels(passenger, "hsr") == ["HSR Layout", "Agara Lake", "NIFT Bengaluru"]
+
+
+async def test_search_lists_nearest_of_equal_matches_first(passenger):
+    labels = await search_labels(passenger, "manipal", lat=12.98, lng=77.75)
+
+    assert labels == [
+        "Manipal Hospital Whitefield",
+        "Manipal Hospital Old Airport Road",
+        "Manipal Hospital Hebbal",
+    ]
+
+
+async def test_search_returns_at_most_ten_results(passenger):
+    assert len(await search_labels(passenger, "metro")) == 10
+
+
+@pytest.mark.parametrize(
+    "path",
+    ["/places", "/places?q=a%00", "/places?q=a&lat=91&lng=0", "/places/nearest?lat=nan&lng=0"],
+)
+async def test_invalid_query_is_refused(passenger, path):
+    assert get_error(await passenger.get(path)) == (422, "invalid_input")
+
+
+@pytest.mark.parametrize("path", ["/places?q=a", "/places/nearest?lat=0&lng=0"])
+async def test_places_require_session(client, path):
+    assert get_error(await client.get(path)) == (401, "unauthenticated")
+
+
+async def test_pin_at_place_takes_its_name_and_keeps_own_coordinates(passenger):
+    assert await find_nearest(passenger, 12.9756, 77.6069) == {
+        "label": "MG Road Metro Station",
+        "area": "MG Road",
+        "lat": 12.9756,
+        "lng": 77.6069,
+    }
+
+
+async def test_pin_close_to_locality_is_near_it_and_in_its_area(passenger):
+    place = await find_nearest(passenger, 12.9419, 77.7470)
+
+    assert (place["label"], place["area"]) == ("Near Varthur", "Varthur")
+
+
+async def test_pin_kilometres_from_any_place_is_labelled_by_coordinates(passenger):
+    assert (await find_nearest(passenger, 12.94, 77.79))["label"] == "Pin at 12.9400, 77.7900"
+
+
+async def test_pin_in_another_city_names_no_bengaluru_place(passenger):
+    place = await find_nearest(passenger, 19.076, 72.8777)
+
+    assert (place["label"], place["area"]) == ("Pin at 19.0760, 72.8777", "Outside Bengaluru")
+
+
+async def test_loading_bundled_places_again_adds_no_rows(context):
+    async with context.begin_transaction() as session:
+        await load_bundled_places(session)
+
+        assert await session.scalar(select(func.count(MapPlace.id))) == 300
