@@ -18,6 +18,7 @@ def reject_placeholder(secret: SecretStr) -> SecretStr:
     return secret
 
 
+DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?(\+psycopg)?://")]
 Secret = Annotated[
     SecretStr, Field(min_length=MIN_SECRET_LENGTH), AfterValidator(reject_placeholder)
 ]
@@ -28,7 +29,7 @@ class DatabaseSettings(BaseSettings):
 
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    database_url: Annotated[str, Field(pattern=r"^postgres(ql)?(\+psycopg)?://")]
+    database_url: DatabaseUrl
 
 
 class Settings(DatabaseSettings):
