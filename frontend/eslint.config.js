@@ -55,7 +55,10 @@ module.exports = defineConfig([
   },
   { files: ['*.config.mjs'], rules: { 'import/no-default-export': 'off' } },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
-  { files: ['*.config.{js,mjs}', 'e2e/**', 'scripts/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['*.config.{js,mjs}', 'e2e/**', 'scripts/**'],
+    languageOptions: { globals: globals.node },
+  },
   {
     // Playwright names a fixture's callback `use`, which the rule takes for React's hook.
     files: ['e2e/**'],

@@ -5,7 +5,6 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   'expo',
   '@expo',
-  '@gorhom',
 ];
 
 function defineProject(platform) {

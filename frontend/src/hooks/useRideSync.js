@@ -28,7 +28,6 @@ function refetchRideData() {
 function subscribeToRideEvents() {
   const unsubscribeFunctions = [
     subscribeToSocketStatus((status) => status === 'open' && refetchRideData()),
-    subscribeToEvent('resync', refetchRideData),
     subscribeToEvent('ride.update', refetchRideData),
     subscribeToEvent('driver.ping', applyDriverPing),
     subscribeToEvent('offer', ({ type, ...offer }) => setOffer(offer)),

@@ -1,10 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { setUpTests } from 'react-native-reanimated';
 
 import { initializeLocales } from '../../src/locales';
 
+// The sheet positions itself from layout measurements, which Jest lacks. Playwright runs the real one.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -21,5 +27,7 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 setUpTests();
 configure({ asyncUtilTimeout: 5000 });
 initializeLocales();
+// Query results reach components from a timer, outside the act() of any test step.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 beforeEach(() => AsyncStorage.clear());

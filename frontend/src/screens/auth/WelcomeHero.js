@@ -1,12 +1,17 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Illustration, Logo, Text } from '../../components';
 import { colors, radii, sizes, spacing } from '../../theme';
 
-/** Takes the height that the form leaves, so the keyboard crops the picture and not the form. */
+// Below this height the picture's white vehicle would lie behind the white logo.
+const MIN_PICTURE_HEIGHT = 180;
+
+/** Takes the height that the form leaves, so the keyboard displaces the picture and not the form. */
 export function WelcomeHero({ cityName }) {
   const insets = useSafeAreaInsets();
+  const [hasPictureSpace, setHasPictureSpace] = useState(true);
 
   return (
     <View style={[styles.hero, { paddingTop: insets.top }]}>
@@ -21,16 +26,22 @@ export function WelcomeHero({ cityName }) {
           </View>
         )}
       </View>
-      <View style={styles.pictureFrame}>
-        <Illustration name="welcome" width="100%" style={styles.picture} />
+      <View
+        style={styles.pictureFrame}
+        onLayout={({ nativeEvent }) =>
+          setHasPictureSpace(nativeEvent.layout.height >= MIN_PICTURE_HEIGHT)
+        }
+      >
+        {hasPictureSpace && <Illustration name="welcome" width="100%" style={styles.picture} />}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, backgroundColor: colors.accent },
+  hero: { flexGrow: 1, overflow: 'hidden', backgroundColor: colors.accent },
   header: {
+    zIndex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
@@ -39,6 +50,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
   },
   city: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  pictureFrame: { flexGrow: 1, minHeight: radii.sheet, overflow: 'hidden' },
-  picture: { position: 'absolute', bottom: 0 },
+  pictureFrame: { flexGrow: 1, minHeight: radii.sheet },
+  picture: { position: 'absolute', bottom: spacing.xl },
 });

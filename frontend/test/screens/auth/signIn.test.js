@@ -1,0 +1,212 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { buildTime, buildUser } from '../../support/factories';
+import { createFakeServer, ErrorReply, failConnection, timeOut } from '../../support/fakeServer';
+import { renderApp } from '../../support/renderApp';
+
+const PHONE = '+919000012345';
+
+let server;
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function enterText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+async function submitPhone(text = '90000 12345') {
+  const app = await renderApp({ server, user: null });
+  await enterText('Mobile number', text);
+  await pressButton('Send code');
+  return app;
+}
+
+async function submitCode(text = '482916') {
+  const app = await submitPhone();
+  await enterText('6-digit code', text);
+  return app;
+}
+
+beforeEach(() => {
+  server = createFakeServer();
+  server.setReply('POST /auth/otp/request', { phone: PHONE, resendAt: buildTime(30) });
+  server.setReply('POST /auth/otp/verify', { token: 'new-token', user: null });
+});
+
+describe('phone number', () => {
+  it('shows where the code was sent', async () => {
+    await submitPhone();
+
+    expect(await screen.findByText('Sent by SMS to +91 90000 12345')).toBeOnTheScreen();
+  });
+
+  it('explains an invalid number without sending it', async () => {
+    await submitPhone('9000');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Enter a valid mobile number.');
+    expect(server.getRequests('POST /auth/otp/request')).toEqual([]);
+  });
+
+  it('applies the chosen country code to the typed number', async () => {
+    await renderApp({ server, user: null });
+    await enterText('Mobile number', '07400 123456');
+    await pressButton('Country code +91');
+    await enterText('Search by country or code', 'united k');
+    await pressButton('United Kingdom, +44');
+
+    await pressButton('Send code');
+
+    expect(server.getRequests('POST /auth/otp/request')[0].body).toEqual({
+      phone: '+447400123456',
+    });
+  });
+
+  it('keeps the number after a timeout', async () => {
+    server.setReply('POST /auth/otp/request', timeOut);
+
+    await submitPhone();
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/That took too long/);
+    expect(screen.getByLabelText('Mobile number')).toHaveDisplayValue('90000 12345');
+  });
+
+  it('asks for the code that is already on its way', async () => {
+    const refusal = new ErrorReply(429, 'resend_too_soon', { retryAt: buildTime(20) });
+    server.setReply('POST /auth/otp/request', refusal);
+
+    await submitPhone();
+
+    expect(await screen.findByText('Enter the 6-digit code')).toBeOnTheScreen();
+  });
+});
+
+describe('code', () => {
+  it('is submitted on the sixth digit, in any script', async () => {
+    await submitCode('४८२ ९१६');
+
+    await screen.findByText('Tell us about you');
+    expect(server.getRequests('POST /auth/otp/verify')[0].body).toEqual({
+      phone: PHONE,
+      code: '482916',
+    });
+  });
+
+  it('stores the token securely', async () => {
+    const { device } = await submitCode();
+
+    await screen.findByText('Tell us about you');
+    expect(await device.secureStorage.getItem('sessionToken')).toBe('new-token');
+  });
+
+  it('takes a known user straight to Home', async () => {
+    server.setReply('POST /auth/otp/verify', { token: 'new-token', user: buildUser() });
+
+    await submitCode();
+
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  });
+
+  it.each([422, 401])(
+    'stays and shows the attempts left after a wrong code (%i)',
+    async (status) => {
+      const refusal = new ErrorReply(status, 'wrong_sign_in_code', { attemptsLeft: 4 });
+      server.setReply('POST /auth/otp/verify', refusal);
+
+      await submitCode();
+
+      expect(await screen.findByRole('alert')).toHaveTextContent(
+        'That code didn’t match. 4 attempts left.',
+      );
+      expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+    },
+  );
+
+  it('says until when a number is locked', async () => {
+    const retryAt = new Date(2027, 0, 10, 20, 47).toISOString();
+    server.setReply('POST /auth/otp/verify', new ErrorReply(429, 'sign_in_locked', { retryAt }));
+
+    await submitCode();
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/Try again after 8:47 pm/);
+  });
+
+  it('can be verified again after a connection failure', async () => {
+    server.setReply('POST /auth/otp/verify', failConnection);
+    await submitCode();
+    await screen.findByRole('alert');
+    server.setReply('POST /auth/otp/verify', { token: 'new-token', user: null });
+
+    await pressButton('Verify');
+
+    expect(await screen.findByText('Tell us about you')).toBeOnTheScreen();
+  });
+
+  it('cannot be resent before the delay ends', async () => {
+    await submitPhone();
+
+    expect(await screen.findByText(/^Resend in 0:\d\d$/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Resend code' })).toBeNull();
+  });
+
+  it('restarts the delay when it is resent', async () => {
+    server.setReply('POST /auth/otp/request', { phone: PHONE, resendAt: buildTime(-1) });
+    await submitPhone();
+    await screen.findByText('Enter the 6-digit code');
+    server.setReply('POST /auth/otp/request', { phone: PHONE, resendAt: buildTime(30) });
+
+    await pressButton('Resend code');
+
+    expect(await screen.findByText('We sent you a new code.')).toBeOnTheScreen();
+    expect(screen.getByText(/^Resend in 0:\d\d$/)).toBeOnTheScreen();
+  });
+});
+
+describe('name and role', () => {
+  it('registers the chosen role', async () => {
+    server.setReply('POST /me', buildUser({ role: 'driver' }));
+    await submitCode();
+    await enterText('Full name', ' Lakshmi  Devi ');
+    await userEvent.press(screen.getByRole('radio', { name: /I want to drive/ }));
+
+    await pressButton('Continue');
+
+    await screen.findByRole('tab', { name: 'Profile' });
+    expect(server.getRequests('POST /me')[0].body).toEqual({
+      name: 'Lakshmi Devi',
+      role: 'driver',
+    });
+  });
+
+  it('explains a name that is too short', async () => {
+    await submitCode();
+    await enterText('Full name', 'A');
+
+    await pressButton('Continue');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter your name, in 2 to 50 characters.');
+  });
+
+  it('keeps the name when saving fails', async () => {
+    server.setReply('POST /me', failConnection);
+    await submitCode();
+    await enterText('Full name', 'Ananya Rao');
+
+    await pressButton('Continue');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/We can’t reach Vahini/);
+    expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Ananya Rao');
+  });
+
+  it('continues when an earlier attempt was saved', async () => {
+    server.setReply('POST /me', new ErrorReply(409, 'already_registered'));
+    server.setReply('GET /me', buildUser());
+    await submitCode();
+    await enterText('Full name', 'Ananya Rao');
+
+    await pressButton('Continue');
+
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,56 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { queryClient } from '../../../src/services/queryClient';
+import { buildUser } from '../../support/factories';
+import { failConnection } from '../../support/fakeServer';
+import { renderApp } from '../../support/renderApp';
+
+async function openProfile(options) {
+  const app = await renderApp(options);
+  await userEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
+  return app;
+}
+
+async function signOut() {
+  await userEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Yes, sign out' }));
+  await screen.findByLabelText('Mobile number');
+}
+
+describe('ProfileScreen', () => {
+  it('shows the name and the phone number', async () => {
+    await openProfile({ user: buildUser({ name: 'Meera Nair', phone: '+919000012345' }) });
+
+    expect(await screen.findByText('Meera Nair')).toBeOnTheScreen();
+    expect(screen.getByText('+91 90000 12345')).toBeOnTheScreen();
+  });
+
+  it('revokes the session and closes the socket on sign-out', async () => {
+    const { server } = await openProfile();
+
+    await signOut();
+
+    expect(server.getRequests('POST /auth/sign-out')).toHaveLength(1);
+    expect(server.sockets.map(({ isOpen }) => isOpen)).toEqual([false]);
+  });
+
+  it('clears the caches on sign-out', async () => {
+    await openProfile();
+    await AsyncStorage.setItem('cachedValue', 'private');
+
+    await signOut();
+
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+    expect(queryClient.getQueriesData({ queryKey: ['rides'] })).toEqual([]);
+  });
+
+  it('signs out without a connection', async () => {
+    const { server, device } = await openProfile();
+    server.setReply('POST /auth/sign-out', failConnection);
+
+    await signOut();
+
+    expect(await device.secureStorage.getItem('sessionToken')).toBeNull();
+  });
+});
