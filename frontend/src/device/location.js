@@ -20,9 +20,14 @@ let positionListener;
 TaskManager.defineTask(LOCATION_TASK, async ({ data, error }) => {
   // An error yields no position; the tracking service detects that by its timeout.
   if (!error) {
-    await positionListener(data.locations.map(convertToPosition));
+    await positionListener(data.locations.filter(isValidLocation).map(convertToPosition));
   }
 });
+
+// iOS marks invalid coordinates with a negative accuracy.
+function isValidLocation({ coords }) {
+  return (coords.accuracy ?? 0) >= 0;
+}
 
 function convertToPosition({ coords, timestamp }) {
   return {

@@ -27,18 +27,16 @@ function usePingIntervalS() {
 }
 
 // A query, because it repeats only in the foreground and again on each return to it.
-function useLocationUpdates(isEnabled) {
-  const { t } = useTranslation();
-  return useQuery({
-    queryKey: ['locationUpdates', isEnabled],
+function buildLocationUpdatesQuery(t) {
+  return {
+    queryKey: ['locationUpdates'],
     queryFn: () =>
       ensureLocationUpdates({
         title: t('driver.tracking.notificationTitle'),
         body: t('driver.tracking.notificationBody'),
       }),
-    enabled: isEnabled,
     refetchInterval: UPDATES_CHECK_INTERVAL_MS,
-  });
+  };
 }
 
 // A request shows only on a screen that is on. A refusal by the system leaves its usual timeout.
@@ -59,6 +57,7 @@ function useScreenAwake(isEnabled) {
  * Android unmounts the app when it is swiped away and the location service keeps running.
  */
 export function useDriverTracking() {
+  const { t } = useTranslation();
   const intervalS = usePingIntervalS();
 
   useEffect(() => {
@@ -69,12 +68,15 @@ export function useDriverTracking() {
     }
   }, [intervalS]);
 
-  useLocationUpdates(Boolean(intervalS));
+  useQuery({ ...buildLocationUpdatesQuery(t), enabled: Boolean(intervalS) });
   useScreenAwake(Boolean(intervalS));
 }
 
 /** Whether she should be tracked, but location updates failed to start or have stopped arriving. */
 export function useIsTrackingInterrupted() {
-  const { data, isError } = useLocationUpdates(Boolean(usePingIntervalS()));
-  return isError || Boolean(data?.isStalled);
+  const { t } = useTranslation();
+  const isTracked = Boolean(usePingIntervalS());
+  // Only useDriverTracking runs the query, after it has set the ping interval.
+  const { data, isError } = useQuery({ ...buildLocationUpdatesQuery(t), enabled: false });
+  return isTracked && (isError || Boolean(data?.isStalled));
 }

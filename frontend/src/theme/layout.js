@@ -12,7 +12,7 @@ export const sizes = {
   fieldMultiline: 88,
   codeCell: 60,
   codeCellLarge: 72,
-  rideCodeCellWidth: 42,
+  rideCodeCellWidth: 40,
   rideCodeCellHeight: 48,
   checkbox: 24,
   switchWidth: 52,
@@ -54,6 +54,7 @@ export const sizes = {
   tabBar: 50,
   tabIndicatorWidth: 32,
   tabIndicatorHeight: 3,
+  amountCardMaxHeight: 280,
   emptyStateAction: 200,
 };
 

@@ -57,7 +57,7 @@ export function RideMap({
   const points = isSearching ? [pickup] : fitTo.filter(Boolean);
   // Memoised by value: a new array of the same points must not undo the user's drag.
   const viewportJson = JSON.stringify({
-    ...calculateViewport(points, { topInset, isCloseUp }),
+    ...calculateViewport(points, { topInset, isCloseUp, isInteractive }),
     recenterCount,
   });
   const viewport = useMemo(() => JSON.parse(viewportJson), [viewportJson]);

@@ -13,6 +13,7 @@ const NEIGHBOURHOOD_SPAN_DEGREES = 0.012;
 const STREET_SPAN_DEGREES = 0.004;
 
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
+const THUMBNAIL_PADDING = { top: 28, right: 28, bottom: 28, left: 28 };
 // Room for a marker's label, which is drawn above it.
 const MARKER_PADDING = { top: 72, right: 80, bottom: 36, left: 80 };
 
@@ -35,10 +36,11 @@ function calculateBounds(points, minimumSpan) {
  * A single point is centred exactly, so that an overlay can mark it. No point shows the city.
  *
  * @param {Point[]} points
- * @param {{topInset: number, isCloseUp: boolean}} options
+ * @param {{topInset: number, isCloseUp: boolean, isInteractive: boolean}} options
+ *   A map of several points that is not interactive is a thumbnail, with no labels or status bar.
  * @returns {Viewport}
  */
-export function calculateViewport(points, { topInset, isCloseUp }) {
+export function calculateViewport(points, { topInset, isCloseUp, isInteractive }) {
   if (points.length === 0) {
     return { ...calculateBounds([BENGALURU_CENTER], CITY_SPAN_DEGREES), padding: NO_PADDING };
   }
@@ -48,6 +50,8 @@ export function calculateViewport(points, { topInset, isCloseUp }) {
   }
   return {
     ...calculateBounds(points, STREET_SPAN_DEGREES),
-    padding: { ...MARKER_PADDING, top: MARKER_PADDING.top + topInset },
+    padding: isInteractive
+      ? { ...MARKER_PADDING, top: MARKER_PADDING.top + topInset }
+      : THUMBNAIL_PADDING,
   };
 }

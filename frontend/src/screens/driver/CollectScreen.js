@@ -6,7 +6,7 @@ import { FareBreakdown } from '../../components/ride/FareBreakdown';
 import { RouteStops } from '../../components/ride/RouteStops';
 import { TripSummaryBadge } from '../../components/ride/TripSummaryBadge';
 import { useCashCollection } from '../../hooks/useCashCollection';
-import { colors, radii, spacing } from '../../theme';
+import { colors, radii, sizes, spacing } from '../../theme';
 import { formatRupees, formatTime } from '../../utils/format';
 
 export function CollectScreen({ ride }) {
@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
   content: { gap: spacing.md },
   amountCard: {
     flexGrow: 1,
+    maxHeight: sizes.amountCardMaxHeight,
     alignItems: 'center',
     justifyContent: 'center',
     padding: spacing.xl,

@@ -1,0 +1,138 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { stopTracking } from '../../../src/services/tracking';
+import { pressButton } from '../../support/booking';
+import { buildPastOffer, renderDriverApp } from '../../support/driver';
+import { buildPage } from '../../support/factories';
+import { failConnection } from '../../support/fakeServer';
+
+const OFFLINE = { online: false };
+
+async function pressOnlineSwitch() {
+  fireEvent.press(await screen.findByRole('switch', { name: 'Online' }));
+}
+
+afterEach(stopTracking);
+
+describe('driver Home', () => {
+  it.each([
+    [null, 'You need to be verified'],
+    ['pending', 'We’re checking your documents'],
+    ['rejected', 'Your documents weren’t approved'],
+  ])('disables the toggle and says why when verification is %s', async (verification, title) => {
+    await renderDriverApp({ profile: { ...OFFLINE, verification } });
+
+    expect(await screen.findByText(title)).toBeOnTheScreen();
+    expect(screen.getByRole('switch', { name: 'Online' })).toBeDisabled();
+  });
+
+  it('sends her position once she goes online', async () => {
+    const { server } = await renderDriverApp({
+      profile: OFFLINE,
+      location: { lat: 12.9, lng: 77.6 },
+    });
+    await server.emit();
+
+    await pressOnlineSwitch();
+
+    expect(await screen.findByText('You’re online')).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(server.getSocketMessages('driver.ping')).toMatchObject([{ lat: 12.9, lng: 77.6 }]),
+    );
+  });
+
+  it('stops location updates when she goes offline', async () => {
+    const { device } = await renderDriverApp();
+    const stopUpdates = jest.spyOn(device.location, 'stopUpdates');
+
+    await pressOnlineSwitch();
+
+    await waitFor(() => expect(stopUpdates).toHaveBeenCalled());
+  });
+
+  it('stays offline and says so when the request fails', async () => {
+    await renderDriverApp({
+      profile: OFFLINE,
+      replies: { 'PUT /driver/availability': failConnection },
+    });
+
+    await pressOnlineSwitch();
+
+    expect(await screen.findByText(/We can’t reach Vahini/)).toBeOnTheScreen();
+    expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+  });
+
+  it('explains background location before the system asks for it', async () => {
+    await renderDriverApp({ profile: OFFLINE, location: { permission: 'undetermined' } });
+
+    await pressOnlineSwitch();
+    await screen.findByText(/even when the app is closed/);
+    await pressButton('Continue');
+
+    expect(await screen.findByText('You’re online')).toBeOnTheScreen();
+  });
+
+  it('offers Settings instead of going online when location is denied', async () => {
+    const { server } = await renderDriverApp({
+      profile: OFFLINE,
+      location: { permission: 'denied' },
+    });
+
+    await pressOnlineSwitch();
+    await pressButton('Continue');
+
+    expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+    expect(server.getRequests('PUT /driver/availability')).toEqual([]);
+  });
+
+  it('warns an online driver whose location updates cannot start', async () => {
+    await renderDriverApp({ location: { permission: 'denied' } });
+
+    expect(await screen.findByText(/We can’t see your location/)).toBeOnTheScreen();
+  });
+
+  it('shows today’s earnings', async () => {
+    await renderDriverApp({
+      replies: { 'GET /driver/earnings/today': { amount: 1121, tripCount: 7 } },
+    });
+
+    expect(await screen.findByText('₹1,121')).toBeOnTheScreen();
+  });
+
+  it('loads the earnings again after a failure', async () => {
+    const { server } = await renderDriverApp({
+      replies: { 'GET /driver/earnings/today': failConnection },
+    });
+    await screen.findByText('Today’s earnings didn’t load');
+    server.setReply('GET /driver/earnings/today', { amount: 90, tripCount: 1 });
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('₹90')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ status: 'declined' }, 'Declined'],
+    [{ status: 'expired' }, 'Missed'],
+    [{ status: 'withdrawn' }, 'Cancelled'],
+    [{ status: 'finished', rideStatus: 'cancelled' }, 'Cancelled'],
+    [{ status: 'finished', rideStatus: 'completed', paymentStatus: 'paid' }, 'Paid'],
+  ])('labels a past request with %j as %s', async (fields, label) => {
+    await renderDriverApp({
+      replies: { 'GET /driver/requests': buildPage([buildPastOffer(fields)]) },
+    });
+
+    expect(await screen.findByText(label)).toBeOnTheScreen();
+  });
+
+  it('lists older requests under See all', async () => {
+    const offers = ['Hebbal', 'Ulsoor', 'Ejipura', 'Jayanagar'].map((dropArea) =>
+      buildPastOffer({ rideId: dropArea, dropArea }),
+    );
+    await renderDriverApp({ replies: { 'GET /driver/requests': buildPage(offers) } });
+
+    await pressButton('See all');
+
+    expect(await screen.findByText('Domlur to Jayanagar')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,90 @@
+import { screen } from '@testing-library/react-native';
+
+import { syncServerClock } from '../../../src/services/serverClock';
+import { stopTracking } from '../../../src/services/tracking';
+import { pressButton } from '../../support/booking';
+import { renderDriverApp } from '../../support/driver';
+import { buildAssignedRide, buildOffer, buildTime } from '../../support/factories';
+import { ErrorReply, failConnection } from '../../support/fakeServer';
+
+const RESPONSE_ROUTE = 'POST /driver/offer/response';
+
+async function receiveOffer({ offer = buildOffer(), reply = null } = {}) {
+  const app = await renderDriverApp({ replies: { [RESPONSE_ROUTE]: reply } });
+  await app.server.emit();
+  app.server.setReply('GET /driver/offer', offer);
+  await app.server.emit({ type: 'offer', ...offer });
+  await screen.findByText('New request');
+  return app;
+}
+
+afterEach(stopTracking);
+
+describe('incoming request', () => {
+  it.each(['₹125', '2.0 km to pickup · 6 min', '5.0 km trip · 15 min', 'Indiranagar', 'Cash'])(
+    'shows %s',
+    async (text) => {
+      await receiveOffer();
+
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    },
+  );
+
+  it('names a carried fee that she must collect', async () => {
+    await receiveOffer({ offer: buildOffer({ carriedFee: 30 }) });
+
+    expect(screen.getByText(/Also collect a ₹30 fee/)).toBeOnTheScreen();
+  });
+
+  it('alerts her by vibration', async () => {
+    const { device } = await receiveOffer();
+
+    expect(device.haptics.playAlert).toHaveBeenCalled();
+  });
+
+  it('shows the exact pickup after she accepts', async () => {
+    await receiveOffer({ reply: buildAssignedRide() });
+
+    await pressButton('Accept');
+
+    expect(await screen.findByText('12th Main Road')).toBeOnTheScreen();
+  });
+
+  it('returns to Home after she declines', async () => {
+    const { server } = await receiveOffer();
+
+    await pressButton('Decline');
+
+    expect(await screen.findByText('You’re online')).toBeOnTheScreen();
+    expect(server.getRequests(RESPONSE_ROUTE)).toMatchObject([
+      { body: { rideId: 'ride-1', accepted: false } },
+    ]);
+  });
+
+  it('returns to Home at the deadline without an event', async () => {
+    const { server } = await receiveOffer();
+    server.setReply('GET /driver/offer', null);
+
+    syncServerClock(buildTime(20));
+
+    expect(await screen.findByText('You’re online')).toBeOnTheScreen();
+  });
+
+  it('says so when the request was withdrawn before her answer', async () => {
+    await receiveOffer({ reply: new ErrorReply(409, 'offer_unavailable') });
+
+    await pressButton('Accept');
+
+    expect(await screen.findByText('That request is no longer available.')).toBeOnTheScreen();
+    expect(screen.queryByText('New request')).toBeNull();
+  });
+
+  it('stays open when her answer is not delivered', async () => {
+    await receiveOffer({ reply: failConnection });
+
+    await pressButton('Accept');
+
+    expect(await screen.findByText(/We can’t reach Vahini/)).toBeOnTheScreen();
+    expect(screen.getByText('New request')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,53 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { stopTracking } from '../../../src/services/tracking';
+import { pressButton } from '../../support/booking';
+import { renderDriverApp } from '../../support/driver';
+import { buildAssignedRide, buildCancelledRide } from '../../support/factories';
+import { failConnection } from '../../support/fakeServer';
+
+const ARRIVE_ROUTE = 'POST /rides/ride-1/arrive';
+
+afterEach(stopTracking);
+
+describe('pickup', () => {
+  it('hands the pickup to the navigation app', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await renderDriverApp({ ride: buildAssignedRide() });
+
+    await pressButton('Navigate');
+
+    expect(openUrl).toHaveBeenCalledWith(expect.stringContaining('=12.9719,77.6412&'));
+  });
+
+  it('asks for the code after Arrived', async () => {
+    await renderDriverApp({
+      ride: buildAssignedRide(),
+      replies: { [ARRIVE_ROUTE]: buildAssignedRide({ version: 3, status: 'arrived' }) },
+    });
+
+    await pressButton('Arrived');
+
+    expect(await screen.findByText('Ask for her ride code')).toBeOnTheScreen();
+  });
+
+  it('shows the failure when Arrived is not delivered', async () => {
+    await renderDriverApp({
+      ride: buildAssignedRide(),
+      replies: { [ARRIVE_ROUTE]: failConnection },
+    });
+
+    await pressButton('Arrived');
+
+    expect(await screen.findByRole('alert', { name: /We can’t reach Vahini/ })).toBeOnTheScreen();
+  });
+
+  it('tells her when the passenger cancels', async () => {
+    const { server } = await renderDriverApp({ ride: buildAssignedRide() });
+
+    await server.updateRide(buildCancelledRide());
+
+    expect(await screen.findByText('Ananya cancelled the ride')).toBeOnTheScreen();
+  });
+});

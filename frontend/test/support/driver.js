@@ -1,0 +1,41 @@
+import { createFakeLocation } from '../../dev/fakes/location';
+import { buildDriverProfile, buildUser } from './factories';
+import { createFakeServer } from './fakeServer';
+import { renderApp } from './renderApp';
+
+/**
+ * Launches the app for a driver. Pair it with `afterEach(stopTracking)`: tracking outlives the view.
+ *
+ * @param {object} [options]
+ * @param {object} [options.profile] Fields that replace those of an approved, online driver.
+ * @param {object} [options.replies] Server replies by route.
+ * @param {object} [options.location] Options of createFakeLocation.
+ * @param {object} [options.ride]
+ */
+export function renderDriverApp({ profile, replies = {}, location, ride } = {}) {
+  const server = createFakeServer();
+  server.setReply('GET /driver/profile', buildDriverProfile({ online: true, ...profile }));
+  server.setReply('PUT /driver/availability', ({ body }) => buildDriverProfile(body));
+  Object.entries(replies).forEach(([route, reply]) => server.setReply(route, reply));
+  return renderApp({
+    server,
+    ride,
+    user: buildUser({ id: 'driver-1', name: 'Lakshmi Devi', role: 'driver' }),
+    device: { location: createFakeLocation(location) },
+  });
+}
+
+export function buildPastOffer(overrides) {
+  return {
+    rideId: 'ride-1',
+    offeredAt: new Date().toISOString(),
+    status: 'declined',
+    pickupArea: 'Domlur',
+    dropArea: 'Hebbal',
+    fare: 212,
+    paymentMethod: 'cash',
+    rideStatus: null,
+    paymentStatus: null,
+    ...overrides,
+  };
+}
