@@ -1,6 +1,4 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useTranslation } from 'react-i18next';
 
 import { useCancellationOutcome } from '../hooks/useCancellationOutcome';
 import { useCurrentRide } from '../hooks/useCurrentRide';
@@ -14,13 +12,10 @@ import { PinPickerScreen } from '../screens/passenger/PinPickerScreen';
 import { PlaceSearchScreen } from '../screens/passenger/PlaceSearchScreen';
 import { RideOptionsScreen } from '../screens/passenger/RideOptionsScreen';
 import { SearchingScreen } from '../screens/passenger/SearchingScreen';
-import { HistoryScreen } from '../screens/shared/HistoryScreen';
-import { ProfileScreen } from '../screens/shared/ProfileScreen';
 import { RideDetailScreen } from '../screens/shared/RideDetailScreen';
-import { TabBar } from './TabBar';
+import { RoleTabs } from './RoleTabs';
 
 const Stack = createNativeStackNavigator();
-const Tabs = createBottomTabNavigator();
 
 // A cancelled ride has no screen: the tabs return, and useCancellationOutcome reports it.
 const RIDE_SCREENS = {
@@ -68,29 +63,6 @@ export function PassengerNavigator() {
 }
 
 function PassengerTabs({ navigation }) {
-  const { t } = useTranslation();
   useCancellationOutcome(navigation);
-
-  return (
-    <Tabs.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
-    >
-      <Tabs.Screen
-        name="Home"
-        component={HomeScreen}
-        options={{ title: t('common.tabs.home'), tabBarIconName: 'home' }}
-      />
-      <Tabs.Screen
-        name="Rides"
-        component={HistoryScreen}
-        options={{ title: t('common.tabs.rides'), tabBarIconName: 'clock' }}
-      />
-      <Tabs.Screen
-        name="Profile"
-        component={ProfileScreen}
-        options={{ title: t('common.tabs.profile'), tabBarIconName: 'user' }}
-      />
-    </Tabs.Navigator>
-  );
+  return <RoleTabs homeScreen={HomeScreen} />;
 }

@@ -2,8 +2,13 @@ import { calculateDistanceM, calculatePathLengthM, projectOntoSegment } from './
 
 /** @typedef {import('./geo').Point} Point */
 
+// Route points within this multiple of the vehicle's offset are skipped, so that the drawn line
+// merges with the route at a shallow angle instead of a right angle.
+const MERGE_DISTANCE_RATIO = 3;
+
 /**
  * @typedef {object} RouteProgress
+ * @property {Point[]} fullRoute
  * @property {Point[]} travelledRoute From the route's start to the vehicle.
  * @property {Point[]} remainingRoute From the vehicle to the route's end.
  * @property {number} remainingDistanceM
@@ -33,6 +38,7 @@ export function calculateRouteProgress({ points, distanceM, durationS }, positio
   const routeLengthM = calculatePathLengthM(points);
   if (!position || routeLengthM === 0) {
     return {
+      fullRoute: points,
       travelledRoute: [],
       remainingRoute: points,
       remainingDistanceM: distanceM,
@@ -47,10 +53,17 @@ export function calculateRouteProgress({ points, distanceM, durationS }, positio
   // A vehicle off the polyline converges on the end; it does not first return to the projection.
   const remainingLengthM = Math.hypot(offsetM, calculatePathLengthM([projection, ...pointsAhead]));
   const remainingFraction = remainingLengthM / routeLengthM;
+  const isBeyondMerge = (point) =>
+    calculateDistanceM(vehiclePoint, point) > offsetM * MERGE_DISTANCE_RATIO;
 
   return {
-    travelledRoute: [...points.slice(0, endIndex), vehiclePoint],
-    remainingRoute: [vehiclePoint, ...pointsAhead],
+    fullRoute: points,
+    travelledRoute: [points[0], ...points.slice(1, endIndex).filter(isBeyondMerge), vehiclePoint],
+    remainingRoute: [
+      vehiclePoint,
+      ...pointsAhead.slice(0, -1).filter(isBeyondMerge),
+      points.at(-1),
+    ],
     remainingDistanceM: Math.round(distanceM * remainingFraction),
     remainingDurationS: Math.round(durationS * remainingFraction),
     completedFraction: Math.max(0, 1 - remainingFraction),

@@ -34,6 +34,12 @@ describe('calculateRouteProgress', () => {
     expect(calculateRouteProgress(ROUTE, { lat: 0.01, lng: 0.04 }).remainingDistanceM).toBe(1500);
   });
 
+  it('skips nearby route points when the vehicle is off the route', () => {
+    const position = { lat: 0.005, lng: 0.019 };
+
+    expect(calculateRouteProgress(ROUTE, position).remainingRoute).toEqual([position, END]);
+  });
+
   it('exceeds the route distance for a vehicle behind the start', () => {
     expect(calculateRouteProgress(ROUTE, { lat: 0, lng: -0.03 })).toMatchObject({
       remainingDistanceM: 7500,

@@ -29,14 +29,16 @@ export function DriverCard({ driver, photo, rideType }) {
         </View>
       </View>
       <Divider />
-      <View style={[styles.row, styles.vehicleRow]}>
+      <View style={styles.row}>
         <View style={styles.vehicle}>
           <Plate plate={driver.plate} />
           <Text variant="bodySmall" color="textSecondary">
             {`${driver.vehicleModel} · ${t(`common.rideType.${rideType}`)}`}
           </Text>
         </View>
-        <VehicleImage rideType={rideType} width={sizes.vehicleImageSmall} />
+        <View style={styles.image}>
+          <VehicleImage rideType={rideType} width="100%" />
+        </View>
       </View>
     </Card>
   );
@@ -48,7 +50,7 @@ const styles = StyleSheet.create({
   details: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
   nameRow: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flex: 1 },
-  // The image wraps to its own line when large text needs the width for the plate.
-  vehicleRow: { flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.xs },
+  // The image takes what the plate leaves, so that large text never truncates the plate.
+  image: { flex: 1, maxWidth: sizes.vehicleImageLarge, marginLeft: 'auto' },
   vehicle: { flexShrink: 1, alignItems: 'flex-start', gap: spacing.xs },
 });

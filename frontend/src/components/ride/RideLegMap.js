@@ -8,12 +8,12 @@ import { RideMap } from '../map/RideMap';
  *
  * @param {{progress: import('../../utils/routeProgress').RouteProgress}} props
  */
-export function RideLegMap({ ride, progress, ...mapProps }) {
+export function RideLegMap({ ride, progress, vehicle, ...mapProps }) {
   const { t } = useTranslation();
-  const { remainingRoute, travelledRoute, remainingDurationS } = progress;
-  const pickup = { ...ride.pickup, label: t('ride.assigned.pickup') };
+  const { fullRoute, remainingRoute, travelledRoute, remainingDurationS } = progress;
+  const pickupPoint = { lat: ride.pickup.lat, lng: ride.pickup.lng };
   // The whole leg keeps the same bounds across pings, so a ping does not undo her drag or zoom.
-  const legPoints = [...travelledRoute, ...remainingRoute];
+  const legPoints = [...fullRoute, vehicle];
 
   if (ride.status === 'in_trip') {
     return (
@@ -22,18 +22,32 @@ export function RideLegMap({ ride, progress, ...mapProps }) {
         route={remainingRoute}
         travelledRoute={travelledRoute}
         drop={{ ...ride.drop, label: ride.drop.area }}
+        vehicle={vehicle}
         {...mapProps}
       />
     );
   }
   if (ride.status === 'arrived') {
-    return <RideMap fitTo={[pickup, mapProps.vehicle]} pickup={pickup} isCloseUp {...mapProps} />;
+    return (
+      <RideMap
+        fitTo={[pickupPoint, vehicle]}
+        pickup={pickupPoint}
+        isCloseUp
+        vehicle={vehicle}
+        {...mapProps}
+      />
+    );
   }
   return (
     <RideMap
-      fitTo={[pickup, ...legPoints]}
+      fitTo={[pickupPoint, ...legPoints]}
       route={remainingRoute}
-      pickup={{ ...pickup, badge: formatDuration(remainingDurationS) }}
+      pickup={{
+        ...pickupPoint,
+        label: t('ride.assigned.pickup'),
+        badge: formatDuration(remainingDurationS),
+      }}
+      vehicle={vehicle}
       {...mapProps}
     />
   );

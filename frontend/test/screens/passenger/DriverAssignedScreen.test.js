@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import * as driverCardModule from '../../../src/components/ride/DriverCard';
 import { buildAssignedRide, buildCancelledRide, buildTime } from '../../support/factories';
 import { ErrorReply, failConnection } from '../../support/fakeServer';
 import { renderApp } from '../../support/renderApp';
+import { advanceTime } from '../../support/timers';
 
 function buildHalfwayPing() {
   const position = { lat: 12.9809, lng: 77.6412, heading: 180, at: buildTime(1) };
@@ -19,10 +20,6 @@ async function renderAssignedRide(overrides) {
 function confirmCancellation() {
   fireEvent.press(screen.getByRole('button', { name: 'Cancel ride' }));
   fireEvent.press(screen.getByRole('button', { name: 'Yes, cancel ride' }));
-}
-
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildStartedRide, buildTime } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
+import { advanceTime } from '../../support/timers';
 
 const MIDPOINT = { lat: 12.95325, lng: 77.62625, heading: 200 };
 
@@ -9,11 +10,8 @@ async function renderTrip({ positionAgeS = 0 } = {}) {
   const driverPosition = { ...MIDPOINT, at: buildTime(-positionAgeS) };
   const { server } = await renderApp({ ride: buildStartedRide({ driverPosition }) });
   await screen.findByText('to Forum Mall');
+  fireEvent(screen.getByTestId('phone-map'), 'mapReady', { nativeEvent: {} });
   return server;
-}
-
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -60,7 +58,7 @@ describe('InTripScreen', () => {
   it('attributes a stale position to the driver while the socket is open', async () => {
     await renderTrip({ positionAgeS: 30 });
 
-    expect(await screen.findByText(/^Waiting for her signal/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Waiting for your driver’s location/)).toBeOnTheScreen();
   });
 
   it('says that it is reconnecting while the socket is closed', async () => {

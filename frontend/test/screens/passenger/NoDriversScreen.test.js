@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildCancelledRide, buildQuote, buildRide } from '../../support/factories';
+import { buildQuote } from '../../support/booking';
+import { buildCancelledRide, buildRide } from '../../support/factories';
 import { createFakeServer, failConnection } from '../../support/fakeServer';
 import { renderApp } from '../../support/renderApp';
 

@@ -1,20 +1,34 @@
 import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { MapScreen } from '../../../components';
+import { IconButton, MapScreen } from '../../../components';
 import { TrackingMap } from './TrackingMap';
 
 /** A sheet with `children` and `footer` over the live map of `ride`. */
 export function TrackingLayout({ ride, footer, children }) {
+  const { t } = useTranslation();
   const mapRef = useRef(null);
   return (
     <MapScreen
       renderMap={(bottomInset) => (
         <TrackingMap ref={mapRef} ride={ride} bottomInset={bottomInset} />
       )}
-      onRecenter={() => mapRef.current.recenter()}
+      // Just above the sheet, the button would cover the label of a stop in that corner.
+      header={
+        <IconButton
+          isFloating
+          icon="crosshairs-gps"
+          label={t('common.recenterMap')}
+          onPress={() => mapRef.current.recenter()}
+          style={styles.recenter}
+        />
+      }
       footer={footer}
     >
       {children}
     </MapScreen>
   );
 }
+
+const styles = StyleSheet.create({ recenter: { marginLeft: 'auto' } });

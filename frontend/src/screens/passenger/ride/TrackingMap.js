@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { RideMap } from '../../../components/map/RideMap';
+import { RideLegMap } from '../../../components/ride/RideLegMap';
 import { useDriverPosition } from '../../../hooks/useDriverPosition';
 import { useRouteProgress } from '../../../hooks/useRouteProgress';
 import { useStalePositionAge } from '../../../hooks/useStalePositionAge';
@@ -14,11 +14,11 @@ function formatLastSeen(ageS, t) {
     : t('ride.tracking.lastSeenMinutes', { duration: formatDuration(ageS) });
 }
 
-/** The vehicle on its way to the pickup, at the pickup, or on its way to the drop. */
+/** The live map. The vehicle fades and shows its age once its position is stale. */
 export function TrackingMap({ ride, ...mapProps }) {
   const { t } = useTranslation();
   const position = useDriverPosition();
-  const { remainingRoute, travelledRoute, remainingDurationS } = useRouteProgress(ride, position);
+  const progress = useRouteProgress(ride, position);
   const staleAgeS = useStalePositionAge();
 
   const isStale = staleAgeS !== null;
@@ -27,40 +27,6 @@ export function TrackingMap({ ride, ...mapProps }) {
     isStale,
     label: isStale ? formatLastSeen(staleAgeS, t) : undefined,
   };
-  const pickup = { ...ride.pickup, label: t('ride.assigned.pickup') };
-  // The whole leg keeps the same bounds across pings, so a ping does not undo her drag or zoom.
-  const legPoints = [...travelledRoute, ...remainingRoute];
 
-  if (ride.status === 'in_trip') {
-    return (
-      <RideMap
-        fitTo={legPoints}
-        route={remainingRoute}
-        travelledRoute={travelledRoute}
-        drop={{ ...ride.drop, label: ride.drop.area }}
-        vehicle={vehicle}
-        {...mapProps}
-      />
-    );
-  }
-  if (ride.status === 'arrived') {
-    return (
-      <RideMap
-        fitTo={position ? [pickup, position] : [pickup]}
-        pickup={pickup}
-        vehicle={vehicle}
-        isCloseUp
-        {...mapProps}
-      />
-    );
-  }
-  return (
-    <RideMap
-      fitTo={[pickup, ...legPoints]}
-      route={remainingRoute}
-      pickup={{ ...pickup, badge: formatDuration(remainingDurationS) }}
-      vehicle={vehicle}
-      {...mapProps}
-    />
-  );
+  return <RideLegMap ride={ride} progress={progress} vehicle={vehicle} {...mapProps} />;
 }
