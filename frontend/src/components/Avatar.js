@@ -2,9 +2,9 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../theme';
+import { getInitials } from '../utils/format';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { getInitials } from '../utils/format';
 
 /** The photo covers the initials, so they show while it loads and when it fails to load. */
 export function Avatar({ name, source, size = sizes.avatarSmall, isVerified = false }) {

@@ -11,7 +11,7 @@ import { MapSheet } from './MapSheet';
  * A map under a sheet, with `header` floating at the top. `renderMap` receives the height that
  * the sheet covers, so that the map can fit its content above it.
  */
-export function MapScreen({ renderMap, header, onRecenter, footer, hasTabBar, children }) {
+export function MapScreen({ renderMap, header, onBack, onRecenter, footer, hasTabBar, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [bottomInset, setBottomInset] = useState(0);
@@ -19,7 +19,12 @@ export function MapScreen({ renderMap, header, onRecenter, footer, hasTabBar, ch
   return (
     <View style={styles.screen}>
       {renderMap(bottomInset)}
-      <View style={[styles.header, { top: insets.top + spacing.md }]}>{header}</View>
+      <View style={[styles.header, { top: insets.top + spacing.md }]}>
+        {onBack && (
+          <IconButton isFloating icon="arrow-left" label={t('common.back')} onPress={onBack} />
+        )}
+        {header}
+      </View>
       {onRecenter && (
         <View style={[styles.recenter, { bottom: bottomInset + spacing.lg }]}>
           <IconButton

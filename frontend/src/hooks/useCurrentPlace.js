@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { usePlaceAtPoint } from './usePlaceAtPoint';
 import { getDevice } from '../services/device';
+import { usePlaceAtPoint } from './usePlaceAtPoint';
 
 const POSITION_STALE_TIME_MS = 15_000;
 

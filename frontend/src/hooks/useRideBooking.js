@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useHaptics } from './useHaptics';
-import { useQuote } from './useQuote';
 import { bookRide } from '../services/rides';
 import { useBookingStore } from '../stores/bookingStore';
 import { applyRide, refreshRide } from '../stores/rideStore';
+import { useHaptics } from './useHaptics';
+import { useQuote } from './useQuote';
 
 const OUTDATED_QUOTE_CODES = ['quote_expired', 'quote_spent'];
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useHaptics } from './useHaptics';
 import { useBookingStore } from '../stores/bookingStore';
+import { useHaptics } from './useHaptics';
 
 /**
  * Returns a function that stores a place as the 'pickup' or the 'drop' and opens the next step:

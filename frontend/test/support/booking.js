@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildPolyline, buildTime, DROP, PICKUP } from './factories';
 import { createFakeServer } from './fakeServer';
@@ -47,7 +47,7 @@ export function createBookingServer() {
 }
 
 export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  await fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 /** Goes from Home to the place search, once the current location is known. */
@@ -57,7 +57,7 @@ export async function openPlaceSearch() {
 }
 
 export async function typeDestination(text) {
-  fireEvent.changeText(await screen.findByLabelText('Destination'), text);
+  await fireEventAsync.changeText(await screen.findByLabelText('Destination'), text);
 }
 
 /** Goes from Home to the ride options for the trip from the current location to DROP. */

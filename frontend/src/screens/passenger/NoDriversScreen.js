@@ -1,15 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import {
-  Button,
-  Card,
-  IconButton,
-  Illustration,
-  MapScreen,
-  Skeleton,
-  Text,
-} from '../../components';
+import { Button, Card, Illustration, MapScreen, Skeleton, Text } from '../../components';
 import { RideMap } from '../../components/map/RideMap';
 import { RideTypeRow } from '../../components/ride/RideTypeRow';
 import { useConfig } from '../../hooks/useConfig';
@@ -37,14 +29,7 @@ export function NoDriversScreen({ navigation, route }) {
       renderMap={(bottomInset) => (
         <RideMap fitTo={[ride.pickup]} pickup={ride.pickup} bottomInset={bottomInset} />
       )}
-      header={
-        <IconButton
-          isFloating
-          icon="arrow-left"
-          label={t('common.back')}
-          onPress={() => navigation.goBack()}
-        />
-      }
+      onBack={navigation.goBack}
       footer={
         <>
           <Button

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, IconButton, MapScreen, Text } from '../../components';
+import { Button, MapScreen, Text } from '../../components';
 import { CenterPin } from '../../components/booking/CenterPin';
 import { PinAddress } from '../../components/booking/PinAddress';
 import { RideMap } from '../../components/map/RideMap';
@@ -52,14 +52,7 @@ export function PinPickerScreen({ navigation, route }) {
   return (
     <MapScreen
       onRecenter={recenterMap}
-      header={
-        <IconButton
-          isFloating
-          icon="arrow-left"
-          label={t('common.back')}
-          onPress={navigation.goBack}
-        />
-      }
+      onBack={navigation.goBack}
       renderMap={(bottomInset) => (
         <>
           <RideMap

@@ -6,7 +6,6 @@ import {
   Button,
   Checkbox,
   ErrorState,
-  IconButton,
   MapScreen,
   Notice,
   Pill,
@@ -30,14 +29,7 @@ export function RideOptionsScreen({ navigation }) {
 
   return (
     <MapScreen
-      header={
-        <IconButton
-          isFloating
-          icon="arrow-left"
-          label={t('common.back')}
-          onPress={navigation.goBack}
-        />
-      }
+      onBack={navigation.goBack}
       renderMap={(bottomInset) => (
         <RideMap
           fitTo={[pickup, drop, ...route]}

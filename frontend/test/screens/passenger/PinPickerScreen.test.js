@@ -23,7 +23,9 @@ beforeEach(async () => {
 async function dragPin() {
   await screen.findByText('Drag to adjust');
   const region = { latitude: DRAGGED_POINT.lat, longitude: DRAGGED_POINT.lng };
-  fireEvent(screen.getByTestId('phone-map'), 'regionChangeComplete', region, { isGesture: true });
+  fireEvent(screen.getByTestId('phone-map'), 'regionChangeComplete', {
+    nativeEvent: { region, isGesture: true },
+  });
 }
 
 async function waitForQuoteRequest() {
