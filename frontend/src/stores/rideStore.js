@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 
 import { fetchOffer } from '../services/driver';
@@ -44,7 +45,8 @@ export function applyRide(ride) {
   if (ride.id !== getState().ride?.id) {
     dismissRide();
   }
-  setState({ ride });
+  // Unchanged parts keep their identity, so a repeated snapshot renders nothing.
+  setState({ ride: replaceEqualDeep(getState().ride, ride) });
   withdrawOffer(ride.id);
   if (hasEnded(ride)) {
     setState({ driverPosition: null });

@@ -1,10 +1,11 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { queryClient } from '../../src/services/queryClient';
 import { useRideStore } from '../../src/stores/rideStore';
 import { buildAssignedRide, buildRide, buildTime } from '../support/factories';
 import { createFakeServer, failConnection } from '../support/fakeServer';
 import { renderApp } from '../support/renderApp';
+import { advanceTime } from '../support/timers';
 
 const PLATE = 'KA 01 AB 1234';
 
@@ -17,10 +18,6 @@ async function renderSearch(server = createFakeServer()) {
   await waitFor(() => expect(server.sockets).not.toEqual([]));
   await waitForRequests();
   return server;
-}
-
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 beforeEach(() => jest.useFakeTimers());

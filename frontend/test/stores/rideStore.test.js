@@ -44,6 +44,15 @@ describe('applyRide', () => {
     expect(getState().ride.id).toBe('ride-b');
   });
 
+  it('keeps the same object when a snapshot repeats', () => {
+    const ride = buildRide();
+    applyRide(ride);
+
+    applyRide({ ...ride });
+
+    expect(getState().ride).toBe(ride);
+  });
+
   it('does not bring a dismissed ride back', () => {
     applyRide(buildRide({ status: 'completed' }));
     dismissRide();

@@ -26,7 +26,7 @@ queryClient.setDefaultOptions({
 beforeAll(() => {
   installFakeDevice({});
 });
-afterEach(stopTracking);
+afterEach(() => act(stopTracking));
 
 function resetAppState() {
   queryClient.clear();

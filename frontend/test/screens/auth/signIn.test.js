@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+import { pressButton } from '../../support/booking';
 import { buildTime, buildUser } from '../../support/factories';
 import { createFakeServer, ErrorReply, failConnection, timeOut } from '../../support/fakeServer';
 import { renderApp } from '../../support/renderApp';
@@ -7,10 +8,6 @@ import { renderApp } from '../../support/renderApp';
 const PHONE = '+919000012345';
 
 let server;
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function enterText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
