@@ -1,17 +1,17 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { Pill } from '../src/components';
 import { useCurrentRide } from '../src/hooks/useCurrentRide';
 import { useDriverProfile } from '../src/hooks/useDriverProfile';
 import { useOpenOffer } from '../src/hooks/useOffer';
+import { useRouteProgress } from '../src/hooks/useRouteProgress';
 import { useSession } from '../src/hooks/useSession';
 import { useToast } from '../src/hooks/useToast';
 import { requestJson } from '../src/services/apiClient';
 import { getDevice } from '../src/services/device';
 import { postRecentPings } from '../src/services/tracking';
 import { hasEnded } from '../src/stores/rideStore';
-import { decodePolyline } from '../src/utils/geo';
 import { ControlBar } from './ControlBar';
 import { driveAlongPath } from './driveAlongPath';
 import { useTestAccounts } from './useTestAccounts';
@@ -28,7 +28,11 @@ function DriverControl({ phone }) {
   if (!isTestAccount) {
     return null;
   }
-  return ride && !hasEnded(ride) ? <RideBar ride={ride} /> : <RequestBar isBusy={Boolean(ride)} />;
+  return ride && !hasEnded(ride) ? (
+    <RideBar key={ride.status} ride={ride} />
+  ) : (
+    <RequestBar isBusy={Boolean(ride)} />
+  );
 }
 
 async function requestRide() {
@@ -57,12 +61,15 @@ function RideBar({ ride }) {
     queryKey: ['testRideCode', ride.id],
     queryFn: () => requestJson({ url: `/dev/rides/${ride.id}/code` }),
   });
-  const polyline = ride.status === 'in_trip' ? ride.routePolyline : ride.approachPolyline;
+  // A page reload resets the fake location, so driving resumes from the server's last position.
+  const [startPosition] = useState(ride.driverPosition);
+  const { remainingRoute } = useRouteProgress(ride, startPosition);
 
-  useEffect(() => {
-    const points = decodePolyline(polyline);
-    return points.length > 1 ? driveAlongPath(getDevice().location, points) : undefined;
-  }, [polyline]);
+  useEffect(
+    () =>
+      remainingRoute.length > 1 ? driveAlongPath(getDevice().location, remainingRoute) : undefined,
+    [remainingRoute],
+  );
 
   return <ControlBar label={`Preview drives for you. Passenger’s code: ${data?.code ?? '…'}`} />;
 }

@@ -4,7 +4,7 @@ import { createFakeServer } from './fakeServer';
 import { renderApp } from './renderApp';
 
 /**
- * Launches the app for a driver. Pair it with `afterEach(stopTracking)`: tracking outlives the view.
+ * Launches the app for a driver.
  *
  * @param {object} [options]
  * @param {object} [options.profile] Fields that replace those of an approved, online driver.

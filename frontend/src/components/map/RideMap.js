@@ -1,5 +1,5 @@
 import { useContext, useImperativeHandle, useMemo, useReducer } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, mapColors, mapSizes, motion } from '../../theme';
@@ -51,13 +51,14 @@ export function RideMap({
 }) {
   const { MapView } = useContext(MapContext);
   const topInset = useSafeAreaInsets().top;
+  const visibleHeight = useWindowDimensions().height - bottomInset;
   const [recenterCount, recenter] = useReducer((count) => count + 1, 0);
   useImperativeHandle(ref, () => ({ recenter }), []);
 
   const points = isSearching ? [pickup] : fitTo.filter(Boolean);
   // Memoised by value: a new array of the same points must not undo the user's drag.
   const viewportJson = JSON.stringify({
-    ...calculateViewport(points, { topInset, isCloseUp, isInteractive }),
+    ...calculateViewport(points, { topInset, visibleHeight, isCloseUp, isInteractive }),
     recenterCount,
   });
   const viewport = useMemo(() => JSON.parse(viewportJson), [viewportJson]);

@@ -16,6 +16,17 @@ const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 const THUMBNAIL_PADDING = { top: 28, right: 28, bottom: 28, left: 28 };
 // Room for a marker's label, which is drawn above it.
 const MARKER_PADDING = { top: 72, right: 80, bottom: 36, left: 80 };
+// Keeps a label below a floating Back button, on a map that is tall enough to spare the room.
+const TALL_MAP_TOP_PADDING = 108;
+const TALL_MAP_MIN_HEIGHT = 280;
+
+function calculateMarkerPadding(topInset, visibleHeight) {
+  const isTall = visibleHeight - topInset >= TALL_MAP_MIN_HEIGHT;
+  return {
+    ...MARKER_PADDING,
+    top: topInset + (isTall ? TALL_MAP_TOP_PADDING : MARKER_PADDING.top),
+  };
+}
 
 function calculateRange(values, minimumSpan) {
   const lowest = Math.min(...values);
@@ -36,11 +47,11 @@ function calculateBounds(points, minimumSpan) {
  * A single point is centred exactly, so that an overlay can mark it. No point shows the city.
  *
  * @param {Point[]} points
- * @param {{topInset: number, isCloseUp: boolean, isInteractive: boolean}} options
+ * @param {{topInset: number, visibleHeight: number, isCloseUp: boolean, isInteractive: boolean}} options
  *   A map of several points that is not interactive is a thumbnail, with no labels or status bar.
  * @returns {Viewport}
  */
-export function calculateViewport(points, { topInset, isCloseUp, isInteractive }) {
+export function calculateViewport(points, { topInset, visibleHeight, isCloseUp, isInteractive }) {
   if (points.length === 0) {
     return { ...calculateBounds([BENGALURU_CENTER], CITY_SPAN_DEGREES), padding: NO_PADDING };
   }
@@ -50,8 +61,6 @@ export function calculateViewport(points, { topInset, isCloseUp, isInteractive }
   }
   return {
     ...calculateBounds(points, STREET_SPAN_DEGREES),
-    padding: isInteractive
-      ? { ...MARKER_PADDING, top: MARKER_PADDING.top + topInset }
-      : THUMBNAIL_PADDING,
+    padding: isInteractive ? calculateMarkerPadding(topInset, visibleHeight) : THUMBNAIL_PADDING,
   };
 }

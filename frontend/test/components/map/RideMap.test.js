@@ -59,9 +59,9 @@ describe('RideMap on the phone', () => {
   });
 
   it('glides the vehicle to its next position over 5 s', () => {
-    renderReadyMap(<RideMap vehicle={PICKUP} />);
+    renderReadyMap(<RideMap vehicle={{ lat: PICKUP.lat, lng: PICKUP.lng }} />);
 
-    screen.rerender(<RideMap vehicle={DROP} />);
+    screen.rerender(<RideMap vehicle={{ lat: DROP.lat, lng: DROP.lng }} />);
 
     expect(animateMarker).toHaveBeenLastCalledWith({ latitude: 12.9346, longitude: 77.6113 }, 5000);
   });

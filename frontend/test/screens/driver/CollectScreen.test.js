@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { stopTracking } from '../../../src/services/tracking';
 import { pressButton } from '../../support/booking';
 import { renderDriverApp } from '../../support/driver';
 import { buildCompletedRide, buildPayment } from '../../support/factories';
@@ -11,8 +10,6 @@ const CONFIRMATION_ROUTE = 'POST /rides/ride-1/cash-confirmation';
 function renderCollect(reply) {
   return renderDriverApp({ ride: buildCompletedRide(), replies: { [CONFIRMATION_ROUTE]: reply } });
 }
-
-afterEach(stopTracking);
 
 describe('collect', () => {
   it('returns to Home once she confirms the cash', async () => {

@@ -1,6 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
-import { stopTracking } from '../../../src/services/tracking';
 import { pressButton } from '../../support/booking';
 import { buildPastOffer, renderDriverApp } from '../../support/driver';
 import { buildPage } from '../../support/factories';
@@ -9,10 +8,8 @@ import { failConnection } from '../../support/fakeServer';
 const OFFLINE = { online: false };
 
 async function pressOnlineSwitch() {
-  fireEvent.press(await screen.findByRole('switch', { name: 'Online' }));
+  await fireEventAsync.press(await screen.findByRole('switch', { name: 'Online' }));
 }
-
-afterEach(stopTracking);
 
 describe('driver Home', () => {
   it.each([

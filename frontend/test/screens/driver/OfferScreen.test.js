@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { syncServerClock } from '../../../src/services/serverClock';
-import { stopTracking } from '../../../src/services/tracking';
 import { pressButton } from '../../support/booking';
 import { renderDriverApp } from '../../support/driver';
 import { buildAssignedRide, buildOffer, buildTime } from '../../support/factories';
@@ -17,8 +16,6 @@ async function receiveOffer({ offer = buildOffer(), reply = null } = {}) {
   await screen.findByText('New request');
   return app;
 }
-
-afterEach(stopTracking);
 
 describe('incoming request', () => {
   it.each(['₹125', '2.0 km to pickup · 6 min', '5.0 km trip · 15 min', 'Indiranagar', 'Cash'])(

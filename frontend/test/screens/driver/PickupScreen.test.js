@@ -1,15 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { stopTracking } from '../../../src/services/tracking';
 import { pressButton } from '../../support/booking';
 import { renderDriverApp } from '../../support/driver';
 import { buildAssignedRide, buildCancelledRide } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
 
 const ARRIVE_ROUTE = 'POST /rides/ride-1/arrive';
-
-afterEach(stopTracking);
 
 describe('pickup', () => {
   it('hands the pickup to the navigation app', async () => {

@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { stopTracking } from '../../../src/services/tracking';
 import { pressButton } from '../../support/booking';
 import { renderDriverApp } from '../../support/driver';
 import { buildAssignedRide, buildStartedRide, buildTime } from '../../support/factories';
@@ -23,8 +22,6 @@ async function submitCode(code) {
   await typeCode(code);
   await pressButton('Start trip');
 }
-
-afterEach(stopTracking);
 
 describe('ride code', () => {
   it('disables Start trip until four digits are typed', async () => {

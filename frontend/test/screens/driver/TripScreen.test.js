@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { getNewestPing, stopTracking } from '../../../src/services/tracking';
+import { getNewestPing } from '../../../src/services/tracking';
 import { pressButton } from '../../support/booking';
 import { renderDriverApp } from '../../support/driver';
 import { buildCompletedRide, buildStartedRide, DROP } from '../../support/factories';
@@ -18,8 +18,6 @@ async function renderTrip({ location = DROP, replies } = {}) {
   await waitFor(() => expect(getNewestPing()).not.toBeNull());
   return app;
 }
-
-afterEach(stopTracking);
 
 describe('trip', () => {
   it('ends at the drop with her final position', async () => {
