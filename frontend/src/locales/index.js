@@ -7,15 +7,30 @@ import common from './en/common.json';
 import driver from './en/driver.json';
 import errors from './en/errors.json';
 import history from './en/history.json';
+import inbox from './en/inbox.json';
 import profile from './en/profile.json';
 import ride from './en/ride.json';
+import support from './en/support.json';
 
 export function initializeLocales() {
   registerPlugin(initReactI18next).init({
     lng: 'en',
     fallbackLng: 'en',
     resources: {
-      en: { translation: { auth, booking, common, driver, errors, history, profile, ride } },
+      en: {
+        translation: {
+          auth,
+          booking,
+          common,
+          driver,
+          errors,
+          history,
+          inbox,
+          profile,
+          ride,
+          support,
+        },
+      },
     },
     // React Native renders strings as text, so HTML escaping would only corrupt names.
     interpolation: { escapeValue: false },
