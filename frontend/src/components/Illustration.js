@@ -4,6 +4,7 @@ import emptyHistory from '../../assets/images/illustration-empty-history.png';
 import noDrivers from '../../assets/images/illustration-no-drivers.png';
 import offline from '../../assets/images/illustration-offline.png';
 import passenger from '../../assets/images/illustration-passenger.png';
+import support from '../../assets/images/illustration-support.png';
 import welcome from '../../assets/images/illustration-welcome.png';
 import { sizes } from '../theme';
 
@@ -14,6 +15,7 @@ const ILLUSTRATIONS = {
   noDrivers: { source: noDrivers, aspectRatio: STATE_ASPECT_RATIO },
   offline: { source: offline, aspectRatio: STATE_ASPECT_RATIO },
   passenger: { source: passenger, aspectRatio: 1 },
+  support: { source: support, aspectRatio: STATE_ASPECT_RATIO },
   welcome: { source: welcome, aspectRatio: 390 / 300 },
 };
 

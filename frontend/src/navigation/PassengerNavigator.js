@@ -12,8 +12,8 @@ import { PinPickerScreen } from '../screens/passenger/PinPickerScreen';
 import { PlaceSearchScreen } from '../screens/passenger/PlaceSearchScreen';
 import { RideOptionsScreen } from '../screens/passenger/RideOptionsScreen';
 import { SearchingScreen } from '../screens/passenger/SearchingScreen';
-import { RideDetailScreen } from '../screens/shared/RideDetailScreen';
 import { RoleTabs } from './RoleTabs';
+import { renderSharedScreens } from './sharedScreens';
 
 const Stack = createNativeStackNavigator();
 
@@ -27,7 +27,7 @@ const RIDE_SCREENS = {
   completed: PayAndRateScreen,
 };
 
-/** During a ride the stack holds only the screen for its status, so a restart lands on it too. */
+/** During a ride the screen for its status replaces the tabs, so a restart lands on it too. */
 export function PassengerNavigator() {
   const ride = useCurrentRide();
   const RideScreen = ride && RIDE_SCREENS[ride.status];
@@ -55,9 +55,9 @@ export function PassengerNavigator() {
             component={NoDriversScreen}
             options={{ animation: 'fade' }}
           />
-          <Stack.Screen name="RideDetail" component={RideDetailScreen} />
         </>
       )}
+      {renderSharedScreens(Stack, RideScreen ? 'ride' : 'idle')}
     </Stack.Navigator>
   );
 }

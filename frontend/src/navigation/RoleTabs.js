@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { HistoryScreen } from '../screens/shared/HistoryScreen';
 import { ProfileScreen } from '../screens/shared/ProfileScreen';
+import { SupportScreen } from '../screens/support/SupportScreen';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
@@ -24,6 +25,11 @@ export function RoleTabs({ homeScreen }) {
         name="Rides"
         component={HistoryScreen}
         options={{ title: t('common.tabs.rides'), tabBarIconName: 'clock' }}
+      />
+      <Tabs.Screen
+        name="Support"
+        component={SupportScreen}
+        options={{ title: t('common.tabs.support'), tabBarIconName: 'message-circle' }}
       />
       <Tabs.Screen
         name="Profile"

@@ -1,4 +1,8 @@
+import { InboxScreen } from '../screens/shared/InboxScreen';
 import { RideDetailScreen } from '../screens/shared/RideDetailScreen';
+import { NewTicketScreen } from '../screens/support/NewTicketScreen';
+import { ReportScreen } from '../screens/support/ReportScreen';
+import { TicketScreen } from '../screens/support/TicketScreen';
 
 /**
  * The stack routes that every role has. Render them last, so that none becomes the initial route.
@@ -8,6 +12,10 @@ export function renderSharedScreens(Stack, navigationKey) {
   return (
     <Stack.Group navigationKey={navigationKey}>
       <Stack.Screen name="RideDetail" component={RideDetailScreen} />
+      <Stack.Screen name="Inbox" component={InboxScreen} />
+      <Stack.Screen name="Ticket" component={TicketScreen} />
+      <Stack.Screen name="NewTicket" component={NewTicketScreen} />
+      <Stack.Screen name="Report" component={ReportScreen} />
     </Stack.Group>
   );
 }

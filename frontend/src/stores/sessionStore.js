@@ -6,6 +6,7 @@ import { clearLocalData } from '../services/localData';
 import { deleteSessionToken, loadSessionToken, saveSessionToken } from '../services/sessionToken';
 import { stopTracking } from '../services/tracking';
 import { useBookingStore } from './bookingStore';
+import { resetMessageDrafts } from './messageDraftStore';
 import { resetRideStore } from './rideStore';
 
 /** @typedef {import('../services/apiTypes').components['schemas']['UserView']} User */
@@ -76,5 +77,6 @@ export async function signOut() {
 // Also runs when a session starts: a response that was in flight at sign-out can refill a store.
 function resetUserStores() {
   resetRideStore();
+  resetMessageDrafts();
   useBookingStore.getState().resetBooking();
 }

@@ -10,6 +10,7 @@ export const sizes = {
   control: 56,
   fieldCompact: 48,
   fieldMultiline: 88,
+  composerMaxHeight: 132,
   codeCell: 60,
   codeCellLarge: 72,
   rideCodeCellWidth: 40,

@@ -8,6 +8,7 @@ import { TripSummaryBadge } from '../../components/ride/TripSummaryBadge';
 import { useCashCollection } from '../../hooks/useCashCollection';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { formatRupees, formatTime } from '../../utils/format';
+import { ReportButton } from '../support/ReportButton';
 
 export function CollectScreen({ ride }) {
   const { t } = useTranslation();
@@ -27,6 +28,7 @@ export function CollectScreen({ ride }) {
             isLoading={isSaving}
             onPress={confirmReceipt}
           />
+          <ReportButton rideId={ride.id} variant="secondary" />
         </>
       }
     >

@@ -10,6 +10,7 @@ import { useSession } from '../../hooks/useSession';
 import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { getHistoryGroup } from '../../utils/historyGroups';
+import { InboxBell } from './InboxBell';
 
 const FILTERS = ['all', 'completed', 'cancelled'];
 const GROUP_REFRESH_MS = 60_000;
@@ -60,7 +61,13 @@ export function HistoryScreen({ navigation }) {
     );
 
   return (
-    <Screen hasTabBar isScrollable={false} title={t('history.title')} contentStyle={styles.content}>
+    <Screen
+      hasTabBar
+      isScrollable={false}
+      title={t('history.title')}
+      headerRight={<InboxBell />}
+      contentStyle={styles.content}
+    >
       {areFiltersShown && <FilterPills selectedFilter={filter} onSelect={setFilter} />}
       <PagedList
         // A new key resets the scroll position for the new filter.

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Avatar,
+  Button,
   Card,
   Divider,
   ErrorState,
@@ -24,17 +25,31 @@ import { radii, sizes, spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatDate, formatPlate } from '../../utils/format';
 import { decodePolyline } from '../../utils/geo';
+import { ReportButton } from '../support/ReportButton';
 
 export function RideDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { data: ride, error, isFetching, refetch } = useRide(route.params.rideId);
+  const isParticipant = useSession().user.role !== 'ops';
 
   return (
     <Screen
       title={ride ? formatDate(ride.statusTimes.requested) : t('history.detail.title')}
       onBack={() => navigation.goBack()}
+      footer={
+        ride &&
+        isParticipant && (
+          <Button
+            variant="secondary"
+            icon="message-circle"
+            label={t('support.ride.help')}
+            onPress={() => navigation.navigate('NewTicket', { rideId: ride.id, category: 'trip' })}
+          />
+        )
+      }
     >
       {ride && <RideRecord ride={ride} />}
+      {ride?.driver && isParticipant && <ReportButton rideId={ride.id} variant="text" />}
       {!ride && isFetching && (
         <>
           <Skeleton height={sizes.mapPreviewHeight} />
@@ -55,10 +70,11 @@ function RideRecord({ ride }) {
       {/* A driver's ended ride has no route, so that her history reveals no address. */}
       {ride.routePolyline && <RoutePreview ride={ride} />}
       <RideTimeline ride={ride} />
-      {ride.driver && (
+      {(ride.driver || role === 'ops') && (
         <View style={styles.person}>
           <Divider />
-          {role === 'driver' ? <PassengerRow ride={ride} /> : <DriverRow ride={ride} />}
+          {role !== 'passenger' && <PassengerRow ride={ride} />}
+          {role !== 'driver' && ride.driver && <DriverRow ride={ride} role={role} />}
         </View>
       )}
       {ride.status === 'completed' && (
@@ -93,15 +109,20 @@ function RoutePreview({ ride: { pickup, drop, routePolyline } }) {
   );
 }
 
-function DriverRow({ ride: { driver, rideType, rating } }) {
+function DriverRow({ ride: { driver, rideType, rating }, role }) {
   const { t } = useTranslation();
   const photo = useAuthorizedImage(driver.photoUrl);
+  const rideTypeLabel = t(`common.rideType.${rideType}`);
+  const ratingCaption = t(
+    role === 'passenger' ? 'history.detail.youRated' : 'history.detail.rated',
+  );
   return (
     <ListRow
       leading={<Avatar isVerified name={driver.name} source={photo} />}
       title={driver.name}
-      subtitle={`${t(`common.rideType.${rideType}`)} · ${formatPlate(driver.plate)}`}
-      trailing={rating && <StarScore score={rating.stars} caption={t('history.detail.youRated')} />}
+      // The plate is empty once the driver's account is erased.
+      subtitle={driver.plate ? `${rideTypeLabel} · ${formatPlate(driver.plate)}` : rideTypeLabel}
+      trailing={rating && <StarScore score={rating.stars} caption={ratingCaption} />}
     />
   );
 }

@@ -1,0 +1,33 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import { fetchNotices, markNoticesRead } from '../services/notices';
+import { getServerNow } from '../services/serverClock';
+
+/** Loads the notices and marks them read. `isUnread` holds until the inbox closes. */
+export function useInbox() {
+  const queryClient = useQueryClient();
+  const isFocused = useIsFocused();
+  const [openedAt] = useState(getServerNow);
+  const query = useInfiniteQuery({
+    queryKey: ['notices', 'list'],
+    queryFn: ({ pageParam }) => fetchNotices({ cursor: pageParam }),
+    initialPageParam: undefined,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+  // After a failure the notices stay unread, and the next visit repeats the request.
+  const { mutate: markReadUntil } = useMutation({
+    mutationFn: markNoticesRead,
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['notices'] }),
+  });
+  const newestUnreadAt = query.data?.pages[0].items.find(({ readAt }) => !readAt)?.createdAt;
+
+  useEffect(() => {
+    if (isFocused && newestUnreadAt) {
+      markReadUntil(newestUnreadAt);
+    }
+  }, [isFocused, newestUnreadAt, markReadUntil]);
+
+  return { query, isUnread: ({ readAt }) => !readAt || Date.parse(readAt) >= openedAt };
+}

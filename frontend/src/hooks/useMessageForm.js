@@ -1,0 +1,48 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import {
+  discardSentDraft,
+  saveMessageDraft,
+  useMessageDraftStore,
+} from '../stores/messageDraftStore';
+import { getErrorMessage } from '../utils/errorMessage';
+import { getMessageTextError } from '../utils/messageText';
+
+/**
+ * The text of a ticket, a reply or a report: its draft, its validation and its submission.
+ *
+ * @param {object} options
+ * @param {string} options.draftKey
+ * @param {(draft: {text: string, requestId: string}) => Promise<object>} options.sendMessage
+ * @param {(response: object) => void} [options.onSent] Not called once the screen has closed.
+ * @param {boolean} [options.areOtherFieldsValid]
+ */
+export function useMessageForm({ draftKey, sendMessage, onSent, areOtherFieldsValid = true }) {
+  const draft = useMessageDraftStore((drafts) => drafts[draftKey]);
+  const [areErrorsShown, setAreErrorsShown] = useState(false);
+  const sending = useMutation({
+    mutationFn: sendMessage,
+    onSuccess: (_response, sentDraft) => discardSentDraft(draftKey, sentDraft),
+  });
+  const text = draft?.text ?? '';
+  const textError = getMessageTextError(text);
+
+  function submitForm() {
+    const isValid = areOtherFieldsValid && !textError;
+    setAreErrorsShown(!isValid);
+    if (isValid) {
+      sending.mutate(draft, { onSuccess: onSent });
+    }
+  }
+
+  return {
+    text,
+    setText: (nextText) => saveMessageDraft(draftKey, nextText),
+    textError: areErrorsShown ? textError : null,
+    areErrorsShown,
+    submitForm,
+    isSending: sending.isPending,
+    sendError: sending.error && getErrorMessage(sending.error),
+  };
+}

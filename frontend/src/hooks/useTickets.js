@@ -1,0 +1,59 @@
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { queryClient } from '../services/queryClient';
+import {
+  closeTicket,
+  fetchTicket,
+  fetchTickets,
+  openTicket,
+  replyToTicket,
+} from '../services/support';
+import { useMessageForm } from './useMessageForm';
+
+function cacheTicket(ticket) {
+  queryClient.setQueryData(['tickets', 'detail', ticket.id], ticket);
+  queryClient.invalidateQueries({ queryKey: ['tickets'] });
+  return ticket;
+}
+
+/** @param {'open' | 'closed'} [status] */
+export function useTickets(status) {
+  return useInfiniteQuery({
+    queryKey: ['tickets', 'list', status],
+    queryFn: ({ pageParam }) => fetchTickets({ cursor: pageParam, status }),
+    initialPageParam: undefined,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+}
+
+export function useTicket(ticketId) {
+  return useQuery({
+    queryKey: ['tickets', 'detail', ticketId],
+    queryFn: () => fetchTicket(ticketId),
+  });
+}
+
+/** @param {{rideId?: string, category?: string}} initialValues */
+export function useNewTicketForm(initialValues, onSent) {
+  const [category, setCategory] = useState(initialValues.category);
+  const [rideId, setRideId] = useState(initialValues.rideId);
+  const form = useMessageForm({
+    draftKey: `newTicket:${initialValues.rideId ?? 'general'}`,
+    sendMessage: (draft) => openTicket({ ...draft, category, rideId }).then(cacheTicket),
+    areOtherFieldsValid: Boolean(category),
+    onSent,
+  });
+  return { ...form, category, setCategory, rideId, setRideId };
+}
+
+export function useTicketReplyForm(ticketId) {
+  return useMessageForm({
+    draftKey: `reply:${ticketId}`,
+    sendMessage: (draft) => replyToTicket(ticketId, draft).then(cacheTicket),
+  });
+}
+
+export function useTicketClosure(ticketId) {
+  return useMutation({ mutationFn: () => closeTicket(ticketId).then(cacheTicket) });
+}

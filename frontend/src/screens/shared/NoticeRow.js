@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconCircle, Text, Touchable } from '../../components';
+import { getServerNow } from '../../services/serverClock';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { formatRupees } from '../../utils/format';
+import { formatTimeOrDate } from '../../utils/messageTime';
+
+const ICONS = {
+  ride_matched: 'user-check',
+  driver_arrived: 'map-pin',
+  ride_completed: 'check',
+  ride_cancelled: 'x',
+  verification_approved: 'check-decagram',
+  verification_rejected: 'file-text',
+  fee_charged: 'cash',
+  fee_waived: 'cash',
+  fee_credited: 'cash',
+  ticket_replied: 'message-circle',
+  ticket_closed: 'check-circle',
+  report_reviewed: 'shield',
+  account_suspended: 'slash',
+  account_restored: 'unlock',
+  driver_applied: 'user-plus',
+  ticket_opened: 'message-circle',
+  report_filed: 'flag',
+  unknown: 'bell',
+};
+
+/** @param {{notice: import('../../services/notices').Notice, isUnread: boolean, onPress?: () => void}} props */
+export function NoticeRow({ notice, isUnread, onPress }) {
+  const { t } = useTranslation();
+  // A newer server can send a kind that this version of the app lacks.
+  const kind = notice.kind in ICONS ? notice.kind : 'unknown';
+  const title = t(`inbox.notice.${kind}.title`);
+  const message = t(`inbox.notice.${kind}.message`, {
+    reason: notice.reason,
+    amount: formatRupees(notice.amount ?? 0),
+  });
+  const time = formatTimeOrDate(notice.createdAt, getServerNow());
+  const label = [isUnread && t('inbox.unread'), title, message, time].filter(Boolean).join(', ');
+  const Container = onPress ? Touchable : View;
+
+  return (
+    <Container accessible aria-label={label} onPress={onPress} style={styles.row}>
+      <IconCircle name={ICONS[kind]} tone={isUnread ? 'accent' : 'neutral'} />
+      <View style={styles.texts}>
+        <Text variant="label">{title}</Text>
+        <Text variant="bodySmall" color="textSecondary">
+          {message}
+        </Text>
+      </View>
+      <View style={styles.trailing}>
+        <Text variant="caption" color={isUnread ? 'accent' : 'textMuted'}>
+          {time}
+        </Text>
+        {isUnread && <View style={styles.dot} />}
+      </View>
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
+  texts: { flex: 1, gap: spacing.xxs },
+  trailing: { alignItems: 'flex-end', gap: spacing.sm, paddingTop: spacing.xxs },
+  dot: {
+    width: sizes.statusDot,
+    height: sizes.statusDot,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
+});

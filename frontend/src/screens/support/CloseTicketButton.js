@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ConfirmSheet } from '../../components';
+import { useTicketClosure } from '../../hooks/useTickets';
+import { getErrorMessage } from '../../utils/errorMessage';
+
+/** Render it for an open ticket only: the sheet closes when the button unmounts. */
+export function CloseTicketButton({ ticket }) {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const closure = useTicketClosure(ticket.id);
+
+  return (
+    <>
+      <Button
+        isCompact
+        variant="secondary"
+        label={t('support.closure.action')}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title={t('support.closure.title')}
+        message={t('support.closure.message', { name: ticket.user.name })}
+        errorMessage={closure.error && getErrorMessage(closure.error)}
+        confirmLabel={t('support.closure.confirm')}
+        cancelLabel={t('support.closure.cancel')}
+        isLoading={closure.isPending}
+        onConfirm={() => closure.mutate()}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, VehicleImage } from '../../components';
+import { useRide } from '../../hooks/useRide';
+import { sizes } from '../../theme';
+import { formatDateAndTime } from '../../utils/messageTime';
+
+export function RideRow({ ride, ...rowProps }) {
+  return (
+    <ListRow
+      leading={<VehicleImage rideType={ride.rideType} width={sizes.vehicleThumbnail} />}
+      title={ride.drop.label}
+      subtitle={formatDateAndTime(ride.statusTimes.requested)}
+      {...rowProps}
+    />
+  );
+}
+
+/** Shows a generic row until the ride has loaded: the link is valid without its details. */
+export function LinkedRideRow({ rideId, ...rowProps }) {
+  const { t } = useTranslation();
+  const { data: ride } = useRide(rideId);
+  if (!ride) {
+    return <ListRow icon="map-pin" title={t('support.ride.linked')} {...rowProps} />;
+  }
+  return <RideRow ride={ride} {...rowProps} />;
+}

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, Card, IconCircle, PagedList, Text } from '../../components';
+import { useSession } from '../../hooks/useSession';
+import { useTickets } from '../../hooks/useTickets';
+import { getServerNow } from '../../services/serverClock';
+import { spacing } from '../../theme';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { formatTimeOrDate } from '../../utils/messageTime';
+import { CATEGORY_ICONS } from './categoryIcons';
+
+/** The user's own tickets, or every user's for operations. `status` is an optional filter. */
+export function TicketList({ status, emptyState }) {
+  const query = useTickets(status);
+  return (
+    <PagedList
+      query={query}
+      errorMessage={query.error && getErrorMessage(query.error)}
+      emptyState={emptyState}
+      renderItem={({ item }) => <TicketCard ticket={item} />}
+    />
+  );
+}
+
+function TicketCard({ ticket }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOwner = ticket.userId === useSession().user.id;
+  const subject = t(`support.subject.${ticket.category}`);
+  const isOpenSafetyTicket = ticket.category === 'safety' && ticket.status === 'open';
+
+  return (
+    <Card
+      onPress={() => navigation.navigate('Ticket', { ticketId: ticket.id })}
+      style={styles.card}
+    >
+      <View style={styles.header}>
+        <IconCircle
+          name={CATEGORY_ICONS[ticket.category]}
+          tone={isOpenSafetyTicket ? 'danger' : 'neutral'}
+        />
+        <View style={styles.texts}>
+          <Text variant="label" numberOfLines={1}>
+            {isOwner ? subject : ticket.user.name}
+          </Text>
+          <Text variant="bodySmall" color="textSecondary">
+            {!isOwner && `${t(`support.category.${ticket.category}`)} · `}
+            {formatTimeOrDate(ticket.updatedAt, getServerNow())}
+          </Text>
+        </View>
+        <StatusBadge ticket={ticket} isOwner={isOwner} />
+      </View>
+      <Text color="textSecondary" numberOfLines={2}>
+        {ticket.lastMessagePreview}
+      </Text>
+    </Card>
+  );
+}
+
+// The accent marks the tickets in which it is the viewer's turn to reply.
+function StatusBadge({ ticket: { status, isAwaitingSupport }, isOwner }) {
+  const { t } = useTranslation();
+  if (status === 'closed') {
+    return <Badge icon="check" label={t('support.status.closed')} />;
+  }
+  if (isAwaitingSupport) {
+    return <Badge tone={isOwner ? 'neutral' : 'accent'} label={t('support.status.waiting')} />;
+  }
+  return <Badge tone={isOwner ? 'accent' : 'neutral'} label={t('support.status.answered')} />;
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, marginBottom: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1, gap: spacing.xxs },
+});

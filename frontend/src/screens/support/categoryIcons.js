@@ -1,0 +1,6 @@
+export const CATEGORY_ICONS = {
+  trip: 'map-pin',
+  payment: 'credit-card',
+  safety: 'shield',
+  other: 'help-circle',
+};
