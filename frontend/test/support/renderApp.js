@@ -6,6 +6,7 @@ import { syncServerClock } from '../../src/services/serverClock';
 import { saveSessionToken } from '../../src/services/sessionToken';
 import { connectTracking, stopTracking } from '../../src/services/tracking';
 import { useBookingStore } from '../../src/stores/bookingStore';
+import { resetMessageDrafts } from '../../src/stores/messageDraftStore';
 import { resetRideStore } from '../../src/stores/rideStore';
 import { useSessionStore } from '../../src/stores/sessionStore';
 import { hideToast } from '../../src/stores/toastStore';
@@ -31,6 +32,7 @@ afterEach(() => act(stopTracking));
 function resetAppState() {
   queryClient.clear();
   resetRideStore();
+  resetMessageDrafts();
   hideToast();
   useBookingStore.getState().resetBooking();
   useSessionStore.setState(useSessionStore.getInitialState());
