@@ -5,6 +5,7 @@ import noDrivers from '../../assets/images/illustration-no-drivers.png';
 import offline from '../../assets/images/illustration-offline.png';
 import passenger from '../../assets/images/illustration-passenger.png';
 import support from '../../assets/images/illustration-support.png';
+import suspended from '../../assets/images/illustration-suspended.png';
 import welcome from '../../assets/images/illustration-welcome.png';
 import { sizes } from '../theme';
 
@@ -16,6 +17,7 @@ const ILLUSTRATIONS = {
   offline: { source: offline, aspectRatio: STATE_ASPECT_RATIO },
   passenger: { source: passenger, aspectRatio: 1 },
   support: { source: support, aspectRatio: STATE_ASPECT_RATIO },
+  suspended: { source: suspended, aspectRatio: STATE_ASPECT_RATIO },
   welcome: { source: welcome, aspectRatio: 390 / 300 },
 };
 

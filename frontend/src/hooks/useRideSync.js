@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { subscribeToDataChanges } from '../services/liveData';
 import { queryClient } from '../services/queryClient';
 import {
   connectSocket,
@@ -17,6 +18,7 @@ import {
 } from '../stores/rideStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { useSocketStatus } from './useSocketStatus';
+import { useUserSync } from './useUserSync';
 
 const POLL_INTERVAL_MS = 5000;
 
@@ -25,8 +27,9 @@ function refetchRideData() {
   queryClient.invalidateQueries({ queryKey: ['driver'] });
 }
 
-function subscribeToRideEvents() {
+function subscribeToServerEvents() {
   const unsubscribeFunctions = [
+    subscribeToDataChanges(),
     subscribeToSocketStatus((status) => status === 'open' && refetchRideData()),
     subscribeToEvent('ride.update', refetchRideData),
     subscribeToEvent('driver.ping', applyDriverPing),
@@ -51,6 +54,7 @@ export function useRideSync() {
   const token = useSessionStore((state) => state.token);
   const role = useSessionStore((state) => state.user?.role);
   const isSocketOpen = useSocketStatus() === 'open';
+  useUserSync();
 
   const snapshot = useQuery({
     queryKey: ['rides', 'snapshot'],
@@ -65,7 +69,7 @@ export function useRideSync() {
     if (!hasSnapshot) {
       return undefined;
     }
-    const unsubscribe = subscribeToRideEvents();
+    const unsubscribe = subscribeToServerEvents();
     connectSocket(token);
     return () => {
       unsubscribe();

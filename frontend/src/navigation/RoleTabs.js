@@ -1,8 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
+import { useSession } from '../hooks/useSession';
 import { HistoryScreen } from '../screens/shared/HistoryScreen';
 import { ProfileScreen } from '../screens/shared/ProfileScreen';
+import { SuspendedScreen } from '../screens/shared/SuspendedScreen';
 import { SupportScreen } from '../screens/support/SupportScreen';
 import { TabBar } from './TabBar';
 
@@ -11,6 +13,8 @@ const Tabs = createBottomTabNavigator();
 /** The tabs of a passenger and of a driver, which differ only in `homeScreen`. */
 export function RoleTabs({ homeScreen }) {
   const { t } = useTranslation();
+  const { user } = useSession();
+
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
@@ -18,7 +22,7 @@ export function RoleTabs({ homeScreen }) {
     >
       <Tabs.Screen
         name="Home"
-        component={homeScreen}
+        component={user.status === 'suspended' ? SuspendedScreen : homeScreen}
         options={{ title: t('common.tabs.home'), tabBarIconName: 'home' }}
       />
       <Tabs.Screen

@@ -18,3 +18,20 @@ export async function fetchUser() {
 export function registerUser({ name, role }) {
   return requestJson({ method: 'post', url: '/me', data: { name, role } });
 }
+
+/**
+ * @param {Schemas['ProfileUpdateRequest']} changes
+ * @returns {Promise<Schemas['UserView']>}
+ */
+export function updateUser(changes) {
+  return requestJson({ method: 'patch', url: '/me', data: changes });
+}
+
+/** @returns {Promise<Schemas['DeletionBlockersView']>} */
+export function fetchDeletionBlockers() {
+  return requestJson({ url: '/me/deletion-blockers' });
+}
+
+export function deleteUser() {
+  return requestJson({ method: 'delete', url: '/me' });
+}

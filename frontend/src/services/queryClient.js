@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryClient } from '@tanstack/react-query';
 
 const MAX_RETRY_COUNT = 1;
 
@@ -7,9 +7,17 @@ function shouldRetryQuery(retryCount, error) {
   return retryCount < MAX_RETRY_COUNT && error.isTransient === true && error.code !== 'timeout';
 }
 
+// The refusal can arrive before the event that announces the suspension.
+function refetchAccountIfSuspended(error) {
+  if (error.code === 'account_suspended') {
+    queryClient.invalidateQueries({ queryKey: ['account'] });
+  }
+}
+
 // networkMode 'always': a phone can report offline on a working connection, and a paused mutation
 // would be sent later, when its consequences may have changed.
 export const queryClient = new QueryClient({
+  mutationCache: new MutationCache({ onError: refetchAccountIfSuspended }),
   defaultOptions: {
     queries: { networkMode: 'always', retry: shouldRetryQuery },
     mutations: { networkMode: 'always' },

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { fetchUser } from '../services/account';
+import { deleteUser, fetchUser } from '../services/account';
 import { revokeSession } from '../services/auth';
 import { clearLocalData } from '../services/localData';
 import { deleteSessionToken, loadSessionToken, saveSessionToken } from '../services/sessionToken';
@@ -58,6 +58,11 @@ export function completeRegistration(user) {
   setState({ status: 'signedIn', user });
 }
 
+/** @param {User | null} user Ignored unless she is signed in: a response can outlive its session. */
+export function applyUser(user) {
+  setState((state) => (user && user.id === state.user?.id ? { user } : {}));
+}
+
 /** Removes the session and all of its data from this phone. */
 export async function endSession() {
   await deleteSessionToken();
@@ -71,6 +76,18 @@ export async function signOut() {
   setState({ isSigningOut: true });
   // Signing out must work without a connection. The only copy of the token is deleted either way.
   await revokeSession().catch(() => {});
+  await endSession();
+}
+
+export async function deleteAccount() {
+  // The server closes the socket before it responds, which must not look like a lost session.
+  setState({ isSigningOut: true });
+  try {
+    await deleteUser();
+  } catch (error) {
+    setState({ isSigningOut: false });
+    throw error;
+  }
   await endSession();
 }
 

@@ -11,9 +11,10 @@ const MINUTE_MS = 60_000;
  * @param {{code?: string, details?: object} | null | undefined} error
  */
 export function getErrorMessage(error) {
-  const { attemptsLeft, retryAt } = error?.details ?? {};
+  const { attemptsLeft, retryAt, reason } = error?.details ?? {};
   return t([`errors.${error?.code}`, 'errors.unknown'], {
     count: attemptsLeft,
+    reason,
     retryTime: retryAt && formatTime(roundUpToMinute(retryAt)),
   });
 }
