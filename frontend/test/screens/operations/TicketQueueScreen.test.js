@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton } from '../../support/booking';
+import { buildPage, buildUser } from '../../support/factories';
+import { createFakeServer } from '../../support/fakeServer';
+import { renderApp } from '../../support/renderApp';
+import { buildAnsweredTicket, buildTicket, selectTab, typeText } from '../../support/tickets';
+
+async function renderTicketQueue() {
+  const server = createFakeServer();
+  const ticketsByStatus = { open: [buildTicket()], closed: [] };
+  server.setReply('GET /tickets', ({ params }) => buildPage(ticketsByStatus[params.status]));
+  server.setReply('GET /tickets/ticket-1', buildTicket());
+  await renderApp({
+    server,
+    user: buildUser({ id: 'operator-1', name: 'Meera Nair', role: 'ops' }),
+  });
+  await selectTab(/Tickets/);
+  return server;
+}
+
+function setActionReply(server, action, updatedTicket) {
+  server.setReply(`POST /tickets/ticket-1/${action}`, () => {
+    server.setReply('GET /tickets/ticket-1', updatedTicket);
+    return updatedTicket;
+  });
+}
+
+describe('TicketQueueScreen', () => {
+  it('filters the tickets by status', async () => {
+    await renderTicketQueue();
+
+    await pressButton('Closed');
+
+    expect(await screen.findByText('No closed tickets')).toBeOnTheScreen();
+  });
+
+  it('adds her reply to the thread', async () => {
+    const server = await renderTicketQueue();
+    setActionReply(server, 'messages', buildAnsweredTicket('We found your bag.'));
+    await pressButton(/Ananya Rao/);
+    await typeText('Reply', 'We found your bag.');
+
+    await pressButton('Send');
+
+    expect(await screen.findByText('We found your bag.')).toBeOnTheScreen();
+  });
+
+  it('closes a ticket after confirmation', async () => {
+    const server = await renderTicketQueue();
+    setActionReply(server, 'closure', buildTicket({ status: 'closed' }));
+    await pressButton(/Ananya Rao/);
+    await pressButton('Close ticket');
+
+    await pressButton('Yes, close it');
+
+    expect(await screen.findByText('This ticket is closed.')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,93 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { pressButton } from '../../support/booking';
+import { buildCancelledRide, buildPage, buildTime } from '../../support/factories';
+import { createFakeServer } from '../../support/fakeServer';
+import { renderApp } from '../../support/renderApp';
+import { buildAnsweredTicket, selectTab } from '../../support/tickets';
+
+const READ_ROUTE = 'POST /notices/read';
+
+function buildNotice(overrides) {
+  return {
+    id: 'notice-1',
+    kind: 'ticket_replied',
+    reason: null,
+    amount: null,
+    rideId: null,
+    ticketId: null,
+    createdAt: '2026-01-11T15:00:00Z',
+    readAt: null,
+    ...overrides,
+  };
+}
+
+async function renderInbox(notice) {
+  const server = createFakeServer();
+  server.setRide(buildCancelledRide());
+  server.setReply('GET /tickets/ticket-1', buildAnsweredTicket('We found your bag.'));
+  server.setReply('GET /notices', buildPage([notice]));
+  server.setReply(READ_ROUTE, null);
+  await renderApp({ server });
+  await selectTab('Support');
+  await pressButton('Inbox');
+  return server;
+}
+
+describe('InboxBell', () => {
+  it('announces a notice as it arrives', async () => {
+    const { server } = await renderApp();
+    await selectTab('Support');
+    server.setReply('GET /notices/unread-count', { unreadCount: 1 });
+
+    await server.emit({ type: 'data.changed', topic: 'notices' });
+
+    expect(await screen.findByRole('button', { name: 'Inbox, 1 unread' })).toBeOnTheScreen();
+  });
+});
+
+describe('InboxScreen', () => {
+  it('marks the notices as read up to the newest one shown', async () => {
+    const server = await renderInbox(buildNotice());
+
+    await waitFor(() => expect(server.getRequests(READ_ROUTE)).toHaveLength(1));
+
+    expect(server.getRequests(READ_ROUTE)[0].body).toEqual({ until: '2026-01-11T15:00:00Z' });
+  });
+
+  it.each([
+    ['is unread', null, /^Unread, New reply/],
+    ['became read during this visit', buildTime(3600), /^Unread, New reply/],
+    ['was read earlier', buildTime(-3600), /^New reply/],
+  ])('labels a notice that %s', async (_description, readAt, expectedLabel) => {
+    await renderInbox(buildNotice({ readAt }));
+
+    expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ kind: 'fee_charged', amount: 30 }, '₹30 will be added to your next ride.'],
+    [{ kind: 'account_suspended', reason: 'Abuse of a driver' }, 'Abuse of a driver'],
+    [{ kind: 'future_kind' }, 'Update the app to read this message.'],
+  ])('describes the notice %j', async (fields, expectedText) => {
+    await renderInbox(buildNotice(fields));
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('opens the ticket of a notice', async () => {
+    await renderInbox(buildNotice({ ticketId: 'ticket-1' }));
+
+    await pressButton(/New reply/);
+
+    expect(await screen.findByText('We found your bag.')).toBeOnTheScreen();
+  });
+
+  it('opens the ride of a notice', async () => {
+    await renderInbox(buildNotice({ kind: 'ride_cancelled', rideId: 'ride-1' }));
+
+    await pressButton(/Ride cancelled/);
+
+    expect(await screen.findByText('You cancelled this ride')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,125 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { pressButton } from '../../support/booking';
+import { buildCancelledRide, buildPage } from '../../support/factories';
+import { createFakeServer, timeOut } from '../../support/fakeServer';
+import { renderApp } from '../../support/renderApp';
+import { buildTicket, selectRadio, selectTab, typeText } from '../../support/tickets';
+
+const TEXT_LABEL = 'Tell us what happened';
+
+async function renderWithPastRide() {
+  const server = createFakeServer();
+  server.setRide(buildCancelledRide());
+  server.setReply('GET /rides', buildPage([buildCancelledRide()]));
+  server.setReply('POST /tickets', buildTicket());
+  server.setReply('GET /tickets/ticket-1', buildTicket());
+  await renderApp({ server });
+  return server;
+}
+
+async function renderNewTicket() {
+  const server = await renderWithPastRide();
+  await selectTab('Support');
+  await pressButton('New ticket');
+  return server;
+}
+
+async function submitPaymentTicket() {
+  await selectRadio('Payment');
+  await typeText(TEXT_LABEL, 'I paid twice.');
+  await pressButton('Send to support');
+}
+
+describe('NewTicketScreen', () => {
+  it('opens the thread of the new ticket', async () => {
+    await renderNewTicket();
+
+    await submitPaymentTicket();
+
+    expect(await screen.findByText(/We have your message/)).toBeOnTheScreen();
+  });
+
+  it('sends the category, the text and the chosen ride', async () => {
+    const server = await renderNewTicket();
+    await pressButton('Choose a ride');
+    await pressButton(/Forum Mall/);
+
+    await submitPaymentTicket();
+
+    expect(server.getRequests('POST /tickets')[0].body).toMatchObject({
+      category: 'payment',
+      text: 'I paid twice.',
+      rideId: 'ride-1',
+    });
+  });
+
+  it('links the ride whose detail opened the form', async () => {
+    const server = await renderWithPastRide();
+    await selectTab('Rides');
+    await pressButton(/Forum Mall/);
+    await pressButton('Get help with this ride');
+    await typeText(TEXT_LABEL, 'Nobody came.');
+
+    await pressButton('Send to support');
+
+    expect(server.getRequests('POST /tickets')[0].body).toMatchObject({
+      category: 'trip',
+      rideId: 'ride-1',
+    });
+  });
+
+  it('refuses a ticket without a category', async () => {
+    const server = await renderNewTicket();
+    await typeText(TEXT_LABEL, 'I paid twice.');
+
+    await pressButton('Send to support');
+
+    expect(screen.getByRole('alert', { name: 'Choose what it’s about.' })).toBeOnTheScreen();
+    expect(server.getRequests('POST /tickets')).toEqual([]);
+  });
+
+  it('refuses a ticket without text', async () => {
+    const server = await renderNewTicket();
+    await selectRadio('Payment');
+
+    await pressButton('Send to support');
+
+    expect(screen.getByRole('alert', { name: 'Write a message first.' })).toBeOnTheScreen();
+    expect(server.getRequests('POST /tickets')).toEqual([]);
+  });
+
+  it('repeats the request ID when she retries after a timeout', async () => {
+    const server = await renderNewTicket();
+    server.setReply('POST /tickets', timeOut);
+    await submitPaymentTicket();
+    await screen.findByRole('alert', { name: /That took too long/ });
+
+    await pressButton('Send to support');
+
+    const [firstRequest, secondRequest] = server.getRequests('POST /tickets');
+    expect(firstRequest.body.requestId).toHaveLength(36);
+    expect(secondRequest.body.requestId).toBe(firstRequest.body.requestId);
+  });
+
+  it('restores the text after she leaves the form', async () => {
+    await renderNewTicket();
+    await typeText(TEXT_LABEL, 'I paid twice.');
+    await pressButton('Back');
+
+    await pressButton('New ticket');
+
+    expect(await screen.findByLabelText(TEXT_LABEL)).toHaveDisplayValue('I paid twice.');
+  });
+
+  it('offers the emergency number for a safety concern', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await renderNewTicket();
+    await selectRadio('Safety');
+
+    await pressButton('In danger right now? Call 112');
+
+    expect(openUrl).toHaveBeenCalledWith('tel:112');
+  });
+});

@@ -1,0 +1,79 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { pressButton } from '../../support/booking';
+import { buildAssignedRide, buildPage } from '../../support/factories';
+import { createFakeServer, failConnection } from '../../support/fakeServer';
+import { renderApp } from '../../support/renderApp';
+import { buildAnsweredTicket, buildTicket, selectTab, typeText } from '../../support/tickets';
+
+const TICKET_ROUTE = 'GET /tickets/ticket-1';
+const REPLY_ROUTE = 'POST /tickets/ticket-1/messages';
+
+async function renderTicket(reply = buildTicket()) {
+  const server = createFakeServer();
+  server.setReply('GET /tickets', buildPage([buildTicket()]));
+  server.setReply(TICKET_ROUTE, reply);
+  await renderApp({ server });
+  await selectTab('Support');
+  await pressButton(/Trip issue/);
+  return server;
+}
+
+describe('TicketScreen', () => {
+  it('shows a reply from support as it arrives', async () => {
+    const server = await renderTicket();
+    await screen.findByLabelText('Reply');
+    server.setReply(TICKET_ROUTE, buildAnsweredTicket('We found your bag.'));
+
+    await server.emit({ type: 'data.changed', topic: 'tickets' });
+
+    expect(await screen.findByText('We found your bag.')).toBeOnTheScreen();
+  });
+
+  it('clears the field once the reply is sent', async () => {
+    const server = await renderTicket();
+    server.setReply(REPLY_ROUTE, buildTicket());
+    await typeText('Reply', 'It is blue.');
+
+    await pressButton('Send');
+
+    await waitFor(() => expect(screen.getByLabelText('Reply')).toHaveDisplayValue(''));
+  });
+
+  it('keeps the reply when sending fails', async () => {
+    const server = await renderTicket();
+    server.setReply(REPLY_ROUTE, failConnection);
+    await typeText('Reply', 'It is blue.');
+
+    await pressButton('Send');
+
+    expect(await screen.findByRole('alert', { name: /We can’t reach Vahini/ })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Reply')).toHaveDisplayValue('It is blue.');
+  });
+
+  it('explains how to reopen a closed ticket', async () => {
+    await renderTicket(buildTicket({ status: 'closed' }));
+
+    expect(await screen.findByText('This ticket is closed. Reply to reopen it.')).toBeOnTheScreen();
+  });
+
+  it('loads the ticket on retry after a failure', async () => {
+    const server = await renderTicket(failConnection);
+    await screen.findByRole('button', { name: 'Try again' });
+    server.setReply(TICKET_ROUTE, buildAnsweredTicket('We found your bag.'));
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('We found your bag.')).toBeOnTheScreen();
+  });
+
+  it('is replaced by a ride that starts', async () => {
+    const server = await renderTicket();
+    await screen.findByLabelText('Reply');
+
+    await server.updateRide(buildAssignedRide());
+
+    expect(await screen.findByText('Lakshmi Devi')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Reply')).not.toBeOnTheScreen();
+  });
+});
