@@ -9,6 +9,7 @@ export * from './CountdownRing';
 export * from './Divider';
 export * from './EmptyState';
 export * from './ErrorState';
+export * from './FilterPills';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconCircle';
