@@ -1,8 +1,7 @@
-import asyncio
 import secrets
 from pathlib import Path
 
-from vahini.domain.enums import RideType, Role, Verification
+from vahini.domain.enums import DocumentPart, RideType, Role, Verification
 from vahini.models.account import User
 from vahini.models.driver import DriverProfile, Vehicle
 from vahini.schemas.accounts import SessionView, UserView
@@ -10,6 +9,7 @@ from vahini.services.context import Context
 from vahini.services.sessions import create_session
 
 SELFIE_PATH = Path(__file__).parent / "selfies" / "avatar-1.jpg"
+DOCUMENT_DIRECTORY = Path(__file__).parent / "documents"
 DEFAULT_NAMES = {Role.PASSENGER: "Test Passenger", Role.DRIVER: "Test Driver", Role.OPS: "Test Ops"}
 VEHICLE_MODELS = {
     RideType.AUTO: "Bajaj RE",
@@ -51,12 +51,19 @@ async def create_account(
 async def build_profile(
     context: Context, user: User, ride_type: RideType, verification: Verification, selfie_path: Path
 ) -> DriverProfile:
-    selfie = await asyncio.to_thread(selfie_path.read_bytes)
+    photo_paths = {}
+    for part in DocumentPart:
+        source = selfie_path if part is DocumentPart.SELFIE else DOCUMENT_DIRECTORY / f"{part}.jpg"
+        photo_paths[part] = await context.file_storage.save_image(source.read_bytes())
+    is_rejected = verification is Verification.REJECTED
     return DriverProfile(
         user_id=user.id,
         verification=verification,
         verified_name=user.name,
-        selfie_path=await context.file_storage.save_image(selfie),
+        submitted_at=context.get_now(),
+        rejection_reason="The licence photo is blurred." if is_rejected else None,
+        rejected_parts=[DocumentPart.LICENCE] if is_rejected else [],
+        photo_paths=photo_paths,
         vehicle=Vehicle(
             type=ride_type, model=VEHICLE_MODELS[ride_type], plate=f"KA01TS{user.phone[-4:]}"
         ),

@@ -22,6 +22,7 @@ class SeedAccount:
 TEST_ACCOUNTS = [
     SeedAccount(Role.PASSENGER, "Ananya Rao", "+919000000001"),
     SeedAccount(Role.DRIVER, "Kavitha Reddy", "+919000000002"),
+    SeedAccount(Role.OPS, "Test Operations", "+919000000003"),
 ]
 
 

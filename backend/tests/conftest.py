@@ -96,3 +96,13 @@ async def scenario(app, client):
     scenario = Scenario(app, client)
     yield scenario
     await scenario.close_sockets()
+
+
+@pytest.fixture
+async def passenger(scenario):
+    return await scenario.create_passenger()
+
+
+@pytest.fixture
+async def operator(scenario):
+    return await scenario.create_operator()

@@ -1,3 +1,4 @@
+import asyncio
 import sys
 from pathlib import Path
 
@@ -32,3 +33,26 @@ def test_migrations_match_models(settings, capsys):
     command.check(config)
 
     assert capsys.readouterr().out == "No new upgrade operations detected.\n"
+
+
+async def run_command(settings, *arguments):
+    environment = {"DATABASE_URL": settings.database_url}
+    return await asyncio.to_thread(CliRunner().invoke, cli, arguments, env=environment)
+
+
+async def test_create_ops_user_creates_operator(settings, operator):
+    await run_command(
+        settings, "create-ops-user", "--phone", "098765 01234", "--name", "Night Desk"
+    )
+
+    [account] = (await operator.fetch_json("/ops/users?q=Night"))["items"]
+
+    assert (account["phone"], account["role"]) == ("+919876501234", "ops")
+
+
+async def test_create_ops_user_refuses_registered_number(settings, passenger):
+    result = await run_command(
+        settings, "create-ops-user", "--phone", passenger.phone, "--name", "Desk"
+    )
+
+    assert "already has an account with role=passenger" in result.output

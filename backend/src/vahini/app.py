@@ -9,15 +9,45 @@ from vahini.adapters import Adapters
 from vahini.jobs.runner import JobRunner
 from vahini.realtime.hub import SocketHub
 from vahini.realtime.listener import EventListener
-from vahini.routers import auth, driver, me, places, quotes, rides, socket, system
+from vahini.routers import (
+    auth,
+    documents,
+    driver,
+    me,
+    notices,
+    operations,
+    operations_accounts,
+    operations_drivers,
+    places,
+    quotes,
+    rides,
+    socket,
+    system,
+    tickets,
+)
 from vahini.routers.error_handlers import add_error_handlers
-from vahini.routers.middleware import ServerTimeMiddleware
+from vahini.routers.middleware import BodyLimitMiddleware, ServerTimeMiddleware
 from vahini.schemas.base import ErrorView
 from vahini.services.context import Context
 from vahini.services.ping_buffer import PingBuffer
 from vahini.settings import Settings
 
-ROUTER_MODULES = [system, auth, me, places, quotes, rides, driver, socket]
+ROUTER_MODULES = [
+    system,
+    auth,
+    me,
+    notices,
+    places,
+    quotes,
+    rides,
+    driver,
+    documents,
+    tickets,
+    operations,
+    operations_accounts,
+    operations_drivers,
+    socket,
+]
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
@@ -26,6 +56,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.hub = SocketHub()
     app.state.ping_buffer = PingBuffer(context)
     app.state.job_runner = JobRunner(context)
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(ServerTimeMiddleware, clock=adapters.clock)
     return app
 

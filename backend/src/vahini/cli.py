@@ -1,16 +1,22 @@
 import asyncio
 import json
+from collections.abc import Coroutine
 from typing import TypeVar
 
 import click
 import uvicorn
-from pydantic import ValidationError
+from pydantic import TypeAdapter, ValidationError
 from pydantic_settings import BaseSettings
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import DBAPIError
 
+from vahini.adapters.clock import SystemClock
 from vahini.app import create_api
+from vahini.domain.text import normalize_phone
+from vahini.errors import VahiniError
 from vahini.main import UVICORN_OPTIONS
+from vahini.schemas.fields import PersonName
 from vahini.services.database_setup import prepare_database
+from vahini.services.staff import create_operator
 from vahini.settings import DatabaseSettings, ProductionSettings
 
 SettingsType = TypeVar("SettingsType", bound=BaseSettings)
@@ -26,15 +32,38 @@ def load_settings(settings_type: type[SettingsType]) -> SettingsType:
         raise click.ClickException("\n".join(["Invalid settings:", *problems])) from error
 
 
+def parse_name(text: str) -> str:
+    try:
+        return TypeAdapter(PersonName).validate_python(text)
+    except ValidationError as error:
+        raise ValueError(error.errors()[0]["msg"]) from error
+
+
+def run_on_database(task: Coroutine[None, None, None]) -> None:
+    try:
+        asyncio.run(task)
+    except VahiniError as error:
+        raise click.ClickException(error.message) from error
+    except DBAPIError as error:
+        reason = str(error.orig).splitlines()[0]
+        raise click.ClickException(f"Cannot use the database at DATABASE_URL: {reason}") from error
+
+
 @cli.command("migrate")
 def run_migrations() -> None:
     """Bring the database up to this release's schema."""
-    try:
-        asyncio.run(prepare_database(load_settings(DatabaseSettings).database_url))
-    except OperationalError as error:
-        reason = str(error.orig).splitlines()[0]
-        raise click.ClickException(f"Cannot use the database at DATABASE_URL: {reason}") from error
+    run_on_database(prepare_database(load_settings(DatabaseSettings).database_url))
     click.echo("The database is up to date.")
+
+
+@cli.command("create-ops-user")
+@click.option("--phone", prompt=True, type=normalize_phone, metavar="NUMBER")
+@click.option("--name", prompt=True, type=parse_name, metavar="NAME")
+def create_ops_user(phone: str, name: str) -> None:
+    """Create an operations account, which signs in like any other."""
+    database_url = load_settings(DatabaseSettings).database_url
+    run_on_database(create_operator(database_url, phone, name, SystemClock().get_now()))
+    click.echo(f"Created the operations account of {name}, {phone}.")
 
 
 @cli.command("serve")

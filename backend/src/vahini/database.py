@@ -1,8 +1,11 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
 import psycopg
 from alembic import command
 from alembic.config import Config
 from sqlalchemy import URL, make_url
-from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
 POOL_SIZE = 15
 POOL_TIMEOUT_S = 8
@@ -47,3 +50,14 @@ def create_migration_config(database_url: str) -> Config:
 
 def migrate_database(database_url: str) -> None:
     command.upgrade(create_migration_config(database_url), "head")
+
+
+@asynccontextmanager
+async def begin_standalone_transaction(database_url: str) -> AsyncIterator[AsyncSession]:
+    """One transaction for a command that runs without the app."""
+    engine = create_database_engine(database_url)
+    try:
+        async with AsyncSession(engine) as session, session.begin():
+            yield session
+    finally:
+        await engine.dispose()

@@ -29,6 +29,12 @@ class DriverNotApprovedError(ForbiddenError):
     code = "driver_not_approved"
 
 
+class AccountSuspendedError(ForbiddenError):
+    """details: `reason`."""
+
+    code = "account_suspended"
+
+
 class NotFoundError(VahiniError):
     status_code = 404
     code = "not_found"
@@ -63,11 +69,50 @@ class CancellationNotFreeError(WrongStateError):
     code = "cancellation_not_free"
 
 
+class DeletionBlockedError(WrongStateError):
+    """details: `blockers`."""
+
+    code = "deletion_blocked"
+
+
+class ApplicationChangedError(WrongStateError):
+    code = "application_changed"
+
+
+class LimitReachedError(WrongStateError):
+    """details: `limit`."""
+
+    code = "limit_reached"
+
+
+class TooLargeError(VahiniError):
+    """details: `maximumBytes`, and `part` for one photo."""
+
+    status_code = 413
+    code = "too_large"
+
+
 class InvalidInputError(VahiniError):
     """details: `fields`, a message for each invalid field, when the request failed validation."""
 
     status_code = 422
     code = "invalid_input"
+
+
+class InvalidImageError(InvalidInputError):
+    """details: `part`."""
+
+    code = "invalid_image"
+
+
+class DocumentsMissingError(InvalidInputError):
+    """details: `parts`."""
+
+    code = "documents_missing"
+
+
+class OwnPhoneAsContactError(InvalidInputError):
+    code = "own_phone_as_contact"
 
 
 class WrongSignInCodeError(InvalidInputError):

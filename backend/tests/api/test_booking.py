@@ -9,11 +9,6 @@ from vahini.models.fare import FareRule
 
 
 @pytest.fixture
-async def passenger(scenario):
-    return await scenario.create_passenger()
-
-
-@pytest.fixture
 async def quote(scenario, passenger):
     return await scenario.create_quote(passenger)
 

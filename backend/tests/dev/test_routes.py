@@ -32,10 +32,11 @@ async def test_new_driver_has_requested_verification(dev_client):
     assert (await driver.fetch_json("/driver/profile"))["verification"] == "pending"
 
 
-async def test_test_accounts_list_both_roles(dev_client):
+async def test_test_accounts_list_every_role(dev_client):
     assert read_json(await dev_client.get("/dev/test-accounts")) == [
         {"role": "passenger", "name": "Ananya Rao", "phone": "+919000000001"},
         {"role": "driver", "name": "Kavitha Reddy", "phone": "+919000000002"},
+        {"role": "ops", "name": "Test Operations", "phone": "+919000000003"},
     ]
 
 

@@ -8,6 +8,8 @@ from dev.accounts import create_account
 from tests.support.actor import Actor, EventSocket, read_json
 from vahini.domain.enums import RideType, Role, Verification
 from vahini.domain.geo import Point, move_point
+from vahini.schemas.accounts import UserView
+from vahini.services.sessions import create_session
 
 PICKUP = {"lat": 12.9719, "lng": 77.6412, "label": "14 Jasmine Lane"}
 DROP = {"lat": 12.9352, "lng": 77.6245, "label": "7 Tamarind Court"}
@@ -71,6 +73,16 @@ class Scenario:
 
     async def create_passenger(self, **options):
         return await self.create_actor("passenger", **options)
+
+    async def create_operator(self):
+        return await self.create_actor("ops")
+
+    async def sign_up(self, role, phone, name="Asha Rao"):
+        async with self.context.begin_transaction() as session:
+            token = create_session(self.context, session, phone)
+        body = {"name": name, "role": role}
+        user = read_json(await Actor(self.client, token, None).post("/me", body))
+        return Actor(self.client, token, UserView.model_validate(user))
 
     async def create_driver(self, ride_type="mini", verification="approved", **options):
         return await self.create_actor(

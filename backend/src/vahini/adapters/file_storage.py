@@ -1,4 +1,5 @@
 import asyncio
+from collections.abc import Iterable
 from pathlib import Path
 from uuid import uuid4
 
@@ -17,3 +18,7 @@ class FileStorage:
 
     async def read_image(self, file_name: str) -> bytes:
         return await asyncio.to_thread((self._directory / file_name).read_bytes)
+
+    async def delete_images(self, file_names: Iterable[str]) -> None:
+        for file_name in file_names:
+            await asyncio.to_thread((self._directory / file_name).unlink, missing_ok=True)

@@ -58,3 +58,67 @@ class PaymentStatus(StrEnum):
     PAID = "paid"
     FAILED = "failed"
     REFUNDED = "refunded"
+
+
+class DocumentPart(StrEnum):
+    LICENCE = "licence"
+    ID = "id"
+    SELFIE = "selfie"
+    REGISTRATION = "registration"
+
+
+class SavedPlaceKind(StrEnum):
+    HOME = "home"
+    WORK = "work"
+    OTHER = "other"
+
+
+class DeletionBlocker(StrEnum):
+    ACTIVE_RIDE = "active_ride"
+    UNPAID_RIDE = "unpaid_ride"
+
+
+class TicketCategory(StrEnum):
+    TRIP = "trip"
+    PAYMENT = "payment"
+    SAFETY = "safety"
+    OTHER = "other"
+
+
+class TicketStatus(StrEnum):
+    OPEN = "open"
+    CLOSED = "closed"
+
+
+class ReportReason(StrEnum):
+    HARASSMENT = "harassment"
+    ABUSE = "abuse"
+    DAMAGE = "damage"
+    OTHER = "other"
+
+
+class ReportStatus(StrEnum):
+    OPEN = "open"
+    ACTIONED = "actioned"
+    DISMISSED = "dismissed"
+
+
+class NoticeKind(StrEnum):
+    RIDE_MATCHED = "ride_matched"
+    DRIVER_ARRIVED = "driver_arrived"
+    RIDE_COMPLETED = "ride_completed"
+    RIDE_CANCELLED = "ride_cancelled"
+    VERIFICATION_APPROVED = "verification_approved"
+    VERIFICATION_REJECTED = "verification_rejected"
+    FEE_CHARGED = "fee_charged"
+    FEE_WAIVED = "fee_waived"
+    FEE_CREDITED = "fee_credited"
+    TICKET_REPLIED = "ticket_replied"
+    TICKET_CLOSED = "ticket_closed"
+    REPORT_REVIEWED = "report_reviewed"
+    ACCOUNT_SUSPENDED = "account_suspended"
+    ACCOUNT_RESTORED = "account_restored"
+    # These three go to operations.
+    DRIVER_APPLIED = "driver_applied"
+    TICKET_OPENED = "ticket_opened"
+    REPORT_FILED = "report_filed"

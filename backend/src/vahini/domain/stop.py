@@ -15,3 +15,7 @@ class Stop:
     @property
     def point(self) -> Point:
         return Point(self.lat, self.lng)
+
+    def reduce_to_area(self) -> "Stop":
+        """Keep the area, and coordinates that name only a square of about 100 km."""
+        return Stop(round(self.lat), round(self.lng), self.area, self.area)

@@ -36,3 +36,7 @@ def normalize_spacing(text: str) -> str:
 
 def get_first_name(full_name: str) -> str:
     return full_name.partition(" ")[0]
+
+
+def normalize_plate(text: str) -> str:
+    return normalize_digits(text).upper()

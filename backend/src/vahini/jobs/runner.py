@@ -5,12 +5,18 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from vahini.services.context import Context
 from vahini.services.dispatch import advance_due_searches
+from vahini.services.erasure import erase_due_accounts
+from vahini.services.outbox import send_due_messages
+from vahini.services.retention import delete_expired_rows
 
 Job = Callable[[Context], Awaitable[None]]
 
 # Every worker runs every job. A job finds its work by deadline columns and skips locked rows.
 JOB_INTERVALS_S: dict[Job, int] = {
     advance_due_searches: 1,
+    send_due_messages: 1,
+    erase_due_accounts: 600,
+    delete_expired_rows: 600,
 }
 
 

@@ -1,5 +1,5 @@
 """Importing the package registers every table on `Base.metadata`."""
 
-from vahini.models import account, driver, fare, payment, place, ride
+from vahini.models import account, audit, driver, fare, message, payment, place, ride, support
 
-__all__ = ["account", "driver", "fare", "payment", "place", "ride"]
+__all__ = ["account", "audit", "driver", "fare", "message", "payment", "place", "ride", "support"]

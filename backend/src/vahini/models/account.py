@@ -1,10 +1,16 @@
 from datetime import datetime
+from typing import TYPE_CHECKING
+from uuid import UUID
 
-from sqlalchemy import Index
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from vahini.domain.enums import Role, UserStatus
-from vahini.models.base import Base, UuidPrimaryKey, inline_values
+from vahini.domain.enums import Role, SavedPlaceKind, UserStatus
+from vahini.domain.stop import Stop
+from vahini.models.base import Base, TypedJson, UuidPrimaryKey, inline_values
+
+if TYPE_CHECKING:
+    from vahini.models.driver import DriverProfile
 
 
 class User(Base):
@@ -15,12 +21,44 @@ class User(Base):
     name: Mapped[str]
     role: Mapped[Role]
     status: Mapped[UserStatus] = mapped_column(default=UserStatus.ACTIVE)
+    suspension_reason: Mapped[str | None]
+    suspended_at: Mapped[datetime | None]
+    emergency_contact_name: Mapped[str | None]
+    emergency_contact_phone: Mapped[str | None]
     created_at: Mapped[datetime]
+    deleted_at: Mapped[datetime | None]
+    erased_at: Mapped[datetime | None]
+
+    driver_profile: Mapped["DriverProfile | None"] = relationship(lazy="raise", viewonly=True)
 
 
 USER_IS_NOT_DELETED = User.status.in_(inline_values([UserStatus.ACTIVE, UserStatus.SUSPENDED]))
+USER_IS_OPERATOR = User.role.in_(inline_values([Role.OPS]))
+USER_AWAITS_ERASURE = User.deleted_at.is_not(None) & User.erased_at.is_(None)
 
 Index("uq_users_phone", User.phone, unique=True, postgresql_where=USER_IS_NOT_DELETED)
+Index("ix_users_created_at_id", User.created_at, User.id)
+Index("ix_users_operators", User.id, postgresql_where=USER_IS_OPERATOR)
+Index("ix_users_awaiting_erasure", User.deleted_at, postgresql_where=USER_AWAITS_ERASURE)
+
+
+class SuspendedPhone(Base):
+    """The keyed hash of a number whose account was deleted while suspended."""
+
+    __tablename__ = "suspended_phones"
+
+    phone_hash: Mapped[str] = mapped_column(primary_key=True)
+
+
+class SavedPlace(Base):
+    __tablename__ = "saved_places"
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    kind: Mapped[SavedPlaceKind]
+    name: Mapped[str | None]
+    place: Mapped[Stop] = mapped_column(TypedJson(Stop))
+    created_at: Mapped[datetime]
 
 
 class AuthSession(Base):

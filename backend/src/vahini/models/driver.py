@@ -1,13 +1,14 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Double, ForeignKey
+from sqlalchemy import Double, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from vahini.domain.enums import RideType, Verification
+from vahini.domain.enums import DocumentPart, RideType, Verification
 from vahini.domain.fare import SEAT_COUNTS
 from vahini.domain.geo import Point
-from vahini.models.base import Base, UuidPrimaryKey
+from vahini.models.account import User
+from vahini.models.base import Base, TypedJson, UuidPrimaryKey
 
 
 class Vehicle(Base):
@@ -28,17 +29,31 @@ class DriverProfile(Base):
     """Exists once a driver has submitted her documents."""
 
     __tablename__ = "driver_profiles"
+    __table_args__ = (Index(None, "verification", "submitted_at", "user_id"),)
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     verification: Mapped[Verification]
     # The name that passengers see: hers as it was at approval.
-    verified_name: Mapped[str]
-    selfie_path: Mapped[str]
+    verified_name: Mapped[str] = mapped_column(default="")
+    submitted_at: Mapped[datetime]
+    rejection_reason: Mapped[str | None]
+    rejected_parts: Mapped[list[DocumentPart]] = mapped_column(
+        TypedJson(list[DocumentPart]), default=list
+    )
+    photo_paths: Mapped[dict[DocumentPart, str]] = mapped_column(TypedJson(dict[DocumentPart, str]))
+    # Kept until erasure, so that a new upload cannot destroy evidence.
+    replaced_photo_paths: Mapped[list[str]] = mapped_column(TypedJson(list[str]), default=list)
     online: Mapped[bool] = mapped_column(default=False)
     rating_sum: Mapped[int] = mapped_column(default=0)
     rating_count: Mapped[int] = mapped_column(default=0)
 
+    user: Mapped[User] = relationship(lazy="raise", viewonly=True)
     vehicle: Mapped[Vehicle] = relationship(lazy="raise")
+
+    @property
+    def photo_version(self) -> int:
+        """Part of a photo's URL, so that a client's cache never shows a replaced photo."""
+        return len(self.replaced_photo_paths)
 
     @property
     def rating_avg(self) -> float | None:

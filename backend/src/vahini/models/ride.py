@@ -48,7 +48,8 @@ class Ride(Base):
     drop: Mapped[Stop] = mapped_column(TypedJson(Stop))
     distance_m: Mapped[int]
     duration_s: Mapped[int]
-    route_polyline: Mapped[str]
+    # Null once the passenger's data is erased.
+    route_polyline: Mapped[str | None]
     search_expires_at: Mapped[datetime]
 
     driver_id: Mapped[UUID | None] = mapped_column(ForeignKey("driver_profiles.user_id"))

@@ -1,7 +1,7 @@
 """Events reach every worker through NOTIFY, which PostgreSQL sends only on commit.
 
 A payload is a list of lines, each `<recipient> <JSON message>`. A recipient is the ID of a user
-or of a session.
+or of a session, or OPERATORS.
 """
 
 from collections.abc import Iterable, Iterator
@@ -10,10 +10,11 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from vahini.schemas.events import ServerEvent
+from vahini.schemas.events import DataChangedEvent, ServerEvent, Topic
 
 CHANNEL = "vahini_events"
 MAX_PAYLOAD_BYTES = 7999
+OPERATORS = "operators"
 # Sent in place of a message: close the recipient's sockets.
 REVOCATION = "revoked"
 
@@ -33,6 +34,10 @@ async def publish_events(
 ) -> None:
     lines = [f"{recipient} {event.model_dump_json()}" for recipient, event in deliveries]
     await notify_lines(session, lines)
+
+
+async def publish_change(session: AsyncSession, recipient: Recipient, *topics: Topic) -> None:
+    await publish_events(session, [(recipient, DataChangedEvent(topic=topic)) for topic in topics])
 
 
 async def publish_revocation(session: AsyncSession, recipient: Recipient) -> None:

@@ -53,6 +53,16 @@ async def get_driver(user: CurrentUser) -> User:
     return require_role(user, Role.DRIVER)
 
 
+async def get_participant(user: CurrentUser) -> User:
+    return require_role(user, Role.PASSENGER, Role.DRIVER)
+
+
+async def get_operator(user: CurrentUser) -> User:
+    return require_role(user, Role.OPS)
+
+
+CurrentParticipant = Annotated[User, Depends(get_participant)]
+CurrentOperator = Annotated[User, Depends(get_operator)]
 CurrentPassenger = Annotated[User, Depends(get_passenger)]
 CurrentDriver = Annotated[User, Depends(get_driver)]
 Cursor = Annotated[str | None, Query(max_length=200)]

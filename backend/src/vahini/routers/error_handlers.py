@@ -12,10 +12,17 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
-from vahini.errors import InvalidInputError, NotFoundError, ServiceUnavailableError, VahiniError
+from vahini.errors import (
+    InvalidInputError,
+    NotFoundError,
+    ServiceUnavailableError,
+    TooLargeError,
+    VahiniError,
+)
 from vahini.schemas.base import ErrorView
 
 MAX_REPORTED_FIELD_COUNT = 10
+HTTP_ERROR_CODES = {404: NotFoundError.code, 405: "method_not_allowed", 413: TooLargeError.code}
 
 logger = logging.getLogger(__name__)
 
@@ -27,6 +34,10 @@ def build_error_view(error: VahiniError) -> ErrorView:
 
 def build_error_response(status_code: int, view: ErrorView) -> Response:
     return Response(view.model_dump_json(), status_code, media_type="application/json")
+
+
+def build_refusal_response(error: VahiniError) -> Response:
+    return build_error_response(error.status_code, build_error_view(error))
 
 
 def describe_invalid_fields(problems: Sequence[ErrorDetails]) -> InvalidInputError:
@@ -42,7 +53,7 @@ def describe_invalid_fields(problems: Sequence[ErrorDetails]) -> InvalidInputErr
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(VahiniError)
     async def handle_refusal(_request: Request, error: VahiniError) -> Response:
-        return build_error_response(error.status_code, build_error_view(error))
+        return build_refusal_response(error)
 
     @app.exception_handler(RequestValidationError)
     async def handle_invalid_request(request: Request, error: RequestValidationError) -> Response:
@@ -53,7 +64,7 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> Response:
-        code = HTTPStatus(error.status_code).name.lower()
+        code = HTTP_ERROR_CODES.get(error.status_code, InvalidInputError.code)
         view = ErrorView(code=code, message=error.detail, details={})
         response = build_error_response(error.status_code, view)
         response.headers.update(error.headers or {})

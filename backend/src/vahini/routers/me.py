@@ -1,8 +1,16 @@
+from uuid import UUID
+
 from fastapi import APIRouter
 
-from vahini.routers.dependencies import AppContext, CurrentCaller, CurrentUser
-from vahini.schemas.accounts import RegistrationRequest, UserView
-from vahini.services import accounts
+from vahini.routers.dependencies import AppContext, CurrentCaller, CurrentPassenger, CurrentUser
+from vahini.schemas.accounts import (
+    DeletionBlockersView,
+    ProfileUpdateRequest,
+    RegistrationRequest,
+    UserView,
+)
+from vahini.schemas.places import Place, SavedPlaceRequest, SavedPlaceView
+from vahini.services import accounts, deletion, saved_places
 
 router = APIRouter(prefix="/me", tags=["account"])
 
@@ -17,3 +25,47 @@ async def register_user(
 @router.get("")
 async def get_own_user(user: CurrentUser) -> UserView:
     return UserView.model_validate(user)
+
+
+@router.patch("")
+async def update_profile(
+    context: AppContext, user: CurrentUser, body: ProfileUpdateRequest
+) -> UserView:
+    return await accounts.update_profile(context, user, body)
+
+
+@router.delete("", status_code=204)
+async def delete_account(context: AppContext, user: CurrentUser) -> None:
+    await deletion.delete_account(context, user)
+
+
+@router.get("/deletion-blockers")
+async def get_deletion_blockers(context: AppContext, user: CurrentUser) -> DeletionBlockersView:
+    return await deletion.get_deletion_blockers(context, user)
+
+
+@router.get("/saved-places")
+async def list_saved_places(
+    context: AppContext, passenger: CurrentPassenger
+) -> list[SavedPlaceView]:
+    return await saved_places.list_saved_places(context, passenger)
+
+
+@router.put("/saved-places/{place_id}")
+async def save_place(
+    context: AppContext, passenger: CurrentPassenger, place_id: UUID, body: SavedPlaceRequest
+) -> SavedPlaceView:
+    """Create or replace a saved place. The client chooses the ID of a new one."""
+    return await saved_places.save_place(context, passenger, place_id, body)
+
+
+@router.delete("/saved-places/{place_id}", status_code=204)
+async def remove_saved_place(
+    context: AppContext, passenger: CurrentPassenger, place_id: UUID
+) -> None:
+    await saved_places.remove_saved_place(context, passenger, place_id)
+
+
+@router.get("/recent-places")
+async def list_recent_places(context: AppContext, passenger: CurrentPassenger) -> list[Place]:
+    return await saved_places.list_recent_places(context, passenger)

@@ -6,6 +6,7 @@ from vahini.domain.ride_status import RideStatus
 from vahini.routers.dependencies import (
     AppContext,
     CurrentDriver,
+    CurrentParticipant,
     CurrentPassenger,
     CurrentUser,
     Cursor,
@@ -19,7 +20,8 @@ from vahini.schemas.rides import (
     TripCompletionRequest,
     TripStartRequest,
 )
-from vahini.services import booking, cancellation, payments, ratings, ride_history, trips
+from vahini.schemas.support import ReportRequest, ReportView
+from vahini.services import booking, cancellation, payments, ratings, reports, ride_history, trips
 
 router = APIRouter(prefix="/rides", tags=["rides"])
 
@@ -33,7 +35,10 @@ async def book_ride(
 
 @router.get("")
 async def list_rides(
-    context: AppContext, user: CurrentUser, status: RideStatus | None = None, cursor: Cursor = None
+    context: AppContext,
+    user: CurrentParticipant,
+    status: RideStatus | None = None,
+    cursor: Cursor = None,
 ) -> Page[RideView]:
     return await ride_history.list_rides(context, user, status, cursor)
 
@@ -92,3 +97,10 @@ async def rate_ride(
     context: AppContext, passenger: CurrentPassenger, ride_id: UUID, body: RatingRequest
 ) -> RideView:
     return await ratings.rate_ride(context, passenger, ride_id, body)
+
+
+@router.post("/{ride_id}/reports")
+async def file_report(
+    context: AppContext, user: CurrentParticipant, ride_id: UUID, body: ReportRequest
+) -> ReportView:
+    return await reports.file_report(context, user, ride_id, body)

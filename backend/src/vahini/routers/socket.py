@@ -9,6 +9,7 @@ from vahini.domain.enums import Role
 from vahini.errors import VahiniError
 from vahini.models.account import User
 from vahini.realtime.hub import SocketHub, Subscription
+from vahini.realtime.publisher import OPERATORS
 from vahini.routers.dependencies import AppContext, get_user, require_role
 from vahini.routers.error_handlers import build_error_view, describe_invalid_fields
 from vahini.schemas.events import (
@@ -53,6 +54,8 @@ async def serve_socket(websocket: WebSocket, context: AppContext) -> None:
             await websocket.close()
             return
         hub.add_recipient(subscription, user.id)
+        if user.role is Role.OPS:
+            hub.add_recipient(subscription, OPERATORS)
         offers_bearer = BEARER_SUBPROTOCOL in websocket.scope["subprotocols"]
         await websocket.accept(BEARER_SUBPROTOCOL if offers_bearer else None)
 

@@ -2,9 +2,9 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from vahini.domain.enums import Role, UserStatus
+from vahini.domain.enums import DeletionBlocker, Role, UserStatus
 from vahini.schemas.base import Schema
-from vahini.schemas.fields import PersonName, Phone, SignInCode
+from vahini.schemas.fields import PersonName, Phone, ShortName, SignInCode
 
 
 class CodeRequest(Schema):
@@ -27,12 +27,35 @@ class RegistrationRequest(Schema):
     role: Literal[Role.PASSENGER, Role.DRIVER]
 
 
+class ProfileUpdateRequest(Schema):
+    """Fields that are absent stay as they are. Null removes the emergency contact."""
+
+    name: PersonName | None = None
+    emergency_contact_name: ShortName | None = None
+    emergency_contact_phone: Phone | None = None
+
+
+class PersonView(Schema):
+    id: UUID
+    name: str
+    role: Role
+    status: UserStatus
+
+
+class DeletionBlockersView(Schema):
+    blockers: list[DeletionBlocker]
+
+
 class UserView(Schema):
     id: UUID
     phone: str
     name: str
     role: Role
     status: UserStatus
+    suspension_reason: str | None
+    suspended_at: datetime | None
+    emergency_contact_name: str | None
+    emergency_contact_phone: str | None
     created_at: datetime
 
 

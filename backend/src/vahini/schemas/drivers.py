@@ -3,7 +3,14 @@ from uuid import UUID
 
 from pydantic import StrictBool
 
-from vahini.domain.enums import OfferStatus, PaymentMethod, PaymentStatus, RideType, Verification
+from vahini.domain.enums import (
+    DocumentPart,
+    OfferStatus,
+    PaymentMethod,
+    PaymentStatus,
+    RideType,
+    Verification,
+)
 from vahini.domain.ride_status import RideStatus
 from vahini.schemas.base import Schema
 
@@ -27,6 +34,9 @@ class VehicleView(Schema):
 class DriverProfileView(Schema):
     # Null until she has submitted her documents.
     verification: Verification | None
+    submitted_at: datetime | None
+    rejection_reason: str | None
+    rejected_parts: list[DocumentPart]
     online: bool
     rating_avg: float | None
     vehicle: VehicleView | None

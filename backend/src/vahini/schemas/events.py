@@ -1,6 +1,7 @@
 """WebSocket messages."""
 
 from datetime import datetime
+from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -33,6 +34,22 @@ class OfferWithdrawnEvent(Schema):
     ride_id: UUID
 
 
+class Topic(StrEnum):
+    ACCOUNT = "account"
+    DRIVER = "driver"
+    NOTICES = "notices"
+    TICKETS = "tickets"
+    # Everything under /ops.
+    OPERATIONS = "operations"
+
+
+class DataChangedEvent(Schema):
+    """The client fetches its data of `topic` again."""
+
+    type: Literal["data.changed"] = "data.changed"
+    topic: Topic
+
+
 class HeartbeatEvent(Schema):
     type: Literal["heartbeat"] = "heartbeat"
     server_time: datetime
@@ -47,6 +64,7 @@ ServerEvent = (
     | DriverPingEvent
     | OfferEvent
     | OfferWithdrawnEvent
+    | DataChangedEvent
     | HeartbeatEvent
     | ErrorEvent
 )

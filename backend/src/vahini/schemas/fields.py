@@ -1,11 +1,12 @@
 """Input rules, each declared once."""
 
 from collections.abc import Callable
+from decimal import Decimal
 from typing import Annotated
 
 from pydantic import AfterValidator, BeforeValidator, Field, StringConstraints
 
-from vahini.domain.text import normalize_digits, normalize_phone, normalize_spacing
+from vahini.domain.text import normalize_digits, normalize_phone, normalize_plate, normalize_spacing
 
 # PostgreSQL cannot store NUL in text.
 WITHOUT_NUL = r"^[^\x00]*$"
@@ -31,3 +32,8 @@ SearchQuery = Annotated[str, constrain_text(0, 100)]
 Comment = Annotated[str, constrain_text(0, 500)]
 SignInCode = Annotated[str, Field(pattern=r"^[0-9]{6}$"), normalize_first(normalize_digits)]
 RideCode = Annotated[str, Field(pattern=r"^[0-9]{4}$"), normalize_first(normalize_digits)]
+Plate = Annotated[str, Field(pattern=r"^[A-Z0-9]{4,12}$"), normalize_first(normalize_plate)]
+ShortName = Annotated[str, constrain_text(1, 50), normalize_first(normalize_spacing)]
+Reason = Annotated[str, constrain_text(1, 500)]
+MessageText = Annotated[str, constrain_text(1, 2000)]
+Rupees = Annotated[Decimal, Field(ge=0, le=5000, decimal_places=2)]

@@ -1,6 +1,9 @@
+from uuid import UUID
+
+from vahini.domain.enums import SavedPlaceKind
 from vahini.domain.geo import Point
 from vahini.schemas.base import Schema
-from vahini.schemas.fields import Latitude, Longitude, PlaceLabel, SearchQuery
+from vahini.schemas.fields import Latitude, Longitude, PlaceLabel, SearchQuery, ShortName
 
 
 class Coordinates(Schema):
@@ -36,3 +39,19 @@ class Place(Schema):
 class PlaceResult(Place):
     # Straight-line distance from the search's `lat` and `lng`, when they were given.
     distance_m: int | None
+
+
+class SavedPlaceRequest(Schema):
+    """Saving a home or a work place replaces the earlier one."""
+
+    kind: SavedPlaceKind
+    # Her own name for a place of kind `other`.
+    name: ShortName | None = None
+    place: PlaceInput
+
+
+class SavedPlaceView(Schema):
+    id: UUID
+    kind: SavedPlaceKind
+    name: str | None
+    place: Place

@@ -42,6 +42,8 @@ class StopView(Schema):
 
 
 class RideDriverView(Schema):
+    """A deleted driver has a generic name and an empty plate."""
+
     name: str
     plate: str
     vehicle_model: str

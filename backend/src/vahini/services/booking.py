@@ -1,8 +1,6 @@
 import secrets
 from datetime import datetime
 
-from sqlalchemy import select
-
 from vahini.domain.fare import calculate_fare, calculate_maximum_fare
 from vahini.domain.ride_status import RideStatus
 from vahini.errors import (
@@ -14,13 +12,13 @@ from vahini.errors import (
 )
 from vahini.models.account import User
 from vahini.models.fare import Quote
-from vahini.models.ride import RIDE_IS_ACTIVE, Ride
+from vahini.models.ride import Ride
 from vahini.schemas.rides import BookingRequest, RideView
-from vahini.services.accounts import lock_user
+from vahini.services.accounts import lock_active_user
 from vahini.services.context import Context
 from vahini.services.dispatch import SEARCH_TIMEOUT, offer_to_nearest_driver
 from vahini.services.payments import check_payment_method
-from vahini.services.ride_state import publish_ride_update
+from vahini.services.ride_state import find_active_ride, publish_ride_update
 from vahini.services.ride_views import load_ride_view
 
 
@@ -31,14 +29,12 @@ async def book_ride(context: Context, passenger: User, request: BookingRequest) 
     check_payment_method(request.payment_method)
 
     async with context.begin_transaction() as session:
-        await lock_user(session, passenger.id)
+        await lock_active_user(session, passenger.id)
         quote = await session.get(Quote, request.quote_id)
         if quote is None or quote.passenger_id != passenger.id:
             raise NotFoundError(f"quote_id={request.quote_id} was not found")
 
-        ride = await session.scalar(
-            select(Ride).where(Ride.passenger_id == passenger.id, RIDE_IS_ACTIVE)
-        )
+        ride = await find_active_ride(session, passenger)
         if ride is None:
             now = context.get_now()
             spend_quote(quote, now)

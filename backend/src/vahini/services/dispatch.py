@@ -11,6 +11,7 @@ from vahini.domain.enums import CancelledBy, CancelReason, OfferStatus
 from vahini.domain.ride_status import RideStatus
 from vahini.models.driver import DriverPosition, DriverProfile, Vehicle
 from vahini.models.ride import OFFER_OCCUPIES_DRIVER, RIDE_IS_SEARCHING, Offer, Ride
+from vahini.models.support import BlockedPair
 from vahini.realtime.publisher import publish_event
 from vahini.schemas.drivers import OfferView
 from vahini.schemas.events import OfferEvent, OfferWithdrawnEvent
@@ -92,9 +93,13 @@ async def lock_nearest_driver(
     was_offered = exists().where(
         Offer.ride_id == ride.id, Offer.driver_id == DriverPosition.driver_id
     )
+    is_blocked = exists().where(
+        BlockedPair.passenger_id == ride.passenger_id,
+        BlockedPair.driver_id == DriverPosition.driver_id,
+    )
     result = await session.scalars(
         select_free_drivers(ride.pickup.point, now)
-        .where(Vehicle.type == ride.ride_type, ~was_offered)
+        .where(Vehicle.type == ride.ride_type, ~was_offered, ~is_blocked)
         .order_by(express_distance_m(ride.pickup.point))
         .limit(1)
         .with_for_update(of=DriverProfile, key_share=True, skip_locked=True)

@@ -4,12 +4,13 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from vahini.domain.enums import OfferStatus, Verification
+from vahini.domain.enums import DocumentPart, OfferStatus, Verification
 from vahini.errors import DriverNotApprovedError, NotFoundError
 from vahini.models.account import User
 from vahini.models.driver import DriverProfile
 from vahini.models.ride import OFFER_OCCUPIES_DRIVER, Offer
 from vahini.schemas.drivers import DriverProfileView
+from vahini.services.accounts import lock_active_user
 from vahini.services.context import Context
 from vahini.services.dispatch import advance_search, close_offer
 from vahini.services.ride_state import lock_ride
@@ -27,11 +28,12 @@ async def read_own_selfie(context: Context, driver: User) -> bytes:
         profile = await session.get(DriverProfile, driver.id)
     if profile is None:
         raise NotFoundError(f"driver_id={driver.id} has no selfie")
-    return await context.file_storage.read_image(profile.selfie_path)
+    return await context.file_storage.read_image(profile.photo_paths[DocumentPart.SELFIE])
 
 
 async def go_online(context: Context, driver: User) -> DriverProfileView:
     async with context.begin_transaction() as session:
+        await lock_active_user(session, driver.id)
         profile = await lock_driver_profile(session, driver.id)
         if profile is None or profile.verification is not Verification.APPROVED:
             raise DriverNotApprovedError("going online requires verification=approved")
@@ -81,12 +83,22 @@ async def lock_driver_profile(session: AsyncSession, driver_id: UUID) -> DriverP
 def build_profile_view(profile: DriverProfile | None) -> DriverProfileView:
     if profile is None:
         return DriverProfileView(
-            verification=None, online=False, rating_avg=None, vehicle=None, selfie_url=None
+            verification=None,
+            submitted_at=None,
+            rejection_reason=None,
+            rejected_parts=[],
+            online=False,
+            rating_avg=None,
+            vehicle=None,
+            selfie_url=None,
         )
     return DriverProfileView(
         verification=profile.verification,
+        submitted_at=profile.submitted_at,
+        rejection_reason=profile.rejection_reason,
+        rejected_parts=profile.rejected_parts,
         online=profile.online,
         rating_avg=profile.rating_avg,
         vehicle=profile.vehicle,
-        selfie_url="/driver/selfie",
+        selfie_url=f"/driver/selfie?version={profile.photo_version}",
     )

@@ -1,5 +1,6 @@
-"""Keyset pagination, newest first: a page costs the same however long the list is."""
+"""Keyset pagination: a page costs the same however long the list is."""
 
+import operator
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Callable
 from datetime import datetime
@@ -7,7 +8,7 @@ from typing import TypeVar
 from uuid import UUID
 
 from pydantic import AwareDatetime, TypeAdapter
-from sqlalchemy import Select, tuple_
+from sqlalchemy import Select, asc, desc, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -28,11 +29,14 @@ async def fetch_page(
     sort_columns: SortColumns,
     cursor: str | None,
     build_view: Callable[[Row], View],
+    *,
+    oldest_first: bool = False,
 ) -> Page[View]:
     time_column, id_column = sort_columns
+    direction, follows = (asc, operator.gt) if oldest_first else (desc, operator.lt)
     if cursor:
-        query = query.where(tuple_(time_column, id_column) < decode_cursor(cursor))
-    query = query.order_by(time_column.desc(), id_column.desc()).limit(PAGE_SIZE + 1)
+        query = query.where(follows(tuple_(time_column, id_column), decode_cursor(cursor)))
+    query = query.order_by(direction(time_column), direction(id_column)).limit(PAGE_SIZE + 1)
     rows = (await session.scalars(query)).all()
 
     next_cursor = None

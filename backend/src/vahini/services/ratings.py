@@ -8,8 +8,11 @@ from vahini.models.driver import DriverProfile
 from vahini.models.ride import Rating
 from vahini.schemas.rides import RatingRequest, RideView
 from vahini.services.context import Context
+from vahini.services.reports import block_pair
 from vahini.services.ride_state import check_status, lock_own_ride
 from vahini.services.ride_views import load_ride_view
+
+BLOCKING_STAR_COUNT = 1
 
 
 async def rate_ride(
@@ -37,4 +40,6 @@ async def rate_ride(
                 comment=request.comment or None,
             )
         )
+        if request.stars == BLOCKING_STAR_COUNT:
+            await block_pair(session, ride)
         return await load_ride_view(session, ride, passenger)

@@ -9,17 +9,37 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from vahini.domain.enums import Role
+from vahini.domain.enums import CancelledBy, NoticeKind, Role
 from vahini.domain.ride_status import RideStatus, is_transition_allowed
 from vahini.errors import NotFoundError, WrongStateError
 from vahini.models.account import User
-from vahini.models.ride import Ride
+from vahini.models.message import Notice
+from vahini.models.ride import RIDE_IS_ACTIVE, Ride
 from vahini.realtime.publisher import publish_events
 from vahini.schemas.events import RideUpdateEvent
+from vahini.services.notices import add_notice
+
+NOTICE_KINDS = {
+    RideStatus.MATCHED: NoticeKind.RIDE_MATCHED,
+    RideStatus.ARRIVED: NoticeKind.DRIVER_ARRIVED,
+    RideStatus.COMPLETED: NoticeKind.RIDE_COMPLETED,
+    RideStatus.CANCELLED: NoticeKind.RIDE_CANCELLED,
+}
 
 
 def filter_rides_of(user: User) -> ColumnElement[bool]:
     return (Ride.driver_id if user.role is Role.DRIVER else Ride.passenger_id) == user.id
+
+
+async def find_active_ride(session: AsyncSession, user: User) -> Ride | None:
+    result = await session.scalars(select(Ride).where(filter_rides_of(user), RIDE_IS_ACTIVE))
+    return result.one_or_none()
+
+
+async def lock_active_ride(session: AsyncSession, user: User) -> Ride | None:
+    """The ride can end while this waits for its lock."""
+    ride = await find_active_ride(session, user)
+    return None if ride is None else await lock_ride(session, ride.id)
 
 
 async def lock_own_ride(session: AsyncSession, user: User, ride_id: UUID) -> Ride:
@@ -65,6 +85,22 @@ async def transition_ride(
     check_transition(ride, next_status)
     ride.set_status(next_status, at)
     await publish_ride_update(session, ride)
+    if kind := NOTICE_KINDS.get(next_status):
+        for user_id in list_notice_recipients(ride):
+            notice = Notice(
+                user_id=user_id, kind=kind, ride_id=ride.id, amount=ride.total_amount, created_at=at
+            )
+            await add_notice(session, notice)
+
+
+def list_notice_recipients(ride: Ride) -> list[UUID]:
+    """The participants who did not make the change themselves."""
+    if ride.status is not RideStatus.CANCELLED or ride.cancelled_by is CancelledBy.DRIVER:
+        return [ride.passenger_id]
+    driver_ids = [] if ride.driver_id is None else [ride.driver_id]
+    if ride.cancelled_by is CancelledBy.PASSENGER:
+        return driver_ids
+    return [ride.passenger_id, *driver_ids]
 
 
 async def publish_ride_update(session: AsyncSession, ride: Ride) -> None:

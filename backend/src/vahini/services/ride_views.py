@@ -5,19 +5,20 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from vahini.domain.cancellation import get_free_cancellation_deadline
-from vahini.domain.enums import Role
+from vahini.domain.enums import Role, Verification
 from vahini.domain.ride_status import RideStatus
 from vahini.domain.stop import Stop
 from vahini.domain.text import get_first_name
+from vahini.messages import render_message
 from vahini.models.account import User
-from vahini.models.driver import DriverPosition
+from vahini.models.driver import DriverPosition, DriverProfile
 from vahini.models.ride import Ride
 from vahini.schemas.pings import PositionView
 from vahini.schemas.rides import RideDriverView, RidePassengerView, RideView, StopView
 
 RIDE_VIEW_QUERY = select(Ride).options(
     joinedload(Ride.passenger, innerjoin=True),
-    joinedload(Ride.driver),
+    joinedload(Ride.driver).joinedload(DriverProfile.user),
     joinedload(Ride.payment),
     joinedload(Ride.rating),
 )
@@ -36,7 +37,9 @@ async def load_ride_view(session: AsyncSession, ride: Ride, viewer: User) -> Rid
 def build_ride_view(ride: Ride, viewer: User) -> RideView:
     """`ride` must come from RIDE_VIEW_QUERY."""
     is_passenger = viewer.id == ride.passenger_id
-    shows_exact_stops = ride.is_active or viewer.role is not Role.DRIVER
+    shows_exact_stops = ride.passenger.erased_at is None and (
+        ride.is_active or viewer.role is not Role.DRIVER
+    )
     build_stop_view = StopView.model_validate if shows_exact_stops else build_area_view
     return RideView(
         id=ride.id,
@@ -45,7 +48,7 @@ def build_ride_view(ride: Ride, viewer: User) -> RideView:
         status_times=ride.status_times,
         ride_type=ride.ride_type,
         passenger_id=ride.passenger_id,
-        passenger=RidePassengerView(first_name=get_first_name(ride.passenger.name)),
+        passenger=build_passenger_view(ride, viewer),
         woman_traveller_confirmed=ride.woman_traveller_confirmed,
         pickup=build_stop_view(ride.pickup),
         drop=build_stop_view(ride.drop),
@@ -54,7 +57,7 @@ def build_ride_view(ride: Ride, viewer: User) -> RideView:
         route_polyline=ride.route_polyline if shows_exact_stops else None,
         search_expires_at=ride.search_expires_at,
         driver_id=ride.driver_id,
-        driver=build_driver_view(ride),
+        driver=build_driver_view(ride, viewer),
         driver_position=None,
         approach_polyline=ride.approach_polyline if ride.is_active else None,
         approach_distance_m=ride.approach_distance_m,
@@ -83,17 +86,35 @@ def build_area_view(stop: Stop) -> StopView:
     return StopView(lat=None, lng=None, label=stop.area, area=stop.area)
 
 
-def build_driver_view(ride: Ride) -> RideDriverView | None:
+def is_anonymous(user: User, viewer: User) -> bool:
+    """Operations sees a deleted user until erasure; nobody else does."""
+    return (user.erased_at if viewer.role is Role.OPS else user.deleted_at) is not None
+
+
+def build_passenger_view(ride: Ride, viewer: User) -> RidePassengerView:
+    if is_anonymous(ride.passenger, viewer):
+        return RidePassengerView(first_name=render_message("deleted_passenger"))
+    return RidePassengerView(first_name=get_first_name(ride.passenger.name))
+
+
+def build_driver_view(ride: Ride, viewer: User) -> RideDriverView | None:
     if ride.driver is None:
         return None
+    is_hidden = is_anonymous(ride.driver.user, viewer)
     return RideDriverView(
-        name=ride.driver.verified_name,
-        plate=ride.vehicle_plate,
+        name=render_message("deleted_driver") if is_hidden else ride.driver.verified_name,
+        plate="" if is_hidden else ride.vehicle_plate,
         vehicle_model=ride.vehicle_model,
-        rating_avg=ride.driver.rating_avg,
+        rating_avg=None if is_hidden else ride.driver.rating_avg,
         photo_url=f"/rides/{ride.id}/driver-photo" if is_driver_photo_visible(ride) else None,
     )
 
 
 def is_driver_photo_visible(ride: Ride) -> bool:
-    return ride.status is not RideStatus.CANCELLED
+    """A selfie that awaits review, or failed it, is not shown."""
+    return (
+        ride.status is not RideStatus.CANCELLED
+        and ride.driver is not None
+        and ride.driver.verification is Verification.APPROVED
+        and ride.driver.user.deleted_at is None
+    )

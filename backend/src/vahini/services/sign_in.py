@@ -16,9 +16,11 @@ from vahini.errors import (
     VahiniError,
     WrongSignInCodeError,
 )
-from vahini.models.account import SignInChallenge, SignInCodeSend
+from vahini.messages import render_message
+from vahini.models.account import SignInChallenge, SignInCodeSend, User
 from vahini.schemas.accounts import CodeSentView, SessionView, UserView
 from vahini.services.accounts import find_user_by_phone
+from vahini.services.audit import record_operator_action
 from vahini.services.context import Context
 from vahini.services.sessions import create_session
 
@@ -45,7 +47,7 @@ async def request_code(context: Context, phone: str, client_address: str) -> Cod
         session.add(send)
 
     try:
-        text = f"{code} is your Vahini sign-in code. Never share it with anyone."
+        text = render_message("sign_in_code", code=code)
         await context.adapters.sms_sender.send_sms(phone, text)
     except SmsUnavailableError:
         # A code that was never sent must not use up her limits.
@@ -74,6 +76,15 @@ async def verify_code(context: Context, phone: str, code: str) -> SessionView:
         refusal = record_failed_attempt(challenge, now)
     # Commit before raising: a rollback would reset failed_attempt_count.
     raise refusal
+
+
+async def unlock_sign_in(context: Context, operator: User, phone: str) -> None:
+    async with context.begin_transaction() as session:
+        await session.execute(delete(SignInChallenge).where(SignInChallenge.phone == phone))
+        await session.execute(delete(SignInCodeSend).where(SignInCodeSend.phone == phone))
+        user = await find_user_by_phone(session, phone)
+        user_id = None if user is None else user.id
+        await record_operator_action(context, session, operator, "unlock_sign_in", user_id)
 
 
 async def lock_or_create_challenge(

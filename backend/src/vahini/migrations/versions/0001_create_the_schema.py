@@ -1,4 +1,4 @@
-"""Create accounts, rides and fares"""
+"""Create the schema"""
 
 import sqlalchemy as sa
 from alembic import op
@@ -87,14 +87,40 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "suspended_phones",
+        sa.Column("phone_hash", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("phone_hash", name=op.f("pk_suspended_phones")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("role", sa.String(32), nullable=False),
         sa.Column("status", sa.String(32), nullable=False),
+        sa.Column("suspension_reason", sa.Text(), nullable=True),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("emergency_contact_name", sa.Text(), nullable=True),
+        sa.Column("emergency_contact_phone", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("erased_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+    )
+    op.create_index(
+        "ix_users_awaiting_erasure",
+        "users",
+        ["deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL AND erased_at IS NULL"),
+    )
+    op.create_index("ix_users_created_at_id", "users", ["created_at", "id"], unique=False)
+    op.create_index(
+        "ix_users_operators",
+        "users",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("role IN ('ops')"),
     )
     op.create_index(
         "uq_users_phone",
@@ -102,6 +128,33 @@ def upgrade() -> None:
         ["phone"],
         unique=True,
         postgresql_where=sa.text("status IN ('active', 'suspended')"),
+    )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("operator_id", sa.Uuid(), nullable=False),
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("detail", sa.Text(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["operator_id"], ["users.id"], name=op.f("fk_audit_entries_operator_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_audit_entries_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(op.f("ix_audit_entries_user_id"), "audit_entries", ["user_id"], unique=False)
+    op.create_table(
+        "blocked_pairs",
+        sa.Column("passenger_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["driver_id"], ["users.id"], name=op.f("fk_blocked_pairs_driver_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["passenger_id"], ["users.id"], name=op.f("fk_blocked_pairs_passenger_id")
+        ),
+        sa.PrimaryKeyConstraint("passenger_id", "driver_id", name=op.f("pk_blocked_pairs")),
     )
     op.create_table(
         "driver_positions",
@@ -120,12 +173,68 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("verification", sa.String(32), nullable=False),
         sa.Column("verified_name", sa.Text(), nullable=False),
-        sa.Column("selfie_path", sa.Text(), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("rejection_reason", sa.Text(), nullable=True),
+        sa.Column("rejected_parts", postgresql.JSONB(), nullable=False),
+        sa.Column("photo_paths", postgresql.JSONB(), nullable=False),
+        sa.Column("replaced_photo_paths", postgresql.JSONB(), nullable=False),
         sa.Column("online", sa.Boolean(), nullable=False),
         sa.Column("rating_sum", sa.Integer(), nullable=False),
         sa.Column("rating_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_driver_profiles_user_id")),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_driver_profiles")),
+    )
+    op.create_index(
+        op.f("ix_driver_profiles_verification_submitted_at_user_id"),
+        "driver_profiles",
+        ["verification", "submitted_at", "user_id"],
+        unique=False,
+    )
+    op.create_table(
+        "notices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(32), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("amount", sa.Numeric(precision=10, scale=2), nullable=True),
+        sa.Column("ride_id", sa.Uuid(), nullable=True),
+        sa.Column("ticket_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notices_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notices")),
+    )
+    op.create_index(
+        "ix_notices_unread",
+        "notices",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_notices_user_id_created_at_id"),
+        "notices",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "outbox_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_outbox_messages_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_messages")),
+    )
+    op.create_index(
+        op.f("ix_outbox_messages_next_attempt_at"),
+        "outbox_messages",
+        ["next_attempt_at"],
+        unique=False,
     )
     op.create_table(
         "quotes",
@@ -146,6 +255,18 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_quotes_passenger_id"), "quotes", ["passenger_id"], unique=False)
     op.create_table(
+        "saved_places",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(32), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("place", postgresql.JSONB(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_saved_places_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_places")),
+    )
+    op.create_index(op.f("ix_saved_places_user_id"), "saved_places", ["user_id"], unique=False)
+    op.create_table(
         "rides",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
@@ -159,7 +280,7 @@ def upgrade() -> None:
         sa.Column("drop", postgresql.JSONB(), nullable=False),
         sa.Column("distance_m", sa.Integer(), nullable=False),
         sa.Column("duration_s", sa.Integer(), nullable=False),
-        sa.Column("route_polyline", sa.Text(), nullable=False),
+        sa.Column("route_polyline", sa.Text(), nullable=True),
         sa.Column("search_expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("driver_id", sa.Uuid(), nullable=True),
         sa.Column("vehicle_model", sa.Text(), nullable=True),
@@ -304,6 +425,86 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["ride_id"], ["rides.id"], name=op.f("fk_ratings_ride_id")),
         sa.PrimaryKeyConstraint("ride_id", name=op.f("pk_ratings")),
+    )
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("ride_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("reported_user_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.String(32), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("status", sa.String(32), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["reported_user_id"], ["users.id"], name=op.f("fk_reports_reported_user_id")
+        ),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.ForeignKeyConstraint(["ride_id"], ["rides.id"], name=op.f("fk_reports_ride_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(op.f("ix_reports_created_at_id"), "reports", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_reports_reported_user_id"), "reports", ["reported_user_id"], unique=False
+    )
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
+    op.create_index(op.f("ix_reports_ride_id"), "reports", ["ride_id"], unique=False)
+    op.create_index(
+        op.f("ix_reports_status_created_at_id"),
+        "reports",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "tickets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("ride_id", sa.Uuid(), nullable=True),
+        sa.Column("category", sa.String(32), nullable=False),
+        sa.Column("status", sa.String(32), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_message_preview", sa.Text(), nullable=False),
+        sa.Column("is_awaiting_support", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["ride_id"], ["rides.id"], name=op.f("fk_tickets_ride_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_tickets_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tickets")),
+    )
+    op.create_index(
+        op.f("ix_tickets_status_updated_at_id"),
+        "tickets",
+        ["status", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_tickets_updated_at_id"), "tickets", ["updated_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_tickets_user_id_updated_at_id"),
+        "tickets",
+        ["user_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "ticket_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("ticket_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("is_from_support", sa.Boolean(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_ticket_messages_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["ticket_id"], ["tickets.id"], name=op.f("fk_ticket_messages_ticket_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ticket_messages")),
+        sa.UniqueConstraint(
+            "ticket_id",
+            "sequence_number",
+            name=op.f("uq_ticket_messages_ticket_id_sequence_number"),
+        ),
     )
     op.bulk_insert(
         fare_rules, [dict(zip(FARE_RULE_COLUMNS, rule, strict=True)) for rule in FARE_RULES]

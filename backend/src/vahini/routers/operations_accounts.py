@@ -1,0 +1,65 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from vahini.routers.dependencies import AppContext, CurrentOperator, Cursor
+from vahini.schemas.accounts import UserView
+from vahini.schemas.base import Page
+from vahini.schemas.fields import SearchQuery
+from vahini.schemas.operations import (
+    AccountSummaryView,
+    AccountView,
+    SignInUnlockRequest,
+    SuspensionRequest,
+)
+from vahini.schemas.rides import RideView
+from vahini.services import account_lookup, ride_history, sign_in, suspension
+
+router = APIRouter(prefix="/ops", tags=["operations"])
+
+
+@router.get("/users")
+async def search_accounts(
+    context: AppContext, _operator: CurrentOperator, q: SearchQuery = "", cursor: Cursor = None
+) -> Page[AccountSummaryView]:
+    """`q` is part of a name, a phone number or a plate."""
+    return await account_lookup.search_accounts(context, q, cursor)
+
+
+@router.get("/users/{user_id}")
+async def get_account(
+    context: AppContext, _operator: CurrentOperator, user_id: UUID
+) -> AccountView:
+    return await account_lookup.get_account(context, user_id)
+
+
+@router.get("/users/{user_id}/rides")
+async def list_account_rides(
+    context: AppContext, operator: CurrentOperator, user_id: UUID, cursor: Cursor = None
+) -> Page[RideView]:
+    return await ride_history.list_account_rides(context, operator, user_id, cursor)
+
+
+@router.post("/users/{user_id}/suspension")
+async def suspend_account(
+    context: AppContext, operator: CurrentOperator, user_id: UUID, body: SuspensionRequest
+) -> UserView:
+    return await suspension.suspend_account(context, operator, user_id, body.reason)
+
+
+@router.delete("/users/{user_id}/suspension")
+async def lift_suspension(
+    context: AppContext,
+    operator: CurrentOperator,
+    user_id: UUID,
+    body: SuspensionRequest | None = None,
+) -> UserView:
+    reason = body.reason if body else None
+    return await suspension.lift_suspension(context, operator, user_id, reason)
+
+
+@router.post("/sign-in-unlocks", status_code=204)
+async def unlock_sign_in(
+    context: AppContext, operator: CurrentOperator, body: SignInUnlockRequest
+) -> None:
+    await sign_in.unlock_sign_in(context, operator, body.phone)

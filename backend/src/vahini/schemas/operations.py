@@ -1,0 +1,51 @@
+from datetime import datetime
+from typing import Annotated
+
+from pydantic import Field
+
+from vahini.domain.enums import RideType, Verification
+from vahini.schemas.accounts import UserView
+from vahini.schemas.base import Schema
+from vahini.schemas.fields import Phone, Reason, Rupees
+
+
+class WorkloadView(Schema):
+    pending_driver_count: int
+    open_ticket_count: int
+    open_report_count: int
+
+
+class SuspensionRequest(Schema):
+    reason: Reason
+
+
+class AccountSummaryView(UserView):
+    plate: str | None
+    verification: Verification | None
+
+
+class AccountView(AccountSummaryView):
+    deleted_at: datetime | None
+    sign_in_locked_until: datetime | None
+
+
+class SignInUnlockRequest(Schema):
+    phone: Phone
+
+
+class FareRuleRequest(Schema):
+    base: Rupees
+    per_km: Rupees
+    per_min: Rupees
+    minimum: Annotated[Rupees, Field(ge=1)]
+    cancel_fee: Rupees
+
+
+class FareRuleView(Schema):
+    ride_type: RideType
+    base: float
+    per_km: float
+    per_min: float
+    minimum: float
+    cancel_fee: float
+    currency: str

@@ -1,0 +1,54 @@
+"""Deletion ends an account at once. Its data stays for operations until erasure."""
+
+from sqlalchemy import delete, exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vahini.domain.enums import DeletionBlocker, PaymentStatus, UserStatus
+from vahini.errors import DeletionBlockedError
+from vahini.models.account import AuthSession, User
+from vahini.models.payment import Payment
+from vahini.models.ride import RIDE_IS_ACTIVE, Ride
+from vahini.realtime.publisher import OPERATORS, publish_change, publish_revocation
+from vahini.schemas.accounts import DeletionBlockersView
+from vahini.schemas.events import Topic
+from vahini.services.account_status import remember_suspended_phone
+from vahini.services.accounts import lock_user
+from vahini.services.context import Context
+from vahini.services.drivers import take_driver_offline
+from vahini.services.ride_state import filter_rides_of
+
+
+async def get_deletion_blockers(context: Context, user: User) -> DeletionBlockersView:
+    async with context.begin_transaction() as session:
+        return DeletionBlockersView(blockers=await list_deletion_blockers(session, user))
+
+
+async def delete_account(context: Context, user: User) -> None:
+    async with context.begin_transaction() as session:
+        user = await lock_user(session, user.id)
+        await take_driver_offline(context, session, user.id)
+        if blockers := await list_deletion_blockers(session, user):
+            raise DeletionBlockedError(f"blocked by: {', '.join(blockers)}", blockers=blockers)
+
+        if user.status is UserStatus.SUSPENDED:
+            await remember_suspended_phone(context, session, user.phone)
+        user.status = UserStatus.DELETED
+        user.deleted_at = context.get_now()
+        session_ids = await session.scalars(
+            delete(AuthSession).where(AuthSession.phone == user.phone).returning(AuthSession.id)
+        )
+        for session_id in session_ids.all():
+            await publish_revocation(session, session_id)
+        await publish_change(session, OPERATORS, Topic.OPERATIONS)
+
+
+async def list_deletion_blockers(session: AsyncSession, user: User) -> list[DeletionBlocker]:
+    is_own_ride = filter_rides_of(user)
+    conditions = {
+        DeletionBlocker.ACTIVE_RIDE: exists().where(is_own_ride, RIDE_IS_ACTIVE),
+        DeletionBlocker.UNPAID_RIDE: exists().where(
+            is_own_ride, Payment.ride_id == Ride.id, Payment.status == PaymentStatus.PENDING
+        ),
+    }
+    results = (await session.execute(select(*conditions.values()))).one()
+    return [blocker for blocker, applies in zip(conditions, results, strict=True) if applies]

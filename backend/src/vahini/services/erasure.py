@@ -1,0 +1,102 @@
+"""Erases a deleted user's personal data. Her rides keep their areas, times and amounts."""
+
+from datetime import timedelta
+
+from sqlalchemy import delete, exists, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vahini.domain.enums import ReportStatus, Role, TicketStatus
+from vahini.models.account import USER_AWAITS_ERASURE, SavedPlace, User
+from vahini.models.audit import AuditEntry
+from vahini.models.driver import DriverPosition
+from vahini.models.fare import Quote
+from vahini.models.message import Notice, OutboxMessage
+from vahini.models.ride import LocationPing, Rating, Ride
+from vahini.models.support import Report, Ticket, TicketMessage
+from vahini.services.context import Context
+from vahini.services.drivers import lock_driver_profile
+from vahini.services.reports import filter_reports_of
+from vahini.services.ride_state import filter_rides_of
+
+EVIDENCE_RETENTION = timedelta(days=30)
+
+
+async def erase_due_accounts(context: Context) -> None:
+    has_open_report = exists().where(filter_reports_of(User.id), Report.status == ReportStatus.OPEN)
+    query = (
+        select(User)
+        .where(
+            USER_AWAITS_ERASURE,
+            User.deleted_at <= context.get_now() - EVIDENCE_RETENTION,
+            ~has_open_report,
+        )
+        .limit(1)
+        .with_for_update(key_share=True, skip_locked=True)
+    )
+    while True:
+        async with context.begin_transaction() as session:
+            user = await session.scalar(query)
+            if user is None:
+                return
+            await erase_account(context, session, user)
+
+
+async def erase_account(context: Context, session: AsyncSession, user: User) -> None:
+    await erase_rides(session, user)
+    await erase_text(session, user)
+    await erase_driver_profile(context, session, user)
+    for owner_column in (
+        SavedPlace.user_id,
+        Notice.user_id,
+        OutboxMessage.user_id,
+        Quote.passenger_id,
+        DriverPosition.driver_id,
+    ):
+        await session.execute(delete(owner_column.class_).where(owner_column == user.id))
+    user.name = user.phone = ""
+    user.emergency_contact_name = user.emergency_contact_phone = user.suspension_reason = None
+    user.erased_at = context.get_now()
+
+
+async def erase_rides(session: AsyncSession, user: User) -> None:
+    """A driver's erasure leaves the stops, which are her passengers' data."""
+    ride_ids = select(Ride.id).where(filter_rides_of(user))
+    await session.execute(delete(LocationPing).where(LocationPing.ride_id.in_(ride_ids)))
+    await session.execute(update(Rating).where(Rating.ride_id.in_(ride_ids)).values(comment=None))
+    for ride in await session.scalars(select(Ride).where(filter_rides_of(user))):
+        ride.approach_polyline = None
+        if user.role is Role.DRIVER:
+            ride.vehicle_plate = ""
+        else:
+            ride.pickup = ride.pickup.reduce_to_area()
+            ride.drop = ride.drop.reduce_to_area()
+            ride.route_polyline = None
+
+
+async def erase_text(session: AsyncSession, user: User) -> None:
+    """What others wrote to her or about her goes too: it can hold her name."""
+    is_own_ticket = Ticket.user_id == user.id
+    ticket_ids = select(Ticket.id).where(is_own_ticket)
+    for statement in (
+        update(TicketMessage).where(TicketMessage.ticket_id.in_(ticket_ids)).values(text=""),
+        update(Ticket)
+        .where(is_own_ticket)
+        .values(last_message_preview="", status=TicketStatus.CLOSED),
+        update(Report).where(filter_reports_of(user.id)).values(text=""),
+        update(AuditEntry).where(AuditEntry.user_id == user.id).values(detail=None),
+    ):
+        await session.execute(statement)
+
+
+async def erase_driver_profile(context: Context, session: AsyncSession, user: User) -> None:
+    profile = await lock_driver_profile(session, user.id)
+    if profile is None:
+        return
+    # Files go before the commit: if it fails, the next run still knows their names.
+    await context.file_storage.delete_images(
+        [*profile.photo_paths.values(), *profile.replaced_photo_paths]
+    )
+    profile.photo_paths = {}
+    profile.replaced_photo_paths = []
+    profile.verified_name = profile.vehicle.plate = ""
+    profile.rejection_reason = None

@@ -1,0 +1,17 @@
+"""Operations accounts. Only the command line calls this."""
+
+from datetime import datetime
+
+from vahini.database import begin_standalone_transaction
+from vahini.domain.enums import Role
+from vahini.errors import AlreadyRegisteredError
+from vahini.models.account import User
+from vahini.services.accounts import find_user_by_phone
+
+
+async def create_operator(database_url: str, phone: str, name: str, now: datetime) -> None:
+    async with begin_standalone_transaction(database_url) as session:
+        user = await find_user_by_phone(session, phone)
+        if user is not None:
+            raise AlreadyRegisteredError(f"{phone} already has an account with role={user.role}")
+        session.add(User(phone=phone, name=name, role=Role.OPS, created_at=now))

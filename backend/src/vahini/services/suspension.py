@@ -1,0 +1,54 @@
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vahini.domain.enums import CancelledBy, Role
+from vahini.domain.ride_status import RideStatus
+from vahini.errors import ForbiddenError
+from vahini.models.account import User
+from vahini.schemas.accounts import UserView
+from vahini.services.account_status import restore_user, suspend_user
+from vahini.services.accounts import lock_user
+from vahini.services.audit import record_operator_action
+from vahini.services.cancellation import cancel_ride
+from vahini.services.context import Context
+from vahini.services.drivers import take_driver_offline
+from vahini.services.ride_state import lock_active_ride
+
+
+async def suspend_account(context: Context, operator: User, user_id: UUID, reason: str) -> UserView:
+    async with context.begin_transaction() as session:
+        user = await lock_customer(session, user_id)
+        if user.suspension_reason != reason:
+            await record_operator_action(context, session, operator, "suspend", user_id, reason)
+            await suspend_user(context, session, user, reason)
+            await stop_activity(context, session, user)
+        return UserView.model_validate(user)
+
+
+async def lift_suspension(
+    context: Context, operator: User, user_id: UUID, reason: str | None
+) -> UserView:
+    async with context.begin_transaction() as session:
+        user = await lock_customer(session, user_id)
+        if user.suspended_at is not None:
+            await record_operator_action(context, session, operator, "unsuspend", user_id, reason)
+            await restore_user(context, session, user)
+        return UserView.model_validate(user)
+
+
+async def lock_customer(session: AsyncSession, user_id: UUID) -> User:
+    user = await lock_user(session, user_id)
+    if user.role is Role.OPS:
+        raise ForbiddenError(f"user_id={user_id} has role=ops")
+    return user
+
+
+async def stop_activity(context: Context, session: AsyncSession, user: User) -> None:
+    """Take her offline and cancel a ride that has not started. A trip under way finishes."""
+    ride = await lock_active_ride(session, user)
+    await take_driver_offline(context, session, user.id)
+    # She may have accepted an offer just before going offline.
+    ride = ride or await lock_active_ride(session, user)
+    if ride is not None and ride.is_active and ride.status is not RideStatus.IN_TRIP:
+        await cancel_ride(session, ride, CancelledBy.SYSTEM, context.get_now())

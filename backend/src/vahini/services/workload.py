@@ -1,0 +1,22 @@
+from sqlalchemy import func, select
+
+from vahini.domain.enums import ReportStatus, TicketStatus, Verification
+from vahini.models.account import USER_IS_NOT_DELETED
+from vahini.models.driver import DriverProfile
+from vahini.models.support import Report, Ticket
+from vahini.schemas.operations import WorkloadView
+from vahini.services.context import Context
+
+
+async def get_workload(context: Context) -> WorkloadView:
+    counts = {
+        "pending_driver_count": select(func.count())
+        .select_from(DriverProfile)
+        .join(DriverProfile.user)
+        .where(DriverProfile.verification == Verification.PENDING, USER_IS_NOT_DELETED),
+        "open_ticket_count": select(func.count()).where(Ticket.status == TicketStatus.OPEN),
+        "open_report_count": select(func.count()).where(Report.status == ReportStatus.OPEN),
+    }
+    query = select(*(count.scalar_subquery().label(name) for name, count in counts.items()))
+    async with context.begin_transaction() as session:
+        return WorkloadView.model_validate((await session.execute(query)).one())

@@ -1,0 +1,89 @@
+"""Who may call each route. test_access.py fails for a route that is missing here."""
+
+from dataclasses import dataclass
+
+from tests.support.scenario import PICKUP
+
+PASSENGER = frozenset({"passenger"})
+DRIVER = frozenset({"driver"})
+OPS = frozenset({"ops"})
+PARTICIPANTS = PASSENGER | DRIVER
+EVERY_ROLE = PARTICIPANTS | OPS
+
+
+@dataclass(frozen=True)
+class Rule:
+    """`body` is a valid body for a route whose path names a resource that a user owns."""
+
+    roles: frozenset[str] | None
+    body: dict | None = None
+
+
+PUBLIC = Rule(None)
+
+RULES = {
+    "GET /health": PUBLIC,
+    "GET /config": PUBLIC,
+    "POST /auth/otp/request": PUBLIC,
+    "POST /auth/otp/verify": PUBLIC,
+    "POST /auth/sign-out": Rule(EVERY_ROLE),
+    "POST /me": Rule(EVERY_ROLE),
+    "GET /me": Rule(EVERY_ROLE),
+    "PATCH /me": Rule(EVERY_ROLE),
+    "DELETE /me": Rule(EVERY_ROLE),
+    "GET /me/deletion-blockers": Rule(EVERY_ROLE),
+    "GET /me/saved-places": Rule(PASSENGER),
+    "PUT /me/saved-places/{place_id}": Rule(PASSENGER, {"kind": "home", "place": PICKUP}),
+    "DELETE /me/saved-places/{place_id}": Rule(PASSENGER),
+    "GET /me/recent-places": Rule(PASSENGER),
+    "GET /notices": Rule(EVERY_ROLE),
+    "GET /notices/unread-count": Rule(EVERY_ROLE),
+    "POST /notices/read": Rule(EVERY_ROLE),
+    "GET /places": Rule(EVERY_ROLE),
+    "GET /places/nearest": Rule(EVERY_ROLE),
+    "POST /route": Rule(EVERY_ROLE),
+    "POST /quotes": Rule(PASSENGER),
+    "GET /pickup-estimate": Rule(PASSENGER),
+    "POST /rides": Rule(PASSENGER),
+    "GET /rides": Rule(PARTICIPANTS),
+    "GET /rides/current": Rule(EVERY_ROLE),
+    "GET /rides/{ride_id}": Rule(EVERY_ROLE),
+    "GET /rides/{ride_id}/driver-photo": Rule(EVERY_ROLE),
+    "POST /rides/{ride_id}/arrive": Rule(DRIVER),
+    "POST /rides/{ride_id}/start": Rule(DRIVER, {"code": "1234"}),
+    "POST /rides/{ride_id}/complete": Rule(DRIVER),
+    "POST /rides/{ride_id}/cancel": Rule(PASSENGER),
+    "POST /rides/{ride_id}/cash-confirmation": Rule(DRIVER),
+    "PUT /rides/{ride_id}/rating": Rule(PASSENGER, {"stars": 1}),
+    "POST /rides/{ride_id}/reports": Rule(PARTICIPANTS, {"reason": "other", "text": "Late"}),
+    "GET /driver/profile": Rule(DRIVER),
+    "GET /driver/selfie": Rule(DRIVER),
+    "POST /driver/documents": Rule(DRIVER),
+    "PUT /driver/availability": Rule(DRIVER),
+    "POST /driver/pings": Rule(DRIVER),
+    "GET /driver/offer": Rule(DRIVER),
+    "POST /driver/offer/response": Rule(DRIVER),
+    "GET /driver/requests": Rule(DRIVER),
+    "GET /driver/earnings/today": Rule(DRIVER),
+    "POST /tickets": Rule(PARTICIPANTS),
+    "GET /tickets": Rule(EVERY_ROLE),
+    "GET /tickets/{ticket_id}": Rule(EVERY_ROLE),
+    "POST /tickets/{ticket_id}/messages": Rule(EVERY_ROLE, {"text": "Hello"}),
+    "POST /tickets/{ticket_id}/closure": Rule(OPS),
+    "GET /ops/workload": Rule(OPS),
+    "GET /ops/reports": Rule(OPS),
+    "PUT /ops/reports/{report_id}/status": Rule(OPS),
+    "GET /ops/fare-rules": Rule(OPS),
+    "PUT /ops/fare-rules/{ride_type}": Rule(OPS),
+    "GET /ops/users": Rule(OPS),
+    "GET /ops/users/{user_id}": Rule(OPS),
+    "GET /ops/users/{user_id}/rides": Rule(OPS),
+    "POST /ops/users/{user_id}/suspension": Rule(OPS),
+    "DELETE /ops/users/{user_id}/suspension": Rule(OPS),
+    "POST /ops/sign-in-unlocks": Rule(OPS),
+    "GET /ops/drivers": Rule(OPS),
+    "GET /ops/drivers/{driver_id}": Rule(OPS),
+    "GET /ops/drivers/{driver_id}/documents/{part}": Rule(OPS),
+    "POST /ops/drivers/{driver_id}/approval": Rule(OPS),
+    "POST /ops/drivers/{driver_id}/rejection": Rule(OPS),
+}

@@ -1,0 +1,53 @@
+import pytest
+
+from tests.support.actor import read_json
+
+REPORT = {"reason": "harassment", "text": "Rude remarks"}
+
+
+@pytest.fixture
+async def ride(scenario):
+    return await scenario.create_paid_ride()
+
+
+@pytest.mark.parametrize(("role", "other_role"), [("driver", "passenger"), ("passenger", "driver")])
+async def test_report_names_other_participant(operator, ride, role, other_role):
+    await getattr(ride, role).post(f"{ride.path}/reports", REPORT)
+
+    [report] = (await operator.fetch_json("/ops/reports?status=open"))["items"]
+
+    assert report["reportedUser"]["id"] == getattr(ride, other_role).id
+
+
+async def test_report_retry_stores_one_report(operator, ride):
+    await ride.driver.post(f"{ride.path}/reports", REPORT)
+
+    await ride.driver.post(f"{ride.path}/reports", REPORT)
+
+    assert (await operator.fetch_json("/ops/workload"))["openReportCount"] == 1
+
+
+async def test_report_blocks_pair(scenario, ride):
+    await ride.driver.post(f"{ride.path}/reports", REPORT)
+
+    await scenario.book_ride(ride.passenger)
+
+    assert await ride.driver.fetch_json("/driver/offer") is None
+
+
+@pytest.mark.parametrize(("stars", "is_blocked"), [(1, True), (2, False)])
+async def test_one_star_blocks_pair(scenario, ride, stars, is_blocked):
+    await ride.passenger.put(f"{ride.path}/rating", {"stars": stars})
+
+    await scenario.book_ride(ride.passenger)
+
+    assert (await ride.driver.fetch_json("/driver/offer") is None) is is_blocked
+
+
+async def test_decision_notifies_reporter(operator, ride):
+    report = read_json(await ride.driver.post(f"{ride.path}/reports", REPORT))
+
+    await operator.put(f"/ops/reports/{report['id']}/status", {"status": "actioned"})
+
+    [notice] = (await ride.driver.fetch_json("/notices"))["items"]
+    assert notice["kind"] == "report_reviewed"

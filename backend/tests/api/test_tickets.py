@@ -1,0 +1,80 @@
+import asyncio
+from uuid import uuid4
+
+import pytest
+
+from tests.support.actor import read_json
+
+TICKET = {"category": "trip", "text": "I left my bag"}
+
+
+@pytest.fixture
+async def ticket_path(passenger):
+    return f"/tickets/{read_json(await passenger.post('/tickets', TICKET))['id']}"
+
+
+@pytest.mark.parametrize("text", ["", " \n ", "x" * 2001, "bag\x00"])
+async def test_ticket_with_invalid_text_is_not_stored(passenger, text):
+    response = await passenger.post("/tickets", TICKET | {"text": text})
+
+    assert response.status_code == 422
+    assert (await passenger.fetch_json("/tickets"))["items"] == []
+
+
+async def test_ticket_keeps_longest_text_whole(passenger):
+    text = "<b>'ಕ'</b>" * 200
+
+    ticket = read_json(await passenger.post("/tickets", TICKET | {"text": text}))
+
+    assert ticket["messages"][0]["text"] == text
+
+
+async def test_ticket_cannot_link_ride_of_another(scenario, passenger):
+    ride = await scenario.book_ride()
+
+    assert (await passenger.post("/tickets", TICKET | {"rideId": ride.id})).status_code == 404
+
+
+async def test_ticket_retry_stores_one_ticket(passenger):
+    body = TICKET | {"requestId": str(uuid4())}
+
+    await asyncio.gather(passenger.post("/tickets", body), passenger.post("/tickets", body))
+
+    assert len((await passenger.fetch_json("/tickets"))["items"]) == 1
+
+
+async def test_reply_retry_stores_one_message(passenger, ticket_path):
+    body = {"text": "Any news?", "requestId": str(uuid4())}
+    await passenger.post(f"{ticket_path}/messages", body)
+
+    ticket = read_json(await passenger.post(f"{ticket_path}/messages", body))
+
+    assert [message["text"] for message in ticket["messages"]] == ["I left my bag", "Any news?"]
+
+
+async def test_support_reply_reaches_owner_live(scenario, operator, passenger, ticket_path):
+    socket = await scenario.open_socket(passenger)
+
+    await operator.post(f"{ticket_path}/messages", {"text": "We found it"})
+
+    assert (await socket.receive_event("data.changed"))["topic"] == "tickets"
+
+
+async def test_closed_ticket_leaves_open_queue(operator, ticket_path):
+    await operator.post(f"{ticket_path}/closure")
+
+    assert (await operator.fetch_json("/tickets?status=open"))["items"] == []
+
+
+async def test_owner_reply_reopens_ticket(operator, passenger, ticket_path):
+    await operator.post(f"{ticket_path}/closure")
+
+    ticket = read_json(await passenger.post(f"{ticket_path}/messages", {"text": "Not solved"}))
+
+    assert ticket["status"] == "open"
+
+
+async def test_list_omits_tickets_of_others(scenario, ticket_path):
+    other_passenger = await scenario.create_passenger()
+
+    assert (await other_passenger.fetch_json("/tickets"))["items"] == []

@@ -1,0 +1,23 @@
+from sqlalchemy import select
+
+from vahini.models.base import Base
+
+
+async def dump_tables(context):
+    """Return every row of every table, as text."""
+    async with context.begin_transaction() as session:
+        rows = [
+            str([tuple(row) for row in await session.execute(select(table))])
+            for table in Base.metadata.sorted_tables
+            if not table.name.startswith("map_")
+        ]
+    return "\n".join(rows)
+
+
+async def fetch_column(context, column):
+    async with context.begin_transaction() as session:
+        return list(await session.scalars(select(column)))
+
+
+def list_stored_files(context):
+    return set(context.settings.upload_directory.iterdir())
