@@ -1,21 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { fetchNotices, markNoticesRead } from '../services/notices';
 import { getServerNow } from '../services/serverClock';
+import { usePagedQuery } from './usePagedQuery';
 
 /** Loads the notices and marks them read. `isUnread` holds until the inbox closes. */
 export function useInbox() {
   const queryClient = useQueryClient();
   const isFocused = useIsFocused();
   const [openedAt] = useState(getServerNow);
-  const query = useInfiniteQuery({
-    queryKey: ['notices', 'list'],
-    queryFn: ({ pageParam }) => fetchNotices({ cursor: pageParam }),
-    initialPageParam: undefined,
-    getNextPageParam: (page) => page.nextCursor,
-  });
+  const query = usePagedQuery(['notices', 'list'], (cursor) => fetchNotices({ cursor }));
   // After a failure the notices stay unread, and the next visit repeats the request.
   const { mutate: markReadUntil } = useMutation({
     mutationFn: markNoticesRead,

@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { queryClient } from '../services/queryClient';
@@ -10,6 +10,7 @@ import {
   replyToTicket,
 } from '../services/support';
 import { useMessageForm } from './useMessageForm';
+import { usePagedQuery } from './usePagedQuery';
 
 function cacheTicket(ticket) {
   queryClient.setQueryData(['tickets', 'detail', ticket.id], ticket);
@@ -19,12 +20,7 @@ function cacheTicket(ticket) {
 
 /** @param {'open' | 'closed'} [status] */
 export function useTickets(status) {
-  return useInfiniteQuery({
-    queryKey: ['tickets', 'list', status],
-    queryFn: ({ pageParam }) => fetchTickets({ cursor: pageParam, status }),
-    initialPageParam: undefined,
-    getNextPageParam: (page) => page.nextCursor,
-  });
+  return usePagedQuery(['tickets', 'list', status], (cursor) => fetchTickets({ cursor, status }));
 }
 
 export function useTicket(ticketId) {

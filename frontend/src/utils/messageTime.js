@@ -1,10 +1,10 @@
-import { isSameDay } from 'date-fns/isSameDay';
+import { isToday } from 'date-fns/isToday';
 
 import { formatDate, formatTime } from './format';
 
-/** "8:47 pm" on the day of `now`, otherwise "Sun 10 Jan". */
-export function formatTimeOrDate(time, now) {
-  return isSameDay(time, now) ? formatTime(time) : formatDate(time);
+/** "8:47 pm" today, otherwise "Sun 10 Jan". */
+export function formatTimeOrDate(time) {
+  return isToday(time) ? formatTime(time) : formatDate(time);
 }
 
 /** "Sun 10 Jan, 8:47 pm". */

@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, Pill, Screen } from '../../components';
-import { spacing } from '../../theme';
-import { InboxBell } from '../shared/InboxBell';
+import { EmptyState, FilterPills } from '../../components';
 import { TicketList } from '../support/TicketList';
+import { ConsoleScreen } from './ConsoleScreen';
 
 const STATUSES = ['open', 'closed'];
 
@@ -14,22 +12,13 @@ export function TicketQueueScreen() {
   const [status, setStatus] = useState('open');
 
   return (
-    <Screen
-      hasTabBar
-      isScrollable={false}
-      title={t('support.queue.title')}
-      headerRight={<InboxBell />}
-    >
-      <View style={styles.filters}>
-        {STATUSES.map((value) => (
-          <Pill
-            key={value}
-            label={t(`support.queue.filter.${value}`)}
-            isSelected={value === status}
-            onPress={() => setStatus(value)}
-          />
-        ))}
-      </View>
+    <ConsoleScreen title={t('support.queue.title')}>
+      <FilterPills
+        filters={STATUSES}
+        selectedFilter={status}
+        getLabel={(filter) => t(`support.queue.filter.${filter}`)}
+        onSelect={setStatus}
+      />
       <TicketList
         key={status}
         status={status}
@@ -41,10 +30,6 @@ export function TicketQueueScreen() {
           />
         }
       />
-    </Screen>
+    </ConsoleScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: { flexDirection: 'row', gap: spacing.sm },
-});

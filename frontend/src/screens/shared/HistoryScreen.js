@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, PagedList, Pill, Screen, Text } from '../../components';
+import { EmptyState, FilterPills, PagedList, Screen, Text } from '../../components';
 import { HistoryItem } from '../../components/ride/HistoryItem';
 import { useRideHistory } from '../../hooks/useRideHistory';
 import { useServerNow } from '../../hooks/useServerNow';
@@ -68,7 +68,14 @@ export function HistoryScreen({ navigation }) {
       headerRight={<InboxBell />}
       contentStyle={styles.content}
     >
-      {areFiltersShown && <FilterPills selectedFilter={filter} onSelect={setFilter} />}
+      {areFiltersShown && (
+        <FilterPills
+          filters={FILTERS}
+          getLabel={(value) => t(`history.filter.${value}`)}
+          selectedFilter={filter}
+          onSelect={setFilter}
+        />
+      )}
       <PagedList
         // A new key resets the scroll position for the new filter.
         key={filter}
@@ -78,22 +85,6 @@ export function HistoryScreen({ navigation }) {
         renderItem={renderRide}
       />
     </Screen>
-  );
-}
-
-function FilterPills({ selectedFilter, onSelect }) {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.filters}>
-      {FILTERS.map((filter) => (
-        <Pill
-          key={filter}
-          label={t(`history.filter.${filter}`)}
-          isSelected={filter === selectedFilter}
-          onPress={() => onSelect(filter)}
-        />
-      ))}
-    </View>
   );
 }
 
@@ -113,7 +104,6 @@ function NoRides({ onAction }) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.xs },
-  filters: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingBottom: spacing.xs },
   item: { marginBottom: spacing.sm },
   heading: { marginTop: spacing.md, marginBottom: spacing.sm },
 });

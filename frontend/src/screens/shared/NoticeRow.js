@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconCircle, Text, Touchable } from '../../components';
-import { getServerNow } from '../../services/serverClock';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { formatRupees } from '../../utils/format';
 import { formatTimeOrDate } from '../../utils/messageTime';
@@ -38,7 +37,7 @@ export function NoticeRow({ notice, isUnread, onPress }) {
     reason: notice.reason,
     amount: formatRupees(notice.amount ?? 0),
   });
-  const time = formatTimeOrDate(notice.createdAt, getServerNow());
+  const time = formatTimeOrDate(notice.createdAt);
   const label = [isUnread && t('inbox.unread'), title, message, time].filter(Boolean).join(', ');
   const Container = onPress ? Touchable : View;
 

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Card, IconCircle, PagedList, Text } from '../../components';
 import { useSession } from '../../hooks/useSession';
 import { useTickets } from '../../hooks/useTickets';
-import { getServerNow } from '../../services/serverClock';
 import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatTimeOrDate } from '../../utils/messageTime';
@@ -47,7 +46,7 @@ function TicketCard({ ticket }) {
           </Text>
           <Text variant="bodySmall" color="textSecondary">
             {!isOwner && `${t(`support.category.${ticket.category}`)} · `}
-            {formatTimeOrDate(ticket.updatedAt, getServerNow())}
+            {formatTimeOrDate(ticket.updatedAt)}
           </Text>
         </View>
         <StatusBadge ticket={ticket} isOwner={isOwner} />

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Card, Notice, Text } from '../../components';
+import { Avatar, Card, ListRow, Notice, Text } from '../../components';
 import { colors, radii, spacing } from '../../theme';
 import { formatDateAndTime } from '../../utils/messageTime';
 import { LinkedRideRow } from './RideRow';
@@ -11,7 +11,6 @@ import { LinkedRideRow } from './RideRow';
 /** Scrolls to the newest message when one arrives and when the keyboard opens. */
 export function TicketThread({ ticket, isOwner }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const scrollViewRef = useRef(null);
   const scrollToEnd = () => scrollViewRef.current?.scrollToEnd({ animated: false });
   const ownerName = isOwner ? t('support.thread.you') : ticket.user.name;
@@ -25,14 +24,7 @@ export function TicketThread({ ticket, isOwner }) {
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.thread}
     >
-      {ticket.rideId && (
-        <Card style={styles.ride}>
-          <LinkedRideRow
-            rideId={ticket.rideId}
-            onPress={() => navigation.navigate('RideDetail', { rideId: ticket.rideId })}
-          />
-        </Card>
-      )}
+      {(ticket.rideId || !isOwner) && <TicketLinks ticket={ticket} isOwner={isOwner} />}
       {ticket.messages.map((message) => (
         <MessageBubble
           key={message.id}
@@ -43,6 +35,29 @@ export function TicketThread({ ticket, isOwner }) {
       ))}
       <StatusNotice ticket={ticket} isOwner={isOwner} />
     </ScrollView>
+  );
+}
+
+function TicketLinks({ ticket: { user, rideId }, isOwner }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card style={styles.links}>
+      {!isOwner && (
+        <ListRow
+          leading={<Avatar name={user.name} />}
+          title={user.name}
+          subtitle={t(`support.thread.role.${user.role}`)}
+          onPress={() => navigation.navigate('Account', { userId: user.id })}
+        />
+      )}
+      {rideId && (
+        <LinkedRideRow
+          rideId={rideId}
+          onPress={() => navigation.navigate('RideDetail', { rideId })}
+        />
+      )}
+    </Card>
   );
 }
 
@@ -75,7 +90,7 @@ function StatusNotice({ ticket, isOwner }) {
 
 const styles = StyleSheet.create({
   thread: { gap: spacing.lg, paddingBottom: spacing.xs },
-  ride: { paddingVertical: 0, paddingHorizontal: spacing.md },
+  links: { paddingVertical: 0, paddingHorizontal: spacing.md },
   message: { maxWidth: '85%', alignSelf: 'flex-start', alignItems: 'flex-start', gap: spacing.xs },
   outgoingMessage: { alignSelf: 'flex-end', alignItems: 'flex-end' },
   bubble: {
