@@ -13,6 +13,7 @@ export * from './FilterPills';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconCircle';
+export * from './IconParagraph';
 export * from './Illustration';
 export * from './ListRow';
 export * from './Logo';

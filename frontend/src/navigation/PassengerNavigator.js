@@ -12,6 +12,8 @@ import { PinPickerScreen } from '../screens/passenger/PinPickerScreen';
 import { PlaceSearchScreen } from '../screens/passenger/PlaceSearchScreen';
 import { RideOptionsScreen } from '../screens/passenger/RideOptionsScreen';
 import { SearchingScreen } from '../screens/passenger/SearchingScreen';
+import { SavedPlacePinScreen } from '../screens/profile/SavedPlacePinScreen';
+import { SavedPlaceScreen } from '../screens/profile/SavedPlaceScreen';
 import { RoleTabs } from './RoleTabs';
 import { renderSharedScreens } from './sharedScreens';
 
@@ -44,11 +46,11 @@ export function PassengerNavigator() {
           <Stack.Screen name="Tabs" component={PassengerTabs} options={{ animation: 'fade' }} />
           <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
           {/* The back swipe would conflict with dragging the map. */}
-          <Stack.Screen
-            name="PinPicker"
-            component={PinPickerScreen}
-            options={{ gestureEnabled: false }}
-          />
+          <Stack.Group screenOptions={{ gestureEnabled: false }}>
+            <Stack.Screen name="PinPicker" component={PinPickerScreen} />
+            <Stack.Screen name="SavedPlacePin" component={SavedPlacePinScreen} />
+          </Stack.Group>
+          <Stack.Screen name="SavedPlace" component={SavedPlaceScreen} />
           <Stack.Screen name="RideOptions" component={RideOptionsScreen} />
           <Stack.Screen
             name="NoDrivers"

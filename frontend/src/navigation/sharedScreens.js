@@ -1,3 +1,5 @@
+import { PrivacyScreen } from '../screens/auth/PrivacyScreen';
+import { DeleteAccountScreen } from '../screens/profile/DeleteAccountScreen';
 import { InboxScreen } from '../screens/shared/InboxScreen';
 import { RideDetailScreen } from '../screens/shared/RideDetailScreen';
 import { NewTicketScreen } from '../screens/support/NewTicketScreen';
@@ -16,6 +18,8 @@ export function renderSharedScreens(Stack, navigationKey) {
       <Stack.Screen name="Ticket" component={TicketScreen} />
       <Stack.Screen name="NewTicket" component={NewTicketScreen} />
       <Stack.Screen name="Report" component={ReportScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Group>
   );
 }

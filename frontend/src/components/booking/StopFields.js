@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { colors, sizes, spacing } from '../../theme';
+import { MAX_QUERY_LENGTH } from '../../utils/placeQuery';
 import { Divider } from '../Divider';
 import { fieldStyles, inputAppearanceProps } from '../fieldStyles';
 import { Icon } from '../Icon';
@@ -10,8 +11,6 @@ import { StopMarker } from '../StopMarker';
 import { Touchable } from '../Touchable';
 
 const FIELDS = ['pickup', 'drop'];
-// The server refuses a longer query.
-const MAX_QUERY_LENGTH = 100;
 
 /** The pickup and destination inputs. `activeField` has the keyboard focus; null means neither. */
 export function StopFields({ values, activeField, onActivate, onChangeText }) {

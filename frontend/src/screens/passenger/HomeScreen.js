@@ -2,20 +2,35 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, ListRow, Logo, MapScreen, Notice, SkeletonRows, Text } from '../../components';
+import {
+  Card,
+  Divider,
+  ListRow,
+  Logo,
+  MapScreen,
+  Notice,
+  SkeletonRows,
+  Text,
+} from '../../components';
+import { KnownPlaces } from '../../components/booking/KnownPlaces';
+import { PlaceTiles } from '../../components/booking/PlaceTiles';
 import { WhereToButton } from '../../components/booking/WhereToButton';
 import { RideMap } from '../../components/map/RideMap';
 import { useConfig } from '../../hooks/useConfig';
 import { useCurrentPlace } from '../../hooks/useCurrentPlace';
 import { usePickupEta } from '../../hooks/usePickupEta';
+import { useRecentPlaces, useSavedPlaces } from '../../hooks/useSavedPlaces';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useSession } from '../../hooks/useSession';
+import { useStopSelection } from '../../hooks/useStopSelection';
 import { useBookingStore } from '../../stores/bookingStore';
 import { colors, radii, shadows, sizes, spacing } from '../../theme';
 import { getDayPeriod } from '../../utils/dayPeriod';
 import { formatDuration, getFirstName } from '../../utils/format';
+import { InboxBell } from '../shared/InboxBell';
 
 const GREETING_REFRESH_INTERVAL_MS = 60_000;
+const RECENT_PLACE_COUNT = 2;
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
@@ -25,6 +40,10 @@ export function HomeScreen({ navigation }) {
   const { position, place, isLoading, refreshPosition } = useCurrentPlace();
   const pickupEtaS = usePickupEta(position);
   const resetBooking = useBookingStore((state) => state.resetBooking);
+  const setPickup = useBookingStore((state) => state.setPickup);
+  const { data: savedPlaces } = useSavedPlaces();
+  const recentPlaces = useRecentPlaces().slice(0, RECENT_PLACE_COUNT);
+  const selectStop = useStopSelection();
   const mapRef = useRef(null);
 
   const mapCenter = position ?? config?.cityCenter;
@@ -39,6 +58,12 @@ export function HomeScreen({ navigation }) {
     navigation.navigate(screenName, { field });
   }
 
+  function startBookingTo(destination) {
+    resetBooking();
+    setPickup(place);
+    selectStop('drop', destination);
+  }
+
   function recenterMap() {
     refreshPosition();
     mapRef.current.recenter();
@@ -49,9 +74,12 @@ export function HomeScreen({ navigation }) {
       hasTabBar
       onRecenter={position && recenterMap}
       header={
-        <View style={styles.logo}>
-          <Logo />
-        </View>
+        <>
+          <View style={styles.logo}>
+            <Logo />
+          </View>
+          <InboxBell isFloating />
+        </>
       }
       renderMap={(bottomInset) => (
         <RideMap ref={mapRef} fitTo={[mapCenter]} pickup={pickupMarker} bottomInset={bottomInset} />
@@ -63,15 +91,28 @@ export function HomeScreen({ navigation }) {
       <WhereToButton
         onPress={() => startBooking('PlaceSearch', place || isLoading ? 'drop' : 'pickup')}
       />
-      <PickupRow
-        place={place}
-        isLoading={isLoading}
-        onAdjust={() => startBooking('PinPicker', 'pickup')}
-        onEnter={() => startBooking('PlaceSearch', 'pickup')}
-      />
-      <Card isMuted style={styles.promise}>
-        <Notice tone="accent" icon="check-decagram" message={t('booking.home.promise')} />
-      </Card>
+      {savedPlaces && (
+        <PlaceTiles
+          savedPlaces={savedPlaces}
+          onSelect={startBookingTo}
+          onAdd={(kind) => navigation.navigate('SavedPlace', { kind })}
+        />
+      )}
+      <View>
+        <KnownPlaces recentPlaces={recentPlaces} onSelect={startBookingTo} />
+        {recentPlaces.length > 0 && <Divider />}
+        <PickupRow
+          place={place}
+          isLoading={isLoading}
+          onAdjust={() => startBooking('PinPicker', 'pickup')}
+          onEnter={() => startBooking('PlaceSearch', 'pickup')}
+        />
+      </View>
+      {recentPlaces.length === 0 && (
+        <Card isMuted style={styles.promise}>
+          <Notice tone="accent" icon="check-decagram" message={t('booking.home.promise')} />
+        </Card>
+      )}
     </MapScreen>
   );
 }

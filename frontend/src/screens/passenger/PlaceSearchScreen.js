@@ -1,13 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Pill, Screen } from '../../components';
+import { KnownPlaces } from '../../components/booking/KnownPlaces';
 import { PlaceResults } from '../../components/booking/PlaceResults';
 import { StopFields } from '../../components/booking/StopFields';
 import { useCurrentPlace } from '../../hooks/useCurrentPlace';
 import { usePlaceSearch } from '../../hooks/usePlaceSearch';
+import { useRecentPlaces, useSavedPlaces } from '../../hooks/useSavedPlaces';
 import { useStopSelection } from '../../hooks/useStopSelection';
 import { useBookingStore } from '../../stores/bookingStore';
 import { spacing } from '../../theme';
@@ -22,6 +24,9 @@ export function PlaceSearchScreen({ navigation, route }) {
   const searchText = searchTexts[field] ?? '';
   const searchQuery = usePlaceSearch(searchText, pickup ?? position);
   const selectStop = useStopSelection();
+  const { data: savedPlaces = [] } = useSavedPlaces();
+  const recentPlaces = useRecentPlaces();
+  const showsKnownPlaces = searchText.trim() === '' && savedPlaces.length + recentPlaces.length > 0;
 
   const isPickupUntouched = pickup === null && searchTexts.pickup === null;
   useEffect(() => {
@@ -62,11 +67,21 @@ export function PlaceSearchScreen({ navigation, route }) {
           />
         )}
       </View>
-      <PlaceResults
-        searchText={searchText}
-        query={searchQuery}
-        onSelect={(place) => selectStop(field, place)}
-      />
+      {showsKnownPlaces ? (
+        <ScrollView keyboardShouldPersistTaps="handled" showsVerticalScrollIndicator={false}>
+          <KnownPlaces
+            savedPlaces={savedPlaces}
+            recentPlaces={recentPlaces}
+            onSelect={(place) => selectStop(field, place)}
+          />
+        </ScrollView>
+      ) : (
+        <PlaceResults
+          searchText={searchText}
+          query={searchQuery}
+          onSelect={(place) => selectStop(field, place)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,32 +1,38 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Card, ConfirmSheet, Divider, ListRow, Screen, Text } from '../../components';
+import { ConfirmSheet, Divider, ListRow, Screen } from '../../components';
 import { useSession } from '../../hooks/useSession';
-import { sizes, spacing } from '../../theme';
-import { formatMonth } from '../../utils/format';
-import { formatPhone } from '../../utils/phone';
+import { DriverIdentity, DriverVehicle } from '../profile/DriverDetails';
+import { EmergencyContact } from '../profile/EmergencyContact';
+import { Identity } from '../profile/Identity';
+import { ProfileSection } from '../profile/ProfileSection';
+import { SavedPlaceList } from '../profile/SavedPlaceList';
+import { InboxBell } from './InboxBell';
 
-export function ProfileScreen() {
+/** A tab for passengers and drivers. Operations opens it from the header, on top of its tabs. */
+export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
   const { user, signOut, isSigningOut } = useSession();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+  const isOperator = user.role === 'ops';
 
   return (
-    <Screen title={t('profile.title')} hasTabBar>
-      <View style={styles.identity}>
-        <Avatar name={user.name} size={sizes.avatarLarge} />
-        <View style={styles.identityTexts}>
-          <Text variant="title">{user.name}</Text>
-          <Text color="textSecondary">{formatPhone(user.phone)}</Text>
-        </View>
-      </View>
-      <Card style={styles.rows}>
+    <Screen
+      title={t('profile.title')}
+      hasTabBar={!isOperator}
+      onBack={isOperator ? navigation.goBack : undefined}
+      headerRight={<InboxBell />}
+    >
+      {user.role === 'driver' ? <DriverIdentity user={user} /> : <Identity user={user} />}
+      {!isOperator && <EmergencyContact user={user} />}
+      {user.role === 'passenger' && <SavedPlaceList />}
+      {user.role === 'driver' && <DriverVehicle />}
+      <ProfileSection>
         <ListRow
-          icon="user"
-          title={t(`profile.role.${user.role}`)}
-          subtitle={t('profile.memberSince', { month: formatMonth(user.createdAt) })}
+          icon="lock"
+          title={t('auth.privacy.title')}
+          onPress={() => navigation.navigate('Privacy')}
         />
         <Divider />
         <ListRow
@@ -34,7 +40,13 @@ export function ProfileScreen() {
           title={t('profile.signOut')}
           onPress={() => setIsConfirmingSignOut(true)}
         />
-      </Card>
+        <Divider />
+        <ListRow
+          icon="trash-2"
+          title={t('profile.deletion.title')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </ProfileSection>
       <ConfirmSheet
         isVisible={isConfirmingSignOut}
         title={t('profile.signOutTitle')}
@@ -48,14 +60,3 @@ export function ProfileScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  identity: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.lg,
-    marginVertical: spacing.md,
-  },
-  identityTexts: { flex: 1 },
-  rows: { paddingVertical: spacing.xs },
-});

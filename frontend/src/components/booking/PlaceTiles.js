@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { getSavedPlaceName, PLACE_KIND_ICONS, UNIQUE_PLACE_KINDS } from '../../utils/savedPlace';
+import { Card } from '../Card';
+import { IconCircle } from '../IconCircle';
+import { Text } from '../Text';
+
+/** Home and Work. A tile without a saved place calls `onAdd` with its kind. */
+export function PlaceTiles({ savedPlaces, onSelect, onAdd }) {
+  const { t } = useTranslation();
+
+  function renderTile(kind) {
+    const savedPlace = savedPlaces.find((saved) => saved.kind === kind);
+    return (
+      <Card
+        key={kind}
+        onPress={() => (savedPlace ? onSelect(savedPlace.place) : onAdd(kind))}
+        style={styles.tile}
+      >
+        <IconCircle name={PLACE_KIND_ICONS[kind]} tone={savedPlace ? 'accent' : 'neutral'} />
+        <View style={styles.texts}>
+          <Text variant="label" numberOfLines={1}>
+            {savedPlace ? getSavedPlaceName(savedPlace) : t(`profile.places.add.${kind}`)}
+          </Text>
+          {savedPlace && (
+            <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
+              {savedPlace.place.area}
+            </Text>
+          )}
+        </View>
+      </Card>
+    );
+  }
+
+  return <View style={styles.tiles}>{UNIQUE_PLACE_KINDS.map(renderTile)}</View>;
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', gap: spacing.md },
+  tile: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+  },
+  texts: { flex: 1 },
+});

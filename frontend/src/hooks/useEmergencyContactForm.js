@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DEFAULT_COUNTRY_CODE, formatPhone, parsePhone } from '../utils/phone';
+import { useProfileUpdate } from './useProfileUpdate';
+
+export function useEmergencyContactForm({ user, onDone }) {
+  const { t } = useTranslation();
+  const [edits, setEdits] = useState({});
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const saving = useProfileUpdate({
+    successMessage: t('profile.contact.saved'),
+    onSuccess: closeForm,
+  });
+  const removal = useProfileUpdate({
+    successMessage: t('profile.contact.removed'),
+    onSuccess: closeForm,
+  });
+
+  const nameText = edits.nameText ?? user.emergencyContactName ?? '';
+  const phoneText = edits.phoneText ?? formatPhone(user.emergencyContactPhone ?? '');
+  const name = nameText.trim();
+  const phone = parsePhone(phoneText, DEFAULT_COUNTRY_CODE);
+  const nameError = name ? null : t('profile.contact.missingName');
+  const phoneError = getPhoneError();
+
+  function getPhoneError() {
+    if (!phone) {
+      return t('auth.welcome.invalidPhone');
+    }
+    return phone === user.phone ? t('profile.contact.ownPhone') : null;
+  }
+
+  function closeForm() {
+    setEdits({});
+    setWasSubmitted(false);
+    onDone();
+  }
+
+  function submitContact() {
+    setWasSubmitted(true);
+    if (!nameError && !phoneError) {
+      saving.updateProfile({ emergencyContactName: name, emergencyContactPhone: phone });
+    }
+  }
+
+  function removeContact() {
+    removal.updateProfile({ emergencyContactName: null, emergencyContactPhone: null });
+  }
+
+  return {
+    nameText,
+    setNameText: (text) => setEdits((current) => ({ ...current, nameText: text })),
+    nameError: wasSubmitted ? nameError : null,
+    phoneText,
+    setPhoneText: (text) => setEdits((current) => ({ ...current, phoneText: text })),
+    phoneError: wasSubmitted ? phoneError : null,
+    submitContact,
+    isSaving: saving.isPending,
+    removeContact,
+    isRemoving: removal.isPending,
+    requestError: saving.errorMessage ?? removal.errorMessage,
+  };
+}

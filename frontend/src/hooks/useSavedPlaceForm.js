@@ -1,0 +1,59 @@
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { removeSavedPlace, savePlace } from '../services/savedPlaces';
+import { showToast } from '../stores/toastStore';
+import { getErrorMessage } from '../utils/errorMessage';
+import { refetchPlaceLists } from './useSavedPlaces';
+
+/** Saves `place` as a place of `kind`. `savedPlace` is the one that is being edited, if any. */
+export function useSavedPlaceForm({ kind, savedPlace, place, onDone }) {
+  const { t } = useTranslation();
+  const [id] = useState(() => savedPlace?.id ?? randomUUID());
+  const [nameText, setNameText] = useState(savedPlace?.name ?? '');
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const saving = useMutation({ mutationFn: savePlace, onSuccess: refetchPlaceLists });
+  const removal = useMutation({ mutationFn: removeSavedPlace, onSuccess: refetchPlaceLists });
+
+  const name = nameText.trim() || null;
+  const isNameMissing = kind === 'other' && !name;
+
+  function closeForm(message) {
+    showToast({ message });
+    onDone();
+  }
+
+  function submitPlace() {
+    setWasSubmitted(true);
+    if (!isNameMissing) {
+      saving.mutate(
+        { id, kind, name, place },
+        { onSuccess: () => closeForm(t('profile.places.saved')) },
+      );
+    }
+  }
+
+  function removePlace() {
+    removal.mutate(id, { onSuccess: () => closeForm(t('profile.places.removed')) });
+  }
+
+  function getSaveErrorMessage(error) {
+    return error.code === 'limit_reached'
+      ? t('profile.places.limitReached', { limit: error.details.limit })
+      : getErrorMessage(error);
+  }
+
+  return {
+    nameText,
+    setNameText,
+    nameError: wasSubmitted && isNameMissing ? t('profile.places.missingName') : null,
+    submitPlace,
+    isSaving: saving.isPending,
+    saveError: saving.error && getSaveErrorMessage(saving.error),
+    removePlace,
+    isRemoving: removal.isPending,
+    removeError: removal.error && getErrorMessage(removal.error),
+  };
+}

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar, Button, IconButton, ModalSheet, Notice, Text, TextField } from '../../components';
+import { useNameForm } from '../../hooks/useNameForm';
+import { sizes, spacing } from '../../theme';
+import { formatPhone } from '../../utils/phone';
+
+/** The form's state outlives its sheet, so closing the sheet by accident loses no text. */
+export function Identity({ user, photo, isVerified }) {
+  const { t } = useTranslation();
+  const [isEditing, setIsEditing] = useState(false);
+  const closeSheet = () => setIsEditing(false);
+  const form = useNameForm({ user, onDone: closeSheet });
+
+  return (
+    <View style={styles.identity}>
+      <Avatar name={user.name} source={photo} size={sizes.avatarLarge} isVerified={isVerified} />
+      <View style={styles.texts}>
+        <Text variant="title">{user.name}</Text>
+        <Text color="textSecondary">{formatPhone(user.phone)}</Text>
+      </View>
+      <IconButton icon="edit-2" label={t('profile.name.edit')} onPress={() => setIsEditing(true)} />
+      <ModalSheet isVisible={isEditing} title={t('profile.name.title')} onClose={closeSheet}>
+        <TextField
+          label={t('auth.registration.nameLabel')}
+          value={form.nameText}
+          onChangeText={form.setNameText}
+          onSubmitEditing={form.submitName}
+          error={form.nameError}
+          autoCapitalize="words"
+          autoComplete="name"
+          autoCorrect={false}
+          enterKeyHint="done"
+        />
+        <Notice icon="info" message={t(`profile.name.hint.${user.role}`)} />
+        {form.saveError && <Notice tone="danger" message={form.saveError} />}
+        <Button label={t('profile.save')} isLoading={form.isSaving} onPress={form.submitName} />
+      </ModalSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, marginTop: spacing.sm },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,154 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  Button,
+  Card,
+  ConfirmSheet,
+  IconButton,
+  ListRow,
+  Notice,
+  Pill,
+  Screen,
+  TextField,
+  TextLink,
+} from '../../components';
+import { PlaceResults } from '../../components/booking/PlaceResults';
+import { useCurrentPlace } from '../../hooks/useCurrentPlace';
+import { usePlaceSearch } from '../../hooks/usePlaceSearch';
+import { useSavedPlaceForm } from '../../hooks/useSavedPlaceForm';
+import { spacing } from '../../theme';
+import { NAME_LENGTH } from '../../utils/personName';
+import { MAX_QUERY_LENGTH } from '../../utils/placeQuery';
+import { getSavedPlaceName } from '../../utils/savedPlace';
+
+/**
+ * Adds a place of `kind`, or edits `savedPlace`. The chosen address is the route parameter `place`,
+ * so that the pin screen can return one; null shows the search.
+ */
+export function SavedPlaceScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { kind, savedPlace, place = savedPlace?.place } = route.params;
+  const form = useSavedPlaceForm({ kind, savedPlace, place, onDone: navigation.goBack });
+  const setPlace = (nextPlace) => navigation.setParams({ place: nextPlace });
+  const openPin = () => navigation.navigate('SavedPlacePin', { place });
+
+  return (
+    <Screen
+      title={t(savedPlace ? `profile.places.edit.${kind}` : `profile.places.add.${kind}`)}
+      onBack={navigation.goBack}
+      headerRight={savedPlace && <RemoveButton savedPlace={savedPlace} form={form} />}
+      isScrollable={Boolean(place)}
+      footer={
+        place && (
+          <>
+            {form.saveError && <Notice tone="danger" message={form.saveError} />}
+            <Button
+              label={t('profile.places.save')}
+              isLoading={form.isSaving}
+              onPress={form.submitPlace}
+            />
+          </>
+        )
+      }
+    >
+      {place ? (
+        <ChosenAddress place={place} onChange={() => setPlace(null)} onOpenPin={openPin} />
+      ) : (
+        <AddressSearch onSelect={setPlace} onOpenPin={openPin} />
+      )}
+      {place && kind === 'other' && (
+        <TextField
+          label={t('profile.places.nameLabel')}
+          placeholder={t('profile.places.namePlaceholder')}
+          value={form.nameText}
+          onChangeText={form.setNameText}
+          error={form.nameError}
+          maxLength={NAME_LENGTH.max}
+          enterKeyHint="done"
+        />
+      )}
+    </Screen>
+  );
+}
+
+function AddressSearch({ onSelect, onOpenPin }) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const searchQuery = usePlaceSearch(searchText, useCurrentPlace().position);
+
+  return (
+    <>
+      <TextField
+        isLabelHidden
+        label={t('profile.places.searchLabel')}
+        placeholder={t('profile.places.searchPlaceholder')}
+        value={searchText}
+        onChangeText={setSearchText}
+        maxLength={MAX_QUERY_LENGTH}
+        autoCorrect={false}
+        autoFocus
+        enterKeyHint="search"
+      />
+      <Pill
+        icon="map"
+        label={t('booking.search.chooseOnMap')}
+        onPress={onOpenPin}
+        style={styles.pill}
+      />
+      <PlaceResults searchText={searchText} query={searchQuery} onSelect={onSelect} />
+    </>
+  );
+}
+
+function ChosenAddress({ place, onChange, onOpenPin }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Card style={styles.address}>
+        <ListRow
+          icon="map-pin"
+          title={place.label}
+          subtitle={place.area}
+          trailing={<TextLink label={t('profile.places.changeAddress')} onPress={onChange} />}
+        />
+      </Card>
+      <Pill
+        icon="map"
+        label={t('profile.places.adjustOnMap')}
+        onPress={onOpenPin}
+        style={styles.pill}
+      />
+    </>
+  );
+}
+
+function RemoveButton({ savedPlace, form }) {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon="trash-2"
+        label={t('profile.places.remove')}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title={t('profile.places.removeTitle', { name: getSavedPlaceName(savedPlace) })}
+        message={t('profile.places.removeMessage')}
+        errorMessage={form.removeError}
+        confirmLabel={t('profile.places.confirmRemove')}
+        isLoading={form.isRemoving}
+        onConfirm={form.removePlace}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  address: { paddingVertical: spacing.xs },
+  pill: { alignSelf: 'flex-start' },
+});
