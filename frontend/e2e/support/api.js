@@ -41,7 +41,9 @@ export function createApi(request) {
     requestJson,
     postPing,
 
-    createPassenger: () => createAccount({ role: 'passenger' }),
+    createPassenger: (options) => createAccount({ role: 'passenger', ...options }),
+
+    createOperator: () => createAccount({ role: 'ops' }),
 
     createDriver: (options) => createAccount({ role: 'driver', rideType: 'mini', ...options }),
 

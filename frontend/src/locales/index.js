@@ -8,6 +8,7 @@ import driver from './en/driver.json';
 import errors from './en/errors.json';
 import history from './en/history.json';
 import inbox from './en/inbox.json';
+import operations from './en/operations.json';
 import profile from './en/profile.json';
 import ride from './en/ride.json';
 import support from './en/support.json';
@@ -26,6 +27,7 @@ export function initializeLocales() {
           errors,
           history,
           inbox,
+          operations,
           profile,
           ride,
           support,

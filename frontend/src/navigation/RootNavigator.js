@@ -7,7 +7,14 @@ import { LaunchScreen } from '../screens/shared/LaunchScreen';
 import { colors } from '../theme';
 import { AuthNavigator } from './AuthNavigator';
 import { DriverNavigator } from './DriverNavigator';
+import { OperationsNavigator } from './OperationsNavigator';
 import { PassengerNavigator } from './PassengerNavigator';
+
+const ROLE_NAVIGATORS = {
+  passenger: PassengerNavigator,
+  driver: DriverNavigator,
+  ops: OperationsNavigator,
+};
 
 const NAVIGATION_THEME = {
   ...DefaultTheme,
@@ -35,6 +42,7 @@ export function RootNavigator() {
 
 function SignedInNavigator({ role }) {
   const { hasSnapshot, error, retry } = useRideSync();
+  const RoleNavigator = ROLE_NAVIGATORS[role];
 
   // Waiting for the snapshot lets a restart during a ride open that ride, and never Home first.
   if (!hasSnapshot) {
@@ -42,7 +50,7 @@ function SignedInNavigator({ role }) {
   }
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
-      {role === 'driver' ? <DriverNavigator /> : <PassengerNavigator />}
+      <RoleNavigator />
     </NavigationContainer>
   );
 }

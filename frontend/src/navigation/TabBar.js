@@ -1,10 +1,14 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '../components';
 import { colors, MAX_FIXED_FONT_SCALE, radii, sizes, spacing } from '../theme';
 
+const MAX_BADGE_COUNT = 99;
+
 /**
- * Each tab screen sets the options `title` and `tabBarIconName`.
+ * Each tab screen sets the options `title` and `tabBarIconName`, and may set a count as
+ * `tabBarBadge`.
  *
  * @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props
  */
@@ -31,25 +35,38 @@ export function TabBar({ state, descriptors, navigation, insets }) {
 }
 
 function Tab({ options, isSelected, onPress }) {
+  const { t } = useTranslation();
+  const { title, tabBarIconName, tabBarBadge: count } = options;
   const color = isSelected ? 'accent' : 'textMuted';
   return (
     <Touchable
       role="tab"
-      aria-label={options.title}
+      aria-label={count > 0 ? t('common.tabWithBadge', { title, count }) : title}
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.tab}
     >
       {isSelected && <View style={styles.indicator} />}
-      <Icon name={options.tabBarIconName} size={sizes.iconLarge} color={color} />
+      <Icon name={tabBarIconName} size={sizes.iconLarge} color={color} />
+      {count > 0 && <CountBadge count={count} />}
       <Text
         variant={isSelected ? 'captionStrong' : 'caption'}
         color={color}
         maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
       >
-        {options.title}
+        {title}
       </Text>
     </Touchable>
+  );
+}
+
+function CountBadge({ count }) {
+  return (
+    <View style={styles.badge}>
+      <Text variant="captionStrong" color="textInverse" allowFontScaling={false}>
+        {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
+      </Text>
+    </View>
   );
 }
 
@@ -67,6 +84,19 @@ const styles = StyleSheet.create({
     gap: spacing.xxs,
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
+  },
+  badge: {
+    position: 'absolute',
+    top: spacing.xxs,
+    left: '50%',
+    minWidth: sizes.icon,
+    alignItems: 'center',
+    marginLeft: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.pill,
+    borderWidth: sizes.borderSelected,
+    borderColor: colors.surface,
+    backgroundColor: colors.accent,
   },
   indicator: {
     position: 'absolute',

@@ -6,7 +6,12 @@ const INDIC_ZERO_OFFSET = 0x66;
 
 /** Returns the digits of `text` in ASCII and drops every other character: "४८ 2-೯" → "4829". */
 export function extractDigits(text) {
-  return text.replace(INDIC_CHARACTER, convertIndicDigit).replace(/\D/g, '');
+  return convertIndicDigits(text).replace(/\D/g, '');
+}
+
+/** "१२.५" → "12.5". */
+export function convertIndicDigits(text) {
+  return text.replace(INDIC_CHARACTER, convertIndicDigit);
 }
 
 function convertIndicDigit(character) {

@@ -41,6 +41,8 @@ function buildDefaultReplies() {
     'GET /driver/offer': null,
     'GET /driver/earnings/today': { amount: 0, tripCount: 0 },
     'GET /driver/requests': buildPage(),
+    'GET /ops/workload': { pendingDriverCount: 0, openTicketCount: 0, openReportCount: 0 },
+    'GET /ops/drivers': buildPage(),
     'POST /driver/pings': null,
     'POST /auth/sign-out': null,
   };

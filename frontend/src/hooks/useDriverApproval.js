@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { approveDriver } from '../services/operations';
+import { useOperationsAction } from './useOperationsAction';
+import { useSelection } from './useSelection';
+import { useToast } from './useToast';
+
+export const APPROVAL_CHECKS = [
+  'documentsReadable',
+  'selfieMatches',
+  'womanConfirmed',
+  'plateMatches',
+];
+
+/** @param {import('../services/operations').Schemas['DriverApplicationView']} application */
+export function useDriverApproval({ id, name, submittedAt }, onApproved) {
+  const { t } = useTranslation();
+  const { showError } = useToast();
+  const checks = useSelection();
+  const answers = Object.fromEntries(checks.selectedKeys.map((check) => [check, true]));
+
+  const approval = useOperationsAction({
+    mutationFn: () => approveDriver(id, { ...answers, submittedAt }),
+    successMessage: t('operations.review.approved', { name }),
+    onSuccess: onApproved,
+    onError: showError,
+  });
+
+  return {
+    checks,
+    remainingCheckCount: APPROVAL_CHECKS.length - checks.selectedKeys.length,
+    isApproving: approval.isPending,
+    approve: () => approval.mutate(),
+  };
+}

@@ -1,0 +1,87 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+
+import { useWorkload } from '../hooks/useOperationsData';
+import { AccountScreen } from '../screens/operations/AccountScreen';
+import { AccountSearchScreen } from '../screens/operations/AccountSearchScreen';
+import { DocumentViewerScreen } from '../screens/operations/DocumentViewerScreen';
+import { DriverQueueScreen } from '../screens/operations/DriverQueueScreen';
+import { DriverReviewScreen } from '../screens/operations/DriverReviewScreen';
+import { FaresScreen } from '../screens/operations/FaresScreen';
+import { ReportQueueScreen } from '../screens/operations/ReportQueueScreen';
+import { TicketQueueScreen } from '../screens/operations/TicketQueueScreen';
+import { ProfileScreen } from '../screens/shared/ProfileScreen';
+import { renderSharedScreens } from './sharedScreens';
+import { TabBar } from './TabBar';
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+export function OperationsNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={OperationsTabs} />
+      <Stack.Screen name="DriverReview" component={DriverReviewScreen} />
+      {/* The back swipe would conflict with panning the document. */}
+      <Stack.Screen
+        name="DocumentViewer"
+        component={DocumentViewerScreen}
+        options={{ animation: 'fade', gestureEnabled: false }}
+      />
+      <Stack.Screen
+        name="Account"
+        component={AccountScreen}
+        getId={({ params }) => params.userId}
+      />
+      <Stack.Screen name="Fares" component={FaresScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      {renderSharedScreens(Stack)}
+    </Stack.Navigator>
+  );
+}
+
+function OperationsTabs() {
+  const { t } = useTranslation();
+  const workload = useWorkload();
+
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tabs.Screen
+        name="Drivers"
+        component={DriverQueueScreen}
+        options={{
+          title: t('operations.tabs.drivers'),
+          tabBarIconName: 'user-check',
+          tabBarBadge: workload?.pendingDriverCount,
+        }}
+      />
+      <Tabs.Screen
+        name="Tickets"
+        component={TicketQueueScreen}
+        options={{
+          title: t('operations.tabs.tickets'),
+          tabBarIconName: 'inbox',
+          tabBarBadge: workload?.openTicketCount,
+        }}
+      />
+      <Tabs.Screen
+        name="Reports"
+        component={ReportQueueScreen}
+        options={{
+          title: t('operations.tabs.reports'),
+          tabBarIconName: 'flag',
+          tabBarBadge: workload?.openReportCount,
+        }}
+      />
+      <Tabs.Screen
+        name="Accounts"
+        component={AccountSearchScreen}
+        options={{ title: t('operations.tabs.accounts'), tabBarIconName: 'users' }}
+      />
+    </Tabs.Navigator>
+  );
+}

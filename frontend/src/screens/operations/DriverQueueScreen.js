@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, Divider, EmptyState, FilterPills, ListRow, PagedList } from '../../components';
+import { useApplications } from '../../hooks/useOperationsData';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { formatPlate } from '../../utils/format';
+import { formatDateAndTime } from '../../utils/messageTime';
+import { ConsoleScreen } from './ConsoleScreen';
+
+const FILTERS = ['pending', 'approved', 'rejected'];
+
+export function DriverQueueScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [verification, setVerification] = useState('pending');
+  const query = useApplications(verification);
+
+  function renderApplication({ item: { id, name, vehicle, submittedAt } }) {
+    const vehicleLine = `${t(`common.rideType.${vehicle.type}`)} · ${formatPlate(vehicle.plate)}`;
+    const timeLine = t('operations.review.appliedAt', { time: formatDateAndTime(submittedAt) });
+    // The row shows initials: each fetch of her selfie would be logged as a document view.
+    return (
+      <ListRow
+        leading={<Avatar name={name} />}
+        title={name}
+        subtitle={`${vehicleLine}\n${timeLine}`}
+        onPress={() => navigation.navigate('DriverReview', { driverId: id })}
+      />
+    );
+  }
+
+  return (
+    <ConsoleScreen title={t('operations.tabs.drivers')}>
+      <FilterPills
+        filters={FILTERS}
+        selectedFilter={verification}
+        getLabel={(filter) => t(`operations.status.${filter}`)}
+        onSelect={setVerification}
+      />
+      <PagedList
+        key={verification}
+        query={query}
+        errorMessage={query.error && getErrorMessage(query.error)}
+        emptyState={
+          <EmptyState
+            illustration="noDrivers"
+            title={t(`operations.drivers.empty.${verification}`)}
+            message={t('operations.drivers.empty.message')}
+          />
+        }
+        renderItem={renderApplication}
+        ItemSeparatorComponent={Divider}
+      />
+    </ConsoleScreen>
+  );
+}

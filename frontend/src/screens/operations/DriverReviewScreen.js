@@ -1,0 +1,116 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Screen, Text } from '../../components';
+import { useAuthorizedImage } from '../../hooks/useAuthorizedImage';
+import { APPROVAL_CHECKS, useDriverApproval } from '../../hooks/useDriverApproval';
+import { useApplication } from '../../hooks/useOperationsData';
+import { spacing } from '../../theme';
+import { formatDateAndTime } from '../../utils/messageTime';
+import { CheckboxGroup } from './drivers/CheckboxGroup';
+import { DocumentGrid } from './drivers/DocumentGrid';
+import { RejectionSheet } from './drivers/RejectionSheet';
+import { VehicleSummary } from './drivers/VehicleSummary';
+import { LoadingScreen } from './LoadingScreen';
+import { PersonHeader } from './PersonHeader';
+import { ReasonCard } from './ReasonCard';
+
+export function DriverReviewScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const query = useApplication(route.params.driverId);
+  const goBack = () => navigation.goBack();
+
+  if (!query.data) {
+    return <LoadingScreen title={t('operations.review.title')} query={query} onBack={goBack} />;
+  }
+  // A new submission clears the checklist, which was ticked for the previous documents.
+  return (
+    <ApplicationReview key={query.data.submittedAt} application={query.data} onClose={goBack} />
+  );
+}
+
+function ApplicationReview({ application, onClose }) {
+  const { t } = useTranslation();
+  const { name, verification, submittedAt, rejectionReason, rejectedParts } = application;
+  const selfie = useAuthorizedImage(application.documentUrls.selfie);
+  const approval = useDriverApproval(application, onClose);
+  const [isRejecting, setIsRejecting] = useState(false);
+  const openRejection = () => setIsRejecting(true);
+
+  const footers = {
+    pending: <DecisionButtons approval={approval} onReject={openRejection} />,
+    approved: (
+      <Button label={t('operations.review.withdraw')} variant="secondary" onPress={openRejection} />
+    ),
+  };
+
+  return (
+    <Screen title={t('operations.review.title')} onBack={onClose} footer={footers[verification]}>
+      <PersonHeader
+        name={name}
+        caption={t('operations.review.appliedAt', { time: formatDateAndTime(submittedAt) })}
+        photo={selfie}
+        status={verification}
+      />
+      {verification === 'rejected' && (
+        <ReasonCard
+          title={t('operations.review.awaiting', {
+            parts: rejectedParts.map((part) => t(`operations.documents.${part}`)).join(', '),
+          })}
+          reason={rejectionReason}
+        />
+      )}
+      <VehicleSummary vehicle={application.vehicle} />
+      <DocumentGrid application={application} />
+      {verification === 'pending' && (
+        <CheckboxGroup
+          title={t('operations.review.checklist')}
+          keys={APPROVAL_CHECKS}
+          getLabel={(check) => t(`operations.review.checks.${check}`)}
+          selection={approval.checks}
+        />
+      )}
+      <RejectionSheet
+        application={application}
+        isVisible={isRejecting}
+        onClose={() => setIsRejecting(false)}
+        onRejected={onClose}
+      />
+    </Screen>
+  );
+}
+
+function DecisionButtons({ approval: { remainingCheckCount, isApproving, approve }, onReject }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text aria-live="polite" variant="bodySmall" color="textSecondary" align="center">
+        {t('operations.review.remainingChecks', { count: remainingCheckCount })}
+      </Text>
+      <View style={styles.buttons}>
+        <Button
+          label={t('operations.review.reject')}
+          variant="secondary"
+          disabled={isApproving}
+          onPress={onReject}
+          style={styles.reject}
+        />
+        <Button
+          icon="check"
+          label={t('operations.review.approve')}
+          disabled={remainingCheckCount > 0}
+          isLoading={isApproving}
+          onPress={approve}
+          style={styles.approve}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.md },
+  reject: { flexGrow: 1 },
+  approve: { flexGrow: 4, flexShrink: 1 },
+});

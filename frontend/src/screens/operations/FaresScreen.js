@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen, Text } from '../../components';
+import { useFareRules } from '../../hooks/useOperationsData';
+import { FareRuleCard } from './fares/FareRuleCard';
+import { LoadingScreen } from './LoadingScreen';
+
+export function FaresScreen({ navigation }) {
+  const { t } = useTranslation();
+  const query = useFareRules();
+  const title = t('operations.fares.title');
+  const goBack = () => navigation.goBack();
+
+  if (!query.data) {
+    return <LoadingScreen title={title} query={query} onBack={goBack} />;
+  }
+  return (
+    <Screen title={title} onBack={goBack}>
+      <Text color="textSecondary">{t('operations.fares.message')}</Text>
+      {query.data.map((rule) => (
+        <FareRuleCard key={rule.rideType} rule={rule} />
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ListRow, Notice, TextLink } from '../../../components';
+import { useOperationsAction } from '../../../hooks/useOperationsAction';
+import { useToast } from '../../../hooks/useToast';
+import { unlockSignIn } from '../../../services/operations';
+import { formatDate, formatMonth, formatPlate, formatTime } from '../../../utils/format';
+import { formatPhone } from '../../../utils/phone';
+import { PersonHeader } from '../PersonHeader';
+import { ReasonCard } from '../ReasonCard';
+
+export function AccountSummary({ account }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <>
+      <PersonHeader
+        name={account.name}
+        caption={t('operations.account.joined', {
+          role: t(`operations.role.${account.role}`),
+          month: formatMonth(account.createdAt),
+        })}
+        status={account.status}
+      />
+      {account.deletedAt && (
+        <Notice
+          message={t('operations.account.deleted', { date: formatDate(account.deletedAt) })}
+        />
+      )}
+      {account.suspendedAt && (
+        <ReasonCard
+          title={t('operations.account.suspendedOn', { date: formatDate(account.suspendedAt) })}
+          reason={account.suspensionReason}
+        />
+      )}
+      <View>
+        <ListRow
+          icon="phone"
+          title={formatPhone(account.phone)}
+          subtitle={t('operations.account.phone')}
+        />
+        {account.verification && (
+          <ListRow
+            icon="file-text"
+            title={t('operations.account.documents')}
+            subtitle={`${t(`operations.status.${account.verification}`)} · ${formatPlate(account.plate)}`}
+            onPress={() => navigation.navigate('DriverReview', { driverId: account.id })}
+          />
+        )}
+        {account.signInLockedUntil && <SignInLockRow account={account} />}
+      </View>
+    </>
+  );
+}
+
+function SignInLockRow({ account: { phone, signInLockedUntil } }) {
+  const { t } = useTranslation();
+  const { showError } = useToast();
+  const unlock = useOperationsAction({
+    mutationFn: () => unlockSignIn(phone),
+    successMessage: t('operations.signInLock.done'),
+    onError: showError,
+  });
+
+  return (
+    <ListRow
+      icon="lock"
+      title={t('operations.signInLock.title')}
+      subtitle={t('operations.signInLock.until', { time: formatTime(signInLockedUntil) })}
+      trailing={
+        <TextLink
+          label={t('operations.signInLock.unlock')}
+          disabled={unlock.isPending}
+          onPress={() => unlock.mutate()}
+        />
+      }
+    />
+  );
+}

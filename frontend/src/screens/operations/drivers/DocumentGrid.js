@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Icon, Text } from '../../../components';
+import { colors, sizes, spacing } from '../../../theme';
+import { DocumentImage } from './DocumentImage';
+import { DOCUMENT_PARTS } from './documentParts';
+
+const THUMBNAIL_ASPECT_RATIO = 3 / 2;
+
+export function DocumentGrid({ application: { id, documentUrls } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  function renderDocument(part) {
+    const name = t(`operations.documents.${part}`);
+    return (
+      <Card
+        key={part}
+        aria-label={t('operations.documents.enlarge', { name })}
+        onPress={() => navigation.navigate('DocumentViewer', { driverId: id, part })}
+        style={styles.tile}
+      >
+        <DocumentImage alt="" url={documentUrls[part]} style={styles.thumbnail} />
+        <View style={styles.caption}>
+          <Text variant="bodySmallStrong" style={styles.name}>
+            {name}
+          </Text>
+          <Icon name="maximize-2" size={sizes.iconSmall} color="textMuted" />
+        </View>
+      </Card>
+    );
+  }
+
+  return (
+    <View style={styles.section}>
+      <Text role="heading" variant="heading">
+        {t('operations.documents.title')}
+      </Text>
+      <View style={styles.grid}>{DOCUMENT_PARTS.map(renderDocument)}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  tile: { flexGrow: 1, flexBasis: '40%', padding: 0, overflow: 'hidden' },
+  thumbnail: { aspectRatio: THUMBNAIL_ASPECT_RATIO, backgroundColor: colors.surfaceInverseMuted },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, padding: spacing.md },
+  name: { flex: 1 },
+});

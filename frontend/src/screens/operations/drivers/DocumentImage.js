@@ -1,0 +1,43 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { Icon, Text } from '../../../components';
+import { useAuthorizedImage } from '../../../hooks/useAuthorizedImage';
+import { colors, spacing } from '../../../theme';
+
+/** Give it `key={url}`, so that the next document starts in the loading state. */
+export function DocumentImage({ url, style, ...imageProps }) {
+  const { t } = useTranslation();
+  const source = useAuthorizedImage(url);
+  const [status, setStatus] = useState('loading');
+
+  return (
+    <View style={[styles.frame, style]}>
+      {status === 'loading' && <ActivityIndicator aria-hidden color={colors.textInverse} />}
+      {status === 'failed' && (
+        <>
+          <Icon name="image" color="textInverseMuted" />
+          <Text variant="bodySmall" color="textInverseMuted" align="center">
+            {t('common.errorTitle')}
+          </Text>
+        </>
+      )}
+      <Image
+        source={source}
+        contentFit="contain"
+        // No copy stays on the reviewer's phone, and each view reaches the server's audit log.
+        cachePolicy="none"
+        onLoad={() => setStatus('loaded')}
+        onError={() => setStatus('failed')}
+        style={StyleSheet.absoluteFill}
+        {...imageProps}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+});

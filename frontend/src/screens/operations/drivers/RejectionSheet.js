@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { useOperationsAction } from '../../../hooks/useOperationsAction';
+import { useSelection } from '../../../hooks/useSelection';
+import { rejectDriver } from '../../../services/operations';
+import { ReasonSheet } from '../ReasonSheet';
+import { CheckboxGroup } from './CheckboxGroup';
+import { DOCUMENT_PARTS } from './documentParts';
+
+export function RejectionSheet({ application: { id, name }, isVisible, onClose, onRejected }) {
+  const { t } = useTranslation();
+  const parts = useSelection();
+  const rejection = useOperationsAction({
+    mutationFn: (reason) => rejectDriver(id, { reason, parts: parts.selectedKeys }),
+    successMessage: t('operations.rejection.done', { name }),
+    onSuccess: () => {
+      onClose();
+      onRejected();
+    },
+  });
+
+  return (
+    <ReasonSheet
+      isVisible={isVisible}
+      title={t('operations.rejection.title', { name })}
+      message={t('operations.rejection.message')}
+      confirmLabel={t('operations.rejection.confirm')}
+      isComplete={parts.selectedKeys.length > 0}
+      action={rejection}
+      onClose={onClose}
+    >
+      <CheckboxGroup
+        title={t('operations.rejection.parts')}
+        keys={DOCUMENT_PARTS}
+        getLabel={(part) => t(`operations.documents.${part}`)}
+        selection={parts}
+      />
+    </ReasonSheet>
+  );
+}

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Divider, IconButton, Text, VehicleImage } from '../../../components';
+import { FARE_FIELDS } from '../../../hooks/useFareRuleForm';
+import { sizes, spacing } from '../../../theme';
+import { formatRupees } from '../../../utils/format';
+import { FareRuleSheet } from './FareRuleSheet';
+
+export function FareRuleCard({ rule }) {
+  const { t } = useTranslation();
+  const [isEditing, setIsEditing] = useState(false);
+  const type = t(`common.rideType.${rule.rideType}`);
+  const editLabel = t('operations.fares.edit', { type });
+
+  return (
+    <Card>
+      <View style={styles.row}>
+        <VehicleImage rideType={rule.rideType} width={sizes.vehicleImageSmall} />
+        <Text role="heading" variant="heading" style={styles.fill}>
+          {type}
+        </Text>
+        <IconButton icon="edit-2" label={editLabel} onPress={() => setIsEditing(true)} />
+      </View>
+      <Divider style={styles.divider} />
+      {FARE_FIELDS.map((field) => (
+        <View accessible key={field} style={styles.row}>
+          <Text variant="fareRow" color="textSecondary" style={styles.fill}>
+            {t(`operations.fares.fields.${field}`)}
+          </Text>
+          <Text variant="fareRowStrong">{formatRupees(rule[field])}</Text>
+        </View>
+      ))}
+      <FareRuleSheet
+        rule={rule}
+        title={editLabel}
+        isVisible={isEditing}
+        onClose={() => setIsEditing(false)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  fill: { flex: 1 },
+  divider: { marginTop: spacing.md, marginBottom: spacing.sm },
+});
