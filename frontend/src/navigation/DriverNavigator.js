@@ -11,8 +11,8 @@ import { PastOffersScreen } from '../screens/driver/PastOffersScreen';
 import { PickupScreen } from '../screens/driver/PickupScreen';
 import { RideCodeScreen } from '../screens/driver/RideCodeScreen';
 import { TripScreen } from '../screens/driver/TripScreen';
-import { RideDetailScreen } from '../screens/shared/RideDetailScreen';
 import { RoleTabs } from './RoleTabs';
+import { renderSharedScreens } from './sharedScreens';
 
 const Stack = createNativeStackNavigator();
 
@@ -52,9 +52,9 @@ export function DriverNavigator() {
             {() => <RoleTabs homeScreen={HomeScreen} />}
           </Stack.Screen>
           <Stack.Screen name="PastOffers" component={PastOffersScreen} />
-          <Stack.Screen name="RideDetail" component={RideDetailScreen} />
         </>
       )}
+      {renderSharedScreens(Stack, jobScreen ? 'job' : 'idle')}
     </Stack.Navigator>
   );
 }
