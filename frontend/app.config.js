@@ -35,6 +35,14 @@ module.exports = withRequiredMapsApiKey({
   plugins: [
     'expo-font',
     'expo-image',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Vahini uses the camera to photograph a driver’s documents and selfie.',
+        microphonePermission: false,
+        photosPermission: false,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

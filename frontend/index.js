@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 
 import { App } from './src/App';
 import { resolveApiUrl } from './src/device/apiUrl';
+import { phoneCamera } from './src/device/camera';
 import { phoneHaptics } from './src/device/haptics';
 import { createPhoneLocation } from './src/device/location';
 import { PhoneMap } from './src/device/PhoneMap';
@@ -15,6 +16,7 @@ setDevice({
   apiUrl: resolveApiUrl(),
   MapView: PhoneMap,
   location: createPhoneLocation(),
+  camera: phoneCamera,
   secureStorage: phoneSecureStorage,
   createSocket: createPhoneSocket,
   haptics: phoneHaptics,

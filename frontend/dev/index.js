@@ -4,6 +4,7 @@ import { initializeLocales } from '../src/locales';
 import { setDevice } from '../src/services/device';
 import { connectTracking } from '../src/services/tracking';
 import { browserSecureStorage, createBrowserSocket, silentHaptics } from './fakes/browserAdapters';
+import { sampleCamera } from './fakes/camera';
 import { FakeMap } from './fakes/FakeMap';
 import { createPreviewLocation } from './fakes/location';
 import { Preview } from './Preview';
@@ -14,6 +15,7 @@ setDevice({
   apiUrl: searchParams.get('server') ?? `http://${window.location.hostname}:8000`,
   MapView: FakeMap,
   location: createPreviewLocation(searchParams),
+  camera: sampleCamera,
   secureStorage: browserSecureStorage,
   createSocket: createBrowserSocket,
   haptics: silentHaptics,

@@ -8,6 +8,7 @@ import driver from './en/driver.json';
 import errors from './en/errors.json';
 import history from './en/history.json';
 import inbox from './en/inbox.json';
+import onboarding from './en/onboarding.json';
 import operations from './en/operations.json';
 import profile from './en/profile.json';
 import ride from './en/ride.json';
@@ -27,6 +28,7 @@ export function initializeLocales() {
           errors,
           history,
           inbox,
+          onboarding,
           operations,
           profile,
           ride,

@@ -4,14 +4,18 @@ import { useCurrentRide } from '../hooks/useCurrentRide';
 import { useDriverTracking } from '../hooks/useDriverTracking';
 import { useMilestoneHaptics } from '../hooks/useMilestoneHaptics';
 import { useOpenOffer } from '../hooks/useOffer';
+import { useDraftRestoration } from '../hooks/useOnboarding';
 import { CollectScreen } from '../screens/driver/CollectScreen';
 import { HomeScreen } from '../screens/driver/HomeScreen';
 import { OfferScreen } from '../screens/driver/OfferScreen';
+import { DocumentsScreen } from '../screens/driver/onboarding/DocumentsScreen';
+import { OnboardingScreen } from '../screens/driver/onboarding/OnboardingScreen';
 import { PastOffersScreen } from '../screens/driver/PastOffersScreen';
 import { PickupScreen } from '../screens/driver/PickupScreen';
 import { RideCodeScreen } from '../screens/driver/RideCodeScreen';
 import { TripScreen } from '../screens/driver/TripScreen';
 import { RoleTabs } from './RoleTabs';
+import { renderSharedScreens } from './sharedScreens';
 import { renderSharedScreens } from './sharedScreens';
 
 const Stack = createNativeStackNavigator();
@@ -38,6 +42,7 @@ export function DriverNavigator() {
   const ride = useCurrentRide();
   const jobScreen = renderJobScreen(ride, useOpenOffer());
   useDriverTracking();
+  useDraftRestoration();
   useMilestoneHaptics(ride);
 
   return (
@@ -54,6 +59,7 @@ export function DriverNavigator() {
           <Stack.Screen name="PastOffers" component={PastOffersScreen} />
         </>
       )}
+      {renderSharedScreens(Stack, jobScreen ? 'job' : 'idle')}
       {renderSharedScreens(Stack, jobScreen ? 'job' : 'idle')}
     </Stack.Navigator>
   );

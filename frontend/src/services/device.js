@@ -5,6 +5,7 @@
  * @property {string} apiUrl Origin of the server, without a trailing slash.
  * @property {import('react').ComponentType<any>} MapView
  * @property {LocationAdapter} location
+ * @property {CameraAdapter} camera
  * @property {SecureStorage} secureStorage
  * @property {(url: string, token: string) => WebSocket} createSocket
  * @property {Haptics} haptics
@@ -21,6 +22,15 @@
  * @property {(listener: (positions: Position[]) => Promise<void>) => void} setPositionListener
  * @property {(notification: {title: string, body: string}) => Promise<void>} startUpdates
  * @property {() => Promise<void>} stopUpdates
+ *
+ * @typedef {object} CameraAdapter Photos stay on the phone, under an ID, until they are deleted.
+ * @property {() => Promise<Permission>} requestPermission
+ * @property {(part: string) => Promise<string | null>} capturePhoto Null if she cancels.
+ * @property {() => Promise<string | null>} recoverPhoto The photo taken while the app was killed.
+ * @property {(photoId: string) => string} getPhotoUri
+ * @property {(photoId: string) => Promise<unknown>} readFormValue The photo as a FormData value.
+ * @property {(photoId: string) => void} deletePhoto
+ * @property {() => void} deleteAllPhotos
  *
  * @typedef {object} SecureStorage
  * @property {(key: string) => Promise<string | null>} getItem

@@ -2,8 +2,8 @@ import { MutationCache, QueryClient } from '@tanstack/react-query';
 
 const MAX_RETRY_COUNT = 1;
 
-// A timeout has already cost 10 s, so the screen offers Retry instead of waiting again.
-function shouldRetryQuery(retryCount, error) {
+// A timeout has already cost at least 10 s, so the screen offers Retry instead of waiting again.
+export function shouldRetryRequest(retryCount, error) {
   return retryCount < MAX_RETRY_COUNT && error.isTransient === true && error.code !== 'timeout';
 }
 
@@ -19,7 +19,7 @@ function refetchAccountIfSuspended(error) {
 export const queryClient = new QueryClient({
   mutationCache: new MutationCache({ onError: refetchAccountIfSuspended }),
   defaultOptions: {
-    queries: { networkMode: 'always', retry: shouldRetryQuery },
+    queries: { networkMode: 'always', retry: shouldRetryRequest },
     mutations: { networkMode: 'always' },
   },
 });

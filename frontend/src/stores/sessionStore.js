@@ -7,6 +7,7 @@ import { deleteSessionToken, loadSessionToken, saveSessionToken } from '../servi
 import { stopTracking } from '../services/tracking';
 import { useBookingStore } from './bookingStore';
 import { resetMessageDrafts } from './messageDraftStore';
+import { discardDraft } from './onboardingStore';
 import { resetRideStore } from './rideStore';
 
 /** @typedef {import('../services/apiTypes').components['schemas']['UserView']} User */
@@ -95,5 +96,6 @@ export async function deleteAccount() {
 function resetUserStores() {
   resetRideStore();
   resetMessageDrafts();
+  discardDraft();
   useBookingStore.getState().resetBooking();
 }

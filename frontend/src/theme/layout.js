@@ -50,6 +50,8 @@ export const sizes = {
   countdownRingStroke: 6,
   sheetHandleWidth: 36,
   sheetHandleHeight: 4,
+  photoFrame: 250,
+  photoFrameShort: 176,
   mapMinHeight: 150,
   mapPreviewHeight: 204,
   tabBar: 50,

@@ -49,6 +49,9 @@ export function buildSavedPlace(overrides) {
 export function buildDriverProfile(overrides) {
   return {
     verification: 'approved',
+    submittedAt: buildTime(),
+    rejectionReason: null,
+    rejectedParts: [],
     online: false,
     ratingAvg: 4.9,
     vehicle: { type: 'mini', model: 'Maruti Swift', plate: 'KA01AB1234', seats: 4 },

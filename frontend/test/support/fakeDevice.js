@@ -1,6 +1,7 @@
 import { createFakeLocation } from '../../dev/fakes/location';
 import { PhoneMap } from '../../src/device/PhoneMap';
 import { setDevice } from '../../src/services/device';
+import { createFakeCamera } from './fakeCamera';
 
 function createMemoryStorage() {
   const items = new Map();
@@ -17,6 +18,7 @@ export function installFakeDevice(server, overrides) {
     apiUrl: 'https://api.test',
     MapView: PhoneMap,
     location: createFakeLocation({}),
+    camera: createFakeCamera(),
     secureStorage: createMemoryStorage(),
     createSocket: server.createSocket,
     haptics: {

@@ -48,6 +48,10 @@ function buildDefaultReplies() {
   };
 }
 
+function parseBody(data) {
+  return data instanceof FormData ? Object.fromEntries(data.entries()) : data && JSON.parse(data);
+}
+
 function isCurrentRide({ status, payment }) {
   return status !== 'cancelled' && payment?.status !== 'paid';
 }
@@ -60,7 +64,7 @@ export function createFakeServer() {
 
   new MockAdapter(apiClient).onAny().reply(async ({ method, url, params, data, headers }) => {
     const route = `${method.toUpperCase()} ${url}`;
-    const request = { route, params, headers, body: data && JSON.parse(data) };
+    const request = { route, params, headers, body: parseBody(data) };
     requests.push(request);
     const reply = route in replies ? replies[route] : new ErrorReply(404, 'not_found');
     const result = typeof reply === 'function' ? await reply(request) : reply;

@@ -7,6 +7,7 @@ import { saveSessionToken } from '../../src/services/sessionToken';
 import { connectTracking, stopTracking } from '../../src/services/tracking';
 import { useBookingStore } from '../../src/stores/bookingStore';
 import { resetMessageDrafts } from '../../src/stores/messageDraftStore';
+import { useOnboardingStore } from '../../src/stores/onboardingStore';
 import { resetRideStore } from '../../src/stores/rideStore';
 import { useSessionStore } from '../../src/stores/sessionStore';
 import { hideToast } from '../../src/stores/toastStore';
@@ -20,7 +21,7 @@ export const SESSION_TOKEN = 'session-token';
 const { queries, mutations } = queryClient.getDefaultOptions();
 queryClient.setDefaultOptions({
   queries: { ...queries, gcTime: Infinity, retryDelay: 0 },
-  mutations: { ...mutations, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity, retryDelay: 0 },
 });
 
 // stopTracking() requires a device, also after a test that did not launch the app.
@@ -28,6 +29,8 @@ beforeAll(() => {
   installFakeDevice({});
 });
 afterEach(() => act(stopTracking));
+// Not in resetAppState(): a second launch within a test must find the persisted draft.
+beforeEach(() => useOnboardingStore.setState(useOnboardingStore.getInitialState()));
 
 function resetAppState() {
   queryClient.clear();

@@ -1,11 +1,13 @@
 import { ErrorState, MapScreen } from '../../components';
 import { useDriverProfile } from '../../hooks/useDriverProfile';
+import { useIsNewlyApproved } from '../../hooks/useOnboarding';
 import { getErrorMessage } from '../../utils/errorMessage';
+import { InboxBell } from '../shared/InboxBell';
 import { AvailabilityToggle } from './home/AvailabilityToggle';
 import { CancellationNotice } from './home/CancellationNotice';
 import { RecentOffers } from './home/RecentOffers';
 import { TodaySummary } from './home/TodaySummary';
-import { VerificationStatus } from './home/VerificationStatus';
+import { VerificationAction, VerificationStatus } from './home/VerificationStatus';
 import { OwnPositionMap } from './OwnPositionMap';
 import { TrackingNotice } from './TrackingNotice';
 
@@ -17,7 +19,14 @@ export function HomeScreen({ navigation }) {
     <>
       <MapScreen
         hasTabBar
-        header={profile && <AvailabilityToggle profile={profile} />}
+        header={
+          profile && (
+            <>
+              <AvailabilityToggle profile={profile} />
+              <InboxBell isFloating />
+            </>
+          )
+        }
         renderMap={(bottomInset) => (
           <OwnPositionMap isAvailable={profile?.online} bottomInset={bottomInset} />
         )}
@@ -33,11 +42,18 @@ export function HomeScreen({ navigation }) {
 }
 
 function HomeContent({ profileQuery: { data: profile, error, refetch }, onShowAllOffers }) {
+  const isNewlyApproved = useIsNewlyApproved(profile);
+
   if (!profile && error) {
     return <ErrorState isCompact message={getErrorMessage(error)} onRetry={() => refetch()} />;
   }
-  if (profile && profile.verification !== 'approved') {
-    return <VerificationStatus verification={profile.verification} />;
+  if (profile && (profile.verification !== 'approved' || isNewlyApproved)) {
+    return (
+      <>
+        <VerificationStatus profile={profile} />
+        <VerificationAction profile={profile} />
+      </>
+    );
   }
   return (
     <>

@@ -1,26 +1,80 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconCircle, Text } from '../../../components';
+import { Badge, Button, Card, IconCircle, Notice, Text } from '../../../components';
+import { useOnboardingDraft, useOpenOnboarding } from '../../../hooks/useOnboarding';
 import { spacing } from '../../../theme';
+import { formatDateAndTime } from '../../../utils/messageTime';
 
 const APPEARANCES = {
   missing: { name: 'shield-check', tone: 'accent' },
   pending: { name: 'clock', tone: 'accent' },
+  approved: { name: 'check-decagram', tone: 'accent' },
   rejected: { name: 'alert-circle', tone: 'danger' },
 };
 
-/** Explains why she cannot go online. `verification` is null until she has sent her documents. */
-export function VerificationStatus({ verification }) {
+/** `profile.verification` is null until she has sent her documents. */
+export function VerificationStatus({ profile }) {
   const { t } = useTranslation();
-  const status = verification ?? 'missing';
+  const status = profile.verification ?? 'missing';
   return (
-    <View style={styles.status}>
+    <View aria-live="polite" style={styles.status}>
       <IconCircle {...APPEARANCES[status]} />
       <Text variant="title">{t(`driver.verification.${status}.title`)}</Text>
       <Text color="textSecondary">{t(`driver.verification.${status}.message`)}</Text>
+      {status === 'pending' && (
+        <Notice
+          icon="check"
+          message={t('onboarding.status.sentAt', { time: formatDateAndTime(profile.submittedAt) })}
+        />
+      )}
+      {status === 'rejected' && <Rejection profile={profile} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ status: { gap: spacing.sm, paddingBottom: spacing.md } });
+function Rejection({ profile: { rejectionReason, rejectedParts } }) {
+  const { t } = useTranslation();
+  return (
+    <Card isMuted style={styles.rejection}>
+      <Text>{rejectionReason}</Text>
+      <View style={styles.parts}>
+        {rejectedParts.map((part) => (
+          <Badge
+            key={part}
+            tone="danger"
+            icon="camera"
+            label={t(`onboarding.parts.${part}.name`)}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+/** Opens the steps that she must complete. Renders nothing when she has none. */
+export function VerificationAction({ profile }) {
+  const { t } = useTranslation();
+  const openOnboarding = useOpenOnboarding(profile);
+  const isStarted = Object.keys(useOnboardingDraft().photoIds).length > 0;
+
+  switch (profile.verification) {
+    case null:
+      return (
+        <Button
+          label={t(isStarted ? 'onboarding.status.resume' : 'onboarding.status.start')}
+          onPress={() => openOnboarding()}
+        />
+      );
+    case 'rejected':
+      return <Button label={t('onboarding.status.resubmit')} onPress={() => openOnboarding()} />;
+    default:
+      return null;
+  }
+}
+
+const styles = StyleSheet.create({
+  status: { gap: spacing.sm, paddingBottom: spacing.sm },
+  rejection: { gap: spacing.sm },
+  parts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+});

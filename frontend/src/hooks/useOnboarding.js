@@ -1,0 +1,62 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import {
+  openDraft,
+  restoreDraft,
+  setRecentSubmission,
+  showStep,
+  useOnboardingStore,
+} from '../stores/onboardingStore';
+import { listPartsToSubmit, listSteps } from '../utils/onboardingSteps';
+import { useToast } from './useToast';
+
+export function useOnboardingDraft() {
+  return useOnboardingStore();
+}
+
+/** Loads the draft at launch, and returns to it if the app was killed during a capture. */
+export function useDraftRestoration() {
+  const navigation = useNavigation();
+  const { showError } = useToast();
+
+  useEffect(() => {
+    restoreDraft()
+      .then((wasCapturing) => wasCapturing && navigation.navigate('Onboarding'))
+      .catch(showError);
+  }, [navigation, showError]);
+}
+
+/** Returns a function that opens the steps for what she must submit, plus an optional part. */
+export function useOpenOnboarding(profile) {
+  const navigation = useNavigation();
+
+  return function openOnboarding(chosenPart) {
+    openDraft(listPartsToSubmit(profile, chosenPart), profile.vehicle);
+    navigation.navigate('Onboarding');
+  };
+}
+
+/** The system's back action returns to the previous step, and leaves only from the first. */
+export function useOnboardingSteps() {
+  const { parts, stepIndex } = useOnboardingStore();
+  const steps = listSteps(parts);
+
+  usePreventRemove(stepIndex > 0, () => showStep(steps[stepIndex - 1]));
+
+  return { step: steps[stepIndex], showStep, showNextStep: () => showStep(steps[stepIndex + 1]) };
+}
+
+/** True from her approval until she goes online. */
+export function useIsNewlyApproved(profile) {
+  const hasRecentSubmission = useOnboardingStore((state) => state.hasRecentSubmission);
+  const isOnline = profile?.online;
+
+  useEffect(() => {
+    if (isOnline && useOnboardingStore.getState().hasRecentSubmission) {
+      setRecentSubmission(false);
+    }
+  }, [isOnline]);
+
+  return hasRecentSubmission && profile?.verification === 'approved' && !isOnline;
+}

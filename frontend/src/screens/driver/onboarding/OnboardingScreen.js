@@ -1,0 +1,30 @@
+import { useEffect } from 'react';
+
+import { useOnboardingDraft, useOnboardingSteps } from '../../../hooks/useOnboarding';
+import { PhotoStep } from './PhotoStep';
+import { SummaryStep } from './SummaryStep';
+import { VehicleStep } from './VehicleStep';
+
+export function OnboardingScreen({ navigation }) {
+  const { step, showStep, showNextStep } = useOnboardingSteps();
+  // A successful upload empties the draft.
+  const isSent = useOnboardingDraft().parts.length === 0;
+
+  useEffect(() => {
+    if (isSent) {
+      navigation.goBack();
+    }
+  }, [isSent, navigation]);
+
+  if (isSent) {
+    return null;
+  }
+  switch (step) {
+    case 'vehicle':
+      return <VehicleStep onContinue={showNextStep} />;
+    case 'summary':
+      return <SummaryStep onEditStep={showStep} />;
+    default:
+      return <PhotoStep key={step} part={step} onContinue={showNextStep} />;
+  }
+}

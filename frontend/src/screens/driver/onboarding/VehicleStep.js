@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Card, Notice, Text, TextField, VehicleImage } from '../../../components';
+import { useVehicleForm } from '../../../hooks/useVehicleForm';
+import { sizes, spacing } from '../../../theme';
+import { MAX_MODEL_LENGTH } from '../../../utils/vehicle';
+import { StepLayout } from './StepLayout';
+
+const RIDE_TYPES = ['auto', 'mini', 'sedan'];
+
+export function VehicleStep({ onContinue }) {
+  const { t } = useTranslation();
+  const { vehicle, updateVehicle, getFieldError, submitVehicle } = useVehicleForm(onContinue);
+
+  return (
+    <StepLayout
+      part="registration"
+      title={t('onboarding.vehicle.title')}
+      subtitle={t('onboarding.vehicle.subtitle')}
+      footer={<Button label={t('common.continue')} onPress={submitVehicle} />}
+    >
+      <VehicleTypeField
+        selectedType={vehicle.type}
+        onSelect={(type) => updateVehicle({ type })}
+        error={getFieldError('type')}
+      />
+      <TextField
+        label={t('onboarding.vehicle.model')}
+        placeholder={t('onboarding.vehicle.modelExample')}
+        value={vehicle.model}
+        onChangeText={(model) => updateVehicle({ model })}
+        error={getFieldError('model')}
+        maxLength={MAX_MODEL_LENGTH}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <TextField
+        label={t('onboarding.vehicle.plate')}
+        placeholder={t('onboarding.vehicle.plateExample')}
+        value={vehicle.plate}
+        onChangeText={(plate) => updateVehicle({ plate })}
+        error={getFieldError('plate')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={submitVehicle}
+      />
+    </StepLayout>
+  );
+}
+
+function VehicleTypeField({ selectedType, onSelect, error }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.field}>
+      <Text variant="bodySmallStrong">{t('onboarding.vehicle.type')}</Text>
+      <View role="radiogroup" aria-label={t('onboarding.vehicle.type')} style={styles.options}>
+        {RIDE_TYPES.map((type) => (
+          <Card
+            key={type}
+            role="radio"
+            aria-checked={type === selectedType}
+            isSelected={type === selectedType}
+            onPress={() => onSelect(type)}
+            style={styles.option}
+          >
+            <VehicleImage rideType={type} width={sizes.vehicleImageSmall} />
+            <Text variant="label">{t(`common.rideType.${type}`)}</Text>
+          </Card>
+        ))}
+      </View>
+      {error && <Notice tone="danger" message={error} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  options: { flexDirection: 'row', gap: spacing.sm },
+  option: { flex: 1, alignItems: 'center', gap: spacing.xs, padding: spacing.md },
+});
