@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import { deleteUser, fetchUser } from '../services/account';
 import { revokeSession } from '../services/auth';
@@ -61,7 +62,10 @@ export function completeRegistration(user) {
 
 /** @param {User | null} user Ignored unless she is signed in: a response can outlive its session. */
 export function applyUser(user) {
-  setState((state) => (user && user.id === state.user?.id ? { user } : {}));
+  const currentUser = useSessionStore.getState().user;
+  if (user && user.id === currentUser?.id && !shallow(user, currentUser)) {
+    setState({ user });
+  }
 }
 
 /** Removes the session and all of its data from this phone. */

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
@@ -15,10 +15,11 @@ import {
   TextLink,
 } from '../../components';
 import { PlaceResults } from '../../components/booking/PlaceResults';
+import { RideMap } from '../../components/map/RideMap';
 import { useCurrentPlace } from '../../hooks/useCurrentPlace';
 import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 import { useSavedPlaceForm } from '../../hooks/useSavedPlaceForm';
-import { spacing } from '../../theme';
+import { radii, sizes, spacing } from '../../theme';
 import { NAME_LENGTH } from '../../utils/personName';
 import { MAX_QUERY_LENGTH } from '../../utils/placeQuery';
 import { getSavedPlaceName } from '../../utils/savedPlace';
@@ -68,6 +69,15 @@ export function SavedPlaceScreen({ navigation, route }) {
           maxLength={NAME_LENGTH.max}
           enterKeyHint="done"
         />
+      )}
+      {place && (
+        <View style={styles.map}>
+          <RideMap
+            isInteractive={false}
+            fitTo={[place]}
+            drop={{ lat: place.lat, lng: place.lng }}
+          />
+        </View>
       )}
     </Screen>
   );
@@ -150,5 +160,11 @@ function RemoveButton({ savedPlace, form }) {
 
 const styles = StyleSheet.create({
   address: { paddingVertical: spacing.xs },
+  map: {
+    flexGrow: 1,
+    minHeight: sizes.mapPreviewHeight,
+    borderRadius: radii.control,
+    overflow: 'hidden',
+  },
   pill: { alignSelf: 'flex-start' },
 });

@@ -4,13 +4,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { queryClient } from '../../../src/services/queryClient';
 import { buildUser } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
-import { renderApp } from '../../support/renderApp';
-
-async function openProfile(options) {
-  const app = await renderApp(options);
-  await userEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
-  return app;
-}
+import { openProfile } from '../../support/profile';
 
 async function signOut() {
   await userEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
@@ -24,6 +18,12 @@ describe('ProfileScreen', () => {
 
     expect(await screen.findByText('Meera Nair')).toBeOnTheScreen();
     expect(screen.getByText('+91 90000 12345')).toBeOnTheScreen();
+  });
+
+  it('shows a driver her vehicle', async () => {
+    await openProfile({ user: buildUser({ role: 'driver' }) });
+
+    expect(await screen.findByText('Mini · KA 01 AB 1234')).toBeOnTheScreen();
   });
 
   it('revokes the session and closes the socket on sign-out', async () => {

@@ -1,0 +1,84 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import { pressButton } from '../../support/booking';
+import { buildUser } from '../../support/factories';
+import { failConnection } from '../../support/fakeServer';
+import { openProfile } from '../../support/profile';
+
+async function submitName(name) {
+  await pressButton('Edit name');
+  await fireEventAsync.changeText(screen.getByLabelText('Full name'), name);
+  await pressButton('Save');
+}
+
+async function submitContact(phone) {
+  await pressButton('Add');
+  await fireEventAsync.changeText(screen.getByLabelText('Contact’s name'), 'Meera Rao');
+  await fireEventAsync.changeText(screen.getByLabelText('Contact’s mobile number'), phone);
+  await pressButton('Save');
+}
+
+describe('name', () => {
+  it('shows the saved name', async () => {
+    const { server } = await openProfile();
+    server.setReply('PATCH /me', ({ body }) => buildUser(body));
+
+    await submitName(' Ananya  Iyer ');
+
+    expect(await screen.findByRole('heading', { name: 'Ananya Iyer' })).toBeOnTheScreen();
+  });
+
+  it('refuses a name of one character', async () => {
+    await openProfile();
+
+    await submitName('A');
+
+    expect(screen.getByText('Enter your name, in 2 to 50 characters.')).toBeOnTheScreen();
+  });
+
+  it('keeps the typed name when saving fails', async () => {
+    const { server } = await openProfile();
+    server.setReply('PATCH /me', failConnection);
+
+    await submitName('Ananya Iyer');
+
+    expect(await screen.findByText(/We can’t reach Vahini/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Ananya Iyer');
+  });
+});
+
+describe('emergency contact', () => {
+  it.each(['090000 12345', '९००००१२३४५'])('saves %s in the international form', async (phone) => {
+    const { server } = await openProfile();
+    server.setReply('PATCH /me', ({ body }) => buildUser(body));
+
+    await submitContact(phone);
+
+    expect(await screen.findByText('+91 90000 12345')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['12345', 'Enter a valid mobile number.'],
+    ['9000000001', 'That’s your own number. Enter someone else’s.'],
+  ])('refuses %s', async (phone, expectedMessage) => {
+    await openProfile();
+
+    await submitContact(phone);
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('removes the contact', async () => {
+    const user = buildUser({
+      emergencyContactName: 'Meera',
+      emergencyContactPhone: '+919000012345',
+    });
+    const { server } = await openProfile({ user });
+    server.setReply('PATCH /me', ({ body }) => ({ ...user, ...body }));
+
+    await pressButton('Change');
+    await pressButton('Remove contact');
+
+    expect(await screen.findByText('No contact yet')).toBeOnTheScreen();
+  });
+});

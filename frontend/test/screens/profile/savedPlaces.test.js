@@ -1,0 +1,128 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import { createFakeLocation } from '../../../dev/fakes/location';
+import { createBookingServer, openPlaceSearch, pressButton } from '../../support/booking';
+import { buildSavedPlace, DROP, PICKUP } from '../../support/factories';
+import { ErrorReply } from '../../support/fakeServer';
+import { openProfile } from '../../support/profile';
+import { renderApp } from '../../support/renderApp';
+
+jest.mock('expo-crypto', () => ({ randomUUID: () => 'place-1' }));
+
+const SAVE_ROUTE = 'PUT /me/saved-places/place-1';
+
+let server;
+
+beforeEach(() => {
+  server = createBookingServer();
+});
+
+async function searchAddress() {
+  await fireEventAsync.changeText(await screen.findByLabelText('Address'), 'forum');
+  await pressButton(/Forum Mall/);
+}
+
+describe('editing', () => {
+  beforeEach(() => {
+    server.setReply(SAVE_ROUTE, ({ body }) => {
+      server.setReply('GET /me/saved-places', [buildSavedPlace(body)]);
+      return buildSavedPlace(body);
+    });
+  });
+
+  it('lists a place that she found by search', async () => {
+    await openProfile({ server });
+
+    await pressButton(/Add a place/);
+    await searchAddress();
+    await fireEventAsync.changeText(screen.getByLabelText('Name'), 'Gym');
+    await pressButton('Save place');
+
+    expect(await screen.findByRole('button', { name: /Gym/ })).toHaveTextContent(/Forum Mall/);
+  });
+
+  it('saves the point under the pin', async () => {
+    await openProfile({ server });
+
+    await pressButton(/Add work/);
+    await pressButton(/Choose on map/);
+    await pressButton('Use this spot');
+    await pressButton('Save place');
+
+    await screen.findByText('Place saved');
+    expect(server.getRequests(SAVE_ROUTE)[0].body).toMatchObject({
+      kind: 'work',
+      place: { label: '12th Main Road' },
+    });
+  });
+
+  it('asks for the name of a place that is not home or work', async () => {
+    await openProfile({ server });
+
+    await pressButton(/Add a place/);
+    await searchAddress();
+    await pressButton('Save place');
+
+    expect(screen.getByText('Give this place a name.')).toBeOnTheScreen();
+  });
+
+  it('states the limit when she has too many places', async () => {
+    server.setReply(SAVE_ROUTE, new ErrorReply(409, 'limit_reached', { limit: 20 }));
+    await openProfile({ server });
+
+    await pressButton(/Add home/);
+    await searchAddress();
+    await pressButton('Save place');
+
+    expect(await screen.findByText(/You can save up to 20 places/)).toBeOnTheScreen();
+  });
+
+  it('removes a place after she confirms', async () => {
+    server.setReply('GET /me/saved-places', [buildSavedPlace()]);
+    server.setReply('DELETE /me/saved-places/place-1', () =>
+      server.setReply('GET /me/saved-places', []),
+    );
+    await openProfile({ server });
+
+    await pressButton(/Forum Mall/);
+    await pressButton('Remove place');
+    await pressButton('Yes, remove it');
+
+    expect(await screen.findByRole('button', { name: /Add home/ })).toBeOnTheScreen();
+  });
+});
+
+describe('booking', () => {
+  it.each([
+    ['saved', 'GET /me/saved-places', buildSavedPlace()],
+    ['recent', 'GET /me/recent-places', DROP],
+  ])('quotes the trip to a %s place after one tap', async (_type, route, item) => {
+    server.setReply(route, [item]);
+    await renderApp({ server });
+    await screen.findByText(PICKUP.label);
+
+    await pressButton(/Koramangala/);
+
+    await screen.findByText('Choose a ride');
+    expect(server.getRequests('POST /quotes')[0].body.drop.label).toBe('Forum Mall');
+  });
+
+  it('asks for the pickup when her location is unknown', async () => {
+    server.setReply('GET /me/saved-places', [buildSavedPlace()]);
+    await renderApp({ server, device: { location: createFakeLocation({ permission: 'denied' }) } });
+
+    await pressButton(/Koramangala/);
+
+    expect(await screen.findByLabelText('Pickup')).toHaveDisplayValue('');
+  });
+
+  it('offers her saved places in the search', async () => {
+    server.setReply('GET /me/saved-places', [buildSavedPlace({ kind: 'other', name: 'Gym' })]);
+    await renderApp({ server });
+    await openPlaceSearch();
+
+    await pressButton(/Gym/);
+
+    expect(await screen.findByText('Choose a ride')).toBeOnTheScreen();
+  });
+});
