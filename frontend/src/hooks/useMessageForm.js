@@ -43,6 +43,7 @@ export function useMessageForm({ draftKey, sendMessage, onSent, areOtherFieldsVa
     areErrorsShown,
     submitForm,
     isSending: sending.isPending,
+    sendErrorCode: sending.error?.code,
     sendError: sending.error && getErrorMessage(sending.error),
   };
 }

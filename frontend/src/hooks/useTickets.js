@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { queryClient } from '../services/queryClient';
 import {
@@ -44,10 +45,13 @@ export function useNewTicketForm(initialValues, onSent) {
 }
 
 export function useTicketReplyForm(ticketId) {
-  return useMessageForm({
+  const { t } = useTranslation();
+  const form = useMessageForm({
     draftKey: `reply:${ticketId}`,
     sendMessage: (draft) => replyToTicket(ticketId, draft).then(cacheTicket),
   });
+  const isThreadFull = form.sendErrorCode === 'limit_reached';
+  return { ...form, sendError: isThreadFull ? t('support.thread.full') : form.sendError };
 }
 
 export function useTicketClosure(ticketId) {

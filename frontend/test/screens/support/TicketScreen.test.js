@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '../../support/booking';
 import { buildAssignedRide, buildPage } from '../../support/factories';
-import { createFakeServer, failConnection } from '../../support/fakeServer';
+import { createFakeServer, ErrorReply, failConnection } from '../../support/fakeServer';
 import { renderApp } from '../../support/renderApp';
 import { buildAnsweredTicket, buildTicket, selectTab, typeText } from '../../support/tickets';
 
@@ -49,6 +49,18 @@ describe('TicketScreen', () => {
 
     expect(await screen.findByRole('alert', { name: /We can’t reach Vahini/ })).toBeOnTheScreen();
     expect(screen.getByLabelText('Reply')).toHaveDisplayValue('It is blue.');
+  });
+
+  it('suggests a new ticket when the thread is full', async () => {
+    const server = await renderTicket();
+    server.setReply(REPLY_ROUTE, new ErrorReply(409, 'limit_reached'));
+    await typeText('Reply', 'It is blue.');
+
+    await pressButton('Send');
+
+    expect(
+      await screen.findByRole('alert', { name: /Continue in a new ticket/ }),
+    ).toBeOnTheScreen();
   });
 
   it('explains how to reopen a closed ticket', async () => {
