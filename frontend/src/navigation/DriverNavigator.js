@@ -16,7 +16,6 @@ import { RideCodeScreen } from '../screens/driver/RideCodeScreen';
 import { TripScreen } from '../screens/driver/TripScreen';
 import { RoleTabs } from './RoleTabs';
 import { renderSharedScreens } from './sharedScreens';
-import { renderSharedScreens } from './sharedScreens';
 
 const Stack = createNativeStackNavigator();
 
@@ -57,9 +56,10 @@ export function DriverNavigator() {
             {() => <RoleTabs homeScreen={HomeScreen} />}
           </Stack.Screen>
           <Stack.Screen name="PastOffers" component={PastOffersScreen} />
+          <Stack.Screen name="Documents" component={DocumentsScreen} />
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         </>
       )}
-      {renderSharedScreens(Stack, jobScreen ? 'job' : 'idle')}
       {renderSharedScreens(Stack, jobScreen ? 'job' : 'idle')}
     </Stack.Navigator>
   );

@@ -2,6 +2,7 @@ import { ErrorState, MapScreen } from '../../components';
 import { useDriverProfile } from '../../hooks/useDriverProfile';
 import { useIsNewlyApproved } from '../../hooks/useOnboarding';
 import { getErrorMessage } from '../../utils/errorMessage';
+import { listPartsToSubmit } from '../../utils/onboardingSteps';
 import { InboxBell } from '../shared/InboxBell';
 import { AvailabilityToggle } from './home/AvailabilityToggle';
 import { CancellationNotice } from './home/CancellationNotice';
@@ -27,6 +28,10 @@ export function HomeScreen({ navigation }) {
             </>
           )
         }
+        footer={
+          profile &&
+          listPartsToSubmit(profile).length > 0 && <VerificationAction profile={profile} />
+        }
         renderMap={(bottomInset) => (
           <OwnPositionMap isAvailable={profile?.online} bottomInset={bottomInset} />
         )}
@@ -48,12 +53,7 @@ function HomeContent({ profileQuery: { data: profile, error, refetch }, onShowAl
     return <ErrorState isCompact message={getErrorMessage(error)} onRetry={() => refetch()} />;
   }
   if (profile && (profile.verification !== 'approved' || isNewlyApproved)) {
-    return (
-      <>
-        <VerificationStatus profile={profile} />
-        <VerificationAction profile={profile} />
-      </>
-    );
+    return <VerificationStatus profile={profile} />;
   }
   return (
     <>
