@@ -1,12 +1,9 @@
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/pages';
 
 const PICKUP = { lat: 12.9719, lng: 77.6412, label: '12th Main Road' };
 const DROP = { lat: 12.9346, lng: 77.6113, label: 'Forum Mall' };
 const TWO_KM_FROM_PICKUP = { lat: 12.9899, lng: 77.6412 };
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: typeof name === 'string' });
-}
 
 async function goOnline(page) {
   await page.getByRole('switch', { name: 'Online' }).click();

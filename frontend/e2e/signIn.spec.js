@@ -1,13 +1,7 @@
 import { randomInt } from 'node:crypto';
 
 import { expect, test } from './support/fixtures';
-
-async function signInWithCode(page, api, phone) {
-  await page.getByLabel('Mobile number').fill(phone);
-  await page.getByRole('button', { name: 'Send code' }).click();
-  await expect(page.getByText('Enter the 6-digit code')).toBeVisible();
-  await page.getByLabel('6-digit code').fill(await api.readSignInCode(phone));
-}
+import { signInWithCode } from './support/pages';
 
 test('acceptance check 1: a new passenger signs in and has no rides', async ({ api, openApp }) => {
   const page = await openApp();

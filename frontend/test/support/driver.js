@@ -1,5 +1,6 @@
 import { createFakeLocation } from '../../dev/fakes/location';
 import { buildDriverProfile, buildUser } from './factories';
+import { createFakeCamera } from './fakeCamera';
 import { createFakeServer } from './fakeServer';
 import { renderApp } from './renderApp';
 
@@ -10,9 +11,16 @@ import { renderApp } from './renderApp';
  * @param {object} [options.profile] Fields that replace those of an approved, online driver.
  * @param {object} [options.replies] Server replies by route.
  * @param {object} [options.location] Options of createFakeLocation.
+ * @param {object} [options.camera] A result of createFakeCamera.
  * @param {object} [options.ride]
  */
-export function renderDriverApp({ profile, replies = {}, location, ride } = {}) {
+export function renderDriverApp({
+  profile,
+  replies = {},
+  location,
+  camera = createFakeCamera(),
+  ride,
+} = {}) {
   const server = createFakeServer();
   server.setReply('GET /driver/profile', buildDriverProfile({ online: true, ...profile }));
   server.setReply('PUT /driver/availability', ({ body }) => buildDriverProfile(body));
@@ -21,7 +29,7 @@ export function renderDriverApp({ profile, replies = {}, location, ride } = {}) 
     server,
     ride,
     user: buildUser({ id: 'driver-1', name: 'Lakshmi Devi', role: 'driver' }),
-    device: { location: createFakeLocation(location) },
+    device: { location: createFakeLocation(location), camera },
   });
 }
 

@@ -57,24 +57,23 @@ export function VerificationAction({ profile }) {
   const { t } = useTranslation();
   const openOnboarding = useOpenOnboarding(profile);
   const isStarted = Object.keys(useOnboardingDraft().photoIds).length > 0;
+  const labelKeys = { missing: isStarted ? 'resume' : 'start', rejected: 'resubmit' };
+  const labelKey = labelKeys[profile.verification ?? 'missing'];
 
-  switch (profile.verification) {
-    case null:
-      return (
-        <Button
-          label={t(isStarted ? 'onboarding.status.resume' : 'onboarding.status.start')}
-          onPress={() => openOnboarding()}
-        />
-      );
-    case 'rejected':
-      return <Button label={t('onboarding.status.resubmit')} onPress={() => openOnboarding()} />;
-    default:
-      return null;
-  }
+  return (
+    labelKey && (
+      <Button
+        label={t(`onboarding.status.${labelKey}`)}
+        onPress={() => openOnboarding()}
+        style={styles.action}
+      />
+    )
+  );
 }
 
 const styles = StyleSheet.create({
   status: { gap: spacing.sm, paddingBottom: spacing.sm },
+  action: { marginBottom: spacing.lg },
   rejection: { gap: spacing.sm },
   parts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 });

@@ -1,0 +1,92 @@
+import { randomInt } from 'node:crypto';
+
+import { expect, test } from './support/fixtures';
+import { getButton, signInWithCode } from './support/pages';
+
+const PICKUP = { lat: 12.9719, lng: 77.6412, label: '12th Main Road' };
+const DROP = { lat: 12.9346, lng: 77.6113, label: 'Forum Mall' };
+
+async function signUpDriver(page, api, name) {
+  await signInWithCode(page, api, `+9190002${randomInt(10_000, 100_000)}`);
+  await page.getByLabel('Full name').fill(name);
+  await page.getByRole('radio', { name: 'I want to drive' }).click();
+  await getButton(page, 'Continue').click();
+}
+
+async function acceptNewPhoto(page) {
+  await getButton(page, 'Take photo').click();
+  await getButton(page, 'Use this photo').click();
+}
+
+async function submitApplication(page) {
+  await getButton(page, 'Start verification').click();
+  await acceptNewPhoto(page);
+  await acceptNewPhoto(page);
+  await acceptNewPhoto(page);
+  await page.getByRole('radio', { name: 'Sedan' }).click();
+  await page.getByLabel('Make and model').fill('Honda Amaze');
+  await page.getByLabel('Number plate').fill(`ka 05 mn ${randomInt(1000, 10_000)}`);
+  await getButton(page, 'Continue').click();
+  await acceptNewPhoto(page);
+  await getButton(page, 'Send for review').click();
+}
+
+async function rejectSelfie(page, name, reason) {
+  await getButton(page, new RegExp(name)).click();
+  await getButton(page, 'Reject').click();
+  await page.getByRole('checkbox', { name: 'Selfie', exact: true }).click();
+  await page.getByRole('textbox', { name: 'Reason' }).fill(reason);
+  await getButton(page, 'Reject application').click();
+}
+
+async function approveDriver(page, name) {
+  await getButton(page, new RegExp(name)).click();
+  await page.getByRole('checkbox', { name: 'Documents are readable' }).click();
+  await page.getByRole('checkbox', { name: 'Selfie matches licence and ID' }).click();
+  await page.getByRole('checkbox', { name: 'ID shows a woman' }).click();
+  await page.getByRole('checkbox', { name: 'Plate matches registration' }).click();
+  await getButton(page, 'Approve').click();
+}
+
+test('acceptance check 2: the toggle works only after operations approves her', async ({
+  api,
+  openApp,
+}) => {
+  const driver = await api.createDriver({ verification: 'pending' });
+  const driverPage = await openApp(driver);
+  const toggle = driverPage.getByRole('switch', { name: 'Online' });
+  await expect(toggle).toBeDisabled();
+
+  await approveDriver(await openApp(await api.createOperator()), driver.user.name);
+  await toggle.click();
+
+  await expect(driverPage.getByText('You’re online')).toBeVisible();
+});
+
+test('a new driver is rejected, resubmits, is approved and gets an offer', async ({
+  api,
+  openApp,
+}) => {
+  const driverPage = await openApp(undefined, { lat: PICKUP.lat, lng: PICKUP.lng });
+  const operatorPage = await openApp(await api.createOperator());
+  await signUpDriver(driverPage, api, 'Kaveri Gowda');
+  await submitApplication(driverPage);
+  await expect(driverPage.getByText('We’re checking your documents')).toBeVisible();
+
+  await rejectSelfie(operatorPage, 'Kaveri Gowda', 'The selfie is too dark.');
+  await expect(driverPage.getByText('The selfie is too dark.')).toBeVisible();
+  await getButton(driverPage, 'Fix and send again').click();
+  await acceptNewPhoto(driverPage);
+  await getButton(driverPage, 'Send for review').click();
+
+  await approveDriver(operatorPage, 'Kaveri Gowda');
+  await expect(driverPage.getByText('You’re approved')).toBeVisible();
+  await driverPage.getByRole('switch', { name: 'Online' }).click();
+  await api.bookRide(await api.createPassenger(), {
+    pickup: PICKUP,
+    drop: DROP,
+    rideType: 'sedan',
+  });
+
+  await expect(driverPage.getByText('New request')).toBeVisible();
+});
