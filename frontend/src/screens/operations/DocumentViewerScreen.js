@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FilterPills, Screen, Text } from '../../components';
 import { useApplication } from '../../hooks/useOperationsData';
 import { formatPlate } from '../../utils/format';
-import { DOCUMENT_PARTS } from './drivers/documentParts';
+import { DOCUMENT_PARTS } from '../../utils/onboardingSteps';
 import { ZoomableDocument } from './drivers/ZoomableDocument';
 import { LoadingScreen } from './LoadingScreen';
 

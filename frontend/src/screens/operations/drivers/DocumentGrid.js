@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, Text } from '../../../components';
 import { colors, sizes, spacing } from '../../../theme';
+import { DOCUMENT_PARTS } from '../../../utils/onboardingSteps';
 import { DocumentImage } from './DocumentImage';
-import { DOCUMENT_PARTS } from './documentParts';
 
 const THUMBNAIL_ASPECT_RATIO = 3 / 2;
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useOperationsAction } from '../../../hooks/useOperationsAction';
 import { useSelection } from '../../../hooks/useSelection';
 import { rejectDriver } from '../../../services/operations';
+import { DOCUMENT_PARTS } from '../../../utils/onboardingSteps';
 import { ReasonSheet } from '../ReasonSheet';
 import { CheckboxGroup } from './CheckboxGroup';
-import { DOCUMENT_PARTS } from './documentParts';
 
 export function RejectionSheet({ application: { id, name }, isVisible, onClose, onRejected }) {
   const { t } = useTranslation();

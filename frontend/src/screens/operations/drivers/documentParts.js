@@ -1,1 +1,0 @@
-export const DOCUMENT_PARTS = ['licence', 'id', 'selfie', 'registration'];

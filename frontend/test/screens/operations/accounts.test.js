@@ -1,0 +1,93 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildCompletedRide, buildPage, buildTime } from '../../support/factories';
+import { buildAccount, buildReport, pressByRole, renderConsole } from '../../support/operations';
+
+async function openAccount(account, replies) {
+  const server = await renderConsole({
+    'GET /ops/users': buildPage([account]),
+    'GET /ops/users/user-1': account,
+    'GET /ops/users/user-1/rides': buildPage(),
+    ...replies,
+  });
+  await pressByRole('tab', 'Accounts');
+  await pressByRole('button', /Ananya Rao/);
+  return server;
+}
+
+describe('AccountSearchScreen', () => {
+  it('lists the accounts that match the trimmed query', async () => {
+    const pages = { '': buildPage(), 'KA 01': buildPage([buildAccount({ name: 'Shobha Naik' })]) };
+    await renderConsole({ 'GET /ops/users': ({ params }) => pages[params.q] });
+    await pressByRole('tab', 'Accounts');
+
+    fireEvent.changeText(screen.getByLabelText('Search by name, phone or plate'), ' KA 01 ');
+
+    expect(await screen.findByText('Shobha Naik')).toBeOnTheScreen();
+  });
+});
+
+describe('AccountScreen', () => {
+  it('lists her rides', async () => {
+    await openAccount(buildAccount(), {
+      'GET /ops/users/user-1/rides': buildPage([buildCompletedRide()]),
+    });
+
+    expect(await screen.findByText('Forum Mall')).toBeOnTheScreen();
+  });
+
+  it('lists the reports by or about her', async () => {
+    const pages = { 'user-1': buildPage([buildReport()]) };
+    await openAccount(buildAccount(), { 'GET /ops/reports': ({ params }) => pages[params.userId] });
+
+    await pressByRole('button', 'Reports');
+
+    expect(await screen.findByText('She shouted at me.')).toBeOnTheScreen();
+  });
+
+  it('disables Suspend while the reason is blank', async () => {
+    await openAccount(buildAccount());
+    await pressByRole('button', 'Suspend account');
+
+    fireEvent.changeText(screen.getByLabelText('Reason'), '  ');
+
+    expect(screen.getByRole('button', { name: 'Suspend' })).toBeDisabled();
+  });
+
+  it('lifts a suspension with a reason', async () => {
+    const route = 'DELETE /ops/users/user-1/suspension';
+    const server = await openAccount(buildAccount({ status: 'suspended' }), {
+      [route]: buildAccount(),
+    });
+    await pressByRole('button', 'Lift suspension');
+    fireEvent.changeText(screen.getByLabelText('Reason'), 'Appeal accepted.');
+
+    await pressByRole('button', 'Restore account');
+
+    await screen.findByText('Ananya Rao can use Vahini again.');
+    expect(server.getRequests(route)[0].body).toEqual({ reason: 'Appeal accepted.' });
+  });
+
+  it.each([{ role: 'ops' }, { status: 'deleted' }])(
+    'offers no suspension for %j',
+    async (fields) => {
+      await openAccount(buildAccount(fields));
+
+      await screen.findByText('No rides yet');
+
+      expect(screen.queryByRole('button', { name: 'Suspend account' })).not.toBeOnTheScreen();
+    },
+  );
+
+  it('clears her sign-in lock', async () => {
+    const route = 'POST /ops/sign-in-unlocks';
+    const server = await openAccount(buildAccount({ signInLockedUntil: buildTime(600) }), {
+      [route]: null,
+    });
+
+    await pressByRole('button', 'Unlock');
+
+    await screen.findByText('She can sign in again.');
+    expect(server.getRequests(route)[0].body).toEqual({ phone: '+919000000001' });
+  });
+});

@@ -1,0 +1,152 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildPage } from '../../support/factories';
+import { ErrorReply, failConnection } from '../../support/fakeServer';
+import {
+  buildApplication,
+  OPERATIONS_CHANGED,
+  pressByRole,
+  renderConsole,
+} from '../../support/operations';
+
+const APPROVAL_ROUTE = 'POST /ops/drivers/driver-1/approval';
+const REJECTION_ROUTE = 'POST /ops/drivers/driver-1/rejection';
+
+async function openReview(replies) {
+  const server = await renderConsole({
+    'GET /ops/drivers': buildPage([buildApplication()]),
+    'GET /ops/drivers/driver-1': buildApplication(),
+    ...replies,
+  });
+  await pressByRole('button', /Shobha Naik/);
+  return server;
+}
+
+async function tickAllChecks() {
+  await pressByRole('checkbox', 'Documents are readable');
+  await pressByRole('checkbox', 'Selfie matches licence and ID');
+  await pressByRole('checkbox', 'ID shows a woman');
+  await pressByRole('checkbox', 'Plate matches registration');
+}
+
+async function rejectLicence() {
+  await pressByRole('button', 'Reject');
+  await pressByRole('checkbox', 'Driving licence');
+  fireEvent.changeText(screen.getByLabelText('Reason'), ' The photo is blurred. ');
+  await pressByRole('button', 'Reject application');
+}
+
+describe('DriverQueueScreen', () => {
+  it('lists a new application when the server announces a change', async () => {
+    const server = await renderConsole({});
+    await screen.findByText('Nobody is waiting');
+    server.setReply('GET /ops/drivers', buildPage([buildApplication()]));
+
+    await server.emit(OPERATIONS_CHANGED);
+
+    expect(await screen.findByText('Shobha Naik')).toBeOnTheScreen();
+  });
+
+  it('counts the pending applications on its tab', async () => {
+    await renderConsole({ 'GET /ops/workload': { pendingDriverCount: 6 } });
+
+    expect(await screen.findByRole('tab', { name: 'Drivers, 6 waiting' })).toBeOnTheScreen();
+  });
+});
+
+describe('DriverReviewScreen', () => {
+  it('disables Approve while one check is unticked', async () => {
+    await openReview();
+    await tickAllChecks();
+
+    await pressByRole('checkbox', 'ID shows a woman');
+
+    expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
+  });
+
+  it('approves the submission that was reviewed', async () => {
+    const server = await openReview({ [APPROVAL_ROUTE]: buildApplication() });
+    await tickAllChecks();
+
+    await pressByRole('button', 'Approve');
+
+    await screen.findByText('Shobha Naik is approved and can go online.');
+    expect(server.getRequests(APPROVAL_ROUTE)[0].body).toEqual({
+      documentsReadable: true,
+      selfieMatches: true,
+      womanConfirmed: true,
+      plateMatches: true,
+      submittedAt: '2026-01-05T04:30:00Z',
+    });
+  });
+
+  it('clears the checklist when she submits new documents', async () => {
+    const server = await openReview();
+    await tickAllChecks();
+    server.setReply(
+      'GET /ops/drivers/driver-1',
+      buildApplication({ submittedAt: '2026-01-06T04:30:00Z' }),
+    );
+
+    await server.emit(OPERATIONS_CHANGED);
+
+    expect(await screen.findByText(/4 checks left/)).toBeOnTheScreen();
+  });
+
+  it('explains an approval that is refused for newer documents', async () => {
+    await openReview({ [APPROVAL_ROUTE]: new ErrorReply(409, 'application_changed') });
+    await tickAllChecks();
+
+    await pressByRole('button', 'Approve');
+
+    expect(await screen.findByText(/She has just sent new documents/)).toBeOnTheScreen();
+  });
+
+  it('rejects with the reason and the failed parts', async () => {
+    const server = await openReview({ [REJECTION_ROUTE]: buildApplication() });
+
+    await rejectLicence();
+
+    await screen.findByText('Shobha Naik has been told what to send again.');
+    expect(server.getRequests(REJECTION_ROUTE)[0].body).toEqual({
+      reason: 'The photo is blurred.',
+      parts: ['licence'],
+    });
+  });
+
+  it('disables the rejection until a failed part is selected', async () => {
+    await openReview();
+    await pressByRole('button', 'Reject');
+
+    fireEvent.changeText(screen.getByLabelText('Reason'), 'The photo is blurred.');
+
+    expect(screen.getByRole('button', { name: 'Reject application' })).toBeDisabled();
+  });
+
+  it('keeps the reason when the rejection fails', async () => {
+    await openReview({ [REJECTION_ROUTE]: failConnection });
+
+    await rejectLicence();
+
+    await screen.findByText(/We can’t reach Vahini/);
+    expect(screen.getByLabelText('Reason')).toHaveDisplayValue(' The photo is blurred. ');
+  });
+
+  it('opens a document in the viewer', async () => {
+    await openReview();
+
+    await pressByRole('button', 'Enlarge ID document');
+
+    expect(await screen.findByRole('heading', { name: 'ID document' })).toBeOnTheScreen();
+  });
+
+  it('loads the application on retry after a failure', async () => {
+    const server = await openReview({ 'GET /ops/drivers/driver-1': failConnection });
+    await screen.findByText('That didn’t load');
+    server.setReply('GET /ops/drivers/driver-1', buildApplication());
+
+    await pressByRole('button', 'Try again');
+
+    expect(await screen.findByText('Maruti Swift · 4 seats')).toBeOnTheScreen();
+  });
+});
