@@ -39,8 +39,8 @@ async function rejectSelfie(page, name, reason) {
   await getButton(page, 'Reject application').click();
 }
 
-async function approveDriver(page, name) {
-  await getButton(page, new RegExp(name)).click();
+async function approveDriver(page, rowText) {
+  await getButton(page, new RegExp(rowText)).click();
   await page.getByRole('checkbox', { name: 'Documents are readable' }).click();
   await page.getByRole('checkbox', { name: 'Selfie matches licence and ID' }).click();
   await page.getByRole('checkbox', { name: 'ID shows a woman' }).click();
@@ -53,11 +53,12 @@ test('acceptance check 2: the toggle works only after operations approves her', 
   openApp,
 }) => {
   const driver = await api.createDriver({ verification: 'pending' });
+  const { vehicle } = await api.requestJson('GET', '/driver/profile', { account: driver });
   const driverPage = await openApp(driver);
   const toggle = driverPage.getByRole('switch', { name: 'Online' });
   await expect(toggle).toBeDisabled();
 
-  await approveDriver(await openApp(await api.createOperator()), driver.user.name);
+  await approveDriver(await openApp(await api.createOperator()), vehicle.plate.slice(-4));
   await toggle.click();
 
   await expect(driverPage.getByText('You’re online')).toBeVisible();
