@@ -18,6 +18,19 @@ import { TabBar } from './TabBar';
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 
+// `countField` names the workload count on the tab's badge.
+const TABS = [
+  {
+    name: 'Drivers',
+    component: DriverQueueScreen,
+    icon: 'user-check',
+    countField: 'pendingDriverCount',
+  },
+  { name: 'Tickets', component: TicketQueueScreen, icon: 'inbox', countField: 'openTicketCount' },
+  { name: 'Reports', component: ReportQueueScreen, icon: 'flag', countField: 'openReportCount' },
+  { name: 'Accounts', component: AccountSearchScreen, icon: 'users' },
+];
+
 export function OperationsNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -50,38 +63,18 @@ function OperationsTabs() {
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
     >
-      <Tabs.Screen
-        name="Drivers"
-        component={DriverQueueScreen}
-        options={{
-          title: t('operations.tabs.drivers'),
-          tabBarIconName: 'user-check',
-          tabBarBadge: workload?.pendingDriverCount,
-        }}
-      />
-      <Tabs.Screen
-        name="Tickets"
-        component={TicketQueueScreen}
-        options={{
-          title: t('operations.tabs.tickets'),
-          tabBarIconName: 'inbox',
-          tabBarBadge: workload?.openTicketCount,
-        }}
-      />
-      <Tabs.Screen
-        name="Reports"
-        component={ReportQueueScreen}
-        options={{
-          title: t('operations.tabs.reports'),
-          tabBarIconName: 'flag',
-          tabBarBadge: workload?.openReportCount,
-        }}
-      />
-      <Tabs.Screen
-        name="Accounts"
-        component={AccountSearchScreen}
-        options={{ title: t('operations.tabs.accounts'), tabBarIconName: 'users' }}
-      />
+      {TABS.map(({ name, component, icon, countField }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(`operations.tabs.${name.toLowerCase()}`),
+            tabBarIconName: icon,
+            tabBarBadge: workload?.[countField],
+          }}
+        />
+      ))}
     </Tabs.Navigator>
   );
 }

@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ListRow, Notice, TextLink } from '../../../components';
-import { useOperationsAction } from '../../../hooks/useOperationsAction';
-import { useToast } from '../../../hooks/useToast';
-import { unlockSignIn } from '../../../services/operations';
+import { useSignInUnlock } from '../../../hooks/useOperationsDecisions';
 import { formatDate, formatMonth, formatPlate, formatTime } from '../../../utils/format';
 import { formatPhone } from '../../../utils/phone';
 import { PersonHeader } from '../PersonHeader';
@@ -58,12 +56,7 @@ export function AccountSummary({ account }) {
 
 function SignInLockRow({ account: { phone, signInLockedUntil } }) {
   const { t } = useTranslation();
-  const { showError } = useToast();
-  const unlock = useOperationsAction({
-    mutationFn: () => unlockSignIn(phone),
-    successMessage: t('operations.signInLock.done'),
-    onError: showError,
-  });
+  const unlock = useSignInUnlock(phone);
 
   return (
     <ListRow

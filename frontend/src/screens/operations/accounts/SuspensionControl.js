@@ -2,16 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components';
-import { useOperationsAction } from '../../../hooks/useOperationsAction';
-import { liftSuspension, suspendAccount } from '../../../services/operations';
+import { useSuspensionChange } from '../../../hooks/useOperationsDecisions';
 import { ReasonSheet } from '../ReasonSheet';
 
-const SUSPEND = { name: 'suspend', icon: 'slash', variant: 'danger', send: suspendAccount };
+const SUSPEND = { name: 'suspend', icon: 'slash', variant: 'danger' };
 const UNSUSPEND = {
   name: 'unsuspend',
   icon: 'rotate-ccw',
   variant: 'primary',
-  send: liftSuspension,
 };
 
 export function SuspensionControl({ account }) {
@@ -24,11 +22,7 @@ function StatusChange({ account: { id, name }, change }) {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const closeSheet = () => setIsSheetVisible(false);
-  const action = useOperationsAction({
-    mutationFn: (reason) => change.send(id, reason),
-    successMessage: t(`operations.${change.name}.done`, { name }),
-    onSuccess: closeSheet,
-  });
+  const action = useSuspensionChange({ id, name }, change.name, closeSheet);
 
   return (
     <>

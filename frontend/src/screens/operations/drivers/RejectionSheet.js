@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useOperationsAction } from '../../../hooks/useOperationsAction';
+import { useDriverRejection } from '../../../hooks/useOperationsDecisions';
 import { useSelection } from '../../../hooks/useSelection';
-import { rejectDriver } from '../../../services/operations';
 import { DOCUMENT_PARTS } from '../../../utils/onboardingSteps';
 import { ReasonSheet } from '../ReasonSheet';
 import { CheckboxGroup } from './CheckboxGroup';
@@ -10,13 +9,9 @@ import { CheckboxGroup } from './CheckboxGroup';
 export function RejectionSheet({ application: { id, name }, isVisible, onClose, onRejected }) {
   const { t } = useTranslation();
   const parts = useSelection();
-  const rejection = useOperationsAction({
-    mutationFn: (reason) => rejectDriver(id, { reason, parts: parts.selectedKeys }),
-    successMessage: t('operations.rejection.done', { name }),
-    onSuccess: () => {
-      onClose();
-      onRejected();
-    },
+  const rejection = useDriverRejection({ id, name }, parts.selectedKeys, () => {
+    onClose();
+    onRejected();
   });
 
   return (

@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Button, Card, Divider, ListRow, Text, TextLink } from '../../../components';
-import { useOperationsAction } from '../../../hooks/useOperationsAction';
-import { useToast } from '../../../hooks/useToast';
-import { decideReport } from '../../../services/operations';
+import { useReportDecision } from '../../../hooks/useOperationsDecisions';
 import { spacing } from '../../../theme';
 import { formatDateAndTime } from '../../../utils/messageTime';
 import { StatusBadge } from '../StatusBadge';
@@ -64,12 +62,7 @@ export function ReportCard({ report }) {
 
 function DecisionButton({ reportId, status, variant }) {
   const { t } = useTranslation();
-  const { showError } = useToast();
-  const decision = useOperationsAction({
-    mutationFn: () => decideReport(reportId, status),
-    successMessage: t(`operations.reports.decided.${status}`),
-    onError: showError,
-  });
+  const decision = useReportDecision(reportId, status);
 
   return (
     <Button
