@@ -24,7 +24,11 @@ module.exports = withRequiredMapsApiKey({
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    // An offer expires within seconds, so its notification must pass through a Focus mode.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+  },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
@@ -43,6 +47,7 @@ module.exports = withRequiredMapsApiKey({
         photosPermission: false,
       },
     ],
+    ['expo-notifications', { icon: './assets/splash-icon.png', color: BRAND_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -5,11 +5,13 @@ import { resolveApiUrl } from './src/device/apiUrl';
 import { phoneCamera } from './src/device/camera';
 import { phoneHaptics } from './src/device/haptics';
 import { createPhoneLocation } from './src/device/location';
+import { phoneNotifications } from './src/device/notifications';
 import { PhoneMap } from './src/device/PhoneMap';
 import { phoneSecureStorage } from './src/device/secureStorage';
 import { createPhoneSocket } from './src/device/socket';
 import { initializeLocales } from './src/locales';
 import { setDevice } from './src/services/device';
+import { connectOfferAlerts } from './src/services/offerAlerts';
 import { connectTracking } from './src/services/tracking';
 
 setDevice({
@@ -20,8 +22,10 @@ setDevice({
   secureStorage: phoneSecureStorage,
   createSocket: createPhoneSocket,
   haptics: phoneHaptics,
+  notifications: phoneNotifications,
 });
 initializeLocales();
 // A background launch for a location update runs this module but mounts no view.
 connectTracking();
+connectOfferAlerts();
 registerRootComponent(App);

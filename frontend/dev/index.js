@@ -2,11 +2,13 @@ import { registerRootComponent } from 'expo';
 
 import { initializeLocales } from '../src/locales';
 import { setDevice } from '../src/services/device';
+import { connectOfferAlerts } from '../src/services/offerAlerts';
 import { connectTracking } from '../src/services/tracking';
 import { browserSecureStorage, createBrowserSocket, silentHaptics } from './fakes/browserAdapters';
 import { sampleCamera } from './fakes/camera';
 import { FakeMap } from './fakes/FakeMap';
 import { createPreviewLocation } from './fakes/location';
+import { createFakeNotifications } from './fakes/notifications';
 import { Preview } from './Preview';
 
 const searchParams = new URLSearchParams(window.location.search);
@@ -19,7 +21,11 @@ setDevice({
   secureStorage: browserSecureStorage,
   createSocket: createBrowserSocket,
   haptics: silentHaptics,
+  notifications: createFakeNotifications({
+    permission: searchParams.get('notifications') ?? 'granted',
+  }),
 });
 initializeLocales();
 connectTracking();
+connectOfferAlerts();
 registerRootComponent(Preview);

@@ -1,6 +1,8 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 
+import { colors } from '../theme';
+
 const LOCATION_TASK = 'driver-location';
 
 const UPDATE_OPTIONS = {
@@ -44,13 +46,22 @@ async function getStatus(permissionRequest) {
   return (await permissionRequest).status;
 }
 
+// An approximate position is off by kilometres, so for tracking it counts as a refusal.
+async function getTrackingStatus(permissionRequest) {
+  const status = await getStatus(permissionRequest);
+  const { android, ios } = await Location.getForegroundPermissionsAsync();
+  const isApproximate = android?.accuracy === 'coarse' || ios?.accuracy === 'reduced';
+  return status === 'granted' && isApproximate ? 'denied' : status;
+}
+
 /** @returns {import('../services/device').LocationAdapter} */
 export function createPhoneLocation() {
   return {
     getPermission: () => getStatus(Location.getForegroundPermissionsAsync()),
     requestPermission: () => getStatus(Location.requestForegroundPermissionsAsync()),
-    getBackgroundPermission: () => getStatus(Location.getBackgroundPermissionsAsync()),
-    requestBackgroundPermission: () => getStatus(Location.requestBackgroundPermissionsAsync()),
+    getBackgroundPermission: () => getTrackingStatus(Location.getBackgroundPermissionsAsync()),
+    requestBackgroundPermission: () =>
+      getTrackingStatus(Location.requestBackgroundPermissionsAsync()),
 
     async getCurrentPosition() {
       return convertToPosition(
@@ -65,7 +76,11 @@ export function createPhoneLocation() {
     startUpdates({ title, body }) {
       return Location.startLocationUpdatesAsync(LOCATION_TASK, {
         ...UPDATE_OPTIONS,
-        foregroundService: { notificationTitle: title, notificationBody: body },
+        foregroundService: {
+          notificationTitle: title,
+          notificationBody: body,
+          notificationColor: colors.accent,
+        },
       });
     },
 

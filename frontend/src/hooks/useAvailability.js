@@ -1,10 +1,12 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { Linking } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
 import { getDevice } from '../services/device';
 import { setAvailability } from '../services/driver';
+import { DRIVER_PERMISSIONS_KEY } from './useDriverPermissions';
 import { DRIVER_PROFILE_KEY } from './useDriverProfile';
+import { useOpenSettings } from './useOpenSettings';
 import { useToast } from './useToast';
 
 // Both systems offer the background permission only after the foreground one is granted.
@@ -21,8 +23,10 @@ async function requestTrackingPermission() {
  * asks for it, 'settings' after a refusal, and otherwise null.
  */
 export function useAvailability() {
+  const { t } = useTranslation();
   const queryClient = useQueryClient();
   const { showError } = useToast();
+  const openSettings = useOpenSettings();
   const [permissionPrompt, setPermissionPrompt] = useState(null);
 
   const availability = useMutation({
@@ -35,30 +39,32 @@ export function useAvailability() {
     },
   });
 
+  // A refusal of notifications does not keep her offline: Home warns her instead.
+  async function goOnline() {
+    await getDevice().notifications.requestPermission({
+      channelName: t('driver.alerts.channelName'),
+    });
+    await queryClient.invalidateQueries({ queryKey: DRIVER_PERMISSIONS_KEY });
+    availability.mutate(true);
+  }
+
   const permissionRequest = useMutation({
     mutationFn: requestTrackingPermission,
     onSettled(isGranted) {
       setPermissionPrompt(isGranted ? null : 'settings');
       if (isGranted) {
-        availability.mutate(true);
+        goOnline();
       }
     },
   });
 
   async function setOnline(online) {
-    if (online && (await getDevice().location.getBackgroundPermission()) !== 'granted') {
-      setPermissionPrompt('disclosure');
+    if (!online) {
+      availability.mutate(false);
+    } else if ((await getDevice().location.getBackgroundPermission()) === 'granted') {
+      await goOnline();
     } else {
-      availability.mutate(online);
-    }
-  }
-
-  async function openSettings() {
-    setPermissionPrompt(null);
-    try {
-      await Linking.openSettings();
-    } catch (error) {
-      showError(error);
+      setPermissionPrompt('disclosure');
     }
   }
 
@@ -66,8 +72,12 @@ export function useAvailability() {
     setOnline,
     isSaving: availability.isPending,
     permissionPrompt,
-    confirmPermissionPrompt:
-      permissionPrompt === 'settings' ? openSettings : () => permissionRequest.mutate(),
+    requestPermission: () => permissionRequest.mutate(),
+    isRequestingPermission: permissionRequest.isPending,
+    continueInSettings() {
+      setPermissionPrompt(null);
+      openSettings();
+    },
     closePermissionPrompt: () => setPermissionPrompt(null),
   };
 }

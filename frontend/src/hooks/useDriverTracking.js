@@ -7,9 +7,14 @@ import { ensureLocationUpdates, setPingInterval, stopTracking } from '../service
 import { hasEnded } from '../stores/rideStore';
 import { useConfig } from './useConfig';
 import { useCurrentRide } from './useCurrentRide';
+import { useDriverPermissions } from './useDriverPermissions';
 import { useDriverProfile } from './useDriverProfile';
 
 const UPDATES_CHECK_INTERVAL_MS = 5000;
+
+function isRideActive(ride) {
+  return Boolean(ride) && !hasEnded(ride);
+}
 
 /** Returns the seconds between pings: null when she must not be tracked, undefined while unknown. */
 function usePingIntervalS() {
@@ -17,7 +22,7 @@ function usePingIntervalS() {
   const ride = useCurrentRide();
   const profile = useDriverProfile().data;
 
-  if (ride && !hasEnded(ride)) {
+  if (isRideActive(ride)) {
     return config?.ridePingIntervalS;
   }
   if (profile) {
@@ -72,11 +77,27 @@ export function useDriverTracking() {
   useScreenAwake(Boolean(intervalS));
 }
 
-/** Whether she should be tracked, but location updates failed to start or have stopped arriving. */
-export function useIsTrackingInterrupted() {
+/**
+ * Why a driver who should be tracked is not, or would miss offers; null when nothing is wrong.
+ *
+ * @returns {'locationRevoked' | 'locationInterrupted' | 'notificationsDenied' | null}
+ */
+export function useTrackingProblem() {
   const { t } = useTranslation();
   const isTracked = Boolean(usePingIntervalS());
+  const ride = useCurrentRide();
+  const { isLocationMissing, areNotificationsDenied } = useDriverPermissions();
   // Only useDriverTracking runs the query, after it has set the ping interval.
   const { data, isError } = useQuery({ ...buildLocationUpdatesQuery(t), enabled: false });
-  return isTracked && (isError || Boolean(data?.isStalled));
+
+  if (!isTracked) {
+    return null;
+  }
+  if (isLocationMissing) {
+    return 'locationRevoked';
+  }
+  if (isError || data?.isStalled) {
+    return 'locationInterrupted';
+  }
+  return areNotificationsDenied && !isRideActive(ride) ? 'notificationsDenied' : null;
 }

@@ -9,6 +9,7 @@
  * @property {SecureStorage} secureStorage
  * @property {(url: string, token: string) => WebSocket} createSocket
  * @property {Haptics} haptics
+ * @property {NotificationAdapter} notifications
  *
  * @typedef {'granted' | 'denied' | 'undetermined'} Permission
  * @typedef {{lat: number, lng: number, heading: ?number, accuracyM: ?number, timestamp: number}} Position
@@ -31,6 +32,12 @@
  * @property {(photoId: string) => Promise<unknown>} readFormValue The photo as a FormData value.
  * @property {(photoId: string) => void} deletePhoto
  * @property {() => void} deleteAllPhotos
+ *
+ * @typedef {object} NotificationAdapter Local notifications, shown only in the background.
+ * @property {() => Promise<Permission>} getPermission
+ * @property {(options: {channelName: string}) => Promise<Permission>} requestPermission
+ * @property {(notification: {id: string, title: string, body: string}) => Promise<void>} showNotification
+ * @property {(id: string) => Promise<void>} dismissNotification
  *
  * @typedef {object} SecureStorage
  * @property {(key: string) => Promise<string | null>} getItem

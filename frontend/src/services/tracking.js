@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { getDevice } from './device';
+import { pollOfferInBackground, resetOfferAlerts } from './offerAlerts';
 import { enqueuePing, flushPingQueue } from './pingQueue';
 import { getServerNow, syncServerClock } from './serverClock';
 import { sendMessage } from './socket';
@@ -64,7 +65,11 @@ export async function stopTracking() {
   isStalled = false;
   newestPing = null;
   setSentPings([]);
-  await Promise.all([AsyncStorage.removeItem(SETTINGS_KEY), getDevice().location.stopUpdates()]);
+  await Promise.all([
+    AsyncStorage.removeItem(SETTINGS_KEY),
+    getDevice().location.stopUpdates(),
+    resetOfferAlerts(),
+  ]);
 }
 
 /** Resolves once the server has stored the queue, the last minute of pings and the newest position. */
@@ -109,9 +114,7 @@ async function recordPositions(positions) {
       duePings.push(ping);
     }
   }
-  if (duePings.length > 0) {
-    await sendPings(duePings);
-  }
+  await Promise.all([duePings.length > 0 && sendPings(duePings), pollOfferInBackground()]);
 }
 
 async function restoreSettings() {

@@ -1,4 +1,5 @@
 import { createFakeLocation } from '../../dev/fakes/location';
+import { createFakeNotifications } from '../../dev/fakes/notifications';
 import { buildDriverProfile, buildUser } from './factories';
 import { createFakeCamera } from './fakeCamera';
 import { createFakeServer } from './fakeServer';
@@ -11,6 +12,7 @@ import { renderApp } from './renderApp';
  * @param {object} [options.profile] Fields that replace those of an approved, online driver.
  * @param {object} [options.replies] Server replies by route.
  * @param {object} [options.location] Options of createFakeLocation.
+ * @param {object} [options.notifications] Options of createFakeNotifications.
  * @param {object} [options.camera] A result of createFakeCamera.
  * @param {object} [options.ride]
  */
@@ -18,6 +20,7 @@ export function renderDriverApp({
   profile,
   replies = {},
   location,
+  notifications,
   camera = createFakeCamera(),
   ride,
 } = {}) {
@@ -29,7 +32,11 @@ export function renderDriverApp({
     server,
     ride,
     user: buildUser({ id: 'driver-1', name: 'Lakshmi Devi', role: 'driver' }),
-    device: { location: createFakeLocation(location), camera },
+    device: {
+      location: createFakeLocation(location),
+      notifications: createFakeNotifications(notifications),
+      camera,
+    },
   });
 }
 

@@ -1,4 +1,5 @@
 import { createFakeLocation } from '../../dev/fakes/location';
+import { createFakeNotifications } from '../../dev/fakes/notifications';
 import { PhoneMap } from '../../src/device/PhoneMap';
 import { setDevice } from '../../src/services/device';
 import { createFakeCamera } from './fakeCamera';
@@ -19,6 +20,7 @@ export function installFakeDevice(server, overrides) {
     MapView: PhoneMap,
     location: createFakeLocation({}),
     camera: createFakeCamera(),
+    notifications: createFakeNotifications(),
     secureStorage: createMemoryStorage(),
     createSocket: server.createSocket,
     haptics: {

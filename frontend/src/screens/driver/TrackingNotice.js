@@ -1,17 +1,29 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components';
-import { useIsTrackingInterrupted } from '../../hooks/useDriverTracking';
+import { useTrackingProblem } from '../../hooks/useDriverTracking';
 import { useSocketStatus } from '../../hooks/useSocketStatus';
+import { SettingsWarning } from './SettingsWarning';
 
-/** Warns the driver when her position does not reach the server. */
+const WARNINGS = {
+  locationRevoked: { icon: 'map-pin', tone: 'danger', messageKey: 'driver.permission.revoked' },
+  locationInterrupted: {
+    icon: 'map-pin',
+    tone: 'danger',
+    messageKey: 'driver.tracking.interrupted',
+  },
+  notificationsDenied: { icon: 'bell-off', tone: 'neutral', messageKey: 'driver.alerts.denied' },
+};
+
+/** Warns the driver when her position does not reach the server, or offers may not reach her. */
 export function TrackingNotice() {
   const { t } = useTranslation();
-  const isInterrupted = useIsTrackingInterrupted();
+  const problem = useTrackingProblem();
   const isDisconnected = useSocketStatus() === 'closed';
 
-  if (isInterrupted) {
-    return <Notice tone="danger" message={t('driver.tracking.interrupted')} />;
+  if (problem) {
+    const { messageKey, ...appearance } = WARNINGS[problem];
+    return <SettingsWarning {...appearance} message={t(messageKey)} />;
   }
   return isDisconnected && <Notice icon="refresh-cw" message={t('driver.tracking.reconnecting')} />;
 }

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ConfirmSheet, Switch, Text } from '../../../components';
 import { useAvailability } from '../../../hooks/useAvailability';
 import { colors, radii, shadows, sizes, spacing } from '../../../theme';
+import { LocationDisclosureSheet } from './LocationDisclosureSheet';
 
 export function AvailabilityToggle({ profile: { online, verification } }) {
   const { t } = useTranslation();
@@ -23,14 +24,21 @@ export function AvailabilityToggle({ profile: { online, verification } }) {
         disabled={verification !== 'approved' || isSaving}
         onValueChange={availability.setOnline}
       />
-      {permissionPrompt && (
+      {permissionPrompt === 'disclosure' && (
+        <LocationDisclosureSheet
+          isLoading={availability.isRequestingPermission}
+          onContinue={availability.requestPermission}
+          onClose={availability.closePermissionPrompt}
+        />
+      )}
+      {permissionPrompt === 'settings' && (
         <ConfirmSheet
           isVisible
-          title={t(`driver.permission.${permissionPrompt}.title`)}
-          message={t(`driver.permission.${permissionPrompt}.message`)}
-          confirmLabel={t(`driver.permission.${permissionPrompt}.confirm`)}
+          title={t('driver.permission.settings.title')}
+          message={t('driver.permission.settings.message')}
+          confirmLabel={t('driver.permission.openSettings')}
           cancelLabel={t('driver.permission.notNow')}
-          onConfirm={availability.confirmPermissionPrompt}
+          onConfirm={availability.continueInSettings}
           onCancel={availability.closePermissionPrompt}
         />
       )}

@@ -1,0 +1,27 @@
+/**
+ * A notification adapter that keeps what a phone would show. A permission request is granted
+ * unless the permission is 'denied'.
+ */
+export function createFakeNotifications({ permission: initialPermission = 'granted' } = {}) {
+  const notificationsById = new Map();
+  let permission = initialPermission;
+
+  return {
+    getPermission: async () => permission,
+
+    async requestPermission() {
+      permission = permission === 'denied' ? 'denied' : 'granted';
+      return permission;
+    },
+
+    async showNotification({ id, title, body }) {
+      notificationsById.set(id, { title, body });
+    },
+
+    async dismissNotification(id) {
+      notificationsById.delete(id);
+    },
+
+    listNotifications: () => [...notificationsById.values()],
+  };
+}
