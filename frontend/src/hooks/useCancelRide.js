@@ -1,23 +1,19 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { cancelRide } from '../services/rides';
-import { applyRide } from '../stores/rideStore';
 import { getErrorMessage } from '../utils/errorMessage';
+import { useRideAction } from './useRideAction';
 
 /** A failed cancellation is never queued: it might no longer be free when it arrives. */
 export function useCancelRide(rideId) {
   const { t } = useTranslation();
-  const { mutate, isPending, error, reset } = useMutation({
-    mutationFn: () => cancelRide(rideId),
-    onSuccess: applyRide,
-  });
+  const { mutate, isPending, error } = useRideAction((cancellation) =>
+    cancelRide(rideId, cancellation),
+  );
 
   return {
-    cancelRide: () => mutate(),
+    cancelRide: mutate,
     isCancelling: isPending,
-    errorMessage:
-      error && (error.isTransient ? t('ride.cancellation.notSent') : getErrorMessage(error)),
-    clearError: reset,
+    errorMessage: error && (error.isTransient ? t('cancellation.notSent') : getErrorMessage(error)),
   };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { dismissRide } from '../stores/rideStore';
 import { showToast } from '../stores/toastStore';
+import { formatRupees } from '../utils/format';
 import { useCurrentRide } from './useCurrentRide';
 
 /** Dismisses the passenger's cancelled ride and tells her why it ended, whoever ended it. */
@@ -17,8 +18,13 @@ export function useCancellationOutcome(navigation) {
     dismissRide();
     if (ride.cancelReason === 'no_driver') {
       navigation.navigate('NoDrivers', { ride });
+    } else if (ride.cancelledBy !== 'passenger') {
+      navigation.navigate('RideCancelled', { ride });
+    } else if (ride.cancellationFee > 0) {
+      const fee = formatRupees(ride.cancellationFee);
+      showToast({ message: t('cancellation.passenger.doneWithFee', { fee }) });
     } else {
-      showToast({ message: t('ride.cancellation.done') });
+      showToast({ message: t('cancellation.passenger.done') });
     }
   }, [ride, navigation, t]);
 }

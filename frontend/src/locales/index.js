@@ -3,6 +3,7 @@ import { initReactI18next } from 'react-i18next';
 
 import auth from './en/auth.json';
 import booking from './en/booking.json';
+import cancellation from './en/cancellation.json';
 import common from './en/common.json';
 import driver from './en/driver.json';
 import errors from './en/errors.json';
@@ -23,6 +24,7 @@ export function initializeLocales() {
         translation: {
           auth,
           booking,
+          cancellation,
           common,
           driver,
           errors,

@@ -10,6 +10,7 @@ import { NoDriversScreen } from '../screens/passenger/NoDriversScreen';
 import { PayAndRateScreen } from '../screens/passenger/PayAndRateScreen';
 import { PinPickerScreen } from '../screens/passenger/PinPickerScreen';
 import { PlaceSearchScreen } from '../screens/passenger/PlaceSearchScreen';
+import { RideCancelledScreen } from '../screens/passenger/RideCancelledScreen';
 import { RideOptionsScreen } from '../screens/passenger/RideOptionsScreen';
 import { SearchingScreen } from '../screens/passenger/SearchingScreen';
 import { SavedPlacePinScreen } from '../screens/profile/SavedPlacePinScreen';
@@ -52,11 +53,10 @@ export function PassengerNavigator() {
           </Stack.Group>
           <Stack.Screen name="SavedPlace" component={SavedPlaceScreen} />
           <Stack.Screen name="RideOptions" component={RideOptionsScreen} />
-          <Stack.Screen
-            name="NoDrivers"
-            component={NoDriversScreen}
-            options={{ animation: 'fade' }}
-          />
+          <Stack.Group screenOptions={{ animation: 'fade' }}>
+            <Stack.Screen name="NoDrivers" component={NoDriversScreen} />
+            <Stack.Screen name="RideCancelled" component={RideCancelledScreen} />
+          </Stack.Group>
         </>
       )}
       {renderSharedScreens(Stack, RideScreen ? 'ride' : 'idle')}

@@ -5,6 +5,8 @@ import { Button, Card, CodeInput, Notice, Screen, Text } from '../../components'
 import { RIDE_CODE_LENGTH, useRideCodeForm } from '../../hooks/useRideCodeForm';
 import { spacing } from '../../theme';
 import { formatCountdown } from '../../utils/format';
+import { DriverCancelButton } from './ride/DriverCancelButton';
+import { NoWomanTravellerButton } from './ride/NoWomanTravellerButton';
 import { PassengerRow } from './ride/PassengerRow';
 
 export function RideCodeScreen({ ride }) {
@@ -15,14 +17,18 @@ export function RideCodeScreen({ ride }) {
   return (
     <Screen
       title={t('driver.code.title')}
+      headerRight={<DriverCancelButton ride={ride} />}
       footer={
-        <Button
-          label={t('driver.code.start')}
-          trailingLabel={isLocked ? formatCountdown(form.lockSeconds) : undefined}
-          disabled={!form.canSubmit}
-          isLoading={form.isSubmitting}
-          onPress={form.submitCode}
-        />
+        <>
+          <Button
+            label={t('driver.code.start')}
+            trailingLabel={isLocked ? formatCountdown(form.lockSeconds) : undefined}
+            disabled={!form.canSubmit}
+            isLoading={form.isSubmitting}
+            onPress={form.submitCode}
+          />
+          <NoWomanTravellerButton ride={ride} />
+        </>
       }
     >
       <Card style={styles.passenger}>

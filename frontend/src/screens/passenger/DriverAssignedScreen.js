@@ -9,7 +9,8 @@ import { useDriverPosition } from '../../hooks/useDriverPosition';
 import { useRouteProgress } from '../../hooks/useRouteProgress';
 import { spacing } from '../../theme';
 import { formatDuration, getFirstName } from '../../utils/format';
-import { FreeCancellation } from './ride/FreeCancellation';
+import { CancellationTerms } from './ride/CancellationTerms';
+import { CancelRideButton } from './ride/CancelRideButton';
 import { StalePositionNotice } from './ride/StalePositionNotice';
 import { TrackingLayout } from './ride/TrackingLayout';
 
@@ -17,12 +18,15 @@ export function DriverAssignedScreen({ ride }) {
   const { t } = useTranslation();
   const photo = useAuthorizedImage(ride.driver.photoUrl);
 
-  const footer =
-    ride.status === 'arrived' ? (
-      <Notice tone="accent" icon="shield-check" message={t('ride.assigned.checkPlate')} />
-    ) : (
-      <FreeCancellation ride={ride} />
-    );
+  const footer = (
+    <>
+      {ride.status === 'arrived' && (
+        <Notice tone="accent" icon="shield-check" message={t('ride.assigned.checkPlate')} />
+      )}
+      <CancelRideButton ride={ride} />
+      {ride.status !== 'arrived' && <CancellationTerms ride={ride} />}
+    </>
+  );
 
   return (
     <TrackingLayout ride={ride} footer={footer}>
@@ -32,6 +36,9 @@ export function DriverAssignedScreen({ ride }) {
           {t('ride.assigned.meetAt', { pickup: ride.pickup.label })}
         </Text>
       </View>
+      {ride.previousRideId && (
+        <Notice tone="accent" icon="refresh-cw" message={t('cancellation.newSearch.assigned')} />
+      )}
       <DriverCard driver={ride.driver} photo={photo} rideType={ride.rideType} />
       <RideCode code={ride.code} />
       <StalePositionNotice />

@@ -5,6 +5,7 @@ import { useAuthorizedImage } from '../../hooks/useAuthorizedImage';
 import { useDriverPosition } from '../../hooks/useDriverPosition';
 import { useRouteProgress } from '../../hooks/useRouteProgress';
 import { useServerNow } from '../../hooks/useServerNow';
+import { CancelRideButton } from './ride/CancelRideButton';
 import { StalePositionNotice } from './ride/StalePositionNotice';
 import { TrackingLayout } from './ride/TrackingLayout';
 
@@ -15,7 +16,7 @@ export function InTripScreen({ ride }) {
   const photo = useAuthorizedImage(photoUrl);
 
   return (
-    <TrackingLayout ride={ride}>
+    <TrackingLayout ride={ride} footer={<CancelRideButton ride={ride} />}>
       <LiveTripProgress ride={ride} />
       <StalePositionNotice />
       <Divider />

@@ -8,7 +8,8 @@ import { RouteStops } from '../../components/ride/RouteStops';
 import { useCancelRide } from '../../hooks/useCancelRide';
 import { useCountdown } from '../../hooks/useCountdown';
 import { spacing } from '../../theme';
-import { formatCountdown } from '../../utils/format';
+import { formatCountdown, formatRupees } from '../../utils/format';
+import { NewSearchNotice } from './ride/NewSearchNotice';
 
 export function SearchingScreen({ ride }) {
   const { t } = useTranslation();
@@ -16,6 +17,13 @@ export function SearchingScreen({ ride }) {
   const pickupPoint = { lat: ride.pickup.lat, lng: ride.pickup.lng };
   const rideTypeName = t(`common.rideType.${ride.rideType}`);
   const paymentMethodName = t(`common.paymentMethod.${ride.paymentMethod}`);
+  const fareNote =
+    ride.carriedFee > 0
+      ? t('ride.searching.estimateWithFee', {
+          fare: formatRupees(ride.estimatedFare),
+          fee: formatRupees(ride.carriedFee),
+        })
+      : t('ride.searching.estimate');
 
   return (
     <MapScreen
@@ -29,7 +37,7 @@ export function SearchingScreen({ ride }) {
             variant="secondary"
             label={t('ride.searching.cancel')}
             isLoading={isCancelling}
-            onPress={cancelRide}
+            onPress={() => cancelRide({ acceptedFee: 0 })}
           />
           <Text variant="caption" color="textMuted" align="center">
             {t('ride.searching.noCharge')}
@@ -38,12 +46,13 @@ export function SearchingScreen({ ride }) {
       }
     >
       <SearchProgress ride={ride} />
+      {ride.previousRideId && <NewSearchNotice previousRideId={ride.previousRideId} />}
       <Card style={styles.card}>
         <RideTypeRow
           rideType={ride.rideType}
           title={`${rideTypeName} · ${paymentMethodName}`}
-          subtitle={t('ride.searching.estimate')}
-          fare={ride.estimatedFare}
+          subtitle={fareNote}
+          fare={ride.estimatedFare + ride.carriedFee}
         />
         <Divider />
         <RouteStops pickup={{ title: ride.pickup.label }} drop={{ title: ride.drop.label }} />

@@ -1,24 +1,37 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ModalSheet, Text } from '../../../components';
+import { Button, ModalSheet, Notice, Text } from '../../../components';
 import { useCurrentRide } from '../../../hooks/useCurrentRide';
 import { useHaptics } from '../../../hooks/useHaptics';
 import { dismissRide } from '../../../stores/rideStore';
+import { showToast } from '../../../stores/toastStore';
+import { getCancellationExplanation } from '../../../utils/cancellationText';
+import { formatRupees } from '../../../utils/format';
 
-/** Stays until it is dismissed: a driver in her navigation app would miss a toast. */
 export function CancellationNotice() {
   const ride = useCurrentRide();
-  return ride?.status === 'cancelled' && <CancellationSheet ride={ride} />;
+  const isCancelled = ride?.status === 'cancelled';
+  const isOwnCancellation = isCancelled && ride.cancelledBy === 'driver';
+
+  useEffect(() => {
+    if (isOwnCancellation) {
+      dismissRide();
+      showToast({ message: getCancellationExplanation(ride, 'driver') });
+    }
+  }, [isOwnCancellation, ride]);
+
+  return isCancelled && !isOwnCancellation && <CancelledRideSheet ride={ride} />;
 }
 
-function CancellationSheet({ ride }) {
+/** Stays until it is dismissed: a driver in her navigation app would miss a toast. */
+function CancelledRideSheet({ ride }) {
   const { t } = useTranslation();
   const haptics = useHaptics();
-  const title =
-    ride.cancelledBy === 'passenger'
-      ? t('driver.cancelled.byPassenger', { name: ride.passenger.firstName })
-      : t('driver.cancelled.title');
+  const isByPassenger = ride.cancelledBy === 'passenger';
+  const title = isByPassenger
+    ? t('cancellation.driver.byPassenger', { name: ride.passenger.firstName })
+    : t('cancellation.driver.title');
 
   useEffect(() => {
     haptics.playAlert();
@@ -26,8 +39,22 @@ function CancellationSheet({ ride }) {
 
   return (
     <ModalSheet isVisible title={title} onClose={dismissRide}>
-      <Text color="textSecondary">{t('driver.cancelled.message', { area: ride.pickup.area })}</Text>
-      <Button label={t('driver.cancelled.dismiss')} onPress={dismissRide} />
+      {!isByPassenger && (
+        <Text color="textSecondary">{getCancellationExplanation(ride, 'driver')}</Text>
+      )}
+      <Text color="textSecondary">
+        {ride.statusTimes.in_trip
+          ? t('cancellation.driver.stopSafely')
+          : t('cancellation.driver.skipPickup', { area: ride.pickup.area })}
+      </Text>
+      {ride.cancellationFee > 0 && (
+        <Notice
+          tone="success"
+          icon="cash"
+          message={t('cancellation.driver.fee', { fee: formatRupees(ride.cancellationFee) })}
+        />
+      )}
+      <Button label={t('cancellation.driver.dismiss')} onPress={dismissRide} />
     </ModalSheet>
   );
 }

@@ -7,6 +7,7 @@ import { RideLegMap } from '../../../components/ride/RideLegMap';
 import { useDirections } from '../../../hooks/useDirections';
 import { spacing } from '../../../theme';
 import { TrackingNotice } from '../TrackingNotice';
+import { DriverCancelButton } from './DriverCancelButton';
 import { PassengerRow } from './PassengerRow';
 
 /** The screen of a driver on her way to `destination`. `action` holds the main button's props. */
@@ -47,6 +48,7 @@ export function DrivingLayout({
             />
             <Button {...action} style={styles.mainAction} />
           </View>
+          <DriverCancelButton ride={ride} />
         </>
       }
     >

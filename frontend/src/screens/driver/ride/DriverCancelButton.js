@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../../components';
+import { useCancelRide } from '../../../hooks/useCancelRide';
+import { useCountdown } from '../../../hooks/useCountdown';
+import { CancellationSheet } from '../../../screens/shared/CancellationSheet';
+import { SheetButton } from '../../../screens/shared/SheetButton';
+import { formatCountdown } from '../../../utils/format';
+
+const REASONS_BY_STATUS = {
+  arriving: ['vehicle_problem', 'pickup_unreachable', 'other'],
+  arrived: ['no_show', 'vehicle_problem', 'other'],
+  in_trip: ['vehicle_problem', 'other'],
+};
+
+export function DriverCancelButton({ ride }) {
+  const { t } = useTranslation();
+  return (
+    <SheetButton
+      isCompact
+      variant="text"
+      label={t('cancellation.action')}
+      renderSheet={(closeSheet) => <DriverCancellationSheet ride={ride} onClose={closeSheet} />}
+    />
+  );
+}
+
+function getConsequenceKey({ status, reason, isNoShowTooEarly }) {
+  if (status === 'in_trip') {
+    return 'inTrip';
+  }
+  if (reason === 'no_show') {
+    return isNoShowTooEarly ? 'noShowWait' : 'noShow';
+  }
+  return 'newSearch';
+}
+
+function DriverCancellationSheet({ ride, onClose }) {
+  const { t } = useTranslation();
+  const { status, noShowAllowedAt, passenger } = ride;
+  const [reason, setReason] = useState(null);
+  const { cancelRide, isCancelling, errorMessage } = useCancelRide(ride.id);
+  const noShowSeconds = useCountdown(noShowAllowedAt);
+  const isNoShowTooEarly = reason === 'no_show' && noShowSeconds > 0;
+  const consequenceKey = getConsequenceKey({ status, reason, isNoShowTooEarly });
+
+  return (
+    <CancellationSheet
+      userRole="driver"
+      title={t(status === 'in_trip' ? 'cancellation.tripTitle' : 'cancellation.title')}
+      reasons={REASONS_BY_STATUS[status]}
+      selectedReason={reason}
+      onSelectReason={setReason}
+      errorMessage={errorMessage}
+      confirmation={{
+        trailingLabel: isNoShowTooEarly ? formatCountdown(noShowSeconds) : undefined,
+        disabled: reason === null || isNoShowTooEarly,
+        isLoading: isCancelling,
+        onPress: () => cancelRide({ reason }),
+      }}
+      onClose={onClose}
+    >
+      <Notice
+        icon="info"
+        message={t(`cancellation.driver.${consequenceKey}`, { name: passenger.firstName })}
+      />
+    </CancellationSheet>
+  );
+}

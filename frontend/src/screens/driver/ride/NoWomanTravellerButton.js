@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from '../../../components';
+import { useCancelRide } from '../../../hooks/useCancelRide';
+import { SheetButton } from '../../../screens/shared/SheetButton';
+
+export function NoWomanTravellerButton({ ride }) {
+  const { t } = useTranslation();
+  return (
+    <SheetButton
+      variant="secondary"
+      icon="user-x"
+      label={t('cancellation.noWomanTraveller.action')}
+      renderSheet={(closeSheet) => <NoWomanTravellerSheet ride={ride} onClose={closeSheet} />}
+    />
+  );
+}
+
+function NoWomanTravellerSheet({ ride, onClose }) {
+  const { t } = useTranslation();
+  const { cancelRide, isCancelling, errorMessage } = useCancelRide(ride.id);
+
+  return (
+    <ConfirmSheet
+      isVisible
+      title={t('cancellation.noWomanTraveller.title')}
+      message={t('cancellation.noWomanTraveller.message', { name: ride.passenger.firstName })}
+      errorMessage={errorMessage}
+      confirmLabel={t('cancellation.confirm')}
+      cancelLabel={t('cancellation.noWomanTraveller.keep')}
+      isLoading={isCancelling}
+      onConfirm={() => cancelRide({ reason: 'no_woman_traveller' })}
+      onCancel={onClose}
+    />
+  );
+}

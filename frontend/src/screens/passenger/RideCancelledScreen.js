@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, IconCircle, MapScreen, Notice, Text } from '../../components';
+import { RideMap } from '../../components/map/RideMap';
+import { spacing } from '../../theme';
+import { getCancellationExplanation } from '../../utils/cancellationText';
+import { CancellationFeeCard } from './ride/CancellationFeeCard';
+
+/** Explains a cancellation by the driver, operations or the system. */
+export function RideCancelledScreen({ navigation, route }) {
+  const { ride } = route.params;
+  const { t } = useTranslation();
+  const hasFee = ride.cancellationFee > 0;
+
+  return (
+    <MapScreen
+      renderMap={(bottomInset) => (
+        <RideMap fitTo={[ride.pickup]} pickup={ride.pickup} bottomInset={bottomInset} />
+      )}
+      footer={
+        <>
+          <Button label={t('cancellation.outcome.done')} onPress={navigation.goBack} />
+          {hasFee && (
+            <Button
+              variant="secondary"
+              label={t('cancellation.outcome.openFees')}
+              onPress={() => navigation.replace('Fees')}
+            />
+          )}
+        </>
+      }
+    >
+      <View aria-live="polite" style={styles.heading}>
+        <IconCircle
+          name={ride.cancelCause === 'no_woman_traveller' ? 'user-x' : 'x'}
+          tone="accent"
+        />
+        <Text variant="title">{t('cancellation.outcome.title')}</Text>
+        <Text color="textSecondary">{getCancellationExplanation(ride, 'passenger')}</Text>
+      </View>
+      {hasFee ? (
+        <CancellationFeeCard
+          fee={ride.cancellationFee}
+          message={t('cancellation.outcome.feeMessage')}
+        />
+      ) : (
+        <Notice tone="success" icon="check-circle" message={t('cancellation.passenger.free')} />
+      )}
+    </MapScreen>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { gap: spacing.sm } });

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../../components';
+import { usePassengerCancellation } from '../../../hooks/usePassengerCancellation';
+import { CancellationSheet } from '../../../screens/shared/CancellationSheet';
+import { SheetButton } from '../../../screens/shared/SheetButton';
+import { formatRupees, getFirstName } from '../../../utils/format';
+import { CancellationFeeCard } from './CancellationFeeCard';
+
+const PICKUP_REASONS = ['changed_plans', 'long_wait', 'wrong_pickup', 'other'];
+const TRIP_REASONS = ['changed_plans', 'other'];
+
+export function CancelRideButton({ ride }) {
+  const { t } = useTranslation();
+  return (
+    <SheetButton
+      isCompact
+      variant="secondary"
+      icon="x"
+      label={t('cancellation.action')}
+      renderSheet={(closeSheet) => <PassengerCancellationSheet ride={ride} onClose={closeSheet} />}
+    />
+  );
+}
+
+/** The reason is optional: nothing may delay a passenger who wants to leave a ride. */
+function PassengerCancellationSheet({ ride, onClose }) {
+  const { t } = useTranslation();
+  const [reason, setReason] = useState(null);
+  const { fee, cancelRide, isCancelling, errorMessage } = usePassengerCancellation(ride);
+  const isInTrip = ride.status === 'in_trip';
+  const name = getFirstName(ride.driver.name);
+  const confirmLabel =
+    fee > 0
+      ? t('cancellation.passenger.confirmWithFee', { fee: formatRupees(fee) })
+      : t('cancellation.confirm');
+
+  return (
+    <CancellationSheet
+      userRole="passenger"
+      title={t(isInTrip ? 'cancellation.tripTitle' : 'cancellation.title')}
+      reasons={isInTrip ? TRIP_REASONS : PICKUP_REASONS}
+      selectedReason={reason}
+      onSelectReason={setReason}
+      errorMessage={errorMessage}
+      confirmation={{
+        label: confirmLabel,
+        isLoading: isCancelling,
+        onPress: () => cancelRide(reason),
+      }}
+      onClose={onClose}
+    >
+      {fee > 0 ? (
+        <CancellationFeeCard
+          fee={fee}
+          message={t(`cancellation.passenger.feeMessage.${ride.status}`, { name })}
+        />
+      ) : (
+        <Notice tone="success" icon="check-circle" message={t('cancellation.passenger.free')} />
+      )}
+      {isInTrip && <Notice icon="shield" message={t('cancellation.passenger.stopSafely')} />}
+    </CancellationSheet>
+  );
+}
