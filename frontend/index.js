@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { App } from './src/App';
 import { resolveApiUrl } from './src/device/apiUrl';
 import { phoneCamera } from './src/device/camera';
+import { openPhoneCheckout } from './src/device/checkout';
 import { phoneHaptics } from './src/device/haptics';
 import { createPhoneLocation } from './src/device/location';
 import { phoneNotifications } from './src/device/notifications';
@@ -22,6 +23,7 @@ setDevice({
   secureStorage: phoneSecureStorage,
   createSocket: createPhoneSocket,
   haptics: phoneHaptics,
+  openCheckout: openPhoneCheckout,
   notifications: phoneNotifications,
 });
 initializeLocales();

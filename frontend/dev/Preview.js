@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { App } from '../src/App';
 import { queryClient } from '../src/services/queryClient';
 import { colors } from '../src/theme';
+import { TestCheckout } from './TestCheckout';
 import { TestDriverControl } from './TestDriverControl';
 import { TestLogins } from './TestLogins';
 
@@ -19,6 +20,7 @@ export function Preview() {
           <TestDriverControl />
         </QueryClientProvider>
         <App />
+        <TestCheckout />
       </View>
     </View>
   );

@@ -6,6 +6,7 @@ import { connectOfferAlerts } from '../src/services/offerAlerts';
 import { connectTracking } from '../src/services/tracking';
 import { browserSecureStorage, createBrowserSocket, silentHaptics } from './fakes/browserAdapters';
 import { sampleCamera } from './fakes/camera';
+import { openFakeCheckout } from './fakes/checkout';
 import { FakeMap } from './fakes/FakeMap';
 import { createPreviewLocation } from './fakes/location';
 import { createFakeNotifications } from './fakes/notifications';
@@ -21,6 +22,7 @@ setDevice({
   secureStorage: browserSecureStorage,
   createSocket: createBrowserSocket,
   haptics: silentHaptics,
+  openCheckout: openFakeCheckout,
   notifications: createFakeNotifications({
     permission: searchParams.get('notifications') ?? 'granted',
   }),

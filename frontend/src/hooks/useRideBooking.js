@@ -1,9 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { bookRide } from '../services/rides';
 import { useBookingStore } from '../stores/bookingStore';
 import { applyRide, refreshRide } from '../stores/rideStore';
 import { useHaptics } from './useHaptics';
+import { usePaymentMethods } from './usePaymentMethods';
 import { useQuote } from './useQuote';
 
 const OUTDATED_QUOTE_CODES = ['quote_expired', 'quote_spent'];
@@ -15,6 +17,8 @@ const OUTDATED_QUOTE_CODES = ['quote_expired', 'quote_spent'];
 export function useRideBooking() {
   const { pickup, drop, rideType, setRideType } = useBookingStore();
   const haptics = useHaptics();
+  const paymentMethods = usePaymentMethods();
+  const [paymentMethod, setPaymentMethod] = useState('cash');
   const quoteQuery = useQuote(pickup, drop);
   // A quote that is being replaced is hidden, so that its fare cannot change during a tap.
   const quote = quoteQuery.isSuccess && !quoteQuery.isFetching ? quoteQuery.data : null;
@@ -39,8 +43,14 @@ export function useRideBooking() {
     setRideType(selectedRideType);
   }
 
-  function submitBooking({ womanTravellerConfirmed }) {
-    booking.mutate({ quoteId: quote.id, rideType, paymentMethod: 'cash', womanTravellerConfirmed });
+  function submitBooking({ womanTravellerConfirmed, hasMaleCompanion }) {
+    booking.mutate({
+      quoteId: quote.id,
+      rideType,
+      paymentMethod,
+      womanTravellerConfirmed,
+      hasMaleCompanion,
+    });
   }
 
   return {
@@ -48,6 +58,9 @@ export function useRideBooking() {
     drop,
     rideType,
     selectRideType,
+    paymentMethods,
+    paymentMethod,
+    setPaymentMethod,
     quote,
     selectedOption: quote?.options.find((option) => option.rideType === rideType),
     quoteError: quoteQuery.isFetching ? null : quoteQuery.error,

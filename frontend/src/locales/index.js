@@ -11,6 +11,7 @@ import history from './en/history.json';
 import inbox from './en/inbox.json';
 import onboarding from './en/onboarding.json';
 import operations from './en/operations.json';
+import payment from './en/payment.json';
 import profile from './en/profile.json';
 import ride from './en/ride.json';
 import support from './en/support.json';
@@ -32,6 +33,7 @@ export function initializeLocales() {
           inbox,
           onboarding,
           operations,
+          payment,
           profile,
           ride,
           support,

@@ -4,6 +4,7 @@ import { useCancellationOutcome } from '../hooks/useCancellationOutcome';
 import { useCurrentRide } from '../hooks/useCurrentRide';
 import { useMilestoneHaptics } from '../hooks/useMilestoneHaptics';
 import { DriverAssignedScreen } from '../screens/passenger/DriverAssignedScreen';
+import { FeesScreen } from '../screens/passenger/FeesScreen';
 import { HomeScreen } from '../screens/passenger/HomeScreen';
 import { InTripScreen } from '../screens/passenger/InTripScreen';
 import { NoDriversScreen } from '../screens/passenger/NoDriversScreen';
@@ -59,6 +60,11 @@ export function PassengerNavigator() {
           </Stack.Group>
         </>
       )}
+      <Stack.Screen
+        name="Fees"
+        component={FeesScreen}
+        navigationKey={RideScreen ? 'ride' : 'idle'}
+      />
       {renderSharedScreens(Stack, RideScreen ? 'ride' : 'idle')}
     </Stack.Navigator>
   );

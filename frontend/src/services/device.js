@@ -9,6 +9,7 @@
  * @property {SecureStorage} secureStorage
  * @property {(url: string, token: string) => WebSocket} createSocket
  * @property {Haptics} haptics
+ * @property {(checkoutUrl: string) => Promise<unknown>} openCheckout Rejects without a UPI app.
  * @property {NotificationAdapter} notifications
  *
  * @typedef {'granted' | 'denied' | 'undetermined'} Permission

@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../theme';
 import { formatRupees } from '../../utils/format';
+import { describeCarriedFee } from '../../utils/payment';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
 
 /** What she agrees to by booking. `maximumFare` excludes `carriedFee`. */
-export function FareTerms({ maximumFare, carriedFee }) {
+export function FareTerms({ maximumFare, carriedFee, carriedFeeSince, onOpenFees }) {
   const { t } = useTranslation();
   const hasCarriedFee = carriedFee > 0;
   const maximumMessage = t(
@@ -18,26 +19,23 @@ export function FareTerms({ maximumFare, carriedFee }) {
   );
 
   return (
-    <Card isMuted style={styles.card}>
+    <Card isMuted onPress={hasCarriedFee ? onOpenFees : undefined} style={styles.card}>
       {hasCarriedFee && (
         <View style={styles.row}>
           <Text variant="fareRow" color="textSecondary" style={styles.fill}>
-            {t('booking.options.carriedFee')}
+            {describeCarriedFee(carriedFeeSince)}
           </Text>
           <Text variant="fareRowStrong">+ {formatRupees(carriedFee)}</Text>
+          {onOpenFees && <Icon name="chevron-right" size={sizes.iconSmall} color="textMuted" />}
         </View>
       )}
-      <View style={styles.row}>
-        <Notice tone="accent" icon="shield-check" message={maximumMessage} style={styles.fill} />
-        <Icon name="cash" size={sizes.icon} />
-        <Text variant="bodySmallStrong">{t('common.paymentMethod.cash')}</Text>
-      </View>
+      <Notice tone="accent" icon="shield-check" message={maximumMessage} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.md },
+  card: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   fill: { flex: 1 },
 });

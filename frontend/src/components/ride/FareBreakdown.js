@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { formatRupees } from '../../utils/format';
+import { describeCarriedFee } from '../../utils/payment';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
 import { Text } from '../Text';
@@ -23,13 +24,21 @@ export function FareBreakdown({ ride, totalBadge, children }) {
     <Card style={styles.card}>
       <View>
         {ride.fareLines.map(({ kind, amount, rate }) => (
-          <View key={kind} accessible style={styles.row}>
-            <Text variant="fareRow" color="textSecondary" style={styles.description}>
-              {t(`ride.fare.${kind}`, { ...quantities, rate: rate !== null && formatRupees(rate) })}
-            </Text>
-            <Text variant="fareRowStrong">{formatRupees(amount)}</Text>
-          </View>
+          <FareLine
+            key={kind}
+            amount={amount}
+            description={t(`ride.fare.${kind}`, {
+              ...quantities,
+              rate: rate !== null && formatRupees(rate),
+            })}
+          />
         ))}
+        {ride.carriedFee > 0 && (
+          <FareLine
+            amount={ride.carriedFee}
+            description={describeCarriedFee(ride.carriedFeeSince)}
+          />
+        )}
       </View>
       <Divider />
       <View accessible style={styles.row}>
@@ -42,6 +51,17 @@ export function FareBreakdown({ ride, totalBadge, children }) {
       {children && <Divider />}
       {children}
     </Card>
+  );
+}
+
+function FareLine({ description, amount }) {
+  return (
+    <View accessible style={styles.row}>
+      <Text variant="fareRow" color="textSecondary" style={styles.description}>
+        {description}
+      </Text>
+      <Text variant="fareRowStrong">{formatRupees(amount)}</Text>
+    </View>
   );
 }
 

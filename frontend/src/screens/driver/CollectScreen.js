@@ -1,46 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, IconCircle, Notice, Screen, Text } from '../../components';
+import { Button, Card, ConfirmSheet, Notice, Screen } from '../../components';
 import { FareBreakdown } from '../../components/ride/FareBreakdown';
 import { RouteStops } from '../../components/ride/RouteStops';
 import { TripSummaryBadge } from '../../components/ride/TripSummaryBadge';
-import { useCashCollection } from '../../hooks/useCashCollection';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { useFareCollection } from '../../hooks/useFareCollection';
+import { spacing } from '../../theme';
 import { formatRupees, formatTime } from '../../utils/format';
 import { ReportButton } from '../support/ReportButton';
+import { AmountCard } from './ride/AmountCard';
 
 export function CollectScreen({ ride }) {
   const { t } = useTranslation();
-  const { confirmReceipt, isSaving, errorMessage } = useCashCollection(ride);
-  const amount = formatRupees(ride.totalAmount);
+  const collection = useFareCollection(ride);
 
   return (
     <Screen
       title={t('driver.collect.title')}
       headerRight={<TripSummaryBadge ride={ride} />}
       contentStyle={styles.content}
-      footer={
-        <>
-          {errorMessage && <Notice tone="danger" message={errorMessage} />}
-          <Button
-            label={t('driver.collect.confirm', { amount })}
-            isLoading={isSaving}
-            onPress={confirmReceipt}
-          />
-          <ReportButton rideId={ride.id} variant="secondary" />
-        </>
-      }
+      footer={<CollectFooter ride={ride} collection={collection} />}
     >
-      <View accessible style={styles.amountCard}>
-        <IconCircle name="cash" tone="inverse" />
-        <Text variant="label" color="textInverseMuted" align="center" style={styles.prompt}>
-          {t('driver.collect.prompt', { name: ride.passenger.firstName })}
-        </Text>
-        <Text variant="amountLarge" color="textInverse" numberOfLines={1} adjustsFontSizeToFit>
-          {amount}
-        </Text>
-      </View>
+      <AmountCard ride={ride} stage={collection.stage} />
       <FareBreakdown ride={ride} />
       <Card>
         <RouteStops
@@ -48,20 +30,57 @@ export function CollectScreen({ ride }) {
           drop={{ title: ride.drop.label, trailing: formatTime(ride.statusTimes.completed) }}
         />
       </Card>
+      <ConfirmSheet
+        isVisible={collection.isNonPaymentSheetOpen}
+        title={t('payment.collect.notPaidTitle', { name: ride.passenger.firstName })}
+        message={t('payment.collect.notPaidMessage', { amount: formatRupees(ride.totalAmount) })}
+        errorMessage={collection.nonPaymentError}
+        confirmLabel={t('payment.collect.notPaidConfirm')}
+        cancelLabel={t('payment.collect.keepWaiting')}
+        isLoading={collection.isReportingNonPayment}
+        onConfirm={collection.reportNonPayment}
+        onCancel={collection.closeNonPaymentSheet}
+      />
     </Screen>
+  );
+}
+
+function CollectFooter({ ride, collection }) {
+  const { t } = useTranslation();
+  const { stage, cashError } = collection;
+
+  return (
+    <>
+      {ride.payment.method === 'digital' && stage !== 'unpaid' && (
+        <Notice icon="info" message={t(`payment.collect.advice.${stage}`)} />
+      )}
+      {stage === 'cash' && cashError && <Notice tone="danger" message={cashError} />}
+      {stage === 'cash' && (
+        <Button
+          label={t('driver.collect.confirm', { amount: formatRupees(ride.totalAmount) })}
+          isLoading={collection.isConfirmingCash}
+          onPress={collection.confirmCash}
+        />
+      )}
+      {stage === 'paid' && <Button label={t('ride.payment.done')} onPress={collection.closeRide} />}
+      <View style={styles.problems}>
+        {stage !== 'paid' && (
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('payment.collect.notPaid')}
+            onPress={collection.openNonPaymentSheet}
+            style={styles.problem}
+          />
+        )}
+        <ReportButton isCompact rideId={ride.id} variant="secondary" style={styles.problem} />
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  amountCard: {
-    flexGrow: 1,
-    maxHeight: sizes.amountCardMaxHeight,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: spacing.xl,
-    borderRadius: radii.control,
-    backgroundColor: colors.surfaceInverse,
-  },
-  prompt: { marginTop: spacing.md },
+  problems: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  problem: { flexGrow: 1 },
 });

@@ -1,25 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Avatar,
-  Button,
-  Icon,
-  ListRow,
-  Notice,
-  Screen,
-  Text,
-  TextField,
-  VehicleImage,
-} from '../../components';
+import { Avatar, ListRow, Notice, Screen, Text, TextField, VehicleImage } from '../../components';
 import { FareBreakdown } from '../../components/ride/FareBreakdown';
-import { PaymentStatusBadge } from '../../components/ride/PaymentStatusBadge';
 import { StarInput } from '../../components/ride/StarInput';
 import { TripSummaryBadge } from '../../components/ride/TripSummaryBadge';
 import { useAuthorizedImage } from '../../hooks/useAuthorizedImage';
 import { useRatingForm } from '../../hooks/useRatingForm';
+import { useRidePayment } from '../../hooks/useRidePayment';
 import { sizes, spacing } from '../../theme';
 import { formatRupees } from '../../utils/format';
+import { PaymentFooter } from './payment/PaymentFooter';
+import { PaymentMethodRow } from './payment/PaymentMethodRow';
 
 // Equal to the maxLength of RatingRequest.comment in openapi.json.
 const MAX_COMMENT_LENGTH = 500;
@@ -27,39 +19,17 @@ const MAX_COMMENT_LENGTH = 500;
 export function PayAndRateScreen({ ride }) {
   const { t } = useTranslation();
   const form = useRatingForm(ride);
-  const submitLabel =
-    ride.payment.status === 'paid'
-      ? t('ride.payment.done')
-      : t('ride.payment.payDriver', { amount: formatRupees(ride.totalAmount) });
+  const payment = useRidePayment(ride);
 
   return (
     <Screen
       title={t('ride.payment.title')}
       headerRight={<TripSummaryBadge ride={ride} />}
-      footer={
-        <>
-          {form.errorMessage && <Notice tone="danger" message={form.errorMessage} />}
-          <Button label={submitLabel} isLoading={form.isSubmitting} onPress={form.submitForm} />
-          {form.errorMessage && (
-            <Button
-              isCompact
-              variant="text"
-              label={t('ride.rating.skip')}
-              onPress={form.skipRating}
-            />
-          )}
-        </>
-      }
+      footer={<PaymentFooter ride={ride} payment={payment} form={form} />}
     >
       <FinalFare ride={ride} />
       <FareBreakdown ride={ride}>
-        <View style={styles.row}>
-          <Icon name="cash" />
-          <Text variant="label" style={styles.fill}>
-            {t(`common.paymentMethod.${ride.payment.method}`)}
-          </Text>
-          <PaymentStatusBadge payment={ride.payment} />
-        </View>
+        <PaymentMethodRow ride={ride} payment={payment} />
       </FareBreakdown>
       <RatingFields driver={ride.driver} form={form} />
     </Screen>

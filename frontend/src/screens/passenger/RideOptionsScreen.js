@@ -15,6 +15,7 @@ import {
 import { FareTerms } from '../../components/booking/FareTerms';
 import { RideOptionList } from '../../components/booking/RideOptionList';
 import { RideMap } from '../../components/map/RideMap';
+import { PaymentMethodPicker } from '../../components/payment/PaymentMethodPicker';
 import { useRideBooking } from '../../hooks/useRideBooking';
 import { sizes, spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
@@ -39,7 +40,7 @@ export function RideOptionsScreen({ navigation }) {
           bottomInset={bottomInset}
         />
       )}
-      footer={<BookingFooter booking={booking} />}
+      footer={<BookingFooter booking={booking} onOpenFees={() => navigation.navigate('Fees')} />}
     >
       <View style={styles.titleRow}>
         <Text variant="title">{t('booking.options.title')}</Text>
@@ -99,26 +100,46 @@ function QuoteOptions({ booking, onAdjustStop }) {
 }
 
 // The fare limit and any carried fee are pinned with Book, so they cannot scroll out of view.
-function BookingFooter({ booking }) {
+function BookingFooter({ booking, onOpenFees }) {
   const { t } = useTranslation();
   const [womanTravellerConfirmed, setWomanTravellerConfirmed] = useState(false);
+  const [hasMaleCompanion, setHasMaleCompanion] = useState(false);
   const { quote, selectedOption, bookingError } = booking;
 
   return (
     <>
       {selectedOption && (
-        <FareTerms maximumFare={selectedOption.maximumFare} carriedFee={quote.carriedFee} />
+        <FareTerms
+          maximumFare={selectedOption.maximumFare}
+          carriedFee={quote.carriedFee}
+          carriedFeeSince={quote.carriedFeeSince}
+          onOpenFees={onOpenFees}
+        />
       )}
       {selectedOption && booking.isQuoteRefreshed && (
         <Notice icon="refresh-cw" message={t('booking.options.quoteRefreshed')} />
       )}
       {bookingError && <Notice tone="danger" message={getErrorMessage(bookingError)} />}
-      <Checkbox
-        label={t('booking.options.womanTraveller')}
-        value={womanTravellerConfirmed}
-        onValueChange={setWomanTravellerConfirmed}
+      <PaymentMethodPicker
+        methods={booking.paymentMethods}
+        selectedMethod={booking.paymentMethod}
+        onSelect={booking.setPaymentMethod}
         disabled={booking.isBooking}
       />
+      <View>
+        <Checkbox
+          label={t('booking.options.womanTraveller')}
+          value={womanTravellerConfirmed}
+          onValueChange={setWomanTravellerConfirmed}
+          disabled={booking.isBooking}
+        />
+        <Checkbox
+          label={t('booking.options.maleCompanion')}
+          value={hasMaleCompanion}
+          onValueChange={setHasMaleCompanion}
+          disabled={booking.isBooking}
+        />
+      </View>
       <Button
         label={t('booking.options.book', { rideType: t(`common.rideType.${booking.rideType}`) })}
         trailingLabel={
@@ -126,7 +147,7 @@ function BookingFooter({ booking }) {
         }
         disabled={!selectedOption || !womanTravellerConfirmed}
         isLoading={booking.isBooking}
-        onPress={() => booking.submitBooking({ womanTravellerConfirmed })}
+        onPress={() => booking.submitBooking({ womanTravellerConfirmed, hasMaleCompanion })}
       />
     </>
   );

@@ -41,6 +41,14 @@ export function DeleteAccountScreen({ navigation }) {
               message={t(`profile.deletion.blocker.${blocker}`)}
             />
           ))}
+          {deletion.blockers.includes('open_fee') && (
+            <Button
+              isCompact
+              variant="secondary"
+              label={t('payment.seeFees')}
+              onPress={() => navigation.navigate('Fees')}
+            />
+          )}
         </Card>
       )}
       {CONSEQUENCES.map(({ key, icon }) => (

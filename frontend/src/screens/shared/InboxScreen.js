@@ -14,10 +14,15 @@ const TABS_BY_NOTICE_KIND = {
   report_filed: 'Reports',
 };
 
+const FEE_NOTICE_KINDS = ['fee_charged', 'fee_waived'];
+
 /** Returns the function that opens the subject of `notice`, or undefined if it has none. */
 function getNoticeAction({ kind, ticketId, rideId }, navigation) {
   if (kind in TABS_BY_NOTICE_KIND) {
     return () => navigation.popTo('Tabs', { screen: TABS_BY_NOTICE_KIND[kind] });
+  }
+  if (FEE_NOTICE_KINDS.includes(kind)) {
+    return () => navigation.navigate('Fees');
   }
   if (ticketId) {
     return () => navigation.navigate('Ticket', { ticketId });

@@ -29,6 +29,16 @@ export function ProfileScreen({ navigation }) {
       {user.role === 'passenger' && <SavedPlaceList />}
       {user.role === 'driver' && <DriverVehicle />}
       <ProfileSection>
+        {user.role === 'passenger' && (
+          <>
+            <ListRow
+              icon="cash"
+              title={t('payment.fee.title')}
+              onPress={() => navigation.navigate('Fees')}
+            />
+            <Divider />
+          </>
+        )}
         <ListRow
           icon="lock"
           title={t('auth.privacy.title')}

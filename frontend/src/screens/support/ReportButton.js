@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components';
 import { useSession } from '../../hooks/useSession';
 
-export function ReportButton({ rideId, variant }) {
+export function ReportButton({ rideId, ...buttonProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role } = useSession().user;
   return (
     <Button
-      variant={variant}
       icon="flag"
       label={t(`support.report.title.${role}`)}
       onPress={() => navigation.navigate('Report', { rideId })}
+      {...buttonProps}
     />
   );
 }

@@ -59,11 +59,15 @@ describe('the quote', () => {
   });
 
   it('adds a carried fee to the total and to the maximum fare', async () => {
-    server.setReply('POST /quotes', buildQuote({ carriedFee: 30 }));
+    server.setReply(
+      'POST /quotes',
+      buildQuote({ carriedFee: 30, carriedFeeSince: '2027-01-08T10:00:00Z' }),
+    );
 
     await openRideOptions();
 
     expect(await screen.findByText('+ ₹30')).toBeOnTheScreen();
+    expect(screen.getByText('Fee carried from 8 Jan')).toBeOnTheScreen();
     expect(screen.getByText('Never more than ₹180, fee included')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Book Mini, ₹155' })).toBeOnTheScreen();
   });
@@ -119,6 +123,7 @@ describe('booking', () => {
         rideType: 'auto',
         paymentMethod: 'cash',
         womanTravellerConfirmed: true,
+        hasMaleCompanion: false,
       },
     ]);
   });

@@ -1,0 +1,22 @@
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { Button, ModalSheet, Text } from '../src/components';
+import { closeFakeCheckout, useCheckoutStore } from './fakes/checkout';
+
+/** Takes the place of the passenger's UPI app. */
+export function TestCheckout() {
+  const isOpen = useCheckoutStore((state) => state.isOpen);
+  if (!isOpen) {
+    return null;
+  }
+  return (
+    <SafeAreaProvider style={{ position: 'absolute' }}>
+      <ModalSheet isVisible title="Test UPI app" onClose={() => closeFakeCheckout('stall')}>
+        <Text color="textSecondary">No money moves. Choose what the bank reports.</Text>
+        <Button label="Succeed" onPress={() => closeFakeCheckout('succeed')} />
+        <Button variant="secondary" label="Fail" onPress={() => closeFakeCheckout('fail')} />
+        <Button variant="secondary" label="Stall" onPress={() => closeFakeCheckout('stall')} />
+      </ModalSheet>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,7 @@
+import { Icon } from '../Icon';
+
+export const PAYMENT_METHOD_ICONS = { cash: 'cash', digital: 'smartphone' };
+
+export function PaymentMethodIcon({ method }) {
+  return <Icon name={PAYMENT_METHOD_ICONS[method]} />;
+}

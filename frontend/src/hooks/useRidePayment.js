@@ -1,0 +1,37 @@
+import { changePaymentMethod, startRideCheckout } from '../services/payments';
+import { getErrorMessage } from '../utils/errorMessage';
+import { getPaymentStage } from '../utils/payment';
+import { useCheckout } from './useCheckout';
+import { usePaymentMethods } from './usePaymentMethods';
+import { useRideAction } from './useRideAction';
+
+/** The passenger's side of paying for a completed ride. */
+export function useRidePayment(ride) {
+  const isUpiOffered = usePaymentMethods().includes('digital');
+  const checkout = useCheckout(() => startRideCheckout(ride.id), ['rides']);
+  const methodChange = useRideAction((method) => changePaymentMethod(ride.id, method));
+  const stage = getPaymentStage(ride);
+  const isCollectionOpen = stage !== 'paid' && stage !== 'unpaid';
+  const error = checkout.error ?? methodChange.error;
+
+  function openCheckout() {
+    methodChange.reset();
+    checkout.mutate();
+  }
+
+  function switchMethod(method) {
+    checkout.reset();
+    methodChange.mutate(method);
+  }
+
+  return {
+    stage,
+    isUpiDue: isCollectionOpen && stage !== 'cash',
+    canSwitchToUpi: stage === 'cash' && isUpiOffered,
+    openCheckout,
+    isOpeningCheckout: checkout.isPending,
+    switchMethod,
+    isSwitchingMethod: methodChange.isPending,
+    errorMessage: isCollectionOpen && error ? getErrorMessage(error) : null,
+  };
+}

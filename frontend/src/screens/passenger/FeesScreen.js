@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { EmptyState, PagedList, Screen, Text } from '../../components';
+import { useFees } from '../../hooks/useFees';
+import { spacing } from '../../theme';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { DisputeSheet } from './fees/DisputeSheet';
+import { FeeCard } from './fees/FeeCard';
+
+export function FeesScreen({ navigation }) {
+  const { t } = useTranslation();
+  const query = useFees();
+  const [disputedFee, setDisputedFee] = useState(null);
+  const hasFees = query.data?.pages[0].items.length > 0;
+
+  return (
+    <Screen isScrollable={false} title={t('payment.fee.title')} onBack={() => navigation.goBack()}>
+      <PagedList
+        query={query}
+        errorMessage={query.error && getErrorMessage(query.error)}
+        ListHeaderComponent={
+          hasFees ? <Text color="textSecondary">{t('payment.fee.intro')}</Text> : null
+        }
+        emptyState={
+          <EmptyState
+            illustration="emptyHistory"
+            title={t('payment.fee.emptyTitle')}
+            message={t('payment.fee.emptyMessage')}
+          />
+        }
+        renderItem={({ item: fee }) => <FeeCard fee={fee} onDispute={() => setDisputedFee(fee)} />}
+        contentContainerStyle={styles.list}
+      />
+      {disputedFee && <DisputeSheet fee={disputedFee} onClose={() => setDisputedFee(null)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.md },
+});

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Card, ListRow, Notice, Text } from '../../../components';
+import { CheckoutButton, CheckoutNotice } from '../../../components/payment/CheckoutControls';
+import { FeeStatusBadge } from '../../../components/payment/FeeStatusBadge';
+import { useFeePayment } from '../../../hooks/useFees';
+import { spacing } from '../../../theme';
+import { formatDate, formatRupees, formatTime } from '../../../utils/format';
+
+/** @param {{fee: import('../../../services/apiTypes').components['schemas']['FeeDetailView']}} props */
+export function FeeCard({ fee, onDispute }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const payment = useFeePayment(fee);
+
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        title={t(`payment.fee.kind.${fee.kind}`)}
+        subtitle={`${formatDate(fee.createdAt)} · ${formatTime(fee.createdAt)}`}
+        trailing={
+          <View style={styles.amount}>
+            <Text variant="heading">{formatRupees(fee.amount)}</Text>
+            <FeeStatusBadge fee={fee} />
+          </View>
+        }
+        onPress={() => navigation.navigate('RideDetail', { rideId: fee.rideId })}
+      />
+      {fee.status === 'open' && fee.reservedByRideId && (
+        <Notice icon="info" message={t('payment.fee.reserved')} />
+      )}
+      {fee.settledOnRideId && <Notice icon="info" message={t('payment.fee.settledOnRide')} />}
+      {payment.isPayable && <CheckoutNotice payment={payment} />}
+      <View style={styles.actions}>
+        {payment.isPayable && (
+          <CheckoutButton isCompact payment={payment} amount={fee.amount} style={styles.action} />
+        )}
+        <DisputeButton fee={fee} onDispute={onDispute} />
+      </View>
+    </Card>
+  );
+}
+
+function DisputeButton({ fee: { status, disputeTicketId }, onDispute }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const buttonProps = { isCompact: true, variant: 'secondary', style: styles.action };
+
+  if (disputeTicketId) {
+    return (
+      <Button
+        label={t('payment.fee.seeDispute')}
+        onPress={() => navigation.navigate('Ticket', { ticketId: disputeTicketId })}
+        {...buttonProps}
+      />
+    );
+  }
+  if (status === 'waived') {
+    return null;
+  }
+  return <Button label={t('payment.fee.dispute')} onPress={onDispute} {...buttonProps} />;
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingTop: spacing.sm },
+  amount: { alignItems: 'flex-end', gap: spacing.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
+});

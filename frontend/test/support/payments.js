@@ -1,0 +1,39 @@
+import { buildCompletedRide, buildConfig, buildPayment, buildTime } from './factories';
+import { createFakeServer } from './fakeServer';
+
+export const CHECKOUT_URL = 'upi://pay?pa=vahini@bank&am=125.00&cu=INR&tr=payment-1';
+
+export function buildFee(overrides) {
+  return {
+    id: 'fee-1',
+    rideId: 'ride-1',
+    kind: 'late_cancellation',
+    amount: 30,
+    status: 'open',
+    createdAt: '2027-01-08T10:00:00Z',
+    reservedByRideId: null,
+    settledOnRideId: null,
+    disputeTicketId: null,
+    restsOnDistantArrival: false,
+    payment: null,
+    ...overrides,
+  };
+}
+
+/** A completed ride that is to be paid by UPI. */
+export function buildUpiRide(paymentOverrides) {
+  return buildCompletedRide({
+    paymentMethod: 'digital',
+    payment: buildPayment({ method: 'digital', ...paymentOverrides }),
+  });
+}
+
+export function buildCheckout() {
+  return buildPayment({ method: 'digital', expiresAt: buildTime(300), checkoutUrl: CHECKOUT_URL });
+}
+
+/** Makes `server` offer UPI as well as cash, and returns it. */
+export function offerUpi(server = createFakeServer()) {
+  server.setReply('GET /config', buildConfig({ paymentMethods: ['cash', 'digital'] }));
+  return server;
+}
