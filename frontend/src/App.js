@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { iconFontAssets, Toast } from './components';
 import { MapProvider } from './components/map/MapContext';
+import { useConnectionMonitor } from './hooks/useConnectionMonitor';
 import { useRefetchOnForeground } from './hooks/useRefetchOnForeground';
 import { useSessionLifecycle } from './hooks/useSessionLifecycle';
 import { useVisibleToast } from './hooks/useVisibleToast';
@@ -22,6 +23,7 @@ export function App() {
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...iconFontAssets });
   // After a font error the system font is better than no app.
   const isReady = areFontsLoaded || Boolean(fontError);
+  useConnectionMonitor();
   useSessionLifecycle();
   useRefetchOnForeground();
 

@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { mapColors, spacing } from '../theme';
+import { BannerContext } from './BannerContext';
 import { IconButton } from './IconButton';
 import { MapSheet } from './MapSheet';
 
@@ -14,16 +15,22 @@ import { MapSheet } from './MapSheet';
 export function MapScreen({ renderMap, header, onBack, onRecenter, footer, hasTabBar, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const banner = useContext(BannerContext);
   const [bottomInset, setBottomInset] = useState(0);
 
   return (
     <View style={styles.screen}>
       {renderMap(bottomInset)}
-      <View style={[styles.header, { top: insets.top + spacing.md }]}>
-        {onBack && (
-          <IconButton isFloating icon="arrow-left" label={t('common.back')} onPress={onBack} />
+      <View style={[styles.top, { top: insets.top + spacing.md }]}>
+        {(onBack || header) && (
+          <View style={styles.header}>
+            {onBack && (
+              <IconButton isFloating icon="arrow-left" label={t('common.back')} onPress={onBack} />
+            )}
+            {header}
+          </View>
         )}
-        {header}
+        {banner}
       </View>
       {onRecenter && (
         <View style={[styles.recenter, { bottom: bottomInset + spacing.lg }]}>
@@ -44,10 +51,14 @@ export function MapScreen({ renderMap, header, onBack, onRecenter, footer, hasTa
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: mapColors.land },
-  header: {
+  top: {
     position: 'absolute',
     left: spacing.xl,
     right: spacing.xl,
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  header: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

@@ -1,8 +1,10 @@
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '../theme';
+import { BannerContext } from './BannerContext';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useBottomPadding } from './useBottomPadding';
@@ -23,6 +25,7 @@ export function Screen({
   children,
 }) {
   const insets = useSafeAreaInsets();
+  const banner = useContext(BannerContext);
   const paddingBottom = useBottomPadding({ hasTabBar });
 
   return (
@@ -36,6 +39,7 @@ export function Screen({
         {(title || onBack || headerContent) && (
           <ScreenHeader title={title} onBack={onBack} content={headerContent} right={headerRight} />
         )}
+        {banner && <View style={styles.banner}>{banner}</View>}
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -75,6 +79,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
     paddingHorizontal: spacing.xl,
   },
+  banner: { paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
   content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
   scrollContent: { flexGrow: 1, paddingBottom: spacing.lg },
   footer: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.md },

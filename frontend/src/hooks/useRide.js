@@ -1,7 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { queryClient } from '../services/queryClient';
 import { fetchRide } from '../services/rides';
+import { useIsOffline } from './useIsOffline';
+import { FULL_HISTORY_KEY } from './useRideHistory';
 
+function findRideInHistory(rideId) {
+  const pages = queryClient.getQueryData(FULL_HISTORY_KEY)?.pages;
+  return pages?.flatMap((page) => page.items).find((ride) => ride.id === rideId);
+}
+
+/** Offline, `data` falls back to the ride's entry in the cached history. */
 export function useRide(rideId) {
-  return useQuery({ queryKey: ['rides', 'detail', rideId], queryFn: () => fetchRide(rideId) });
+  const isOffline = useIsOffline();
+  const query = useQuery({
+    queryKey: ['rides', 'detail', rideId],
+    queryFn: () => fetchRide(rideId),
+  });
+  return isOffline && !query.data ? { ...query, data: findRideInHistory(rideId) } : query;
 }

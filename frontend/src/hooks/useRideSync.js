@@ -77,5 +77,10 @@ export function useRideSync() {
     };
   }, [hasSnapshot, token]);
 
-  return { hasSnapshot, error: snapshot.error, retry: () => snapshot.refetch() };
+  return {
+    hasSnapshot,
+    hasFailed: snapshot.errorUpdateCount > 0,
+    error: snapshot.error,
+    retry: () => snapshot.refetch(),
+  };
 }

@@ -5,10 +5,12 @@ import auth from './en/auth.json';
 import booking from './en/booking.json';
 import cancellation from './en/cancellation.json';
 import common from './en/common.json';
+import destination from './en/destination.json';
 import driver from './en/driver.json';
 import errors from './en/errors.json';
 import history from './en/history.json';
 import inbox from './en/inbox.json';
+import offline from './en/offline.json';
 import onboarding from './en/onboarding.json';
 import operations from './en/operations.json';
 import payment from './en/payment.json';
@@ -27,10 +29,12 @@ export function initializeLocales() {
           booking,
           cancellation,
           common,
+          destination,
           driver,
           errors,
           history,
           inbox,
+          offline,
           onboarding,
           operations,
           payment,

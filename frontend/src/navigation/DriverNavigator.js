@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useCurrentRide } from '../hooks/useCurrentRide';
+import { useDestinationAlert } from '../hooks/useDestinationAlert';
 import { useDriverTracking } from '../hooks/useDriverTracking';
 import { useMilestoneHaptics } from '../hooks/useMilestoneHaptics';
 import { useOpenOffer } from '../hooks/useOffer';
@@ -43,6 +44,7 @@ export function DriverNavigator() {
   useDriverTracking();
   useDraftRestoration();
   useMilestoneHaptics(ride);
+  useDestinationAlert(ride);
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -3,6 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useCancellationOutcome } from '../hooks/useCancellationOutcome';
 import { useCurrentRide } from '../hooks/useCurrentRide';
 import { useMilestoneHaptics } from '../hooks/useMilestoneHaptics';
+import { DestinationPinScreen } from '../screens/passenger/destination/DestinationPinScreen';
+import { DestinationQuoteScreen } from '../screens/passenger/destination/DestinationQuoteScreen';
+import { DestinationSearchScreen } from '../screens/passenger/destination/DestinationSearchScreen';
 import { DriverAssignedScreen } from '../screens/passenger/DriverAssignedScreen';
 import { FeesScreen } from '../screens/passenger/FeesScreen';
 import { HomeScreen } from '../screens/passenger/HomeScreen';
@@ -65,8 +68,23 @@ export function PassengerNavigator() {
         component={FeesScreen}
         navigationKey={RideScreen ? 'ride' : 'idle'}
       />
+      {ride?.status === 'in_trip' && renderDestinationScreens(ride)}
       {renderSharedScreens(Stack, RideScreen ? 'ride' : 'idle')}
     </Stack.Navigator>
+  );
+}
+
+function renderDestinationScreens(ride) {
+  return (
+    <>
+      <Stack.Screen name="DestinationSearch" component={DestinationSearchScreen} />
+      <Stack.Screen name="DestinationPin" options={{ gestureEnabled: false }}>
+        {(props) => <DestinationPinScreen {...props} ride={ride} />}
+      </Stack.Screen>
+      <Stack.Screen name="DestinationQuote">
+        {(props) => <DestinationQuoteScreen {...props} ride={ride} />}
+      </Stack.Screen>
+    </>
   );
 }
 

@@ -1,9 +1,13 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 
+import { BannerContext } from '../components/BannerContext';
+import { useIsOffline } from '../hooks/useIsOffline';
+import { useOfflineCache } from '../hooks/useOfflineCache';
 import { useRideSync } from '../hooks/useRideSync';
 import { useSession } from '../hooks/useSession';
 import { RegistrationScreen } from '../screens/auth/RegistrationScreen';
 import { LaunchScreen } from '../screens/shared/LaunchScreen';
+import { OfflineBanner } from '../screens/shared/OfflineBanner';
 import { colors } from '../theme';
 import { AuthNavigator } from './AuthNavigator';
 import { DriverNavigator } from './DriverNavigator';
@@ -34,23 +38,27 @@ export function RootNavigator() {
     case 'registering':
       return <RegistrationScreen />;
     case 'signedIn':
-      return <SignedInNavigator role={user.role} />;
+      return <SignedInNavigator user={user} />;
     default:
       return <LaunchScreen error={restoreError} onRetry={restoreSession} />;
   }
 }
 
-function SignedInNavigator({ role }) {
-  const { hasSnapshot, error, retry } = useRideSync();
-  const RoleNavigator = ROLE_NAVIGATORS[role];
+function SignedInNavigator({ user }) {
+  const { hasSnapshot, hasFailed, error, retry } = useRideSync();
+  const isCacheRestored = useOfflineCache(user, { hasSnapshot, hasFailed });
+  const isOffline = useIsOffline();
+  const RoleNavigator = ROLE_NAVIGATORS[user.role];
 
   // Waiting for the snapshot lets a restart during a ride open that ride, and never Home first.
-  if (!hasSnapshot) {
+  if (!hasSnapshot && !isCacheRestored) {
     return <LaunchScreen error={error} onRetry={retry} />;
   }
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
-      <RoleNavigator />
+      <BannerContext value={isOffline ? <OfflineBanner /> : null}>
+        <RoleNavigator />
+      </BannerContext>
     </NavigationContainer>
   );
 }

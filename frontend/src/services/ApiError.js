@@ -1,11 +1,15 @@
-/** A failed API request. `status` is undefined when no response arrived. */
+/**
+ * A failed API request. `status` is undefined when no response arrived; `isAction` is then true if
+ * the request was meant to change something.
+ */
 export class ApiError extends Error {
-  constructor({ status, code, message, details }) {
+  constructor({ status, code, message, details, isAction = false }) {
     super(message);
     this.name = 'ApiError';
     this.status = status;
     this.code = code;
     this.details = details ?? {};
+    this.isAction = isAction;
   }
 
   /** Whether the same request can succeed later. */

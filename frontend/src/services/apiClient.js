@@ -9,6 +9,7 @@ const REQUEST_TIMEOUT_MS = 10_000;
 const SERVER_TIME_HEADER = 'server-time';
 
 const unauthorizedListeners = new Set();
+const outcomeListeners = new Set();
 
 export const apiClient = create({
   timeout: REQUEST_TIMEOUT_MS,
@@ -18,7 +19,7 @@ export const apiClient = create({
 apiClient.interceptors.request.use(async (config) => {
   const token = await loadSessionToken();
   config.baseURL = getDevice().apiUrl;
-  if (token) {
+  if (token && !config.headers.has('Authorization')) {
     config.headers.set(buildAuthorizationHeader(token));
   }
   return config;
@@ -27,6 +28,7 @@ apiClient.interceptors.request.use(async (config) => {
 apiClient.interceptors.response.use(
   (response) => {
     syncServerClock(response.headers[SERVER_TIME_HEADER]);
+    reportOutcome({ isAnswered: true });
     return response;
   },
   async (error) => {
@@ -34,9 +36,15 @@ apiClient.interceptors.response.use(
     if (error.response?.status === 401 && (await usesCurrentToken(error.config))) {
       unauthorizedListeners.forEach((listener) => listener());
     }
-    throw convertToApiError(error);
+    const apiError = convertToApiError(error);
+    reportOutcome({ isAnswered: !apiError.isTransient });
+    throw apiError;
   },
 );
+
+function reportOutcome(outcome) {
+  outcomeListeners.forEach((listener) => listener(outcome));
+}
 
 // A late 401 for the previous session must not end the one that replaced it.
 async function usesCurrentToken(config) {
@@ -44,10 +52,14 @@ async function usesCurrentToken(config) {
   return config.headers.Authorization === Authorization;
 }
 
-function convertToApiError({ response, code, message }) {
+function convertToApiError({ config, response, code, message }) {
   if (!response) {
     const isTimeout = code === AxiosError.ETIMEDOUT;
-    return new ApiError({ code: isTimeout ? 'timeout' : 'network_error', message });
+    return new ApiError({
+      code: isTimeout ? 'timeout' : 'network_error',
+      message,
+      isAction: config?.method !== 'get',
+    });
   }
   return new ApiError({
     status: response.status,
@@ -75,4 +87,13 @@ export async function requestJson(config) {
 export function subscribeToUnauthorized(listener) {
   unauthorizedListeners.add(listener);
   return () => unauthorizedListeners.delete(listener);
+}
+
+/**
+ * Calls `listener` with `{isAnswered}` after each request. A 5xx response is not an answer, because
+ * a proxy sends one while the server is down. Returns the unsubscribe function.
+ */
+export function subscribeToRequestOutcome(listener) {
+  outcomeListeners.add(listener);
+  return () => outcomeListeners.delete(listener);
 }

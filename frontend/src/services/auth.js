@@ -1,4 +1,4 @@
-import { requestJson } from './apiClient';
+import { buildAuthorizationHeader, requestJson } from './apiClient';
 
 /** @typedef {import('./apiTypes').components['schemas']} Schemas */
 
@@ -15,6 +15,10 @@ export function verifySignInCode({ phone, code }) {
   return requestJson({ method: 'post', url: '/auth/otp/verify', data: { phone, code } });
 }
 
-export function revokeSession() {
-  return requestJson({ method: 'post', url: '/auth/sign-out' });
+export function revokeSession(token) {
+  return requestJson({
+    method: 'post',
+    url: '/auth/sign-out',
+    headers: buildAuthorizationHeader(token),
+  });
 }

@@ -16,6 +16,8 @@ let status = 'closed';
 let socket = null;
 let heartbeatTimer;
 let reconnectTimer;
+/** @type {(() => void) | null} Set while `reconnectTimer` runs. */
+let pendingReconnect = null;
 
 /** Keeps a socket open for `token` until disconnectSocket() is called. */
 export function connectSocket(token) {
@@ -27,6 +29,11 @@ export function connectSocket(token) {
 export function disconnectSocket() {
   releaseSocket();
   setStatus('closed');
+}
+
+/** Makes the next attempt now, if one is scheduled. */
+export function skipReconnectDelay() {
+  pendingReconnect?.();
 }
 
 /** Returns false, and drops `message`, while the socket is not open. */
@@ -61,10 +68,11 @@ function openSocket(token, failedAttemptCount) {
   function scheduleReconnect() {
     const failureCount = hasReceivedMessage ? 0 : failedAttemptCount;
     disconnectSocket();
-    reconnectTimer = setTimeout(
-      () => openSocket(token, failureCount + 1),
-      calculateReconnectDelayMs(failureCount),
-    );
+    pendingReconnect = () => {
+      releaseSocket();
+      openSocket(token, failureCount + 1);
+    };
+    reconnectTimer = setTimeout(pendingReconnect, calculateReconnectDelayMs(failureCount));
   }
 
   socket = createSocket(`${apiUrl.replace(/^http/, 'ws')}/ws`, token);
@@ -108,6 +116,7 @@ function calculateReconnectDelayMs(failureCount) {
 function releaseSocket() {
   clearInterval(heartbeatTimer);
   clearTimeout(reconnectTimer);
+  pendingReconnect = null;
   if (socket) {
     socket.onopen = null;
     socket.onmessage = null;

@@ -2,9 +2,10 @@ import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import { deleteUser, fetchUser } from '../services/account';
-import { revokeSession } from '../services/auth';
 import { clearLocalData } from '../services/localData';
+import { requestSessionRevocation } from '../services/sessionRevocation';
 import { deleteSessionToken, loadSessionToken, saveSessionToken } from '../services/sessionToken';
+import { deleteSessionUser, loadSessionUser } from '../services/sessionUser';
 import { stopTracking } from '../services/tracking';
 import { useBookingStore } from './bookingStore';
 import { resetMessageDrafts } from './messageDraftStore';
@@ -31,12 +32,23 @@ function setSession({ token, user }) {
   setState({ status: user ? 'signedIn' : 'registering', token, user });
 }
 
+async function resumeSession(token) {
+  const storedUser = await loadSessionUser();
+  if (storedUser) {
+    setSession({ token, user: storedUser });
+    // After a failure, useUserSync reloads her when the socket connects.
+    fetchUser().then(applyUser, () => {});
+  } else {
+    setSession({ token, user: await fetchUser() });
+  }
+}
+
 export async function restoreSession() {
   setState({ status: 'restoring', restoreError: null });
   try {
     const token = await loadSessionToken();
     if (token) {
-      setSession({ token, user: await fetchUser() });
+      await resumeSession(token);
     } else {
       setState({ status: 'signedOut' });
     }
@@ -51,6 +63,7 @@ export async function restoreSession() {
 /** @param {{token: string, user: User | null}} session `user` is null until she registers. */
 export async function startSession({ token, user }) {
   resetUserStores();
+  await deleteSessionUser();
   await saveSessionToken(token);
   setSession({ token, user });
 }
@@ -73,14 +86,14 @@ export async function endSession() {
   await deleteSessionToken();
   setState({ status: 'signedOut', token: null, user: null, isSigningOut: false });
   resetUserStores();
+  await deleteSessionUser();
   await stopTracking();
   await clearLocalData();
 }
 
 export async function signOut() {
   setState({ isSigningOut: true });
-  // Signing out must work without a connection. The only copy of the token is deleted either way.
-  await revokeSession().catch(() => {});
+  await requestSessionRevocation(useSessionStore.getState().token);
   await endSession();
 }
 

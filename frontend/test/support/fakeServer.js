@@ -25,6 +25,7 @@ export function timeOut() {
 
 function buildDefaultReplies() {
   return {
+    'GET /health': { status: 'ok' },
     'GET /config': buildConfig(),
     'GET /rides': buildPage(),
     'GET /rides/current': null,
@@ -66,6 +67,9 @@ export function createFakeServer() {
     const route = `${method.toUpperCase()} ${url}`;
     const request = { route, params, headers, body: parseBody(data) };
     requests.push(request);
+    if (!server.isReachable) {
+      failConnection();
+    }
     const reply = route in replies ? replies[route] : new ErrorReply(404, 'not_found');
     const result = typeof reply === 'function' ? await reply(request) : reply;
     return result instanceof ErrorReply ? [result.status, result.body] : [200, result];
@@ -79,9 +83,12 @@ export function createFakeServer() {
   const server = {
     sockets,
     acceptsSockets: true,
+    /** While false, every request and every new socket fails. */
+    isReachable: true,
 
     createSocket(url, token) {
-      sockets.push(new FakeSocket({ url, token, isAccepted: server.acceptsSockets }));
+      const isAccepted = server.isReachable && server.acceptsSockets;
+      sockets.push(new FakeSocket({ url, token, isAccepted }));
       return sockets.at(-1);
     },
 

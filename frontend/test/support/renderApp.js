@@ -6,6 +6,7 @@ import { syncServerClock } from '../../src/services/serverClock';
 import { saveSessionToken } from '../../src/services/sessionToken';
 import { connectTracking, stopTracking } from '../../src/services/tracking';
 import { useBookingStore } from '../../src/stores/bookingStore';
+import { useConnectionStore } from '../../src/stores/connectionStore';
 import { resetMessageDrafts } from '../../src/stores/messageDraftStore';
 import { useOnboardingStore } from '../../src/stores/onboardingStore';
 import { resetRideStore } from '../../src/stores/rideStore';
@@ -38,6 +39,7 @@ function resetAppState() {
   resetMessageDrafts();
   hideToast();
   useBookingStore.getState().resetBooking();
+  useConnectionStore.setState(useConnectionStore.getInitialState());
   useSessionStore.setState(useSessionStore.getInitialState());
   syncServerClock(buildTime());
 }

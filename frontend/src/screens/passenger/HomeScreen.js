@@ -18,6 +18,7 @@ import { WhereToButton } from '../../components/booking/WhereToButton';
 import { RideMap } from '../../components/map/RideMap';
 import { useConfig } from '../../hooks/useConfig';
 import { useCurrentPlace } from '../../hooks/useCurrentPlace';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { usePickupEta } from '../../hooks/usePickupEta';
 import { useRecentPlaces, useSavedPlaces } from '../../hooks/useSavedPlaces';
 import { useServerNow } from '../../hooks/useServerNow';
@@ -28,6 +29,7 @@ import { colors, radii, shadows, sizes, spacing } from '../../theme';
 import { getDayPeriod } from '../../utils/dayPeriod';
 import { formatDuration, getFirstName } from '../../utils/format';
 import { InboxBell } from '../shared/InboxBell';
+import { OfflineHome } from './home/OfflineHome';
 
 const GREETING_REFRESH_INTERVAL_MS = 60_000;
 const RECENT_PLACE_COUNT = 2;
@@ -44,6 +46,7 @@ export function HomeScreen({ navigation }) {
   const { data: savedPlaces } = useSavedPlaces();
   const recentPlaces = useRecentPlaces().slice(0, RECENT_PLACE_COUNT);
   const selectStop = useStopSelection();
+  const isOffline = useIsOffline();
   const mapRef = useRef(null);
 
   const mapCenter = position ?? config?.cityCenter;
@@ -67,6 +70,10 @@ export function HomeScreen({ navigation }) {
   function recenterMap() {
     refreshPosition();
     mapRef.current.recenter();
+  }
+
+  if (isOffline) {
+    return <OfflineHome mapCenter={mapCenter} position={position} />;
   }
 
   return (

@@ -14,14 +14,11 @@ import {
   TextField,
   TextLink,
 } from '../../components';
-import { PlaceResults } from '../../components/booking/PlaceResults';
 import { RideMap } from '../../components/map/RideMap';
-import { useCurrentPlace } from '../../hooks/useCurrentPlace';
-import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 import { useSavedPlaceForm } from '../../hooks/useSavedPlaceForm';
+import { AddressSearch } from '../../screens/shared/AddressSearch';
 import { radii, sizes, spacing } from '../../theme';
 import { NAME_LENGTH } from '../../utils/personName';
-import { MAX_QUERY_LENGTH } from '../../utils/placeQuery';
 import { getSavedPlaceName } from '../../utils/savedPlace';
 
 /**
@@ -57,7 +54,12 @@ export function SavedPlaceScreen({ navigation, route }) {
       {place ? (
         <ChosenAddress place={place} onChange={() => setPlace(null)} onOpenPin={openPin} />
       ) : (
-        <AddressSearch onSelect={setPlace} onOpenPin={openPin} />
+        <AddressSearch
+          label={t('profile.places.searchLabel')}
+          placeholder={t('profile.places.searchPlaceholder')}
+          onSelect={setPlace}
+          onOpenPin={openPin}
+        />
       )}
       {place && kind === 'other' && (
         <TextField
@@ -80,35 +82,6 @@ export function SavedPlaceScreen({ navigation, route }) {
         </View>
       )}
     </Screen>
-  );
-}
-
-function AddressSearch({ onSelect, onOpenPin }) {
-  const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const searchQuery = usePlaceSearch(searchText, useCurrentPlace().position);
-
-  return (
-    <>
-      <TextField
-        isLabelHidden
-        label={t('profile.places.searchLabel')}
-        placeholder={t('profile.places.searchPlaceholder')}
-        value={searchText}
-        onChangeText={setSearchText}
-        maxLength={MAX_QUERY_LENGTH}
-        autoCorrect={false}
-        autoFocus
-        enterKeyHint="search"
-      />
-      <Pill
-        icon="map"
-        label={t('booking.search.chooseOnMap')}
-        onPress={onOpenPin}
-        style={styles.pill}
-      />
-      <PlaceResults searchText={searchText} query={searchQuery} onSelect={onSelect} />
-    </>
   );
 }
 

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import { PinPicker } from '../../../screens/shared/PinPicker';
+
+export function DestinationPinScreen({ navigation, ride }) {
+  const { t } = useTranslation();
+  return (
+    <PinPicker
+      field="drop"
+      title={t('destination.pinTitle')}
+      advice={t('destination.pinAdvice')}
+      confirmLabel={t('destination.confirmPin')}
+      initialPlace={ride.drop}
+      onBack={navigation.goBack}
+      onSearch={navigation.goBack}
+      onConfirm={(drop) => navigation.navigate('DestinationQuote', { drop })}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { Screen } from '../../../components';
+import { AddressSearch } from '../../../screens/shared/AddressSearch';
+
+export function DestinationSearchScreen({ navigation }) {
+  const { t } = useTranslation();
+
+  function openQuote(drop) {
+    Keyboard.dismiss();
+    navigation.navigate('DestinationQuote', { drop });
+  }
+
+  return (
+    <Screen title={t('destination.change')} onBack={navigation.goBack} isScrollable={false}>
+      <AddressSearch
+        label={t('destination.searchLabel')}
+        placeholder={t('destination.searchPlaceholder')}
+        onSelect={openQuote}
+        onOpenPin={() => navigation.navigate('DestinationPin')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Pill, TextField } from '../../components';
+import { PlaceResults } from '../../components/booking/PlaceResults';
+import { useCurrentPlace } from '../../hooks/useCurrentPlace';
+import { usePlaceSearch } from '../../hooks/usePlaceSearch';
+import { MAX_QUERY_LENGTH } from '../../utils/placeQuery';
+
+/** A search for one place, with the map pin as the alternative. */
+export function AddressSearch({ label, placeholder, onSelect, onOpenPin }) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const searchQuery = usePlaceSearch(searchText, useCurrentPlace().position);
+
+  return (
+    <>
+      <TextField
+        isLabelHidden
+        label={label}
+        placeholder={placeholder}
+        value={searchText}
+        onChangeText={setSearchText}
+        maxLength={MAX_QUERY_LENGTH}
+        autoCorrect={false}
+        autoFocus
+        enterKeyHint="search"
+      />
+      <Pill
+        icon="map"
+        label={t('booking.search.chooseOnMap')}
+        onPress={onOpenPin}
+        style={styles.pill}
+      />
+      <PlaceResults searchText={searchText} query={searchQuery} onSelect={onSelect} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ pill: { alignSelf: 'flex-start' } });

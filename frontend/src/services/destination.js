@@ -1,0 +1,17 @@
+import { requestJson } from './apiClient';
+
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
+
+/** @returns {Promise<Schemas['DestinationQuoteView']>} */
+export function createDestinationQuote(rideId, drop) {
+  return requestJson({
+    method: 'post',
+    url: `/rides/${rideId}/destination-quotes`,
+    data: { drop },
+  });
+}
+
+/** @returns {Promise<Schemas['RideView']>} */
+export function changeDestination(rideId, quoteId) {
+  return requestJson({ method: 'put', url: `/rides/${rideId}/destination`, data: { quoteId } });
+}

@@ -1,0 +1,31 @@
+import { create } from 'zustand';
+
+import { fetchHealth } from '../services/health';
+
+export const useConnectionStore = create(() => ({
+  isOffline: false,
+  isChecking: false,
+  responseCount: 0,
+}));
+
+const { getState, setState } = useConnectionStore;
+
+export function recordResponse() {
+  setState(({ responseCount }) => ({ isOffline: false, responseCount: responseCount + 1 }));
+}
+
+/** Only a failed health check sets `isOffline`, and only if no other request was answered meanwhile. */
+export async function checkConnection() {
+  const { isChecking, responseCount } = getState();
+  if (isChecking) {
+    return;
+  }
+  setState({ isChecking: true });
+  try {
+    await fetchHealth();
+  } catch {
+    setState({ isOffline: getState().responseCount === responseCount });
+  } finally {
+    setState({ isChecking: false });
+  }
+}
