@@ -1,6 +1,6 @@
 import { Icon } from '../Icon';
 
-export const PAYMENT_METHOD_ICONS = { cash: 'cash', digital: 'smartphone' };
+const PAYMENT_METHOD_ICONS = { cash: 'cash', digital: 'smartphone' };
 
 export function PaymentMethodIcon({ method }) {
   return <Icon name={PAYMENT_METHOD_ICONS[method]} />;

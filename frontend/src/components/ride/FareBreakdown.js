@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
+import { listFareRows } from '../../utils/fareRows';
 import { formatRupees } from '../../utils/format';
-import { describeCarriedFee } from '../../utils/payment';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
 import { Text } from '../Text';
@@ -15,30 +15,17 @@ import { Text } from '../Text';
  */
 export function FareBreakdown({ ride, totalBadge, children }) {
   const { t } = useTranslation();
-  // Finer than the trip summary, so that quantity × rate can be checked against each amount.
-  const quantities = {
-    kilometres: Number((ride.drivenDistanceM / 1000).toFixed(2)),
-    minutes: Number((ride.drivenDurationS / 60).toFixed(1)),
-  };
   return (
     <Card style={styles.card}>
       <View>
-        {ride.fareLines.map(({ kind, amount, rate }) => (
-          <FareLine
-            key={kind}
-            amount={amount}
-            description={t(`ride.fare.${kind}`, {
-              ...quantities,
-              rate: rate !== null && formatRupees(rate),
-            })}
-          />
+        {listFareRows(ride).map(({ kind, label, amount }) => (
+          <View key={kind} accessible style={styles.row}>
+            <Text variant="fareRow" color="textSecondary" style={styles.description}>
+              {label}
+            </Text>
+            <Text variant="fareRowStrong">{formatRupees(amount)}</Text>
+          </View>
         ))}
-        {ride.carriedFee > 0 && (
-          <FareLine
-            amount={ride.carriedFee}
-            description={describeCarriedFee(ride.carriedFeeSince)}
-          />
-        )}
       </View>
       <Divider />
       <View accessible style={styles.row}>
@@ -51,17 +38,6 @@ export function FareBreakdown({ ride, totalBadge, children }) {
       {children && <Divider />}
       {children}
     </Card>
-  );
-}
-
-function FareLine({ description, amount }) {
-  return (
-    <View accessible style={styles.row}>
-      <Text variant="fareRow" color="textSecondary" style={styles.description}>
-        {description}
-      </Text>
-      <Text variant="fareRowStrong">{formatRupees(amount)}</Text>
-    </View>
   );
 }
 
