@@ -5,6 +5,7 @@ import { useAuthorizedImage } from '../../hooks/useAuthorizedImage';
 import { useDriverPosition } from '../../hooks/useDriverPosition';
 import { useRouteProgress } from '../../hooks/useRouteProgress';
 import { useServerNow } from '../../hooks/useServerNow';
+import { ChangeDestinationButton } from './destination/ChangeDestinationButton';
 import { CancelRideButton } from './ride/CancelRideButton';
 import { StalePositionNotice } from './ride/StalePositionNotice';
 import { TrackingLayout } from './ride/TrackingLayout';
@@ -16,7 +17,15 @@ export function InTripScreen({ ride }) {
   const photo = useAuthorizedImage(photoUrl);
 
   return (
-    <TrackingLayout ride={ride} footer={<CancelRideButton ride={ride} />}>
+    <TrackingLayout
+      ride={ride}
+      footer={
+        <>
+          <ChangeDestinationButton />
+          <CancelRideButton ride={ride} />
+        </>
+      }
+    >
       <LiveTripProgress ride={ride} />
       <StalePositionNotice />
       <Divider />
