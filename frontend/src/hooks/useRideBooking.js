@@ -1,14 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { isQuoteOutdated } from '../services/quotes';
 import { bookRide } from '../services/rides';
 import { useBookingStore } from '../stores/bookingStore';
 import { applyRide, refreshRide } from '../stores/rideStore';
 import { useHaptics } from './useHaptics';
 import { usePaymentMethods } from './usePaymentMethods';
 import { useQuote } from './useQuote';
-
-const OUTDATED_QUOTE_CODES = ['quote_expired', 'quote_spent'];
 
 /**
  * Quotes the booking draft and books the selected option. A retry sends the same quoteId, for
@@ -27,7 +26,7 @@ export function useRideBooking() {
     mutationFn: bookRide,
     onSuccess: applyRide,
     onError: (error) => {
-      if (OUTDATED_QUOTE_CODES.includes(error.code)) {
+      if (isQuoteOutdated(error)) {
         quoteQuery.refetch();
       }
       if (error.code === 'active_ride_exists') {
@@ -36,7 +35,7 @@ export function useRideBooking() {
       }
     },
   });
-  const isQuoteRefreshed = OUTDATED_QUOTE_CODES.includes(booking.error?.code);
+  const isQuoteRefreshed = isQuoteOutdated(booking.error);
 
   function selectRideType(selectedRideType) {
     haptics.playSelection();

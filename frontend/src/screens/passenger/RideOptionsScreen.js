@@ -16,6 +16,7 @@ import { FareTerms } from '../../components/booking/FareTerms';
 import { RideOptionList } from '../../components/booking/RideOptionList';
 import { RideMap } from '../../components/map/RideMap';
 import { PaymentMethodPicker } from '../../components/payment/PaymentMethodPicker';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useRideBooking } from '../../hooks/useRideBooking';
 import { sizes, spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
@@ -102,6 +103,7 @@ function QuoteOptions({ booking, onAdjustStop }) {
 // The fare limit and any carried fee are pinned with Book, so they cannot scroll out of view.
 function BookingFooter({ booking, onOpenFees }) {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const [womanTravellerConfirmed, setWomanTravellerConfirmed] = useState(false);
   const [hasMaleCompanion, setHasMaleCompanion] = useState(false);
   const { quote, selectedOption, bookingError } = booking;
@@ -145,7 +147,7 @@ function BookingFooter({ booking, onOpenFees }) {
         trailingLabel={
           selectedOption && formatRupees(selectedOption.estimatedFare + quote.carriedFee)
         }
-        disabled={!selectedOption || !womanTravellerConfirmed}
+        disabled={isOffline || !selectedOption || !womanTravellerConfirmed}
         isLoading={booking.isBooking}
         onPress={() => booking.submitBooking({ womanTravellerConfirmed, hasMaleCompanion })}
       />

@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '../../support/booking';
 import { renderDriverApp } from '../../support/driver';
-import { buildCompletedRide, buildPayment } from '../../support/factories';
+import { buildCompletedRide, buildOffer, buildPayment, buildTime } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
+import { buildFee, buildUpiRide } from '../../support/payments';
 
 const CONFIRMATION_ROUTE = 'POST /rides/ride-1/cash-confirmation';
 
@@ -29,5 +30,58 @@ describe('collect', () => {
 
     expect(await screen.findByRole('alert', { name: /We can’t reach Vahini/ })).toBeOnTheScreen();
     expect(screen.getByText('Collect cash from Ananya')).toBeOnTheScreen();
+  });
+});
+
+describe('a UPI payment', () => {
+  it('shows that it is awaited, with no way to confirm cash', async () => {
+    await renderDriverApp({ ride: buildUpiRide({ expiresAt: buildTime(300) }) });
+
+    expect(await screen.findByText('Waiting for Ananya’s UPI payment')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'I received ₹125' })).toBeNull();
+  });
+
+  it('tells her not to collect cash once it is confirmed', async () => {
+    const { server } = await renderDriverApp({ ride: buildUpiRide() });
+
+    await server.updateRide(buildUpiRide({ status: 'paid' }));
+
+    expect(await screen.findByText(/Don’t collect cash/)).toBeOnTheScreen();
+  });
+
+  it('does not hide a new offer behind its confirmation', async () => {
+    const { server } = await renderDriverApp({ ride: buildUpiRide() });
+    await server.updateRide(buildUpiRide({ status: 'paid' }));
+    await screen.findByText('Ananya has paid');
+
+    await server.emit({ type: 'offer', ...buildOffer({ rideId: 'ride-2' }) });
+
+    expect(await screen.findByText('New request')).toBeOnTheScreen();
+  });
+});
+
+describe('Not paid', () => {
+  async function reportNonPayment(reply) {
+    await renderDriverApp({
+      ride: buildCompletedRide(),
+      replies: { 'POST /rides/ride-1/non-payment': reply },
+    });
+    await pressButton('Not paid');
+    await pressButton('Yes, she hasn’t paid');
+  }
+
+  it('returns to Home once she confirms it', async () => {
+    await reportNonPayment(
+      buildCompletedRide({ version: 6, fee: buildFee({ kind: 'unpaid_ride' }) }),
+    );
+
+    expect(await screen.findByText('You’re online')).toBeOnTheScreen();
+  });
+
+  it('keeps the question open when the request fails', async () => {
+    await reportNonPayment(failConnection);
+
+    expect(await screen.findByRole('alert')).toBeOnTheScreen();
+    expect(screen.getByText('Ananya hasn’t paid?')).toBeOnTheScreen();
   });
 });

@@ -1,0 +1,77 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { pressButton } from '../../support/booking';
+import { buildPage } from '../../support/factories';
+import { failConnection } from '../../support/fakeServer';
+import { buildCheckout, buildFee, CHECKOUT_URL, offerUpi } from '../../support/payments';
+import { renderApp } from '../../support/renderApp';
+
+const DISPUTE_ROUTE = 'POST /fees/fee-1/dispute';
+
+async function openFees(fees) {
+  const server = offerUpi();
+  server.setReply('GET /fees', buildPage(fees));
+  const app = await renderApp({ server });
+  fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
+  await pressButton('Fees');
+  return app;
+}
+
+async function sendDispute(text) {
+  await pressButton('Dispute');
+  fireEvent.changeText(screen.getByLabelText('What happened?'), text);
+  await pressButton('Send dispute');
+}
+
+describe('FeesScreen', () => {
+  it('says when she has no fees', async () => {
+    await openFees([]);
+
+    expect(await screen.findByText('No fees')).toBeOnTheScreen();
+  });
+
+  it('opens the checkout of an open fee', async () => {
+    const { server, device } = await openFees([buildFee()]);
+    server.setReply('POST /fees/fee-1/payment', buildCheckout());
+
+    await pressButton('Pay ₹30 by UPI');
+
+    await waitFor(() => expect(device.openCheckout).toHaveBeenCalledWith(CHECKOUT_URL));
+  });
+
+  it('shows a fee as paid when the server reports the change', async () => {
+    const { server } = await openFees([buildFee()]);
+    await screen.findByText('Open');
+    server.setReply('GET /fees', buildPage([buildFee({ status: 'settled' })]));
+
+    await server.emit({ type: 'data.changed', topic: 'fees' });
+
+    expect(await screen.findByText('Paid')).toBeOnTheScreen();
+  });
+
+  it('offers no direct payment of a fee that a ride carries', async () => {
+    await openFees([buildFee({ reservedByRideId: 'ride-2' })]);
+
+    expect(await screen.findByText(/Included in the total/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Pay ₹30 by UPI' })).toBeNull();
+  });
+
+  it('tells her when a dispute waives the fee at once', async () => {
+    const { server } = await openFees([buildFee({ restsOnDistantArrival: true })]);
+    server.setReply(DISPUTE_ROUTE, buildFee({ status: 'waived' }));
+
+    await sendDispute('She never came.');
+
+    expect(await screen.findByText('The fee has been waived.')).toBeOnTheScreen();
+  });
+
+  it('keeps the text of a dispute that was not sent', async () => {
+    const { server } = await openFees([buildFee()]);
+    server.setReply(DISPUTE_ROUTE, failConnection);
+
+    await sendDispute('She never came.');
+    await screen.findByRole('alert');
+
+    expect(screen.getByLabelText('What happened?')).toHaveDisplayValue('She never came.');
+  });
+});

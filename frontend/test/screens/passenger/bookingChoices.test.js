@@ -1,0 +1,48 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createBookingServer, openRideOptions, pressButton } from '../../support/booking';
+import { buildRide, buildTime } from '../../support/factories';
+import { ErrorReply } from '../../support/fakeServer';
+import { offerUpi } from '../../support/payments';
+import { renderApp } from '../../support/renderApp';
+
+let server;
+
+beforeEach(async () => {
+  server = offerUpi(createBookingServer());
+  server.setReply('POST /rides', buildRide());
+  await renderApp({ server });
+  await openRideOptions();
+  fireEvent.press(screen.getByRole('checkbox', { name: 'A woman traveller will ride' }));
+});
+
+async function submitBooking() {
+  await pressButton(/^Book Mini/);
+  await screen.findByText('Finding your driver');
+  return server.getRequests('POST /rides')[0].body;
+}
+
+describe('booking', () => {
+  it('sends UPI as the digital method', async () => {
+    fireEvent.press(screen.getByRole('radio', { name: 'UPI' }));
+
+    expect(await submitBooking()).toMatchObject({ paymentMethod: 'digital' });
+  });
+
+  it('declares a male companion', async () => {
+    fireEvent.press(screen.getByRole('checkbox', { name: 'An adult man is travelling too' }));
+
+    expect(await submitBooking()).toMatchObject({ hasMaleCompanion: true });
+  });
+
+  it('says when a paused booking is possible again', async () => {
+    server.setReply(
+      'POST /rides',
+      new ErrorReply(429, 'booking_paused', { retryAt: buildTime(1800) }),
+    );
+
+    await pressButton(/^Book Mini/);
+
+    expect(await screen.findByRole('alert', { name: /book again after \d/ })).toBeOnTheScreen();
+  });
+});

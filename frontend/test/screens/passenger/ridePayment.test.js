@@ -1,0 +1,97 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { pressButton } from '../../support/booking';
+import { buildCompletedRide, buildTime } from '../../support/factories';
+import {
+  buildCheckout,
+  buildFee,
+  buildUpiRide,
+  CHECKOUT_URL,
+  offerUpi,
+} from '../../support/payments';
+import { renderApp } from '../../support/renderApp';
+
+const METHOD_ROUTE = 'PUT /rides/ride-1/payment-method';
+
+async function renderPayment(ride, device) {
+  const server = offerUpi();
+  server.setReply('POST /payments', buildCheckout());
+  const app = await renderApp({ server, ride, device });
+  await screen.findByText('You’ve arrived');
+  return app;
+}
+
+describe('paying for a ride', () => {
+  it('opens the checkout link in her UPI app', async () => {
+    const { device } = await renderPayment(buildUpiRide());
+
+    await pressButton('Pay ₹125 by UPI');
+
+    await waitFor(() => expect(device.openCheckout).toHaveBeenCalledWith(CHECKOUT_URL));
+  });
+
+  it('says so when she has no UPI app', async () => {
+    await renderPayment(buildUpiRide(), { openCheckout: jest.fn().mockRejectedValue(new Error()) });
+
+    await pressButton('Pay ₹125 by UPI');
+
+    expect(await screen.findByRole('alert', { name: /couldn’t open a UPI app/ })).toBeOnTheScreen();
+  });
+
+  it('shows the confirmation that the server sends', async () => {
+    const { server } = await renderPayment(buildUpiRide({ expiresAt: buildTime(300) }));
+
+    await server.updateRide(buildUpiRide({ status: 'paid' }));
+
+    expect(await screen.findByText('Payment received. Thank you.')).toBeOnTheScreen();
+  });
+
+  it('lets her leave while the confirmation is pending', async () => {
+    await renderPayment(buildUpiRide({ expiresAt: buildTime(300) }));
+
+    await pressButton('Don’t wait');
+
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+
+  it('starts another checkout when she retries a failed payment', async () => {
+    const { server } = await renderPayment(buildUpiRide({ status: 'failed' }));
+
+    await pressButton('Try UPI again');
+
+    await waitFor(() => expect(server.getRequests('POST /payments')).toHaveLength(1));
+  });
+
+  it('switches from cash to UPI', async () => {
+    const { server } = await renderPayment(buildCompletedRide());
+    server.setReply(METHOD_ROUTE, buildUpiRide());
+
+    await pressButton('Pay by UPI');
+    await screen.findByRole('button', { name: 'Pay ₹125 by UPI' });
+
+    expect(server.getRequests(METHOD_ROUTE)[0].body).toEqual({ paymentMethod: 'digital' });
+  });
+
+  it('offers no UPI when the server takes only cash', async () => {
+    await renderApp({ ride: buildCompletedRide() });
+    await screen.findByText('You’ve arrived');
+
+    expect(screen.queryByRole('button', { name: 'Pay by UPI' })).toBeNull();
+  });
+
+  it('explains that an unpaid total has become a fee', async () => {
+    await renderPayment(
+      buildCompletedRide({ fee: buildFee({ kind: 'unpaid_ride', amount: 125 }) }),
+    );
+
+    expect(screen.getByRole('alert', { name: /₹125 is now an open fee/ })).toBeOnTheScreen();
+  });
+
+  it('lists a carried fee as its own line', async () => {
+    await renderPayment(
+      buildCompletedRide({ carriedFee: 30, carriedFeeSince: '2027-01-08T10:00:00Z' }),
+    );
+
+    expect(screen.getByText('Fee carried from 8 Jan')).toBeOnTheScreen();
+  });
+});
