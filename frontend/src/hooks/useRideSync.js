@@ -32,6 +32,8 @@ function subscribeToServerEvents() {
     subscribeToDataChanges(),
     subscribeToSocketStatus((status) => status === 'open' && refetchRideData()),
     subscribeToEvent('ride.update', refetchRideData),
+    // A ride includes its fee, whose status changes without a ride.update.
+    subscribeToEvent('data.changed', ({ topic }) => topic === 'fees' && refetchRideData()),
     subscribeToEvent('driver.ping', applyDriverPing),
     subscribeToEvent('offer', ({ type, ...offer }) => setOffer(offer)),
     subscribeToEvent('offer.withdrawn', ({ rideId }) => withdrawOffer(rideId)),
