@@ -7,15 +7,21 @@ import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { Text } from '../Text';
 import { VehicleImage } from '../VehicleImage';
-import { PaymentStatusBadge } from './PaymentStatusBadge';
+import { RidePaymentBadge } from './RidePaymentBadge';
+
+function describeRide({ status, fee, drivenDistanceM, rideType }, t) {
+  if (status === 'completed') {
+    return formatDistance(drivenDistanceM);
+  }
+  return t(fee ? `history.fee.status.${fee.status}` : `common.rideType.${rideType}`);
+}
 
 /** `timeLabel` is the ride's date or time, whichever its group's heading does not state. */
 export function HistoryItem({ ride, timeLabel, onPress }) {
   const { t } = useTranslation();
   const isCompleted = ride.status === 'completed';
-  const detail = isCompleted
-    ? formatDistance(ride.drivenDistanceM)
-    : t(`common.rideType.${ride.rideType}`);
+  const amount = isCompleted ? ride.totalAmount : ride.fee?.amount;
+  const isWaived = ride.fee?.status === 'waived';
   return (
     <Card onPress={onPress} style={styles.card}>
       <View style={styles.thumbnail}>
@@ -25,11 +31,18 @@ export function HistoryItem({ ride, timeLabel, onPress }) {
         <Text variant="label" numberOfLines={1}>
           {ride.drop.label}
         </Text>
-        <Text variant="bodySmall" color="textSecondary">{`${timeLabel} · ${detail}`}</Text>
+        <Text
+          variant="bodySmall"
+          color="textSecondary"
+        >{`${timeLabel} · ${describeRide(ride, t)}`}</Text>
       </View>
       <View style={styles.outcome}>
-        {isCompleted && <Text variant="heading">{formatRupees(ride.totalAmount)}</Text>}
-        {ride.payment && <PaymentStatusBadge payment={ride.payment} />}
+        {amount !== undefined && (
+          <Text variant="heading" style={isWaived && styles.waivedAmount}>
+            {formatRupees(amount)}
+          </Text>
+        )}
+        {isCompleted && <RidePaymentBadge ride={ride} />}
         {ride.status === 'cancelled' && <Badge label={t('history.cancelled')} />}
       </View>
     </Card>
@@ -46,5 +59,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceMuted,
   },
   texts: { flex: 1, gap: spacing.xxs },
+  waivedAmount: { textDecorationLine: 'line-through' },
   outcome: { alignItems: 'flex-end', gap: spacing.xs },
 });

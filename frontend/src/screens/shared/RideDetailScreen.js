@@ -4,21 +4,21 @@ import { StyleSheet, View } from 'react-native';
 import {
   Avatar,
   Button,
-  Card,
   Divider,
   ErrorState,
+  IconButton,
   ListRow,
   Screen,
   Skeleton,
   SkeletonRows,
-  Text,
 } from '../../components';
 import { RideMap } from '../../components/map/RideMap';
 import { FareBreakdown } from '../../components/ride/FareBreakdown';
-import { PaymentStatusBadge } from '../../components/ride/PaymentStatusBadge';
+import { RidePaymentBadge } from '../../components/ride/RidePaymentBadge';
 import { RideTimeline } from '../../components/ride/RideTimeline';
 import { StarScore } from '../../components/ride/StarScore';
 import { useAuthorizedImage } from '../../hooks/useAuthorizedImage';
+import { useReceiptSharing } from '../../hooks/useReceiptSharing';
 import { useRide } from '../../hooks/useRide';
 import { useSession } from '../../hooks/useSession';
 import { radii, sizes, spacing } from '../../theme';
@@ -26,16 +26,29 @@ import { getErrorMessage } from '../../utils/errorMessage';
 import { formatDate, formatPlate } from '../../utils/format';
 import { decodePolyline } from '../../utils/geo';
 import { ReportButton } from '../support/ReportButton';
+import { CancellationCard } from './rideDetail/CancellationCard';
+import { RideFeeCard } from './rideDetail/RideFeeCard';
 
 export function RideDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { data: ride, error, isFetching, refetch } = useRide(route.params.rideId);
   const isParticipant = useSession().user.role !== 'ops';
+  const shareReceipt = useReceiptSharing();
 
   return (
     <Screen
       title={ride ? formatDate(ride.statusTimes.requested) : t('history.detail.title')}
       onBack={() => navigation.goBack()}
+      headerRight={
+        ride?.status === 'completed' &&
+        isParticipant && (
+          <IconButton
+            icon="share-2"
+            label={t('history.receipt.share')}
+            onPress={() => shareReceipt(ride)}
+          />
+        )
+      }
       footer={
         ride &&
         isParticipant && (
@@ -78,12 +91,10 @@ function RideRecord({ ride }) {
         </View>
       )}
       {ride.status === 'completed' && (
-        <FareBreakdown
-          ride={ride}
-          totalBadge={<PaymentStatusBadge isMethodShown payment={ride.payment} />}
-        />
+        <FareBreakdown ride={ride} totalBadge={<RidePaymentBadge isMethodShown ride={ride} />} />
       )}
       {ride.status === 'cancelled' && <CancellationCard ride={ride} role={role} />}
+      {ride.fee && <RideFeeCard fee={ride.fee} isOwnFee={role === 'passenger'} />}
     </>
   );
 }
@@ -138,25 +149,7 @@ function PassengerRow({ ride: { passenger } }) {
   );
 }
 
-function CancellationCard({ ride: { cancelledBy, cancelReason }, role }) {
-  const { t } = useTranslation();
-  const party = cancelledBy === role ? 'self' : cancelledBy;
-  return (
-    <Card isMuted style={styles.cancellation}>
-      <Text variant="label">
-        {cancelReason === 'no_driver'
-          ? t('history.detail.noDriver')
-          : t(`history.detail.cancelledBy.${party}`)}
-      </Text>
-      <Text variant="bodySmall" color="textSecondary">
-        {t('history.detail.noCharge')}
-      </Text>
-    </Card>
-  );
-}
-
 const styles = StyleSheet.create({
   map: { height: sizes.mapPreviewHeight, borderRadius: radii.control, overflow: 'hidden' },
   person: { gap: spacing.sm, marginBottom: -spacing.sm },
-  cancellation: { gap: spacing.xxs },
 });

@@ -8,6 +8,7 @@ import {
   buildUser,
 } from '../../support/factories';
 import { createFakeServer, failConnection } from '../../support/fakeServer';
+import { buildFee } from '../../support/payments';
 import { renderApp } from '../../support/renderApp';
 
 function buildPaidRide(dropLabel) {
@@ -27,6 +28,17 @@ async function renderHistory(reply, user = buildUser()) {
 }
 
 describe('HistoryScreen', () => {
+  it.each([
+    ['open', /Fee due/],
+    ['settled', /Fee paid/],
+    ['waived', /Fee waived/],
+  ])('shows a cancelled ride’s fee that is %s', async (status, expectedText) => {
+    await renderHistory(buildPage([buildCancelledRide({ fee: buildFee({ status }) })]));
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(screen.getByText('₹30')).toBeOnTheScreen();
+  });
+
   it('leads from an empty history to Home', async () => {
     await renderHistory(buildPage());
 

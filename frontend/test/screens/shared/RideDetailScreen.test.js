@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Share } from 'react-native';
 
+import { pressButton } from '../../support/booking';
 import {
   buildCancelledRide,
   buildCompletedRide,
@@ -8,6 +10,7 @@ import {
   buildUser,
 } from '../../support/factories';
 import { createFakeServer, failConnection } from '../../support/fakeServer';
+import { buildFee } from '../../support/payments';
 import { renderApp } from '../../support/renderApp';
 
 // Without an offset, these are times in the phone's time zone.
@@ -60,8 +63,8 @@ describe('RideDetailScreen', () => {
   });
 
   it.each([
-    [{ cancelledBy: 'passenger', cancelReason: 'other' }, 'You cancelled this ride'],
-    [{ cancelledBy: 'system', cancelReason: 'no_driver' }, 'No driver was available'],
+    [{ cancelledBy: 'passenger', cancelReason: 'other' }, 'You cancelled this ride.'],
+    [{ cancelledBy: 'system', cancelCause: 'no_driver' }, 'No driver was available nearby.'],
   ])('explains the cancellation %j', async (cancellation, expectedText) => {
     await renderRideDetail(buildCancelledRide(cancellation));
 
@@ -79,6 +82,52 @@ describe('RideDetailScreen', () => {
 
     expect(await screen.findByText('Indiranagar')).toBeOnTheScreen();
     expect(screen.queryByLabelText(/Map of the route/)).not.toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ status: 'open' }, 'An open fee is added to your next ride as its own line.'],
+    [{ status: 'settled', settledOnRideId: 'ride-2' }, 'Paid with a later ride.'],
+    [{ status: 'waived' }, 'You owe nothing for this ride.'],
+  ])('says what became of the fee %j', async (feeFields, expectedText) => {
+    await renderRideDetail(buildCancelledRide({ fee: buildFee(feeFields) }));
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('leads from an open fee to Fees', async () => {
+    await renderRideDetail(buildCancelledRide({ fee: buildFee() }));
+
+    await pressButton('Pay or dispute the fee');
+
+    expect(await screen.findByRole('heading', { name: 'Fees' })).toBeOnTheScreen();
+  });
+
+  it('shows that a fee was waived while the screen is open', async () => {
+    const server = await renderRideDetail(buildCancelledRide({ fee: buildFee() }));
+    await screen.findByText('Late cancellation');
+    server.setRide(buildCancelledRide({ fee: buildFee({ status: 'waived' }) }));
+
+    await server.emit({ type: 'data.changed', topic: 'fees' });
+
+    expect(await screen.findByText('Waived')).toBeOnTheScreen();
+  });
+
+  it('hands the receipt to the share sheet', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    await renderRideDetail(buildPaidRide());
+
+    await pressButton('Share receipt');
+
+    expect(share.mock.lastCall[0].message).toContain('Total: ₹125\nPaid in cash');
+  });
+
+  it('says so when the share sheet fails', async () => {
+    jest.spyOn(Share, 'share').mockRejectedValue(new Error('No activity found'));
+    await renderRideDetail(buildPaidRide());
+
+    await pressButton('Share receipt');
+
+    expect(await screen.findByText(/couldn’t share the receipt/)).toBeOnTheScreen();
   });
 
   it('loads the ride on retry after a failure', async () => {

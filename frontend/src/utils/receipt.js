@@ -1,0 +1,49 @@
+import { format } from 'date-fns/format';
+import { t } from 'i18next';
+
+import { listFareRows } from './fareRows';
+import { formatRouteSummary, formatRupees, formatTime } from './format';
+import { getPaymentStage } from './payment';
+
+const REFERENCE_LENGTH = 8;
+
+/**
+ * Returns a completed ride's receipt as plain text. It can reach anybody, so it names neither the
+ * passenger nor the driver, and gives areas instead of addresses.
+ *
+ * @param {import('../services/rides').Ride} ride
+ */
+export function buildReceiptText(ride) {
+  const { id, statusTimes, pickup, drop, rideType, drivenDistanceM, drivenDurationS } = ride;
+  const heading = [
+    t('history.receipt.title'),
+    `${format(statusTimes.completed, 'd MMM yyyy')}, ${formatTime(statusTimes.completed)}`,
+    t('history.receipt.reference', { reference: id.slice(0, REFERENCE_LENGTH).toUpperCase() }),
+  ];
+  const trip = [
+    t('history.receipt.route', { pickup: pickup.area, drop: drop.area }),
+    `${t(`common.rideType.${rideType}`)} · ${formatRouteSummary(drivenDistanceM, drivenDurationS)}`,
+  ];
+  const fare = listFareRows(ride).map(formatRow);
+  const total = [
+    formatRow({ label: t('ride.fare.total'), amount: ride.totalAmount }),
+    describePayment(ride),
+  ];
+  return [heading, trip, fare, total].map((lines) => lines.join('\n')).join('\n\n');
+}
+
+function formatRow({ label, amount }) {
+  return `${label}: ${formatRupees(amount)}`;
+}
+
+function describePayment(ride) {
+  if (ride.fee?.status === 'waived') {
+    return t('payment.fee.status.waived');
+  }
+  if (getPaymentStage(ride) !== 'paid') {
+    return t('history.receipt.notPaid');
+  }
+  return ride.fee
+    ? t('history.receipt.paidLater')
+    : t(`ride.payment.paidWith.${ride.payment.method}`);
+}
