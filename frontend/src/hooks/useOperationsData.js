@@ -1,20 +1,27 @@
 // Every key starts with the topic 'operations', so its data.changed event refetches the query.
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 
 import {
   fetchAccount,
+  fetchAccountFees,
   fetchAccountRides,
+  fetchActiveRides,
   fetchApplication,
   fetchApplications,
+  fetchDriverWeekEarnings,
   fetchFareRules,
+  fetchRefunds,
   fetchReports,
   fetchWorkload,
   searchAccounts,
 } from '../services/operations';
 import { usePagedQuery } from './usePagedQuery';
+import { useWeekEarnings } from './useWeekEarnings';
 
 const SEARCH_DEBOUNCE_MS = 250;
+const ACTIVE_RIDES_POLL_MS = 10_000;
 
 export function useWorkload() {
   return useQuery({ queryKey: ['operations', 'workload'], queryFn: fetchWorkload }).data;
@@ -57,12 +64,39 @@ export function useAccountRecord(userId) {
   });
 }
 
-export function useAccountRides(userId) {
-  return usePagedQuery(['operations', 'rides', userId], (cursor) =>
-    fetchAccountRides({ userId, cursor }),
+export function useAccountRides(userId, cancelCause) {
+  return usePagedQuery(['operations', 'rides', userId, cancelCause], (cursor) =>
+    fetchAccountRides({ userId, cancelCause, cursor }),
   );
 }
 
 export function useFareRules() {
   return useQuery({ queryKey: ['operations', 'fareRules'], queryFn: fetchFareRules });
+}
+
+export function useAccountFees(userId) {
+  return usePagedQuery(['operations', 'fees', userId], (cursor) =>
+    fetchAccountFees({ userId, cursor }),
+  );
+}
+
+export function useDriverWeekEarnings(driverId) {
+  return useWeekEarnings(['operations', 'earnings', driverId], (weeksAgo) =>
+    fetchDriverWeekEarnings(driverId, weeksAgo),
+  );
+}
+
+/** The server sends no event for this list, so it is polled while its screen is focused. */
+export function useActiveRides() {
+  const isFocused = useIsFocused();
+  return usePagedQuery(['operations', 'activeRides'], fetchActiveRides, {
+    subscribed: isFocused,
+    refetchInterval: ACTIVE_RIDES_POLL_MS,
+  });
+}
+
+export function useRefunds(status) {
+  return usePagedQuery(['operations', 'refunds', status], (cursor) =>
+    fetchRefunds({ status, cursor }),
+  );
 }

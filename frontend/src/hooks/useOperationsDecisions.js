@@ -13,10 +13,10 @@ import { useToast } from './useToast';
 const SUSPENSION_REQUESTS = { suspend: suspendAccount, unsuspend: liftSuspension };
 
 /** `mutate` takes the reason. */
-export function useDriverRejection({ id, name }, parts, onSuccess) {
+export function useDriverRejection({ id, name, submittedAt }, parts, onSuccess) {
   const { t } = useTranslation();
   return useOperationsAction({
-    mutationFn: (reason) => rejectDriver(id, { reason, parts }),
+    mutationFn: (reason) => rejectDriver(id, { reason, parts, submittedAt }),
     successMessage: t('operations.rejection.done', { name }),
     onSuccess,
   });

@@ -7,6 +7,7 @@ import cancellation from './en/cancellation.json';
 import common from './en/common.json';
 import destination from './en/destination.json';
 import driver from './en/driver.json';
+import earnings from './en/earnings.json';
 import errors from './en/errors.json';
 import history from './en/history.json';
 import inbox from './en/inbox.json';
@@ -31,6 +32,7 @@ export function initializeLocales() {
           common,
           destination,
           driver,
+          earnings,
           errors,
           history,
           inbox,

@@ -15,6 +15,7 @@ import { PastOffersScreen } from '../screens/driver/PastOffersScreen';
 import { PickupScreen } from '../screens/driver/PickupScreen';
 import { RideCodeScreen } from '../screens/driver/RideCodeScreen';
 import { TripScreen } from '../screens/driver/TripScreen';
+import { HistoryScreen } from '../screens/shared/HistoryScreen';
 import { RoleTabs } from './RoleTabs';
 import { renderSharedScreens } from './sharedScreens';
 
@@ -57,6 +58,7 @@ export function DriverNavigator() {
           <Stack.Screen name="Tabs" options={{ animation: 'fade' }}>
             {() => <RoleTabs homeScreen={HomeScreen} />}
           </Stack.Screen>
+          <Stack.Screen name="Rides" component={HistoryScreen} />
           <Stack.Screen name="PastOffers" component={PastOffersScreen} />
           <Stack.Screen name="Documents" component={DocumentsScreen} />
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -6,10 +6,12 @@ import { useWorkload } from '../hooks/useOperationsData';
 import { AccountScreen } from '../screens/operations/AccountScreen';
 import { AccountSearchScreen } from '../screens/operations/AccountSearchScreen';
 import { DocumentViewerScreen } from '../screens/operations/DocumentViewerScreen';
+import { DriverEarningsScreen } from '../screens/operations/DriverEarningsScreen';
 import { DriverQueueScreen } from '../screens/operations/DriverQueueScreen';
 import { DriverReviewScreen } from '../screens/operations/DriverReviewScreen';
 import { FaresScreen } from '../screens/operations/FaresScreen';
 import { ReportQueueScreen } from '../screens/operations/ReportQueueScreen';
+import { RideQueueScreen } from '../screens/operations/RideQueueScreen';
 import { TicketQueueScreen } from '../screens/operations/TicketQueueScreen';
 import { ProfileScreen } from '../screens/shared/ProfileScreen';
 import { renderSharedScreens } from './sharedScreens';
@@ -26,6 +28,7 @@ const TABS = [
     icon: 'user-check',
     countField: 'pendingDriverCount',
   },
+  { name: 'Rides', component: RideQueueScreen, icon: 'navigation', countField: 'dueRefundCount' },
   { name: 'Tickets', component: TicketQueueScreen, icon: 'inbox', countField: 'openTicketCount' },
   { name: 'Reports', component: ReportQueueScreen, icon: 'flag', countField: 'openReportCount' },
   { name: 'Accounts', component: AccountSearchScreen, icon: 'users' },
@@ -47,6 +50,7 @@ export function OperationsNavigator() {
         component={AccountScreen}
         getId={({ params }) => params.userId}
       />
+      <Stack.Screen name="DriverEarnings" component={DriverEarningsScreen} />
       <Stack.Screen name="Fares" component={FaresScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       {renderSharedScreens(Stack)}

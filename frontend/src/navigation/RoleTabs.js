@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../hooks/useSession';
+import { EarningsScreen } from '../screens/earnings/EarningsScreen';
 import { HistoryScreen } from '../screens/shared/HistoryScreen';
 import { ProfileScreen } from '../screens/shared/ProfileScreen';
 import { SuspendedScreen } from '../screens/shared/SuspendedScreen';
@@ -10,7 +11,7 @@ import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
 
-/** The tabs of a passenger and of a driver, which differ only in `homeScreen`. */
+/** The tabs of a passenger and of a driver, who has Earnings instead of Rides. */
 export function RoleTabs({ homeScreen }) {
   const { t } = useTranslation();
   const { user } = useSession();
@@ -25,11 +26,19 @@ export function RoleTabs({ homeScreen }) {
         component={user.status === 'suspended' ? SuspendedScreen : homeScreen}
         options={{ title: t('common.tabs.home'), tabBarIconName: 'home' }}
       />
-      <Tabs.Screen
-        name="Rides"
-        component={HistoryScreen}
-        options={{ title: t('common.tabs.rides'), tabBarIconName: 'clock' }}
-      />
+      {user.role === 'driver' ? (
+        <Tabs.Screen
+          name="Earnings"
+          component={EarningsScreen}
+          options={{ title: t('earnings.title'), tabBarIconName: 'bar-chart-2' }}
+        />
+      ) : (
+        <Tabs.Screen
+          name="Rides"
+          component={HistoryScreen}
+          options={{ title: t('common.tabs.rides'), tabBarIconName: 'clock' }}
+        />
+      )}
       <Tabs.Screen
         name="Support"
         component={SupportScreen}

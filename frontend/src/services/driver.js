@@ -11,6 +11,11 @@ export function setAvailability(online) {
   return requestJson({ method: 'put', url: '/driver/availability', data: { online } });
 }
 
+/** @param {Schemas['DriverPreferencesRequest']} preferences */
+export function updateDriverPreferences(preferences) {
+  return requestJson({ method: 'put', url: '/driver/preferences', data: preferences });
+}
+
 /** Resolves once the server has stored the pings. */
 export function postPings(pings) {
   return requestJson({ method: 'post', url: '/driver/pings', data: pings });

@@ -48,8 +48,8 @@ export function fetchAccount(userId) {
 }
 
 /** @returns {Promise<Schemas['Page_RideView_']>} */
-export function fetchAccountRides({ userId, cursor }) {
-  return requestJson({ url: `/ops/users/${userId}/rides`, params: { cursor } });
+export function fetchAccountRides({ userId, cancelCause, cursor }) {
+  return requestJson({ url: `/ops/users/${userId}/rides`, params: { cancelCause, cursor } });
 }
 
 export function suspendAccount(userId, reason) {
@@ -76,4 +76,40 @@ export function fetchFareRules() {
 /** @param {Schemas['FareRuleRequest']} amounts */
 export function updateFareRule(rideType, amounts) {
   return requestJson({ method: 'put', url: `/ops/fare-rules/${rideType}`, data: amounts });
+}
+
+/** @returns {Promise<Schemas['Page_RideView_']>} The oldest comes first. */
+export function fetchActiveRides(cursor) {
+  return requestJson({ url: '/ops/rides', params: { cursor } });
+}
+
+export function recordNoWomanTraveller(rideId) {
+  return requestJson({ method: 'post', url: `/ops/rides/${rideId}/no-woman-traveller` });
+}
+
+export function completeAtLastPing(rideId) {
+  return requestJson({ method: 'post', url: `/ops/rides/${rideId}/completion` });
+}
+
+/** @returns {Promise<Schemas['Page_FeeDetailView_']>} */
+export function fetchAccountFees({ userId, cursor }) {
+  return requestJson({ url: `/ops/users/${userId}/fees`, params: { cursor } });
+}
+
+export function waiveFee(feeId) {
+  return requestJson({ method: 'post', url: `/ops/fees/${feeId}/waiver` });
+}
+
+/** @returns {Promise<Schemas['Page_RefundView_']>} `status` is 'due' or 'refunded'. */
+export function fetchRefunds({ status, cursor }) {
+  return requestJson({ url: '/ops/refunds', params: { status, cursor } });
+}
+
+export function markRefunded(refundId) {
+  return requestJson({ method: 'post', url: `/ops/refunds/${refundId}/completion` });
+}
+
+/** @returns {Promise<Schemas['WeekEarningsView']>} */
+export function fetchDriverWeekEarnings(driverId, weeksAgo) {
+  return requestJson({ url: `/ops/drivers/${driverId}/earnings`, params: { weeksAgo } });
 }

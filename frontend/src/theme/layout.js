@@ -46,6 +46,8 @@ export const sizes = {
   pinHeight: 58,
 
   progressBar: 4,
+  chartBarWidth: 30,
+  chartBarHeight: 104,
   countdownRing: 80,
   countdownRingStroke: 6,
   sheetHandleWidth: 36,

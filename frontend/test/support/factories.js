@@ -53,6 +53,7 @@ export function buildDriverProfile(overrides) {
     rejectionReason: null,
     rejectedParts: [],
     online: false,
+    acceptsMaleCompanion: true,
     ratingAvg: 4.9,
     vehicle: { type: 'mini', model: 'Maruti Swift', plate: 'KA01AB1234', seats: 4 },
     selfieUrl: null,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Button, Card, CountdownRing, MapScreen, Text } from '../../components';
+import { Badge, Button, Card, CountdownRing, MapScreen, Notice, Text } from '../../components';
 import { RouteStops } from '../../components/ride/RouteStops';
 import { useOfferResponse } from '../../hooks/useOffer';
 import { spacing } from '../../theme';
@@ -12,6 +12,7 @@ import { OwnPositionMap } from './OwnPositionMap';
 export function OfferScreen({ offer }) {
   const { t } = useTranslation();
   const response = useOfferResponse(offer);
+  const isCash = offer.paymentMethod === 'cash';
 
   return (
     <MapScreen
@@ -32,9 +33,15 @@ export function OfferScreen({ offer }) {
       </View>
       <View style={styles.badges}>
         <Badge label={t(`common.rideType.${offer.rideType}`)} />
-        <Badge icon="cash" label={t(`common.paymentMethod.${offer.paymentMethod}`)} />
+        <Badge
+          icon={isCash ? 'cash' : 'smartphone'}
+          label={t(`common.paymentMethod.${offer.paymentMethod}`)}
+        />
         <Badge icon="shield-check" tone="accent" label={t('driver.offer.womanTraveller')} />
       </View>
+      {offer.hasMaleCompanion && (
+        <Notice icon="users" tone="accent" message={t('driver.offer.maleCompanion')} />
+      )}
       <Card>
         <RouteStops
           pickup={{
@@ -55,7 +62,9 @@ export function OfferScreen({ offer }) {
       </Card>
       {offer.carriedFee > 0 && (
         <Text variant="bodySmall" color="textSecondary">
-          {t('driver.offer.carriedFee', { amount: formatRupees(offer.carriedFee) })}
+          {t(isCash ? 'driver.offer.carriedFee' : 'driver.offer.carriedFeeDigital', {
+            amount: formatRupees(offer.carriedFee),
+          })}
         </Text>
       )}
     </MapScreen>

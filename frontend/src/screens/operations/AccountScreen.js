@@ -5,13 +5,21 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState, FilterPills, Screen } from '../../components';
 import { useAccountRecord } from '../../hooks/useOperationsData';
 import { spacing } from '../../theme';
+import { AccountFeeList } from './accounts/AccountFeeList';
 import { AccountRideList } from './accounts/AccountRideList';
 import { AccountSummary } from './accounts/AccountSummary';
 import { SuspensionControl } from './accounts/SuspensionControl';
 import { LoadingScreen } from './LoadingScreen';
 import { ReportList } from './reports/ReportList';
 
-const SECTIONS = ['rides', 'reports'];
+function listSections({ role, noWomanTravellerCount }) {
+  return [
+    'rides',
+    role === 'passenger' && 'fees',
+    'reports',
+    noWomanTravellerCount > 0 && 'noWomanTraveller',
+  ].filter(Boolean);
+}
 
 export function AccountScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -32,9 +40,11 @@ export function AccountScreen({ navigation, route }) {
       <View style={styles.header}>
         <AccountSummary account={account} />
         <FilterPills
-          filters={SECTIONS}
+          filters={listSections(account)}
           selectedFilter={section}
-          getLabel={(filter) => t(`operations.account.${filter}.title`)}
+          getLabel={(filter) =>
+            t(`operations.account.${filter}.title`, { rideCount: account.noWomanTravellerCount })
+          }
           onSelect={setSection}
         />
       </View>
@@ -54,10 +64,11 @@ export function AccountScreen({ navigation, route }) {
       onBack={goBack}
       footer={isSuspendable && <SuspensionControl account={account} />}
     >
-      {section === 'rides' ? (
-        <AccountRideList userId={userId} {...listProps} />
-      ) : (
-        <ReportList filter={{ userId }} {...listProps} />
+      {section === 'rides' && <AccountRideList userId={userId} {...listProps} />}
+      {section === 'fees' && <AccountFeeList userId={userId} {...listProps} />}
+      {section === 'reports' && <ReportList filter={{ userId }} {...listProps} />}
+      {section === 'noWomanTraveller' && (
+        <AccountRideList userId={userId} cancelCause="no_woman_traveller" {...listProps} />
       )}
     </Screen>
   );

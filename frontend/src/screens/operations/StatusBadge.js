@@ -12,9 +12,18 @@ const STATUS_TONES = {
   active: 'success',
   suspended: 'danger',
   deleted: 'neutral',
+  settled: 'success',
+  waived: 'neutral',
+  due: 'accent',
+  refunded: 'success',
+  requested: 'neutral',
+  matched: 'accent',
+  arriving: 'accent',
+  arrived: 'accent',
+  in_trip: 'success',
 };
 
-/** `status` is that of an application, a report or an account. */
+/** `status` is that of an application, a report, an account, a fee, a refund or an active ride. */
 export function StatusBadge({ status }) {
   const { t } = useTranslation();
   return <Badge label={t(`operations.status.${status}`)} tone={STATUS_TONES[status]} />;

@@ -15,8 +15,10 @@ import { InboxBell } from './InboxBell';
 const FILTERS = ['all', 'completed', 'cancelled'];
 const GROUP_REFRESH_MS = 60_000;
 
+/** A passenger's tab. A driver opens it from Earnings, on top of her tabs. */
 export function HistoryScreen({ navigation }) {
   const { t } = useTranslation();
+  const isDriver = useSession().user.role === 'driver';
   const [filter, setFilter] = useState('all');
   const query = useRideHistory(filter);
   const now = useServerNow(GROUP_REFRESH_MS);
@@ -49,7 +51,7 @@ export function HistoryScreen({ navigation }) {
 
   const emptyState =
     filter === 'all' ? (
-      <NoRides onAction={() => navigation.navigate('Home')} />
+      <NoRides onAction={() => navigation.popTo('Tabs', { screen: 'Home' })} />
     ) : (
       <EmptyState
         illustration="emptyHistory"
@@ -62,7 +64,8 @@ export function HistoryScreen({ navigation }) {
 
   return (
     <Screen
-      hasTabBar
+      hasTabBar={!isDriver}
+      onBack={isDriver ? navigation.goBack : undefined}
       isScrollable={false}
       title={t('history.title')}
       headerRight={<InboxBell />}

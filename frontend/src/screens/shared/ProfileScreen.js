@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, Divider, ListRow, Screen } from '../../components';
 import { useSession } from '../../hooks/useSession';
 import { DriverIdentity, DriverVehicle } from '../profile/DriverDetails';
+import { DriverPreferences } from '../profile/DriverPreferences';
 import { EmergencyContact } from '../profile/EmergencyContact';
 import { Identity } from '../profile/Identity';
 import { ProfileSection } from '../profile/ProfileSection';
@@ -27,6 +28,7 @@ export function ProfileScreen({ navigation }) {
       {user.role === 'driver' ? <DriverIdentity user={user} /> : <Identity user={user} />}
       {!isOperator && <EmergencyContact user={user} />}
       {user.role === 'passenger' && <SavedPlaceList />}
+      {user.role === 'driver' && <DriverPreferences />}
       {user.role === 'driver' && <DriverVehicle />}
       <ProfileSection>
         {user.role === 'passenger' && (

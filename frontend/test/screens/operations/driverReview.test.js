@@ -102,7 +102,7 @@ describe('DriverReviewScreen', () => {
     expect(await screen.findByText(/She has just sent new documents/)).toBeOnTheScreen();
   });
 
-  it('rejects with the reason and the failed parts', async () => {
+  it('rejects with the reason, the failed parts and the reviewed submission', async () => {
     const server = await openReview({ [REJECTION_ROUTE]: buildApplication() });
 
     await rejectLicence();
@@ -111,6 +111,7 @@ describe('DriverReviewScreen', () => {
     expect(server.getRequests(REJECTION_ROUTE)[0].body).toEqual({
       reason: 'The photo is blurred.',
       parts: ['licence'],
+      submittedAt: '2026-01-05T04:30:00Z',
     });
   });
 

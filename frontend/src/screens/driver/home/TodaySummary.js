@@ -6,6 +6,7 @@ import { useTodayEarnings } from '../../../hooks/useTodayEarnings';
 import { spacing, typography } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errorMessage';
 import { formatRupees } from '../../../utils/format';
+import { Statistic } from '../../earnings/Statistic';
 
 export function TodaySummary({ ratingAvg }) {
   const { t } = useTranslation();
@@ -35,31 +36,18 @@ export function TodaySummary({ ratingAvg }) {
       </View>
       <Card style={styles.statistics}>
         <Statistic
+          style={styles.statistic}
           value={earnings?.tripCount}
           label={t('driver.home.trips', { count: earnings?.tripCount ?? 0 })}
         />
         <Divider isVertical />
         <Statistic
+          style={styles.statistic}
           value={ratingAvg === null ? t('driver.home.notRated') : ratingAvg?.toFixed(1)}
           label={t('driver.home.rating')}
         />
       </Card>
     </>
-  );
-}
-
-function Statistic({ value, label }) {
-  return (
-    <View accessible style={styles.statistic}>
-      {value === undefined ? (
-        <Skeleton width="30%" height={typography.heading.lineHeight} />
-      ) : (
-        <Text variant="heading">{value}</Text>
-      )}
-      <Text variant="bodySmall" color="textSecondary">
-        {label}
-      </Text>
-    </View>
   );
 }
 

@@ -8,9 +8,9 @@ import { spacing } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errorMessage';
 import { formatDate } from '../../../utils/format';
 
-export function AccountRideList({ userId, ...listProps }) {
+export function AccountRideList({ userId, cancelCause, ...listProps }) {
   const navigation = useNavigation();
-  const query = useAccountRides(userId);
+  const query = useAccountRides(userId, cancelCause);
 
   function renderRide({ item: ride }) {
     return (

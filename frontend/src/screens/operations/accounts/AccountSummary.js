@@ -48,6 +48,15 @@ export function AccountSummary({ account }) {
             onPress={() => navigation.navigate('DriverReview', { driverId: account.id })}
           />
         )}
+        {account.verification && (
+          <ListRow
+            icon="bar-chart-2"
+            title={t('operations.account.earnings')}
+            onPress={() =>
+              navigation.navigate('DriverEarnings', { driverId: account.id, name: account.name })
+            }
+          />
+        )}
         {account.signInLockedUntil && <SignInLockRow account={account} />}
       </View>
     </>

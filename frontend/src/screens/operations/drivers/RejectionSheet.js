@@ -6,10 +6,10 @@ import { DOCUMENT_PARTS } from '../../../utils/onboardingSteps';
 import { ReasonSheet } from '../ReasonSheet';
 import { CheckboxGroup } from './CheckboxGroup';
 
-export function RejectionSheet({ application: { id, name }, isVisible, onClose, onRejected }) {
+export function RejectionSheet({ application, isVisible, onClose, onRejected }) {
   const { t } = useTranslation();
   const parts = useSelection();
-  const rejection = useDriverRejection({ id, name }, parts.selectedKeys, () => {
+  const rejection = useDriverRejection(application, parts.selectedKeys, () => {
     onClose();
     onRejected();
   });
@@ -17,7 +17,7 @@ export function RejectionSheet({ application: { id, name }, isVisible, onClose, 
   return (
     <ReasonSheet
       isVisible={isVisible}
-      title={t('operations.rejection.title', { name })}
+      title={t('operations.rejection.title', { name: application.name })}
       message={t('operations.rejection.message')}
       confirmLabel={t('operations.rejection.confirm')}
       isComplete={parts.selectedKeys.length > 0}

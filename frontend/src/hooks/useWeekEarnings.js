@@ -1,0 +1,29 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { fetchEarningEntries, fetchWeekEarnings } from '../services/earnings';
+import { usePagedQuery } from './usePagedQuery';
+
+function findSelectedDay({ days, today }, selectedDate) {
+  const findDay = (date) => days.find(({ day }) => day === date);
+  return findDay(selectedDate) ?? findDay(today) ?? days.at(-1);
+}
+
+/** The selected week and its selected day, which defaults to today or to the week's last day. */
+export function useWeekEarnings(queryKey, fetchWeek) {
+  const [weeksAgo, selectWeek] = useState(0);
+  const [selectedDate, selectDate] = useState(null);
+  const query = useQuery({ queryKey: [...queryKey, weeksAgo], queryFn: () => fetchWeek(weeksAgo) });
+  const selectedDay = query.data && findSelectedDay(query.data, selectedDate);
+  return { query, weeksAgo, selectWeek, selectedDay, selectDate };
+}
+
+export function useOwnWeekEarnings() {
+  return useWeekEarnings(['driver', 'earnings', 'week'], fetchWeekEarnings);
+}
+
+export function useEarningEntries(day) {
+  return usePagedQuery(['driver', 'earnings', 'entries', day], (cursor) =>
+    fetchEarningEntries({ day, cursor }),
+  );
+}

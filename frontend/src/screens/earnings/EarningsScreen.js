@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Divider, PagedList, Screen, Text } from '../../components';
+import { useEarningEntries, useOwnWeekEarnings } from '../../hooks/useWeekEarnings';
+import { InboxBell } from '../../screens/shared/InboxBell';
+import { spacing } from '../../theme';
+import { formatDaySummary } from '../../utils/earnings';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { formatRupees } from '../../utils/format';
+import { EarningRow } from './EarningRow';
+import { WeekSummary } from './WeekSummary';
+
+export function EarningsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const earnings = useOwnWeekEarnings();
+  const week = earnings.query.data;
+
+  return (
+    <Screen
+      hasTabBar
+      isScrollable={!week}
+      title={t('earnings.title')}
+      headerRight={
+        <View style={styles.actions}>
+          <Button
+            isCompact
+            variant="text"
+            icon="clock"
+            label={t('common.tabs.rides')}
+            onPress={() => navigation.navigate('Rides')}
+          />
+          <InboxBell />
+        </View>
+      }
+    >
+      {week ? (
+        <EntryList
+          earnings={earnings}
+          onOpenRide={(rideId) => navigation.navigate('RideDetail', { rideId })}
+        />
+      ) : (
+        <WeekSummary earnings={earnings} />
+      )}
+    </Screen>
+  );
+}
+
+function EntryList({ earnings, onOpenRide }) {
+  const { t } = useTranslation();
+  const { query: weekQuery, selectedDay } = earnings;
+  const query = useEarningEntries(selectedDay.day);
+
+  return (
+    <PagedList
+      query={query}
+      errorMessage={query.error && getErrorMessage(query.error)}
+      ListHeaderComponent={
+        <>
+          <WeekSummary earnings={earnings} />
+          <View style={styles.day}>
+            <Text role="heading" variant="heading" style={styles.dayTitle}>
+              {formatDaySummary(selectedDay, weekQuery.data.today)}
+            </Text>
+            <Text variant="heading">{formatRupees(selectedDay.amount)}</Text>
+          </View>
+        </>
+      }
+      emptyState={<Text color="textSecondary">{t('earnings.noEntries')}</Text>}
+      renderItem={({ item }) => <EarningRow entry={item} onPress={() => onOpenRide(item.rideId)} />}
+      ItemSeparatorComponent={Divider}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row' },
+  day: { flexDirection: 'row', gap: spacing.md, marginTop: spacing.lg, marginBottom: spacing.xs },
+  dayTitle: { flex: 1 },
+});

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Divider, Icon, ModalSheet, Text, Touchable } from '../../components';
+import { useSession } from '../../hooks/useSession';
+import { sizes, spacing } from '../../theme';
+import { formatWeekRange, getCreditor } from '../../utils/earnings';
+import { formatRupees } from '../../utils/format';
+
+/** The balance with the operator. Pressing it shows how it adds up. */
+export function WeekBalance({ week }) {
+  const { t } = useTranslation();
+  const { role } = useSession().user;
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const closeSheet = () => setIsSheetVisible(false);
+  const total = (
+    <AmountRow
+      variant="label"
+      label={t(`earnings.balance.${role}.dueTo.${getCreditor(week.balance)}`)}
+      amount={Math.abs(week.balance)}
+    />
+  );
+
+  return (
+    <>
+      <Touchable onPress={() => setIsSheetVisible(true)} style={styles.summary}>
+        <View style={styles.fill}>{total}</View>
+        <Icon name="chevron-right" color="textMuted" />
+      </Touchable>
+      <ModalSheet
+        isVisible={isSheetVisible}
+        title={t('earnings.balance.title')}
+        onClose={closeSheet}
+      >
+        <Text color="textSecondary">{formatWeekRange(week.days)}</Text>
+        <View>
+          <AmountRow label={t('earnings.balance.digital')} amount={week.digitalAmount} />
+          <AmountRow
+            label={t(`earnings.balance.${role}.feesCredited`)}
+            amount={week.feesCredited}
+          />
+          <AmountRow
+            label={t(`earnings.balance.${role}.feesCollected`)}
+            amount={-week.feesCollected}
+          />
+        </View>
+        <Divider />
+        {total}
+        <Text variant="bodySmall" color="textSecondary">
+          {t(`earnings.balance.${role}.note`)}
+        </Text>
+        <Button label={t('common.close')} variant="secondary" onPress={closeSheet} />
+      </ModalSheet>
+    </>
+  );
+}
+
+function AmountRow({ label, amount, variant = 'fareRow' }) {
+  return (
+    <View style={styles.row}>
+      <Text variant={variant} style={styles.fill}>
+        {label}
+      </Text>
+      <Text variant={variant}>{formatRupees(amount)}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginVertical: -spacing.md,
+  },
+  row: { flexDirection: 'row', gap: spacing.md },
+  fill: { flex: 1 },
+});

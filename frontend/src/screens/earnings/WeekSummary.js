@@ -1,0 +1,115 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Card,
+  Divider,
+  ErrorState,
+  FilterPills,
+  IconButton,
+  SkeletonRows,
+  Text,
+} from '../../components';
+import { spacing } from '../../theme';
+import { formatWeekRange } from '../../utils/earnings';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { formatRupees } from '../../utils/format';
+import { DayBars } from './DayBars';
+import { Statistic } from './Statistic';
+import { WeekBalance } from './WeekBalance';
+
+const RECENT_WEEKS = [0, 1];
+
+/** A week as the driver and operations both see it. `earnings` is a result of useWeekEarnings. */
+export function WeekSummary({ earnings }) {
+  const { t } = useTranslation();
+  const { query, weeksAgo, selectWeek } = earnings;
+
+  return (
+    <View style={styles.summary}>
+      <FilterPills
+        filters={RECENT_WEEKS}
+        selectedFilter={weeksAgo}
+        getLabel={(filter) => t(`earnings.week.${filter}`)}
+        onSelect={selectWeek}
+      />
+      {query.data && <WeekFigures week={query.data} {...earnings} />}
+      {query.isPending && <SkeletonRows />}
+      {query.isError && (
+        <ErrorState
+          isCompact={Boolean(query.data)}
+          message={getErrorMessage(query.error)}
+          onRetry={() => query.refetch()}
+        />
+      )}
+    </View>
+  );
+}
+
+function WeekFigures({ week, weeksAgo, selectWeek, selectedDay, selectDate }) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <View style={styles.total}>
+        <View accessible style={styles.fill}>
+          <Text variant="label" color="textSecondary">
+            {formatWeekRange(week.days)}
+          </Text>
+          <Text adjustsFontSizeToFit variant="amount" numberOfLines={1}>
+            {formatRupees(week.amount)}
+          </Text>
+        </View>
+        {weeksAgo > 0 && (
+          <>
+            <IconButton
+              icon="chevron-left"
+              label={t('earnings.earlierWeek')}
+              onPress={() => selectWeek(weeksAgo + 1)}
+            />
+            <IconButton
+              icon="chevron-right"
+              label={t('earnings.laterWeek')}
+              onPress={() => selectWeek(weeksAgo - 1)}
+            />
+          </>
+        )}
+      </View>
+      <Card style={styles.card}>
+        <DayBars week={week} selectedDay={selectedDay} onSelectDate={selectDate} />
+        <Divider />
+        <WeekStatistics week={week} />
+        <Divider />
+        <WeekBalance week={week} />
+      </Card>
+    </>
+  );
+}
+
+function WeekStatistics({ week: { tripCount, cashAmount, digitalAmount, feesCredited } }) {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.statistics}>
+      <Statistic value={tripCount} label={t('driver.home.trips', { count: tripCount })} />
+      <Divider isVertical />
+      <Statistic value={formatRupees(cashAmount)} label={t('common.paymentMethod.cash')} />
+      <Divider isVertical />
+      <Statistic value={formatRupees(digitalAmount)} label={t('common.paymentMethod.digital')} />
+      {feesCredited !== 0 && (
+        <>
+          <Divider isVertical />
+          <Statistic value={formatRupees(feesCredited)} label={t('earnings.fees')} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.sm },
+  total: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
+  card: { gap: spacing.md },
+  statistics: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen, Text } from '../../components';
+import { useDriverWeekEarnings } from '../../hooks/useOperationsData';
+import { WeekSummary } from '../earnings/WeekSummary';
+
+export function DriverEarningsScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { driverId, name } = route.params;
+  const earnings = useDriverWeekEarnings(driverId);
+
+  return (
+    <Screen title={t('earnings.title')} onBack={() => navigation.goBack()}>
+      <Text variant="heading">{name}</Text>
+      <WeekSummary earnings={earnings} />
+    </Screen>
+  );
+}

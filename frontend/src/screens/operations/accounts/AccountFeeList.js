@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, Notice, PagedList } from '../../../components';
+import { useAccountFees } from '../../../hooks/useOperationsData';
+import { waiveFee } from '../../../services/operations';
+import { getErrorMessage } from '../../../utils/errorMessage';
+import { formatRupees } from '../../../utils/format';
+import { formatDateAndTime } from '../../../utils/messageTime';
+import { ConfirmedAction } from '../ConfirmedAction';
+import { RecordCard } from '../RecordCard';
+
+export function AccountFeeList({ userId, ...listProps }) {
+  const query = useAccountFees(userId);
+  return (
+    <PagedList
+      query={query}
+      errorMessage={query.error && getErrorMessage(query.error)}
+      renderItem={({ item }) => <AccountFeeCard fee={item} />}
+      {...listProps}
+    />
+  );
+}
+
+function AccountFeeCard({ fee }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const amount = formatRupees(fee.amount);
+
+  return (
+    <RecordCard
+      title={`${amount} · ${t(`operations.fees.kind.${fee.kind}`)}`}
+      caption={formatDateAndTime(fee.createdAt)}
+      status={fee.status}
+      rideId={fee.rideId}
+      actions={
+        fee.status !== 'waived' && (
+          <ConfirmedAction
+            name="waiveFee"
+            textValues={{ amount, context: fee.status }}
+            sendRequest={() => waiveFee(fee.id)}
+          />
+        )
+      }
+    >
+      {fee.restsOnDistantArrival && (
+        <Notice icon="map-pin" message={t('operations.fees.distantArrival')} />
+      )}
+      {fee.reservedByRideId && <Notice icon="navigation" message={t('operations.fees.reserved')} />}
+      {fee.disputeTicketId && (
+        <ListRow
+          icon="message-circle"
+          title={t('operations.fees.dispute')}
+          onPress={() => navigation.navigate('Ticket', { ticketId: fee.disputeTicketId })}
+        />
+      )}
+    </RecordCard>
+  );
+}

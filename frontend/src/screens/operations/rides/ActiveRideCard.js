@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Divider } from '../../../components';
+import { completeAtLastPing, recordNoWomanTraveller } from '../../../services/operations';
+import { cancelRide } from '../../../services/rides';
+import { formatPlate } from '../../../utils/format';
+import { formatDateAndTime, formatTimeOrDate } from '../../../utils/messageTime';
+import { ConfirmedAction } from '../ConfirmedAction';
+import { RecordCard } from '../RecordCard';
+import { PersonRow } from './PersonRow';
+
+export function ActiveRideCard({ ride }) {
+  const { t } = useTranslation();
+  const { id, status, passenger } = ride;
+  const textValues = { name: passenger.firstName };
+
+  return (
+    <RecordCard
+      title={t('earnings.route', { pickup: ride.pickup.area, drop: ride.drop.area })}
+      caption={t('operations.rides.since', { time: formatDateAndTime(ride.statusTimes[status]) })}
+      status={status}
+      rideId={id}
+      actions={
+        <ConfirmedAction
+          name="cancelRide"
+          textValues={textValues}
+          sendRequest={() => cancelRide(id)}
+        />
+      }
+    >
+      <View>
+        <Divider />
+        <PersonRow
+          userId={ride.passengerId}
+          name={passenger.firstName}
+          subtitle={t('operations.role.passenger')}
+        />
+        {ride.driver && <DriverRow ride={ride} />}
+      </View>
+      {status === 'arrived' && (
+        <ConfirmedAction
+          name="noWomanTraveller"
+          textValues={textValues}
+          sendRequest={() => recordNoWomanTraveller(id)}
+        />
+      )}
+      {status === 'in_trip' && (
+        <ConfirmedAction
+          name="completeRide"
+          textValues={textValues}
+          sendRequest={() => completeAtLastPing(id)}
+        />
+      )}
+    </RecordCard>
+  );
+}
+
+function DriverRow({ ride: { driverId, driver, driverPosition } }) {
+  const { t } = useTranslation();
+  const lastSeen = driverPosition
+    ? t('operations.rides.lastSeen', { time: formatTimeOrDate(driverPosition.at) })
+    : t('operations.rides.noPosition');
+  return (
+    <PersonRow
+      userId={driverId}
+      name={driver.name}
+      subtitle={`${formatPlate(driver.plate)} · ${lastSeen}`}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Divider, Text } from '../../../components';
+import { markRefunded } from '../../../services/operations';
+import { formatRupees } from '../../../utils/format';
+import { formatDateAndTime } from '../../../utils/messageTime';
+import { ConfirmedAction } from '../ConfirmedAction';
+import { RecordCard } from '../RecordCard';
+import { PersonRow } from './PersonRow';
+
+export function RefundCard({ refund }) {
+  const { t } = useTranslation();
+  const { passenger, providerRef, refundedAt } = refund;
+  const amount = formatRupees(refund.amount);
+
+  return (
+    <RecordCard
+      title={`${amount} · ${t(`operations.refunds.reason.${refund.reason}`)}`}
+      caption={formatDateAndTime(refundedAt ?? refund.createdAt)}
+      status={refundedAt ? 'refunded' : 'due'}
+      rideId={refund.rideId}
+      actions={
+        !refundedAt && (
+          <ConfirmedAction
+            name="markRefunded"
+            textValues={{ amount, name: passenger.name }}
+            sendRequest={() => markRefunded(refund.id)}
+          />
+        )
+      }
+    >
+      {providerRef && (
+        <Text selectable variant="bodySmall">
+          {t('operations.refunds.reference', { reference: providerRef })}
+        </Text>
+      )}
+      <View>
+        <Divider />
+        <PersonRow
+          userId={passenger.id}
+          name={passenger.name}
+          subtitle={t('operations.role.passenger')}
+        />
+      </View>
+    </RecordCard>
+  );
+}
