@@ -82,6 +82,7 @@ export function createFakeServer() {
 
   const server = {
     sockets,
+    waitForSocket,
     acceptsSockets: true,
     /** While false, every request and every new socket fails. */
     isReachable: true,
