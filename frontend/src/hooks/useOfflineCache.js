@@ -1,5 +1,5 @@
-import { hashKey } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { hashKey, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { loadCacheEntry, saveCacheEntry } from '../services/offlineCache';
 import { queryClient } from '../services/queryClient';
@@ -33,19 +33,19 @@ function saveQueryChanges(userId) {
   });
 }
 
-function loadCache(userId) {
-  return Promise.all(
+/** Resolves to whether there was a cache. What the server has sent meanwhile is kept. */
+async function restoreCache(userId) {
+  const [ride, ...queryData] = await Promise.all(
     [RIDE_ENTRY, ...CACHED_QUERY_HASHES].map((name) => loadCacheEntry(userId, name)),
   );
-}
-
-function applyCache(ride, queryData) {
   CACHED_QUERY_KEYS.forEach((queryKey, index) =>
     queryClient.setQueryData(queryKey, (loadedData) => loadedData ?? queryData[index]),
   );
-  if (ride) {
+  if (ride && useRideStore.getState().ride === null) {
     applyRide(ride);
   }
+  // `ride` is null when she had none, and undefined when no snapshot was ever stored.
+  return ride !== undefined;
 }
 
 /**
@@ -53,8 +53,6 @@ function applyCache(ride, queryData) {
  * the first snapshot fails. Returns whether they were restored.
  */
 export function useOfflineCache(user, { hasSnapshot, hasFailed }) {
-  const [isRestored, setIsRestored] = useState(false);
-  const isFallbackNeeded = hasFailed && !hasSnapshot;
   useConfig();
   useHistoryPreload({ enabled: hasSnapshot && user.role !== 'ops' });
 
@@ -65,22 +63,11 @@ export function useOfflineCache(user, { hasSnapshot, hasFailed }) {
   // Before the first snapshot the store is empty, and saving it would overwrite the cached ride.
   useEffect(() => (hasSnapshot ? saveRideChanges(user.id) : undefined), [hasSnapshot, user.id]);
 
-  useEffect(() => {
-    if (!isFallbackNeeded) {
-      return undefined;
-    }
-    let isCurrent = true;
-    loadCache(user.id).then(([ride, ...queryData]) => {
-      // `ride` is null when she had none, and undefined when no snapshot was ever stored.
-      if (isCurrent && ride !== undefined) {
-        applyCache(ride, queryData);
-        setIsRestored(true);
-      }
-    });
-    return () => {
-      isCurrent = false;
-    };
-  }, [isFallbackNeeded, user.id]);
-
+  const { data: isRestored = false } = useQuery({
+    queryKey: ['offlineCache', user.id],
+    queryFn: () => restoreCache(user.id),
+    enabled: hasFailed && !hasSnapshot,
+    staleTime: Infinity,
+  });
   return isRestored;
 }

@@ -1,0 +1,141 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import {
+  buildPolyline,
+  buildStartedRide,
+  buildTime,
+  buildUser,
+  PICKUP,
+} from '../../support/factories';
+import { createFakeServer, ErrorReply, failConnection, timeOut } from '../../support/fakeServer';
+import { renderApp } from '../../support/renderApp';
+
+const QUOTE_ROUTE = 'POST /rides/ride-1/destination-quotes';
+const CHANGE_ROUTE = 'PUT /rides/ride-1/destination';
+const NEW_DROP = { lat: 12.9507, lng: 77.5848, label: 'Lalbagh', area: 'Mavalli' };
+
+function buildDestinationQuote(overrides) {
+  return {
+    id: 'quote-2',
+    drop: NEW_DROP,
+    expiresAt: buildTime(300),
+    distanceM: 8000,
+    durationS: 1440,
+    polyline: buildPolyline(PICKUP, NEW_DROP),
+    estimatedFare: 170,
+    maximumFare: 204,
+    carriedFee: 0,
+    ...overrides,
+  };
+}
+
+function buildChangedRide() {
+  return buildStartedRide({ version: 5, drop: NEW_DROP });
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+async function openSearch(quoteReply = buildDestinationQuote()) {
+  const server = createFakeServer();
+  server.setReply('GET /places', [{ ...NEW_DROP, distanceM: 6000 }]);
+  server.setReply(QUOTE_ROUTE, quoteReply);
+  await renderApp({ server, ride: buildStartedRide() });
+  await pressButton('Change destination');
+  return server;
+}
+
+async function openQuote(quoteReply) {
+  const server = await openSearch(quoteReply);
+  await userEvent.paste(screen.getByLabelText('New destination'), 'lal');
+  await pressButton(/Mavalli/);
+  return server;
+}
+
+describe('changing the destination', () => {
+  it('shows the new estimate and a cap that includes the carried fee', async () => {
+    await openQuote(buildDestinationQuote({ carriedFee: 30 }));
+
+    expect(await screen.findByText('₹170')).toBeOnTheScreen();
+    expect(screen.getByText(/₹234/)).toBeOnTheScreen();
+  });
+
+  it('quotes a pinned destination', async () => {
+    await openSearch();
+    await pressButton(/map/i);
+
+    await pressButton('See new fare');
+
+    expect(await screen.findByText('₹170')).toBeOnTheScreen();
+  });
+
+  it('returns to the trip with the new destination once she accepts', async () => {
+    const server = await openQuote();
+    server.setReply(CHANGE_ROUTE, buildChangedRide());
+
+    await pressButton('Accept new fare');
+
+    expect(await screen.findByText('to Lalbagh')).toBeOnTheScreen();
+  });
+
+  it('changes nothing when she keeps her destination', async () => {
+    const server = await openQuote();
+
+    await pressButton('Keep my destination');
+
+    expect(await screen.findByText('to Forum Mall')).toBeOnTheScreen();
+    expect(server.getRequests(CHANGE_ROUTE)).toEqual([]);
+  });
+
+  it('shows a new fare in place of an expired one', async () => {
+    const server = await openQuote();
+    await screen.findByText('₹170');
+    server.setReply(CHANGE_ROUTE, new ErrorReply(409, 'quote_expired'));
+    server.setReply(QUOTE_ROUTE, buildDestinationQuote({ id: 'quote-3', estimatedFare: 182 }));
+
+    await pressButton('Accept new fare');
+
+    expect(await screen.findByText('₹182')).toBeOnTheScreen();
+    expect(screen.getByText(/That fare has expired/)).toBeOnTheScreen();
+  });
+
+  it('says that a change was not sent', async () => {
+    const server = await openQuote();
+    server.setReply(CHANGE_ROUTE, failConnection);
+
+    await pressButton('Accept new fare');
+
+    expect(await screen.findByRole('alert', { name: /That wasn’t sent/ })).toBeOnTheScreen();
+  });
+
+  it('retries with the same quote after a timeout', async () => {
+    const server = await openQuote();
+    server.setReply(CHANGE_ROUTE, timeOut);
+    await pressButton('Accept new fare');
+    await screen.findByRole('alert', { name: /may not have been sent/ });
+
+    await pressButton('Accept new fare');
+
+    expect(server.getRequests(CHANGE_ROUTE).map(({ body }) => body.quoteId)).toEqual([
+      'quote-2',
+      'quote-2',
+    ]);
+  });
+
+  it('disables Accept when the server refuses the destination', async () => {
+    await openQuote(new ErrorReply(422, 'trip_too_long'));
+
+    expect(await screen.findByText(/That trip is too long/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Accept new fare' })).toBeDisabled();
+  });
+
+  it('tells the driver', async () => {
+    const user = buildUser({ role: 'driver' });
+    const { server } = await renderApp({ user, ride: buildStartedRide() });
+
+    await server.updateRide(buildChangedRide());
+
+    expect(await screen.findByText('Ananya changed the destination to Lalbagh.')).toBeOnTheScreen();
+  });
+});
