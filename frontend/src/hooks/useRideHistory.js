@@ -3,14 +3,15 @@ import { useIsOffline } from './useIsOffline';
 import { usePagedQuery } from './usePagedQuery';
 
 export const FULL_HISTORY_KEY = ['rides', 'history', 'all'];
+// Ride events invalidate the history, so opening it need not repeat the preload.
+const STALE_TIME_MS = 60_000;
 
 function useHistoryQuery(filter, queryOptions) {
   const status = filter === 'all' ? undefined : filter;
-  return usePagedQuery(
-    ['rides', 'history', filter],
-    (cursor) => fetchRides({ cursor, status }),
-    queryOptions,
-  );
+  return usePagedQuery(['rides', 'history', filter], (cursor) => fetchRides({ cursor, status }), {
+    staleTime: STALE_TIME_MS,
+    ...queryOptions,
+  });
 }
 
 function filterPages({ pages, pageParams }, status) {
