@@ -8,10 +8,14 @@ import { t } from 'i18next';
  * @returns {'due' | 'waiting' | 'failed'} The stage of a digital payment that is not paid.
  */
 export function getCheckoutStage(payment) {
-  if (payment?.status === 'failed') {
+  // "Not paid" also fails a cash payment, which says nothing about a UPI checkout.
+  if (payment?.method !== 'digital') {
+    return 'due';
+  }
+  if (payment.status === 'failed') {
     return 'failed';
   }
-  return payment?.expiresAt ? 'waiting' : 'due';
+  return payment.expiresAt ? 'waiting' : 'due';
 }
 
 /**

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '../../support/booking';
-import { buildPage } from '../../support/factories';
+import { buildPage, buildPayment } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
 import { buildCheckout, buildFee, CHECKOUT_URL, offerUpi } from '../../support/payments';
 import { renderApp } from '../../support/renderApp';
@@ -37,6 +37,15 @@ describe('FeesScreen', () => {
     await pressButton('Pay ₹30 by UPI');
 
     await waitFor(() => expect(device.openCheckout).toHaveBeenCalledWith(CHECKOUT_URL));
+  });
+
+  it('reports no UPI failure for a cash ride that was not paid', async () => {
+    await openFees([
+      buildFee({ kind: 'unpaid_ride', payment: buildPayment({ status: 'failed' }) }),
+    ]);
+    await screen.findByText('Unpaid ride');
+
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 
   it('shows a fee as paid when the server reports the change', async () => {
