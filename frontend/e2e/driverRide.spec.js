@@ -1,24 +1,12 @@
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/pages';
+import { bookMini, createAcceptedRide, openRideOptions, PICKUP } from './support/rides';
 
-const PICKUP = { lat: 12.9719, lng: 77.6412, label: '12th Main Road' };
-const DROP = { lat: 12.9346, lng: 77.6113, label: 'Forum Mall' };
 const TWO_KM_FROM_PICKUP = { lat: 12.9899, lng: 77.6412 };
 
 async function goOnline(page) {
   await page.getByRole('switch', { name: 'Online' }).click();
   await expect(page.getByText('You’re online')).toBeVisible();
-}
-
-async function bookMini(page) {
-  await getButton(page, 'Where to?').click();
-  await page.getByRole('textbox', { name: 'Destination' }).fill('Cubbon Park');
-  await getButton(page, /Cubbon Park/)
-    .first()
-    .click();
-  await page.getByRole('radio', { name: /^Mini/ }).click();
-  await page.getByRole('checkbox', { name: 'A woman traveller will ride' }).click();
-  await getButton(page, /^Book Mini/).click();
 }
 
 async function readRideCode(passengerPage) {
@@ -34,14 +22,6 @@ async function enterRideCode(page, code) {
 async function endTripEarly(page) {
   await getButton(page, 'End trip').click();
   await getButton(page, 'Yes, end trip').click();
-}
-
-async function createAcceptedRide(api) {
-  const [passenger, driver] = [await api.createPassenger(), await api.createDriver()];
-  await api.goOnline(driver, PICKUP);
-  const ride = await api.bookRide(passenger, { pickup: PICKUP, drop: DROP });
-  await api.acceptOffer(driver, ride);
-  return { passenger, driver, ride };
 }
 
 /** Opens a new passenger at PICKUP and a new driver, who goes online at `driverPosition`. */
@@ -61,6 +41,7 @@ test('acceptance check 5: a Mini driver 2 km away accepts, and the passenger see
     { api, openApp },
     TWO_KM_FROM_PICKUP,
   );
+  await openRideOptions(passengerPage);
   await bookMini(passengerPage);
   await expect(driverPage.getByText('New request')).toBeVisible();
 
@@ -100,6 +81,7 @@ test('a passenger and a driver complete a ride, from booking to History', async 
 }) => {
   const { passengerPage, driverPage } = await openBothApps({ api, openApp }, PICKUP);
 
+  await openRideOptions(passengerPage);
   await bookMini(passengerPage);
   await getButton(driverPage, 'Accept').click();
   await getButton(driverPage, 'Arrived').click();

@@ -8,8 +8,10 @@ import { CancellationSheet } from '../../../screens/shared/CancellationSheet';
 import { SheetButton } from '../../../screens/shared/SheetButton';
 import { formatCountdown } from '../../../utils/format';
 
+const APPROACH_REASONS = ['vehicle_problem', 'pickup_unreachable', 'other'];
 const REASONS_BY_STATUS = {
-  arriving: ['vehicle_problem', 'pickup_unreachable', 'other'],
+  matched: APPROACH_REASONS,
+  arriving: APPROACH_REASONS,
   arrived: ['no_show', 'vehicle_problem', 'other'],
   in_trip: ['vehicle_problem', 'other'],
 };
