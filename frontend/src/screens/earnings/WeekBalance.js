@@ -14,17 +14,17 @@ export function WeekBalance({ week }) {
   const { role } = useSession().user;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const closeSheet = () => setIsSheetVisible(false);
-  const total = (
-    <AmountRow
-      variant="label"
-      label={t(`earnings.balance.${role}.dueTo.${getCreditor(week.balance)}`)}
-      amount={Math.abs(week.balance)}
-    />
-  );
+  const label = t(`earnings.balance.${role}.dueTo.${getCreditor(week.balance)}`);
+  const amount = Math.abs(week.balance);
+  const total = <AmountRow variant="label" label={label} amount={amount} />;
 
   return (
     <>
-      <Touchable onPress={() => setIsSheetVisible(true)} style={styles.summary}>
+      <Touchable
+        aria-label={`${label}, ${formatRupees(amount)}`}
+        onPress={() => setIsSheetVisible(true)}
+        style={styles.summary}
+      >
         <View style={styles.fill}>{total}</View>
         <Icon name="chevron-right" color="textMuted" />
       </Touchable>

@@ -9,7 +9,7 @@ import { getErrorMessage } from '../../utils/errorMessage';
  * A button that calls `sendRequest` after a confirmation. `name` selects its texts under
  * `operations.actions`, and `textValues` fills their placeholders.
  */
-export function ConfirmedAction({ name, textValues, sendRequest, style }) {
+export function ConfirmedAction({ name, textValues, sendRequest }) {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const getText = (key) => t(`operations.actions.${name}.${key}`, textValues);
@@ -27,13 +27,7 @@ export function ConfirmedAction({ name, textValues, sendRequest, style }) {
 
   return (
     <>
-      <Button
-        isCompact
-        variant="secondary"
-        label={getText('open')}
-        onPress={openSheet}
-        style={style}
-      />
+      <Button isCompact variant="secondary" label={getText('open')} onPress={openSheet} />
       <ConfirmSheet
         isVisible={isSheetVisible}
         title={getText('title')}

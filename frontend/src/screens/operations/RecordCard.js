@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Text, TextLink } from '../../components';
 import { spacing } from '../../theme';
-import { StatusBadge } from './StatusBadge';
 
 /** The card of a ride, a fee or a refund. It ends with a link to the ride, then `actions`. */
-export function RecordCard({ title, caption, status, rideId, actions, children }) {
+export function RecordCard({ title, caption, badge, rideId, actions, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -20,7 +19,7 @@ export function RecordCard({ title, caption, status, rideId, actions, children }
             {caption}
           </Text>
         </View>
-        <StatusBadge status={status} />
+        {badge}
       </View>
       {children}
       <View style={styles.footer}>

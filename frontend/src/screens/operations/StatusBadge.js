@@ -12,8 +12,6 @@ const STATUS_TONES = {
   active: 'success',
   suspended: 'danger',
   deleted: 'neutral',
-  settled: 'success',
-  waived: 'neutral',
   due: 'accent',
   refunded: 'success',
   requested: 'neutral',
@@ -23,7 +21,7 @@ const STATUS_TONES = {
   in_trip: 'success',
 };
 
-/** `status` is that of an application, a report, an account, a fee, a refund or an active ride. */
+/** `status` is that of an application, a report, an account, a refund or an active ride. */
 export function StatusBadge({ status }) {
   const { t } = useTranslation();
   return <Badge label={t(`operations.status.${status}`)} tone={STATUS_TONES[status]} />;

@@ -33,6 +33,18 @@ describe('incoming request', () => {
     expect(screen.getByText(/Also collect a ₹30 fee/)).toBeOnTheScreen();
   });
 
+  it('does not ask her to collect a fee that is paid digitally', async () => {
+    await receiveOffer({ offer: buildOffer({ carriedFee: 30, paymentMethod: 'digital' }) });
+
+    expect(screen.getByText(/She also pays a ₹30 fee/)).toBeOnTheScreen();
+  });
+
+  it('names a declared male companion', async () => {
+    await receiveOffer({ offer: buildOffer({ hasMaleCompanion: true }) });
+
+    expect(screen.getByText('An adult man travels with her.')).toBeOnTheScreen();
+  });
+
   it('alerts her by vibration', async () => {
     const { device } = await receiveOffer();
 

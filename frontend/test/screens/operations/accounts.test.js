@@ -1,7 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildCompletedRide, buildPage, buildTime } from '../../support/factories';
+import { buildWeekEarnings } from '../../support/earnings';
+import {
+  buildCancelledRide,
+  buildCompletedRide,
+  buildPage,
+  buildTime,
+} from '../../support/factories';
 import { buildAccount, buildReport, pressByRole, renderConsole } from '../../support/operations';
+import { buildFee } from '../../support/payments';
 
 async function openAccount(account, replies) {
   const server = await renderConsole({
@@ -43,6 +50,50 @@ describe('AccountScreen', () => {
     await pressByRole('button', 'Reports');
 
     expect(await screen.findByText('She shouted at me.')).toBeOnTheScreen();
+  });
+
+  it('lists her no-woman-traveller cancellations', async () => {
+    const pages = { no_woman_traveller: buildPage([buildCancelledRide()]) };
+    await openAccount(buildAccount({ noWomanTravellerCount: 1 }), {
+      'GET /ops/users/user-1/rides': ({ params }) => pages[params.cancelCause] ?? buildPage(),
+    });
+
+    await pressByRole('button', 'No woman traveller · 1');
+
+    expect(await screen.findByText('Forum Mall')).toBeOnTheScreen();
+  });
+
+  it('waives an open fee after confirmation', async () => {
+    await openAccount(buildAccount(), {
+      'GET /ops/users/user-1/fees': buildPage([buildFee()]),
+      'POST /ops/fees/fee-1/waiver': buildFee({ status: 'waived' }),
+    });
+    await pressByRole('button', 'Fees');
+    await pressByRole('button', 'Waive fee');
+
+    await pressByRole('button', 'Waive ₹30');
+
+    expect(await screen.findByText('Fee waived.')).toBeOnTheScreen();
+  });
+
+  it('warns that waiving a paid fee creates a refund', async () => {
+    await openAccount(buildAccount(), {
+      'GET /ops/users/user-1/fees': buildPage([buildFee({ status: 'settled' })]),
+    });
+    await pressByRole('button', 'Fees');
+
+    await pressByRole('button', 'Waive fee');
+
+    expect(await screen.findByText(/listed as a refund due/)).toBeOnTheScreen();
+  });
+
+  it('shows a driver’s weekly balance', async () => {
+    const driver = buildAccount({ role: 'driver', verification: 'approved', plate: 'KA01AB1234' });
+    await openAccount(driver, { 'GET /ops/drivers/user-1/earnings': buildWeekEarnings() });
+
+    await pressByRole('button', 'Earnings and balance');
+
+    expect(await screen.findByRole('button', { name: 'Vahini owes her, ₹690' })).toBeOnTheScreen();
   });
 
   it('disables Suspend while the reason is blank', async () => {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, Notice, PagedList } from '../../../components';
+import { FeeStatusBadge } from '../../../components/payment/FeeStatusBadge';
 import { useAccountFees } from '../../../hooks/useOperationsData';
 import { waiveFee } from '../../../services/operations';
 import { getErrorMessage } from '../../../utils/errorMessage';
@@ -29,9 +30,9 @@ function AccountFeeCard({ fee }) {
 
   return (
     <RecordCard
-      title={`${amount} · ${t(`operations.fees.kind.${fee.kind}`)}`}
+      title={`${amount} · ${t(`payment.fee.kind.${fee.kind}`)}`}
       caption={formatDateAndTime(fee.createdAt)}
-      status={fee.status}
+      badge={<FeeStatusBadge fee={fee} />}
       rideId={fee.rideId}
       actions={
         fee.status !== 'waived' && (

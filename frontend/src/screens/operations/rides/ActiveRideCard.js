@@ -8,6 +8,7 @@ import { formatPlate } from '../../../utils/format';
 import { formatDateAndTime, formatTimeOrDate } from '../../../utils/messageTime';
 import { ConfirmedAction } from '../ConfirmedAction';
 import { RecordCard } from '../RecordCard';
+import { StatusBadge } from '../StatusBadge';
 import { PersonRow } from './PersonRow';
 
 export function ActiveRideCard({ ride }) {
@@ -19,7 +20,7 @@ export function ActiveRideCard({ ride }) {
     <RecordCard
       title={t('earnings.route', { pickup: ride.pickup.area, drop: ride.drop.area })}
       caption={t('operations.rides.since', { time: formatDateAndTime(ride.statusTimes[status]) })}
-      status={status}
+      badge={<StatusBadge status={status} />}
       rideId={id}
       actions={
         <ConfirmedAction

@@ -7,6 +7,7 @@ import { formatRupees } from '../../../utils/format';
 import { formatDateAndTime } from '../../../utils/messageTime';
 import { ConfirmedAction } from '../ConfirmedAction';
 import { RecordCard } from '../RecordCard';
+import { StatusBadge } from '../StatusBadge';
 import { PersonRow } from './PersonRow';
 
 export function RefundCard({ refund }) {
@@ -18,7 +19,7 @@ export function RefundCard({ refund }) {
     <RecordCard
       title={`${amount} · ${t(`operations.refunds.reason.${refund.reason}`)}`}
       caption={formatDateAndTime(refundedAt ?? refund.createdAt)}
-      status={refundedAt ? 'refunded' : 'due'}
+      badge={<StatusBadge status={refundedAt ? 'refunded' : 'due'} />}
       rideId={refund.rideId}
       actions={
         !refundedAt && (

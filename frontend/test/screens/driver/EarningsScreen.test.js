@@ -1,0 +1,106 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderDriverApp } from '../../support/driver';
+import { buildEarning, buildWeekEarnings } from '../../support/earnings';
+import { buildPage } from '../../support/factories';
+import { ErrorReply } from '../../support/fakeServer';
+import { pressByRole } from '../../support/operations';
+
+const WEEK_ROUTE = 'GET /driver/earnings';
+
+async function openEarnings({ week = buildWeekEarnings(), entries = buildPage() } = {}) {
+  const { server } = await renderDriverApp({
+    replies: { [WEEK_ROUTE]: week, 'GET /driver/earnings/entries': entries },
+  });
+  await pressByRole('tab', 'Earnings');
+  return server;
+}
+
+describe('EarningsScreen', () => {
+  it.each([
+    ['total', '₹1,720'],
+    ['cash fares', '₹1,000'],
+    ['digital fares', '₹680'],
+    ['credited fees', '₹40'],
+  ])('shows the week’s %s', async (_name, amount) => {
+    await openEarnings();
+
+    expect(await screen.findByText(amount)).toBeOnTheScreen();
+  });
+
+  it('selects today first', async () => {
+    await openEarnings();
+
+    expect(await screen.findByRole('heading', { name: 'Today · 2 trips' })).toBeOnTheScreen();
+  });
+
+  it('lists the entries of the day whose bar is pressed', async () => {
+    const pages = { '2027-01-06': buildPage(), '2027-01-04': buildPage([buildEarning()]) };
+    await openEarnings({ entries: ({ params }) => pages[params.day] });
+
+    await pressByRole('button', 'Mon 4 Jan · 2 trips, ₹1,420');
+
+    expect(await screen.findByText('Indiranagar to Koramangala')).toBeOnTheScreen();
+  });
+
+  it('disables the bar of a future day', async () => {
+    await openEarnings();
+
+    expect(await screen.findByRole('button', { name: /Thu 7 Jan/ })).toBeDisabled();
+  });
+
+  it('goes back beyond last week', async () => {
+    const weeks = [1720, 900, 450].map((amount) => buildWeekEarnings({ amount }));
+    await openEarnings({ week: ({ params }) => weeks[params.weeksAgo] });
+
+    await pressByRole('button', 'Last week');
+    await pressByRole('button', 'Earlier week');
+
+    expect(await screen.findByText('₹450')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [690, 'Vahini owes you, ₹690'],
+    [-30, 'You owe Vahini, ₹30'],
+    [0, /Nothing to settle/],
+  ])('says who owes a balance of %d', async (balance, name) => {
+    await openEarnings({ week: buildWeekEarnings({ balance }) });
+
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  it('subtracts collected fees in the balance breakdown', async () => {
+    await openEarnings();
+
+    await pressByRole('button', /Vahini owes you/);
+
+    expect(await screen.findByText('−₹30')).toBeOnTheScreen();
+  });
+
+  it('explains a negative fee credit', async () => {
+    const entry = buildEarning({ kind: 'fee_credited', amount: -30 });
+    await openEarnings({ entries: buildPage([entry]) });
+
+    expect(await screen.findByText(/Fee waived and taken back/)).toBeOnTheScreen();
+  });
+
+  it('updates when her data changes', async () => {
+    const server = await openEarnings();
+    await screen.findByText('₹1,720');
+    server.setReply(WEEK_ROUTE, buildWeekEarnings({ amount: 1845 }));
+
+    await server.emit({ type: 'data.changed', topic: 'driver' });
+
+    expect(await screen.findByText('₹1,845')).toBeOnTheScreen();
+  });
+
+  it('loads the week on retry after a failure', async () => {
+    const server = await openEarnings({ week: new ErrorReply(500, 'internal_error') });
+    await screen.findByText('That didn’t load');
+    server.setReply(WEEK_ROUTE, buildWeekEarnings());
+
+    await pressByRole('button', 'Try again');
+
+    expect(await screen.findByText('₹1,720')).toBeOnTheScreen();
+  });
+});

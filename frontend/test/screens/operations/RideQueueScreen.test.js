@@ -1,0 +1,95 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildAssignedRide, buildPage, buildStartedRide, buildTime } from '../../support/factories';
+import { failConnection } from '../../support/fakeServer';
+import { pressByRole, renderConsole } from '../../support/operations';
+
+function buildActiveRide(status) {
+  const buildRide = status === 'in_trip' ? buildStartedRide : buildAssignedRide;
+  return buildRide({ status, statusTimes: { [status]: buildTime() } });
+}
+
+function buildRefund(overrides) {
+  return {
+    id: 'refund-1',
+    passenger: { id: 'user-1', name: 'Ananya Rao', role: 'passenger', status: 'active' },
+    rideId: 'ride-1',
+    reason: 'duplicate_payment',
+    amount: 125,
+    providerRef: 'UTR123',
+    createdAt: buildTime(),
+    refundedAt: null,
+    ...overrides,
+  };
+}
+
+async function openRides(rides, replies) {
+  const server = await renderConsole({ 'GET /ops/rides': buildPage(rides), ...replies });
+  await pressByRole('tab', 'Rides');
+  return server;
+}
+
+describe('active rides', () => {
+  it.each([
+    ['arriving', 'Cancel ride', 'Yes, cancel the ride', 'POST /rides/ride-1/cancel'],
+    [
+      'arrived',
+      'Record no woman traveller',
+      'Record and cancel the ride',
+      'POST /ops/rides/ride-1/no-woman-traveller',
+    ],
+    ['in_trip', 'Complete trip', 'Yes, complete the trip', 'POST /ops/rides/ride-1/completion'],
+  ])('ends a ride with status %s through %s', async (status, label, confirmLabel, route) => {
+    const server = await openRides([buildActiveRide(status)], { [route]: null });
+    await pressByRole('button', label);
+    server.setReply('GET /ops/rides', buildPage());
+
+    await pressByRole('button', confirmLabel);
+
+    await screen.findByText('No active rides');
+    expect(server.getRequests(route)).toHaveLength(1);
+  });
+
+  it('offers only cancellation before the driver has arrived', async () => {
+    await openRides([buildActiveRide('arriving')]);
+
+    await screen.findByRole('button', { name: 'Cancel ride' });
+    expect(screen.queryByRole('button', { name: /Complete trip|no woman/ })).not.toBeOnTheScreen();
+  });
+
+  it('says that a cancellation was not sent', async () => {
+    await openRides([buildActiveRide('arriving')], { 'POST /rides/ride-1/cancel': failConnection });
+    await pressByRole('button', 'Cancel ride');
+
+    await pressByRole('button', 'Yes, cancel the ride');
+
+    expect(await screen.findByText(/wasn’t sent/)).toBeOnTheScreen();
+  });
+});
+
+describe('refunds', () => {
+  it('marks a due refund as sent', async () => {
+    const pages = { due: buildPage([buildRefund()]) };
+    await openRides([], {
+      'GET /ops/refunds': ({ params }) => pages[params.status],
+      'POST /ops/refunds/refund-1/completion': buildRefund({ refundedAt: buildTime() }),
+    });
+    await pressByRole('button', 'Refunds due');
+    await pressByRole('button', 'Mark refunded');
+
+    await pressByRole('button', 'Yes, it was sent');
+
+    expect(await screen.findByText('Marked as refunded.')).toBeOnTheScreen();
+  });
+
+  it('offers no action on a refund that was sent', async () => {
+    await openRides([], {
+      'GET /ops/refunds': buildPage([buildRefund({ refundedAt: buildTime() })]),
+    });
+
+    await pressByRole('button', 'Refunded');
+
+    await screen.findByText('₹125 · Paid twice');
+    expect(screen.queryByRole('button', { name: 'Mark refunded' })).not.toBeOnTheScreen();
+  });
+});
