@@ -6,6 +6,8 @@ import { createPhoneLocation } from '../../src/device/location';
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn(), isTaskRegisteredAsync: jest.fn() }));
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
+  getBackgroundPermissionsAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
 }));
@@ -46,6 +48,26 @@ describe('phone location', () => {
       taskName,
       expect.objectContaining({ distanceInterval: 0, pausesUpdatesAutomatically: false }),
     );
+  });
+
+  it('runs the task as a foreground service with the given text', async () => {
+    await createPhoneLocation().startUpdates({ title: 'Online', body: 'Sharing your location' });
+
+    expect(Location.startLocationUpdatesAsync.mock.lastCall[1].foregroundService).toMatchObject({
+      notificationTitle: 'Online',
+      notificationBody: 'Sharing your location',
+    });
+  });
+
+  it.each([
+    [{ android: { accuracy: 'fine' } }, 'granted'],
+    [{ android: { accuracy: 'coarse' } }, 'denied'],
+    [{ ios: { accuracy: 'reduced' } }, 'denied'],
+  ])('reports background permission with %j as %s', async (details, expectedPermission) => {
+    Location.getBackgroundPermissionsAsync.mockResolvedValue({ status: 'granted' });
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'granted', ...details });
+
+    expect(await createPhoneLocation().getBackgroundPermission()).toBe(expectedPermission);
   });
 
   it('does not stop a task that was never started, which the library rejects', async () => {

@@ -1,10 +1,17 @@
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '../Badge';
 import { FeeStatusBadge } from '../payment/FeeStatusBadge';
 import { PaymentStatusBadge } from './PaymentStatusBadge';
 
 /** Once a completed ride's total has become a fee, the fee's status replaces the payment's. */
 export function RidePaymentBadge({ ride: { payment, fee }, isMethodShown }) {
-  if (fee && payment.status !== 'paid') {
-    return <FeeStatusBadge fee={fee} />;
+  const { t } = useTranslation();
+  if (!fee || payment.status === 'paid') {
+    return <PaymentStatusBadge payment={payment} isMethodShown={isMethodShown} />;
   }
-  return <PaymentStatusBadge payment={payment} isMethodShown={isMethodShown} />;
+  if (fee.status === 'open') {
+    return <Badge tone="danger" label={t('history.notPaid')} />;
+  }
+  return <FeeStatusBadge fee={fee} />;
 }

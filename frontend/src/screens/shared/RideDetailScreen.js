@@ -80,6 +80,8 @@ function RideRecord({ ride }) {
   const { role } = useSession().user;
   return (
     <>
+      {ride.status === 'cancelled' && <CancellationCard ride={ride} role={role} />}
+      {ride.fee && <RideFeeCard fee={ride.fee} isOwnFee={role === 'passenger'} />}
       {/* A driver's ended ride has no route, so that her history reveals no address. */}
       {ride.routePolyline && <RoutePreview ride={ride} />}
       <RideTimeline ride={ride} />
@@ -93,8 +95,6 @@ function RideRecord({ ride }) {
       {ride.status === 'completed' && (
         <FareBreakdown ride={ride} totalBadge={<RidePaymentBadge isMethodShown ride={ride} />} />
       )}
-      {ride.status === 'cancelled' && <CancellationCard ride={ride} role={role} />}
-      {ride.fee && <RideFeeCard fee={ride.fee} isOwnFee={role === 'passenger'} />}
     </>
   );
 }

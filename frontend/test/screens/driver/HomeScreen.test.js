@@ -82,10 +82,10 @@ describe('driver Home', () => {
     expect(server.getRequests('PUT /driver/availability')).toEqual([]);
   });
 
-  it('warns an online driver whose location updates cannot start', async () => {
+  it('warns an online driver who has no location permission', async () => {
     await renderDriverApp({ location: { permission: 'denied' } });
 
-    expect(await screen.findByText(/We can’t see your location/)).toBeOnTheScreen();
+    expect(await screen.findByText(/no longer has your precise location/)).toBeOnTheScreen();
   });
 
   it('shows today’s earnings', async () => {

@@ -8,6 +8,7 @@ import {
   buildUser,
 } from '../../support/factories';
 import { createFakeServer, failConnection } from '../../support/fakeServer';
+import { openHistory } from '../../support/history';
 import { buildFee } from '../../support/payments';
 import { renderApp } from '../../support/renderApp';
 
@@ -23,7 +24,7 @@ async function renderHistory(reply, user = buildUser()) {
   const server = createFakeServer();
   server.setReply('GET /rides', reply);
   await renderApp({ server, user });
-  fireEvent.press(await screen.findByRole('tab', { name: 'Rides' }));
+  await openHistory(user);
   return server;
 }
 
@@ -37,6 +38,13 @@ describe('HistoryScreen', () => {
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
     expect(screen.getByText('₹30')).toBeOnTheScreen();
+  });
+
+  it('marks a ride whose total has become an open fee as not paid', async () => {
+    const fee = buildFee({ kind: 'unpaid_ride', amount: 125 });
+    await renderHistory(buildPage([buildCompletedRide({ fee })]));
+
+    expect(await screen.findByText('Not paid')).toBeOnTheScreen();
   });
 
   it('leads from an empty history to Home', async () => {

@@ -10,6 +10,7 @@ import {
   buildUser,
 } from '../../support/factories';
 import { createFakeServer, failConnection } from '../../support/fakeServer';
+import { openHistory } from '../../support/history';
 import { buildFee } from '../../support/payments';
 import { renderApp } from '../../support/renderApp';
 
@@ -26,12 +27,12 @@ function buildPaidRide(overrides) {
   return buildCompletedRide({ statusTimes: STATUS_TIMES, payment, ...overrides });
 }
 
-async function renderRideDetail(ride, { user, reply = ride } = {}) {
+async function renderRideDetail(ride, { user = buildUser(), reply = ride } = {}) {
   const server = createFakeServer();
   server.setReply('GET /rides', buildPage([ride]));
   server.setReply('GET /rides/ride-1', reply);
   await renderApp({ server, user });
-  fireEvent.press(await screen.findByRole('tab', { name: 'Rides' }));
+  await openHistory(user);
   fireEvent.press(await screen.findByText(ride.drop.label));
   return server;
 }

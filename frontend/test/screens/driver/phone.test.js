@@ -1,0 +1,106 @@
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Linking } from 'react-native';
+
+import { setAppState } from '../../support/appState';
+import { pressButton } from '../../support/booking';
+import { renderDriverApp } from '../../support/driver';
+import { buildCancelledRide, buildStartedRide } from '../../support/factories';
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+
+const OFFLINE = { online: false };
+const REVOKED_WARNING = /no longer has your precise location/;
+
+async function pressOnlineSwitch() {
+  await fireEventAsync.press(await screen.findByRole('switch', { name: 'Online' }));
+}
+
+async function changePermissionInSettings(location, permission) {
+  await setAppState('background');
+  location.setPermission(permission);
+  await setAppState('active');
+}
+
+describe('driver’s location permission', () => {
+  it('is not requested when she declines the explanation', async () => {
+    const { device } = await renderDriverApp({
+      profile: OFFLINE,
+      location: { permission: 'undetermined' },
+    });
+    await pressOnlineSwitch();
+
+    await pressButton('Not now');
+
+    expect(await device.location.getPermission()).toBe('undetermined');
+  });
+
+  it('warns her during a trip when she has revoked it in Settings', async () => {
+    const { device } = await renderDriverApp({ ride: buildStartedRide() });
+    await screen.findByRole('button', { name: 'End trip' });
+
+    await changePermissionInSettings(device.location, 'denied');
+
+    expect(await screen.findByText(REVOKED_WARNING)).toBeOnTheScreen();
+  });
+
+  it('opens Settings from the warning', async () => {
+    await renderDriverApp({ location: { permission: 'denied' } });
+
+    await pressButton('Open Settings');
+
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it('clears the warning when she has granted it again', async () => {
+    const { device } = await renderDriverApp({ location: { permission: 'denied' } });
+    await screen.findByText(REVOKED_WARNING);
+
+    await changePermissionInSettings(device.location, 'granted');
+
+    await waitFor(() => expect(screen.queryByText('Open Settings')).not.toBeOnTheScreen());
+  });
+});
+
+describe('driver’s notification permission', () => {
+  it('is requested when she goes online', async () => {
+    const { device } = await renderDriverApp({
+      profile: OFFLINE,
+      notifications: { permission: 'undetermined' },
+    });
+
+    await pressOnlineSwitch();
+
+    await screen.findByText('You’re online');
+    expect(await device.notifications.getPermission()).toBe('granted');
+  });
+
+  it('lets her go online with a warning when it is denied', async () => {
+    await renderDriverApp({ profile: OFFLINE, notifications: { permission: 'denied' } });
+
+    await pressOnlineSwitch();
+
+    expect(await screen.findByText(/Notifications are off/)).toBeOnTheScreen();
+    expect(screen.getByText('You’re online')).toBeOnTheScreen();
+  });
+});
+
+describe('driver’s screen', () => {
+  it('is kept awake on a ride', async () => {
+    await renderDriverApp({ profile: OFFLINE, ride: buildStartedRide() });
+
+    await waitFor(() => expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1));
+  });
+
+  it('may sleep once the ride has ended and she is offline', async () => {
+    const { server } = await renderDriverApp({ profile: OFFLINE, ride: buildStartedRide() });
+    await screen.findByRole('button', { name: 'End trip' });
+
+    await server.updateRide(buildCancelledRide());
+
+    await waitFor(() => expect(deactivateKeepAwake).toHaveBeenCalledTimes(1));
+  });
+});

@@ -1,0 +1,139 @@
+import { AppState } from 'react-native';
+
+import { connectOfferAlerts } from '../../src/services/offerAlerts';
+import { connectSocket, disconnectSocket } from '../../src/services/socket';
+import {
+  connectTracking,
+  ensureLocationUpdates,
+  setPingInterval,
+  stopTracking,
+} from '../../src/services/tracking';
+import { setAppState } from '../support/appState';
+import { buildOffer } from '../support/factories';
+import { installFakeDevice } from '../support/fakeDevice';
+import { createFakeServer, failConnection } from '../support/fakeServer';
+import { advanceTime } from '../support/timers';
+
+const OFFER_ROUTE = 'GET /driver/offer';
+const OFFER_NOTIFICATION = {
+  title: 'New request · ₹125',
+  body: 'Indiranagar to Koramangala, 2.0 km to pickup. Tap to answer.',
+};
+
+let server;
+let notifications;
+
+async function receiveOffer() {
+  connectSocket('session-token');
+  await server.emit({ type: 'offer', ...buildOffer() });
+}
+
+async function startTracking() {
+  await setPingInterval(15_000);
+  await ensureLocationUpdates({ title: 'Online', body: 'Sharing your location' });
+  await advanceTime(0);
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  server = createFakeServer();
+  ({ notifications } = installFakeDevice(server));
+  connectTracking();
+  connectOfferAlerts();
+  AppState.currentState = 'background';
+});
+
+afterEach(async () => {
+  disconnectSocket();
+  await stopTracking();
+  jest.useRealTimers();
+});
+
+describe('offer alerts over the socket', () => {
+  it('shows a notification in the background', async () => {
+    await receiveOffer();
+
+    expect(notifications.listNotifications()).toEqual([OFFER_NOTIFICATION]);
+  });
+
+  it('shows none in the foreground', async () => {
+    await setAppState('active');
+
+    await receiveOffer();
+
+    expect(notifications.listNotifications()).toEqual([]);
+  });
+
+  it('removes the notification when the offer is withdrawn', async () => {
+    await receiveOffer();
+
+    await server.emit({ type: 'offer.withdrawn', rideId: 'ride-1' });
+
+    expect(notifications.listNotifications()).toEqual([]);
+  });
+
+  it('keeps the notification when an earlier offer is withdrawn', async () => {
+    await receiveOffer();
+
+    await server.emit({ type: 'offer.withdrawn', rideId: 'ride-0' });
+
+    expect(notifications.listNotifications()).toEqual([OFFER_NOTIFICATION]);
+  });
+
+  it('removes the notification when she returns to the app', async () => {
+    await receiveOffer();
+
+    await setAppState('active');
+
+    expect(notifications.listNotifications()).toEqual([]);
+  });
+
+  it('does not poll while the socket is open', async () => {
+    await receiveOffer();
+
+    await startTracking();
+
+    expect(server.getRequests(OFFER_ROUTE)).toEqual([]);
+  });
+});
+
+describe('offer alerts without a socket or a view', () => {
+  it('finds an offer within 4 s', async () => {
+    await startTracking();
+    server.setReply(OFFER_ROUTE, buildOffer());
+
+    await advanceTime(4000);
+
+    expect(notifications.listNotifications()).toEqual([OFFER_NOTIFICATION]);
+  });
+
+  it('alerts once for an offer that several polls return', async () => {
+    const showNotification = jest.spyOn(notifications, 'showNotification');
+    server.setReply(OFFER_ROUTE, buildOffer());
+    await startTracking();
+
+    await advanceTime(12_000);
+
+    expect(showNotification).toHaveBeenCalledTimes(1);
+  });
+
+  it('removes the notification once the offer has expired', async () => {
+    server.setReply(OFFER_ROUTE, buildOffer());
+    await startTracking();
+    server.setReply(OFFER_ROUTE, null);
+
+    await advanceTime(4000);
+
+    expect(notifications.listNotifications()).toEqual([]);
+  });
+
+  it('polls again after a failure', async () => {
+    server.setReply(OFFER_ROUTE, failConnection);
+    await startTracking();
+    server.setReply(OFFER_ROUTE, buildOffer());
+
+    await advanceTime(4000);
+
+    expect(notifications.listNotifications()).toEqual([OFFER_NOTIFICATION]);
+  });
+});
