@@ -34,6 +34,7 @@ export function DestinationQuoteScreen({ navigation, route, ride }) {
         <RideMap
           fitTo={routePoints ?? [drop]}
           route={routePoints}
+          pickup={routePoints?.[0]}
           drop={{ lat: drop.lat, lng: drop.lng }}
           bottomInset={bottomInset}
         />
