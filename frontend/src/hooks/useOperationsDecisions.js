@@ -1,16 +1,37 @@
 import { useTranslation } from 'react-i18next';
 
 import {
+  completeAtLastPing,
   decideReport,
   liftSuspension,
+  markRefunded,
+  recordNoWomanTraveller,
   rejectDriver,
   suspendAccount,
   unlockSignIn,
+  waiveFee,
 } from '../services/operations';
+import { cancelRide } from '../services/rides';
 import { useOperationsAction } from './useOperationsAction';
 import { useToast } from './useToast';
 
 const SUSPENSION_REQUESTS = { suspend: suspendAccount, unsuspend: liftSuspension };
+const RECORD_REQUESTS = {
+  cancelRide,
+  completeRide: completeAtLastPing,
+  noWomanTraveller: recordNoWomanTraveller,
+  waiveFee,
+  markRefunded,
+};
+
+/** `name` is a key of RECORD_REQUESTS; `mutate` takes the id of the ride, fee or refund. */
+export function useRecordAction(name, { successMessage, onSuccess }) {
+  return useOperationsAction({
+    mutationFn: (recordId) => RECORD_REQUESTS[name](recordId),
+    successMessage,
+    onSuccess,
+  });
+}
 
 /** `mutate` takes the reason. */
 export function useDriverRejection({ id, name, submittedAt }, parts, onSuccess) {

@@ -2,23 +2,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmSheet } from '../../components';
-import { useOperationsAction } from '../../hooks/useOperationsAction';
+import { useRecordAction } from '../../hooks/useOperationsDecisions';
 import { getErrorMessage } from '../../utils/errorMessage';
 
 /**
- * A button that calls `sendRequest` after a confirmation. `name` selects its texts under
+ * A button that applies the action `name` to `recordId` after a confirmation. Its texts are under
  * `operations.actions`, and `textValues` fills their placeholders.
  */
-export function ConfirmedAction({ name, textValues, sendRequest }) {
+export function ConfirmedAction({ name, recordId, textValues }) {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const getText = (key) => t(`operations.actions.${name}.${key}`, textValues);
   const closeSheet = () => setIsSheetVisible(false);
-  const action = useOperationsAction({
-    mutationFn: sendRequest,
-    successMessage: getText('done'),
-    onSuccess: closeSheet,
-  });
+  const action = useRecordAction(name, { successMessage: getText('done'), onSuccess: closeSheet });
 
   function openSheet() {
     action.reset();
@@ -36,7 +32,7 @@ export function ConfirmedAction({ name, textValues, sendRequest }) {
         confirmLabel={getText('confirm')}
         cancelLabel={t('operations.actions.dismiss')}
         isLoading={action.isPending}
-        onConfirm={() => action.mutate()}
+        onConfirm={() => action.mutate(recordId)}
         onCancel={closeSheet}
       />
     </>

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, Notice, PagedList } from '../../../components';
 import { FeeStatusBadge } from '../../../components/payment/FeeStatusBadge';
 import { useAccountFees } from '../../../hooks/useOperationsData';
-import { waiveFee } from '../../../services/operations';
 import { getErrorMessage } from '../../../utils/errorMessage';
 import { formatRupees } from '../../../utils/format';
 import { formatDateAndTime } from '../../../utils/messageTime';
@@ -39,7 +38,7 @@ function AccountFeeCard({ fee }) {
           <ConfirmedAction
             name="waiveFee"
             textValues={{ amount, context: fee.status }}
-            sendRequest={() => waiveFee(fee.id)}
+            recordId={fee.id}
           />
         )
       }

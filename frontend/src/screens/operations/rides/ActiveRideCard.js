@@ -2,8 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Divider } from '../../../components';
-import { completeAtLastPing, recordNoWomanTraveller } from '../../../services/operations';
-import { cancelRide } from '../../../services/rides';
 import { formatPlate } from '../../../utils/format';
 import { formatDateAndTime, formatTimeOrDate } from '../../../utils/messageTime';
 import { ConfirmedAction } from '../ConfirmedAction';
@@ -22,13 +20,7 @@ export function ActiveRideCard({ ride }) {
       caption={t('operations.rides.since', { time: formatDateAndTime(ride.statusTimes[status]) })}
       badge={<StatusBadge status={status} />}
       rideId={id}
-      actions={
-        <ConfirmedAction
-          name="cancelRide"
-          textValues={textValues}
-          sendRequest={() => cancelRide(id)}
-        />
-      }
+      actions={<ConfirmedAction name="cancelRide" textValues={textValues} recordId={id} />}
     >
       <View>
         <Divider />
@@ -40,18 +32,10 @@ export function ActiveRideCard({ ride }) {
         {ride.driver && <DriverRow ride={ride} />}
       </View>
       {status === 'arrived' && (
-        <ConfirmedAction
-          name="noWomanTraveller"
-          textValues={textValues}
-          sendRequest={() => recordNoWomanTraveller(id)}
-        />
+        <ConfirmedAction name="noWomanTraveller" textValues={textValues} recordId={id} />
       )}
       {status === 'in_trip' && (
-        <ConfirmedAction
-          name="completeRide"
-          textValues={textValues}
-          sendRequest={() => completeAtLastPing(id)}
-        />
+        <ConfirmedAction name="completeRide" textValues={textValues} recordId={id} />
       )}
     </RecordCard>
   );
@@ -66,7 +50,7 @@ function DriverRow({ ride: { driverId, driver, driverPosition } }) {
     <PersonRow
       userId={driverId}
       name={driver.name}
-      subtitle={`${formatPlate(driver.plate)} · ${lastSeen}`}
+      subtitle={`${formatPlate(driver.plate)}\n${lastSeen}`}
     />
   );
 }

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Divider, Text } from '../../../components';
-import { markRefunded } from '../../../services/operations';
 import { formatRupees } from '../../../utils/format';
 import { formatDateAndTime } from '../../../utils/messageTime';
 import { ConfirmedAction } from '../ConfirmedAction';
@@ -26,7 +25,7 @@ export function RefundCard({ refund }) {
           <ConfirmedAction
             name="markRefunded"
             textValues={{ amount, name: passenger.name }}
-            sendRequest={() => markRefunded(refund.id)}
+            recordId={refund.id}
           />
         )
       }
