@@ -86,7 +86,7 @@ describe('RideDetailScreen', () => {
   });
 
   it.each([
-    [{ status: 'open' }, 'An open fee is added to your next ride as its own line.'],
+    [{ status: 'open' }, 'This fee is added to your next ride.'],
     [{ status: 'settled', settledOnRideId: 'ride-2' }, 'Paid with a later ride.'],
     [{ status: 'waived' }, 'You owe nothing for this ride.'],
   ])('says what became of the fee %j', async (feeFields, expectedText) => {

@@ -9,7 +9,7 @@ import { formatRupees } from '../../../utils/format';
 
 function getNoteKey({ status, reservedByRideId, settledOnRideId }) {
   if (status === 'open') {
-    return reservedByRideId ? 'payment.fee.reserved' : 'payment.fee.intro';
+    return reservedByRideId ? 'payment.fee.reserved' : 'history.fee.carried';
   }
   if (status === 'settled') {
     return settledOnRideId ? 'payment.fee.settledOnRide' : 'history.fee.paidDirectly';
