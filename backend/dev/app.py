@@ -7,10 +7,10 @@ from contextlib import asynccontextmanager
 from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
-from dev import routes
+from dev import payments, routes
 from dev.fakes import FakeClock, FakeRoutePlanner, FakeSmsSender
 from dev.seed import seed_test_accounts
-from dev.settings import DevSettings
+from dev.settings import DevSettings, find_lan_address
 from dev.simulation.fleet import Fleet
 from dev.simulation.middleware import move_fleet_to_pickup
 from vahini.adapters import Adapters
@@ -20,13 +20,19 @@ PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 
 
 def create_dev_app(settings: DevSettings) -> FastAPI:
+    payment_gateway = payments.FakePaymentGateway(f"http://{find_lan_address()}:{settings.port}")
     adapters = Adapters(
-        clock=FakeClock(), sms_sender=FakeSmsSender(), route_planner=FakeRoutePlanner()
+        clock=FakeClock(),
+        sms_sender=FakeSmsSender(),
+        route_planner=FakeRoutePlanner(),
+        payment_gateway=payment_gateway,
     )
     app = create_app(settings, adapters)
+    payment_gateway.context = app.state.context
     app.state.fleet = Fleet(app.state.context)
     app.middleware("http")(move_fleet_to_pickup)
     app.include_router(routes.router)
+    app.include_router(payments.router)
     # Including a router is how FastAPI nests a second lifespan inside the app's own.
     app.include_router(APIRouter(lifespan=run_simulation))
     app.add_middleware(

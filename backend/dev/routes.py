@@ -12,6 +12,7 @@ from dev.schemas import (
     ClockAdvanceRequest,
     ClockView,
     FixedRouteRequest,
+    PaymentOutcomeRequest,
     PhoneRequest,
     RideCodeView,
     SeedAccountView,
@@ -67,6 +68,11 @@ async def advance_clock(
     context.adapters.clock.advance_time(body.seconds)
     await request.app.state.job_runner.run_all_jobs()
     return ClockView(now=context.get_now())
+
+
+@router.put("/payment-outcome", status_code=204)
+async def set_payment_outcome(context: AppContext, body: PaymentOutcomeRequest) -> None:
+    context.adapters.payment_gateway.set_outcome(body.outcome)
 
 
 @router.put("/fixed-route", status_code=204)

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from dev.payments import Outcome
 from vahini.domain.enums import RideType, Role, Verification
 from vahini.schemas.base import Schema
 from vahini.schemas.fields import PersonName, Phone
@@ -49,3 +50,7 @@ class FixedRouteRequest(RouteRequest):
 class RideCodeView(Schema):
     ride_id: UUID
     code: str
+
+
+class PaymentOutcomeRequest(Schema):
+    outcome: Outcome

@@ -7,10 +7,12 @@ import pytest
 from sqlalchemy import delete, insert, select
 
 from dev.database import DEFAULT_DATABASE_URL, create_throwaway_database
+from tests.support.bank import CALLBACK_SECRET
 from tests.support.fakes import FrozenClock, SwitchableSmsSender
 from tests.support.scenario import Scenario
 from tests.support.server import serve_on_loopback
 from vahini.adapters import Adapters
+from vahini.adapters.payment_gateway import UpiPaymentGateway
 from vahini.adapters.routing import SimpleRoutePlanner
 from vahini.app import create_app, run_realtime
 from vahini.models.base import Base
@@ -33,6 +35,7 @@ async def settings(server_url, tmp_path_factory):
         yield Settings(
             database_url=database_url,
             secret_key="0123456789abcdef" * 4,
+            payment_callback_secret=CALLBACK_SECRET,
             upload_directory=tmp_path_factory.mktemp("uploads"),
         )
 
@@ -40,7 +43,13 @@ async def settings(server_url, tmp_path_factory):
 @pytest.fixture(scope="session")
 async def shared_app(settings):
     """The app without its schedule: jobs run when a test advances the clock."""
-    app = create_app(settings, Adapters(FrozenClock(), SwitchableSmsSender(), SimpleRoutePlanner()))
+    adapters = Adapters(
+        clock=FrozenClock(),
+        sms_sender=SwitchableSmsSender(),
+        route_planner=SimpleRoutePlanner(),
+        payment_gateway=UpiPaymentGateway("vahini@bank", "Vahini Rides"),
+    )
+    app = create_app(settings, adapters)
     async with run_realtime(app):
         yield app
     await app.state.context.engine.dispose()
@@ -61,17 +70,25 @@ async def initial_fare_rules(shared_app):
         return [dict(row) for row in (await session.execute(select(FARE_RULES))).mappings()]
 
 
+@pytest.fixture(scope="session")
+def reset_app(shared_app, initial_fare_rules):
+    async def reset_state():
+        context = shared_app.state.context
+        await shared_app.state.ping_buffer.flush_pings()
+        context.adapters.clock.reset_time()
+        context.adapters.sms_sender.reset_state()
+        async with context.begin_transaction() as session:
+            for table in reversed(Base.metadata.sorted_tables):
+                if not table.name.startswith(MAP_TABLE_PREFIX):
+                    await session.execute(delete(table))
+            await session.execute(insert(FARE_RULES), initial_fare_rules)
+
+    return reset_state
+
+
 @pytest.fixture
-async def app(shared_app, initial_fare_rules):
-    context = shared_app.state.context
-    await shared_app.state.ping_buffer.flush_pings()
-    context.adapters.clock.reset_time()
-    context.adapters.sms_sender.reset_state()
-    async with context.begin_transaction() as session:
-        for table in reversed(Base.metadata.sorted_tables):
-            if not table.name.startswith(MAP_TABLE_PREFIX):
-                await session.execute(delete(table))
-        await session.execute(insert(FARE_RULES), initial_fare_rules)
+async def app(shared_app, reset_app):
+    await reset_app()
     return shared_app
 
 

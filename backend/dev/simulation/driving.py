@@ -8,11 +8,13 @@ from datetime import timedelta
 import polyline
 
 from vahini.domain.driven_distance import MAX_ACCURACY_M
+from vahini.domain.enums import PaymentMethod
 from vahini.domain.geo import Point, calculate_bearing, calculate_distance_m, move_point
 from vahini.domain.ride_status import RideStatus
 from vahini.models.account import User
 from vahini.models.ride import Ride
 from vahini.schemas.pings import Ping
+from vahini.schemas.rides import ArrivalRequest
 from vahini.services import payments, trips
 from vahini.services.context import Context
 from vahini.services.pings import store_pings
@@ -37,12 +39,12 @@ async def advance_ride(context: Context, driver: User, ride: Ride) -> None:
         return
     match ride.status:
         case RideStatus.ARRIVING:
-            await trips.mark_arrived(context, driver, ride.id)
+            await trips.mark_arrived(context, driver, ride.id, ArrivalRequest())
         case RideStatus.ARRIVED:
             await trips.start_trip(context, driver, ride.id, ride.code)
         case RideStatus.IN_TRIP:
             await trips.complete_trip(context, driver, ride.id, position=None)
-        case RideStatus.COMPLETED:
+        case RideStatus.COMPLETED if ride.payment_method is PaymentMethod.CASH:
             await payments.confirm_cash(context, driver, ride.id)
 
 

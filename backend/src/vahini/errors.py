@@ -65,8 +65,32 @@ class OfferUnavailableError(WrongStateError):
     code = "offer_unavailable"
 
 
-class CancellationNotFreeError(WrongStateError):
-    code = "cancellation_not_free"
+class FeeChangedError(WrongStateError):
+    """details: `fee`, what cancelling costs now."""
+
+    code = "fee_changed"
+
+
+class DistantArrivalError(WrongStateError):
+    """details: `distanceM`."""
+
+    code = "distant_arrival"
+
+
+class NoShowTooEarlyError(WrongStateError):
+    """details: `retryAt`."""
+
+    code = "no_show_too_early"
+
+
+class FeeReservedError(WrongStateError):
+    code = "fee_reserved"
+
+
+class CollectionClosedError(WrongStateError):
+    """The ride is paid, or its total has become a fee."""
+
+    code = "collection_closed"
 
 
 class DeletionBlockedError(WrongStateError):
@@ -168,6 +192,10 @@ class SignInLockedError(RateLimitedError):
 
 class RideCodeLockedError(RateLimitedError):
     code = "ride_code_locked"
+
+
+class BookingPausedError(RateLimitedError):
+    code = "booking_paused"
 
 
 class ServiceUnavailableError(VahiniError):

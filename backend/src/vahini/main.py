@@ -6,6 +6,7 @@ from fastapi import FastAPI
 
 from vahini.adapters import Adapters
 from vahini.adapters.clock import SystemClock
+from vahini.adapters.payment_gateway import UpiPaymentGateway
 from vahini.adapters.routing import SimpleRoutePlanner
 from vahini.adapters.sms import SmtpSmsSender
 from vahini.app import create_app
@@ -24,9 +25,15 @@ UVICORN_OPTIONS: dict[str, Any] = {
 
 def create_production_app() -> FastAPI:
     settings = ProductionSettings()
+    payment_gateway = None
+    if settings.upi_merchant_address is not None:
+        payment_gateway = UpiPaymentGateway(
+            settings.upi_merchant_address, settings.upi_merchant_name
+        )
     adapters = Adapters(
         clock=SystemClock(),
         sms_sender=SmtpSmsSender(settings),
         route_planner=SimpleRoutePlanner(),
+        payment_gateway=payment_gateway,
     )
     return create_app(settings, adapters)

@@ -2,7 +2,7 @@ from pathlib import Path
 from typing import Annotated, Literal
 from zoneinfo import ZoneInfo
 
-from pydantic import AfterValidator, Field, SecretStr
+from pydantic import AfterValidator, Field, SecretStr, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
@@ -35,6 +35,7 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     secret_key: Secret
     upload_directory: Path
+    payment_callback_secret: Secret | None = None
     time_zone: ZoneInfo = ZoneInfo("Asia/Kolkata")
     city_name: str = "Bengaluru"
     city_lat: float = 12.9716
@@ -56,4 +57,12 @@ class SmtpSettings(BaseSettings):
 
 
 class ProductionSettings(Settings, SmtpSettings):
-    pass
+    upi_merchant_address: Annotated[str, Field(pattern=r"^[\w.-]+@[\w.-]+$")] | None = None
+    upi_merchant_name: str = "Vahini"
+
+    @field_validator("upi_merchant_address")
+    @classmethod
+    def require_callback_secret(cls, address: str | None, info: ValidationInfo) -> str | None:
+        if address is not None and info.data.get("payment_callback_secret") is None:
+            raise ValueError("requires PAYMENT_CALLBACK_SECRET")
+        return address

@@ -1,6 +1,7 @@
 """Who may call each route. test_access.py fails for a route that is missing here."""
 
 from dataclasses import dataclass
+from uuid import uuid4
 
 from tests.support.scenario import PICKUP
 
@@ -20,6 +21,8 @@ class Rule:
 
 
 PUBLIC = Rule(None)
+# Needs a shared secret, which no session replaces.
+SIGNED = Rule(frozenset())
 
 RULES = {
     "GET /health": PUBLIC,
@@ -52,10 +55,22 @@ RULES = {
     "POST /rides/{ride_id}/arrive": Rule(DRIVER),
     "POST /rides/{ride_id}/start": Rule(DRIVER, {"code": "1234"}),
     "POST /rides/{ride_id}/complete": Rule(DRIVER),
-    "POST /rides/{ride_id}/cancel": Rule(PASSENGER),
+    "POST /rides/{ride_id}/cancel": Rule(EVERY_ROLE),
+    "POST /rides/{ride_id}/destination-quotes": Rule(PASSENGER, {"drop": PICKUP}),
+    "PUT /rides/{ride_id}/destination": Rule(PASSENGER, {"quoteId": str(uuid4())}),
+    "PUT /rides/{ride_id}/payment-method": Rule(PASSENGER, {"paymentMethod": "cash"}),
+    "POST /rides/{ride_id}/non-payment": Rule(DRIVER),
     "POST /rides/{ride_id}/cash-confirmation": Rule(DRIVER),
     "PUT /rides/{ride_id}/rating": Rule(PASSENGER, {"stars": 1}),
     "POST /rides/{ride_id}/reports": Rule(PARTICIPANTS, {"reason": "other", "text": "Late"}),
+    "POST /payments": Rule(PASSENGER),
+    "POST /payments/callback": SIGNED,
+    "GET /fees": Rule(PASSENGER),
+    "POST /fees/{fee_id}/payment": Rule(PASSENGER),
+    "POST /fees/{fee_id}/dispute": Rule(PASSENGER, {"text": "Unfair"}),
+    "PUT /driver/preferences": Rule(DRIVER),
+    "GET /driver/earnings": Rule(DRIVER),
+    "GET /driver/earnings/entries": Rule(DRIVER),
     "GET /driver/profile": Rule(DRIVER),
     "GET /driver/selfie": Rule(DRIVER),
     "POST /driver/documents": Rule(DRIVER),
@@ -81,6 +96,14 @@ RULES = {
     "POST /ops/users/{user_id}/suspension": Rule(OPS),
     "DELETE /ops/users/{user_id}/suspension": Rule(OPS),
     "POST /ops/sign-in-unlocks": Rule(OPS),
+    "GET /ops/rides": Rule(OPS),
+    "POST /ops/rides/{ride_id}/no-woman-traveller": Rule(OPS),
+    "POST /ops/rides/{ride_id}/completion": Rule(OPS),
+    "GET /ops/users/{user_id}/fees": Rule(OPS),
+    "POST /ops/fees/{fee_id}/waiver": Rule(OPS),
+    "GET /ops/refunds": Rule(OPS),
+    "POST /ops/refunds/{refund_id}/completion": Rule(OPS),
+    "GET /ops/drivers/{driver_id}/earnings": Rule(OPS),
     "GET /ops/drivers": Rule(OPS),
     "GET /ops/drivers/{driver_id}": Rule(OPS),
     "GET /ops/drivers/{driver_id}/documents/{part}": Rule(OPS),

@@ -21,18 +21,20 @@ def list_refusals(route):
     if roles is None:
         return
     yield route, "anonymous", 401
-    yield from ((route, role, 403) for role in sorted(EVERY_ROLE - roles))
+    yield from ((route, role, 403 if roles else 401) for role in sorted(EVERY_ROLE - roles))
     if "{" in route:
         yield from ((route, role, 404) for role in sorted(roles & PARTICIPANTS))
 
 
 async def create_owned_resources(scenario):
-    ride = await scenario.create_arrived_ride()
-    owner = ride.passenger
+    cancelled_ride = await scenario.create_ride_with_fee()
+    owner = cancelled_ride.passenger
+    ride = await scenario.create_arrived_ride(passenger=owner)
     ticket = await owner.post("/tickets", {"category": "other", "text": "Hello"})
     place = await owner.put(f"/me/saved-places/{uuid4()}", {"kind": "home", "place": PICKUP})
     return {
         "ride_id": ride.id,
+        "fee_id": (await cancelled_ride.fetch_fee())["id"],
         "ticket_id": read_json(ticket)["id"],
         "place_id": read_json(place)["id"],
     }

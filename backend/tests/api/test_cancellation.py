@@ -1,4 +1,7 @@
+import pytest
+
 from tests.support.actor import get_error, read_json
+from tests.support.scenario import build_booking
 
 
 async def test_cancel_during_search_withdraws_offer(scenario):
@@ -11,25 +14,169 @@ async def test_cancel_during_search_withdraws_offer(scenario):
     assert (await socket.receive_event("offer.withdrawn"))["rideId"] == ride.id
 
 
-async def test_cancel_succeeds_two_minutes_after_matching(scenario):
-    ride = await scenario.create_arriving_ride()
-    await scenario.advance_clock(120)
-
-    view = read_json(await ride.passenger.post(f"{ride.path}/cancel"))
-
-    assert (view["status"], view["cancelledBy"]) == ("cancelled", "passenger")
-
-
-async def test_cancel_is_refused_after_free_period(scenario):
-    ride = await scenario.create_arriving_ride()
-    await scenario.advance_clock(121)
-
-    response = await ride.passenger.post(f"{ride.path}/cancel")
-
-    assert get_error(response) == (409, "cancellation_not_free")
-
-
 async def test_completed_ride_cannot_be_cancelled(scenario):
     ride = await scenario.create_completed_ride()
 
     assert get_error(await ride.passenger.post(f"{ride.path}/cancel")) == (409, "wrong_state")
+
+
+async def cancel_as(actor, ride, **body):
+    return await actor.post(f"{ride.path}/cancel", body)
+
+
+async def cancel_matched_rides(scenario, passenger, count):
+    driver = await scenario.create_online_driver()
+    for _ in range(count):
+        read_json(
+            await cancel_as(passenger, await scenario.create_arriving_ride(passenger, driver))
+        )
+
+
+@pytest.mark.parametrize(("elapsed_s", "expected_fee"), [(120, 0), (121, 30), (400, 0)])
+async def test_fee_applies_between_free_period_and_late_driver(scenario, elapsed_s, expected_fee):
+    ride = await scenario.create_arriving_ride()
+
+    await scenario.wait_with_pings(ride.driver, elapsed_s)
+
+    assert (await ride.fetch_view())["cancellationFee"] == expected_fee
+
+
+@pytest.mark.parametrize(("silence_s", "expected_fee"), [(0, 30), (179, 30), (180, 0)])
+async def test_fee_applies_after_arrival_until_driver_is_silent(scenario, silence_s, expected_fee):
+    ride = await scenario.create_arrived_ride()
+
+    await scenario.advance_clock(silence_s)
+
+    assert (await ride.fetch_view())["cancellationFee"] == expected_fee
+
+
+@pytest.mark.parametrize(("step_count", "expected_fee"), [(10, 30), (61, 91)])
+async def test_trip_beyond_500_m_costs_its_fare(scenario, step_count, expected_fee):
+    ride = await scenario.create_started_ride()
+
+    await scenario.drive_north(ride, step_m=50, step_count=step_count)
+
+    assert (await ride.fetch_view())["cancellationFee"] == expected_fee
+
+
+@pytest.mark.parametrize("body", [{}, {"acceptedFee": 29}])
+async def test_cancel_is_refused_when_fee_exceeds_what_she_saw(scenario, body):
+    ride = await scenario.create_arrived_ride()
+
+    response = await cancel_as(ride.passenger, ride, **body)
+
+    assert (response.status_code, response.json()["details"]) == (409, {"fee": 30})
+
+
+async def test_late_cancel_retry_charges_one_fee(scenario):
+    ride = await scenario.create_ride_with_fee()
+
+    view = read_json(await cancel_as(ride.passenger, ride, acceptedFee=30))
+
+    assert view["cancelReason"] == "late_passenger"
+    assert len((await ride.passenger.fetch_json("/fees"))["items"]) == 1
+
+
+async def test_passenger_cannot_give_driver_reason(scenario):
+    ride = await scenario.create_arriving_ride()
+
+    assert (await cancel_as(ride.passenger, ride, reason="no_woman_traveller")).status_code == 422
+
+
+async def test_driver_cancel_starts_search_that_skips_her(scenario):
+    ride = await scenario.create_arriving_ride()
+    far_driver = await scenario.create_online_driver(distance_m=4000)
+
+    await cancel_as(ride.driver, ride, reason="vehicle_problem")
+
+    new_ride = await ride.passenger.fetch_json("/rides/current")
+    assert (await far_driver.fetch_json("/driver/offer"))["rideId"] == new_ride["id"]
+
+
+async def test_new_search_keeps_price_and_carried_fee(scenario, operator):
+    passenger = (await scenario.create_ride_with_fee()).passenger
+    ride = await scenario.create_arriving_ride(passenger)
+    estimated_fare = (await ride.fetch_view())["estimatedFare"]
+    rule = {"base": 500, "perKm": 1, "perMin": 1, "minimum": 1, "cancelFee": 1}
+    await operator.put("/ops/fare-rules/mini", rule)
+
+    await cancel_as(ride.driver, ride)
+
+    new_ride = await passenger.fetch_json("/rides/current")
+    assert new_ride["previousRideId"] == ride.id
+    assert (new_ride["estimatedFare"], new_ride["carriedFee"]) == (estimated_fare, 30)
+
+
+async def test_driver_silent_for_three_minutes_is_replaced(scenario):
+    ride = await scenario.create_arriving_ride()
+
+    await scenario.advance_clock(180)
+
+    assert (await ride.passenger.fetch_json("/rides/current"))["previousRideId"] == ride.id
+
+
+@pytest.mark.parametrize(("elapsed_s", "expected_status"), [(299, 409), (300, 200)])
+async def test_no_show_needs_five_minutes(scenario, elapsed_s, expected_status):
+    ride = await scenario.create_arrived_ride()
+    await scenario.wait_with_pings(ride.driver, elapsed_s)
+
+    assert (await cancel_as(ride.driver, ride, reason="no_show")).status_code == expected_status
+
+
+async def test_no_show_has_no_fee_and_no_new_search(scenario):
+    ride = await scenario.create_arrived_ride()
+    await scenario.wait_with_pings(ride.driver, 300)
+
+    await cancel_as(ride.driver, ride, reason="no_show")
+
+    assert await ride.fetch_fee() is None
+    assert await ride.passenger.fetch_json("/rides/current") is None
+
+
+async def test_no_woman_traveller_creates_fee(scenario):
+    ride = await scenario.create_arrived_ride()
+
+    await cancel_as(ride.driver, ride, reason="no_woman_traveller")
+
+    view = await ride.fetch_view()
+    assert (view["cancelReason"], view["fee"]["amount"]) == ("no_woman_traveller", 30)
+
+
+async def test_no_woman_traveller_requires_arrival(scenario):
+    ride = await scenario.create_arriving_ride()
+
+    assert (await cancel_as(ride.driver, ride, reason="no_woman_traveller")).status_code == 409
+
+
+async def test_second_refusing_driver_suspends_passenger(scenario, operator, passenger):
+    first_ride = await scenario.create_arrived_ride(passenger=passenger)
+    await cancel_as(first_ride.driver, first_ride, reason="no_woman_traveller")
+    second_driver = await scenario.create_online_driver(distance_m=10)
+    second_ride = await scenario.create_arrived_ride(passenger=passenger, driver=second_driver)
+
+    await operator.post(f"/ops{second_ride.path}/no-woman-traveller")
+
+    account = await operator.fetch_json(f"/ops/users/{passenger.id}")
+    assert (account["status"], account["noWomanTravellerCount"]) == ("suspended", 2)
+
+
+@pytest.mark.parametrize(
+    ("count", "elapsed_s", "expected_status"), [(2, 0, 200), (3, 1799, 429), (3, 1800, 200)]
+)
+async def test_three_free_cancellations_pause_booking(
+    scenario, passenger, count, elapsed_s, expected_status
+):
+    await cancel_matched_rides(scenario, passenger, count)
+    await scenario.advance_clock(elapsed_s)
+
+    response = await passenger.post("/rides", build_booking(await scenario.create_quote(passenger)))
+
+    assert response.status_code == expected_status
+
+
+async def test_operations_cancels_trip_without_fee(scenario, operator):
+    ride = await scenario.create_started_ride()
+
+    view = read_json(await cancel_as(operator, ride))
+
+    assert (view["cancelledBy"], view["fee"]) == ("system", None)

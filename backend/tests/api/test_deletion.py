@@ -4,9 +4,11 @@ from uuid import uuid4
 import pytest
 
 from tests.support.actor import read_json
-from tests.support.database import dump_tables, list_stored_files
+from tests.support.bank import report_result
+from tests.support.database import dump_tables, fetch_column, list_stored_files
 from tests.support.documents import build_image, upload_photos
 from tests.support.scenario import PICKUP
+from vahini.models.payment import Payment
 
 THIRTY_DAYS_S = 30 * 24 * 3600
 REPORT = {"reason": "abuse", "text": "Zarina shouted"}
@@ -62,6 +64,22 @@ async def test_unpaid_ride_blocks_deletion(scenario):
     ride = await scenario.create_completed_ride()
 
     assert await ride.passenger.fetch_json("/me/deletion-blockers") == {"blockers": ["unpaid_ride"]}
+
+
+async def test_open_fee_blocks_deletion(scenario):
+    ride = await scenario.create_ride_with_fee()
+
+    assert await ride.passenger.fetch_json("/me/deletion-blockers") == {"blockers": ["open_fee"]}
+
+
+async def test_erasure_removes_bank_reference(scenario, context):
+    ride = await scenario.create_completed_ride(paymentMethod="digital")
+    await report_result(scenario.client, (await ride.fetch_view())["payment"])
+    await ride.passenger.delete("/me")
+
+    await scenario.advance_clock(THIRTY_DAYS_S)
+
+    assert await fetch_column(context, Payment.provider_ref) == [None]
 
 
 async def test_number_can_register_again_with_empty_history(scenario):

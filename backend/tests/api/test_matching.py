@@ -38,6 +38,20 @@ async def test_ineligible_driver_gets_no_offer(scenario, options):
     assert await fetch_offered_ride_id(driver) is None
 
 
+async def test_offer_declares_male_companion(scenario, near_driver):
+    await scenario.book_ride(hasMaleCompanion=True)
+
+    assert (await near_driver.fetch_json("/driver/offer"))["hasMaleCompanion"] is True
+
+
+async def test_opted_out_driver_gets_no_male_companion_offer(scenario, near_driver, far_driver):
+    await near_driver.put("/driver/preferences", {"acceptsMaleCompanion": False})
+
+    ride = await scenario.book_ride(hasMaleCompanion=True)
+
+    assert await fetch_offered_ride_id(far_driver) == ride.id
+
+
 async def test_offline_driver_gets_no_offer(scenario, near_driver):
     await near_driver.put("/driver/availability", {"online": False})
 

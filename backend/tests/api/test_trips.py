@@ -122,3 +122,21 @@ async def test_rating_rejects_invalid_stars(scenario, stars):
     ride = await scenario.create_paid_ride()
 
     assert (await ride.passenger.put(f"{ride.path}/rating", {"stars": stars})).status_code == 422
+
+
+async def test_distant_arrival_needs_confirmation(scenario):
+    ride = await scenario.create_arriving_ride(driver=await scenario.create_online_driver(301))
+
+    response = await ride.driver.post(f"{ride.path}/arrive")
+
+    assert (response.status_code, response.json()["details"]) == (409, {"distanceM": 301})
+
+
+async def test_operations_completes_trip_at_last_ping(scenario, operator):
+    ride = await scenario.create_started_ride()
+    await scenario.drive_north(ride, step_m=50, step_count=61)
+    await scenario.advance_clock(3600)
+
+    view = read_json(await operator.post(f"/ops{ride.path}/completion"))
+
+    assert (view["drivenDistanceM"], view["drivenDurationS"]) == (3000, 300)

@@ -45,6 +45,9 @@ class BookedRide:
         """Return the ride as its passenger sees it."""
         return await self.passenger.fetch_json(self.path)
 
+    async def fetch_fee(self):
+        return (await self.fetch_view())["fee"]
+
 
 class Scenario:
     def __init__(self, app, client):
@@ -147,6 +150,22 @@ class Scenario:
         ride = await self.create_completed_ride(**options)
         read_json(await ride.driver.post(f"{ride.path}/cash-confirmation"))
         return ride
+
+    async def create_ride_with_fee(self, **options):
+        """The passenger cancels after the driver has arrived, for ₹30. The driver goes offline."""
+        ride = await self.create_arrived_ride(**options)
+        read_json(await ride.passenger.post(f"{ride.path}/cancel", {"acceptedFee": 30}))
+        read_json(await ride.driver.put("/driver/availability", {"online": False}))
+        return ride
+
+    async def wait_with_pings(self, driver, seconds, point=PICKUP):
+        """Advance the clock while `driver` keeps pinging from `point`."""
+        pings = []
+        for elapsed_s in range(0, seconds, 5):
+            self.context.adapters.clock.advance_time(min(5, seconds - elapsed_s))
+            pings.append(self.build_ping(point))
+        read_json(await driver.post("/driver/pings", pings))
+        await self.advance_clock(0)
 
     async def drive_north(self, ride, step_m, step_count):
         """Move from the pickup in 5 s steps. Return the last ping, which is not yet sent."""

@@ -1,20 +1,88 @@
+from collections.abc import Mapping
+from dataclasses import dataclass
 from datetime import datetime, timedelta
+from decimal import Decimal
 
+from vahini.domain.enums import CancelCause, CancelReason, Role
 from vahini.domain.ride_status import RideStatus
 
 FREE_CANCELLATION_PERIOD = timedelta(minutes=2)
+LATE_DRIVER_MARGIN = timedelta(minutes=5)
+MAX_DRIVER_SILENCE = timedelta(minutes=3)
+NO_SHOW_WAIT = timedelta(minutes=5)
+# Beyond this distance, cancelling a trip costs its fare so far: otherwise it would be a free ride.
+MAX_FLAT_FEE_DISTANCE_M = 500
+
+CAUSES_BY_ROLE = {
+    Role.PASSENGER: {
+        CancelCause.CHANGED_PLANS,
+        CancelCause.LONG_WAIT,
+        CancelCause.WRONG_PICKUP,
+        CancelCause.OTHER,
+    },
+    Role.DRIVER: {
+        CancelCause.VEHICLE_PROBLEM,
+        CancelCause.PICKUP_UNREACHABLE,
+        CancelCause.NO_SHOW,
+        CancelCause.NO_WOMAN_TRAVELLER,
+        CancelCause.OTHER,
+    },
+    Role.OPS: {CancelCause.OPERATIONS, CancelCause.OTHER},
+}
 
 
-def get_free_cancellation_deadline(
-    status: RideStatus, matched_at: datetime | None
-) -> datetime | None:
-    if status is not RideStatus.ARRIVING or matched_at is None:
+@dataclass(frozen=True, slots=True)
+class RideProgress:
+    """What the passenger's cancellation fee depends on."""
+
+    status: RideStatus
+    status_times: Mapping[RideStatus, datetime]
+    approach_duration_s: int
+    last_ping_at: datetime | None
+    driven_distance_m: int = 0
+    driven_fare: Decimal = Decimal(0)
+
+
+def calculate_cancellation_fee(progress: RideProgress, flat_fee: Decimal, now: datetime) -> Decimal:
+    match progress.status:
+        case RideStatus.ARRIVING:
+            is_free = is_in_free_period(progress.status_times, now) or is_driver_late(progress, now)
+        case RideStatus.ARRIVED:
+            is_free = is_driver_silent_since_arrival(progress, now)
+        case RideStatus.IN_TRIP if progress.driven_distance_m > MAX_FLAT_FEE_DISTANCE_M:
+            return progress.driven_fare
+        case RideStatus.IN_TRIP:
+            is_free = False
+        case _:
+            is_free = True
+    return Decimal(0) if is_free else flat_fee
+
+
+def get_free_period_end(status_times: Mapping[RideStatus, datetime]) -> datetime | None:
+    """The free period runs from matching, and ends early when the driver arrives."""
+    if RideStatus.MATCHED not in status_times or RideStatus.ARRIVED in status_times:
         return None
-    return matched_at + FREE_CANCELLATION_PERIOD
+    return status_times[RideStatus.MATCHED] + FREE_CANCELLATION_PERIOD
 
 
-def is_cancellation_free(status: RideStatus, matched_at: datetime | None, now: datetime) -> bool:
-    if status is RideStatus.REQUESTED:
-        return True
-    deadline = get_free_cancellation_deadline(status, matched_at)
-    return deadline is not None and now <= deadline
+def is_in_free_period(status_times: Mapping[RideStatus, datetime], now: datetime) -> bool:
+    free_period_end = get_free_period_end(status_times)
+    return free_period_end is not None and now <= free_period_end
+
+
+def is_driver_late(progress: RideProgress, now: datetime) -> bool:
+    approach_duration = timedelta(seconds=progress.approach_duration_s)
+    return now >= progress.status_times[RideStatus.MATCHED] + approach_duration + LATE_DRIVER_MARGIN
+
+
+def is_driver_silent_since_arrival(progress: RideProgress, now: datetime) -> bool:
+    arrived_at = progress.status_times[RideStatus.ARRIVED]
+    return now - max(arrived_at, progress.last_ping_at or arrived_at) >= MAX_DRIVER_SILENCE
+
+
+def classify_cancellation(cause: CancelCause, fee: Decimal) -> CancelReason:
+    if cause is CancelCause.NO_WOMAN_TRAVELLER:
+        return CancelReason.NO_WOMAN_TRAVELLER
+    if cause is CancelCause.NO_DRIVER:
+        return CancelReason.NO_DRIVER
+    return CancelReason.LATE_PASSENGER if fee else CancelReason.OTHER

@@ -76,6 +76,7 @@ class SavedPlaceKind(StrEnum):
 class DeletionBlocker(StrEnum):
     ACTIVE_RIDE = "active_ride"
     UNPAID_RIDE = "unpaid_ride"
+    OPEN_FEE = "open_fee"
 
 
 class TicketCategory(StrEnum):
@@ -122,3 +123,46 @@ class NoticeKind(StrEnum):
     DRIVER_APPLIED = "driver_applied"
     TICKET_OPENED = "ticket_opened"
     REPORT_FILED = "report_filed"
+
+
+class CancelCause(StrEnum):
+    """Why a ride was cancelled, in more detail than CancelReason."""
+
+    CHANGED_PLANS = "changed_plans"
+    LONG_WAIT = "long_wait"
+    WRONG_PICKUP = "wrong_pickup"
+    VEHICLE_PROBLEM = "vehicle_problem"
+    PICKUP_UNREACHABLE = "pickup_unreachable"
+    NO_SHOW = "no_show"
+    NO_WOMAN_TRAVELLER = "no_woman_traveller"
+    NO_DRIVER = "no_driver"
+    DRIVER_UNRESPONSIVE = "driver_unresponsive"
+    OPERATIONS = "operations"
+    OTHER = "other"
+
+
+class FeeKind(StrEnum):
+    LATE_CANCELLATION = "late_cancellation"
+    NO_WOMAN_TRAVELLER = "no_woman_traveller"
+    TRIP_CANCELLATION = "trip_cancellation"
+    UNPAID_RIDE = "unpaid_ride"
+
+
+class FeeStatus(StrEnum):
+    OPEN = "open"
+    SETTLED = "settled"
+    WAIVED = "waived"
+
+
+class EarningKind(StrEnum):
+    CASH_FARE = "cash_fare"
+    DIGITAL_FARE = "digital_fare"
+    # Negative when a fee is waived after it was credited.
+    FEE_CREDITED = "fee_credited"
+    # A carried fee that she took in cash. It is not her income: she owes it to the operator.
+    FEE_COLLECTED = "fee_collected"
+
+
+class RefundReason(StrEnum):
+    DUPLICATE_PAYMENT = "duplicate_payment"
+    WAIVED_FEE = "waived_fee"

@@ -3,10 +3,13 @@ from collections.abc import Awaitable, Callable
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from vahini.services.cancellation import replace_unresponsive_drivers
 from vahini.services.context import Context
+from vahini.services.digital_payments import fail_overdue_checkouts
 from vahini.services.dispatch import advance_due_searches
 from vahini.services.erasure import erase_due_accounts
 from vahini.services.outbox import send_due_messages
+from vahini.services.payments import end_overdue_collections
 from vahini.services.retention import delete_expired_rows
 
 Job = Callable[[Context], Awaitable[None]]
@@ -14,6 +17,9 @@ Job = Callable[[Context], Awaitable[None]]
 # Every worker runs every job. A job finds its work by deadline columns and skips locked rows.
 JOB_INTERVALS_S: dict[Job, int] = {
     advance_due_searches: 1,
+    replace_unresponsive_drivers: 5,
+    fail_overdue_checkouts: 5,
+    end_overdue_collections: 5,
     send_due_messages: 1,
     erase_due_accounts: 600,
     delete_expired_rows: 600,

@@ -23,6 +23,7 @@ class User(Base):
     status: Mapped[UserStatus] = mapped_column(default=UserStatus.ACTIVE)
     suspension_reason: Mapped[str | None]
     suspended_at: Mapped[datetime | None]
+    booking_paused_until: Mapped[datetime | None]
     emergency_contact_name: Mapped[str | None]
     emergency_contact_phone: Mapped[str | None]
     created_at: Mapped[datetime]

@@ -32,11 +32,14 @@ class Quote(Base):
 
     id: Mapped[UuidPrimaryKey]
     passenger_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    # Set when the quote is for a new destination of this ride.
+    ride_id: Mapped[UUID | None] = mapped_column(ForeignKey("rides.id"))
     pickup: Mapped[Stop] = mapped_column(TypedJson(Stop))
     drop: Mapped[Stop] = mapped_column(TypedJson(Stop))
     distance_m: Mapped[int]
     duration_s: Mapped[int]
     polyline: Mapped[str]
     tariffs: Mapped[dict[RideType, Tariff]] = mapped_column(TypedJson(dict[RideType, Tariff]))
+    fee_ids: Mapped[list[UUID]] = mapped_column(TypedJson(list[UUID]), default=list)
     expires_at: Mapped[datetime]
     is_booked: Mapped[bool] = mapped_column(default=False)

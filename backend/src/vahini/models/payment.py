@@ -1,24 +1,112 @@
 from datetime import datetime
 from decimal import Decimal
+from typing import TYPE_CHECKING
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from vahini.domain.enums import PaymentMethod, PaymentStatus
-from vahini.models.base import Base, UuidPrimaryKey
+from vahini.domain.enums import (
+    EarningKind,
+    FeeKind,
+    FeeStatus,
+    PaymentMethod,
+    PaymentStatus,
+    RefundReason,
+)
+from vahini.models.account import User
+from vahini.models.base import Base, UuidPrimaryKey, inline_values
+
+if TYPE_CHECKING:
+    from vahini.models.ride import Ride
 
 
 class Payment(Base):
+    """One attempt to pay what a ride owes: its total, or else the fee that it created."""
+
     __tablename__ = "payments"
 
     id: Mapped[UuidPrimaryKey]
-    ride_id: Mapped[UUID] = mapped_column(ForeignKey("rides.id"))
+    ride_id: Mapped[UUID] = mapped_column(ForeignKey("rides.id"), index=True)
     amount: Mapped[Decimal]
     method: Mapped[PaymentMethod]
     status: Mapped[PaymentStatus]
+    # The attempt that the ride shows: the one that settled it, or else the latest.
+    is_current: Mapped[bool]
+    provider_ref: Mapped[str | None]
     created_at: Mapped[datetime]
+    expires_at: Mapped[datetime | None]
     paid_at: Mapped[datetime | None]
 
 
-Index("uq_payments_ride_id", Payment.ride_id, unique=True)
+PAYMENT_IS_PENDING = Payment.status.in_(inline_values([PaymentStatus.PENDING]))
+
+Index(
+    "uq_payments_current",
+    Payment.ride_id,
+    unique=True,
+    postgresql_where=Payment.is_current.expression,
+)
+Index("uq_payments_pending", Payment.ride_id, unique=True, postgresql_where=PAYMENT_IS_PENDING)
+
+
+class PendingFee(Base):
+    __tablename__ = "pending_fees"
+    __table_args__ = (Index(None, "passenger_id", "created_at", "id"),)
+
+    id: Mapped[UuidPrimaryKey]
+    passenger_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # The ride that created the fee, and its driver, who is credited once the fee is paid.
+    ride_id: Mapped[UUID] = mapped_column(ForeignKey("rides.id"), unique=True)
+    driver_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    kind: Mapped[FeeKind]
+    amount: Mapped[Decimal]
+    status: Mapped[FeeStatus]
+    rests_on_distant_arrival: Mapped[bool]
+    reserved_by_ride_id: Mapped[UUID | None] = mapped_column(ForeignKey("rides.id"), index=True)
+    settled_on_ride_id: Mapped[UUID | None] = mapped_column(ForeignKey("rides.id"), index=True)
+    dispute_ticket_id: Mapped[UUID | None] = mapped_column(ForeignKey("tickets.id"))
+    created_at: Mapped[datetime]
+    # A fee is settled when its carrying ride completes, and paid when that money arrives.
+    paid_at: Mapped[datetime | None]
+
+    payment: Mapped[Payment | None] = relationship(
+        primaryjoin="and_(foreign(Payment.ride_id) == PendingFee.ride_id, Payment.is_current)",
+        lazy="raise",
+        viewonly=True,
+    )
+
+
+class Earning(Base):
+    """A line of a driver's ledger. Lines are only ever added."""
+
+    __tablename__ = "earnings"
+    __table_args__ = (Index(None, "driver_id", "at", "id"),)
+
+    id: Mapped[UuidPrimaryKey]
+    driver_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    ride_id: Mapped[UUID] = mapped_column(ForeignKey("rides.id"))
+    kind: Mapped[EarningKind]
+    amount: Mapped[Decimal]
+    at: Mapped[datetime]
+
+    ride: Mapped["Ride"] = relationship(lazy="raise", viewonly=True)
+
+
+class Refund(Base):
+    """Money that the operator must return to a passenger."""
+
+    __tablename__ = "refunds"
+    __table_args__ = (Index(None, "created_at", "id"),)
+
+    id: Mapped[UuidPrimaryKey]
+    passenger_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    ride_id: Mapped[UUID] = mapped_column(ForeignKey("rides.id"))
+    payment_id: Mapped[UUID | None] = mapped_column(ForeignKey("payments.id"), unique=True)
+    reason: Mapped[RefundReason]
+    amount: Mapped[Decimal]
+    provider_ref: Mapped[str | None]
+    created_at: Mapped[datetime]
+    refunded_at: Mapped[datetime | None]
+
+    passenger: Mapped[User] = relationship(lazy="raise", viewonly=True)

@@ -5,14 +5,38 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, Double, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from vahini.domain.enums import CancelledBy, CancelReason, OfferStatus, PaymentMethod, RideType
+from vahini.domain.enums import (
+    CancelCause,
+    CancelledBy,
+    CancelReason,
+    OfferStatus,
+    PaymentMethod,
+    RideType,
+)
 from vahini.domain.fare import FareLine, Tariff
 from vahini.domain.ride_status import ACTIVE_STATUSES, RideStatus
 from vahini.domain.stop import Stop
 from vahini.models.account import User
 from vahini.models.base import Base, TypedJson, UuidPrimaryKey, inline_values
 from vahini.models.driver import DriverProfile
-from vahini.models.payment import Payment
+from vahini.models.payment import Payment, PendingFee
+
+BOOKING_COLUMNS = (
+    "passenger_id",
+    "quote_id",
+    "ride_type",
+    "payment_method",
+    "woman_traveller_confirmed",
+    "has_male_companion",
+    "pickup",
+    "drop",
+    "distance_m",
+    "duration_s",
+    "route_polyline",
+    "tariff",
+    "estimated_fare",
+    "maximum_fare",
+)
 
 
 class Rating(Base):
@@ -43,6 +67,9 @@ class Ride(Base):
     ride_type: Mapped[RideType]
     payment_method: Mapped[PaymentMethod]
     woman_traveller_confirmed: Mapped[bool]
+    has_male_companion: Mapped[bool]
+    previous_ride_id: Mapped[UUID | None] = mapped_column(ForeignKey("rides.id"))
+    skipped_driver_ids: Mapped[list[UUID]] = mapped_column(TypedJson(list[UUID]), default=list)
 
     pickup: Mapped[Stop] = mapped_column(TypedJson(Stop))
     drop: Mapped[Stop] = mapped_column(TypedJson(Stop))
@@ -58,6 +85,7 @@ class Ride(Base):
     approach_polyline: Mapped[str | None]
     approach_distance_m: Mapped[int | None]
     approach_duration_s: Mapped[int | None]
+    distant_arrival_m: Mapped[int | None]
 
     code: Mapped[str]
     failed_code_attempt_count: Mapped[int] = mapped_column(default=0)
@@ -67,12 +95,15 @@ class Ride(Base):
     estimated_fare: Mapped[Decimal]
     maximum_fare: Mapped[Decimal]
     carried_fee: Mapped[Decimal] = mapped_column(default=Decimal(0))
+    carried_fee_since: Mapped[datetime | None]
     final_fare: Mapped[Decimal | None]
     fare_lines: Mapped[list[FareLine]] = mapped_column(TypedJson(list[FareLine]), default=list)
     driven_distance_m: Mapped[int | None]
     driven_duration_s: Mapped[int | None]
+    collection_due_at: Mapped[datetime | None]
 
     cancelled_by: Mapped[CancelledBy | None]
+    cancel_cause: Mapped[CancelCause | None]
     cancel_reason: Mapped[CancelReason | None]
 
     # One column for each RideStatus, named "<status>_at".
@@ -86,7 +117,14 @@ class Ride(Base):
 
     passenger: Mapped[User] = relationship(lazy="raise", viewonly=True)
     driver: Mapped[DriverProfile | None] = relationship(lazy="raise", viewonly=True)
-    payment: Mapped[Payment | None] = relationship(lazy="raise", viewonly=True)
+    payment: Mapped[Payment | None] = relationship(
+        primaryjoin="and_(Payment.ride_id == Ride.id, Payment.is_current)",
+        lazy="raise",
+        viewonly=True,
+    )
+    fee: Mapped[PendingFee | None] = relationship(
+        foreign_keys=PendingFee.ride_id, lazy="raise", viewonly=True
+    )
     rating: Mapped[Rating | None] = relationship(lazy="raise", viewonly=True)
 
     @property
@@ -94,8 +132,12 @@ class Ride(Base):
         return self.status in ACTIVE_STATUSES
 
     @property
+    def amount_due(self) -> Decimal:
+        return (self.final_fare or 0) + self.carried_fee
+
+    @property
     def total_amount(self) -> Decimal | None:
-        return None if self.final_fare is None else self.final_fare + self.carried_fee
+        return None if self.final_fare is None else self.amount_due
 
     @property
     def status_times(self) -> dict[RideStatus, datetime]:
@@ -106,12 +148,26 @@ class Ride(Base):
         self.status = status
         setattr(self, f"{status}_at", at)
 
+    def copy_booking(self) -> "Ride":
+        """Return a new ride with this one's booking and price, whose search skips its driver."""
+        return Ride(
+            previous_ride_id=self.id,
+            skipped_driver_ids=[*self.skipped_driver_ids, self.driver_id],
+            **{name: getattr(self, name) for name in BOOKING_COLUMNS},
+        )
+
 
 RIDE_IS_ACTIVE = Ride.status.in_(inline_values(ACTIVE_STATUSES))
 RIDE_IS_SEARCHING = Ride.status.in_(inline_values([RideStatus.REQUESTED]))
 
 Index("uq_rides_active_passenger", Ride.passenger_id, unique=True, postgresql_where=RIDE_IS_ACTIVE)
 Index("uq_rides_active_driver", Ride.driver_id, unique=True, postgresql_where=RIDE_IS_ACTIVE)
+Index("ix_rides_active", Ride.requested_at, Ride.id, postgresql_where=RIDE_IS_ACTIVE)
+Index(
+    "ix_rides_collecting",
+    Ride.collection_due_at,
+    postgresql_where=Ride.collection_due_at.is_not(None),
+)
 Index("ix_rides_searching", Ride.requested_at, postgresql_where=RIDE_IS_SEARCHING)
 
 

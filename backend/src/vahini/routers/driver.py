@@ -5,15 +5,15 @@ from vahini.routers.responses import PrivateImageResponse
 from vahini.schemas.base import Page
 from vahini.schemas.drivers import (
     AvailabilityRequest,
+    DriverPreferencesRequest,
     DriverProfileView,
     OfferAnswer,
     OfferView,
     PastOfferView,
-    TodayEarningsView,
 )
 from vahini.schemas.pings import PingBatch
 from vahini.schemas.rides import RideView
-from vahini.services import drivers, earnings, offers, pings
+from vahini.services import drivers, offers, pings
 
 router = APIRouter(prefix="/driver", tags=["driver"])
 
@@ -61,6 +61,8 @@ async def list_past_offers(
     return await offers.list_past_offers(context, driver, cursor)
 
 
-@router.get("/earnings/today")
-async def get_today_earnings(context: AppContext, driver: CurrentDriver) -> TodayEarningsView:
-    return await earnings.get_today_earnings(context, driver)
+@router.put("/preferences")
+async def set_preferences(
+    context: AppContext, driver: CurrentDriver, body: DriverPreferencesRequest
+) -> DriverProfileView:
+    return await drivers.set_preferences(context, driver, body)

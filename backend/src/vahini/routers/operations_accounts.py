@@ -1,7 +1,9 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
+from vahini.domain.enums import CancelCause
 from vahini.routers.dependencies import AppContext, CurrentOperator, Cursor
 from vahini.schemas.accounts import UserView
 from vahini.schemas.base import Page
@@ -35,9 +37,13 @@ async def get_account(
 
 @router.get("/users/{user_id}/rides")
 async def list_account_rides(
-    context: AppContext, operator: CurrentOperator, user_id: UUID, cursor: Cursor = None
+    context: AppContext,
+    operator: CurrentOperator,
+    user_id: UUID,
+    cancel_cause: Annotated[CancelCause | None, Query(alias="cancelCause")] = None,
+    cursor: Cursor = None,
 ) -> Page[RideView]:
-    return await ride_history.list_account_rides(context, operator, user_id, cursor)
+    return await ride_history.list_account_rides(context, operator, user_id, cancel_cause, cursor)
 
 
 @router.post("/users/{user_id}/suspension")

@@ -14,14 +14,27 @@ from vahini.routers.dependencies import (
 from vahini.routers.responses import PrivateImageResponse
 from vahini.schemas.base import Page
 from vahini.schemas.rides import (
+    ArrivalRequest,
     BookingRequest,
+    CancellationRequest,
+    DestinationChangeRequest,
+    DestinationQuoteRequest,
+    DestinationQuoteView,
     RatingRequest,
     RideView,
     TripCompletionRequest,
     TripStartRequest,
 )
 from vahini.schemas.support import ReportRequest, ReportView
-from vahini.services import booking, cancellation, payments, ratings, reports, ride_history, trips
+from vahini.services import (
+    booking,
+    cancellation,
+    destination,
+    ratings,
+    reports,
+    ride_history,
+    trips,
+)
 
 router = APIRouter(prefix="/rides", tags=["rides"])
 
@@ -61,8 +74,10 @@ async def get_driver_photo(
 
 
 @router.post("/{ride_id}/arrive")
-async def mark_arrived(context: AppContext, driver: CurrentDriver, ride_id: UUID) -> RideView:
-    return await trips.mark_arrived(context, driver, ride_id)
+async def mark_arrived(
+    context: AppContext, driver: CurrentDriver, ride_id: UUID, body: ArrivalRequest | None = None
+) -> RideView:
+    return await trips.mark_arrived(context, driver, ride_id, body or ArrivalRequest())
 
 
 @router.post("/{ride_id}/start")
@@ -83,13 +98,27 @@ async def complete_trip(
 
 
 @router.post("/{ride_id}/cancel")
-async def cancel_ride(context: AppContext, passenger: CurrentPassenger, ride_id: UUID) -> RideView:
-    return await cancellation.cancel_by_passenger(context, passenger, ride_id)
+async def cancel_ride(
+    context: AppContext, user: CurrentUser, ride_id: UUID, body: CancellationRequest | None = None
+) -> RideView:
+    """The passenger, the driver and operations all cancel here."""
+    return await cancellation.cancel_on_request(
+        context, user, ride_id, body or CancellationRequest()
+    )
 
 
-@router.post("/{ride_id}/cash-confirmation")
-async def confirm_cash(context: AppContext, driver: CurrentDriver, ride_id: UUID) -> RideView:
-    return await payments.confirm_cash(context, driver, ride_id)
+@router.post("/{ride_id}/destination-quotes")
+async def quote_destination(
+    context: AppContext, passenger: CurrentPassenger, ride_id: UUID, body: DestinationQuoteRequest
+) -> DestinationQuoteView:
+    return await destination.quote_destination(context, passenger, ride_id, body.drop)
+
+
+@router.put("/{ride_id}/destination")
+async def change_destination(
+    context: AppContext, passenger: CurrentPassenger, ride_id: UUID, body: DestinationChangeRequest
+) -> RideView:
+    return await destination.change_destination(context, passenger, ride_id, body.quote_id)
 
 
 @router.put("/{ride_id}/rating")

@@ -19,6 +19,10 @@ class AvailabilityRequest(Schema):
     online: StrictBool
 
 
+class DriverPreferencesRequest(Schema):
+    accepts_male_companion: StrictBool
+
+
 class OfferAnswer(Schema):
     ride_id: UUID
     accepted: StrictBool
@@ -38,6 +42,7 @@ class DriverProfileView(Schema):
     rejection_reason: str | None
     rejected_parts: list[DocumentPart]
     online: bool
+    accepts_male_companion: bool
     rating_avg: float | None
     vehicle: VehicleView | None
     selfie_url: str | None
@@ -51,6 +56,7 @@ class OfferView(Schema):
     payment_method: PaymentMethod
     estimated_fare: float
     carried_fee: float
+    has_male_companion: bool
     pickup_area: str
     pickup_distance_m: int
     pickup_duration_s: int
@@ -70,8 +76,3 @@ class PastOfferView(Schema):
     # Both are null unless she took the ride.
     ride_status: RideStatus | None
     payment_status: PaymentStatus | None
-
-
-class TodayEarningsView(Schema):
-    amount: float
-    trip_count: int

@@ -37,6 +37,7 @@ class OfferWithdrawnEvent(Schema):
 class Topic(StrEnum):
     ACCOUNT = "account"
     DRIVER = "driver"
+    FEES = "fees"
     NOTICES = "notices"
     TICKETS = "tickets"
     # Everything under /ops.

@@ -13,6 +13,7 @@ class WorkloadView(Schema):
     pending_driver_count: int
     open_ticket_count: int
     open_report_count: int
+    due_refund_count: int
 
 
 class SuspensionRequest(Schema):
@@ -27,6 +28,8 @@ class AccountSummaryView(UserView):
 class AccountView(AccountSummaryView):
     deleted_at: datetime | None
     sign_in_locked_until: datetime | None
+    # Her rides with that reason are at /ops/users/{id}/rides?cancelCause=no_woman_traveller.
+    no_woman_traveller_count: int
 
 
 class SignInUnlockRequest(Schema):

@@ -40,4 +40,5 @@ class QuoteView(RouteView):
     drop: Place
     expires_at: datetime
     carried_fee: float
+    carried_fee_since: datetime | None
     options: list[QuoteOptionView]

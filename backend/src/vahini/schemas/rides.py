@@ -1,15 +1,25 @@
 from datetime import datetime
-from typing import Annotated
+from decimal import Decimal
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field, StrictBool
 
-from vahini.domain.enums import CancelledBy, CancelReason, PaymentMethod, PaymentStatus, RideType
+from vahini.domain.enums import (
+    CancelCause,
+    CancelledBy,
+    CancelReason,
+    PaymentMethod,
+    RideType,
+)
 from vahini.domain.fare import FareLineKind
 from vahini.domain.ride_status import RideStatus
 from vahini.schemas.base import Schema
 from vahini.schemas.fields import Comment, RideCode
+from vahini.schemas.payments import FeeView, PaymentView
 from vahini.schemas.pings import Ping, PositionView
+from vahini.schemas.places import Place, PlaceInput
+from vahini.schemas.quotes import RouteView
 
 
 class BookingRequest(Schema):
@@ -17,6 +27,39 @@ class BookingRequest(Schema):
     ride_type: RideType
     payment_method: PaymentMethod
     woman_traveller_confirmed: StrictBool
+    has_male_companion: StrictBool = False
+
+
+class ArrivalRequest(Schema):
+    distant_arrival_confirmed: StrictBool = False
+
+
+class CancellationRequest(Schema):
+    """Each role's reasons are listed in `domain/cancellation.py`. The server alone decides
+    whether a cancellation is late, so `late_passenger` counts as `other`."""
+
+    reason: CancelCause | Literal[CancelReason.LATE_PASSENGER] | None = None
+    # The fee that the passenger was shown. A higher one is refused with `fee_changed`.
+    accepted_fee: Annotated[Decimal, Field(ge=0)] | None = None
+
+
+class DestinationQuoteRequest(Schema):
+    drop: PlaceInput
+
+
+class DestinationQuoteView(RouteView):
+    """The whole trip: what has been driven, plus the route from there to `drop`."""
+
+    id: UUID
+    drop: Place
+    expires_at: datetime
+    estimated_fare: float
+    maximum_fare: float
+    carried_fee: float
+
+
+class DestinationChangeRequest(Schema):
+    quote_id: UUID
 
 
 class TripStartRequest(Schema):
@@ -62,14 +105,6 @@ class FareLineView(Schema):
     rate: float | None
 
 
-class PaymentView(Schema):
-    id: UUID
-    status: PaymentStatus
-    method: PaymentMethod
-    amount: float
-    paid_at: datetime | None
-
-
 class RatingView(Schema):
     stars: int
     comment: str | None
@@ -84,6 +119,9 @@ class RideView(Schema):
     passenger_id: UUID
     passenger: RidePassengerView
     woman_traveller_confirmed: bool
+    has_male_companion: bool
+    # The cancelled ride that this one's search replaces.
+    previous_ride_id: UUID | None
 
     pickup: StopView
     drop: StopView
@@ -107,6 +145,8 @@ class RideView(Schema):
     estimated_fare: float
     maximum_fare: float
     carried_fee: float
+    # When the oldest carried fee was charged.
+    carried_fee_since: datetime | None
     final_fare: float | None
     total_amount: float | None
     fare_lines: list[FareLineView]
@@ -114,8 +154,20 @@ class RideView(Schema):
     driven_duration_s: int | None
     payment_method: PaymentMethod
     payment: PaymentView | None
+    # Set from completion until the ride is paid or reported as not paid.
+    collection_due_at: datetime | None
+    # The fee that this ride created, by its cancellation or by not being paid.
+    fee: FeeView | None
     rating: RatingView | None
 
+    # What the passenger's cancelling would cost now; on a cancelled ride, what it cost.
+    cancellation_fee: float
     free_cancellation_until: datetime | None
+    # The fee once the free period has ended.
+    late_cancellation_fee: float
+    no_show_allowed_at: datetime | None
+    # Set when the driver confirmed an arrival far from the pickup.
+    distant_arrival_m: int | None
+    cancel_cause: CancelCause | None
     cancelled_by: CancelledBy | None
     cancel_reason: CancelReason | None

@@ -16,16 +16,19 @@ class VehicleInput(Schema):
     plate: Plate
 
 
-class ApprovalRequest(Schema):
+class ReviewRequest(Schema):
+    # The submission that was reviewed. If she has submitted again since, the decision is refused.
+    submitted_at: AwareDatetime | None = None
+
+
+class ApprovalRequest(ReviewRequest):
     documents_readable: Literal[True]
     selfie_matches: Literal[True]
     woman_confirmed: Literal[True]
     plate_matches: Literal[True]
-    # The submission that was reviewed. If she has submitted again since, approval is refused.
-    submitted_at: AwareDatetime | None = None
 
 
-class RejectionRequest(Schema):
+class RejectionRequest(ReviewRequest):
     reason: Reason
     # What she must submit again. `registration` covers the vehicle's details.
     parts: Annotated[

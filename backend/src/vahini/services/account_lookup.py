@@ -2,18 +2,21 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import ColumnElement, and_, func, or_, select
 from sqlalchemy.orm import contains_eager
 
+from vahini.domain.enums import CancelCause
 from vahini.domain.text import normalize_digits, normalize_plate
 from vahini.errors import NotFoundError
 from vahini.models.account import SignInChallenge, User
 from vahini.models.driver import DriverProfile, Vehicle
+from vahini.models.ride import Ride
 from vahini.schemas.accounts import UserView
 from vahini.schemas.base import Page
 from vahini.schemas.operations import AccountSummaryView, AccountView
 from vahini.services.context import Context
 from vahini.services.pagination import fetch_page
+from vahini.services.ride_state import filter_rides_of
 
 MIN_PHONE_DIGIT_COUNT = 3
 
@@ -58,8 +61,14 @@ async def get_account(context: Context, user_id: UUID) -> AccountView:
                 SignInChallenge.locked_until > context.get_now(),
             )
         )
+        no_woman_traveller_count = await session.scalar(
+            select(func.count()).where(
+                filter_rides_of(user), Ride.cancel_cause == CancelCause.NO_WOMAN_TRAVELLER
+            )
+        )
     return AccountView(
         **dict(build_account_summary(user)),
+        no_woman_traveller_count=no_woman_traveller_count,
         deleted_at=user.deleted_at,
         sign_in_locked_until=locked_until,
     )

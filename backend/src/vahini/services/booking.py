@@ -1,10 +1,11 @@
-import secrets
 from datetime import datetime
 
+from sqlalchemy.ext.asyncio import AsyncSession
+
 from vahini.domain.fare import calculate_fare, calculate_maximum_fare
-from vahini.domain.ride_status import RideStatus
 from vahini.errors import (
     ActiveRideExistsError,
+    BookingPausedError,
     NotFoundError,
     QuoteExpiredError,
     QuoteSpentError,
@@ -12,13 +13,15 @@ from vahini.errors import (
 )
 from vahini.models.account import User
 from vahini.models.fare import Quote
+from vahini.models.payment import PendingFee
 from vahini.models.ride import Ride
 from vahini.schemas.rides import BookingRequest, RideView
 from vahini.services.accounts import lock_active_user
 from vahini.services.context import Context
-from vahini.services.dispatch import SEARCH_TIMEOUT, offer_to_nearest_driver
+from vahini.services.dispatch import start_search
+from vahini.services.fees import list_open_fees
 from vahini.services.payments import check_payment_method
-from vahini.services.ride_state import find_active_ride, publish_ride_update
+from vahini.services.ride_state import find_active_ride
 from vahini.services.ride_views import load_ride_view
 
 
@@ -26,26 +29,31 @@ async def book_ride(context: Context, passenger: User, request: BookingRequest) 
     """Book a quote. A retry, while that quote's ride is active, returns the same ride."""
     if not request.woman_traveller_confirmed:
         raise WomanTravellerRequiredError("womanTravellerConfirmed must be true")
-    check_payment_method(request.payment_method)
+    check_payment_method(context, request.payment_method)
 
     async with context.begin_transaction() as session:
-        await lock_active_user(session, passenger.id)
+        passenger = await lock_active_user(session, passenger.id)
         quote = await session.get(Quote, request.quote_id)
-        if quote is None or quote.passenger_id != passenger.id:
+        if quote is None or quote.passenger_id != passenger.id or quote.ride_id is not None:
             raise NotFoundError(f"quote_id={request.quote_id} was not found")
 
         ride = await find_active_ride(session, passenger)
         if ride is None:
-            now = context.get_now()
-            spend_quote(quote, now)
-            ride = build_ride(quote, request, now)
-            session.add(ride)
-            await session.flush()
-            await publish_ride_update(session, ride)
-            await offer_to_nearest_driver(context, session, ride)
+            check_booking_not_paused(passenger, context.get_now())
+            spend_quote(quote, context.get_now())
+            ride = build_ride(quote, request)
+            await start_search(context, session, ride, await list_quoted_fees(session, quote))
         elif ride.quote_id != quote.id:
             raise ActiveRideExistsError(f"ride_id={ride.id} is still active", ride_id=ride.id)
-        return await load_ride_view(session, ride, passenger)
+        return await load_ride_view(context, session, ride, passenger)
+
+
+def check_booking_not_paused(passenger: User, now: datetime) -> None:
+    if passenger.booking_paused_until is not None and passenger.booking_paused_until > now:
+        raise BookingPausedError(
+            "booking is paused after repeated cancellations",
+            retry_at=passenger.booking_paused_until,
+        )
 
 
 def spend_quote(quote: Quote, now: datetime) -> None:
@@ -56,29 +64,33 @@ def spend_quote(quote: Quote, now: datetime) -> None:
     quote.is_booked = True
 
 
-def build_ride(quote: Quote, request: BookingRequest, now: datetime) -> Ride:
-    tariff = quote.tariffs[request.ride_type]
-    estimated_fare = calculate_fare(tariff, quote.distance_m, quote.duration_s)
-    return Ride(
-        status=RideStatus.REQUESTED,
-        requested_at=now,
-        search_expires_at=now + SEARCH_TIMEOUT,
+async def list_quoted_fees(session: AsyncSession, quote: Quote) -> list[PendingFee]:
+    """A fee charged after the quote was never shown to her, so it waits for the next ride."""
+    if not quote.fee_ids:
+        return []
+    open_fees = await list_open_fees(session, quote.passenger_id)
+    return [fee for fee in open_fees if fee.id in quote.fee_ids]
+
+
+def build_ride(quote: Quote, request: BookingRequest) -> Ride:
+    ride = Ride(
         passenger_id=quote.passenger_id,
         quote_id=quote.id,
         ride_type=request.ride_type,
         payment_method=request.payment_method,
         woman_traveller_confirmed=request.woman_traveller_confirmed,
+        has_male_companion=request.has_male_companion,
         pickup=quote.pickup,
-        drop=quote.drop,
-        distance_m=quote.distance_m,
-        duration_s=quote.duration_s,
-        route_polyline=quote.polyline,
-        tariff=tariff,
-        estimated_fare=estimated_fare,
-        maximum_fare=calculate_maximum_fare(estimated_fare),
-        code=generate_ride_code(),
+        tariff=quote.tariffs[request.ride_type],
     )
+    apply_quote(ride, quote)
+    return ride
 
 
-def generate_ride_code() -> str:
-    return f"{secrets.randbelow(10**4):04d}"
+def apply_quote(ride: Ride, quote: Quote) -> None:
+    ride.drop = quote.drop
+    ride.distance_m = quote.distance_m
+    ride.duration_s = quote.duration_s
+    ride.route_polyline = quote.polyline
+    ride.estimated_fare = calculate_fare(ride.tariff, quote.distance_m, quote.duration_s)
+    ride.maximum_fare = calculate_maximum_fare(ride.estimated_fare)

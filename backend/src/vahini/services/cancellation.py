@@ -1,37 +1,143 @@
-from datetime import datetime
+from decimal import Decimal
+from functools import partial
 from uuid import UUID
 
+from sqlalchemy import and_, exists
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from vahini.domain.cancellation import is_cancellation_free
-from vahini.domain.enums import CancelledBy, CancelReason
+from vahini.domain.cancellation import (
+    CAUSES_BY_ROLE,
+    MAX_DRIVER_SILENCE,
+    NO_SHOW_WAIT,
+    is_in_free_period,
+)
+from vahini.domain.enums import CancelCause, CancelledBy, Role
 from vahini.domain.ride_status import RideStatus
-from vahini.errors import CancellationNotFreeError
+from vahini.errors import FeeChangedError, InvalidInputError, NoShowTooEarlyError
 from vahini.models.account import User
-from vahini.models.ride import Ride
-from vahini.schemas.rides import RideView
+from vahini.models.driver import DriverPosition
+from vahini.models.ride import RIDE_IS_ACTIVE, Ride
+from vahini.schemas.rides import CancellationRequest, RideView
+from vahini.services.audit import record_operator_action
+from vahini.services.cancellation_limits import (
+    pause_booking_if_repeated,
+    suspend_if_repeatedly_refused,
+)
 from vahini.services.context import Context
-from vahini.services.dispatch import release_driver
-from vahini.services.ride_state import check_transition, lock_own_ride, transition_ride
+from vahini.services.dispatch import start_search
+from vahini.services.ride_ending import cancel_ride
+from vahini.services.ride_state import (
+    check_status,
+    check_transition,
+    filter_rides_visible_to,
+    lock_ride,
+    process_due_rides,
+)
 from vahini.services.ride_views import load_ride_view
+from vahini.services.trip_meter import quote_cancellation_fee
 
 
-async def cancel_by_passenger(context: Context, passenger: User, ride_id: UUID) -> RideView:
+async def cancel_on_request(
+    context: Context, user: User, ride_id: UUID, request: CancellationRequest
+) -> RideView:
+    """A ride that is already cancelled is returned unchanged."""
+    cause = request.reason if isinstance(request.reason, CancelCause) else CancelCause.OTHER
     async with context.begin_transaction() as session:
-        ride = await lock_own_ride(session, passenger, ride_id)
+        ride = await lock_ride(session, ride_id, filter_rides_visible_to(user))
+        if cause not in CAUSES_BY_ROLE[user.role]:
+            raise InvalidInputError(f"reason={cause} is not open to role={user.role}")
         if ride.status is not RideStatus.CANCELLED:
             check_transition(ride, RideStatus.CANCELLED)
-            now = context.get_now()
-            if not is_cancellation_free(ride.status, ride.matched_at, now):
-                raise CancellationNotFreeError(f"free period of ride_id={ride.id} has ended")
-            await cancel_ride(session, ride, CancelledBy.PASSENGER, now)
-        return await load_ride_view(session, ride, passenger)
+            match user.role:
+                case Role.PASSENGER:
+                    await cancel_by_passenger(context, session, ride, cause, request.accepted_fee)
+                case Role.DRIVER:
+                    await cancel_by_driver(context, session, ride, cause)
+                case Role.OPS:
+                    await cancel_by_operator(context, session, ride, user)
+        return await load_ride_view(context, session, ride, user)
 
 
-async def cancel_ride(
-    session: AsyncSession, ride: Ride, cancelled_by: CancelledBy, now: datetime
+async def cancel_by_passenger(
+    context: Context,
+    session: AsyncSession,
+    ride: Ride,
+    cause: CancelCause,
+    accepted_fee: Decimal | None,
 ) -> None:
-    ride.cancelled_by = cancelled_by
-    ride.cancel_reason = CancelReason.OTHER
-    await release_driver(session, ride)
-    await transition_ride(session, ride, RideStatus.CANCELLED, now)
+    now = context.get_now()
+    fee = await quote_cancellation_fee(session, ride, now)
+    if fee > (accepted_fee or 0):
+        raise FeeChangedError(f"fee={fee} exceeds acceptedFee={accepted_fee}", fee=float(fee))
+    await cancel_ride(session, ride, CancelledBy.PASSENGER, cause, now, fee)
+    if is_in_free_period(ride.status_times, now):
+        await pause_booking_if_repeated(session, ride.passenger_id, now)
+
+
+async def cancel_by_driver(
+    context: Context, session: AsyncSession, ride: Ride, cause: CancelCause
+) -> None:
+    now = context.get_now()
+    if cause is CancelCause.NO_WOMAN_TRAVELLER:
+        await cancel_for_no_woman_traveller(context, session, ride)
+    elif cause is CancelCause.NO_SHOW:
+        check_status(ride, RideStatus.ARRIVED)
+        allowed_at = ride.status_times[RideStatus.ARRIVED] + NO_SHOW_WAIT
+        if now < allowed_at:
+            raise NoShowTooEarlyError("no-show wait has not ended", retry_at=allowed_at)
+        await cancel_ride(session, ride, CancelledBy.DRIVER, cause, now)
+    elif ride.status is RideStatus.IN_TRIP:
+        await cancel_ride(session, ride, CancelledBy.DRIVER, cause, now)
+    else:
+        await replace_driver(context, session, ride, CancelledBy.DRIVER, cause)
+
+
+async def cancel_by_operator(
+    context: Context, session: AsyncSession, ride: Ride, operator: User
+) -> None:
+    await cancel_ride(session, ride, CancelledBy.SYSTEM, CancelCause.OPERATIONS, context.get_now())
+    await record_operator_action(
+        context, session, operator, "cancel_ride", ride.passenger_id, f"ride_id={ride.id}"
+    )
+
+
+async def cancel_for_no_woman_traveller(
+    context: Context, session: AsyncSession, ride: Ride
+) -> None:
+    check_status(ride, RideStatus.ARRIVED)
+    cause, fee = CancelCause.NO_WOMAN_TRAVELLER, ride.tariff.cancel_fee
+    await cancel_ride(session, ride, CancelledBy.DRIVER, cause, context.get_now(), fee)
+    await suspend_if_repeatedly_refused(context, session, ride.passenger_id)
+
+
+async def replace_driver(
+    context: Context,
+    session: AsyncSession,
+    ride: Ride,
+    cancelled_by: CancelledBy,
+    cause: CancelCause,
+) -> None:
+    """Cancel without a fee and search again, at the same price and with the same carried fees."""
+    now = context.get_now()
+    carried_fees = await cancel_ride(session, ride, cancelled_by, cause, now)
+    await start_search(context, session, ride.copy_booking(), carried_fees)
+
+
+async def replace_unresponsive_drivers(context: Context) -> None:
+    silent_since = context.get_now() - MAX_DRIVER_SILENCE
+    has_recent_ping = exists().where(
+        DriverPosition.driver_id == Ride.driver_id, DriverPosition.at > silent_since
+    )
+    is_due = and_(
+        RIDE_IS_ACTIVE,
+        Ride.status == RideStatus.ARRIVING,
+        Ride.matched_at <= silent_since,
+        ~has_recent_ping,
+    )
+    handle_ride = partial(
+        replace_driver,
+        context,
+        cancelled_by=CancelledBy.SYSTEM,
+        cause=CancelCause.DRIVER_UNRESPONSIVE,
+    )
+    await process_due_rides(context, is_due, handle_ride)

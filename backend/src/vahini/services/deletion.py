@@ -3,10 +3,10 @@
 from sqlalchemy import delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from vahini.domain.enums import DeletionBlocker, PaymentStatus, UserStatus
+from vahini.domain.enums import DeletionBlocker, FeeStatus, UserStatus
 from vahini.errors import DeletionBlockedError
 from vahini.models.account import AuthSession, User
-from vahini.models.payment import Payment
+from vahini.models.payment import PendingFee
 from vahini.models.ride import RIDE_IS_ACTIVE, Ride
 from vahini.realtime.publisher import OPERATORS, publish_change, publish_revocation
 from vahini.schemas.accounts import DeletionBlockersView
@@ -47,7 +47,10 @@ async def list_deletion_blockers(session: AsyncSession, user: User) -> list[Dele
     conditions = {
         DeletionBlocker.ACTIVE_RIDE: exists().where(is_own_ride, RIDE_IS_ACTIVE),
         DeletionBlocker.UNPAID_RIDE: exists().where(
-            is_own_ride, Payment.ride_id == Ride.id, Payment.status == PaymentStatus.PENDING
+            is_own_ride, Ride.collection_due_at.is_not(None)
+        ),
+        DeletionBlocker.OPEN_FEE: exists().where(
+            PendingFee.passenger_id == user.id, PendingFee.status == FeeStatus.OPEN
         ),
     }
     results = (await session.execute(select(*conditions.values()))).one()

@@ -1,26 +1,46 @@
 """The search for a driver: one offer at a time, nearest driver first."""
 
+import secrets
 from datetime import datetime, timedelta
-from uuid import UUID
+from functools import partial
 
-from sqlalchemy import exists, select
+from sqlalchemy import exists, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from vahini.domain.enums import CancelledBy, CancelReason, OfferStatus
+from vahini.domain.enums import CancelCause, CancelledBy, OfferStatus
 from vahini.domain.ride_status import RideStatus
 from vahini.models.driver import DriverPosition, DriverProfile, Vehicle
+from vahini.models.payment import PendingFee
 from vahini.models.ride import OFFER_OCCUPIES_DRIVER, RIDE_IS_SEARCHING, Offer, Ride
 from vahini.models.support import BlockedPair
 from vahini.realtime.publisher import publish_event
 from vahini.schemas.drivers import OfferView
-from vahini.schemas.events import OfferEvent, OfferWithdrawnEvent
+from vahini.schemas.events import OfferEvent
 from vahini.services.context import Context
+from vahini.services.fees import reserve_fees
 from vahini.services.nearby_drivers import express_distance_m, select_free_drivers
-from vahini.services.ride_state import transition_ride
+from vahini.services.offer_state import close_offer, find_occupying_offer
+from vahini.services.ride_ending import cancel_ride
+from vahini.services.ride_state import process_due_rides, publish_ride_update
 
 OFFER_TIMEOUT = timedelta(seconds=20)
 SEARCH_TIMEOUT = timedelta(seconds=120)
+
+
+async def start_search(
+    context: Context, session: AsyncSession, ride: Ride, carried_fees: list[PendingFee]
+) -> None:
+    """Store a new ride and offer it at once."""
+    now = context.get_now()
+    ride.set_status(RideStatus.REQUESTED, now)
+    ride.search_expires_at = now + SEARCH_TIMEOUT
+    ride.code = f"{secrets.randbelow(10**4):04d}"
+    session.add(ride)
+    await session.flush()
+    reserve_fees(ride, carried_fees)
+    await publish_ride_update(session, ride)
+    await offer_to_nearest_driver(context, session, ride)
 
 
 async def advance_due_searches(context: Context) -> None:
@@ -28,19 +48,9 @@ async def advance_due_searches(context: Context) -> None:
     awaits_answer = exists().where(
         Offer.ride_id == Ride.id, OFFER_OCCUPIES_DRIVER, Offer.expires_at > context.get_now()
     )
-    async with context.begin_transaction() as session:
-        ride_ids = await session.scalars(
-            select(Ride.id).where(RIDE_IS_SEARCHING, ~awaits_answer).order_by(Ride.requested_at)
-        )
-    for ride_id in ride_ids:
-        async with context.begin_transaction() as session:
-            ride = await session.scalar(
-                select(Ride)
-                .where(Ride.id == ride_id, RIDE_IS_SEARCHING)
-                .with_for_update(key_share=True, skip_locked=True)
-            )
-            if ride is not None:
-                await advance_search(context, session, ride)
+    await process_due_rides(
+        context, RIDE_IS_SEARCHING & ~awaits_answer, partial(advance_search, context)
+    )
 
 
 async def advance_search(context: Context, session: AsyncSession, ride: Ride) -> None:
@@ -55,9 +65,7 @@ async def advance_search(context: Context, session: AsyncSession, ride: Ride) ->
     if ride.search_expires_at > now:
         await offer_to_nearest_driver(context, session, ride)
     else:
-        ride.cancelled_by = CancelledBy.SYSTEM
-        ride.cancel_reason = CancelReason.NO_DRIVER
-        await transition_ride(session, ride, RideStatus.CANCELLED, now)
+        await cancel_ride(session, ride, CancelledBy.SYSTEM, CancelCause.NO_DRIVER, now)
 
 
 async def offer_to_nearest_driver(context: Context, session: AsyncSession, ride: Ride) -> None:
@@ -99,37 +107,18 @@ async def lock_nearest_driver(
     )
     result = await session.scalars(
         select_free_drivers(ride.pickup.point, now)
-        .where(Vehicle.type == ride.ride_type, ~was_offered, ~is_blocked)
+        .where(
+            Vehicle.type == ride.ride_type,
+            DriverProfile.accepts_male_companion if ride.has_male_companion else true(),
+            DriverPosition.driver_id.not_in(ride.skipped_driver_ids),
+            ~was_offered,
+            ~is_blocked,
+        )
         .order_by(express_distance_m(ride.pickup.point))
         .limit(1)
         .with_for_update(of=DriverProfile, key_share=True, skip_locked=True)
     )
     return result.one_or_none()
-
-
-async def find_occupying_offer(session: AsyncSession, ride_id: UUID) -> Offer | None:
-    result = await session.scalars(
-        select(Offer)
-        .where(Offer.ride_id == ride_id, OFFER_OCCUPIES_DRIVER)
-        .execution_options(populate_existing=True)
-    )
-    return result.one_or_none()
-
-
-async def close_offer(session: AsyncSession, offer: Offer, status: OfferStatus) -> None:
-    offer.status = status
-    await publish_event(session, offer.driver_id, OfferWithdrawnEvent(ride_id=offer.ride_id))
-
-
-async def release_driver(session: AsyncSession, ride: Ride) -> None:
-    """Free the driver whom the locked `ride` occupies, if there is one."""
-    offer = await find_occupying_offer(session, ride.id)
-    if offer is None:
-        return
-    if offer.status is OfferStatus.OPEN:
-        await close_offer(session, offer, OfferStatus.WITHDRAWN)
-    else:
-        offer.status = OfferStatus.FINISHED
 
 
 def build_offer_view(offer: Offer, ride: Ride) -> OfferView:
@@ -141,6 +130,7 @@ def build_offer_view(offer: Offer, ride: Ride) -> OfferView:
         payment_method=ride.payment_method,
         estimated_fare=ride.estimated_fare,
         carried_fee=ride.carried_fee,
+        has_male_companion=ride.has_male_companion,
         pickup_area=ride.pickup.area,
         pickup_distance_m=offer.pickup_distance_m,
         pickup_duration_s=offer.pickup_duration_s,

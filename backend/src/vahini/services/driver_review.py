@@ -13,7 +13,12 @@ from vahini.models.message import Notice
 from vahini.realtime.publisher import publish_change
 from vahini.schemas.base import Page
 from vahini.schemas.events import Topic
-from vahini.schemas.verification import ApprovalRequest, DriverApplicationView, RejectionRequest
+from vahini.schemas.verification import (
+    ApprovalRequest,
+    DriverApplicationView,
+    RejectionRequest,
+    ReviewRequest,
+)
 from vahini.services.audit import record_audit_entry, record_operator_action
 from vahini.services.context import Context
 from vahini.services.drivers import WITH_VEHICLE, lock_driver_profile, take_driver_offline
@@ -60,8 +65,7 @@ async def approve_driver(
     async with context.begin_transaction() as session:
         await lock_driver_profile(session, driver_id)
         profile = await load_application(session, driver_id)
-        if request.submitted_at not in (None, profile.submitted_at):
-            raise ApplicationChangedError(f"driver_id={driver_id} has submitted again")
+        check_reviewed_submission(profile, request)
         if profile.verification is Verification.REJECTED:
             raise WrongStateError(f"driver_id={driver_id} has verification=rejected")
         if profile.verification is Verification.PENDING:
@@ -78,6 +82,7 @@ async def reject_driver(
     async with context.begin_transaction() as session:
         await take_driver_offline(context, session, driver_id)
         profile = await load_application(session, driver_id)
+        check_reviewed_submission(profile, request)
         profile.rejected_parts = [part for part in DocumentPart if part in request.parts]
         if profile.rejection_reason != request.reason:
             profile.verification = Verification.REJECTED
@@ -87,6 +92,11 @@ async def reject_driver(
                 context, session, operator, "reject_driver", driver_id, request.reason
             )
         return build_application_view(profile)
+
+
+def check_reviewed_submission(profile: DriverProfile, request: ReviewRequest) -> None:
+    if request.submitted_at not in (None, profile.submitted_at):
+        raise ApplicationChangedError(f"driver_id={profile.user_id} has submitted again")
 
 
 async def load_application(session: AsyncSession, driver_id: UUID) -> DriverProfile:

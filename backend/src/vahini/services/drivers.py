@@ -9,10 +9,11 @@ from vahini.errors import DriverNotApprovedError, NotFoundError
 from vahini.models.account import User
 from vahini.models.driver import DriverProfile
 from vahini.models.ride import OFFER_OCCUPIES_DRIVER, Offer
-from vahini.schemas.drivers import DriverProfileView
+from vahini.schemas.drivers import DriverPreferencesRequest, DriverProfileView
 from vahini.services.accounts import lock_active_user
 from vahini.services.context import Context
-from vahini.services.dispatch import advance_search, close_offer
+from vahini.services.dispatch import advance_search
+from vahini.services.offer_state import close_offer
 from vahini.services.ride_state import lock_ride
 
 WITH_VEHICLE = [joinedload(DriverProfile.vehicle, innerjoin=True)]
@@ -44,6 +45,17 @@ async def go_online(context: Context, driver: User) -> DriverProfileView:
 async def go_offline(context: Context, driver: User) -> DriverProfileView:
     async with context.begin_transaction() as session:
         return build_profile_view(await take_driver_offline(context, session, driver.id))
+
+
+async def set_preferences(
+    context: Context, driver: User, request: DriverPreferencesRequest
+) -> DriverProfileView:
+    async with context.begin_transaction() as session:
+        profile = await lock_driver_profile(session, driver.id)
+        if profile is None:
+            raise DriverNotApprovedError("preferences require submitted documents")
+        profile.accepts_male_companion = request.accepts_male_companion
+        return build_profile_view(profile)
 
 
 async def take_driver_offline(
@@ -88,6 +100,7 @@ def build_profile_view(profile: DriverProfile | None) -> DriverProfileView:
             rejection_reason=None,
             rejected_parts=[],
             online=False,
+            accepts_male_companion=True,
             rating_avg=None,
             vehicle=None,
             selfie_url=None,
@@ -98,6 +111,7 @@ def build_profile_view(profile: DriverProfile | None) -> DriverProfileView:
         rejection_reason=profile.rejection_reason,
         rejected_parts=profile.rejected_parts,
         online=profile.online,
+        accepts_male_companion=profile.accepts_male_companion,
         rating_avg=profile.rating_avg,
         vehicle=profile.vehicle,
         selfie_url=f"/driver/selfie?version={profile.photo_version}",

@@ -11,6 +11,7 @@ from vahini.models.audit import AuditEntry
 from vahini.models.driver import DriverPosition
 from vahini.models.fare import Quote
 from vahini.models.message import Notice, OutboxMessage
+from vahini.models.payment import Payment, Refund
 from vahini.models.ride import LocationPing, Rating, Ride
 from vahini.models.support import Report, Ticket, TicketMessage
 from vahini.services.context import Context
@@ -44,6 +45,7 @@ async def erase_due_accounts(context: Context) -> None:
 async def erase_account(context: Context, session: AsyncSession, user: User) -> None:
     await erase_rides(session, user)
     await erase_text(session, user)
+    await erase_bank_references(session, user)
     await erase_driver_profile(context, session, user)
     for owner_column in (
         SavedPlace.user_id,
@@ -86,6 +88,16 @@ async def erase_text(session: AsyncSession, user: User) -> None:
         update(AuditEntry).where(AuditEntry.user_id == user.id).values(detail=None),
     ):
         await session.execute(statement)
+
+
+async def erase_bank_references(session: AsyncSession, user: User) -> None:
+    """A refund that is still due keeps its reference until it is made."""
+    ride_ids = select(Ride.id).where(Ride.passenger_id == user.id)
+    was_refunded = (Refund.passenger_id == user.id) & Refund.refunded_at.is_not(None)
+    await session.execute(
+        update(Payment).where(Payment.ride_id.in_(ride_ids)).values(provider_ref=None)
+    )
+    await session.execute(update(Refund).where(was_refunded).values(provider_ref=None))
 
 
 async def erase_driver_profile(context: Context, session: AsyncSession, user: User) -> None:

@@ -14,8 +14,9 @@ from vahini.schemas.base import Page
 from vahini.schemas.drivers import OfferAnswer, OfferView, PastOfferView
 from vahini.schemas.rides import RideView
 from vahini.services.context import Context
-from vahini.services.dispatch import advance_search, build_offer_view, close_offer
+from vahini.services.dispatch import advance_search, build_offer_view
 from vahini.services.drivers import lock_driver_profile
+from vahini.services.offer_state import close_offer
 from vahini.services.pagination import fetch_page
 from vahini.services.ride_state import lock_ride, transition_ride
 from vahini.services.ride_views import load_ride_view
@@ -50,7 +51,7 @@ async def answer_offer(context: Context, driver: User, answer: OfferAnswer) -> R
             return None
         if offer.status is not OfferStatus.ACCEPTED:
             await accept_offer(context, session, offer, ride)
-        return await load_ride_view(session, ride, driver)
+        return await load_ride_view(context, session, ride, driver)
 
 
 async def decline_offer(context: Context, session: AsyncSession, offer: Offer, ride: Ride) -> None:

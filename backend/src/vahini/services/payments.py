@@ -1,49 +1,163 @@
-from datetime import datetime
-from uuid import UUID
+"""Collecting a completed ride's total. It ends with the total paid, or turned into a fee."""
 
-from sqlalchemy import select
+from datetime import datetime, timedelta
+from decimal import Decimal
+from uuid import UUID, uuid4
+
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from vahini.domain.enums import PaymentMethod, PaymentStatus
+from vahini.domain.enums import FeeKind, PaymentMethod, PaymentStatus
 from vahini.domain.ride_status import RideStatus
-from vahini.errors import PaymentMethodUnavailableError
+from vahini.errors import CollectionClosedError, PaymentMethodUnavailableError, WrongStateError
 from vahini.models.account import User
-from vahini.models.payment import Payment
+from vahini.models.payment import PAYMENT_IS_PENDING, Payment, PendingFee
 from vahini.models.ride import Ride
 from vahini.schemas.rides import RideView
 from vahini.services.context import Context
-from vahini.services.dispatch import release_driver
-from vahini.services.ride_state import check_status, lock_own_ride, publish_ride_update
+from vahini.services.fees import charge_fee, list_fees_where
+from vahini.services.ledger import credit_ride
+from vahini.services.offer_state import release_driver
+from vahini.services.ride_state import (
+    check_status,
+    lock_own_ride,
+    process_due_rides,
+    publish_ride_update,
+)
 from vahini.services.ride_views import load_ride_view
 
-PAYMENT_METHODS = [PaymentMethod.CASH]
+COLLECTION_TIMEOUT = timedelta(minutes=30)
 
 
-def check_payment_method(method: PaymentMethod) -> None:
-    if method not in PAYMENT_METHODS:
+def list_payment_methods(context: Context) -> list[PaymentMethod]:
+    if context.adapters.payment_gateway is None:
+        return [PaymentMethod.CASH]
+    return [PaymentMethod.CASH, PaymentMethod.DIGITAL]
+
+
+def check_payment_method(context: Context, method: PaymentMethod) -> None:
+    if method not in list_payment_methods(context):
         raise PaymentMethodUnavailableError(f"paymentMethod={method} is not offered")
 
 
-def open_payment(session: AsyncSession, ride: Ride, now: datetime) -> None:
-    session.add(
-        Payment(
-            ride_id=ride.id,
-            amount=ride.total_amount,
-            method=ride.payment_method,
-            status=PaymentStatus.PENDING,
-            created_at=now,
-        )
+def check_collecting(ride: Ride) -> None:
+    check_status(ride, RideStatus.COMPLETED)
+    if ride.collection_due_at is None:
+        raise CollectionClosedError(f"ride_id={ride.id} is paid, or its total has become a fee")
+
+
+async def find_current_payment(session: AsyncSession, ride: Ride) -> Payment | None:
+    query = select(Payment).where(Payment.ride_id == ride.id, Payment.is_current)
+    return (await session.scalars(query.execution_options(populate_existing=True))).one_or_none()
+
+
+async def fail_pending_payment(session: AsyncSession, ride: Ride) -> None:
+    await session.execute(
+        update(Payment)
+        .where(Payment.ride_id == ride.id, PAYMENT_IS_PENDING)
+        .values(status=PaymentStatus.FAILED)
     )
+
+
+async def retire_current_payment(session: AsyncSession, ride: Ride) -> None:
+    await fail_pending_payment(session, ride)
+    await session.execute(
+        update(Payment)
+        .where(Payment.ride_id == ride.id, Payment.is_current)
+        .values(is_current=False)
+    )
+
+
+async def open_payment(
+    session: AsyncSession, ride: Ride, method: PaymentMethod, amount: Decimal, now: datetime
+) -> Payment:
+    await retire_current_payment(session, ride)
+    payment = Payment(
+        id=uuid4(),
+        ride_id=ride.id,
+        amount=amount,
+        method=method,
+        status=PaymentStatus.PENDING,
+        is_current=True,
+        created_at=now,
+    )
+    session.add(payment)
+    return payment
+
+
+async def start_collection(session: AsyncSession, ride: Ride, now: datetime) -> None:
+    ride.collection_due_at = now + COLLECTION_TIMEOUT
+    await open_payment(session, ride, ride.payment_method, ride.amount_due, now)
+
+
+async def end_collection(session: AsyncSession, ride: Ride) -> None:
+    ride.collection_due_at = None
+    await release_driver(session, ride)
+    await publish_ride_update(session, ride)
+
+
+async def collect_cash(session: AsyncSession, ride: Ride, now: datetime) -> None:
+    await session.execute(
+        update(Payment)
+        .where(Payment.ride_id == ride.id, PAYMENT_IS_PENDING)
+        .values(status=PaymentStatus.PAID, paid_at=now)
+    )
+    await credit_ride(session, ride, PaymentMethod.CASH, now)
+    await end_collection(session, ride)
+
+
+async def convert_total_to_fee(session: AsyncSession, ride: Ride, now: datetime) -> None:
+    await fail_pending_payment(session, ride)
+    await charge_fee(session, ride, FeeKind.UNPAID_RIDE, ride.amount_due, now)
+    await end_collection(session, ride)
+
+
+async def change_payment_method(
+    context: Context, passenger: User, ride_id: UUID, method: PaymentMethod
+) -> RideView:
+    async with context.begin_transaction() as session:
+        ride = await lock_own_ride(session, passenger, ride_id)
+        check_payment_method(context, method)
+        if method is not ride.payment_method:
+            ride.payment_method = method
+            if not ride.is_active:
+                check_collecting(ride)
+                await start_collection(session, ride, context.get_now())
+            await publish_ride_update(session, ride)
+        return await load_ride_view(context, session, ride, passenger)
 
 
 async def confirm_cash(context: Context, driver: User, ride_id: UUID) -> RideView:
     async with context.begin_transaction() as session:
         ride = await lock_own_ride(session, driver, ride_id)
         check_status(ride, RideStatus.COMPLETED)
-        payment = (await session.scalars(select(Payment).where(Payment.ride_id == ride.id))).one()
-        if payment.status is PaymentStatus.PENDING:
-            payment.status = PaymentStatus.PAID
-            payment.paid_at = context.get_now()
-            await release_driver(session, ride)
-            await publish_ride_update(session, ride)
-        return await load_ride_view(session, ride, driver)
+        if ride.payment_method is not PaymentMethod.CASH:
+            raise WrongStateError(f"ride_id={ride_id} has paymentMethod={ride.payment_method}")
+        payment = await find_current_payment(session, ride)
+        if payment is None or payment.status is not PaymentStatus.PAID:
+            check_collecting(ride)
+            await collect_cash(session, ride, context.get_now())
+        return await load_ride_view(context, session, ride, driver)
+
+
+async def report_non_payment(context: Context, driver: User, ride_id: UUID) -> RideView:
+    async with context.begin_transaction() as session:
+        ride = await lock_own_ride(session, driver, ride_id)
+        check_status(ride, RideStatus.COMPLETED)
+        if not await list_fees_where(session, PendingFee.ride_id == ride_id):
+            check_collecting(ride)
+            await convert_total_to_fee(session, ride, context.get_now())
+        return await load_ride_view(context, session, ride, driver)
+
+
+async def end_overdue_collections(context: Context) -> None:
+    """With no action, cash counts as paid and a digital payment as not paid."""
+    now = context.get_now()
+
+    async def end_overdue_collection(session: AsyncSession, ride: Ride) -> None:
+        if ride.payment_method is PaymentMethod.CASH:
+            await collect_cash(session, ride, now)
+        else:
+            await convert_total_to_fee(session, ride, now)
+
+    await process_due_rides(context, Ride.collection_due_at <= now, end_overdue_collection)

@@ -14,6 +14,7 @@ from vahini.models.fare import FareRule, Quote
 from vahini.schemas.places import PlaceInput
 from vahini.schemas.quotes import QuoteOptionView, QuoteRequest, QuoteView
 from vahini.services.context import Context
+from vahini.services.fees import list_open_fees, sum_fees
 from vahini.services.nearby_drivers import estimate_pickup_times
 from vahini.services.places import find_area_name
 
@@ -23,24 +24,33 @@ MAX_TRIP_DISTANCE_M = 150_000
 
 
 async def plan_trip(context: Context, pickup: Point, drop: Point) -> Route:
+    check_minimum_distance(pickup, drop)
+    route = await context.plan_route(pickup, drop)
+    check_maximum_distance(route.distance_m)
+    return route
+
+
+def check_minimum_distance(pickup: Point, drop: Point) -> None:
     if calculate_distance_m(pickup, drop) <= MIN_TRIP_DISTANCE_M:
         raise TripTooShortError(
             f"pickup and drop must be more than {MIN_TRIP_DISTANCE_M} m apart",
             minimum_distance_m=MIN_TRIP_DISTANCE_M,
         )
-    route = await context.plan_route(pickup, drop)
-    if route.distance_m > MAX_TRIP_DISTANCE_M:
+
+
+def check_maximum_distance(distance_m: int) -> None:
+    if distance_m > MAX_TRIP_DISTANCE_M:
         raise TripTooLongError(
-            f"distance_m={route.distance_m} exceeds {MAX_TRIP_DISTANCE_M}",
+            f"distance_m={distance_m} exceeds {MAX_TRIP_DISTANCE_M}",
             maximum_distance_m=MAX_TRIP_DISTANCE_M,
         )
-    return route
 
 
 async def create_quote(context: Context, passenger: User, request: QuoteRequest) -> QuoteView:
     route = await plan_trip(context, request.pickup.point, request.drop.point)
     async with context.begin_transaction() as session:
         fare_rules = await session.scalars(select(FareRule))
+        fees = await list_open_fees(session, passenger.id)
         quote = Quote(
             passenger_id=passenger.id,
             pickup=await resolve_stop(session, request.pickup),
@@ -49,6 +59,7 @@ async def create_quote(context: Context, passenger: User, request: QuoteRequest)
             duration_s=route.duration_s,
             polyline=route.polyline,
             tariffs={rule.ride_type: rule.tariff for rule in fare_rules},
+            fee_ids=[fee.id for fee in fees],
             expires_at=context.get_now() + QUOTE_LIFETIME,
         )
         session.add(quote)
@@ -61,7 +72,8 @@ async def create_quote(context: Context, passenger: User, request: QuoteRequest)
         duration_s=quote.duration_s,
         polyline=quote.polyline,
         expires_at=quote.expires_at,
-        carried_fee=0,
+        carried_fee=sum_fees(fees),
+        carried_fee_since=fees[0].created_at if fees else None,
         options=[
             build_option_view(quote, ride_type, pickup_times.get(ride_type))
             for ride_type in RideType

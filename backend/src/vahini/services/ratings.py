@@ -42,4 +42,4 @@ async def rate_ride(
         )
         if request.stars == BLOCKING_STAR_COUNT:
             await block_pair(session, ride)
-        return await load_ride_view(session, ride, passenger)
+        return await load_ride_view(context, session, ride, passenger)

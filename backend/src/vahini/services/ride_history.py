@@ -1,9 +1,9 @@
 from uuid import UUID
 
-from sqlalchemy import Select, select, true
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from vahini.domain.enums import DocumentPart, PaymentStatus, Role
+from vahini.domain.enums import CancelCause, DocumentPart, Role
 from vahini.domain.ride_status import RideStatus
 from vahini.errors import NotFoundError
 from vahini.models.account import User
@@ -13,9 +13,10 @@ from vahini.schemas.rides import RideView
 from vahini.services.audit import record_audit_entry
 from vahini.services.context import Context
 from vahini.services.pagination import fetch_page
-from vahini.services.ride_state import filter_rides_of, find_active_ride
+from vahini.services.ride_state import filter_rides_of, filter_rides_visible_to, find_active_ride
 from vahini.services.ride_views import (
     RIDE_VIEW_QUERY,
+    add_live_fields,
     build_ride_view,
     is_driver_photo_visible,
     load_ride_view,
@@ -32,32 +33,49 @@ async def list_rides(
 
 
 async def list_account_rides(
-    context: Context, operator: User, user_id: UUID, cursor: str | None
+    context: Context,
+    operator: User,
+    user_id: UUID,
+    cancel_cause: CancelCause | None,
+    cursor: str | None,
 ) -> Page[RideView]:
     async with context.begin_transaction() as session:
         user = await session.get(User, user_id)
     if user is None:
         raise NotFoundError(f"user_id={user_id} was not found")
     query = RIDE_VIEW_QUERY.where(filter_rides_of(user))
+    if cancel_cause is not None:
+        query = query.where(Ride.cancel_cause == cancel_cause)
     return await fetch_ride_page(context, query, operator, cursor)
 
 
 async def fetch_ride_page(
-    context: Context, query: Select[Ride], viewer: User, cursor: str | None
+    context: Context,
+    query: Select[Ride],
+    viewer: User,
+    cursor: str | None,
+    *,
+    oldest_first: bool = False,
 ) -> Page[RideView]:
     async with context.begin_transaction() as session:
-        return await fetch_page(
+        page = await fetch_page(
             session,
             query,
             (Ride.requested_at, Ride.id),
             cursor,
             lambda ride: build_ride_view(ride, viewer),
+            oldest_first=oldest_first,
         )
+        for view in page.items:
+            await add_live_fields(context, session, view)
+    return page
 
 
 async def get_ride(context: Context, user: User, ride_id: UUID) -> RideView:
     async with context.begin_transaction() as session:
-        return await load_ride_view(session, await get_visible_ride(session, user, ride_id), user)
+        return await load_ride_view(
+            context, session, await get_visible_ride(session, user, ride_id), user
+        )
 
 
 async def find_current_ride(context: Context, user: User) -> RideView | None:
@@ -66,7 +84,7 @@ async def find_current_ride(context: Context, user: User) -> RideView | None:
         ride = await find_active_ride(session, user) or await find_ride_awaiting_payment(
             session, user
         )
-        return None if ride is None else await load_ride_view(session, ride, user)
+        return None if ride is None else await load_ride_view(context, session, ride, user)
 
 
 async def find_ride_awaiting_payment(session: AsyncSession, user: User) -> Ride | None:
@@ -78,9 +96,7 @@ async def find_ride_awaiting_payment(session: AsyncSession, user: User) -> Ride 
     else:
         query = RIDE_VIEW_QUERY.where(filter_rides_of(user)).order_by(Ride.requested_at.desc())
     ride = await session.scalar(query.limit(1))
-    if ride is None or ride.payment is None or ride.payment.status is PaymentStatus.PAID:
-        return None
-    return ride
+    return ride if ride is not None and ride.collection_due_at is not None else None
 
 
 async def read_driver_photo(context: Context, user: User, ride_id: UUID) -> bytes:
@@ -96,7 +112,7 @@ async def read_driver_photo(context: Context, user: User, ride_id: UUID) -> byte
 
 
 async def get_visible_ride(session: AsyncSession, user: User, ride_id: UUID) -> Ride:
-    is_visible = true() if user.role is Role.OPS else filter_rides_of(user)
+    is_visible = filter_rides_visible_to(user)
     ride = await session.scalar(RIDE_VIEW_QUERY.where(Ride.id == ride_id, is_visible))
     if ride is None:
         raise NotFoundError(f"ride_id={ride_id} was not found")

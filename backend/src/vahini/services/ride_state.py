@@ -3,10 +3,12 @@
 Lock order, in every transaction: passenger, ride, driver, fees, payment.
 """
 
+from collections.abc import Awaitable, Callable
 from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select, true
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.enums import CancelledBy, NoticeKind, Role
@@ -17,6 +19,7 @@ from vahini.models.message import Notice
 from vahini.models.ride import RIDE_IS_ACTIVE, Ride
 from vahini.realtime.publisher import publish_events
 from vahini.schemas.events import RideUpdateEvent
+from vahini.services.context import Context
 from vahini.services.notices import add_notice
 
 NOTICE_KINDS = {
@@ -29,6 +32,10 @@ NOTICE_KINDS = {
 
 def filter_rides_of(user: User) -> ColumnElement[bool]:
     return (Ride.driver_id if user.role is Role.DRIVER else Ride.passenger_id) == user.id
+
+
+def filter_rides_visible_to(user: User) -> ColumnElement[bool]:
+    return true() if user.role is Role.OPS else filter_rides_of(user)
 
 
 async def find_active_ride(session: AsyncSession, user: User) -> Ride | None:
@@ -61,6 +68,41 @@ async def lock_ride(
     return await session.get_one(
         Ride, ride_id, with_for_update={"key_share": True}, populate_existing=True
     )
+
+
+async def process_due_rides(
+    context: Context,
+    is_due: ColumnElement[bool],
+    handle_ride: Callable[[AsyncSession, Ride], Awaitable[None]],
+) -> None:
+    """Handle each due ride in its own transaction. One that is locked waits for the next run."""
+    async with context.begin_transaction() as session:
+        due_rides = await session.execute(
+            select(Ride.id, Ride.passenger_id).where(is_due).order_by(Ride.requested_at)
+        )
+    failures = []
+    for ride_id, passenger_id in due_rides:
+        try:
+            async with context.begin_transaction() as session:
+                if ride := await try_lock_due_ride(session, ride_id, passenger_id, is_due):
+                    await handle_ride(session, ride)
+        except OperationalError:
+            raise
+        except Exception as error:
+            # One ride's failure must not hold up the rides behind it.
+            failures.append(error)
+    if failures:
+        raise ExceptionGroup(f"{len(failures)} due rides failed", failures)
+
+
+async def try_lock_due_ride(
+    session: AsyncSession, ride_id: UUID, passenger_id: UUID, is_due: ColumnElement[bool]
+) -> Ride | None:
+    passenger_query = select(User.id).where(User.id == passenger_id)
+    if not await session.scalar(passenger_query.with_for_update(key_share=True, skip_locked=True)):
+        return None
+    ride_query = select(Ride).where(Ride.id == ride_id, is_due)
+    return (await session.scalars(ride_query.with_for_update(of=Ride, key_share=True))).first()
 
 
 def check_transition(ride: Ride, next_status: RideStatus) -> None:

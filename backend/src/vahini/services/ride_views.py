@@ -4,9 +4,9 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from vahini.domain.cancellation import get_free_cancellation_deadline
+from vahini.domain.cancellation import NO_SHOW_WAIT, get_free_period_end
 from vahini.domain.enums import Role, Verification
-from vahini.domain.ride_status import RideStatus
+from vahini.domain.ride_status import ACTIVE_STATUSES, RideStatus
 from vahini.domain.stop import Stop
 from vahini.domain.text import get_first_name
 from vahini.messages import render_message
@@ -15,23 +15,36 @@ from vahini.models.driver import DriverPosition, DriverProfile
 from vahini.models.ride import Ride
 from vahini.schemas.pings import PositionView
 from vahini.schemas.rides import RideDriverView, RidePassengerView, RideView, StopView
+from vahini.services.context import Context
+from vahini.services.trip_meter import quote_cancellation_fee
 
 RIDE_VIEW_QUERY = select(Ride).options(
     joinedload(Ride.passenger, innerjoin=True),
     joinedload(Ride.driver).joinedload(DriverProfile.user),
     joinedload(Ride.payment),
+    joinedload(Ride.fee),
     joinedload(Ride.rating),
 )
 
 
-async def load_ride_view(session: AsyncSession, ride: Ride, viewer: User) -> RideView:
-    """Reload `ride` with its relations, and add the driver's position while it is active."""
+async def load_ride_view(
+    context: Context, session: AsyncSession, ride: Ride, viewer: User
+) -> RideView:
     query = RIDE_VIEW_QUERY.where(Ride.id == ride.id).execution_options(populate_existing=True)
     view = build_ride_view((await session.scalars(query)).one(), viewer)
-    if ride.is_active and ride.driver_id is not None:
-        position = await session.get(DriverPosition, ride.driver_id)
-        view.driver_position = None if position is None else PositionView.model_validate(position)
+    await add_live_fields(context, session, view)
     return view
+
+
+async def add_live_fields(context: Context, session: AsyncSession, view: RideView) -> None:
+    """Fill in what changes by itself while a matched ride is active."""
+    if view.status in ACTIVE_STATUSES and view.driver_id is not None:
+        ride = await session.get_one(Ride, view.id)
+        position = await session.get(DriverPosition, view.driver_id)
+        view.driver_position = None if position is None else PositionView.model_validate(position)
+        view.cancellation_fee = float(
+            await quote_cancellation_fee(session, ride, context.get_now())
+        )
 
 
 def build_ride_view(ride: Ride, viewer: User) -> RideView:
@@ -41,15 +54,18 @@ def build_ride_view(ride: Ride, viewer: User) -> RideView:
         ride.is_active or viewer.role is not Role.DRIVER
     )
     build_stop_view = StopView.model_validate if shows_exact_stops else build_area_view
+    status_times = ride.status_times
     return RideView(
         id=ride.id,
         version=ride.version,
         status=ride.status,
-        status_times=ride.status_times,
+        status_times=status_times,
         ride_type=ride.ride_type,
         passenger_id=ride.passenger_id,
         passenger=build_passenger_view(ride, viewer),
         woman_traveller_confirmed=ride.woman_traveller_confirmed,
+        has_male_companion=ride.has_male_companion,
+        previous_ride_id=ride.previous_ride_id,
         pickup=build_stop_view(ride.pickup),
         drop=build_stop_view(ride.drop),
         distance_m=ride.distance_m,
@@ -67,6 +83,7 @@ def build_ride_view(ride: Ride, viewer: User) -> RideView:
         estimated_fare=ride.estimated_fare,
         maximum_fare=ride.maximum_fare,
         carried_fee=ride.carried_fee,
+        carried_fee_since=ride.carried_fee_since,
         final_fare=ride.final_fare,
         total_amount=ride.total_amount,
         fare_lines=ride.fare_lines,
@@ -74,9 +91,16 @@ def build_ride_view(ride: Ride, viewer: User) -> RideView:
         driven_duration_s=ride.driven_duration_s,
         payment_method=ride.payment_method,
         payment=ride.payment,
+        collection_due_at=ride.collection_due_at,
+        fee=None if viewer.role is Role.DRIVER else ride.fee,
         # A driver who could read one ride's rating would know who gave it.
         rating=None if viewer.role is Role.DRIVER else ride.rating,
-        free_cancellation_until=get_free_cancellation_deadline(ride.status, ride.matched_at),
+        cancellation_fee=ride.fee.amount if ride.fee and ride.cancelled_at else 0,
+        free_cancellation_until=get_free_period_end(status_times) if ride.is_active else None,
+        late_cancellation_fee=ride.tariff.cancel_fee,
+        no_show_allowed_at=ride.arrived_at + NO_SHOW_WAIT if ride.arrived_at else None,
+        distant_arrival_m=ride.distant_arrival_m,
+        cancel_cause=ride.cancel_cause,
         cancelled_by=ride.cancelled_by,
         cancel_reason=ride.cancel_reason,
     )

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from vahini.domain.enums import CancelledBy, Role
+from vahini.domain.enums import CancelCause, CancelledBy, Role
 from vahini.domain.ride_status import RideStatus
 from vahini.errors import ForbiddenError
 from vahini.models.account import User
@@ -10,9 +10,10 @@ from vahini.schemas.accounts import UserView
 from vahini.services.account_status import restore_user, suspend_user
 from vahini.services.accounts import lock_user
 from vahini.services.audit import record_operator_action
-from vahini.services.cancellation import cancel_ride
+from vahini.services.cancellation import replace_driver
 from vahini.services.context import Context
 from vahini.services.drivers import take_driver_offline
+from vahini.services.ride_ending import cancel_ride
 from vahini.services.ride_state import lock_active_ride
 
 
@@ -50,5 +51,10 @@ async def stop_activity(context: Context, session: AsyncSession, user: User) -> 
     await take_driver_offline(context, session, user.id)
     # She may have accepted an offer just before going offline.
     ride = ride or await lock_active_ride(session, user)
-    if ride is not None and ride.is_active and ride.status is not RideStatus.IN_TRIP:
-        await cancel_ride(session, ride, CancelledBy.SYSTEM, context.get_now())
+    if ride is None or not ride.is_active or ride.status is RideStatus.IN_TRIP:
+        return
+    cancelled_by, cause = CancelledBy.SYSTEM, CancelCause.OPERATIONS
+    if user.role is Role.DRIVER:
+        await replace_driver(context, session, ride, cancelled_by, cause)
+    else:
+        await cancel_ride(session, ride, cancelled_by, cause, context.get_now())

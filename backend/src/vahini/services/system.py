@@ -4,7 +4,7 @@ from vahini.schemas.config import ConfigView, HealthView
 from vahini.schemas.places import Coordinates
 from vahini.services.context import Context
 from vahini.services.nearby_drivers import SEARCH_RADIUS_M
-from vahini.services.payments import PAYMENT_METHODS
+from vahini.services.payments import list_payment_methods
 from vahini.services.pings import IDLE_PING_INTERVAL_S, RIDE_PING_INTERVAL_S, STALE_POSITION_AGE_S
 
 
@@ -20,7 +20,7 @@ def get_config(context: Context) -> ConfigView:
         city_name=settings.city_name,
         city_center=Coordinates(lat=settings.city_lat, lng=settings.city_lng),
         emergency_number=settings.emergency_number,
-        payment_methods=PAYMENT_METHODS,
+        payment_methods=list_payment_methods(context),
         search_radius_m=SEARCH_RADIUS_M,
         idle_ping_interval_s=IDLE_PING_INTERVAL_S,
         ride_ping_interval_s=RIDE_PING_INTERVAL_S,

@@ -4,33 +4,48 @@ import secrets
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from vahini.domain.driven_distance import Fix, calculate_driven_distance_m
+from vahini.domain.driven_distance import Fix
 from vahini.domain.fare import itemize_fare, sum_fare_lines
-from vahini.domain.geo import Point
+from vahini.domain.geo import calculate_distance_m
 from vahini.domain.ride_status import RideStatus
-from vahini.errors import RideCodeLockedError, VahiniError, WrongRideCodeError
+from vahini.errors import DistantArrivalError, RideCodeLockedError, VahiniError, WrongRideCodeError
 from vahini.models.account import User
-from vahini.models.ride import LocationPing, Ride
+from vahini.models.driver import DriverPosition
+from vahini.models.ride import Ride
 from vahini.schemas.pings import Ping
-from vahini.schemas.rides import RideView
+from vahini.schemas.rides import ArrivalRequest, RideView
 from vahini.services.context import Context
-from vahini.services.payments import open_payment
+from vahini.services.fees import settle_carried_fees
+from vahini.services.payments import start_collection
 from vahini.services.ride_state import check_transition, lock_own_ride, transition_ride
 from vahini.services.ride_views import load_ride_view
+from vahini.services.trip_meter import read_final_meter
 
+MAX_ARRIVAL_DISTANCE_M = 300
 MAX_FAILED_CODE_ATTEMPTS = 5
 CODE_LOCK_DURATION = timedelta(seconds=60)
 
 
-async def mark_arrived(context: Context, driver: User, ride_id: UUID) -> RideView:
+async def mark_arrived(
+    context: Context, driver: User, ride_id: UUID, request: ArrivalRequest
+) -> RideView:
     async with context.begin_transaction() as session:
         ride = await lock_own_ride(session, driver, ride_id)
         if ride.status is not RideStatus.ARRIVED:
+            check_transition(ride, RideStatus.ARRIVED)
+            position = await session.get_one(DriverPosition, driver.id)
+            distance_m = round(calculate_distance_m(position.point, ride.pickup.point))
+            if distance_m > MAX_ARRIVAL_DISTANCE_M:
+                if not request.distant_arrival_confirmed:
+                    raise DistantArrivalError(
+                        f"distance_m={distance_m} requires distantArrivalConfirmed",
+                        distance_m=distance_m,
+                    )
+                ride.distant_arrival_m = distance_m
             await transition_ride(session, ride, RideStatus.ARRIVED, context.get_now())
-        return await load_ride_view(session, ride, driver)
+        return await load_ride_view(context, session, ride, driver)
 
 
 async def start_trip(context: Context, driver: User, ride_id: UUID, code: str) -> RideView:
@@ -38,7 +53,7 @@ async def start_trip(context: Context, driver: User, ride_id: UUID, code: str) -
         ride = await lock_own_ride(session, driver, ride_id)
         is_code_correct = secrets.compare_digest(code, ride.code)
         if ride.status is RideStatus.IN_TRIP and is_code_correct:
-            return await load_ride_view(session, ride, driver)
+            return await load_ride_view(context, session, ride, driver)
 
         check_transition(ride, RideStatus.IN_TRIP)
         now = context.get_now()
@@ -46,7 +61,7 @@ async def start_trip(context: Context, driver: User, ride_id: UUID, code: str) -
             raise RideCodeLockedError("code entry is locked", retry_at=ride.code_locked_until)
         if is_code_correct:
             await transition_ride(session, ride, RideStatus.IN_TRIP, now)
-            return await load_ride_view(session, ride, driver)
+            return await load_ride_view(context, session, ride, driver)
         refusal = record_failed_code_attempt(ride, now)
     # Commit before raising: a rollback would reset failed_code_attempt_count.
     raise refusal
@@ -72,7 +87,7 @@ async def complete_trip(
         ride = await lock_own_ride(session, driver, ride_id)
         if ride.status is not RideStatus.COMPLETED:
             await finish_trip(session, ride, position, context.get_now())
-        return await load_ride_view(session, ride, driver)
+        return await load_ride_view(context, session, ride, driver)
 
 
 async def finish_trip(
@@ -83,25 +98,13 @@ async def finish_trip(
     ended_at = max(started_at, now if position is None else min(position.at, now))
     final_fix = None if position is None else Fix(position.point, ended_at, position.accuracy_m)
 
-    fixes = await load_fixes(session, ride.id, started_at, ended_at)
-    ride.driven_distance_m = calculate_driven_distance_m(
-        fixes, ride.pickup.point, final_fix, ride.distance_m, started_at
-    )
-    ride.driven_duration_s = round((ended_at - started_at).total_seconds())
+    meter = await read_final_meter(session, ride, ended_at, final_fix)
+    ride.driven_distance_m = meter.distance_m
+    ride.driven_duration_s = meter.duration_s
     ride.fare_lines = itemize_fare(
-        ride.tariff, ride.driven_distance_m, ride.driven_duration_s, ride.maximum_fare
+        ride.tariff, meter.distance_m, meter.duration_s, ride.maximum_fare
     )
     ride.final_fare = sum_fare_lines(ride.fare_lines)
-    open_payment(session, ride, now)
+    await settle_carried_fees(session, ride)
+    await start_collection(session, ride, now)
     await transition_ride(session, ride, RideStatus.COMPLETED, ended_at)
-
-
-async def load_fixes(
-    session: AsyncSession, ride_id: UUID, start: datetime, end: datetime
-) -> list[Fix]:
-    rows = await session.execute(
-        select(LocationPing.lat, LocationPing.lng, LocationPing.at, LocationPing.accuracy_m)
-        .where(LocationPing.ride_id == ride_id, LocationPing.at.between(start, end))
-        .order_by(LocationPing.at)
-    )
-    return [Fix(Point(lat, lng), at, accuracy_m) for lat, lng, at, accuracy_m in rows]

@@ -100,6 +100,7 @@ def upgrade() -> None:
         sa.Column("status", sa.String(32), nullable=False),
         sa.Column("suspension_reason", sa.Text(), nullable=True),
         sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("booking_paused_until", sa.DateTime(timezone=True), nullable=True),
         sa.Column("emergency_contact_name", sa.Text(), nullable=True),
         sa.Column("emergency_contact_phone", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -179,6 +180,7 @@ def upgrade() -> None:
         sa.Column("photo_paths", postgresql.JSONB(), nullable=False),
         sa.Column("replaced_photo_paths", postgresql.JSONB(), nullable=False),
         sa.Column("online", sa.Boolean(), nullable=False),
+        sa.Column("accepts_male_companion", sa.Boolean(), nullable=False),
         sa.Column("rating_sum", sa.Integer(), nullable=False),
         sa.Column("rating_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_driver_profiles_user_id")),
@@ -237,24 +239,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "quotes",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("passenger_id", sa.Uuid(), nullable=False),
-        sa.Column("pickup", postgresql.JSONB(), nullable=False),
-        sa.Column("drop", postgresql.JSONB(), nullable=False),
-        sa.Column("distance_m", sa.Integer(), nullable=False),
-        sa.Column("duration_s", sa.Integer(), nullable=False),
-        sa.Column("polyline", sa.Text(), nullable=False),
-        sa.Column("tariffs", postgresql.JSONB(), nullable=False),
-        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("is_booked", sa.Boolean(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["passenger_id"], ["users.id"], name=op.f("fk_quotes_passenger_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_quotes")),
-    )
-    op.create_index(op.f("ix_quotes_passenger_id"), "quotes", ["passenger_id"], unique=False)
-    op.create_table(
         "saved_places",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -276,6 +260,9 @@ def upgrade() -> None:
         sa.Column("ride_type", sa.String(32), nullable=False),
         sa.Column("payment_method", sa.String(32), nullable=False),
         sa.Column("woman_traveller_confirmed", sa.Boolean(), nullable=False),
+        sa.Column("has_male_companion", sa.Boolean(), nullable=False),
+        sa.Column("previous_ride_id", sa.Uuid(), nullable=True),
+        sa.Column("skipped_driver_ids", postgresql.JSONB(), nullable=False),
         sa.Column("pickup", postgresql.JSONB(), nullable=False),
         sa.Column("drop", postgresql.JSONB(), nullable=False),
         sa.Column("distance_m", sa.Integer(), nullable=False),
@@ -288,6 +275,7 @@ def upgrade() -> None:
         sa.Column("approach_polyline", sa.Text(), nullable=True),
         sa.Column("approach_distance_m", sa.Integer(), nullable=True),
         sa.Column("approach_duration_s", sa.Integer(), nullable=True),
+        sa.Column("distant_arrival_m", sa.Integer(), nullable=True),
         sa.Column("code", sa.Text(), nullable=False),
         sa.Column("failed_code_attempt_count", sa.Integer(), nullable=False),
         sa.Column("code_locked_until", sa.DateTime(timezone=True), nullable=True),
@@ -295,11 +283,14 @@ def upgrade() -> None:
         sa.Column("estimated_fare", sa.Numeric(precision=10, scale=2), nullable=False),
         sa.Column("maximum_fare", sa.Numeric(precision=10, scale=2), nullable=False),
         sa.Column("carried_fee", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("carried_fee_since", sa.DateTime(timezone=True), nullable=True),
         sa.Column("final_fare", sa.Numeric(precision=10, scale=2), nullable=True),
         sa.Column("fare_lines", postgresql.JSONB(), nullable=False),
         sa.Column("driven_distance_m", sa.Integer(), nullable=True),
         sa.Column("driven_duration_s", sa.Integer(), nullable=True),
+        sa.Column("collection_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("cancelled_by", sa.String(32), nullable=True),
+        sa.Column("cancel_cause", sa.String(32), nullable=True),
         sa.Column("cancel_reason", sa.String(32), nullable=True),
         sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("matched_at", sa.DateTime(timezone=True), nullable=True),
@@ -315,7 +306,26 @@ def upgrade() -> None:
             ["driver_id"], ["driver_profiles.user_id"], name=op.f("fk_rides_driver_id")
         ),
         sa.ForeignKeyConstraint(["passenger_id"], ["users.id"], name=op.f("fk_rides_passenger_id")),
+        sa.ForeignKeyConstraint(
+            ["previous_ride_id"], ["rides.id"], name=op.f("fk_rides_previous_ride_id")
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_rides")),
+    )
+    op.create_index(
+        "ix_rides_active",
+        "rides",
+        ["requested_at", "id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "status IN ('requested', 'matched', 'arriving', 'arrived', 'in_trip')"
+        ),
+    )
+    op.create_index(
+        "ix_rides_collecting",
+        "rides",
+        ["collection_due_at"],
+        unique=False,
+        postgresql_where=sa.text("collection_due_at IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_rides_driver_id_requested_at_id"),
@@ -368,6 +378,21 @@ def upgrade() -> None:
         sa.UniqueConstraint("driver_id", name=op.f("uq_vehicles_driver_id")),
     )
     op.create_table(
+        "earnings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("ride_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(32), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["driver_id"], ["users.id"], name=op.f("fk_earnings_driver_id")),
+        sa.ForeignKeyConstraint(["ride_id"], ["rides.id"], name=op.f("fk_earnings_ride_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_earnings")),
+    )
+    op.create_index(
+        op.f("ix_earnings_driver_id_at_id"), "earnings", ["driver_id", "at", "id"], unique=False
+    )
+    op.create_table(
         "offers",
         sa.Column("ride_id", sa.Uuid(), nullable=False),
         sa.Column("driver_id", sa.Uuid(), nullable=False),
@@ -407,12 +432,46 @@ def upgrade() -> None:
         sa.Column("amount", sa.Numeric(precision=10, scale=2), nullable=False),
         sa.Column("method", sa.String(32), nullable=False),
         sa.Column("status", sa.String(32), nullable=False),
+        sa.Column("is_current", sa.Boolean(), nullable=False),
+        sa.Column("provider_ref", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["ride_id"], ["rides.id"], name=op.f("fk_payments_ride_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
     )
-    op.create_index("uq_payments_ride_id", "payments", ["ride_id"], unique=True)
+    op.create_index(op.f("ix_payments_ride_id"), "payments", ["ride_id"], unique=False)
+    op.create_index(
+        "uq_payments_current", "payments", ["ride_id"], unique=True, postgresql_where="is_current"
+    )
+    op.create_index(
+        "uq_payments_pending",
+        "payments",
+        ["ride_id"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('pending')"),
+    )
+    op.create_table(
+        "quotes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("passenger_id", sa.Uuid(), nullable=False),
+        sa.Column("ride_id", sa.Uuid(), nullable=True),
+        sa.Column("pickup", postgresql.JSONB(), nullable=False),
+        sa.Column("drop", postgresql.JSONB(), nullable=False),
+        sa.Column("distance_m", sa.Integer(), nullable=False),
+        sa.Column("duration_s", sa.Integer(), nullable=False),
+        sa.Column("polyline", sa.Text(), nullable=False),
+        sa.Column("tariffs", postgresql.JSONB(), nullable=False),
+        sa.Column("fee_ids", postgresql.JSONB(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_booked", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["passenger_id"], ["users.id"], name=op.f("fk_quotes_passenger_id")
+        ),
+        sa.ForeignKeyConstraint(["ride_id"], ["rides.id"], name=op.f("fk_quotes_ride_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_quotes")),
+    )
+    op.create_index(op.f("ix_quotes_passenger_id"), "quotes", ["passenger_id"], unique=False)
     op.create_table(
         "ratings",
         sa.Column("ride_id", sa.Uuid(), nullable=False),
@@ -483,6 +542,80 @@ def upgrade() -> None:
         ["user_id", "updated_at", "id"],
         unique=False,
     )
+    op.create_table(
+        "pending_fees",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("passenger_id", sa.Uuid(), nullable=False),
+        sa.Column("ride_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(32), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("status", sa.String(32), nullable=False),
+        sa.Column("rests_on_distant_arrival", sa.Boolean(), nullable=False),
+        sa.Column("reserved_by_ride_id", sa.Uuid(), nullable=True),
+        sa.Column("settled_on_ride_id", sa.Uuid(), nullable=True),
+        sa.Column("dispute_ticket_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["dispute_ticket_id"], ["tickets.id"], name=op.f("fk_pending_fees_dispute_ticket_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["driver_id"], ["users.id"], name=op.f("fk_pending_fees_driver_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["passenger_id"], ["users.id"], name=op.f("fk_pending_fees_passenger_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reserved_by_ride_id"], ["rides.id"], name=op.f("fk_pending_fees_reserved_by_ride_id")
+        ),
+        sa.ForeignKeyConstraint(["ride_id"], ["rides.id"], name=op.f("fk_pending_fees_ride_id")),
+        sa.ForeignKeyConstraint(
+            ["settled_on_ride_id"], ["rides.id"], name=op.f("fk_pending_fees_settled_on_ride_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_fees")),
+        sa.UniqueConstraint("ride_id", name=op.f("uq_pending_fees_ride_id")),
+    )
+    op.create_index(
+        op.f("ix_pending_fees_passenger_id_created_at_id"),
+        "pending_fees",
+        ["passenger_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_pending_fees_reserved_by_ride_id"),
+        "pending_fees",
+        ["reserved_by_ride_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_pending_fees_settled_on_ride_id"),
+        "pending_fees",
+        ["settled_on_ride_id"],
+        unique=False,
+    )
+    op.create_table(
+        "refunds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("passenger_id", sa.Uuid(), nullable=False),
+        sa.Column("ride_id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column("reason", sa.String(32), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("provider_ref", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("refunded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["passenger_id"], ["users.id"], name=op.f("fk_refunds_passenger_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_refunds_payment_id")
+        ),
+        sa.ForeignKeyConstraint(["ride_id"], ["rides.id"], name=op.f("fk_refunds_ride_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_refunds")),
+        sa.UniqueConstraint("payment_id", name=op.f("uq_refunds_payment_id")),
+    )
+    op.create_index(op.f("ix_refunds_created_at_id"), "refunds", ["created_at", "id"], unique=False)
     op.create_table(
         "ticket_messages",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,0 +1,57 @@
+"""What follows when one passenger's rides are cancelled again and again."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vahini.domain.cancellation import FREE_CANCELLATION_PERIOD
+from vahini.domain.enums import CancelCause, CancelledBy
+from vahini.messages import render_message
+from vahini.models.account import User
+from vahini.models.ride import Ride
+from vahini.services.account_status import suspend_user
+from vahini.services.accounts import lock_user
+from vahini.services.context import Context
+
+MAX_FREE_CANCELLATION_COUNT = 3
+FREE_CANCELLATION_WINDOW = timedelta(hours=1)
+BOOKING_PAUSE = timedelta(minutes=30)
+
+MAX_REFUSING_DRIVER_COUNT = 2
+REFUSAL_WINDOW = timedelta(days=30)
+REFUSAL_CAUSES = [CancelCause.NO_WOMAN_TRAVELLER]
+
+
+async def pause_booking_if_repeated(
+    session: AsyncSession, passenger_id: UUID, now: datetime
+) -> None:
+    """Booking and cancelling for free must not become a way to look drivers up."""
+    result = await session.execute(
+        select(func.count()).where(
+            Ride.passenger_id == passenger_id,
+            Ride.cancelled_by == CancelledBy.PASSENGER,
+            Ride.cancelled_at > now - FREE_CANCELLATION_WINDOW,
+            Ride.cancelled_at <= Ride.matched_at + FREE_CANCELLATION_PERIOD,
+            Ride.arrived_at.is_(None),
+        )
+    )
+    if result.scalar_one() >= MAX_FREE_CANCELLATION_COUNT:
+        passenger = await session.get_one(User, passenger_id)
+        passenger.booking_paused_until = now + BOOKING_PAUSE
+
+
+async def suspend_if_repeatedly_refused(
+    context: Context, session: AsyncSession, passenger_id: UUID
+) -> None:
+    result = await session.execute(
+        select(func.count(Ride.driver_id.distinct())).where(
+            Ride.passenger_id == passenger_id,
+            Ride.cancel_cause.in_(REFUSAL_CAUSES),
+            Ride.cancelled_at > context.get_now() - REFUSAL_WINDOW,
+        )
+    )
+    passenger = await lock_user(session, passenger_id)
+    if result.scalar_one() >= MAX_REFUSING_DRIVER_COUNT and passenger.suspended_at is None:
+        await suspend_user(context, session, passenger, render_message("suspended_for_review"))

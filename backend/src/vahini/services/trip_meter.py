@@ -1,0 +1,69 @@
+from dataclasses import dataclass
+from datetime import datetime
+from decimal import Decimal
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vahini.domain.cancellation import RideProgress, calculate_cancellation_fee
+from vahini.domain.driven_distance import Fix, calculate_driven_distance_m
+from vahini.domain.fare import calculate_fare
+from vahini.domain.geo import Point
+from vahini.domain.ride_status import RideStatus
+from vahini.models.driver import DriverPosition
+from vahini.models.ride import LocationPing, Ride
+
+
+@dataclass(frozen=True)
+class MeterReading:
+    distance_m: int
+    duration_s: int
+    fixes: list[Fix]
+
+
+async def read_final_meter(
+    session: AsyncSession, ride: Ride, ended_at: datetime, final_fix: Fix | None
+) -> MeterReading:
+    return await read_meter(session, ride, ended_at, final_fix, ride.distance_m)
+
+
+async def read_running_meter(session: AsyncSession, ride: Ride, now: datetime) -> MeterReading:
+    """What has been driven so far. Without pings, that is nothing."""
+    if ride.in_trip_at is None:
+        return MeterReading(distance_m=0, duration_s=0, fixes=[])
+    return await read_meter(session, ride, now, None, distance_without_fixes_m=0)
+
+
+async def read_meter(
+    session: AsyncSession,
+    ride: Ride,
+    until: datetime,
+    final_fix: Fix | None,
+    distance_without_fixes_m: int,
+) -> MeterReading:
+    started_at = ride.status_times[RideStatus.IN_TRIP]
+    rows = await session.execute(
+        select(LocationPing.lat, LocationPing.lng, LocationPing.at, LocationPing.accuracy_m)
+        .where(LocationPing.ride_id == ride.id, LocationPing.at.between(started_at, until))
+        .order_by(LocationPing.at)
+    )
+    fixes = [Fix(Point(lat, lng), at, accuracy_m) for lat, lng, at, accuracy_m in rows]
+    distance_m = calculate_driven_distance_m(
+        fixes, ride.pickup.point, final_fix, distance_without_fixes_m, started_at
+    )
+    return MeterReading(distance_m, round((until - started_at).total_seconds()), fixes)
+
+
+async def quote_cancellation_fee(session: AsyncSession, ride: Ride, now: datetime) -> Decimal:
+    position = await session.get(DriverPosition, ride.driver_id) if ride.driver_id else None
+    meter = await read_running_meter(session, ride, now)
+    driven_fare = calculate_fare(ride.tariff, meter.distance_m, meter.duration_s)
+    progress = RideProgress(
+        status=ride.status,
+        status_times=ride.status_times,
+        approach_duration_s=ride.approach_duration_s or 0,
+        last_ping_at=position.at if position else None,
+        driven_distance_m=meter.distance_m,
+        driven_fare=min(driven_fare, ride.maximum_fare),
+    )
+    return calculate_cancellation_fee(progress, ride.tariff.cancel_fee, now)
