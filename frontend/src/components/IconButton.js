@@ -1,11 +1,19 @@
 import { StyleSheet } from 'react-native';
 
 import { colors, radii, shadows, sizes } from '../theme';
+import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /** `label` is read by screen readers. `isFloating` is the raised style for use over a map. */
-export function IconButton({ icon, label, isFloating = false, style, ...touchableProps }) {
+export function IconButton({
+  icon,
+  label,
+  badgeCount = 0,
+  isFloating = false,
+  style,
+  ...touchableProps
+}) {
   return (
     <Touchable
       aria-label={label}
@@ -13,6 +21,7 @@ export function IconButton({ icon, label, isFloating = false, style, ...touchabl
       {...touchableProps}
     >
       <Icon name={icon} />
+      <CountBadge count={badgeCount} />
     </Touchable>
   );
 }

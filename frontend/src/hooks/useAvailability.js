@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getDevice } from '../services/device';
 import { setAvailability } from '../services/driver';
+import { requestNotificationPermission } from '../services/notifications';
 import { DRIVER_PERMISSIONS_KEY } from './useDriverPermissions';
 import { DRIVER_PROFILE_KEY } from './useDriverProfile';
 import { useOpenSettings } from './useOpenSettings';
@@ -41,9 +42,7 @@ export function useAvailability() {
 
   // A refusal of notifications does not keep her offline: Home warns her instead.
   async function goOnline() {
-    await getDevice().notifications.requestPermission({
-      channelName: t('driver.alerts.channelName'),
-    });
+    await requestNotificationPermission();
     await queryClient.invalidateQueries({ queryKey: DRIVER_PERMISSIONS_KEY });
     availability.mutate(true);
   }

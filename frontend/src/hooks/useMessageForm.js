@@ -10,15 +10,22 @@ import { getErrorMessage } from '../utils/errorMessage';
 import { getMessageTextError } from '../utils/messageText';
 
 /**
- * The text of a ticket, a reply or a report: its draft, its validation and its submission.
+ * The text of a message or a report: its draft, its validation and its submission.
  *
  * @param {object} options
  * @param {string} options.draftKey
  * @param {(draft: {text: string, requestId: string}) => Promise<object>} options.sendMessage
  * @param {(response: object) => void} [options.onSent] Not called once the screen has closed.
+ * @param {number} [options.maxLength]
  * @param {boolean} [options.areOtherFieldsValid]
  */
-export function useMessageForm({ draftKey, sendMessage, onSent, areOtherFieldsValid = true }) {
+export function useMessageForm({
+  draftKey,
+  sendMessage,
+  onSent,
+  maxLength,
+  areOtherFieldsValid = true,
+}) {
   const draft = useMessageDraftStore((drafts) => drafts[draftKey]);
   const [areErrorsShown, setAreErrorsShown] = useState(false);
   const sending = useMutation({
@@ -26,7 +33,7 @@ export function useMessageForm({ draftKey, sendMessage, onSent, areOtherFieldsVa
     onSuccess: (_response, sentDraft) => discardSentDraft(draftKey, sentDraft),
   });
   const text = draft?.text ?? '';
-  const textError = getMessageTextError(text);
+  const textError = getMessageTextError(text, maxLength);
 
   function submitForm() {
     const isValid = areOtherFieldsValid && !textError;

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { requestNotificationPermission } from '../services/notifications';
 import { isQuoteOutdated } from '../services/quotes';
 import { bookRide } from '../services/rides';
 import { useBookingStore } from '../stores/bookingStore';
@@ -24,7 +25,11 @@ export function useRideBooking() {
 
   const booking = useMutation({
     mutationFn: bookRide,
-    onSuccess: applyRide,
+    onSuccess: (ride) => {
+      applyRide(ride);
+      // Asked while she waits for a driver, so that the prompt never delays the booking.
+      requestNotificationPermission();
+    },
     onError: (error) => {
       if (isQuoteOutdated(error)) {
         quoteQuery.refetch();

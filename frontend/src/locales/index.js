@@ -4,6 +4,7 @@ import { initReactI18next } from 'react-i18next';
 import auth from './en/auth.json';
 import booking from './en/booking.json';
 import cancellation from './en/cancellation.json';
+import chat from './en/chat.json';
 import common from './en/common.json';
 import destination from './en/destination.json';
 import driver from './en/driver.json';
@@ -11,6 +12,7 @@ import earnings from './en/earnings.json';
 import errors from './en/errors.json';
 import history from './en/history.json';
 import inbox from './en/inbox.json';
+import notifications from './en/notifications.json';
 import offline from './en/offline.json';
 import onboarding from './en/onboarding.json';
 import operations from './en/operations.json';
@@ -29,6 +31,7 @@ export function initializeLocales() {
           auth,
           booking,
           cancellation,
+          chat,
           common,
           destination,
           driver,
@@ -36,6 +39,7 @@ export function initializeLocales() {
           errors,
           history,
           inbox,
+          notifications,
           offline,
           onboarding,
           operations,

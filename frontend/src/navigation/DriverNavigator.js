@@ -1,11 +1,13 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { useChatAlerts } from '../hooks/useChatAlerts';
 import { useCurrentRide } from '../hooks/useCurrentRide';
 import { useDestinationAlert } from '../hooks/useDestinationAlert';
 import { useDriverTracking } from '../hooks/useDriverTracking';
 import { useMilestoneHaptics } from '../hooks/useMilestoneHaptics';
 import { useOpenOffer } from '../hooks/useOffer';
 import { useDraftRestoration } from '../hooks/useOnboarding';
+import { useRideAlerts } from '../hooks/useRideAlerts';
 import { CollectScreen } from '../screens/driver/CollectScreen';
 import { HomeScreen } from '../screens/driver/HomeScreen';
 import { OfferScreen } from '../screens/driver/OfferScreen';
@@ -16,6 +18,7 @@ import { PickupScreen } from '../screens/driver/PickupScreen';
 import { RideCodeScreen } from '../screens/driver/RideCodeScreen';
 import { TripScreen } from '../screens/driver/TripScreen';
 import { HistoryScreen } from '../screens/shared/HistoryScreen';
+import { renderChatScreen } from './chatScreen';
 import { RoleTabs } from './RoleTabs';
 import { renderSharedScreens } from './sharedScreens';
 
@@ -45,6 +48,8 @@ export function DriverNavigator() {
   useDriverTracking();
   useDraftRestoration();
   useMilestoneHaptics(ride);
+  useRideAlerts(ride);
+  useChatAlerts(ride);
   useDestinationAlert(ride);
 
   return (
@@ -64,6 +69,7 @@ export function DriverNavigator() {
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         </>
       )}
+      {renderChatScreen(Stack, ride)}
       {renderSharedScreens(Stack, jobScreen ? 'job' : 'idle')}
     </Stack.Navigator>
   );

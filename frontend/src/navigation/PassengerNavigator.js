@@ -1,8 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useCancellationOutcome } from '../hooks/useCancellationOutcome';
+import { useChatAlerts } from '../hooks/useChatAlerts';
 import { useCurrentRide } from '../hooks/useCurrentRide';
 import { useMilestoneHaptics } from '../hooks/useMilestoneHaptics';
+import { useRideAlerts } from '../hooks/useRideAlerts';
 import { DestinationPinScreen } from '../screens/passenger/destination/DestinationPinScreen';
 import { DestinationQuoteScreen } from '../screens/passenger/destination/DestinationQuoteScreen';
 import { DestinationSearchScreen } from '../screens/passenger/destination/DestinationSearchScreen';
@@ -19,6 +21,7 @@ import { RideOptionsScreen } from '../screens/passenger/RideOptionsScreen';
 import { SearchingScreen } from '../screens/passenger/SearchingScreen';
 import { SavedPlacePinScreen } from '../screens/profile/SavedPlacePinScreen';
 import { SavedPlaceScreen } from '../screens/profile/SavedPlaceScreen';
+import { renderChatScreen } from './chatScreen';
 import { RoleTabs } from './RoleTabs';
 import { renderSharedScreens } from './sharedScreens';
 
@@ -39,6 +42,8 @@ export function PassengerNavigator() {
   const ride = useCurrentRide();
   const RideScreen = ride && RIDE_SCREENS[ride.status];
   useMilestoneHaptics(ride);
+  useRideAlerts(ride);
+  useChatAlerts(ride);
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -69,6 +74,7 @@ export function PassengerNavigator() {
         navigationKey={RideScreen ? 'ride' : 'idle'}
       />
       {ride?.status === 'in_trip' && renderDestinationScreens(ride)}
+      {renderChatScreen(Stack, ride)}
       {renderSharedScreens(Stack, RideScreen ? 'ride' : 'idle')}
     </Stack.Navigator>
   );

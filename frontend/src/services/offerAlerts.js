@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { formatDistance, formatRupees } from '../utils/format';
 import { getDevice } from './device';
 import { fetchOffer } from './driver';
+import { isInBackground } from './notifications';
 import { getSocketStatus, subscribeToEvent } from './socket';
 
 // A driver has at most one open offer, so a new notification replaces the previous one.
@@ -58,10 +59,6 @@ export async function pollOfferInBackground() {
 export function resetOfferAlerts() {
   nextPollTime = 0;
   return dismissOfferAlert();
-}
-
-function isInBackground() {
-  return AppState.currentState === 'background';
 }
 
 /** @param {import('./apiTypes').components['schemas']['OfferView']} offer */

@@ -29,6 +29,7 @@ function buildDefaultReplies() {
     'GET /config': buildConfig(),
     'GET /rides': buildPage(),
     'GET /rides/current': null,
+    'GET /rides/ride-1/messages': [],
     'GET /notices/unread-count': { unreadCount: 0 },
     'GET /notices': buildPage(),
     'GET /tickets': buildPage(),

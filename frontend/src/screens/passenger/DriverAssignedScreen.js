@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice, Text } from '../../components';
+import { ActionRow } from '../../components/ride/ActionRow';
 import { DriverCard } from '../../components/ride/DriverCard';
 import { RideCode } from '../../components/ride/RideCode';
 import { useAuthorizedImage } from '../../hooks/useAuthorizedImage';
@@ -9,6 +10,7 @@ import { useDriverPosition } from '../../hooks/useDriverPosition';
 import { useRouteProgress } from '../../hooks/useRouteProgress';
 import { spacing } from '../../theme';
 import { formatDuration, getFirstName } from '../../utils/format';
+import { ContactRowActions } from '../contact/ContactActions';
 import { CancellationTerms } from './ride/CancellationTerms';
 import { CancelRideButton } from './ride/CancelRideButton';
 import { StalePositionNotice } from './ride/StalePositionNotice';
@@ -23,7 +25,10 @@ export function DriverAssignedScreen({ ride }) {
       {ride.status === 'arrived' && (
         <Notice tone="accent" icon="shield-check" message={t('ride.assigned.checkPlate')} />
       )}
-      <CancelRideButton ride={ride} />
+      <ActionRow>
+        <ContactRowActions ride={ride} />
+        <CancelRideButton ride={ride} />
+      </ActionRow>
       {ride.status !== 'arrived' && <CancellationTerms ride={ride} />}
     </>
   );

@@ -1,10 +1,12 @@
 import { Avatar, Divider, ListRow } from '../../components';
+import { ActionRow } from '../../components/ride/ActionRow';
 import { Plate } from '../../components/ride/Plate';
 import { TripProgress } from '../../components/ride/TripProgress';
 import { useAuthorizedImage } from '../../hooks/useAuthorizedImage';
 import { useDriverPosition } from '../../hooks/useDriverPosition';
 import { useRouteProgress } from '../../hooks/useRouteProgress';
 import { useServerNow } from '../../hooks/useServerNow';
+import { ContactRowActions } from '../contact/ContactActions';
 import { ChangeDestinationButton } from './destination/ChangeDestinationButton';
 import { CancelRideButton } from './ride/CancelRideButton';
 import { StalePositionNotice } from './ride/StalePositionNotice';
@@ -21,8 +23,11 @@ export function InTripScreen({ ride }) {
       ride={ride}
       footer={
         <>
-          <ChangeDestinationButton />
-          <CancelRideButton ride={ride} />
+          <ActionRow>
+            <ContactRowActions ride={ride} />
+            <ChangeDestinationButton />
+            <CancelRideButton ride={ride} />
+          </ActionRow>
         </>
       }
     >

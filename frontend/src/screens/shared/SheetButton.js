@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { Button } from '../../components';
 
 /** A button that mounts `renderSheet(closeSheet)`, so each opening starts with fresh state. */
-export function SheetButton({ renderSheet, ...buttonProps }) {
+export function SheetButton({ renderSheet, ButtonComponent = Button, ...buttonProps }) {
   const [isOpen, setIsOpen] = useState(false);
 
   function openSheet() {
@@ -14,7 +14,7 @@ export function SheetButton({ renderSheet, ...buttonProps }) {
 
   return (
     <>
-      <Button {...buttonProps} onPress={openSheet} />
+      <ButtonComponent {...buttonProps} onPress={openSheet} />
       {isOpen && renderSheet(() => setIsOpen(false))}
     </>
   );

@@ -1,75 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
 
-import { Icon, Notice, Touchable } from '../../components';
-import { fieldStyles, inputAppearanceProps } from '../../components/fieldStyles';
+import { MessageComposer } from '../../components/MessageComposer';
 import { useTicketReplyForm } from '../../hooks/useTickets';
-import { colors, radii, sizes, spacing } from '../../theme';
 
 export function ReplyComposer({ ticketId }) {
   const { t } = useTranslation();
   const form = useTicketReplyForm(ticketId);
-  const errorMessage = form.textError ?? form.sendError;
-
   return (
-    <>
-      {errorMessage && <Notice tone="danger" message={errorMessage} />}
-      <View style={styles.row}>
-        <TextInput
-          multiline
-          aria-label={t('support.thread.reply')}
-          placeholder={t('support.thread.placeholder')}
-          value={form.text}
-          onChangeText={form.setText}
-          style={[fieldStyles.frame, fieldStyles.text, styles.input]}
-          {...inputAppearanceProps}
-        />
-        <SendButton
-          isEmpty={!form.text.trim()}
-          isSending={form.isSending}
-          onPress={form.submitForm}
-        />
-      </View>
-    </>
+    <MessageComposer
+      form={form}
+      label={t('support.thread.reply')}
+      placeholder={t('support.thread.placeholder')}
+    />
   );
 }
-
-function SendButton({ isEmpty, isSending, onPress }) {
-  const { t } = useTranslation();
-  return (
-    <Touchable
-      aria-label={t('support.thread.send')}
-      aria-busy={isSending}
-      disabled={isEmpty || isSending}
-      onPress={onPress}
-      style={[styles.send, isEmpty && styles.disabledSend]}
-    >
-      {isSending ? (
-        <ActivityIndicator aria-hidden color={colors.textInverse} />
-      ) : (
-        <Icon name="arrow-up" color={isEmpty ? 'textDisabled' : 'textInverse'} />
-      )}
-    </Touchable>
-  );
-}
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.fieldCompact,
-    maxHeight: sizes.composerMaxHeight,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
-  send: {
-    width: sizes.fieldCompact,
-    height: sizes.fieldCompact,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.surfaceInverse,
-  },
-  disabledSend: { backgroundColor: colors.border },
-});

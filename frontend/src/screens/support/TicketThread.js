@@ -1,40 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Avatar, Card, ListRow, Notice, Text } from '../../components';
-import { colors, radii, spacing } from '../../theme';
+import { Avatar, Card, ListRow, Notice } from '../../components';
+import { MessageBubble } from '../../components/MessageBubble';
+import { ThreadScrollView } from '../../components/ThreadScrollView';
+import { spacing } from '../../theme';
 import { formatDateAndTime } from '../../utils/messageTime';
 import { LinkedRideRow } from './RideRow';
 
-/** Scrolls to the newest message when one arrives and when the keyboard opens. */
 export function TicketThread({ ticket, isOwner }) {
   const { t } = useTranslation();
-  const scrollViewRef = useRef(null);
-  const scrollToEnd = () => scrollViewRef.current?.scrollToEnd({ animated: false });
   const ownerName = isOwner ? t('support.thread.you') : ticket.user.name;
+  const getAuthorName = (message) => (message.isFromSupport ? t('support.thread.team') : ownerName);
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      onContentSizeChange={scrollToEnd}
-      onLayout={scrollToEnd}
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={styles.thread}
-    >
+    <ThreadScrollView>
       {(ticket.rideId || !isOwner) && <TicketLinks ticket={ticket} isOwner={isOwner} />}
       {ticket.messages.map((message) => (
         <MessageBubble
           key={message.id}
-          message={message}
-          authorName={message.isFromSupport ? t('support.thread.team') : ownerName}
+          text={message.text}
+          caption={`${getAuthorName(message)} · ${formatDateAndTime(message.at)}`}
           isOutgoing={isOwner ? !message.isFromSupport : message.isFromSupport}
         />
       ))}
       <StatusNotice ticket={ticket} isOwner={isOwner} />
-    </ScrollView>
+    </ThreadScrollView>
   );
 }
 
@@ -61,21 +53,6 @@ function TicketLinks({ ticket: { user, rideId }, isOwner }) {
   );
 }
 
-function MessageBubble({ message, authorName, isOutgoing }) {
-  return (
-    <View accessible style={[styles.message, isOutgoing && styles.outgoingMessage]}>
-      <View style={[styles.bubble, isOutgoing ? styles.outgoingBubble : styles.incomingBubble]}>
-        <Text selectable color={isOutgoing ? 'textInverse' : 'textPrimary'}>
-          {message.text}
-        </Text>
-      </View>
-      <Text variant="caption" color="textMuted">
-        {`${authorName} · ${formatDateAndTime(message.at)}`}
-      </Text>
-    </View>
-  );
-}
-
 function StatusNotice({ ticket, isOwner }) {
   const { t } = useTranslation();
   if (ticket.status === 'closed') {
@@ -89,17 +66,6 @@ function StatusNotice({ ticket, isOwner }) {
 }
 
 const styles = StyleSheet.create({
-  thread: { gap: spacing.lg, paddingBottom: spacing.xs },
   links: { paddingVertical: 0, paddingHorizontal: spacing.md },
-  message: { maxWidth: '85%', alignSelf: 'flex-start', alignItems: 'flex-start', gap: spacing.xs },
-  outgoingMessage: { alignSelf: 'flex-end', alignItems: 'flex-end' },
-  bubble: {
-    maxWidth: '100%',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderRadius: radii.control,
-  },
-  incomingBubble: { borderBottomLeftRadius: spacing.xs, backgroundColor: colors.surfaceMuted },
-  outgoingBubble: { borderBottomRightRadius: spacing.xs, backgroundColor: colors.accent },
   status: { alignSelf: 'center', paddingHorizontal: spacing.lg },
 });

@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components';
+import { RowAction } from '../../../components/ride/ActionRow';
 
 export function ChangeDestinationButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Button
-      isCompact
-      variant="secondary"
+    <RowAction
       icon="map-pin"
-      label={t('destination.change')}
+      label={t('destination.shortChange')}
+      aria-label={t('destination.change')}
       onPress={() => navigation.navigate('DestinationSearch')}
     />
   );

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components';
+import { RowAction } from '../../../components/ride/ActionRow';
 import { usePassengerCancellation } from '../../../hooks/usePassengerCancellation';
 import { CancellationSheet } from '../../../screens/shared/CancellationSheet';
 import { SheetButton } from '../../../screens/shared/SheetButton';
@@ -15,10 +16,10 @@ export function CancelRideButton({ ride }) {
   const { t } = useTranslation();
   return (
     <SheetButton
-      isCompact
-      variant="secondary"
+      ButtonComponent={RowAction}
       icon="x"
-      label={t('cancellation.action')}
+      label={t('cancellation.shortAction')}
+      aria-label={t('cancellation.action')}
       renderSheet={(closeSheet) => <PassengerCancellationSheet ride={ride} onClose={closeSheet} />}
     />
   );

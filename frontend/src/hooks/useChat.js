@@ -1,0 +1,100 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useEffect } from 'react';
+
+import { fetchChatMessages, sendChatMessage } from '../services/chat';
+import { loadCacheEntry, saveCacheEntry } from '../services/offlineCache';
+import { queryClient } from '../services/queryClient';
+import { getErrorMessage } from '../utils/errorMessage';
+import { useMessageForm } from './useMessageForm';
+import { useSession } from './useSession';
+import { useSocketStatus } from './useSocketStatus';
+
+const CHAT_STATUSES = ['matched', 'arriving', 'arrived', 'in_trip'];
+const MAX_CHAT_LENGTH = 500;
+const POLL_INTERVAL_MS = 5000;
+const LAST_READ_ENTRY = 'lastReadChatMessageId';
+const LAST_READ_KEY = [LAST_READ_ENTRY];
+
+// Under 'rides', so that a reconnect refetches the messages that it missed.
+const getMessagesKey = (rideId) => ['rides', rideId, 'messages'];
+
+export function isChatOpen(ride) {
+  return CHAT_STATUSES.includes(ride?.status);
+}
+
+/** Adds `message` once, although both its response and its event deliver it. */
+export function addChatMessage(rideId, message) {
+  const queryKey = getMessagesKey(rideId);
+  queryClient.setQueryData(queryKey, (messages = []) =>
+    messages.some(({ id }) => id === message.id) ? messages : [...messages, message],
+  );
+  // A fetch in flight would otherwise overwrite the list without `message`.
+  queryClient.invalidateQueries({ queryKey });
+}
+
+export function useChatMessages(rideId) {
+  const isSocketOpen = useSocketStatus() === 'open';
+  return useQuery({
+    queryKey: getMessagesKey(rideId),
+    queryFn: () => fetchChatMessages(rideId),
+    refetchInterval: isSocketOpen ? false : POLL_INTERVAL_MS,
+  });
+}
+
+/** Counts the other party's messages after the last read one, whose ID survives a restart. */
+export function useUnreadChatCount(rideId) {
+  const { user } = useSession();
+  const { data: messages = [] } = useChatMessages(rideId);
+  const { data: lastReadId, isPending } = useQuery({
+    queryKey: LAST_READ_KEY,
+    queryFn: async () => (await loadCacheEntry(user.id, LAST_READ_ENTRY)) ?? null,
+    staleTime: Infinity,
+  });
+  const firstUnreadIndex = messages.findIndex(({ id }) => id === lastReadId) + 1;
+  const unreadMessages = messages
+    .slice(firstUnreadIndex)
+    .filter(({ senderId }) => senderId !== user.id);
+  return isPending ? 0 : unreadMessages.length;
+}
+
+/** Marks `messages` as read while the calling component is mounted. */
+export function useMarkChatRead(messages) {
+  const userId = useSession().user.id;
+  const lastMessageId = messages?.at(-1)?.id;
+
+  useEffect(() => {
+    if (lastMessageId) {
+      queryClient.setQueryData(LAST_READ_KEY, lastMessageId);
+      saveCacheEntry(userId, LAST_READ_ENTRY, lastMessageId);
+    }
+  }, [userId, lastMessageId]);
+}
+
+async function postMessage(rideId, content) {
+  addChatMessage(rideId, await sendChatMessage(rideId, content));
+}
+
+export function useChatForm(rideId) {
+  return useMessageForm({
+    draftKey: `chat:${rideId}`,
+    maxLength: MAX_CHAT_LENGTH,
+    sendMessage: (draft) => postMessage(rideId, draft),
+  });
+}
+
+export function useChatPresets(rideId) {
+  const sending = useMutation({ mutationFn: (content) => postMessage(rideId, content) });
+
+  function sendPreset(preset) {
+    // A retry keeps its requestId: the failed request may have reached the server.
+    const isRetry = sending.isError && sending.variables.preset === preset;
+    sending.mutate(isRetry ? sending.variables : { preset, requestId: randomUUID() });
+  }
+
+  return {
+    sendPreset,
+    pendingPreset: sending.isPending ? sending.variables.preset : null,
+    sendError: sending.error && getErrorMessage(sending.error),
+  };
+}

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { showToast } from '../stores/toastStore';
+import { getOtherPartyName } from '../utils/chatText';
+import { useUnreadChatCount } from './useChat';
+import { useConfig } from './useConfig';
+import { useSession } from './useSession';
+
+/** Returns the props of the button that dials the relay, or null without a relay number. */
+export function useCallAction(ride) {
+  const { t } = useTranslation();
+  const name = getOtherPartyName(ride, useSession().user.role);
+  const number = useConfig()?.relayNumber;
+
+  function openDialler() {
+    Linking.openURL(`tel:${number}`).catch(() =>
+      showToast({ message: t('support.dialFailed', { number }), tone: 'error' }),
+    );
+  }
+
+  return number
+    ? { icon: 'phone', 'aria-label': t('chat.callName', { name }), onPress: openDialler }
+    : null;
+}
+
+/** Returns the props of the button that opens the chat. */
+export function useMessageAction(ride) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const name = getOtherPartyName(ride, useSession().user.role);
+  const count = useUnreadChatCount(ride.id);
+
+  return {
+    icon: 'message-circle',
+    'aria-label': t(count > 0 ? 'chat.messageNameUnread' : 'chat.messageName', { name, count }),
+    badgeCount: count,
+    onPress: () => navigation.navigate('Chat'),
+  };
+}

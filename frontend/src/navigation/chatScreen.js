@@ -1,0 +1,13 @@
+import { isChatOpen } from '../hooks/useChat';
+import { ChatScreen } from '../screens/contact/ChatScreen';
+
+/** The route exists only while the chat of `ride` is open, so the ride's end closes it. */
+export function renderChatScreen(Stack, ride) {
+  return (
+    isChatOpen(ride) && (
+      <Stack.Screen name="Chat" navigationKey={ride.id}>
+        {(props) => <ChatScreen {...props} ride={ride} />}
+      </Stack.Screen>
+    )
+  );
+}

@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EmptyState, ErrorState, IconButton, Screen, SkeletonRows, Text } from '../../components';
+import { MessageBubble } from '../../components/MessageBubble';
+import { MessageComposer } from '../../components/MessageComposer';
+import { ThreadScrollView } from '../../components/ThreadScrollView';
+import { useChatForm, useChatMessages, useMarkChatRead } from '../../hooks/useChat';
+import { useCallAction } from '../../hooks/useContactActions';
+import { useSession } from '../../hooks/useSession';
+import { getChatText, getOtherPartyName } from '../../utils/chatText';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { formatTime } from '../../utils/format';
+import { ChatPresets } from './ChatPresets';
+
+export function ChatScreen({ navigation, ride }) {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  const form = useChatForm(ride.id);
+  const callAction = useCallAction(ride);
+  const name = getOtherPartyName(ride, user.role);
+
+  return (
+    <Screen
+      isScrollable={false}
+      onBack={() => navigation.goBack()}
+      headerContent={
+        <View>
+          <Text role="heading" variant="heading" numberOfLines={1}>
+            {name}
+          </Text>
+          <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
+            {t('chat.subtitle')}
+          </Text>
+        </View>
+      }
+      headerRight={callAction && <IconButton {...callAction} />}
+      footer={
+        <>
+          <ChatPresets rideId={ride.id} userRole={user.role} />
+          <MessageComposer
+            form={form}
+            label={t('chat.fieldLabel')}
+            placeholder={t('chat.placeholder')}
+          />
+        </>
+      }
+    >
+      <ThreadScrollView>
+        <ChatMessages rideId={ride.id} userId={user.id} otherPartyName={name} />
+      </ThreadScrollView>
+    </Screen>
+  );
+}
+
+function ChatMessages({ rideId, userId, otherPartyName }) {
+  const { t } = useTranslation();
+  const { data: messages, error, isFetching, refetch } = useChatMessages(rideId);
+  useMarkChatRead(messages);
+
+  if (!messages) {
+    return isFetching ? (
+      <SkeletonRows />
+    ) : (
+      <ErrorState message={getErrorMessage(error)} onRetry={() => refetch()} />
+    );
+  }
+  if (messages.length === 0) {
+    const title = t('chat.emptyTitle', { name: otherPartyName });
+    return <EmptyState title={title} message={t('chat.emptyMessage')} />;
+  }
+  return messages.map((message) => {
+    const isOutgoing = message.senderId === userId;
+    return (
+      <MessageBubble
+        key={message.id}
+        text={getChatText(message)}
+        caption={`${isOutgoing ? t('chat.you') : otherPartyName} · ${formatTime(message.at)}`}
+        isOutgoing={isOutgoing}
+      />
+    );
+  });
+}

@@ -1,0 +1,14 @@
+import { requestJson } from './apiClient';
+
+/** @typedef {import('./apiTypes').components['schemas']['ChatMessageView']} ChatMessage */
+
+/** @returns {Promise<ChatMessage[]>} Oldest first. */
+export function fetchChatMessages(rideId) {
+  return requestJson({ url: `/rides/${rideId}/messages` });
+}
+
+/** @returns {Promise<ChatMessage>} The same message when `requestId` repeats. */
+export function sendChatMessage(rideId, { requestId, text, preset }) {
+  const data = { requestId, text, preset };
+  return requestJson({ method: 'post', url: `/rides/${rideId}/messages`, data });
+}
