@@ -13,6 +13,7 @@ import { useRefetchOnForeground } from './hooks/useRefetchOnForeground';
 import { useSessionLifecycle } from './hooks/useSessionLifecycle';
 import { useVisibleToast } from './hooks/useVisibleToast';
 import { RootNavigator } from './navigation/RootNavigator';
+import { SafetyLayer } from './screens/safety/SafetyLayer';
 import { getDevice } from './services/device';
 import { queryClient } from './services/queryClient';
 import { fontAssets } from './theme';
@@ -43,7 +44,9 @@ export function App() {
         <QueryClientProvider client={queryClient}>
           <MapProvider value={getDevice().MapView}>
             <StatusBar style="dark" />
-            <RootNavigator />
+            <SafetyLayer>
+              <RootNavigator />
+            </SafetyLayer>
             <ToastOverlay />
           </MapProvider>
         </QueryClientProvider>

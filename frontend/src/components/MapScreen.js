@@ -9,10 +9,19 @@ import { IconButton } from './IconButton';
 import { MapSheet } from './MapSheet';
 
 /**
- * A map under a sheet, with `header` floating at the top. `renderMap` receives the height that
- * the sheet covers, so that the map can fit its content above it.
+ * A map under a sheet, with `header` floating at the top and `floatingAction` below it.
+ * `renderMap` receives the height that the sheet covers, so that the map can fit its content above it.
  */
-export function MapScreen({ renderMap, header, onBack, onRecenter, footer, hasTabBar, children }) {
+export function MapScreen({
+  renderMap,
+  header,
+  floatingAction,
+  onBack,
+  onRecenter,
+  footer,
+  hasTabBar,
+  children,
+}) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const banner = useContext(BannerContext);
@@ -31,6 +40,7 @@ export function MapScreen({ renderMap, header, onBack, onRecenter, footer, hasTa
           </View>
         )}
         {banner}
+        {floatingAction}
       </View>
       {onRecenter && (
         <View style={[styles.recenter, { bottom: bottomInset + spacing.lg }]}>

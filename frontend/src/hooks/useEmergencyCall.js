@@ -4,10 +4,12 @@ import { Linking } from 'react-native';
 import { showToast } from '../stores/toastStore';
 import { useConfig } from './useConfig';
 
-/** `number` is undefined until the configuration has loaded. */
+// Applies until the configuration has loaded: an emergency call must not depend on the server.
+const DEFAULT_EMERGENCY_NUMBER = '112';
+
 export function useEmergencyCall() {
   const { t } = useTranslation();
-  const number = useConfig()?.emergencyNumber;
+  const number = useConfig()?.emergencyNumber ?? DEFAULT_EMERGENCY_NUMBER;
 
   function openDialler() {
     Linking.openURL(`tel:${number}`).catch(() =>

@@ -5,12 +5,13 @@ import { loadCacheEntry, saveCacheEntry } from '../services/offlineCache';
 import { queryClient } from '../services/queryClient';
 import { saveSessionUser } from '../services/sessionUser';
 import { applyRide, useRideStore } from '../stores/rideStore';
+import { SAFETY_STATE_KEY } from '../stores/sosStore';
 import { CONFIG_KEY, useConfig } from './useConfig';
 import { DRIVER_PROFILE_KEY } from './useDriverProfile';
 import { FULL_HISTORY_KEY, useHistoryPreload } from './useRideHistory';
 
 const RIDE_ENTRY = 'ride';
-const CACHED_QUERY_KEYS = [CONFIG_KEY, FULL_HISTORY_KEY, DRIVER_PROFILE_KEY];
+const CACHED_QUERY_KEYS = [CONFIG_KEY, FULL_HISTORY_KEY, DRIVER_PROFILE_KEY, SAFETY_STATE_KEY];
 const CACHED_QUERY_HASHES = CACHED_QUERY_KEYS.map(hashKey);
 
 function saveRide(userId, ride) {

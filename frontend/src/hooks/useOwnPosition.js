@@ -4,7 +4,7 @@ import { useSyncExternalStore } from 'react';
 import { getDevice } from '../services/device';
 import { getLastSentPing, subscribeToSentPings } from '../services/tracking';
 
-async function readPositionIfPermitted() {
+export async function readPositionIfPermitted() {
   const { location } = getDevice();
   return (await location.getPermission()) === 'granted' ? location.getCurrentPosition() : null;
 }

@@ -19,6 +19,7 @@ import operations from './en/operations.json';
 import payment from './en/payment.json';
 import profile from './en/profile.json';
 import ride from './en/ride.json';
+import safety from './en/safety.json';
 import support from './en/support.json';
 
 export function initializeLocales() {
@@ -46,6 +47,7 @@ export function initializeLocales() {
           payment,
           profile,
           ride,
+          safety,
           support,
         },
       },

@@ -2,7 +2,7 @@ import { queryClient } from './queryClient';
 import { subscribeToEvent, subscribeToSocketStatus } from './socket';
 
 /** @type {import('./apiTypes').components['schemas']['Topic'][]} */
-const TOPICS = ['account', 'driver', 'fees', 'notices', 'tickets', 'operations'];
+const TOPICS = ['account', 'driver', 'fees', 'notices', 'tickets', 'operations', 'safety'];
 
 function refetchTopic(topic) {
   queryClient.invalidateQueries({ queryKey: [topic] });

@@ -11,6 +11,7 @@ import { useBookingStore } from './bookingStore';
 import { resetMessageDrafts } from './messageDraftStore';
 import { discardDraft } from './onboardingStore';
 import { resetRideStore } from './rideStore';
+import { cancelSosConfirmation, discardSosAlert } from './sosStore';
 
 /** @typedef {import('../services/apiTypes').components['schemas']['UserView']} User */
 
@@ -81,7 +82,7 @@ export function applyUser(user) {
   }
 }
 
-/** Removes the session and all of its data from this phone. */
+/** Removes the session and its data from this phone. An SOS alert stays, to be sent after sign-in. */
 export async function endSession() {
   await deleteSessionToken();
   setState({ status: 'signedOut', token: null, user: null, isSigningOut: false });
@@ -94,6 +95,7 @@ export async function endSession() {
 export async function signOut() {
   setState({ isSigningOut: true });
   await requestSessionRevocation(useSessionStore.getState().token);
+  discardSosAlert();
   await endSession();
 }
 
@@ -106,12 +108,14 @@ export async function deleteAccount() {
     setState({ isSigningOut: false });
     throw error;
   }
+  discardSosAlert();
   await endSession();
 }
 
 // Also runs when a session starts: a response that was in flight at sign-out can refill a store.
 function resetUserStores() {
   resetRideStore();
+  cancelSosConfirmation();
   resetMessageDrafts();
   discardDraft();
   useBookingStore.getState().resetBooking();

@@ -9,6 +9,7 @@ export const colors = {
 
   accent: '#6B1D52',
   danger: '#C81E1E',
+  dangerStrong: '#9B1515',
   success: '#15733A',
 
   surface: '#FFFFFF',

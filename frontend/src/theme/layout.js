@@ -8,6 +8,7 @@ export const sizes = {
 
   touchTarget: 44,
   control: 56,
+  emergencyControl: 80,
   fieldCompact: 48,
   fieldMultiline: 88,
   composerMaxHeight: 132,

@@ -42,6 +42,10 @@ export function buildUser(overrides) {
   };
 }
 
+export function buildSafetyState(overrides) {
+  return { sosRideId: null, sosAvailableUntil: null, sos: null, check: null, ...overrides };
+}
+
 export function buildSavedPlace(overrides) {
   return { id: 'place-1', kind: 'home', name: null, place: DROP, ...overrides };
 }

@@ -2,7 +2,7 @@ import { act, waitFor } from '@testing-library/react-native';
 import MockAdapter from 'axios-mock-adapter';
 
 import { apiClient } from '../../src/services/apiClient';
-import { buildConfig, buildDriverProfile, buildPage, PICKUP } from './factories';
+import { buildConfig, buildDriverProfile, buildPage, buildSafetyState, PICKUP } from './factories';
 import { FakeSocket } from './FakeSocket';
 
 /** A reply that the server refuses with, for example `new ErrorReply(409, 'quote_expired')`. */
@@ -29,6 +29,7 @@ function buildDefaultReplies() {
     'GET /config': buildConfig(),
     'GET /rides': buildPage(),
     'GET /rides/current': null,
+    'GET /safety': buildSafetyState(),
     'GET /rides/ride-1/messages': [],
     'GET /notices/unread-count': { unreadCount: 0 },
     'GET /notices': buildPage(),

@@ -11,6 +11,7 @@ import { resetMessageDrafts } from '../../src/stores/messageDraftStore';
 import { useOnboardingStore } from '../../src/stores/onboardingStore';
 import { resetRideStore } from '../../src/stores/rideStore';
 import { useSessionStore } from '../../src/stores/sessionStore';
+import { useSosStore } from '../../src/stores/sosStore';
 import { hideToast } from '../../src/stores/toastStore';
 import { buildTime, buildUser } from './factories';
 import { installFakeDevice } from './fakeDevice';
@@ -41,6 +42,7 @@ function resetAppState() {
   useBookingStore.getState().resetBooking();
   useConnectionStore.setState(useConnectionStore.getInitialState());
   useSessionStore.setState(useSessionStore.getInitialState());
+  useSosStore.setState(useSosStore.getInitialState());
   syncServerClock(buildTime());
 }
 

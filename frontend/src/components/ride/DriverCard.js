@@ -7,9 +7,8 @@ import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
 import { Text } from '../Text';
-import { VehicleImage } from '../VehicleImage';
-import { Plate } from './Plate';
 import { StarScore } from './StarScore';
+import { VehicleIdentity } from './VehicleIdentity';
 
 /** Everything that the passenger checks at the pickup: face, name, plate and vehicle. */
 export function DriverCard({ driver, photo, rideType }) {
@@ -29,17 +28,11 @@ export function DriverCard({ driver, photo, rideType }) {
         </View>
       </View>
       <Divider />
-      <View style={styles.row}>
-        <View style={styles.vehicle}>
-          <Plate plate={driver.plate} />
-          <Text variant="bodySmall" color="textSecondary">
-            {`${driver.vehicleModel} · ${t(`common.rideType.${rideType}`)}`}
-          </Text>
-        </View>
-        <View style={styles.image}>
-          <VehicleImage rideType={rideType} width="100%" />
-        </View>
-      </View>
+      <VehicleIdentity
+        plate={driver.plate}
+        description={`${driver.vehicleModel} · ${t(`common.rideType.${rideType}`)}`}
+        rideType={rideType}
+      />
     </Card>
   );
 }
@@ -50,7 +43,4 @@ const styles = StyleSheet.create({
   details: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
   nameRow: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flex: 1 },
-  // The image takes what the plate leaves, so that large text never truncates the plate.
-  image: { flex: 1, maxWidth: sizes.vehicleImageLarge, marginLeft: 'auto' },
-  vehicle: { flexShrink: 1, alignItems: 'flex-start', gap: spacing.xs },
 });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Screen, StepProgress, Text } from '../../components';
 import { spacing } from '../../theme';
+import { EmergencyCallLink } from './EmergencyCallLink';
 
 const STEP_COUNT = 3;
 
@@ -18,6 +19,7 @@ export function SignInStep({ step, title, subtitle, onBack, footer, children }) 
         <Text color="textSecondary">{subtitle}</Text>
       </View>
       {children}
+      <EmergencyCallLink />
     </Screen>
   );
 }

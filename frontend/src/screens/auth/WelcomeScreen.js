@@ -11,6 +11,7 @@ import { usePhoneForm } from '../../hooks/usePhoneForm';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { DEFAULT_COUNTRY_CODE, formatCallingCode } from '../../utils/phone';
 import { WelcomeHero } from './WelcomeHero';
+import { EmergencyCallLink } from './EmergencyCallLink';
 
 export function WelcomeScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -56,7 +57,10 @@ export function WelcomeScreen({ navigation, route }) {
             isLoading={form.isSending}
             onPress={form.submitPhone}
           />
-          <PrivacyLink onPress={() => navigation.navigate('Privacy')} />
+          <View>
+            <PrivacyLink onPress={() => navigation.navigate('Privacy')} />
+            <EmergencyCallLink />
+          </View>
         </View>
       </ScrollView>
     </KeyboardAvoidingView>

@@ -10,6 +10,7 @@ import { spacing } from '../../theme';
 import { formatRupees, formatTime } from '../../utils/format';
 import { ReportButton } from '../support/ReportButton';
 import { AmountCard } from './ride/AmountCard';
+import { SosButton } from '../safety/SosButton';
 
 export function CollectScreen({ ride }) {
   const { t } = useTranslation();
@@ -18,13 +19,14 @@ export function CollectScreen({ ride }) {
   return (
     <Screen
       title={t('driver.collect.title')}
-      headerRight={<TripSummaryBadge ride={ride} />}
+      headerRight={<SosButton rideId={ride.id} />}
       contentStyle={styles.content}
       footer={<CollectFooter ride={ride} collection={collection} />}
     >
       <AmountCard ride={ride} stage={collection.stage} />
       <FareBreakdown ride={ride} />
-      <Card>
+      <Card style={styles.route}>
+        <TripSummaryBadge ride={ride} />
         <RouteStops
           pickup={{ title: ride.pickup.label, trailing: formatTime(ride.statusTimes.in_trip) }}
           drop={{ title: ride.drop.label, trailing: formatTime(ride.statusTimes.completed) }}
@@ -81,6 +83,7 @@ function CollectFooter({ ride, collection }) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
+  route: { gap: spacing.md },
   problems: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   problem: { flexGrow: 1 },
 });

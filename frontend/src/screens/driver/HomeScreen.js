@@ -11,6 +11,7 @@ import { TodaySummary } from './home/TodaySummary';
 import { VerificationAction, VerificationStatus } from './home/VerificationStatus';
 import { OwnPositionMap } from './OwnPositionMap';
 import { TrackingNotice } from './TrackingNotice';
+import { RecentRideSosButton } from '../safety/SosButton';
 
 export function HomeScreen({ navigation }) {
   const profileQuery = useDriverProfile();
@@ -19,6 +20,7 @@ export function HomeScreen({ navigation }) {
   return (
     <>
       <MapScreen
+        floatingAction={<RecentRideSosButton />}
         hasTabBar
         header={
           profile && (

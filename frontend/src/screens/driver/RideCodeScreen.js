@@ -8,6 +8,7 @@ import { formatCountdown } from '../../utils/format';
 import { DriverCancelButton } from './ride/DriverCancelButton';
 import { NoWomanTravellerButton } from './ride/NoWomanTravellerButton';
 import { PassengerRow } from './ride/PassengerRow';
+import { SosButton } from '../safety/SosButton';
 
 export function RideCodeScreen({ ride }) {
   const { t } = useTranslation();
@@ -17,7 +18,7 @@ export function RideCodeScreen({ ride }) {
   return (
     <Screen
       title={t('driver.code.title')}
-      headerRight={<DriverCancelButton ride={ride} />}
+      headerRight={<SosButton rideId={ride.id} />}
       footer={
         <>
           <Button
@@ -49,6 +50,7 @@ export function RideCodeScreen({ ride }) {
         error={form.errorMessage}
       />
       {isLocked && <Notice tone="danger" icon="lock" message={t('driver.code.locked')} />}
+      <DriverCancelButton ride={ride} />
     </Screen>
   );
 }

@@ -30,6 +30,7 @@ import { getDayPeriod } from '../../utils/dayPeriod';
 import { formatDuration, getFirstName } from '../../utils/format';
 import { InboxBell } from '../shared/InboxBell';
 import { OfflineHome } from './home/OfflineHome';
+import { RecentRideSosButton } from '../safety/SosButton';
 
 const GREETING_REFRESH_INTERVAL_MS = 60_000;
 const RECENT_PLACE_COUNT = 2;
@@ -85,6 +86,7 @@ export function HomeScreen({ navigation }) {
           <View style={styles.logo}>
             <Logo />
           </View>
+          <RecentRideSosButton />
           <InboxBell isFloating />
         </>
       }
@@ -152,6 +154,7 @@ function PickupRow({ place, isLoading, onAdjust, onEnter }) {
 
 const styles = StyleSheet.create({
   logo: {
+    marginRight: 'auto',
     height: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,

@@ -12,6 +12,7 @@ import { sizes, spacing } from '../../theme';
 import { formatRupees } from '../../utils/format';
 import { PaymentFooter } from './payment/PaymentFooter';
 import { PaymentMethodRow } from './payment/PaymentMethodRow';
+import { SosButton } from '../safety/SosButton';
 
 // Equal to the maxLength of RatingRequest.comment in openapi.json.
 const MAX_COMMENT_LENGTH = 500;
@@ -24,7 +25,7 @@ export function PayAndRateScreen({ ride }) {
   return (
     <Screen
       title={t('ride.payment.title')}
-      headerRight={<TripSummaryBadge ride={ride} />}
+      headerRight={<SosButton rideId={ride.id} />}
       footer={<PaymentFooter ride={ride} payment={payment} form={form} />}
     >
       <FinalFare ride={ride} />
@@ -47,7 +48,10 @@ function FinalFare({ ride }) {
           </Text>
           <Text variant="amount">{formatRupees(ride.totalAmount)}</Text>
         </View>
-        <VehicleImage rideType={ride.rideType} width={sizes.vehicleImageLarge} />
+        <View style={styles.trip}>
+          <TripSummaryBadge ride={ride} />
+          <VehicleImage rideType={ride.rideType} width={sizes.vehicleImageLarge} />
+        </View>
       </View>
       <Notice
         tone="accent"
@@ -89,6 +93,7 @@ function RatingFields({ driver, form }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  trip: { alignItems: 'center' },
   fill: { flex: 1 },
   rating: { gap: spacing.xs },
   comment: { marginTop: spacing.md },

@@ -6,6 +6,7 @@ import { RideMap } from '../../components/map/RideMap';
 import { spacing } from '../../theme';
 import { getCancellationExplanation } from '../../utils/cancellationText';
 import { CancellationFeeCard } from './ride/CancellationFeeCard';
+import { RecentRideSosButton } from '../safety/SosButton';
 
 /** Explains a cancellation by the driver, operations or the system. */
 export function RideCancelledScreen({ navigation, route }) {
@@ -15,6 +16,7 @@ export function RideCancelledScreen({ navigation, route }) {
 
   return (
     <MapScreen
+      header={<RecentRideSosButton />}
       renderMap={(bottomInset) => (
         <RideMap fitTo={[ride.pickup]} pickup={ride.pickup} bottomInset={bottomInset} />
       )}

@@ -10,6 +10,7 @@ import { useCountdown } from '../../hooks/useCountdown';
 import { spacing } from '../../theme';
 import { formatCountdown, formatRupees } from '../../utils/format';
 import { NewSearchNotice } from './ride/NewSearchNotice';
+import { RecentRideSosButton } from '../safety/SosButton';
 
 export function SearchingScreen({ ride }) {
   const { t } = useTranslation();
@@ -27,6 +28,7 @@ export function SearchingScreen({ ride }) {
 
   return (
     <MapScreen
+      header={<RecentRideSosButton />}
       renderMap={(bottomInset) => (
         <RideMap isSearching fitTo={[pickupPoint]} pickup={pickupPoint} bottomInset={bottomInset} />
       )}

@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ErrorState, Logo, Screen } from '../../components';
 import { colors, spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
+import { EmergencyCallButton } from '../support/EmergencyCallButton';
 
 /** Continues the splash screen while the session and the current ride load. */
 export function LaunchScreen({ error, onRetry }) {
@@ -12,7 +13,7 @@ export function LaunchScreen({ error, onRetry }) {
 
   if (error) {
     return (
-      <Screen headerContent={<Logo />}>
+      <Screen headerContent={<Logo />} footer={<EmergencyCallButton />}>
         <ErrorState
           title={t('auth.launchFailed')}
           message={getErrorMessage(error)}

@@ -10,6 +10,7 @@ import { Identity } from '../profile/Identity';
 import { ProfileSection } from '../profile/ProfileSection';
 import { SavedPlaceList } from '../profile/SavedPlaceList';
 import { InboxBell } from './InboxBell';
+import { EmergencyCallRow } from '../profile/EmergencyCallRow';
 
 /** A tab for passengers and drivers. Operations opens it from the header, on top of its tabs. */
 export function ProfileScreen({ navigation }) {
@@ -27,6 +28,7 @@ export function ProfileScreen({ navigation }) {
     >
       {user.role === 'driver' ? <DriverIdentity user={user} /> : <Identity user={user} />}
       {!isOperator && <EmergencyContact user={user} />}
+      {!isOperator && <EmergencyCallRow />}
       {user.role === 'passenger' && <SavedPlaceList />}
       {user.role === 'driver' && <DriverPreferences />}
       {user.role === 'driver' && <DriverVehicle />}

@@ -6,6 +6,7 @@ import { useSession } from '../../hooks/useSession';
 import { sizes, spacing } from '../../theme';
 import { formatDate } from '../../utils/format';
 import { InboxBell } from './InboxBell';
+import { RecentRideSosButton } from '../safety/SosButton';
 
 export function SuspendedScreen({ navigation }) {
   const { t } = useTranslation();
@@ -16,7 +17,12 @@ export function SuspendedScreen({ navigation }) {
     <Screen
       hasTabBar
       headerContent={<Logo />}
-      headerRight={<InboxBell />}
+      headerRight={
+        <>
+          <RecentRideSosButton />
+          <InboxBell />
+        </>
+      }
       contentStyle={styles.content}
       footer={
         <Button

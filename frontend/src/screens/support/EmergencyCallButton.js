@@ -3,13 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components';
 import { useEmergencyCall } from '../../hooks/useEmergencyCall';
 
-/** Tickets and reports wait in a queue, so their forms offer the emergency number. */
+/** For screens that cannot bring help at once, such as a ticket form or a failed launch. */
 export function EmergencyCallButton() {
   const { t } = useTranslation();
   const { number, openDialler } = useEmergencyCall();
-  if (!number) {
-    return null;
-  }
 
   return (
     <Button

@@ -9,6 +9,7 @@ import { spacing } from '../../../theme';
 import { TrackingNotice } from '../TrackingNotice';
 import { DriverCancelButton } from './DriverCancelButton';
 import { PassengerRow } from './PassengerRow';
+import { SosButton } from '../../safety/SosButton';
 
 /** The screen of a driver on her way to `destination`. `action` holds the main button's props. */
 export function DrivingLayout({
@@ -26,6 +27,7 @@ export function DrivingLayout({
 
   return (
     <MapScreen
+      header={<SosButton rideId={ride.id} />}
       renderMap={(bottomInset) => (
         <RideLegMap
           ref={mapRef}

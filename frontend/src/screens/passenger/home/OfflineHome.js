@@ -14,6 +14,7 @@ import {
 import { RideMap } from '../../../components/map/RideMap';
 import { useEmergencyCall } from '../../../hooks/useEmergencyCall';
 import { colors, radii, sizes, spacing } from '../../../theme';
+import { RecentRideSosButton } from '../../safety/SosButton';
 
 /** Home while the server is unreachable. `position` is hers, if it is known. */
 export function OfflineHome({ mapCenter, position }) {
@@ -23,6 +24,7 @@ export function OfflineHome({ mapCenter, position }) {
 
   return (
     <MapScreen
+      header={<RecentRideSosButton />}
       hasTabBar
       renderMap={(bottomInset) => (
         <RideMap fitTo={[mapCenter]} pickup={position} bottomInset={bottomInset} />
@@ -49,17 +51,13 @@ export function OfflineHome({ mapCenter, position }) {
           subtitle={t('offline.home.historyHint')}
           onPress={() => navigation.navigate('Rides')}
         />
-        {number && (
-          <>
-            <Divider />
-            <ListRow
-              icon="phone"
-              title={t('offline.home.call', { number })}
-              subtitle={t('offline.home.callHint')}
-              onPress={openDialler}
-            />
-          </>
-        )}
+        <Divider />
+        <ListRow
+          icon="phone"
+          title={t('offline.home.call', { number })}
+          subtitle={t('offline.home.callHint')}
+          onPress={openDialler}
+        />
       </View>
     </MapScreen>
   );

@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { IconButton, MapScreen } from '../../../components';
 import { TrackingMap } from './TrackingMap';
+import { SosButton } from '../../safety/SosButton';
 
 /** A sheet with `children` and `footer` over the live map of `ride`. */
 export function TrackingLayout({ ride, footer, children }) {
@@ -16,13 +16,15 @@ export function TrackingLayout({ ride, footer, children }) {
       )}
       // Just above the sheet, the button would cover the label of a stop in that corner.
       header={
-        <IconButton
-          isFloating
-          icon="crosshairs-gps"
-          label={t('common.recenterMap')}
-          onPress={() => mapRef.current.recenter()}
-          style={styles.recenter}
-        />
+        <>
+          <IconButton
+            isFloating
+            icon="crosshairs-gps"
+            label={t('common.recenterMap')}
+            onPress={() => mapRef.current.recenter()}
+          />
+          <SosButton rideId={ride.id} />
+        </>
       }
       footer={footer}
     >
@@ -30,5 +32,3 @@ export function TrackingLayout({ ride, footer, children }) {
     </MapScreen>
   );
 }
-
-const styles = StyleSheet.create({ recenter: { marginLeft: 'auto' } });

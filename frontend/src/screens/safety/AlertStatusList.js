@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge, Divider, ListRow } from '../../components';
+
+const UNSENT_BADGE = { labelKey: 'unsent', tone: 'danger' };
+const BADGES = {
+  unsent: UNSENT_BADGE,
+  signedOut: UNSENT_BADGE,
+  refused: UNSENT_BADGE,
+  queued: { labelKey: 'sending' },
+  sent: { labelKey: 'sent', icon: 'check' },
+  seen: { labelKey: 'seen', icon: 'check', tone: 'success' },
+};
+
+/** The app cannot know whether the emergency call connected, so that row has no badge. */
+export function AlertStatusList({ number, contactName, contactStatus, teamStatus }) {
+  const { t } = useTranslation();
+  return (
+    <View aria-live="polite">
+      <ListRow
+        icon="phone-call"
+        title={t('safety.sos.services', { number })}
+        subtitle={t('safety.sos.servicesHint')}
+      />
+      <Divider />
+      <ListRow
+        icon="user"
+        title={contactName ?? t('profile.contact.title')}
+        subtitle={t(`safety.sos.contactStatus.${contactStatus}`)}
+        trailing={<AlertBadge status={contactStatus} />}
+      />
+      <Divider />
+      <ListRow
+        icon="shield"
+        title={t('safety.sos.team')}
+        subtitle={t(`safety.sos.teamStatus.${teamStatus}`)}
+        trailing={<AlertBadge status={teamStatus} />}
+      />
+    </View>
+  );
+}
+
+function AlertBadge({ status }) {
+  const { t } = useTranslation();
+  if (!BADGES[status]) {
+    return null;
+  }
+  const { labelKey, ...badgeProps } = BADGES[status];
+  return <Badge label={t(`safety.sos.badge.${labelKey}`)} {...badgeProps} />;
+}

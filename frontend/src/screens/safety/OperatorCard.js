@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Divider, Icon, Text } from '../../components';
+import { VehicleIdentity } from '../../components/ride/VehicleIdentity';
+import { spacing } from '../../theme';
+import { formatCoordinates } from '../../utils/sos';
+
+/** What she reads out to the emergency operator. Any of the props can be unknown. */
+export function OperatorCard({ place, position, vehicle }) {
+  const { t } = useTranslation();
+  const coordinates = position && formatCoordinates(position);
+
+  return (
+    <Card style={styles.card}>
+      <Text variant="bodySmallStrong" color="textSecondary">
+        {t('safety.operator.title')}
+      </Text>
+      <View style={styles.location}>
+        <Icon name="map-pin" color="danger" />
+        <View style={styles.texts}>
+          <Text variant="heading">
+            {place
+              ? t('safety.operator.near', { place: place.label })
+              : (coordinates ?? t('safety.operator.unknownPosition'))}
+          </Text>
+          <Text variant="bodySmall" color="textSecondary">
+            {place
+              ? [place.area, coordinates].filter(Boolean).join(' · ')
+              : t('safety.operator.landmarkHint')}
+          </Text>
+        </View>
+      </View>
+      {vehicle && (
+        <>
+          <Divider />
+          <VehicleIdentity
+            plate={vehicle.plate}
+            description={`${vehicle.model} · ${vehicle.driverName}`}
+            rideType={vehicle.rideType}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  location: { flexDirection: 'row', gap: spacing.sm },
+  texts: { flex: 1, gap: spacing.xxs },
+});

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Card, CountdownRing, ModalSheet, Notice, Text } from '../../components';
+import { useCountdown } from '../../hooks/useCountdown';
+import { useSafetyCheck } from '../../hooks/useSafetyCheck';
+import { useSosTrigger } from '../../hooks/useSosTrigger';
+import { spacing } from '../../theme';
+
+/** @param {{check: import('../../services/apiTypes').components['schemas']['SafetyCheckView']}} props */
+export function SafetyCheckSheet({ check }) {
+  const { t } = useTranslation();
+  const { isVisible, isAnswering, errorMessage, answerOkay, dismissCheck } = useSafetyCheck(check);
+  const { raiseSos } = useSosTrigger(check.rideId);
+  const remainingSeconds = useCountdown(check.expiresAt);
+  const totalSeconds = (Date.parse(check.expiresAt) - Date.parse(check.createdAt)) / 1000;
+  const question = check.trigger === 'reached_safely' ? 'arrival' : 'wellbeing';
+
+  return (
+    <ModalSheet
+      isVisible={isVisible}
+      title={t(`safety.check.${question}.title`)}
+      onClose={dismissCheck}
+    >
+      <View style={styles.reason}>
+        <Text color="textSecondary" style={styles.reasonText}>
+          {t(`safety.check.reason.${check.trigger}`)}
+        </Text>
+        {remainingSeconds > 0 && (
+          <CountdownRing remainingSeconds={remainingSeconds} totalSeconds={totalSeconds} />
+        )}
+      </View>
+      <Card isMuted>
+        <Notice
+          icon="shield-check"
+          message={t(remainingSeconds > 0 ? 'safety.check.consequence' : 'safety.check.expired')}
+        />
+      </Card>
+      {errorMessage && <Notice tone="danger" message={errorMessage} />}
+      <Button
+        label={t(`safety.check.${question}.answer`)}
+        isLoading={isAnswering}
+        onPress={answerOkay}
+      />
+      <Button
+        variant="danger"
+        icon="alarm-light"
+        label={t('safety.check.needHelp')}
+        onPress={raiseSos}
+      />
+    </ModalSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  reason: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
+  reasonText: { flex: 1 },
+});

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components';
+import { useCountdown } from '../../hooks/useCountdown';
+import { useSafetyState } from '../../hooks/useSafetyState';
+import { openSosScreen, requestSosConfirmation, useSosStore } from '../../stores/sosStore';
+import { radii } from '../../theme';
+
+function useActiveSosRideId() {
+  return useSosStore(({ alert }) => (alert && !alert.isMarkedSafe ? alert.rideId : null));
+}
+
+/** A pill for the right end of a header. It reopens an SOS that is active. */
+export function SosButton({ rideId }) {
+  const { t } = useTranslation();
+  const isActive = useActiveSosRideId() === rideId;
+
+  return (
+    <Button
+      variant="danger"
+      icon="alarm-light"
+      isCompact
+      label={t(isActive ? 'safety.button.active' : 'safety.button.idle')}
+      onPress={isActive ? openSosScreen : () => requestSosConfirmation(rideId)}
+      style={styles.pill}
+    />
+  );
+}
+
+/** Shows while SOS is active or still available for a ride that has left the screen. */
+export function RecentRideSosButton() {
+  const safetyState = useSafetyState();
+  const activeRideId = useActiveSosRideId();
+
+  if (activeRideId) {
+    return <SosButton rideId={activeRideId} />;
+  }
+  return safetyState?.sosRideId ? <ExpiringSosButton {...safetyState} /> : null;
+}
+
+function ExpiringSosButton({ sosRideId, sosAvailableUntil }) {
+  const remainingSeconds = useCountdown(sosAvailableUntil);
+  const isAvailable = sosAvailableUntil === null || remainingSeconds > 0;
+  return isAvailable && <SosButton rideId={sosRideId} />;
+}
+
+const styles = StyleSheet.create({ pill: { marginLeft: 'auto', borderRadius: radii.pill } });

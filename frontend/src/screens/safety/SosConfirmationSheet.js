@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, ModalSheet, Text } from '../../components';
+import { useSosTrigger } from '../../hooks/useSosTrigger';
+import { cancelSosConfirmation } from '../../stores/sosStore';
+import { sizes, spacing } from '../../theme';
+
+export function SosConfirmationSheet({ rideId }) {
+  const { t } = useTranslation();
+  const { number, contactName, raiseSos } = useSosTrigger(rideId);
+
+  return (
+    <ModalSheet isVisible title={t('safety.confirm.title')} onClose={cancelSosConfirmation}>
+      <Text color="textSecondary" style={styles.message}>
+        {contactName
+          ? t('safety.confirm.messageWithContact', { number, name: contactName })
+          : t('safety.confirm.message', { number })}
+      </Text>
+      <Button
+        variant="danger"
+        icon="alarm-light"
+        label={t('safety.confirm.raise', { number })}
+        onPress={raiseSos}
+        style={styles.confirm}
+      />
+      <Button variant="secondary" label={t('common.cancel')} onPress={cancelSosConfirmation} />
+    </ModalSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { marginBottom: spacing.sm },
+  confirm: { minHeight: sizes.emergencyControl },
+});

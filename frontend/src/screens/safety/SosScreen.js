@@ -1,0 +1,91 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+
+import { Button, ConfirmSheet } from '../../components';
+import { useBottomPadding } from '../../components/useBottomPadding';
+import { useActiveSos } from '../../hooks/useActiveSos';
+import { useEmergencyCall } from '../../hooks/useEmergencyCall';
+import { closeSosScreen, markSafe } from '../../stores/sosStore';
+import { colors, spacing } from '../../theme';
+import { AlertStatusList } from './AlertStatusList';
+import { OperatorCard } from './OperatorCard';
+import { SosHeader } from './SosHeader';
+
+function handleBackPress() {
+  closeSosScreen();
+  return true;
+}
+
+export function SosScreen({ alert }) {
+  const { t } = useTranslation();
+  const paddingBottom = useBottomPadding();
+  const { number, openDialler } = useEmergencyCall();
+  const sos = useActiveSos(alert);
+  const [isConfirmingSafe, setIsConfirmingSafe] = useState(false);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <View onAccessibilityEscape={closeSosScreen} style={[styles.screen, { paddingBottom }]}>
+      <SosHeader
+        raisedAt={alert.raisedAt}
+        isDelivered={alert.delivery === 'delivered'}
+        onBack={closeSosScreen}
+      />
+      <ScrollView contentContainerStyle={styles.content}>
+        <OperatorCard place={sos.place} position={sos.position} vehicle={sos.vehicle} />
+        <AlertStatusList
+          number={number}
+          contactName={alert.contact?.name}
+          contactStatus={sos.contactStatus}
+          teamStatus={sos.teamStatus}
+        />
+      </ScrollView>
+      <View style={styles.footer}>
+        <Button
+          variant="danger"
+          icon="phone"
+          label={t('safety.sos.callAgain', { number })}
+          onPress={openDialler}
+        />
+        <View style={styles.secondaryActions}>
+          {sos.contactStatus !== 'sent' && (
+            <Button
+              label={t('safety.sms.open')}
+              onPress={sos.openPreparedSms}
+              style={styles.action}
+            />
+          )}
+          <Button
+            variant="secondary"
+            label={t('safety.safe.open')}
+            onPress={() => setIsConfirmingSafe(true)}
+            style={styles.action}
+          />
+        </View>
+      </View>
+      <ConfirmSheet
+        isVisible={isConfirmingSafe}
+        title={t('safety.safe.title')}
+        message={t('safety.safe.message')}
+        confirmLabel={t('safety.safe.confirm')}
+        cancelLabel={t('safety.safe.keepActive')}
+        onConfirm={markSafe}
+        onCancel={() => setIsConfirmingSafe(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { position: 'absolute', inset: 0, backgroundColor: colors.surface },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.lg },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
+  secondaryActions: { flexDirection: 'row', gap: spacing.md },
+  action: { flex: 1 },
+});

@@ -1,0 +1,131 @@
+import { create } from 'zustand';
+
+import { queryClient } from '../services/queryClient';
+import { getServerNow } from '../services/serverClock';
+import { postSafeStatus, postSos } from '../services/sos';
+import { loadSosAlert, saveSosAlert } from '../services/sosStorage';
+
+/**
+ * Holds all that the SOS screen needs, so that the screen works without a server or a session.
+ *
+ * @typedef {object} SosAlert
+ * @property {string} userId
+ * @property {string} rideId
+ * @property {string} raisedAt ISO 8601
+ * @property {?{lat: number, lng: number}} position
+ * @property {?{name: string, phone: string}} contact
+ * @property {?import('../utils/sos').SosVehicle} vehicle
+ * @property {'queued' | 'delivered' | 'refused'} delivery
+ * @property {boolean} isMarkedSafe
+ */
+
+export const SAFETY_STATE_KEY = ['safety', 'state'];
+
+// Unauthorized, Request Timeout and Too Many Requests: the same request can succeed later.
+const RETRYABLE_STATUSES = [401, 408, 429];
+
+export const useSosStore = create(() => ({
+  /** @type {SosAlert | null} */
+  alert: null,
+  /** @type {string | null} The ride whose SOS awaits her confirmation. */
+  unconfirmedRideId: null,
+  isScreenOpen: false,
+  isSending: false,
+}));
+
+const { getState, setState } = useSosStore;
+
+function setAlert(alert) {
+  setState({ alert });
+  saveSosAlert(alert);
+}
+
+export function requestSosConfirmation(rideId) {
+  setState({ unconfirmedRideId: rideId });
+}
+
+export function cancelSosConfirmation() {
+  setState({ unconfirmedRideId: null });
+}
+
+export function openSosScreen() {
+  setState({ isScreenOpen: true });
+}
+
+export function closeSosScreen() {
+  setState({ isScreenOpen: false });
+}
+
+/** @param {Pick<SosAlert, 'userId' | 'rideId' | 'position' | 'contact' | 'vehicle'>} details */
+export function enqueueSosAlert(details) {
+  const raisedAt = new Date(getServerNow()).toISOString();
+  setAlert({ ...details, raisedAt, delivery: 'queued', isMarkedSafe: false });
+  setState({ unconfirmedRideId: null, isScreenOpen: true });
+}
+
+/** A queued alert is still sent first: she may have been forced to press the button. */
+export function markSafe() {
+  setAlert({ ...getState().alert, isMarkedSafe: true });
+  closeSosScreen();
+}
+
+export function discardSosAlert() {
+  setAlert(null);
+  closeSosScreen();
+}
+
+export async function restoreSosAlert() {
+  const alert = await loadSosAlert();
+  if (alert && !getState().alert) {
+    setState({ alert, isScreenOpen: alert.delivery === 'queued' && !alert.isMarkedSafe });
+  }
+}
+
+/** @param {SosAlert | null} alert */
+export function hasPendingRequest(alert) {
+  return alert !== null && (alert.delivery === 'queued' || alert.isMarkedSafe);
+}
+
+// The alert can be replaced or discarded while its request is in flight.
+function isCurrentAlert({ raisedAt }) {
+  return getState().alert?.raisedAt === raisedAt;
+}
+
+async function sendAlert(alert) {
+  const sos = await postSos(alert);
+  // An older response has no `sos`, which would read as a resolved incident.
+  await queryClient.cancelQueries({ queryKey: SAFETY_STATE_KEY });
+  if (isCurrentAlert(alert)) {
+    queryClient.setQueryData(SAFETY_STATE_KEY, (state) => ({ ...state, sos, check: null }));
+    setAlert({ ...getState().alert, delivery: 'delivered' });
+  }
+  queryClient.invalidateQueries({ queryKey: SAFETY_STATE_KEY });
+}
+
+async function sendSafeStatus(alert) {
+  if (alert.delivery === 'delivered') {
+    await postSafeStatus(alert.rideId);
+  }
+  if (isCurrentAlert(alert)) {
+    discardSosAlert();
+  }
+}
+
+/** Sends the alert or, after it, "I'm safe now". Unless refused, a failed request stays pending. */
+export async function sendPendingRequest() {
+  const { alert, isSending } = getState();
+  if (isSending || !hasPendingRequest(alert)) {
+    return;
+  }
+  setState({ isSending: true });
+  try {
+    await (alert.delivery === 'queued' ? sendAlert(alert) : sendSafeStatus(alert));
+  } catch (error) {
+    const isRefused = error.isTransient === false && !RETRYABLE_STATUSES.includes(error.status);
+    if (isRefused && isCurrentAlert(alert)) {
+      setAlert({ ...getState().alert, delivery: 'refused' });
+    }
+  } finally {
+    setState({ isSending: false });
+  }
+}
