@@ -37,6 +37,10 @@ module.exports = withRequiredMapsApiKey({
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
   },
   plugins: [
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     'expo-font',
     'expo-image',
     [

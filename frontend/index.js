@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from './src/App';
+import { phoneAlarm } from './src/device/alarm';
 import { resolveApiUrl } from './src/device/apiUrl';
 import { phoneCamera } from './src/device/camera';
 import { openPhoneCheckout } from './src/device/checkout';
@@ -23,6 +24,7 @@ setDevice({
   secureStorage: phoneSecureStorage,
   createSocket: createPhoneSocket,
   haptics: phoneHaptics,
+  alarm: phoneAlarm,
   openCheckout: openPhoneCheckout,
   notifications: phoneNotifications,
 });

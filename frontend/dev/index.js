@@ -4,7 +4,12 @@ import { initializeLocales } from '../src/locales';
 import { setDevice } from '../src/services/device';
 import { connectOfferAlerts } from '../src/services/offerAlerts';
 import { connectTracking } from '../src/services/tracking';
-import { browserSecureStorage, createBrowserSocket, silentHaptics } from './fakes/browserAdapters';
+import {
+  browserSecureStorage,
+  createBrowserSocket,
+  silentAlarm,
+  silentHaptics,
+} from './fakes/browserAdapters';
 import { sampleCamera } from './fakes/camera';
 import { openFakeCheckout } from './fakes/checkout';
 import { FakeMap } from './fakes/FakeMap';
@@ -22,6 +27,7 @@ setDevice({
   secureStorage: browserSecureStorage,
   createSocket: createBrowserSocket,
   haptics: silentHaptics,
+  alarm: silentAlarm,
   openCheckout: openFakeCheckout,
   notifications: createFakeNotifications({
     permission: searchParams.get('notifications') ?? 'granted',

@@ -16,3 +16,9 @@ export const silentHaptics = {
   playError() {},
   playAlert() {},
 };
+
+/** A browser refuses to play sound on a page that nobody has touched. */
+export const silentAlarm = {
+  startSound() {},
+  stopSound() {},
+};

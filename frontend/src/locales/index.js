@@ -13,6 +13,7 @@ import errors from './en/errors.json';
 import history from './en/history.json';
 import inbox from './en/inbox.json';
 import notifications from './en/notifications.json';
+import incidents from './en/incidents.json';
 import offline from './en/offline.json';
 import onboarding from './en/onboarding.json';
 import operations from './en/operations.json';
@@ -41,6 +42,7 @@ export function initializeLocales() {
           history,
           inbox,
           notifications,
+          incidents,
           offline,
           onboarding,
           operations,

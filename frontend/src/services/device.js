@@ -9,6 +9,7 @@
  * @property {SecureStorage} secureStorage
  * @property {(url: string, token: string) => WebSocket} createSocket
  * @property {Haptics} haptics
+ * @property {Alarm} alarm
  * @property {(checkoutUrl: string) => Promise<unknown>} openCheckout Rejects without a UPI app.
  * @property {NotificationAdapter} notifications
  *
@@ -45,6 +46,7 @@
  * @property {(key: string, value: string) => Promise<void>} setItem
  * @property {(key: string) => Promise<void>} removeItem
  *
+ * @typedef {Record<'startSound' | 'stopSound', () => void>} Alarm Loops, also in silent mode.
  * @typedef {Record<'playSelection' | 'playSuccess' | 'playError' | 'playAlert', () => void>} Haptics
  */
 

@@ -29,6 +29,7 @@ export function installFakeDevice(server, overrides) {
       playError: jest.fn(),
       playAlert: jest.fn(),
     },
+    alarm: { startSound: jest.fn(), stopSound: jest.fn() },
     openCheckout: jest.fn(),
     ...overrides,
   };

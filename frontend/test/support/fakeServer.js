@@ -45,6 +45,7 @@ function buildDefaultReplies() {
     'GET /driver/earnings/today': { amount: 0, tripCount: 0 },
     'GET /driver/requests': buildPage(),
     'GET /ops/workload': { pendingDriverCount: 0, openTicketCount: 0, openReportCount: 0 },
+    'GET /ops/incidents': buildPage(),
     'GET /ops/drivers': buildPage(),
     'POST /driver/pings': null,
     'POST /auth/sign-out': null,
