@@ -32,6 +32,7 @@ async function submitApplication(page) {
 }
 
 async function rejectSelfie(page, name, reason) {
+  await page.getByRole('tab', { name: 'Drivers' }).click();
   await getButton(page, new RegExp(name)).click();
   await getButton(page, 'Reject').click();
   await page.getByRole('checkbox', { name: 'Selfie', exact: true }).click();
@@ -40,6 +41,7 @@ async function rejectSelfie(page, name, reason) {
 }
 
 async function approveDriver(page, rowText) {
+  await page.getByRole('tab', { name: 'Drivers' }).click();
   await getButton(page, new RegExp(rowText)).click();
   await page.getByRole('checkbox', { name: 'Documents are readable' }).click();
   await page.getByRole('checkbox', { name: 'Selfie matches licence and ID' }).click();

@@ -25,7 +25,8 @@ async function reportPassenger(page) {
 }
 
 async function suspendFromReport(page, name) {
-  await page.getByRole('tab', { name: 'Reports' }).click();
+  await page.getByRole('tab', { name: 'Tickets' }).click();
+  await page.getByRole('radio', { name: 'Reports' }).click();
   await page.getByRole('button', { name }).click();
   await page.getByRole('button', { name: 'Suspend account' }).click();
   await page.getByRole('textbox', { name: 'Reason' }).fill(SUSPENSION_REASON);

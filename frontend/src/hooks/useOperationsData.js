@@ -22,9 +22,15 @@ import { useWeekEarnings } from './useWeekEarnings';
 
 const SEARCH_DEBOUNCE_MS = 250;
 const ACTIVE_RIDES_POLL_MS = 10_000;
+const WORKLOAD_POLL_MS = 15_000;
 
+/** Also polled: the alarm depends on it and must sound while the socket is down. */
 export function useWorkload() {
-  return useQuery({ queryKey: ['operations', 'workload'], queryFn: fetchWorkload }).data;
+  return useQuery({
+    queryKey: ['operations', 'workload'],
+    queryFn: fetchWorkload,
+    refetchInterval: WORKLOAD_POLL_MS,
+  }).data;
 }
 
 export function useApplications(verification) {

@@ -6,9 +6,10 @@ import { useCountdown } from './useCountdown';
 
 /**
  * Cancels `ride` for at most `fee`. The fee changes with time and distance, without a ride event,
- * so it is fetched on mount and again when the free period ends.
+ * so it is fetched on mount and again when the free period ends. Reporting a different driver is
+ * always free.
  */
-export function usePassengerCancellation(ride) {
+export function usePassengerCancellation(ride, reason) {
   const queryClient = useQueryClient();
   const { cancelRide, isCancelling, errorMessage } = useCancelRide(ride.id);
   const freeSeconds = useCountdown(ride.freeCancellationUntil);
@@ -16,11 +17,13 @@ export function usePassengerCancellation(ride) {
   const lastKnownFee = hasFreePeriodEnded ? ride.lateCancellationFee : ride.cancellationFee;
 
   const queryKey = ['rides', 'cancellationFee', ride.id, hasFreePeriodEnded];
-  const { data: fee = lastKnownFee } = useQuery({
+  const { data: currentFee = lastKnownFee } = useQuery({
     queryKey,
     queryFn: async () => (await fetchRide(ride.id)).cancellationFee,
     gcTime: 0,
   });
+
+  const fee = reason === 'different_driver' ? 0 : currentFee;
 
   function applyChangedFee(error) {
     if (error.code === 'fee_changed') {
@@ -30,7 +33,7 @@ export function usePassengerCancellation(ride) {
 
   return {
     fee,
-    cancelRide: (reason) => cancelRide({ reason, acceptedFee: fee }, { onError: applyChangedFee }),
+    cancelRide: () => cancelRide({ reason, acceptedFee: fee }, { onError: applyChangedFee }),
     isCancelling,
     errorMessage,
   };

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 
+import { useIncidentAlarm } from '../hooks/useIncidentAlarm';
 import { useWorkload } from '../hooks/useOperationsData';
 import { AccountScreen } from '../screens/operations/AccountScreen';
 import { AccountSearchScreen } from '../screens/operations/AccountSearchScreen';
@@ -10,34 +11,60 @@ import { DriverEarningsScreen } from '../screens/operations/DriverEarningsScreen
 import { DriverQueueScreen } from '../screens/operations/DriverQueueScreen';
 import { DriverReviewScreen } from '../screens/operations/DriverReviewScreen';
 import { FaresScreen } from '../screens/operations/FaresScreen';
-import { ReportQueueScreen } from '../screens/operations/ReportQueueScreen';
+import { IncidentQueueScreen } from '../screens/operations/IncidentQueueScreen';
+import { AlarmBannerProvider } from '../screens/operations/incidents/AlarmBannerProvider';
+import { IncidentScreen } from '../screens/operations/IncidentScreen';
 import { RideQueueScreen } from '../screens/operations/RideQueueScreen';
-import { TicketQueueScreen } from '../screens/operations/TicketQueueScreen';
+import { SupportQueueScreen } from '../screens/operations/SupportQueueScreen';
 import { ProfileScreen } from '../screens/shared/ProfileScreen';
+import { colors } from '../theme';
 import { renderSharedScreens } from './sharedScreens';
 import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 
-// `countField` names the workload count on the tab's badge.
+// The tab's badge shows the sum of the workload counts that `countFields` names.
 const TABS = [
+  {
+    name: 'Alerts',
+    component: IncidentQueueScreen,
+    icon: 'shield',
+    countFields: ['unresolvedIncidentCount'],
+    badgeStyle: { backgroundColor: colors.danger },
+  },
   {
     name: 'Drivers',
     component: DriverQueueScreen,
     icon: 'user-check',
-    countField: 'pendingDriverCount',
+    countFields: ['pendingDriverCount'],
   },
-  { name: 'Rides', component: RideQueueScreen, icon: 'navigation', countField: 'dueRefundCount' },
-  { name: 'Tickets', component: TicketQueueScreen, icon: 'inbox', countField: 'openTicketCount' },
-  { name: 'Reports', component: ReportQueueScreen, icon: 'flag', countField: 'openReportCount' },
-  { name: 'Accounts', component: AccountSearchScreen, icon: 'users' },
+  {
+    name: 'Rides',
+    component: RideQueueScreen,
+    icon: 'navigation',
+    countFields: ['dueRefundCount'],
+  },
+  {
+    name: 'Tickets',
+    component: SupportQueueScreen,
+    icon: 'inbox',
+    countFields: ['openTicketCount', 'openReportCount'],
+  },
+  { name: 'Accounts', component: AccountSearchScreen, icon: 'users', countFields: [] },
 ];
 
+function renderWithAlarmBanner({ route, children }) {
+  return <AlarmBannerProvider routeName={route.name}>{children}</AlarmBannerProvider>;
+}
+
 export function OperationsNavigator() {
+  useIncidentAlarm(useWorkload()?.untakenUrgentIncidentCount > 0);
+
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenLayout={renderWithAlarmBanner} screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={OperationsTabs} />
+      <Stack.Screen name="Incident" component={IncidentScreen} />
       <Stack.Screen name="DriverReview" component={DriverReviewScreen} />
       {/* The back swipe would conflict with panning the document. */}
       <Stack.Screen
@@ -64,10 +91,11 @@ function OperationsTabs() {
 
   return (
     <Tabs.Navigator
+      screenLayout={renderWithAlarmBanner}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
     >
-      {TABS.map(({ name, component, icon, countField }) => (
+      {TABS.map(({ name, component, icon, countFields, badgeStyle }) => (
         <Tabs.Screen
           key={name}
           name={name}
@@ -75,7 +103,8 @@ function OperationsTabs() {
           options={{
             title: t(`operations.tabs.${name.toLowerCase()}`),
             tabBarIconName: icon,
-            tabBarBadge: workload?.[countField],
+            tabBarBadge: countFields.reduce((sum, field) => sum + (workload?.[field] ?? 0), 0),
+            tabBarBadgeStyle: badgeStyle,
           }}
         />
       ))}

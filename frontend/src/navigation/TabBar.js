@@ -8,7 +8,7 @@ const MAX_BADGE_COUNT = 99;
 
 /**
  * Each tab screen sets the options `title` and `tabBarIconName`, and may set a count as
- * `tabBarBadge`.
+ * `tabBarBadge`, styled by `tabBarBadgeStyle`.
  *
  * @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props
  */
@@ -36,7 +36,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
 
 function Tab({ options, isSelected, onPress }) {
   const { t } = useTranslation();
-  const { title, tabBarIconName, tabBarBadge: count } = options;
+  const { title, tabBarIconName, tabBarBadge: count, tabBarBadgeStyle } = options;
   const color = isSelected ? 'accent' : 'textMuted';
   return (
     <Touchable
@@ -48,7 +48,7 @@ function Tab({ options, isSelected, onPress }) {
     >
       {isSelected && <View style={styles.indicator} />}
       <Icon name={tabBarIconName} size={sizes.iconLarge} color={color} />
-      {count > 0 && <CountBadge count={count} />}
+      {count > 0 && <CountBadge count={count} style={tabBarBadgeStyle} />}
       <Text
         variant={isSelected ? 'captionStrong' : 'caption'}
         color={color}
@@ -60,9 +60,9 @@ function Tab({ options, isSelected, onPress }) {
   );
 }
 
-function CountBadge({ count }) {
+function CountBadge({ count, style }) {
   return (
-    <View style={styles.badge}>
+    <View style={[styles.badge, style]}>
       <Text variant="captionStrong" color="textInverse" allowFontScaling={false}>
         {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
       </Text>

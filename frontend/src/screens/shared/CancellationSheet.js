@@ -7,6 +7,8 @@ const REASON_ICONS = {
   changed_plans: 'calendar',
   long_wait: 'clock',
   wrong_pickup: 'map-pin',
+  different_driver: 'user-x',
+  felt_unsafe: 'shield',
   vehicle_problem: 'tool',
   pickup_unreachable: 'slash',
   no_show: 'clock',

@@ -6,12 +6,12 @@ import { getErrorMessage } from '../../utils/errorMessage';
 import { NoticeRow } from './NoticeRow';
 
 const TABS_BY_NOTICE_KIND = {
-  verification_approved: 'Home',
-  verification_rejected: 'Home',
-  account_suspended: 'Home',
-  account_restored: 'Home',
-  driver_applied: 'Drivers',
-  report_filed: 'Reports',
+  verification_approved: { screen: 'Home' },
+  verification_rejected: { screen: 'Home' },
+  account_suspended: { screen: 'Home' },
+  account_restored: { screen: 'Home' },
+  driver_applied: { screen: 'Drivers' },
+  report_filed: { screen: 'Tickets', params: { queue: 'reports' } },
 };
 
 const FEE_NOTICE_KINDS = ['fee_charged', 'fee_waived'];
@@ -19,7 +19,7 @@ const FEE_NOTICE_KINDS = ['fee_charged', 'fee_waived'];
 /** Returns the function that opens the subject of `notice`, or undefined if it has none. */
 function getNoticeAction({ kind, ticketId, rideId }, navigation) {
   if (kind in TABS_BY_NOTICE_KIND) {
-    return () => navigation.popTo('Tabs', { screen: TABS_BY_NOTICE_KIND[kind] });
+    return () => navigation.popTo('Tabs', TABS_BY_NOTICE_KIND[kind]);
   }
   if (FEE_NOTICE_KINDS.includes(kind)) {
     return () => navigation.navigate('Fees');

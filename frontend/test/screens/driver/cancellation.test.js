@@ -56,6 +56,15 @@ describe('cancellation by the driver', () => {
     expect(screen.getByRole('button', { name: 'Yes, cancel ride' })).toBeDisabled();
   });
 
+  it('confirms that the safety team was told when she felt unsafe', async () => {
+    await renderRide(buildStartedRide());
+    await selectReason('I feel unsafe');
+
+    await pressButton('Yes, cancel ride');
+
+    expect(await screen.findByText(/Our safety team has been told/)).toBeOnTheScreen();
+  });
+
   it('cancels with the selected reason', async () => {
     await renderRide(buildAssignedRide());
     await selectReason('Vehicle problem');

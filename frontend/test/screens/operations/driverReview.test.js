@@ -18,6 +18,7 @@ async function openReview(replies) {
     'GET /ops/drivers/driver-1': buildApplication(),
     ...replies,
   });
+  await pressByRole('tab', 'Drivers');
   await pressByRole('button', /Shobha Naik/);
   return server;
 }
@@ -39,6 +40,7 @@ async function rejectLicence() {
 describe('DriverQueueScreen', () => {
   it('lists a new application when the server announces a change', async () => {
     const server = await renderConsole({});
+    await pressByRole('tab', 'Drivers');
     await screen.findByText('Nobody is waiting');
     server.setReply('GET /ops/drivers', buildPage([buildApplication()]));
 

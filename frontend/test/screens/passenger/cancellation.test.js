@@ -43,6 +43,27 @@ describe('cancellation by the passenger', () => {
     expect(await screen.findByText('Ride cancelled. You haven’t been charged.')).toBeOnTheScreen();
   });
 
+  it('accepts no fee for a different driver after the free period', async () => {
+    const server = await openCancellation(buildLateRide());
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Different driver or vehicle' }));
+    await pressButton('Yes, cancel ride');
+
+    await screen.findByText('Ride cancelled. You haven’t been charged.');
+    expect(server.getRequests(CANCEL_ROUTE)[0].body).toEqual({
+      reason: 'different_driver',
+      acceptedFee: 0,
+    });
+  });
+
+  it('warns her not to get in with a different driver', async () => {
+    await openCancellation(buildAssignedRide());
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Different driver or vehicle' }));
+
+    expect(screen.getByText(/^Don’t get in, and don’t share your code/)).toBeOnTheScreen();
+  });
+
   it('sends nothing when she keeps the ride', async () => {
     const server = await openCancellation(buildAssignedRide());
 

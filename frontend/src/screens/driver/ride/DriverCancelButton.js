@@ -8,12 +8,12 @@ import { CancellationSheet } from '../../../screens/shared/CancellationSheet';
 import { SheetButton } from '../../../screens/shared/SheetButton';
 import { formatCountdown } from '../../../utils/format';
 
-const APPROACH_REASONS = ['vehicle_problem', 'pickup_unreachable', 'other'];
+const APPROACH_REASONS = ['felt_unsafe', 'vehicle_problem', 'pickup_unreachable', 'other'];
 const REASONS_BY_STATUS = {
   matched: APPROACH_REASONS,
   arriving: APPROACH_REASONS,
-  arrived: ['no_show', 'vehicle_problem', 'other'],
-  in_trip: ['vehicle_problem', 'other'],
+  arrived: ['felt_unsafe', 'no_show', 'vehicle_problem', 'other'],
+  in_trip: ['felt_unsafe', 'vehicle_problem', 'other'],
 };
 
 export function DriverCancelButton({ ride }) {
@@ -29,6 +29,9 @@ export function DriverCancelButton({ ride }) {
 }
 
 function getConsequenceKey({ status, reason, isNoShowTooEarly }) {
+  if (reason === 'felt_unsafe') {
+    return status === 'in_trip' ? 'feltUnsafeInTrip' : 'feltUnsafe';
+  }
   if (status === 'in_trip') {
     return 'inTrip';
   }

@@ -9,7 +9,7 @@ import { SheetButton } from '../../../screens/shared/SheetButton';
 import { formatRupees, getFirstName } from '../../../utils/format';
 import { CancellationFeeCard } from './CancellationFeeCard';
 
-const PICKUP_REASONS = ['changed_plans', 'long_wait', 'wrong_pickup', 'other'];
+const PICKUP_REASONS = ['different_driver', 'changed_plans', 'long_wait', 'wrong_pickup', 'other'];
 const TRIP_REASONS = ['changed_plans', 'other'];
 
 export function CancelRideButton({ ride }) {
@@ -29,7 +29,7 @@ export function CancelRideButton({ ride }) {
 function PassengerCancellationSheet({ ride, onClose }) {
   const { t } = useTranslation();
   const [reason, setReason] = useState(null);
-  const { fee, cancelRide, isCancelling, errorMessage } = usePassengerCancellation(ride);
+  const { fee, cancelRide, isCancelling, errorMessage } = usePassengerCancellation(ride, reason);
   const isInTrip = ride.status === 'in_trip';
   const name = getFirstName(ride.driver.name);
   const confirmLabel =
@@ -48,7 +48,7 @@ function PassengerCancellationSheet({ ride, onClose }) {
       confirmation={{
         label: confirmLabel,
         isLoading: isCancelling,
-        onPress: () => cancelRide(reason),
+        onPress: cancelRide,
       }}
       onClose={onClose}
     >
@@ -59,6 +59,9 @@ function PassengerCancellationSheet({ ride, onClose }) {
         />
       ) : (
         <Notice tone="success" icon="check-circle" message={t('cancellation.passenger.free')} />
+      )}
+      {reason === 'different_driver' && (
+        <Notice tone="accent" icon="shield" message={t('cancellation.passenger.differentDriver')} />
       )}
       {isInTrip && <Notice icon="shield" message={t('cancellation.passenger.stopSafely')} />}
     </CancellationSheet>

@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, FilterPills } from '../../components';
 import { TicketList } from '../support/TicketList';
-import { ConsoleScreen } from './ConsoleScreen';
 
 const STATUSES = ['open', 'closed'];
 
-export function TicketQueueScreen() {
+export function TicketQueue() {
   const { t } = useTranslation();
   const [status, setStatus] = useState('open');
 
   return (
-    <ConsoleScreen title={t('support.queue.title')}>
+    <>
       <FilterPills
         filters={STATUSES}
         selectedFilter={status}
@@ -30,6 +29,6 @@ export function TicketQueueScreen() {
           />
         }
       />
-    </ConsoleScreen>
+    </>
   );
 }

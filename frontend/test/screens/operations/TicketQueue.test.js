@@ -26,7 +26,7 @@ function setActionReply(server, action, updatedTicket) {
   });
 }
 
-describe('TicketQueueScreen', () => {
+describe('TicketQueue', () => {
   it('filters the tickets by status', async () => {
     await renderTicketQueue();
 

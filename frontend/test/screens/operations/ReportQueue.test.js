@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPage } from '../../support/factories';
+import { buildPage, buildTime } from '../../support/factories';
 import { buildReport, pressByRole, renderConsole } from '../../support/operations';
 
 const DECISION_ROUTE = 'PUT /ops/reports/report-1/status';
@@ -14,12 +14,19 @@ async function openReports() {
     'GET /ops/reports': ({ params }) => pages[params.status],
     [DECISION_ROUTE]: buildReport(),
   });
-  await pressByRole('tab', 'Reports');
+  await pressByRole('tab', 'Tickets');
+  await pressByRole('radio', 'Reports');
   await screen.findByText('She shouted at me.');
   return server;
 }
 
-describe('ReportQueueScreen', () => {
+describe('ReportQueue', () => {
+  it('counts open tickets and reports together on the Tickets tab', async () => {
+    await renderConsole({ 'GET /ops/workload': { openTicketCount: 2, openReportCount: 3 } });
+
+    expect(await screen.findByRole('tab', { name: 'Tickets, 5 waiting' })).toBeOnTheScreen();
+  });
+
   it.each([
     ['Mark actioned', 'actioned'],
     ['Dismiss', 'dismissed'],
@@ -31,6 +38,19 @@ describe('ReportQueueScreen', () => {
 
     await screen.findByText('No open reports');
     expect(server.getRequests(DECISION_ROUTE)[0].body).toEqual({ status });
+  });
+
+  it('opens from the notice of a new report', async () => {
+    const notice = { id: 'notice-1', kind: 'report_filed', createdAt: buildTime(), readAt: null };
+    await renderConsole({
+      'GET /notices': buildPage([notice]),
+      'GET /ops/reports': buildPage([buildReport()]),
+    });
+    await pressByRole('button', 'Inbox');
+
+    await pressByRole('button', /report/);
+
+    expect(await screen.findByText('She shouted at me.')).toBeOnTheScreen();
   });
 
   it('offers no decision on a dismissed report', async () => {

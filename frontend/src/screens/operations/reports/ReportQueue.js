@@ -1,18 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, FilterPills } from '../../components';
-import { ConsoleScreen } from './ConsoleScreen';
-import { ReportList } from './reports/ReportList';
+import { EmptyState, FilterPills } from '../../../components';
+import { ReportList } from './ReportList';
 
 const FILTERS = ['open', 'actioned', 'dismissed'];
 
-export function ReportQueueScreen() {
+export function ReportQueue() {
   const { t } = useTranslation();
   const [status, setStatus] = useState('open');
 
   return (
-    <ConsoleScreen title={t('operations.tabs.reports')}>
+    <>
       <FilterPills
         filters={FILTERS}
         selectedFilter={status}
@@ -30,6 +29,6 @@ export function ReportQueueScreen() {
           />
         }
       />
-    </ConsoleScreen>
+    </>
   );
 }

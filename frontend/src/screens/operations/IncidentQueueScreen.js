@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, FilterPills, PagedList } from '../../components';
+import { useIncidents } from '../../hooks/useIncidents';
+import { useWorkload } from '../../hooks/useOperationsData';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { ConsoleScreen } from './ConsoleScreen';
+import { IncidentCard } from './incidents/IncidentCard';
+
+const FILTERS = ['all', 'unresolved', 'resolved'];
+
+export function IncidentQueueScreen() {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState('all');
+  const query = useIncidents(filter === 'all' ? undefined : filter);
+  const incidentCount = useWorkload()?.unresolvedIncidentCount;
+
+  function getFilterLabel(value) {
+    const label = t(`incidents.filter.${value}`);
+    return value === 'unresolved' && incidentCount > 0
+      ? t('incidents.filterWithCount', { filter: label, incidentCount })
+      : label;
+  }
+
+  return (
+    <ConsoleScreen title={t('incidents.title')}>
+      <FilterPills
+        filters={FILTERS}
+        selectedFilter={filter}
+        getLabel={getFilterLabel}
+        onSelect={setFilter}
+      />
+      <PagedList
+        key={filter}
+        query={query}
+        errorMessage={query.error && getErrorMessage(query.error)}
+        emptyState={
+          <EmptyState
+            illustration="support"
+            title={t(`incidents.empty.${filter}`)}
+            message={t('incidents.empty.message')}
+          />
+        }
+        renderItem={({ item }) => <IncidentCard incident={item} />}
+      />
+    </ConsoleScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice, Screen } from '../../components';
+import { useIncident } from '../../hooks/useIncidents';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { ChatTranscript } from './incidents/ChatTranscript';
+import { IncidentActions } from './incidents/IncidentActions';
+import { IncidentNotes } from './incidents/IncidentNotes';
+import { IncidentPeople } from './incidents/IncidentPeople';
+import { IncidentSummary } from './incidents/IncidentSummary';
+import { IncidentTrip } from './incidents/IncidentTrip';
+import { LoadingScreen } from './LoadingScreen';
+
+/** The incident of the route's param `incidentId`. */
+export function IncidentScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const query = useIncident(route.params.incidentId);
+  const incident = query.data;
+  const title = t('incidents.detail.title');
+  const goBack = () => navigation.goBack();
+
+  if (!incident) {
+    return <LoadingScreen title={title} query={query} onBack={goBack} />;
+  }
+  return (
+    <Screen
+      title={title}
+      onBack={goBack}
+      footer={incident.status !== 'resolved' && <IncidentActions incident={incident} />}
+    >
+      {query.error && <Notice tone="danger" message={getErrorMessage(query.error)} />}
+      <IncidentSummary incident={incident} />
+      <IncidentPeople incident={incident} />
+      <IncidentTrip ride={incident.ride} />
+      <ChatTranscript incident={incident} />
+      <IncidentNotes incident={incident} />
+    </Screen>
+  );
+}

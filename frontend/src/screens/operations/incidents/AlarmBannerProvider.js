@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Icon, Text, Touchable } from '../../../components';
+import { BannerContext } from '../../../components/BannerContext';
+import { useWorkload } from '../../../hooks/useOperationsData';
+import { colors, radii, sizes, spacing } from '../../../theme';
+
+// 'Tabs' contains Alerts, and each tab has a provider of its own.
+const ROUTES_WITHOUT_BANNER = ['Tabs', 'Alerts', 'Incident'];
+
+/** Links the screen `routeName` to Alerts while the alarm sounds. The offline banner has priority. */
+export function AlarmBannerProvider({ routeName, children }) {
+  const offlineBanner = useContext(BannerContext);
+  const incidentCount = useWorkload()?.untakenUrgentIncidentCount;
+  const isVisible = incidentCount > 0 && !ROUTES_WITHOUT_BANNER.includes(routeName);
+  const alarmBanner = isVisible ? <AlarmBanner incidentCount={incidentCount} /> : null;
+
+  return <BannerContext value={offlineBanner ?? alarmBanner}>{children}</BannerContext>;
+}
+
+function AlarmBanner({ incidentCount }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Tabs', { screen: 'Alerts' }, { pop: true })}
+      style={styles.banner}
+    >
+      <Icon name="alarm-light" color="textInverse" />
+      <Text aria-live="assertive" variant="label" color="textInverse" style={styles.message}>
+        {t('incidents.alarm.message', { count: incidentCount })}
+      </Text>
+      <Icon name="chevron-right" color="textInverse" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.compact,
+    backgroundColor: colors.danger,
+  },
+  message: { flex: 1 },
+});

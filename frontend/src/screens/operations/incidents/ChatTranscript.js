@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { ErrorState, SkeletonRows, Text } from '../../../components';
+import { useChatTranscript } from '../../../hooks/useIncidents';
+import { getChatText } from '../../../utils/chatText';
+import { getErrorMessage } from '../../../utils/errorMessage';
+import { formatTime } from '../../../utils/format';
+import { ReasonCard } from '../ReasonCard';
+import { IncidentSection } from './IncidentSection';
+
+export function ChatTranscript({ incident }) {
+  const { t } = useTranslation();
+  return (
+    <IncidentSection title={t('incidents.detail.chat')}>
+      <Messages incident={incident} />
+    </IncidentSection>
+  );
+}
+
+function Messages({ incident }) {
+  const { t } = useTranslation();
+  const { reporter, otherParty } = incident;
+  const { data: messages, error, refetch } = useChatTranscript(incident);
+
+  if (!messages) {
+    return error ? (
+      <ErrorState isCompact message={getErrorMessage(error)} onRetry={() => refetch()} />
+    ) : (
+      <SkeletonRows rowCount={1} />
+    );
+  }
+  if (messages.length === 0) {
+    return <Text color="textSecondary">{t('incidents.detail.noChat')}</Text>;
+  }
+  return messages.map((message) => {
+    const sender = message.senderId === reporter.id ? reporter : otherParty;
+    return (
+      <ReasonCard
+        key={message.id}
+        title={`${sender.name} · ${formatTime(message.at)}`}
+        reason={getChatText(message)}
+      />
+    );
+  });
+}

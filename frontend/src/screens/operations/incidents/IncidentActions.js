@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, ConfirmSheet } from '../../../components';
+import { useIncidentOwnership, useIncidentResolution } from '../../../hooks/useIncidents';
+import { useSession } from '../../../hooks/useSession';
+import { SheetButton } from '../../../screens/shared/SheetButton';
+import { spacing } from '../../../theme';
+import { getErrorMessage } from '../../../utils/errorMessage';
+
+export function IncidentActions({ incident }) {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  const ownership = useIncidentOwnership(incident.id);
+  const isOwner = incident.owner?.id === user?.id;
+
+  return (
+    <View style={styles.row}>
+      <SheetButton
+        variant={isOwner ? 'primary' : 'secondary'}
+        label={t('incidents.resolution.open')}
+        style={styles.button}
+        renderSheet={(closeSheet) => <ResolutionSheet incident={incident} onClose={closeSheet} />}
+      />
+      {!isOwner && (
+        <Button
+          label={t(incident.owner ? 'incidents.ownership.takeOver' : 'incidents.ownership.take')}
+          isLoading={ownership.isPending}
+          onPress={() => ownership.mutate()}
+          style={styles.button}
+        />
+      )}
+    </View>
+  );
+}
+
+function ResolutionSheet({ incident, onClose }) {
+  const { t } = useTranslation();
+  const resolution = useIncidentResolution(incident.id, onClose);
+
+  return (
+    <ConfirmSheet
+      isVisible
+      title={t('incidents.resolution.title')}
+      message={t('incidents.resolution.message', {
+        context: incident.incidentType,
+        name: incident.reporter.name,
+        otherName: incident.otherParty.name,
+      })}
+      errorMessage={resolution.error && getErrorMessage(resolution.error)}
+      confirmLabel={t('incidents.resolution.confirm')}
+      cancelLabel={t('operations.actions.dismiss')}
+      isLoading={resolution.isPending}
+      onConfirm={() => resolution.mutate()}
+      onCancel={onClose}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  button: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Text } from '../../../components';
+import { Plate } from '../../../components/ride/Plate';
+import { colors, sizes, spacing } from '../../../theme';
+import { IncidentHeader, isActiveSos } from './IncidentHeader';
+
+/** The card that the list and the detail screen share. `map` is optional. */
+export function IncidentFrame({ incident, map, caption, children }) {
+  return (
+    <Card style={[styles.card, isActiveSos(incident) && styles.sosCard]}>
+      <IncidentHeader incident={incident} />
+      {map}
+      <View style={[styles.body, map && styles.bodyBelowMap]}>
+        <View style={styles.titleRow}>
+          <Text variant="heading" style={styles.name}>
+            {incident.reporter.name}
+          </Text>
+          <Plate isCompact plate={incident.plate} />
+        </View>
+        <Text variant="bodySmall" color="textSecondary">
+          {caption}
+        </Text>
+        {children}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, overflow: 'hidden' },
+  sosCard: { borderWidth: sizes.borderSelected, borderColor: colors.danger },
+  body: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  bodyBelowMap: { paddingTop: spacing.md },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flex: 1 },
+});

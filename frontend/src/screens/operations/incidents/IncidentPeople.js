@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar, Divider, IconButton, ListRow, Notice } from '../../../components';
+import { openDialler } from '../../../services/dialler';
+import { spacing } from '../../../theme';
+import { getFirstName } from '../../../utils/format';
+import { formatPhone } from '../../../utils/phone';
+import { IncidentSection } from './IncidentSection';
+
+/** In calling order: the reporter, her emergency contact, the other party. */
+export function IncidentPeople({ incident: { reporter, otherParty } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openAccount = ({ id }) => navigation.navigate('Account', { userId: id });
+  const contactLabel = t('incidents.detail.emergencyContact');
+
+  return (
+    <IncidentSection title={t('incidents.detail.people')}>
+      <View>
+        <CallRow
+          name={reporter.name}
+          phone={reporter.phone}
+          description={`${t(`operations.role.${reporter.role}`)} · ${t('incidents.detail.callFirst')}`}
+          onPress={() => openAccount(reporter)}
+        />
+        {reporter.emergencyContactPhone && (
+          <CallRow
+            name={reporter.emergencyContactName ?? contactLabel}
+            phone={reporter.emergencyContactPhone}
+            description={contactLabel}
+          />
+        )}
+        <CallRow
+          name={otherParty.name}
+          phone={otherParty.phone}
+          description={t(`operations.role.${otherParty.role}`)}
+          onPress={() => openAccount(otherParty)}
+        />
+      </View>
+      <Notice
+        icon="eye-off"
+        message={t('incidents.detail.confidential', { name: getFirstName(otherParty.name) })}
+      />
+    </IncidentSection>
+  );
+}
+
+function CallRow({ name, phone, description, onPress }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <View style={styles.row}>
+        <ListRow
+          leading={<Avatar name={name} />}
+          title={name}
+          subtitle={`${description}\n${formatPhone(phone)}`}
+          onPress={onPress}
+          style={styles.person}
+        />
+        <IconButton
+          icon="phone"
+          label={t('incidents.call.person', { name })}
+          onPress={() => openDialler(phone)}
+        />
+      </View>
+      <Divider />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  person: { flex: 1 },
+});

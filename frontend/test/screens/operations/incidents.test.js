@@ -1,0 +1,200 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { getDevice } from '../../../src/services/device';
+import { buildPage, buildTime } from '../../support/factories';
+import { failConnection } from '../../support/fakeServer';
+import { buildIncident } from '../../support/incidents';
+import { OPERATIONS_CHANGED, pressByRole, renderConsole } from '../../support/operations';
+
+const INCIDENT_ROUTE = 'GET /ops/incidents/incident-1';
+const NOTE_ROUTE = 'POST /ops/incidents/incident-1/notes';
+const OPERATOR = { id: 'operator-1', name: 'Meera Nair' };
+const ALARM_REPLIES = { 'GET /ops/workload': { untakenUrgentIncidentCount: 1 } };
+
+function renderAlerts(incident = buildIncident(), replies = {}) {
+  return renderConsole({
+    'GET /ops/incidents': buildPage([incident]),
+    [INCIDENT_ROUTE]: incident,
+    'GET /rides/ride-1/messages': [],
+    ...replies,
+  });
+}
+
+async function openIncident(incident, replies) {
+  const server = await renderAlerts(incident, replies);
+  await pressByRole('button', 'Open alert');
+  await screen.findByText('Who to call');
+  return server;
+}
+
+function setActionReply(server, action, updatedIncident) {
+  server.setReply(`POST /ops/incidents/incident-1/${action}`, () => {
+    server.setReply(INCIDENT_ROUTE, updatedIncident);
+    return updatedIncident;
+  });
+}
+
+async function saveNote(text) {
+  fireEvent.changeText(screen.getByLabelText('Add a note'), text);
+  await pressByRole('button', 'Save note');
+}
+
+beforeEach(() => {
+  jest.spyOn(Linking, 'openURL').mockClear().mockResolvedValue(true);
+});
+
+describe('IncidentQueueScreen', () => {
+  it('lists a new SOS when the server announces a change', async () => {
+    const server = await renderConsole({});
+    await screen.findByText('No safety alerts');
+    server.setReply('GET /ops/incidents', buildPage([buildIncident()]));
+
+    await server.emit(OPERATIONS_CHANGED);
+
+    expect(await screen.findByText('SOS pressed')).toBeOnTheScreen();
+  });
+
+  it('calls the reporter', async () => {
+    await renderAlerts();
+
+    await pressByRole('button', 'Call passenger');
+
+    expect(Linking.openURL).toHaveBeenCalledWith('tel:+919000000001');
+  });
+
+  it('filters by status', async () => {
+    const pages = { undefined: buildPage([buildIncident()]), resolved: buildPage() };
+    await renderConsole({ 'GET /ops/incidents': ({ params }) => pages[params.status] });
+
+    await pressByRole('button', 'Resolved');
+
+    expect(await screen.findByText('Nothing resolved yet')).toBeOnTheScreen();
+  });
+
+  it('shows that she has marked herself safe', async () => {
+    await renderAlerts(buildIncident({ markedSafeAt: buildTime() }));
+
+    expect(await screen.findByText(/^She marked herself safe at/)).toBeOnTheScreen();
+  });
+});
+
+describe('incident alarm', () => {
+  it('sounds on another tab when an urgent incident opens', async () => {
+    const server = await renderConsole({});
+    await pressByRole('tab', 'Drivers');
+    server.setReply('GET /ops/workload', { untakenUrgentIncidentCount: 1 });
+
+    await server.emit(OPERATIONS_CHANGED);
+
+    await waitFor(() => expect(getDevice().alarm.startSound).toHaveBeenCalledTimes(1));
+  });
+
+  it('stays silent for a low-priority incident', async () => {
+    await renderConsole({
+      'GET /ops/workload': { unresolvedIncidentCount: 1, untakenUrgentIncidentCount: 0 },
+    });
+
+    await screen.findByRole('tab', { name: 'Alerts, 1 waiting' });
+
+    expect(getDevice().alarm.startSound).not.toHaveBeenCalled();
+  });
+
+  it('stops once the incident is taken', async () => {
+    const server = await renderConsole(ALARM_REPLIES);
+    await waitFor(() => expect(getDevice().alarm.startSound).toHaveBeenCalled());
+    server.setReply('GET /ops/workload', { untakenUrgentIncidentCount: 0 });
+
+    await server.emit(OPERATIONS_CHANGED);
+
+    await waitFor(() => expect(getDevice().alarm.stopSound).toHaveBeenCalledTimes(1));
+  });
+
+  it('opens Alerts from the banner of another tab', async () => {
+    await renderConsole(ALARM_REPLIES);
+    await pressByRole('tab', 'Drivers');
+
+    await pressByRole('button', 'An urgent alert needs an owner');
+
+    expect(screen.getByRole('tab', { name: 'Alerts' })).toBeSelected();
+  });
+});
+
+describe('IncidentScreen', () => {
+  it('shows the age of the vehicle’s position', async () => {
+    await openIncident();
+
+    expect(screen.getByText('Vehicle last seen 5 min ago')).toBeOnTheScreen();
+  });
+
+  it('calls her emergency contact', async () => {
+    await openIncident();
+
+    await pressByRole('button', 'Call Amma');
+
+    expect(Linking.openURL).toHaveBeenCalledWith('tel:+919000000009');
+  });
+
+  it('takes ownership', async () => {
+    const server = await openIncident();
+    setActionReply(server, 'ownership', buildIncident({ status: 'acknowledged', owner: OPERATOR }));
+
+    await pressByRole('button', 'Take this alert');
+
+    expect(await screen.findByText('Taken by you')).toBeOnTheScreen();
+  });
+
+  it('shows a saved note with its author', async () => {
+    const note = { id: 'note-1', author: OPERATOR, text: 'She is home.', at: buildTime() };
+    await openIncident(buildIncident(), { [NOTE_ROUTE]: buildIncident({ notes: [note] }) });
+
+    await saveNote('She is home.');
+
+    expect(await screen.findByText(/^Meera Nair · /)).toBeOnTheScreen();
+  });
+
+  it('keeps the text of a note that could not be saved', async () => {
+    await openIncident(buildIncident(), { [NOTE_ROUTE]: failConnection });
+
+    await saveNote('She is home.');
+
+    await screen.findByRole('alert');
+    expect(screen.getByLabelText('Add a note')).toHaveDisplayValue('She is home.');
+  });
+
+  it('resolves after a confirmation', async () => {
+    const server = await openIncident();
+    setActionReply(
+      server,
+      'resolution',
+      buildIncident({ status: 'resolved', resolvedAt: buildTime() }),
+    );
+
+    await pressByRole('button', 'Resolve');
+    await pressByRole('button', 'Yes, resolve');
+
+    expect(await screen.findByText(/^Resolved .+, /)).toBeOnTheScreen();
+  });
+
+  it('warns that resolving a different-driver incident lets the driver go online', async () => {
+    await openIncident(buildIncident({ incidentType: 'different_driver', priority: 1 }));
+
+    await pressByRole('button', 'Resolve');
+
+    expect(screen.getByText(/^Resolving lets Lakshmi Gowda go online again/)).toBeOnTheScreen();
+  });
+
+  it('shows the chat of the ride', async () => {
+    const message = {
+      id: 'message-1',
+      senderId: 'driver-1',
+      text: 'At gate 2',
+      preset: null,
+      at: buildTime(),
+    };
+
+    await openIncident(buildIncident(), { 'GET /rides/ride-1/messages': [message] });
+
+    expect(await screen.findByText('At gate 2')).toBeOnTheScreen();
+  });
+});
