@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { App } from './src/App';
 import { phoneAlarm } from './src/device/alarm';
 import { resolveApiUrl } from './src/device/apiUrl';
+import { phoneBattery } from './src/device/battery';
 import { phoneCamera } from './src/device/camera';
 import { openPhoneCheckout } from './src/device/checkout';
 import { phoneHaptics } from './src/device/haptics';
@@ -21,6 +22,7 @@ setDevice({
   MapView: PhoneMap,
   location: createPhoneLocation(),
   camera: phoneCamera,
+  battery: phoneBattery,
   secureStorage: phoneSecureStorage,
   createSocket: createPhoneSocket,
   haptics: phoneHaptics,

@@ -24,6 +24,7 @@ setDevice({
   MapView: FakeMap,
   location: createPreviewLocation(searchParams),
   camera: sampleCamera,
+  battery: createFakeBattery({ percent: Number(searchParams.get('battery') ?? 100) }),
   secureStorage: browserSecureStorage,
   createSocket: createBrowserSocket,
   haptics: silentHaptics,

@@ -14,6 +14,7 @@ import { useSessionLifecycle } from './hooks/useSessionLifecycle';
 import { useVisibleToast } from './hooks/useVisibleToast';
 import { RootNavigator } from './navigation/RootNavigator';
 import { SafetyLayer } from './screens/safety/SafetyLayer';
+import { TripLinkLayer } from './navigation/TripLinkLayer';
 import { getDevice } from './services/device';
 import { queryClient } from './services/queryClient';
 import { fontAssets } from './theme';
@@ -45,7 +46,9 @@ export function App() {
           <MapProvider value={getDevice().MapView}>
             <StatusBar style="dark" />
             <SafetyLayer>
-              <RootNavigator />
+              <TripLinkLayer>
+                <RootNavigator />
+              </TripLinkLayer>
             </SafetyLayer>
             <ToastOverlay />
           </MapProvider>

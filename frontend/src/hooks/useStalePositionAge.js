@@ -1,4 +1,5 @@
 import { useRideStore } from '../stores/rideStore';
+import { calculateStaleAgeS } from '../utils/positionAge';
 import { useConfig } from './useConfig';
 import { useServerNow } from './useServerNow';
 
@@ -13,7 +14,6 @@ export function useStalePositionAge() {
     if (!driverPosition || !config) {
       return null;
     }
-    const ageS = (now - Date.parse(driverPosition.at)) / 1000;
-    return ageS > config.stalePositionAgeS ? Math.floor(ageS) : null;
+    return calculateStaleAgeS(driverPosition, now, config.stalePositionAgeS);
   });
 }

@@ -21,6 +21,7 @@ import payment from './en/payment.json';
 import profile from './en/profile.json';
 import ride from './en/ride.json';
 import safety from './en/safety.json';
+import sharing from './en/sharing.json';
 import support from './en/support.json';
 
 export function initializeLocales() {
@@ -50,6 +51,7 @@ export function initializeLocales() {
           profile,
           ride,
           safety,
+          sharing,
           support,
         },
       },

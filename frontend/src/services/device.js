@@ -6,6 +6,7 @@
  * @property {import('react').ComponentType<any>} MapView
  * @property {LocationAdapter} location
  * @property {CameraAdapter} camera
+ * @property {BatteryAdapter} battery
  * @property {SecureStorage} secureStorage
  * @property {(url: string, token: string) => WebSocket} createSocket
  * @property {Haptics} haptics
@@ -40,6 +41,9 @@
  * @property {(options: {channelName: string}) => Promise<Permission>} requestPermission
  * @property {(notification: {id: string, title: string, body: string}) => Promise<void>} showNotification
  * @property {(id: string) => Promise<void>} dismissNotification
+ *
+ * @typedef {object} BatteryAdapter
+ * @property {() => Promise<{percent: ?number, isCharging: boolean}>} getStatus
  *
  * @typedef {object} SecureStorage
  * @property {(key: string) => Promise<string | null>} getItem

@@ -22,6 +22,9 @@ export function buildConfig(overrides) {
     cityCenter: { lat: 12.9716, lng: 77.5946 },
     emergencyNumber: '112',
     paymentMethods: ['cash'],
+    lowBatteryPercent: 15,
+    nightStartHour: 21,
+    nightEndHour: 6,
     searchRadiusM: 5000,
     idlePingIntervalS: 15,
     ridePingIntervalS: 5,
@@ -37,6 +40,7 @@ export function buildUser(overrides) {
     name: 'Ananya Rao',
     role: 'passenger',
     status: 'active',
+    sharesNightTrips: false,
     createdAt: '2026-01-05T04:30:00Z',
     ...overrides,
   };

@@ -1,3 +1,4 @@
+import { createFakeBattery } from '../../dev/fakes/battery';
 import { createFakeLocation } from '../../dev/fakes/location';
 import { createFakeNotifications } from '../../dev/fakes/notifications';
 import { PhoneMap } from '../../src/device/PhoneMap';
@@ -20,6 +21,7 @@ export function installFakeDevice(server, overrides) {
     MapView: PhoneMap,
     location: createFakeLocation({}),
     camera: createFakeCamera(),
+    battery: createFakeBattery(),
     notifications: createFakeNotifications(),
     secureStorage: createMemoryStorage(),
     createSocket: server.createSocket,

@@ -7,6 +7,7 @@ import { DriverIdentity, DriverVehicle } from '../profile/DriverDetails';
 import { DriverPreferences } from '../profile/DriverPreferences';
 import { EmergencyContact } from '../profile/EmergencyContact';
 import { Identity } from '../profile/Identity';
+import { NightSharing } from '../profile/NightSharing';
 import { ProfileSection } from '../profile/ProfileSection';
 import { SavedPlaceList } from '../profile/SavedPlaceList';
 import { InboxBell } from './InboxBell';
@@ -29,6 +30,7 @@ export function ProfileScreen({ navigation }) {
       {user.role === 'driver' ? <DriverIdentity user={user} /> : <Identity user={user} />}
       {!isOperator && <EmergencyContact user={user} />}
       {!isOperator && <EmergencyCallRow />}
+      {user.role === 'passenger' && <NightSharing user={user} />}
       {user.role === 'passenger' && <SavedPlaceList />}
       {user.role === 'driver' && <DriverPreferences />}
       {user.role === 'driver' && <DriverVehicle />}

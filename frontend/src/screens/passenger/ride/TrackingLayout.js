@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, MapScreen } from '../../../components';
+import { LowBatteryOffer } from './LowBatteryOffer';
 import { TrackingMap } from './TrackingMap';
 import { SosButton } from '../../safety/SosButton';
 
@@ -28,6 +29,7 @@ export function TrackingLayout({ ride, footer, children }) {
       }
       footer={footer}
     >
+      <LowBatteryOffer rideId={ride.id} />
       {children}
     </MapScreen>
   );

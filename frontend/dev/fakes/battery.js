@@ -1,0 +1,4 @@
+/** @returns {import('../../src/services/device').BatteryAdapter} */
+export function createFakeBattery({ percent = 100, isCharging = false } = {}) {
+  return { getStatus: async () => ({ percent, isCharging }) };
+}

@@ -1,0 +1,25 @@
+import { addEventListener, getInitialURL } from 'expo-linking';
+import { useCallback, useEffect, useState } from 'react';
+
+// Matches vahini://trip/<token>, and the exp://<host>/--/trip/<token> of a development client.
+const TRIP_URL_PATTERN = /\/trip\/([\w-]+)\/?$/;
+
+/** Returns the token of the share link that opened the app, until `closeTrip()` is called. */
+export function useTripLink() {
+  const [token, setToken] = useState(null);
+
+  useEffect(() => {
+    function openUrl(url) {
+      const match = url?.match(TRIP_URL_PATTERN);
+      if (match) {
+        setToken(match[1]);
+      }
+    }
+    getInitialURL().then(openUrl);
+    const subscription = addEventListener('url', ({ url }) => openUrl(url));
+    return () => subscription.remove();
+  }, []);
+
+  const closeTrip = useCallback(() => setToken(null), []);
+  return { token, closeTrip };
+}

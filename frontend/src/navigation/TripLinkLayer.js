@@ -1,0 +1,39 @@
+import { useEffect } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
+
+import { useTripLink } from '../hooks/useTripLink';
+import { SharedTripScreen } from '../screens/sharedTrip/SharedTripScreen';
+
+/**
+ * Covers `children` with a shared trip, whoever is signed in. It is not a Modal, because iOS would
+ * then refuse to present her own safety check.
+ */
+export function TripLinkLayer({ children }) {
+  const { token, closeTrip } = useTripLink();
+  return (
+    <>
+      <View aria-hidden={token !== null} style={styles.app}>
+        {children}
+      </View>
+      {token && <TripOverlay token={token} onClose={closeTrip} />}
+    </>
+  );
+}
+
+function TripOverlay({ token, onClose }) {
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <View onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+      <SharedTripScreen token={token} onClose={onClose} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ app: { flex: 1 } });

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { useConfig } from '../../hooks/useConfig';
+import { useNightSharing } from '../../hooks/useNightSharing';
+import { formatTime } from '../../utils/format';
+import { ProfileSection } from './ProfileSection';
+import { SwitchRow } from './SwitchRow';
+
+function formatHour(hour) {
+  return formatTime(new Date().setHours(hour, 0));
+}
+
+export function NightSharing({ user }) {
+  const { t } = useTranslation();
+  const config = useConfig();
+  const { saveNightSharing, isSaving } = useNightSharing();
+
+  if (!config) {
+    return null;
+  }
+  const hasContact = Boolean(user.emergencyContactPhone);
+  const description = t('sharing.night.description', {
+    start: formatHour(config.nightStartHour),
+    end: formatHour(config.nightEndHour),
+    name: user.emergencyContactName,
+  });
+  return (
+    <ProfileSection>
+      <SwitchRow
+        label={t('sharing.night.title')}
+        description={hasContact ? description : t('sharing.night.needsContact')}
+        value={hasContact && user.sharesNightTrips}
+        disabled={!hasContact || isSaving}
+        onValueChange={saveNightSharing}
+      />
+    </ProfileSection>
+  );
+}

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { EmptyState, ErrorState, MapScreen, Screen } from '../../components';
+import { useSharedTrip } from '../../hooks/useSharedTrip';
+import { colors, spacing } from '../../theme';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { EmergencyCallButton } from '../support/EmergencyCallButton';
+import { SharedTripDetails } from './SharedTripDetails';
+import { SharedTripMap } from './SharedTripMap';
+
+/** Someone else's trip, opened from her share link. */
+export function SharedTripScreen({ token, onClose }) {
+  const { t } = useTranslation();
+  const { trip, isExpired, error, retry } = useSharedTrip(token);
+  const screenProps = { onBack: onClose, footer: <EmergencyCallButton /> };
+
+  if (!isExpired && (trip?.progress || trip?.position)) {
+    return (
+      <MapScreen
+        {...screenProps}
+        renderMap={(bottomInset) => <SharedTripMap trip={trip} bottomInset={bottomInset} />}
+      >
+        <SharedTripDetails trip={trip} isReconnecting={Boolean(error)} />
+      </MapScreen>
+    );
+  }
+  return (
+    <Screen {...screenProps} title={t('sharing.viewer.title')} contentStyle={styles.content}>
+      <ContentWithoutMap trip={trip} isExpired={isExpired} error={error} onRetry={retry} />
+    </Screen>
+  );
+}
+
+function ContentWithoutMap({ trip, isExpired, error, onRetry }) {
+  const { t } = useTranslation();
+  if (isExpired) {
+    return (
+      <EmptyState
+        illustration="noDrivers"
+        title={t('sharing.viewer.expiredTitle')}
+        message={t('sharing.viewer.expiredMessage')}
+      />
+    );
+  }
+  if (trip) {
+    return <SharedTripDetails trip={trip} />;
+  }
+  if (error) {
+    return <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />;
+  }
+  return (
+    <ActivityIndicator
+      size="large"
+      color={colors.accent}
+      aria-label={t('sharing.viewer.loading')}
+      style={styles.spinner}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.lg }, spinner: { flex: 1 } });

@@ -1,0 +1,77 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
+
+import { buildStartedRide } from '../../support/factories';
+import { createFakeServer, failConnection } from '../../support/fakeServer';
+import { renderApp } from '../../support/renderApp';
+
+const LINK_URL = 'https://vahini.test/trip/abc';
+const LINKS_PATH = '/rides/ride-1/share-links';
+
+async function renderTrip({ activeLinkCount }) {
+  const server = createFakeServer();
+  server.setReply(`GET ${LINKS_PATH}`, { activeLinkCount });
+  server.setReply(`POST ${LINKS_PATH}`, { url: LINK_URL });
+  server.setReply(`DELETE ${LINKS_PATH}`, null);
+  await renderApp({ server, ride: buildStartedRide() });
+  return server;
+}
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('Share trip', () => {
+  it('hands the link to the share sheet', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+    await renderTrip({ activeLinkCount: 0 });
+
+    await pressButton('Share trip');
+
+    await waitFor(() =>
+      expect(share).toHaveBeenCalledWith(
+        { title: 'My Vahini trip', message: `Follow my Vahini trip live: ${LINK_URL}` },
+        { subject: 'My Vahini trip' },
+      ),
+    );
+  });
+
+  it('shows the link when the share sheet fails to open', async () => {
+    jest.spyOn(Share, 'share').mockRejectedValue(new Error('no share sheet'));
+    await renderTrip({ activeLinkCount: 0 });
+
+    await pressButton('Share trip');
+
+    expect(await screen.findByText(LINK_URL)).toBeOnTheScreen();
+  });
+
+  it('offers Share trip again after she stops sharing', async () => {
+    const server = await renderTrip({ activeLinkCount: 1 });
+    await pressButton('Sharing');
+    server.setReply(`GET ${LINKS_PATH}`, { activeLinkCount: 0 });
+
+    await pressButton('Stop sharing');
+
+    expect(await screen.findByRole('button', { name: 'Share trip' })).toBeOnTheScreen();
+  });
+
+  it("says so when her contact's link survives the revocation", async () => {
+    await renderTrip({ activeLinkCount: 1 });
+    await pressButton('Sharing');
+
+    await pressButton('Stop sharing');
+
+    expect(await screen.findByText(/except with your emergency contact/)).toBeOnTheScreen();
+  });
+
+  it('keeps the sheet open with an error when the revocation fails', async () => {
+    const server = await renderTrip({ activeLinkCount: 1 });
+    server.setReply(`DELETE ${LINKS_PATH}`, failConnection);
+    await pressButton('Sharing');
+
+    await pressButton('Stop sharing');
+
+    expect(await screen.findByRole('alert')).toBeOnTheScreen();
+    expect(screen.getByText('Your live link is on')).toBeOnTheScreen();
+  });
+});
