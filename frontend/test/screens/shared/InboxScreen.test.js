@@ -88,6 +88,6 @@ describe('InboxScreen', () => {
 
     await pressButton(/Ride cancelled/);
 
-    expect(await screen.findByText('You cancelled this ride')).toBeOnTheScreen();
+    expect(await screen.findByText('You cancelled this ride.')).toBeOnTheScreen();
   });
 });

@@ -48,7 +48,7 @@ export function PhotoStep({ part, onContinue }) {
         isVisible={capture.isPermissionDenied}
         title={t('onboarding.permission.title')}
         message={t('onboarding.permission.message')}
-        confirmLabel={t('driver.permission.settings.confirm')}
+        confirmLabel={t('driver.permission.openSettings')}
         cancelLabel={t('driver.permission.notNow')}
         onConfirm={capture.openSettings}
         onCancel={capture.closePermissionPrompt}
