@@ -11,6 +11,7 @@ from vahini.realtime.hub import SocketHub
 from vahini.realtime.listener import EventListener
 from vahini.routers import (
     auth,
+    chat,
     documents,
     driver,
     earnings,
@@ -19,11 +20,15 @@ from vahini.routers import (
     operations,
     operations_accounts,
     operations_drivers,
+    operations_incidents,
     operations_rides,
     payments,
     places,
     quotes,
+    relay,
     rides,
+    safety,
+    shared_trip,
     socket,
     system,
     tickets,
@@ -45,6 +50,10 @@ ROUTER_MODULES = [
     rides,
     driver,
     documents,
+    safety,
+    chat,
+    relay,
+    operations_incidents,
     payments,
     earnings,
     operations_rides,
@@ -52,6 +61,7 @@ ROUTER_MODULES = [
     operations,
     operations_accounts,
     operations_drivers,
+    shared_trip,
     socket,
 ]
 

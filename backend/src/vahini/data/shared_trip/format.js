@@ -1,0 +1,30 @@
+const MINUTES_PER_HOUR = 60;
+const MAX_AGE_IN_SECONDS_FORMAT_S = 120;
+
+const texts = JSON.parse(document.body.dataset.texts);
+
+export function formatText(key, values) {
+  return texts[key].replace(/\{(\w+)\}/g, (_placeholder, name) => values[name]);
+}
+
+export function formatMinutes(durationS) {
+  const totalMinutes = Math.max(1, Math.round(durationS / 60));
+  const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
+  const minutes = totalMinutes % MINUTES_PER_HOUR;
+  return formatText(hours > 0 ? 'hoursAndMinutes' : 'minutes', { hours, minutes });
+}
+
+export function formatClockTime(time) {
+  return new Date(time).toLocaleTimeString(texts.locale, { timeStyle: 'short' });
+}
+
+export function formatAge(ageS) {
+  return ageS < MAX_AGE_IN_SECONDS_FORMAT_S
+    ? formatText('lastSeenSeconds', { seconds: Math.floor(ageS) })
+    : formatText('lastSeenMinutes', { duration: formatMinutes(ageS) });
+}
+
+/** "KA03MX4821" → "KA 03 MX 4821". */
+export function spacePlate(plate) {
+  return plate.match(/\d+|\D+/g)?.join(' ') ?? '';
+}

@@ -1,0 +1,80 @@
+<!doctype html>
+<html lang="$locale">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>$pageTitle</title>
+    <link rel="icon" href="../trip-assets/logo.svg" />
+    <link rel="stylesheet" href="../trip-assets/page.css" />
+    <script type="module" src="../trip-assets/page.js"></script>
+  </head>
+  <body data-texts="$texts">
+    <header>
+      <span class="brand"><img src="../trip-assets/logo.svg" alt="" />Vahini</span>
+      <span id="badge" class="badge" hidden></span>
+    </header>
+
+    <main id="message" class="message" aria-live="polite">
+      <img src="../trip-assets/logo.svg" alt="" />
+      <h1 id="message-title">$loading</h1>
+      <p id="message-text" class="secondary"></p>
+      <noscript>$needsScript</noscript>
+    </main>
+
+    <main id="trip" class="trip" hidden>
+      <div id="map-frame" class="map-frame">
+        <svg id="map" role="img" aria-label="$map">
+          <defs>
+            <g id="vehicle-symbol">
+              <rect class="vehicle-body" x="-10" y="-19" width="20" height="38" rx="7" />
+              <rect class="vehicle-glass" x="-7.5" y="-10" width="15" height="24" rx="4" />
+              <rect class="vehicle-roof" x="-7" y="-3" width="14" height="12" rx="2" />
+            </g>
+          </defs>
+          <g id="map-layers"></g>
+        </svg>
+        <span id="last-seen" class="last-seen" hidden></span>
+      </div>
+
+      <section class="sheet">
+        <h1 id="title" aria-live="polite"></h1>
+        <p id="ending" class="secondary" hidden></p>
+        <div id="arrival" class="arrival">
+          <strong id="duration" class="duration"></strong>
+          <strong id="arrival-time"></strong>
+          <span id="leg" class="secondary"></span>
+          <span id="distance" class="secondary"></span>
+          <progress id="progress" aria-label="$progress"></progress>
+        </div>
+        <p id="notice" class="notice" role="status" hidden></p>
+
+        <div class="card vehicle">
+          <div>
+            <strong id="people"></strong>
+            <p id="model" class="secondary"></p>
+          </div>
+          <span id="plate" class="plate"></span>
+          <span class="verified">$verified</span>
+        </div>
+
+        <dl class="card stops">
+          <div class="stop pickup">
+            <dt>$pickup</dt>
+            <dd id="pickup"></dd>
+          </div>
+          <div id="position-row" class="stop position">
+            <dt>$vehicleNow · <span id="coordinates"></span></dt>
+            <dd id="position"></dd>
+          </div>
+          <div class="stop drop">
+            <dt>$drop</dt>
+            <dd id="drop"></dd>
+          </div>
+        </dl>
+
+        <a id="emergency" class="button emergency"></a>
+        <a id="app-link" class="button">$openApp</a>
+      </section>
+    </main>
+  </body>
+</html>

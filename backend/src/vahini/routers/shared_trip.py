@@ -1,0 +1,55 @@
+"""The page behind a share link. The token in the path is its only credential."""
+
+import json
+from html import escape
+from importlib.resources import files
+from mimetypes import guess_type
+from string import Template
+from typing import Literal
+
+from fastapi import APIRouter, Response
+from fastapi.responses import HTMLResponse
+
+from vahini.routers.dependencies import AppContext
+from vahini.schemas.shared_trip import SharedTripView
+from vahini.services import shared_trip
+
+PAGE_DIRECTORY = files("vahini").joinpath("data/shared_trip")
+TEXTS_JSON = PAGE_DIRECTORY.joinpath("texts.en.json").read_text(encoding="utf-8")
+PAGE_HTML = Template(PAGE_DIRECTORY.joinpath("page.html").read_text(encoding="utf-8")).substitute(
+    texts=escape(TEXTS_JSON), **{key: escape(text) for key, text in json.loads(TEXTS_JSON).items()}
+)
+PRIVATE_HEADERS = {
+    "Cache-Control": "no-store",
+    "Content-Security-Policy": (
+        "default-src 'none'; script-src 'self'; style-src 'self'; img-src 'self'; "
+        "connect-src 'self'; base-uri 'none'; form-action 'none'; frame-ancestors 'none'"
+    ),
+    "Referrer-Policy": "no-referrer",
+    "X-Content-Type-Options": "nosniff",
+    "X-Robots-Tag": "noindex, nofollow",
+}
+
+AssetName = Literal["page.css", "page.js", "map.js", "format.js", "logo.svg"]
+
+router = APIRouter(tags=["shared trip"])
+
+
+@router.get("/trip/{token}", response_class=HTMLResponse)
+async def get_trip_page(context: AppContext, token: str) -> HTMLResponse:
+    """The page holds no ride data, so a messenger's link preview stores none."""
+    status_code = 200 if await shared_trip.is_link_live(context, token) else 404
+    return HTMLResponse(PAGE_HTML, status_code, PRIVATE_HEADERS)
+
+
+@router.get("/trip/{token}/data")
+async def get_shared_trip(context: AppContext, token: str, response: Response) -> SharedTripView:
+    """An unknown, a revoked and an expired token all give the same 404."""
+    response.headers.update(PRIVATE_HEADERS)
+    return await shared_trip.get_shared_trip(context, token)
+
+
+@router.get("/trip-assets/{name}", include_in_schema=False)
+def get_page_asset(name: AssetName) -> Response:
+    content = PAGE_DIRECTORY.joinpath(name).read_bytes()
+    return Response(content, headers=PRIVATE_HEADERS, media_type=guess_type(name)[0])

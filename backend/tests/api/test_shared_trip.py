@@ -1,0 +1,137 @@
+import json
+import re
+from urllib.parse import urlparse
+
+import pytest
+
+from tests.support.actor import get_error, read_json
+from tests.support.scenario import DROP, move_north
+
+
+async def create_link_path(ride, sharer):
+    link = read_json(await sharer.post(f"{ride.path}/share-links"))
+    return urlparse(link["url"]).path
+
+
+async def fetch_trip(client, link_path):
+    return read_json(await client.get(f"{link_path}/data"))
+
+
+@pytest.fixture
+async def ride(scenario):
+    passenger = await scenario.create_passenger(name="Ananya Rao")
+    driver = await scenario.create_online_driver(distance_m=100, name="Lakshmi Gowda")
+    return await scenario.create_started_ride(passenger=passenger, driver=driver)
+
+
+@pytest.fixture
+async def link_path(ride):
+    return await create_link_path(ride, ride.passenger)
+
+
+@pytest.mark.parametrize("suffix", ["", "/data"])
+@pytest.mark.parametrize(
+    ("header", "expected_value"),
+    [
+        ("Cache-Control", "no-store"),
+        ("Referrer-Policy", "no-referrer"),
+        ("X-Robots-Tag", "noindex, nofollow"),
+    ],
+)
+async def test_link_sends_privacy_header(client, link_path, suffix, header, expected_value):
+    response = await client.get(link_path + suffix)
+
+    assert (response.status_code, response.headers[header]) == (200, expected_value)
+
+
+async def test_page_forbids_other_origins(client, link_path):
+    response = await client.get(link_path)
+
+    assert response.headers["Content-Security-Policy"].startswith("default-src 'none';")
+
+
+async def test_page_holds_no_name_for_link_previews(client, link_path):
+    assert "Ananya" not in (await client.get(link_path)).text
+
+
+async def test_page_script_is_served_as_javascript(client):
+    response = await client.get("/trip-assets/page.js")
+
+    assert response.headers["Content-Type"] == "text/javascript; charset=utf-8"
+
+
+async def test_trip_shows_first_names(client, link_path):
+    trip = await fetch_trip(client, link_path)
+
+    assert (trip["passengerName"], trip["driverName"]) == ("Ananya", "Lakshmi")
+
+
+async def test_trip_holds_no_code_or_phone_number(client, ride, link_path):
+    body = json.dumps(await fetch_trip(client, link_path))
+
+    assert f'"{ride.code}"' not in body
+    assert ride.passenger.phone not in body
+    assert ride.driver.phone not in body
+
+
+async def test_trip_follows_the_vehicle(scenario, client, ride, link_path):
+    await scenario.wait_with_pings(ride.driver, 5, DROP)
+
+    trip = await fetch_trip(client, link_path)
+
+    assert (trip["position"]["lat"], trip["progress"]["remainingDistanceM"]) == (12.9352, 0)
+
+
+async def test_trip_names_nearest_locality_first(client, link_path):
+    assert (await fetch_trip(client, link_path))["mapLabels"][0]["name"] == "Indiranagar"
+
+
+async def test_driver_link_shows_areas_instead_of_addresses(client, ride):
+    trip = await fetch_trip(client, await create_link_path(ride, ride.driver))
+
+    assert (trip["pickupLabel"], trip["dropLabel"]) == ("Indiranagar", "Koramangala")
+
+
+async def test_ended_trip_hides_the_vehicle(client, ride, link_path):
+    read_json(await ride.driver.post(f"{ride.path}/complete"))
+
+    trip = await fetch_trip(client, link_path)
+
+    assert (trip["position"], trip["progress"], trip["mapLabels"]) == (None, None, [])
+
+
+async def test_contact_link_shows_the_vehicle_after_the_trip_while_sos_is_open(
+    scenario, client, sms, ride
+):
+    contact = {"emergencyContactName": "Meera", "emergencyContactPhone": "+919876500009"}
+    read_json(await ride.passenger.patch("/me", contact))
+    read_json(await ride.passenger.post(f"{ride.path}/sos"))
+    await scenario.advance_clock(0)
+    link_path = re.search(r"/trip/[\w-]+", sms.texts_by_phone["+919876500009"][-1])[0]
+    read_json(await ride.driver.post(f"{ride.path}/complete"))
+
+    trip = await fetch_trip(client, link_path)
+
+    assert trip["position"]["lat"] == pytest.approx(move_north(100)["lat"])
+
+
+async def test_passenger_sos_changes_nothing_on_driver_link(client, ride):
+    driver_link_path = await create_link_path(ride, ride.driver)
+    trip_before = await fetch_trip(client, driver_link_path)
+
+    read_json(await ride.passenger.post(f"{ride.path}/sos"))
+
+    assert await fetch_trip(client, driver_link_path) == trip_before
+
+
+async def test_revoked_link_returns_no_data(client, ride, link_path):
+    read_json(await ride.passenger.delete(f"{ride.path}/share-links"))
+
+    assert get_error(await client.get(f"{link_path}/data")) == (404, "not_found")
+
+
+@pytest.mark.parametrize("token", ["unknown", "%00", "लिंक"])
+async def test_unknown_token_returns_the_page_with_404(client, token):
+    response = await client.get(f"/trip/{token}")
+
+    assert (response.status_code, response.headers["Cache-Control"]) == (404, "no-store")
