@@ -10,6 +10,7 @@ import {
   silentAlarm,
   silentHaptics,
 } from './fakes/browserAdapters';
+import { createFakeBattery } from './fakes/battery';
 import { sampleCamera } from './fakes/camera';
 import { openFakeCheckout } from './fakes/checkout';
 import { FakeMap } from './fakes/FakeMap';

@@ -5,6 +5,7 @@ import { Share } from 'react-native';
 
 import { createShareLink, fetchShareState, revokeShareLinks } from '../services/sharing';
 import { getErrorMessage } from '../utils/errorMessage';
+import { useSafetyState } from './useSafetyState';
 import { useToast } from './useToast';
 
 export function getShareStateKey(rideId) {
@@ -15,6 +16,8 @@ export function getShareStateKey(rideId) {
 export function useTripSharing(rideId) {
   const { t } = useTranslation();
   const { showToast } = useToast();
+  // The server keeps the link that an open SOS sent to her contact.
+  const hasContactLink = ['queued', 'sent'].includes(useSafetyState()?.sos?.contactAlertStatus);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [urlToCopy, setUrlToCopy] = useState(null);
   const [errorMessage, setErrorMessage] = useState(null);
@@ -63,8 +66,7 @@ export function useTripSharing(rideId) {
   const revocation = useMutation({
     mutationFn: () => revokeShareLinks(rideId),
     async onSuccess() {
-      const { data, isSuccess } = await shareState.refetch();
-      const hasContactLink = isSuccess && data.activeLinkCount > 0;
+      await shareState.refetch();
       closeSheet();
       showToast({ message: t(`sharing.sheet.${hasContactLink ? 'contactLinkStays' : 'stopped'}`) });
     },

@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice, Text } from '../../components';
-import { ActionRow } from '../../components/ride/ActionRow';
+import { ActionRow, RowAction } from '../../components/ride/ActionRow';
 import { DriverCard } from '../../components/ride/DriverCard';
 import { RideCode } from '../../components/ride/RideCode';
 import { useAuthorizedImage } from '../../hooks/useAuthorizedImage';
 import { useDriverPosition } from '../../hooks/useDriverPosition';
 import { useRouteProgress } from '../../hooks/useRouteProgress';
 import { spacing } from '../../theme';
+import { ShareTripButton } from '../../screens/shared/ShareTripButton';
 import { formatDuration, getFirstName } from '../../utils/format';
 import { ContactRowActions } from '../contact/ContactActions';
 import { CancellationTerms } from './ride/CancellationTerms';
@@ -27,6 +28,7 @@ export function DriverAssignedScreen({ ride }) {
       )}
       <ActionRow>
         <ContactRowActions ride={ride} />
+        <ShareTripButton rideId={ride.id} ButtonComponent={RowAction} />
         <CancelRideButton ride={ride} />
       </ActionRow>
       {ride.status !== 'arrived' && <CancellationTerms ride={ride} />}

@@ -1,11 +1,12 @@
 import { Avatar, Divider, ListRow } from '../../components';
-import { ActionRow } from '../../components/ride/ActionRow';
+import { ActionRow, RowAction } from '../../components/ride/ActionRow';
 import { Plate } from '../../components/ride/Plate';
 import { TripProgress } from '../../components/ride/TripProgress';
 import { useAuthorizedImage } from '../../hooks/useAuthorizedImage';
 import { useDriverPosition } from '../../hooks/useDriverPosition';
 import { useRouteProgress } from '../../hooks/useRouteProgress';
 import { useServerNow } from '../../hooks/useServerNow';
+import { ShareTripButton } from '../../screens/shared/ShareTripButton';
 import { ContactRowActions } from '../contact/ContactActions';
 import { ChangeDestinationButton } from './destination/ChangeDestinationButton';
 import { CancelRideButton } from './ride/CancelRideButton';
@@ -25,6 +26,7 @@ export function InTripScreen({ ride }) {
         <>
           <ActionRow>
             <ContactRowActions ride={ride} />
+            <ShareTripButton rideId={ride.id} ButtonComponent={RowAction} />
             <ChangeDestinationButton />
             <CancelRideButton ride={ride} />
           </ActionRow>

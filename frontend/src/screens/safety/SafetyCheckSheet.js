@@ -5,6 +5,7 @@ import { Button, Card, CountdownRing, ModalSheet, Notice, Text } from '../../com
 import { useCountdown } from '../../hooks/useCountdown';
 import { useSafetyCheck } from '../../hooks/useSafetyCheck';
 import { useSosTrigger } from '../../hooks/useSosTrigger';
+import { ShareTripButton } from '../../screens/shared/ShareTripButton';
 import { spacing } from '../../theme';
 
 /** @param {{check: import('../../services/apiTypes').components['schemas']['SafetyCheckView']}} props */
@@ -48,6 +49,7 @@ export function SafetyCheckSheet({ check }) {
         label={t('safety.check.needHelp')}
         onPress={raiseSos}
       />
+      {question === 'wellbeing' && <ShareTripButton variant="text" rideId={check.rideId} />}
     </ModalSheet>
   );
 }

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, ModalSheet, Notice, Text } from '../../components';
 import { useTripSharing } from '../../hooks/useTripSharing';
 
-/** `as` is the kind of button to render. It receives `icon`, `label`, `isLoading` and `onPress`. */
-export function ShareTripButton({ rideId, as: ButtonComponent = Button, ...buttonProps }) {
+/** `ButtonComponent` receives `icon`, `label`, `isLoading` and `onPress`. */
+export function ShareTripButton({ rideId, ButtonComponent = Button, ...buttonProps }) {
   const { t } = useTranslation();
   const sharing = useTripSharing(rideId);
 

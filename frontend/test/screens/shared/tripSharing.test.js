@@ -1,16 +1,18 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
-import { buildStartedRide } from '../../support/factories';
+import { buildSafetyState, buildStartedRide } from '../../support/factories';
 import { createFakeServer, failConnection } from '../../support/fakeServer';
 import { renderApp } from '../../support/renderApp';
+import { buildSos } from '../../support/sos';
 
 const LINK_URL = 'https://vahini.test/trip/abc';
 const LINKS_PATH = '/rides/ride-1/share-links';
 
-async function renderTrip({ activeLinkCount }) {
+async function renderTrip({ activeLinkCount, sos = null }) {
   const server = createFakeServer();
   server.setReply(`GET ${LINKS_PATH}`, { activeLinkCount });
+  server.setReply('GET /safety', buildSafetyState({ sos }));
   server.setReply(`POST ${LINKS_PATH}`, { url: LINK_URL });
   server.setReply(`DELETE ${LINKS_PATH}`, null);
   await renderApp({ server, ride: buildStartedRide() });
@@ -56,7 +58,7 @@ describe('Share trip', () => {
   });
 
   it("says so when her contact's link survives the revocation", async () => {
-    await renderTrip({ activeLinkCount: 1 });
+    await renderTrip({ activeLinkCount: 1, sos: buildSos({ contactAlertStatus: 'sent' }) });
     await pressButton('Sharing');
 
     await pressButton('Stop sharing');

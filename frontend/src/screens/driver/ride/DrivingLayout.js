@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Divider, MapScreen, Notice } from '../../../components';
 import { RideLegMap } from '../../../components/ride/RideLegMap';
 import { useDirections } from '../../../hooks/useDirections';
+import { ShareTripButton } from '../../../screens/shared/ShareTripButton';
 import { spacing } from '../../../theme';
 import { TrackingNotice } from '../TrackingNotice';
 import { DriverCancelButton } from './DriverCancelButton';
@@ -50,7 +51,12 @@ export function DrivingLayout({
             />
             <Button {...action} style={styles.mainAction} />
           </View>
-          <DriverCancelButton ride={ride} />
+          <View style={styles.actions}>
+            <ShareTripButton isCompact variant="secondary" rideId={ride.id} />
+            <View style={styles.mainAction}>
+              <DriverCancelButton ride={ride} />
+            </View>
+          </View>
         </>
       }
     >
