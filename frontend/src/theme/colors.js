@@ -27,6 +27,7 @@ export const colors = {
   accentHalo: 'rgba(107, 29, 82, 0.08)',
   accentRing: 'rgba(107, 29, 82, 0.25)',
   successHalo: 'rgba(21, 115, 58, 0.1)',
+  dangerHalo: 'rgba(200, 30, 30, 0.14)',
   scrim: 'rgba(17, 19, 24, 0.55)',
   transparent: 'transparent',
 };

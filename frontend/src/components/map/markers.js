@@ -73,7 +73,7 @@ function VehicleSymbol() {
   );
 }
 
-export function VehicleMarker({ heading, isStale, isAvailable, label }) {
+export function VehicleMarker({ heading, isStale, isAvailable, hasAlert, label }) {
   // Apple Maps ignores a marker's `rotation` prop, so the child view rotates.
   const rotation = { transform: [{ rotate: `${heading ?? 0}deg` }] };
   return (
@@ -81,7 +81,14 @@ export function VehicleMarker({ heading, isStale, isAvailable, label }) {
       symbolHeight={mapSizes.halo}
       label={label ? <MapLabel text={label} icon="clock" isDark /> : null}
     >
-      <View style={[styles.halo, isAvailable && styles.availableHalo, isStale && styles.staleHalo]}>
+      <View
+        style={[
+          styles.halo,
+          isAvailable && styles.availableHalo,
+          hasAlert && styles.alertHalo,
+          isStale && styles.staleHalo,
+        ]}
+      >
         <View style={[rotation, isStale && styles.staleVehicle]}>
           <VehicleSymbol />
         </View>
@@ -112,6 +119,11 @@ const styles = StyleSheet.create({
   drop: { borderRadius: mapSizes.stopRadius, backgroundColor: colors.textPrimary },
   halo: { ...centered, width: mapSizes.halo, height: mapSizes.halo, borderRadius: radii.pill },
   availableHalo: { backgroundColor: colors.successHalo },
+  alertHalo: {
+    borderWidth: sizes.border,
+    borderColor: colors.danger,
+    backgroundColor: colors.dangerHalo,
+  },
   staleHalo: {
     borderWidth: sizes.border,
     borderStyle: 'dashed',

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState, SkeletonRows, Text } from '../../../components';
+import { MessageBubble } from '../../../components/MessageBubble';
 import { useChatTranscript } from '../../../hooks/useIncidents';
 import { getChatText } from '../../../utils/chatText';
 import { getErrorMessage } from '../../../utils/errorMessage';
 import { formatTime } from '../../../utils/format';
-import { ReasonCard } from '../ReasonCard';
 import { IncidentSection } from './IncidentSection';
 
 export function ChatTranscript({ incident }) {
@@ -35,10 +35,11 @@ function Messages({ incident }) {
   return messages.map((message) => {
     const sender = message.senderId === reporter.id ? reporter : otherParty;
     return (
-      <ReasonCard
+      <MessageBubble
         key={message.id}
-        title={`${sender.name} · ${formatTime(message.at)}`}
-        reason={getChatText(message)}
+        isOutgoing={sender === reporter}
+        caption={`${sender.name} · ${formatTime(message.at)}`}
+        text={getChatText(message)}
       />
     );
   });

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RideMap } from '../../../components/map/RideMap';
@@ -6,7 +5,6 @@ import { decodePolyline } from '../../../utils/geo';
 
 /** Centres on the vehicle. `isOverview` also fits the whole route and the reporter's phone. */
 export function IncidentMap({ incident, height, isOverview = false }) {
-  const { t } = useTranslation();
   const { routePolyline, position, reporterPosition } = incident;
   const route = routePolyline ? decodePolyline(routePolyline) : [];
   const focusPoint = position ?? reporterPosition;
@@ -18,9 +16,9 @@ export function IncidentMap({ incident, height, isOverview = false }) {
         isInteractive={false}
         fitTo={fitTo}
         route={route}
-        pickup={reporterPosition && { ...reporterPosition, label: t('incidents.map.reporter') }}
+        pickup={reporterPosition}
         drop={route.at(-1)}
-        vehicle={position}
+        vehicle={position && { ...position, hasAlert: true }}
       />
     </View>
   );

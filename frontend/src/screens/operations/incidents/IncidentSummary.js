@@ -17,7 +17,7 @@ export function IncidentSummary({ incident }) {
     <IncidentFrame
       incident={incident}
       map={<IncidentMap isOverview incident={incident} height={sizes.mapPreviewHeight} />}
-      caption={t('incidents.detail.place', { place: placeLabel })}
+      caption={placeLabel}
     >
       {resolvedAt ? (
         <Notice
@@ -28,6 +28,7 @@ export function IncidentSummary({ incident }) {
       ) : (
         <PositionAge position={position} />
       )}
+      {incident.reporterPosition && <Notice icon="disc" message={t('incidents.map.reporter')} />}
       {incidentType === 'sos' && (
         <Notice icon="message-square" message={t(`incidents.contactAlert.${contactAlertStatus}`)} />
       )}
