@@ -8,14 +8,12 @@ import { IconButton } from './IconButton';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 
-const MESSAGE_PREVIEW_LINE_COUNT = 2;
 const ICONS = {
   success: { name: 'check', tone: 'accent' },
-  message: { name: 'message-circle', tone: 'accent' },
   error: { name: 'alert-circle', tone: 'danger' },
 };
 
-/** @param {{message: string, tone?: 'success' | 'message' | 'error', onDismiss: () => void}} props */
+/** @param {{message: string, tone?: 'success' | 'error', onDismiss: () => void}} props */
 export function Toast({ message, tone = 'success', onDismiss }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -27,13 +25,7 @@ export function Toast({ message, tone = 'success', onDismiss }) {
       style={[styles.toast, { top: insets.top + spacing.md }]}
     >
       <IconCircle {...ICONS[tone]} />
-      <Text
-        role="alert"
-        aria-live="polite"
-        variant="label"
-        numberOfLines={tone === 'message' ? MESSAGE_PREVIEW_LINE_COUNT : undefined}
-        style={styles.message}
-      >
+      <Text role="alert" aria-live="polite" variant="label" style={styles.message}>
         {message}
       </Text>
       <IconButton icon="x" label={t('common.close')} onPress={onDismiss} style={styles.dismiss} />

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
-import { showToast } from '../stores/toastStore';
+import { openDialler } from '../services/dialler';
 import { getOtherPartyName } from '../utils/chatText';
 import { useUnreadChatCount } from './useChat';
 import { useConfig } from './useConfig';
@@ -14,14 +13,12 @@ export function useCallAction(ride) {
   const name = getOtherPartyName(ride, useSession().user.role);
   const number = useConfig()?.relayNumber;
 
-  function openDialler() {
-    Linking.openURL(`tel:${number}`).catch(() =>
-      showToast({ message: t('support.dialFailed', { number }), tone: 'error' }),
-    );
-  }
-
   return number
-    ? { icon: 'phone', 'aria-label': t('chat.callName', { name }), onPress: openDialler }
+    ? {
+        icon: 'phone',
+        'aria-label': t('chat.callName', { name }),
+        onPress: () => openDialler(number),
+      }
     : null;
 }
 

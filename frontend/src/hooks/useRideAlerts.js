@@ -1,9 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
 import { buildRideNotification } from '../utils/rideNotification';
 import { useBackgroundNotification } from './useBackgroundNotification';
+import { useSafetyState } from './useSafetyState';
 import { useSession } from './useSession';
 
-/** Announces the status of `ride`, which may be null, while the app is in the background. */
+/** Announces the status of `ride` (may be null) and safety checks while in the background. */
 export function useRideAlerts(ride) {
+  const { t } = useTranslation();
   const { role } = useSession().user;
+  const check = useSafetyState()?.check;
+
   useBackgroundNotification('ride', ride && buildRideNotification(ride, role));
+  useBackgroundNotification(
+    'safetyCheck',
+    check && {
+      title: t('notifications.safetyCheck.title'),
+      body: t('notifications.safetyCheck.body'),
+    },
+  );
 }

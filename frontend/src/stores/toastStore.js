@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-/** @typedef {{message: string, tone?: 'success' | 'message' | 'error'}} Toast */
+/** @typedef {{message: string, tone?: 'success' | 'error'}} Toast */
 
 export const useToastStore = create(() => ({ /** @type {Toast | null} */ toast: null }));
 

@@ -16,7 +16,7 @@ function buildDriverNotification(key, { name, vehicleModel, plate }) {
 }
 
 function buildCancellationNotification(ride, role) {
-  if (ride.cancelCause === 'no_drivers') {
+  if (ride.cancelReason === 'no_driver') {
     return translateNotification('noDrivers');
   }
   return { title: t('notifications.cancelled'), body: getCancellationExplanation(ride, role) };

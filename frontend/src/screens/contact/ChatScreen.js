@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { EmptyState, ErrorState, IconButton, Screen, SkeletonRows, Text } from '../../components';
 import { MessageBubble } from '../../components/MessageBubble';
@@ -11,6 +10,7 @@ import { useSession } from '../../hooks/useSession';
 import { getChatText, getOtherPartyName } from '../../utils/chatText';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatTime } from '../../utils/format';
+import { SosButton } from '../safety/SosButton';
 import { ChatPresets } from './ChatPresets';
 
 export function ChatScreen({ navigation, ride }) {
@@ -25,16 +25,16 @@ export function ChatScreen({ navigation, ride }) {
       isScrollable={false}
       onBack={() => navigation.goBack()}
       headerContent={
-        <View>
-          <Text role="heading" variant="heading" numberOfLines={1}>
-            {name}
-          </Text>
-          <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
-            {t('chat.subtitle')}
-          </Text>
-        </View>
+        <Text role="heading" variant="heading" numberOfLines={1}>
+          {name}
+        </Text>
       }
-      headerRight={callAction && <IconButton {...callAction} />}
+      headerRight={
+        <>
+          {callAction && <IconButton {...callAction} />}
+          <SosButton rideId={ride.id} />
+        </>
+      }
       footer={
         <>
           <ChatPresets rideId={ride.id} userRole={user.role} />

@@ -5,10 +5,10 @@ import { Button, Card, CodeInput, Notice, Screen, Text } from '../../components'
 import { RIDE_CODE_LENGTH, useRideCodeForm } from '../../hooks/useRideCodeForm';
 import { spacing } from '../../theme';
 import { formatCountdown } from '../../utils/format';
-import { DriverCancelButton } from './ride/DriverCancelButton';
 import { NoWomanTravellerButton } from './ride/NoWomanTravellerButton';
 import { PassengerRow } from './ride/PassengerRow';
 import { SosButton } from '../safety/SosButton';
+import { SecondaryActions } from './ride/SecondaryActions';
 
 export function RideCodeScreen({ ride }) {
   const { t } = useTranslation();
@@ -50,7 +50,7 @@ export function RideCodeScreen({ ride }) {
         error={form.errorMessage}
       />
       {isLocked && <Notice tone="danger" icon="lock" message={t('driver.code.locked')} />}
-      <DriverCancelButton ride={ride} />
+      <SecondaryActions ride={ride} />
     </Screen>
   );
 }

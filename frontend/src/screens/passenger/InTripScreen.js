@@ -24,10 +24,10 @@ export function InTripScreen({ ride }) {
       ride={ride}
       footer={
         <>
+          <ChangeDestinationButton />
           <ActionRow>
             <ContactRowActions ride={ride} />
             <ShareTripButton rideId={ride.id} ButtonComponent={RowAction} />
-            <ChangeDestinationButton />
             <CancelRideButton ride={ride} />
           </ActionRow>
         </>

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createFakeNotifications } from '../../../dev/fakes/notifications';
 import {
   buildQuote,
   buildQuoteOption,
@@ -12,11 +13,13 @@ import { ErrorReply, failConnection, timeOut } from '../../support/fakeServer';
 import { renderApp } from '../../support/renderApp';
 
 let server;
+let notifications;
 
 beforeEach(async () => {
   server = createBookingServer();
   server.setReply('POST /rides', buildRide());
-  await renderApp({ server });
+  notifications = createFakeNotifications({ permission: 'undetermined' });
+  await renderApp({ server, device: { notifications } });
 });
 
 function confirmWomanTraveller() {
@@ -108,6 +111,15 @@ describe('booking', () => {
     await openRideOptions();
 
     expect(await screen.findByRole('button', { name: 'Book Mini, ₹125' })).toBeDisabled();
+  });
+
+  it('requests the notification permission once the ride is booked', async () => {
+    await prepareBooking();
+
+    await pressButton('Book Mini, ₹125');
+
+    await screen.findByText('Finding your driver');
+    expect(await notifications.getPermission()).toBe('granted');
   });
 
   it('books the selected option for cash', async () => {

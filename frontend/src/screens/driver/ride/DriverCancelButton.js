@@ -22,6 +22,7 @@ export function DriverCancelButton({ ride }) {
     <SheetButton
       isCompact
       variant="text"
+      icon="x"
       label={t('cancellation.action')}
       renderSheet={(closeSheet) => <DriverCancellationSheet ride={ride} onClose={closeSheet} />}
     />

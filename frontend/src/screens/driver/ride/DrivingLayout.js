@@ -5,12 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Divider, MapScreen, Notice } from '../../../components';
 import { RideLegMap } from '../../../components/ride/RideLegMap';
 import { useDirections } from '../../../hooks/useDirections';
-import { ShareTripButton } from '../../../screens/shared/ShareTripButton';
 import { spacing } from '../../../theme';
 import { TrackingNotice } from '../TrackingNotice';
-import { DriverCancelButton } from './DriverCancelButton';
 import { PassengerRow } from './PassengerRow';
 import { SosButton } from '../../safety/SosButton';
+import { SecondaryActions } from './SecondaryActions';
 
 /** The screen of a driver on her way to `destination`. `action` holds the main button's props. */
 export function DrivingLayout({
@@ -51,12 +50,7 @@ export function DrivingLayout({
             />
             <Button {...action} style={styles.mainAction} />
           </View>
-          <View style={styles.actions}>
-            <ShareTripButton isCompact variant="secondary" rideId={ride.id} />
-            <View style={styles.mainAction}>
-              <DriverCancelButton ride={ride} />
-            </View>
-          </View>
+          <SecondaryActions ride={ride} />
         </>
       }
     >

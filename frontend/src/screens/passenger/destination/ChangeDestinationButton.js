@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { RowAction } from '../../../components/ride/ActionRow';
+import { Button } from '../../../components';
 
 export function ChangeDestinationButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <RowAction
+    <Button
+      isCompact
+      variant="secondary"
       icon="map-pin"
-      label={t('destination.shortChange')}
-      aria-label={t('destination.change')}
+      label={t('destination.change')}
       onPress={() => navigation.navigate('DestinationSearch')}
     />
   );
