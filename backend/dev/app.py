@@ -10,7 +10,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from dev import payments, routes
 from dev.fakes import FakeClock, FakeRoutePlanner, FakeSmsSender
 from dev.seed import seed_test_accounts
-from dev.settings import DevSettings, find_lan_address
+from dev.settings import DevSettings
 from dev.simulation.fleet import Fleet
 from dev.simulation.middleware import move_fleet_to_pickup
 from vahini.adapters import Adapters
@@ -20,7 +20,7 @@ PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 
 
 def create_dev_app(settings: DevSettings) -> FastAPI:
-    payment_gateway = payments.FakePaymentGateway(f"http://{find_lan_address()}:{settings.port}")
+    payment_gateway = payments.FakePaymentGateway(settings.public_url)
     adapters = Adapters(
         clock=FakeClock(),
         sms_sender=FakeSmsSender(),

@@ -35,6 +35,7 @@ async def settings(server_url, tmp_path_factory):
         yield Settings(
             database_url=database_url,
             secret_key="0123456789abcdef" * 4,
+            public_url="https://vahini.test",
             payment_callback_secret=CALLBACK_SECRET,
             upload_directory=tmp_path_factory.mktemp("uploads"),
         )

@@ -35,6 +35,10 @@ class AccountSuspendedError(ForbiddenError):
     code = "account_suspended"
 
 
+class DriverUnderReviewError(ForbiddenError):
+    code = "driver_under_review"
+
+
 class NotFoundError(VahiniError):
     status_code = 404
     code = "not_found"
@@ -81,6 +85,10 @@ class NoShowTooEarlyError(WrongStateError):
     """details: `retryAt`."""
 
     code = "no_show_too_early"
+
+
+class SosUnavailableError(WrongStateError):
+    code = "sos_unavailable"
 
 
 class FeeReservedError(WrongStateError):

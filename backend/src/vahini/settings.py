@@ -5,6 +5,8 @@ from zoneinfo import ZoneInfo
 from pydantic import AfterValidator, Field, SecretStr, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from vahini.domain.text import normalize_phone
+
 MIN_SECRET_LENGTH = 32
 MIN_DISTINCT_SECRET_CHARACTERS = 10
 PLACEHOLDER_WORDS = ("change", "replace", "placeholder", "example")
@@ -35,6 +37,12 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     secret_key: Secret
     upload_directory: Path
+    # Where people reach this server: the start of every share link.
+    public_url: Annotated[
+        str, Field(pattern=r"^https?://\S+$"), AfterValidator(lambda url: url.rstrip("/"))
+    ]
+    relay_number: Annotated[str, AfterValidator(normalize_phone)] | None = None
+    relay_secret: Secret | None = None
     payment_callback_secret: Secret | None = None
     time_zone: ZoneInfo = ZoneInfo("Asia/Kolkata")
     city_name: str = "Bengaluru"

@@ -1,24 +1,10 @@
 import pytest
 
 from tests.support.server import find_free_port
-from tests.support.smtp import run_smtp_server
-from vahini.adapters.sms import SmtpSmsSender
+from tests.support.smtp import build_sender, run_smtp_server
 from vahini.errors import SmsUnavailableError
-from vahini.settings import SmtpSettings
 
 PHONE = "+919876501234"
-
-
-def build_sender(port, security="none"):
-    return SmtpSmsSender(
-        SmtpSettings(
-            smtp_host="127.0.0.1",
-            smtp_port=port,
-            smtp_security=security,
-            smtp_sender="sms@vahini.test",
-            sms_gateway_domain="gateway.test",
-        )
-    )
 
 
 @pytest.fixture

@@ -24,7 +24,12 @@ async def used_ride(scenario, operator):
         "/me", {"emergencyContactName": "Wahida", "emergencyContactPhone": "+919876501234"}
     )
     await passenger.put(f"/me/saved-places/{uuid4()}", {"kind": "home", "place": PICKUP})
-    ride = await scenario.create_paid_ride(passenger=passenger, driver=driver)
+    ride = await scenario.create_started_ride(passenger=passenger, driver=driver)
+    await passenger.post(f"{ride.path}/messages", {"text": "Yamuna, Zarina here, at Jasmine Lane"})
+    incident = read_json(await passenger.post(f"{ride.path}/sos", {"position": PICKUP}))
+    await operator.post(f"/ops/incidents/{incident['id']}/resolution", {"text": "Called Zarina"})
+    await driver.post(f"{ride.path}/complete")
+    await driver.post(f"{ride.path}/cash-confirmation")
     await passenger.put(f"{ride.path}/rating", {"stars": 4, "comment": "Zarina and Yamuna"})
     ticket = read_json(await passenger.post("/tickets", {"category": "trip", "text": "Jasmine"}))
     await operator.post(f"/tickets/{ticket['id']}/messages", {"text": "Dear Zarina"})
@@ -117,6 +122,16 @@ async def test_open_report_postpones_erasure(scenario, operator):
 
     account = await operator.fetch_json(f"/ops/users/{ride.passenger.id}")
     assert account["phone"] == ride.passenger.phone
+
+
+async def test_open_incident_postpones_erasure_but_not_deletion(scenario, operator):
+    ride = await scenario.create_paid_ride()
+    await ride.passenger.post(f"{ride.path}/sos")
+    read_json(await ride.driver.delete("/me"))
+
+    await scenario.advance_clock(THIRTY_DAYS_S)
+
+    assert (await operator.fetch_json(f"/ops/users/{ride.driver.id}"))["phone"] == ride.driver.phone
 
 
 async def test_erasure_leaves_no_trace_of_passenger(scenario, context, used_ride):

@@ -3,6 +3,9 @@ from email import message_from_bytes, policy
 
 from aiosmtpd.controller import Controller
 
+from vahini.adapters.sms import SmtpSmsSender
+from vahini.settings import SmtpSettings
+
 
 class Inbox:
     def __init__(self):
@@ -22,3 +25,15 @@ def run_smtp_server(port):
         yield controller.handler.messages
     finally:
         controller.stop()
+
+
+def build_sender(port, security="none"):
+    return SmtpSmsSender(
+        SmtpSettings(
+            smtp_host="127.0.0.1",
+            smtp_port=port,
+            smtp_security=security,
+            smtp_sender="sms@vahini.test",
+            sms_gateway_domain="gateway.test",
+        )
+    )

@@ -18,17 +18,22 @@ CAUSES_BY_ROLE = {
         CancelCause.CHANGED_PLANS,
         CancelCause.LONG_WAIT,
         CancelCause.WRONG_PICKUP,
+        CancelCause.DIFFERENT_DRIVER,
         CancelCause.OTHER,
     },
     Role.DRIVER: {
         CancelCause.VEHICLE_PROBLEM,
         CancelCause.PICKUP_UNREACHABLE,
         CancelCause.NO_SHOW,
+        CancelCause.FELT_UNSAFE,
         CancelCause.NO_WOMAN_TRAVELLER,
         CancelCause.OTHER,
     },
     Role.OPS: {CancelCause.OPERATIONS, CancelCause.OTHER},
 }
+
+# The other party sees these as OTHER: they accuse her.
+CONFIDENTIAL_CAUSES = {CancelCause.DIFFERENT_DRIVER, CancelCause.FELT_UNSAFE}
 
 
 @dataclass(frozen=True, slots=True)

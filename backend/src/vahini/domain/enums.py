@@ -131,6 +131,8 @@ class CancelCause(StrEnum):
     CHANGED_PLANS = "changed_plans"
     LONG_WAIT = "long_wait"
     WRONG_PICKUP = "wrong_pickup"
+    DIFFERENT_DRIVER = "different_driver"
+    FELT_UNSAFE = "felt_unsafe"
     VEHICLE_PROBLEM = "vehicle_problem"
     PICKUP_UNREACHABLE = "pickup_unreachable"
     NO_SHOW = "no_show"
@@ -166,3 +168,22 @@ class EarningKind(StrEnum):
 class RefundReason(StrEnum):
     DUPLICATE_PAYMENT = "duplicate_payment"
     WAIVED_FEE = "waived_fee"
+
+
+class ChatPreset(StrEnum):
+    ON_MY_WAY = "on_my_way"
+    AT_PICKUP = "at_pickup"
+    WHERE_ARE_YOU = "where_are_you"
+    PLEASE_WAIT = "please_wait"
+    STUCK_IN_TRAFFIC = "stuck_in_traffic"
+    CANNOT_FIND_YOU = "cannot_find_you"
+    OKAY = "okay"
+
+
+class LinkPurpose(StrEnum):
+    """All but MANUAL are texted by the server to the sharer's emergency contact."""
+
+    MANUAL = "manual"
+    SOS = "sos"
+    NIGHT = "night"
+    LOW_BATTERY = "low_battery"

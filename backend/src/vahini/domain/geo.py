@@ -1,6 +1,8 @@
 """Geometry on a spherical Earth. Coordinates and bearings are in degrees."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
+from itertools import pairwise
 from math import asin, atan2, cos, degrees, radians, sin, sqrt
 
 EARTH_RADIUS_M = 6_371_008.8
@@ -61,3 +63,21 @@ def get_bounding_box(center: Point, radius_m: float) -> BoundingBox:
     if abs(center.lng) + lng_delta > 180:
         return BoundingBox(south, -180, north, 180)
     return BoundingBox(south, center.lng - lng_delta, north, center.lng + lng_delta)
+
+
+def find_nearest_point_on_path(point: Point, path: Sequence[Point]) -> Point:
+    """Return the nearest point on any segment. Treats the Earth as flat, which suits a city."""
+    lng_scale = cos(radians(point.lat)) ** 2
+
+    def project_onto_segment(start: Point, end: Point) -> Point:
+        lat_span, lng_span = end.lat - start.lat, end.lng - start.lng
+        squared_length = lat_span**2 + lng_span**2 * lng_scale
+        along = (point.lat - start.lat) * lat_span + (point.lng - start.lng) * lng_span * lng_scale
+        fraction = min(1.0, max(0.0, along / squared_length)) if squared_length else 0.0
+        return Point(start.lat + fraction * lat_span, start.lng + fraction * lng_span)
+
+    return min(
+        (project_onto_segment(start, end) for start, end in pairwise(path)),
+        key=lambda other: (other.lat - point.lat) ** 2 + (other.lng - point.lng) ** 2 * lng_scale,
+        default=path[0],
+    )

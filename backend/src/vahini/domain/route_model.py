@@ -50,6 +50,7 @@ class Route:
     distance_m: int
     duration_s: int
     polyline: str
+    follows_streets: bool = False
 
 
 def estimate_route(origin: Point, destination: Point, local_time: datetime) -> Route:

@@ -8,9 +8,12 @@ from vahini.services.context import Context
 from vahini.services.digital_payments import fail_overdue_checkouts
 from vahini.services.dispatch import advance_due_searches
 from vahini.services.erasure import erase_due_accounts
+from vahini.services.incidents import escalate_untaken_incidents
 from vahini.services.outbox import send_due_messages
 from vahini.services.payments import end_overdue_collections
 from vahini.services.retention import delete_expired_rows
+from vahini.services.safety_checks import advance_unanswered_checks
+from vahini.services.trip_monitoring import monitor_trips
 
 Job = Callable[[Context], Awaitable[None]]
 
@@ -20,6 +23,9 @@ JOB_INTERVALS_S: dict[Job, int] = {
     replace_unresponsive_drivers: 5,
     fail_overdue_checkouts: 5,
     end_overdue_collections: 5,
+    monitor_trips: 1,
+    advance_unanswered_checks: 1,
+    escalate_untaken_incidents: 1,
     send_due_messages: 1,
     erase_due_accounts: 600,
     delete_expired_rows: 600,

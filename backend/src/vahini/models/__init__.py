@@ -1,5 +1,27 @@
 """Importing the package registers every table on `Base.metadata`."""
 
-from vahini.models import account, audit, driver, fare, message, payment, place, ride, support
+from vahini.models import (
+    account,
+    audit,
+    driver,
+    fare,
+    message,
+    payment,
+    place,
+    ride,
+    safety,
+    support,
+)
 
-__all__ = ["account", "audit", "driver", "fare", "message", "payment", "place", "ride", "support"]
+__all__ = [
+    "account",
+    "audit",
+    "driver",
+    "fare",
+    "message",
+    "payment",
+    "place",
+    "ride",
+    "safety",
+    "support",
+]

@@ -26,6 +26,7 @@ class User(Base):
     booking_paused_until: Mapped[datetime | None]
     emergency_contact_name: Mapped[str | None]
     emergency_contact_phone: Mapped[str | None]
+    shares_night_trips: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]
     deleted_at: Mapped[datetime | None]
     erased_at: Mapped[datetime | None]

@@ -49,6 +49,11 @@ class DriverProfile(Base):
     rating_count: Mapped[int] = mapped_column(default=0)
 
     user: Mapped[User] = relationship(lazy="raise", viewonly=True)
+    position: Mapped["DriverPosition | None"] = relationship(
+        primaryjoin="foreign(DriverPosition.driver_id) == DriverProfile.user_id",
+        lazy="raise",
+        viewonly=True,
+    )
     vehicle: Mapped[Vehicle] = relationship(lazy="raise")
 
     @property

@@ -39,7 +39,8 @@ class Quote(Base):
     distance_m: Mapped[int]
     duration_s: Mapped[int]
     polyline: Mapped[str]
+    follows_streets: Mapped[bool]
     tariffs: Mapped[dict[RideType, Tariff]] = mapped_column(TypedJson(dict[RideType, Tariff]))
     fee_ids: Mapped[list[UUID]] = mapped_column(TypedJson(list[UUID]), default=list)
-    expires_at: Mapped[datetime]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
     is_booked: Mapped[bool] = mapped_column(default=False)

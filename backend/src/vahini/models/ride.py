@@ -33,6 +33,7 @@ BOOKING_COLUMNS = (
     "distance_m",
     "duration_s",
     "route_polyline",
+    "follows_streets",
     "tariff",
     "estimated_fare",
     "maximum_fare",
@@ -77,6 +78,7 @@ class Ride(Base):
     duration_s: Mapped[int]
     # Null once the passenger's data is erased.
     route_polyline: Mapped[str | None]
+    follows_streets: Mapped[bool]
     search_expires_at: Mapped[datetime]
 
     driver_id: Mapped[UUID | None] = mapped_column(ForeignKey("driver_profiles.user_id"))
@@ -101,6 +103,9 @@ class Ride(Base):
     driven_distance_m: Mapped[int | None]
     driven_duration_s: Mapped[int | None]
     collection_due_at: Mapped[datetime | None]
+
+    is_night_shared: Mapped[bool] = mapped_column(default=False)
+    was_handed_over: Mapped[bool] = mapped_column(default=False)
 
     cancelled_by: Mapped[CancelledBy | None]
     cancel_cause: Mapped[CancelCause | None]
@@ -130,6 +135,10 @@ class Ride(Base):
     @property
     def is_active(self) -> bool:
         return self.status in ACTIVE_STATUSES
+
+    @property
+    def ended_at(self) -> datetime | None:
+        return self.completed_at or self.cancelled_at
 
     @property
     def amount_due(self) -> Decimal:
@@ -198,6 +207,7 @@ class LocationPing(Base):
     """No foreign keys: checking them would lock two rows for every ping."""
 
     __tablename__ = "location_pings"
+    __table_args__ = (Index(None, "at", postgresql_using="brin"),)
 
     ride_id: Mapped[UUID] = mapped_column(primary_key=True)
     at: Mapped[datetime] = mapped_column(primary_key=True)

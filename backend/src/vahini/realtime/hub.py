@@ -44,6 +44,7 @@ class SocketHub:
     """This worker's sockets, by recipient."""
 
     def __init__(self) -> None:
+        self.worker_key = 0
         self._subscriptions: defaultdict[str, set[Subscription]] = defaultdict(set)
 
     @contextmanager

@@ -24,6 +24,7 @@ from vahini.schemas.events import (
 from vahini.services.context import Context
 from vahini.services.offers import answer_offer
 from vahini.services.ping_buffer import PingBuffer
+from vahini.services.presence import record_presence
 from vahini.services.sessions import authenticate_session, decode_session_id
 
 # A browser cannot set headers, so it offers the subprotocols ["bearer", <token>] instead.
@@ -56,14 +57,20 @@ async def serve_socket(websocket: WebSocket, context: AppContext) -> None:
         hub.add_recipient(subscription, user.id)
         if user.role is Role.OPS:
             hub.add_recipient(subscription, OPERATORS)
-        offers_bearer = BEARER_SUBPROTOCOL in websocket.scope["subprotocols"]
-        await websocket.accept(BEARER_SUBPROTOCOL if offers_bearer else None)
+        async with record_presence(context, user, hub.worker_key):
+            await exchange_messages(websocket, context, user, subscription)
 
-        writer = asyncio.create_task(write_messages(websocket, subscription))
-        try:
-            await read_messages(websocket, context, user, subscription)
-        finally:
-            writer.cancel()
+
+async def exchange_messages(
+    websocket: WebSocket, context: Context, user: User, subscription: Subscription
+) -> None:
+    offers_bearer = BEARER_SUBPROTOCOL in websocket.scope["subprotocols"]
+    await websocket.accept(BEARER_SUBPROTOCOL if offers_bearer else None)
+    writer = asyncio.create_task(write_messages(websocket, subscription))
+    try:
+        await read_messages(websocket, context, user, subscription)
+    finally:
+        writer.cancel()
 
 
 def read_token(websocket: WebSocket) -> str:

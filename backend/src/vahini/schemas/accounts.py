@@ -2,6 +2,8 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
+from pydantic import StrictBool
+
 from vahini.domain.enums import DeletionBlocker, Role, UserStatus
 from vahini.schemas.base import Schema
 from vahini.schemas.fields import PersonName, Phone, ShortName, SignInCode
@@ -33,6 +35,7 @@ class ProfileUpdateRequest(Schema):
     name: PersonName | None = None
     emergency_contact_name: ShortName | None = None
     emergency_contact_phone: Phone | None = None
+    shares_night_trips: StrictBool | None = None
 
 
 class PersonView(Schema):
@@ -56,6 +59,7 @@ class UserView(Schema):
     suspended_at: datetime | None
     emergency_contact_name: str | None
     emergency_contact_phone: str | None
+    shares_night_trips: bool
     created_at: datetime
 
 

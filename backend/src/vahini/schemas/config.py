@@ -13,6 +13,11 @@ class ConfigView(Schema):
     city_name: str
     city_center: Coordinates
     emergency_number: str
+    # Null when calls between passenger and driver are not set up.
+    relay_number: str | None
+    low_battery_percent: int
+    night_start_hour: int
+    night_end_hour: int
     payment_methods: list[PaymentMethod]
     search_radius_m: int
     idle_ping_interval_s: int

@@ -9,6 +9,7 @@ from pydantic import Field
 
 from vahini.domain.ride_status import RideStatus
 from vahini.schemas.base import ErrorView, Schema
+from vahini.schemas.chat import ChatMessageView
 from vahini.schemas.drivers import OfferAnswer, OfferView
 from vahini.schemas.pings import Ping, PositionView
 
@@ -34,9 +35,15 @@ class OfferWithdrawnEvent(Schema):
     ride_id: UUID
 
 
+class ChatMessageEvent(ChatMessageView):
+    type: Literal["chat.message"] = "chat.message"
+    ride_id: UUID
+
+
 class Topic(StrEnum):
     ACCOUNT = "account"
     DRIVER = "driver"
+    SAFETY = "safety"
     FEES = "fees"
     NOTICES = "notices"
     TICKETS = "tickets"
@@ -65,6 +72,7 @@ ServerEvent = (
     | DriverPingEvent
     | OfferEvent
     | OfferWithdrawnEvent
+    | ChatMessageEvent
     | DataChangedEvent
     | HeartbeatEvent
     | ErrorEvent

@@ -14,6 +14,9 @@ class WorkloadView(Schema):
     open_ticket_count: int
     open_report_count: int
     due_refund_count: int
+    unresolved_incident_count: int
+    # SOS and urgent incidents that nobody has taken: the alarm sounds while this is above 0.
+    untaken_urgent_incident_count: int
 
 
 class SuspensionRequest(Schema):

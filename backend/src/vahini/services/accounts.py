@@ -49,6 +49,8 @@ async def update_profile(context: Context, user: User, request: ProfileUpdateReq
             user.emergency_contact_name = request.emergency_contact_name
         if "emergency_contact_phone" in request.model_fields_set:
             user.emergency_contact_phone = request.emergency_contact_phone
+        if request.shares_night_trips is not None:
+            user.shares_night_trips = request.shares_night_trips
         await publish_change(session, user.id, Topic.ACCOUNT)
         return UserView.model_validate(user)
 

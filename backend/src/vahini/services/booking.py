@@ -92,5 +92,6 @@ def apply_quote(ride: Ride, quote: Quote) -> None:
     ride.distance_m = quote.distance_m
     ride.duration_s = quote.duration_s
     ride.route_polyline = quote.polyline
+    ride.follows_streets = quote.follows_streets
     ride.estimated_fare = calculate_fare(ride.tariff, quote.distance_m, quote.duration_s)
     ride.maximum_fare = calculate_maximum_fare(ride.estimated_fare)

@@ -12,8 +12,9 @@ from vahini.domain.cancellation import (
     is_in_free_period,
 )
 from vahini.domain.enums import CancelCause, CancelledBy, Role
+from vahini.domain.incident import IncidentType
 from vahini.domain.ride_status import RideStatus
-from vahini.errors import FeeChangedError, InvalidInputError, NoShowTooEarlyError
+from vahini.errors import FeeChangedError, InvalidInputError, NoShowTooEarlyError, WrongStateError
 from vahini.models.account import User
 from vahini.models.driver import DriverPosition
 from vahini.models.ride import RIDE_IS_ACTIVE, Ride
@@ -25,6 +26,9 @@ from vahini.services.cancellation_limits import (
 )
 from vahini.services.context import Context
 from vahini.services.dispatch import start_search
+from vahini.services.drivers import take_driver_offline
+from vahini.services.incidents import open_incident
+from vahini.services.reports import block_pair
 from vahini.services.ride_ending import cancel_ride
 from vahini.services.ride_state import (
     check_status,
@@ -49,6 +53,8 @@ async def cancel_on_request(
         if ride.status is not RideStatus.CANCELLED:
             check_transition(ride, RideStatus.CANCELLED)
             match user.role:
+                case Role.PASSENGER if cause is CancelCause.DIFFERENT_DRIVER:
+                    await cancel_for_different_driver(context, session, ride)
                 case Role.PASSENGER:
                     await cancel_by_passenger(context, session, ride, cause, request.accepted_fee)
                 case Role.DRIVER:
@@ -80,6 +86,8 @@ async def cancel_by_driver(
     now = context.get_now()
     if cause is CancelCause.NO_WOMAN_TRAVELLER:
         await cancel_for_no_woman_traveller(context, session, ride)
+    elif cause is CancelCause.FELT_UNSAFE:
+        await cancel_for_driver_safety(context, session, ride)
     elif cause is CancelCause.NO_SHOW:
         check_status(ride, RideStatus.ARRIVED)
         allowed_at = ride.status_times[RideStatus.ARRIVED] + NO_SHOW_WAIT
@@ -108,6 +116,31 @@ async def cancel_for_no_woman_traveller(
     cause, fee = CancelCause.NO_WOMAN_TRAVELLER, ride.tariff.cancel_fee
     await cancel_ride(session, ride, CancelledBy.DRIVER, cause, context.get_now(), fee)
     await suspend_if_repeatedly_refused(context, session, ride.passenger_id)
+
+
+async def cancel_for_driver_safety(context: Context, session: AsyncSession, ride: Ride) -> None:
+    assert ride.driver_id is not None, "only a matched ride has a driver who can cancel"
+    now = context.get_now()
+    await cancel_ride(session, ride, CancelledBy.DRIVER, CancelCause.FELT_UNSAFE, now)
+    await block_pair(session, ride)
+    await open_incident(session, ride, IncidentType.DRIVER_FELT_UNSAFE, ride.driver_id, now)
+    await suspend_if_repeatedly_refused(context, session, ride.passenger_id)
+
+
+async def cancel_for_different_driver(context: Context, session: AsyncSession, ride: Ride) -> None:
+    if ride.driver_id is None or ride.status is RideStatus.IN_TRIP:
+        raise WrongStateError(f"reason=different_driver does not apply to status={ride.status}")
+    now = context.get_now()
+    incident = await open_incident(
+        session, ride, IncidentType.DIFFERENT_DRIVER, ride.passenger_id, now
+    )
+    if ride.status is RideStatus.ARRIVED:
+        incident.held_driver_id = ride.driver_id
+        await take_driver_offline(context, session, ride.driver_id)
+    await block_pair(session, ride)
+    await replace_driver(
+        context, session, ride, CancelledBy.PASSENGER, CancelCause.DIFFERENT_DRIVER
+    )
 
 
 async def replace_driver(

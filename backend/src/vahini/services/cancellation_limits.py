@@ -21,7 +21,7 @@ BOOKING_PAUSE = timedelta(minutes=30)
 
 MAX_REFUSING_DRIVER_COUNT = 2
 REFUSAL_WINDOW = timedelta(days=30)
-REFUSAL_CAUSES = [CancelCause.NO_WOMAN_TRAVELLER]
+REFUSAL_CAUSES = [CancelCause.NO_WOMAN_TRAVELLER, CancelCause.FELT_UNSAFE]
 
 
 async def pause_booking_if_repeated(

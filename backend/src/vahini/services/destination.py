@@ -4,10 +4,9 @@ import polyline
 
 from vahini.domain.driven_distance import is_inaccurate
 from vahini.domain.geo import Point
-from vahini.errors import NotFoundError, WrongStateError
+from vahini.errors import NotFoundError
 from vahini.models.account import User
 from vahini.models.fare import Quote
-from vahini.models.ride import Ride
 from vahini.schemas.places import PlaceInput
 from vahini.schemas.rides import DestinationQuoteView, RideView
 from vahini.services.booking import apply_quote, spend_quote
@@ -20,9 +19,10 @@ from vahini.services.quotes import (
     resolve_stop,
 )
 from vahini.services.ride_history import get_visible_ride
-from vahini.services.ride_state import lock_own_ride, publish_ride_update
+from vahini.services.ride_state import check_matched_and_active, lock_own_ride, publish_ride_update
 from vahini.services.ride_views import load_ride_view
 from vahini.services.trip_meter import read_running_meter
+from vahini.services.trip_safety import reset_route_monitoring
 
 
 async def quote_destination(
@@ -30,7 +30,7 @@ async def quote_destination(
 ) -> DestinationQuoteView:
     async with context.begin_transaction() as session:
         ride = await get_visible_ride(session, passenger, ride_id)
-        check_destination_can_change(ride)
+        check_matched_and_active(ride)
         meter = await read_running_meter(session, ride, context.get_now())
         new_drop = await resolve_stop(session, drop)
 
@@ -45,6 +45,7 @@ async def quote_destination(
         distance_m=meter.distance_m + remaining_route.distance_m,
         duration_s=meter.duration_s + remaining_route.duration_s,
         polyline=prepend_track(track[:-1], remaining_route.polyline),
+        follows_streets=remaining_route.follows_streets,
         tariffs={ride.ride_type: ride.tariff},
         expires_at=context.get_now() + QUOTE_LIFETIME,
     )
@@ -76,18 +77,12 @@ async def change_destination(
             raise NotFoundError(f"quote_id={quote_id} was not found for ride_id={ride_id}")
         is_retry = quote.is_booked and ride.drop == quote.drop
         if not is_retry:
-            check_destination_can_change(ride)
+            check_matched_and_active(ride)
             spend_quote(quote, context.get_now())
             apply_quote(ride, quote)
+            await reset_route_monitoring(session, ride)
             await publish_ride_update(session, ride)
         return await load_ride_view(context, session, ride, passenger)
-
-
-def check_destination_can_change(ride: Ride) -> None:
-    if not ride.is_active or ride.driver_id is None:
-        raise WrongStateError(
-            f"ride_id={ride.id} has status={ride.status}; this requires an active, matched ride"
-        )
 
 
 def prepend_track(track: list[Point], encoded_route: str) -> str:

@@ -1,14 +1,15 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from vahini.domain.enums import DocumentPart, OfferStatus, Verification
-from vahini.errors import DriverNotApprovedError, NotFoundError
+from vahini.errors import DriverNotApprovedError, DriverUnderReviewError, NotFoundError
 from vahini.models.account import User
 from vahini.models.driver import DriverProfile
 from vahini.models.ride import OFFER_OCCUPIES_DRIVER, Offer
+from vahini.models.safety import INCIDENT_IS_UNRESOLVED, Incident
 from vahini.schemas.drivers import DriverPreferencesRequest, DriverProfileView
 from vahini.services.accounts import lock_active_user
 from vahini.services.context import Context
@@ -38,6 +39,9 @@ async def go_online(context: Context, driver: User) -> DriverProfileView:
         profile = await lock_driver_profile(session, driver.id)
         if profile is None or profile.verification is not Verification.APPROVED:
             raise DriverNotApprovedError("going online requires verification=approved")
+        is_held = exists().where(Incident.held_driver_id == driver.id, INCIDENT_IS_UNRESOLVED)
+        if await session.scalar(select(is_held)):
+            raise DriverUnderReviewError("operations must review an incident first")
         profile.online = True
         return build_profile_view(profile)
 

@@ -10,9 +10,10 @@ from vahini.models.account import USER_AWAITS_ERASURE, SavedPlace, User
 from vahini.models.audit import AuditEntry
 from vahini.models.driver import DriverPosition
 from vahini.models.fare import Quote
-from vahini.models.message import Notice, OutboxMessage
+from vahini.models.message import ChatMessage, Notice, OutboxMessage
 from vahini.models.payment import Payment, Refund
 from vahini.models.ride import LocationPing, Rating, Ride
+from vahini.models.safety import INCIDENT_IS_UNRESOLVED, Incident, IncidentNote, ShareLink
 from vahini.models.support import Report, Ticket, TicketMessage
 from vahini.services.context import Context
 from vahini.services.drivers import lock_driver_profile
@@ -24,12 +25,18 @@ EVIDENCE_RETENTION = timedelta(days=30)
 
 async def erase_due_accounts(context: Context) -> None:
     has_open_report = exists().where(filter_reports_of(User.id), Report.status == ReportStatus.OPEN)
+    has_open_incident = exists().where(
+        INCIDENT_IS_UNRESOLVED,
+        Incident.ride_id == Ride.id,
+        (Ride.passenger_id == User.id) | (Ride.driver_id == User.id),
+    )
     query = (
         select(User)
         .where(
             USER_AWAITS_ERASURE,
             User.deleted_at <= context.get_now() - EVIDENCE_RETENTION,
             ~has_open_report,
+            ~has_open_incident,
         )
         .limit(1)
         .with_for_update(key_share=True, skip_locked=True)
@@ -45,6 +52,7 @@ async def erase_due_accounts(context: Context) -> None:
 async def erase_account(context: Context, session: AsyncSession, user: User) -> None:
     await erase_rides(session, user)
     await erase_text(session, user)
+    await erase_safety_records(session, user)
     await erase_bank_references(session, user)
     await erase_driver_profile(context, session, user)
     for owner_column in (
@@ -86,6 +94,20 @@ async def erase_text(session: AsyncSession, user: User) -> None:
         .values(last_message_preview="", status=TicketStatus.CLOSED),
         update(Report).where(filter_reports_of(user.id)).values(text=""),
         update(AuditEntry).where(AuditEntry.user_id == user.id).values(detail=None),
+    ):
+        await session.execute(statement)
+
+
+async def erase_safety_records(session: AsyncSession, user: User) -> None:
+    """An incident keeps its type and times."""
+    ride_ids = select(Ride.id).where(filter_rides_of(user))
+    is_own_incident = Incident.ride_id.in_(ride_ids)
+    incident_ids = select(Incident.id).where(is_own_incident)
+    for statement in (
+        delete(ChatMessage).where(ChatMessage.ride_id.in_(ride_ids)),
+        delete(ShareLink).where(ShareLink.ride_id.in_(ride_ids)),
+        delete(IncidentNote).where(IncidentNote.incident_id.in_(incident_ids)),
+        update(Incident).where(is_own_incident).values(reporter_position=None, place_label=""),
     ):
         await session.execute(statement)
 

@@ -4,10 +4,13 @@ import operator
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Callable
 from datetime import datetime
-from typing import TypeVar
+from functools import cache
+from types import GenericAlias
+from typing import Annotated, Any, TypeVar
 from uuid import UUID
 
-from pydantic import AwareDatetime, TypeAdapter
+from pydantic import AwareDatetime, Field, TypeAdapter
+from pydantic_core import to_json
 from sqlalchemy import Select, asc, desc, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
@@ -16,11 +19,15 @@ from vahini.errors import InvalidInputError
 from vahini.schemas.base import Page
 
 PAGE_SIZE = 20
-SORT_KEY_ADAPTER = TypeAdapter(tuple[AwareDatetime, UUID])
+CURSOR_FIELD_TYPES: dict[type, object] = {
+    datetime: AwareDatetime,
+    UUID: UUID,
+    int: Annotated[int, Field(ge=0, lt=2**31)],
+}
 
 Row = TypeVar("Row")
 View = TypeVar("View")
-SortColumns = tuple[InstrumentedAttribute[datetime], InstrumentedAttribute[UUID]]
+SortColumns = tuple[InstrumentedAttribute[Any], ...]
 
 
 async def fetch_page(
@@ -32,28 +39,30 @@ async def fetch_page(
     *,
     oldest_first: bool = False,
 ) -> Page[View]:
-    time_column, id_column = sort_columns
+    """`sort_columns` must end with a unique column."""
     direction, follows = (asc, operator.gt) if oldest_first else (desc, operator.lt)
     if cursor:
-        query = query.where(follows(tuple_(time_column, id_column), decode_cursor(cursor)))
-    query = query.order_by(direction(time_column), direction(id_column)).limit(PAGE_SIZE + 1)
+        query = query.where(follows(tuple_(*sort_columns), decode_cursor(cursor, sort_columns)))
+    query = query.order_by(*map(direction, sort_columns)).limit(PAGE_SIZE + 1)
     rows = (await session.scalars(query)).all()
 
     next_cursor = None
     if len(rows) > PAGE_SIZE:
-        last_row = rows[PAGE_SIZE - 1]
-        next_cursor = encode_cursor(
-            getattr(last_row, time_column.key), getattr(last_row, id_column.key)
-        )
+        sort_key = [getattr(rows[PAGE_SIZE - 1], column.key) for column in sort_columns]
+        next_cursor = urlsafe_b64encode(to_json(sort_key)).decode()
     return Page(items=[build_view(row) for row in rows[:PAGE_SIZE]], next_cursor=next_cursor)
 
 
-def encode_cursor(time: datetime, row_id: UUID) -> str:
-    return urlsafe_b64encode(SORT_KEY_ADAPTER.dump_json((time, row_id))).decode()
-
-
-def decode_cursor(cursor: str) -> tuple[datetime, UUID]:
+def decode_cursor(cursor: str, sort_columns: SortColumns) -> tuple[object, ...]:
+    adapter = build_key_adapter(*(column.type.python_type for column in sort_columns))
     try:
-        return SORT_KEY_ADAPTER.validate_json(urlsafe_b64decode(cursor))
+        return adapter.validate_json(urlsafe_b64decode(cursor))
     except ValueError as error:
         raise InvalidInputError("cursor is not a nextCursor value from this API") from error
+
+
+@cache
+def build_key_adapter(*column_types: type) -> TypeAdapter[tuple[object, ...]]:
+    field_types = tuple(CURSOR_FIELD_TYPES[column_type] for column_type in column_types)
+    key_type: Any = GenericAlias(tuple, field_types)
+    return TypeAdapter(key_type)

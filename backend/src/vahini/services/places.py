@@ -90,6 +90,10 @@ async def find_nearest_place(context: Context, point: Point) -> Place:
     )
 
 
+async def name_point(session: AsyncSession, point: Point) -> str:
+    return _format_label(await _find_nearest_entry(session, point), point)
+
+
 async def find_area_name(session: AsyncSession, point: Point) -> str:
     return _get_area_name(await _find_nearest_entry(session, point))
 

@@ -58,6 +58,7 @@ async def create_quote(context: Context, passenger: User, request: QuoteRequest)
             distance_m=route.distance_m,
             duration_s=route.duration_s,
             polyline=route.polyline,
+            follows_streets=route.follows_streets,
             tariffs={rule.ride_type: rule.tariff for rule in fare_rules},
             fee_ids=[fee.id for fee in fees],
             expires_at=context.get_now() + QUOTE_LIFETIME,

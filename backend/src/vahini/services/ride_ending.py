@@ -5,12 +5,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.cancellation import classify_cancellation
 from vahini.domain.enums import CancelCause, CancelledBy, FeeKind
+from vahini.domain.incident import IncidentType
 from vahini.domain.ride_status import RideStatus
 from vahini.models.payment import PendingFee
 from vahini.models.ride import Ride
 from vahini.services.fees import charge_fee, release_fees
 from vahini.services.offer_state import release_driver
 from vahini.services.ride_state import check_transition, transition_ride
+from vahini.services.safety_checks import ask_passenger
+from vahini.services.trip_safety import end_trip_safety
 
 
 async def cancel_ride(
@@ -30,6 +33,9 @@ async def cancel_ride(
     await charge_fee(session, ride, get_fee_kind(ride), fee, now)
     await release_driver(session, ride)
     await transition_ride(session, ride, RideStatus.CANCELLED, now)
+    if ride.in_trip_at is not None:
+        await end_trip_safety(session, ride, now)
+        await ask_passenger(session, ride, IncidentType.TRIP_CANCELLED, now)
     return released_fees
 
 

@@ -11,23 +11,15 @@ from sqlalchemy import ColumnElement, select, true
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from vahini.domain.enums import CancelledBy, NoticeKind, Role
+from vahini.domain.enums import Role
 from vahini.domain.ride_status import RideStatus, is_transition_allowed
 from vahini.errors import NotFoundError, WrongStateError
 from vahini.models.account import User
-from vahini.models.message import Notice
 from vahini.models.ride import RIDE_IS_ACTIVE, Ride
 from vahini.realtime.publisher import publish_events
-from vahini.schemas.events import RideUpdateEvent
+from vahini.schemas.events import RideUpdateEvent, ServerEvent
 from vahini.services.context import Context
-from vahini.services.notices import add_notice
-
-NOTICE_KINDS = {
-    RideStatus.MATCHED: NoticeKind.RIDE_MATCHED,
-    RideStatus.ARRIVED: NoticeKind.DRIVER_ARRIVED,
-    RideStatus.COMPLETED: NoticeKind.RIDE_COMPLETED,
-    RideStatus.CANCELLED: NoticeKind.RIDE_CANCELLED,
-}
+from vahini.services.ride_announcements import announce_ride_status
 
 
 def filter_rides_of(user: User) -> ColumnElement[bool]:
@@ -121,32 +113,29 @@ def check_status(ride: Ride, required_status: RideStatus) -> None:
         )
 
 
+def check_matched_and_active(ride: Ride) -> None:
+    if not ride.is_active or ride.driver_id is None:
+        raise WrongStateError(
+            f"ride_id={ride.id} has status={ride.status}; this requires an active, matched ride",
+            status=ride.status,
+        )
+
+
 async def transition_ride(
     session: AsyncSession, ride: Ride, next_status: RideStatus, at: datetime
 ) -> None:
     check_transition(ride, next_status)
     ride.set_status(next_status, at)
     await publish_ride_update(session, ride)
-    if kind := NOTICE_KINDS.get(next_status):
-        for user_id in list_notice_recipients(ride):
-            notice = Notice(
-                user_id=user_id, kind=kind, ride_id=ride.id, amount=ride.total_amount, created_at=at
-            )
-            await add_notice(session, notice)
-
-
-def list_notice_recipients(ride: Ride) -> list[UUID]:
-    """The participants who did not make the change themselves."""
-    if ride.status is not RideStatus.CANCELLED or ride.cancelled_by is CancelledBy.DRIVER:
-        return [ride.passenger_id]
-    driver_ids = [] if ride.driver_id is None else [ride.driver_id]
-    if ride.cancelled_by is CancelledBy.PASSENGER:
-        return driver_ids
-    return [ride.passenger_id, *driver_ids]
+    await announce_ride_status(session, ride, at)
 
 
 async def publish_ride_update(session: AsyncSession, ride: Ride) -> None:
     ride.version += 1
     event = RideUpdateEvent(ride_id=ride.id, status=ride.status, version=ride.version)
+    await publish_to_participants(session, ride, event)
+
+
+async def publish_to_participants(session: AsyncSession, ride: Ride, event: ServerEvent) -> None:
     participant_ids = [ride.passenger_id, ride.driver_id]
     await publish_events(session, [(user_id, event) for user_id in participant_ids if user_id])

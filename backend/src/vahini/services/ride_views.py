@@ -4,8 +4,8 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from vahini.domain.cancellation import NO_SHOW_WAIT, get_free_period_end
-from vahini.domain.enums import Role, Verification
+from vahini.domain.cancellation import CONFIDENTIAL_CAUSES, NO_SHOW_WAIT, get_free_period_end
+from vahini.domain.enums import CancelCause, Role, Verification
 from vahini.domain.ride_status import ACTIVE_STATUSES, RideStatus
 from vahini.domain.stop import Stop
 from vahini.domain.text import get_first_name
@@ -100,10 +100,16 @@ def build_ride_view(ride: Ride, viewer: User) -> RideView:
         late_cancellation_fee=ride.tariff.cancel_fee,
         no_show_allowed_at=ride.arrived_at + NO_SHOW_WAIT if ride.arrived_at else None,
         distant_arrival_m=ride.distant_arrival_m,
-        cancel_cause=ride.cancel_cause,
+        cancel_cause=get_visible_cause(ride, viewer),
         cancelled_by=ride.cancelled_by,
         cancel_reason=ride.cancel_reason,
     )
+
+
+def get_visible_cause(ride: Ride, viewer: User) -> CancelCause | None:
+    is_other_party = viewer.role is not Role.OPS and viewer.role.value != ride.cancelled_by
+    is_hidden = is_other_party and ride.cancel_cause in CONFIDENTIAL_CAUSES
+    return CancelCause.OTHER if is_hidden else ride.cancel_cause
 
 
 def build_area_view(stop: Stop) -> StopView:

@@ -1,7 +1,9 @@
 from sqlalchemy import select
 
+from vahini.domain.safety_triggers import NIGHT_END_HOUR, NIGHT_START_HOUR
 from vahini.schemas.config import ConfigView, HealthView
 from vahini.schemas.places import Coordinates
+from vahini.services.battery_handover import LOW_BATTERY_PERCENT
 from vahini.services.context import Context
 from vahini.services.nearby_drivers import SEARCH_RADIUS_M
 from vahini.services.payments import list_payment_methods
@@ -20,6 +22,10 @@ def get_config(context: Context) -> ConfigView:
         city_name=settings.city_name,
         city_center=Coordinates(lat=settings.city_lat, lng=settings.city_lng),
         emergency_number=settings.emergency_number,
+        relay_number=settings.relay_number,
+        low_battery_percent=LOW_BATTERY_PERCENT,
+        night_start_hour=NIGHT_START_HOUR,
+        night_end_hour=NIGHT_END_HOUR,
         payment_methods=list_payment_methods(context),
         search_radius_m=SEARCH_RADIUS_M,
         idle_ping_interval_s=IDLE_PING_INTERVAL_S,

@@ -9,7 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from vahini.domain.driven_distance import Fix
 from vahini.domain.fare import itemize_fare, sum_fare_lines
 from vahini.domain.geo import calculate_distance_m
+from vahini.domain.incident import IncidentType
 from vahini.domain.ride_status import RideStatus
+from vahini.domain.safety_triggers import has_ended_early
 from vahini.errors import DistantArrivalError, RideCodeLockedError, VahiniError, WrongRideCodeError
 from vahini.models.account import User
 from vahini.models.driver import DriverPosition
@@ -21,7 +23,9 @@ from vahini.services.fees import settle_carried_fees
 from vahini.services.payments import start_collection
 from vahini.services.ride_state import check_transition, lock_own_ride, transition_ride
 from vahini.services.ride_views import load_ride_view
+from vahini.services.safety_checks import ask_passenger
 from vahini.services.trip_meter import read_final_meter
+from vahini.services.trip_safety import begin_trip_safety, end_trip_safety
 
 MAX_ARRIVAL_DISTANCE_M = 300
 MAX_FAILED_CODE_ATTEMPTS = 5
@@ -61,6 +65,7 @@ async def start_trip(context: Context, driver: User, ride_id: UUID, code: str) -
             raise RideCodeLockedError("code entry is locked", retry_at=ride.code_locked_until)
         if is_code_correct:
             await transition_ride(session, ride, RideStatus.IN_TRIP, now)
+            await begin_trip_safety(context, session, ride)
             return await load_ride_view(context, session, ride, driver)
         refusal = record_failed_code_attempt(ride, now)
     # Commit before raising: a rollback would reset failed_code_attempt_count.
@@ -108,3 +113,8 @@ async def finish_trip(
     await settle_carried_fees(session, ride)
     await start_collection(session, ride, now)
     await transition_ride(session, ride, RideStatus.COMPLETED, ended_at)
+
+    await end_trip_safety(session, ride, now)
+    last_fix = final_fix or next(reversed(meter.fixes), None)
+    if last_fix is not None and has_ended_early(last_fix.point, ride.drop.point):
+        await ask_passenger(session, ride, IncidentType.EARLY_ENDING, now)

@@ -46,6 +46,13 @@ def upgrade() -> None:
         sa.Column("accuracy_m", sa.Double(), nullable=True),
         sa.PrimaryKeyConstraint("ride_id", "at", name=op.f("pk_location_pings")),
     )
+    op.create_index(
+        op.f("ix_location_pings_at"),
+        "location_pings",
+        ["at"],
+        unique=False,
+        postgresql_using="brin",
+    )
     op.create_table(
         "map_places",
         sa.Column("id", sa.Integer(), nullable=False),
@@ -57,6 +64,14 @@ def upgrade() -> None:
         sa.Column("lng", sa.Double(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_map_places")),
     )
+    op.create_table(
+        "open_sockets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("worker_key", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_open_sockets")),
+    )
+    op.create_index(op.f("ix_open_sockets_user_id"), "open_sockets", ["user_id"], unique=False)
     op.create_table(
         "sign_in_challenges",
         sa.Column("phone", sa.Text(), nullable=False),
@@ -103,6 +118,7 @@ def upgrade() -> None:
         sa.Column("booking_paused_until", sa.DateTime(timezone=True), nullable=True),
         sa.Column("emergency_contact_name", sa.Text(), nullable=True),
         sa.Column("emergency_contact_phone", sa.Text(), nullable=True),
+        sa.Column("shares_night_trips", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("erased_at", sa.DateTime(timezone=True), nullable=True),
@@ -225,6 +241,8 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=False),
         sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("priority", sa.SmallInteger(), nullable=False),
+        sa.Column("incident_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
@@ -268,6 +286,7 @@ def upgrade() -> None:
         sa.Column("distance_m", sa.Integer(), nullable=False),
         sa.Column("duration_s", sa.Integer(), nullable=False),
         sa.Column("route_polyline", sa.Text(), nullable=True),
+        sa.Column("follows_streets", sa.Boolean(), nullable=False),
         sa.Column("search_expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("driver_id", sa.Uuid(), nullable=True),
         sa.Column("vehicle_model", sa.Text(), nullable=True),
@@ -289,6 +308,8 @@ def upgrade() -> None:
         sa.Column("driven_distance_m", sa.Integer(), nullable=True),
         sa.Column("driven_duration_s", sa.Integer(), nullable=True),
         sa.Column("collection_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_night_shared", sa.Boolean(), nullable=False),
+        sa.Column("was_handed_over", sa.Boolean(), nullable=False),
         sa.Column("cancelled_by", sa.String(32), nullable=True),
         sa.Column("cancel_cause", sa.String(32), nullable=True),
         sa.Column("cancel_reason", sa.String(32), nullable=True),
@@ -378,6 +399,26 @@ def upgrade() -> None:
         sa.UniqueConstraint("driver_id", name=op.f("uq_vehicles_driver_id")),
     )
     op.create_table(
+        "chat_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("ride_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("preset", sa.String(32), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["ride_id"], ["rides.id"], name=op.f("fk_chat_messages_ride_id")),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["users.id"], name=op.f("fk_chat_messages_sender_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_messages")),
+        sa.UniqueConstraint(
+            "ride_id", "sequence_number", name=op.f("uq_chat_messages_ride_id_sequence_number")
+        ),
+    )
+    op.create_index(op.f("ix_chat_messages_at"), "chat_messages", ["at"], unique=False)
+    op.create_table(
         "earnings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("driver_id", sa.Uuid(), nullable=False),
@@ -391,6 +432,69 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_earnings_driver_id_at_id"), "earnings", ["driver_id", "at", "id"], unique=False
+    )
+    op.create_table(
+        "incidents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("ride_id", sa.Uuid(), nullable=False),
+        sa.Column("incident_type", sa.String(32), nullable=False),
+        sa.Column("priority", sa.SmallInteger(), nullable=False),
+        sa.Column("status", sa.String(32), nullable=False),
+        sa.Column(
+            "rank",
+            sa.Integer(),
+            sa.Computed(
+                "CASE WHEN status = 'resolved' THEN 0 ELSE 3 - priority END",
+            ),
+            nullable=False,
+        ),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("held_driver_id", sa.Uuid(), nullable=True),
+        sa.Column("reporter_position", postgresql.JSONB(), nullable=True),
+        sa.Column("place_label", sa.Text(), nullable=False),
+        sa.Column("contact_alert_status", sa.String(32), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("escalate_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("marked_safe_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["held_driver_id"], ["users.id"], name=op.f("fk_incidents_held_driver_id")
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_incidents_owner_id")),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_incidents_reporter_id")
+        ),
+        sa.ForeignKeyConstraint(["ride_id"], ["rides.id"], name=op.f("fk_incidents_ride_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_incidents")),
+    )
+    op.create_index(op.f("ix_incidents_escalate_at"), "incidents", ["escalate_at"], unique=False)
+    op.create_index(
+        op.f("ix_incidents_held_driver_id"), "incidents", ["held_driver_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_incidents_rank_created_at_id"),
+        "incidents",
+        ["rank", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_incidents_reporter_id"), "incidents", ["reporter_id"], unique=False)
+    op.create_index(op.f("ix_incidents_ride_id"), "incidents", ["ride_id"], unique=False)
+    op.create_index(
+        "uq_incidents_open_automatic",
+        "incidents",
+        ["ride_id"],
+        unique=True,
+        postgresql_where=sa.text(
+            "resolved_at IS NULL AND incident_type IN ('route_deviation', 'early_ending', 'trip_cancelled', 'long_stop', 'reached_safely', 'signal_lost')"
+        ),
+    )
+    op.create_index(
+        "uq_incidents_open_sos",
+        "incidents",
+        ["ride_id", "reporter_id"],
+        unique=True,
+        postgresql_where=sa.text("resolved_at IS NULL AND incident_type IN ('sos')"),
     )
     op.create_table(
         "offers",
@@ -461,6 +565,7 @@ def upgrade() -> None:
         sa.Column("distance_m", sa.Integer(), nullable=False),
         sa.Column("duration_s", sa.Integer(), nullable=False),
         sa.Column("polyline", sa.Text(), nullable=False),
+        sa.Column("follows_streets", sa.Boolean(), nullable=False),
         sa.Column("tariffs", postgresql.JSONB(), nullable=False),
         sa.Column("fee_ids", postgresql.JSONB(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
@@ -471,6 +576,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["ride_id"], ["rides.id"], name=op.f("fk_quotes_ride_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_quotes")),
     )
+    op.create_index(op.f("ix_quotes_expires_at"), "quotes", ["expires_at"], unique=False)
     op.create_index(op.f("ix_quotes_passenger_id"), "quotes", ["passenger_id"], unique=False)
     op.create_table(
         "ratings",
@@ -515,6 +621,40 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "safety_checks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("ride_id", sa.Uuid(), nullable=False),
+        sa.Column("passenger_id", sa.Uuid(), nullable=False),
+        sa.Column("trigger", sa.String(32), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_step_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["passenger_id"], ["users.id"], name=op.f("fk_safety_checks_passenger_id")
+        ),
+        sa.ForeignKeyConstraint(["ride_id"], ["rides.id"], name=op.f("fk_safety_checks_ride_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_safety_checks")),
+    )
+    op.create_index(
+        op.f("ix_safety_checks_next_step_at"), "safety_checks", ["next_step_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_safety_checks_passenger_id"), "safety_checks", ["passenger_id"], unique=False
+    )
+    op.create_index(op.f("ix_safety_checks_ride_id"), "safety_checks", ["ride_id"], unique=False)
+    op.create_table(
+        "share_links",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("ride_id", sa.Uuid(), nullable=False),
+        sa.Column("sharer_id", sa.Uuid(), nullable=False),
+        sa.Column("purpose", sa.String(32), nullable=False),
+        sa.ForeignKeyConstraint(["ride_id"], ["rides.id"], name=op.f("fk_share_links_ride_id")),
+        sa.ForeignKeyConstraint(["sharer_id"], ["users.id"], name=op.f("fk_share_links_sharer_id")),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_share_links")),
+    )
+    op.create_index(op.f("ix_share_links_ride_id"), "share_links", ["ride_id"], unique=False)
+    op.create_table(
         "tickets",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -541,6 +681,35 @@ def upgrade() -> None:
         "tickets",
         ["user_id", "updated_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "trip_monitors",
+        sa.Column("ride_id", sa.Uuid(), nullable=False),
+        sa.Column("state", postgresql.JSONB(), nullable=False),
+        sa.Column("last_ping_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_signal_lost", sa.Boolean(), nullable=False),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["ride_id"], ["rides.id"], name=op.f("fk_trip_monitors_ride_id")),
+        sa.PrimaryKeyConstraint("ride_id", name=op.f("pk_trip_monitors")),
+    )
+    op.create_table(
+        "incident_notes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("incident_id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_incident_notes_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["incident_id"], ["incidents.id"], name=op.f("fk_incident_notes_incident_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_incident_notes")),
+    )
+    op.create_index(
+        op.f("ix_incident_notes_incident_id"), "incident_notes", ["incident_id"], unique=False
     )
     op.create_table(
         "pending_fees",

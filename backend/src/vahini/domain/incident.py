@@ -1,0 +1,50 @@
+from enum import IntEnum, StrEnum
+
+
+class IncidentType(StrEnum):
+    SOS = "sos"
+    DRIVER_FELT_UNSAFE = "driver_felt_unsafe"
+    DIFFERENT_DRIVER = "different_driver"
+    # The rest are automatic. All but SIGNAL_LOST begin as a safety check of the same name.
+    ROUTE_DEVIATION = "route_deviation"
+    EARLY_ENDING = "early_ending"
+    TRIP_CANCELLED = "trip_cancelled"
+    LONG_STOP = "long_stop"
+    REACHED_SAFELY = "reached_safely"
+    SIGNAL_LOST = "signal_lost"
+
+
+class IncidentStatus(StrEnum):
+    OPEN = "open"
+    ACKNOWLEDGED = "acknowledged"
+    RESOLVED = "resolved"
+
+
+class Priority(IntEnum):
+    SOS = 0
+    URGENT = 1
+    LOW = 2
+
+
+class ContactAlertStatus(StrEnum):
+    NO_CONTACT = "no_contact"
+    QUEUED = "queued"
+    SENT = "sent"
+
+
+REPORTED_TYPES = (IncidentType.SOS, IncidentType.DRIVER_FELT_UNSAFE, IncidentType.DIFFERENT_DRIVER)
+AUTOMATIC_TYPES = tuple(kind for kind in IncidentType if kind not in REPORTED_TYPES)
+LOW_PRIORITY_TYPES = (IncidentType.LONG_STOP, IncidentType.REACHED_SAFELY, IncidentType.SIGNAL_LOST)
+
+
+def get_priority(incident_type: IncidentType) -> Priority:
+    if incident_type is IncidentType.SOS:
+        return Priority.SOS
+    return Priority.LOW if incident_type in LOW_PRIORITY_TYPES else Priority.URGENT
+
+
+def should_replace_type(current_type: IncidentType, new_type: IncidentType) -> bool:
+    """A ride's one automatic incident shows its gravest cause. A lost signal yields to any other,
+    because it closes by itself."""
+    is_graver = get_priority(new_type) < get_priority(current_type)
+    return is_graver or current_type is IncidentType.SIGNAL_LOST

@@ -1,0 +1,65 @@
+"""Tells a ride's participants of its new status: in the inbox, and by SMS if the app is closed."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vahini.domain.enums import CancelledBy, NoticeKind
+from vahini.domain.incident import Priority
+from vahini.domain.ride_status import RideStatus
+from vahini.messages import render_message
+from vahini.models.account import User
+from vahini.models.message import Notice
+from vahini.models.ride import Ride
+from vahini.services.notices import add_notice
+from vahini.services.outbox import queue_sms
+from vahini.services.presence import has_open_socket
+
+NOTICE_KINDS = {
+    RideStatus.MATCHED: NoticeKind.RIDE_MATCHED,
+    RideStatus.ARRIVED: NoticeKind.DRIVER_ARRIVED,
+    RideStatus.COMPLETED: NoticeKind.RIDE_COMPLETED,
+    RideStatus.CANCELLED: NoticeKind.RIDE_CANCELLED,
+}
+
+
+async def announce_ride_status(session: AsyncSession, ride: Ride, at: datetime) -> None:
+    kind = NOTICE_KINDS.get(ride.status)
+    if kind is None:
+        return
+    recipient_ids = list_recipients(ride)
+    for user_id in recipient_ids:
+        notice = Notice(
+            user_id=user_id, kind=kind, ride_id=ride.id, amount=ride.total_amount, created_at=at
+        )
+        await add_notice(session, notice)
+    if ride.passenger_id in recipient_ids and ride.status is not RideStatus.COMPLETED:
+        await text_absent_passenger(session, ride, kind, at)
+
+
+def list_recipients(ride: Ride) -> list[UUID]:
+    """The participants who did not make the change themselves."""
+    if ride.status is not RideStatus.CANCELLED or ride.cancelled_by is CancelledBy.DRIVER:
+        return [ride.passenger_id]
+    driver_ids = [] if ride.driver_id is None else [ride.driver_id]
+    if ride.cancelled_by is CancelledBy.PASSENGER:
+        return driver_ids
+    return [ride.passenger_id, *driver_ids]
+
+
+async def text_absent_passenger(
+    session: AsyncSession, ride: Ride, message_key: str, now: datetime
+) -> None:
+    if not await has_open_socket(session, ride.passenger_id):
+        await text_passenger(session, ride, message_key, now)
+
+
+async def text_passenger(
+    session: AsyncSession, ride: Ride, message_key: str, now: datetime
+) -> None:
+    passenger = await session.get_one(User, ride.passenger_id)
+    text = render_message(
+        message_key, vehicle=ride.vehicle_model, plate=ride.vehicle_plate, code=ride.code
+    )
+    queue_sms(session, passenger, text, now, Priority.URGENT)

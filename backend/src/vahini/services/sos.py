@@ -1,0 +1,119 @@
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vahini.domain.enums import LinkPurpose, Role
+from vahini.domain.incident import ContactAlertStatus, IncidentType, Priority
+from vahini.errors import SosUnavailableError
+from vahini.messages import render_message
+from vahini.models.account import User
+from vahini.models.ride import Ride
+from vahini.models.safety import INCIDENT_IS_OPEN_SOS, Incident
+from vahini.schemas.safety import SafetyStateView, SosRequest, SosView
+from vahini.services.context import Context
+from vahini.services.incidents import (
+    find_open_sos,
+    locate_vehicle,
+    open_incident,
+    publish_incident_change,
+    raise_alarm,
+)
+from vahini.services.outbox import queue_contact_sms
+from vahini.services.places import name_point
+from vahini.services.ride_state import filter_rides_of, lock_own_ride
+from vahini.services.safety_checks import close_unanswered_checks, find_unanswered_check
+from vahini.services.share_links import create_link
+
+SOS_GRACE_PERIOD = timedelta(minutes=30)
+
+
+async def raise_sos(context: Context, user: User, ride_id: UUID, request: SosRequest) -> SosView:
+    async with context.begin_transaction() as session:
+        ride = await lock_own_ride(session, user, ride_id)
+        now = context.get_now()
+        raised_at = min(request.raised_at or now, now)
+        incident = await find_open_sos(session, ride_id, user.id)
+        if incident is None:
+            if not is_sos_available(ride, raised_at):
+                raise SosUnavailableError(
+                    f"ride_id={ride_id} is not matched, or ended too long ago"
+                )
+            incident = await open_incident(session, ride, IncidentType.SOS, user.id, now)
+        elif incident.marked_safe_at is not None:
+            await raise_alarm(session, incident, IncidentType.SOS, now)
+        else:
+            return SosView.model_validate(incident)
+
+        if request.position is not None:
+            incident.reporter_position = request.position.point
+            incident.place_label = await name_point(session, request.position.point)
+        await alert_contact(context, session, incident, ride, user)
+        if user.role is Role.PASSENGER:
+            await close_unanswered_checks(session, ride, now)
+        return SosView.model_validate(incident)
+
+
+async def alert_contact(
+    context: Context, session: AsyncSession, incident: Incident, ride: Ride, user: User
+) -> None:
+    if user.emergency_contact_phone is None:
+        return
+    point = incident.reporter_position or await locate_vehicle(session, ride)
+    text = render_message(
+        "sos_to_contact",
+        name=user.name,
+        plate=ride.vehicle_plate,
+        place=incident.place_label,
+        lat=point.lat,
+        lng=point.lng,
+        url=create_link(context, session, ride, user, LinkPurpose.SOS),
+        emergency_number=context.settings.emergency_number,
+    )
+    queue_contact_sms(session, user, text, context.get_now(), Priority.SOS, incident.id)
+    incident.contact_alert_status = ContactAlertStatus.QUEUED
+
+
+async def mark_safe(context: Context, user: User, ride_id: UUID) -> None:
+    """Recorded only: she may have been forced to press it, so operations still resolves the SOS."""
+    async with context.begin_transaction() as session:
+        await lock_own_ride(session, user, ride_id)
+        incident = await find_open_sos(session, ride_id, user.id)
+        if incident is not None and incident.marked_safe_at is None:
+            incident.marked_safe_at = context.get_now()
+            await publish_incident_change(session, incident)
+
+
+async def get_safety_state(context: Context, user: User) -> SafetyStateView:
+    now = context.get_now()
+    async with context.begin_transaction() as session:
+        ride = await session.scalar(
+            select(Ride)
+            .where(filter_rides_of(user), Ride.matched_at.is_not(None))
+            .order_by(Ride.requested_at.desc())
+            .limit(1)
+        )
+        incident = await session.scalar(
+            select(Incident)
+            .where(Incident.reporter_id == user.id, INCIDENT_IS_OPEN_SOS)
+            .order_by(Incident.created_at.desc())
+            .limit(1)
+        )
+        check = await find_unanswered_check(session, user.id, now)
+    sos_ride = ride if ride is not None and is_sos_available(ride, now) else None
+    return SafetyStateView(
+        sos_ride_id=sos_ride.id if sos_ride else None,
+        sos_available_until=get_sos_deadline(sos_ride) if sos_ride else None,
+        sos=incident,
+        check=check,
+    )
+
+
+def get_sos_deadline(ride: Ride) -> datetime | None:
+    return None if ride.ended_at is None else ride.ended_at + SOS_GRACE_PERIOD
+
+
+def is_sos_available(ride: Ride, at: datetime) -> bool:
+    deadline = get_sos_deadline(ride)
+    return ride.driver_id is not None and (deadline is None or at <= deadline)

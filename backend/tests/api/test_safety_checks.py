@@ -1,0 +1,140 @@
+import pytest
+
+from tests.support.safety import CONTACT_PHONE, add_contact, fetch_check_trigger, list_open_types
+from tests.support.scenario import DROP, move_north
+
+UNTIL_NIGHT_S = 11 * 3600
+
+
+@pytest.fixture
+async def ride(scenario):
+    return await scenario.create_started_ride()
+
+
+@pytest.fixture
+async def stopped_ride(scenario, ride):
+    await scenario.wait_with_pings(ride.driver, 305)
+    return ride
+
+
+@pytest.fixture
+async def night_ride(scenario, passenger):
+    await add_contact(passenger, sharesNightTrips=True)
+    await scenario.advance_clock(UNTIL_NIGHT_S)
+    return await scenario.create_started_ride(passenger=passenger)
+
+
+async def test_long_stop_asks_passenger(stopped_ride):
+    assert await fetch_check_trigger(stopped_ride) == "long_stop"
+
+
+async def test_driving_away_from_drop_asks_passenger(scenario, ride):
+    await scenario.drive_north(ride, step_m=60, step_count=25)
+
+    await scenario.advance_clock(0)
+
+    assert await fetch_check_trigger(ride) == "route_deviation"
+
+
+@pytest.mark.parametrize(("distance_m", "expected_trigger"), [(490, None), (510, "early_ending")])
+async def test_ending_far_from_drop_asks_passenger(scenario, ride, distance_m, expected_trigger):
+    position = scenario.build_ping(move_north(distance_m, DROP))
+
+    await ride.driver.post(f"{ride.path}/complete", {"position": position})
+
+    assert await fetch_check_trigger(ride) == expected_trigger
+
+
+async def test_cancelled_trip_asks_passenger(ride):
+    await ride.driver.post(f"{ride.path}/cancel")
+
+    assert await fetch_check_trigger(ride) == "trip_cancelled"
+
+
+async def test_ending_ride_leaves_check_pending(stopped_ride):
+    await stopped_ride.driver.post(f"{stopped_ride.path}/complete")
+
+    assert await fetch_check_trigger(stopped_ride) == "long_stop"
+
+
+async def test_unanswered_check_is_repeated_by_sms(scenario, sms, stopped_ride):
+    sms.texts_by_phone.clear()
+
+    await scenario.wait_with_pings(stopped_ride.driver, 60)
+
+    [text] = sms.texts_by_phone[stopped_ride.passenger.phone]
+    assert "are you okay?" in text
+
+
+@pytest.mark.parametrize(("elapsed_s", "expected_types"), [(179, []), (180, ["long_stop"])])
+async def test_unanswered_check_opens_incident(
+    scenario, operator, stopped_ride, elapsed_s, expected_types
+):
+    await scenario.wait_with_pings(stopped_ride.driver, elapsed_s)
+
+    assert await list_open_types(operator) == expected_types
+
+
+@pytest.mark.parametrize(("elapsed_s", "expected_trigger"), [(595, None), (600, "long_stop")])
+async def test_okay_silences_trigger_for_ten_minutes(
+    scenario, stopped_ride, elapsed_s, expected_trigger
+):
+    await stopped_ride.passenger.post(f"{stopped_ride.path}/safety-checks/okay")
+
+    await scenario.wait_with_pings(stopped_ride.driver, elapsed_s)
+
+    assert await fetch_check_trigger(stopped_ride) == expected_trigger
+
+
+async def test_lost_signal_incident_closes_when_pings_resume(scenario, operator, ride):
+    await scenario.advance_clock(90)
+    assert await list_open_types(operator) == ["signal_lost"]
+
+    await scenario.wait_with_pings(ride.driver, 5)
+
+    assert await list_open_types(operator) == []
+
+
+async def test_low_priority_incident_is_not_texted(scenario, sms, operator, ride):
+    await scenario.advance_clock(90)
+
+    await scenario.advance_clock(600)
+
+    assert sms.texts_by_phone[operator.phone] == []
+
+
+async def test_graver_cause_takes_over_the_one_automatic_incident(scenario, operator, ride):
+    await scenario.advance_clock(90)
+    await ride.driver.post(f"{ride.path}/cancel")
+
+    await scenario.advance_clock(180)
+
+    assert await list_open_types(operator) == ["trip_cancelled"]
+
+
+async def test_day_trip_is_not_shared(scenario, sms, passenger):
+    await add_contact(passenger, sharesNightTrips=True)
+    await scenario.create_started_ride(passenger=passenger)
+
+    await scenario.advance_clock(1)
+
+    assert sms.texts_by_phone[CONTACT_PHONE] == []
+
+
+async def test_night_trip_texts_link_then_her_answer(scenario, sms, night_ride):
+    await night_ride.driver.post(f"{night_ride.path}/complete")
+    await night_ride.passenger.post(f"{night_ride.path}/safety-checks/okay")
+
+    await scenario.advance_clock(1)
+
+    link_text, answer_text = sms.texts_by_phone[CONTACT_PHONE]
+    assert "https://vahini.test/trip/" in link_text
+    assert answer_text == "Vahini: Test Passenger has reached safely."
+
+
+async def test_silence_after_night_trip_opens_incident(scenario, operator, night_ride):
+    await night_ride.driver.post(f"{night_ride.path}/complete")
+
+    await scenario.advance_clock(600)
+
+    assert await list_open_types(operator) == ["reached_safely"]
