@@ -16,6 +16,7 @@ const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 const CENTER = sizes.countdownRing / 2;
 const RADIUS = CENTER - sizes.countdownRingStroke / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const MAX_TWO_DIGIT_VALUE = 99;
 const TICK_TIMING = { duration: motion.countdownTickMs, easing: Easing.linear };
 const circleProps = {
   cx: CENTER,
@@ -50,7 +51,11 @@ export function CountdownRing({ remainingSeconds, totalSeconds }) {
           animatedProps={arcProps}
         />
       </Svg>
-      <Text variant="code" allowFontScaling={false}>
+      <Text
+        variant={remainingSeconds > MAX_TWO_DIGIT_VALUE ? 'title' : 'code'}
+        role="none"
+        allowFontScaling={false}
+      >
         {remainingSeconds}
       </Text>
       <Text variant="caption" color="textSecondary" allowFontScaling={false} style={styles.unit}>

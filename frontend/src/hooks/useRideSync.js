@@ -25,6 +25,7 @@ const POLL_INTERVAL_MS = 5000;
 function refetchRideData() {
   queryClient.invalidateQueries({ queryKey: ['rides'] });
   queryClient.invalidateQueries({ queryKey: ['driver'] });
+  queryClient.invalidateQueries({ queryKey: ['safety'] });
 }
 
 function subscribeToServerEvents() {

@@ -3,10 +3,19 @@ import { useQuery } from '@tanstack/react-query';
 import { fetchSafetyState } from '../services/sos';
 import { useSessionStore } from '../stores/sessionStore';
 import { SAFETY_STATE_KEY } from '../stores/sosStore';
+import { useSocketStatus } from './useSocketStatus';
+
+const POLL_INTERVAL_MS = 10_000;
 
 /** Returns her SOS window, incident and safety check, or undefined until they have loaded. */
 export function useSafetyState() {
   const enabled = useSessionStore(({ user }) => user !== null && user.role !== 'ops');
-  const { data } = useQuery({ queryKey: SAFETY_STATE_KEY, queryFn: fetchSafetyState, enabled });
+  const isSocketOpen = useSocketStatus() === 'open';
+  const { data } = useQuery({
+    queryKey: SAFETY_STATE_KEY,
+    queryFn: fetchSafetyState,
+    enabled,
+    refetchInterval: isSocketOpen ? false : POLL_INTERVAL_MS,
+  });
   return enabled ? data : undefined;
 }

@@ -20,7 +20,10 @@ export function useSosDelivery() {
   const userId = useSessionStore((state) => state.user?.id);
   const alert = useSosStore((state) => state.alert);
   const safetyState = useSafetyState();
-  const isResolved = alert?.delivery === 'delivered' && safetyState?.sos === null;
+  const isResolved =
+    alert?.delivery === 'delivered' &&
+    safetyState !== undefined &&
+    safetyState.sos?.rideId !== alert.rideId;
 
   useEffect(() => {
     restoreSosAlert();

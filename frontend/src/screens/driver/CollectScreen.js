@@ -26,7 +26,9 @@ export function CollectScreen({ ride }) {
       <AmountCard ride={ride} stage={collection.stage} />
       <FareBreakdown ride={ride} />
       <Card style={styles.route}>
-        <TripSummaryBadge ride={ride} />
+        <View style={styles.summary}>
+          <TripSummaryBadge ride={ride} />
+        </View>
         <RouteStops
           pickup={{ title: ride.pickup.label, trailing: formatTime(ride.statusTimes.in_trip) }}
           drop={{ title: ride.drop.label, trailing: formatTime(ride.statusTimes.completed) }}
@@ -84,6 +86,7 @@ function CollectFooter({ ride, collection }) {
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
   route: { gap: spacing.md },
+  summary: { alignSelf: 'flex-start' },
   problems: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   problem: { flexGrow: 1 },
 });

@@ -19,9 +19,10 @@ export function AlertStatusList({ number, contactName, contactStatus, teamStatus
   return (
     <View aria-live="polite">
       <ListRow
-        icon="phone-call"
-        title={t('safety.sos.services', { number })}
-        subtitle={t('safety.sos.servicesHint')}
+        icon="shield"
+        title={t('safety.sos.team')}
+        subtitle={t(`safety.sos.teamStatus.${teamStatus}`)}
+        trailing={<AlertBadge status={teamStatus} />}
       />
       <Divider />
       <ListRow
@@ -32,10 +33,9 @@ export function AlertStatusList({ number, contactName, contactStatus, teamStatus
       />
       <Divider />
       <ListRow
-        icon="shield"
-        title={t('safety.sos.team')}
-        subtitle={t(`safety.sos.teamStatus.${teamStatus}`)}
-        trailing={<AlertBadge status={teamStatus} />}
+        icon="phone-call"
+        title={t('safety.sos.services', { number })}
+        subtitle={t('safety.sos.servicesHint')}
       />
     </View>
   );

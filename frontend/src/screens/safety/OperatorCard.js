@@ -26,7 +26,7 @@ export function OperatorCard({ place, position, vehicle }) {
           </Text>
           <Text variant="bodySmall" color="textSecondary">
             {place
-              ? [place.area, coordinates].filter(Boolean).join(' · ')
+              ? [place.area !== place.label && place.area, coordinates].filter(Boolean).join(' · ')
               : t('safety.operator.landmarkHint')}
           </Text>
         </View>

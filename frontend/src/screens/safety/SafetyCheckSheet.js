@@ -55,6 +55,6 @@ export function SafetyCheckSheet({ check }) {
 }
 
 const styles = StyleSheet.create({
-  reason: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
+  reason: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   reasonText: { flex: 1 },
 });

@@ -24,7 +24,11 @@ export function SosConfirmationSheet({ rideId }) {
         onPress={raiseSos}
         style={styles.confirm}
       />
-      <Button variant="secondary" label={t('common.cancel')} onPress={cancelSosConfirmation} />
+      <Button
+        variant="secondary"
+        label={t('safety.confirm.dismiss')}
+        onPress={cancelSosConfirmation}
+      />
     </ModalSheet>
   );
 }
