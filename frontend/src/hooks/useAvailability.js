@@ -1,6 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getDevice } from '../services/device';
 import { setAvailability } from '../services/driver';
@@ -24,7 +23,6 @@ async function requestTrackingPermission() {
  * asks for it, 'settings' after a refusal, and otherwise null.
  */
 export function useAvailability() {
-  const { t } = useTranslation();
   const queryClient = useQueryClient();
   const { showError } = useToast();
   const openSettings = useOpenSettings();
