@@ -5,6 +5,10 @@ from itertools import pairwise
 
 from vahini.domain.geo import Point, calculate_distance_m
 
+# Route points within this multiple of the vehicle's offset are skipped, so that a vehicle beside
+# the route converges on it instead of first turning back to it.
+MERGE_DISTANCE_RATIO = 3
+
 
 @dataclass(frozen=True, slots=True)
 class RouteSplit:
@@ -24,9 +28,16 @@ def split_route(route: list[Point], vehicle: Point | None) -> RouteSplit:
         for start, end in pairwise(route)
     ]
     end_index = detours_m.index(min(detours_m)) + 1
-    remaining_route = [vehicle, *route[end_index:]]
+    merge_distance_m = MERGE_DISTANCE_RATIO * min(
+        calculate_distance_m(vehicle, point) for point in route
+    )
+
+    def is_beyond_merge(point: Point) -> bool:
+        return calculate_distance_m(vehicle, point) > merge_distance_m
+
+    remaining_route = [vehicle, *filter(is_beyond_merge, route[end_index:-1]), route[-1]]
     return RouteSplit(
-        travelled_route=[*route[:end_index], vehicle],
+        travelled_route=[route[0], *filter(is_beyond_merge, route[1:end_index]), vehicle],
         remaining_route=remaining_route,
         remaining_fraction=_measure_length_m(remaining_route) / route_length_m,
     )
