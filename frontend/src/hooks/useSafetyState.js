@@ -15,6 +15,8 @@ export function useSafetyState() {
     queryKey: SAFETY_STATE_KEY,
     queryFn: fetchSafetyState,
     enabled,
+    // SafetyLayer is always mounted and keeps the data current.
+    refetchOnMount: false,
     refetchInterval: isSocketOpen ? false : POLL_INTERVAL_MS,
   });
   return enabled ? data : undefined;

@@ -10,8 +10,8 @@ import { useConfig } from '../../hooks/useConfig';
 import { usePhoneForm } from '../../hooks/usePhoneForm';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { DEFAULT_COUNTRY_CODE, formatCallingCode } from '../../utils/phone';
-import { WelcomeHero } from './WelcomeHero';
 import { EmergencyCallLink } from './EmergencyCallLink';
+import { WelcomeHero } from './WelcomeHero';
 
 export function WelcomeScreen({ navigation, route }) {
   const { t } = useTranslation();

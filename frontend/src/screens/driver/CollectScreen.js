@@ -8,9 +8,9 @@ import { TripSummaryBadge } from '../../components/ride/TripSummaryBadge';
 import { useFareCollection } from '../../hooks/useFareCollection';
 import { spacing } from '../../theme';
 import { formatRupees, formatTime } from '../../utils/format';
+import { SosButton } from '../safety/SosButton';
 import { ReportButton } from '../support/ReportButton';
 import { AmountCard } from './ride/AmountCard';
-import { SosButton } from '../safety/SosButton';
 
 export function CollectScreen({ ride }) {
   const { t } = useTranslation();

@@ -3,6 +3,7 @@ import { useDriverProfile } from '../../hooks/useDriverProfile';
 import { useIsNewlyApproved } from '../../hooks/useOnboarding';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { listPartsToSubmit } from '../../utils/onboardingSteps';
+import { RecentRideSosButton } from '../safety/SosButton';
 import { InboxBell } from '../shared/InboxBell';
 import { AvailabilityToggle } from './home/AvailabilityToggle';
 import { CancellationNotice } from './home/CancellationNotice';
@@ -11,7 +12,6 @@ import { TodaySummary } from './home/TodaySummary';
 import { VerificationAction, VerificationStatus } from './home/VerificationStatus';
 import { OwnPositionMap } from './OwnPositionMap';
 import { TrackingNotice } from './TrackingNotice';
-import { RecentRideSosButton } from '../safety/SosButton';
 
 export function HomeScreen({ navigation }) {
   const profileQuery = useDriverProfile();

@@ -5,9 +5,9 @@ import { Button, Card, CodeInput, Notice, Screen, Text } from '../../components'
 import { RIDE_CODE_LENGTH, useRideCodeForm } from '../../hooks/useRideCodeForm';
 import { spacing } from '../../theme';
 import { formatCountdown } from '../../utils/format';
+import { SosButton } from '../safety/SosButton';
 import { NoWomanTravellerButton } from './ride/NoWomanTravellerButton';
 import { PassengerRow } from './ride/PassengerRow';
-import { SosButton } from '../safety/SosButton';
 import { SecondaryActions } from './ride/SecondaryActions';
 
 export function RideCodeScreen({ ride }) {

@@ -28,9 +28,9 @@ import { useBookingStore } from '../../stores/bookingStore';
 import { colors, radii, shadows, sizes, spacing } from '../../theme';
 import { getDayPeriod } from '../../utils/dayPeriod';
 import { formatDuration, getFirstName } from '../../utils/format';
+import { RecentRideSosButton } from '../safety/SosButton';
 import { InboxBell } from '../shared/InboxBell';
 import { OfflineHome } from './home/OfflineHome';
-import { RecentRideSosButton } from '../safety/SosButton';
 
 const GREETING_REFRESH_INTERVAL_MS = 60_000;
 const RECENT_PLACE_COUNT = 2;

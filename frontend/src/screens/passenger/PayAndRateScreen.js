@@ -10,9 +10,9 @@ import { useRatingForm } from '../../hooks/useRatingForm';
 import { useRidePayment } from '../../hooks/useRidePayment';
 import { sizes, spacing } from '../../theme';
 import { formatRupees } from '../../utils/format';
+import { SosButton } from '../safety/SosButton';
 import { PaymentFooter } from './payment/PaymentFooter';
 import { PaymentMethodRow } from './payment/PaymentMethodRow';
-import { SosButton } from '../safety/SosButton';
 
 // Equal to the maxLength of RatingRequest.comment in openapi.json.
 const MAX_COMMENT_LENGTH = 500;

@@ -5,8 +5,8 @@ import { Button, IconCircle, MapScreen, Notice, Text } from '../../components';
 import { RideMap } from '../../components/map/RideMap';
 import { spacing } from '../../theme';
 import { getCancellationExplanation } from '../../utils/cancellationText';
-import { CancellationFeeCard } from './ride/CancellationFeeCard';
 import { RecentRideSosButton } from '../safety/SosButton';
+import { CancellationFeeCard } from './ride/CancellationFeeCard';
 
 /** Explains a cancellation by the driver, operations or the system. */
 export function RideCancelledScreen({ navigation, route }) {

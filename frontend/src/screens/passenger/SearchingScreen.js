@@ -9,8 +9,8 @@ import { useCancelRide } from '../../hooks/useCancelRide';
 import { useCountdown } from '../../hooks/useCountdown';
 import { spacing } from '../../theme';
 import { formatCountdown, formatRupees } from '../../utils/format';
-import { NewSearchNotice } from './ride/NewSearchNotice';
 import { RecentRideSosButton } from '../safety/SosButton';
+import { NewSearchNotice } from './ride/NewSearchNotice';
 
 export function SearchingScreen({ ride }) {
   const { t } = useTranslation();

@@ -5,13 +5,13 @@ import { ConfirmSheet, Divider, ListRow, Screen } from '../../components';
 import { useSession } from '../../hooks/useSession';
 import { DriverIdentity, DriverVehicle } from '../profile/DriverDetails';
 import { DriverPreferences } from '../profile/DriverPreferences';
+import { EmergencyCallRow } from '../profile/EmergencyCallRow';
 import { EmergencyContact } from '../profile/EmergencyContact';
 import { Identity } from '../profile/Identity';
 import { NightSharing } from '../profile/NightSharing';
 import { ProfileSection } from '../profile/ProfileSection';
 import { SavedPlaceList } from '../profile/SavedPlaceList';
 import { InboxBell } from './InboxBell';
-import { EmergencyCallRow } from '../profile/EmergencyCallRow';
 
 /** A tab for passengers and drivers. Operations opens it from the header, on top of its tabs. */
 export function ProfileScreen({ navigation }) {

@@ -5,8 +5,8 @@ import { Badge, Button, Card, Illustration, Logo, Screen, Text } from '../../com
 import { useSession } from '../../hooks/useSession';
 import { sizes, spacing } from '../../theme';
 import { formatDate } from '../../utils/format';
-import { InboxBell } from './InboxBell';
 import { RecentRideSosButton } from '../safety/SosButton';
+import { InboxBell } from './InboxBell';
 
 export function SuspendedScreen({ navigation }) {
   const { t } = useTranslation();

@@ -6,9 +6,9 @@ import { Button, Divider, MapScreen, Notice } from '../../../components';
 import { RideLegMap } from '../../../components/ride/RideLegMap';
 import { useDirections } from '../../../hooks/useDirections';
 import { spacing } from '../../../theme';
+import { SosButton } from '../../safety/SosButton';
 import { TrackingNotice } from '../TrackingNotice';
 import { PassengerRow } from './PassengerRow';
-import { SosButton } from '../../safety/SosButton';
 import { SecondaryActions } from './SecondaryActions';
 
 /** The screen of a driver on her way to `destination`. `action` holds the main button's props. */

@@ -2,9 +2,9 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, MapScreen } from '../../../components';
+import { SosButton } from '../../safety/SosButton';
 import { LowBatteryOffer } from './LowBatteryOffer';
 import { TrackingMap } from './TrackingMap';
-import { SosButton } from '../../safety/SosButton';
 
 /** A sheet with `children` and `footer` over the live map of `ride`. */
 export function TrackingLayout({ ride, footer, children }) {
