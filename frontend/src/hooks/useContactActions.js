@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { openDialler } from '../services/dialler';
 import { getOtherPartyName } from '../utils/chatText';
 import { useUnreadChatCount } from './useChat';
 import { useConfig } from './useConfig';
+import { useDialler } from './useDialler';
 import { useSession } from './useSession';
 
 /** Returns the props of the button that dials the relay, or null without a relay number. */
 export function useCallAction(ride) {
   const { t } = useTranslation();
   const name = getOtherPartyName(ride, useSession().user.role);
+  const openDialler = useDialler();
   const number = useConfig()?.relayNumber;
 
   return number

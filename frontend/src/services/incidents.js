@@ -2,8 +2,6 @@ import { requestJson } from './apiClient';
 
 /** @typedef {import('./apiTypes').components['schemas']} Schemas */
 
-export const PRIORITY = { sos: 0, urgent: 1, low: 2 };
-
 /** @returns {Promise<Schemas['Page_IncidentView_']>} Unresolved incidents come first, by priority. */
 export function fetchIncidents({ status, cursor }) {
   return requestJson({ url: '/ops/incidents', params: { status, cursor } });

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, ListRow } from '../../../components';
-import { openDialler } from '../../../services/dialler';
+import { useDialler } from '../../../hooks/useDialler';
 import { sizes, spacing } from '../../../theme';
+import { isActiveSos } from '../../../utils/incident';
 import { formatTimeOrDate } from '../../../utils/messageTime';
 import { IncidentFrame } from './IncidentFrame';
-import { isActiveSos } from './IncidentHeader';
 import { IncidentMap } from './IncidentMap';
 import { IncidentProgress } from './IncidentProgress';
 
@@ -28,6 +28,7 @@ export function IncidentCard({ incident }) {
 
 function UnresolvedCard({ incident, onOpen }) {
   const { t } = useTranslation();
+  const openDialler = useDialler();
   const { reporter, otherParty, placeLabel } = incident;
   const isSos = isActiveSos(incident);
   const otherPartyLabel = t(`incidents.otherParty.${otherParty.role}`, { name: otherParty.name });

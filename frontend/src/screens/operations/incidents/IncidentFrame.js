@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Text } from '../../../components';
 import { Plate } from '../../../components/ride/Plate';
 import { colors, sizes, spacing } from '../../../theme';
-import { IncidentHeader, isActiveSos } from './IncidentHeader';
+import { isActiveSos } from '../../../utils/incident';
+import { IncidentHeader } from './IncidentHeader';
 
 /** The card that the list and the detail screen share. `map` is optional. */
 export function IncidentFrame({ incident, map, caption, children }) {

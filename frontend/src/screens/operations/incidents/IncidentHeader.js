@@ -3,13 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge, Icon, Text } from '../../../components';
 import { useServerNow } from '../../../hooks/useServerNow';
-import { PRIORITY } from '../../../services/incidents';
 import { colors, spacing } from '../../../theme';
 import { formatElapsedTime } from '../../../utils/elapsedTime';
-
-export function isActiveSos({ priority, status }) {
-  return priority === PRIORITY.sos && status !== 'resolved';
-}
+import { isActiveSos, PRIORITY } from '../../../utils/incident';
 
 function getBadgeAppearance({ priority, status }) {
   if (status === 'resolved') {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Divider, IconButton, ListRow, Notice } from '../../../components';
-import { openDialler } from '../../../services/dialler';
+import { useDialler } from '../../../hooks/useDialler';
 import { spacing } from '../../../theme';
 import { getFirstName } from '../../../utils/format';
 import { formatPhone } from '../../../utils/phone';
@@ -49,6 +49,8 @@ export function IncidentPeople({ incident: { reporter, otherParty } }) {
 
 function CallRow({ name, phone, description, onPress }) {
   const { t } = useTranslation();
+  const openDialler = useDialler();
+
   return (
     <>
       <View style={styles.row}>

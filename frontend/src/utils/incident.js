@@ -1,0 +1,5 @@
+export const PRIORITY = { sos: 0, urgent: 1, low: 2 };
+
+export function isActiveSos({ priority, status }) {
+  return priority === PRIORITY.sos && status !== 'resolved';
+}
