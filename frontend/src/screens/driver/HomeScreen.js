@@ -4,7 +4,7 @@ import { useIsNewlyApproved } from '../../hooks/useOnboarding';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { listPartsToSubmit } from '../../utils/onboardingSteps';
 import { RecentRideSosButton } from '../safety/SosButton';
-import { InboxBell } from '../shared/InboxBell';
+import { InboxBell } from '../../screens/shared/InboxBell';
 import { AvailabilityToggle } from './home/AvailabilityToggle';
 import { CancellationNotice } from './home/CancellationNotice';
 import { RecentOffers } from './home/RecentOffers';

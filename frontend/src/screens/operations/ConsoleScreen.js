@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton, Screen } from '../../components';
 import { spacing } from '../../theme';
-import { InboxBell } from '../shared/InboxBell';
+import { InboxBell } from '../../screens/shared/InboxBell';
 
 /** The layout of an operations tab. `children` end with a list that scrolls by itself. */
 export function ConsoleScreen({ title, children }) {

@@ -29,7 +29,7 @@ import { colors, radii, shadows, sizes, spacing } from '../../theme';
 import { getDayPeriod } from '../../utils/dayPeriod';
 import { formatDuration, getFirstName } from '../../utils/format';
 import { RecentRideSosButton } from '../safety/SosButton';
-import { InboxBell } from '../shared/InboxBell';
+import { InboxBell } from '../../screens/shared/InboxBell';
 import { OfflineHome } from './home/OfflineHome';
 
 const GREETING_REFRESH_INTERVAL_MS = 60_000;

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, EmptyState, Screen } from '../../components';
 import { spacing } from '../../theme';
-import { InboxBell } from '../shared/InboxBell';
+import { InboxBell } from '../../screens/shared/InboxBell';
 import { TicketList } from './TicketList';
 
 export function SupportScreen({ navigation }) {
