@@ -10,6 +10,7 @@ from vahini.models import (
     place,
     ride,
     safety,
+    street_line,
     support,
 )
 
@@ -23,5 +24,6 @@ __all__ = [
     "place",
     "ride",
     "safety",
+    "street_line",
     "support",
 ]

@@ -16,6 +16,7 @@ FARE_RULES = [
 
 
 def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -63,6 +64,24 @@ def upgrade() -> None:
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_map_places")),
+    )
+    op.create_table(
+        "map_streets",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("street_class", sa.String(32), nullable=False),
+        sa.Column("polyline", sa.Text(), nullable=False),
+        sa.Column("south", sa.Double(), nullable=False),
+        sa.Column("west", sa.Double(), nullable=False),
+        sa.Column("north", sa.Double(), nullable=False),
+        sa.Column("east", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_map_streets")),
+    )
+    op.create_index(
+        "ix_map_streets_bounds",
+        "map_streets",
+        [sa.literal_column("box(point(west, south), point(east, north))")],
+        unique=False,
+        postgresql_using="gist",
     )
     op.create_table(
         "open_sockets",
