@@ -37,7 +37,7 @@ class Incident(Base):
     status: Mapped[IncidentStatus]
     # The dashboard's order, highest first.
     rank: Mapped[int] = mapped_column(
-        Computed("CASE WHEN status = 'resolved' THEN 0 ELSE 3 - priority END")
+        Computed("CASE WHEN status = 'resolved' THEN 0 ELSE 3 - priority END", persisted=True)
     )
     # For an automatic incident, the passenger.
     reporter_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
