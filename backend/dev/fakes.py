@@ -2,8 +2,9 @@ from collections import defaultdict
 from dataclasses import replace
 from datetime import UTC, datetime, timedelta
 
+from vahini.adapters.routing import RoutePlanner
 from vahini.domain.geo import Point
-from vahini.domain.route_model import Route, estimate_route
+from vahini.domain.route_model import Route
 
 
 class FakeClock:
@@ -30,10 +31,11 @@ class FakeSmsSender:
         print(f"SMS to {phone}: {text}", flush=True)
 
 
-class FakeRoutePlanner:
-    """The simple route model, except for the pairs of points whose route was fixed."""
+class FakeRoutePlanner(RoutePlanner):
+    """The real planner, except for the pairs of points whose route was fixed."""
 
     def __init__(self) -> None:
+        super().__init__()
         self._fixed_figures: dict[tuple[Point, Point], tuple[int, int]] = {}
 
     def fix_route(
@@ -42,7 +44,7 @@ class FakeRoutePlanner:
         self._fixed_figures[origin, destination] = (distance_m, duration_s)
 
     async def plan_route(self, origin: Point, destination: Point, local_time: datetime) -> Route:
-        route = estimate_route(origin, destination, local_time)
+        route = await super().plan_route(origin, destination, local_time)
         if (origin, destination) not in self._fixed_figures:
             return route
         distance_m, duration_s = self._fixed_figures[origin, destination]

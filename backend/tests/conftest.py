@@ -13,7 +13,7 @@ from tests.support.scenario import Scenario
 from tests.support.server import serve_on_loopback
 from vahini.adapters import Adapters
 from vahini.adapters.payment_gateway import UpiPaymentGateway
-from vahini.adapters.routing import SimpleRoutePlanner
+from vahini.adapters.routing import RoutePlanner
 from vahini.app import create_app, run_realtime
 from vahini.models.base import Base
 from vahini.services.database_setup import prepare_database
@@ -47,7 +47,7 @@ async def shared_app(settings):
     adapters = Adapters(
         clock=FrozenClock(),
         sms_sender=SwitchableSmsSender(),
-        route_planner=SimpleRoutePlanner(),
+        route_planner=RoutePlanner(),
         payment_gateway=UpiPaymentGateway("vahini@bank", "Vahini Rides"),
     )
     app = create_app(settings, adapters)

@@ -37,6 +37,7 @@ from vahini.routers.error_handlers import add_error_handlers
 from vahini.routers.middleware import BodyLimitMiddleware, ServerTimeMiddleware
 from vahini.schemas.base import ErrorView
 from vahini.services.context import Context
+from vahini.services.map_loading import load_current_map
 from vahini.services.ping_buffer import PingBuffer
 from vahini.settings import Settings
 
@@ -98,6 +99,7 @@ def create_api() -> FastAPI:
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     async with run_realtime(app):
+        await load_current_map(app.state.context)
         app.state.job_runner.start_schedule()
         yield
         await app.state.job_runner.stop_schedule()

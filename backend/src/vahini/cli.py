@@ -1,6 +1,7 @@
 import asyncio
 import json
 from collections.abc import Coroutine
+from pathlib import Path
 from typing import TypeVar
 
 import click
@@ -16,10 +17,12 @@ from vahini.errors import VahiniError
 from vahini.main import UVICORN_OPTIONS
 from vahini.schemas.fields import PersonName
 from vahini.services.database_setup import prepare_database
+from vahini.services.map_import import import_map
 from vahini.services.staff import create_operator
 from vahini.settings import DatabaseSettings, ProductionSettings
 
 SettingsType = TypeVar("SettingsType", bound=BaseSettings)
+Result = TypeVar("Result")
 
 cli = click.Group(help="The Vahini server. Settings come from the environment.")
 
@@ -39,9 +42,9 @@ def parse_name(text: str) -> str:
         raise ValueError(error.errors()[0]["msg"]) from error
 
 
-def run_on_database(task: Coroutine[None, None, None]) -> None:
+def run_on_database(task: Coroutine[None, None, Result]) -> Result:
     try:
-        asyncio.run(task)
+        return asyncio.run(task)
     except VahiniError as error:
         raise click.ClickException(error.message) from error
     except DBAPIError as error:
@@ -64,6 +67,24 @@ def create_ops_user(phone: str, name: str) -> None:
     database_url = load_settings(DatabaseSettings).database_url
     run_on_database(create_operator(database_url, phone, name, SystemClock().get_now()))
     click.echo(f"Created the operations account of {name}, {phone}.")
+
+
+@cli.command("import-map")
+@click.argument("path", type=click.Path(exists=True, dir_okay=False, path_type=Path))
+def import_map_file(path: Path) -> None:
+    """Replace the map with the OpenStreetMap extract at PATH (.osm.pbf, .osm or .osm.gz)."""
+    database_url = load_settings(DatabaseSettings).database_url
+
+    def report_progress(step: str) -> None:
+        click.echo(f"{step}...", err=True)
+
+    now = SystemClock().get_now()
+    counts = run_on_database(import_map(database_url, path, now, report_progress))
+    click.echo(f"Streets: {counts.street_count:,}")
+    click.echo(f"Turn restrictions: {counts.turn_restriction_count:,}")
+    click.echo(f"Street names: {counts.places.street_name_count:,}")
+    click.echo(f"Places: {counts.places.place_count:,}")
+    click.echo("The map is imported. Running servers load it within seconds.")
 
 
 @cli.command("serve")

@@ -11,6 +11,10 @@ class VahiniError(Exception):
         self.details = details
 
 
+class InvalidMapFileError(VahiniError):
+    """Raised by `vahini import-map`, not by the API."""
+
+
 class UnauthenticatedError(VahiniError):
     status_code = 401
     code = "unauthenticated"

@@ -7,7 +7,7 @@ from fastapi import FastAPI
 from vahini.adapters import Adapters
 from vahini.adapters.clock import SystemClock
 from vahini.adapters.payment_gateway import UpiPaymentGateway
-from vahini.adapters.routing import SimpleRoutePlanner
+from vahini.adapters.routing import RoutePlanner
 from vahini.adapters.sms import SmtpSmsSender
 from vahini.app import create_app
 from vahini.settings import ProductionSettings
@@ -33,7 +33,7 @@ def create_production_app() -> FastAPI:
     adapters = Adapters(
         clock=SystemClock(),
         sms_sender=SmtpSmsSender(settings),
-        route_planner=SimpleRoutePlanner(),
+        route_planner=RoutePlanner(),
         payment_gateway=payment_gateway,
     )
     return create_app(settings, adapters)

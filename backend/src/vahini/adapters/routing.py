@@ -1,16 +1,38 @@
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
 from datetime import datetime
-from typing import Protocol
+from uuid import UUID
 
 from vahini.domain.geo import Point
 from vahini.domain.route_model import Route, estimate_route
+from vahini.domain.street_graph import deserialize_street_graph
+from vahini.domain.street_router import StreetRouter
 
 
-class RoutePlanner(Protocol):
-    async def plan_route(
-        self, origin: Point, destination: Point, local_time: datetime
-    ) -> Route: ...
+class RoutePlanner:
+    """Follows the streets of the loaded map. Where it has no route, the simple model answers."""
 
+    def __init__(self) -> None:
+        self.map_import_id: UUID | None = None
+        self._router: StreetRouter | None = None
+        # Not the default executor, which a slow SMS gateway can fill. Queries hold the GIL, so
+        # more threads would only take turns away from the event loop.
+        self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="routing")
 
-class SimpleRoutePlanner:
+    async def load_map(self, map_import_id: UUID, street_graph: bytes) -> None:
+        """The previous map answers until the new one is ready."""
+        graph = await asyncio.to_thread(deserialize_street_graph, street_graph)
+        self._router = await asyncio.to_thread(StreetRouter, graph)
+        self.map_import_id = map_import_id
+
+    def unload_map(self) -> None:
+        self._router = None
+        self.map_import_id = None
+
     async def plan_route(self, origin: Point, destination: Point, local_time: datetime) -> Route:
-        return estimate_route(origin, destination, local_time)
+        street_route = None
+        if self._router is not None:
+            street_route = await asyncio.get_running_loop().run_in_executor(
+                self._executor, self._router.find_route, origin, destination, local_time
+            )
+        return street_route or estimate_route(origin, destination, local_time)

@@ -55,10 +55,17 @@ class Route:
 
 def estimate_route(origin: Point, destination: Point, local_time: datetime) -> Route:
     distance_m = estimate_road_distance_m(origin, destination)
+    duration_s = estimate_trip_duration_s(origin, destination, distance_m, local_time)
+    return Route(distance_m, duration_s, encode_arc(origin, destination))
+
+
+def estimate_trip_duration_s(
+    origin: Point, destination: Point, distance_m: int, local_time: datetime
+) -> int:
     duration_s = estimate_duration_s(distance_m, local_time)
     if _is_at_airport(origin) or _is_at_airport(destination):
-        duration_s = round(duration_s / AIRPORT_SPEED_RATIO)
-    return Route(distance_m, duration_s, encode_arc(origin, destination))
+        return round(duration_s / AIRPORT_SPEED_RATIO)
+    return duration_s
 
 
 def estimate_road_distance_m(a: Point, b: Point) -> int:

@@ -9,6 +9,7 @@ from vahini.services.digital_payments import fail_overdue_checkouts
 from vahini.services.dispatch import advance_due_searches
 from vahini.services.erasure import erase_due_accounts
 from vahini.services.incidents import escalate_untaken_incidents
+from vahini.services.map_loading import load_current_map
 from vahini.services.outbox import send_due_messages
 from vahini.services.payments import end_overdue_collections
 from vahini.services.retention import delete_expired_rows
@@ -27,6 +28,7 @@ JOB_INTERVALS_S: dict[Job, int] = {
     advance_unanswered_checks: 1,
     escalate_untaken_incidents: 1,
     send_due_messages: 1,
+    load_current_map: 5,
     erase_due_accounts: 600,
     delete_expired_rows: 600,
 }

@@ -11,6 +11,7 @@ from vahini.models import (
     ride,
     safety,
     street_line,
+    street_map,
     support,
 )
 
@@ -25,5 +26,6 @@ __all__ = [
     "ride",
     "safety",
     "street_line",
+    "street_map",
     "support",
 ]

@@ -7,7 +7,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.enums import RideType, Verification
 from vahini.domain.geo import EARTH_RADIUS_M, Point, get_bounding_box
-from vahini.domain.route_model import estimate_duration_s, estimate_road_distance_m
 from vahini.models.driver import DriverPosition, DriverProfile, Vehicle
 from vahini.models.ride import OFFER_OCCUPIES_DRIVER, Offer
 from vahini.schemas.quotes import PickupEstimateView
@@ -58,18 +57,18 @@ async def estimate_pickup_times(
         .order_by(Vehicle.type, express_distance_m(pickup))
     )
     return {
-        ride_type: estimate_pickup_time(position.point, pickup, context.get_local_now())
+        ride_type: await estimate_pickup_time(context, position.point, pickup)
         for position, ride_type in rows
     }
 
 
-def estimate_pickup_time(driver_point: Point, pickup: Point, local_time: datetime) -> int:
+async def estimate_pickup_time(context: Context, driver_point: Point, pickup: Point) -> int:
     rounded_point = Point(
         round(driver_point.lat, ESTIMATE_POSITION_DECIMALS),
         round(driver_point.lng, ESTIMATE_POSITION_DECIMALS),
     )
-    duration_s = estimate_duration_s(estimate_road_distance_m(rounded_point, pickup), local_time)
-    return max(MIN_PICKUP_ESTIMATE_MINUTES, round(duration_s / 60)) * 60
+    route = await context.plan_route(rounded_point, pickup)
+    return max(MIN_PICKUP_ESTIMATE_MINUTES, round(route.duration_s / 60)) * 60
 
 
 async def get_pickup_estimate(context: Context, pickup: Point) -> PickupEstimateView:

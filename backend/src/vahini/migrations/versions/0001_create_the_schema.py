@@ -55,15 +55,76 @@ def upgrade() -> None:
         postgresql_using="brin",
     )
     op.create_table(
+        "map_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("imported_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("street_count", sa.Integer(), nullable=False),
+        sa.Column("turn_restriction_count", sa.Integer(), nullable=False),
+        sa.Column("street_graph", sa.LargeBinary(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_map_imports")),
+    )
+    op.create_table(
+        "map_place_words",
+        sa.Column("word", sa.Text(), nullable=False),
+        sa.Column("spelling_keys", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("word", name=op.f("pk_map_place_words")),
+    )
+    op.create_index(
+        "ix_map_place_words_spelling_keys",
+        "map_place_words",
+        ["spelling_keys"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
+        "ix_map_place_words_word",
+        "map_place_words",
+        ["word"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"word": "gin_trgm_ops"},
+    )
+    op.create_table(
         "map_places",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("area", sa.Text(), nullable=False),
         sa.Column("category", sa.Text(), nullable=False),
-        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("importance", sa.Integer(), nullable=False),
+        sa.Column("normalized_names", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("search_terms", postgresql.TSVECTOR(), nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_map_places")),
+    )
+    op.create_index(
+        "ix_map_places_position",
+        "map_places",
+        [sa.literal_column("point(lng, lat)")],
+        unique=False,
+        postgresql_using="gist",
+    )
+    op.create_index(
+        "ix_map_places_search_terms",
+        "map_places",
+        ["search_terms"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_table(
+        "map_street_points",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_map_street_points")),
+    )
+    op.create_index(
+        "ix_map_street_points_position",
+        "map_street_points",
+        [sa.literal_column("point(lng, lat)")],
+        unique=False,
+        postgresql_using="gist",
     )
     op.create_table(
         "map_streets",
@@ -463,7 +524,7 @@ def upgrade() -> None:
             "rank",
             sa.Integer(),
             sa.Computed(
-                "CASE WHEN status = 'resolved' THEN 0 ELSE 3 - priority END",
+                "CASE WHEN status = 'resolved' THEN 0 ELSE 3 - priority END", persisted=True
             ),
             nullable=False,
         ),
