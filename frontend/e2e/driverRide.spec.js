@@ -1,6 +1,12 @@
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/pages';
-import { bookMini, createAcceptedRide, openRideOptions, PICKUP } from './support/rides';
+import {
+  answerSafetyCheck,
+  bookMini,
+  createAcceptedRide,
+  openRideOptions,
+  PICKUP,
+} from './support/rides';
 
 const TWO_KM_FROM_PICKUP = { lat: 12.9899, lng: 77.6412 };
 
@@ -90,6 +96,7 @@ test('a passenger and a driver complete a ride, from booking to History', async 
   await expect(passengerPage.getByRole('progressbar', { name: 'Trip progress' })).toBeVisible();
   // The vehicle has not moved, so the ride costs the minimum fare of a Mini.
   await endTripEarly(driverPage);
+  await answerSafetyCheck(passengerPage);
   await passengerPage.getByRole('radio', { name: '5 stars' }).click();
   await getButton(passengerPage, 'Pay driver ₹80').click();
   await getButton(driverPage, 'I received ₹80').click();

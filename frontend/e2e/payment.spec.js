@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/pages';
-import { createAcceptedRide, PICKUP } from './support/rides';
+import { answerSafetyCheck, createAcceptedRide, PICKUP } from './support/rides';
 
 /** Opens both apps after a trip on which the vehicle did not move: it costs the minimum, ₹80. */
 async function openCompletedRide({ api, openApp }) {
@@ -9,7 +9,9 @@ async function openCompletedRide({ api, openApp }) {
   await api.postRideAction(driver, ride, 'start', { code: ride.code });
   await api.postPing(driver, PICKUP);
   await api.postRideAction(driver, ride, 'complete');
-  return { passengerPage: await openApp(passenger), driverPage: await openApp(driver, PICKUP) };
+  const passengerPage = await openApp(passenger);
+  await answerSafetyCheck(passengerPage);
+  return { passengerPage, driverPage: await openApp(driver, PICKUP) };
 }
 
 /** @param {'Succeed' | 'Fail'} outcome A button of the preview's fake UPI app. */

@@ -24,3 +24,8 @@ export async function bookMini(page) {
   await page.getByRole('checkbox', { name: 'A woman traveller will ride' }).click();
   await getButton(page, /^Book Mini/).click();
 }
+
+/** A trip that ends far from its drop asks the passenger whether she is okay. */
+export async function answerSafetyCheck(page) {
+  await getButton(page, 'Yes, I’m okay').click();
+}
