@@ -1,13 +1,20 @@
-"""Matching of typed queries against place names, whatever the case, spacing and punctuation."""
+"""Matching of typed queries against place names, whatever the script, case and spacing.
+
+Names and queries are transliterated to ASCII, so no match depends on the database's locale.
+"""
 
 import re
 import unicodedata
+from collections.abc import Sequence
 from enum import IntEnum
 
-from vahini.domain.text import normalize_digits
+from anyascii import anyascii
+from rapidfuzz.distance import OSA
 
+MAX_QUERY_WORD_COUNT = 8
+WHOLE_NAME_MARKER = "="
 # People end an address with the city, but few of the listed names contain it.
-CITY_NAMES = ("bengaluru", "bangalore")
+CITY_WORDS = frozenset(map(anyascii, ("bengaluru", "bangalore", "ಬೆಂಗಳೂರು", "बेंगलुरु", "बैंगलोर")))
 
 
 class MatchRank(IntEnum):
@@ -19,40 +26,72 @@ class MatchRank(IntEnum):
 
 
 def split_words(text: str) -> list[str]:
-    """Return lower-case words of letters and ASCII digits, without accents or apostrophes."""
-    decomposed_text = unicodedata.normalize("NFKD", text).casefold()
-    bare_text = re.sub(r"[\u0300-\u036f'\u2019]", "", decomposed_text)
-    return [normalize_digits(word) for word in re.findall(r"[^\W_]+", bare_text)]
+    """Return lower-case words of ASCII letters and digits, without apostrophes."""
+    ascii_text = anyascii(unicodedata.normalize("NFKC", text)).lower()
+    return re.findall(r"[a-z0-9]+", re.sub(r"['`]", "", ascii_text))
+
+
+def split_significant_words(text: str) -> list[str]:
+    words = split_words(text)
+    return [word for word in words if word not in CITY_WORDS] or words
 
 
 def split_query(query: str) -> list[str]:
-    words = split_words(query)
-    return [word for word in words if word not in CITY_NAMES] or words
+    return split_significant_words(query)[:MAX_QUERY_WORD_COUNT]
 
 
-def build_search_text(*texts: str) -> str:
-    """Return each text from each of its words onwards, without spaces, after one space.
-
-    "MG Road" gives " mgroad road", so " mg", " road" and " mgroad" are all substrings of it.
-    """
-    return "".join(
-        " " + "".join(words[index:])
-        for words in map(split_words, texts)
-        for index in range(len(words))
-    )
+def join_words(text: str) -> str:
+    return "".join(split_words(text))
 
 
-def rank_match(query: str, name: str, category: str) -> MatchRank:
-    """Rank a place whose name or area is known to match query. Lower is better."""
-    joined_query, joined_name = "".join(split_query(query)), "".join(split_query(name))
-    if joined_name == joined_query:
+def normalize_name(name: str) -> str:
+    return " ".join(split_significant_words(name))
+
+
+def list_word_suffixes(words: Sequence[str]) -> list[str]:
+    """["mg", "road"] gives ["mgroad", "road"], which "mg", "mgroad" and "road" are prefixes of."""
+    return ["".join(words[index:]) for index in range(len(words))]
+
+
+def build_whole_name_term(words: Sequence[str]) -> str:
+    return WHOLE_NAME_MARKER + "".join(words)
+
+
+def build_search_terms(names: Sequence[str], area: str) -> set[str]:
+    terms = {build_whole_name_term(split_significant_words(name)) for name in names}
+    for text in (*names, area):
+        terms.update(list_word_suffixes(split_words(text)))
+    return terms
+
+
+def build_spelling_keys(word: str) -> list[str]:
+    """Return word and each deletion of one letter. Words one typing error apart share a key."""
+    return [word, *(word[:index] + word[index + 1 :] for index in range(len(word)))]
+
+
+def rank_match(words: Sequence[str], normalized_names: Sequence[str], category: str) -> MatchRank:
+    """Rank a place whose names or area are known to match words. Lower is better."""
+    joined_query = "".join(words)
+    joined_names = [name.replace(" ", "") for name in normalized_names]
+    if joined_query in joined_names:
         return MatchRank.WHOLE_NAME
-    if joined_name.startswith(joined_query):
+    if any(name.startswith(joined_query) for name in joined_names):
         return MatchRank.NAME_PREFIX
     # "airport" means the airport itself, not a hospital on Old Airport Road.
     if category.startswith(joined_query):
         return MatchRank.CATEGORY
-    name_search_text = build_search_text(name)
-    if all(f" {word}" in name_search_text for word in split_query(query)):
+    suffixes = [suffix for name in normalized_names for suffix in list_word_suffixes(name.split())]
+    if all(any(suffix.startswith(word) for suffix in suffixes) for word in words):
         return MatchRank.NAME_WORDS
     return MatchRank.AREA
+
+
+def count_typing_errors(words: Sequence[str], normalized_names: Sequence[str]) -> int:
+    """Return the edit distance to the closest name, with the words as typed or sorted."""
+    return min(
+        min(
+            OSA.distance("".join(words), "".join(name_words)),
+            OSA.distance("".join(sorted(words)), "".join(sorted(name_words))),
+        )
+        for name_words in map(str.split, normalized_names)
+    )

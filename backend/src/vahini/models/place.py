@@ -1,16 +1,67 @@
-from sqlalchemy import Double
+from sqlalchemy import ColumnElement, Double, Index, Text, func, text
+from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
+from vahini.domain.geo import Point
 from vahini.models.base import Base
 
 
-class MapPlace(Base):
-    __tablename__ = "map_places"
+class Located:
+    lat: Mapped[float] = mapped_column(Double)
+    lng: Mapped[float] = mapped_column(Double)
 
+    @property
+    def point(self) -> Point:
+        return Point(self.lat, self.lng)
+
+    @classmethod
+    def build_distance_order(cls, point: Point) -> ColumnElement[float]:
+        """The distance in degrees, written so that the position index can order by it."""
+        return func.point(cls.lng, cls.lat).op("<->")(func.point(point.lng, point.lat))
+
+
+class MapPlace(Located, Base):
+    __tablename__ = "map_places"
+    __table_args__ = (
+        Index("ix_map_places_position", text("point(lng, lat)"), postgresql_using="gist"),
+        Index("ix_map_places_search_terms", "search_terms", postgresql_using="gin"),
+    )
+
+    # Assigned in order of decreasing importance.
     id: Mapped[int] = mapped_column(primary_key=True)
     name: Mapped[str]
     area: Mapped[str]
     category: Mapped[str]
-    search_text: Mapped[str]
-    lat: Mapped[float] = mapped_column(Double)
-    lng: Mapped[float] = mapped_column(Double)
+    importance: Mapped[int]
+    normalized_names: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    search_terms: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
+
+
+class MapPlaceWord(Base):
+    """A word of any place's name. Typing errors are corrected against these."""
+
+    __tablename__ = "map_place_words"
+    __table_args__ = (
+        Index(
+            "ix_map_place_words_word",
+            "word",
+            postgresql_using="gin",
+            postgresql_ops={"word": "gin_trgm_ops"},
+        ),
+        Index("ix_map_place_words_spelling_keys", "spelling_keys", postgresql_using="gin"),
+    )
+
+    word: Mapped[str] = mapped_column(primary_key=True)
+    spelling_keys: Mapped[list[str]] = mapped_column(ARRAY(Text))
+
+
+class MapStreetPoint(Located, Base):
+    """One of the closely spaced points along a named street, for naming a pin."""
+
+    __tablename__ = "map_street_points"
+    __table_args__ = (
+        Index("ix_map_street_points_position", text("point(lng, lat)"), postgresql_using="gist"),
+    )
+
+    id: Mapped[int] = mapped_column(primary_key=True)
+    name: Mapped[str]

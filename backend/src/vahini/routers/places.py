@@ -4,7 +4,7 @@ from fastapi import APIRouter, Query
 
 from vahini.routers.dependencies import AppContext, CurrentUser
 from vahini.schemas.places import Coordinates, Place, PlaceResult, PlaceSearchRequest
-from vahini.services import places
+from vahini.services import place_search, places
 
 router = APIRouter(tags=["places"])
 
@@ -13,7 +13,7 @@ router = APIRouter(tags=["places"])
 async def search_places(
     context: AppContext, _user: CurrentUser, search: Annotated[PlaceSearchRequest, Query()]
 ) -> list[PlaceResult]:
-    return await places.search_places(context, search.q, search.near)
+    return await place_search.search_places(context, search.q, search.near)
 
 
 @router.get("/places/nearest")

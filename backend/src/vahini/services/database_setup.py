@@ -1,7 +1,7 @@
 import asyncio
 
 from vahini.database import begin_standalone_transaction, migrate_database
-from vahini.services.places import load_bundled_places
+from vahini.services.place_import import load_bundled_places
 
 
 async def prepare_database(database_url: str) -> None:

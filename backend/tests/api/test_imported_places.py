@@ -1,0 +1,134 @@
+import pytest
+from sqlalchemy import delete
+
+from tests.support.osm import ORIGIN, OsmBuilder, get_grid_point
+from tests.support.places import find_nearest, search_labels, search_places
+from vahini.domain.geo import Point
+from vahini.models.street_map import MapImport
+from vahini.services.database_setup import prepare_database
+from vahini.services.map_import import import_map
+from vahini.services.place_import import load_bundled_places
+
+MUMBAI = Point(19.076, 72.8777)
+SQUARE = [(0, 200), (50, 200), (50, 250), (0, 250), (0, 200)]
+
+
+def build_city(origin=ORIGIN, **street_tags):
+    osm = OsmBuilder(origin)
+    osm.add_street((0, 0), (1000, 0), **street_tags)
+    return osm
+
+
+@pytest.fixture
+async def import_city(context, settings, tmp_path):
+    async def import_file(osm):
+        path = osm.write_file(tmp_path / "city.osm")
+        return await import_map(settings.database_url, path, context.get_now(), print)
+
+    yield import_file
+    async with context.begin_transaction() as session:
+        await session.execute(delete(MapImport))
+        await load_bundled_places(session)
+
+
+@pytest.mark.parametrize("query", ["tulsi cafe", "ತುಳಸಿ", "तुलसी कैफे", "basil house", "tulsy cafe"])
+async def test_imported_place_is_found_by_any_name(passenger, import_city, query):
+    osm = build_city()
+    names = {"name:kn": "ತುಳಸಿ ಕೆಫೆ", "name:hi": "तुलसी कैफे", "old_name": "Udupi;Basil House"}
+    osm.add_node((0, 50), {"amenity": "cafe", "name": "Tulsi Café", **names})
+    await import_city(osm)
+
+    assert (await search_labels(passenger, query))[0] == "Tulsi Café"
+
+
+async def test_building_outline_is_found_once(passenger, import_city):
+    osm = build_city()
+    osm.add_way(SQUARE, {"building": "yes", "name": "Tulsi Towers"})
+    await import_city(osm)
+
+    assert await search_labels(passenger, "tulsi") == ["Tulsi Towers"]
+
+
+async def test_multipolygon_is_found(passenger, import_city):
+    osm = build_city()
+    tags = {"type": "multipolygon", "leisure": "park", "name": "Tulsi Garden"}
+    osm.add_relation([("w", osm.add_way(SQUARE, {}), "outer")], tags)
+    await import_city(osm)
+
+    assert await search_labels(passenger, "tulsi") == ["Tulsi Garden"]
+
+
+async def test_street_of_several_ways_is_found_once(passenger, import_city):
+    osm = build_city(name="Tulsi Road")
+    osm.add_street((1000, 0), (1500, 0), name="Tulsi Road")
+    await import_city(osm)
+
+    assert await search_labels(passenger, "tulsi") == ["Tulsi Road"]
+
+
+async def test_result_carries_nearest_locality(passenger, import_city):
+    osm = build_city(MUMBAI, name="Tulsi Road")
+    osm.add_node((500, 900), {"place": "suburb", "name": "Kurla"})
+    osm.add_node((500, 4000), {"place": "suburb", "name": "Powai"})
+    await import_city(osm)
+
+    assert (await search_places(passenger, "tulsi"))[0]["area"] == "Kurla"
+
+
+async def test_important_place_ranks_above_slightly_nearer_one(passenger, import_city):
+    osm = build_city()
+    osm.add_node((0, 100), {"shop": "bakery", "name": "Tulsi Bakery"})
+    osm.add_node((0, 2000), {"railway": "station", "name": "Tulsi Junction"})
+    await import_city(osm)
+
+    labels = await search_labels(passenger, "tulsi", lat=ORIGIN.lat, lng=ORIGIN.lng)
+
+    assert labels == ["Tulsi Junction", "Tulsi Bakery"]
+
+
+@pytest.mark.parametrize(
+    ("position", "expected_label"),
+    [
+        ((700, 20), "Tulsi Road"),
+        ((10, 20), "Udupi Cafe, Tulsi Road"),
+        ((0, 300), "Near Udupi Cafe"),
+    ],
+)
+async def test_pin_is_named_by_street_and_area(passenger, import_city, position, expected_label):
+    osm = build_city(MUMBAI, name="Tulsi Road")
+    osm.add_node((0, 30), {"amenity": "cafe", "name": "Udupi Cafe"})
+    osm.add_node((500, 900), {"place": "suburb", "name": "Kurla"})
+    await import_city(osm)
+    pin = get_grid_point(*position, MUMBAI)
+
+    place = await find_nearest(passenger, pin.lat, pin.lng)
+
+    assert (place["label"], place["area"]) == (expected_label, "Kurla")
+
+
+@pytest.mark.parametrize("street_tags", [{}, {"name": "Tulsi Road"}])
+async def test_import_of_bengaluru_keeps_bundled_places(passenger, import_city, street_tags):
+    await import_city(build_city(**street_tags))
+
+    assert await search_labels(passenger, "nimhans") == ["NIMHANS"]
+
+
+async def test_import_of_another_city_removes_bundled_places(passenger, import_city):
+    await import_city(build_city(MUMBAI, name="Tulsi Road"))
+
+    assert await search_labels(passenger, "nimhans") == []
+
+
+async def test_second_import_replaces_places_of_first(passenger, import_city):
+    await import_city(build_city(name="Tulsi Road"))
+    await import_city(build_city(name="Tulsi Avenue"))
+
+    assert await search_labels(passenger, "tulsi") == ["Tulsi Avenue"]
+
+
+async def test_migration_keeps_imported_places(passenger, import_city, settings):
+    await import_city(build_city(name="Tulsi Road"))
+
+    await prepare_database(settings.database_url)
+
+    assert await search_labels(passenger, "tulsi") == ["Tulsi Road"]
