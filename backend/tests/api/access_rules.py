@@ -29,6 +29,7 @@ RULES = {
     "GET /config": PUBLIC,
     "GET /trip/{token}": PUBLIC,
     "GET /trip/{token}/data": PUBLIC,
+    "GET /trip/{token}/streets": PUBLIC,
     "POST /auth/otp/request": PUBLIC,
     "POST /auth/otp/verify": PUBLIC,
     "POST /auth/sign-out": Rule(EVERY_ROLE),

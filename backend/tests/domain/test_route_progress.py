@@ -22,3 +22,12 @@ def test_split_route_starts_remaining_route_at_vehicle_off_the_route():
 
 def test_split_route_keeps_route_of_zero_length():
     assert split_route([ROUTE[0], ROUTE[0]], ROUTE[1]).remaining_fraction == 1
+
+
+def test_split_route_follows_a_street_route_around_a_block():
+    route = [Point(0, 0), Point(0.004, 0), Point(0.004, 0.002), Point(0, 0.002)]
+
+    split = split_route(route, Point(0.002, 0))
+
+    assert split.remaining_fraction == pytest.approx(0.8)
+    assert split.remaining_route == [Point(0.002, 0), *route[1:]]

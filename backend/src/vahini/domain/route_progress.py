@@ -2,8 +2,9 @@
 
 from dataclasses import dataclass
 from itertools import pairwise
+from math import hypot
 
-from vahini.domain.geo import Point, calculate_distance_m
+from vahini.domain.geo import Point, calculate_distance_m, find_nearest_point_on_path
 
 # Route points within this multiple of the vehicle's offset are skipped, so that a vehicle beside
 # the route converges on it instead of first turning back to it.
@@ -19,27 +20,25 @@ class RouteSplit:
 
 
 def split_route(route: list[Point], vehicle: Point | None) -> RouteSplit:
-    """Split `route` in the segment that `vehicle` lengthens least."""
+    """Split `route` at its nearest point to `vehicle`."""
     route_length_m = _measure_length_m(route)
     if vehicle is None or route_length_m == 0:
         return RouteSplit([], route, 1)
-    detours_m = [
-        _measure_length_m([start, vehicle, end]) - calculate_distance_m(start, end)
-        for start, end in pairwise(route)
-    ]
-    end_index = detours_m.index(min(detours_m)) + 1
-    merge_distance_m = MERGE_DISTANCE_RATIO * min(
-        calculate_distance_m(vehicle, point) for point in route
-    )
+    projections = [find_nearest_point_on_path(vehicle, segment) for segment in pairwise(route)]
+    offsets_m = [calculate_distance_m(vehicle, projection) for projection in projections]
+    offset_m = min(offsets_m)
+    end_index = offsets_m.index(offset_m) + 1
+    length_ahead_m = _measure_length_m([projections[end_index - 1], *route[end_index:]])
 
     def is_beyond_merge(point: Point) -> bool:
-        return calculate_distance_m(vehicle, point) > merge_distance_m
+        return calculate_distance_m(vehicle, point) > MERGE_DISTANCE_RATIO * offset_m
 
     remaining_route = [vehicle, *filter(is_beyond_merge, route[end_index:-1]), route[-1]]
     return RouteSplit(
         travelled_route=[route[0], *filter(is_beyond_merge, route[1:end_index]), vehicle],
         remaining_route=remaining_route,
-        remaining_fraction=_measure_length_m(remaining_route) / route_length_m,
+        # A vehicle off the route converges on the end; it does not return to the projection.
+        remaining_fraction=hypot(offset_m, length_ahead_m) / route_length_m,
     )
 
 

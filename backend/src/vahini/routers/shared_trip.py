@@ -11,7 +11,7 @@ from fastapi import APIRouter, Response
 from fastapi.responses import HTMLResponse
 
 from vahini.routers.dependencies import AppContext
-from vahini.schemas.shared_trip import SharedTripView
+from vahini.schemas.shared_trip import SharedTripView, StreetLayerView
 from vahini.services import shared_trip
 
 PAGE_DIRECTORY = files("vahini").joinpath("data/shared_trip")
@@ -30,7 +30,7 @@ PRIVATE_HEADERS = {
     "X-Robots-Tag": "noindex, nofollow",
 }
 
-AssetName = Literal["page.css", "page.js", "map.js", "format.js", "logo.svg"]
+AssetName = Literal["page.css", "page.js", "map.js", "format.js", "streets.js", "logo.svg"]
 
 router = APIRouter(tags=["shared trip"])
 
@@ -47,6 +47,15 @@ async def get_shared_trip(context: AppContext, token: str, response: Response) -
     """An unknown, a revoked and an expired token all give the same 404."""
     response.headers.update(PRIVATE_HEADERS)
     return await shared_trip.get_shared_trip(context, token)
+
+
+@router.get("/trip/{token}/streets")
+async def list_street_layers(
+    context: AppContext, token: str, response: Response
+) -> list[StreetLayerView]:
+    """The streets in the trip's `streetArea`, most important class first."""
+    response.headers.update(PRIVATE_HEADERS)
+    return await shared_trip.list_street_layers(context, token)
 
 
 @router.get("/trip-assets/{name}", include_in_schema=False)

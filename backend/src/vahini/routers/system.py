@@ -14,4 +14,4 @@ async def check_health(context: AppContext) -> HealthView:
 
 @router.get("/config")
 async def get_config(context: AppContext) -> ConfigView:
-    return system.get_config(context)
+    return await system.get_config(context)

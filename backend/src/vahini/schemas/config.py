@@ -12,6 +12,8 @@ class HealthView(Schema):
 class ConfigView(Schema):
     city_name: str
     city_center: Coordinates
+    # True once OpenStreetMap data is imported, which the app must then credit.
+    uses_open_street_map: bool
     emergency_number: str
     # Null when calls between passenger and driver are not set up.
     relay_number: str | None

@@ -4,6 +4,7 @@ from datetime import datetime
 
 from vahini.domain.enums import Role
 from vahini.domain.ride_status import RideStatus
+from vahini.domain.street_class import StreetClass
 from vahini.schemas.base import Schema
 from vahini.schemas.pings import PositionView
 from vahini.schemas.places import Coordinates
@@ -28,6 +29,18 @@ class MapLabelView(Coordinates):
     is_locality: bool
 
 
+class AreaView(Schema):
+    south: float
+    west: float
+    north: float
+    east: float
+
+
+class StreetLayerView(Schema):
+    street_class: StreetClass
+    polylines: list[str]
+
+
 class SharedTripView(Schema):
     status: RideStatus
     sharer_role: Role
@@ -43,6 +56,9 @@ class SharedTripView(Schema):
     position: SharedPositionView | None
     # Most important first.
     map_labels: list[MapLabelView]
+    uses_open_street_map: bool
+    # What GET /trip/{token}/streets covers now. Null when there is no map to draw.
+    street_area: AreaView | None
     stale_position_age_s: int
     refresh_interval_s: int
     emergency_number: str

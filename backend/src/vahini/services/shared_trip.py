@@ -5,7 +5,9 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.enums import Role
-from vahini.domain.geo import Point, calculate_distance_m, get_bounding_box
+from vahini.domain.geo import BoundingBox, Point
+from vahini.domain.map_area import calculate_map_area
+from vahini.domain.place import LOCALITY, STREET
 from vahini.domain.ride_status import RideStatus
 from vahini.domain.route_progress import split_route
 from vahini.domain.text import get_first_name
@@ -16,18 +18,20 @@ from vahini.models.place import MapPlace
 from vahini.models.ride import Ride
 from vahini.schemas.pings import PositionView
 from vahini.schemas.shared_trip import (
+    AreaView,
     MapLabelView,
     SharedPositionView,
     SharedProgressView,
     SharedTripView,
+    StreetLayerView,
 )
 from vahini.services.context import Context
 from vahini.services.pings import RIDE_PING_INTERVAL_S, STALE_POSITION_AGE_S
 from vahini.services.places import find_nearest_place
 from vahini.services.ride_views import RIDE_VIEW_QUERY, build_ride_view
 from vahini.services.share_links import find_live_link, is_position_visible
+from vahini.services.street_lines import find_street_lines, is_map_imported
 
-MAP_LABEL_RADIUS_M = 6_000
 MAX_MAP_LABEL_COUNT = 80
 
 
@@ -46,7 +50,10 @@ async def get_shared_trip(context: Context, token: str) -> SharedTripView:
         is_visible = await is_position_visible(session, link, ride)
         position = await session.get(DriverPosition, ride.driver_id) if is_visible else None
         vehicle = Point(position.lat, position.lng) if position else None
-        map_labels = await _list_map_labels(session, vehicle) if vehicle else []
+        progress = _build_progress_view(ride, vehicle) if ride.is_active else None
+        area = _calculate_trip_area(progress, vehicle)
+        map_labels = await _list_map_labels(session, area) if area else []
+        uses_open_street_map = await is_map_imported(session)
 
     # Starting from the sharer's own view means that a link never shows more than she sees.
     view = build_ride_view(ride, sharer)
@@ -64,13 +71,38 @@ async def get_shared_trip(context: Context, token: str) -> SharedTripView:
         pickup_label=view.pickup.label if shows_addresses else view.pickup.area,
         drop_label=view.drop.label if shows_addresses else view.drop.area,
         ended_at=ride.ended_at,
-        progress=_build_progress_view(ride, vehicle) if ride.is_active else None,
+        progress=progress,
         position=await _build_position_view(context, position) if position else None,
         map_labels=map_labels,
+        uses_open_street_map=uses_open_street_map,
+        street_area=AreaView.model_validate(area) if area and uses_open_street_map else None,
         stale_position_age_s=STALE_POSITION_AGE_S,
         refresh_interval_s=RIDE_PING_INTERVAL_S,
         emergency_number=context.settings.emergency_number,
     )
+
+
+async def list_street_layers(context: Context, token: str) -> list[StreetLayerView]:
+    """The area comes from the shared view, so it reveals no position that the link hides."""
+    area = (await get_shared_trip(context, token)).street_area
+    if area is None:
+        return []
+    async with context.begin_transaction() as session:
+        lines_by_class = await find_street_lines(session, BoundingBox(**dict(area)))
+    return [
+        StreetLayerView(street_class=street_class, polylines=polylines)
+        for street_class, polylines in lines_by_class.items()
+    ]
+
+
+def _calculate_trip_area(
+    progress: SharedProgressView | None, vehicle: Point | None
+) -> BoundingBox | None:
+    route = [*progress.travelled_route, *progress.remaining_route] if progress else []
+    points = [coordinates.point for coordinates in route]
+    if vehicle:
+        points.append(vehicle)
+    return calculate_map_area(points) if points else None
 
 
 def _build_progress_view(ride: Ride, vehicle: Point | None) -> SharedProgressView:
@@ -99,19 +131,22 @@ async def _build_position_view(context: Context, position: DriverPosition) -> Sh
     return SharedPositionView(**dict(PositionView.model_validate(position)), label=place.label)
 
 
-async def _list_map_labels(session: AsyncSession, center: Point) -> list[MapLabelView]:
-    """Return the nearest places, localities first."""
-    box = get_bounding_box(center, MAP_LABEL_RADIUS_M)
+async def _list_map_labels(session: AsyncSession, area: BoundingBox) -> list[MapLabelView]:
+    """Return the most important places in `area`, localities first."""
     places = await session.scalars(
-        select(MapPlace).where(
-            MapPlace.lat.between(box.south, box.north), MapPlace.lng.between(box.west, box.east)
+        select(MapPlace)
+        .where(
+            MapPlace.lat.between(area.south, area.north),
+            MapPlace.lng.between(area.west, area.east),
+            MapPlace.category != STREET,
         )
+        .order_by(MapPlace.id)
+        .limit(MAX_MAP_LABEL_COUNT)
     )
     labels = [
         MapLabelView(
-            lat=place.lat, lng=place.lng, name=place.name, is_locality=place.category == "locality"
+            lat=place.lat, lng=place.lng, name=place.name, is_locality=place.category == LOCALITY
         )
         for place in places
     ]
-    labels.sort(key=lambda label: calculate_distance_m(label.point, center))
-    return sorted(labels[:MAX_MAP_LABEL_COUNT], key=lambda label: not label.is_locality)
+    return sorted(labels, key=lambda label: not label.is_locality)

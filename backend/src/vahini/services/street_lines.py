@@ -5,14 +5,19 @@ from pathlib import Path
 
 import osmium
 import polyline
-from sqlalchemy import delete, func, insert, select
+from sqlalchemy import delete, exists, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.geo import BoundingBox
 from vahini.domain.street_class import STREET_CLASS_BY_HIGHWAY, StreetClass
 from vahini.models.street_line import STREET_LINE_BOUNDS, StreetLine
+from vahini.models.street_map import MapImport
 
-MAX_STREET_LINE_COUNT = 8_000
+MAX_STREET_LINE_COUNT = 16_000
+
+
+async def is_map_imported(session: AsyncSession) -> bool:
+    return bool(await session.scalar(select(exists(MapImport))))
 
 
 async def replace_street_lines(session: AsyncSession, path: Path) -> int:

@@ -8,6 +8,7 @@ from vahini.services.context import Context
 from vahini.services.nearby_drivers import SEARCH_RADIUS_M
 from vahini.services.payments import list_payment_methods
 from vahini.services.pings import IDLE_PING_INTERVAL_S, RIDE_PING_INTERVAL_S, STALE_POSITION_AGE_S
+from vahini.services.street_lines import is_map_imported
 
 
 async def check_health(context: Context) -> HealthView:
@@ -16,11 +17,14 @@ async def check_health(context: Context) -> HealthView:
     return HealthView(status="ok")
 
 
-def get_config(context: Context) -> ConfigView:
+async def get_config(context: Context) -> ConfigView:
     settings = context.settings
+    async with context.begin_transaction() as session:
+        uses_open_street_map = await is_map_imported(session)
     return ConfigView(
         city_name=settings.city_name,
         city_center=Coordinates(lat=settings.city_lat, lng=settings.city_lng),
+        uses_open_street_map=uses_open_street_map,
         emergency_number=settings.emergency_number,
         relay_number=settings.relay_number,
         low_battery_percent=LOW_BATTERY_PERCENT,

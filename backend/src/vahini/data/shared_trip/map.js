@@ -38,6 +38,12 @@ function createLine(className, pixels) {
   return createShape('polyline', { class: `line ${className}`, points });
 }
 
+function createStreetLayer({ streetClass, lines }, project) {
+  const formatPoint = ({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`;
+  const subpaths = lines.map((line) => `M${line.map(project).map(formatPoint).join(' ')}`);
+  return createShape('path', { class: `street ${streetClass}`, d: subpaths.join('') });
+}
+
 function createStop({ x, y }, isDrop) {
   const size = { x: x - 6, y: y - 6, width: 12, height: 12, rx: isDrop ? 1 : 6 };
   return createShape('rect', { class: isDrop ? 'drop-marker' : 'pickup-marker', ...size });
@@ -87,7 +93,7 @@ function drawLabels(layers, labels, markers, frame) {
 }
 
 /** Redraws the map. `trip` must have a `progress` or a `position`. */
-export function drawMap({ status, progress, position, mapLabels }) {
+export function drawMap({ status, progress, position, mapLabels }, streetLayers) {
   const frame = document.getElementById('map').getBoundingClientRect();
   const layers = document.getElementById('map-layers');
   const travelledRoute = progress?.travelledRoute ?? [];
@@ -99,6 +105,7 @@ export function drawMap({ status, progress, position, mapLabels }) {
   );
 
   layers.replaceChildren(
+    ...streetLayers.map((layer) => createStreetLayer(layer, project)),
     createLine('travelled', travelledRoute.map(project)),
     createLine('casing', remainingRoute.map(project)),
     createLine('remaining', remainingRoute.map(project)),

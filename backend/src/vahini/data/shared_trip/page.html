@@ -33,6 +33,15 @@
           </defs>
           <g id="map-layers"></g>
         </svg>
+        <a
+          id="map-credit"
+          class="map-credit"
+          href="https://www.openstreetmap.org/copyright"
+          target="_blank"
+          rel="noreferrer"
+          hidden
+          >$mapCredit</a
+        >
         <span id="last-seen" class="last-seen" hidden></span>
       </div>
 

@@ -1,5 +1,6 @@
 import { formatAge, formatClockTime, formatMinutes, formatText, spacePlate } from './format.js';
 import { drawMap } from './map.js';
+import { getStreetLayers, refreshStreetLayers } from './streets.js';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 const RETRY_INTERVAL_S = 5;
@@ -80,8 +81,11 @@ function showDetails() {
 function showMap() {
   const hasMap = Boolean(trip.position || trip.progress?.remainingRoute.length);
   getElement('map-frame').hidden = !hasMap;
+  getElement('map-credit').hidden = !trip.usesOpenStreetMap;
   if (hasMap) {
-    drawMap(trip);
+    const streetLayers = getStreetLayers();
+    getElement('map-frame').classList.toggle('has-streets', streetLayers.length > 0);
+    drawMap(trip, streetLayers);
   }
 }
 
@@ -141,6 +145,7 @@ async function pollTrip() {
   setTimeout(pollTrip, (trip?.refreshIntervalS ?? RETRY_INTERVAL_S) * 1000);
   if (trip) {
     showTrip();
+    refreshStreetLayers(token, trip.streetArea, () => trip && showMap());
   } else {
     showMessage('unreachable');
   }
