@@ -8,6 +8,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { iconFontAssets, Toast } from './components';
 import { MapProvider } from './components/map/MapContext';
+import { MapCreditContext } from './components/map/MapCredit';
+import { useConfig } from './hooks/useConfig';
 import { useConnectionMonitor } from './hooks/useConnectionMonitor';
 import { useRefetchOnForeground } from './hooks/useRefetchOnForeground';
 import { useSessionLifecycle } from './hooks/useSessionLifecycle';
@@ -45,17 +47,24 @@ export function App() {
         <QueryClientProvider client={queryClient}>
           <MapProvider value={getDevice().MapView}>
             <StatusBar style="dark" />
-            <SafetyLayer>
-              <TripLinkLayer>
-                <RootNavigator />
-              </TripLinkLayer>
-            </SafetyLayer>
+            <MapCreditProvider>
+              <SafetyLayer>
+                <TripLinkLayer>
+                  <RootNavigator />
+                </TripLinkLayer>
+              </SafetyLayer>
+            </MapCreditProvider>
             <ToastOverlay />
           </MapProvider>
         </QueryClientProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
+}
+
+function MapCreditProvider({ children }) {
+  const config = useConfig();
+  return <MapCreditContext value={Boolean(config?.usesOpenStreetMap)}>{children}</MapCreditContext>;
 }
 
 function ToastOverlay() {

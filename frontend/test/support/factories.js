@@ -20,6 +20,7 @@ export function buildConfig(overrides) {
   return {
     cityName: 'Bengaluru',
     cityCenter: { lat: 12.9716, lng: 77.5946 },
+    usesOpenStreetMap: false,
     emergencyNumber: '112',
     paymentMethods: ['cash'],
     lowBatteryPercent: 15,

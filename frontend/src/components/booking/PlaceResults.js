@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { fonts } from '../../theme';
+import { fonts, spacing } from '../../theme';
 import { formatDistance } from '../../utils/format';
 import { splitByMatches } from '../../utils/searchHighlight';
 import { Divider } from '../Divider';
 import { ErrorState } from '../ErrorState';
 import { ListRow } from '../ListRow';
+import { MapCredit } from '../map/MapCredit';
 import { Notice } from '../Notice';
 import { SkeletonRows } from '../Skeleton';
 import { Text } from '../Text';
@@ -47,6 +48,7 @@ export function PlaceResults({ searchText, query, onSelect }) {
           subtitle={t('booking.search.noResultsMessage')}
         />
       }
+      ListFooterComponent={query.data.length > 0 ? <MapCredit style={styles.credit} /> : null}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
     />
@@ -77,5 +79,6 @@ function PlaceRow({ place, searchText, onPress }) {
 }
 
 const styles = StyleSheet.create({
+  credit: { paddingVertical: spacing.md },
   match: { fontFamily: fonts.bold },
 });

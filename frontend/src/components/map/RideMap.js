@@ -2,8 +2,9 @@ import { useContext, useImperativeHandle, useMemo, useReducer } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, mapColors, mapSizes, motion } from '../../theme';
+import { colors, mapColors, mapSizes, motion, spacing } from '../../theme';
 import { MapContext } from './MapContext';
+import { MapCredit } from './MapCredit';
 import { DropMarker, PickupMarker, VehicleMarker } from './markers';
 import { SearchRings } from './SearchRings';
 import { calculateViewport } from './viewport';
@@ -74,8 +75,13 @@ export function RideMap({
         onCenterChange={onCenterChange}
       />
       {isSearching && <SearchRings bottomInset={bottomInset} />}
+      <MapCredit style={[styles.credit, { bottom: bottomInset }]} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ map: { backgroundColor: mapColors.land } });
+const styles = StyleSheet.create({
+  map: { backgroundColor: mapColors.land },
+  // The platform's map draws its own logo in the left corner.
+  credit: { position: 'absolute', right: spacing.xl, pointerEvents: 'none' },
+});
