@@ -9,7 +9,7 @@ import { IconButton } from './IconButton';
 import { MapSheet } from './MapSheet';
 
 /**
- * A map under a sheet, with `header` floating at the top and `floatingAction` below it.
+ * A map under a sheet, with `floatingAction` and then `header` floating at the top.
  * `renderMap` receives the height that the sheet covers, so that the map can fit its content above it.
  */
 export function MapScreen({
@@ -31,6 +31,7 @@ export function MapScreen({
     <View style={styles.screen}>
       {renderMap(bottomInset)}
       <View style={[styles.top, { top: insets.top + spacing.md }]}>
+        {floatingAction}
         {(onBack || header) && (
           <View style={styles.header}>
             {onBack && (
@@ -40,7 +41,6 @@ export function MapScreen({
           </View>
         )}
         {banner}
-        {floatingAction}
       </View>
       {onRecenter && (
         <View style={[styles.recenter, { bottom: bottomInset + spacing.lg }]}>

@@ -11,7 +11,10 @@ function useActiveSosRideId() {
   return useSosStore(({ alert }) => (alert && !alert.isMarkedSafe ? alert.rideId : null));
 }
 
-/** A pill for the right end of a header. It reopens an SOS that is active. */
+/**
+ * A pill that reopens an SOS that is active. It belongs in a screen's top row: toasts, banners and
+ * the map's sheet all stay below that row.
+ */
 export function SosButton({ rideId }) {
   const { t } = useTranslation();
   const isActive = useActiveSosRideId() === rideId;
@@ -45,4 +48,6 @@ function ExpiringSosButton({ sosRideId, sosAvailableUntil }) {
   return isAvailable && <SosButton rideId={sosRideId} />;
 }
 
-const styles = StyleSheet.create({ pill: { marginLeft: 'auto', borderRadius: radii.pill } });
+const styles = StyleSheet.create({
+  pill: { alignSelf: 'flex-start', marginLeft: 'auto', borderRadius: radii.pill },
+});
