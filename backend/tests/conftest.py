@@ -16,7 +16,12 @@ from vahini.adapters.payment_gateway import UpiPaymentGateway
 from vahini.adapters.routing import RoutePlanner
 from vahini.app import create_app, run_realtime
 from vahini.models.base import Base
+from vahini.models.street_line import StreetLine
+from vahini.models.street_map import MapImport
 from vahini.services.database_setup import prepare_database
+from vahini.services.map_import import import_map
+from vahini.services.map_loading import load_current_map
+from vahini.services.place_import import load_bundled_places
 from vahini.settings import Settings
 
 FARE_RULES = Base.metadata.tables["fare_rules"]
@@ -96,6 +101,22 @@ async def app(shared_app, reset_app):
 @pytest.fixture
 def context(app):
     return app.state.context
+
+
+@pytest.fixture
+async def import_city(context, settings, tmp_path):
+    """Imports an OsmBuilder's map. The worker loads it when the clock next advances."""
+
+    async def import_file(osm):
+        path = osm.write_file(tmp_path / "city.osm")
+        return await import_map(settings.database_url, path, context.get_now(), print)
+
+    yield import_file
+    async with context.begin_transaction() as session:
+        await session.execute(delete(MapImport))
+        await session.execute(delete(StreetLine))
+        await load_bundled_places(session)
+    await load_current_map(context)
 
 
 @pytest.fixture

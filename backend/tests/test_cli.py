@@ -1,4 +1,3 @@
-import asyncio
 import sys
 from pathlib import Path
 
@@ -6,6 +5,7 @@ import pytest
 from alembic import command
 from click.testing import CliRunner
 
+from tests.support.commands import run_command
 from vahini.cli import cli
 from vahini.database import create_migration_config
 
@@ -33,11 +33,6 @@ def test_migrations_match_models(settings, capsys):
     command.check(config)
 
     assert capsys.readouterr().out == "No new upgrade operations detected.\n"
-
-
-async def run_command(settings, *arguments):
-    environment = {"DATABASE_URL": settings.database_url}
-    return await asyncio.to_thread(CliRunner().invoke, cli, arguments, env=environment)
 
 
 async def test_create_ops_user_creates_operator(settings, operator):

@@ -111,9 +111,9 @@ class Scenario:
     async def create_quote(self, passenger, pickup=PICKUP, drop=DROP):
         return read_json(await passenger.post("/quotes", {"pickup": pickup, "drop": drop}))
 
-    async def book_ride(self, passenger=None, **overrides):
+    async def book_ride(self, passenger=None, drop=DROP, **overrides):
         passenger = passenger or await self.create_passenger()
-        booking = build_booking(await self.create_quote(passenger), **overrides)
+        booking = build_booking(await self.create_quote(passenger, drop=drop), **overrides)
         ride = read_json(await passenger.post("/rides", booking))
         return BookedRide(ride["id"], ride["code"], passenger)
 

@@ -17,7 +17,7 @@ class Street:
 
 @dataclass(frozen=True, slots=True)
 class TurnRestriction:
-    """A turn through one node or along a chain of ways. `only_*` is mandatory, `no_*` is not."""
+    """A mandatory or forbidden turn, through one node or along a chain of ways."""
 
     from_way_id: int
     via_node_id: int | None

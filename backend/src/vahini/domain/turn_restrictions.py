@@ -69,14 +69,20 @@ def _extend_along_way(path: ArcPath, way_arcs: list[Arc]) -> Iterator[ArcPath]:
 
 def _list_forbidden_paths(turn: Turn, outgoing_arcs: dict[int, list[Arc]]) -> list[ArcPath]:
     restriction, path = turn
-    if not restriction.is_mandatory:
-        return [path]
-    return [
+    departures = [
         (*path[:index], arc)
         for index in range(1, len(path))
         for arc in outgoing_arcs[path[index].tail]
         if arc != path[index]
     ]
+    if restriction.is_mandatory:
+        return departures
+    # Driving a via way back and forth would otherwise evade the restriction.
+    return [path, *filter(_reverses_on_via_way, departures)]
+
+
+def _reverses_on_via_way(path: ArcPath) -> bool:
+    return len(path) > 2 and path[-1].edge == path[-2].edge
 
 
 def _list_suffixes(path: ArcPath) -> list[ArcPath]:
