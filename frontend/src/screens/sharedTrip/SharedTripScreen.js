@@ -5,11 +5,15 @@ import { EmptyState, ErrorState, MapScreen, Screen } from '../../components';
 import { useSharedTrip } from '../../hooks/useSharedTrip';
 import { colors, spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
+import { RecentRideSosButton } from '../safety/SosButton';
 import { EmergencyCallButton } from '../support/EmergencyCallButton';
 import { SharedTripDetails } from './SharedTripDetails';
 import { SharedTripMap } from './SharedTripMap';
 
-/** Someone else's trip, opened from her share link. */
+/**
+ * Someone else's trip, opened from her share link. It covers the reader's own ride, so it repeats
+ * her SOS button.
+ */
 export function SharedTripScreen({ token, onClose }) {
   const { t } = useTranslation();
   const { trip, isExpired, error, retry } = useSharedTrip(token);
@@ -19,6 +23,7 @@ export function SharedTripScreen({ token, onClose }) {
     return (
       <MapScreen
         {...screenProps}
+        header={<RecentRideSosButton />}
         renderMap={(bottomInset) => <SharedTripMap trip={trip} bottomInset={bottomInset} />}
       >
         <SharedTripDetails trip={trip} isReconnecting={Boolean(error)} />
@@ -26,7 +31,12 @@ export function SharedTripScreen({ token, onClose }) {
     );
   }
   return (
-    <Screen {...screenProps} title={t('sharing.viewer.title')} contentStyle={styles.content}>
+    <Screen
+      {...screenProps}
+      title={t('sharing.viewer.title')}
+      headerRight={<RecentRideSosButton />}
+      contentStyle={styles.content}
+    >
       <ContentWithoutMap trip={trip} isExpired={isExpired} error={error} onRetry={retry} />
     </Screen>
   );

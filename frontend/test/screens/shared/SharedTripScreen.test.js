@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { buildTime } from '../../support/factories';
+import { buildSafetyState, buildTime, buildUser } from '../../support/factories';
 import { createFakeServer, ErrorReply, failConnection } from '../../support/fakeServer';
 import { renderApp } from '../../support/renderApp';
 import { advanceTime } from '../../support/timers';
@@ -34,11 +34,12 @@ function buildSharedTrip(overrides) {
   };
 }
 
-async function openLink(reply) {
+async function openLink(reply, { user = null, sosRideId = null } = {}) {
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce('vahini://trip/abc-123');
   const server = createFakeServer();
   server.setReply(TRIP_ROUTE, reply);
-  await renderApp({ server, user: null });
+  server.setReply('GET /safety', buildSafetyState({ sosRideId }));
+  await renderApp({ server, user });
   await advanceTime(1000);
   return server;
 }
@@ -51,6 +52,13 @@ describe('SharedTripScreen', () => {
     await openLink(buildSharedTrip());
 
     expect(await screen.findByText('Ananya is on her way')).toBeOnTheScreen();
+  });
+
+  it("keeps SOS available for the reader's own ride", async () => {
+    await openLink(buildSharedTrip(), { user: buildUser(), sosRideId: 'ride-1' });
+
+    await screen.findByText('Ananya is on her way');
+    expect(screen.getByRole('button', { name: 'SOS' })).toBeOnTheScreen();
   });
 
   it('shows the end of the trip by itself', async () => {
