@@ -1,13 +1,9 @@
 import pytest
-from sqlalchemy import delete
 
 from tests.support.osm import ORIGIN, OsmBuilder, get_grid_point
 from tests.support.places import find_nearest, search_labels, search_places
 from vahini.domain.geo import Point
-from vahini.models.street_map import MapImport
 from vahini.services.database_setup import prepare_database
-from vahini.services.map_import import import_map
-from vahini.services.place_import import load_bundled_places
 
 MUMBAI = Point(19.076, 72.8777)
 SQUARE = [(0, 200), (50, 200), (50, 250), (0, 250), (0, 200)]
@@ -17,18 +13,6 @@ def build_city(origin=ORIGIN, **street_tags):
     osm = OsmBuilder(origin)
     osm.add_street((0, 0), (1000, 0), **street_tags)
     return osm
-
-
-@pytest.fixture
-async def import_city(context, settings, tmp_path):
-    async def import_file(osm):
-        path = osm.write_file(tmp_path / "city.osm")
-        return await import_map(settings.database_url, path, context.get_now(), print)
-
-    yield import_file
-    async with context.begin_transaction() as session:
-        await session.execute(delete(MapImport))
-        await load_bundled_places(session)
 
 
 @pytest.mark.parametrize("query", ["tulsi cafe", "ತುಳಸಿ", "तुलसी कैफे", "basil house", "tulsy cafe"])

@@ -83,7 +83,7 @@ async def test_search_returns_nothing_for_unknown_name(passenger):
 
 
 async def test_search_lists_name_matches_before_area_matches(passenger):
-    assert await search_labels(passenger, "hsr") == ["HSR Layout", "Agara Lake", "NIFT Bengaluru"]
+    assert await search_labels(passenger, "hsr") == ["HSR Layout", "NIFT Bengaluru", "Agara Lake"]
 
 
 async def test_search_lists_nearest_of_equal_matches_first(passenger):

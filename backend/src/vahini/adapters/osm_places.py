@@ -9,6 +9,7 @@ from statistics import fmean
 
 import osmium
 from osmium.osm import Area, Node, NodeRef, TagList, Way
+from osmium.osm.types import OSMEntity
 
 from vahini.domain.geo import Point, calculate_distance_m
 from vahini.domain.place import CITY, LOCALITY, STREET, SUBLOCALITY, PlaceRecord
@@ -91,7 +92,7 @@ def _read_names(tags: TagList) -> tuple[str, ...]:
     return tuple(dict.fromkeys(name[:MAX_NAME_LENGTH] for name in names if name))
 
 
-def _get_category(element: osmium.osm.OSMObject) -> str | None:
+def _get_category(element: OSMEntity) -> str | None:
     tags = element.tags
     # A closed way arrives a second time as an Area, which is when it counts as a place.
     if isinstance(element, Way):
@@ -102,7 +103,7 @@ def _get_category(element: osmium.osm.OSMObject) -> str | None:
     return OTHER_CATEGORY if any(key in tags for key in OTHER_CATEGORY_KEYS) else None
 
 
-def _read_points(element: osmium.osm.OSMObject) -> list[Point]:
+def _read_points(element: OSMEntity) -> list[Point]:
     nodes: Iterable[Node | NodeRef] = ()
     if isinstance(element, Node):
         nodes = [element]

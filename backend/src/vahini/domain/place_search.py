@@ -5,13 +5,14 @@ Names and queries are transliterated to ASCII, so no match depends on the databa
 
 import re
 import unicodedata
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from enum import IntEnum
 
 from anyascii import anyascii
 from rapidfuzz.distance import OSA
 
 MAX_QUERY_WORD_COUNT = 8
+MAX_CORRECTION_COUNT = 8
 WHOLE_NAME_MARKER = "="
 # People end an address with the city, but few of the listed names contain it.
 CITY_WORDS = frozenset(map(anyascii, ("bengaluru", "bangalore", "ಬೆಂಗಳೂರು", "बेंगलुरु", "बैंगलोर")))
@@ -67,6 +68,12 @@ def build_search_terms(names: Sequence[str], area: str) -> set[str]:
 def build_spelling_keys(word: str) -> list[str]:
     """Return word and each deletion of one letter. Words one typing error apart share a key."""
     return [word, *(word[:index] + word[index + 1 :] for index in range(len(word)))]
+
+
+def sort_corrections(word: str, corrections: Iterable[str]) -> list[str]:
+    """Return the MAX_CORRECTION_COUNT closest to word, closest first."""
+    closest = sorted(corrections, key=lambda other: (OSA.distance(word, other), other))
+    return closest[:MAX_CORRECTION_COUNT]
 
 
 def rank_match(words: Sequence[str], normalized_names: Sequence[str], category: str) -> MatchRank:

@@ -8,7 +8,8 @@ from importlib.resources import files
 from itertools import product
 from pathlib import Path
 
-from sqlalchemy import delete, exists, insert, select, text
+from sqlalchemy import cast, delete, exists, func, insert, select, text
+from sqlalchemy.dialects.postgresql import REGCLASS
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.adapters.osm_places import read_osm_places
@@ -31,6 +32,11 @@ from vahini.models.place import MapPlace, MapPlaceWord, MapStreetPoint
 from vahini.models.street_map import MapImport
 
 OVERLAP_SAMPLE_SIZE = 500
+GIN_INDEX_NAMES = (
+    "ix_map_places_search_terms",
+    "ix_map_place_words_word",
+    "ix_map_place_words_spelling_keys",
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -95,6 +101,9 @@ async def replace_places(session: AsyncSession, records: Iterable[PlaceRecord]) 
         MapPlaceWord,
         [{"word": word, "spelling_keys": build_spelling_keys(word)} for word in words],
     )
+    # New GIN entries wait in an unsorted list, which every search would scan until a vacuum.
+    for index_name in GIN_INDEX_NAMES:
+        await session.execute(select(func.gin_clean_pending_list(cast(index_name, REGCLASS))))
 
 
 def _is_same_city(records: Sequence[PlaceRecord], other_records: Sequence[PlaceRecord]) -> bool:
@@ -127,5 +136,5 @@ async def _replace_rows(
     await session.execute(delete(model))
     if rows:
         await session.execute(insert(model), rows)
-    # The planner picks an index by how common a term is, so it needs statistics at once.
+    # Until autovacuum runs, the planner would assume the size of the replaced table.
     await session.execute(text(f"ANALYZE {model.__tablename__}"))
