@@ -1,18 +1,19 @@
 """Routes on a StreetGraph. RoutingKit's customizable contraction hierarchies do the search."""
 
 from collections.abc import Iterator
-from dataclasses import dataclass
+from dataclasses import astuple, dataclass
 from datetime import datetime
 from itertools import groupby, product
 from typing import NamedTuple
 
+import numpy as np
 import polyline
 from routingkit_cch import CCH, CCHMetric, CCHQuery
 
 from vahini.domain.edge_index import EdgeIndex, Snap
 from vahini.domain.geo import Point, calculate_distance_m
 from vahini.domain.route_model import Route, estimate_trip_duration_s
-from vahini.domain.street_graph import Arc, StreetGraph
+from vahini.domain.street_graph import Arc, Floats, StreetGraph
 
 # A pin this close to a street is served at the kerb. Beyond it the car is assumed to drive the
 # rest, on a campus or private road that the graph lacks.
@@ -74,7 +75,13 @@ class StreetRouter:
             + sum(leg.length_m for leg in path.legs)
             + _measure_off_street_distance_m(destination, path.end)
         )
-        points = [origin, path.start, *self._list_inner_points(path), path.end, destination]
+        points = np.concatenate(
+            [
+                [astuple(origin), astuple(path.start)],
+                *(self._get_leg_points(leg) for leg in path.legs),
+                [astuple(path.end), astuple(destination)],
+            ]
+        )
         return Route(
             distance_m=distance_m,
             duration_s=estimate_trip_duration_s(origin, destination, distance_m, local_time),
@@ -147,15 +154,14 @@ class StreetRouter:
     def _calculate_cost(self, leg: Leg) -> int:
         return round(leg.length_m * float(self._graph.edge_costs_per_m[leg.edge]))
 
-    def _list_inner_points(self, path: StreetPath) -> Iterator[Point]:
-        for leg in path.legs:
-            rows = self._graph.get_point_rows(leg.edge)
+    def _get_leg_points(self, leg: Leg) -> Floats:
+        rows = self._graph.get_point_rows(leg.edge)
+        points = self._graph.points[rows]
+        if leg.length_m < self._graph.get_length_m(leg.edge):
             offsets_m = self._graph.point_offsets_m[rows]
             low_m, high_m = sorted((leg.start_m, leg.end_m))
-            points = self._graph.points[rows][(low_m <= offsets_m) & (offsets_m <= high_m)].tolist()
-            if leg.end_m < leg.start_m:
-                points.reverse()
-            yield from (Point(lat, lng) for lat, lng in points)
+            points = points[(low_m <= offsets_m) & (offsets_m <= high_m)]
+        return points if leg.start_m <= leg.end_m else points[::-1]
 
 
 def _keep_cheaper_link(links: dict[int, Link], vertex: int, link: Link) -> None:
@@ -167,8 +173,7 @@ def _measure_off_street_distance_m(pin: Point, street_point: Point) -> float:
     return max(0, calculate_distance_m(pin, street_point) - MAX_WALKING_DISTANCE_M)
 
 
-def _encode_points(points: list[Point]) -> str:
+def _encode_points(points: Floats) -> str:
     """Drop points that repeat at the encoding's precision, but keep two for a route of 0 m."""
-    rounded = ((round(point.lat, 5), round(point.lng, 5)) for point in points)
-    coordinates = [coordinate for coordinate, _ in groupby(rounded)]
+    coordinates = [coordinate for coordinate, _ in groupby(points.round(5).tolist())]
     return str(polyline.encode(coordinates if len(coordinates) > 1 else coordinates * 2))
