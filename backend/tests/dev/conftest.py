@@ -9,7 +9,7 @@ from tests.support.scenario import Scenario
 @pytest.fixture
 async def dev_app(app, settings):
     """The dev app without its lifespan, on the database that the `app` fixture has just reset."""
-    dev_app = create_dev_app(DevSettings(**settings.model_dump()))
+    dev_app = create_dev_app(DevSettings(**settings.model_dump(exclude_none=True)))
     yield dev_app
     await dev_app.state.context.engine.dispose()
 
