@@ -21,8 +21,11 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         parse_database_url(database_url),
         pool_size=POOL_SIZE,
         max_overflow=0,
+        # The connection used last has the prepared statements.
+        pool_use_lifo=True,
         pool_timeout=POOL_TIMEOUT_S,
-        pool_pre_ping=True,
+        # No pre-ping: after a database restart, the jobs hit the first dead connection within a
+        # second, which discards the whole pool.
         # Parameters hold phone numbers and positions, which must stay out of logged errors.
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_S, "options": "-c timezone=UTC"},

@@ -1,5 +1,6 @@
 import asyncio
 from collections.abc import Awaitable, Callable
+from datetime import UTC, datetime, timedelta
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
@@ -41,9 +42,16 @@ class JobRunner:
         self._locks = {job: asyncio.Lock() for job in JOB_INTERVALS_S}
 
     def start_schedule(self) -> None:
-        for job, interval_s in JOB_INTERVALS_S.items():
+        """Each job starts at its own fraction of a second, so that they do not run in a burst."""
+        now = datetime.now(UTC)
+        for index, (job, interval_s) in enumerate(JOB_INTERVALS_S.items()):
             self._scheduler.add_job(
-                self._run_job, "interval", [job], seconds=interval_s, misfire_grace_time=None
+                self._run_job,
+                "interval",
+                [job],
+                seconds=interval_s,
+                start_date=now + timedelta(seconds=index / len(JOB_INTERVALS_S)),
+                misfire_grace_time=None,
             )
         self._scheduler.start()
 

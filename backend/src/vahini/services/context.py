@@ -24,10 +24,17 @@ class Context:
         self.file_storage = FileStorage(settings.upload_directory)
         self.engine = create_database_engine(settings.database_url)
         self._session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
+        self._autocommit_session_factory = async_sessionmaker(
+            self.engine.execution_options(isolation_level="AUTOCOMMIT"), expire_on_commit=False
+        )
 
     def begin_transaction(self) -> AbstractAsyncContextManager[AsyncSession]:
         """Commit when the block ends, or roll back if it raises."""
         return self._session_factory.begin()
+
+    def open_autocommit_session(self) -> AsyncSession:
+        """For reads and single statements: saves the round trips of BEGIN and COMMIT."""
+        return self._autocommit_session_factory()
 
     def get_now(self) -> datetime:
         return self.adapters.clock.get_now()

@@ -3,6 +3,7 @@
 from typing import NamedTuple
 
 from sqlalchemy import (
+    bindparam,
     select,
     text,
 )
@@ -27,6 +28,11 @@ MAX_CANDIDATE_COUNT = 40
 MAX_SCANNED_ROW_COUNT = 400
 # A shorter prefix covers too many terms to expand in the term index.
 MIN_INDEXED_PREFIX_LENGTH = 3
+# Each is in thousands of names. Beside a rarer word, it only filters what the index finds.
+COMMON_WORDS = {
+    *("block", "circle", "college", "cross", "gate", "hospital", "layout", "main", "nagar"),
+    *("nagara", "park", "road", "school", "stage", "station", "stop", "street", "temple"),
+}
 # Corrections of one word that are tried as prefixes; all are tried in whole names.
 MAX_PREFIX_COUNT = 4
 MIN_CORRECTED_QUERY_LENGTH = 3
@@ -41,7 +47,7 @@ FIX_QUERY_PLANS = text("""
 """)
 
 # Plain SQL: building this statement with the ORM takes longer than PostgreSQL needs to run it.
-# The most important and the nearest places are always tried, whatever the term index yields.
+# If the term index yields only some matches, the most important and nearest places are tried too.
 # ts_match_vq is the function behind @@. Called by name, it filters without using the index.
 SELECT_CANDIDATES = text(f"""
     WITH origin AS NOT MATERIALIZED (
@@ -49,16 +55,24 @@ SELECT_CANDIDATES = text(f"""
     ), whole_name_matches AS (
         SELECT * FROM map_places WHERE search_terms @@ CAST(:whole_name_query AS tsquery)
         LIMIT {MAX_SCANNED_ROW_COUNT}
+    ), indexed_matches AS MATERIALIZED (
+        SELECT * FROM map_places
+        WHERE search_terms @@ CAST(:indexed_query AS tsquery)
+          AND ts_match_vq(search_terms, CAST(:query AS tsquery))
+        LIMIT {MAX_SCANNED_ROW_COUNT}
+    ), index_scan AS MATERIALIZED (
+        SELECT CAST(:indexed_query AS tsquery) IS NULL OR count(*) = {MAX_SCANNED_ROW_COUNT}
+            AS is_incomplete
+        FROM indexed_matches
     ), scanned_places AS (
-        (SELECT * FROM map_places ORDER BY id LIMIT {MAX_SCANNED_ROW_COUNT})
+        SELECT * FROM indexed_matches
         UNION ALL
-        (SELECT map_places.* FROM map_places, origin WHERE origin.position IS NOT NULL
+        (SELECT * FROM map_places WHERE (SELECT is_incomplete FROM index_scan)
+         ORDER BY id LIMIT {MAX_SCANNED_ROW_COUNT})
+        UNION ALL
+        (SELECT map_places.* FROM map_places, origin
+         WHERE origin.position IS NOT NULL AND (SELECT is_incomplete FROM index_scan)
          ORDER BY point(lng, lat) <-> origin.position LIMIT {MAX_SCANNED_ROW_COUNT})
-        UNION ALL
-        (SELECT * FROM map_places
-         WHERE search_terms @@ CAST(:indexed_query AS tsquery)
-           AND ts_match_vq(search_terms, CAST(:query AS tsquery))
-         LIMIT {MAX_SCANNED_ROW_COUNT})
     )
     (SELECT id, name, area, category, importance, normalized_names, lat, lng
      FROM whole_name_matches, origin
@@ -68,6 +82,10 @@ SELECT_CANDIDATES = text(f"""
      FROM scanned_places, origin WHERE search_terms @@ CAST(:query AS tsquery)
      ORDER BY (point(lng, lat) <-> origin.position) / importance, id LIMIT {MAX_CANDIDATE_COUNT})
 """)
+
+SELECT_WORDS_BY_KEYS = select(MapPlaceWord.word).where(
+    MapPlaceWord.spelling_keys.overlap(bindparam("keys"))
+)
 
 
 class Candidate(NamedTuple):
@@ -142,14 +160,18 @@ async def _search_with_corrections(
 async def _find_corrections(session: AsyncSession, words: list[str]) -> dict[str, list[str]]:
     """Return the listed words that each word, and the words joined, may be a misspelling of."""
     keys_by_word = {word: set(build_spelling_keys(word)) for word in (*words, "".join(words))}
-    has_any_key = MapPlaceWord.spelling_keys.overlap(list(set().union(*keys_by_word.values())))
-    rows = (
-        await session.execute(
-            select(MapPlaceWord.word, MapPlaceWord.spelling_keys).where(has_any_key)
-        )
-    ).all()
+    all_keys = list(set().union(*keys_by_word.values()))
+    listed_words = await session.scalars(SELECT_WORDS_BY_KEYS, {"keys": all_keys})
+    keys_by_listed_word = {word: build_spelling_keys(word) for word in listed_words}
     corrections = {
-        word: sort_corrections(word, [row.word for row in rows if keys & set(row.spelling_keys)])
+        word: sort_corrections(
+            word,
+            [
+                listed
+                for listed, listed_keys in keys_by_listed_word.items()
+                if not keys.isdisjoint(listed_keys)
+            ],
+        )
         for word, keys in keys_by_word.items()
     }
     for word in words:
@@ -189,13 +211,22 @@ def _build_tsquery(spellings_per_word: list[list[str]], joined_spellings: list[s
 
 
 def _build_indexed_tsquery(spellings_per_word: list[list[str]], joined_spellings: list[str]) -> str:
-    """Like _build_tsquery without the short prefixes; empty when all of them are short."""
+    """Like _build_tsquery, with only the most selective words; empty when all words are short."""
 
-    def drop_short(words: list[str]) -> list[str]:
-        return [word for word in words if len(word) >= MIN_INDEXED_PREFIX_LENGTH]
+    def keep_long(word_lists: list[list[str]], min_length: int) -> list[list[str]]:
+        long_lists = ([word for word in words if len(word) >= min_length] for words in word_lists)
+        return list(filter(None, long_lists))
 
-    long_spellings = list(filter(None, map(drop_short, spellings_per_word)))
-    return _build_tsquery(long_spellings, drop_short(joined_spellings))
+    long_spellings = keep_long(spellings_per_word, MIN_INDEXED_PREFIX_LENGTH)
+    if not long_spellings:
+        return ""
+    rare_spellings = [words for words in spellings_per_word if COMMON_WORDS.isdisjoint(words)]
+    indexed_spellings = (
+        keep_long(rare_spellings, MIN_INDEXED_PREFIX_LENGTH)
+        or keep_long(rare_spellings, MIN_INDEXED_PREFIX_LENGTH - 1)
+        or long_spellings
+    )
+    return _build_tsquery(indexed_spellings, joined_spellings)
 
 
 def _match_any_prefix(words: list[str]) -> str:

@@ -3,7 +3,7 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.errors import UnauthenticatedError
@@ -14,6 +14,12 @@ from vahini.services.drivers import take_driver_offline
 
 SESSION_LIFETIME = timedelta(days=60)
 SESSION_RENEWAL_INTERVAL = timedelta(days=1)
+
+SELECT_CALLER = (
+    select(AuthSession.phone, AuthSession.expires_at, User)
+    .outerjoin(User, (User.phone == AuthSession.phone) & USER_IS_NOT_DELETED)
+    .where(AuthSession.id == bindparam("session_id"))
+)
 
 
 @dataclass(frozen=True)
@@ -44,19 +50,17 @@ def decode_session_id(context: Context, token: str) -> UUID:
 
 async def authenticate_session(context: Context, session_id: UUID) -> Caller:
     now = context.get_now()
-    async with context.begin_transaction() as session:
-        result = await session.execute(
-            select(AuthSession, User)
-            .outerjoin(User, (User.phone == AuthSession.phone) & USER_IS_NOT_DELETED)
-            .where(AuthSession.id == session_id, AuthSession.expires_at > now)
-        )
-        row = result.one_or_none()
-        if row is None:
+    async with context.open_autocommit_session() as session:
+        row = (await session.execute(SELECT_CALLER, {"session_id": session_id})).one_or_none()
+        if row is None or row.expires_at <= now:
             raise UnauthenticatedError("session has expired or was revoked")
-        auth_session, user = row
-        if auth_session.expires_at < now + SESSION_LIFETIME - SESSION_RENEWAL_INTERVAL:
-            auth_session.expires_at = now + SESSION_LIFETIME
-        return Caller(session_id, auth_session.phone, user)
+        if row.expires_at < now + SESSION_LIFETIME - SESSION_RENEWAL_INTERVAL:
+            await session.execute(
+                update(AuthSession)
+                .where(AuthSession.id == session_id)
+                .values(expires_at=now + SESSION_LIFETIME)
+            )
+    return Caller(session_id, row.phone, row.User)
 
 
 async def sign_out(context: Context, caller: Caller) -> None:
