@@ -22,6 +22,7 @@ from vahini.services.database_setup import prepare_database
 from vahini.services.map_import import import_map
 from vahini.services.map_loading import load_current_map
 from vahini.services.place_import import load_bundled_places
+from vahini.services.rate_limits import RateLimits
 from vahini.settings import Settings
 
 FARE_RULES = Base.metadata.tables["fare_rules"]
@@ -82,6 +83,8 @@ def reset_app(shared_app, initial_fare_rules):
         context = shared_app.state.context
         await shared_app.state.ping_buffer.flush_pings()
         context.adapters.clock.reset_time()
+        # The frozen clock refills no bucket.
+        shared_app.state.rate_limits = RateLimits()
         context.adapters.sms_sender.reset_state()
         async with context.begin_transaction() as session:
             for table in reversed(Base.metadata.sorted_tables):

@@ -16,6 +16,7 @@ from vahini.routers import (
     driver,
     earnings,
     me,
+    metrics,
     notices,
     operations,
     operations_accounts,
@@ -34,15 +35,23 @@ from vahini.routers import (
     tickets,
 )
 from vahini.routers.error_handlers import add_error_handlers
-from vahini.routers.middleware import BodyLimitMiddleware, ServerTimeMiddleware
+from vahini.routers.middleware import (
+    BodyLimitMiddleware,
+    JsonDepthMiddleware,
+    RateLimitMiddleware,
+    ServerTimeMiddleware,
+)
+from vahini.routers.request_log import RequestLogMiddleware
 from vahini.schemas.base import ErrorView
 from vahini.services.context import Context
 from vahini.services.map_loading import load_current_map
 from vahini.services.ping_buffer import PingBuffer
+from vahini.services.rate_limits import RateLimits
 from vahini.settings import Settings
 
 ROUTER_MODULES = [
     system,
+    metrics,
     auth,
     me,
     notices,
@@ -72,9 +81,13 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.context = context = Context(settings, adapters)
     app.state.hub = SocketHub()
     app.state.ping_buffer = PingBuffer(context)
+    app.state.rate_limits = RateLimits()
     app.state.job_runner = JobRunner(context)
+    app.add_middleware(JsonDepthMiddleware)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RateLimitMiddleware)
     app.add_middleware(ServerTimeMiddleware, clock=adapters.clock)
+    app.add_middleware(RequestLogMiddleware)
     return app
 
 

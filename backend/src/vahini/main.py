@@ -1,5 +1,7 @@
 """The production entry point."""
 
+import gc
+import logging
 from typing import Any
 
 from fastapi import FastAPI
@@ -10,20 +12,26 @@ from vahini.adapters.payment_gateway import UpiPaymentGateway
 from vahini.adapters.routing import RoutePlanner
 from vahini.adapters.sms import SmtpSmsSender
 from vahini.app import create_app
+from vahini.routers.socket_protocol import AbortingWebSocketProtocol
 from vahini.settings import ProductionSettings
+
+GC_THRESHOLDS = (20_000, 20, 100)
 
 UVICORN_OPTIONS: dict[str, Any] = {
     # Compression and the older WebSocket implementation each multiply the memory per socket.
-    "ws": "websockets-sansio",
+    "ws": AbortingWebSocketProtocol,
     "ws_per_message_deflate": False,
     "ws_max_size": 4096,
     # URLs hold positions and search text.
     "access_log": False,
     "server_header": False,
+    # Without a limit, one stalled client would block the shutdown and its last flush of pings.
+    "timeout_graceful_shutdown": 10,
 }
 
 
 def create_production_app() -> FastAPI:
+    logging.captureWarnings(True)
     settings = ProductionSettings()
     payment_gateway = None
     if settings.upi_merchant_address is not None:
@@ -36,4 +44,12 @@ def create_production_app() -> FastAPI:
         route_planner=RoutePlanner(),
         payment_gateway=payment_gateway,
     )
-    return create_app(settings, adapters)
+    app = create_app(settings, adapters)
+    tune_garbage_collector()
+    return app
+
+
+def tune_garbage_collector() -> None:
+    """A full collection walks every socket's objects and stalls the worker, so make it rare."""
+    gc.freeze()
+    gc.set_threshold(*GC_THRESHOLDS)

@@ -1,4 +1,5 @@
 import asyncio
+import json
 
 from tests.support.actor import get_error
 
@@ -32,3 +33,14 @@ async def test_oversized_body_of_undeclared_length_is_refused(passenger):
     response = await passenger.patch("/me", content=generate_chunks())
 
     assert get_error(response) == (413, "too_large")
+
+
+async def test_deeply_nested_json_is_refused(passenger):
+    response = await passenger.patch(
+        "/me", {"name": "Asha", "extra": json.loads("[" * 16 + "]" * 16)}
+    )
+
+    assert (response.status_code, response.json()["message"]) == (
+        422,
+        "body nests deeper than 16 levels",
+    )

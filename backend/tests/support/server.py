@@ -8,10 +8,10 @@ from vahini.main import UVICORN_OPTIONS
 
 
 @asynccontextmanager
-async def serve_on_loopback(app):
+async def serve_on_loopback(app, **options):
     """Serve `app` in this event loop, without its lifespan, and yield its URL."""
     config = uvicorn.Config(
-        app, lifespan="off", log_config=None, timeout_keep_alive=3600, **UVICORN_OPTIONS
+        app, lifespan="off", log_config=None, timeout_keep_alive=3600, **UVICORN_OPTIONS | options
     )
     server = uvicorn.Server(config)
     with socket.create_server(("127.0.0.1", 0)) as listener:

@@ -6,6 +6,7 @@ from contextlib import contextmanager
 from vahini.realtime.publisher import REVOCATION, Recipient
 
 MAX_QUEUED_MESSAGE_COUNT = 2000
+CLOSE_CODE_LIMIT_EXCEEDED = 1008
 CLOSE_CODE_TRY_AGAIN = 1013
 CLOSE_CODE_REVOKED = 4401
 
@@ -45,7 +46,7 @@ class SocketHub:
 
     def __init__(self) -> None:
         self.worker_key = 0
-        self._subscriptions: defaultdict[str, set[Subscription]] = defaultdict(set)
+        self._subscriptions: defaultdict[str, list[Subscription]] = defaultdict(list)
 
     @contextmanager
     def open_subscription(self) -> Iterator[Subscription]:
@@ -54,13 +55,17 @@ class SocketHub:
             yield subscription
         finally:
             for recipient in subscription.recipients:
-                self._subscriptions[recipient].discard(subscription)
+                self._subscriptions[recipient].remove(subscription)
                 if not self._subscriptions[recipient]:
                     del self._subscriptions[recipient]
 
     def add_recipient(self, subscription: Subscription, recipient: Recipient) -> None:
         subscription.recipients.append(str(recipient))
-        self._subscriptions[str(recipient)].add(subscription)
+        self._subscriptions[str(recipient)].append(subscription)
+
+    def close_oldest_subscriptions(self, recipient: Recipient, kept_count: int) -> None:
+        for subscription in self._subscriptions.get(str(recipient), [])[:-kept_count]:
+            subscription.request_close(CLOSE_CODE_LIMIT_EXCEEDED)
 
     def deliver_payload(self, payload: str) -> None:
         for line in payload.split("\n"):

@@ -8,6 +8,7 @@ from vahini.routers.error_handlers import describe_invalid_fields
 from vahini.schemas.drivers import DriverProfileView
 from vahini.schemas.verification import VehicleInput
 from vahini.services import onboarding
+from vahini.services.rate_limits import check_rate
 
 DOCUMENTS_PATH = "/driver/documents"
 FORM_PROPERTIES: dict[str, object] = {
@@ -30,6 +31,7 @@ async def submit_documents(
 ) -> DriverProfileView:
     """The first submission has every field. A later one has what changes or was rejected.
     `registration` and the three vehicle fields always go together."""
+    check_rate(request.app.state.rate_limits.uploads_by_driver, driver.id, context.get_now())
     async with request.form(max_files=len(DocumentPart), max_fields=len(FORM_PROPERTIES)) as form:
         photos = {
             part: await upload.read()

@@ -1,17 +1,28 @@
+import re
+
 from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
+from starlette.requests import HTTPConnection
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from vahini.adapters.clock import Clock
 from vahini.domain.enums import DocumentPart
-from vahini.errors import TooLargeError
+from vahini.domain.json_depth import exceeds_json_depth
+from vahini.errors import InvalidInputError, RateLimitedError, TooLargeError, UnauthenticatedError
 from vahini.routers.documents import DOCUMENTS_PATH
 from vahini.routers.error_handlers import build_refusal_response
+from vahini.routers.socket import read_token
+from vahini.services.context import Context
 from vahini.services.onboarding import MAX_PHOTO_BYTES
+from vahini.services.rate_limits import RateLimits, check_rate
+from vahini.services.sessions import decode_session_id
 
 # A full batch of pings is about 150 KB.
 MAX_BODY_BYTES = 256 * 1024
 MAX_UPLOAD_BYTES = len(DocumentPart) * MAX_PHOTO_BYTES + MAX_BODY_BYTES
+# The deepest request body has 2 levels.
+MAX_JSON_DEPTH = 16
+SOS_PATH = re.compile(r"/rides/[^/]+/sos")
 
 
 class ServerTimeMiddleware:
@@ -56,3 +67,54 @@ class BodyLimitMiddleware:
             return message
 
         return await self._app(scope, receive_within_limit, send)
+
+
+class JsonDepthMiddleware:
+    """Refuses deeply nested JSON before the parser recurses into it."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self._app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http" or scope["path"] == DOCUMENTS_PATH:
+            return await self._app(scope, receive, send)
+        chunks: list[bytes] = []
+
+        async def receive_within_depth() -> Message:
+            message = await receive()
+            chunks.append(message.get("body", b""))
+            is_last_chunk = message["type"] == "http.request" and not message.get("more_body")
+            if is_last_chunk and exceeds_json_depth(b"".join(chunks), MAX_JSON_DEPTH):
+                detail = f"body nests deeper than {MAX_JSON_DEPTH} levels"
+                raise HTTPException(InvalidInputError.status_code, detail)
+            return message
+
+        return await self._app(scope, receive_within_depth, send)
+
+
+class RateLimitMiddleware:
+    """Counts requests and socket handshakes per session, or per address without a valid token."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self._app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "lifespan":
+            try:
+                check_request_rate(HTTPConnection(scope))
+            except RateLimitedError as error:
+                return await build_refusal_response(error)(scope, receive, send)
+        return await self._app(scope, receive, send)
+
+
+def check_request_rate(connection: HTTPConnection) -> None:
+    context: Context = connection.app.state.context
+    limits: RateLimits = connection.app.state.rate_limits
+    try:
+        session_id = decode_session_id(context, read_token(connection))
+    except UnauthenticatedError:
+        address = connection.client.host if connection.client else None
+        check_rate(limits.requests_by_address, address, context.get_now())
+    else:
+        if not SOS_PATH.fullmatch(connection.scope["path"]):
+            check_rate(limits.requests_by_session, session_id, context.get_now())

@@ -2,13 +2,15 @@ import asyncio
 from contextlib import suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
+from fastapi.requests import HTTPConnection
 from fastapi.security.utils import get_authorization_scheme_param
 from pydantic import TypeAdapter, ValidationError
 
 from vahini.domain.enums import Role
+from vahini.domain.rate_limit import TokenBucket
 from vahini.errors import VahiniError
 from vahini.models.account import User
-from vahini.realtime.hub import SocketHub, Subscription
+from vahini.realtime.hub import CLOSE_CODE_LIMIT_EXCEEDED, SocketHub, Subscription
 from vahini.realtime.publisher import OPERATORS
 from vahini.routers.dependencies import AppContext, get_user, require_role
 from vahini.routers.error_handlers import build_error_view, describe_invalid_fields
@@ -25,10 +27,12 @@ from vahini.services.context import Context
 from vahini.services.offers import answer_offer
 from vahini.services.ping_buffer import PingBuffer
 from vahini.services.presence import record_presence
+from vahini.services.rate_limits import SOCKET_MESSAGE_RATE
 from vahini.services.sessions import authenticate_session, decode_session_id
 
 # A browser cannot set headers, so it offers the subprotocols ["bearer", <token>] instead.
 BEARER_SUBPROTOCOL = "bearer"
+MAX_SOCKETS_PER_SESSION = 10
 CLIENT_MESSAGE_ADAPTER: TypeAdapter[ClientMessage] = TypeAdapter(ClientMessage)
 
 router = APIRouter()
@@ -54,6 +58,8 @@ async def serve_socket(websocket: WebSocket, context: AppContext) -> None:
         except VahiniError:
             await websocket.close()
             return
+        # The newest is kept: older ones are usually connections that a phone has lost.
+        hub.close_oldest_subscriptions(session_id, MAX_SOCKETS_PER_SESSION)
         hub.add_recipient(subscription, user.id)
         if user.role is Role.OPS:
             hub.add_recipient(subscription, OPERATORS)
@@ -73,10 +79,10 @@ async def exchange_messages(
         writer.cancel()
 
 
-def read_token(websocket: WebSocket) -> str:
-    _scheme, token = get_authorization_scheme_param(websocket.headers.get("Authorization"))
-    subprotocols = (name for name in websocket.scope["subprotocols"] if name != BEARER_SUBPROTOCOL)
-    return token or next(subprotocols, "")
+def read_token(connection: HTTPConnection) -> str:
+    _scheme, token = get_authorization_scheme_param(connection.headers.get("Authorization"))
+    subprotocols = connection.scope.get("subprotocols", [])
+    return token or next((name for name in subprotocols if name != BEARER_SUBPROTOCOL), "")
 
 
 async def write_messages(websocket: WebSocket, subscription: Subscription) -> None:
@@ -92,7 +98,11 @@ async def read_messages(
     websocket: WebSocket, context: Context, user: User, subscription: Subscription
 ) -> None:
     ping_buffer: PingBuffer = websocket.app.state.ping_buffer
+    message_bucket = TokenBucket(SOCKET_MESSAGE_RATE)
     while (frame := await websocket.receive())["type"] == "websocket.receive":
+        if not message_bucket.take_token(context.get_now().timestamp()):
+            subscription.request_close(CLOSE_CODE_LIMIT_EXCEEDED)
+            continue
         try:
             match parse_message(frame.get("text") or frame.get("bytes") or ""):
                 case PingMessage() as ping:
