@@ -31,10 +31,10 @@ class EventListener:
 
     async def _forward_until_disconnected(self) -> None:
         async with await open_direct_connection(self._database_url) as connection:
-            await connection.execute(f"LISTEN {CHANNEL}")
             # Held for as long as this connection lives: see services/presence.py.
             self._hub.worker_key = secrets.randbits(63)
             await connection.execute("SELECT pg_advisory_lock(%s)", [self._hub.worker_key])
+            await connection.execute(f"LISTEN {CHANNEL}")
             # Events and revocations sent before LISTEN are lost. A client that reconnects is
             # authenticated again and fetches a snapshot.
             for subscription in self._hub.list_subscriptions():
