@@ -14,9 +14,10 @@ from vahini.adapters.clock import SystemClock
 from vahini.app import create_api
 from vahini.domain.text import normalize_phone
 from vahini.errors import VahiniError
+from vahini.logs import LOG_CONFIG
 from vahini.main import UVICORN_OPTIONS
 from vahini.schemas.fields import PersonName
-from vahini.services.database_setup import prepare_database
+from vahini.services.database_setup import is_database_migrated, prepare_database
 from vahini.services.map_import import import_map
 from vahini.services.staff import create_operator
 from vahini.settings import DatabaseSettings, ProductionSettings
@@ -93,13 +94,18 @@ def import_map_file(path: Path) -> None:
 @click.option("--workers", "worker_count", default=1, show_default=True, type=click.IntRange(1))
 def serve_api(host: str, port: int, worker_count: int) -> None:
     """Serve the API."""
-    load_settings(ProductionSettings)
+    database_url = load_settings(ProductionSettings).database_url
+    if not run_on_database(is_database_migrated(database_url)):
+        raise click.ClickException(
+            "The database does not have this release's schema. Run `vahini migrate`."
+        )
     uvicorn.run(
         "vahini.main:create_production_app",
         factory=True,
         host=host,
         port=port,
         workers=worker_count,
+        log_config=LOG_CONFIG,
         **UVICORN_OPTIONS,
     )
 

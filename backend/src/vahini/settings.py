@@ -44,6 +44,7 @@ class Settings(DatabaseSettings):
     relay_number: Annotated[str, AfterValidator(normalize_phone)] | None = None
     relay_secret: Secret | None = None
     payment_callback_secret: Secret | None = None
+    metrics_token: Secret | None = None
     time_zone: ZoneInfo = ZoneInfo("Asia/Kolkata")
     city_name: str = "Bengaluru"
     city_lat: float = 12.9716

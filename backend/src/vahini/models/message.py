@@ -63,7 +63,7 @@ class ChatMessage(Base):
 
 
 class OpenSocket(Base):
-    """A passenger's socket. It counts only while its worker holds the lock `worker_key`."""
+    """A user's socket. It counts only while its worker holds the lock `worker_key`."""
 
     __tablename__ = "open_sockets"
 

@@ -19,6 +19,7 @@ from vahini.errors import (
     TooLargeError,
     VahiniError,
 )
+from vahini.routers.request_log import REQUEST_ID_HEADER
 from vahini.schemas.base import ErrorView
 
 MAX_REPORTED_FIELD_COUNT = 10
@@ -77,6 +78,9 @@ def add_error_handlers(app: FastAPI) -> None:
         return await handle_refusal(request, ServiceUnavailableError("database is unavailable"))
 
     @app.exception_handler(Exception)
-    async def handle_unexpected_error(_request: Request, _error: Exception) -> Response:
+    async def handle_unexpected_error(request: Request, _error: Exception) -> Response:
         view = ErrorView(code="internal_error", message="request failed unexpectedly", details={})
-        return build_error_response(HTTPStatus.INTERNAL_SERVER_ERROR, view)
+        response = build_error_response(HTTPStatus.INTERNAL_SERVER_ERROR, view)
+        # This handler runs outside every middleware.
+        response.headers[REQUEST_ID_HEADER] = request.scope["request_id"]
+        return response

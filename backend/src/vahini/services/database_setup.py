@@ -1,6 +1,9 @@
 import asyncio
 
-from vahini.database import begin_standalone_transaction, migrate_database
+from alembic.migration import MigrationContext
+from alembic.script import ScriptDirectory
+
+from vahini.database import begin_standalone_transaction, create_migration_config, migrate_database
 from vahini.services.place_import import load_bundled_places
 
 
@@ -9,3 +12,12 @@ async def prepare_database(database_url: str) -> None:
     await asyncio.to_thread(migrate_database, database_url)
     async with begin_standalone_transaction(database_url) as session:
         await load_bundled_places(session)
+
+
+async def is_database_migrated(database_url: str) -> bool:
+    async with begin_standalone_transaction(database_url) as session:
+        revision = await session.run_sync(
+            lambda sync: MigrationContext.configure(sync.connection()).get_current_revision()
+        )
+    migrations = ScriptDirectory.from_config(create_migration_config(database_url))
+    return revision == migrations.get_current_head()

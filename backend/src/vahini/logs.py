@@ -1,0 +1,84 @@
+"""The production log: one JSON object a line, without personal data."""
+
+import logging
+import re
+import traceback
+from typing import Any
+
+import structlog
+from sqlalchemy.exc import DBAPIError
+from structlog.typing import EventDict, WrappedLogger
+
+from vahini.errors import SmsUnavailableError
+
+# These append the repr of arguments or results, in parentheses or on further lines.
+VALUE_QUOTING_LOGGERS = {"asyncio", "py.warnings"}
+
+LOG_CONFIG: dict[str, Any] = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"json": {"()": "vahini.logs.create_formatter"}},
+    "filters": {"handshake": {"()": "vahini.logs.HandshakeFilter"}},
+    "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "json"}},
+    "root": {"level": "WARNING", "handlers": ["stderr"]},
+    "loggers": {
+        "vahini": {"level": "INFO"},
+        "uvicorn.error": {"level": "INFO", "filters": ["handshake"]},
+        # It warns at every tick that a long job overlaps.
+        "apscheduler": {"level": "ERROR"},
+    },
+}
+
+
+class HandshakeFilter(logging.Filter):
+    """Drops uvicorn's line for each WebSocket handshake, which quotes the URL and the client."""
+
+    def filter(self, record: logging.LogRecord) -> bool:
+        return record.levelno > logging.INFO or "websockets" not in record.pathname
+
+
+def create_formatter() -> logging.Formatter:
+    return structlog.stdlib.ProcessorFormatter(
+        foreign_pre_chain=[
+            structlog.processors.TimeStamper(fmt="iso"),
+            structlog.stdlib.add_log_level,
+            structlog.stdlib.add_logger_name,
+            structlog.contextvars.merge_contextvars,
+            structlog.stdlib.ExtraAdder(["method", "route", "status", "duration_ms"]),
+            remove_values_from_message,
+            remove_values_from_traceback,
+        ],
+        processor=structlog.processors.JSONRenderer(),
+    )
+
+
+def remove_values_from_message(_logger: WrappedLogger, _name: str, entry: EventDict) -> EventDict:
+    record: logging.LogRecord = entry["_record"]
+    if record.name in VALUE_QUOTING_LOGGERS:
+        entry["event"] = re.split(r"[(\n]", entry["event"])[0]
+    elif record.args and isinstance(record.args, tuple):
+        entry["event"] = str(record.msg) % tuple(
+            describe_exception(argument) if isinstance(argument, BaseException) else argument
+            for argument in record.args
+        )
+    return entry
+
+
+def remove_values_from_traceback(_logger: WrappedLogger, _name: str, entry: EventDict) -> EventDict:
+    _type, error, stack = entry.pop("exc_info", (None, None, None))
+    if error is not None:
+        entry["exception"] = describe_exception(error)
+        entry["stack"] = [
+            f"{frame.f_code.co_filename}:{line_number} {frame.f_code.co_name}"
+            for frame, line_number in traceback.walk_tb(stack)
+        ]
+    return entry
+
+
+def describe_exception(error: BaseException) -> str:
+    """Name the type, not the text: psycopg's and pydantic's texts quote rows and inputs."""
+    if isinstance(error, SmsUnavailableError):
+        return error.message
+    if isinstance(error, DBAPIError) and error.orig is not None:
+        return describe_exception(error.orig)
+    return f"{type(error).__module__}.{type(error).__qualname__}"
