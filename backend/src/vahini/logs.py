@@ -48,18 +48,20 @@ def create_formatter() -> logging.Formatter:
             remove_values_from_message,
             remove_values_from_traceback,
         ],
+        pass_foreign_args=True,
         processor=structlog.processors.JSONRenderer(),
     )
 
 
 def remove_values_from_message(_logger: WrappedLogger, _name: str, entry: EventDict) -> EventDict:
     record: logging.LogRecord = entry["_record"]
+    arguments = entry.pop("positional_args")
     if record.name in VALUE_QUOTING_LOGGERS:
         entry["event"] = re.split(r"[(\n]", entry["event"])[0]
-    elif record.args and isinstance(record.args, tuple):
+    elif arguments and isinstance(arguments, tuple):
         entry["event"] = str(record.msg) % tuple(
             describe_exception(argument) if isinstance(argument, BaseException) else argument
-            for argument in record.args
+            for argument in arguments
         )
     return entry
 
