@@ -1,3 +1,5 @@
+from datetime import datetime, timedelta
+
 import pytest
 from sqlalchemy import func, select, text
 from websockets import InvalidStatus
@@ -6,6 +8,7 @@ from websockets.asyncio.client import connect
 from tests.support.actor import read_json
 from tests.support.scenario import PICKUP, move_north
 from vahini.models.ride import LocationPing
+from vahini.schemas.events import DriverPingEvent
 
 
 async def test_handshake_accepts_token_as_subprotocol(scenario):
@@ -53,6 +56,30 @@ async def test_socket_ping_reaches_passenger(scenario):
 
     event = await passenger_socket.receive_event("driver.ping")
     assert (event["rideId"], event["lat"], event["lng"]) == (ride.id, 12.9719, 77.6412)
+
+
+@pytest.mark.parametrize("heading", [None, 271.5])
+async def test_ping_event_follows_its_schema(scenario, heading):
+    ride = await scenario.create_started_ride()
+    socket = await scenario.open_socket(ride.passenger)
+
+    await scenario.send_ping(ride.driver, PICKUP, heading=heading, at="2027-01-11T10:00:00+05:30")
+
+    event = DriverPingEvent.model_validate(await socket.receive_event("driver.ping"))
+    assert (event.heading, event.at.isoformat()) == (heading, "2027-01-11T04:30:00+00:00")
+
+
+async def test_batch_larger_than_one_notification_arrives_in_order(scenario, context):
+    ride = await scenario.create_started_ride()
+    socket = await scenario.open_socket(ride.passenger)
+    times = [context.get_now() + timedelta(milliseconds=offset) for offset in range(100)]
+    context.adapters.clock.advance_time(1)
+    pings = [scenario.build_ping(move_north(7), heading=1 / 3, at=at.isoformat()) for at in times]
+
+    read_json(await ride.driver.post("/driver/pings", pings))
+
+    events = [await socket.receive_event("driver.ping") for _ in times]
+    assert [datetime.fromisoformat(event["at"]) for event in events] == times
 
 
 async def test_repeated_pings_are_stored_once(scenario, context):

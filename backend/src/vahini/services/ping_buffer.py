@@ -10,6 +10,8 @@ from vahini.services.context import Context
 from vahini.services.pings import DriverPing, store_pings
 
 FLUSH_INTERVAL_S = 0.1
+# Under load, small batches let the worker deliver one while PostgreSQL stores the next.
+MAX_BATCH_SIZE = 2000
 MAX_BUFFERED_PING_COUNT = 20_000
 
 logger = logging.getLogger(__name__)
@@ -32,21 +34,22 @@ class PingBuffer:
         self._pings.append((driver_id, ping))
 
     async def flush_pings(self) -> None:
+        """Store every ping that is buffered now, unless the database is unavailable."""
         async with self._flush_lock:
-            batch = self._pings.copy()
-            if not batch:
-                return
-            try:
-                await store_pings(self._context, batch)
-            except (OperationalError, PoolTimeoutError) as error:
-                logger.warning("Keeping %d pings for the next flush: %s", len(batch), error)
-                return
-            except Exception:
-                logger.exception("Dropping %d pings that cannot be stored", len(batch))
-            del self._pings[: len(batch)]
-            self._was_flushed.set()
+            for _ in range(0, len(self._pings), MAX_BATCH_SIZE):
+                batch = self._pings[:MAX_BATCH_SIZE]
+                try:
+                    await store_pings(self._context, batch)
+                except (OperationalError, PoolTimeoutError) as error:
+                    logger.warning(
+                        "Keeping %d pings for the next flush: %s", len(self._pings), error
+                    )
+                    return
+                except Exception:
+                    logger.exception("Dropping %d pings that cannot be stored", len(batch))
+                del self._pings[: len(batch)]
+                self._was_flushed.set()
 
     async def flush_periodically(self) -> None:
         while True:
-            await asyncio.sleep(FLUSH_INTERVAL_S)
-            await self.flush_pings()
+            await asyncio.gather(self.flush_pings(), asyncio.sleep(FLUSH_INTERVAL_S))

@@ -1,17 +1,29 @@
-"""Stores a batch of pings, from any number of drivers, in three statements."""
+"""Stores a batch of pings, from any number of drivers, in one statement."""
 
 from collections.abc import Sequence
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import JSON, DateTime, Double, Text, Uuid, bindparam, cast, column, func, select
+from sqlalchemy import (
+    JSON,
+    DateTime,
+    Double,
+    Integer,
+    Text,
+    Uuid,
+    bindparam,
+    cast,
+    column,
+    func,
+    literal_column,
+    select,
+)
 from sqlalchemy.dialects.postgresql import distinct_on, insert
 
 from vahini.models.driver import DriverPosition
 from vahini.models.ride import RIDE_IS_ACTIVE, LocationPing, Ride
-from vahini.realtime.publisher import publish_events
-from vahini.schemas.events import DriverPingEvent
+from vahini.realtime.publisher import CHANNEL
 from vahini.schemas.pings import Ping
 from vahini.services.context import Context
 
@@ -21,9 +33,12 @@ STALE_POSITION_AGE_S = 15
 # Older pings, from a phone's offline queue, count for the fare but are not sent to the passenger.
 MAX_LIVE_PING_AGE = timedelta(seconds=60)
 
+# An event is under 250 bytes, and a NOTIFY payload under 8,000.
+EVENTS_PER_PAYLOAD = 30
+
 DriverPing = tuple[UUID, Ping]
 
-BATCH = (
+BATCH_ROWS = (
     func.json_to_recordset(cast(bindparam("batch_json", type_=Text), JSON))
     .table_valued(
         column("driver_id", Uuid),
@@ -31,10 +46,19 @@ BATCH = (
         column("lng", Double),
         column("heading", Double),
         column("accuracy_m", Double),
-        column("at", DateTime(timezone=True)),
+        column("timestamp", Double),
     )
-    .render_derived("batch", with_types=True)
+    .render_derived("batch_rows", with_types=True)
 )
+
+# A ping dated in the future would outrank every true ping until that time.
+PING_TIME = func.least(
+    func.to_timestamp(BATCH_ROWS.c.timestamp), bindparam("now", type_=DateTime(timezone=True))
+)
+
+BATCH = select(
+    *BATCH_ROWS.c["driver_id", "lat", "lng", "heading", "accuracy_m"], PING_TIME.label("at")
+).cte("batch")
 
 INSERTED_PINGS = (
     insert(LocationPing)
@@ -50,12 +74,28 @@ INSERTED_PINGS = (
     .cte("inserted_pings")
 )
 
-INSERT_RIDE_PINGS = (
-    select(Ride.passenger_id, INSERTED_PINGS)
+# The recipient and a DriverPingEvent. Building it here saves reading every ping back into Python.
+EVENT_LINE = func.format(
+    '%s {"type":"driver.ping","rideId":"%s","lat":%s,"lng":%s,"heading":%s,"at":"%s"}',
+    Ride.passenger_id,
+    INSERTED_PINGS.c.ride_id,
+    INSERTED_PINGS.c.lat,
+    INSERTED_PINGS.c.lng,
+    func.coalesce(cast(INSERTED_PINGS.c.heading, Text), "null"),
+    func.to_char(INSERTED_PINGS.c.at, 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'),
+)
+
+EVENT_LINES = (
+    select(
+        EVENT_LINE.label("line"),
+        func.row_number().over(order_by=INSERTED_PINGS.c.at).label("number"),
+    )
     .join_from(INSERTED_PINGS, Ride, Ride.id == INSERTED_PINGS.c.ride_id)
     .where(INSERTED_PINGS.c.at >= bindparam("live_since"))
-    .order_by(INSERTED_PINGS.c.at)
+    .subquery()
 )
+
+PAYLOAD_NUMBER = EVENT_LINES.c.number // literal_column(str(EVENTS_PER_PAYLOAD), Integer)
 
 POSITION_COLUMNS = ["driver_id", "lat", "lng", "heading", "at"]
 
@@ -74,31 +114,41 @@ UPSERT_POSITIONS = INSERT_POSITIONS.on_conflict_do_update(
 )
 
 
+STORE_AND_PUBLISH = (
+    select(
+        func.pg_notify(
+            CHANNEL,
+            func.string_agg(EVENT_LINES.c.line, "\n").aggregate_order_by(EVENT_LINES.c.number),
+        )
+    )
+    .group_by(PAYLOAD_NUMBER)
+    .order_by(PAYLOAD_NUMBER)
+    .add_cte(UPSERT_POSITIONS.cte("upserted_positions"))
+)
+
+
 async def store_pings(context: Context, driver_pings: Sequence[DriverPing]) -> None:
     """Update positions, store the pings of active rides and forward them. Ignores duplicates."""
     now = context.get_now()
-    batch_json = encode_batch(driver_pings, now)
-    async with context.begin_transaction() as session:
+    parameters = {
+        "batch_json": encode_batch(driver_pings),
+        "now": now,
+        "live_since": now - MAX_LIVE_PING_AGE,
+    }
+    async with context.open_autocommit_session() as session:
         connection = await session.connection()
-        await connection.execute(UPSERT_POSITIONS, {"batch_json": batch_json})
-        live_pings = await connection.execute(
-            INSERT_RIDE_PINGS, {"batch_json": batch_json, "live_since": now - MAX_LIVE_PING_AGE}
-        )
-        await publish_events(
-            session, [(row.passenger_id, DriverPingEvent.model_validate(row)) for row in live_pings]
-        )
+        await connection.execute(STORE_AND_PUBLISH, parameters)
 
 
-def encode_batch(driver_pings: Sequence[DriverPing], now: datetime) -> str:
+def encode_batch(driver_pings: Sequence[DriverPing]) -> str:
     rows = [
         {
-            "driver_id": driver_id,
+            "driver_id": driver_id.hex,
             "lat": ping.lat,
             "lng": ping.lng,
             "heading": ping.heading,
             "accuracy_m": ping.accuracy_m,
-            # A ping dated in the future would outrank every true ping until that time.
-            "at": min(ping.at, now).astimezone(UTC),
+            "timestamp": ping.at.timestamp(),
         }
         for driver_id, ping in driver_pings
     ]

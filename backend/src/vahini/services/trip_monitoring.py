@@ -16,10 +16,11 @@ from sqlalchemy import (
     column,
     func,
     select,
+    text,
     true,
     update,
 )
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.dialects.postgresql import JSONB, distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.driven_distance import Fix
@@ -41,6 +42,7 @@ from vahini.services.safety_checks import ask_passenger, filter_silencing_checks
 
 CHECK_INTERVAL = timedelta(seconds=5)
 BATCH_SIZE = 200
+SAMPLE_PERIOD_SQL = text("interval '4 seconds'")
 
 NEW_STATES = (
     func.json_to_recordset(cast(bindparam("states_json", type_=Text), JSON))
@@ -129,11 +131,14 @@ async def claim_due_trips(session: AsyncSession, due_by: datetime) -> dict[UUID,
 
 async def load_new_fixes(session: AsyncSession, ride_ids: list[UUID]) -> list[tuple[UUID, Fix]]:
     ping = LocationPing
+    # The last ping of each period is enough, so a phone that pings faster costs no more.
+    period = func.date_bin(SAMPLE_PERIOD_SQL, ping.at, TripMonitor.last_ping_at)
     # The lateral subquery makes each trip one index range, however long its history is.
     new_pings = (
         select(ping.lat, ping.lng, ping.at, ping.accuracy_m)
         .where(ping.ride_id == TripMonitor.ride_id, ping.at > TripMonitor.last_ping_at)
-        .order_by(ping.at)
+        .ext(distinct_on(period))
+        .order_by(period, ping.at.desc())
         .lateral()
     )
     rows = await session.execute(
