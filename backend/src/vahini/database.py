@@ -4,6 +4,7 @@ from contextlib import asynccontextmanager
 import psycopg
 from alembic import command
 from alembic.config import Config
+from pydantic_core import from_json
 from sqlalchemy import URL, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
@@ -28,6 +29,7 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         # second, which discards the whole pool.
         # Parameters hold phone numbers and positions, which must stay out of logged errors.
         hide_parameters=True,
+        json_deserializer=from_json,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_S, "options": "-c timezone=UTC"},
     )
 

@@ -59,3 +59,17 @@ async def test_unconfirmed_cash_does_not_block_booking(scenario):
     next_ride = await scenario.book_ride(ride.passenger)
 
     assert (await ride.passenger.fetch_json("/rides/current"))["id"] == next_ride.id
+
+
+async def test_active_rides_each_show_their_own_driver_position(scenario):
+    first_ride = await scenario.create_arriving_ride()
+    second_ride = await scenario.create_arriving_ride()
+    operator = await scenario.create_operator()
+    await scenario.advance_clock(5)
+    await scenario.send_ping(first_ride.driver, {"lat": 12.9727, "lng": 77.6412})
+    await scenario.send_ping(second_ride.driver, {"lat": 12.9729, "lng": 77.6412})
+
+    page = await operator.fetch_json("/ops/rides")
+
+    latitudes = {ride["id"]: ride["driverPosition"]["lat"] for ride in page["items"]}
+    assert latitudes == {first_ride.id: 12.9727, second_ride.id: 12.9729}

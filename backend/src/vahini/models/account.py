@@ -7,7 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from vahini.domain.enums import Role, SavedPlaceKind, UserStatus
 from vahini.domain.stop import Stop
-from vahini.models.base import Base, TypedJson, UuidPrimaryKey, inline_values
+from vahini.models.base import Base, TypedJson, UuidPrimaryKey, build_substring_index, inline_values
 
 if TYPE_CHECKING:
     from vahini.models.driver import DriverProfile
@@ -15,6 +15,7 @@ if TYPE_CHECKING:
 
 class User(Base):
     __tablename__ = "users"
+    __table_args__ = (build_substring_index("name"), build_substring_index("phone"))
 
     id: Mapped[UuidPrimaryKey]
     phone: Mapped[str]

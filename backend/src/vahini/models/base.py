@@ -6,7 +6,17 @@ from typing import Annotated, Any
 from uuid import UUID, uuid4
 
 from pydantic import TypeAdapter
-from sqlalchemy import DateTime, Dialect, Enum, MetaData, Numeric, Text, TypeDecorator, literal
+from sqlalchemy import (
+    DateTime,
+    Dialect,
+    Enum,
+    Index,
+    MetaData,
+    Numeric,
+    Text,
+    TypeDecorator,
+    literal,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 from sqlalchemy.sql.elements import BindParameter
@@ -54,6 +64,13 @@ class TypedJson(TypeDecorator[Any]):
 
     def process_result_value(self, value: object, dialect: Dialect) -> object:
         return None if value is None else self._adapter.validate_python(value)
+
+
+def build_substring_index(column_name: str) -> Index:
+    """Serves `LIKE '%text%'` and `ILIKE` for texts of three or more characters."""
+    return Index(
+        None, column_name, postgresql_using="gin", postgresql_ops={column_name: "gin_trgm_ops"}
+    )
 
 
 def inline_values(members: Iterable[StrEnum]) -> list[BindParameter[str]]:

@@ -8,11 +8,16 @@ from vahini.domain.enums import DocumentPart, RideType, Verification
 from vahini.domain.fare import SEAT_COUNTS
 from vahini.domain.geo import Point
 from vahini.models.account import User
-from vahini.models.base import Base, TypedJson, UuidPrimaryKey
+from vahini.models.base import Base, TypedJson, UuidPrimaryKey, build_substring_index
+
+
+def calculate_rating_avg(rating_sum: int, rating_count: int) -> float | None:
+    return round(rating_sum / rating_count, 2) if rating_count else None
 
 
 class Vehicle(Base):
     __tablename__ = "vehicles"
+    __table_args__ = (build_substring_index("plate"),)
 
     id: Mapped[UuidPrimaryKey]
     driver_id: Mapped[UUID] = mapped_column(ForeignKey("driver_profiles.user_id"), unique=True)
@@ -63,7 +68,7 @@ class DriverProfile(Base):
 
     @property
     def rating_avg(self) -> float | None:
-        return round(self.rating_sum / self.rating_count, 2) if self.rating_count else None
+        return calculate_rating_avg(self.rating_sum, self.rating_count)
 
 
 class DriverPosition(Base):

@@ -110,3 +110,6 @@ class Refund(Base):
     refunded_at: Mapped[datetime | None]
 
     passenger: Mapped[User] = relationship(lazy="raise", viewonly=True)
+
+
+Index("ix_refunds_due", Refund.created_at, Refund.id, postgresql_where=Refund.refunded_at.is_(None))

@@ -19,7 +19,7 @@ from vahini.domain.stop import Stop
 from vahini.models.account import User
 from vahini.models.base import Base, TypedJson, UuidPrimaryKey, inline_values
 from vahini.models.driver import DriverProfile
-from vahini.models.payment import Payment, PendingFee
+from vahini.models.payment import Payment
 
 BOOKING_COLUMNS = (
     "passenger_id",
@@ -38,6 +38,21 @@ BOOKING_COLUMNS = (
     "estimated_fare",
     "maximum_fare",
 )
+
+STATUS_TIME_COLUMNS = {status: f"{status}_at" for status in RideStatus}
+
+
+def collect_status_times(ride: object) -> dict[RideStatus, datetime]:
+    """`ride` is a Ride, or a row with its columns."""
+    return {
+        status: time
+        for status, column_name in STATUS_TIME_COLUMNS.items()
+        if (time := getattr(ride, column_name)) is not None
+    }
+
+
+def calculate_total_amount(final_fare: Decimal | None, carried_fee: Decimal) -> Decimal | None:
+    return None if final_fare is None else final_fare + carried_fee
 
 
 class Rating(Base):
@@ -127,10 +142,6 @@ class Ride(Base):
         lazy="raise",
         viewonly=True,
     )
-    fee: Mapped[PendingFee | None] = relationship(
-        foreign_keys=PendingFee.ride_id, lazy="raise", viewonly=True
-    )
-    rating: Mapped[Rating | None] = relationship(lazy="raise", viewonly=True)
 
     @property
     def is_active(self) -> bool:
@@ -142,16 +153,15 @@ class Ride(Base):
 
     @property
     def amount_due(self) -> Decimal:
-        return (self.final_fare or 0) + self.carried_fee
+        return self.total_amount or self.carried_fee
 
     @property
     def total_amount(self) -> Decimal | None:
-        return None if self.final_fare is None else self.amount_due
+        return calculate_total_amount(self.final_fare, self.carried_fee)
 
     @property
     def status_times(self) -> dict[RideStatus, datetime]:
-        times = {status: getattr(self, f"{status}_at") for status in RideStatus}
-        return {status: time for status, time in times.items() if time is not None}
+        return collect_status_times(self)
 
     def set_status(self, status: RideStatus, at: datetime) -> None:
         self.status = status
@@ -167,6 +177,7 @@ class Ride(Base):
 
 
 RIDE_IS_ACTIVE = Ride.status.in_(inline_values(ACTIVE_STATUSES))
+RIDE_IS_CANCELLED = Ride.status.in_(inline_values([RideStatus.CANCELLED]))
 RIDE_IS_SEARCHING = Ride.status.in_(inline_values([RideStatus.REQUESTED]))
 
 Index("uq_rides_active_passenger", Ride.passenger_id, unique=True, postgresql_where=RIDE_IS_ACTIVE)
@@ -176,6 +187,20 @@ Index(
     "ix_rides_collecting",
     Ride.collection_due_at,
     postgresql_where=Ride.collection_due_at.is_not(None),
+)
+Index(
+    "ix_rides_cancelled_passenger",
+    Ride.passenger_id,
+    Ride.requested_at,
+    Ride.id,
+    postgresql_where=RIDE_IS_CANCELLED,
+)
+Index(
+    "ix_rides_cancelled_driver",
+    Ride.driver_id,
+    Ride.requested_at,
+    Ride.id,
+    postgresql_where=RIDE_IS_CANCELLED,
 )
 Index("ix_rides_searching", Ride.requested_at, postgresql_where=RIDE_IS_SEARCHING)
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, or_, select
+from sqlalchemy import ColumnElement, and_, func, select, union
 from sqlalchemy.orm import contains_eager
 
 from vahini.domain.enums import CancelCause
@@ -10,7 +10,7 @@ from vahini.domain.text import normalize_digits, normalize_plate
 from vahini.errors import NotFoundError
 from vahini.models.account import SignInChallenge, User
 from vahini.models.driver import DriverProfile, Vehicle
-from vahini.models.ride import Ride
+from vahini.models.ride import RIDE_IS_CANCELLED, Ride
 from vahini.schemas.accounts import UserView
 from vahini.schemas.base import Page
 from vahini.schemas.operations import AccountSummaryView, AccountView
@@ -33,25 +33,28 @@ async def search_accounts(
     context: Context, query: str, cursor: str | None
 ) -> Page[AccountSummaryView]:
     statement = ACCOUNT_QUERY.where(match_account(query)) if query else ACCOUNT_QUERY
-    async with context.begin_transaction() as session:
+    async with context.open_autocommit_session() as session:
         return await fetch_page(
             session, statement, (User.created_at, User.id), cursor, build_account_summary
         )
 
 
 def match_account(query: str) -> ColumnElement[bool]:
+    """A union lets each column use its own index, which an OR across two tables would not."""
     matches_name = and_(*(User.name.icontains(word, autoescape=True) for word in query.split()))
-    conditions = [matches_name]
+    matches = [select(User.id).where(matches_name)]
     if plate := normalize_plate(query):
-        conditions.append(Vehicle.plate.contains(plate, autoescape=True))
+        matches.append(
+            select(Vehicle.driver_id).where(Vehicle.plate.contains(plate, autoescape=True))
+        )
     digits = normalize_digits(query).lstrip("+0")
     if digits.isdecimal() and len(digits) >= MIN_PHONE_DIGIT_COUNT:
-        conditions.append(User.phone.contains(digits))
-    return or_(*conditions)
+        matches.append(select(User.id).where(User.phone.contains(digits)))
+    return User.id.in_(union(*matches))
 
 
 async def get_account(context: Context, user_id: UUID) -> AccountView:
-    async with context.begin_transaction() as session:
+    async with context.open_autocommit_session() as session:
         user = await session.scalar(ACCOUNT_QUERY.where(User.id == user_id))
         if user is None:
             raise NotFoundError(f"user_id={user_id} was not found")
@@ -63,7 +66,9 @@ async def get_account(context: Context, user_id: UUID) -> AccountView:
         )
         no_woman_traveller_count = await session.scalar(
             select(func.count()).where(
-                filter_rides_of(user), Ride.cancel_cause == CancelCause.NO_WOMAN_TRAVELLER
+                filter_rides_of(user),
+                RIDE_IS_CANCELLED,
+                Ride.cancel_cause == CancelCause.NO_WOMAN_TRAVELLER,
             )
         )
     return AccountView(

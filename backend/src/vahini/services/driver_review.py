@@ -39,7 +39,7 @@ async def list_applications(
 ) -> Page[DriverApplicationView]:
     query = APPLICATION_QUERY.where(DriverProfile.verification == verification, USER_IS_NOT_DELETED)
     sort_columns = (DriverProfile.submitted_at, DriverProfile.user_id)
-    async with context.begin_transaction() as session:
+    async with context.open_autocommit_session() as session:
         return await fetch_page(
             session, query, sort_columns, cursor, build_application_view, oldest_first=True
         )

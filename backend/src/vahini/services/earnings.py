@@ -62,7 +62,7 @@ async def list_earnings(
         .options(joinedload(Earning.ride).load_only(Ride.pickup, Ride.drop))
         .where(filter_lines(context, driver_id, day, day_count=1))
     )
-    async with context.begin_transaction() as session:
+    async with context.open_autocommit_session() as session:
         return await fetch_page(
             session, query, (Earning.at, Earning.id), cursor, build_earning_view
         )
@@ -82,7 +82,7 @@ async def load_lines(
     query = select(Earning.kind, Earning.amount, Earning.at).where(
         filter_lines(context, driver_id, first_day, day_count)
     )
-    async with context.begin_transaction() as session:
+    async with context.open_autocommit_session() as session:
         return (await session.execute(query)).all()
 
 

@@ -28,7 +28,7 @@ async def list_fees(
         .where(PendingFee.passenger_id == passenger_id)
     )
     sort_columns = (PendingFee.created_at, PendingFee.id)
-    async with context.begin_transaction() as session:
+    async with context.open_autocommit_session() as session:
         return await fetch_page(session, query, sort_columns, cursor, FeeDetailView.model_validate)
 
 

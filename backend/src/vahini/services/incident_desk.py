@@ -44,7 +44,7 @@ async def list_incidents(
     if isinstance(status, IncidentStatus):
         query = query.where(Incident.status == status)
     sort_columns = (Incident.rank, Incident.created_at, Incident.id)
-    async with context.begin_transaction() as session:
+    async with context.open_autocommit_session() as session:
         return await fetch_page(session, query, sort_columns, cursor, build_incident_view)
 
 

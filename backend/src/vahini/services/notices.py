@@ -37,7 +37,7 @@ async def list_operators(session: AsyncSession) -> Sequence[User]:
 
 async def list_notices(context: Context, user: User, cursor: str | None) -> Page[NoticeView]:
     query = select(Notice).where(Notice.user_id == user.id)
-    async with context.begin_transaction() as session:
+    async with context.open_autocommit_session() as session:
         return await fetch_page(
             session, query, (Notice.created_at, Notice.id), cursor, NoticeView.model_validate
         )

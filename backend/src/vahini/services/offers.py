@@ -91,7 +91,7 @@ async def list_past_offers(
         .options(joinedload(Offer.ride).joinedload(Ride.payment))
         .where(Offer.driver_id == driver.id, Offer.status != OfferStatus.OPEN)
     )
-    async with context.begin_transaction() as session:
+    async with context.open_autocommit_session() as session:
         return await fetch_page(
             session, query, (Offer.offered_at, Offer.ride_id), cursor, build_past_offer_view
         )

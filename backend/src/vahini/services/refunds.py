@@ -32,7 +32,7 @@ async def list_refunds(
         .options(joinedload(Refund.passenger))
         .where(is_due if status == "due" else ~is_due)
     )
-    async with context.begin_transaction() as session:
+    async with context.open_autocommit_session() as session:
         return await fetch_page(
             session, query, (Refund.created_at, Refund.id), cursor, RefundView.model_validate
         )

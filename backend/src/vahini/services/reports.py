@@ -52,7 +52,7 @@ async def list_reports(
         query = query.where(Report.status == status)
     if user_id is not None:
         query = query.where(filter_reports_of(user_id))
-    async with context.begin_transaction() as session:
+    async with context.open_autocommit_session() as session:
         return await fetch_page(
             session, query, (Report.created_at, Report.id), cursor, ReportDetailView.model_validate
         )

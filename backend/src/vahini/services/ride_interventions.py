@@ -16,13 +16,14 @@ from vahini.services.audit import record_operator_action
 from vahini.services.cancellation import cancel_for_no_woman_traveller
 from vahini.services.context import Context
 from vahini.services.ride_history import fetch_ride_page
+from vahini.services.ride_rows import RIDE_ROW_QUERY
 from vahini.services.ride_state import lock_ride
-from vahini.services.ride_views import RIDE_VIEW_QUERY, load_ride_view
+from vahini.services.ride_views import load_ride_view
 from vahini.services.trips import finish_trip
 
 
 async def list_active_rides(context: Context, operator: User, cursor: str | None) -> Page[RideView]:
-    query = RIDE_VIEW_QUERY.where(RIDE_IS_ACTIVE)
+    query = RIDE_ROW_QUERY.where(RIDE_IS_ACTIVE)
     return await fetch_ride_page(context, query, operator, cursor, oldest_first=True)
 
 

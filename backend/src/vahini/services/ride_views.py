@@ -1,60 +1,65 @@
 """What each participant may see of a ride."""
 
+from datetime import datetime
+
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
 
 from vahini.domain.cancellation import CONFIDENTIAL_CAUSES, NO_SHOW_WAIT, get_free_period_end
 from vahini.domain.enums import CancelCause, Role, Verification
 from vahini.domain.ride_status import ACTIVE_STATUSES, RideStatus
-from vahini.domain.stop import Stop
 from vahini.domain.text import get_first_name
 from vahini.messages import render_message
 from vahini.models.account import User
-from vahini.models.driver import DriverPosition, DriverProfile
-from vahini.models.ride import Ride
+from vahini.models.driver import DriverPosition, calculate_rating_avg
+from vahini.models.ride import Ride, calculate_total_amount, collect_status_times
 from vahini.schemas.pings import PositionView
 from vahini.schemas.rides import RideDriverView, RidePassengerView, RideView, StopView
 from vahini.services.context import Context
+from vahini.services.ride_rows import RideRow, load_ride_row
 from vahini.services.trip_meter import quote_cancellation_fee
-
-RIDE_VIEW_QUERY = select(Ride).options(
-    joinedload(Ride.passenger, innerjoin=True),
-    joinedload(Ride.driver).joinedload(DriverProfile.user),
-    joinedload(Ride.payment),
-    joinedload(Ride.fee),
-    joinedload(Ride.rating),
-)
 
 
 async def load_ride_view(
     context: Context, session: AsyncSession, ride: Ride, viewer: User
 ) -> RideView:
-    query = RIDE_VIEW_QUERY.where(Ride.id == ride.id).execution_options(populate_existing=True)
-    view = build_ride_view((await session.scalars(query)).one(), viewer)
-    await add_live_fields(context, session, view)
+    return await build_live_ride_view(context, session, await load_ride_row(session, ride), viewer)
+
+
+async def build_live_ride_view(
+    context: Context, session: AsyncSession, ride: RideRow, viewer: User
+) -> RideView:
+    view = build_ride_view(ride, viewer)
+    await add_live_fields(context, session, [view])
     return view
 
 
-async def add_live_fields(context: Context, session: AsyncSession, view: RideView) -> None:
+async def add_live_fields(context: Context, session: AsyncSession, views: list[RideView]) -> None:
     """Fill in what changes by itself while a matched ride is active."""
-    if view.status in ACTIVE_STATUSES and view.driver_id is not None:
-        ride = await session.get_one(Ride, view.id)
-        position = await session.get(DriverPosition, view.driver_id)
+    live_views = {
+        view.id: view for view in views if view.status in ACTIVE_STATUSES and view.driver_id
+    }
+    if not live_views:
+        return
+    rows = await session.execute(
+        select(Ride, DriverPosition)
+        .outerjoin(DriverPosition, DriverPosition.driver_id == Ride.driver_id)
+        .where(Ride.id.in_(live_views))
+    )
+    for ride, position in rows:
+        view = live_views[ride.id]
         view.driver_position = None if position is None else PositionView.model_validate(position)
         view.cancellation_fee = float(
             await quote_cancellation_fee(session, ride, context.get_now())
         )
 
 
-def build_ride_view(ride: Ride, viewer: User) -> RideView:
-    """`ride` must come from RIDE_VIEW_QUERY."""
+def build_ride_view(ride: RideRow, viewer: User) -> RideView:
     is_passenger = viewer.id == ride.passenger_id
-    shows_exact_stops = ride.passenger.erased_at is None and (
-        ride.is_active or viewer.role is not Role.DRIVER
-    )
-    build_stop_view = StopView.model_validate if shows_exact_stops else build_area_view
-    status_times = ride.status_times
+    is_driver = viewer.role is Role.DRIVER
+    is_active = ride.status in ACTIVE_STATUSES
+    shows_exact_stops = ride.passenger_erased_at is None and (is_active or not is_driver)
+    status_times = collect_status_times(ride)
     return RideView(
         id=ride.id,
         version=ride.version,
@@ -66,8 +71,8 @@ def build_ride_view(ride: Ride, viewer: User) -> RideView:
         woman_traveller_confirmed=ride.woman_traveller_confirmed,
         has_male_companion=ride.has_male_companion,
         previous_ride_id=ride.previous_ride_id,
-        pickup=build_stop_view(ride.pickup),
-        drop=build_stop_view(ride.drop),
+        pickup=ride.pickup if shows_exact_stops else build_area_view(ride.pickup["area"]),
+        drop=ride.drop if shows_exact_stops else build_area_view(ride.drop["area"]),
         distance_m=ride.distance_m,
         duration_s=ride.duration_s,
         route_polyline=ride.route_polyline if shows_exact_stops else None,
@@ -75,7 +80,7 @@ def build_ride_view(ride: Ride, viewer: User) -> RideView:
         driver_id=ride.driver_id,
         driver=build_driver_view(ride, viewer),
         driver_position=None,
-        approach_polyline=ride.approach_polyline if ride.is_active else None,
+        approach_polyline=ride.approach_polyline if is_active else None,
         approach_distance_m=ride.approach_distance_m,
         approach_duration_s=ride.approach_duration_s,
         code=ride.code if is_passenger else None,
@@ -85,19 +90,19 @@ def build_ride_view(ride: Ride, viewer: User) -> RideView:
         carried_fee=ride.carried_fee,
         carried_fee_since=ride.carried_fee_since,
         final_fare=ride.final_fare,
-        total_amount=ride.total_amount,
+        total_amount=calculate_total_amount(ride.final_fare, ride.carried_fee),
         fare_lines=ride.fare_lines,
         driven_distance_m=ride.driven_distance_m,
         driven_duration_s=ride.driven_duration_s,
         payment_method=ride.payment_method,
         payment=ride.payment,
         collection_due_at=ride.collection_due_at,
-        fee=None if viewer.role is Role.DRIVER else ride.fee,
+        fee=None if is_driver else ride.fee,
         # A driver who could read one ride's rating would know who gave it.
-        rating=None if viewer.role is Role.DRIVER else ride.rating,
-        cancellation_fee=ride.fee.amount if ride.fee and ride.cancelled_at else 0,
-        free_cancellation_until=get_free_period_end(status_times) if ride.is_active else None,
-        late_cancellation_fee=ride.tariff.cancel_fee,
+        rating=None if is_driver else ride.rating,
+        cancellation_fee=ride.fee["amount"] if ride.fee and ride.cancelled_at else 0,
+        free_cancellation_until=get_free_period_end(status_times) if is_active else None,
+        late_cancellation_fee=ride.late_cancellation_fee,
         no_show_allowed_at=ride.arrived_at + NO_SHOW_WAIT if ride.arrived_at else None,
         distant_arrival_m=ride.distant_arrival_m,
         cancel_cause=get_visible_cause(ride, viewer),
@@ -106,45 +111,45 @@ def build_ride_view(ride: Ride, viewer: User) -> RideView:
     )
 
 
-def get_visible_cause(ride: Ride, viewer: User) -> CancelCause | None:
+def get_visible_cause(ride: RideRow, viewer: User) -> CancelCause | None:
     is_other_party = viewer.role is not Role.OPS and viewer.role.value != ride.cancelled_by
     is_hidden = is_other_party and ride.cancel_cause in CONFIDENTIAL_CAUSES
     return CancelCause.OTHER if is_hidden else ride.cancel_cause
 
 
-def build_area_view(stop: Stop) -> StopView:
-    return StopView(lat=None, lng=None, label=stop.area, area=stop.area)
+def build_area_view(area: str) -> StopView:
+    return StopView(lat=None, lng=None, label=area, area=area)
 
 
-def is_anonymous(user: User, viewer: User) -> bool:
+def is_anonymous(deleted_at: datetime | None, erased_at: datetime | None, viewer: User) -> bool:
     """Operations sees a deleted user until erasure; nobody else does."""
-    return (user.erased_at if viewer.role is Role.OPS else user.deleted_at) is not None
+    return (erased_at if viewer.role is Role.OPS else deleted_at) is not None
 
 
-def build_passenger_view(ride: Ride, viewer: User) -> RidePassengerView:
-    if is_anonymous(ride.passenger, viewer):
+def build_passenger_view(ride: RideRow, viewer: User) -> RidePassengerView:
+    if is_anonymous(ride.passenger_deleted_at, ride.passenger_erased_at, viewer):
         return RidePassengerView(first_name=render_message("deleted_passenger"))
-    return RidePassengerView(first_name=get_first_name(ride.passenger.name))
+    return RidePassengerView(first_name=get_first_name(ride.passenger_name))
 
 
-def build_driver_view(ride: Ride, viewer: User) -> RideDriverView | None:
-    if ride.driver is None:
+def build_driver_view(ride: RideRow, viewer: User) -> RideDriverView | None:
+    if ride.driver_id is None:
         return None
-    is_hidden = is_anonymous(ride.driver.user, viewer)
+    is_hidden = is_anonymous(ride.driver_deleted_at, ride.driver_erased_at, viewer)
+    rating_avg = calculate_rating_avg(ride.driver_rating_sum, ride.driver_rating_count)
     return RideDriverView(
-        name=render_message("deleted_driver") if is_hidden else ride.driver.verified_name,
+        name=render_message("deleted_driver") if is_hidden else ride.driver_name,
         plate="" if is_hidden else ride.vehicle_plate,
         vehicle_model=ride.vehicle_model,
-        rating_avg=None if is_hidden else ride.driver.rating_avg,
+        rating_avg=None if is_hidden else rating_avg,
         photo_url=f"/rides/{ride.id}/driver-photo" if is_driver_photo_visible(ride) else None,
     )
 
 
-def is_driver_photo_visible(ride: Ride) -> bool:
+def is_driver_photo_visible(ride: RideRow) -> bool:
     """A selfie that awaits review, or failed it, is not shown."""
     return (
         ride.status is not RideStatus.CANCELLED
-        and ride.driver is not None
-        and ride.driver.verification is Verification.APPROVED
-        and ride.driver.user.deleted_at is None
+        and ride.driver_verification is Verification.APPROVED
+        and ride.driver_deleted_at is None
     )

@@ -28,7 +28,8 @@ from vahini.schemas.shared_trip import (
 from vahini.services.context import Context
 from vahini.services.pings import RIDE_PING_INTERVAL_S, STALE_POSITION_AGE_S
 from vahini.services.places import find_nearest_place
-from vahini.services.ride_views import RIDE_VIEW_QUERY, build_ride_view
+from vahini.services.ride_rows import load_ride_row
+from vahini.services.ride_views import build_ride_view
 from vahini.services.share_links import find_live_link, is_position_visible
 from vahini.services.street_lines import find_street_lines, is_map_imported
 
@@ -45,7 +46,8 @@ async def get_shared_trip(context: Context, token: str) -> SharedTripView:
         link = await find_live_link(session, token, context.get_now())
         if link is None:
             raise NotFoundError("token names no share link, or the link is revoked or expired")
-        ride = (await session.scalars(RIDE_VIEW_QUERY.where(Ride.id == link.ride_id))).one()
+        ride = await session.get_one(Ride, link.ride_id)
+        ride_row = await load_ride_row(session, ride)
         sharer = await session.get_one(User, link.sharer_id)
         is_visible = await is_position_visible(session, link, ride)
         position = await session.get(DriverPosition, ride.driver_id) if is_visible else None
@@ -56,7 +58,7 @@ async def get_shared_trip(context: Context, token: str) -> SharedTripView:
         uses_open_street_map = await is_map_imported(session)
 
     # Starting from the sharer's own view means that a link never shows more than she sees.
-    view = build_ride_view(ride, sharer)
+    view = build_ride_view(ride_row, sharer)
     if view.driver is None:
         raise NotFoundError("the shared ride has no driver")
     # The passenger's addresses are not the driver's to pass on.

@@ -66,7 +66,7 @@ async def list_tickets(
     query = select_tickets(user)
     if status is not None:
         query = query.where(Ticket.status == status)
-    async with context.begin_transaction() as session:
+    async with context.open_autocommit_session() as session:
         return await fetch_page(
             session, query, (Ticket.updated_at, Ticket.id), cursor, TicketSummaryView.model_validate
         )

@@ -28,5 +28,5 @@ async def get_workload(context: Context) -> WorkloadView:
         ),
     }
     query = select(*(count.scalar_subquery().label(name) for name, count in counts.items()))
-    async with context.begin_transaction() as session:
+    async with context.open_autocommit_session() as session:
         return WorkloadView.model_validate((await session.execute(query)).one())

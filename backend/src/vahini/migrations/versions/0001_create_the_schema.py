@@ -213,11 +213,27 @@ def upgrade() -> None:
     )
     op.create_index("ix_users_created_at_id", "users", ["created_at", "id"], unique=False)
     op.create_index(
+        op.f("ix_users_name"),
+        "users",
+        ["name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"name": "gin_trgm_ops"},
+    )
+    op.create_index(
         "ix_users_operators",
         "users",
         ["id"],
         unique=False,
         postgresql_where=sa.text("role IN ('ops')"),
+    )
+    op.create_index(
+        op.f("ix_users_phone"),
+        "users",
+        ["phone"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"phone": "gin_trgm_ops"},
     )
     op.create_index(
         "uq_users_phone",
@@ -422,6 +438,20 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        "ix_rides_cancelled_driver",
+        "rides",
+        ["driver_id", "requested_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('cancelled')"),
+    )
+    op.create_index(
+        "ix_rides_cancelled_passenger",
+        "rides",
+        ["passenger_id", "requested_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('cancelled')"),
+    )
+    op.create_index(
         "ix_rides_collecting",
         "rides",
         ["collection_due_at"],
@@ -477,6 +507,14 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_vehicles")),
         sa.UniqueConstraint("driver_id", name=op.f("uq_vehicles_driver_id")),
+    )
+    op.create_index(
+        op.f("ix_vehicles_plate"),
+        "vehicles",
+        ["plate"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"plate": "gin_trgm_ops"},
     )
     op.create_table(
         "chat_messages",
@@ -865,6 +903,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("payment_id", name=op.f("uq_refunds_payment_id")),
     )
     op.create_index(op.f("ix_refunds_created_at_id"), "refunds", ["created_at", "id"], unique=False)
+    op.create_index(
+        "ix_refunds_due",
+        "refunds",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("refunded_at IS NULL"),
+    )
     op.create_table(
         "ticket_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
