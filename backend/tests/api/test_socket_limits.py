@@ -1,4 +1,5 @@
 import asyncio
+from contextlib import suppress
 
 from websockets.asyncio.client import connect
 
@@ -19,9 +20,10 @@ async def open_sockets(scenario, actor, count):
 
 
 async def wait_for_no_subscriptions(hub):
-    async with asyncio.timeout(EVENT_TIMEOUT_S):
-        while hub.list_subscriptions():  # noqa: ASYNC110
-            await asyncio.sleep(0.02)
+    with suppress(TimeoutError):
+        async with asyncio.timeout(EVENT_TIMEOUT_S):
+            while hub.list_subscriptions():  # noqa: ASYNC110
+                await asyncio.sleep(0.02)
 
 
 async def test_oversized_message_closes_socket(scenario, passenger):
@@ -78,8 +80,8 @@ async def test_client_that_stops_reading_is_dropped(app, passenger):
 
         # 16 MB, which is more than the kernel buffers.
         app.state.hub.deliver_payload("\n".join([f"{passenger.id} {'x' * 8000}"] * 2000))
+        await wait_for_no_subscriptions(app.state.hub)
+        subscription_count = len(app.state.hub.list_subscriptions())
+        connection.transport.abort()
 
-        try:
-            await wait_for_no_subscriptions(app.state.hub)
-        finally:
-            connection.transport.abort()
+    assert subscription_count == 0
