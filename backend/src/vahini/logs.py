@@ -14,27 +14,25 @@ from vahini.errors import SmsUnavailableError
 # These append the repr of arguments or results, in parentheses or on further lines.
 VALUE_QUOTING_LOGGERS = {"asyncio", "py.warnings"}
 
+
+def omit_handshakes(record: logging.LogRecord) -> bool:
+    """uvicorn's line for each WebSocket handshake quotes the URL and the client."""
+    return record.levelno > logging.INFO or "websockets" not in record.pathname
+
+
 LOG_CONFIG: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
     "formatters": {"json": {"()": "vahini.logs.create_formatter"}},
-    "filters": {"handshake": {"()": "vahini.logs.HandshakeFilter"}},
     "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "json"}},
     "root": {"level": "WARNING", "handlers": ["stderr"]},
     "loggers": {
         "vahini": {"level": "INFO"},
-        "uvicorn.error": {"level": "INFO", "filters": ["handshake"]},
+        "uvicorn.error": {"level": "INFO", "filters": [omit_handshakes]},
         # It warns at every tick that a long job overlaps.
         "apscheduler": {"level": "ERROR"},
     },
 }
-
-
-class HandshakeFilter(logging.Filter):
-    """Drops uvicorn's line for each WebSocket handshake, which quotes the URL and the client."""
-
-    def filter(self, record: logging.LogRecord) -> bool:
-        return record.levelno > logging.INFO or "websockets" not in record.pathname
 
 
 def create_formatter() -> logging.Formatter:

@@ -28,7 +28,7 @@ def get_git_url(_output_directory):
 def executable(request, tmp_path, monkeypatch):
     monkeypatch.chdir(tmp_path)
     subprocess.run([sys.executable, "-m", "venv", "venv"], check=True)
-    subprocess.run(["venv/bin/pip", "install", "--no-compile", request.param(tmp_path)], check=True)
+    subprocess.run(["venv/bin/pip", "install", request.param(tmp_path)], check=True)
     return tmp_path / "venv/bin/vahini"
 
 
