@@ -14,7 +14,7 @@ from tests.support.server import serve_on_loopback
 from vahini.adapters import Adapters
 from vahini.adapters.payment_gateway import UpiPaymentGateway
 from vahini.adapters.routing import RoutePlanner
-from vahini.app import create_app, run_realtime
+from vahini.app import close_database_pools, create_app, run_realtime
 from vahini.models.base import Base
 from vahini.models.street_line import StreetLine
 from vahini.models.street_map import MapImport
@@ -59,7 +59,7 @@ async def shared_app(settings):
     app = create_app(settings, adapters)
     async with run_realtime(app):
         yield app
-    await app.state.context.engine.dispose()
+    await close_database_pools(app)
 
 
 @pytest.fixture(scope="session")

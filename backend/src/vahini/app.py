@@ -6,6 +6,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 
 from vahini.adapters import Adapters
+from vahini.database import SOS_POOL_SIZE, create_database_engine
 from vahini.jobs.runner import JobRunner
 from vahini.realtime.hub import SocketHub
 from vahini.realtime.listener import EventListener
@@ -78,7 +79,10 @@ ROUTER_MODULES = [
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app = create_api()
-    app.state.context = context = Context(settings, adapters)
+    context = Context(settings, adapters, create_database_engine(settings.database_url))
+    sos_engine = create_database_engine(settings.database_url, SOS_POOL_SIZE, pre_ping=True)
+    app.state.context = context
+    app.state.sos_context = Context(settings, adapters, sos_engine)
     app.state.hub = SocketHub()
     app.state.ping_buffer = PingBuffer(context)
     app.state.rate_limits = RateLimits()
@@ -116,7 +120,12 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
         app.state.job_runner.start_schedule()
         yield
         await app.state.job_runner.stop_schedule()
+    await close_database_pools(app)
+
+
+async def close_database_pools(app: FastAPI) -> None:
     await app.state.context.engine.dispose()
+    await app.state.sos_context.engine.dispose()
 
 
 @asynccontextmanager

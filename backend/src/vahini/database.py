@@ -9,6 +9,8 @@ from sqlalchemy import URL, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
 POOL_SIZE = 15
+# Reserved, so that an SOS never waits behind other requests for a connection.
+SOS_POOL_SIZE = 2
 POOL_TIMEOUT_S = 8
 CONNECT_TIMEOUT_S = 5
 
@@ -17,16 +19,19 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(database_url: str) -> AsyncEngine:
+def create_database_engine(
+    database_url: str, pool_size: int = POOL_SIZE, *, pre_ping: bool = False
+) -> AsyncEngine:
     return create_async_engine(
         parse_database_url(database_url),
-        pool_size=POOL_SIZE,
+        pool_size=pool_size,
         max_overflow=0,
         # The connection used last has the prepared statements.
         pool_use_lifo=True,
         pool_timeout=POOL_TIMEOUT_S,
-        # No pre-ping: after a database restart, the jobs hit the first dead connection within a
-        # second, which discards the whole pool.
+        # The main pool needs none: after a database restart, a job hits the first dead connection
+        # within a second, which discards the whole pool.
+        pool_pre_ping=pre_ping,
         # Parameters hold phone numbers and positions, which must stay out of logged errors.
         hide_parameters=True,
         json_deserializer=from_json,

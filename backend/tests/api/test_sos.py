@@ -1,5 +1,6 @@
 import asyncio
 import re
+from contextlib import AsyncExitStack
 from dataclasses import replace
 
 import pytest
@@ -8,6 +9,7 @@ from tests.support.actor import get_error, read_json
 from tests.support.safety import CONTACT_PHONE, add_contact, list_open_incidents, list_open_types
 from tests.support.server import find_free_port
 from tests.support.smtp import build_sender, run_smtp_server
+from vahini.database import POOL_SIZE
 
 
 @pytest.fixture
@@ -63,6 +65,14 @@ async def test_sos_queued_offline_is_accepted_late(scenario):
     await scenario.advance_clock(7200)
 
     assert (await raise_sos(ride.passenger, ride, raisedAt="2027-01-11T04:31:00Z")).is_success
+
+
+async def test_sos_succeeds_while_other_requests_hold_every_connection(context, ride):
+    async with AsyncExitStack() as stack:
+        for _ in range(POOL_SIZE):
+            await stack.enter_async_context(context.engine.connect())
+
+        assert (await raise_sos(ride.passenger, ride)).is_success
 
 
 async def test_suspended_user_can_raise_sos(operator, ride):

@@ -4,6 +4,7 @@ import pytest
 from dev.app import create_dev_app
 from dev.settings import DevSettings
 from tests.support.scenario import Scenario
+from vahini.app import close_database_pools
 
 
 @pytest.fixture
@@ -11,7 +12,7 @@ async def dev_app(app, settings):
     """The dev app without its lifespan, on the database that the `app` fixture has just reset."""
     dev_app = create_dev_app(DevSettings(**settings.model_dump(exclude_none=True)))
     yield dev_app
-    await dev_app.state.context.engine.dispose()
+    await close_database_pools(dev_app)
 
 
 @pytest.fixture

@@ -1,3 +1,4 @@
+import re
 from typing import Annotated
 
 from fastapi import Depends, Query
@@ -10,11 +11,15 @@ from vahini.models.account import User
 from vahini.services.context import Context
 from vahini.services.sessions import Caller, authenticate_session, decode_session_id
 
+SOS_PATH = re.compile(r"/rides/[^/]+/sos")
+
 # Every dependency is async: FastAPI would run a plain function in a thread.
 
 
 async def get_context(connection: HTTPConnection) -> Context:
-    context: Context = connection.app.state.context
+    state = connection.app.state
+    is_sos = SOS_PATH.fullmatch(connection.scope["path"])
+    context: Context = state.sos_context if is_sos else state.context
     return context
 
 

@@ -1,5 +1,3 @@
-import re
-
 from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
 from starlette.requests import HTTPConnection
@@ -9,6 +7,7 @@ from vahini.adapters.clock import Clock
 from vahini.domain.enums import DocumentPart
 from vahini.domain.json_depth import exceeds_json_depth
 from vahini.errors import InvalidInputError, RateLimitedError, TooLargeError, UnauthenticatedError
+from vahini.routers.dependencies import SOS_PATH
 from vahini.routers.documents import DOCUMENTS_PATH
 from vahini.routers.error_handlers import build_refusal_response
 from vahini.routers.socket import read_token
@@ -22,7 +21,6 @@ MAX_BODY_BYTES = 256 * 1024
 MAX_UPLOAD_BYTES = len(DocumentPart) * MAX_PHOTO_BYTES + MAX_BODY_BYTES
 # The deepest request body has 2 levels.
 MAX_JSON_DEPTH = 16
-SOS_PATH = re.compile(r"/rides/[^/]+/sos")
 
 
 class ServerTimeMiddleware:

@@ -2,11 +2,10 @@ from contextlib import AbstractAsyncContextManager
 from datetime import datetime
 
 import jwt
-from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 
 from vahini.adapters import Adapters
 from vahini.adapters.file_storage import FileStorage
-from vahini.database import create_database_engine
 from vahini.domain.geo import Point
 from vahini.domain.route_model import Route
 from vahini.settings import Settings
@@ -15,14 +14,14 @@ TOKEN_ALGORITHM = "HS256"
 
 
 class Context:
-    """What every use case needs. One exists per worker."""
+    """What every use case needs. A worker has one, and a second with its own pool for SOS."""
 
-    def __init__(self, settings: Settings, adapters: Adapters) -> None:
+    def __init__(self, settings: Settings, adapters: Adapters, engine: AsyncEngine) -> None:
         self.settings = settings
         self.adapters = adapters
         self.token_key = jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
         self.file_storage = FileStorage(settings.upload_directory)
-        self.engine = create_database_engine(settings.database_url)
+        self.engine = engine
         self._session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
         self._autocommit_session_factory = async_sessionmaker(
             self.engine.execution_options(isolation_level="AUTOCOMMIT"), expire_on_commit=False

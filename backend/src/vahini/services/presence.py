@@ -6,10 +6,12 @@ A worker's LISTEN connection holds an advisory lock, so a killed worker's rows a
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import Boolean, Select, delete, func, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.models.account import User
@@ -21,16 +23,31 @@ WORKER_IS_GONE = func.pg_try_advisory_xact_lock_shared(OpenSocket.worker_key, ty
 
 @asynccontextmanager
 async def record_presence(context: Context, user: User, worker_key: int) -> AsyncIterator[None]:
-    open_socket = OpenSocket(user_id=user.id, worker_key=worker_key)
-    async with context.begin_transaction() as session:
-        session.add(open_socket)
+    socket_id = await insert_open_socket(context, user, worker_key)
     try:
         yield
     finally:
-        # Without a database the worker's lock is gone too, which voids the row.
-        with suppress(OperationalError):
-            async with context.begin_transaction() as session:
-                await session.execute(delete(OpenSocket).where(OpenSocket.id == open_socket.id))
+        await delete_open_socket(context, socket_id)
+
+
+async def insert_open_socket(context: Context, user: User, worker_key: int) -> UUID:
+    socket_id = uuid4()
+    async with context.open_autocommit_session() as session:
+        await session.execute(
+            insert(OpenSocket).values(id=socket_id, user_id=user.id, worker_key=worker_key)
+        )
+    return socket_id
+
+
+async def delete_open_socket(context: Context, socket_id: UUID) -> None:
+    """A row left behind would stop her SMS fallback, so a busy pool is waited out. Without a
+    database the worker's lock is gone too, which voids the row."""
+    with suppress(OperationalError):
+        while True:
+            with suppress(PoolTimeoutError):
+                async with context.open_autocommit_session() as session:
+                    await session.execute(delete(OpenSocket).where(OpenSocket.id == socket_id))
+                return
 
 
 async def has_open_socket(session: AsyncSession, user_id: UUID) -> bool:
