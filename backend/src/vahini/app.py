@@ -73,7 +73,6 @@ ROUTER_MODULES = [
     operations_accounts,
     operations_drivers,
     shared_trip,
-    socket,
 ]
 
 
@@ -107,6 +106,8 @@ def create_api() -> FastAPI:
         # The documentation pages load their scripts from another host.
         docs=None,
     )
+    # A plain Starlette route: dependency injection would hold memory for the life of each socket.
+    app.router.add_websocket_route("/ws", socket.serve_socket)
     for module in ROUTER_MODULES:
         app.include_router(module.router)
     add_error_handlers(app)

@@ -12,7 +12,7 @@ from vahini.errors import VahiniError
 from vahini.models.account import User
 from vahini.realtime.hub import CLOSE_CODE_LIMIT_EXCEEDED, SocketHub, Subscription
 from vahini.realtime.publisher import OPERATORS
-from vahini.routers.dependencies import AppContext, get_user, require_role
+from vahini.routers.dependencies import get_user, require_role
 from vahini.routers.error_handlers import build_error_view, describe_invalid_fields
 from vahini.schemas.events import (
     ClientMessage,
@@ -35,7 +35,6 @@ BEARER_SUBPROTOCOL = "bearer"
 MAX_SOCKETS_PER_SESSION = 10
 CLIENT_MESSAGE_ADAPTER: TypeAdapter[ClientMessage] = TypeAdapter(ClientMessage)
 
-router = APIRouter()
 # Declaring the events as a webhook puts their models into the OpenAPI file.
 event_declarations = APIRouter(tags=["socket"])
 
@@ -46,8 +45,8 @@ async def declare_socket_messages(message: ClientMessage) -> ServerEvent:
     raise NotImplementedError
 
 
-@router.websocket("/ws")
-async def serve_socket(websocket: WebSocket, context: AppContext) -> None:
+async def serve_socket(websocket: WebSocket) -> None:
+    context: Context = websocket.app.state.context
     hub: SocketHub = websocket.app.state.hub
     with hub.open_subscription() as subscription:
         try:
