@@ -3,10 +3,13 @@
 import json
 from importlib.resources import files
 
-TEMPLATES: dict[str, str] = json.loads(
-    files("vahini").joinpath("data/messages.en.json").read_bytes()
-)
+from vahini.domain.enums import Language
+
+TEMPLATES: dict[Language, dict[str, str]] = {
+    language: json.loads(files("vahini").joinpath(f"data/messages.{language}.json").read_bytes())
+    for language in Language
+}
 
 
-def render_message(key: str, **values: object) -> str:
-    return TEMPLATES[key].format(**values)
+def render_message(language: Language, key: str, **values: object) -> str:
+    return TEMPLATES[language][key].format(**values)

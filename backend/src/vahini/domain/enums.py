@@ -187,3 +187,9 @@ class LinkPurpose(StrEnum):
     SOS = "sos"
     NIGHT = "night"
     LOW_BATTERY = "low_battery"
+
+
+class Language(StrEnum):
+    ENGLISH = "en"
+    HINDI = "hi"
+    KANNADA = "kn"

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from vahini.domain.enums import Role, SavedPlaceKind, UserStatus
+from vahini.domain.enums import Language, Role, SavedPlaceKind, UserStatus
 from vahini.domain.stop import Stop
 from vahini.models.base import Base, TypedJson, UuidPrimaryKey, build_substring_index, inline_values
 
@@ -22,6 +22,10 @@ class User(Base):
     name: Mapped[str]
     role: Mapped[Role]
     status: Mapped[UserStatus] = mapped_column(default=UserStatus.ACTIVE)
+    # For her SMS, those to her emergency contact, and the pages that she shares.
+    language: Mapped[Language] = mapped_column(
+        default=Language.ENGLISH, server_default=Language.ENGLISH.value
+    )
     suspension_reason: Mapped[str | None]
     suspended_at: Mapped[datetime | None]
     booking_paused_until: Mapped[datetime | None]

@@ -10,7 +10,7 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 @router.post("/otp/request")
 async def request_code(context: AppContext, request: Request, body: CodeRequest) -> CodeSentView:
     client_address = request.client.host if request.client else ""
-    return await sign_in.request_code(context, body.phone, client_address)
+    return await sign_in.request_code(context, body, client_address)
 
 
 @router.post("/otp/verify")

@@ -1,6 +1,7 @@
 """The page behind a share link. The token in the path is its only credential."""
 
 import json
+from functools import cache
 from html import escape
 from importlib.resources import files
 from mimetypes import guess_type
@@ -10,15 +11,12 @@ from typing import Literal
 from fastapi import APIRouter, Response
 from fastapi.responses import HTMLResponse
 
+from vahini.domain.enums import Language
 from vahini.routers.dependencies import AppContext
 from vahini.schemas.shared_trip import SharedTripView, StreetLayerView
 from vahini.services import shared_trip
 
 PAGE_DIRECTORY = files("vahini").joinpath("data/shared_trip")
-TEXTS_JSON = PAGE_DIRECTORY.joinpath("texts.en.json").read_text(encoding="utf-8")
-PAGE_HTML = Template(PAGE_DIRECTORY.joinpath("page.html").read_text(encoding="utf-8")).substitute(
-    texts=escape(TEXTS_JSON), **{key: escape(text) for key, text in json.loads(TEXTS_JSON).items()}
-)
 PRIVATE_HEADERS = {
     "Cache-Control": "no-store",
     "Content-Security-Policy": (
@@ -35,11 +33,21 @@ AssetName = Literal["page.css", "page.js", "map.js", "format.js", "streets.js", 
 router = APIRouter(tags=["shared trip"])
 
 
+@cache
+def render_page(language: Language) -> str:
+    texts_json = PAGE_DIRECTORY.joinpath(f"texts.{language}.json").read_text(encoding="utf-8")
+    template = Template(PAGE_DIRECTORY.joinpath("page.html").read_text(encoding="utf-8"))
+    texts = {key: escape(text) for key, text in json.loads(texts_json).items()}
+    return template.substitute(texts, texts=escape(texts_json))
+
+
 @router.get("/trip/{token}", response_class=HTMLResponse)
 async def get_trip_page(context: AppContext, token: str) -> HTMLResponse:
     """The page holds no ride data, so a messenger's link preview stores none."""
-    status_code = 200 if await shared_trip.is_link_live(context, token) else 404
-    return HTMLResponse(PAGE_HTML, status_code, PRIVATE_HEADERS)
+    language = await shared_trip.find_sharer_language(context, token)
+    if language is None:
+        return HTMLResponse(render_page(Language.ENGLISH), 404, PRIVATE_HEADERS)
+    return HTMLResponse(render_page(language), 200, PRIVATE_HEADERS)
 
 
 @router.get("/trip/{token}/data")

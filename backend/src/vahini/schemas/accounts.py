@@ -4,13 +4,14 @@ from uuid import UUID
 
 from pydantic import StrictBool
 
-from vahini.domain.enums import DeletionBlocker, Role, UserStatus
+from vahini.domain.enums import DeletionBlocker, Language, Role, UserStatus
 from vahini.schemas.base import Schema
 from vahini.schemas.fields import PersonName, Phone, ShortName, SignInCode
 
 
 class CodeRequest(Schema):
     phone: Phone
+    language: Language = Language.ENGLISH
 
 
 class CodeSentView(Schema):
@@ -27,6 +28,7 @@ class CodeVerificationRequest(Schema):
 class RegistrationRequest(Schema):
     name: PersonName
     role: Literal[Role.PASSENGER, Role.DRIVER]
+    language: Language = Language.ENGLISH
 
 
 class ProfileUpdateRequest(Schema):
@@ -35,6 +37,7 @@ class ProfileUpdateRequest(Schema):
     name: PersonName | None = None
     emergency_contact_name: ShortName | None = None
     emergency_contact_phone: Phone | None = None
+    language: Language | None = None
     shares_night_trips: StrictBool | None = None
 
 
@@ -60,6 +63,7 @@ class UserView(Schema):
     emergency_contact_name: str | None
     emergency_contact_phone: str | None
     shares_night_trips: bool
+    language: Language
     created_at: datetime
 
 

@@ -42,7 +42,7 @@ async def announce_status(
     await add_notice(
         session, Notice(user_id=user.id, kind=kind, reason=user.suspension_reason, created_at=now)
     )
-    queue_sms(session, user, render_message(kind), now)
+    queue_sms(session, user, render_message(user.language, kind), now)
     await publish_change(session, user.id, Topic.ACCOUNT, Topic.DRIVER)
     await publish_change(session, OPERATORS, Topic.OPERATIONS)
 

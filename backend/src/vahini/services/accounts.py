@@ -26,12 +26,12 @@ async def register_user(context: Context, phone: str, request: RegistrationReque
     async with context.begin_transaction() as session:
         new_user = await session.scalar(
             insert(User)
-            .values(phone=phone, name=request.name, role=request.role, created_at=context.get_now())
+            .values(phone=phone, created_at=context.get_now(), **dict(request))
             .on_conflict_do_nothing()
             .returning(User)
         )
         if new_user is not None and await is_phone_suspended(context, session, phone):
-            reason = render_message("suspended_account_was_deleted")
+            reason = render_message(new_user.language, "suspended_account_was_deleted")
             await suspend_user(context, session, new_user, reason)
         user = await find_user_by_phone(session, phone)
         if user is None or (user.name, user.role) != (request.name, request.role):
@@ -45,6 +45,7 @@ async def update_profile(context: Context, user: User, request: ProfileUpdateReq
     async with context.begin_transaction() as session:
         user = await lock_user(session, user.id)
         user.name = request.name or user.name
+        user.language = request.language or user.language
         if "emergency_contact_name" in request.model_fields_set:
             user.emergency_contact_name = request.emergency_contact_name
         if "emergency_contact_phone" in request.model_fields_set:

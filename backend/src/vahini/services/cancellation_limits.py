@@ -54,4 +54,6 @@ async def suspend_if_repeatedly_refused(
     )
     passenger = await lock_user(session, passenger_id)
     if result.scalar_one() >= MAX_REFUSING_DRIVER_COUNT and passenger.suspended_at is None:
-        await suspend_user(context, session, passenger, render_message("suspended_for_review"))
+        await suspend_user(
+            context, session, passenger, render_message(passenger.language, "suspended_for_review")
+        )

@@ -114,7 +114,9 @@ async def announce_decision(
     await add_notice(
         session, Notice(user_id=profile.user_id, kind=kind, reason=reason, created_at=now)
     )
-    queue_sms(session, profile.user, render_message(kind, reason=reason), now)
+    queue_sms(
+        session, profile.user, render_message(profile.user.language, kind, reason=reason), now
+    )
     await publish_change(session, profile.user_id, Topic.DRIVER)
 
 

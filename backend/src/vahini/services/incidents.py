@@ -119,4 +119,10 @@ async def escalate_untaken_incidents(context: Context) -> None:
                 "sos_untaken" if incident.incident_type is IncidentType.SOS else "incident_untaken"
             )
             for operator in await list_operators(session):
-                queue_sms(session, operator, render_message(key), now, Priority(incident.priority))
+                queue_sms(
+                    session,
+                    operator,
+                    render_message(operator.language, key),
+                    now,
+                    Priority(incident.priority),
+                )

@@ -60,6 +60,10 @@ async def text_passenger(
 ) -> None:
     passenger = await session.get_one(User, ride.passenger_id)
     text = render_message(
-        message_key, vehicle=ride.vehicle_model, plate=ride.vehicle_plate, code=ride.code
+        passenger.language,
+        message_key,
+        vehicle=ride.vehicle_model,
+        plate=ride.vehicle_plate,
+        code=ride.code,
     )
     queue_sms(session, passenger, text, now, Priority.URGENT)

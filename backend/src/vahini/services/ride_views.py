@@ -128,7 +128,7 @@ def is_anonymous(deleted_at: datetime | None, erased_at: datetime | None, viewer
 
 def build_passenger_view(ride: RideRow, viewer: User) -> RidePassengerView:
     if is_anonymous(ride.passenger_deleted_at, ride.passenger_erased_at, viewer):
-        return RidePassengerView(first_name=render_message("deleted_passenger"))
+        return RidePassengerView(first_name=render_message(viewer.language, "deleted_passenger"))
     return RidePassengerView(first_name=get_first_name(ride.passenger_name))
 
 
@@ -138,7 +138,7 @@ def build_driver_view(ride: RideRow, viewer: User) -> RideDriverView | None:
     is_hidden = is_anonymous(ride.driver_deleted_at, ride.driver_erased_at, viewer)
     rating_avg = calculate_rating_avg(ride.driver_rating_sum, ride.driver_rating_count)
     return RideDriverView(
-        name=render_message("deleted_driver") if is_hidden else ride.driver_name,
+        name=render_message(viewer.language, "deleted_driver") if is_hidden else ride.driver_name,
         plate="" if is_hidden else ride.vehicle_plate,
         vehicle_model=ride.vehicle_model,
         rating_avg=None if is_hidden else rating_avg,

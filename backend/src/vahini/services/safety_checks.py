@@ -90,7 +90,9 @@ async def answer_checks(context: Context, passenger: User, ride_id: UUID) -> Non
         now = context.get_now()
         triggers = await close_unanswered_checks(session, ride, now)
         if IncidentType.REACHED_SAFELY in triggers:
-            text = render_message("reached_safely_to_contact", name=passenger.name)
+            text = render_message(
+                passenger.language, "reached_safely_to_contact", name=passenger.name
+            )
             queue_contact_sms(session, passenger, text, now, Priority.LOW)
         if triggers and (incident := await find_automatic_incident(session, ride_id)):
             incident.marked_safe_at = now

@@ -4,7 +4,7 @@ import polyline
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from vahini.domain.enums import Role
+from vahini.domain.enums import Language, Role
 from vahini.domain.geo import BoundingBox, Point
 from vahini.domain.map_area import calculate_map_area
 from vahini.domain.place import LOCALITY, STREET
@@ -36,9 +36,11 @@ from vahini.services.street_lines import find_street_lines, is_map_imported
 MAX_MAP_LABEL_COUNT = 80
 
 
-async def is_link_live(context: Context, token: str) -> bool:
+async def find_sharer_language(context: Context, token: str) -> Language | None:
+    """Return None unless the link is live."""
     async with context.begin_transaction() as session:
-        return await find_live_link(session, token, context.get_now()) is not None
+        link = await find_live_link(session, token, context.get_now())
+        return None if link is None else (await session.get_one(User, link.sharer_id)).language
 
 
 async def get_shared_trip(context: Context, token: str) -> SharedTripView:

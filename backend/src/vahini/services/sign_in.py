@@ -18,7 +18,7 @@ from vahini.errors import (
 )
 from vahini.messages import render_message
 from vahini.models.account import SignInChallenge, SignInCodeSend, User
-from vahini.schemas.accounts import CodeSentView, SessionView, UserView
+from vahini.schemas.accounts import CodeRequest, CodeSentView, SessionView, UserView
 from vahini.services.accounts import find_user_by_phone
 from vahini.services.audit import record_operator_action
 from vahini.services.context import Context
@@ -34,7 +34,8 @@ MAX_FAILED_ATTEMPTS = 5
 LOCK_DURATION = timedelta(minutes=15)
 
 
-async def request_code(context: Context, phone: str, client_address: str) -> CodeSentView:
+async def request_code(context: Context, request: CodeRequest, client_address: str) -> CodeSentView:
+    phone = request.phone
     code = f"{secrets.randbelow(10**6):06d}"
     async with context.begin_transaction() as session:
         challenge = await lock_or_create_challenge(session, phone, context.get_now())
@@ -47,7 +48,7 @@ async def request_code(context: Context, phone: str, client_address: str) -> Cod
         session.add(send)
 
     try:
-        text = render_message("sign_in_code", code=code)
+        text = render_message(request.language, "sign_in_code", code=code)
         await context.adapters.sms_sender.send_sms(phone, text)
     except SmsUnavailableError:
         # A code that was never sent must not use up her limits.

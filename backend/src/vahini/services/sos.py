@@ -62,6 +62,7 @@ async def alert_contact(
         return
     point = incident.reporter_position or await locate_vehicle(session, ride)
     text = render_message(
+        user.language,
         "sos_to_contact",
         name=user.name,
         plate=ride.vehicle_plate,

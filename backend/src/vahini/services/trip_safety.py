@@ -46,6 +46,10 @@ def text_live_link(
 ) -> None:
     url = create_link(context, session, ride, passenger, purpose)
     text = render_message(
-        f"{purpose}_to_contact", name=passenger.name, plate=ride.vehicle_plate, url=url
+        passenger.language,
+        f"{purpose}_to_contact",
+        name=passenger.name,
+        plate=ride.vehicle_plate,
+        url=url,
     )
     queue_contact_sms(session, passenger, text, context.get_now(), Priority.URGENT)

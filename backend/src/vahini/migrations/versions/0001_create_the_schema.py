@@ -193,6 +193,7 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("role", sa.String(32), nullable=False),
         sa.Column("status", sa.String(32), nullable=False),
+        sa.Column("language", sa.String(32), server_default="en", nullable=False),
         sa.Column("suspension_reason", sa.Text(), nullable=True),
         sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("booking_paused_until", sa.DateTime(timezone=True), nullable=True),
