@@ -2,7 +2,7 @@ import { act, waitFor } from '@testing-library/react-native';
 import MockAdapter from 'axios-mock-adapter';
 
 import { apiClient } from '../../src/services/apiClient';
-import { buildConfig, buildDriverProfile, buildPage, buildSafetyState, PICKUP } from './factories';
+import { buildDefaultReplies } from './defaultReplies';
 import { FakeSocket } from './FakeSocket';
 
 /** A reply that the server refuses with, for example `new ErrorReply(409, 'quote_expired')`. */
@@ -21,35 +21,6 @@ export function failConnection() {
 /** A reply that the client stops waiting for. */
 export function timeOut() {
   throw Object.assign(new Error('timeout exceeded'), { code: 'ETIMEDOUT' });
-}
-
-function buildDefaultReplies() {
-  return {
-    'GET /health': { status: 'ok' },
-    'GET /config': buildConfig(),
-    'GET /rides': buildPage(),
-    'GET /rides/current': null,
-    'GET /safety': buildSafetyState(),
-    'GET /rides/ride-1/messages': [],
-    'GET /notices/unread-count': { unreadCount: 0 },
-    'GET /notices': buildPage(),
-    'GET /tickets': buildPage(),
-    'GET /me/saved-places': [],
-    'GET /me/recent-places': [],
-    'GET /me/deletion-blockers': { blockers: [] },
-    'GET /places': [],
-    'GET /places/nearest': PICKUP,
-    'GET /pickup-estimate': { pickupEtaS: 240 },
-    'GET /driver/profile': buildDriverProfile(),
-    'GET /driver/offer': null,
-    'GET /driver/earnings/today': { amount: 0, tripCount: 0 },
-    'GET /driver/requests': buildPage(),
-    'GET /ops/workload': { pendingDriverCount: 0, openTicketCount: 0, openReportCount: 0 },
-    'GET /ops/incidents': buildPage(),
-    'GET /ops/drivers': buildPage(),
-    'POST /driver/pings': null,
-    'POST /auth/sign-out': null,
-  };
 }
 
 function parseBody(data) {

@@ -2,20 +2,14 @@ import { act, render } from '@testing-library/react-native';
 
 import { App } from '../../src/App';
 import { queryClient } from '../../src/services/queryClient';
-import { syncServerClock } from '../../src/services/serverClock';
 import { saveSessionToken } from '../../src/services/sessionToken';
 import { connectTracking, stopTracking } from '../../src/services/tracking';
-import { useBookingStore } from '../../src/stores/bookingStore';
-import { useConnectionStore } from '../../src/stores/connectionStore';
-import { resetMessageDrafts } from '../../src/stores/messageDraftStore';
+import { restoreLanguage } from '../../src/stores/languageStore';
 import { useOnboardingStore } from '../../src/stores/onboardingStore';
-import { resetRideStore } from '../../src/stores/rideStore';
-import { useSessionStore } from '../../src/stores/sessionStore';
-import { useSosStore } from '../../src/stores/sosStore';
-import { hideToast } from '../../src/stores/toastStore';
-import { buildTime, buildUser } from './factories';
+import { buildUser } from './factories';
 import { installFakeDevice } from './fakeDevice';
 import { createFakeServer } from './fakeServer';
+import { resetAppState } from './resetAppState';
 
 export const SESSION_TOKEN = 'session-token';
 
@@ -34,18 +28,6 @@ afterEach(() => act(stopTracking));
 // Not in resetAppState(): a second launch within a test must find the persisted draft.
 beforeEach(() => useOnboardingStore.setState(useOnboardingStore.getInitialState()));
 
-function resetAppState() {
-  queryClient.clear();
-  resetRideStore();
-  resetMessageDrafts();
-  hideToast();
-  useBookingStore.getState().resetBooking();
-  useConnectionStore.setState(useConnectionStore.getInitialState());
-  useSessionStore.setState(useSessionStore.getInitialState());
-  useSosStore.setState(useSosStore.getInitialState());
-  syncServerClock(buildTime());
-}
-
 /**
  * Launches the whole app against a fake server. Await the first screen with a `findBy` query.
  *
@@ -63,6 +45,7 @@ export async function renderApp({
 } = {}) {
   const fakeDevice = installFakeDevice(server, device);
   resetAppState();
+  await restoreLanguage();
   if (user) {
     server.setDefaultReply('GET /me', user);
     await saveSessionToken(SESSION_TOKEN);

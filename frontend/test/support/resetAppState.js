@@ -1,0 +1,23 @@
+import { queryClient } from '../../src/services/queryClient';
+import { syncServerClock } from '../../src/services/serverClock';
+import { useBookingStore } from '../../src/stores/bookingStore';
+import { useConnectionStore } from '../../src/stores/connectionStore';
+import { resetMessageDrafts } from '../../src/stores/messageDraftStore';
+import { resetRideStore } from '../../src/stores/rideStore';
+import { useSessionStore } from '../../src/stores/sessionStore';
+import { useSosStore } from '../../src/stores/sosStore';
+import { hideToast } from '../../src/stores/toastStore';
+import { buildTime } from './factories';
+
+/** Clears the module state that a process restart would clear. */
+export function resetAppState() {
+  queryClient.clear();
+  resetRideStore();
+  resetMessageDrafts();
+  hideToast();
+  useBookingStore.getState().resetBooking();
+  useConnectionStore.setState(useConnectionStore.getInitialState());
+  useSessionStore.setState(useSessionStore.getInitialState());
+  useSosStore.setState(useSosStore.getInitialState());
+  syncServerClock(buildTime());
+}
