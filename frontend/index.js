@@ -16,6 +16,7 @@ import { initializeLocales } from './src/locales';
 import { setDevice } from './src/services/device';
 import { connectOfferAlerts } from './src/services/offerAlerts';
 import { connectTracking } from './src/services/tracking';
+import { restoreLanguage } from './src/stores/languageStore';
 
 setDevice({
   apiUrl: resolveApiUrl(),
@@ -32,6 +33,7 @@ setDevice({
 });
 initializeLocales();
 // A background launch for a location update runs this module but mounts no view.
+restoreLanguage();
 connectTracking();
 connectOfferAlerts();
 registerRootComponent(App);

@@ -4,6 +4,7 @@ import { initializeLocales } from '../src/locales';
 import { setDevice } from '../src/services/device';
 import { connectOfferAlerts } from '../src/services/offerAlerts';
 import { connectTracking } from '../src/services/tracking';
+import { restoreLanguage } from '../src/stores/languageStore';
 import {
   browserSecureStorage,
   createBrowserSocket,
@@ -36,6 +37,7 @@ setDevice({
   }),
 });
 initializeLocales();
+restoreLanguage();
 connectTracking();
 connectOfferAlerts();
 registerRootComponent(Preview);

@@ -11,24 +11,31 @@ import { MapProvider } from './components/map/MapContext';
 import { MapCreditContext } from './components/map/MapCredit';
 import { useConfig } from './hooks/useConfig';
 import { useConnectionMonitor } from './hooks/useConnectionMonitor';
+import { useLanguageSync } from './hooks/useLanguageSync';
 import { useRefetchOnForeground } from './hooks/useRefetchOnForeground';
 import { useSessionLifecycle } from './hooks/useSessionLifecycle';
 import { useVisibleToast } from './hooks/useVisibleToast';
+import { CrashBoundary } from './navigation/CrashBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
 import { TripLinkLayer } from './navigation/TripLinkLayer';
 import { SafetyLayer } from './screens/safety/SafetyLayer';
 import { getDevice } from './services/device';
 import { queryClient } from './services/queryClient';
-import { fontAssets } from './theme';
+import { fontAssets, scriptFontAssets } from './theme';
 
 SplashScreen.preventAutoHideAsync();
 
 export function App() {
-  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...iconFontAssets });
+  const [areFontsLoaded, fontError] = useFonts({
+    ...fontAssets,
+    ...scriptFontAssets,
+    ...iconFontAssets,
+  });
   // After a font error the system font is better than no app.
   const isReady = areFontsLoaded || Boolean(fontError);
   useConnectionMonitor();
   useSessionLifecycle();
+  useLanguageSync();
   useRefetchOnForeground();
 
   useEffect(() => {
@@ -49,9 +56,9 @@ export function App() {
             <StatusBar style="dark" />
             <MapCreditProvider>
               <SafetyLayer>
-                <TripLinkLayer>
+                <CrashBoundary><TripLinkLayer>
                   <RootNavigator />
-                </TripLinkLayer>
+                </TripLinkLayer></CrashBoundary>
               </SafetyLayer>
             </MapCreditProvider>
             <ToastOverlay />

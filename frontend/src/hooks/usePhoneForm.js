@@ -3,13 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { requestSignInCode } from '../services/auth';
+import { getChosenLanguage } from '../stores/languageStore';
 import { getErrorMessage } from '../utils/errorMessage';
 import { parsePhone } from '../utils/phone';
 
 // A refusal inside the resend delay means that a code is already on its way to this number.
 async function ensureCodeIsSent(phone) {
   try {
-    return await requestSignInCode(phone);
+    return await requestSignInCode(phone, getChosenLanguage());
   } catch (error) {
     if (error.code === 'resend_too_soon') {
       return { phone, resendAt: error.details.retryAt };

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { requestSignInCode, verifySignInCode } from '../services/auth';
+import { getChosenLanguage } from '../stores/languageStore';
 import { startSession } from '../stores/sessionStore';
 import { getErrorMessage } from '../utils/errorMessage';
 import { useCountdown } from './useCountdown';
@@ -33,7 +34,7 @@ export function useSignInCodeForm({ phone, resendAt }) {
   });
 
   const resending = useMutation({
-    mutationFn: () => requestSignInCode(phone),
+    mutationFn: () => requestSignInCode(phone, getChosenLanguage()),
     onSuccess: (sentCode) => {
       setNextResendAt(sentCode.resendAt);
       setCode('');

@@ -4,10 +4,11 @@ import { buildAuthorizationHeader, requestJson } from './apiClient';
 
 /**
  * @param {string} phone E.164
+ * @param {Schemas['UserView']['language']} [language] The language of the SMS.
  * @returns {Promise<Schemas['CodeSentView']>}
  */
-export function requestSignInCode(phone) {
-  return requestJson({ method: 'post', url: '/auth/otp/request', data: { phone } });
+export function requestSignInCode(phone, language) {
+  return requestJson({ method: 'post', url: '/auth/otp/request', data: { phone, language } });
 }
 
 /** @returns {Promise<Schemas['SessionView']>} `user` is null for a new number. */

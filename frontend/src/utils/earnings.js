@@ -1,9 +1,8 @@
-import { format } from 'date-fns/format';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { t } from 'i18next';
 
-import { formatDate } from './format';
+import { formatDate, formatDateTime } from './format';
 
 // Days are dates without a time. parseISO reads them as local midnight; new Date would use UTC.
 
@@ -12,14 +11,14 @@ export function formatWeekRange(days) {
   const start = parseISO(days[0].day);
   const end = parseISO(days.at(-1).day);
   return t('earnings.weekRange', {
-    start: format(start, isSameMonth(start, end) ? 'd' : 'd MMMM'),
-    end: format(end, 'd MMMM'),
+    start: formatDateTime(start, isSameMonth(start, end) ? 'd' : 'd MMMM'),
+    end: formatDateTime(end, 'd MMMM'),
   });
 }
 
 /** "2027-01-04" → "Mon". */
 export function formatWeekday(day) {
-  return format(parseISO(day), 'EEE');
+  return formatDateTime(parseISO(day), 'EEE');
 }
 
 /** "Today · 8 trips"; "Mon 4 Jan · 1 trip". */

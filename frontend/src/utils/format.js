@@ -1,12 +1,17 @@
 import { format } from 'date-fns/format';
-import { t } from 'i18next';
+import i18next, { t } from 'i18next';
+
+import { LANGUAGES } from '../locales/languages';
 
 const METRES_PER_KILOMETRE = 1000;
 const DISTANCE_STEP_M = 10;
 const SECONDS_PER_MINUTE = 60;
 const MINUTES_PER_HOUR = 60;
 
-/** 123456 → "₹1,23,456"; 84.5 → "₹84.50"; -12 → "−₹12". */
+/**
+ * 123456 → "₹1,23,456"; 84.5 → "₹84.50"; -12 → "−₹12". All three languages group by lakh; en-IN is
+ * fixed because the locale data of kn-IN groups by thousand.
+ */
 export function formatRupees(amount) {
   const fractionDigits = Number.isInteger(amount) ? 0 : 2;
   const digits = Math.abs(amount).toLocaleString('en-IN', {
@@ -52,19 +57,24 @@ export function formatCountdown(durationS) {
   return `${minutes}:${seconds}`;
 }
 
+/** Applies a date-fns `pattern` in the app's language. */
+export function formatDateTime(time, pattern) {
+  return format(time, pattern, { locale: LANGUAGES[i18next.language].dateLocale });
+}
+
 /** "8:47 pm" in the phone's time zone. `time` is an ISO string, a timestamp or a Date. */
 export function formatTime(time) {
-  return format(time, 'h:mm aaa');
+  return formatDateTime(time, 'h:mm aaa');
 }
 
 /** "Sun 10 Jan" in the phone's time zone. */
 export function formatDate(time) {
-  return format(time, 'EEE d MMM');
+  return formatDateTime(time, 'EEE d MMM');
 }
 
 /** "December 2026" in the phone's time zone. */
 export function formatMonth(time) {
-  return format(time, 'MMMM yyyy');
+  return formatDateTime(time, 'MMMM yyyy');
 }
 
 /** "KA03MX4821" → "KA 03 MX 4821". */

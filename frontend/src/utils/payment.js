@@ -1,5 +1,6 @@
-import { format } from 'date-fns';
 import { t } from 'i18next';
+
+import { formatDateTime } from './format';
 
 /** @typedef {import('../services/apiTypes').components['schemas']} Schemas */
 
@@ -36,5 +37,5 @@ export function getPaymentStage({ payment, fee }) {
 
 /** "Fee carried from 8 Jan". The amount can combine cancellation fees and unpaid rides. */
 export function describeCarriedFee(carriedFeeSince) {
-  return t('payment.carriedFee', { date: format(carriedFeeSince, 'd MMM') });
+  return t('payment.carriedFee', { date: formatDateTime(carriedFeeSince, 'd MMM') });
 }

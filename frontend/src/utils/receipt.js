@@ -1,8 +1,7 @@
-import { format } from 'date-fns/format';
 import { t } from 'i18next';
 
 import { listFareRows } from './fareRows';
-import { formatRouteSummary, formatRupees, formatTime } from './format';
+import { formatDateTime, formatRouteSummary, formatRupees, formatTime } from './format';
 import { getPaymentStage } from './payment';
 
 const REFERENCE_LENGTH = 8;
@@ -17,7 +16,7 @@ export function buildReceiptText(ride) {
   const { id, statusTimes, pickup, drop, rideType, drivenDistanceM, drivenDurationS } = ride;
   const heading = [
     t('history.receipt.title'),
-    `${format(statusTimes.completed, 'd MMM yyyy')}, ${formatTime(statusTimes.completed)}`,
+    `${formatDateTime(statusTimes.completed, 'd MMM yyyy')}, ${formatTime(statusTimes.completed)}`,
     t('history.receipt.reference', { reference: id.slice(0, REFERENCE_LENGTH).toUpperCase() }),
   ];
   const trip = [

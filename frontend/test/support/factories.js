@@ -41,6 +41,7 @@ export function buildUser(overrides) {
     name: 'Ananya Rao',
     role: 'passenger',
     status: 'active',
+    language: 'en',
     sharesNightTrips: false,
     createdAt: '2026-01-05T04:30:00Z',
     ...overrides,

@@ -20,7 +20,15 @@ export function SignInCodeScreen({ navigation, route }) {
     <SignInStep
       step={2}
       title={t('auth.code.title')}
-      subtitle={<Trans i18nKey="auth.code.sentTo" values={{ phone }} components={EMPHASIS} />}
+      subtitle={
+        <Trans
+          parent={Text}
+          color="textSecondary"
+          i18nKey="auth.code.sentTo"
+          values={{ phone }}
+          components={EMPHASIS}
+        />
+      }
       onBack={navigation.goBack}
       footer={
         <Button
@@ -61,9 +69,13 @@ function ResendCountdown({ remainingS }) {
   return (
     <View style={styles.countdown}>
       <Icon name="clock" size={sizes.iconSmall} color="textSecondary" />
-      <Text color="textSecondary">
-        <Trans i18nKey="auth.code.resendIn" values={{ countdown }} components={EMPHASIS} />
-      </Text>
+      <Trans
+        parent={Text}
+        color="textSecondary"
+        i18nKey="auth.code.resendIn"
+        values={{ countdown }}
+        components={EMPHASIS}
+      />
     </View>
   );
 }

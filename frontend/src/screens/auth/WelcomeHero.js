@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Illustration, Logo, Text } from '../../components';
+import { LanguagePill } from '../../screens/shared/LanguageButton';
 import { colors, radii, sizes, spacing } from '../../theme';
 
 // Below this height the picture's white vehicle would lie behind the white logo.
@@ -17,6 +18,7 @@ export function WelcomeHero({ cityName }) {
     <View style={[styles.hero, { paddingTop: insets.top }]}>
       <View style={styles.header}>
         <Logo isInverse isLarge />
+        <View style={styles.spacer} />
         {cityName && (
           <View style={styles.city}>
             <Icon name="map-pin" size={sizes.iconSmall} color="textInverse" />
@@ -25,6 +27,7 @@ export function WelcomeHero({ cityName }) {
             </Text>
           </View>
         )}
+        <LanguagePill />
       </View>
       <View
         style={styles.pictureFrame}
@@ -44,11 +47,13 @@ const styles = StyleSheet.create({
     zIndex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
     paddingTop: spacing.xl,
     paddingBottom: spacing.sm,
     paddingHorizontal: spacing.xl,
   },
+  spacer: { flexGrow: 1 },
   city: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   pictureFrame: { flexGrow: 1, minHeight: radii.sheet },
   picture: { position: 'absolute', bottom: spacing.xl },

@@ -85,12 +85,14 @@ function CallingCodeButton({ countryCode, onPress }) {
 function PrivacyLink({ onPress }) {
   return (
     <Touchable role="link" onPress={onPress} style={styles.privacyLink}>
-      <Text variant="caption" color="textMuted" align="center">
-        <Trans
-          i18nKey="auth.welcome.privacyLink"
-          components={{ strong: <Text variant="captionStrong" /> }}
-        />
-      </Text>
+      <Trans
+        parent={Text}
+        variant="caption"
+        color="textMuted"
+        align="center"
+        i18nKey="auth.welcome.privacyLink"
+        components={{ strong: <Text variant="captionStrong" /> }}
+      />
     </Touchable>
   );
 }

@@ -12,6 +12,7 @@ import { NightSharing } from '../profile/NightSharing';
 import { ProfileSection } from '../profile/ProfileSection';
 import { SavedPlaceList } from '../profile/SavedPlaceList';
 import { InboxBell } from './InboxBell';
+import { LanguageRow } from './LanguageButton';
 
 /** A tab for passengers and drivers. Operations opens it from the header, on top of its tabs. */
 export function ProfileScreen({ navigation }) {
@@ -35,6 +36,8 @@ export function ProfileScreen({ navigation }) {
       {user.role === 'driver' && <DriverPreferences />}
       {user.role === 'driver' && <DriverVehicle />}
       <ProfileSection>
+        <LanguageRow />
+        <Divider />
         {user.role === 'passenger' && (
           <>
             <ListRow

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, Pill } from '../../components';
+import { useLanguage } from '../../hooks/useLanguage';
+import { LANGUAGES } from '../../locales/languages';
+import { LanguageSheet } from './LanguageSheet';
+import { SheetButton } from './SheetButton';
+
+export function LanguagePill() {
+  const { name } = LANGUAGES[useLanguage().language];
+  return <LanguageButton ButtonComponent={Pill} label={name} />;
+}
+
+export function LanguageRow() {
+  const { t } = useTranslation();
+  const { name } = LANGUAGES[useLanguage().language];
+  return <LanguageButton ButtonComponent={ListRow} title={t('common.language')} subtitle={name} />;
+}
+
+function LanguageButton(buttonProps) {
+  const { t } = useTranslation();
+  const { name } = LANGUAGES[useLanguage().language];
+  return (
+    <SheetButton
+      icon="globe"
+      aria-label={`${t('common.language')}, ${name}`}
+      renderSheet={(closeSheet) => <LanguageSheet onClose={closeSheet} />}
+      {...buttonProps}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { NotoSansDevanagari_400Regular } from '@expo-google-fonts/noto-sans-devanagari/400Regular';
+import { NotoSansDevanagari_600SemiBold } from '@expo-google-fonts/noto-sans-devanagari/600SemiBold';
+import { NotoSansKannada_400Regular } from '@expo-google-fonts/noto-sans-kannada/400Regular';
+import { NotoSansKannada_600SemiBold } from '@expo-google-fonts/noto-sans-kannada/600SemiBold';
+
+import { fonts, typography } from './typography';
+
+export const scriptFontAssets = {
+  NotoSansDevanagari_400Regular,
+  NotoSansDevanagari_600SemiBold,
+  NotoSansKannada_400Regular,
+  NotoSansKannada_600SemiBold,
+};
+
+const SCRIPTS = [
+  {
+    pattern: /[\u0900-\u097F]/,
+    regularFont: 'NotoSansDevanagari_400Regular',
+    strongFont: 'NotoSansDevanagari_600SemiBold',
+  },
+  {
+    pattern: /[\u0C80-\u0CFF]/,
+    regularFont: 'NotoSansKannada_400Regular',
+    strongFont: 'NotoSansKannada_600SemiBold',
+  },
+];
+
+// Vowel signs and conjuncts extend above and below the Latin line box.
+const MIN_LINE_HEIGHT_RATIO = 1.55;
+// Words are wider than in English, so titles at their Latin size would take an extra line.
+const SCRIPT_FONT_SIZES = { display: 24, title: 20, heading: 16, button: 15, label: 14, body: 14 };
+
+/**
+ * Returns the style of `variant` for the script of `text`. The text selects the font, not the app's
+ * language, because a name or a message can be in any script. Other scripts use the system's font.
+ */
+export function getTextStyle(variant, text) {
+  const latinStyle = typography[variant];
+  const script = SCRIPTS.find(({ pattern }) => pattern.test(text));
+  if (!script) {
+    return latinStyle;
+  }
+  const isRegular = [fonts.regular, fonts.medium].includes(latinStyle.fontFamily);
+  const fontSize = SCRIPT_FONT_SIZES[variant] ?? latinStyle.fontSize;
+  return {
+    fontFamily: isRegular ? script.regularFont : script.strongFont,
+    fontSize,
+    lineHeight: Math.max(latinStyle.lineHeight, Math.ceil(fontSize * MIN_LINE_HEIGHT_RATIO)),
+  };
+}

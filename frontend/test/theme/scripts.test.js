@@ -1,0 +1,21 @@
+import { getTextStyle } from '../../src/theme';
+
+describe('getTextStyle', () => {
+  it.each([
+    ['body', 'Forum Mall', 'Inter_400Regular'],
+    ['body', 'आपकी राइड', 'NotoSansDevanagari_400Regular'],
+    ['title', 'SOS भेजें', 'NotoSansDevanagari_600SemiBold'],
+    ['caption', 'ಸವಾರಿ', 'NotoSansKannada_400Regular'],
+    ['label', 'ಸವಾರಿ', 'NotoSansKannada_600SemiBold'],
+  ])('sets the %s "%s" in %s', (variant, text, expectedFont) => {
+    expect(getTextStyle(variant, text).fontFamily).toBe(expectedFont);
+  });
+
+  it('increases the line height for an Indic script', () => {
+    expect(getTextStyle('caption', 'ಕನ್ನಡ')).toMatchObject({ fontSize: 12, lineHeight: 19 });
+  });
+
+  it('omits the letter spacing that would split the headline of Devanagari', () => {
+    expect(getTextStyle('display', 'हिन्दी')).not.toHaveProperty('letterSpacing');
+  });
+});
