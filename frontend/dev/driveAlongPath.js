@@ -1,4 +1,6 @@
-import { calculateDistanceM, calculateHeading, interpolatePoint } from '../src/utils/geo';
+import { getGreatCircleBearing } from 'geolib';
+
+import { calculateDistanceM, interpolatePoint } from '../src/utils/geo';
 
 // 108 km/h keeps a test ride short, and stays below the speed at which the server rejects a ping.
 const SPEED_M_PER_S = 30;
@@ -10,12 +12,12 @@ function findPositionAlongPath(points, distanceM) {
     const [start, end] = [points[index - 1], points[index]];
     const segmentM = calculateDistanceM(start, end);
     if (remainingM < segmentM) {
-      const heading = calculateHeading(start, end);
+      const heading = getGreatCircleBearing(start, end);
       return { ...interpolatePoint(start, end, remainingM / segmentM), heading };
     }
     remainingM -= segmentM;
   }
-  return { ...points.at(-1), heading: calculateHeading(points.at(-2), points.at(-1)) };
+  return { ...points.at(-1), heading: getGreatCircleBearing(points.at(-2), points.at(-1)) };
 }
 
 /** Moves the fake `location` along two or more `points`. Returns the function that stops it. */

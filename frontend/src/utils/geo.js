@@ -1,5 +1,5 @@
 import polyline from '@mapbox/polyline';
-import { getDistance, getGreatCircleBearing } from 'geolib';
+import { getDistance } from 'geolib';
 
 /** @typedef {{lat: number, lng: number}} Point */
 
@@ -12,15 +12,6 @@ const DISTANCE_ACCURACY_M = 0.01;
  */
 export function calculateDistanceM(start, end) {
   return getDistance(start, end, DISTANCE_ACCURACY_M);
-}
-
-/**
- * @param {Point} start
- * @param {Point} end
- * @returns {number} Degrees clockwise from north.
- */
-export function calculateHeading(start, end) {
-  return getGreatCircleBearing(start, end);
 }
 
 /**

@@ -1,6 +1,5 @@
 import {
   calculateDistanceM,
-  calculateHeading,
   calculatePathLengthM,
   decodePolyline,
   projectOntoSegment,
@@ -11,12 +10,6 @@ const ORIGIN = { lat: 0, lng: 0 };
 describe('calculateDistanceM', () => {
   it('measures 0.01 degrees of latitude as 1,113 m', () => {
     expect(calculateDistanceM(ORIGIN, { lat: 0.01, lng: 0 })).toBeCloseTo(1113, 0);
-  });
-});
-
-describe('calculateHeading', () => {
-  it('returns 90 for a point due east', () => {
-    expect(calculateHeading(ORIGIN, { lat: 0, lng: 1 })).toBe(90);
   });
 });
 
