@@ -56,9 +56,11 @@ export function App() {
             <StatusBar style="dark" />
             <MapCreditProvider>
               <SafetyLayer>
-                <CrashBoundary><TripLinkLayer>
-                  <RootNavigator />
-                </TripLinkLayer></CrashBoundary>
+                <CrashBoundary>
+                  <TripLinkLayer>
+                    <RootNavigator />
+                  </TripLinkLayer>
+                </CrashBoundary>
               </SafetyLayer>
             </MapCreditProvider>
             <ToastOverlay />

@@ -15,6 +15,7 @@ export const silentHaptics = {
   playSuccess() {},
   playError() {},
   playAlert() {},
+  playHeavyImpact() {},
 };
 
 /** A browser refuses to play sound on a page that nobody has touched. */

@@ -4,10 +4,13 @@ import { sizes, spacing } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { tones } from './tones';
+import { useLiveRegionFallback } from './useAnnouncement';
 
 /** An inline message with an icon. Screen readers announce the `danger` tone as an alert. */
 export function Notice({ message, icon = 'alert-circle', tone = 'neutral', style }) {
   const { foreground } = tones[tone];
+  useLiveRegionFallback(tone === 'danger' ? message : null);
+
   return (
     <View style={[styles.notice, style]}>
       <Icon name={icon} size={sizes.iconSmall} color={foreground} style={styles.icon} />

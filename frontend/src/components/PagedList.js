@@ -1,33 +1,28 @@
-import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { spacing } from '../theme';
 import { ErrorState } from './ErrorState';
 import { SkeletonRows } from './Skeleton';
+import { usePullToRefresh } from './usePullToRefresh';
 
 const LOADING_ROW_COUNT = 5;
 
 /**
  * An endless list with loading, empty and error states. `query` is the result of
  * `useInfiniteQuery` over pages of `{items}`; `renderItem` also receives all loaded `items`.
+ * A pull refetches `query` and awaits `onRefresh`, which reloads the data of a list header.
  */
 export function PagedList({
   query,
   errorMessage,
   emptyState,
   renderItem,
+  onRefresh,
   contentContainerStyle,
   ...listProps
 }) {
-  // query.isRefetching is also true during background refetches, which must show no spinner.
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(() => Promise.all([query.refetch(), onRefresh?.()]));
   const items = query.data?.pages.flatMap((page) => page.items) ?? [];
-
-  async function refreshItems() {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching && !query.isError) {
@@ -60,8 +55,7 @@ export function PagedList({
     <FlatList
       data={items}
       renderItem={({ item, index }) => renderItem({ item, index, items })}
-      refreshing={isRefreshing}
-      onRefresh={refreshItems}
+      {...refreshProps}
       onEndReached={loadNextPage}
       ListEmptyComponent={renderEmptyState()}
       ListFooterComponent={renderFooter()}

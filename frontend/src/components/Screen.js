@@ -1,6 +1,6 @@
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '../theme';
@@ -8,14 +8,17 @@ import { BannerContext } from './BannerContext';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useBottomPadding } from './useBottomPadding';
+import { usePullToRefresh } from './usePullToRefresh';
 
 /**
  * A full-page layout: header, content and a footer that stays above the keyboard.
  * Pass `isScrollable={false}` when the content is a list that scrolls by itself.
+ * `onRefresh` enables pull to refresh and returns a promise.
  */
 export function Screen({
   title,
   onBack,
+  onRefresh,
   headerContent,
   headerRight,
   footer,
@@ -27,6 +30,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const banner = useContext(BannerContext);
   const paddingBottom = useBottomPadding({ hasTabBar });
+  const refreshProps = usePullToRefresh(onRefresh);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>
@@ -43,6 +47,7 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
             contentContainerStyle={[styles.content, styles.scrollContent, contentStyle]}
           >
             {children}

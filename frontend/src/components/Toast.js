@@ -7,6 +7,7 @@ import { colors, MAX_FONT_SCALE, motion, radii, shadows, sizes, spacing } from '
 import { IconButton } from './IconButton';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
+import { useLiveRegionFallback } from './useAnnouncement';
 
 const ICONS = {
   success: { name: 'check', tone: 'accent' },
@@ -25,6 +26,7 @@ function useSosBottomEdge() {
 export function Toast({ message, tone = 'success', onDismiss }) {
   const { t } = useTranslation();
   const sosBottomEdge = useSosBottomEdge();
+  useLiveRegionFallback(message);
 
   return (
     <Animated.View

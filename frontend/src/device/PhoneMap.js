@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { mapColors } from '../theme';
 
@@ -30,17 +31,18 @@ function convertToRegion({ southWest, northEast }) {
 }
 
 function PhoneMarker({ point, view, glideDurationMs, zIndex }) {
+  const isGliding = !useReducedMotion() && Boolean(glideDurationMs);
   const markerRef = useRef(null);
   // A new `coordinate` prop makes the marker jump, so a gliding marker keeps its first one.
   const [initialPoint] = useState(point);
   const { lat, lng } = point;
 
   useEffect(() => {
-    if (glideDurationMs) {
+    if (isGliding) {
       const coordinate = convertToCoordinate({ lat, lng });
       markerRef.current.animateMarkerToCoordinate(coordinate, glideDurationMs);
     }
-  }, [lat, lng, glideDurationMs]);
+  }, [lat, lng, isGliding, glideDurationMs]);
 
   // Android draws the view into a bitmap and does not detect a change of transform or opacity.
   useEffect(() => {
@@ -50,7 +52,7 @@ function PhoneMarker({ point, view, glideDurationMs, zIndex }) {
   return (
     <Marker
       ref={markerRef}
-      coordinate={convertToCoordinate(glideDurationMs ? initialPoint : point)}
+      coordinate={convertToCoordinate(isGliding ? initialPoint : point)}
       anchor={CENTER_ANCHOR}
       zIndex={zIndex}
     >
@@ -72,13 +74,17 @@ export function PhoneMap({
   // Apple Maps does not report `isGesture`, so a drag is recorded separately.
   const wasDraggedRef = useRef(false);
   const [isReady, setIsReady] = useState(false);
+  const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
     if (isReady) {
       const corners = [viewport.southWest, viewport.northEast].map(convertToCoordinate);
-      mapRef.current.fitToCoordinates(corners, { edgePadding: viewport.padding });
+      mapRef.current.fitToCoordinates(corners, {
+        edgePadding: viewport.padding,
+        animated: !isMotionReduced,
+      });
     }
-  }, [isReady, viewport, bottomInset]);
+  }, [isReady, viewport, bottomInset, isMotionReduced]);
 
   function handleRegionChangeComplete({ latitude, longitude }, { isGesture }) {
     if (isGesture || wasDraggedRef.current) {

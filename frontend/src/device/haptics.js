@@ -1,4 +1,10 @@
-import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
+import {
+  ImpactFeedbackStyle,
+  impactAsync,
+  NotificationFeedbackType,
+  notificationAsync,
+  selectionAsync,
+} from 'expo-haptics';
 
 /** @type {import('../services/device').Haptics} */
 export const phoneHaptics = {
@@ -6,4 +12,5 @@ export const phoneHaptics = {
   playSuccess: () => notificationAsync(NotificationFeedbackType.Success),
   playError: () => notificationAsync(NotificationFeedbackType.Error),
   playAlert: () => notificationAsync(NotificationFeedbackType.Warning),
+  playHeavyImpact: () => impactAsync(ImpactFeedbackStyle.Heavy),
 };

@@ -17,7 +17,7 @@ export function useSosTrigger(rideId) {
     enqueueSosAlert({ userId, rideId, vehicle, position, contact: phone ? { name, phone } : null });
     // Not left to useSosDelivery: the dialler can suspend the app before the next render.
     sendPendingRequest();
-    haptics.playAlert();
+    haptics.playHeavyImpact();
   }
 
   return { number, contactName: user.emergencyContactName, raiseSos };

@@ -19,6 +19,7 @@ import { RideCodeScreen } from '../screens/driver/RideCodeScreen';
 import { TripScreen } from '../screens/driver/TripScreen';
 import { HistoryScreen } from '../screens/shared/HistoryScreen';
 import { renderChatScreen } from './chatScreen';
+import { renderWithCrashBoundary } from './CrashBoundary';
 import { RoleTabs } from './RoleTabs';
 import { renderSharedScreens } from './sharedScreens';
 
@@ -53,7 +54,7 @@ export function DriverNavigator() {
   useDestinationAlert(ride);
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenLayout={renderWithCrashBoundary} screenOptions={{ headerShown: false }}>
       {jobScreen ? (
         <Stack.Screen name="Job" options={{ animation: 'fade' }}>
           {() => jobScreen}

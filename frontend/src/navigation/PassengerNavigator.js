@@ -22,6 +22,7 @@ import { SearchingScreen } from '../screens/passenger/SearchingScreen';
 import { SavedPlacePinScreen } from '../screens/profile/SavedPlacePinScreen';
 import { SavedPlaceScreen } from '../screens/profile/SavedPlaceScreen';
 import { renderChatScreen } from './chatScreen';
+import { renderWithCrashBoundary } from './CrashBoundary';
 import { RoleTabs } from './RoleTabs';
 import { renderSharedScreens } from './sharedScreens';
 
@@ -46,7 +47,7 @@ export function PassengerNavigator() {
   useChatAlerts(ride);
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenLayout={renderWithCrashBoundary} screenOptions={{ headerShown: false }}>
       {RideScreen ? (
         <Stack.Screen name="Ride" options={{ animation: 'fade' }}>
           {() => <RideScreen key={ride.id} ride={ride} />}

@@ -1,12 +1,12 @@
-import { useEffect } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useHardwareBack } from '../components/useHardwareBack';
 import { useTripLink } from '../hooks/useTripLink';
 import { SharedTripScreen } from '../screens/sharedTrip/SharedTripScreen';
 
 /**
- * Covers `children` with a shared trip, whoever is signed in. It is not a Modal, because iOS would
- * then refuse to present her own safety check.
+ * Covers `children` with a shared trip, whoever is signed in. It is not a Modal, which would
+ * also cover her own safety check.
  */
 export function TripLinkLayer({ children }) {
   const { token, closeTrip } = useTripLink();
@@ -21,13 +21,7 @@ export function TripLinkLayer({ children }) {
 }
 
 function TripOverlay({ token, onClose }) {
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useHardwareBack(onClose);
 
   return (
     <View onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>

@@ -51,7 +51,10 @@
  * @property {(key: string) => Promise<void>} removeItem
  *
  * @typedef {Record<'startSound' | 'stopSound', () => void>} Alarm Loops, also in silent mode.
- * @typedef {Record<'playSelection' | 'playSuccess' | 'playError' | 'playAlert', () => void>} Haptics
+ * @typedef {Record<
+ *   'playSelection' | 'playSuccess' | 'playError' | 'playAlert' | 'playHeavyImpact',
+ *   () => void,
+ * >} Haptics
  */
 
 /** @type {Device | undefined} */

@@ -3,6 +3,12 @@ import { t } from 'i18next';
 import { getCancellationExplanation } from './cancellationText';
 import { formatPlate, getFirstName } from './format';
 
+const PASSENGER_ANNOUNCEMENT_KEYS = {
+  requested: 'ride.searching.title',
+  in_trip: 'notifications.tripStarted',
+  completed: 'ride.payment.title',
+};
+
 function translateNotification(key, values) {
   return {
     title: t(`notifications.${key}.title`, values),
@@ -47,4 +53,19 @@ export function buildRideNotification(ride, role) {
     default:
       return null;
   }
+}
+
+/**
+ * Returns what a screen reader says about the status of `ride`, or null. A driver causes the other
+ * statuses herself, so she hears only of a cancellation.
+ *
+ * @param {import('../services/rides').Ride} ride
+ */
+export function buildRideAnnouncement(ride, role) {
+  const notification = buildRideNotification(ride, role);
+  if (notification) {
+    return `${notification.title}. ${notification.body}`;
+  }
+  const key = PASSENGER_ANNOUNCEMENT_KEYS[ride.status];
+  return role === 'passenger' && key ? t(key) : null;
 }

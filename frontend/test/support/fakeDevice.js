@@ -30,6 +30,7 @@ export function installFakeDevice(server, overrides) {
       playSuccess: jest.fn(),
       playError: jest.fn(),
       playAlert: jest.fn(),
+      playHeavyImpact: jest.fn(),
     },
     alarm: { startSound: jest.fn(), stopSound: jest.fn() },
     openCheckout: jest.fn(),

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge, Button, Card, CountdownRing, MapScreen, Notice, Text } from '../../components';
 import { RouteStops } from '../../components/ride/RouteStops';
+import { useLiveRegionFallback } from '../../components/useAnnouncement';
 import { useOfferResponse } from '../../hooks/useOffer';
 import { spacing } from '../../theme';
 import { formatDistance, formatDuration, formatRupees } from '../../utils/format';
@@ -13,6 +14,7 @@ export function OfferScreen({ offer }) {
   const { t } = useTranslation();
   const response = useOfferResponse(offer);
   const isCash = offer.paymentMethod === 'cash';
+  useLiveRegionFallback(t('driver.offer.title'));
 
   return (
     <MapScreen

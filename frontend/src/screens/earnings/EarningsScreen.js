@@ -54,6 +54,7 @@ function EntryList({ earnings, onOpenRide }) {
   return (
     <PagedList
       query={query}
+      onRefresh={weekQuery.refetch}
       errorMessage={query.error && getErrorMessage(query.error)}
       ListHeaderComponent={
         <>

@@ -36,6 +36,7 @@ export function AccountScreen({ navigation, route }) {
   const account = query.data;
   const isSuspendable = account.role !== 'ops' && account.status !== 'deleted';
   const listProps = {
+    onRefresh: query.refetch,
     ListHeaderComponent: (
       <View style={styles.header}>
         <AccountSummary account={account} />

@@ -10,7 +10,11 @@ export function DriverEarningsScreen({ navigation, route }) {
   const earnings = useDriverWeekEarnings(driverId);
 
   return (
-    <Screen title={t('earnings.title')} onBack={() => navigation.goBack()}>
+    <Screen
+      title={t('earnings.title')}
+      onBack={() => navigation.goBack()}
+      onRefresh={earnings.query.refetch}
+    >
       <Text variant="heading">{name}</Text>
       <WeekSummary earnings={earnings} />
     </Screen>

@@ -15,7 +15,7 @@ export function FaresScreen({ navigation }) {
     return <LoadingScreen title={title} query={query} onBack={goBack} />;
   }
   return (
-    <Screen title={title} onBack={goBack}>
+    <Screen title={title} onBack={goBack} onRefresh={query.refetch}>
       <Text color="textSecondary">{t('operations.fares.message')}</Text>
       {query.data.map((rule) => (
         <FareRuleCard key={rule.rideType} rule={rule} />

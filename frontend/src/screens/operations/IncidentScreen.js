@@ -26,6 +26,7 @@ export function IncidentScreen({ navigation, route }) {
     <Screen
       title={title}
       onBack={goBack}
+      onRefresh={query.refetch}
       footer={incident.status !== 'resolved' && <IncidentActions incident={incident} />}
     >
       {query.error && <Notice tone="danger" message={getErrorMessage(query.error)} />}

@@ -59,7 +59,7 @@ function ArrivalTitle({ ride }) {
   const name = getFirstName(ride.driver.name);
 
   return (
-    <Text variant="title" aria-live="polite">
+    <Text variant="title">
       {ride.status === 'arrived'
         ? t('ride.assigned.arrived', { name })
         : t('ride.assigned.away', { name, duration: formatDuration(remainingDurationS) })}

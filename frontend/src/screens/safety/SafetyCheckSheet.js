@@ -1,28 +1,29 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, CountdownRing, ModalSheet, Notice, Text } from '../../components';
+import { Button, Card, CountdownRing, Notice, Text } from '../../components';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useSafetyCheck } from '../../hooks/useSafetyCheck';
 import { useSosTrigger } from '../../hooks/useSosTrigger';
 import { ShareTripButton } from '../../screens/shared/ShareTripButton';
 import { spacing } from '../../theme';
+import { SafetySheet } from './SafetySheet';
 
-/** @param {{check: import('../../services/apiTypes').components['schemas']['SafetyCheckView']}} props */
-export function SafetyCheckSheet({ check }) {
+/**
+ * @param {object} props
+ * @param {import('../../services/apiTypes').components['schemas']['SafetyCheckView']} props.check
+ * @param {() => void} props.onDismiss
+ */
+export function SafetyCheckSheet({ check, onDismiss }) {
   const { t } = useTranslation();
-  const { isVisible, isAnswering, errorMessage, answerOkay, dismissCheck } = useSafetyCheck(check);
+  const { isAnswering, errorMessage, answerOkay } = useSafetyCheck(check);
   const { raiseSos } = useSosTrigger(check.rideId);
   const remainingSeconds = useCountdown(check.expiresAt);
   const totalSeconds = (Date.parse(check.expiresAt) - Date.parse(check.createdAt)) / 1000;
   const question = check.trigger === 'reached_safely' ? 'arrival' : 'wellbeing';
 
   return (
-    <ModalSheet
-      isVisible={isVisible}
-      title={t(`safety.check.${question}.title`)}
-      onClose={dismissCheck}
-    >
+    <SafetySheet title={t(`safety.check.${question}.title`)} onClose={onDismiss}>
       <View style={styles.reason}>
         <Text color="textSecondary" style={styles.reasonText}>
           {t(`safety.check.reason.${check.trigger}`)}
@@ -50,7 +51,7 @@ export function SafetyCheckSheet({ check }) {
         onPress={raiseSos}
       />
       {question === 'wellbeing' && <ShareTripButton variant="text" rideId={check.rideId} />}
-    </ModalSheet>
+    </SafetySheet>
   );
 }
 

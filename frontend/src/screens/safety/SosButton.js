@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components';
 import { useCountdown } from '../../hooks/useCountdown';
+import { useCurrentRide } from '../../hooks/useCurrentRide';
 import { useSafetyState } from '../../hooks/useSafetyState';
 import { openSosScreen, requestSosConfirmation, useSosStore } from '../../stores/sosStore';
 import { radii } from '../../theme';
@@ -40,6 +41,13 @@ export function RecentRideSosButton() {
     return <SosButton rideId={activeRideId} />;
   }
   return safetyState?.sosRideId ? <ExpiringSosButton {...safetyState} /> : null;
+}
+
+/** For a view that has no ride of its own, such as a sheet's scrim. */
+export function CurrentRideSosButton() {
+  const ride = useCurrentRide();
+  const hasSos = ride && !['requested', 'cancelled'].includes(ride.status);
+  return hasSos ? <SosButton rideId={ride.id} /> : <RecentRideSosButton />;
 }
 
 function ExpiringSosButton({ sosRideId, sosAvailableUntil }) {

@@ -1,17 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, ModalSheet, Text } from '../../components';
+import { Button, Text } from '../../components';
 import { useSosTrigger } from '../../hooks/useSosTrigger';
 import { cancelSosConfirmation } from '../../stores/sosStore';
 import { sizes, spacing } from '../../theme';
+import { SafetySheet } from './SafetySheet';
 
 export function SosConfirmationSheet({ rideId }) {
   const { t } = useTranslation();
   const { number, contactName, raiseSos } = useSosTrigger(rideId);
 
   return (
-    <ModalSheet isVisible title={t('safety.confirm.title')} onClose={cancelSosConfirmation}>
+    <SafetySheet title={t('safety.confirm.title')} onClose={cancelSosConfirmation}>
       <Text color="textSecondary" style={styles.message}>
         {contactName
           ? t('safety.confirm.messageWithContact', { number, name: contactName })
@@ -29,7 +30,7 @@ export function SosConfirmationSheet({ rideId }) {
         label={t('safety.confirm.dismiss')}
         onPress={cancelSosConfirmation}
       />
-    </ModalSheet>
+    </SafetySheet>
   );
 }
 

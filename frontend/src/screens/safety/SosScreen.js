@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, ConfirmSheet } from '../../components';
 import { useBottomPadding } from '../../components/useBottomPadding';
+import { useHardwareBack } from '../../components/useHardwareBack';
 import { useActiveSos } from '../../hooks/useActiveSos';
 import { useEmergencyCall } from '../../hooks/useEmergencyCall';
 import { closeSosScreen, markSafe } from '../../stores/sosStore';
@@ -12,22 +13,16 @@ import { AlertStatusList } from './AlertStatusList';
 import { OperatorCard } from './OperatorCard';
 import { SosHeader } from './SosHeader';
 
-function handleBackPress() {
-  closeSosScreen();
-  return true;
-}
-
 export function SosScreen({ alert }) {
   const { t } = useTranslation();
   const paddingBottom = useBottomPadding();
   const { number, openDialler } = useEmergencyCall();
   const sos = useActiveSos(alert);
   const [isConfirmingSafe, setIsConfirmingSafe] = useState(false);
+  useHardwareBack(closeSosScreen);
 
   useEffect(() => {
     Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
-    return () => subscription.remove();
   }, []);
 
   return (

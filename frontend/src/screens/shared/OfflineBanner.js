@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Pill, Text } from '../../components';
+import { useLiveRegionFallback } from '../../components/useAnnouncement';
 import { checkConnection, useConnectionStore } from '../../stores/connectionStore';
 import { colors, radii, shadows, spacing } from '../../theme';
 
 export function OfflineBanner() {
   const { t } = useTranslation();
   const isChecking = useConnectionStore((state) => state.isChecking);
+  useLiveRegionFallback(t('offline.banner.title'));
 
   return (
     <View style={styles.banner}>

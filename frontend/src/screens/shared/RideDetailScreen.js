@@ -39,6 +39,7 @@ export function RideDetailScreen({ navigation, route }) {
     <Screen
       title={ride ? formatDate(ride.statusTimes.requested) : t('history.detail.title')}
       onBack={() => navigation.goBack()}
+      onRefresh={refetch}
       headerRight={
         ride?.status === 'completed' &&
         isParticipant && (

@@ -1,14 +1,15 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildSafetyState, buildTime } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
-import { pressButton, renderTrip } from '../../support/sos';
+import { pressButton, renderTrip, updateSafetyState } from '../../support/sos';
+import { advanceTime } from '../../support/timers';
 
 const ANSWER_ROUTE = 'POST /rides/ride-1/safety-checks/okay';
 
-function renderCheck(overrides) {
-  const check = {
+function buildCheck(overrides) {
+  return {
     id: 'check-1',
     rideId: 'ride-1',
     trigger: 'long_stop',
@@ -16,8 +17,20 @@ function renderCheck(overrides) {
     expiresAt: buildTime(180),
     ...overrides,
   };
-  return renderTrip({ safetyState: { check } });
 }
+
+function renderCheck(overrides) {
+  return renderTrip({ safetyState: { check: buildCheck(overrides) } });
+}
+
+async function receiveCheckOverSheet() {
+  const { server } = await renderTrip();
+  await pressButton('Cancel ride');
+  await updateSafetyState(server, { sosRideId: 'ride-1', check: buildCheck() });
+  await screen.findByText('Are you okay?');
+}
+
+afterEach(() => jest.useRealTimers());
 
 describe('a safety check', () => {
   it.each([
@@ -45,6 +58,31 @@ describe('a safety check', () => {
     await pressButton('Yes, I’m okay');
 
     expect(await screen.findByRole('alert')).toBeOnTheScreen();
+  });
+
+  it('hides a sheet that was open', async () => {
+    await receiveCheckOverSheet();
+
+    expect(screen.queryByText('Cancel this trip?', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('restores the hidden sheet once it is dismissed', async () => {
+    await receiveCheckOverSheet();
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Cancel this trip?')).toBeOnTheScreen();
+  });
+
+  it('returns 30 seconds after it is dismissed', async () => {
+    await renderCheck();
+    const closeButton = await screen.findByRole('button', { name: 'Close' });
+    jest.useFakeTimers();
+    fireEvent.press(closeButton);
+
+    await advanceTime(30_000);
+
+    expect(screen.getByText('Are you okay?')).toBeOnTheScreen();
   });
 
   it('raises SOS in one press', async () => {

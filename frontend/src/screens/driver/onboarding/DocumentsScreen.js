@@ -24,7 +24,11 @@ export function DocumentsScreen({ navigation }) {
   const { data: profile, error, refetch } = useDriverProfile();
 
   return (
-    <Screen title={t('onboarding.documents.title')} onBack={() => navigation.goBack()}>
+    <Screen
+      title={t('onboarding.documents.title')}
+      onBack={() => navigation.goBack()}
+      onRefresh={refetch}
+    >
       {!profile && error && (
         <ErrorState message={getErrorMessage(error)} onRetry={() => refetch()} />
       )}

@@ -1,0 +1,23 @@
+import { useEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { SheetFrame } from '../../components/SheetFrame';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { useHardwareBack } from '../../components/useHardwareBack';
+
+/** Not a Modal: iOS refuses to present one while another is open or still closing. */
+export function SafetySheet({ title, onClose, children }) {
+  useHardwareBack(onClose);
+  useAnnouncement(title);
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  return (
+    <View role="dialog" style={StyleSheet.absoluteFill}>
+      <SheetFrame title={title} onClose={onClose}>
+        {children}
+      </SheetFrame>
+    </View>
+  );
+}
