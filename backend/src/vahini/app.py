@@ -6,7 +6,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 
 from vahini.adapters import Adapters
-from vahini.database import SOS_POOL_SIZE, create_database_engine
+from vahini.database import BACKGROUND_POOL_SIZE, SOS_POOL_SIZE, create_database_engine
 from vahini.jobs.runner import JobRunner
 from vahini.realtime.hub import SocketHub
 from vahini.realtime.listener import EventListener
@@ -78,14 +78,16 @@ ROUTER_MODULES = [
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app = create_api()
-    context = Context(settings, adapters, create_database_engine(settings.database_url))
-    sos_engine = create_database_engine(settings.database_url, SOS_POOL_SIZE, pre_ping=True)
-    app.state.context = context
+    url = settings.database_url
+    sos_engine = create_database_engine(url, SOS_POOL_SIZE, pre_ping=True)
+    background_engine = create_database_engine(url, BACKGROUND_POOL_SIZE)
+    app.state.context = Context(settings, adapters, create_database_engine(url))
     app.state.sos_context = Context(settings, adapters, sos_engine)
+    app.state.background_context = Context(settings, adapters, background_engine)
     app.state.hub = SocketHub()
-    app.state.ping_buffer = PingBuffer(context)
+    app.state.ping_buffer = PingBuffer(app.state.background_context)
     app.state.rate_limits = RateLimits()
-    app.state.job_runner = JobRunner(context)
+    app.state.job_runner = JobRunner(app.state.background_context)
     app.add_middleware(JsonDepthMiddleware)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RateLimitMiddleware)
@@ -127,6 +129,7 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
 async def close_database_pools(app: FastAPI) -> None:
     await app.state.context.engine.dispose()
     await app.state.sos_context.engine.dispose()
+    await app.state.background_context.engine.dispose()
 
 
 @asynccontextmanager

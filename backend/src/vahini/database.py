@@ -8,9 +8,10 @@ from pydantic_core import from_json
 from sqlalchemy import URL, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
-POOL_SIZE = 15
-# Reserved, so that an SOS never waits behind other requests for a connection.
+# Three pools, so that a flood of requests delays neither an SOS nor the jobs and the ping flush.
+POOL_SIZE = 10
 SOS_POOL_SIZE = 2
+BACKGROUND_POOL_SIZE = 5
 POOL_TIMEOUT_S = 8
 CONNECT_TIMEOUT_S = 5
 
@@ -29,8 +30,8 @@ def create_database_engine(
         # The connection used last has the prepared statements.
         pool_use_lifo=True,
         pool_timeout=POOL_TIMEOUT_S,
-        # The main pool needs none: after a database restart, a job hits the first dead connection
-        # within a second, which discards the whole pool.
+        # It costs a round trip. Without it, the first use after a database restart fails, which
+        # discards the whole pool.
         pool_pre_ping=pre_ping,
         # Parameters hold phone numbers and positions, which must stay out of logged errors.
         hide_parameters=True,

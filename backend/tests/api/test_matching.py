@@ -3,8 +3,9 @@ import asyncio
 import pytest
 
 from tests.support.actor import get_error, read_json
+from tests.support.database import hold_every_connection
 from tests.support.scenario import move_north
-from vahini.app import create_app
+from vahini.app import close_database_pools, create_app
 
 
 async def fetch_offered_ride_id(driver):
@@ -109,9 +110,18 @@ async def test_restarted_server_expires_offer(scenario, context, near_driver, fa
     context.adapters.clock.advance_time(20)
 
     await restarted_app.state.job_runner.run_all_jobs()
-    await restarted_app.state.context.engine.dispose()
+    await close_database_pools(restarted_app)
 
     assert await fetch_offered_ride_id(far_driver) == ride.id
+
+
+async def test_search_ends_while_requests_hold_every_connection(scenario, context):
+    ride = await scenario.book_ride()
+
+    async with hold_every_connection(context):
+        await scenario.advance_clock(120)
+
+    assert (await ride.fetch_view())["cancelReason"] == "no_driver"
 
 
 async def test_driver_is_not_offered_same_ride_twice(scenario, near_driver):

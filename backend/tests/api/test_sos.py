@@ -1,15 +1,14 @@
 import asyncio
 import re
-from contextlib import AsyncExitStack
 from dataclasses import replace
 
 import pytest
 
 from tests.support.actor import get_error, read_json
+from tests.support.database import hold_every_connection
 from tests.support.safety import CONTACT_PHONE, add_contact, list_open_incidents, list_open_types
 from tests.support.server import find_free_port
 from tests.support.smtp import build_sender, run_smtp_server
-from vahini.database import POOL_SIZE
 
 
 @pytest.fixture
@@ -68,10 +67,7 @@ async def test_sos_queued_offline_is_accepted_late(scenario):
 
 
 async def test_sos_succeeds_while_other_requests_hold_every_connection(context, ride):
-    async with AsyncExitStack() as stack:
-        for _ in range(POOL_SIZE):
-            await stack.enter_async_context(context.engine.connect())
-
+    async with hold_every_connection(context):
         assert (await raise_sos(ride.passenger, ride)).is_success
 
 
@@ -147,9 +143,10 @@ async def test_outbox_sends_sos_first(scenario, sms, ride):
 
 
 @pytest.fixture
-def smtp_port(context, monkeypatch):
+def smtp_port(app, monkeypatch):
     """The real SMTP adapter, with nothing listening on its port yet."""
     port = find_free_port()
+    context = app.state.background_context
     monkeypatch.setattr(
         context, "adapters", replace(context.adapters, sms_sender=build_sender(port))
     )

@@ -1,5 +1,8 @@
+from contextlib import AsyncExitStack, asynccontextmanager
+
 from sqlalchemy import select
 
+from vahini.database import POOL_SIZE
 from vahini.models.base import Base
 
 
@@ -21,3 +24,11 @@ async def fetch_column(context, column):
 
 def list_stored_files(context):
     return set(context.settings.upload_directory.iterdir())
+
+
+@asynccontextmanager
+async def hold_every_connection(context):
+    async with AsyncExitStack() as stack:
+        for _ in range(POOL_SIZE):
+            await stack.enter_async_context(context.engine.connect())
+        yield

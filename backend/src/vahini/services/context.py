@@ -14,7 +14,7 @@ TOKEN_ALGORITHM = "HS256"
 
 
 class Context:
-    """What every use case needs. A worker has one, and a second with its own pool for SOS."""
+    """What every use case needs. A worker has one for each of its connection pools."""
 
     def __init__(self, settings: Settings, adapters: Adapters, engine: AsyncEngine) -> None:
         self.settings = settings

@@ -9,6 +9,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, select, true
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.enums import Role
@@ -78,13 +79,13 @@ async def process_due_rides(
             async with context.begin_transaction() as session:
                 if ride := await try_lock_due_ride(session, ride_id, passenger_id, is_due):
                     await handle_ride(session, ride)
-        except OperationalError:
+        except (OperationalError, PoolTimeoutError):
             raise
         except Exception as error:
             # One ride's failure must not hold up the rides behind it.
             failures.append(error)
     if failures:
-        raise ExceptionGroup(f"{len(failures)} due rides failed", failures)
+        raise failures[0]
 
 
 async def try_lock_due_ride(
