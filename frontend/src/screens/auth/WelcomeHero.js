@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Illustration, Logo, Text } from '../../components';
@@ -8,10 +8,14 @@ import { colors, radii, sizes, spacing } from '../../theme';
 
 // Below this height the picture's white vehicle would lie behind the white logo.
 const MIN_PICTURE_HEIGHT = 180;
+// Below this width the city does not fit between the logo and the language control.
+const MIN_WIDTH_WITH_CITY = 390;
 
 /** Takes the height that the form leaves, so the keyboard displaces the picture and not the form. */
 export function WelcomeHero({ cityName }) {
   const insets = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
+  const hasCitySpace = width / fontScale >= MIN_WIDTH_WITH_CITY;
   const [hasPictureSpace, setHasPictureSpace] = useState(true);
 
   return (
@@ -19,10 +23,10 @@ export function WelcomeHero({ cityName }) {
       <View style={styles.header}>
         <Logo isInverse isLarge />
         <View style={styles.spacer} />
-        {cityName && (
+        {cityName && hasCitySpace && (
           <View style={styles.city}>
             <Icon name="map-pin" size={sizes.iconSmall} color="textInverse" />
-            <Text variant="bodySmallStrong" color="textInverse">
+            <Text variant="bodySmallStrong" color="textInverse" numberOfLines={1}>
               {cityName}
             </Text>
           </View>
@@ -47,14 +51,13 @@ const styles = StyleSheet.create({
     zIndex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    flexWrap: 'wrap',
     gap: spacing.sm,
     paddingTop: spacing.xl,
     paddingBottom: spacing.sm,
     paddingHorizontal: spacing.xl,
   },
   spacer: { flexGrow: 1 },
-  city: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  city: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   pictureFrame: { flexGrow: 1, minHeight: radii.sheet },
   picture: { position: 'absolute', bottom: spacing.xl },
 });

@@ -1,0 +1,113 @@
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import hindiAuth from '../../src/locales/hi/auth.json';
+import hindiCommon from '../../src/locales/hi/common.json';
+import kannadaAuth from '../../src/locales/kn/auth.json';
+import kannadaCommon from '../../src/locales/kn/common.json';
+import kannadaErrors from '../../src/locales/kn/errors.json';
+import { signOut } from '../../src/stores/sessionStore';
+import { pressButton } from '../support/booking';
+import { disconnectServer, emitNetInfoChange } from '../support/connection';
+import { buildUser } from '../support/factories';
+import { createFakeServer, ErrorReply } from '../support/fakeServer';
+import { renderApp } from '../support/renderApp';
+
+let server;
+
+async function selectLanguage(name) {
+  await pressButton('Language, English');
+  await userEvent.press(await screen.findByRole('radio', { name }));
+}
+
+async function selectLanguageInProfile(name) {
+  await userEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
+  await selectLanguage(name);
+}
+
+async function requestCodeInKannada() {
+  await renderApp({ server, user: null });
+  await selectLanguage('ಕನ್ನಡ');
+  fireEvent.changeText(await screen.findByLabelText(kannadaAuth.welcome.phoneLabel), '9000012345');
+  await pressButton(kannadaAuth.welcome.sendCode);
+}
+
+beforeEach(() => {
+  server = createFakeServer();
+  server.setReply('PATCH /me', ({ body }) => buildUser(body));
+  server.setReply('POST /auth/otp/request', new ErrorReply(500, 'unknown'));
+});
+
+describe('the language before sign-in', () => {
+  it('is the language of the error when a request fails', async () => {
+    await requestCodeInKannada();
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(kannadaErrors.unknown, {
+      exact: false,
+    });
+  });
+
+  it('is sent with the request for a sign-in code', async () => {
+    await requestCodeInKannada();
+
+    expect(server.getRequests('POST /auth/otp/request')[0].body.language).toBe('kn');
+  });
+
+  it('is restored at the next launch', async () => {
+    const { device } = await renderApp({ server, user: null });
+    await selectLanguage('हिन्दी');
+    screen.unmount();
+
+    await renderApp({ server, user: null, device: { secureStorage: device.secureStorage } });
+
+    expect(await screen.findByText(hindiAuth.welcome.title)).toBeOnTheScreen();
+  });
+});
+
+describe('the language in Profile', () => {
+  it('applies at once', async () => {
+    await renderApp({ server });
+
+    await selectLanguageInProfile('हिन्दी');
+
+    expect(await screen.findByRole('tab', { name: hindiCommon.tabs.home })).toBeOnTheScreen();
+  });
+
+  it('is saved to the account', async () => {
+    await renderApp({ server });
+
+    await selectLanguageInProfile('हिन्दी');
+
+    await waitFor(() => expect(server.getRequests('PATCH /me')).toHaveLength(1));
+    expect(server.getRequests('PATCH /me')[0].body).toEqual({ language: 'hi' });
+  });
+
+  it('is saved to the account when the connection returns', async () => {
+    await renderApp({ server });
+    await disconnectServer(server);
+    await selectLanguageInProfile('हिन्दी');
+    const updateUser = jest.fn(({ body }) => buildUser(body));
+    server.setReply('PATCH /me', updateUser);
+    server.isReachable = true;
+
+    await emitNetInfoChange({ isConnected: true });
+
+    await waitFor(() => expect(updateUser).toHaveBeenCalled());
+  });
+
+  it('remains after sign-out', async () => {
+    await renderApp({ server });
+    await selectLanguageInProfile('हिन्दी');
+
+    await act(signOut);
+
+    expect(await screen.findByText(hindiAuth.welcome.title)).toBeOnTheScreen();
+  });
+});
+
+describe('a phone without a chosen language', () => {
+  it('adopts the language of the account', async () => {
+    await renderApp({ server, user: buildUser({ language: 'kn' }) });
+
+    expect(await screen.findByRole('tab', { name: kannadaCommon.tabs.home })).toBeOnTheScreen();
+  });
+});
