@@ -1,7 +1,7 @@
 import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { mapColors, spacing } from '../theme';
 import { BannerContext } from './BannerContext';
@@ -26,10 +26,13 @@ export function MapScreen({
   const insets = useSafeAreaInsets();
   const banner = useContext(BannerContext);
   const [bottomInset, setBottomInset] = useState(0);
+  const [bannerHeight, setBannerHeight] = useState(0);
+  // The map treats the banner as an inset, so that it fits its markers below it.
+  const mapInsets = { ...insets, top: insets.top + (banner ? bannerHeight + spacing.xl : 0) };
 
   return (
     <View style={styles.screen}>
-      {renderMap(bottomInset)}
+      <SafeAreaInsetsContext value={mapInsets}>{renderMap(bottomInset)}</SafeAreaInsetsContext>
       <View style={[styles.top, { top: insets.top + spacing.md }]}>
         {floatingAction}
         {(onBack || header) && (
@@ -40,7 +43,11 @@ export function MapScreen({
             {header}
           </View>
         )}
-        {banner}
+        {banner && (
+          <View onLayout={(event) => setBannerHeight(event.nativeEvent.layout.height)}>
+            {banner}
+          </View>
+        )}
       </View>
       {onRecenter && (
         <View style={[styles.recenter, { bottom: bottomInset + spacing.lg }]}>

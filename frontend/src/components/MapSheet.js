@@ -23,6 +23,7 @@ export function MapSheet({ footer, hasTabBar = false, onHeightChange, children }
 
   const maxSheetHeight = containerHeight - insets.top - sizes.mapMinHeight;
   const sheetHeight = Math.min(SHEET_HANDLE_HEIGHT + contentHeight, maxSheetHeight);
+  const isScrollable = SHEET_HANDLE_HEIGHT + contentHeight > maxSheetHeight;
   const coveredHeight = Math.max(0, sheetHeight) + footerHeight;
 
   useEffect(() => {
@@ -45,6 +46,7 @@ export function MapSheet({ footer, hasTabBar = false, onHeightChange, children }
           backgroundComponent={SheetBackground}
         >
           <BottomSheetScrollView
+            persistentScrollbar
             contentContainerStyle={styles.content}
             onContentSizeChange={(_width, height) => setContentHeight(height)}
           >
@@ -56,6 +58,7 @@ export function MapSheet({ footer, hasTabBar = false, onHeightChange, children }
         style={[styles.footer, { paddingBottom }]}
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       >
+        {footer && isScrollable && <View style={styles.scrollEdge} />}
         {footer}
       </View>
     </View>
@@ -77,5 +80,13 @@ const styles = StyleSheet.create({
     ...shadows.sheet,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
+  scrollEdge: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: sizes.border,
+    backgroundColor: colors.border,
+  },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, backgroundColor: colors.surface },
 });

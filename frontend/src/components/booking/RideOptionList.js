@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, sizes, spacing } from '../../theme';
 import { formatDuration, formatRupees } from '../../utils/format';
@@ -28,6 +28,8 @@ export function RideOptionList({ options, selectedRideType, onSelect, disabled }
 /** @param {{option: import('../../services/apiTypes').components['schemas']['QuoteOptionView']}} props */
 function RideOption({ option, isSelected, disabled, onPress }) {
   const { t } = useTranslation();
+  // Shorter rows keep all three ride types above the pinned footer.
+  const isShortScreen = useWindowDimensions().height < sizes.shortScreenHeight;
   const name = t(`common.rideType.${option.rideType}`);
   const fare = formatRupees(option.estimatedFare);
   const seats = t('booking.options.seats', { count: option.seats });
@@ -44,9 +46,12 @@ function RideOption({ option, isSelected, disabled, onPress }) {
       isSelected={isSelected}
       disabled={disabled}
       onPress={onPress}
-      style={styles.option}
+      style={[styles.option, isShortScreen && styles.shortOption]}
     >
-      <VehicleImage rideType={option.rideType} />
+      <VehicleImage
+        rideType={option.rideType}
+        width={isShortScreen ? sizes.vehicleImageSmall : sizes.vehicleImage}
+      />
       <View style={styles.texts}>
         <View style={styles.nameRow}>
           <Text variant="heading" style={styles.name}>
@@ -77,6 +82,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     borderColor: colors.transparent,
   },
+  shortOption: { minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
   texts: { flex: 1 },
   nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xxs },
   name: { marginRight: spacing.sm },

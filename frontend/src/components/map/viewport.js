@@ -19,13 +19,14 @@ const MARKER_PADDING = { top: 72, right: 80, bottom: 36, left: 80 };
 // Keeps a label below a floating Back button, on a map that is tall enough to spare the room.
 const TALL_MAP_TOP_PADDING = 108;
 const TALL_MAP_MIN_HEIGHT = 280;
+// A map cannot fit its points when the padding takes its whole height.
+const MIN_FIT_HEIGHT = 16;
 
 function calculateMarkerPadding(topInset, visibleHeight) {
   const isTall = visibleHeight - topInset >= TALL_MAP_MIN_HEIGHT;
-  return {
-    ...MARKER_PADDING,
-    top: topInset + (isTall ? TALL_MAP_TOP_PADDING : MARKER_PADDING.top),
-  };
+  const top = topInset + (isTall ? TALL_MAP_TOP_PADDING : MARKER_PADDING.top);
+  const maxTop = Math.max(0, visibleHeight - MARKER_PADDING.bottom - MIN_FIT_HEIGHT);
+  return { ...MARKER_PADDING, top: Math.min(top, maxTop) };
 }
 
 function calculateRange(values, minimumSpan) {

@@ -25,5 +25,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   // The image takes what the plate leaves, so that large text never truncates the plate.
   image: { flex: 1, maxWidth: sizes.vehicleImageLarge, marginLeft: 'auto' },
-  vehicle: { flexShrink: 1, alignItems: 'flex-start', gap: spacing.xs },
+  vehicle: { maxWidth: '80%', alignItems: 'flex-start', gap: spacing.xs },
 });
