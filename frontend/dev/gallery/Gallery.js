@@ -1,0 +1,62 @@
+import { useEffect, useState } from 'react';
+import { flushSync } from 'react-dom';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { App } from '../../src/App';
+import { colors, spacing } from '../../src/theme';
+import { prepareState } from './prepareState';
+import { ACCOUNT_STATES } from './states/account';
+import { DRIVER_STATES } from './states/driver';
+import { OPERATIONS_STATES } from './states/operations';
+import { PASSENGER_STATES } from './states/passenger';
+
+// Each value is a function, so that its deadlines are relative to the time of display.
+const STATES = { ...ACCOUNT_STATES, ...PASSENGER_STATES, ...DRIVER_STATES, ...OPERATIONS_STATES };
+const STATE_NAMES = Object.keys(STATES);
+const MAX_PHONE_WIDTH = 430;
+const MENU_WIDTH = 280;
+
+/** The real app in one state at a time. A phone-sized window shows no menu. */
+export function Gallery() {
+  const { width } = useWindowDimensions();
+  const [stateName, setStateName] = useState(null);
+
+  useEffect(() => {
+    async function showState(name) {
+      const state = STATES[name]();
+      flushSync(() => setStateName(null));
+      await prepareState(state);
+      flushSync(() => setStateName(name));
+      for (const runStep of state.steps ?? []) {
+        await runStep();
+      }
+    }
+    window.gallery = { stateNames: STATE_NAMES, showState };
+  }, []);
+
+  return (
+    <View style={styles.page}>
+      {width >= MAX_PHONE_WIDTH + MENU_WIDTH && (
+        <ScrollView style={styles.menu} contentContainerStyle={styles.menuContent}>
+          {STATE_NAMES.map((name) => (
+            <button
+              key={name}
+              disabled={name === stateName}
+              onClick={() => window.gallery.showState(name)}
+            >
+              {name}
+            </button>
+          ))}
+        </ScrollView>
+      )}
+      <View style={styles.phone}>{stateName && <App />}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, flexDirection: 'row', justifyContent: 'center', backgroundColor: colors.border },
+  menu: { maxWidth: MENU_WIDTH },
+  menuContent: { gap: spacing.xs, padding: spacing.md },
+  phone: { flex: 1, maxWidth: MAX_PHONE_WIDTH, overflow: 'hidden' },
+});

@@ -1,0 +1,57 @@
+import { checkConnection } from '../../src/stores/connectionStore';
+import { failAllRequests } from './cannedServer';
+
+const ELEMENT_TIMEOUT_MS = 8000;
+const CONTROL_SELECTOR = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link']
+  .map((role) => `[role="${role}"]:not([aria-disabled="true"])`)
+  .join();
+
+function findElement(selector, name) {
+  return [...document.querySelectorAll(selector)].findLast(
+    (element) =>
+      element.checkVisibility() &&
+      !element.closest('[aria-hidden="true"]') &&
+      (element.getAttribute('aria-label') ?? element.textContent).includes(name),
+  );
+}
+
+async function waitForElement(selector, name) {
+  const deadline = Date.now() + ELEMENT_TIMEOUT_MS;
+  while (Date.now() < deadline) {
+    const element = findElement(selector, name);
+    if (element) {
+      return element;
+    }
+    await new Promise(requestAnimationFrame);
+  }
+  throw new Error(`No element with name="${name}" within ${ELEMENT_TIMEOUT_MS} ms`);
+}
+
+/** Returns a step that presses the last control whose accessible name contains `name`. */
+export function pressControl(name) {
+  return async () => (await waitForElement(CONTROL_SELECTOR, name)).click();
+}
+
+export function selectTab(name) {
+  return async () => (await waitForElement('[role="tab"]', name)).click();
+}
+
+export function typeText(label, text) {
+  return async () => {
+    const input = await waitForElement('input', label);
+    input.focus();
+    // Unlike an assignment to `value`, this fires the event that React listens to.
+    document.execCommand('insertText', false, text);
+  };
+}
+
+export function waitForText(text) {
+  return () => waitForElement('[dir="auto"]', text);
+}
+
+export function disconnectServer() {
+  return () => {
+    failAllRequests();
+    return checkConnection();
+  };
+}
