@@ -5,13 +5,13 @@ import { setDevice } from '../src/services/device';
 import { connectOfferAlerts } from '../src/services/offerAlerts';
 import { connectTracking } from '../src/services/tracking';
 import { restoreLanguage } from '../src/stores/languageStore';
+import { createFakeBattery } from './fakes/battery';
 import {
   browserSecureStorage,
   createBrowserSocket,
   silentAlarm,
   silentHaptics,
 } from './fakes/browserAdapters';
-import { createFakeBattery } from './fakes/battery';
 import { sampleCamera } from './fakes/camera';
 import { openFakeCheckout } from './fakes/checkout';
 import { FakeMap } from './fakes/FakeMap';

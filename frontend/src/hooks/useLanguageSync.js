@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
-import { DEFAULT_LANGUAGE } from '../locales/languages';
 import { updateUser } from '../services/account';
 import { chooseLanguage, useLanguageStore } from '../stores/languageStore';
 import { applyUser, useSessionStore } from '../stores/sessionStore';
+import { DEFAULT_LANGUAGE } from '../utils/languages';
 import { useIsOffline } from './useIsOffline';
 
 /**

@@ -1,10 +1,10 @@
 import { use as registerPlugin } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { en } from './en';
-import { hi } from './hi';
-import { kn } from './kn';
-import { DEFAULT_LANGUAGE } from './languages';
+import { DEFAULT_LANGUAGE } from '../utils/languages';
+import * as en from './en';
+import * as hi from './hi';
+import * as kn from './kn';
 
 export const resources = {
   en: { translation: en },

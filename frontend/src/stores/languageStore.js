@@ -1,8 +1,8 @@
 import { changeLanguage } from 'i18next';
 import { create } from 'zustand';
 
-import { DEFAULT_LANGUAGE } from '../locales/languages';
 import { getDevice } from '../services/device';
+import { DEFAULT_LANGUAGE } from '../utils/languages';
 
 // In secure storage, because signing out clears AsyncStorage.
 const STORAGE_KEY = 'language';

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import i18next, { t } from 'i18next';
 
-import { LANGUAGES } from '../locales/languages';
+import { LANGUAGES } from './languages';
 
 const METRES_PER_KILOMETRE = 1000;
 const DISTANCE_STEP_M = 10;

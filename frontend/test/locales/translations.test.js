@@ -1,6 +1,6 @@
-import { exists } from 'i18next';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { exists } from 'i18next';
 
 import { resources } from '../../src/locales';
 

@@ -1,47 +1,22 @@
-import auth from './auth.json';
-import booking from './booking.json';
-import cancellation from './cancellation.json';
-import chat from './chat.json';
-import common from './common.json';
-import destination from './destination.json';
-import driver from './driver.json';
-import earnings from './earnings.json';
-import errors from './errors.json';
-import history from './history.json';
-import inbox from './inbox.json';
-import incidents from './incidents.json';
-import notifications from './notifications.json';
-import offline from './offline.json';
-import onboarding from './onboarding.json';
-import operations from './operations.json';
-import payment from './payment.json';
-import profile from './profile.json';
-import ride from './ride.json';
-import safety from './safety.json';
-import sharing from './sharing.json';
-import support from './support.json';
-
-export const en = {
-  auth,
-  booking,
-  cancellation,
-  chat,
-  common,
-  destination,
-  driver,
-  earnings,
-  errors,
-  history,
-  inbox,
-  incidents,
-  notifications,
-  offline,
-  onboarding,
-  operations,
-  payment,
-  profile,
-  ride,
-  safety,
-  sharing,
-  support,
-};
+export { default as auth } from './auth.json';
+export { default as booking } from './booking.json';
+export { default as cancellation } from './cancellation.json';
+export { default as chat } from './chat.json';
+export { default as common } from './common.json';
+export { default as destination } from './destination.json';
+export { default as driver } from './driver.json';
+export { default as earnings } from './earnings.json';
+export { default as errors } from './errors.json';
+export { default as history } from './history.json';
+export { default as inbox } from './inbox.json';
+export { default as incidents } from './incidents.json';
+export { default as notifications } from './notifications.json';
+export { default as offline } from './offline.json';
+export { default as onboarding } from './onboarding.json';
+export { default as operations } from './operations.json';
+export { default as payment } from './payment.json';
+export { default as profile } from './profile.json';
+export { default as ride } from './ride.json';
+export { default as safety } from './safety.json';
+export { default as sharing } from './sharing.json';
+export { default as support } from './support.json';

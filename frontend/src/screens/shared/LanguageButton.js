@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, Pill } from '../../components';
 import { useLanguage } from '../../hooks/useLanguage';
-import { LANGUAGES } from '../../locales/languages';
+import { LANGUAGES } from '../../utils/languages';
 import { LanguageSheet } from './LanguageSheet';
 import { SheetButton } from './SheetButton';
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, ModalSheet, Text } from '../../components';
 import { useLanguage } from '../../hooks/useLanguage';
-import { LANGUAGES } from '../../locales/languages';
 import { spacing } from '../../theme';
+import { LANGUAGES } from '../../utils/languages';
 
 export function LanguageSheet({ onClose }) {
   const { t } = useTranslation();
