@@ -15,7 +15,7 @@ export function ListRow({ icon, leading, title, subtitle, trailing, style, ...co
     <Container style={[styles.row, style]} {...containerProps}>
       {icon ? <IconCircle name={icon} /> : leading}
       <View style={styles.texts}>
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={2}>
           {title}
         </Text>
         {subtitle ? (

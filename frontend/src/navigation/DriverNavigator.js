@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { useAnnouncement } from '../components/useAnnouncement';
 import { useChatAlerts } from '../hooks/useChatAlerts';
 import { useCurrentRide } from '../hooks/useCurrentRide';
 import { useDestinationAlert } from '../hooks/useDestinationAlert';
@@ -18,6 +19,7 @@ import { PickupScreen } from '../screens/driver/PickupScreen';
 import { RideCodeScreen } from '../screens/driver/RideCodeScreen';
 import { TripScreen } from '../screens/driver/TripScreen';
 import { HistoryScreen } from '../screens/shared/HistoryScreen';
+import { buildRideAnnouncement } from '../utils/rideNotification';
 import { renderChatScreen } from './chatScreen';
 import { renderWithCrashBoundary } from './CrashBoundary';
 import { RoleTabs } from './RoleTabs';
@@ -50,6 +52,7 @@ export function DriverNavigator() {
   useDraftRestoration();
   useMilestoneHaptics(ride);
   useRideAlerts(ride);
+  useAnnouncement(ride && buildRideAnnouncement(ride, 'driver'));
   useChatAlerts(ride);
   useDestinationAlert(ride);
 

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { useAnnouncement } from '../components/useAnnouncement';
 import { useCancellationOutcome } from '../hooks/useCancellationOutcome';
 import { useChatAlerts } from '../hooks/useChatAlerts';
 import { useCurrentRide } from '../hooks/useCurrentRide';
@@ -21,6 +22,7 @@ import { RideOptionsScreen } from '../screens/passenger/RideOptionsScreen';
 import { SearchingScreen } from '../screens/passenger/SearchingScreen';
 import { SavedPlacePinScreen } from '../screens/profile/SavedPlacePinScreen';
 import { SavedPlaceScreen } from '../screens/profile/SavedPlaceScreen';
+import { buildRideAnnouncement } from '../utils/rideNotification';
 import { renderChatScreen } from './chatScreen';
 import { renderWithCrashBoundary } from './CrashBoundary';
 import { RoleTabs } from './RoleTabs';
@@ -44,6 +46,7 @@ export function PassengerNavigator() {
   const RideScreen = ride && RIDE_SCREENS[ride.status];
   useMilestoneHaptics(ride);
   useRideAlerts(ride);
+  useAnnouncement(ride && buildRideAnnouncement(ride, 'passenger'));
   useChatAlerts(ride);
 
   return (

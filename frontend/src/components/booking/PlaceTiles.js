@@ -21,7 +21,7 @@ export function PlaceTiles({ savedPlaces, onSelect, onAdd }) {
       >
         <IconCircle name={PLACE_KIND_ICONS[kind]} tone={savedPlace ? 'accent' : 'neutral'} />
         <View style={styles.texts}>
-          <Text variant="label" numberOfLines={1}>
+          <Text variant="label" numberOfLines={2}>
             {savedPlace ? getSavedPlaceName(savedPlace) : t(`profile.places.add.${kind}`)}
           </Text>
           {savedPlace && (

@@ -41,7 +41,7 @@ function TicketCard({ ticket }) {
           tone={isOpenSafetyTicket ? 'danger' : 'neutral'}
         />
         <View style={styles.texts}>
-          <Text variant="label" numberOfLines={1}>
+          <Text variant="label" numberOfLines={2}>
             {isOwner ? subject : ticket.user.name}
           </Text>
           <Text variant="bodySmall" color="textSecondary">

@@ -30,6 +30,7 @@ async function receiveCheckOverSheet() {
   await screen.findByText('Are you okay?');
 }
 
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('a safety check', () => {
@@ -76,9 +77,7 @@ describe('a safety check', () => {
 
   it('returns 30 seconds after it is dismissed', async () => {
     await renderCheck();
-    const closeButton = await screen.findByRole('button', { name: 'Close' });
-    jest.useFakeTimers();
-    fireEvent.press(closeButton);
+    fireEvent.press(await screen.findByRole('button', { name: 'Close' }));
 
     await advanceTime(30_000);
 
