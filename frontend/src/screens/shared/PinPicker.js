@@ -19,6 +19,7 @@ export function PinPicker({
   confirmLabel,
   initialPlace,
   fallbackPoint,
+  header,
   onBack,
   onSearch,
   onConfirm,
@@ -46,6 +47,7 @@ export function PinPicker({
     <MapScreen
       onRecenter={recenterMap}
       onBack={onBack}
+      header={header}
       renderMap={(bottomInset) => (
         <>
           <RideMap

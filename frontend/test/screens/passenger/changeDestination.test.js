@@ -61,6 +61,13 @@ describe('changing the destination', () => {
     expect(screen.getByText(/₹234/)).toBeOnTheScreen();
   });
 
+  it('keeps SOS on the screen beside the new fare', async () => {
+    await openQuote();
+    await screen.findByText('₹170');
+
+    expect(screen.getByRole('button', { name: 'SOS' })).toBeOnTheScreen();
+  });
+
   it('quotes a pinned destination', async () => {
     await openSearch();
     await pressButton(/map/i);

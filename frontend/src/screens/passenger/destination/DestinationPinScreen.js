@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { PinPicker } from '../../../screens/shared/PinPicker';
+import { SosButton } from '../../safety/SosButton';
 
 export function DestinationPinScreen({ navigation, ride }) {
   const { t } = useTranslation();
@@ -11,6 +12,7 @@ export function DestinationPinScreen({ navigation, ride }) {
       advice={t('destination.pinAdvice')}
       confirmLabel={t('destination.confirmPin')}
       initialPlace={ride.drop}
+      header={<SosButton rideId={ride.id} />}
       onBack={navigation.goBack}
       onSearch={navigation.goBack}
       onConfirm={(drop) => navigation.navigate('DestinationQuote', { drop })}

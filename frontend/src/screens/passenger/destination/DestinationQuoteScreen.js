@@ -17,6 +17,7 @@ import { spacing } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errorMessage';
 import { formatRouteSummary, formatRupees } from '../../../utils/format';
 import { decodePolyline } from '../../../utils/geo';
+import { SosButton } from '../../safety/SosButton';
 
 /** The new estimate and cap for the route parameter `drop`. Nothing changes until she accepts. */
 export function DestinationQuoteScreen({ navigation, route, ride }) {
@@ -30,6 +31,7 @@ export function DestinationQuoteScreen({ navigation, route, ride }) {
   return (
     <MapScreen
       onBack={navigation.goBack}
+      header={<SosButton rideId={ride.id} />}
       renderMap={(bottomInset) => (
         <RideMap
           fitTo={routePoints ?? [drop]}

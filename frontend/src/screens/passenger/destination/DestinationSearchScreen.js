@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { Screen } from '../../../components';
 import { AddressSearch } from '../../../screens/shared/AddressSearch';
+import { CurrentRideSosButton } from '../../safety/SosButton';
 
 export function DestinationSearchScreen({ navigation }) {
   const { t } = useTranslation();
@@ -13,7 +14,12 @@ export function DestinationSearchScreen({ navigation }) {
   }
 
   return (
-    <Screen title={t('destination.change')} onBack={navigation.goBack} isScrollable={false}>
+    <Screen
+      title={t('destination.change')}
+      onBack={navigation.goBack}
+      headerRight={<CurrentRideSosButton />}
+      isScrollable={false}
+    >
       <AddressSearch
         label={t('destination.searchLabel')}
         placeholder={t('destination.searchPlaceholder')}
