@@ -5,23 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Vahini gallery</title>
     <link rel="icon" href="data:," />
-    <style>
-      html,
-      body,
-      #root {
-        height: 100%;
-        margin: 0;
-        overflow: hidden;
-      }
-      #root {
-        display: flex;
-      }
-      /* A phone draws no focus outline around a text field. */
-      input,
-      textarea {
-        outline: none;
-      }
-    </style>
+    <link rel="stylesheet" href="/page.css" />
   </head>
   <body>
     <div id="root"></div>

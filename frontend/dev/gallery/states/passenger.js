@@ -133,6 +133,7 @@ export const PASSENGER_STATES = {
   'driver-assigned-long-text': () => buildRideState(buildLongTextRide()),
   'driver-assigned-offline': () =>
     buildRideState(buildSampleApproach(), [waitForText('Ride code'), disconnectServer()]),
+  crash: () => buildRideState({ ...buildSampleApproach(), driver: null }),
   'cancel-ride': () => buildRideState(buildSampleApproach(), [pressControl('Cancel')]),
   'chat-empty': () => buildRideState(buildSampleApproach(), [pressControl('Message')]),
   'in-trip': () => buildRideState(buildSampleTrip()),

@@ -1,0 +1,15 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+#root {
+  display: flex;
+}
+/* A phone draws no focus outline around a text field. */
+input,
+textarea {
+  outline: none;
+}
