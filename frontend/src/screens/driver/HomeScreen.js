@@ -1,10 +1,10 @@
 import { ErrorState, MapScreen } from '../../components';
 import { useDriverProfile } from '../../hooks/useDriverProfile';
 import { useIsNewlyApproved } from '../../hooks/useOnboarding';
+import { InboxBell } from '../../screens/shared/InboxBell';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { listPartsToSubmit } from '../../utils/onboardingSteps';
 import { RecentRideSosButton } from '../safety/SosButton';
-import { InboxBell } from '../../screens/shared/InboxBell';
 import { AvailabilityToggle } from './home/AvailabilityToggle';
 import { CancellationNotice } from './home/CancellationNotice';
 import { RecentOffers } from './home/RecentOffers';

@@ -24,12 +24,12 @@ import { useRecentPlaces, useSavedPlaces } from '../../hooks/useSavedPlaces';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useSession } from '../../hooks/useSession';
 import { useStopSelection } from '../../hooks/useStopSelection';
+import { InboxBell } from '../../screens/shared/InboxBell';
 import { useBookingStore } from '../../stores/bookingStore';
 import { colors, radii, shadows, sizes, spacing } from '../../theme';
 import { getDayPeriod } from '../../utils/dayPeriod';
 import { formatDuration, getFirstName } from '../../utils/format';
 import { RecentRideSosButton } from '../safety/SosButton';
-import { InboxBell } from '../../screens/shared/InboxBell';
 import { OfflineHome } from './home/OfflineHome';
 
 const GREETING_REFRESH_INTERVAL_MS = 60_000;

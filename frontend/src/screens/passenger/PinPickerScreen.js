@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useStopSelection } from '../../hooks/useStopSelection';
-import { useBookingStore } from '../../stores/bookingStore';
 import { PinPicker } from '../../screens/shared/PinPicker';
+import { useBookingStore } from '../../stores/bookingStore';
 
 /** The route parameter `field` ('pickup' or 'drop') is the stop that is being chosen. */
 export function PinPickerScreen({ navigation, route }) {

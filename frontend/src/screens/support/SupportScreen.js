@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, EmptyState, Screen } from '../../components';
-import { spacing } from '../../theme';
 import { InboxBell } from '../../screens/shared/InboxBell';
+import { spacing } from '../../theme';
 import { TicketList } from './TicketList';
 
 export function SupportScreen({ navigation }) {
