@@ -21,7 +21,9 @@ export function PagedList({
   contentContainerStyle,
   ...listProps
 }) {
-  const refreshProps = usePullToRefresh(() => Promise.all([query.refetch(), onRefresh?.()]));
+  const refreshProps = usePullToRefresh(() =>
+    Promise.all([query.isEnabled && query.refetch(), onRefresh?.()]),
+  );
   const items = query.data?.pages.flatMap((page) => page.items) ?? [];
 
   function loadNextPage() {
@@ -31,7 +33,7 @@ export function PagedList({
   }
 
   function renderEmptyState() {
-    if (query.isPending) {
+    if (query.isLoading) {
       return <SkeletonRows rowCount={LOADING_ROW_COUNT} />;
     }
     if (query.isError) {

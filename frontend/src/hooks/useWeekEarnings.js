@@ -22,8 +22,11 @@ export function useOwnWeekEarnings() {
   return useWeekEarnings(['driver', 'earnings', 'week'], fetchWeekEarnings);
 }
 
+/** Sends no request while `day` is undefined. */
 export function useEarningEntries(day) {
-  return usePagedQuery(['driver', 'earnings', 'entries', day], (cursor) =>
-    fetchEarningEntries({ day, cursor }),
+  return usePagedQuery(
+    ['driver', 'earnings', 'entries', day],
+    (cursor) => fetchEarningEntries({ day, cursor }),
+    { enabled: Boolean(day) },
   );
 }

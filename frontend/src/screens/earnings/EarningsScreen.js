@@ -13,13 +13,11 @@ import { WeekSummary } from './WeekSummary';
 
 export function EarningsScreen({ navigation }) {
   const { t } = useTranslation();
-  const earnings = useOwnWeekEarnings();
-  const week = earnings.query.data;
 
   return (
     <Screen
       hasTabBar
-      isScrollable={!week}
+      isScrollable={false}
       title={t('earnings.title')}
       headerRight={
         <View style={styles.actions}>
@@ -34,22 +32,16 @@ export function EarningsScreen({ navigation }) {
         </View>
       }
     >
-      {week ? (
-        <EntryList
-          earnings={earnings}
-          onOpenRide={(rideId) => navigation.navigate('RideDetail', { rideId })}
-        />
-      ) : (
-        <WeekSummary earnings={earnings} />
-      )}
+      <EntryList onOpenRide={(rideId) => navigation.navigate('RideDetail', { rideId })} />
     </Screen>
   );
 }
 
-function EntryList({ earnings, onOpenRide }) {
+function EntryList({ onOpenRide }) {
   const { t } = useTranslation();
+  const earnings = useOwnWeekEarnings();
   const { query: weekQuery, selectedDay } = earnings;
-  const query = useEarningEntries(selectedDay.day);
+  const query = useEarningEntries(selectedDay?.day);
 
   return (
     <PagedList
@@ -59,15 +51,17 @@ function EntryList({ earnings, onOpenRide }) {
       ListHeaderComponent={
         <>
           <WeekSummary earnings={earnings} />
-          <View style={styles.day}>
-            <Text role="heading" variant="heading" style={styles.dayTitle}>
-              {formatDaySummary(selectedDay, weekQuery.data.today)}
-            </Text>
-            <Text variant="heading">{formatRupees(selectedDay.amount)}</Text>
-          </View>
+          {selectedDay && (
+            <View style={styles.day}>
+              <Text role="heading" variant="heading" style={styles.dayTitle}>
+                {formatDaySummary(selectedDay, weekQuery.data.today)}
+              </Text>
+              <Text variant="heading">{formatRupees(selectedDay.amount)}</Text>
+            </View>
+          )}
         </>
       }
-      emptyState={<Text color="textSecondary">{t('earnings.noEntries')}</Text>}
+      emptyState={selectedDay && <Text color="textSecondary">{t('earnings.noEntries')}</Text>}
       renderItem={({ item }) => <EarningRow entry={item} onPress={() => onOpenRide(item.rideId)} />}
       ItemSeparatorComponent={Divider}
     />
