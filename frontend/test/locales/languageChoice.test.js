@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import hindiAuth from '../../src/locales/hi/auth.json';
 import hindiCommon from '../../src/locales/hi/common.json';
@@ -6,28 +6,28 @@ import kannadaAuth from '../../src/locales/kn/auth.json';
 import kannadaCommon from '../../src/locales/kn/common.json';
 import kannadaErrors from '../../src/locales/kn/errors.json';
 import { signOut } from '../../src/stores/sessionStore';
-import { pressButton } from '../support/booking';
 import { disconnectServer, emitNetInfoChange } from '../support/connection';
 import { buildUser } from '../support/factories';
 import { createFakeServer, ErrorReply } from '../support/fakeServer';
+import { enterText, pressButton, pressByRole } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 let server;
 
 async function selectLanguage(name) {
   await pressButton('Language, English');
-  await userEvent.press(await screen.findByRole('radio', { name }));
+  await pressByRole('radio', name);
 }
 
 async function selectLanguageInProfile(name) {
-  await userEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
+  await pressByRole('tab', 'Profile');
   await selectLanguage(name);
 }
 
 async function requestCodeInKannada() {
   await renderApp({ server, user: null });
   await selectLanguage('ಕನ್ನಡ');
-  fireEvent.changeText(await screen.findByLabelText(kannadaAuth.welcome.phoneLabel), '9000012345');
+  await enterText(kannadaAuth.welcome.phoneLabel, '9000012345');
   await pressButton(kannadaAuth.welcome.sendCode);
 }
 

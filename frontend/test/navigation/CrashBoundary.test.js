@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildAssignedRide, buildCompletedRide } from '../support/factories';
+import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { acceptSos, pressButton, raiseSos } from '../support/sos';
+import { acceptSos, raiseSos } from '../support/sos';
 
 async function renderCrashedRide() {
   const MapView = jest.fn(() => {

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { emitNetInfoChange, relaunchOffline } from '../support/connection';
 import {
@@ -12,6 +12,7 @@ import {
   DROP,
 } from '../support/factories';
 import { createFakeServer } from '../support/fakeServer';
+import { pressButton, pressByText } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 async function launchOfflineWithRide(ride, user) {
@@ -27,7 +28,7 @@ async function openHistoryOffline() {
   server.setReply('GET /rides', buildPage([paidRide, cancelledRide]));
   const app = await renderApp({ server });
   await relaunchOffline(app);
-  await userEvent.press(await screen.findByRole('button', { name: /See past rides/ }));
+  await pressButton(/See past rides/);
 }
 
 describe('a launch without a connection', () => {
@@ -69,7 +70,7 @@ describe('a launch without a connection', () => {
   it('filters the cached history', async () => {
     await openHistoryOffline();
 
-    await userEvent.press(await screen.findByText('Completed'));
+    await pressByText('Completed');
 
     expect(screen.getByRole('button', { name: /Forum Mall/ })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Lalbagh/ })).not.toBeOnTheScreen();
@@ -78,7 +79,7 @@ describe('a launch without a connection', () => {
   it('opens the detail of a cached ride', async () => {
     await openHistoryOffline();
 
-    await userEvent.press(await screen.findByRole('button', { name: /Forum Mall/ }));
+    await pressButton(/Forum Mall/);
 
     expect(await screen.findByText('Base fare')).toBeOnTheScreen();
   });

@@ -1,7 +1,8 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildPolyline, buildTime, DROP, PICKUP } from './factories';
 import { createFakeServer } from './fakeServer';
+import { enterText, pressButton } from './interactions';
 
 export function buildQuoteOption(overrides) {
   return {
@@ -46,10 +47,6 @@ export function createBookingServer() {
   return server;
 }
 
-export async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
 /** Goes from Home to the place search, once the current location is known. */
 export async function openPlaceSearch() {
   await screen.findByText(PICKUP.label);
@@ -57,7 +54,7 @@ export async function openPlaceSearch() {
 }
 
 export async function typeDestination(text) {
-  await fireEventAsync.changeText(await screen.findByLabelText('Destination'), text);
+  await enterText('Destination', text);
 }
 
 /** Goes from Home to the ride options for the trip from the current location to DROP. */

@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { buildDriverProfile, buildUser } from './factories';
 import { createFakeServer } from './fakeServer';
 import { renderApp } from './renderApp';
@@ -45,8 +43,4 @@ export async function renderConsole(replies) {
   Object.entries(replies).forEach(([route, reply]) => server.setReply(route, reply));
   await renderApp({ server, user: buildUser({ id: 'operator-1', role: 'ops' }) });
   return server;
-}
-
-export async function pressByRole(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }

@@ -1,9 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
+import { pressByRole } from './interactions';
 import { renderApp } from './renderApp';
 
 export async function openProfile(options) {
   const app = await renderApp(options);
-  await userEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
+  await pressByRole('tab', 'Profile');
   return app;
 }

@@ -1,7 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { buildSafetyState, buildStartedRide, buildTime, buildUser } from './factories';
 import { createFakeServer } from './fakeServer';
+import { pressButton } from './interactions';
 import { renderApp } from './renderApp';
 
 export const SOS_ROUTE = 'POST /rides/ride-1/sos';
@@ -47,10 +46,6 @@ export async function renderTrip({ user = buildUserWithContact(), safetyState } 
 export function updateSafetyState(server, overrides) {
   server.setReply('GET /safety', buildSafetyState(overrides));
   return server.emit({ type: 'data.changed', topic: 'safety' });
-}
-
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 export async function raiseSos() {

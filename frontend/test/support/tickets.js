@@ -1,5 +1,3 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
-
 import { buildTime } from './factories';
 
 export function buildTicketMessage(overrides) {
@@ -33,16 +31,4 @@ export function buildTicket(overrides) {
 export function buildAnsweredTicket(text) {
   const reply = buildTicketMessage({ id: 'message-2', isFromSupport: true, text });
   return buildTicket({ isAwaitingSupport: false, messages: [buildTicketMessage(), reply] });
-}
-
-export async function selectTab(name) {
-  await fireEventAsync.press(await screen.findByRole('tab', { name }));
-}
-
-export async function selectRadio(name) {
-  await fireEventAsync.press(await screen.findByRole('radio', { name }));
-}
-
-export async function typeText(label, text) {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }

@@ -1,17 +1,13 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
-import { pressButton } from '../../support/booking';
 import { buildTime, buildUser } from '../../support/factories';
 import { createFakeServer, ErrorReply, failConnection, timeOut } from '../../support/fakeServer';
+import { enterText, pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 const PHONE = '+919000012345';
 
 let server;
-
-async function enterText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 async function submitPhone(text = '90000 12345') {
   const app = await renderApp({ server, user: null });

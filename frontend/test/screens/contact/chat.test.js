@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 
 import { renderDriverApp } from '../../support/driver';
@@ -9,6 +9,7 @@ import {
   buildTime,
 } from '../../support/factories';
 import { createFakeServer, failConnection } from '../../support/fakeServer';
+import { enterText, pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 const LIST_ROUTE = 'GET /rides/ride-1/messages';
@@ -39,10 +40,6 @@ async function renderRide({ messages = [], relayNumber = null } = {}) {
   return app;
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function renderChat(options) {
   const { server } = await renderRide(options);
   await pressButton(/^Message Lakshmi/);
@@ -50,7 +47,7 @@ async function renderChat(options) {
 }
 
 async function sendText(text) {
-  fireEvent.changeText(await screen.findByLabelText('Your message'), text);
+  await enterText('Your message', text);
   await pressButton(/^Send/);
 }
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../support/booking';
 import { renderDriverApp } from '../../support/driver';
 import { buildCompletedRide, buildOffer, buildPayment, buildTime } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
+import { pressButton } from '../../support/interactions';
 import { buildFee, buildUpiRide } from '../../support/payments';
 
 const CONFIRMATION_ROUTE = 'POST /rides/ride-1/cash-confirmation';

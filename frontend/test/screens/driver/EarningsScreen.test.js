@@ -4,7 +4,7 @@ import { renderDriverApp } from '../../support/driver';
 import { buildEarning, buildWeekEarnings } from '../../support/earnings';
 import { buildPage } from '../../support/factories';
 import { ErrorReply } from '../../support/fakeServer';
-import { pressByRole } from '../../support/operations';
+import { pressButton, pressByRole } from '../../support/interactions';
 
 const WEEK_ROUTE = 'GET /driver/earnings';
 
@@ -38,7 +38,7 @@ describe('EarningsScreen', () => {
     const pages = { '2027-01-06': buildPage(), '2027-01-04': buildPage([buildEarning()]) };
     await openEarnings({ entries: ({ params }) => pages[params.day] });
 
-    await pressByRole('button', 'Mon 4 Jan · 2 trips, ₹1,420');
+    await pressButton('Mon 4 Jan · 2 trips, ₹1,420');
 
     expect(await screen.findByText('Indiranagar to Koramangala')).toBeOnTheScreen();
   });
@@ -53,8 +53,8 @@ describe('EarningsScreen', () => {
     const weeks = [1720, 900, 450].map((amount) => buildWeekEarnings({ amount }));
     await openEarnings({ week: ({ params }) => weeks[params.weeksAgo] });
 
-    await pressByRole('button', 'Last week');
-    await pressByRole('button', 'Earlier week');
+    await pressButton('Last week');
+    await pressButton('Earlier week');
 
     expect(await screen.findByText('₹450')).toBeOnTheScreen();
   });
@@ -72,7 +72,7 @@ describe('EarningsScreen', () => {
   it('subtracts collected fees in the balance breakdown', async () => {
     await openEarnings();
 
-    await pressByRole('button', /Vahini owes you/);
+    await pressButton(/Vahini owes you/);
 
     expect(await screen.findByText('−₹30')).toBeOnTheScreen();
   });
@@ -99,7 +99,7 @@ describe('EarningsScreen', () => {
     await screen.findByText('That didn’t load');
     server.setReply(WEEK_ROUTE, buildWeekEarnings());
 
-    await pressByRole('button', 'Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByText('₹1,720')).toBeOnTheScreen();
   });

@@ -1,14 +1,14 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../../support/booking';
 import { buildPastOffer, renderDriverApp } from '../../support/driver';
 import { buildPage } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
+import { pressButton, pressByRole } from '../../support/interactions';
 
 const OFFLINE = { online: false };
 
 async function pressOnlineSwitch() {
-  await fireEventAsync.press(await screen.findByRole('switch', { name: 'Online' }));
+  await pressByRole('switch', 'Online');
 }
 
 describe('driver Home', () => {

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { syncServerClock } from '../../../src/services/serverClock';
-import { pressButton } from '../../support/booking';
 import { renderDriverApp } from '../../support/driver';
 import { buildAssignedRide, buildOffer, buildTime } from '../../support/factories';
 import { ErrorReply, failConnection } from '../../support/fakeServer';
+import { pressButton } from '../../support/interactions';
 
 const RESPONSE_ROUTE = 'POST /driver/offer/response';
 

@@ -3,11 +3,11 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { useOnboardingStore } from '../../../src/stores/onboardingStore';
-import { pressButton } from '../../support/booking';
 import { renderDriverApp } from '../../support/driver';
 import { buildDriverProfile } from '../../support/factories';
 import { createFakeCamera } from '../../support/fakeCamera';
 import { ErrorReply, failConnection } from '../../support/fakeServer';
+import { pressButton, pressByRole } from '../../support/interactions';
 
 const UPLOAD_ROUTE = 'POST /driver/documents';
 const NEW_DRIVER = { verification: null, vehicle: null };
@@ -53,7 +53,7 @@ async function openVehicleStep() {
 }
 
 async function enterVehicle(plate) {
-  await fireEventAsync.press(await screen.findByRole('radio', { name: 'Mini' }));
+  await pressByRole('radio', 'Mini');
   await fireEventAsync.changeText(screen.getByLabelText('Make and model'), ' Tata Tiago ');
   await fireEventAsync.changeText(screen.getByLabelText('Number plate'), plate);
   await pressButton('Continue');
@@ -249,7 +249,7 @@ describe('upload', () => {
 
   it('warns an approved driver that a replacement takes her offline', async () => {
     await launchApp({ profile: { verification: 'approved' } });
-    await fireEventAsync.press(await screen.findByRole('tab', { name: 'Profile' }));
+    await pressByRole('tab', 'Profile');
     await pressButton(/Vehicle and documents/);
 
     await pressButton('Driving licence');

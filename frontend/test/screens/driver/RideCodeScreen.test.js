@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../support/booking';
 import { renderDriverApp } from '../../support/driver';
 import { buildAssignedRide, buildStartedRide, buildTime } from '../../support/factories';
 import { ErrorReply, failConnection } from '../../support/fakeServer';
+import { enterText, pressButton } from '../../support/interactions';
 
 const START_ROUTE = 'POST /rides/ride-1/start';
 
@@ -15,7 +15,7 @@ function renderAtPickup({ reply, codeLockedUntil = null } = {}) {
 }
 
 async function typeCode(code) {
-  fireEvent.changeText(await screen.findByLabelText('Ride code'), code);
+  await enterText('Ride code', code);
 }
 
 async function submitCode(code) {

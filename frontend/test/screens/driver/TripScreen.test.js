@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { getNewestPing } from '../../../src/services/tracking';
-import { pressButton } from '../../support/booking';
 import { renderDriverApp } from '../../support/driver';
 import { buildCompletedRide, buildStartedRide, DROP } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
+import { pressButton } from '../../support/interactions';
 
 const COMPLETE_ROUTE = 'POST /rides/ride-1/complete';
 const PINGS_ROUTE = 'POST /driver/pings';

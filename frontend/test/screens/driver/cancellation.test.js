@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../support/booking';
 import { renderDriverApp } from '../../support/driver';
 import {
   buildAssignedRide,
@@ -9,6 +8,7 @@ import {
   buildTime,
 } from '../../support/factories';
 import { ErrorReply, failConnection } from '../../support/fakeServer';
+import { pressButton } from '../../support/interactions';
 import { advanceTime } from '../../support/timers';
 
 const CANCEL_ROUTE = 'POST /rides/ride-1/cancel';

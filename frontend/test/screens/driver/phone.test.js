@@ -1,11 +1,11 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Linking } from 'react-native';
 
 import { setAppState } from '../../support/appState';
-import { pressButton } from '../../support/booking';
 import { renderDriverApp } from '../../support/driver';
 import { buildCancelledRide, buildStartedRide } from '../../support/factories';
+import { pressButton, pressByRole } from '../../support/interactions';
 
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
@@ -16,7 +16,7 @@ const OFFLINE = { online: false };
 const REVOKED_WARNING = /no longer has your precise location/;
 
 async function pressOnlineSwitch() {
-  await fireEventAsync.press(await screen.findByRole('switch', { name: 'Online' }));
+  await pressByRole('switch', 'Online');
 }
 
 async function changePermissionInSettings(location, permission) {

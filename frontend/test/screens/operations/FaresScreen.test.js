@@ -1,17 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ErrorReply } from '../../support/fakeServer';
-import { pressByRole, renderConsole } from '../../support/operations';
+import { pressButton } from '../../support/interactions';
+import { renderConsole } from '../../support/operations';
 
 const UPDATE_ROUTE = 'PUT /ops/fare-rules/mini';
 const MINI_RULE = { rideType: 'mini', base: 50, perKm: 12, perMin: 1, minimum: 80, cancelFee: 30 };
 
 async function savePerKmRate(text, reply = MINI_RULE) {
   const server = await renderConsole({ 'GET /ops/fare-rules': [MINI_RULE], [UPDATE_ROUTE]: reply });
-  await pressByRole('button', 'Fares');
-  await pressByRole('button', 'Edit Mini fares');
+  await pressButton('Fares');
+  await pressButton('Edit Mini fares');
   fireEvent.changeText(screen.getByLabelText('Per kilometre (₹)'), text);
-  await pressByRole('button', 'Save fares');
+  await pressButton('Save fares');
   return server;
 }
 

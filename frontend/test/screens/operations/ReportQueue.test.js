@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPage, buildTime } from '../../support/factories';
-import { buildReport, pressByRole, renderConsole } from '../../support/operations';
+import { pressButton, pressByRole } from '../../support/interactions';
+import { buildReport, renderConsole } from '../../support/operations';
 
 const DECISION_ROUTE = 'PUT /ops/reports/report-1/status';
 
@@ -34,7 +35,7 @@ describe('ReportQueue', () => {
     const server = await openReports();
     server.setReply('GET /ops/reports', buildPage());
 
-    await pressByRole('button', label);
+    await pressButton(label);
 
     await screen.findByText('No open reports');
     expect(server.getRequests(DECISION_ROUTE)[0].body).toEqual({ status });
@@ -46,9 +47,9 @@ describe('ReportQueue', () => {
       'GET /notices': buildPage([notice]),
       'GET /ops/reports': buildPage([buildReport()]),
     });
-    await pressByRole('button', 'Inbox');
+    await pressButton('Inbox');
 
-    await pressByRole('button', /report/);
+    await pressButton(/report/);
 
     expect(await screen.findByText('She shouted at me.')).toBeOnTheScreen();
   });
@@ -56,7 +57,7 @@ describe('ReportQueue', () => {
   it('offers no decision on a dismissed report', async () => {
     await openReports();
 
-    await pressByRole('button', 'Dismissed');
+    await pressButton('Dismissed');
 
     await screen.findByText('Muddy seat.');
     expect(screen.queryByRole('button', { name: 'Mark actioned' })).not.toBeOnTheScreen();

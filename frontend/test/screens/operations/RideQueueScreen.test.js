@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildAssignedRide, buildPage, buildStartedRide, buildTime } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
-import { pressByRole, renderConsole } from '../../support/operations';
+import { pressButton, pressByRole } from '../../support/interactions';
+import { renderConsole } from '../../support/operations';
 
 function buildActiveRide(status) {
   const buildRide = status === 'in_trip' ? buildStartedRide : buildAssignedRide;
@@ -41,10 +42,10 @@ describe('active rides', () => {
     ['in_trip', 'Complete trip', 'Yes, complete the trip', 'POST /ops/rides/ride-1/completion'],
   ])('ends a ride with status %s through %s', async (status, label, confirmLabel, route) => {
     const server = await openRides([buildActiveRide(status)], { [route]: null });
-    await pressByRole('button', label);
+    await pressButton(label);
     server.setReply('GET /ops/rides', buildPage());
 
-    await pressByRole('button', confirmLabel);
+    await pressButton(confirmLabel);
 
     await screen.findByText('No active rides');
     expect(server.getRequests(route)).toHaveLength(1);
@@ -59,9 +60,9 @@ describe('active rides', () => {
 
   it('says that a cancellation was not sent', async () => {
     await openRides([buildActiveRide('arriving')], { 'POST /rides/ride-1/cancel': failConnection });
-    await pressByRole('button', 'Cancel ride');
+    await pressButton('Cancel ride');
 
-    await pressByRole('button', 'Yes, cancel the ride');
+    await pressButton('Yes, cancel the ride');
 
     expect(await screen.findByText(/wasn’t sent/)).toBeOnTheScreen();
   });
@@ -74,10 +75,10 @@ describe('refunds', () => {
       'GET /ops/refunds': ({ params }) => pages[params.status],
       'POST /ops/refunds/refund-1/completion': buildRefund({ refundedAt: buildTime() }),
     });
-    await pressByRole('button', 'Refunds due');
-    await pressByRole('button', 'Mark refunded');
+    await pressButton('Refunds due');
+    await pressButton('Mark refunded');
 
-    await pressByRole('button', 'Yes, it was sent');
+    await pressButton('Yes, it was sent');
 
     expect(await screen.findByText('Marked as refunded.')).toBeOnTheScreen();
   });
@@ -87,7 +88,7 @@ describe('refunds', () => {
       'GET /ops/refunds': buildPage([buildRefund({ refundedAt: buildTime() })]),
     });
 
-    await pressByRole('button', 'Refunded');
+    await pressButton('Refunded');
 
     await screen.findByText('₹125 · Paid twice');
     expect(screen.queryByRole('button', { name: 'Mark refunded' })).not.toBeOnTheScreen();

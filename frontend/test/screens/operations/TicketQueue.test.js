@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../support/booking';
 import { buildPage, buildUser } from '../../support/factories';
 import { createFakeServer } from '../../support/fakeServer';
+import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-import { buildAnsweredTicket, buildTicket, selectTab, typeText } from '../../support/tickets';
+import { buildAnsweredTicket, buildTicket } from '../../support/tickets';
 
 async function renderTicketQueue() {
   const server = createFakeServer();
@@ -15,7 +15,7 @@ async function renderTicketQueue() {
     server,
     user: buildUser({ id: 'operator-1', name: 'Meera Nair', role: 'ops' }),
   });
-  await selectTab(/Tickets/);
+  await pressByRole('tab', /Tickets/);
   return server;
 }
 
@@ -39,7 +39,7 @@ describe('TicketQueue', () => {
     const server = await renderTicketQueue();
     setActionReply(server, 'messages', buildAnsweredTicket('We found your bag.'));
     await pressButton(/Ananya Rao/);
-    await typeText('Reply', 'We found your bag.');
+    await enterText('Reply', 'We found your bag.');
 
     await pressButton('Send');
 

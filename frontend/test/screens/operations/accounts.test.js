@@ -7,7 +7,8 @@ import {
   buildPage,
   buildTime,
 } from '../../support/factories';
-import { buildAccount, buildReport, pressByRole, renderConsole } from '../../support/operations';
+import { pressButton, pressByRole } from '../../support/interactions';
+import { buildAccount, buildReport, renderConsole } from '../../support/operations';
 import { buildFee } from '../../support/payments';
 
 async function openAccount(account, replies) {
@@ -18,7 +19,7 @@ async function openAccount(account, replies) {
     ...replies,
   });
   await pressByRole('tab', 'Accounts');
-  await pressByRole('button', /Ananya Rao/);
+  await pressButton(/Ananya Rao/);
   return server;
 }
 
@@ -47,7 +48,7 @@ describe('AccountScreen', () => {
     const pages = { 'user-1': buildPage([buildReport()]) };
     await openAccount(buildAccount(), { 'GET /ops/reports': ({ params }) => pages[params.userId] });
 
-    await pressByRole('button', 'Reports');
+    await pressButton('Reports');
 
     expect(await screen.findByText('She shouted at me.')).toBeOnTheScreen();
   });
@@ -58,7 +59,7 @@ describe('AccountScreen', () => {
       'GET /ops/users/user-1/rides': ({ params }) => pages[params.cancelCause] ?? buildPage(),
     });
 
-    await pressByRole('button', 'No woman traveller · 1');
+    await pressButton('No woman traveller · 1');
 
     expect(await screen.findByText('Forum Mall')).toBeOnTheScreen();
   });
@@ -68,10 +69,10 @@ describe('AccountScreen', () => {
       'GET /ops/users/user-1/fees': buildPage([buildFee()]),
       'POST /ops/fees/fee-1/waiver': buildFee({ status: 'waived' }),
     });
-    await pressByRole('button', 'Fees');
-    await pressByRole('button', 'Waive fee');
+    await pressButton('Fees');
+    await pressButton('Waive fee');
 
-    await pressByRole('button', 'Waive ₹30');
+    await pressButton('Waive ₹30');
 
     expect(await screen.findByText('Fee waived.')).toBeOnTheScreen();
   });
@@ -80,9 +81,9 @@ describe('AccountScreen', () => {
     await openAccount(buildAccount(), {
       'GET /ops/users/user-1/fees': buildPage([buildFee({ status: 'settled' })]),
     });
-    await pressByRole('button', 'Fees');
+    await pressButton('Fees');
 
-    await pressByRole('button', 'Waive fee');
+    await pressButton('Waive fee');
 
     expect(await screen.findByText(/listed as a refund due/)).toBeOnTheScreen();
   });
@@ -91,14 +92,14 @@ describe('AccountScreen', () => {
     const driver = buildAccount({ role: 'driver', verification: 'approved', plate: 'KA01AB1234' });
     await openAccount(driver, { 'GET /ops/drivers/user-1/earnings': buildWeekEarnings() });
 
-    await pressByRole('button', 'Earnings and balance');
+    await pressButton('Earnings and balance');
 
     expect(await screen.findByRole('button', { name: 'Vahini owes her, ₹690' })).toBeOnTheScreen();
   });
 
   it('disables Suspend while the reason is blank', async () => {
     await openAccount(buildAccount());
-    await pressByRole('button', 'Suspend account');
+    await pressButton('Suspend account');
 
     fireEvent.changeText(screen.getByLabelText('Reason'), '  ');
 
@@ -110,10 +111,10 @@ describe('AccountScreen', () => {
     const server = await openAccount(buildAccount({ status: 'suspended' }), {
       [route]: buildAccount(),
     });
-    await pressByRole('button', 'Lift suspension');
+    await pressButton('Lift suspension');
     fireEvent.changeText(screen.getByLabelText('Reason'), 'Appeal accepted.');
 
-    await pressByRole('button', 'Restore account');
+    await pressButton('Restore account');
 
     await screen.findByText('Ananya Rao can use Vahini again.');
     expect(server.getRequests(route)[0].body).toEqual({ reason: 'Appeal accepted.' });
@@ -136,7 +137,7 @@ describe('AccountScreen', () => {
       [route]: null,
     });
 
-    await pressByRole('button', 'Unlock');
+    await pressButton('Unlock');
 
     await screen.findByText('She can sign in again.');
     expect(server.getRequests(route)[0].body).toEqual({ phone: '+919000000001' });

@@ -2,12 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPage } from '../../support/factories';
 import { ErrorReply, failConnection } from '../../support/fakeServer';
-import {
-  buildApplication,
-  OPERATIONS_CHANGED,
-  pressByRole,
-  renderConsole,
-} from '../../support/operations';
+import { pressButton, pressByRole } from '../../support/interactions';
+import { buildApplication, OPERATIONS_CHANGED, renderConsole } from '../../support/operations';
 
 const APPROVAL_ROUTE = 'POST /ops/drivers/driver-1/approval';
 const REJECTION_ROUTE = 'POST /ops/drivers/driver-1/rejection';
@@ -19,7 +15,7 @@ async function openReview(replies) {
     ...replies,
   });
   await pressByRole('tab', 'Drivers');
-  await pressByRole('button', /Shobha Naik/);
+  await pressButton(/Shobha Naik/);
   return server;
 }
 
@@ -31,10 +27,10 @@ async function tickAllChecks() {
 }
 
 async function rejectLicence() {
-  await pressByRole('button', 'Reject');
+  await pressButton('Reject');
   await pressByRole('checkbox', 'Driving licence');
   fireEvent.changeText(screen.getByLabelText('Reason'), ' The photo is blurred. ');
-  await pressByRole('button', 'Reject application');
+  await pressButton('Reject application');
 }
 
 describe('DriverQueueScreen', () => {
@@ -70,7 +66,7 @@ describe('DriverReviewScreen', () => {
     const server = await openReview({ [APPROVAL_ROUTE]: buildApplication() });
     await tickAllChecks();
 
-    await pressByRole('button', 'Approve');
+    await pressButton('Approve');
 
     await screen.findByText('Shobha Naik is approved and can go online.');
     expect(server.getRequests(APPROVAL_ROUTE)[0].body).toEqual({
@@ -99,7 +95,7 @@ describe('DriverReviewScreen', () => {
     await openReview({ [APPROVAL_ROUTE]: new ErrorReply(409, 'application_changed') });
     await tickAllChecks();
 
-    await pressByRole('button', 'Approve');
+    await pressButton('Approve');
 
     expect(await screen.findByText(/She has just sent new documents/)).toBeOnTheScreen();
   });
@@ -119,7 +115,7 @@ describe('DriverReviewScreen', () => {
 
   it('disables the rejection until a failed part is selected', async () => {
     await openReview();
-    await pressByRole('button', 'Reject');
+    await pressButton('Reject');
 
     fireEvent.changeText(screen.getByLabelText('Reason'), 'The photo is blurred.');
 
@@ -138,7 +134,7 @@ describe('DriverReviewScreen', () => {
   it('opens a document in the viewer', async () => {
     await openReview();
 
-    await pressByRole('button', 'Enlarge ID document');
+    await pressButton('Enlarge ID document');
 
     expect(await screen.findByRole('heading', { name: 'ID document' })).toBeOnTheScreen();
   });
@@ -148,7 +144,7 @@ describe('DriverReviewScreen', () => {
     await screen.findByText('That didn’t load');
     server.setReply('GET /ops/drivers/driver-1', buildApplication());
 
-    await pressByRole('button', 'Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByText('Maruti Swift · 4 seats')).toBeOnTheScreen();
   });

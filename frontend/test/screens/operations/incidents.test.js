@@ -5,7 +5,8 @@ import { getDevice } from '../../../src/services/device';
 import { buildPage, buildTime } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
 import { buildIncident } from '../../support/incidents';
-import { OPERATIONS_CHANGED, pressByRole, renderConsole } from '../../support/operations';
+import { pressButton, pressByRole } from '../../support/interactions';
+import { OPERATIONS_CHANGED, renderConsole } from '../../support/operations';
 
 const INCIDENT_ROUTE = 'GET /ops/incidents/incident-1';
 const NOTE_ROUTE = 'POST /ops/incidents/incident-1/notes';
@@ -23,7 +24,7 @@ function renderAlerts(incident = buildIncident(), replies = {}) {
 
 async function openIncident(incident, replies) {
   const server = await renderAlerts(incident, replies);
-  await pressByRole('button', 'Open alert');
+  await pressButton('Open alert');
   await screen.findByText('Who to call');
   return server;
 }
@@ -37,7 +38,7 @@ function setActionReply(server, action, updatedIncident) {
 
 async function saveNote(text) {
   fireEvent.changeText(screen.getByLabelText('Add a note'), text);
-  await pressByRole('button', 'Save note');
+  await pressButton('Save note');
 }
 
 beforeEach(() => {
@@ -58,7 +59,7 @@ describe('IncidentQueueScreen', () => {
   it('calls the reporter', async () => {
     await renderAlerts();
 
-    await pressByRole('button', 'Call passenger');
+    await pressButton('Call passenger');
 
     expect(Linking.openURL).toHaveBeenCalledWith('tel:+919000000001');
   });
@@ -67,7 +68,7 @@ describe('IncidentQueueScreen', () => {
     const pages = { undefined: buildPage([buildIncident()]), resolved: buildPage() };
     await renderConsole({ 'GET /ops/incidents': ({ params }) => pages[params.status] });
 
-    await pressByRole('button', 'Resolved');
+    await pressButton('Resolved');
 
     expect(await screen.findByText('Nothing resolved yet')).toBeOnTheScreen();
   });
@@ -114,7 +115,7 @@ describe('incident alarm', () => {
     await renderConsole(ALARM_REPLIES);
     await pressByRole('tab', 'Drivers');
 
-    await pressByRole('button', 'An urgent alert needs an owner');
+    await pressButton('An urgent alert needs an owner');
 
     expect(screen.getByRole('tab', { name: 'Alerts' })).toBeSelected();
   });
@@ -130,7 +131,7 @@ describe('IncidentScreen', () => {
   it('calls her emergency contact', async () => {
     await openIncident();
 
-    await pressByRole('button', 'Call Amma');
+    await pressButton('Call Amma');
 
     expect(Linking.openURL).toHaveBeenCalledWith('tel:+919000000009');
   });
@@ -139,7 +140,7 @@ describe('IncidentScreen', () => {
     const server = await openIncident();
     setActionReply(server, 'ownership', buildIncident({ status: 'acknowledged', owner: OPERATOR }));
 
-    await pressByRole('button', 'Take this alert');
+    await pressButton('Take this alert');
 
     expect(await screen.findByText('Taken by you')).toBeOnTheScreen();
   });
@@ -170,8 +171,8 @@ describe('IncidentScreen', () => {
       buildIncident({ status: 'resolved', resolvedAt: buildTime() }),
     );
 
-    await pressByRole('button', 'Resolve');
-    await pressByRole('button', 'Yes, resolve');
+    await pressButton('Resolve');
+    await pressButton('Yes, resolve');
 
     expect(await screen.findByText(/^Resolved .+, /)).toBeOnTheScreen();
   });
@@ -179,7 +180,7 @@ describe('IncidentScreen', () => {
   it('warns that resolving a different-driver incident lets the driver go online', async () => {
     await openIncident(buildIncident({ incidentType: 'different_driver', priority: 1 }));
 
-    await pressByRole('button', 'Resolve');
+    await pressButton('Resolve');
 
     expect(screen.getByText(/^Resolving lets Lakshmi Gowda go online again/)).toBeOnTheScreen();
   });

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../../support/booking';
 import { buildPage, buildPayment } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
+import { pressButton, pressByRole } from '../../support/interactions';
 import { buildCheckout, buildFee, CHECKOUT_URL, offerUpi } from '../../support/payments';
 import { renderApp } from '../../support/renderApp';
 
@@ -12,7 +12,7 @@ async function openFees(fees) {
   const server = offerUpi();
   server.setReply('GET /fees', buildPage(fees));
   const app = await renderApp({ server });
-  fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
+  await pressByRole('tab', 'Profile');
   await pressButton('Fees');
   return app;
 }

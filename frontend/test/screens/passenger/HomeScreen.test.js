@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeLocation } from '../../../dev/fakes/location';
-import { pressButton } from '../../support/booking';
 import { createFakeServer, failConnection } from '../../support/fakeServer';
+import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 it('greets the passenger by her first name', async () => {

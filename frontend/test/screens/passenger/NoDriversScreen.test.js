@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildQuote } from '../../support/booking';
 import { buildCancelledRide, buildRide } from '../../support/factories';
 import { createFakeServer, failConnection } from '../../support/fakeServer';
+import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 const OPTIONS = [
@@ -38,7 +39,7 @@ describe('NoDriversScreen', () => {
   it('suggests a ride type that has a driver nearby', async () => {
     await renderFailedSearch();
 
-    fireEvent.press(await screen.findByRole('button', { name: /Try a Sedan/ }));
+    await pressButton(/Try a Sedan/);
 
     expect(await screen.findByRole('button', { name: 'Book Sedan, ₹180' })).toBeOnTheScreen();
   });

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCompletedRide, buildPayment } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
+import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 const RATING_ROUTE = 'PUT /rides/ride-1/rating';
@@ -91,7 +92,7 @@ describe('PayAndRateScreen', () => {
     selectFourStars();
     pressPay();
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Continue without rating' }));
+    await pressButton('Continue without rating');
 
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
   });

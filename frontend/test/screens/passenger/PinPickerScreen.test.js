@@ -5,9 +5,9 @@ import {
   createBookingServer,
   openPlaceSearch,
   openRideOptions,
-  pressButton,
 } from '../../support/booking';
 import { failConnection } from '../../support/fakeServer';
+import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 const DRAGGED_POINT = { lat: 12.961, lng: 77.6387 };

@@ -4,11 +4,11 @@ import {
   createBookingServer,
   openPlaceSearch,
   openRideOptions,
-  pressButton,
   typeDestination,
 } from '../../support/booking';
 import { DROP } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
+import { enterText, pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 let server;
@@ -68,7 +68,7 @@ it('repeats a failed search with the typed text', async () => {
 
 it('requests no quote while the pickup is only typed text', async () => {
   await openPlaceSearch();
-  fireEvent.changeText(await screen.findByLabelText('Pickup'), 'dom');
+  await enterText('Pickup', 'dom');
   await typeDestination('forum');
 
   await pressButton(/Forum Mall/);

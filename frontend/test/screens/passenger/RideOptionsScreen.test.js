@@ -6,10 +6,10 @@ import {
   buildQuoteOption,
   createBookingServer,
   openRideOptions,
-  pressButton,
 } from '../../support/booking';
 import { buildRide } from '../../support/factories';
 import { ErrorReply, failConnection, timeOut } from '../../support/fakeServer';
+import { pressButton, pressByRole } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 let server;
@@ -56,7 +56,7 @@ describe('the quote', () => {
   it('shows the maximum fare of the selected option', async () => {
     await openRideOptions();
 
-    fireEvent.press(await screen.findByRole('radio', { name: /^Auto/ }));
+    await pressByRole('radio', /^Auto/);
 
     expect(screen.getByText('Never more than ₹114')).toBeOnTheScreen();
   });

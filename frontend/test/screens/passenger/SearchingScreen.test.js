@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildCancelledRide, buildRide, buildTime } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
+import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 beforeEach(() => jest.useFakeTimers());
@@ -20,7 +21,7 @@ describe('SearchingScreen', () => {
     const { server } = await renderApp({ ride: buildRide() });
     server.setReply('POST /rides/ride-1/cancel', buildCancelledRide());
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Cancel request' }));
+    await pressButton('Cancel request');
 
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
   });
@@ -29,7 +30,7 @@ describe('SearchingScreen', () => {
     const { server } = await renderApp({ ride: buildRide() });
     server.setReply('POST /rides/ride-1/cancel', failConnection);
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Cancel request' }));
+    await pressButton('Cancel request');
 
     expect(await screen.findByText(/We couldn’t send your cancellation/)).toBeOnTheScreen();
     expect(screen.getByText('Finding your driver')).toBeOnTheScreen();

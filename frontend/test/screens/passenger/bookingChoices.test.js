@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createBookingServer, openRideOptions, pressButton } from '../../support/booking';
+import { createBookingServer, openRideOptions } from '../../support/booking';
 import { buildRide, buildTime } from '../../support/factories';
 import { ErrorReply } from '../../support/fakeServer';
+import { pressButton } from '../../support/interactions';
 import { offerUpi } from '../../support/payments';
 import { renderApp } from '../../support/renderApp';
 

@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../support/booking';
 import {
   buildAssignedRide,
   buildCancelledRide,
@@ -9,6 +8,7 @@ import {
   buildTime,
 } from '../../support/factories';
 import { ErrorReply, failConnection } from '../../support/fakeServer';
+import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 import { advanceTime } from '../../support/timers';
 

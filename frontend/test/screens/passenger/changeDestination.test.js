@@ -8,6 +8,7 @@ import {
   PICKUP,
 } from '../../support/factories';
 import { createFakeServer, ErrorReply, failConnection, timeOut } from '../../support/fakeServer';
+import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 const QUOTE_ROUTE = 'POST /rides/ride-1/destination-quotes';
@@ -31,10 +32,6 @@ function buildDestinationQuote(overrides) {
 
 function buildChangedRide() {
   return buildStartedRide({ version: 5, drop: NEW_DROP });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 async function openSearch(quoteReply = buildDestinationQuote()) {

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../../support/booking';
 import { buildCompletedRide, buildTime } from '../../support/factories';
+import { pressButton } from '../../support/interactions';
 import {
   buildCheckout,
   buildFee,

@@ -1,7 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createBookingServer, pressButton } from '../../support/booking';
+import { createBookingServer } from '../../support/booking';
 import { buildRide, buildSavedPlace, DROP, PICKUP } from '../../support/factories';
+import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 it('books to a saved place in three taps from Home', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../support/booking';
 import { ErrorReply, failConnection } from '../../support/fakeServer';
+import { pressButton } from '../../support/interactions';
 import { openProfile } from '../../support/profile';
 
 let server;

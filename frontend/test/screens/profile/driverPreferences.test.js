@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { renderDriverApp } from '../../support/driver';
 import { buildDriverProfile } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
-import { pressByRole } from '../../support/operations';
+import { pressByRole } from '../../support/interactions';
 
 const SWITCH_NAME = 'Rides with a male companion';
 

@@ -1,8 +1,8 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../support/booking';
 import { buildUser } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
+import { pressButton } from '../../support/interactions';
 import { openProfile } from '../../support/profile';
 
 async function submitName(name) {

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildUser } from '../../support/factories';
+import { pressByRole } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 const CONTACT = { emergencyContactName: 'Meera', emergencyContactPhone: '+919000000009' };
@@ -8,7 +9,7 @@ const name = 'Share night trips';
 
 async function renderProfile(user) {
   const { server } = await renderApp({ user });
-  fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
+  await pressByRole('tab', 'Profile');
   return server;
 }
 
@@ -29,7 +30,7 @@ describe('night sharing', () => {
     const server = await renderProfile(buildUser(CONTACT));
     server.setReply('PATCH /me', ({ body }) => buildUser({ ...CONTACT, ...body }));
 
-    fireEvent.press(await screen.findByRole('switch', { name }));
+    await pressByRole('switch', name);
 
     expect(await screen.findByRole('switch', { name, checked: true })).toBeOnTheScreen();
   });

@@ -1,9 +1,10 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createFakeLocation } from '../../../dev/fakes/location';
-import { createBookingServer, openPlaceSearch, pressButton } from '../../support/booking';
+import { createBookingServer, openPlaceSearch } from '../../support/booking';
 import { buildSavedPlace, DROP, PICKUP } from '../../support/factories';
 import { ErrorReply } from '../../support/fakeServer';
+import { enterText, pressButton } from '../../support/interactions';
 import { openProfile } from '../../support/profile';
 import { renderApp } from '../../support/renderApp';
 
@@ -18,7 +19,7 @@ beforeEach(() => {
 });
 
 async function searchAddress() {
-  await fireEventAsync.changeText(await screen.findByLabelText('Address'), 'forum');
+  await enterText('Address', 'forum');
   await pressButton(/Forum Mall/);
 }
 

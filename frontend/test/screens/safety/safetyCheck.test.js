@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildSafetyState, buildTime } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
-import { pressButton, renderTrip, updateSafetyState } from '../../support/sos';
+import { pressButton } from '../../support/interactions';
+import { renderTrip, updateSafetyState } from '../../support/sos';
 import { advanceTime } from '../../support/timers';
 
 const ANSWER_ROUTE = 'POST /rides/ride-1/safety-checks/okay';
@@ -77,7 +78,7 @@ describe('a safety check', () => {
 
   it('returns 30 seconds after it is dismissed', async () => {
     await renderCheck();
-    fireEvent.press(await screen.findByRole('button', { name: 'Close' }));
+    await pressButton('Close');
 
     await advanceTime(30_000);
 

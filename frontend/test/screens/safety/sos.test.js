@@ -12,12 +12,12 @@ import {
   buildUser,
 } from '../../support/factories';
 import { createFakeServer, ErrorReply, timeOut } from '../../support/fakeServer';
+import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 import {
   acceptSos,
   buildSos,
   buildUserWithContact,
-  pressButton,
   raiseSos,
   renderTrip,
   SOS_ROUTE,

@@ -1,7 +1,8 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 import { Linking, Modal } from 'react-native';
 
-import { pressButton, raiseSos, renderTrip } from '../../support/sos';
+import { pressButton } from '../../support/interactions';
+import { raiseSos, renderTrip } from '../../support/sos';
 
 function getOpenSheet() {
   return screen.UNSAFE_getAllByType(Modal).find((modal) => modal.props.visible);

@@ -9,6 +9,7 @@ import {
 } from '../../support/factories';
 import { createFakeServer, failConnection } from '../../support/fakeServer';
 import { openHistory } from '../../support/history';
+import { pressButton } from '../../support/interactions';
 import { buildFee } from '../../support/payments';
 import { renderApp } from '../../support/renderApp';
 
@@ -50,7 +51,7 @@ describe('HistoryScreen', () => {
   it('leads from an empty history to Home', async () => {
     await renderHistory(buildPage());
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Book a ride' }));
+    await pressButton('Book a ride');
 
     expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
   });
@@ -104,7 +105,7 @@ describe('HistoryScreen', () => {
     };
     await renderHistory(({ params }) => pages[params.status ?? 'all']);
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Completed' }));
+    await pressButton('Completed');
     await screen.findByText('Cubbon Park');
 
     expect(screen.queryByText('Forum Mall')).not.toBeOnTheScreen();

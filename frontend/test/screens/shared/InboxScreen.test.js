@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../../support/booking';
 import { buildCancelledRide, buildPage, buildTime } from '../../support/factories';
 import { createFakeServer } from '../../support/fakeServer';
+import { pressButton, pressByRole } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-import { buildAnsweredTicket, selectTab } from '../../support/tickets';
+import { buildAnsweredTicket } from '../../support/tickets';
 
 const READ_ROUTE = 'POST /notices/read';
 
@@ -29,7 +29,7 @@ async function renderInbox(notice) {
   server.setReply('GET /notices', buildPage([notice]));
   server.setReply(READ_ROUTE, null);
   await renderApp({ server });
-  await selectTab('Support');
+  await pressByRole('tab', 'Support');
   await pressButton('Inbox');
   return server;
 }
@@ -37,7 +37,7 @@ async function renderInbox(notice) {
 describe('InboxBell', () => {
   it('announces a notice as it arrives', async () => {
     const { server } = await renderApp();
-    await selectTab('Support');
+    await pressByRole('tab', 'Support');
     server.setReply('GET /notices/unread-count', { unreadCount: 1 });
 
     await server.emit({ type: 'data.changed', topic: 'notices' });

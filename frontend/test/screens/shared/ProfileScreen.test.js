@@ -1,14 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { queryClient } from '../../../src/services/queryClient';
 import { buildUser } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
+import { pressButton } from '../../support/interactions';
 import { openProfile } from '../../support/profile';
 
 async function signOut() {
-  await userEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Yes, sign out' }));
+  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
   await screen.findByLabelText('Mobile number');
 }
 

@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
-import { pressButton } from '../../support/booking';
 import {
   buildCancelledRide,
   buildCompletedRide,
@@ -11,6 +10,7 @@ import {
 } from '../../support/factories';
 import { createFakeServer, failConnection } from '../../support/fakeServer';
 import { openHistory } from '../../support/history';
+import { pressButton, pressByText } from '../../support/interactions';
 import { buildFee } from '../../support/payments';
 import { renderApp } from '../../support/renderApp';
 
@@ -33,7 +33,7 @@ async function renderRideDetail(ride, { user = buildUser(), reply = ride } = {})
   server.setReply('GET /rides/ride-1', reply);
   await renderApp({ server, user });
   await openHistory(user);
-  fireEvent.press(await screen.findByText(ride.drop.label));
+  await pressByText(ride.drop.label);
   return server;
 }
 

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildSafetyState, buildTime, buildUser } from '../../support/factories';
 import { createFakeServer, ErrorReply, failConnection } from '../../support/fakeServer';
+import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 import { advanceTime } from '../../support/timers';
 
@@ -93,7 +94,7 @@ describe('SharedTripScreen', () => {
   it('closes on Back', async () => {
     await openLink(buildSharedTrip());
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Back' }));
+    await pressButton('Back');
 
     expect(screen.queryByText('Ananya is on her way')).not.toBeOnTheScreen();
   });

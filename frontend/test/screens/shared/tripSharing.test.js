@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { buildSafetyState, buildStartedRide } from '../../support/factories';
 import { createFakeServer, failConnection } from '../../support/fakeServer';
+import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 import { buildSos } from '../../support/sos';
 
@@ -17,10 +18,6 @@ async function renderTrip({ activeLinkCount, sos = null }) {
   server.setReply(`DELETE ${LINKS_PATH}`, null);
   await renderApp({ server, ride: buildStartedRide() });
   return server;
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('Share trip', () => {

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { pressButton } from '../../support/booking';
 import { buildCancelledRide, buildPage } from '../../support/factories';
 import { createFakeServer, timeOut } from '../../support/fakeServer';
+import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-import { buildTicket, selectRadio, selectTab, typeText } from '../../support/tickets';
+import { buildTicket } from '../../support/tickets';
 
 const TEXT_LABEL = 'Tell us what happened';
 
@@ -21,14 +21,14 @@ async function renderWithPastRide() {
 
 async function renderNewTicket() {
   const server = await renderWithPastRide();
-  await selectTab('Support');
+  await pressByRole('tab', 'Support');
   await pressButton('New ticket');
   return server;
 }
 
 async function submitPaymentTicket() {
-  await selectRadio('Payment');
-  await typeText(TEXT_LABEL, 'I paid twice.');
+  await pressByRole('radio', 'Payment');
+  await enterText(TEXT_LABEL, 'I paid twice.');
   await pressButton('Send to support');
 }
 
@@ -57,10 +57,10 @@ describe('NewTicketScreen', () => {
 
   it('links the ride whose detail opened the form', async () => {
     const server = await renderWithPastRide();
-    await selectTab('Rides');
+    await pressByRole('tab', 'Rides');
     await pressButton(/Forum Mall/);
     await pressButton('Get help with this ride');
-    await typeText(TEXT_LABEL, 'Nobody came.');
+    await enterText(TEXT_LABEL, 'Nobody came.');
 
     await pressButton('Send to support');
 
@@ -72,7 +72,7 @@ describe('NewTicketScreen', () => {
 
   it('refuses a ticket without a category', async () => {
     const server = await renderNewTicket();
-    await typeText(TEXT_LABEL, 'I paid twice.');
+    await enterText(TEXT_LABEL, 'I paid twice.');
 
     await pressButton('Send to support');
 
@@ -82,7 +82,7 @@ describe('NewTicketScreen', () => {
 
   it('refuses a ticket without text', async () => {
     const server = await renderNewTicket();
-    await selectRadio('Payment');
+    await pressByRole('radio', 'Payment');
 
     await pressButton('Send to support');
 
@@ -105,7 +105,7 @@ describe('NewTicketScreen', () => {
 
   it('restores the text after she leaves the form', async () => {
     await renderNewTicket();
-    await typeText(TEXT_LABEL, 'I paid twice.');
+    await enterText(TEXT_LABEL, 'I paid twice.');
     await pressButton('Back');
 
     await pressButton('New ticket');
@@ -116,7 +116,7 @@ describe('NewTicketScreen', () => {
   it('offers the emergency number for a safety concern', async () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     await renderNewTicket();
-    await selectRadio('Safety');
+    await pressByRole('radio', 'Safety');
 
     await pressButton('In danger right now? Call 112');
 

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../support/booking';
 import { renderDriverApp } from '../../support/driver';
 import { buildCompletedRide, buildPage, buildPayment } from '../../support/factories';
 import { createFakeServer, failConnection } from '../../support/fakeServer';
+import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-import { selectRadio, selectTab, typeText } from '../../support/tickets';
 
 const REPORT_ROUTE = 'POST /rides/ride-1/reports';
 const TEXT_LABEL = 'Tell us what happened';
@@ -20,8 +19,8 @@ async function renderReportFromCollect(reply = { id: 'report-1' }) {
 }
 
 async function submitReport() {
-  await selectRadio('Abuse');
-  await typeText(TEXT_LABEL, 'She shouted at me.');
+  await pressByRole('radio', 'Abuse');
+  await enterText(TEXT_LABEL, 'She shouted at me.');
   await pressButton('Send report');
 }
 
@@ -41,7 +40,7 @@ describe('ReportScreen', () => {
     server.setReply('GET /rides', buildPage([ride]));
     server.setReply(REPORT_ROUTE, { id: 'report-1' });
     await renderApp({ server, ride });
-    await selectTab('Rides');
+    await pressByRole('tab', 'Rides');
     await pressButton(/Forum Mall/);
     await pressButton('Report driver');
 
@@ -55,7 +54,7 @@ describe('ReportScreen', () => {
 
   it('refuses a report without a reason', async () => {
     const server = await renderReportFromCollect();
-    await typeText(TEXT_LABEL, 'She shouted at me.');
+    await enterText(TEXT_LABEL, 'She shouted at me.');
 
     await pressButton('Send report');
 

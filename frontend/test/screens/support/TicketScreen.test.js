@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../../support/booking';
 import { buildAssignedRide, buildPage } from '../../support/factories';
 import { createFakeServer, ErrorReply, failConnection } from '../../support/fakeServer';
+import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-import { buildAnsweredTicket, buildTicket, selectTab, typeText } from '../../support/tickets';
+import { buildAnsweredTicket, buildTicket } from '../../support/tickets';
 
 const TICKET_ROUTE = 'GET /tickets/ticket-1';
 const REPLY_ROUTE = 'POST /tickets/ticket-1/messages';
@@ -14,7 +14,7 @@ async function renderTicket(reply = buildTicket()) {
   server.setReply('GET /tickets', buildPage([buildTicket()]));
   server.setReply(TICKET_ROUTE, reply);
   await renderApp({ server });
-  await selectTab('Support');
+  await pressByRole('tab', 'Support');
   await pressButton(/Trip issue/);
   return server;
 }
@@ -33,7 +33,7 @@ describe('TicketScreen', () => {
   it('clears the field once the reply is sent', async () => {
     const server = await renderTicket();
     server.setReply(REPLY_ROUTE, buildTicket());
-    await typeText('Reply', 'It is blue.');
+    await enterText('Reply', 'It is blue.');
 
     await pressButton('Send');
 
@@ -43,7 +43,7 @@ describe('TicketScreen', () => {
   it('keeps the reply when sending fails', async () => {
     const server = await renderTicket();
     server.setReply(REPLY_ROUTE, failConnection);
-    await typeText('Reply', 'It is blue.');
+    await enterText('Reply', 'It is blue.');
 
     await pressButton('Send');
 
@@ -54,7 +54,7 @@ describe('TicketScreen', () => {
   it('suggests a new ticket when the thread is full', async () => {
     const server = await renderTicket();
     server.setReply(REPLY_ROUTE, new ErrorReply(409, 'limit_reached'));
-    await typeText('Reply', 'It is blue.');
+    await enterText('Reply', 'It is blue.');
 
     await pressButton('Send');
 
