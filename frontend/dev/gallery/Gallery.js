@@ -1,9 +1,11 @@
+import { changeLanguage } from 'i18next';
 import { useEffect, useState } from 'react';
 import { flushSync } from 'react-dom';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { App } from '../../src/App';
 import { colors, spacing } from '../../src/theme';
+import { setFontScale } from './fontScale';
 import { prepareState } from './prepareState';
 import { ACCOUNT_STATES } from './states/account';
 import { DRIVER_STATES } from './states/driver';
@@ -22,14 +24,18 @@ export function Gallery() {
   const [stateName, setStateName] = useState(null);
 
   useEffect(() => {
-    async function showState(name) {
+    async function showState(name, { language = 'en', fontScale = 1 } = {}) {
       const state = STATES[name]();
       flushSync(() => setStateName(null));
+      setFontScale(fontScale);
+      // Steps find controls by their English names.
+      await changeLanguage('en');
       await prepareState(state);
       flushSync(() => setStateName(name));
       for (const runStep of state.steps ?? []) {
         await runStep();
       }
+      await changeLanguage(language);
     }
     window.gallery = { stateNames: STATE_NAMES, showState };
   }, []);
