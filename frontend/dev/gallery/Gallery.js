@@ -11,9 +11,16 @@ import { ACCOUNT_STATES } from './states/account';
 import { DRIVER_STATES } from './states/driver';
 import { OPERATIONS_STATES } from './states/operations';
 import { PASSENGER_STATES } from './states/passenger';
+import { RIDE_STATES } from './states/ride';
 
 // Each value is a function, so that its deadlines are relative to the time of display.
-const STATES = { ...ACCOUNT_STATES, ...PASSENGER_STATES, ...DRIVER_STATES, ...OPERATIONS_STATES };
+const STATES = {
+  ...ACCOUNT_STATES,
+  ...PASSENGER_STATES,
+  ...RIDE_STATES,
+  ...DRIVER_STATES,
+  ...OPERATIONS_STATES,
+};
 const STATE_NAMES = Object.keys(STATES);
 const MAX_PHONE_WIDTH = 430;
 const MENU_WIDTH = 280;
