@@ -8,16 +8,22 @@ import { colors, spacing } from '../../src/theme';
 import { setFontScale } from './fontScale';
 import { prepareState } from './prepareState';
 import { ACCOUNT_STATES } from './states/account';
+import { AFTER_RIDE_STATES } from './states/afterRide';
 import { DRIVER_STATES } from './states/driver';
 import { OPERATIONS_STATES } from './states/operations';
 import { PASSENGER_STATES } from './states/passenger';
 import { RIDE_STATES } from './states/ride';
+import { SUPPORT_STATES } from './states/support';
+import { SAFETY_STATES } from './states/safety';
 
 // Each value is a function, so that its deadlines are relative to the time of display.
 const STATES = {
   ...ACCOUNT_STATES,
   ...PASSENGER_STATES,
   ...RIDE_STATES,
+  ...SUPPORT_STATES,
+  ...SAFETY_STATES,
+  ...AFTER_RIDE_STATES,
   ...DRIVER_STATES,
   ...OPERATIONS_STATES,
 };

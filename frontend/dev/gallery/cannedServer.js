@@ -8,6 +8,14 @@ export const PENDING = Symbol('pending');
 /** A reply with status 500. */
 export const SERVER_ERROR = Symbol('serverError');
 
+/** A reply that refuses the request, such as `new Refusal(409, 'quote_expired')`. */
+export class Refusal {
+  constructor(status, code, details = {}) {
+    this.status = status;
+    this.body = { code, details };
+  }
+}
+
 const mockAdapter = new MockAdapter(apiClient);
 
 /** Answers requests from `replies`, by method and path, and then from the default replies. */
@@ -16,6 +24,9 @@ export function setReplies(replies) {
   mockAdapter.reset();
   mockAdapter.onAny().reply(({ method, url }) => {
     const reply = repliesByRoute[`${method.toUpperCase()} ${url}`];
+    if (reply instanceof Refusal) {
+      return [reply.status, reply.body];
+    }
     switch (reply) {
       case undefined:
         return [404, { code: 'not_found' }];

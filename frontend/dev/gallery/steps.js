@@ -38,7 +38,7 @@ export function selectTab(name) {
 
 export function typeText(label, text) {
   return async () => {
-    const input = await waitForElement('input', label);
+    const input = await waitForElement('input, textarea', label);
     input.focus();
     // Unlike an assignment to `value`, this fires the event that React listens to.
     document.execCommand('insertText', false, text);
@@ -47,6 +47,10 @@ export function typeText(label, text) {
 
 export function waitForText(text) {
   return () => waitForElement('[dir="auto"]', text);
+}
+
+export function scrollToText(text) {
+  return async () => (await waitForText(text)()).scrollIntoView({ block: 'center' });
 }
 
 export function disconnectServer() {

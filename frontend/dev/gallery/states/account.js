@@ -1,135 +1,150 @@
-import { buildTime, buildUser, DROP, PICKUP } from '../../../test/support/factories';
-import { PENDING, SERVER_ERROR } from '../cannedServer';
+import { buildTime, buildUser, DROP } from '../../../test/support/factories';
+import { PENDING, Refusal, SERVER_ERROR } from '../cannedServer';
+import { DRIVER, LONG_NAME, LONG_PLACE, PASSENGER, SAVED_PLACES } from '../samples';
 import {
-  buildListStates,
-  buildPastRides,
-  buildSampleTicket,
-  LONG_NAME,
-  PASSENGER,
-  SAVED_PLACES,
-} from '../samples';
-import { pressControl, selectTab, typeText } from '../steps';
+  disconnectServer,
+  pressControl,
+  scrollToText,
+  selectTab,
+  typeText,
+  waitForText,
+} from '../steps';
 
-const user = PASSENGER;
-const OPEN_RIDE_DETAIL = [selectTab('Rides'), pressControl('Jayadeva')];
+const OPERATOR = buildUser({ name: 'Kavya Shetty', role: 'ops' });
 const REQUEST_CODE = [typeText('Mobile number', '9000000001'), pressControl('Send code')];
+const ENTER_CODE = typeText('6-digit code', '482916');
+const NEW_SESSION = { token: 'gallery-token', user: null };
+const EDIT_CONTACT = pressControl('Change');
+const ADD_PLACE = pressControl('Add a place');
+const CHOOSE_ADDRESS = [ADD_PLACE, typeText('Address', 'for'), pressControl(DROP.label)];
+const OPEN_DELETION = pressControl('Delete account');
 
-function buildCodeReplies() {
-  return { 'POST /auth/otp/request': { phone: user.phone, resendAt: buildTime(30) } };
-}
-
-function buildRideDetailState(steps) {
-  const ride = buildPastRides()[1];
-  return { user, steps, replies: { 'GET /rides': { items: [ride] }, 'GET /rides/ride-2': ride } };
-}
-
-function buildSharedTrip() {
+function buildSignInState(steps, replies) {
+  const sentCode = { phone: PASSENGER.phone, resendAt: buildTime(30) };
   return {
-    status: 'in_trip',
-    sharerRole: 'passenger',
-    passengerName: 'Ananya',
-    driverName: 'Lakshmi',
-    vehicleModel: 'Maruti Swift',
-    plate: 'KA01AB1234',
-    pickupLabel: PICKUP.label,
-    dropLabel: DROP.label,
-    endedAt: null,
-    position: { ...PICKUP, heading: 210, at: buildTime() },
-    progress: {
-      travelledRoute: [],
-      remainingRoute: [PICKUP, DROP],
-      remainingDistanceM: 5000,
-      remainingDurationS: 900,
-      completedFraction: 0.1,
-    },
-    stalePositionAgeS: 15,
-    refreshIntervalS: 5,
-    emergencyNumber: '112',
+    replies: { 'POST /auth/otp/request': sentCode, ...replies },
+    steps: [...REQUEST_CODE, ...steps],
   };
 }
 
-function buildSharedTripState(reply) {
-  return { linkPath: '/trip/sample', replies: { 'GET /trip/sample/data': reply } };
+function buildCodeState(verifyReply) {
+  return buildSignInState([ENTER_CODE], { 'POST /auth/otp/verify': verifyReply });
 }
 
-export const ACCOUNT_STATES = {
+function buildRegistrationState(steps) {
+  return buildSignInState([ENTER_CODE, ...steps], {
+    'POST /auth/otp/verify': NEW_SESSION,
+    'POST /me': SERVER_ERROR,
+  });
+}
+
+function buildSuspendedState(suspensionReason) {
+  return { user: buildUser({ status: 'suspended', suspensionReason, suspendedAt: buildTime() }) };
+}
+
+function buildProfileState({ user = PASSENGER, steps = [], replies } = {}) {
+  return {
+    user,
+    replies: {
+      'GET /me/saved-places': SAVED_PLACES,
+      'GET /places': [
+        { ...DROP, distanceM: 5200 },
+        { ...LONG_PLACE, distanceM: 8400 },
+      ],
+      ...replies,
+    },
+    steps: [selectTab('Profile'), ...steps],
+  };
+}
+
+function buildSavedPlacesState(reply) {
+  return buildProfileState({
+    replies: { 'GET /me/saved-places': reply },
+    steps: [scrollToText('Saved places')],
+  });
+}
+
+const SIGN_IN_STATES = {
   welcome: () => ({}),
   'welcome-invalid-number': () => ({
     steps: [typeText('Mobile number', '123'), pressControl('Send code')],
   }),
+  'welcome-loading': () => buildSignInState([], { 'POST /auth/otp/request': PENDING }),
+  'welcome-offline': () => ({ steps: [disconnectServer(), ...REQUEST_CODE] }),
+  language: () => ({ steps: [pressControl('Language')] }),
   country: () => ({ steps: [pressControl('Country code')] }),
-  'sign-in-code': () => ({ replies: buildCodeReplies(), steps: REQUEST_CODE }),
-  registration: () => ({
-    replies: {
-      ...buildCodeReplies(),
-      'POST /auth/otp/verify': { token: 'gallery-token', user: null },
-    },
-    steps: [...REQUEST_CODE, typeText('6-digit code', '123456')],
+  'country-empty': () => ({
+    steps: [pressControl('Country code'), typeText('Search by country', 'zzz')],
   }),
-  'launch-loading': () => ({ user, replies: { 'GET /me': PENDING } }),
-  'launch-error': () => ({ user, replies: { 'GET /me': SERVER_ERROR } }),
-  suspended: () => ({
-    user: buildUser({
-      status: 'suspended',
-      suspensionReason: 'A driver reported abuse.',
-      suspendedAt: buildTime(),
-    }),
-  }),
-  profile: () => ({
-    user,
-    replies: { 'GET /me/saved-places': SAVED_PLACES },
-    steps: [selectTab('Profile')],
-  }),
-  'profile-long-text': () => ({
-    user: { ...user, name: LONG_NAME, emergencyContactName: LONG_NAME },
-    steps: [selectTab('Profile')],
-  }),
-  'saved-place': () => ({ user, steps: [selectTab('Profile'), pressControl('Add a place')] }),
-  'saved-place-pin': () => ({
-    user,
-    steps: [selectTab('Profile'), pressControl('Add a place'), pressControl('Choose on map')],
-  }),
-  privacy: () => ({ user, steps: [selectTab('Profile'), pressControl('Privacy')] }),
-  'delete-account': () => ({ user, steps: [selectTab('Profile'), pressControl('Delete account')] }),
-  ...buildListStates('history', {
-    user,
-    steps: [selectTab('Rides')],
-    route: 'GET /rides',
-    buildItems: buildPastRides,
-  }),
-  'ride-detail': () => buildRideDetailState(OPEN_RIDE_DETAIL),
-  report: () => buildRideDetailState([...OPEN_RIDE_DETAIL, pressControl('Report driver')]),
-  ...buildListStates('inbox', {
-    user,
-    steps: [pressControl('Inbox')],
-    route: 'GET /notices',
-    buildItems: () => [
-      { id: 'notice-1', kind: 'ticket_replied', createdAt: buildTime(-60), readAt: null },
-      {
-        id: 'notice-2',
-        kind: 'ride_completed',
-        amount: 125,
-        createdAt: buildTime(-900),
-        readAt: buildTime(),
-      },
-    ],
-  }),
-  ...buildListStates('support', {
-    user,
-    steps: [selectTab('Support')],
-    route: 'GET /tickets',
-    buildItems: () => [buildSampleTicket()],
-  }),
-  'shared-trip': () => buildSharedTripState(buildSharedTrip()),
-  'shared-trip-loading': () => buildSharedTripState(PENDING),
-  'shared-trip-error': () => buildSharedTripState(SERVER_ERROR),
-  'new-ticket': () => ({ user, steps: [selectTab('Support'), pressControl('New ticket')] }),
-  ticket: () => ({
-    user,
-    replies: {
-      'GET /tickets': { items: [buildSampleTicket()] },
-      'GET /tickets/ticket-1': buildSampleTicket(),
-    },
-    steps: [selectTab('Support'), pressControl('Trip issue')],
-  }),
+  privacy: () => ({ steps: [pressControl('Privacy notice')] }),
+  'sign-in-code': () => buildSignInState([typeText('6-digit code', '4829')]),
+  'sign-in-code-loading': () => buildCodeState(PENDING),
+  'sign-in-code-wrong': () =>
+    buildCodeState(new Refusal(422, 'wrong_sign_in_code', { attemptsLeft: 4 })),
+  'sign-in-code-locked': () =>
+    buildCodeState(new Refusal(429, 'sign_in_locked', { retryAt: buildTime(900) })),
+  registration: () => buildRegistrationState([typeText('Full name', PASSENGER.name)]),
+  'registration-invalid-name': () =>
+    buildRegistrationState([pressControl('I want to drive'), pressControl('Continue')]),
+  'registration-error': () =>
+    buildRegistrationState([typeText('Full name', LONG_NAME), pressControl('Continue')]),
+  'launch-loading': () => ({ user: PASSENGER, replies: { 'GET /me': PENDING } }),
+  'launch-error': () => ({ user: PASSENGER, replies: { 'GET /me': SERVER_ERROR } }),
+  suspended: () => buildSuspendedState('Abusive language towards a driver'),
+  'suspended-long-text': () =>
+    buildSuspendedState(
+      'Two drivers reported abusive language after rides from Domlur to HSR Layout on 8 and 9 January. Our team reviewed both reports and the chat of each ride.',
+    ),
 };
+
+const PROFILE_STATES = {
+  profile: () => buildProfileState(),
+  'profile-end': () => buildProfileState({ steps: [scrollToText('Delete account')] }),
+  'profile-empty': () =>
+    buildProfileState({ user: buildUser(), replies: { 'GET /me/saved-places': [] } }),
+  'profile-long-text': () =>
+    buildProfileState({ user: { ...PASSENGER, name: LONG_NAME, emergencyContactName: LONG_NAME } }),
+  'profile-offline': () =>
+    buildProfileState({ steps: [waitForText('Add a place'), disconnectServer()] }),
+  'profile-places-loading': () => buildSavedPlacesState(PENDING),
+  'profile-places-error': () => buildSavedPlacesState(SERVER_ERROR),
+  'profile-driver': () => buildProfileState({ user: DRIVER }),
+  'profile-driver-end': () =>
+    buildProfileState({ user: DRIVER, steps: [scrollToText('Your vehicle')] }),
+  'profile-operations': () => ({ user: OPERATOR, steps: [pressControl('Profile')] }),
+  'profile-name': () => buildProfileState({ steps: [pressControl('Edit name')] }),
+  'profile-name-error': () =>
+    buildProfileState({
+      replies: { 'PATCH /me': SERVER_ERROR },
+      steps: [pressControl('Edit name'), pressControl('Save')],
+    }),
+  'profile-contact': () => buildProfileState({ steps: [EDIT_CONTACT] }),
+  'profile-contact-invalid': () =>
+    buildProfileState({
+      user: buildUser(),
+      replies: { 'GET /me/saved-places': PENDING },
+      steps: [pressControl('Add'), pressControl('Save')],
+    }),
+  'profile-sign-out': () => buildProfileState({ steps: [pressControl('Sign out')] }),
+  'saved-place-empty': () => buildProfileState({ steps: [ADD_PLACE] }),
+  'saved-place-search': () => buildProfileState({ steps: [ADD_PLACE, typeText('Address', 'for')] }),
+  'saved-place-pin': () => buildProfileState({ steps: [ADD_PLACE, pressControl('Choose on map')] }),
+  'saved-place': () => buildProfileState({ steps: [...CHOOSE_ADDRESS, typeText('Name', 'Gym')] }),
+  'saved-place-error': () =>
+    buildProfileState({
+      replies: { 'PUT /me/saved-places/place-2': SERVER_ERROR },
+      steps: [pressControl('Jayadeva'), pressControl('Save place')],
+    }),
+  'saved-place-removal': () =>
+    buildProfileState({ steps: [pressControl('Jayadeva'), pressControl('Remove place')] }),
+  'delete-account': () => buildProfileState({ steps: [OPEN_DELETION] }),
+  'delete-account-blocked': () =>
+    buildProfileState({
+      replies: { 'GET /me/deletion-blockers': { blockers: ['open_fee', 'unpaid_ride'] } },
+      steps: [OPEN_DELETION],
+    }),
+  'delete-account-confirmation': () =>
+    buildProfileState({ steps: [OPEN_DELETION, pressControl('Delete my account')] }),
+};
+
+export const ACCOUNT_STATES = { ...SIGN_IN_STATES, ...PROFILE_STATES };

@@ -1,191 +1,166 @@
-import { enqueueSosAlert } from '../../../src/stores/sosStore';
-import { getSosVehicle } from '../../../src/utils/sos';
 import {
   buildCancelledRide,
-  buildPage,
-  buildCompletedRide,
   buildConfig,
+  buildPage,
   buildPayment,
   buildRide,
   buildTime,
   DROP,
   PICKUP,
 } from '../../../test/support/factories';
-import { PENDING, SERVER_ERROR } from '../cannedServer';
+import { PENDING, Refusal, SERVER_ERROR } from '../cannedServer';
 import {
-  buildLongTextRide,
-  buildSafetyReplies,
-  buildSampleApproach,
+  buildListStates,
   buildSampleQuote,
-  buildSampleTrip,
   LONG_NAME,
   LONG_PLACE,
   PASSENGER,
   SAVED_PLACES,
 } from '../samples';
-import { disconnectServer, pressControl, typeText, waitForText } from '../steps';
+import { disconnectServer, pressControl, selectTab, typeText, waitForText } from '../steps';
 
 const user = PASSENGER;
 const UPI_REPLIES = { 'GET /config': buildConfig({ paymentMethods: ['cash', 'digital'] }) };
-const OPEN_SEARCH = [waitForText(PICKUP.label), pressControl('Where to?')];
-const SOS = {
-  id: 'incident-1',
-  rideId: 'ride-1',
-  incidentType: 'sos',
-  status: 'acknowledged',
-  contactAlertStatus: 'sent',
-  createdAt: buildTime(),
-  markedSafeAt: null,
+const RECENT_PLACES = [
+  { lat: 12.9755, lng: 77.6068, label: 'MG Road Metro Station', area: 'Shivaji Nagar' },
+  { lat: 12.9763, lng: 77.5929, label: 'Cubbon Park', area: 'Kasturba Road' },
+];
+const KNOWN_PLACE_REPLIES = {
+  'GET /me/saved-places': SAVED_PLACES,
+  'GET /me/recent-places': RECENT_PLACES,
 };
-const FEE = {
-  id: 'fee-1',
-  rideId: 'ride-2',
-  kind: 'late_cancellation',
-  amount: 30,
-  status: 'open',
-  createdAt: buildTime(-3600),
-  reservedByRideId: null,
-  disputeTicketId: null,
-  payment: null,
-};
+const SEARCH_RESULTS = [
+  { ...DROP, label: 'Koramangala 5th Block', distanceM: 6500 },
+  { ...DROP, label: 'Koramangala Bus Depot', distanceM: 6200 },
+  { ...DROP, distanceM: 5200 },
+  { ...LONG_PLACE, distanceM: 8400 },
+];
+const OPEN_SEARCH = [waitForText('Pickup here'), pressControl('Where to?')];
+const OPEN_FEES = [selectTab('Profile'), pressControl('Fees')];
+const CONFIRM_TRAVELLER = pressControl('A woman traveller');
+const SUBMIT_BOOKING = [CONFIRM_TRAVELLER, pressControl('Book Mini')];
+const CARRIED_FEE = { carriedFee: 30, carriedFeeSince: buildTime(-172_800) };
 
-function buildQuoteWithFee() {
-  return { ...buildSampleQuote(), carriedFee: FEE.amount, carriedFeeSince: FEE.createdAt };
+function buildFees() {
+  const fees = [
+    { kind: 'late_cancellation', amount: 30, status: 'open' },
+    {
+      kind: 'unpaid_ride',
+      amount: 154,
+      status: 'open',
+      disputeTicketId: 'ticket-1',
+      payment: buildPayment({ method: 'digital', status: 'failed' }),
+    },
+    { kind: 'trip_cancellation', amount: 84, status: 'settled', settledOnRideId: 'ride-3' },
+    { kind: 'no_woman_traveller', amount: 30, status: 'waived' },
+  ];
+  return fees.map((fee, index) => ({
+    id: `fee-${index}`,
+    rideId: 'ride-2',
+    createdAt: CARRIED_FEE.carriedFeeSince,
+    payment: null,
+    ...fee,
+  }));
+}
+
+function buildFeesState(steps) {
+  return {
+    user,
+    replies: { ...UPI_REPLIES, 'GET /fees': buildPage(buildFees()) },
+    steps: [...OPEN_FEES, ...steps],
+  };
 }
 
 function buildSearchState(reply) {
   return {
     user,
-    replies: { 'GET /places': reply },
-    steps: [...OPEN_SEARCH, typeText('Destination', 'for')],
+    replies: { ...KNOWN_PLACE_REPLIES, 'GET /places': reply },
+    steps: [...OPEN_SEARCH, typeText('Destination', 'Koram')],
   };
 }
 
-function buildOptionsState(quoteReply, steps = []) {
+function buildOptionsState({ quote = buildSampleQuote(), steps = [], replies }) {
   return {
     user,
-    replies: {
-      ...UPI_REPLIES,
-      'GET /me/recent-places': [DROP],
-      'POST /quotes': quoteReply,
-      'GET /fees': buildPage([FEE]),
-    },
+    replies: { ...UPI_REPLIES, 'GET /me/recent-places': [DROP], 'POST /quotes': quote, ...replies },
     steps: [waitForText(PICKUP.label), pressControl(DROP.label), ...steps],
   };
 }
 
-function buildRideState(ride, steps, safetyState) {
-  return { user, ride, steps, replies: buildSafetyReplies(safetyState) };
+function buildBookingState(bookingReply) {
+  return buildOptionsState({ steps: SUBMIT_BOOKING, replies: { 'POST /rides': bookingReply } });
 }
 
-// The confirmation button is not pressed, because it would open the dialler on the emergency number.
-function buildSosState(sosReply) {
-  const ride = buildSampleTrip();
-  const contact = { name: user.emergencyContactName, phone: user.emergencyContactPhone };
-  const alert = {
-    userId: user.id,
-    rideId: ride.id,
-    vehicle: getSosVehicle(ride),
-    position: PICKUP,
-    contact,
+function buildSearchingState(overrides, steps) {
+  const searchTimes = {
+    statusTimes: { requested: buildTime(-42) },
+    searchExpiresAt: buildTime(78),
   };
+  return { user, steps, ride: buildRide({ ...searchTimes, ...overrides }) };
+}
+
+function buildNoDriversState(quoteReply) {
   return {
     user,
-    ride,
-    replies: { ...buildSafetyReplies({ sos: SOS }), 'POST /rides/ride-1/sos': sosReply },
-    steps: [waitForText('Arriving at'), async () => enqueueSosAlert(alert)],
+    ride: buildCancelledRide({ cancelledBy: 'system', cancelReason: 'no_driver' }),
+    replies: { 'POST /quotes': quoteReply },
   };
 }
 
 export const PASSENGER_STATES = {
-  home: () => ({ user, replies: { 'GET /me/saved-places': SAVED_PLACES } }),
+  home: () => ({ user, replies: KNOWN_PLACE_REPLIES }),
+  'home-empty': () => ({ user }),
+  'home-loading': () => ({
+    user,
+    replies: { 'GET /me/saved-places': PENDING, 'GET /places/nearest': PENDING },
+  }),
   'home-long-text': () => ({
     user: { ...user, name: LONG_NAME },
     replies: { 'GET /places/nearest': LONG_PLACE, 'GET /me/recent-places': [LONG_PLACE] },
   }),
   'home-permission-denied': () => ({ user, permission: 'denied' }),
   'home-offline': () => ({ user, steps: [waitForText(PICKUP.label), disconnectServer()] }),
-  'place-search': () =>
-    buildSearchState([
-      { ...DROP, distanceM: 5200 },
-      { ...LONG_PLACE, lat: 12.91, distanceM: 8400 },
-    ]),
+  'place-search': () => buildSearchState(SEARCH_RESULTS),
+  'place-search-known-places': () => ({ user, replies: KNOWN_PLACE_REPLIES, steps: OPEN_SEARCH }),
+  'place-search-permission-denied': () => ({
+    user,
+    permission: 'denied',
+    steps: [pressControl('Type your pickup')],
+  }),
   'place-search-empty': () => buildSearchState([]),
   'place-search-loading': () => buildSearchState(PENDING),
   'place-search-error': () => buildSearchState(SERVER_ERROR),
-  'pin-picker': () => ({ user, steps: [...OPEN_SEARCH, pressControl('Choose on map')] }),
-  'ride-options': () => buildOptionsState(buildSampleQuote(), [pressControl('A woman traveller')]),
-  'ride-options-loading': () => buildOptionsState(PENDING),
-  'ride-options-error': () => buildOptionsState(SERVER_ERROR),
-  'ride-options-carried-fee': () => buildOptionsState(buildQuoteWithFee()),
-  fees: () => buildOptionsState(buildQuoteWithFee(), [pressControl('Fee carried')]),
-  'no-drivers': () => ({
+  'pin-picker': () => ({ user, steps: [pressControl(PICKUP.label)] }),
+  'pin-picker-loading': () => ({
     user,
-    ride: buildCancelledRide({ cancelledBy: 'system', cancelReason: 'no_driver' }),
-    replies: { 'POST /quotes': buildSampleQuote() },
+    replies: { 'GET /places/nearest': PENDING },
+    steps: [...OPEN_SEARCH, pressControl('Choose on map')],
   }),
-  'ride-cancelled': () => ({
-    user,
-    ride: buildCancelledRide({ cancelledBy: 'system', cancelCause: 'operations' }),
-  }),
-  searching: () => ({ user, ride: buildRide() }),
-  'driver-assigned': () => buildRideState(buildSampleApproach()),
-  'driver-assigned-long-text': () => buildRideState(buildLongTextRide()),
-  'driver-assigned-offline': () =>
-    buildRideState(buildSampleApproach(), [waitForText('Ride code'), disconnectServer()]),
-  crash: () => buildRideState({ ...buildSampleApproach(), driver: null }),
-  'cancel-ride': () => buildRideState(buildSampleApproach(), [pressControl('Cancel')]),
-  'chat-empty': () => buildRideState(buildSampleApproach(), [pressControl('Message')]),
-  'in-trip': () => buildRideState(buildSampleTrip()),
-  'in-trip-long-text': () => buildRideState(buildSampleTrip({ drop: LONG_PLACE })),
-  'in-trip-offline': () =>
-    buildRideState(buildSampleTrip(), [waitForText('Arriving at'), disconnectServer()]),
-  'change-destination': () =>
-    buildRideState(buildSampleTrip(), [pressControl('Change destination')]),
-  'destination-pin': () =>
-    buildRideState(buildSampleTrip(), [
-      pressControl('Change destination'),
-      pressControl('Choose on map'),
+  'ride-options': () => buildOptionsState({ steps: [CONFIRM_TRAVELLER] }),
+  'ride-options-carried-fee': () =>
+    buildOptionsState({ quote: { ...buildSampleQuote(), ...CARRIED_FEE } }),
+  'ride-options-cash-only': () => buildOptionsState({ replies: { 'GET /config': buildConfig() } }),
+  'ride-options-loading': () => buildOptionsState({ quote: PENDING }),
+  'ride-options-error': () => buildOptionsState({ quote: SERVER_ERROR }),
+  'ride-options-too-short': () => buildOptionsState({ quote: new Refusal(422, 'trip_too_short') }),
+  'ride-options-offline': () =>
+    buildOptionsState({ steps: [waitForText('Never more than'), disconnectServer()] }),
+  'ride-options-expired': () => buildBookingState(new Refusal(409, 'quote_expired')),
+  'ride-options-paused': () =>
+    buildBookingState(new Refusal(429, 'booking_paused', { retryAt: buildTime(1800) })),
+  searching: () => buildSearchingState(),
+  'searching-long-text': () =>
+    buildSearchingState({ ...CARRIED_FEE, pickup: { ...PICKUP, label: LONG_PLACE.label } }),
+  'searching-offline': () =>
+    buildSearchingState({}, [
+      waitForText('Finding your driver'),
+      disconnectServer(),
+      pressControl('Cancel request'),
     ]),
-  'destination-quote': () => ({
-    user,
-    ride: buildSampleTrip(),
-    replies: {
-      ...buildSafetyReplies(),
-      'GET /places': [LONG_PLACE],
-      'POST /rides/ride-1/destination-quotes': {
-        ...buildSampleQuote(),
-        drop: LONG_PLACE,
-        estimatedFare: 168,
-        maximumFare: 202,
-      },
-    },
-    steps: [
-      pressControl('Change destination'),
-      typeText('New destination', 'Jayadeva'),
-      pressControl('Jayadeva'),
-    ],
-  }),
-  'sos-confirmation': () => buildRideState(buildSampleTrip(), [pressControl('SOS')]),
-  sos: () => buildSosState(SOS),
-  'sos-error': () => buildSosState(SERVER_ERROR),
-  'safety-check': () =>
-    buildRideState(buildSampleTrip(), [], {
-      check: {
-        id: 'check-1',
-        rideId: 'ride-1',
-        trigger: 'route_deviation',
-        createdAt: buildTime(),
-        expiresAt: buildTime(60),
-      },
-    }),
-  'pay-and-rate': () => buildRideState(buildCompletedRide()),
-  'pay-and-rate-upi-error': () => ({
-    user,
-    ride: buildCompletedRide({
-      paymentMethod: 'digital',
-      payment: buildPayment({ method: 'digital', status: 'failed' }),
-    }),
-    replies: UPI_REPLIES,
-  }),
+  'no-drivers': () => buildNoDriversState(buildSampleQuote()),
+  'no-drivers-carried-fee': () => buildNoDriversState({ ...buildSampleQuote(), ...CARRIED_FEE }),
+  'no-drivers-loading': () => buildNoDriversState(PENDING),
+  ...buildListStates('fees', { user, steps: OPEN_FEES, route: 'GET /fees', buildItems: buildFees }),
+  'fees-upi': () => buildFeesState([]),
+  'fees-dispute': () => buildFeesState([pressControl('Dispute')]),
 };

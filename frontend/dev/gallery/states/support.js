@@ -1,0 +1,130 @@
+import { buildPage, buildTime } from '../../../test/support/factories';
+import { buildTicket, buildTicketMessage } from '../../../test/support/tickets';
+import { PENDING, SERVER_ERROR } from '../cannedServer';
+import { buildListStates, buildPastRides, PASSENGER } from '../samples';
+import { disconnectServer, pressControl, selectTab, typeText, waitForText } from '../steps';
+
+const DAY_S = 86_400;
+const SUPPORT_REPLY =
+  'Lakshmi found your bag and has left it at our Indiranagar office. You can collect it between 9 am and 6 pm.';
+
+function buildNotices() {
+  const notices = [
+    { kind: 'ticket_replied', ticketId: 'ticket-1', createdAt: buildTime(-60), readAt: null },
+    { kind: 'fee_charged', amount: 30, createdAt: buildTime(-600), readAt: null },
+    { kind: 'ride_completed', amount: 125, createdAt: buildTime(-DAY_S) },
+    { kind: 'driver_arrived', createdAt: buildTime(-DAY_S) },
+    { kind: 'report_reviewed', createdAt: buildTime(-3 * DAY_S) },
+  ];
+  return notices.map((notice, index) => ({
+    id: `notice-${index}`,
+    readAt: buildTime(-60),
+    ...notice,
+  }));
+}
+
+function buildAnsweredRideTicket(overrides) {
+  return buildTicket({
+    rideId: 'ride-2',
+    isAwaitingSupport: false,
+    lastMessagePreview: SUPPORT_REPLY,
+    messages: [
+      buildTicketMessage({ at: buildTime(-3600) }),
+      buildTicketMessage({ id: 'message-2', isFromSupport: true, text: SUPPORT_REPLY }),
+    ],
+    ...overrides,
+  });
+}
+
+function buildTickets() {
+  return [
+    buildAnsweredRideTicket(),
+    buildTicket({
+      id: 'ticket-2',
+      category: 'safety',
+      lastMessagePreview: 'The street light at my pickup was out.',
+      updatedAt: buildTime(-DAY_S),
+    }),
+    buildTicket({
+      id: 'ticket-3',
+      category: 'payment',
+      status: 'closed',
+      lastMessagePreview: 'We have waived the fee.',
+      updatedAt: buildTime(-6 * DAY_S),
+    }),
+  ];
+}
+
+function buildState(steps, replies) {
+  const rides = buildPastRides();
+  return {
+    user: PASSENGER,
+    steps,
+    replies: { 'GET /rides': buildPage(rides), 'GET /rides/ride-2': rides[1], ...replies },
+  };
+}
+
+function buildNewTicketState(steps, replies) {
+  return buildState([selectTab('Support'), pressControl('New ticket'), ...steps], replies);
+}
+
+function buildTicketState(ticketReply, steps = []) {
+  return buildState([selectTab('Support'), pressControl('Trip issue'), ...steps], {
+    'GET /tickets': buildPage(buildTickets()),
+    'GET /tickets/ticket-1': ticketReply,
+  });
+}
+
+function buildReportState(steps) {
+  return buildState([
+    selectTab('Rides'),
+    pressControl('Jayadeva'),
+    pressControl('Report driver'),
+    ...steps,
+  ]);
+}
+
+export const SUPPORT_STATES = {
+  ...buildListStates('inbox', {
+    user: PASSENGER,
+    steps: [pressControl('Inbox')],
+    route: 'GET /notices',
+    buildItems: buildNotices,
+  }),
+  ...buildListStates('support', {
+    user: PASSENGER,
+    steps: [selectTab('Support')],
+    route: 'GET /tickets',
+    buildItems: buildTickets,
+  }),
+  'new-ticket': () => buildNewTicketState([]),
+  'new-ticket-invalid': () => buildNewTicketState([pressControl('Send to support')]),
+  'new-ticket-rides': () => buildNewTicketState([pressControl('Choose a ride')]),
+  'new-ticket-rides-empty': () =>
+    buildNewTicketState([pressControl('Choose a ride')], { 'GET /rides': buildPage() }),
+  'new-ticket-error': () =>
+    buildNewTicketState(
+      [
+        pressControl('Safety'),
+        typeText('Tell us what happened', 'The street light at my pickup was out.'),
+        pressControl('Choose a ride'),
+        pressControl('Jayadeva'),
+        pressControl('Send to support'),
+      ],
+      { 'POST /tickets': SERVER_ERROR },
+    ),
+  ticket: () => buildTicketState(buildAnsweredRideTicket()),
+  'ticket-waiting': () => buildTicketState(buildTicket()),
+  'ticket-closed': () => buildTicketState(buildAnsweredRideTicket({ status: 'closed' })),
+  'ticket-loading': () => buildTicketState(PENDING),
+  'ticket-error': () => buildTicketState(SERVER_ERROR),
+  'ticket-offline': () =>
+    buildTicketState(buildAnsweredRideTicket(), [
+      waitForText('Jayadeva'),
+      disconnectServer(),
+      typeText('Reply', 'Thank you, I will come tomorrow.'),
+      pressControl('Send'),
+    ]),
+  report: () => buildReportState([pressControl('Harassment')]),
+  'report-invalid': () => buildReportState([pressControl('Send report')]),
+};
