@@ -6,6 +6,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { mapColors } from '../theme';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+// The native animation starts and ends a few frames after the JavaScript timer.
+const GLIDE_END_MARGIN_MS = 100;
 
 // Google Maps only; Apple Maps has no custom colours.
 const GOOGLE_MAP_STYLE = [
@@ -30,19 +32,38 @@ function convertToRegion({ southWest, northEast }) {
   };
 }
 
-function PhoneMarker({ point, view, glideDurationMs, zIndex }) {
-  const isGliding = !useReducedMotion() && Boolean(glideDurationMs);
-  const markerRef = useRef(null);
-  // A new `coordinate` prop makes the marker jump, so a gliding marker keeps its first one.
-  const [initialPoint] = useState(point);
-  const { lat, lng } = point;
+function isSamePoint(first, second) {
+  return first.lat === second.lat && first.lng === second.lng;
+}
+
+/**
+ * Glides the marker to each new `point` and returns the value for its `coordinate` prop. That value
+ * follows only when a glide has ended, because a new `coordinate` makes the marker jump. Apple Maps
+ * rejects an animation while another is running, so a point that arrives early waits.
+ */
+function useGlide(markerRef, point, durationMs) {
+  const [{ origin, target }, setGlide] = useState({ origin: point, target: null });
+
+  if (durationMs && !target && !isSamePoint(origin, point)) {
+    setGlide({ origin, target: point });
+  }
 
   useEffect(() => {
-    if (isGliding) {
-      const coordinate = convertToCoordinate({ lat, lng });
-      markerRef.current.animateMarkerToCoordinate(coordinate, glideDurationMs);
+    if (!target) {
+      return undefined;
     }
-  }, [lat, lng, isGliding, glideDurationMs]);
+    markerRef.current.animateMarkerToCoordinate(convertToCoordinate(target), durationMs);
+    const finishGlide = () => setGlide({ origin: target, target: null });
+    const timer = setTimeout(finishGlide, durationMs + GLIDE_END_MARGIN_MS);
+    return () => clearTimeout(timer);
+  }, [markerRef, target, durationMs]);
+
+  return durationMs ? origin : point;
+}
+
+function PhoneMarker({ point, view, glideDurationMs, zIndex }) {
+  const markerRef = useRef(null);
+  const restingPoint = useGlide(markerRef, point, glideDurationMs);
 
   // Android draws the view into a bitmap and does not detect a change of transform or opacity.
   useEffect(() => {
@@ -52,7 +73,7 @@ function PhoneMarker({ point, view, glideDurationMs, zIndex }) {
   return (
     <Marker
       ref={markerRef}
-      coordinate={convertToCoordinate(isGliding ? initialPoint : point)}
+      coordinate={convertToCoordinate(restingPoint)}
       anchor={CENTER_ANCHOR}
       zIndex={zIndex}
     >

@@ -1,5 +1,6 @@
 import { useContext, useImperativeHandle, useMemo, useReducer } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, mapColors, mapSizes, motion, spacing } from '../../theme';
@@ -18,7 +19,7 @@ function buildPolylines(route, travelledRoute) {
   ].filter(({ points }) => points?.length > 1);
 }
 
-function buildMarkers(pickup, drop, vehicle) {
+function buildMarkers({ pickup, drop, vehicle, glideDurationMs }) {
   return [
     pickup && { id: 'pickup', point: pickup, view: <PickupMarker {...pickup} /> },
     drop && { id: 'drop', point: drop, view: <DropMarker {...drop} /> },
@@ -26,7 +27,7 @@ function buildMarkers(pickup, drop, vehicle) {
       id: 'vehicle',
       point: vehicle,
       view: <VehicleMarker {...vehicle} />,
-      glideDurationMs: motion.vehicleGlideMs,
+      glideDurationMs,
     },
   ].filter(Boolean);
 }
@@ -53,6 +54,7 @@ export function RideMap({
   const { MapView } = useContext(MapContext);
   const topInset = useSafeAreaInsets().top;
   const visibleHeight = useWindowDimensions().height - bottomInset;
+  const glideDurationMs = useReducedMotion() ? undefined : motion.vehicleGlideMs;
   const [recenterCount, recenter] = useReducer((count) => count + 1, 0);
   useImperativeHandle(ref, () => ({ recenter }), []);
 
@@ -70,7 +72,7 @@ export function RideMap({
         viewport={viewport}
         bottomInset={bottomInset}
         polylines={buildPolylines(route, travelledRoute)}
-        markers={buildMarkers(pickup, drop, vehicle)}
+        markers={buildMarkers({ pickup, drop, vehicle, glideDurationMs })}
         isInteractive={isInteractive && !isSearching}
         onCenterChange={onCenterChange}
       />

@@ -1,11 +1,19 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import MapView, { MapMarker } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { MapProvider } from '../../../src/components/map/MapContext';
 import { RideMap } from '../../../src/components/map/RideMap';
 import { PhoneMap } from '../../../src/device/PhoneMap';
 import { DROP, PICKUP } from '../../support/factories';
+import { advanceTime } from '../../support/timers';
+
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: jest.fn(),
+}));
 
 const REGION = { latitude: 12.95, longitude: 77.62 };
 
@@ -58,14 +66,6 @@ describe('RideMap on the phone', () => {
     expect(fitToCoordinates).toHaveBeenCalledTimes(2);
   });
 
-  it('glides the vehicle to its next position over 5 s', () => {
-    renderReadyMap(<RideMap vehicle={{ lat: PICKUP.lat, lng: PICKUP.lng }} />);
-
-    screen.rerender(<RideMap vehicle={{ lat: DROP.lat, lng: DROP.lng }} />);
-
-    expect(animateMarker).toHaveBeenLastCalledWith({ latitude: 12.9346, longitude: 77.6113 }, 5000);
-  });
-
   it('reports the centre after a drag', () => {
     const onCenterChange = jest.fn();
     renderReadyMap(<RideMap onCenterChange={onCenterChange} />);
@@ -83,5 +83,68 @@ describe('RideMap on the phone', () => {
     completeRegionChange();
 
     expect(onCenterChange).not.toHaveBeenCalled();
+  });
+});
+
+describe('the vehicle on the phone’s map', () => {
+  const buildMapWithVehicle = (lat) => <RideMap vehicle={{ lat, lng: 77.6 }} />;
+  const getMarkerLatitude = () => screen.UNSAFE_getByType(MapMarker).props.coordinate.latitude;
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+    useReducedMotion.mockReturnValue(false);
+  });
+
+  it('is not animated to its first position', () => {
+    renderReadyMap(buildMapWithVehicle(12.91));
+
+    expect(animateMarker).not.toHaveBeenCalled();
+  });
+
+  it('glides to its next position over 5 s', () => {
+    renderReadyMap(buildMapWithVehicle(12.91));
+
+    screen.rerender(buildMapWithVehicle(12.92));
+
+    expect(animateMarker).toHaveBeenCalledWith({ latitude: 12.92, longitude: 77.6 }, 5000);
+    expect(getMarkerLatitude()).toBe(12.91);
+  });
+
+  it('rests at the new position after the glide', async () => {
+    renderReadyMap(buildMapWithVehicle(12.91));
+    screen.rerender(buildMapWithVehicle(12.92));
+
+    await advanceTime(5100);
+
+    expect(getMarkerLatitude()).toBe(12.92);
+  });
+
+  it('starts no glide while another is running', () => {
+    renderReadyMap(buildMapWithVehicle(12.91));
+    screen.rerender(buildMapWithVehicle(12.92));
+
+    screen.rerender(buildMapWithVehicle(12.93));
+
+    expect(animateMarker).toHaveBeenCalledTimes(1);
+  });
+
+  it('glides on to a position that arrived during a glide', async () => {
+    renderReadyMap(buildMapWithVehicle(12.91));
+    screen.rerender(buildMapWithVehicle(12.92));
+    screen.rerender(buildMapWithVehicle(12.93));
+
+    await advanceTime(5100);
+
+    expect(animateMarker).toHaveBeenLastCalledWith({ latitude: 12.93, longitude: 77.6 }, 5000);
+  });
+
+  it('jumps to its next position with reduced motion', () => {
+    useReducedMotion.mockReturnValue(true);
+    renderReadyMap(buildMapWithVehicle(12.91));
+
+    screen.rerender(buildMapWithVehicle(12.92));
+
+    expect(animateMarker).not.toHaveBeenCalled();
+    expect(getMarkerLatitude()).toBe(12.92);
   });
 });
