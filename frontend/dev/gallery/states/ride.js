@@ -1,19 +1,14 @@
-import { enqueueSosAlert } from '../../../src/stores/sosStore';
-import { getSosVehicle } from '../../../src/utils/sos';
+import { getDevice, setDevice } from '../../../src/services/device';
 import {
   buildCancelledRide,
-  buildCompletedRide,
   buildConfig,
-  buildPayment,
   buildTime,
-  DROP,
   PICKUP,
 } from '../../../test/support/factories';
+import { createFakeBattery } from '../../fakes/battery';
 import { PENDING, SERVER_ERROR } from '../cannedServer';
 import {
-  buildListStates,
   buildLongTextRide,
-  buildPastRides,
   buildSafetyReplies,
   buildSampleApproach,
   buildSampleQuote,
@@ -21,150 +16,155 @@ import {
   LONG_PLACE,
   PASSENGER,
 } from '../samples';
-import { disconnectServer, pressControl, selectTab, typeText, waitForText } from '../steps';
+import { disconnectServer, pressControl, typeText, waitForText } from '../steps';
 
-const user = PASSENGER;
-const UPI_REPLIES = { 'GET /config': buildConfig({ paymentMethods: ['cash', 'digital'] }) };
-const SOS = {
-  id: 'incident-1',
-  rideId: 'ride-1',
-  incidentType: 'sos',
-  status: 'acknowledged',
-  contactAlertStatus: 'sent',
-  createdAt: buildTime(),
-  markedSafeAt: null,
-};
-const OPEN_RIDE_DETAIL = [selectTab('Rides'), pressControl('Jayadeva')];
+const MESSAGES_ROUTE = 'GET /rides/ride-1/messages';
+const SHARE_STATE_ROUTE = 'GET /rides/ride-1/share-links';
+const OPEN_CANCELLATION = pressControl('Cancel ride');
+const OPEN_CHAT = pressControl('Message');
+const OPEN_DESTINATION_SEARCH = pressControl('Change destination');
+const MIDWAY_POINT = { lat: 12.9515, lng: 77.6255, heading: 200 };
 
-function buildRideState(ride, steps, safetyState) {
-  return { user, ride, steps, replies: buildSafetyReplies(safetyState) };
-}
-
-// The confirmation button is not pressed, because it would open the dialler on the emergency number.
-function buildSosState(sosReply) {
-  const ride = buildSampleTrip();
-  const contact = { name: user.emergencyContactName, phone: user.emergencyContactPhone };
-  const alert = {
-    userId: user.id,
-    rideId: ride.id,
-    vehicle: getSosVehicle(ride),
-    position: PICKUP,
-    contact,
-  };
+function buildRideState(ride, steps = [], replies = {}) {
   return {
-    user,
+    user: PASSENGER,
     ride,
-    replies: { ...buildSafetyReplies({ sos: SOS }), 'POST /rides/ride-1/sos': sosReply },
-    steps: [waitForText('Arriving at'), async () => enqueueSosAlert(alert)],
-  };
-}
-
-function buildRideDetailState(steps) {
-  const ride = buildPastRides()[1];
-  return { user, steps, replies: { 'GET /rides': { items: [ride] }, 'GET /rides/ride-2': ride } };
-}
-
-function buildSharedTrip() {
-  return {
-    status: 'in_trip',
-    sharerRole: 'passenger',
-    passengerName: 'Ananya',
-    driverName: 'Lakshmi',
-    vehicleModel: 'Maruti Swift',
-    plate: 'KA01AB1234',
-    pickupLabel: PICKUP.label,
-    dropLabel: DROP.label,
-    endedAt: null,
-    position: { ...PICKUP, heading: 210, at: buildTime() },
-    progress: {
-      travelledRoute: [],
-      remainingRoute: [PICKUP, DROP],
-      remainingDistanceM: 5000,
-      remainingDurationS: 900,
-      completedFraction: 0.1,
+    steps,
+    replies: {
+      ...buildSafetyReplies(),
+      'GET /config': buildConfig({ relayNumber: '+918000000000' }),
+      ...replies,
     },
-    stalePositionAgeS: 15,
-    refreshIntervalS: 5,
-    emergencyNumber: '112',
   };
 }
 
-function buildSharedTripState(reply) {
-  return { linkPath: '/trip/sample', replies: { 'GET /trip/sample/data': reply } };
+function buildApproach(overrides) {
+  return { ...buildSampleApproach(), ...overrides };
+}
+
+function buildArrival(overrides) {
+  return buildApproach({
+    status: 'arrived',
+    driverPosition: {
+      lat: PICKUP.lat + 0.0004,
+      lng: PICKUP.lng - 0.0009,
+      heading: 100,
+      at: buildTime(),
+    },
+    freeCancellationUntil: null,
+    cancellationFee: 30,
+    ...overrides,
+  });
+}
+
+function buildTrip(overrides) {
+  return buildSampleTrip({ driverPosition: { ...MIDWAY_POINT, at: buildTime() }, ...overrides });
+}
+
+function buildCancelledState(overrides) {
+  return buildRideState(buildCancelledRide({ cancelledBy: 'driver', ...overrides }));
+}
+
+function buildDestinationQuoteState(reply) {
+  return buildRideState(
+    buildTrip(),
+    [OPEN_DESTINATION_SEARCH, typeText('New destination', 'Jayadeva'), pressControl('Jayadeva')],
+    { 'GET /places': [LONG_PLACE], 'POST /rides/ride-1/destination-quotes': reply },
+  );
+}
+
+function buildChatState(reply, steps = []) {
+  return buildRideState(buildApproach(), [OPEN_CHAT, ...steps], { [MESSAGES_ROUTE]: reply });
+}
+
+function buildMessages() {
+  return [
+    { senderId: 'driver-1', preset: 'on_my_way' },
+    {
+      senderId: PASSENGER.id,
+      text: 'I’m at the second gate, beside the pharmacy, in a green kurta.',
+    },
+    { senderId: 'driver-1', preset: 'stuck_in_traffic' },
+    { senderId: 'driver-1', text: 'ಎರಡು ನಿಮಿಷದಲ್ಲಿ ಬರುತ್ತೇನೆ' },
+  ].map((message, index) => ({
+    id: `message-${index}`,
+    at: buildTime(index * 60 - 240),
+    ...message,
+  }));
+}
+
+function setLowBattery() {
+  setDevice({ ...getDevice(), battery: createFakeBattery({ percent: 12 }) });
 }
 
 export const RIDE_STATES = {
-  'ride-cancelled': () => ({
-    user,
-    ride: buildCancelledRide({ cancelledBy: 'system', cancelCause: 'operations' }),
-  }),
-  'driver-assigned': () => buildRideState(buildSampleApproach()),
+  'driver-assigned': () => buildRideState(buildApproach()),
   'driver-assigned-long-text': () => buildRideState(buildLongTextRide()),
   'driver-assigned-offline': () =>
-    buildRideState(buildSampleApproach(), [waitForText('Ride code'), disconnectServer()]),
-  crash: () => buildRideState({ ...buildSampleApproach(), driver: null }),
-  'cancel-ride': () => buildRideState(buildSampleApproach(), [pressControl('Cancel')]),
-  'chat-empty': () => buildRideState(buildSampleApproach(), [pressControl('Message')]),
-  'in-trip': () => buildRideState(buildSampleTrip()),
-  'in-trip-long-text': () => buildRideState(buildSampleTrip({ drop: LONG_PLACE })),
-  'in-trip-offline': () =>
-    buildRideState(buildSampleTrip(), [waitForText('Arriving at'), disconnectServer()]),
-  'change-destination': () =>
-    buildRideState(buildSampleTrip(), [pressControl('Change destination')]),
-  'destination-pin': () =>
-    buildRideState(buildSampleTrip(), [
-      pressControl('Change destination'),
-      pressControl('Choose on map'),
+    buildRideState(buildApproach(), [waitForText('Ride code'), disconnectServer()]),
+  'driver-assigned-replacement': () =>
+    buildRideState(buildApproach({ previousRideId: 'ride-0' }), [], {
+      [MESSAGES_ROUTE]: buildMessages(),
+    }),
+  'driver-assigned-low-battery': () => buildRideState(buildApproach(), [setLowBattery]),
+  'driver-arrived': () => buildRideState(buildArrival()),
+  crash: () => buildRideState(buildApproach({ driver: null })),
+  'cancel-ride': () => buildRideState(buildApproach(), [OPEN_CANCELLATION]),
+  'cancel-ride-fee': () =>
+    buildRideState(buildArrival(), [OPEN_CANCELLATION, pressControl('My plans changed')]),
+  'cancel-ride-different-driver': () =>
+    buildRideState(buildArrival(), [OPEN_CANCELLATION, pressControl('Different driver')]),
+  'cancel-ride-offline': () =>
+    buildRideState(buildApproach(), [
+      OPEN_CANCELLATION,
+      disconnectServer(),
+      pressControl('Yes, cancel'),
+      waitForText('couldn’t send'),
     ]),
-  'destination-quote': () => ({
-    user,
-    ride: buildSampleTrip(),
-    replies: {
-      ...buildSafetyReplies(),
-      'GET /places': [LONG_PLACE],
-      'POST /rides/ride-1/destination-quotes': {
-        ...buildSampleQuote(),
-        drop: LONG_PLACE,
-        estimatedFare: 168,
-        maximumFare: 202,
-      },
-    },
-    steps: [
-      pressControl('Change destination'),
-      typeText('New destination', 'Jayadeva'),
-      pressControl('Jayadeva'),
-    ],
-  }),
-  'sos-confirmation': () => buildRideState(buildSampleTrip(), [pressControl('SOS')]),
-  sos: () => buildSosState(SOS),
-  'sos-error': () => buildSosState(SERVER_ERROR),
-  'safety-check': () =>
-    buildRideState(buildSampleTrip(), [], {
-      check: {
-        id: 'check-1',
-        rideId: 'ride-1',
-        trigger: 'route_deviation',
-        createdAt: buildTime(),
-        expiresAt: buildTime(60),
-      },
+  'cancel-ride-in-trip': () =>
+    buildRideState(buildTrip({ cancellationFee: 86 }), [OPEN_CANCELLATION]),
+  'ride-cancelled': () => buildCancelledState({ cancelCause: 'no_show' }),
+  'ride-cancelled-fee': () =>
+    buildCancelledState({ cancelCause: 'no_woman_traveller', cancellationFee: 30 }),
+  chat: () => buildChatState(buildMessages()),
+  'chat-empty': () => buildChatState([]),
+  'chat-loading': () => buildChatState(PENDING),
+  'chat-error': () => buildChatState(SERVER_ERROR, [waitForText('That didn’t load')]),
+  'chat-offline': () =>
+    buildChatState(buildMessages(), [
+      waitForText('pharmacy'),
+      disconnectServer(),
+      pressControl('Where are you?'),
+    ]),
+  'in-trip': () => buildRideState(buildTrip()),
+  'in-trip-long-text': () =>
+    buildRideState(buildTrip({ drop: LONG_PLACE, driver: buildLongTextRide().driver })),
+  'in-trip-stale-position': () =>
+    buildRideState(buildTrip({ driverPosition: { ...MIDWAY_POINT, at: buildTime(-18) } })),
+  'in-trip-offline': () =>
+    buildRideState(buildTrip({ driverPosition: { ...MIDWAY_POINT, at: buildTime(-18) } }), [
+      waitForText('Arriving at'),
+      disconnectServer(),
+    ]),
+  'in-trip-low-battery': () => buildRideState(buildTrip(), [setLowBattery]),
+  'share-trip': () =>
+    buildRideState(buildTrip(), [pressControl('Sharing')], {
+      [SHARE_STATE_ROUTE]: { activeLinkCount: 1 },
     }),
-  'pay-and-rate': () => buildRideState(buildCompletedRide()),
-  'pay-and-rate-upi-error': () => ({
-    user,
-    ride: buildCompletedRide({
-      paymentMethod: 'digital',
-      payment: buildPayment({ method: 'digital', status: 'failed' }),
+  'share-trip-error': () =>
+    buildRideState(buildTrip(), [pressControl('Share trip')], {
+      'POST /rides/ride-1/share-links': SERVER_ERROR,
     }),
-    replies: UPI_REPLIES,
-  }),
-  ...buildListStates('history', {
-    user,
-    steps: [selectTab('Rides')],
-    route: 'GET /rides',
-    buildItems: buildPastRides,
-  }),
-  'ride-detail': () => buildRideDetailState(OPEN_RIDE_DETAIL),
-  'shared-trip': () => buildSharedTripState(buildSharedTrip()),
-  'shared-trip-loading': () => buildSharedTripState(PENDING),
-  'shared-trip-error': () => buildSharedTripState(SERVER_ERROR),
+  'change-destination': () => buildRideState(buildTrip(), [OPEN_DESTINATION_SEARCH]),
+  'destination-pin': () =>
+    buildRideState(buildTrip(), [OPEN_DESTINATION_SEARCH, pressControl('Choose on map')]),
+  'destination-quote': () =>
+    buildDestinationQuoteState({
+      ...buildSampleQuote(),
+      drop: LONG_PLACE,
+      estimatedFare: 168,
+      maximumFare: 202,
+    }),
+  'destination-quote-loading': () => buildDestinationQuoteState(PENDING),
+  'destination-quote-error': () => buildDestinationQuoteState(SERVER_ERROR),
 };

@@ -1,0 +1,145 @@
+import { enqueueSosAlert } from '../../../src/stores/sosStore';
+import { getSosVehicle } from '../../../src/utils/sos';
+import { buildTime, buildUser, DROP, PICKUP } from '../../../test/support/factories';
+import { PENDING, SERVER_ERROR } from '../cannedServer';
+import {
+  buildLongTextRide,
+  buildSafetyReplies,
+  buildSampleApproach,
+  buildSampleTrip,
+  LONG_NAME,
+  LONG_PLACE,
+  PASSENGER,
+} from '../samples';
+import { pressControl, waitForText } from '../steps';
+
+const SOS_ROUTE = 'POST /rides/ride-1/sos';
+
+// The confirmation button is not pressed, because it would open the dialler on the emergency number.
+function buildSosState({
+  sos,
+  user = PASSENGER,
+  ride = buildSampleTrip(),
+  position = PICKUP,
+  permission,
+  replies,
+  steps = [],
+}) {
+  const { id: userId, emergencyContactName: name, emergencyContactPhone: phone } = user;
+  const contact = phone ? { name, phone } : null;
+  const alert = { userId, rideId: ride.id, vehicle: getSosVehicle(ride), position, contact };
+  const incident = {
+    id: 'incident-1',
+    rideId: ride.id,
+    status: 'open',
+    contactAlertStatus: 'sent',
+    ...sos,
+  };
+  return {
+    user,
+    ride,
+    permission,
+    replies: { ...buildSafetyReplies({ sos: incident }), [SOS_ROUTE]: incident, ...replies },
+    steps: [waitForText('SOS'), () => enqueueSosAlert(alert), ...steps],
+  };
+}
+
+function buildCheckState(trigger, remainingSeconds, steps) {
+  const check = {
+    id: 'check-1',
+    rideId: 'ride-1',
+    trigger,
+    createdAt: buildTime(remainingSeconds - 180),
+    expiresAt: buildTime(remainingSeconds),
+  };
+  return {
+    user: PASSENGER,
+    ride: buildSampleTrip(),
+    replies: {
+      ...buildSafetyReplies({ check }),
+      'POST /rides/ride-1/safety-checks/okay': SERVER_ERROR,
+    },
+    steps,
+  };
+}
+
+function buildSharedTrip(overrides) {
+  return {
+    status: 'in_trip',
+    sharerRole: 'passenger',
+    passengerName: 'Ananya',
+    driverName: 'Lakshmi',
+    vehicleModel: 'Maruti Swift',
+    plate: 'KA01AB1234',
+    pickupLabel: PICKUP.label,
+    dropLabel: DROP.label,
+    endedAt: null,
+    position: { ...PICKUP, heading: 210, at: buildTime() },
+    progress: {
+      travelledRoute: [],
+      remainingRoute: [PICKUP, DROP],
+      remainingDistanceM: 5000,
+      remainingDurationS: 900,
+      completedFraction: 0.1,
+    },
+    stalePositionAgeS: 15,
+    refreshIntervalS: 5,
+    emergencyNumber: '112',
+    ...overrides,
+  };
+}
+
+function buildSharedTripState(reply) {
+  return { linkPath: '/trip/sample', replies: { 'GET /trip/sample/data': reply } };
+}
+
+export const SAFETY_STATES = {
+  'sos-confirmation': () => ({
+    user: PASSENGER,
+    ride: buildSampleTrip(),
+    replies: buildSafetyReplies(),
+    steps: [pressControl('SOS')],
+  }),
+  'sos-unsent': () => buildSosState({ replies: { [SOS_ROUTE]: SERVER_ERROR } }),
+  // Without a canned reply the status is 404, which the app treats as a refusal.
+  'sos-refused': () => buildSosState({ replies: { [SOS_ROUTE]: undefined } }),
+  'sos-sent': () => buildSosState({ sos: { contactAlertStatus: 'queued' } }),
+  'sos-seen': () => buildSosState({ sos: { status: 'acknowledged' } }),
+  'sos-permission-denied': () =>
+    buildSosState({
+      sos: { contactAlertStatus: 'no_contact' },
+      user: buildUser(),
+      ride: buildSampleApproach(),
+      position: null,
+      permission: 'denied',
+    }),
+  'sos-long-text': () =>
+    buildSosState({
+      user: { ...PASSENGER, emergencyContactName: LONG_NAME },
+      ride: buildLongTextRide(),
+      replies: { 'GET /places/nearest': LONG_PLACE },
+    }),
+  'sos-mark-safe': () => buildSosState({ steps: [pressControl('I’m safe now')] }),
+  'sos-in-background': () => buildSosState({ steps: [pressControl('Back')] }),
+  'safety-check': () => buildCheckState('route_deviation', 140),
+  'safety-check-expired': () => buildCheckState('long_stop', 0),
+  'safety-check-error': () => buildCheckState('long_stop', 140, [pressControl('Yes, I’m okay')]),
+  'safety-check-reached-safely': () => buildCheckState('reached_safely', 170),
+  'shared-trip': () => buildSharedTripState(buildSharedTrip()),
+  'shared-trip-ended': () =>
+    buildSharedTripState(
+      buildSharedTrip({
+        status: 'completed',
+        endedAt: buildTime(),
+        position: null,
+        progress: null,
+        dropLabel: LONG_PLACE.label,
+      }),
+    ),
+  'shared-trip-expired': () => ({ linkPath: '/trip/expired' }),
+  'shared-trip-loading': () => buildSharedTripState(PENDING),
+  'shared-trip-error': () => ({
+    ...buildSharedTripState(SERVER_ERROR),
+    steps: [waitForText('That didn’t load')],
+  }),
+};
