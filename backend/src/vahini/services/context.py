@@ -1,3 +1,4 @@
+import asyncio
 from contextlib import AbstractAsyncContextManager
 from datetime import datetime
 
@@ -11,6 +12,8 @@ from vahini.domain.route_model import Route
 from vahini.settings import Settings
 
 TOKEN_ALGORITHM = "HS256"
+# A longer queue for the pool would outlast the app's 10 s timeout.
+MAX_PENDING_AUTHENTICATION_COUNT = 100
 
 
 class Context:
@@ -22,6 +25,7 @@ class Context:
         self.token_key = jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
         self.file_storage = FileStorage(settings.upload_directory)
         self.engine = engine
+        self.authentication_slots = asyncio.Semaphore(MAX_PENDING_AUTHENTICATION_COUNT)
         self._session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
         self._autocommit_session_factory = async_sessionmaker(
             self.engine.execution_options(isolation_level="AUTOCOMMIT"), expire_on_commit=False

@@ -6,7 +6,7 @@ import jwt
 from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from vahini.errors import UnauthenticatedError
+from vahini.errors import ServiceUnavailableError, UnauthenticatedError
 from vahini.models.account import USER_IS_NOT_DELETED, AuthSession, User
 from vahini.realtime.publisher import publish_revocation
 from vahini.services.context import TOKEN_ALGORITHM, Context
@@ -49,8 +49,12 @@ def decode_session_id(context: Context, token: str) -> UUID:
 
 
 async def authenticate_session(context: Context, session_id: UUID) -> Caller:
+    """This is a request's first query, so an overloaded worker sheds load here: the requests
+    that it has admitted still finish in time."""
+    if context.authentication_slots.locked():
+        raise ServiceUnavailableError("too many requests are waiting for the database")
     now = context.get_now()
-    async with context.open_autocommit_session() as session:
+    async with context.authentication_slots, context.open_autocommit_session() as session:
         row = (await session.execute(SELECT_CALLER, {"session_id": session_id})).one_or_none()
         if row is None or row.expires_at <= now:
             raise UnauthenticatedError("session has expired or was revoked")
