@@ -3,7 +3,7 @@
 from types import SimpleNamespace
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, func, select, type_coerce
+from sqlalchemy import ColumnElement, Select, bindparam, func, select, type_coerce
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -52,13 +52,17 @@ RIDE_ROW_QUERY: RideRowQuery = select(
     .outerjoin(fees, fees.c.ride_id == rides.c.id)
     .outerjoin(ratings, ratings.c.ride_id == rides.c.id)
 )
+# Built once: SQLAlchemy computes a cache key over all columns for each new statement object.
+RIDE_ROW_BY_ID = RIDE_ROW_QUERY.where(rides.c.id == bindparam("ride_id"))
 
 
-async def fetch_ride_rows(session: AsyncSession, query: RideRowQuery) -> list[RideRow]:
+async def fetch_ride_rows(
+    session: AsyncSession, query: RideRowQuery, **parameters: object
+) -> list[RideRow]:
     """The connection skips the ORM's result processing, and also its automatic flush."""
     await session.flush()
     connection = await session.connection()
-    result = await connection.execute(query)
+    result = await connection.execute(query, parameters)
     names = list(result.keys())
     return [RideRow(**dict(zip(names, row, strict=True))) for row in result.all()]
 
@@ -69,5 +73,5 @@ async def find_ride_row(session: AsyncSession, *conditions: ColumnElement[bool])
 
 
 async def load_ride_row(session: AsyncSession, ride: Ride) -> RideRow:
-    [row] = await fetch_ride_rows(session, RIDE_ROW_QUERY.where(Ride.id == ride.id))
+    [row] = await fetch_ride_rows(session, RIDE_ROW_BY_ID, ride_id=ride.id)
     return row
