@@ -36,7 +36,7 @@ async def test_chat_retry_stores_one_message(ride):
     assert len(await ride.driver.fetch_json(f"{ride.path}/messages")) == 1
 
 
-@pytest.mark.parametrize("body", [{}, {"text": " "}, {"text": "Hi", "preset": "okay"}])
+@pytest.mark.parametrize("body", [{}, {"text": " \u200b"}, {"text": "Hi", "preset": "okay"}])
 async def test_chat_rejects_invalid_message(ride, body):
     assert (await ride.passenger.post(f"{ride.path}/messages", body)).status_code == 422
 

@@ -12,11 +12,29 @@ async def driver(scenario):
     return await scenario.create_driver(name="Kavya Shetty", phone="+919876501234")
 
 
-@pytest.mark.parametrize("query", ["shetty KAV", "098765 01234", "+91 98765-012", "ka 01 ts 1234"])
+@pytest.mark.parametrize(
+    "query",
+    [
+        "shetty KAV",
+        "098765 01234",
+        "+91 98765-012",
+        "(98765) 01234",
+        "\u202a+91 98765 01234\u202c",
+        "ka 01 ts 1234",
+    ],
+)
 async def test_search_finds_account(operator, driver, query):
     page = read_json(await operator.get("/ops/users", params={"q": query}))
 
     assert [item["id"] for item in page["items"]] == [driver.id]
+
+
+async def test_search_finds_name_typed_in_another_unicode_form(scenario, operator):
+    passenger = await scenario.sign_up("passenger", "+919876501234", name="Zoe\u0308 Rao")
+
+    page = read_json(await operator.get("/ops/users", params={"q": "Zo\u00eb"}))
+
+    assert [item["id"] for item in page["items"]] == [passenger.id]
 
 
 @pytest.mark.parametrize("query", ["%", "_", "' OR 1=1 --"])

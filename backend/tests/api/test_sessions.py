@@ -25,7 +25,7 @@ async def test_register_stores_normalized_name(new_number, typed_name, expected_
     assert (await new_number.fetch_json("/me"))["name"] == expected_name
 
 
-@pytest.mark.parametrize("name", [" A ", "A" * 51, "As\x00ha", None])
+@pytest.mark.parametrize("name", [" A ", "A" * 51, "As\x00ha", "\u200bA\u200b", None])
 async def test_register_rejects_invalid_name(new_number, name):
     response = await new_number.post("/me", {"name": name, "role": "passenger"})
 

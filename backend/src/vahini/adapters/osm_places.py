@@ -13,7 +13,7 @@ from osmium.osm.types import OSMEntity
 
 from vahini.domain.geo import Point, calculate_distance_m
 from vahini.domain.place import CITY, LOCALITY, STREET, SUBLOCALITY, PlaceRecord
-from vahini.domain.text import normalize_spacing
+from vahini.domain.text import normalize_line
 
 # A pin's label holds two names, and the API accepts labels of up to 200 characters.
 MAX_NAME_LENGTH = 99
@@ -88,7 +88,7 @@ def read_osm_places(path: Path) -> OsmPlaces:
 
 def _read_names(tags: TagList) -> tuple[str, ...]:
     values = (tags.get(key) or "" for key in NAME_KEYS + OTHER_NAME_KEYS)
-    names = (normalize_spacing(name) for value in values for name in value.split(";"))
+    names = (normalize_line(name) for value in values for name in value.split(";"))
     return tuple(dict.fromkeys(name[:MAX_NAME_LENGTH] for name in names if name))
 
 

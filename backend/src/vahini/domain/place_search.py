@@ -7,6 +7,7 @@ import re
 import unicodedata
 from collections.abc import Iterable, Sequence
 from enum import IntEnum
+from itertools import takewhile
 
 from anyascii import anyascii
 from rapidfuzz.distance import OSA
@@ -16,6 +17,13 @@ MAX_CORRECTION_COUNT = 30
 WHOLE_NAME_MARKER = "="
 # People end an address with the city, but few of the listed names contain it.
 CITY_WORDS = frozenset(map(anyascii, ("bengaluru", "bangalore", "ಬೆಂಗಳೂರು", "बेंगलुरु", "बैंगलोर")))
+# A pasted address goes on with these after its city or postal code.
+REGION_WORDS = frozenset({"karnataka", "india"})
+POSTAL_CODE = re.compile(r"[0-9]{6}")
+# An address that starts with one of these names a landmark.
+LANDMARK_PREPOSITIONS = frozenset({"near", "opp", "opposite", "behind"})
+# Unicode's general category of emoji, which anyascii would spell out in English.
+OTHER_SYMBOL_CATEGORY = "So"
 
 
 class MatchRank(IntEnum):
@@ -38,7 +46,25 @@ def split_significant_words(text: str) -> list[str]:
 
 
 def split_query(query: str) -> list[str]:
-    return split_significant_words(query)[:MAX_QUERY_WORD_COUNT]
+    """Return the words of `query` that can be part of a place's name or area."""
+    words = split_words("".join(map(_replace_emoji, query)))
+    if len(words) > 1 and words[0] in LANDMARK_PREPOSITIONS:
+        words = words[1:]
+    return split_significant_words(" ".join(_drop_address_ending(words)))[:MAX_QUERY_WORD_COUNT]
+
+
+def _replace_emoji(character: str) -> str:
+    return " " if unicodedata.category(character) == OTHER_SYMBOL_CATEGORY else character
+
+
+def _drop_address_ending(words: list[str]) -> list[str]:
+    """Drop "bengaluru karnataka 560038 india", but keep the end of "state bank of india"."""
+    ending = list(takewhile(_is_address_word, reversed(words[1:])))
+    return words if REGION_WORDS.issuperset(ending) else words[: -len(ending)]
+
+
+def _is_address_word(word: str) -> bool:
+    return word in CITY_WORDS or word in REGION_WORDS or POSTAL_CODE.fullmatch(word) is not None
 
 
 def join_words(text: str) -> str:

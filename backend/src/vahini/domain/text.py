@@ -1,19 +1,57 @@
-"""Normalization of typed input. Each function raises ValueError for input it cannot accept."""
+"""Normalization of typed and pasted input."""
 
+import re
 import unicodedata
 
 import phonenumbers
 
 DEFAULT_PHONE_REGION = "IN"
+MIN_FIRST_NAME_LENGTH = 2
+
+# Control characters, direction marks, zero-width spaces and blank fillers, which arrive with
+# pasted text. NUL stays, so that validation refuses it. The joiners U+200C and U+200D stay after a
+# non-ASCII character, where they shape Indic letters and emoji.
+INVISIBLE_CHARACTERS = re.compile(
+    r"[\x01-\x08\x0e-\x1b\x7f\xad\u200b\u200e\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\ufeff]"
+    r"|(?<![^\x00-\x7f\s])[\u200c\u200d]+"
+)
+# Unicode's general categories of controls, formats, separators and marks that need a base.
+BLANK_CATEGORIES = frozenset({"Cc", "Cf", "Zs", "Zl", "Zp", "Mn"})
+FORMAT_CATEGORY = "Cf"
+DASH_CATEGORY = "Pd"
+
+
+def normalize_line(text: str) -> str:
+    """Return one line in NFC, with single spaces and without invisible characters."""
+    line = " ".join(INVISIBLE_CHARACTERS.sub("", clear_if_blank(text)).split())
+    return unicodedata.normalize("NFC", line)
+
+
+def clear_if_blank(text: str) -> str:
+    """Return `text` unchanged, or an empty string when none of it would be visible."""
+    categories = map(unicodedata.category, INVISIBLE_CHARACTERS.sub("", text))
+    return "" if BLANK_CATEGORIES.issuperset(categories) and "\x00" not in text else text
+
+
+def normalize_code(text: str) -> str:
+    """Return a code, plate or number in upper case and ASCII digits, without spaces and dashes."""
+    return "".join(
+        str(unicodedata.decimal(character, character))
+        for character in unicodedata.normalize("NFKC", text).upper()
+        if not character.isspace()
+        and unicodedata.category(character) not in (FORMAT_CATEGORY, DASH_CATEGORY)
+    )
 
 
 def normalize_phone(text: str) -> str:
-    """Return the number in E.164."""
+    """Return the number in E.164, or raise ValueError."""
     # The parser would read letters as keypad digits or as an extension.
     if any(character.isalpha() for character in text):
         raise ValueError("phone must not contain letters")
+    # A number pasted after a typed calling code brings its own.
+    _, plus_sign, digits = normalize_code(text).rpartition("+")
     try:
-        number = phonenumbers.parse(normalize_spacing(text), DEFAULT_PHONE_REGION)
+        number = phonenumbers.parse(plus_sign + digits, DEFAULT_PHONE_REGION)
     except phonenumbers.NumberParseException as error:
         raise ValueError("phone is not a phone number") from error
     if not phonenumbers.is_valid_number(number):
@@ -21,22 +59,11 @@ def normalize_phone(text: str) -> str:
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
 
 
-def normalize_digits(text: str) -> str:
-    """Drop spaces and hyphens, and convert the digits of any script to ASCII."""
-    return "".join(
-        str(unicodedata.decimal(character, character))
-        for character in text
-        if not character.isspace() and character != "-"
-    )
-
-
-def normalize_spacing(text: str) -> str:
-    return " ".join(text.split())
-
-
 def get_first_name(full_name: str) -> str:
-    return full_name.partition(" ")[0]
+    """Skip initials and titles, which often lead a South Indian name: "K. S. Lakshmi"."""
+    words = full_name.split(" ")
+    return next(filter(_is_name_word, words), words[0])
 
 
-def normalize_plate(text: str) -> str:
-    return normalize_digits(text).upper()
+def _is_name_word(word: str) -> bool:
+    return len(word) >= MIN_FIRST_NAME_LENGTH and word[0].isalpha() and not word.endswith(".")

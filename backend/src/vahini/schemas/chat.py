@@ -1,19 +1,19 @@
 from datetime import datetime
-from typing import Annotated, Self
+from typing import Self
 from uuid import UUID, uuid4
 
 from pydantic import Field, model_validator
 
 from vahini.domain.enums import ChatPreset
 from vahini.schemas.base import Schema
-from vahini.schemas.fields import constrain_text
+from vahini.schemas.fields import ChatText
 
 
 class ChatMessageRequest(Schema):
     """Exactly one of `text` and `preset`. Each reader sees a preset in her own language."""
 
     request_id: UUID = Field(default_factory=uuid4)
-    text: Annotated[str, constrain_text(1, 500)] | None = None
+    text: ChatText | None = None
     preset: ChatPreset | None = None
 
     @model_validator(mode="after")

@@ -6,7 +6,7 @@ from typing import Annotated
 
 from pydantic import AfterValidator, BeforeValidator, Field, StringConstraints
 
-from vahini.domain.text import normalize_digits, normalize_phone, normalize_plate, normalize_spacing
+from vahini.domain.text import clear_if_blank, normalize_code, normalize_line, normalize_phone
 
 # PostgreSQL cannot store NUL in text.
 WITHOUT_NUL = r"^[^\x00]*$"
@@ -26,14 +26,15 @@ def constrain_text(min_length: int, max_length: int) -> StringConstraints:
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 Phone = Annotated[str, constrain_text(1, 40), AfterValidator(normalize_phone)]
-PersonName = Annotated[str, constrain_text(2, 50), normalize_first(normalize_spacing)]
-PlaceLabel = Annotated[str, constrain_text(1, 200), normalize_first(normalize_spacing)]
-SearchQuery = Annotated[str, constrain_text(0, 100)]
-Comment = Annotated[str, constrain_text(0, 500)]
-SignInCode = Annotated[str, Field(pattern=r"^[0-9]{6}$"), normalize_first(normalize_digits)]
-RideCode = Annotated[str, Field(pattern=r"^[0-9]{4}$"), normalize_first(normalize_digits)]
-Plate = Annotated[str, Field(pattern=r"^[A-Z0-9]{4,12}$"), normalize_first(normalize_plate)]
-ShortName = Annotated[str, constrain_text(1, 50), normalize_first(normalize_spacing)]
-Reason = Annotated[str, constrain_text(1, 500)]
-MessageText = Annotated[str, constrain_text(1, 2000)]
+PersonName = Annotated[str, constrain_text(2, 50), normalize_first(normalize_line)]
+PlaceLabel = Annotated[str, constrain_text(1, 200), normalize_first(normalize_line)]
+SearchQuery = Annotated[str, constrain_text(0, 100), normalize_first(normalize_line)]
+Comment = Annotated[str, constrain_text(0, 500), normalize_first(clear_if_blank)]
+SignInCode = Annotated[str, Field(pattern=r"^[0-9]{6}$"), normalize_first(normalize_code)]
+RideCode = Annotated[str, Field(pattern=r"^[0-9]{4}$"), normalize_first(normalize_code)]
+Plate = Annotated[str, Field(pattern=r"^[A-Z0-9]{4,12}$"), normalize_first(normalize_code)]
+ShortName = Annotated[str, constrain_text(1, 50), normalize_first(normalize_line)]
+Reason = Annotated[str, constrain_text(1, 500), normalize_first(clear_if_blank)]
+ChatText = Annotated[str, constrain_text(1, 500), normalize_first(clear_if_blank)]
+MessageText = Annotated[str, constrain_text(1, 2000), normalize_first(clear_if_blank)]
 Rupees = Annotated[Decimal, Field(ge=0, le=5000, decimal_places=2)]

@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, and_, func, select, union
 from sqlalchemy.orm import contains_eager
 
 from vahini.domain.enums import CancelCause
-from vahini.domain.text import normalize_digits, normalize_plate
+from vahini.domain.text import normalize_code
 from vahini.errors import NotFoundError
 from vahini.models.account import SignInChallenge, User
 from vahini.models.driver import DriverProfile, Vehicle
@@ -19,6 +19,7 @@ from vahini.services.pagination import fetch_page
 from vahini.services.ride_state import filter_rides_of
 
 MIN_PHONE_DIGIT_COUNT = 3
+PHONE_PUNCTUATION = str.maketrans("", "", "+().")
 
 ACCOUNT_QUERY = (
     select(User)
@@ -43,11 +44,11 @@ def match_account(query: str) -> ColumnElement[bool]:
     """A union lets each column use its own index, which an OR across two tables would not."""
     matches_name = and_(*(User.name.icontains(word, autoescape=True) for word in query.split()))
     matches = [select(User.id).where(matches_name)]
-    if plate := normalize_plate(query):
+    if code := normalize_code(query):
         matches.append(
-            select(Vehicle.driver_id).where(Vehicle.plate.contains(plate, autoescape=True))
+            select(Vehicle.driver_id).where(Vehicle.plate.contains(code, autoescape=True))
         )
-    digits = normalize_digits(query).lstrip("+0")
+    digits = code.translate(PHONE_PUNCTUATION).lstrip("0")
     if digits.isdecimal() and len(digits) >= MIN_PHONE_DIGIT_COUNT:
         matches.append(select(User.id).where(User.phone.contains(digits)))
     return User.id.in_(union(*matches))

@@ -1,0 +1,62 @@
+import pytest
+
+from vahini.domain.text import get_first_name, normalize_code, normalize_line, normalize_phone
+
+
+@pytest.mark.parametrize(
+    ("typed_text", "expected_line"),
+    [
+        ("Asha\u00a0\n Rao", "Asha Rao"),
+        ("\ufeffAsha\u200b \u200dRao\u200c", "Asha Rao"),
+        ("\u202eAsha\x1b", "Asha"),
+        ("Zoe\u0308", "Zo\u00eb"),
+        ("\u0c95\u0cc6\u0cc2\u0cd5", "\u0c95\u0ccb"),
+        ("\u3164\u200d\ufe0f", ""),
+    ],
+    ids=["spacing", "zero width", "controls", "Latin NFD", "Kannada NFD", "blank"],
+)
+def test_line_is_normalized(typed_text, expected_line):
+    assert normalize_line(typed_text) == expected_line
+
+
+@pytest.mark.parametrize("text", ["ಪಿಕಪ್\u200cಗೆ", "👩\u200d👧"])
+def test_line_keeps_joiner_that_shapes_text(text):
+    assert normalize_line(text) == text
+
+
+@pytest.mark.parametrize(
+    "typed_code", ["ka–05–ak", "KA05\u200bAK", "\u200eKA 05 AK", "ＫＡ０５ＡＫ", "ka೦೫ak"]
+)
+def test_code_is_normalized(typed_code):
+    assert normalize_code(typed_code) == "KA05AK"
+
+
+@pytest.mark.parametrize(
+    "typed_phone",
+    [
+        "\u202a+91 98765\u201101234\u202c",
+        "+91\u200e 98765\u200e 01234",
+        "(+91) 98765.01234",
+        "+91 098765 01234",
+        "0091 9876501234",
+        "+91 +91 98765 01234",
+        "📞 9876501234",
+    ],
+)
+def test_pasted_phone_is_normalized(typed_phone):
+    assert normalize_phone(typed_phone) == "+919876501234"
+
+
+@pytest.mark.parametrize(
+    ("full_name", "expected_name"),
+    [
+        ("Asha Rao", "Asha"),
+        ("K S Lakshmi", "Lakshmi"),
+        ("Dr. K.S. Lakshmi Gowda", "Lakshmi"),
+        ("ಕೆ. ಲಕ್ಷ್ಮಿ", "ಲಕ್ಷ್ಮಿ"),
+        ("🌸🌸 Asha", "Asha"),
+        ("K S", "K"),
+    ],
+)
+def test_first_name_skips_initials_and_titles(full_name, expected_name):
+    assert get_first_name(full_name) == expected_name
