@@ -75,7 +75,8 @@ async def test_important_place_ranks_above_slightly_nearer_one(passenger, import
     [
         ((700, 20), "Tulsi Road"),
         ((10, 20), "Udupi Cafe, Tulsi Road"),
-        ((0, 300), "Near Udupi Cafe"),
+        ((0, 300), "Udupi Cafe"),
+        ((0, -400), "Kurla"),
     ],
 )
 async def test_pin_is_named_by_street_and_area(passenger, import_city, position, expected_label):
@@ -116,3 +117,20 @@ async def test_migration_keeps_imported_places(passenger, import_city, settings)
     await prepare_database(settings.database_url)
 
     assert await search_labels(passenger, "tulsi") == ["Tulsi Road"]
+
+
+async def test_name_that_ends_in_the_country_is_found(passenger, import_city):
+    osm = build_city()
+    osm.add_node((0, 50), {"amenity": "bank", "name": "Tulsi Bank"})
+    osm.add_node((0, 900), {"amenity": "bank", "name": "Tulsi Bank of India"})
+    await import_city(osm)
+
+    assert await search_labels(passenger, "tulsi bank india") == ["Tulsi Bank of India"]
+
+
+async def test_pin_on_map_without_localities_has_rounded_coordinates_as_area(
+    passenger, import_city
+):
+    await import_city(build_city(MUMBAI, name="Tulsi Road"))
+
+    assert (await find_nearest(passenger, MUMBAI.lat, MUMBAI.lng))["area"] == "19.1, 72.9"

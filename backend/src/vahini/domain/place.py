@@ -15,7 +15,6 @@ SUBLOCALITY = "sublocality"
 STREET = "street"
 
 AREA_RADIUS_M = 10_000
-UNKNOWN_AREA_NAME = "Unknown area"
 # OSM maps one street as many ways, and one stop as a node on each side of the road.
 EXTENSIVE_DUPLICATE_RADIUS_M = 1_500
 PLACE_DUPLICATE_RADIUS_M = 300
@@ -44,7 +43,8 @@ class PlaceRecord:
     name: str
     category: str
     point: Point
-    area: str = UNKNOWN_AREA_NAME
+    # Empty when no locality or city is within AREA_RADIUS_M.
+    area: str = ""
     other_names: tuple[str, ...] = ()
 
     @property
@@ -73,11 +73,11 @@ def assign_areas(records: Sequence[PlaceRecord]) -> list[PlaceRecord]:
     localities = _AreaIndex([record for record in records if record.category == LOCALITY])
 
     def find_area_name(record: PlaceRecord) -> str:
-        if record.area != UNKNOWN_AREA_NAME:
+        if record.area:
             return record.area
         if record.category in (CITY, LOCALITY):
             return cities.find_name(record.point) or record.name
-        return localities.find_name(record.point) or cities.find_name(record.point) or record.area
+        return localities.find_name(record.point) or cities.find_name(record.point) or ""
 
     return [replace(record, area=find_area_name(record)) for record in records]
 
