@@ -13,7 +13,7 @@ async def ticket_path(passenger):
     return f"/tickets/{read_json(await passenger.post('/tickets', TICKET))['id']}"
 
 
-@pytest.mark.parametrize("text", ["", " \n ", "x" * 2001, "bag\x00"])
+@pytest.mark.parametrize("text", ["", " \n ", "\u200b\u200d", "x" * 2001, "bag\x00"])
 async def test_ticket_with_invalid_text_is_not_stored(passenger, text):
     response = await passenger.post("/tickets", TICKET | {"text": text})
 
@@ -78,3 +78,14 @@ async def test_list_omits_tickets_of_others(scenario, ticket_path):
     other_passenger = await scenario.create_passenger()
 
     assert (await other_passenger.fetch_json("/tickets"))["items"] == []
+
+
+@pytest.mark.parametrize(("role", "expected_count"), [("operator", 0), ("passenger", 1)])
+async def test_workload_counts_ticket_only_while_it_awaits_support(
+    operator, passenger, ticket_path, role, expected_count
+):
+    author = {"operator": operator, "passenger": passenger}[role]
+
+    await author.post(f"{ticket_path}/messages", {"text": "Hello"})
+
+    assert (await operator.fetch_json("/ops/workload"))["openTicketCount"] == expected_count

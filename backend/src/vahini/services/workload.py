@@ -17,7 +17,9 @@ async def get_workload(context: Context) -> WorkloadView:
         .select_from(DriverProfile)
         .join(DriverProfile.user)
         .where(DriverProfile.verification == Verification.PENDING, USER_IS_NOT_DELETED),
-        "open_ticket_count": select(func.count()).where(Ticket.status == TicketStatus.OPEN),
+        "open_ticket_count": select(func.count()).where(
+            Ticket.status == TicketStatus.OPEN, Ticket.is_awaiting_support
+        ),
         "open_report_count": select(func.count()).where(Report.status == ReportStatus.OPEN),
         "due_refund_count": select(func.count()).where(Refund.refunded_at.is_(None)),
         "unresolved_incident_count": select(func.count()).where(Incident.rank > 0),
