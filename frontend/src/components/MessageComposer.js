@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../theme';
-import { fieldStyles, inputAppearanceProps } from './fieldStyles';
+import { FramedInput } from './FramedInput';
 import { Icon } from './Icon';
 import { Notice } from './Notice';
 import { Touchable } from './Touchable';
@@ -15,14 +15,13 @@ export function MessageComposer({ form, label, placeholder }) {
     <>
       {errorMessage && <Notice tone="danger" message={errorMessage} />}
       <View style={styles.row}>
-        <TextInput
+        <FramedInput
           multiline
           aria-label={label}
           placeholder={placeholder}
           value={form.text}
           onChangeText={form.setText}
-          style={[fieldStyles.frame, fieldStyles.text, styles.input]}
-          {...inputAppearanceProps}
+          style={styles.input}
         />
         <SendButton
           isEmpty={!form.text.trim()}

@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../theme';
-import { fieldStyles, inputAppearanceProps } from './fieldStyles';
+import { fieldStyles } from './fieldStyles';
+import { FramedInput } from './FramedInput';
 import { Notice } from './Notice';
 import { Text } from './Text';
 
@@ -35,20 +36,17 @@ export function TextField({
       {!isLabelHidden && <Text variant="bodySmallStrong">{label}</Text>}
       <View style={styles.row}>
         {leading}
-        <TextInput
+        <FramedInput
           aria-label={label}
           multiline={multiline}
           onFocus={handleFocus}
           onBlur={handleBlur}
           style={[
-            fieldStyles.frame,
-            fieldStyles.text,
             styles.input,
             multiline && styles.multiline,
             isFocused && fieldStyles.active,
             error && fieldStyles.invalid,
           ]}
-          {...inputAppearanceProps}
           {...inputProps}
         />
       </View>

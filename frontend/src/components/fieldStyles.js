@@ -1,13 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, MAX_FONT_SCALE, radii, sizes, typography } from '../theme';
-
-/** TextInput props that every visible input shares. */
-export const inputAppearanceProps = {
-  maxFontSizeMultiplier: MAX_FONT_SCALE,
-  placeholderTextColor: colors.textDisabled,
-  selectionColor: colors.accent,
-};
+import { colors, radii, sizes, typography } from '../theme';
 
 // A thicker state is an inset outline, not a wider border, so that the content does not shift.
 function createOutline(color) {

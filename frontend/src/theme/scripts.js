@@ -12,16 +12,20 @@ export const scriptFontAssets = {
   NotoSansKannada_600SemiBold,
 };
 
+// A line centres the font's ascent and descent. These fonts have a deep descent, which lifts their
+// letters above Inter's by `baselineShiftEm`.
 const SCRIPTS = [
   {
     pattern: /[\u0900-\u097F]/,
     regularFont: 'NotoSansDevanagari_400Regular',
     strongFont: 'NotoSansDevanagari_600SemiBold',
+    baselineShiftEm: 0.08,
   },
   {
     pattern: /[\u0C80-\u0CFF]/,
     regularFont: 'NotoSansKannada_400Regular',
     strongFont: 'NotoSansKannada_600SemiBold',
+    baselineShiftEm: 0.2,
   },
 ];
 
@@ -30,13 +34,17 @@ const MIN_LINE_HEIGHT_RATIO = 1.55;
 // Words are wider than in English, so titles at their Latin size would take an extra line.
 const SCRIPT_FONT_SIZES = { display: 24, title: 20, heading: 16, button: 15, label: 14, body: 14 };
 
+function findScript(text = '') {
+  return SCRIPTS.find(({ pattern }) => pattern.test(text));
+}
+
 /**
  * Returns the style of `variant` for the script of `text`. The text selects the font, not the app's
  * language, because a name or a message can be in any script. Other scripts use the system's font.
  */
 export function getTextStyle(variant, text) {
   const latinStyle = typography[variant];
-  const script = SCRIPTS.find(({ pattern }) => pattern.test(text));
+  const script = findScript(text);
   if (!script) {
     return latinStyle;
   }
@@ -46,5 +54,20 @@ export function getTextStyle(variant, text) {
     fontFamily: isRegular ? script.regularFont : script.strongFont,
     fontSize,
     lineHeight: Math.max(latinStyle.lineHeight, Math.ceil(fontSize * MIN_LINE_HEIGHT_RATIO)),
+    transform: [{ translateY: Math.round(fontSize * script.baselineShiftEm) }],
   };
+}
+
+/** Returns the styles that replace those of `typography.input` for the script of `text`, or null. */
+export function getInputFontStyle(text, { multiline }) {
+  const script = findScript(text);
+  if (!script) {
+    return null;
+  }
+  if (multiline) {
+    return { fontFamily: script.regularFont };
+  }
+  // A single line is centred between the paddings, so it moves by half of their difference.
+  const paddingTop = 2 * Math.round(typography.input.fontSize * script.baselineShiftEm);
+  return { fontFamily: script.regularFont, paddingTop, paddingBottom: 0 };
 }

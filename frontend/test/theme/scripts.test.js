@@ -15,6 +15,10 @@ describe('getTextStyle', () => {
     expect(getTextStyle('caption', 'ಕನ್ನಡ')).toMatchObject({ fontSize: 12, lineHeight: 19 });
   });
 
+  it('lowers Kannada, whose font sets its letters high in the line', () => {
+    expect(getTextStyle('button', 'ಕನ್ನಡ').transform).toEqual([{ translateY: 3 }]);
+  });
+
   it('omits the letter spacing that would split the headline of Devanagari', () => {
     expect(getTextStyle('display', 'हिन्दी')).not.toHaveProperty('letterSpacing');
   });
