@@ -3,15 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../theme';
 import { Text } from './Text';
 
+const MAX_COUNT = 99;
+
 /** A count on its parent's top right corner. The parent's label must include it. */
-export function CountBadge({ count }) {
-  if (count === 0) {
+export function CountBadge({ count, style }) {
+  if (!count) {
     return null;
   }
   return (
-    <View aria-hidden style={styles.badge}>
-      <Text variant="captionStrong" color="textInverse">
-        {count}
+    <View aria-hidden style={[styles.badge, style]}>
+      <Text variant="captionStrong" color="textInverse" allowFontScaling={false}>
+        {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
       </Text>
     </View>
   );

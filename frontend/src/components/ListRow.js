@@ -19,7 +19,7 @@ export function ListRow({ icon, leading, title, subtitle, trailing, style, ...co
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
+          <Text variant="bodySmall" color="textSecondary">
             {subtitle}
           </Text>
         ) : null}

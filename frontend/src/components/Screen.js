@@ -5,10 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '../theme';
 import { BannerContext } from './BannerContext';
+import { Divider } from './Divider';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useBottomPadding } from './useBottomPadding';
 import { usePullToRefresh } from './usePullToRefresh';
+import { useScrollOverflow } from './useScrollOverflow';
 
 /**
  * A full-page layout: header, content and a footer that stays above the keyboard.
@@ -31,6 +33,7 @@ export function Screen({
   const banner = useContext(BannerContext);
   const paddingBottom = useBottomPadding({ hasTabBar });
   const refreshProps = usePullToRefresh(onRefresh);
+  const { isOverflowing, scrollViewProps } = useScrollOverflow();
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>
@@ -49,13 +52,19 @@ export function Screen({
             keyboardShouldPersistTaps="handled"
             refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
             contentContainerStyle={[styles.content, styles.scrollContent, contentStyle]}
+            {...scrollViewProps}
           >
             {children}
           </ScrollView>
         ) : (
           <View style={[styles.content, styles.fill, contentStyle]}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={styles.footer}>
+            {isScrollable && isOverflowing && <Divider style={styles.scrollEdge} />}
+            {footer}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -88,4 +97,5 @@ const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
   scrollContent: { flexGrow: 1, paddingBottom: spacing.lg },
   footer: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
+  scrollEdge: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

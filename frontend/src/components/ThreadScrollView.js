@@ -1,10 +1,15 @@
 import { useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../theme';
+import { usePullToRefresh } from './usePullToRefresh';
 
-/** Scrolls to the newest message when one arrives and when the keyboard opens. */
-export function ThreadScrollView({ children }) {
+/**
+ * Scrolls to the newest message when one arrives and when the keyboard opens.
+ * `onRefresh` enables pull to refresh and returns a promise.
+ */
+export function ThreadScrollView({ onRefresh, children }) {
+  const refreshProps = usePullToRefresh(onRefresh);
   const scrollViewRef = useRef(null);
   const scrollToEnd = () => scrollViewRef.current?.scrollToEnd({ animated: false });
 
@@ -13,6 +18,7 @@ export function ThreadScrollView({ children }) {
       ref={scrollViewRef}
       onContentSizeChange={scrollToEnd}
       onLayout={scrollToEnd}
+      refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.thread}

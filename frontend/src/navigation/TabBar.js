@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '../components';
+import { CountBadge } from '../components/CountBadge';
 import { colors, MAX_FIXED_FONT_SCALE, radii, sizes, spacing } from '../theme';
-
-const MAX_BADGE_COUNT = 99;
 
 /**
  * Each tab screen sets the options `title` and `tabBarIconName`, and may set a count as
@@ -48,7 +47,7 @@ function Tab({ options, isSelected, onPress }) {
     >
       {isSelected && <View style={styles.indicator} />}
       <Icon name={tabBarIconName} size={sizes.iconLarge} color={color} />
-      {count > 0 && <CountBadge count={count} style={tabBarBadgeStyle} />}
+      <CountBadge count={count} style={[styles.badge, tabBarBadgeStyle]} />
       <Text
         variant={isSelected ? 'captionStrong' : 'caption'}
         color={color}
@@ -57,16 +56,6 @@ function Tab({ options, isSelected, onPress }) {
         {title}
       </Text>
     </Touchable>
-  );
-}
-
-function CountBadge({ count, style }) {
-  return (
-    <View style={[styles.badge, style]}>
-      <Text variant="captionStrong" color="textInverse" allowFontScaling={false}>
-        {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
-      </Text>
-    </View>
   );
 }
 
@@ -86,17 +75,12 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
   },
   badge: {
-    position: 'absolute',
     top: spacing.xxs,
     left: '50%',
-    minWidth: sizes.icon,
-    alignItems: 'center',
+    right: 'auto',
     marginLeft: spacing.xs,
-    paddingHorizontal: spacing.xs,
-    borderRadius: radii.pill,
     borderWidth: sizes.borderSelected,
     borderColor: colors.surface,
-    backgroundColor: colors.accent,
   },
   indicator: {
     position: 'absolute',

@@ -1,7 +1,7 @@
-import { act, render, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { RefreshControl, ScrollView } from 'react-native';
 
-import { Screen } from '../../src/components';
+import { Button, Divider, Screen } from '../../src/components';
 
 function getRefreshProps() {
   return screen.UNSAFE_getByType(RefreshControl).props;
@@ -28,5 +28,20 @@ describe('pull to refresh', () => {
     await pullToRefresh();
 
     expect(getRefreshProps().refreshing).toBe(false);
+  });
+});
+
+describe('the divider above the footer', () => {
+  it.each([
+    ['shows when the content is cut off', 700, 1],
+    ['is hidden when the content fits', 500, 0],
+  ])('%s', (_title, contentHeight, expectedDividerCount) => {
+    render(<Screen footer={<Button label="Continue" />} />);
+    const scrollView = screen.UNSAFE_getByType(ScrollView);
+
+    fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: 500 } } });
+    fireEvent(scrollView, 'contentSizeChange', 360, contentHeight);
+
+    expect(screen.UNSAFE_queryAllByType(Divider)).toHaveLength(expectedDividerCount);
   });
 });
