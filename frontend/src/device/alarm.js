@@ -2,18 +2,28 @@ import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
 import alarmSound from '../../assets/sounds/alarm.wav';
 
-// Created on first use: only operations hears the alarm.
-let player;
+/** @type {import('expo-audio').AudioPlayer | null} Null while the alarm is off. */
+let currentPlayer = null;
 
 /** @type {import('../services/device').Alarm} */
 export const phoneAlarm = {
-  startSound() {
-    setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
-    player ??= createAudioPlayer(alarmSound);
+  async startSound() {
+    const player = createAudioPlayer(alarmSound);
     player.loop = true;
-    player.play();
+    currentPlayer = player;
+    // If the mode is refused, the alarm still sounds unless the phone is silenced.
+    await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' }).catch(
+      () => {},
+    );
+    if (player === currentPlayer) {
+      player.play();
+    }
   },
+
+  // Pausing is not enough: expo-audio resumes a player that it paused for the background.
   stopSound() {
-    player?.pause();
+    currentPlayer?.pause();
+    currentPlayer?.remove();
+    currentPlayer = null;
   },
 };
