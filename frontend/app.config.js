@@ -3,6 +3,8 @@ const { withAndroidManifest } = require('expo/config-plugins');
 const APPLICATION_ID = 'com.vahini.app';
 const BRAND_COLOR = '#6B1D52';
 
+const PERMISSION_TEXTS = require('./assets/locales/en.json').ios;
+
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 
 // Without the key, an Android build crashes when it shows the map. A mod runs only when the native
@@ -24,6 +26,12 @@ module.exports = withRequiredMapsApiKey({
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   icon: './assets/icon.png',
+  // iOS shows its permission prompts in the system's language.
+  locales: {
+    en: './assets/locales/en.json',
+    hi: './assets/locales/hi.json',
+    kn: './assets/locales/kn.json',
+  },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     // An offer expires within seconds, so its notification must pass through a Focus mode.
@@ -35,6 +43,7 @@ module.exports = withRequiredMapsApiKey({
     allowBackup: false,
     // expo-task-manager schedules persisted jobs, which Android refuses without this permission.
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [
     [
@@ -46,12 +55,13 @@ module.exports = withRequiredMapsApiKey({
     [
       'expo-image-picker',
       {
-        cameraPermission: 'Vahini uses the camera to photograph a driver’s documents and selfie.',
+        cameraPermission: PERMISSION_TEXTS.NSCameraUsageDescription,
         microphonePermission: false,
-        photosPermission: false,
+        // Never shown, but the App Store refuses a build that links the photo library without it.
+        photosPermission: 'Vahini takes photos with the camera and does not read your library.',
       },
     ],
-    ['expo-notifications', { icon: './assets/splash-icon.png', color: BRAND_COLOR }],
+    ['expo-notifications', { icon: './assets/images/logo-mark-white.png', color: BRAND_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
@@ -63,9 +73,11 @@ module.exports = withRequiredMapsApiKey({
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
         isIosBackgroundLocationEnabled: true,
-        locationWhenInUsePermission: 'Vahini uses your location to set your pickup point.',
+        locationWhenInUsePermission: PERMISSION_TEXTS.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission:
-          'While you are online as a driver, Vahini uses your location to send you nearby requests and to show your passenger where you are.',
+          PERMISSION_TEXTS.NSLocationAlwaysAndWhenInUseUsageDescription,
+        // Only iOS 10 and earlier read this text.
+        locationAlwaysPermission: false,
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey }],

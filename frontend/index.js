@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { Appearance } from 'react-native';
 
 import { App } from './src/App';
 import { phoneAlarm } from './src/device/alarm';
@@ -18,6 +19,8 @@ import { connectOfferAlerts } from './src/services/offerAlerts';
 import { connectTracking } from './src/services/tracking';
 import { restoreLanguage } from './src/stores/languageStore';
 
+// Android's native theme follows the system, which would darken the window behind the light screens.
+Appearance.setColorScheme('light');
 setDevice({
   apiUrl: resolveApiUrl(),
   MapView: PhoneMap,

@@ -12,7 +12,8 @@ export function TripLinkLayer({ children }) {
   const { token, closeTrip } = useTripLink();
   return (
     <>
-      <View aria-hidden={token !== null} style={styles.app}>
+      {/* Otherwise aria-hidden decides whether the view exists, and each change reattaches the app. */}
+      <View collapsable={false} aria-hidden={token !== null} style={styles.app}>
         {children}
       </View>
       {token && <TripOverlay token={token} onClose={closeTrip} />}
