@@ -18,12 +18,16 @@ export class Refusal {
 
 const mockAdapter = new MockAdapter(apiClient);
 
-/** Answers requests from `replies`, by method and path, and then from the default replies. */
+/**
+ * Answers requests from `replies`, by method and path, and then from the default replies.
+ * A function receives the axios request and returns the reply.
+ */
 export function setReplies(replies) {
   const repliesByRoute = { ...buildDefaultReplies(), ...replies };
   mockAdapter.reset();
-  mockAdapter.onAny().reply(({ method, url }) => {
-    const reply = repliesByRoute[`${method.toUpperCase()} ${url}`];
+  mockAdapter.onAny().reply((request) => {
+    const routeReply = repliesByRoute[`${request.method.toUpperCase()} ${request.url}`];
+    const reply = typeof routeReply === 'function' ? routeReply(request) : routeReply;
     if (reply instanceof Refusal) {
       return [reply.status, reply.body];
     }

@@ -5,9 +5,9 @@ import { getDevice } from '../services/device';
 import { setAvailability } from '../services/driver';
 import { requestNotificationPermission } from '../services/notifications';
 import { DRIVER_PERMISSIONS_KEY } from './useDriverPermissions';
-import { DRIVER_PROFILE_KEY } from './useDriverProfile';
+import { useDriverProfileUpdate } from './useDriverProfile';
+import { useHaptics } from './useHaptics';
 import { useOpenSettings } from './useOpenSettings';
-import { useToast } from './useToast';
 
 // Both systems offer the background permission only after the foreground one is granted.
 async function requestTrackingPermission() {
@@ -24,19 +24,10 @@ async function requestTrackingPermission() {
  */
 export function useAvailability() {
   const queryClient = useQueryClient();
-  const { showError } = useToast();
+  const haptics = useHaptics();
   const openSettings = useOpenSettings();
   const [permissionPrompt, setPermissionPrompt] = useState(null);
-
-  const availability = useMutation({
-    mutationFn: (online) => setAvailability(online),
-    onSuccess: (profile) => queryClient.setQueryData(DRIVER_PROFILE_KEY, profile),
-    onError(error) {
-      showError(error);
-      // After a timeout the server may have applied the change.
-      queryClient.invalidateQueries({ queryKey: DRIVER_PROFILE_KEY });
-    },
-  });
+  const availability = useDriverProfileUpdate(setAvailability);
 
   // A refusal of notifications does not keep her offline: Home warns her instead.
   async function goOnline() {
@@ -56,6 +47,7 @@ export function useAvailability() {
   });
 
   async function setOnline(online) {
+    haptics.playSelection();
     if (!online) {
       availability.mutate(false);
     } else if ((await getDevice().location.getBackgroundPermission()) === 'granted') {

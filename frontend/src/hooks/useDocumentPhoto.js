@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { Linking } from 'react-native';
 
 import { getDevice } from '../services/device';
 import { captureDraftPhoto, useOnboardingStore } from '../stores/onboardingStore';
-import { useToast } from './useToast';
+import { useOpenSettings } from './useOpenSettings';
 
 /** Returns the URI of the draft's photo of `part`, or null. */
 export function useDocumentPhotoUri(part) {
@@ -12,7 +11,7 @@ export function useDocumentPhotoUri(part) {
 }
 
 export function useDocumentCapture(part) {
-  const { showError } = useToast();
+  const openSettings = useOpenSettings();
   const capture = useMutation({
     async mutationFn() {
       const permission = await getDevice().camera.requestPermission();
@@ -23,9 +22,9 @@ export function useDocumentCapture(part) {
     },
   });
 
-  function openSettings() {
+  function continueInSettings() {
     capture.reset();
-    Linking.openSettings().catch(showError);
+    openSettings();
   }
 
   return {
@@ -34,6 +33,6 @@ export function useDocumentCapture(part) {
     hasFailed: capture.isError,
     isPermissionDenied: capture.data === 'denied',
     closePermissionPrompt: capture.reset,
-    openSettings,
+    continueInSettings,
   };
 }

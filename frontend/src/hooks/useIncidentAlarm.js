@@ -1,21 +1,19 @@
 import { useEffect } from 'react';
 
 import { getDevice } from '../services/device';
-
-const VIBRATION_INTERVAL_MS = 2000;
+import { useRepeatingAlert } from './useRepeatingAlert';
 
 /** Sounds and vibrates for as long as `isActive` is true. */
 export function useIncidentAlarm(isActive) {
+  useRepeatingAlert({ isActive });
+
   useEffect(() => {
     if (!isActive) {
       return undefined;
     }
-    const { alarm, haptics } = getDevice();
+    const { alarm } = getDevice();
     alarm.startSound();
-    haptics.playAlert();
-    const timer = setInterval(haptics.playAlert, VIBRATION_INTERVAL_MS);
     return () => {
-      clearInterval(timer);
       alarm.stopSound();
     };
   }, [isActive]);

@@ -4,22 +4,11 @@ import { useEffect } from 'react';
 import { respondToOffer } from '../services/driver';
 import { applyRide, useRideStore, withdrawOffer } from '../stores/rideStore';
 import { useCountdown } from './useCountdown';
-import { useHaptics } from './useHaptics';
+import { useRepeatingAlert } from './useRepeatingAlert';
 import { useToast } from './useToast';
-
-const ALERT_INTERVAL_MS = 2000;
 
 export function useOpenOffer() {
   return useRideStore((state) => state.offer);
-}
-
-function useRepeatingAlert() {
-  const haptics = useHaptics();
-  useEffect(() => {
-    haptics.playAlert();
-    const timer = setInterval(haptics.playAlert, ALERT_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [haptics]);
 }
 
 /** @param {import('../services/apiTypes').components['schemas']['OfferView']} offer */

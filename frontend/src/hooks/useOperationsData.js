@@ -39,6 +39,14 @@ export function useApplications(verification) {
   );
 }
 
+/** Her position among the pending applications, from 1. Null unless she is on a loaded page. */
+export function useQueuePosition(driverId) {
+  const pages = useApplications('pending').data?.pages ?? [];
+  const pendingCount = useWorkload()?.pendingDriverCount;
+  const position = pages.flatMap(({ items }) => items).findIndex(({ id }) => id === driverId) + 1;
+  return position > 0 && position <= pendingCount ? { position, pendingCount } : null;
+}
+
 export function useApplication(driverId) {
   return useQuery({
     queryKey: ['operations', 'application', driverId],

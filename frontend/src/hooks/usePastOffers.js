@@ -1,12 +1,6 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-
 import { fetchDriverRequests } from '../services/driver';
+import { usePagedQuery } from './usePagedQuery';
 
 export function usePastOffers() {
-  return useInfiniteQuery({
-    queryKey: ['driver', 'requests'],
-    queryFn: ({ pageParam }) => fetchDriverRequests({ cursor: pageParam }),
-    initialPageParam: undefined,
-    getNextPageParam: (page) => page.nextCursor,
-  });
+  return usePagedQuery(['driver', 'requests'], (cursor) => fetchDriverRequests({ cursor }));
 }

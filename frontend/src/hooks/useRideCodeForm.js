@@ -14,7 +14,7 @@ export function useRideCodeForm(ride) {
   const { mutate, isPending, error, reset } = useRideAction(() => startTrip(ride.id, code));
   const isLockError = error?.code === 'ride_code_locked';
   const lockSeconds = useCountdown(isLockError ? error.details.retryAt : ride.codeLockedUntil);
-  const canSubmit = code.length === RIDE_CODE_LENGTH && lockSeconds === 0;
+  const isLocked = lockSeconds > 0;
 
   function changeCode(nextCode) {
     setCode(nextCode);
@@ -34,8 +34,9 @@ export function useRideCodeForm(ride) {
   return {
     code,
     changeCode,
+    isLocked,
     lockSeconds,
-    canSubmit,
+    canSubmit: code.length === RIDE_CODE_LENGTH && !isLocked,
     isSubmitting: isPending,
     errorMessage: error && !isLockError ? getErrorMessage(error) : null,
     submitCode: () => mutate(undefined, { onError: clearRefusedCode }),

@@ -1,14 +1,31 @@
 import { useState } from 'react';
 
-/** The state of a group of checkboxes. */
+import { useHaptics } from './useHaptics';
+
+/** The state of a group of checkboxes. Each change plays the selection haptic. */
 export function useSelection() {
+  const haptics = useHaptics();
   const [selectedKeys, setSelectedKeys] = useState([]);
 
   function setSelected(key, isSelected) {
+    haptics.playSelection();
     setSelectedKeys((keys) =>
       isSelected ? [...keys, key] : keys.filter((other) => other !== key),
     );
   }
 
   return { selectedKeys, setSelected };
+}
+
+/** `useState` for one of several options, such as filter pills, with the selection haptic. */
+export function useSingleSelection(initialKey) {
+  const haptics = useHaptics();
+  const [selectedKey, setSelectedKey] = useState(initialKey);
+
+  function selectKey(key) {
+    haptics.playSelection();
+    setSelectedKey(key);
+  }
+
+  return [selectedKey, selectKey];
 }

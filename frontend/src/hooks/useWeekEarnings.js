@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
 
 import { fetchEarningEntries, fetchWeekEarnings } from '../services/earnings';
 import { usePagedQuery } from './usePagedQuery';
+import { useSingleSelection } from './useSelection';
 
 function findSelectedDay({ days, today }, selectedDate) {
   const findDay = (date) => days.find(({ day }) => day === date);
@@ -11,8 +11,8 @@ function findSelectedDay({ days, today }, selectedDate) {
 
 /** The selected week and its selected day, which defaults to today or to the week's last day. */
 export function useWeekEarnings(queryKey, fetchWeek) {
-  const [weeksAgo, selectWeek] = useState(0);
-  const [selectedDate, selectDate] = useState(null);
+  const [weeksAgo, selectWeek] = useSingleSelection(0);
+  const [selectedDate, selectDate] = useSingleSelection(null);
   const query = useQuery({ queryKey: [...queryKey, weeksAgo], queryFn: () => fetchWeek(weeksAgo) });
   const selectedDay = query.data && findSelectedDay(query.data, selectedDate);
   return { query, weeksAgo, selectWeek, selectedDay, selectDate };

@@ -1,117 +1,118 @@
 import { buildEarning, buildWeekEarnings } from '../../../test/support/earnings';
-import {
-  buildAssignedRide,
-  buildCompletedRide,
-  buildDriverProfile,
-  buildOffer,
-  buildPage,
-  buildTime,
-} from '../../../test/support/factories';
+import { buildPage, buildTime } from '../../../test/support/factories';
 import { PENDING, SERVER_ERROR } from '../cannedServer';
-import {
-  buildLongTextRide,
-  buildSafetyReplies,
-  buildSampleTrip,
-  DRIVER,
-  LONG_PLACE,
-} from '../samples';
+import { LONG_PLACE } from '../samples';
 import { disconnectServer, pressControl, selectTab, waitForText } from '../steps';
+import { DRIVER_ONBOARDING_STATES } from './driverOnboarding';
+import { DRIVER_RIDE_STATES } from './driverRide';
+import { buildDriverState, REJECTED, UNREGISTERED } from './driverSamples';
 
-const UNREGISTERED = { verification: null, vehicle: null, submittedAt: null, ratingAvg: null };
-const PAST_OFFER = {
-  offeredAt: buildTime(-900),
-  pickupArea: 'Domlur',
-  dropArea: LONG_PLACE.area,
-  fare: 212,
-  paymentMethod: 'cash',
-};
-
-const PAST_OFFERS = ['expired', 'declined', 'withdrawn', 'declined'].map((status, index) => ({
-  ...PAST_OFFER,
+const PAID = { status: 'finished', rideStatus: 'completed', paymentStatus: 'paid' };
+const PAST_OFFERS = [
+  { ...PAID, dropArea: 'CMH Road', fare: 104, paymentMethod: 'digital' },
+  { status: 'declined', pickupArea: 'Ulsoor', dropArea: 'Hebbal', fare: 212 },
+  { ...PAID, pickupArea: 'MG Road', dropArea: 'Domlur', fare: 137 },
+  { status: 'expired', dropArea: LONG_PLACE.area, fare: 1284 },
+  { status: 'withdrawn', dropArea: 'Ejipura', fare: 96 },
+].map((offer, index) => ({
   rideId: `ride-${index + 2}`,
-  status,
+  offeredAt: buildTime(-1500 * (index + 1)),
+  pickupArea: 'Domlur',
+  paymentMethod: 'cash',
+  ...offer,
 }));
 
-function buildDriverState({ profile, replies, ...state }) {
-  const driverProfile = buildDriverProfile({ online: true, ...profile });
-  return { user: DRIVER, replies: { 'GET /driver/profile': driverProfile, ...replies }, ...state };
+const DAY_AMOUNTS = [1420, 1685, 1240, 1810, 2160, 1935, 1284];
+const FULL_WEEK = buildWeekEarnings({
+  days: buildWeekEarnings().days.map(({ day }, index) => ({
+    day,
+    amount: DAY_AMOUNTS[index],
+    tripCount: 8,
+  })),
+  today: '2027-01-10',
+  tripCount: 56,
+  amount: 11_534,
+  cashAmount: 4830,
+  digitalAmount: 6664,
+  balance: 6674,
+});
+const EMPTY_WEEK = buildWeekEarnings({
+  days: FULL_WEEK.days.map(({ day }) => ({ day, amount: 0, tripCount: 0 })),
+  tripCount: 0,
+  amount: 0,
+  cashAmount: 0,
+  digitalAmount: 0,
+  feesCredited: 0,
+  feesCollected: 0,
+  balance: 0,
+});
+const ENTRIES = buildPage([
+  buildEarning(),
+  buildEarning({ id: 'earning-2', kind: 'fee_collected', amount: 30 }),
+  buildEarning({ id: 'earning-3', kind: 'digital_fare', amount: 104, dropArea: LONG_PLACE.area }),
+]);
+
+function buildWorkdayState(steps) {
+  const replies = {
+    'GET /driver/earnings/today': { amount: 1121, tripCount: 7 },
+    'GET /driver/requests': buildPage(PAST_OFFERS),
+  };
+  return buildDriverState({ replies, steps });
 }
 
-function buildJobState(ride) {
-  return buildDriverState({ ride, replies: buildSafetyReplies() });
+function buildUnloadedHomeState(reply) {
+  const replies = {
+    'GET /driver/profile': reply,
+    'GET /driver/earnings/today': reply,
+    'GET /driver/requests': reply,
+  };
+  return buildDriverState({ replies });
 }
 
-function buildEarningsState(weekReply, entriesReply = weekReply) {
+function buildGoOnlineState(permission, steps = []) {
   return buildDriverState({
-    replies: { 'GET /driver/earnings': weekReply, 'GET /driver/earnings/entries': entriesReply },
-    steps: [selectTab('Earnings')],
+    profile: { online: false },
+    permission,
+    steps: [pressControl('Online'), ...steps],
+  });
+}
+
+function buildEarningsState({ week = FULL_WEEK, entries = ENTRIES, steps = [] } = {}) {
+  return buildDriverState({
+    replies: { 'GET /driver/earnings': week, 'GET /driver/earnings/entries': entries },
+    steps: [selectTab('Earnings'), ...steps],
   });
 }
 
 export const DRIVER_STATES = {
-  'driver-home': () =>
-    buildDriverState({ replies: { 'GET /driver/earnings/today': { amount: 1420, tripCount: 7 } } }),
-  'driver-home-loading': () => buildDriverState({ replies: { 'GET /driver/profile': PENDING } }),
-  'driver-home-error': () => buildDriverState({ replies: { 'GET /driver/profile': SERVER_ERROR } }),
-  'driver-home-offline': () =>
-    buildDriverState({ steps: [waitForText('You’re online'), disconnectServer()] }),
+  'driver-home': () => buildWorkdayState(),
+  'driver-home-empty': () => buildDriverState({ profile: { online: false, ratingAvg: null } }),
+  'driver-home-loading': () => buildUnloadedHomeState(PENDING),
+  'driver-home-error': () => buildUnloadedHomeState(SERVER_ERROR),
+  'driver-home-earnings-error': () =>
+    buildDriverState({
+      replies: { 'GET /driver/earnings/today': SERVER_ERROR, 'GET /driver/requests': SERVER_ERROR },
+    }),
+  'driver-home-offline': () => buildWorkdayState([waitForText('See all'), disconnectServer()]),
   'driver-home-permission-denied': () => buildDriverState({ permission: 'denied' }),
-  'driver-home-unverified': () => buildDriverState({ profile: { ...UNREGISTERED, online: false } }),
+  'driver-home-location-disclosure': () => buildGoOnlineState('undetermined'),
+  'driver-home-location-refused': () => buildGoOnlineState('denied', [pressControl('Continue')]),
+  'driver-home-unverified': () => buildDriverState({ profile: UNREGISTERED }),
   'driver-home-pending': () =>
     buildDriverState({ profile: { verification: 'pending', online: false } }),
-  'driver-home-rejected': () =>
-    buildDriverState({
-      profile: {
-        verification: 'rejected',
-        rejectionReason: 'The licence photo is blurred.',
-        rejectedParts: ['licence'],
-        online: false,
-      },
-    }),
-  'driver-onboarding': () =>
-    buildDriverState({
-      profile: { ...UNREGISTERED, online: false },
-      steps: [pressControl('Start verification')],
-    }),
-  'driver-onboarding-permission-denied': () =>
-    buildDriverState({
-      profile: { ...UNREGISTERED, online: false },
-      permission: 'denied',
-      steps: [pressControl('Start verification'), pressControl('Take photo')],
-    }),
-  'driver-documents': () =>
-    buildDriverState({ steps: [selectTab('Profile'), pressControl('Vehicle and documents')] }),
-  'driver-past-offers': () =>
-    buildDriverState({
-      replies: { 'GET /driver/requests': buildPage(PAST_OFFERS) },
-      steps: [pressControl('See all')],
-    }),
-  'driver-offer': () => buildDriverState({ replies: { 'GET /driver/offer': buildOffer() } }),
-  'driver-offer-long-text': () =>
-    buildDriverState({
-      replies: {
-        'GET /driver/offer': buildOffer({
-          pickupArea: LONG_PLACE.area,
-          dropArea: LONG_PLACE.area,
-          hasMaleCompanion: true,
-          carriedFee: 30,
-        }),
-      },
-    }),
-  'driver-pickup': () => buildJobState(buildAssignedRide()),
-  'driver-pickup-long-text': () => buildJobState(buildLongTextRide()),
-  'driver-ride-code': () =>
-    buildJobState(
-      buildAssignedRide({
-        status: 'arrived',
-        code: null,
-        statusTimes: { arrived: buildTime() },
-        noShowAllowedAt: buildTime(300),
-      }),
-    ),
-  'driver-trip': () => buildJobState(buildSampleTrip()),
-  'driver-collect': () => buildJobState(buildCompletedRide()),
-  'driver-earnings': () => buildEarningsState(buildWeekEarnings(), buildPage([buildEarning()])),
-  'driver-earnings-loading': () => buildEarningsState(PENDING),
-  'driver-earnings-error': () => buildEarningsState(SERVER_ERROR),
+  'driver-home-rejected': () => buildDriverState({ profile: REJECTED }),
+  'driver-past-offers': () => buildWorkdayState([pressControl('See all')]),
+
+  ...DRIVER_ONBOARDING_STATES,
+  ...DRIVER_RIDE_STATES,
+
+  'driver-earnings': () => buildEarningsState(),
+  'driver-earnings-empty': () => buildEarningsState({ week: EMPTY_WEEK, entries: buildPage() }),
+  'driver-earnings-loading': () => buildEarningsState({ week: PENDING }),
+  'driver-earnings-error': () => buildEarningsState({ week: SERVER_ERROR }),
+  'driver-earnings-entries-error': () => buildEarningsState({ entries: SERVER_ERROR }),
+  'driver-earnings-offline': () =>
+    buildEarningsState({ steps: [waitForText('Vahini owes you'), disconnectServer()] }),
+  'driver-earnings-last-week': () => buildEarningsState({ steps: [pressControl('Last week')] }),
+  'driver-earnings-balance': () => buildEarningsState({ steps: [pressControl('Vahini owes you')] }),
 };

@@ -1,127 +1,97 @@
-import { buildWeekEarnings } from '../../../test/support/earnings';
-import {
-  buildAssignedRide,
-  buildDriverProfile,
-  buildPage,
-  buildTime,
-  buildUser,
-} from '../../../test/support/factories';
-import { buildIncident } from '../../../test/support/incidents';
-import {
-  buildListStates,
-  buildPastRides,
-  buildSampleTicket,
-  DRIVER,
-  LONG_NAME,
-  PASSENGER,
-} from '../samples';
-import { pressControl, selectTab } from '../steps';
+import { buildAssignedRide, buildPage, buildTime } from '../../../test/support/factories';
+import { buildRefund, buildReport } from '../../../test/support/operationsFactories';
+import { buildTicket } from '../../../test/support/tickets';
+import { buildListStates, buildLongTextRide, LONG_NAME } from '../samples';
+import { pressControl, selectTab, typeText } from '../steps';
+import { OPERATIONS_ACCOUNT_STATES } from './operationsAccounts';
+import { OPERATIONS_ALERT_STATES } from './operationsAlerts';
+import { buildConsoleState, buildUnloadedStates, OPERATOR } from './operationsSamples';
 
-const user = buildUser({ id: 'operator-1', name: 'Divya Menon', role: 'ops' });
 const FARE_RULES = [
-  { rideType: 'auto', base: 30, perKm: 11, perMin: 1, minimum: 40, cancelFee: 20 },
+  { rideType: 'auto', base: 30, perKm: 10, perMin: 1, minimum: 50, cancelFee: 20 },
   { rideType: 'mini', base: 50, perKm: 12, perMin: 1, minimum: 80, cancelFee: 30 },
+  { rideType: 'sedan', base: 70, perKm: 16, perMin: 2, minimum: 120, cancelFee: 40 },
 ];
 
-function buildApplicant() {
-  return {
-    ...DRIVER,
-    ...buildDriverProfile({ verification: 'pending', submittedAt: buildTime(-7200) }),
-    name: LONG_NAME,
-    documentUrls: {},
+function buildActiveRide(status, ride = buildAssignedRide()) {
+  return { ...ride, id: `ride-${status}`, status, statusTimes: { [status]: buildTime(-240) } };
+}
+
+function buildRidesState(ride, steps = []) {
+  const replies = {
+    'GET /ops/rides': buildPage([ride]),
+    'GET /ops/refunds': buildPage([buildRefund()]),
   };
+  return buildConsoleState(replies, [selectTab('Rides'), ...steps]);
+}
+
+function buildTickets() {
+  return [
+    buildTicket(),
+    buildTicket({
+      id: 'ticket-2',
+      user: { name: LONG_NAME },
+      category: 'safety',
+      isAwaitingSupport: false,
+      lastMessagePreview: 'We have spoken to the driver and will call you this evening.',
+    }),
+  ];
+}
+
+function buildFaresState(reply, steps = []) {
+  return buildConsoleState({ 'GET /ops/fare-rules': reply }, [pressControl('Fares'), ...steps]);
 }
 
 export const OPERATIONS_STATES = {
-  ...buildListStates('operations-alerts', {
-    user,
-    route: 'GET /ops/incidents',
-    buildItems: () => [buildIncident()],
-  }),
-  'operations-incident': () => ({
-    user,
-    replies: {
-      'GET /ops/incidents': buildPage([buildIncident()]),
-      'GET /ops/incidents/incident-1': buildIncident(),
-    },
-    steps: [pressControl('Open alert')],
-  }),
-  ...buildListStates('operations-drivers', {
-    user,
-    steps: [selectTab('Drivers')],
-    route: 'GET /ops/drivers',
-    buildItems: () => [buildApplicant()],
-  }),
-  'operations-driver-review': () => ({
-    user,
-    replies: {
-      'GET /ops/drivers': buildPage([buildApplicant()]),
-      'GET /ops/drivers/driver-1': buildApplicant(),
-    },
-    steps: [selectTab('Drivers'), pressControl(LONG_NAME)],
-  }),
+  ...OPERATIONS_ALERT_STATES,
+  ...OPERATIONS_ACCOUNT_STATES,
+
   ...buildListStates('operations-rides', {
-    user,
+    user: OPERATOR,
     steps: [selectTab('Rides')],
     route: 'GET /ops/rides',
-    buildItems: () => [buildAssignedRide()],
+    buildItems: () => [buildActiveRide('arrived'), buildActiveRide('in_trip')],
   }),
+  'operations-rides-long-text': () =>
+    buildRidesState(buildActiveRide('in_trip', buildLongTextRide())),
+  'operations-rides-cancel': () =>
+    buildRidesState(buildActiveRide('arriving'), [pressControl('Cancel ride')]),
+  'operations-rides-no-woman': () =>
+    buildRidesState(buildActiveRide('arrived'), [pressControl('Record no woman')]),
+  'operations-rides-complete': () =>
+    buildRidesState(buildActiveRide('in_trip'), [pressControl('Complete trip')]),
+  ...buildListStates('operations-refunds', {
+    user: OPERATOR,
+    steps: [selectTab('Rides'), pressControl('Refunds due')],
+    route: 'GET /ops/refunds',
+    buildItems: () => [buildRefund()],
+  }),
+  'operations-refunds-confirm': () =>
+    buildRidesState(buildActiveRide('arriving'), [
+      pressControl('Refunds due'),
+      pressControl('Mark refunded'),
+    ]),
+
   ...buildListStates('operations-tickets', {
-    user,
+    user: OPERATOR,
     steps: [selectTab('Tickets')],
     route: 'GET /tickets',
-    buildItems: () => [buildSampleTicket()],
-  }),
-  ...buildListStates('operations-accounts', {
-    user,
-    steps: [selectTab('Accounts')],
-    route: 'GET /ops/users',
-    buildItems: () => [PASSENGER, buildApplicant()],
-  }),
-  'operations-account': () => ({
-    user,
-    replies: {
-      'GET /ops/users': buildPage([PASSENGER]),
-      'GET /ops/users/user-1': { ...PASSENGER, signInLockedUntil: null, noWomanTravellerCount: 0 },
-      'GET /ops/users/user-1/rides': buildPage(buildPastRides()),
-    },
-    steps: [selectTab('Accounts'), pressControl(PASSENGER.name)],
-  }),
-  'operations-driver-earnings': () => ({
-    user,
-    replies: {
-      'GET /ops/users': buildPage([DRIVER]),
-      'GET /ops/users/driver-1/rides': buildPage(),
-      'GET /ops/users/driver-1': {
-        ...DRIVER,
-        plate: 'KA01AB1234',
-        verification: 'approved',
-        signInLockedUntil: null,
-      },
-      'GET /ops/drivers/driver-1/earnings': buildWeekEarnings(),
-    },
-    steps: [selectTab('Accounts'), pressControl(DRIVER.name), pressControl('Earnings and balance')],
+    buildItems: buildTickets,
   }),
   ...buildListStates('operations-reports', {
-    user,
+    user: OPERATOR,
     steps: [selectTab('Tickets'), pressControl('Reports')],
     route: 'GET /ops/reports',
-    buildItems: () => [
-      {
-        id: 'report-1',
-        rideId: 'ride-1',
-        reason: 'abuse',
-        text: 'She shouted at me when I asked her to slow down.',
-        status: 'open',
-        createdAt: buildTime(-600),
-        reporter: PASSENGER,
-        reportedUser: DRIVER,
-      },
-    ],
+    buildItems: () => [buildReport()],
   }),
-  'operations-fares': () => ({
-    user,
-    replies: { 'GET /ops/fare-rules': FARE_RULES },
-    steps: [pressControl('Fares')],
-  }),
+
+  'operations-fares': () => buildFaresState(FARE_RULES),
+  ...buildUnloadedStates('operations-fares', buildFaresState),
+  'operations-fares-edit': () => buildFaresState(FARE_RULES, [pressControl('Edit Mini')]),
+  'operations-fares-invalid': () =>
+    buildFaresState(FARE_RULES, [
+      pressControl('Edit Mini'),
+      typeText('Per kilometre', 'x'),
+      pressControl('Save fares'),
+    ]),
 };

@@ -1,11 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
 import { ErrorState, MapScreen } from '../../components';
 import { useDriverProfile } from '../../hooks/useDriverProfile';
 import { useIsNewlyApproved } from '../../hooks/useOnboarding';
-import { InboxBell } from '../../screens/shared/InboxBell';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { listPartsToSubmit } from '../../utils/onboardingSteps';
 import { RecentRideSosButton } from '../safety/SosButton';
-import { AvailabilityToggle } from './home/AvailabilityToggle';
+import { InboxBell } from '../shared/InboxBell';
+import { AvailabilityToggle, AvailabilityToggleSkeleton } from './home/AvailabilityToggle';
 import { CancellationNotice } from './home/CancellationNotice';
 import { RecentOffers } from './home/RecentOffers';
 import { TodaySummary } from './home/TodaySummary';
@@ -13,7 +15,7 @@ import { VerificationAction, VerificationStatus } from './home/VerificationStatu
 import { OwnPositionMap } from './OwnPositionMap';
 import { TrackingNotice } from './TrackingNotice';
 
-export function HomeScreen({ navigation }) {
+export function HomeScreen() {
   const profileQuery = useDriverProfile();
   const profile = profileQuery.data;
 
@@ -23,12 +25,11 @@ export function HomeScreen({ navigation }) {
         floatingAction={<RecentRideSosButton />}
         hasTabBar
         header={
-          profile && (
-            <>
-              <AvailabilityToggle profile={profile} />
-              <InboxBell isFloating />
-            </>
-          )
+          <>
+            {profile && <AvailabilityToggle profile={profile} />}
+            {profileQuery.isPending && <AvailabilityToggleSkeleton />}
+            {!profileQuery.isLoadingError && <InboxBell isFloating />}
+          </>
         }
         footer={
           profile &&
@@ -38,21 +39,26 @@ export function HomeScreen({ navigation }) {
           <OwnPositionMap isAvailable={profile?.online} bottomInset={bottomInset} />
         )}
       >
-        <HomeContent
-          profileQuery={profileQuery}
-          onShowAllOffers={() => navigation.navigate('PastOffers')}
-        />
+        <HomeContent profileQuery={profileQuery} />
       </MapScreen>
       <CancellationNotice />
     </>
   );
 }
 
-function HomeContent({ profileQuery: { data: profile, error, refetch }, onShowAllOffers }) {
+function HomeContent({ profileQuery: { data: profile, error, refetch } }) {
+  const { t } = useTranslation();
   const isNewlyApproved = useIsNewlyApproved(profile);
 
   if (!profile && error) {
-    return <ErrorState isCompact message={getErrorMessage(error)} onRetry={() => refetch()} />;
+    return (
+      <ErrorState
+        isCompact
+        title={t('driver.home.profileFailed')}
+        message={getErrorMessage(error)}
+        onRetry={() => refetch()}
+      />
+    );
   }
   if (profile && (profile.verification !== 'approved' || isNewlyApproved)) {
     return <VerificationStatus profile={profile} />;
@@ -61,7 +67,7 @@ function HomeContent({ profileQuery: { data: profile, error, refetch }, onShowAl
     <>
       <TrackingNotice />
       <TodaySummary ratingAvg={profile?.ratingAvg} />
-      <RecentOffers isOnline={profile?.online} onShowAll={onShowAllOffers} />
+      <RecentOffers isOnline={profile?.online} />
     </>
   );
 }

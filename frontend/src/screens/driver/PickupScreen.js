@@ -1,72 +1,67 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ConfirmSheet, Text } from '../../components';
+import { Text } from '../../components';
 import { useArrival } from '../../hooks/useArrival';
-import { useOwnPosition } from '../../hooks/useOwnPosition';
-import { useRouteProgress } from '../../hooks/useRouteProgress';
+import { useOwnProgress } from '../../hooks/useOwnProgress';
 import { spacing } from '../../theme';
 import { formatDistance, formatRouteSummary } from '../../utils/format';
 import { DrivingLayout } from './ride/DrivingLayout';
 
 export function PickupScreen({ ride }) {
   const { t } = useTranslation();
-  const position = useOwnPosition();
-  const progress = useRouteProgress(ride, position);
   const arrival = useArrival(ride.id);
-  const { unconfirmedDistanceM, isSaving, errorMessage } = arrival;
-  const isConfirming = unconfirmedDistanceM !== null;
+  const name = ride.passenger.firstName;
 
   return (
-    <>
-      <DrivingLayout
-        ride={ride}
-        position={position}
-        progress={progress}
-        destination={ride.pickup}
-        action={{
-          label: t('driver.pickup.arrived'),
-          isLoading: isSaving,
-          onPress: arrival.reportArrival,
-        }}
-        errorMessage={isConfirming ? null : errorMessage}
-      >
-        <View style={styles.summary}>
-          <View style={styles.row}>
-            <Text variant="title" style={styles.title}>
-              {t('driver.pickup.title', { name: ride.passenger.firstName })}
-            </Text>
-            <Text variant="bodySmallStrong" color="textSecondary">
-              {formatRouteSummary(progress.remainingDistanceM, progress.remainingDurationS)}
-            </Text>
-          </View>
-          <Text color="textSecondary" numberOfLines={2}>
-            {ride.pickup.label}
+    <DrivingLayout
+      ride={ride}
+      destination={ride.pickup}
+      action={{
+        label: t('driver.pickup.arrived'),
+        isLoading: arrival.isSaving,
+        errorMessage: arrival.errorMessage,
+        onPress: arrival.reportArrival,
+      }}
+      confirmation={
+        arrival.unconfirmedDistanceM !== null && {
+          title: t('driver.pickup.distantTitle'),
+          message: t('driver.pickup.distantMessage', {
+            distance: formatDistance(arrival.unconfirmedDistanceM),
+            name,
+          }),
+          confirmLabel: t('driver.pickup.distantConfirm'),
+          onConfirm: arrival.confirmDistantArrival,
+          onCancel: arrival.continueDriving,
+        }
+      }
+    >
+      <View style={styles.summary}>
+        <View style={styles.row}>
+          <Text variant="title" style={styles.title}>
+            {t('driver.pickup.title', { name })}
           </Text>
+          <RemainingRoute ride={ride} />
         </View>
-      </DrivingLayout>
-      {isConfirming && (
-        <ConfirmSheet
-          isVisible
-          title={t('driver.pickup.distantTitle')}
-          message={t('driver.pickup.distantMessage', {
-            distance: formatDistance(unconfirmedDistanceM),
-            name: ride.passenger.firstName,
-          })}
-          confirmLabel={t('driver.pickup.distantConfirm')}
-          cancelLabel={t('driver.pickup.continue')}
-          isLoading={isSaving}
-          errorMessage={errorMessage}
-          onConfirm={arrival.confirmDistantArrival}
-          onCancel={arrival.continueDriving}
-        />
-      )}
-    </>
+        <Text color="textSecondary" numberOfLines={2}>
+          {ride.pickup.label}
+        </Text>
+      </View>
+    </DrivingLayout>
+  );
+}
+
+function RemainingRoute({ ride }) {
+  const { progress } = useOwnProgress(ride);
+  return (
+    <Text variant="label" color="accent">
+      {formatRouteSummary(progress.remainingDistanceM, progress.remainingDurationS)}
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

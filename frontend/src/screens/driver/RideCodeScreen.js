@@ -1,61 +1,80 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, Card, CodeInput, Notice, Screen, Text } from '../../components';
 import { RIDE_CODE_LENGTH, useRideCodeForm } from '../../hooks/useRideCodeForm';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { formatCountdown } from '../../utils/format';
 import { SosButton } from '../safety/SosButton';
 import { NoWomanTravellerButton } from './ride/NoWomanTravellerButton';
 import { PassengerRow } from './ride/PassengerRow';
 import { SecondaryActions } from './ride/SecondaryActions';
 
+/** On a short screen the keypad leaves room for only the code and Start, so the rest follows them. */
 export function RideCodeScreen({ ride }) {
   const { t } = useTranslation();
+  const isShortScreen = useWindowDimensions().height < sizes.shortScreenHeight;
   const form = useRideCodeForm(ride);
-  const isLocked = form.lockSeconds > 0;
+  const noWomanTravellerButton = <NoWomanTravellerButton ride={ride} />;
+  const passengerCard = (
+    <Card style={styles.passenger}>
+      <PassengerRow ride={ride} />
+    </Card>
+  );
 
   return (
     <Screen
       title={t('driver.code.title')}
       headerRight={<SosButton rideId={ride.id} />}
+      contentStyle={isShortScreen && styles.shortContent}
       footer={
         <>
           <Button
             label={t('driver.code.start')}
-            trailingLabel={isLocked ? formatCountdown(form.lockSeconds) : undefined}
+            trailingLabel={form.isLocked ? formatCountdown(form.lockSeconds) : undefined}
             disabled={!form.canSubmit}
             isLoading={form.isSubmitting}
             onPress={form.submitCode}
           />
-          <NoWomanTravellerButton ride={ride} />
+          {!isShortScreen && noWomanTravellerButton}
         </>
       }
     >
-      <Card style={styles.passenger}>
-        <PassengerRow ride={ride} />
-      </Card>
+      {!isShortScreen && passengerCard}
+      <CodeField form={form} />
+      {isShortScreen && passengerCard}
+      {isShortScreen && noWomanTravellerButton}
+      <SecondaryActions ride={ride} />
+    </Screen>
+  );
+}
+
+function CodeField({ form }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.field}>
       <View style={styles.instructions}>
         <Text variant="title">{t('driver.code.prompt')}</Text>
         <Text color="textSecondary">{t('driver.code.hint', { count: RIDE_CODE_LENGTH })}</Text>
       </View>
       <CodeInput
         isLarge
-        autoFocus={!isLocked}
+        autoFocus={!form.isLocked}
         label={t('driver.code.label')}
         length={RIDE_CODE_LENGTH}
         value={form.code}
         onChangeText={form.changeCode}
-        readOnly={isLocked}
+        readOnly={form.isLocked}
         error={form.errorMessage}
       />
-      {isLocked && <Notice tone="danger" icon="lock" message={t('driver.code.locked')} />}
-      <SecondaryActions ride={ride} />
-    </Screen>
+      {form.isLocked && <Notice tone="danger" icon="lock" message={t('driver.code.locked')} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  passenger: { paddingVertical: spacing.xs },
-  instructions: { gap: spacing.xs, marginTop: spacing.xs },
+  shortContent: { gap: spacing.md, paddingBottom: 0 },
+  passenger: { padding: spacing.md },
+  field: { gap: spacing.md },
+  instructions: { gap: spacing.xs },
 });

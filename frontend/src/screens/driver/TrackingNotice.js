@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components';
 import { useTrackingProblem } from '../../hooks/useDriverTracking';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSocketStatus } from '../../hooks/useSocketStatus';
 import { SettingsWarning } from './SettingsWarning';
 
@@ -19,11 +20,12 @@ const WARNINGS = {
 export function TrackingNotice() {
   const { t } = useTranslation();
   const problem = useTrackingProblem();
-  const isDisconnected = useSocketStatus() === 'closed';
+  const hasConnectionBanner = useIsOffline();
+  const isReconnecting = useSocketStatus() === 'closed' && !hasConnectionBanner;
 
   if (problem) {
     const { messageKey, ...appearance } = WARNINGS[problem];
     return <SettingsWarning {...appearance} message={t(messageKey)} />;
   }
-  return isDisconnected && <Notice icon="refresh-cw" message={t('driver.tracking.reconnecting')} />;
+  return isReconnecting && <Notice icon="refresh-cw" message={t('driver.tracking.reconnecting')} />;
 }

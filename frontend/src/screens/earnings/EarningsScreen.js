@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Divider, PagedList, Screen, Text } from '../../components';
+import { Button, Divider, ListRow, PagedList, Screen, Text } from '../../components';
 import { useEarningEntries, useOwnWeekEarnings } from '../../hooks/useWeekEarnings';
-import { InboxBell } from '../../screens/shared/InboxBell';
 import { spacing } from '../../theme';
 import { formatDaySummary } from '../../utils/earnings';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatRupees } from '../../utils/format';
+import { InboxBell } from '../shared/InboxBell';
 import { EarningRow } from './EarningRow';
 import { WeekSummary } from './WeekSummary';
 
@@ -61,7 +61,15 @@ function EntryList({ onOpenRide }) {
           )}
         </>
       }
-      emptyState={selectedDay && <Text color="textSecondary">{t('earnings.noEntries')}</Text>}
+      emptyState={
+        selectedDay && (
+          <ListRow
+            icon="inbox"
+            title={t('earnings.noEntries.title')}
+            subtitle={t('earnings.noEntries.message')}
+          />
+        )
+      }
       renderItem={({ item }) => <EarningRow entry={item} onPress={() => onOpenRide(item.rideId)} />}
       ItemSeparatorComponent={Divider}
     />

@@ -1,15 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Card,
-  Divider,
-  ErrorState,
-  FilterPills,
-  IconButton,
-  SkeletonRows,
-  Text,
-} from '../../components';
+import { Card, Divider, ErrorState, FilterPills, IconButton, Text } from '../../components';
 import { spacing } from '../../theme';
 import { formatWeekRange } from '../../utils/earnings';
 import { getErrorMessage } from '../../utils/errorMessage';
@@ -17,13 +9,15 @@ import { formatRupees } from '../../utils/format';
 import { DayBars } from './DayBars';
 import { Statistic } from './Statistic';
 import { WeekBalance } from './WeekBalance';
+import { WeekCardSkeleton, WeekTotalSkeleton } from './WeekSkeleton';
 
 const RECENT_WEEKS = [0, 1];
 
 /** A week as the driver and operations both see it. `earnings` is a result of useWeekEarnings. */
 export function WeekSummary({ earnings }) {
   const { t } = useTranslation();
-  const { query, weeksAgo, selectWeek } = earnings;
+  const { query, weeksAgo, selectWeek, selectedDay, selectDate } = earnings;
+  const week = query.data;
 
   return (
     <View style={styles.summary}>
@@ -33,11 +27,26 @@ export function WeekSummary({ earnings }) {
         getLabel={(filter) => t(`earnings.week.${filter}`)}
         onSelect={selectWeek}
       />
-      {query.data && <WeekFigures week={query.data} {...earnings} />}
-      {query.isPending && <SkeletonRows />}
+      <View style={styles.header}>
+        <View style={styles.total}>
+          {week && <WeekTotal week={week} />}
+          {query.isPending && <WeekTotalSkeleton />}
+        </View>
+        {weeksAgo > 0 && <WeekStepper weeksAgo={weeksAgo} onSelect={selectWeek} />}
+      </View>
+      {week && (
+        <Card style={styles.card}>
+          <DayBars week={week} selectedDay={selectedDay} onSelectDate={selectDate} />
+          <Divider />
+          <WeekStatistics week={week} />
+          <Divider />
+          <WeekBalance week={week} />
+        </Card>
+      )}
+      {query.isPending && <WeekCardSkeleton />}
       {query.isError && (
         <ErrorState
-          isCompact={Boolean(query.data)}
+          isCompact={Boolean(week)}
           message={getErrorMessage(query.error)}
           onRetry={() => query.refetch()}
         />
@@ -46,42 +55,33 @@ export function WeekSummary({ earnings }) {
   );
 }
 
-function WeekFigures({ week, weeksAgo, selectWeek, selectedDay, selectDate }) {
-  const { t } = useTranslation();
+function WeekTotal({ week }) {
+  return (
+    <View accessible>
+      <Text variant="label" color="textSecondary">
+        {formatWeekRange(week.days)}
+      </Text>
+      <Text adjustsFontSizeToFit variant="amount" numberOfLines={1}>
+        {formatRupees(week.amount)}
+      </Text>
+    </View>
+  );
+}
 
+function WeekStepper({ weeksAgo, onSelect }) {
+  const { t } = useTranslation();
   return (
     <>
-      <View style={styles.total}>
-        <View accessible style={styles.fill}>
-          <Text variant="label" color="textSecondary">
-            {formatWeekRange(week.days)}
-          </Text>
-          <Text adjustsFontSizeToFit variant="amount" numberOfLines={1}>
-            {formatRupees(week.amount)}
-          </Text>
-        </View>
-        {weeksAgo > 0 && (
-          <>
-            <IconButton
-              icon="chevron-left"
-              label={t('earnings.earlierWeek')}
-              onPress={() => selectWeek(weeksAgo + 1)}
-            />
-            <IconButton
-              icon="chevron-right"
-              label={t('earnings.laterWeek')}
-              onPress={() => selectWeek(weeksAgo - 1)}
-            />
-          </>
-        )}
-      </View>
-      <Card style={styles.card}>
-        <DayBars week={week} selectedDay={selectedDay} onSelectDate={selectDate} />
-        <Divider />
-        <WeekStatistics week={week} />
-        <Divider />
-        <WeekBalance week={week} />
-      </Card>
+      <IconButton
+        icon="chevron-left"
+        label={t('earnings.earlierWeek')}
+        onPress={() => onSelect(weeksAgo + 1)}
+      />
+      <IconButton
+        icon="chevron-right"
+        label={t('earnings.laterWeek')}
+        onPress={() => onSelect(weeksAgo - 1)}
+      />
     </>
   );
 }
@@ -107,9 +107,9 @@ function WeekStatistics({ week: { tripCount, cashAmount, digitalAmount, feesCred
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.sm },
-  total: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  fill: { flex: 1 },
+  summary: { gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  total: { flex: 1 },
   card: { gap: spacing.md },
   statistics: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, FilterPills, Screen } from '../../components';
 import { useAccountRecord } from '../../hooks/useOperationsData';
+import { useSingleSelection } from '../../hooks/useSelection';
 import { spacing } from '../../theme';
 import { AccountFeeList } from './accounts/AccountFeeList';
 import { AccountRideList } from './accounts/AccountRideList';
@@ -25,7 +25,7 @@ export function AccountScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { userId } = route.params;
   const query = useAccountRecord(userId);
-  const [section, setSection] = useState('rides');
+  const [section, setSection] = useSingleSelection('rides');
   const title = t('operations.account.title');
   const goBack = () => navigation.goBack();
 

@@ -1,31 +1,26 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Divider, EmptyState, ListRow, PagedList, TextField } from '../../components';
+import { Divider, EmptyState, PagedList, TextField } from '../../components';
 import { useAccountSearch } from '../../hooks/useOperationsData';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatPlate } from '../../utils/format';
 import { formatPhone } from '../../utils/phone';
 import { ConsoleScreen } from './ConsoleScreen';
-import { StatusBadge } from './StatusBadge';
+import { PersonRow } from './PersonRow';
 
 const MAX_QUERY_LENGTH = 100;
 
-export function AccountSearchScreen({ navigation }) {
+export function AccountSearchScreen() {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const query = useAccountSearch(searchText);
 
-  function renderAccount({ item: { id, name, role, phone, plate, status } }) {
-    const summary = `${t(`operations.role.${role}`)} · ${formatPhone(phone)}`;
+  function renderAccount({ item: account }) {
+    const { role, phone, plate } = account;
+    const summary = [t(`operations.role.${role}`), plate && formatPlate(plate)].filter(Boolean);
     return (
-      <ListRow
-        leading={<Avatar name={name} />}
-        title={name}
-        subtitle={plate ? `${summary}\n${formatPlate(plate)}` : summary}
-        trailing={status === 'active' ? null : <StatusBadge status={status} />}
-        onPress={() => navigation.navigate('Account', { userId: id })}
-      />
+      <PersonRow person={account} subtitle={`${summary.join(' · ')}\n${formatPhone(phone)}`} />
     );
   }
 

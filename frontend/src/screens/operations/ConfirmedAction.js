@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmSheet } from '../../components';
+import { ConfirmSheet } from '../../components';
 import { useRecordAction } from '../../hooks/useOperationsDecisions';
 import { getErrorMessage } from '../../utils/errorMessage';
+import { CardButton } from './RecordCard';
 
 /**
  * A button that applies the action `name` to `recordId` after a confirmation. Its texts are under
@@ -23,7 +24,7 @@ export function ConfirmedAction({ name, recordId, textValues }) {
 
   return (
     <>
-      <Button isCompact variant="secondary" label={getText('open')} onPress={openSheet} />
+      <CardButton label={getText('open')} onPress={openSheet} />
       <ConfirmSheet
         isVisible={isSheetVisible}
         title={getText('title')}

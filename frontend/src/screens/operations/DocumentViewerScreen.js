@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FilterPills, Screen, Text } from '../../components';
 import { useApplication } from '../../hooks/useOperationsData';
+import { useSingleSelection } from '../../hooks/useSelection';
 import { formatPlate } from '../../utils/format';
 import { DOCUMENT_PARTS } from '../../utils/onboardingSteps';
 import { ZoomableDocument } from './drivers/ZoomableDocument';
@@ -11,7 +11,7 @@ import { LoadingScreen } from './LoadingScreen';
 export function DocumentViewerScreen({ navigation, route }) {
   const { t } = useTranslation();
   const query = useApplication(route.params.driverId);
-  const [part, setPart] = useState(route.params.part);
+  const [part, setPart] = useSingleSelection(route.params.part);
   const title = t(`operations.documents.${part}`);
   const goBack = () => navigation.goBack();
 

@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, Divider, EmptyState, FilterPills, ListRow, PagedList } from '../../components';
 import { useApplications } from '../../hooks/useOperationsData';
+import { useSingleSelection } from '../../hooks/useSelection';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatPlate } from '../../utils/format';
 import { formatDateAndTime } from '../../utils/messageTime';
@@ -12,7 +12,7 @@ const FILTERS = ['pending', 'approved', 'rejected'];
 
 export function DriverQueueScreen({ navigation }) {
   const { t } = useTranslation();
-  const [verification, setVerification] = useState('pending');
+  const [verification, setVerification] = useSingleSelection('pending');
   const query = useApplications(verification);
 
   function renderApplication({ item: { id, name, vehicle, submittedAt } }) {

@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Screen, Text } from '../../components';
 import { useAuthorizedImage } from '../../hooks/useAuthorizedImage';
 import { APPROVAL_CHECKS, useDriverApproval } from '../../hooks/useDriverApproval';
-import { useApplication } from '../../hooks/useOperationsData';
+import { useApplication, useQueuePosition } from '../../hooks/useOperationsData';
 import { spacing } from '../../theme';
 import { formatDateAndTime } from '../../utils/messageTime';
+import { VehicleCard } from '../shared/VehicleCard';
 import { CheckboxGroup } from './drivers/CheckboxGroup';
 import { DocumentGrid } from './drivers/DocumentGrid';
 import { RejectionSheet } from './drivers/RejectionSheet';
-import { VehicleSummary } from './drivers/VehicleSummary';
 import { LoadingScreen } from './LoadingScreen';
 import { PersonHeader } from './PersonHeader';
 import { ReasonCard } from './ReasonCard';
@@ -26,11 +26,16 @@ export function DriverReviewScreen({ navigation, route }) {
   }
   // A new submission clears the checklist, which was ticked for the previous documents.
   return (
-    <ApplicationReview key={query.data.submittedAt} application={query.data} onClose={goBack} />
+    <ApplicationReview
+      key={query.data.submittedAt}
+      application={query.data}
+      onRefresh={query.refetch}
+      onClose={goBack}
+    />
   );
 }
 
-function ApplicationReview({ application, onClose }) {
+function ApplicationReview({ application, onRefresh, onClose }) {
   const { t } = useTranslation();
   const { name, verification, submittedAt, rejectionReason, rejectedParts } = application;
   const selfie = useAuthorizedImage(application.documentUrls.selfie);
@@ -46,7 +51,13 @@ function ApplicationReview({ application, onClose }) {
   };
 
   return (
-    <Screen title={t('operations.review.title')} onBack={onClose} footer={footers[verification]}>
+    <Screen
+      title={t('operations.review.title')}
+      onBack={onClose}
+      onRefresh={onRefresh}
+      headerRight={verification === 'pending' && <QueuePosition driverId={application.id} />}
+      footer={footers[verification]}
+    >
       <PersonHeader
         name={name}
         caption={t('operations.review.appliedAt', { time: formatDateAndTime(submittedAt) })}
@@ -61,7 +72,7 @@ function ApplicationReview({ application, onClose }) {
           reason={rejectionReason}
         />
       )}
-      <VehicleSummary vehicle={application.vehicle} />
+      <VehicleCard vehicle={application.vehicle} />
       <DocumentGrid application={application} />
       {verification === 'pending' && (
         <CheckboxGroup
@@ -78,6 +89,18 @@ function ApplicationReview({ application, onClose }) {
         onRejected={onClose}
       />
     </Screen>
+  );
+}
+
+function QueuePosition({ driverId }) {
+  const { t } = useTranslation();
+  const queuePosition = useQueuePosition(driverId);
+  return (
+    queuePosition && (
+      <Text variant="bodySmallStrong" color="textSecondary">
+        {t('operations.review.queuePosition', queuePosition)}
+      </Text>
+    )
   );
 }
 
@@ -111,6 +134,6 @@ function DecisionButtons({ approval: { remainingCheckCount, isApproving, approve
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: spacing.md },
-  reject: { flexGrow: 1 },
-  approve: { flexGrow: 4, flexShrink: 1 },
+  reject: { flexGrow: 1, paddingHorizontal: spacing.md },
+  approve: { flexGrow: 3, flexShrink: 1, paddingHorizontal: spacing.md },
 });

@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, FilterPills, PagedList } from '../../components';
 import { useIncidents } from '../../hooks/useIncidents';
 import { useWorkload } from '../../hooks/useOperationsData';
+import { useSingleSelection } from '../../hooks/useSelection';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { ConsoleScreen } from './ConsoleScreen';
 import { IncidentCard } from './incidents/IncidentCard';
@@ -12,7 +12,7 @@ const FILTERS = ['all', 'unresolved', 'resolved'];
 
 export function IncidentQueueScreen() {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState('all');
+  const [filter, setFilter] = useSingleSelection('all');
   const query = useIncidents(filter === 'all' ? undefined : filter);
   const incidentCount = useWorkload()?.unresolvedIncidentCount;
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice, Screen } from '../../components';
 import { useIncident } from '../../hooks/useIncidents';
 import { getErrorMessage } from '../../utils/errorMessage';
+import { AlarmBannerProvider } from './incidents/AlarmBannerProvider';
 import { ChatTranscript } from './incidents/ChatTranscript';
 import { IncidentActions } from './incidents/IncidentActions';
 import { IncidentNotes } from './incidents/IncidentNotes';
@@ -23,18 +24,20 @@ export function IncidentScreen({ navigation, route }) {
     return <LoadingScreen title={title} query={query} onBack={goBack} />;
   }
   return (
-    <Screen
-      title={title}
-      onBack={goBack}
-      onRefresh={query.refetch}
-      footer={incident.status !== 'resolved' && <IncidentActions incident={incident} />}
-    >
-      {query.error && <Notice tone="danger" message={getErrorMessage(query.error)} />}
-      <IncidentSummary incident={incident} />
-      <IncidentPeople incident={incident} />
-      <IncidentTrip ride={incident.ride} />
-      <ChatTranscript incident={incident} />
-      <IncidentNotes incident={incident} />
-    </Screen>
+    <AlarmBannerProvider shownIncident={incident}>
+      <Screen
+        title={title}
+        onBack={goBack}
+        onRefresh={query.refetch}
+        footer={incident.status !== 'resolved' && <IncidentActions incident={incident} />}
+      >
+        {query.error && <Notice tone="danger" message={getErrorMessage(query.error)} />}
+        <IncidentSummary incident={incident} />
+        <IncidentPeople incident={incident} />
+        <IncidentTrip ride={incident.ride} />
+        <ChatTranscript incident={incident} />
+        <IncidentNotes incident={incident} />
+      </Screen>
+    </AlarmBannerProvider>
   );
 }

@@ -4,18 +4,22 @@ import { Avatar, Text } from '../../components';
 import { sizes, spacing } from '../../theme';
 import { StatusBadge } from './StatusBadge';
 
-/** The name wraps, because a reviewer must read all of it. */
+/** A reviewer must read the whole name, so a long one takes the badge's space and wraps. */
 export function PersonHeader({ name, caption, photo, status }) {
   return (
     <View style={styles.header}>
       <Avatar name={name} source={photo} size={sizes.avatarMedium} />
       <View style={styles.texts}>
-        <Text variant="heading">{name}</Text>
+        <View style={styles.nameRow}>
+          <Text variant="heading" style={styles.name}>
+            {name}
+          </Text>
+          <StatusBadge status={status} />
+        </View>
         <Text variant="bodySmall" color="textSecondary">
           {caption}
         </Text>
       </View>
-      <StatusBadge status={status} />
     </View>
   );
 }
@@ -23,4 +27,6 @@ export function PersonHeader({ name, caption, photo, status }) {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1, gap: spacing.xxs },
+  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

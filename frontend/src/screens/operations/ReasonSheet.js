@@ -1,14 +1,13 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ModalSheet, Notice, Text, TextField } from '../../components';
-import { getErrorMessage } from '../../utils/errorMessage';
+import { useMessageForm } from '../../hooks/useMessageForm';
 
 const MAX_REASON_LENGTH = 500;
 
 /**
- * Asks for the reason of a decision and passes it to the mutation `action`. The text stays when
- * the request fails or the sheet is closed.
+ * Asks for the reason of a decision and passes it to the mutation `action`. The text stays under
+ * `draftKey` until the request succeeds, also when the sheet or its screen is closed.
  */
 export function ReasonSheet({
   isVisible,
@@ -17,12 +16,16 @@ export function ReasonSheet({
   confirmLabel,
   confirmVariant = 'danger',
   isComplete = true,
+  draftKey,
   action,
   onClose,
   children,
 }) {
   const { t } = useTranslation();
-  const [reason, setReason] = useState('');
+  const form = useMessageForm({
+    draftKey,
+    sendMessage: ({ text }) => action.mutateAsync(text.trim()),
+  });
 
   return (
     <ModalSheet isVisible={isVisible} title={title} onClose={onClose}>
@@ -31,17 +34,17 @@ export function ReasonSheet({
       <TextField
         multiline
         label={t('operations.reason')}
-        value={reason}
+        value={form.text}
         maxLength={MAX_REASON_LENGTH}
-        onChangeText={setReason}
+        onChangeText={form.setText}
       />
-      {action.error && <Notice tone="danger" message={getErrorMessage(action.error)} />}
+      {form.sendError && <Notice tone="danger" message={form.sendError} />}
       <Button
         label={confirmLabel}
         variant={confirmVariant}
-        disabled={!isComplete || reason.trim() === ''}
-        isLoading={action.isPending}
-        onPress={() => action.mutate(reason.trim(), { onSuccess: () => setReason('') })}
+        disabled={!isComplete || form.text.trim() === ''}
+        isLoading={form.isSending}
+        onPress={form.submitForm}
       />
       <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
     </ModalSheet>

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Text, TextLink } from '../../components';
+import { Button, Card, Text } from '../../components';
 import { spacing } from '../../theme';
 
-/** The card of a ride, a fee or a refund. It ends with a link to the ride, then `actions`. */
+/** The card of a ride, a fee, a refund or a report. `actions` are CardButtons after "Open ride". */
 export function RecordCard({ title, caption, badge, rideId, actions, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -13,20 +13,21 @@ export function RecordCard({ title, caption, badge, rideId, actions, children })
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <View style={styles.texts}>
-          <Text variant="heading">{title}</Text>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        <View style={styles.status}>
+          {badge}
           <Text variant="bodySmall" color="textSecondary">
             {caption}
           </Text>
         </View>
-        {badge}
       </View>
       {children}
-      <View style={styles.footer}>
-        <TextLink
-          label={t('operations.reports.openRide')}
+      <View style={styles.actions}>
+        <CardButton
+          label={t('operations.openRide')}
           onPress={() => navigation.navigate('RideDetail', { rideId })}
-          style={styles.link}
         />
         {actions}
       </View>
@@ -34,10 +35,21 @@ export function RecordCard({ title, caption, badge, rideId, actions, children })
   );
 }
 
+/** Shares its row with the card's other buttons, and wraps when their labels do not fit. */
+export function CardButton(buttonProps) {
+  return <Button isCompact variant="secondary" style={styles.button} {...buttonProps} />;
+}
+
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, marginBottom: spacing.md, paddingBottom: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  texts: { flex: 1, gap: spacing.xxs },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  link: { flexGrow: 1 },
+  card: { gap: spacing.md, marginBottom: spacing.md },
+  header: { gap: spacing.xs },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, flexShrink: 1, minWidth: '40%', paddingHorizontal: spacing.md },
 });

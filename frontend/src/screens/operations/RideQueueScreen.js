@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, FilterPills, PagedList } from '../../components';
 import { useActiveRides, useRefunds } from '../../hooks/useOperationsData';
+import { useSingleSelection } from '../../hooks/useSelection';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { ConsoleScreen } from './ConsoleScreen';
 import { ActiveRideCard } from './rides/ActiveRideCard';
@@ -12,7 +12,7 @@ const FILTERS = ['active', 'due', 'refunded'];
 
 export function RideQueueScreen() {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState('active');
+  const [filter, setFilter] = useSingleSelection('active');
   const emptyState = (
     <EmptyState
       illustration="emptyHistory"

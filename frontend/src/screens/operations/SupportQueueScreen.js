@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useHaptics } from '../../hooks/useHaptics';
 import { useWorkload } from '../../hooks/useOperationsData';
 import { ConsoleScreen } from './ConsoleScreen';
 import { QueueSwitch } from './QueueSwitch';
@@ -9,15 +10,21 @@ import { TicketQueue } from './TicketQueue';
 /** The route's param `queue` is 'tickets' or 'reports', so that a notice can open either. */
 export function SupportQueueScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const haptics = useHaptics();
   const workload = useWorkload();
   const selectedQueue = route.params?.queue ?? 'tickets';
+
+  function selectQueue(queue) {
+    haptics.playSelection();
+    navigation.setParams({ queue });
+  }
 
   return (
     <ConsoleScreen title={t('support.queue.title')}>
       <QueueSwitch
         openCounts={{ tickets: workload?.openTicketCount, reports: workload?.openReportCount }}
         selectedQueue={selectedQueue}
-        onSelect={(queue) => navigation.setParams({ queue })}
+        onSelect={selectQueue}
       />
       {selectedQueue === 'tickets' ? <TicketQueue /> : <ReportQueue />}
     </ConsoleScreen>

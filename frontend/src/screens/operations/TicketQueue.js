@@ -1,14 +1,14 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, FilterPills } from '../../components';
+import { useSingleSelection } from '../../hooks/useSelection';
 import { TicketList } from '../support/TicketList';
 
 const STATUSES = ['open', 'closed'];
 
 export function TicketQueue() {
   const { t } = useTranslation();
-  const [status, setStatus] = useState('open');
+  const [status, setStatus] = useSingleSelection('open');
 
   return (
     <>

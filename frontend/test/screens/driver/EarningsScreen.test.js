@@ -59,6 +59,22 @@ describe('EarningsScreen', () => {
     expect(await screen.findByText('₹450')).toBeOnTheScreen();
   });
 
+  it('keeps the week buttons while an earlier week loads', async () => {
+    const weeks = [buildWeekEarnings(), new Promise(() => {}), buildWeekEarnings({ amount: 450 })];
+    await openEarnings({ week: ({ params }) => weeks[params.weeksAgo] });
+    await pressButton('Last week');
+
+    await pressButton('Earlier week');
+
+    expect(await screen.findByText('₹450')).toBeOnTheScreen();
+  });
+
+  it('says so when the selected day has no entries', async () => {
+    await openEarnings();
+
+    expect(await screen.findByText('Nothing earned on this day')).toBeOnTheScreen();
+  });
+
   it.each([
     [690, 'Vahini owes you, ₹690'],
     [-30, 'You owe Vahini, ₹30'],

@@ -1,15 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { checkConnection } from '../../../src/stores/connectionStore';
 import { buildPastOffer, renderDriverApp } from '../../support/driver';
 import { buildPage } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
 import { pressButton, pressByRole } from '../../support/interactions';
 
 const OFFLINE = { online: false };
-
-async function pressOnlineSwitch() {
-  await pressByRole('switch', 'Online');
-}
 
 describe('driver Home', () => {
   it.each([
@@ -30,7 +27,7 @@ describe('driver Home', () => {
     });
     await server.emit();
 
-    await pressOnlineSwitch();
+    await pressByRole('switch', 'Online');
 
     expect(await screen.findByText('You’re online')).toBeOnTheScreen();
     await waitFor(() =>
@@ -42,7 +39,7 @@ describe('driver Home', () => {
     const { device } = await renderDriverApp();
     const stopUpdates = jest.spyOn(device.location, 'stopUpdates');
 
-    await pressOnlineSwitch();
+    await pressByRole('switch', 'Online');
 
     await waitFor(() => expect(stopUpdates).toHaveBeenCalled());
   });
@@ -53,16 +50,27 @@ describe('driver Home', () => {
       replies: { 'PUT /driver/availability': failConnection },
     });
 
-    await pressOnlineSwitch();
+    await pressByRole('switch', 'Online');
 
     expect(await screen.findByText(/We can’t reach Vahini/)).toBeOnTheScreen();
     expect(screen.getByText('You’re offline')).toBeOnTheScreen();
   });
 
+  it('does not say that she is online while the server is unreachable', async () => {
+    const { server } = await renderDriverApp();
+    await screen.findByText('You’re online');
+    server.isReachable = false;
+
+    await act(checkConnection);
+
+    expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
+    expect(screen.queryByText('You’re online')).not.toBeOnTheScreen();
+  });
+
   it('explains background location before the system asks for it', async () => {
     await renderDriverApp({ profile: OFFLINE, location: { permission: 'undetermined' } });
 
-    await pressOnlineSwitch();
+    await pressByRole('switch', 'Online');
     await screen.findByText(/even when the app is closed/);
     await pressButton('Continue');
 
@@ -75,7 +83,7 @@ describe('driver Home', () => {
       location: { permission: 'denied' },
     });
 
-    await pressOnlineSwitch();
+    await pressByRole('switch', 'Online');
     await pressButton('Continue');
 
     expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
@@ -94,6 +102,14 @@ describe('driver Home', () => {
     });
 
     expect(await screen.findByText('₹1,121')).toBeOnTheScreen();
+  });
+
+  it('opens Earnings from today’s summary', async () => {
+    await renderDriverApp();
+
+    await pressButton('See your earnings');
+
+    expect(await screen.findByRole('tab', { name: 'Earnings', selected: true })).toBeOnTheScreen();
   });
 
   it('loads the earnings again after a failure', async () => {

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { useOnboardingStore } from '../../../src/stores/onboardingStore';
@@ -7,7 +7,7 @@ import { renderDriverApp } from '../../support/driver';
 import { buildDriverProfile } from '../../support/factories';
 import { createFakeCamera } from '../../support/fakeCamera';
 import { ErrorReply, failConnection } from '../../support/fakeServer';
-import { pressButton, pressByRole } from '../../support/interactions';
+import { enterText, pressButton, pressByRole } from '../../support/interactions';
 
 const UPLOAD_ROUTE = 'POST /driver/documents';
 const NEW_DRIVER = { verification: null, vehicle: null };
@@ -54,8 +54,8 @@ async function openVehicleStep() {
 
 async function enterVehicle(plate) {
   await pressByRole('radio', 'Mini');
-  await fireEventAsync.changeText(screen.getByLabelText('Make and model'), ' Tata Tiago ');
-  await fireEventAsync.changeText(screen.getByLabelText('Number plate'), plate);
+  await enterText('Make and model', ' Tata Tiago ');
+  await enterText('Number plate', plate);
   await pressButton('Continue');
 }
 

@@ -14,12 +14,8 @@ function renderAtPickup({ reply, codeLockedUntil = null } = {}) {
   });
 }
 
-async function typeCode(code) {
-  await enterText('Ride code', code);
-}
-
 async function submitCode(code) {
-  await typeCode(code);
+  await enterText('Ride code', code);
   await pressButton('Start trip');
 }
 
@@ -27,7 +23,7 @@ describe('ride code', () => {
   it('disables Start trip until four digits are typed', async () => {
     await renderAtPickup();
 
-    await typeCode('482');
+    await enterText('Ride code', '482');
 
     expect(screen.getByRole('button', { name: 'Start trip' })).toBeDisabled();
   });
@@ -78,7 +74,7 @@ describe('ride code', () => {
   it('accepts a code again once the lock has ended', async () => {
     await renderAtPickup({ codeLockedUntil: buildTime(-1) });
 
-    await typeCode('4821');
+    await enterText('Ride code', '4821');
 
     expect(screen.getByRole('button', { name: 'Start trip' })).toBeEnabled();
   });

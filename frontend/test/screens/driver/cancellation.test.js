@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderDriverApp } from '../../support/driver';
 import {
@@ -8,7 +8,7 @@ import {
   buildTime,
 } from '../../support/factories';
 import { ErrorReply, failConnection } from '../../support/fakeServer';
-import { pressButton } from '../../support/interactions';
+import { pressButton, pressByRole } from '../../support/interactions';
 import { advanceTime } from '../../support/timers';
 
 const CANCEL_ROUTE = 'POST /rides/ride-1/cancel';
@@ -41,7 +41,7 @@ async function renderRide(ride, cancelReply = acceptCancellation) {
 
 async function selectReason(name) {
   await pressButton('Cancel ride');
-  fireEvent.press(screen.getByRole('radio', { name }));
+  await pressByRole('radio', name);
 }
 
 beforeEach(() => jest.useFakeTimers());

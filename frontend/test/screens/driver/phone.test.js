@@ -15,10 +15,6 @@ jest.mock('expo-keep-awake', () => ({
 const OFFLINE = { online: false };
 const REVOKED_WARNING = /no longer has your precise location/;
 
-async function pressOnlineSwitch() {
-  await pressByRole('switch', 'Online');
-}
-
 async function changePermissionInSettings(location, permission) {
   await setAppState('background');
   location.setPermission(permission);
@@ -31,7 +27,7 @@ describe('driver’s location permission', () => {
       profile: OFFLINE,
       location: { permission: 'undetermined' },
     });
-    await pressOnlineSwitch();
+    await pressByRole('switch', 'Online');
 
     await pressButton('Not now');
 
@@ -72,7 +68,7 @@ describe('driver’s notification permission', () => {
       notifications: { permission: 'undetermined' },
     });
 
-    await pressOnlineSwitch();
+    await pressByRole('switch', 'Online');
 
     await screen.findByText('You’re online');
     expect(await device.notifications.getPermission()).toBe('granted');
@@ -81,7 +77,7 @@ describe('driver’s notification permission', () => {
   it('lets her go online with a warning when it is denied', async () => {
     await renderDriverApp({ profile: OFFLINE, notifications: { permission: 'denied' } });
 
-    await pressOnlineSwitch();
+    await pressByRole('switch', 'Online');
 
     expect(await screen.findByText(/Notifications are off/)).toBeOnTheScreen();
     expect(screen.getByText('You’re online')).toBeOnTheScreen();

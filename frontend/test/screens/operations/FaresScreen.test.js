@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ErrorReply } from '../../support/fakeServer';
-import { pressButton } from '../../support/interactions';
+import { enterText, pressButton } from '../../support/interactions';
 import { renderConsole } from '../../support/operations';
 
 const UPDATE_ROUTE = 'PUT /ops/fare-rules/mini';
@@ -11,7 +11,7 @@ async function savePerKmRate(text, reply = MINI_RULE) {
   const server = await renderConsole({ 'GET /ops/fare-rules': [MINI_RULE], [UPDATE_ROUTE]: reply });
   await pressButton('Fares');
   await pressButton('Edit Mini fares');
-  fireEvent.changeText(screen.getByLabelText('Per kilometre (₹)'), text);
+  await enterText('Per kilometre (₹)', text);
   await pressButton('Save fares');
   return server;
 }

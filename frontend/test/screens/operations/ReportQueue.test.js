@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildPage, buildTime } from '../../support/factories';
 import { pressButton, pressByRole } from '../../support/interactions';
-import { buildReport, renderConsole } from '../../support/operations';
+import { renderConsole } from '../../support/operations';
+import { buildReport } from '../../support/operationsFactories';
 
 const DECISION_ROUTE = 'PUT /ops/reports/report-1/status';
 

@@ -1,27 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildAssignedRide, buildPage, buildStartedRide, buildTime } from '../../support/factories';
+import { buildAssignedRide, buildPage, buildTime } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
 import { pressButton, pressByRole } from '../../support/interactions';
 import { renderConsole } from '../../support/operations';
+import { buildRefund } from '../../support/operationsFactories';
 
 function buildActiveRide(status) {
-  const buildRide = status === 'in_trip' ? buildStartedRide : buildAssignedRide;
-  return buildRide({ status, statusTimes: { [status]: buildTime() } });
-}
-
-function buildRefund(overrides) {
-  return {
-    id: 'refund-1',
-    passenger: { id: 'user-1', name: 'Ananya Rao', role: 'passenger', status: 'active' },
-    rideId: 'ride-1',
-    reason: 'duplicate_payment',
-    amount: 125,
-    providerRef: 'UTR123',
-    createdAt: buildTime(),
-    refundedAt: null,
-    ...overrides,
-  };
+  return buildAssignedRide({ status, statusTimes: { [status]: buildTime() } });
 }
 
 async function openRides(rides, replies) {

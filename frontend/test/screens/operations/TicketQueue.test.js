@@ -1,19 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPage, buildUser } from '../../support/factories';
-import { createFakeServer } from '../../support/fakeServer';
+import { buildPage } from '../../support/factories';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
-import { renderApp } from '../../support/renderApp';
+import { renderConsole } from '../../support/operations';
 import { buildAnsweredTicket, buildTicket } from '../../support/tickets';
 
 async function renderTicketQueue() {
-  const server = createFakeServer();
   const ticketsByStatus = { open: [buildTicket()], closed: [] };
-  server.setReply('GET /tickets', ({ params }) => buildPage(ticketsByStatus[params.status]));
-  server.setReply('GET /tickets/ticket-1', buildTicket());
-  await renderApp({
-    server,
-    user: buildUser({ id: 'operator-1', name: 'Meera Nair', role: 'ops' }),
+  const server = await renderConsole({
+    'GET /tickets': ({ params }) => buildPage(ticketsByStatus[params.status]),
+    'GET /tickets/ticket-1': buildTicket(),
   });
   await pressByRole('tab', /Tickets/);
   return server;

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildWeekEarnings } from '../../support/earnings';
 import {
@@ -7,8 +7,9 @@ import {
   buildPage,
   buildTime,
 } from '../../support/factories';
-import { pressButton, pressByRole } from '../../support/interactions';
-import { buildAccount, buildReport, renderConsole } from '../../support/operations';
+import { enterText, pressButton, pressByRole } from '../../support/interactions';
+import { renderConsole } from '../../support/operations';
+import { buildAccount, buildReport } from '../../support/operationsFactories';
 import { buildFee } from '../../support/payments';
 
 async function openAccount(account, replies) {
@@ -29,7 +30,7 @@ describe('AccountSearchScreen', () => {
     await renderConsole({ 'GET /ops/users': ({ params }) => pages[params.q] });
     await pressByRole('tab', 'Accounts');
 
-    fireEvent.changeText(screen.getByLabelText('Search by name, phone or plate'), ' KA 01 ');
+    await enterText('Search by name, phone or plate', ' KA 01 ');
 
     expect(await screen.findByText('Shobha Naik')).toBeOnTheScreen();
   });
@@ -101,7 +102,7 @@ describe('AccountScreen', () => {
     await openAccount(buildAccount());
     await pressButton('Suspend account');
 
-    fireEvent.changeText(screen.getByLabelText('Reason'), '  ');
+    await enterText('Reason', '  ');
 
     expect(screen.getByRole('button', { name: 'Suspend' })).toBeDisabled();
   });
@@ -112,7 +113,7 @@ describe('AccountScreen', () => {
       [route]: buildAccount(),
     });
     await pressButton('Lift suspension');
-    fireEvent.changeText(screen.getByLabelText('Reason'), 'Appeal accepted.');
+    await enterText('Reason', 'Appeal accepted.');
 
     await pressButton('Restore account');
 

@@ -1,9 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
+import { getDevice } from '../../../src/services/device';
 import { buildPage } from '../../support/factories';
 import { ErrorReply, failConnection } from '../../support/fakeServer';
-import { pressButton, pressByRole } from '../../support/interactions';
-import { buildApplication, OPERATIONS_CHANGED, renderConsole } from '../../support/operations';
+import { enterText, pressButton, pressByRole } from '../../support/interactions';
+import { OPERATIONS_CHANGED, renderConsole } from '../../support/operations';
+import { buildApplication } from '../../support/operationsFactories';
 
 const APPROVAL_ROUTE = 'POST /ops/drivers/driver-1/approval';
 const REJECTION_ROUTE = 'POST /ops/drivers/driver-1/rejection';
@@ -14,7 +16,7 @@ async function openReview(replies) {
     'GET /ops/drivers/driver-1': buildApplication(),
     ...replies,
   });
-  await pressByRole('tab', 'Drivers');
+  await pressByRole('tab', /Drivers/);
   await pressButton(/Shobha Naik/);
   return server;
 }
@@ -29,7 +31,7 @@ async function tickAllChecks() {
 async function rejectLicence() {
   await pressButton('Reject');
   await pressByRole('checkbox', 'Driving licence');
-  fireEvent.changeText(screen.getByLabelText('Reason'), ' The photo is blurred. ');
+  await enterText('Reason', ' The photo is blurred. ');
   await pressButton('Reject application');
 }
 
@@ -53,6 +55,33 @@ describe('DriverQueueScreen', () => {
 });
 
 describe('DriverReviewScreen', () => {
+  it('shows her position among the pending applications', async () => {
+    const earlierApplication = buildApplication({ id: 'driver-2', name: 'Farah Khan' });
+
+    await openReview({
+      'GET /ops/drivers': buildPage([earlierApplication, buildApplication()]),
+      'GET /ops/workload': { pendingDriverCount: 6 },
+    });
+
+    expect(await screen.findByText('2 of 6')).toBeOnTheScreen();
+  });
+
+  it('does not count a rejected document as received', async () => {
+    const application = buildApplication({ verification: 'rejected', rejectedParts: ['id'] });
+
+    await openReview({ 'GET /ops/drivers/driver-1': application });
+
+    expect(await screen.findByText('3 of 4 received')).toBeOnTheScreen();
+  });
+
+  it('plays the selection haptic when a check is ticked', async () => {
+    await openReview();
+
+    await pressByRole('checkbox', 'ID shows a woman');
+
+    expect(getDevice().haptics.playSelection).toHaveBeenCalledTimes(1);
+  });
+
   it('disables Approve while one check is unticked', async () => {
     await openReview();
     await tickAllChecks();
@@ -117,7 +146,7 @@ describe('DriverReviewScreen', () => {
     await openReview();
     await pressButton('Reject');
 
-    fireEvent.changeText(screen.getByLabelText('Reason'), 'The photo is blurred.');
+    await enterText('Reason', 'The photo is blurred.');
 
     expect(screen.getByRole('button', { name: 'Reject application' })).toBeDisabled();
   });
@@ -131,12 +160,37 @@ describe('DriverReviewScreen', () => {
     expect(screen.getByLabelText('Reason')).toHaveDisplayValue(' The photo is blurred. ');
   });
 
+  it('keeps an unsent reason after she leaves the screen', async () => {
+    await openReview();
+    await pressButton('Reject');
+    await enterText('Reason', 'The photo is blurred.');
+    await pressButton('Cancel');
+    await pressButton('Back');
+
+    await pressButton(/Shobha Naik/);
+    await pressButton('Reject');
+
+    expect(screen.getByLabelText('Reason')).toHaveDisplayValue('The photo is blurred.');
+  });
+
   it('opens a document in the viewer', async () => {
     await openReview();
 
     await pressButton('Enlarge ID document');
 
     expect(await screen.findByRole('heading', { name: 'ID document' })).toBeOnTheScreen();
+  });
+
+  it('loads a document again after its photo fails', async () => {
+    await openReview();
+    await pressButton('Enlarge ID document');
+    await fireEventAsync(await screen.findByLabelText('ID document'), 'error', {
+      nativeEvent: { error: 'timeout' },
+    });
+
+    await pressButton('Try again');
+
+    expect(screen.getByLabelText('ID document')).toBeOnTheScreen();
   });
 
   it('loads the application on retry after a failure', async () => {
@@ -146,6 +200,6 @@ describe('DriverReviewScreen', () => {
 
     await pressButton('Try again');
 
-    expect(await screen.findByText('Maruti Swift · 4 seats')).toBeOnTheScreen();
+    expect(await screen.findByText('Maruti Swift')).toBeOnTheScreen();
   });
 });

@@ -1,11 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { getDevice } from '../../../src/services/device';
 import { buildPage, buildTime } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
 import { buildIncident } from '../../support/incidents';
-import { pressButton, pressByRole } from '../../support/interactions';
+import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { OPERATIONS_CHANGED, renderConsole } from '../../support/operations';
 
 const INCIDENT_ROUTE = 'GET /ops/incidents/incident-1';
@@ -37,7 +37,7 @@ function setActionReply(server, action, updatedIncident) {
 }
 
 async function saveNote(text) {
-  fireEvent.changeText(screen.getByLabelText('Add a note'), text);
+  await enterText('Add a note', text);
   await pressButton('Save note');
 }
 
@@ -109,6 +109,18 @@ describe('incident alarm', () => {
     await server.emit(OPERATIONS_CHANGED);
 
     await waitFor(() => expect(getDevice().alarm.stopSound).toHaveBeenCalledTimes(1));
+  });
+
+  it('shows no banner on the incident that it sounds for', async () => {
+    await openIncident(buildIncident(), ALARM_REPLIES);
+
+    expect(screen.queryByText(/needs? an owner/)).not.toBeOnTheScreen();
+  });
+
+  it('shows the banner on an incident when it sounds for another one', async () => {
+    await openIncident(buildIncident({ status: 'acknowledged', owner: OPERATOR }), ALARM_REPLIES);
+
+    expect(await screen.findByText('An urgent alert needs an owner')).toBeOnTheScreen();
   });
 
   it('opens Alerts from the banner of another tab', async () => {

@@ -1,21 +1,31 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { ConfirmSheet, Switch, Text } from '../../../components';
+import { ConfirmSheet, Skeleton, Switch, Text } from '../../../components';
 import { useAvailability } from '../../../hooks/useAvailability';
+import { useIsOffline } from '../../../hooks/useIsOffline';
 import { colors, radii, shadows, sizes, spacing } from '../../../theme';
 import { LocationDisclosureSheet } from './LocationDisclosureSheet';
+
+function getStatus({ online, isServerUnreachable }) {
+  if (!online) {
+    return 'offline';
+  }
+  // No request reaches her without a connection, so the toggle must not claim that she is online.
+  return isServerUnreachable ? 'reconnecting' : 'online';
+}
 
 export function AvailabilityToggle({ profile: { online, verification } }) {
   const { t } = useTranslation();
   const availability = useAvailability();
   const { permissionPrompt, isSaving } = availability;
+  const status = getStatus({ online, isServerUnreachable: useIsOffline() });
 
   return (
     <View style={styles.toggle}>
-      <View style={[styles.dot, online && styles.onlineDot]} />
+      <View style={[styles.dot, status === 'online' && styles.onlineDot]} />
       <Text variant="heading" aria-live="polite" style={styles.status}>
-        {t(online ? 'driver.availability.online' : 'driver.availability.offline')}
+        {t(`driver.availability.${status}`)}
       </Text>
       {isSaving && <ActivityIndicator aria-label={t('common.loading')} color={colors.textMuted} />}
       <Switch
@@ -42,6 +52,14 @@ export function AvailabilityToggle({ profile: { online, verification } }) {
           onCancel={availability.closePermissionPrompt}
         />
       )}
+    </View>
+  );
+}
+
+export function AvailabilityToggleSkeleton() {
+  return (
+    <View style={styles.toggle}>
+      <Skeleton width="50%" />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,8 +10,9 @@ import { PastOfferRow } from '../PastOfferRow';
 
 const RECENT_OFFER_COUNT = 3;
 
-export function RecentOffers({ isOnline, onShowAll }) {
+export function RecentOffers({ isOnline }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const query = usePastOffers();
   const offers = query.data?.pages[0].items;
 
@@ -21,7 +23,10 @@ export function RecentOffers({ isOnline, onShowAll }) {
           {t('driver.requests.recent')}
         </Text>
         {offers?.length > RECENT_OFFER_COUNT && (
-          <TextLink label={t('driver.requests.showAll')} onPress={onShowAll} />
+          <TextLink
+            label={t('driver.requests.showAll')}
+            onPress={() => navigation.navigate('PastOffers')}
+          />
         )}
       </View>
       {offers ? <OfferRows offers={offers} isOnline={isOnline} /> : <LoadingState query={query} />}

@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Divider, ErrorState, Skeleton, Text } from '../../../components';
+import { Card, Divider, ErrorState, IconButton, Skeleton, Text } from '../../../components';
 import { useTodayEarnings } from '../../../hooks/useTodayEarnings';
 import { spacing, typography } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errorMessage';
@@ -10,6 +11,7 @@ import { Statistic } from '../../earnings/Statistic';
 
 export function TodaySummary({ ratingAvg }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { data: earnings, error, refetch } = useTodayEarnings();
 
   if (!earnings && error) {
@@ -24,25 +26,32 @@ export function TodaySummary({ ratingAvg }) {
   }
   return (
     <>
-      <View accessible>
-        <Text variant="label" color="textSecondary">
-          {t('driver.home.earnings')}
-        </Text>
-        {earnings ? (
-          <Text variant="amount">{formatRupees(earnings.amount)}</Text>
-        ) : (
-          <Skeleton width="40%" height={typography.amount.lineHeight} />
-        )}
+      <View style={styles.header}>
+        <View accessible style={styles.fill}>
+          <Text variant="label" color="textSecondary">
+            {t('driver.home.earnings')}
+          </Text>
+          {earnings ? (
+            <Text variant="amount">{formatRupees(earnings.amount)}</Text>
+          ) : (
+            <Skeleton width="40%" height={typography.amount.lineHeight} />
+          )}
+        </View>
+        <IconButton
+          icon="chevron-right"
+          label={t('driver.home.openEarnings')}
+          onPress={() => navigation.navigate('Earnings')}
+        />
       </View>
       <Card style={styles.statistics}>
         <Statistic
-          style={styles.statistic}
+          style={styles.fill}
           value={earnings?.tripCount}
           label={t('driver.home.trips', { count: earnings?.tripCount ?? 0 })}
         />
         <Divider isVertical />
         <Statistic
-          style={styles.statistic}
+          style={styles.fill}
           value={ratingAvg === null ? t('driver.home.notRated') : ratingAvg?.toFixed(1)}
           label={t('driver.home.rating')}
         />
@@ -52,6 +61,7 @@ export function TodaySummary({ ratingAvg }) {
 }
 
 const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   statistics: { flexDirection: 'row', gap: spacing.lg, paddingVertical: spacing.md },
-  statistic: { flex: 1 },
+  fill: { flex: 1 },
 });

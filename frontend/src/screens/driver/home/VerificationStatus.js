@@ -19,8 +19,12 @@ export function VerificationStatus({ profile }) {
   const status = profile.verification ?? 'missing';
   return (
     <View aria-live="polite" style={styles.status}>
-      <IconCircle {...APPEARANCES[status]} />
-      <Text variant="title">{t(`driver.verification.${status}.title`)}</Text>
+      <View style={styles.header}>
+        <IconCircle {...APPEARANCES[status]} />
+        <Text variant="title" style={styles.title}>
+          {t(`driver.verification.${status}.title`)}
+        </Text>
+      </View>
       <Text color="textSecondary">{t(`driver.verification.${status}.message`)}</Text>
       {status === 'pending' && (
         <Notice
@@ -36,8 +40,7 @@ export function VerificationStatus({ profile }) {
 function Rejection({ profile: { rejectionReason, rejectedParts } }) {
   const { t } = useTranslation();
   return (
-    <Card isMuted style={styles.rejection}>
-      <Text>{rejectionReason}</Text>
+    <Card style={styles.rejection}>
       <View style={styles.parts}>
         {rejectedParts.map((part) => (
           <Badge
@@ -48,6 +51,7 @@ function Rejection({ profile: { rejectionReason, rejectedParts } }) {
           />
         ))}
       </View>
+      <Text>{rejectionReason}</Text>
     </Card>
   );
 }
@@ -72,8 +76,10 @@ export function VerificationAction({ profile }) {
 }
 
 const styles = StyleSheet.create({
-  status: { gap: spacing.sm, paddingBottom: spacing.sm },
+  status: { gap: spacing.md, paddingBottom: spacing.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
   action: { marginBottom: spacing.lg },
-  rejection: { gap: spacing.sm },
+  rejection: { gap: spacing.sm, padding: spacing.md },
   parts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 });

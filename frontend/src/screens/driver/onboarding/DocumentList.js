@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge, ListRow } from '../../../components';
+import { DOCUMENT_PARTS } from '../../../utils/onboardingSteps';
 
 const PART_ICONS = {
   licence: 'credit-card',
@@ -10,12 +11,11 @@ const PART_ICONS = {
   registration: 'truck',
 };
 
-/** With `onSelect`, each row is a button. */
-export function DocumentList({ parts, rejectedParts, onSelect }) {
+export function DocumentList({ rejectedParts, onSelect }) {
   const { t } = useTranslation();
   return (
     <View>
-      {parts.map((part) => (
+      {DOCUMENT_PARTS.map((part) => (
         <ListRow
           key={part}
           icon={PART_ICONS[part]}
@@ -25,7 +25,7 @@ export function DocumentList({ parts, rejectedParts, onSelect }) {
               <Badge tone="danger" label={t('onboarding.documents.rejected')} />
             ) : null
           }
-          onPress={onSelect && (() => onSelect(part))}
+          onPress={() => onSelect(part)}
         />
       ))}
     </View>

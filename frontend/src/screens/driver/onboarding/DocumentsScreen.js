@@ -1,22 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  Card,
-  ErrorState,
-  ListRow,
-  Notice,
-  Screen,
-  Skeleton,
-  Text,
-  VehicleImage,
-} from '../../../components';
-import { Plate } from '../../../components/ride/Plate';
+import { ErrorState, Notice, Screen, SkeletonRows, Text } from '../../../components';
 import { useDriverProfile } from '../../../hooks/useDriverProfile';
 import { useOpenOnboarding } from '../../../hooks/useOnboarding';
-import { sizes } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errorMessage';
-import { DOCUMENT_PARTS } from '../../../utils/onboardingSteps';
 import { VerificationAction, VerificationStatus } from '../home/VerificationStatus';
+import { VehicleCard } from '../../shared/VehicleCard';
 import { DocumentList } from './DocumentList';
 
 export function DocumentsScreen({ navigation }) {
@@ -32,7 +21,7 @@ export function DocumentsScreen({ navigation }) {
       {!profile && error && (
         <ErrorState message={getErrorMessage(error)} onRetry={() => refetch()} />
       )}
-      {!profile && !error && <Skeleton height={sizes.photoFrame} />}
+      {!profile && !error && <SkeletonRows rowCount={5} />}
       {profile && profile.verification !== 'approved' && (
         <>
           <VerificationStatus profile={profile} />
@@ -51,29 +40,14 @@ function SubmittedDocuments({ profile }) {
 
   return (
     <>
-      <Card>
-        <ListRow
-          leading={<VehicleImage rideType={vehicle.type} width={sizes.vehicleThumbnail} />}
-          title={vehicle.model}
-          subtitle={t(`common.rideType.${vehicle.type}`)}
-          trailing={<Plate isCompact plate={vehicle.plate} />}
-        />
-        {verification === 'approved' && (
-          <Notice
-            tone="accent"
-            icon="check-decagram"
-            message={t('onboarding.documents.verified')}
-          />
-        )}
-      </Card>
+      <VehicleCard vehicle={vehicle} />
+      {verification === 'approved' && (
+        <Notice tone="accent" icon="check-decagram" message={t('onboarding.documents.verified')} />
+      )}
       <Text role="heading" variant="heading">
         {t('onboarding.documents.replace')}
       </Text>
-      <DocumentList
-        parts={DOCUMENT_PARTS}
-        rejectedParts={rejectedParts}
-        onSelect={openOnboarding}
-      />
+      <DocumentList rejectedParts={rejectedParts} onSelect={openOnboarding} />
       <Notice icon="info" message={t('onboarding.summary.goesOffline')} />
     </>
   );

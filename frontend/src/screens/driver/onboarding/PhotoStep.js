@@ -50,7 +50,7 @@ export function PhotoStep({ part, onContinue }) {
         message={t('onboarding.permission.message')}
         confirmLabel={t('driver.permission.openSettings')}
         cancelLabel={t('driver.permission.notNow')}
-        onConfirm={capture.openSettings}
+        onConfirm={capture.continueInSettings}
         onCancel={capture.closePermissionPrompt}
       />
     </StepLayout>

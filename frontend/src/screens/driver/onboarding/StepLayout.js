@@ -30,4 +30,4 @@ export function StepLayout({ part, title, subtitle, footer, children }) {
   );
 }
 
-const styles = StyleSheet.create({ heading: { gap: spacing.xs } });
+const styles = StyleSheet.create({ heading: { gap: spacing.xs, marginTop: spacing.xs } });

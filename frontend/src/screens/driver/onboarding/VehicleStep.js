@@ -1,7 +1,9 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, Notice, Text, TextField, VehicleImage } from '../../../components';
+import { useHaptics } from '../../../hooks/useHaptics';
 import { useVehicleForm } from '../../../hooks/useVehicleForm';
 import { sizes, spacing } from '../../../theme';
 import { MAX_MODEL_LENGTH } from '../../../utils/vehicle';
@@ -12,6 +14,7 @@ const RIDE_TYPES = ['auto', 'mini', 'sedan'];
 export function VehicleStep({ onContinue }) {
   const { t } = useTranslation();
   const { vehicle, updateVehicle, getFieldError, submitVehicle } = useVehicleForm(onContinue);
+  const plateInputRef = useRef(null);
 
   return (
     <StepLayout
@@ -34,8 +37,12 @@ export function VehicleStep({ onContinue }) {
         maxLength={MAX_MODEL_LENGTH}
         autoCapitalize="words"
         autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => plateInputRef.current.focus()}
       />
       <TextField
+        ref={plateInputRef}
         label={t('onboarding.vehicle.plate')}
         placeholder={t('onboarding.vehicle.plateExample')}
         value={vehicle.plate}
@@ -52,6 +59,13 @@ export function VehicleStep({ onContinue }) {
 
 function VehicleTypeField({ selectedType, onSelect, error }) {
   const { t } = useTranslation();
+  const haptics = useHaptics();
+
+  function selectType(type) {
+    haptics.playSelection();
+    onSelect(type);
+  }
+
   return (
     <View style={styles.field}>
       <Text variant="bodySmallStrong">{t('onboarding.vehicle.type')}</Text>
@@ -62,7 +76,7 @@ function VehicleTypeField({ selectedType, onSelect, error }) {
             role="radio"
             aria-checked={type === selectedType}
             isSelected={type === selectedType}
-            onPress={() => onSelect(type)}
+            onPress={() => selectType(type)}
             style={styles.option}
           >
             <VehicleImage rideType={type} width={sizes.vehicleImageSmall} />

@@ -2,70 +2,84 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Divider, MapScreen, Notice } from '../../../components';
+import { Button, ConfirmSheet, Divider, MapScreen, Notice } from '../../../components';
 import { RideLegMap } from '../../../components/ride/RideLegMap';
 import { useDirections } from '../../../hooks/useDirections';
+import { useOwnProgress } from '../../../hooks/useOwnProgress';
 import { spacing } from '../../../theme';
 import { SosButton } from '../../safety/SosButton';
 import { TrackingNotice } from '../TrackingNotice';
 import { PassengerRow } from './PassengerRow';
 import { SecondaryActions } from './SecondaryActions';
 
-/** The screen of a driver on her way to `destination`. `action` holds the main button's props. */
-export function DrivingLayout({
-  ride,
-  position,
-  progress,
-  destination,
-  action,
-  errorMessage,
-  children,
-}) {
+/**
+ * The screen of a driver on her way to `destination`.
+ *
+ * @param {object} props
+ * @param {{label: string, isLoading: boolean, errorMessage?: string, onPress: () => void}} props.action
+ * @param {object | false} props.confirmation The ConfirmSheet props, while `action` needs confirming.
+ */
+export function DrivingLayout({ ride, destination, action, confirmation, children }) {
   const { t } = useTranslation();
   const mapRef = useRef(null);
   const openDirections = useDirections(destination);
+  const { label, isLoading, errorMessage, onPress } = action;
 
   return (
-    <MapScreen
-      header={<SosButton rideId={ride.id} />}
-      renderMap={(bottomInset) => (
-        <RideLegMap
-          ref={mapRef}
-          ride={ride}
-          progress={progress}
-          vehicle={position}
-          bottomInset={bottomInset}
+    <>
+      <MapScreen
+        header={<SosButton rideId={ride.id} />}
+        renderMap={(bottomInset) => (
+          <OwnLegMap ref={mapRef} ride={ride} bottomInset={bottomInset} />
+        )}
+        onRecenter={() => mapRef.current.recenter()}
+        footer={
+          <>
+            {errorMessage && !confirmation && <Notice tone="danger" message={errorMessage} />}
+            <View style={styles.actions}>
+              <Button
+                variant="secondary"
+                icon="navigation"
+                label={t('driver.navigate')}
+                onPress={openDirections}
+                style={styles.navigation}
+              />
+              <Button
+                label={label}
+                isLoading={isLoading}
+                onPress={onPress}
+                style={styles.mainAction}
+              />
+            </View>
+            <SecondaryActions ride={ride} />
+          </>
+        }
+      >
+        {children}
+        <TrackingNotice />
+        <Divider />
+        <PassengerRow ride={ride} />
+      </MapScreen>
+      {confirmation && (
+        <ConfirmSheet
+          isVisible
+          cancelLabel={t('driver.keepDriving')}
+          isLoading={isLoading}
+          errorMessage={errorMessage}
+          {...confirmation}
         />
       )}
-      onRecenter={() => mapRef.current.recenter()}
-      footer={
-        <>
-          {errorMessage && <Notice tone="danger" message={errorMessage} />}
-          <View style={styles.actions}>
-            <Button
-              variant="secondary"
-              icon="navigation"
-              label={t('driver.navigate')}
-              onPress={openDirections}
-            />
-            <Button {...action} style={styles.mainAction} />
-          </View>
-          <SecondaryActions ride={ride} />
-        </>
-      }
-    >
-      {children}
-      <TrackingNotice />
-      <View>
-        <Divider style={styles.divider} />
-        <PassengerRow ride={ride} />
-      </View>
-    </MapScreen>
+    </>
   );
+}
+
+function OwnLegMap({ ride, ...mapProps }) {
+  const { position, progress } = useOwnProgress(ride);
+  return <RideLegMap ride={ride} progress={progress} vehicle={position} {...mapProps} />;
 }
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: spacing.md },
-  mainAction: { flex: 1 },
-  divider: { marginVertical: spacing.xs },
+  navigation: { paddingHorizontal: spacing.lg },
+  mainAction: { flex: 1, paddingHorizontal: spacing.sm },
 });

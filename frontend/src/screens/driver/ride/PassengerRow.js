@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Avatar, ListRow } from '../../../components';
+import { Avatar, Text } from '../../../components';
+import { spacing } from '../../../theme';
 import { formatRupees } from '../../../utils/format';
 import { ContactIconButtons } from '../../contact/ContactActions';
 
@@ -11,14 +13,27 @@ export function PassengerRow({ ride }) {
   const method = t(`common.paymentMethod.${ride.paymentMethod}`);
 
   return (
-    <ListRow
-      leading={<Avatar name={firstName} />}
-      title={firstName}
-      subtitle={[
-        t('driver.passenger.destination', { area: ride.drop.area }),
-        t('driver.passenger.fare', { fare, method }),
-      ].join('\n')}
-      trailing={<ContactIconButtons ride={ride} />}
-    />
+    <View style={styles.row}>
+      <Avatar name={firstName} />
+      <View accessible style={styles.texts}>
+        <Text variant="label" numberOfLines={1}>
+          {firstName}
+        </Text>
+        {ride.status !== 'in_trip' && (
+          <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
+            {t('driver.passenger.destination', { area: ride.drop.area })}
+          </Text>
+        )}
+        <Text variant="bodySmall" color="textSecondary">
+          {t('driver.passenger.fare', { fare, method })}
+        </Text>
+      </View>
+      <ContactIconButtons ride={ride} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+});

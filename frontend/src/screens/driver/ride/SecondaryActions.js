@@ -1,17 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ShareTripButton } from '../../../screens/shared/ShareTripButton';
+import { spacing } from '../../../theme';
+import { ShareTripButton } from '../../shared/ShareTripButton';
 import { DriverCancelButton } from './DriverCancelButton';
 
 export function SecondaryActions({ ride }) {
   return (
     <View style={styles.row}>
-      <ShareTripButton isCompact variant="text" rideId={ride.id} />
-      <DriverCancelButton ride={ride} />
+      <ShareTripButton isCompact variant="text" rideId={ride.id} style={styles.action} />
+      <DriverCancelButton ride={ride} style={styles.action} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
+  row: { flexDirection: 'row' },
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
 });

@@ -6,11 +6,7 @@ import { useSuspensionChange } from '../../../hooks/useOperationsDecisions';
 import { ReasonSheet } from '../ReasonSheet';
 
 const SUSPEND = { name: 'suspend', icon: 'slash', variant: 'danger' };
-const UNSUSPEND = {
-  name: 'unsuspend',
-  icon: 'rotate-ccw',
-  variant: 'primary',
-};
+const UNSUSPEND = { name: 'unsuspend', icon: 'rotate-ccw', variant: 'primary' };
 
 export function SuspensionControl({ account }) {
   const change = account.status === 'suspended' ? UNSUSPEND : SUSPEND;
@@ -38,6 +34,7 @@ function StatusChange({ account: { id, name }, change }) {
         message={t(`operations.${change.name}.message`)}
         confirmLabel={t(`operations.${change.name}.confirm`)}
         confirmVariant={change.variant}
+        draftKey={`${change.name}:${id}`}
         action={action}
         onClose={closeSheet}
       />

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Icon, Text } from '../../../components';
+import { Badge, Card, Icon, Text } from '../../../components';
 import { colors, sizes, spacing } from '../../../theme';
 import { DOCUMENT_PARTS } from '../../../utils/onboardingSteps';
 import { DocumentImage } from './DocumentImage';
 
 const THUMBNAIL_ASPECT_RATIO = 3 / 2;
 
-export function DocumentGrid({ application: { id, documentUrls } }) {
+export function DocumentGrid({ application: { id, documentUrls, rejectedParts } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -23,8 +23,11 @@ export function DocumentGrid({ application: { id, documentUrls } }) {
         style={styles.tile}
       >
         <DocumentImage alt="" url={documentUrls[part]} style={styles.thumbnail} />
+        {rejectedParts.includes(part) && (
+          <Badge tone="danger" label={t('operations.status.rejected')} style={styles.badge} />
+        )}
         <View style={styles.caption}>
-          <Text variant="bodySmallStrong" style={styles.name}>
+          <Text variant="bodySmallStrong" style={styles.fill}>
             {name}
           </Text>
           <Icon name="maximize-2" size={sizes.iconSmall} color="textMuted" />
@@ -35,9 +38,17 @@ export function DocumentGrid({ application: { id, documentUrls } }) {
 
   return (
     <View style={styles.section}>
-      <Text role="heading" variant="heading">
-        {t('operations.documents.title')}
-      </Text>
+      <View style={styles.header}>
+        <Text role="heading" variant="heading" style={styles.fill}>
+          {t('operations.documents.title')}
+        </Text>
+        <Text variant="bodySmall" color="textSecondary">
+          {t('operations.documents.received', {
+            receivedCount: DOCUMENT_PARTS.length - rejectedParts.length,
+            partCount: DOCUMENT_PARTS.length,
+          })}
+        </Text>
+      </View>
       <View style={styles.grid}>{DOCUMENT_PARTS.map(renderDocument)}</View>
     </View>
   );
@@ -45,9 +56,11 @@ export function DocumentGrid({ application: { id, documentUrls } }) {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   tile: { flexGrow: 1, flexBasis: '40%', padding: 0, overflow: 'hidden' },
   thumbnail: { aspectRatio: THUMBNAIL_ASPECT_RATIO, backgroundColor: colors.surfaceInverseMuted },
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, padding: spacing.md },
-  name: { flex: 1 },
+  badge: { position: 'absolute', top: spacing.sm, left: spacing.sm },
+  fill: { flex: 1 },
 });

@@ -8,10 +8,15 @@ import { useAuthorizedImage } from '../../../hooks/useAuthorizedImage';
 import { colors, spacing } from '../../../theme';
 
 /** Give it `key={url}`, so that the next document starts in the loading state. */
-export function DocumentImage({ url, style, ...imageProps }) {
+export function DocumentImage({ url, onError, style, ...imageProps }) {
   const { t } = useTranslation();
   const source = useAuthorizedImage(url);
   const [status, setStatus] = useState('loading');
+
+  function handleError() {
+    setStatus('failed');
+    onError?.();
+  }
 
   return (
     <View style={[styles.frame, style]}>
@@ -30,7 +35,7 @@ export function DocumentImage({ url, style, ...imageProps }) {
         // No copy stays on the reviewer's phone, and each view reaches the server's audit log.
         cachePolicy="none"
         onLoad={() => setStatus('loaded')}
-        onError={() => setStatus('failed')}
+        onError={handleError}
         style={StyleSheet.absoluteFill}
         {...imageProps}
       />

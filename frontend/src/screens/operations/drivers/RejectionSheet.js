@@ -21,6 +21,7 @@ export function RejectionSheet({ application, isVisible, onClose, onRejected }) 
       message={t('operations.rejection.message')}
       confirmLabel={t('operations.rejection.confirm')}
       isComplete={parts.selectedKeys.length > 0}
+      draftKey={`rejection:${application.id}`}
       action={rejection}
       onClose={onClose}
     >

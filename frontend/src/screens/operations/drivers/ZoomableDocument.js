@@ -1,13 +1,17 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ResumableZoom } from 'react-native-zoom-toolkit';
 
+import { ErrorState } from '../../../components';
 import { colors, radii } from '../../../theme';
 import { DocumentImage } from './DocumentImage';
 
 const MAX_ZOOM_SCALE = 5;
 
 export function ZoomableDocument({ url, label }) {
+  const { t } = useTranslation();
+  const [hasFailed, setHasFailed] = useState(false);
   // ResumableZoom requires a child with an absolute size.
   const [size, setSize] = useState(null);
 
@@ -15,10 +19,21 @@ export function ZoomableDocument({ url, label }) {
     setSize({ width: layout.width, height: layout.height });
   }
 
+  if (hasFailed) {
+    return (
+      <ErrorState message={t('operations.documents.failed')} onRetry={() => setHasFailed(false)} />
+    );
+  }
   return (
     <View onLayout={measureFrame} style={styles.frame}>
       <ResumableZoom maxScale={MAX_ZOOM_SCALE}>
-        <DocumentImage alt={label} url={url} allowDownscaling={false} style={size} />
+        <DocumentImage
+          alt={label}
+          url={url}
+          allowDownscaling={false}
+          onError={() => setHasFailed(true)}
+          style={size}
+        />
       </ResumableZoom>
     </View>
   );

@@ -7,14 +7,19 @@ import { Icon, Text, Touchable } from '../../../components';
 import { BannerContext } from '../../../components/BannerContext';
 import { useWorkload } from '../../../hooks/useOperationsData';
 import { colors, radii, sizes, spacing } from '../../../theme';
+import { isUntakenUrgent } from '../../../utils/incident';
 
-// 'Tabs' contains Alerts, and each tab has a provider of its own.
+// Each screen inside 'Tabs' has a provider of its own, and so has IncidentScreen.
 const ROUTES_WITHOUT_BANNER = ['Tabs', 'Alerts', 'Incident'];
 
-/** Links the screen `routeName` to Alerts while the alarm sounds. The offline banner has priority. */
-export function AlarmBannerProvider({ routeName, children }) {
+/**
+ * Links the screen `routeName` to Alerts while the alarm sounds for another incident than
+ * `shownIncident`. The offline banner has priority.
+ */
+export function AlarmBannerProvider({ routeName, shownIncident, children }) {
   const offlineBanner = useContext(BannerContext);
-  const incidentCount = useWorkload()?.untakenUrgentIncidentCount;
+  const shownCount = shownIncident && isUntakenUrgent(shownIncident) ? 1 : 0;
+  const incidentCount = (useWorkload()?.untakenUrgentIncidentCount ?? 0) - shownCount;
   const isVisible = incidentCount > 0 && !ROUTES_WITHOUT_BANNER.includes(routeName);
   const alarmBanner = isVisible ? <AlarmBanner incidentCount={incidentCount} /> : null;
 

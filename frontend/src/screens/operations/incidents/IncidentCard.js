@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, ListRow } from '../../../components';
+import { Card, ListRow } from '../../../components';
 import { useDialler } from '../../../hooks/useDialler';
 import { sizes, spacing } from '../../../theme';
 import { isActiveSos } from '../../../utils/incident';
 import { formatTimeOrDate } from '../../../utils/messageTime';
+import { CardButton } from '../RecordCard';
 import { IncidentFrame } from './IncidentFrame';
 import { IncidentMap } from './IncidentMap';
 import { IncidentProgress } from './IncidentProgress';
@@ -41,21 +42,13 @@ function UnresolvedCard({ incident, onOpen }) {
     >
       <IncidentProgress incident={incident} />
       <View style={styles.actions}>
-        <Button
-          isCompact
+        <CardButton
           icon="phone"
           variant={isSos ? 'primary' : 'secondary'}
           label={t(`incidents.call.${reporter.role}`)}
           onPress={() => openDialler(reporter.phone)}
-          style={styles.action}
         />
-        <Button
-          isCompact
-          variant="secondary"
-          label={t('incidents.open')}
-          onPress={onOpen}
-          style={styles.action}
-        />
+        <CardButton label={t('incidents.open')} onPress={onOpen} />
       </View>
     </IncidentFrame>
   );
@@ -80,6 +73,5 @@ function ResolvedCard({ incident: { reporter, incidentType, resolvedAt }, onOpen
 const styles = StyleSheet.create({
   item: { marginBottom: spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
-  action: { flexGrow: 1 },
   resolvedCard: { paddingVertical: 0, paddingHorizontal: spacing.md },
 });

@@ -33,6 +33,6 @@ const styles = StyleSheet.create({
   sosCard: { borderWidth: sizes.borderSelected, borderColor: colors.danger },
   body: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   bodyBelowMap: { paddingTop: spacing.md },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

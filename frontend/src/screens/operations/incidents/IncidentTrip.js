@@ -13,7 +13,7 @@ export function IncidentTrip({ ride: { id, pickup, drop } }) {
     <IncidentSection title={t('incidents.detail.trip')}>
       <RouteStops pickup={{ title: pickup.label }} drop={{ title: drop.label }} />
       <TextLink
-        label={t('operations.reports.openRide')}
+        label={t('operations.openRide')}
         onPress={() => navigation.navigate('RideDetail', { rideId: id })}
       />
     </IncidentSection>

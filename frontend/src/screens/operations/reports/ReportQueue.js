@@ -1,14 +1,14 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, FilterPills } from '../../../components';
+import { useSingleSelection } from '../../../hooks/useSelection';
 import { ReportList } from './ReportList';
 
 const FILTERS = ['open', 'actioned', 'dismissed'];
 
 export function ReportQueue() {
   const { t } = useTranslation();
-  const [status, setStatus] = useState('open');
+  const [status, setStatus] = useSingleSelection('open');
 
   return (
     <>

@@ -5,14 +5,14 @@ import { Divider } from '../../../components';
 import { formatPlate } from '../../../utils/format';
 import { formatDateAndTime, formatTimeOrDate } from '../../../utils/messageTime';
 import { ConfirmedAction } from '../ConfirmedAction';
+import { PersonRow } from '../PersonRow';
 import { RecordCard } from '../RecordCard';
 import { StatusBadge } from '../StatusBadge';
-import { PersonRow } from './PersonRow';
 
 export function ActiveRideCard({ ride }) {
   const { t } = useTranslation();
   const { id, status, passenger } = ride;
-  const textValues = { name: passenger.firstName };
+  const actionProps = { recordId: id, textValues: { name: passenger.firstName } };
 
   return (
     <RecordCard
@@ -20,23 +20,22 @@ export function ActiveRideCard({ ride }) {
       caption={t('operations.rides.since', { time: formatDateAndTime(ride.statusTimes[status]) })}
       badge={<StatusBadge status={status} />}
       rideId={id}
-      actions={<ConfirmedAction name="cancelRide" textValues={textValues} recordId={id} />}
+      actions={
+        <>
+          <ConfirmedAction name="cancelRide" {...actionProps} />
+          {status === 'arrived' && <ConfirmedAction name="noWomanTraveller" {...actionProps} />}
+          {status === 'in_trip' && <ConfirmedAction name="completeRide" {...actionProps} />}
+        </>
+      }
     >
       <View>
         <Divider />
         <PersonRow
-          userId={ride.passengerId}
-          name={passenger.firstName}
+          person={{ id: ride.passengerId, name: passenger.firstName }}
           subtitle={t('operations.role.passenger')}
         />
         {ride.driver && <DriverRow ride={ride} />}
       </View>
-      {status === 'arrived' && (
-        <ConfirmedAction name="noWomanTraveller" textValues={textValues} recordId={id} />
-      )}
-      {status === 'in_trip' && (
-        <ConfirmedAction name="completeRide" textValues={textValues} recordId={id} />
-      )}
     </RecordCard>
   );
 }
@@ -48,8 +47,7 @@ function DriverRow({ ride: { driverId, driver, driverPosition } }) {
     : t('operations.rides.noPosition');
   return (
     <PersonRow
-      userId={driverId}
-      name={driver.name}
+      person={{ id: driverId, name: driver.name }}
       subtitle={`${formatPlate(driver.plate)}\n${lastSeen}`}
     />
   );

@@ -5,9 +5,9 @@ import { Divider, Text } from '../../../components';
 import { formatRupees } from '../../../utils/format';
 import { formatDateAndTime } from '../../../utils/messageTime';
 import { ConfirmedAction } from '../ConfirmedAction';
+import { PersonRow } from '../PersonRow';
 import { RecordCard } from '../RecordCard';
 import { StatusBadge } from '../StatusBadge';
-import { PersonRow } from './PersonRow';
 
 export function RefundCard({ refund }) {
   const { t } = useTranslation();
@@ -37,11 +37,7 @@ export function RefundCard({ refund }) {
       )}
       <View>
         <Divider />
-        <PersonRow
-          userId={passenger.id}
-          name={passenger.name}
-          subtitle={t('operations.role.passenger')}
-        />
+        <PersonRow person={passenger} subtitle={t('operations.role.passenger')} />
       </View>
     </RecordCard>
   );

@@ -1,0 +1,25 @@
+import { buildUser } from '../../../test/support/factories';
+import { PENDING, SERVER_ERROR } from '../cannedServer';
+
+export const OPERATOR = buildUser({ id: 'operator-1', name: 'Meera Nair', role: 'ops' });
+
+export const WORKLOAD = {
+  pendingDriverCount: 6,
+  openTicketCount: 2,
+  openReportCount: 1,
+  dueRefundCount: 1,
+  unresolvedIncidentCount: 2,
+  untakenUrgentIncidentCount: 0,
+};
+
+export function buildConsoleState(replies, steps) {
+  return { user: OPERATOR, replies: { 'GET /ops/workload': WORKLOAD, ...replies }, steps };
+}
+
+/** Returns the loading and error states of a screen. `buildState` takes the screen's reply. */
+export function buildUnloadedStates(name, buildState) {
+  return {
+    [`${name}-loading`]: () => buildState(PENDING),
+    [`${name}-error`]: () => buildState(SERVER_ERROR),
+  };
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Divider, Skeleton } from '../../components';
+import { sizes, spacing, typography } from '../../theme';
+
+const BAR_HEIGHT_FRACTIONS = [0.7, 0.9, 0.6, 1, 1.2, 1.1, 0.8];
+
+export function WeekTotalSkeleton() {
+  return (
+    <View style={styles.total}>
+      <Skeleton width="40%" />
+      <Skeleton width="55%" height={typography.amount.fontSize} />
+    </View>
+  );
+}
+
+export function WeekCardSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <Card accessible role="progressbar" aria-label={t('common.loading')} style={styles.card}>
+      <View style={styles.bars}>
+        {BAR_HEIGHT_FRACTIONS.map((fraction) => (
+          <Skeleton
+            key={fraction}
+            width={sizes.chartBarWidth}
+            height={fraction * sizes.chartBarHeight}
+          />
+        ))}
+      </View>
+      <Divider />
+      <Skeleton height={sizes.touchTarget} />
+      <Divider />
+      <Skeleton width="50%" />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { gap: spacing.sm, paddingTop: spacing.xxs },
+  card: { gap: spacing.md },
+  bars: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    paddingTop: spacing.xl,
+  },
+});

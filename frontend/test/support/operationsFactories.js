@@ -1,0 +1,48 @@
+import { buildDriverProfile, buildTime, buildUser } from './factories';
+
+export function buildApplication(overrides) {
+  return {
+    id: 'driver-1',
+    name: 'Shobha Naik',
+    phone: '+919000000002',
+    verification: 'pending',
+    submittedAt: '2026-01-05T04:30:00Z',
+    rejectionReason: null,
+    rejectedParts: [],
+    vehicle: buildDriverProfile().vehicle,
+    documentUrls: { licence: '/licence', id: '/id', selfie: '/selfie', registration: '/rc' },
+    ...overrides,
+  };
+}
+
+export function buildAccount(overrides) {
+  return buildUser({ plate: null, verification: null, signInLockedUntil: null, ...overrides });
+}
+
+export function buildReport(overrides) {
+  return {
+    id: 'report-1',
+    rideId: 'ride-1',
+    reason: 'harassment',
+    text: 'She shouted at me.',
+    status: 'open',
+    createdAt: '2026-01-05T04:30:00Z',
+    reporter: { id: 'driver-1', name: 'Shobha Naik', role: 'driver', status: 'active' },
+    reportedUser: { id: 'user-1', name: 'Ananya Rao', role: 'passenger', status: 'active' },
+    ...overrides,
+  };
+}
+
+export function buildRefund(overrides) {
+  return {
+    id: 'refund-1',
+    passenger: { id: 'user-1', name: 'Ananya Rao', role: 'passenger', status: 'active' },
+    rideId: 'ride-1',
+    reason: 'duplicate_payment',
+    amount: 125,
+    providerRef: 'UTR123',
+    createdAt: buildTime(),
+    refundedAt: null,
+    ...overrides,
+  };
+}
