@@ -51,3 +51,12 @@ async def test_decision_notifies_reporter(operator, ride):
 
     [notice] = (await ride.driver.fetch_json("/notices"))["items"]
     assert notice["kind"] == "report_reviewed"
+
+
+async def test_block_follows_number_to_new_account(scenario, ride):
+    await ride.driver.post(f"{ride.path}/reports", REPORT)
+    await ride.passenger.delete("/me")
+
+    await scenario.book_ride(await scenario.sign_up("passenger", ride.passenger.phone))
+
+    assert await ride.driver.fetch_json("/driver/offer") is None

@@ -86,6 +86,23 @@ async def test_suspension_follows_number_through_erasure(scenario, operator, pas
     assert (await new_account.fetch_json("/me"))["status"] == "suspended"
 
 
+async def test_suspending_deleted_account_suspends_its_successor(scenario, operator, passenger):
+    await passenger.delete("/me")
+    new_account = await scenario.sign_up("passenger", passenger.phone)
+
+    await suspend_user(operator, passenger)
+
+    assert (await new_account.fetch_json("/me"))["status"] == "suspended"
+
+
+async def test_suspending_arriving_driver_starts_new_search(scenario, operator):
+    ride = await scenario.create_arriving_ride()
+
+    await suspend_user(operator, ride.driver)
+
+    assert (await ride.passenger.fetch_json("/rides/current"))["previousRideId"] == ride.id
+
+
 async def test_sms_is_sent_once_when_gateway_returns(scenario, sms, operator, passenger):
     sms.is_available = False
     await suspend_user(operator, passenger)

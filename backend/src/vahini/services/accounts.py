@@ -18,6 +18,7 @@ from vahini.realtime.publisher import publish_change
 from vahini.schemas.accounts import ProfileUpdateRequest, RegistrationRequest, UserView
 from vahini.schemas.events import Topic
 from vahini.services.account_status import is_phone_suspended, suspend_user
+from vahini.services.blocked_pairs import inherit_blocked_pairs
 from vahini.services.context import Context
 
 
@@ -30,13 +31,19 @@ async def register_user(context: Context, phone: str, request: RegistrationReque
             .on_conflict_do_nothing()
             .returning(User)
         )
-        if new_user is not None and await is_phone_suspended(context, session, phone):
-            reason = render_message(new_user.language, "suspended_account_was_deleted")
-            await suspend_user(context, session, new_user, reason)
+        if new_user is not None:
+            await inherit_restrictions(context, session, new_user)
         user = await find_user_by_phone(session, phone)
         if user is None or (user.name, user.role) != (request.name, request.role):
             raise AlreadyRegisteredError("phone is registered with another name or role")
         return UserView.model_validate(user)
+
+
+async def inherit_restrictions(context: Context, session: AsyncSession, new_user: User) -> None:
+    await inherit_blocked_pairs(session, new_user)
+    if await is_phone_suspended(context, session, new_user.phone):
+        reason = render_message(new_user.language, "suspended_account_was_deleted")
+        await suspend_user(context, session, new_user, reason)
 
 
 async def update_profile(context: Context, user: User, request: ProfileUpdateRequest) -> UserView:

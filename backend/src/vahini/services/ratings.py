@@ -7,8 +7,8 @@ from vahini.models.account import User
 from vahini.models.driver import DriverProfile
 from vahini.models.ride import Rating
 from vahini.schemas.rides import RatingRequest, RideView
+from vahini.services.blocked_pairs import block_pair
 from vahini.services.context import Context
-from vahini.services.reports import block_pair
 from vahini.services.ride_state import check_status, lock_own_ride
 from vahini.services.ride_views import load_ride_view
 

@@ -1,19 +1,17 @@
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
-from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute, joinedload
 
 from vahini.domain.enums import NoticeKind, ReportStatus, Role
 from vahini.errors import NotFoundError, WrongStateError
 from vahini.models.account import User
 from vahini.models.message import Notice
-from vahini.models.ride import Ride
-from vahini.models.support import BlockedPair, Report
+from vahini.models.support import Report
 from vahini.schemas.base import Page
 from vahini.schemas.support import ReportDetailView, ReportRequest, ReportView
 from vahini.services.audit import record_operator_action
+from vahini.services.blocked_pairs import block_pair
 from vahini.services.context import Context
 from vahini.services.notices import add_notice, notify_operators
 from vahini.services.pagination import fetch_page
@@ -87,11 +85,3 @@ async def decide_report(
 
 def filter_reports_of(user_id: UUID | InstrumentedAttribute[UUID]) -> ColumnElement[bool]:
     return (Report.reporter_id == user_id) | (Report.reported_user_id == user_id)
-
-
-async def block_pair(session: AsyncSession, ride: Ride) -> None:
-    await session.execute(
-        insert(BlockedPair)
-        .values(passenger_id=ride.passenger_id, driver_id=ride.driver_id)
-        .on_conflict_do_nothing()
-    )

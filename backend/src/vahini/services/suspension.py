@@ -8,7 +8,7 @@ from vahini.errors import ForbiddenError
 from vahini.models.account import User
 from vahini.schemas.accounts import UserView
 from vahini.services.account_status import restore_user, suspend_user
-from vahini.services.accounts import lock_user
+from vahini.services.accounts import find_user_by_phone, lock_user
 from vahini.services.audit import record_operator_action
 from vahini.services.cancellation import replace_driver
 from vahini.services.context import Context
@@ -21,10 +21,26 @@ async def suspend_account(context: Context, operator: User, user_id: UUID, reaso
     async with context.begin_transaction() as session:
         user = await lock_customer(session, user_id)
         if user.suspension_reason != reason:
-            await record_operator_action(context, session, operator, "suspend", user_id, reason)
-            await suspend_user(context, session, user, reason)
-            await stop_activity(context, session, user)
+            await apply_suspension(context, session, operator, user, reason)
+            if successor := await lock_successor(session, user):
+                await apply_suspension(context, session, operator, successor, reason)
         return UserView.model_validate(user)
+
+
+async def apply_suspension(
+    context: Context, session: AsyncSession, operator: User, user: User, reason: str
+) -> None:
+    await record_operator_action(context, session, operator, "suspend", user.id, reason)
+    await suspend_user(context, session, user, reason)
+    await stop_activity(context, session, user)
+
+
+async def lock_successor(session: AsyncSession, user: User) -> User | None:
+    """The account that a deleted user's number has registered since, unless it is staff."""
+    successor = await find_user_by_phone(session, user.phone)
+    if successor is None or successor.id == user.id or successor.role is Role.OPS:
+        return None
+    return await lock_user(session, successor.id)
 
 
 async def lift_suspension(
