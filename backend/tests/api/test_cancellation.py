@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.actor import get_error, read_json
-from tests.support.scenario import build_booking
+from tests.support.scenario import build_booking, move_north
 
 
 async def test_cancel_during_search_withdraws_offer(scenario):
@@ -66,6 +66,47 @@ async def test_cancel_is_refused_when_fee_exceeds_what_she_saw(scenario, body):
     response = await cancel_as(ride.passenger, ride, **body)
 
     assert (response.status_code, response.json()["details"]) == (409, {"fee": 30})
+
+
+@pytest.fixture
+async def refused_ride(scenario):
+    """3 km into the trip, her cancellation was refused with a fee of ₹91."""
+    ride = await scenario.create_started_ride()
+    await scenario.drive_north(ride, step_m=50, step_count=61)
+    assert (await cancel_as(ride.passenger, ride)).json()["details"] == {"fee": 91}
+    return ride
+
+
+async def test_trip_is_cancelled_at_held_fee_while_vehicle_moves_on(scenario, refused_ride):
+    await scenario.wait_with_pings(refused_ride.driver, 120, move_north(4000))
+
+    view = read_json(await cancel_as(refused_ride.passenger, refused_ride, acceptedFee=91))
+
+    assert (view["status"], view["fee"]["amount"]) == ("cancelled", 91)
+
+
+@pytest.mark.parametrize(("elapsed_s", "expected_fee"), [(120, 91), (121, 105)])
+async def test_refused_fee_is_held_for_two_minutes(scenario, refused_ride, elapsed_s, expected_fee):
+    await scenario.wait_with_pings(refused_ride.driver, elapsed_s, move_north(4000))
+
+    assert (await refused_ride.fetch_view())["cancellationFee"] == expected_fee
+
+
+async def test_repeated_refusal_does_not_extend_earlier_fee(scenario, refused_ride):
+    await scenario.wait_with_pings(refused_ride.driver, 120, move_north(4000))
+
+    response = await cancel_as(refused_ride.passenger, refused_ride)
+
+    assert response.json()["details"] == {"fee": 105}
+
+
+async def test_driver_cancels_trip_without_fee_or_new_search(scenario):
+    ride = await scenario.create_started_ride()
+
+    await cancel_as(ride.driver, ride, reason="vehicle_problem")
+
+    assert await ride.fetch_fee() is None
+    assert await ride.passenger.fetch_json("/rides/current") is None
 
 
 async def test_late_cancel_retry_charges_one_fee(scenario):

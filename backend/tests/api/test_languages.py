@@ -4,8 +4,8 @@ from importlib.resources import files
 
 import pytest
 
-from tests.support.actor import read_json
 from tests.support.safety import CONTACT_PHONE, add_contact
+from tests.support.sharing import create_link_path
 
 KANNADA_LETTER = re.compile("[\u0c80-\u0cff]")
 DEVANAGARI_LETTER = re.compile("[\u0900-\u097f]")
@@ -42,8 +42,7 @@ async def test_sos_text_follows_her_language(scenario, sms):
 async def test_shared_page_follows_sharer_language(scenario):
     ride = await scenario.create_started_ride()
     await ride.passenger.patch("/me", {"language": "kn"})
-    link = read_json(await ride.passenger.post(f"{ride.path}/share-links"))
 
-    page = await scenario.client.get(link["url"].removeprefix("https://vahini.test"))
+    page = await scenario.client.get(await create_link_path(ride, ride.passenger))
 
     assert '<html lang="kn-IN">' in page.text

@@ -68,3 +68,28 @@ async def test_felt_unsafe_blocks_pair(scenario, ride):
     await scenario.book_ride(ride.passenger)
 
     assert await ride.driver.fetch_json("/driver/offer") is None
+
+
+async def test_felt_unsafe_has_no_fee_and_no_new_search(ride):
+    await ride.driver.post(f"{ride.path}/cancel", {"reason": "felt_unsafe"})
+
+    assert await ride.fetch_fee() is None
+    assert await ride.passenger.fetch_json("/rides/current") is None
+
+
+async def test_second_driver_who_feels_unsafe_suspends_passenger(scenario, ride):
+    await ride.driver.post(f"{ride.path}/cancel", {"reason": "felt_unsafe"})
+    second_ride = await scenario.create_arriving_ride(ride.passenger)
+
+    await second_ride.driver.post(f"{second_ride.path}/cancel", {"reason": "felt_unsafe"})
+
+    assert (await ride.passenger.fetch_json("/me"))["status"] == "suspended"
+
+
+async def test_untaken_urgent_incident_is_texted_to_operations(scenario, sms, operator, ride):
+    await report_different_driver(ride)
+
+    await scenario.advance_clock(60)
+
+    [text] = sms.texts_by_phone[operator.phone]
+    assert "urgent safety alert" in text

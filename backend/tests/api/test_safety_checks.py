@@ -95,6 +95,23 @@ async def test_lost_signal_incident_closes_when_pings_resume(scenario, operator,
     assert await list_open_types(operator) == []
 
 
+async def test_lost_signal_incident_closes_when_resumed_pings_end_trip(scenario, operator, ride):
+    await scenario.advance_clock(90)
+    await scenario.send_ping(ride.driver, DROP)
+
+    await ride.driver.post(f"{ride.path}/complete")
+
+    assert await list_open_types(operator) == []
+
+
+async def test_lost_signal_incident_outlives_trip_that_ends_without_pings(scenario, operator, ride):
+    await scenario.advance_clock(90)
+
+    await operator.post(f"/ops{ride.path}/completion")
+
+    assert await list_open_types(operator) == ["signal_lost"]
+
+
 async def test_low_priority_incident_is_not_texted(scenario, sms, operator, ride):
     await scenario.advance_clock(90)
 

@@ -1,19 +1,12 @@
-from urllib.parse import urlparse
-
 import polyline
 import pytest
-from sqlalchemy import delete
 
 from tests.support.actor import get_error, read_json
 from tests.support.osm import OsmBuilder
 from tests.support.scenario import PICKUP, move_north
+from tests.support.sharing import create_link_path, fetch_trip
 from vahini.domain.geo import Point
-from vahini.models.street_line import StreetLine
-from vahini.models.street_map import MapImport
 from vahini.services import street_lines
-from vahini.services.map_import import import_map
-from vahini.services.map_loading import load_current_map
-from vahini.services.place_import import load_bundled_places
 
 
 @pytest.fixture
@@ -23,12 +16,11 @@ async def ride(scenario):
 
 @pytest.fixture
 async def link_path(ride):
-    link = read_json(await ride.passenger.post(f"{ride.path}/share-links"))
-    return urlparse(link["url"]).path
+    return await create_link_path(ride, ride.passenger)
 
 
 @pytest.fixture
-async def imported_streets(context, ride, tmp_path):
+async def imported_streets(ride, import_city):
     """Imported after the booking, so the ride keeps the simple model's route."""
     osm = OsmBuilder(Point(PICKUP["lat"], PICKUP["lng"]))
     osm.add_street((0, -50_000), (0, 50_000), highway="trunk")
@@ -36,14 +28,7 @@ async def imported_streets(context, ride, tmp_path):
     osm.add_street((0, 0), (100, 0))
     osm.add_street((0, 0), (0, -100), highway="footway")
     osm.add_street((40_000, 0), (40_000, 100))
-    path = osm.write_file(tmp_path / "map.osm")
-    await import_map(context.settings.database_url, path, context.get_now(), print)
-    yield
-    async with context.begin_transaction() as session:
-        await session.execute(delete(StreetLine))
-        await session.execute(delete(MapImport))
-        await load_bundled_places(session)
-    await load_current_map(context)
+    await import_city(osm)
 
 
 async def fetch_lines(client, link_path):
@@ -52,7 +37,7 @@ async def fetch_lines(client, link_path):
 
 
 async def fetch_street_area(client, link_path):
-    return read_json(await client.get(f"{link_path}/data"))["streetArea"]
+    return (await fetch_trip(client, link_path))["streetArea"]
 
 
 async def test_streets_are_the_nearby_roads_with_their_shapes(client, link_path, imported_streets):
@@ -101,7 +86,7 @@ async def test_revoked_link_returns_no_streets(client, ride, link_path, imported
 
 
 async def test_shared_trip_reports_an_imported_map(client, link_path, imported_streets):
-    assert read_json(await client.get(f"{link_path}/data"))["usesOpenStreetMap"] is True
+    assert (await fetch_trip(client, link_path))["usesOpenStreetMap"] is True
 
 
 async def test_config_reports_an_imported_map(client, imported_streets):

@@ -1,20 +1,10 @@
 import json
-import re
-from urllib.parse import urlparse
 
 import pytest
 
-from tests.support.actor import get_error, read_json
-from tests.support.scenario import DROP, move_north
-
-
-async def create_link_path(ride, sharer):
-    link = read_json(await sharer.post(f"{ride.path}/share-links"))
-    return urlparse(link["url"]).path
-
-
-async def fetch_trip(client, link_path):
-    return read_json(await client.get(f"{link_path}/data"))
+from tests.support.actor import read_json
+from tests.support.scenario import DROP
+from tests.support.sharing import create_link_path, fetch_trip
 
 
 @pytest.fixture
@@ -100,21 +90,6 @@ async def test_ended_trip_hides_the_vehicle(client, ride, link_path):
     assert (trip["position"], trip["progress"], trip["mapLabels"]) == (None, None, [])
 
 
-async def test_contact_link_shows_the_vehicle_after_the_trip_while_sos_is_open(
-    scenario, client, sms, ride
-):
-    contact = {"emergencyContactName": "Meera", "emergencyContactPhone": "+919876500009"}
-    read_json(await ride.passenger.patch("/me", contact))
-    read_json(await ride.passenger.post(f"{ride.path}/sos"))
-    await scenario.advance_clock(0)
-    link_path = re.search(r"/trip/[\w-]+", sms.texts_by_phone["+919876500009"][-1])[0]
-    read_json(await ride.driver.post(f"{ride.path}/complete"))
-
-    trip = await fetch_trip(client, link_path)
-
-    assert trip["position"]["lat"] == pytest.approx(move_north(100)["lat"])
-
-
 async def test_passenger_sos_changes_nothing_on_driver_link(client, ride):
     driver_link_path = await create_link_path(ride, ride.driver)
     trip_before = await fetch_trip(client, driver_link_path)
@@ -122,12 +97,6 @@ async def test_passenger_sos_changes_nothing_on_driver_link(client, ride):
     read_json(await ride.passenger.post(f"{ride.path}/sos"))
 
     assert await fetch_trip(client, driver_link_path) == trip_before
-
-
-async def test_revoked_link_returns_no_data(client, ride, link_path):
-    read_json(await ride.passenger.delete(f"{ride.path}/share-links"))
-
-    assert get_error(await client.get(f"{link_path}/data")) == (404, "not_found")
 
 
 @pytest.mark.parametrize("token", ["unknown", "%00", "लिंक"])

@@ -1,12 +1,14 @@
 import asyncio
 import re
 from dataclasses import replace
+from uuid import uuid4
 
 import pytest
 
 from tests.support.actor import get_error, read_json
 from tests.support.database import hold_every_connection
 from tests.support.safety import CONTACT_PHONE, add_contact, list_open_incidents, list_open_types
+from tests.support.scenario import DROP, PICKUP
 from tests.support.server import find_free_port
 from tests.support.smtp import build_sender, run_smtp_server
 
@@ -64,6 +66,47 @@ async def test_sos_queued_offline_is_accepted_late(scenario):
     await scenario.advance_clock(7200)
 
     assert (await raise_sos(ride.passenger, ride, raisedAt="2027-01-11T04:31:00Z")).is_success
+
+
+async def test_sos_is_available_after_backdated_completion(scenario, operator, ride):
+    await scenario.wait_with_pings(ride.driver, 5)
+    await scenario.advance_clock(3600)
+    await operator.post(f"/ops{ride.path}/completion")
+
+    assert (await raise_sos(ride.passenger, ride)).is_success
+
+
+async def test_late_sos_texts_contact_the_drop_instead_of_the_vehicle(scenario, sms):
+    ride = await scenario.create_paid_ride()
+    await add_contact(ride.passenger)
+    await scenario.advance_clock(7200)
+    await raise_sos(ride.passenger, ride, raisedAt="2027-01-11T04:31:00Z")
+
+    await scenario.advance_clock(1)
+
+    assert "Koramangala (12.93520, 77.62450)" in sms.texts_by_phone[CONTACT_PHONE][0]
+
+
+async def test_second_alarm_texts_contact_the_current_position(scenario, sms, ride):
+    await add_contact(ride.passenger)
+    await raise_sos(ride.passenger, ride, position=PICKUP)
+    await ride.passenger.post(f"{ride.path}/sos/safe")
+    await scenario.wait_with_pings(ride.driver, 5, DROP)
+
+    await raise_sos(ride.passenger, ride)
+    await scenario.advance_clock(1)
+
+    assert "Koramangala (12.93520, 77.62450)" in sms.texts_by_phone[CONTACT_PHONE][-1]
+
+
+async def test_incident_note_retry_stores_one_note(operator, ride):
+    path = f"/ops/incidents/{read_json(await raise_sos(ride.passenger, ride))['id']}/notes"
+    body = {"text": "Called her", "requestId": str(uuid4())}
+    await operator.post(path, body)
+
+    incident = read_json(await operator.post(path, body))
+
+    assert [note["text"] for note in incident["notes"]] == ["Called her"]
 
 
 async def test_sos_succeeds_while_other_requests_hold_every_connection(context, ride):

@@ -12,6 +12,8 @@ MAX_DRIVER_SILENCE = timedelta(minutes=3)
 NO_SHOW_WAIT = timedelta(minutes=5)
 # Beyond this distance, cancelling a trip costs its fare so far: otherwise it would be a free ride.
 MAX_FLAT_FEE_DISTANCE_M = 500
+# That fare rises while she reads it, so the fee that a refusal states is held for this long.
+FEE_HOLD_PERIOD = timedelta(minutes=2)
 
 CAUSES_BY_ROLE = {
     Role.PASSENGER: {

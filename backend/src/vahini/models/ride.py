@@ -121,7 +121,12 @@ class Ride(Base):
 
     is_night_shared: Mapped[bool] = mapped_column(default=False)
     was_handed_over: Mapped[bool] = mapped_column(default=False)
+    # When SOS and share links end. Not derived from completed_at, which can be backdated.
+    safety_ends_at: Mapped[datetime | None]
 
+    # The most that cancelling the trip costs until held_fee_expires_at.
+    held_fee: Mapped[Decimal | None]
+    held_fee_expires_at: Mapped[datetime | None]
     cancelled_by: Mapped[CancelledBy | None]
     cancel_cause: Mapped[CancelCause | None]
     cancel_reason: Mapped[CancelReason | None]
@@ -162,6 +167,11 @@ class Ride(Base):
     @property
     def status_times(self) -> dict[RideStatus, datetime]:
         return collect_status_times(self)
+
+    def has_safety_features_at(self, at: datetime) -> bool:
+        """SOS and sharing are available from matching until safety_ends_at."""
+        has_ended = self.safety_ends_at is not None and at > self.safety_ends_at
+        return self.driver_id is not None and not has_ended
 
     def set_status(self, status: RideStatus, at: datetime) -> None:
         self.status = status

@@ -43,6 +43,8 @@ class StreetLayerView(Schema):
 
 class SharedTripView(Schema):
     status: RideStatus
+    # The view is of the cancelled ride until the search for its replacement finds a driver.
+    is_replacing_driver: bool
     sharer_role: Role
     passenger_name: str
     driver_name: str

@@ -20,6 +20,7 @@ from vahini.models.driver import DriverPosition
 from vahini.models.ride import RIDE_IS_ACTIVE, Ride
 from vahini.schemas.rides import CancellationRequest, RideView
 from vahini.services.audit import record_operator_action
+from vahini.services.blocked_pairs import block_pair
 from vahini.services.cancellation_limits import (
     pause_booking_if_repeated,
     suspend_if_repeatedly_refused,
@@ -28,7 +29,6 @@ from vahini.services.context import Context
 from vahini.services.dispatch import start_search
 from vahini.services.drivers import take_driver_offline
 from vahini.services.incidents import open_incident
-from vahini.services.reports import block_pair
 from vahini.services.ride_ending import cancel_ride
 from vahini.services.ride_state import (
     check_status,
@@ -38,7 +38,8 @@ from vahini.services.ride_state import (
     process_due_rides,
 )
 from vahini.services.ride_views import load_ride_view
-from vahini.services.trip_meter import quote_cancellation_fee
+from vahini.services.share_links import move_links
+from vahini.services.trip_meter import hold_cancellation_fee, quote_cancellation_fee
 
 
 async def cancel_on_request(
@@ -46,6 +47,7 @@ async def cancel_on_request(
 ) -> RideView:
     """A ride that is already cancelled is returned unchanged."""
     cause = request.reason if isinstance(request.reason, CancelCause) else CancelCause.OTHER
+    refusal = None
     async with context.begin_transaction() as session:
         ride = await lock_ride(session, ride_id, filter_rides_visible_to(user))
         if cause not in CAUSES_BY_ROLE[user.role]:
@@ -56,12 +58,17 @@ async def cancel_on_request(
                 case Role.PASSENGER if cause is CancelCause.DIFFERENT_DRIVER:
                     await cancel_for_different_driver(context, session, ride)
                 case Role.PASSENGER:
-                    await cancel_by_passenger(context, session, ride, cause, request.accepted_fee)
+                    refusal = await cancel_by_passenger(
+                        context, session, ride, cause, request.accepted_fee
+                    )
                 case Role.DRIVER:
                     await cancel_by_driver(context, session, ride, cause)
                 case Role.OPS:
                     await cancel_by_operator(context, session, ride, user)
-        return await load_ride_view(context, session, ride, user)
+        if refusal is None:
+            return await load_ride_view(context, session, ride, user)
+    # Commit before raising: a rollback would discard held_fee.
+    raise refusal
 
 
 async def cancel_by_passenger(
@@ -70,14 +77,17 @@ async def cancel_by_passenger(
     ride: Ride,
     cause: CancelCause,
     accepted_fee: Decimal | None,
-) -> None:
+) -> FeeChangedError | None:
+    """Return the refusal, without cancelling, when the fee exceeds `accepted_fee`."""
     now = context.get_now()
     fee = await quote_cancellation_fee(session, ride, now)
     if fee > (accepted_fee or 0):
-        raise FeeChangedError(f"fee={fee} exceeds acceptedFee={accepted_fee}", fee=float(fee))
+        fee = await hold_cancellation_fee(session, ride, now)
+        return FeeChangedError(f"fee={fee} exceeds acceptedFee={accepted_fee}", fee=float(fee))
     await cancel_ride(session, ride, CancelledBy.PASSENGER, cause, now, fee)
     if is_in_free_period(ride.status_times, now):
         await pause_booking_if_repeated(session, ride.passenger_id, now)
+    return None
 
 
 async def cancel_by_driver(
@@ -150,10 +160,12 @@ async def replace_driver(
     cancelled_by: CancelledBy,
     cause: CancelCause,
 ) -> None:
-    """Cancel without a fee and search again, at the same price and with the same carried fees."""
+    """Cancel without a fee and search again, with the same price, carried fees and share links."""
     now = context.get_now()
     carried_fees = await cancel_ride(session, ride, cancelled_by, cause, now)
-    await start_search(context, session, ride.copy_booking(), carried_fees)
+    replacement = ride.copy_booking()
+    await start_search(context, session, replacement, carried_fees)
+    await move_links(session, ride, replacement)
 
 
 async def replace_unresponsive_drivers(context: Context) -> None:

@@ -13,7 +13,7 @@ from vahini.services.fees import charge_fee, release_fees
 from vahini.services.offer_state import release_driver
 from vahini.services.ride_state import check_transition, transition_ride
 from vahini.services.safety_checks import ask_passenger
-from vahini.services.trip_safety import end_trip_safety
+from vahini.services.trip_safety import end_ride_safety
 
 
 async def cancel_ride(
@@ -33,8 +33,8 @@ async def cancel_ride(
     await charge_fee(session, ride, get_fee_kind(ride), fee, now)
     await release_driver(session, ride)
     await transition_ride(session, ride, RideStatus.CANCELLED, now)
+    await end_ride_safety(session, ride, now)
     if ride.in_trip_at is not None:
-        await end_trip_safety(session, ride, now)
         await ask_passenger(session, ride, IncidentType.TRIP_CANCELLED, now)
     return released_fees
 

@@ -49,6 +49,9 @@ async def get_shared_trip(context: Context, token: str) -> SharedTripView:
         if link is None:
             raise NotFoundError("token names no share link, or the link is revoked or expired")
         ride = await session.get_one(Ride, link.ride_id)
+        is_replacing_driver = ride.status is RideStatus.REQUESTED
+        if ride.driver_id is None:
+            ride = await session.get_one(Ride, ride.previous_ride_id)
         ride_row = await load_ride_row(session, ride)
         sharer = await session.get_one(User, link.sharer_id)
         is_visible = await is_position_visible(session, link, ride)
@@ -61,12 +64,12 @@ async def get_shared_trip(context: Context, token: str) -> SharedTripView:
 
     # Starting from the sharer's own view means that a link never shows more than she sees.
     view = build_ride_view(ride_row, sharer)
-    if view.driver is None:
-        raise NotFoundError("the shared ride has no driver")
+    assert view.driver is not None, "only a matched ride can be shared or replaced"
     # The passenger's addresses are not the driver's to pass on.
     shows_addresses = sharer.role is Role.PASSENGER
     return SharedTripView(
         status=view.status,
+        is_replacing_driver=is_replacing_driver,
         sharer_role=sharer.role,
         passenger_name=view.passenger.first_name,
         driver_name=get_first_name(view.driver.name),

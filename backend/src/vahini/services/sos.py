@@ -1,10 +1,10 @@
-from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.enums import LinkPurpose, Role
+from vahini.domain.geo import Point
 from vahini.domain.incident import ContactAlertStatus, IncidentType, Priority
 from vahini.errors import SosUnavailableError
 from vahini.messages import render_message
@@ -24,9 +24,7 @@ from vahini.services.outbox import queue_contact_sms
 from vahini.services.places import name_point
 from vahini.services.ride_state import filter_rides_of, lock_own_ride
 from vahini.services.safety_checks import close_unanswered_checks, find_unanswered_check
-from vahini.services.share_links import create_link
-
-SOS_GRACE_PERIOD = timedelta(minutes=30)
+from vahini.services.share_links import can_contact_see_vehicle, create_link
 
 
 async def raise_sos(context: Context, user: User, ride_id: UUID, request: SosRequest) -> SosView:
@@ -36,7 +34,7 @@ async def raise_sos(context: Context, user: User, ride_id: UUID, request: SosReq
         raised_at = min(request.raised_at or now, now)
         incident = await find_open_sos(session, ride_id, user.id)
         if incident is None:
-            if not is_sos_available(ride, raised_at):
+            if not ride.has_safety_features_at(raised_at):
                 raise SosUnavailableError(
                     f"ride_id={ride_id} is not matched, or ended too long ago"
                 )
@@ -46,13 +44,20 @@ async def raise_sos(context: Context, user: User, ride_id: UUID, request: SosReq
         else:
             return SosView.model_validate(incident)
 
-        if request.position is not None:
-            incident.reporter_position = request.position.point
-            incident.place_label = await name_point(session, request.position.point)
+        incident.reporter_position = request.position.point if request.position else None
+        incident.place_label = await name_point(session, await locate_sos(session, incident, ride))
         await alert_contact(context, session, incident, ride, user)
         if user.role is Role.PASSENGER:
             await close_unanswered_checks(session, ride, now)
         return SosView.model_validate(incident)
+
+
+async def locate_sos(session: AsyncSession, incident: Incident, ride: Ride) -> Point:
+    if incident.reporter_position is not None:
+        return incident.reporter_position
+    if can_contact_see_vehicle(ride, incident):
+        return await locate_vehicle(session, ride)
+    return ride.pickup.point if ride.in_trip_at is None else ride.drop.point
 
 
 async def alert_contact(
@@ -60,7 +65,7 @@ async def alert_contact(
 ) -> None:
     if user.emergency_contact_phone is None:
         return
-    point = incident.reporter_position or await locate_vehicle(session, ride)
+    point = await locate_sos(session, incident, ride)
     text = render_message(
         user.language,
         "sos_to_contact",
@@ -102,19 +107,10 @@ async def get_safety_state(context: Context, user: User) -> SafetyStateView:
             .limit(1)
         )
         check = await find_unanswered_check(session, user.id, now)
-    sos_ride = ride if ride is not None and is_sos_available(ride, now) else None
+    sos_ride = ride if ride is not None and ride.has_safety_features_at(now) else None
     return SafetyStateView(
         sos_ride_id=sos_ride.id if sos_ride else None,
-        sos_available_until=get_sos_deadline(sos_ride) if sos_ride else None,
+        sos_available_until=sos_ride.safety_ends_at if sos_ride else None,
         sos=incident,
         check=check,
     )
-
-
-def get_sos_deadline(ride: Ride) -> datetime | None:
-    return None if ride.ended_at is None else ride.ended_at + SOS_GRACE_PERIOD
-
-
-def is_sos_available(ride: Ride, at: datetime) -> bool:
-    deadline = get_sos_deadline(ride)
-    return ride.driver_id is not None and (deadline is None or at <= deadline)

@@ -5,7 +5,7 @@ from decimal import Decimal
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from vahini.domain.cancellation import RideProgress, calculate_cancellation_fee
+from vahini.domain.cancellation import FEE_HOLD_PERIOD, RideProgress, calculate_cancellation_fee
 from vahini.domain.driven_distance import Fix, calculate_driven_distance_m
 from vahini.domain.fare import calculate_fare
 from vahini.domain.geo import Point
@@ -55,6 +55,22 @@ async def read_meter(
 
 
 async def quote_cancellation_fee(session: AsyncSession, ride: Ride, now: datetime) -> Decimal:
+    fee = await calculate_current_fee(session, ride, now)
+    if ride.held_fee is None or ride.held_fee_expires_at is None or ride.held_fee_expires_at < now:
+        return fee
+    return min(fee, ride.held_fee)
+
+
+async def hold_cancellation_fee(session: AsyncSession, ride: Ride, now: datetime) -> Decimal:
+    """Return the current fee. In a trip, cancelling costs no more for FEE_HOLD_PERIOD."""
+    fee = await calculate_current_fee(session, ride, now)
+    if ride.status is RideStatus.IN_TRIP:
+        ride.held_fee = fee
+        ride.held_fee_expires_at = now + FEE_HOLD_PERIOD
+    return fee
+
+
+async def calculate_current_fee(session: AsyncSession, ride: Ride, now: datetime) -> Decimal:
     position = await session.get(DriverPosition, ride.driver_id) if ride.driver_id else None
     meter = await read_running_meter(session, ride, now)
     driven_fare = calculate_fare(ride.tariff, meter.distance_m, meter.duration_s)

@@ -25,7 +25,7 @@ from vahini.services.ride_state import check_transition, lock_own_ride, transiti
 from vahini.services.ride_views import load_ride_view
 from vahini.services.safety_checks import ask_passenger
 from vahini.services.trip_meter import read_final_meter
-from vahini.services.trip_safety import begin_trip_safety, end_trip_safety
+from vahini.services.trip_safety import begin_trip_safety, end_ride_safety
 
 MAX_ARRIVAL_DISTANCE_M = 300
 MAX_FAILED_CODE_ATTEMPTS = 5
@@ -114,7 +114,7 @@ async def finish_trip(
     await start_collection(session, ride, now)
     await transition_ride(session, ride, RideStatus.COMPLETED, ended_at)
 
-    await end_trip_safety(session, ride, now)
+    await end_ride_safety(session, ride, now)
     last_fix = final_fix or next(reversed(meter.fixes), None)
     if last_fix is not None and has_ended_early(last_fix.point, ride.drop.point):
         await ask_passenger(session, ride, IncidentType.EARLY_ENDING, now)
