@@ -5,6 +5,7 @@ import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, motion, radii, shadows, sizes, spacing } from '../theme';
+import { Divider } from './Divider';
 import { SHEET_HANDLE_HEIGHT, SheetHandle } from './SheetHandle';
 import { useBottomPadding } from './useBottomPadding';
 
@@ -58,7 +59,7 @@ export function MapSheet({ footer, hasTabBar = false, onHeightChange, children }
         style={[styles.footer, { paddingBottom }]}
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       >
-        {footer && isScrollable && <View style={styles.scrollEdge} />}
+        {footer && isScrollable && <Divider style={styles.scrollEdge} />}
         {footer}
       </View>
     </View>
@@ -79,14 +80,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     ...shadows.sheet,
   },
-  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
-  scrollEdge: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    height: sizes.border,
-    backgroundColor: colors.border,
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.xs },
+  scrollEdge: { position: 'absolute', top: 0, left: 0, right: 0 },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    backgroundColor: colors.surface,
   },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, backgroundColor: colors.surface },
 });

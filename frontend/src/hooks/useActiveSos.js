@@ -5,16 +5,10 @@ import { Linking } from 'react-native';
 import { fetchNearestPlace } from '../services/places';
 import { useSessionStore } from '../stores/sessionStore';
 import { showToast } from '../stores/toastStore';
+import { coarsenPoint } from '../utils/geo';
 import { buildSosSmsUrl, getContactAlertStatus, getTeamAlertStatus } from '../utils/sos';
 import { useSafetyState } from './useSafetyState';
 import { useSosDetails } from './useSosDetails';
-
-// Three decimal places are about 110 m, so GPS noise does not repeat the lookup.
-const LOOKUP_DECIMALS = 3;
-
-function roundPosition({ lat, lng }) {
-  return { lat: Number(lat.toFixed(LOOKUP_DECIMALS)), lng: Number(lng.toFixed(LOOKUP_DECIMALS)) };
-}
 
 /** @param {import('../stores/sosStore').SosAlert} alert */
 export function useActiveSos(alert) {
@@ -24,7 +18,7 @@ export function useActiveSos(alert) {
   const details = useSosDetails(alert.rideId);
   const vehicle = alert.vehicle ?? details.vehicle;
   const position = details.position ?? alert.position;
-  const lookupPosition = position && roundPosition(position);
+  const lookupPosition = position && coarsenPoint(position);
   const nearestPlace = useQuery({
     queryKey: ['safety', 'nearestPlace', lookupPosition],
     queryFn: () => fetchNearestPlace(lookupPosition),

@@ -25,7 +25,8 @@ export function useRatingForm(ride) {
       showToast({ message: t('ride.rating.thanks') });
       dismissRide();
     },
-    onError: (error) => setErrorMessage(getErrorMessage(error)),
+    onError: (error) =>
+      setErrorMessage(error.isTransient ? t('ride.rating.notSent') : getErrorMessage(error)),
   });
 
   function selectStars(starCount) {

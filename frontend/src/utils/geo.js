@@ -67,3 +67,11 @@ export function projectOntoSegment(point, start, end) {
 export function decodePolyline(encodedPolyline) {
   return polyline.decode(encodedPolyline ?? '').map(([lat, lng]) => ({ lat, lng }));
 }
+
+// Three decimal places are about 110 m.
+const COARSE_DECIMALS = 3;
+
+/** Rounds `point` so that GPS noise rarely changes it. */
+export function coarsenPoint({ lat, lng }) {
+  return { lat: Number(lat.toFixed(COARSE_DECIMALS)), lng: Number(lng.toFixed(COARSE_DECIMALS)) };
+}

@@ -18,13 +18,18 @@ async function renderCrashedRide() {
 
 // React logs every error that a boundary catches.
 beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
-afterEach(() => console.error.mockRestore());
 
 describe('a ride screen that fails to render', () => {
   it('keeps the ride code visible', async () => {
     await renderCrashedRide();
 
     expect(screen.getByLabelText(/^Ride code 4 8 2 1/)).toBeOnTheScreen();
+  });
+
+  it('keeps the plate visible', async () => {
+    await renderCrashedRide();
+
+    expect(screen.getByText('KA 01 AB 1234')).toBeOnTheScreen();
   });
 
   it('keeps SOS working', async () => {

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { renderApp } from './renderApp';
 
-export const OFFLINE_BANNER_TITLE = 'You’re offline';
+export const OFFLINE_BANNER_TITLE = 'No connection';
 
 export function emitNetInfoChange(state) {
   const [listener] = NetInfo.addEventListener.mock.lastCall;

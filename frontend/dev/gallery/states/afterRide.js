@@ -15,7 +15,7 @@ import {
   LONG_PLACE,
   PASSENGER,
 } from '../samples';
-import { disconnectServer, pressControl, selectTab, waitForText } from '../steps';
+import { disconnectServer, pressControl, scrollToText, selectTab, waitForText } from '../steps';
 
 const user = PASSENGER;
 const DAY_S = 86_400;
@@ -108,6 +108,8 @@ export const AFTER_RIDE_STATES = {
         { kind: 'cap_reduction', amount: -32 },
       ],
     }),
+  'pay-and-rate-low-rating': () =>
+    buildPaymentState({}, [pressControl('1 star'), scrollToText('Report driver')]),
   'pay-and-rate-upi-due': () => buildUpiState(),
   'pay-and-rate-upi-pending': () => buildUpiState({ expiresAt: buildTime(300) }),
   'pay-and-rate-upi-failed': () => buildUpiState({ status: 'failed' }),
@@ -134,6 +136,8 @@ export const AFTER_RIDE_STATES = {
   'ride-detail': () => buildDetailState(buildPastRide(0)),
   'ride-detail-long-text': () =>
     buildDetailState(buildPastRide(0, { drop: LONG_PLACE, driver: buildLongTextRide().driver })),
+  'ride-detail-receipt': () =>
+    buildDetailState(buildPastRide(0), undefined, [scrollToText('Report driver')]),
   'ride-detail-cancelled': () => buildDetailState(buildLateCancellation()),
   'ride-detail-loading': () => buildDetailState(buildPastRide(0), PENDING),
   'ride-detail-error': () =>

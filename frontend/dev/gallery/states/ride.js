@@ -108,7 +108,7 @@ export const RIDE_STATES = {
     }),
   'driver-assigned-low-battery': () => buildRideState(buildApproach(), [setLowBattery]),
   'driver-arrived': () => buildRideState(buildArrival()),
-  crash: () => buildRideState(buildApproach({ driver: null })),
+  crash: () => buildRideState(buildApproach({ pickup: null })),
   'cancel-ride': () => buildRideState(buildApproach(), [OPEN_CANCELLATION]),
   'cancel-ride-fee': () =>
     buildRideState(buildArrival(), [OPEN_CANCELLATION, pressControl('My plans changed')]),
@@ -147,6 +147,8 @@ export const RIDE_STATES = {
       disconnectServer(),
     ]),
   'in-trip-low-battery': () => buildRideState(buildTrip(), [setLowBattery]),
+  'in-trip-low-battery-sheet': () =>
+    buildRideState(buildTrip(), [setLowBattery, pressControl('Battery')]),
   'share-trip': () =>
     buildRideState(buildTrip(), [pressControl('Sharing')], {
       [SHARE_STATE_ROUTE]: { activeLinkCount: 1 },

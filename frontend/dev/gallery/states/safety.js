@@ -1,7 +1,7 @@
 import { enqueueSosAlert } from '../../../src/stores/sosStore';
 import { getSosVehicle } from '../../../src/utils/sos';
 import { buildTime, buildUser, DROP, PICKUP } from '../../../test/support/factories';
-import { PENDING, SERVER_ERROR } from '../cannedServer';
+import { PENDING, Refusal, SERVER_ERROR } from '../cannedServer';
 import {
   buildLongTextRide,
   buildSafetyReplies,
@@ -101,8 +101,8 @@ export const SAFETY_STATES = {
     steps: [pressControl('SOS')],
   }),
   'sos-unsent': () => buildSosState({ replies: { [SOS_ROUTE]: SERVER_ERROR } }),
-  // Without a canned reply the status is 404, which the app treats as a refusal.
-  'sos-refused': () => buildSosState({ replies: { [SOS_ROUTE]: undefined } }),
+  'sos-refused': () =>
+    buildSosState({ replies: { [SOS_ROUTE]: new Refusal(409, 'sos_unavailable') } }),
   'sos-sent': () => buildSosState({ sos: { contactAlertStatus: 'queued' } }),
   'sos-seen': () => buildSosState({ sos: { status: 'acknowledged' } }),
   'sos-permission-denied': () =>

@@ -8,7 +8,7 @@ import { MapContext } from './MapContext';
 import { MapCredit } from './MapCredit';
 import { DropMarker, PickupMarker, VehicleMarker } from './markers';
 import { SearchRings } from './SearchRings';
-import { calculateViewport } from './viewport';
+import { calculateViewport, isTallMap } from './viewport';
 
 function buildPolylines(route, travelledRoute) {
   const { route: width, routeCasing } = mapSizes;
@@ -19,10 +19,26 @@ function buildPolylines(route, travelledRoute) {
   ].filter(({ points }) => points?.length > 1);
 }
 
-function buildMarkers({ pickup, drop, vehicle, glideDurationMs }) {
+/** Keeps a stop's label clear of the vehicle: on the far side, or absent on a short map. */
+function getLabelProps({ lat, label, badge }, vehicle, isTall) {
+  if (!vehicle) {
+    return { label, badge };
+  }
+  return isTall ? { label, badge, isLabelBelow: vehicle.lat > lat } : {};
+}
+
+function buildMarkers({ pickup, drop, vehicle, isTall, glideDurationMs }) {
   return [
-    pickup && { id: 'pickup', point: pickup, view: <PickupMarker {...pickup} /> },
-    drop && { id: 'drop', point: drop, view: <DropMarker {...drop} /> },
+    pickup && {
+      id: 'pickup',
+      point: pickup,
+      view: <PickupMarker {...getLabelProps(pickup, vehicle, isTall)} />,
+    },
+    drop && {
+      id: 'drop',
+      point: drop,
+      view: <DropMarker {...getLabelProps(drop, vehicle, isTall)} />,
+    },
     vehicle && {
       id: 'vehicle',
       point: vehicle,
@@ -30,6 +46,12 @@ function buildMarkers({ pickup, drop, vehicle, glideDurationMs }) {
       glideDurationMs,
     },
   ].filter(Boolean);
+}
+
+/** Memoises by value: a new array of the same points must not undo the user's drag. */
+function useStableValue(value) {
+  const json = JSON.stringify(value);
+  return useMemo(() => JSON.parse(json), [json]);
 }
 
 /**
@@ -58,13 +80,19 @@ export function RideMap({
   const [recenterCount, recenter] = useReducer((count) => count + 1, 0);
   useImperativeHandle(ref, () => ({ recenter }), []);
 
+  const isTall = isTallMap({ topInset, visibleHeight });
+  const hasLowerLabel = isTall && Boolean(vehicle);
   const points = isSearching ? [pickup] : fitTo.filter(Boolean);
-  // Memoised by value: a new array of the same points must not undo the user's drag.
-  const viewportJson = JSON.stringify({
-    ...calculateViewport(points, { topInset, visibleHeight, isCloseUp, isInteractive }),
+  const viewport = useStableValue({
+    ...calculateViewport(points, {
+      topInset,
+      visibleHeight,
+      hasLowerLabel,
+      isCloseUp,
+      isInteractive,
+    }),
     recenterCount,
   });
-  const viewport = useMemo(() => JSON.parse(viewportJson), [viewportJson]);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.map]}>
@@ -72,7 +100,7 @@ export function RideMap({
         viewport={viewport}
         bottomInset={bottomInset}
         polylines={buildPolylines(route, travelledRoute)}
-        markers={buildMarkers({ pickup, drop, vehicle, glideDurationMs })}
+        markers={buildMarkers({ pickup, drop, vehicle, isTall, glideDurationMs })}
         isInteractive={isInteractive && !isSearching}
         onCenterChange={onCenterChange}
       />

@@ -14,21 +14,23 @@ import { MapLabel } from './MapLabel';
 
 // Apple Maps and Google Maps anchor a marker differently unless the anchor is its centre, so the
 // frame is symmetric around the symbol and leaves room for the label.
-function MarkerFrame({ label, symbolHeight, children }) {
-  const labelBottom = (mapSizes.markerFrameHeight + symbolHeight) / 2 + spacing.xs;
+function MarkerFrame({ label, isLabelBelow, symbolHeight, children }) {
+  const labelOffset = (mapSizes.markerFrameHeight + symbolHeight) / 2 + spacing.xs;
+  const labelPosition = isLabelBelow ? { top: labelOffset } : { bottom: labelOffset };
   return (
     <View collapsable={false} style={styles.frame}>
       {children}
-      {label && <View style={[styles.labelRow, { bottom: labelBottom }]}>{label}</View>}
+      {label && <View style={[styles.labelRow, labelPosition]}>{label}</View>}
     </View>
   );
 }
 
-function StopSymbol({ label, badge, shapeStyle, centerStyle }) {
+function StopSymbol({ label, badge, isLabelBelow, shapeStyle, centerStyle }) {
   return (
     <MarkerFrame
       symbolHeight={mapSizes.stop + spacing.sm}
       label={label ? <MapLabel text={label} badge={badge} /> : null}
+      isLabelBelow={isLabelBelow}
     >
       <View style={[styles.stop, shapeStyle]}>
         <View style={[styles.stopCenter, centerStyle]} />
@@ -37,14 +39,12 @@ function StopSymbol({ label, badge, shapeStyle, centerStyle }) {
   );
 }
 
-export function PickupMarker({ label, badge }) {
-  return (
-    <StopSymbol label={label} badge={badge} shapeStyle={styles.pickup} centerStyle={styles.round} />
-  );
+export function PickupMarker(labelProps) {
+  return <StopSymbol {...labelProps} shapeStyle={styles.pickup} centerStyle={styles.round} />;
 }
 
-export function DropMarker({ label, badge }) {
-  return <StopSymbol label={label} badge={badge} shapeStyle={styles.drop} />;
+export function DropMarker(labelProps) {
+  return <StopSymbol {...labelProps} shapeStyle={styles.drop} />;
 }
 
 // Vector paths, not an image: Android captures a marker before an image has finished loading.

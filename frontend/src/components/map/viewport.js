@@ -18,15 +18,21 @@ const THUMBNAIL_PADDING = { top: 28, right: 28, bottom: 28, left: 28 };
 const MARKER_PADDING = { top: 72, right: 80, bottom: 36, left: 80 };
 // Keeps a label below a floating Back button, on a map that is tall enough to spare the room.
 const TALL_MAP_TOP_PADDING = 108;
+const LOWER_LABEL_BOTTOM_PADDING = 60;
 const TALL_MAP_MIN_HEIGHT = 280;
 // A map cannot fit its points when the padding takes its whole height.
 const MIN_FIT_HEIGHT = 16;
 
-function calculateMarkerPadding(topInset, visibleHeight) {
-  const isTall = visibleHeight - topInset >= TALL_MAP_MIN_HEIGHT;
+export function isTallMap({ topInset, visibleHeight }) {
+  return visibleHeight - topInset >= TALL_MAP_MIN_HEIGHT;
+}
+
+function calculateMarkerPadding({ topInset, visibleHeight, hasLowerLabel }) {
+  const isTall = isTallMap({ topInset, visibleHeight });
   const top = topInset + (isTall ? TALL_MAP_TOP_PADDING : MARKER_PADDING.top);
-  const maxTop = Math.max(0, visibleHeight - MARKER_PADDING.bottom - MIN_FIT_HEIGHT);
-  return { ...MARKER_PADDING, top: Math.min(top, maxTop) };
+  const bottom = hasLowerLabel ? LOWER_LABEL_BOTTOM_PADDING : MARKER_PADDING.bottom;
+  const maxTop = Math.max(0, visibleHeight - bottom - MIN_FIT_HEIGHT);
+  return { ...MARKER_PADDING, top: Math.min(top, maxTop), bottom };
 }
 
 function calculateRange(values, minimumSpan) {
@@ -48,11 +54,16 @@ function calculateBounds(points, minimumSpan) {
  * A single point is centred exactly, so that an overlay can mark it. No point shows the city.
  *
  * @param {Point[]} points
- * @param {{topInset: number, visibleHeight: number, isCloseUp: boolean, isInteractive: boolean}} options
- *   A map of several points that is not interactive is a thumbnail, with no labels or status bar.
+ * @param {object} options
+ * @param {number} options.topInset
+ * @param {number} options.visibleHeight
+ * @param {boolean} options.hasLowerLabel Whether a label can be drawn below its marker.
+ * @param {boolean} options.isCloseUp
+ * @param {boolean} options.isInteractive A map of several points that is not interactive is a
+ *   thumbnail, with no labels or status bar.
  * @returns {Viewport}
  */
-export function calculateViewport(points, { topInset, visibleHeight, isCloseUp, isInteractive }) {
+export function calculateViewport(points, { isCloseUp, isInteractive, ...layout }) {
   if (points.length === 0) {
     return { ...calculateBounds([BENGALURU_CENTER], CITY_SPAN_DEGREES), padding: NO_PADDING };
   }
@@ -62,6 +73,6 @@ export function calculateViewport(points, { topInset, visibleHeight, isCloseUp, 
   }
   return {
     ...calculateBounds(points, STREET_SPAN_DEGREES),
-    padding: isInteractive ? calculateMarkerPadding(topInset, visibleHeight) : THUMBNAIL_PADDING,
+    padding: isInteractive ? calculateMarkerPadding(layout) : THUMBNAIL_PADDING,
   };
 }

@@ -10,13 +10,20 @@ import { Text } from '../Text';
 import { StarScore } from './StarScore';
 import { VehicleIdentity } from './VehicleIdentity';
 
-/** Everything that the passenger checks at the pickup: face, name, plate and vehicle. */
-export function DriverCard({ driver, photo, rideType }) {
+/**
+ * Everything that the passenger checks at the pickup: face, name, plate and vehicle. `isCompact`
+ * puts the plate first, so that it stays visible when the card does not fit.
+ */
+export function DriverCard({ driver, photo, rideType, isCompact }) {
   const { t } = useTranslation();
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isCompact && styles.compactCard]}>
       <View style={styles.row}>
-        <Avatar name={driver.name} source={photo} size={sizes.avatarMedium} />
+        <Avatar
+          name={driver.name}
+          source={photo}
+          size={isCompact ? sizes.avatarSmall : sizes.avatarMedium}
+        />
         <View style={styles.details}>
           <View style={styles.nameRow}>
             <Text variant="heading" numberOfLines={2} style={styles.name}>
@@ -39,8 +46,9 @@ export function DriverCard({ driver, photo, rideType }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
+  compactCard: { flexDirection: 'column-reverse', gap: spacing.sm, padding: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   details: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
   nameRow: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

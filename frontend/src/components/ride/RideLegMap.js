@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatDuration } from '../../utils/format';
+import { coarsenPoint } from '../../utils/geo';
 import { RideMap } from '../map/RideMap';
 
 /**
@@ -12,8 +13,9 @@ export function RideLegMap({ ride, progress, vehicle, ...mapProps }) {
   const { t } = useTranslation();
   const { fullRoute, remainingRoute, travelledRoute, remainingDurationS } = progress;
   const pickupPoint = { lat: ride.pickup.lat, lng: ride.pickup.lng };
-  // The whole leg keeps the same bounds across pings, so a ping does not undo her drag or zoom.
-  const legPoints = [...fullRoute, vehicle];
+  // The bounds stay the same across pings, so that a ping does not undo her drag or zoom.
+  const vehiclePoint = vehicle && coarsenPoint(vehicle);
+  const legPoints = [...fullRoute, vehiclePoint];
 
   if (ride.status === 'in_trip') {
     return (
@@ -30,7 +32,7 @@ export function RideLegMap({ ride, progress, vehicle, ...mapProps }) {
   if (ride.status === 'arrived') {
     return (
       <RideMap
-        fitTo={[pickupPoint, vehicle]}
+        fitTo={[pickupPoint, vehiclePoint]}
         pickup={pickupPoint}
         isCloseUp
         vehicle={vehicle}

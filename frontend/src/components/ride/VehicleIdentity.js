@@ -7,23 +7,23 @@ import { Plate } from './Plate';
 
 export function VehicleIdentity({ plate, description, rideType }) {
   return (
-    <View style={styles.row}>
-      <View style={styles.vehicle}>
+    <View style={styles.identity}>
+      <View style={styles.row}>
         <Plate plate={plate} />
-        <Text variant="bodySmall" color="textSecondary">
-          {description}
-        </Text>
+        <View style={styles.image}>
+          <VehicleImage rideType={rideType} width="100%" />
+        </View>
       </View>
-      <View style={styles.image}>
-        <VehicleImage rideType={rideType} width="100%" />
-      </View>
+      <Text variant="bodySmall" color="textSecondary">
+        {description}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  identity: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   // The image takes what the plate leaves, so that large text never truncates the plate.
-  image: { flex: 1, maxWidth: sizes.vehicleImageLarge, marginLeft: 'auto' },
-  vehicle: { maxWidth: '80%', alignItems: 'flex-start', gap: spacing.xs },
+  image: { flex: 1, maxWidth: sizes.vehicleImage, marginLeft: 'auto', marginVertical: -spacing.xs },
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ErrorState, IconButton, Screen, SkeletonRows, Text } from '../../components';
+import { EmptyState, ErrorState, IconButton, Screen, Text } from '../../components';
 import { MessageBubble } from '../../components/MessageBubble';
 import { MessageComposer } from '../../components/MessageComposer';
 import { ThreadScrollView } from '../../components/ThreadScrollView';
@@ -12,10 +12,12 @@ import { getErrorMessage } from '../../utils/errorMessage';
 import { formatTime } from '../../utils/format';
 import { SosButton } from '../safety/SosButton';
 import { ChatPresets } from './ChatPresets';
+import { ChatSkeleton } from './ChatSkeleton';
 
 export function ChatScreen({ navigation, ride }) {
   const { t } = useTranslation();
   const { user } = useSession();
+  const messagesQuery = useChatMessages(ride.id);
   const form = useChatForm(ride.id);
   const callAction = useCallAction(ride);
   const name = getOtherPartyName(ride, user.role);
@@ -46,21 +48,21 @@ export function ChatScreen({ navigation, ride }) {
         </>
       }
     >
-      <ThreadScrollView>
-        <ChatMessages rideId={ride.id} userId={user.id} otherPartyName={name} />
+      <ThreadScrollView onRefresh={messagesQuery.refetch}>
+        <ChatMessages query={messagesQuery} userId={user.id} otherPartyName={name} />
       </ThreadScrollView>
     </Screen>
   );
 }
 
-function ChatMessages({ rideId, userId, otherPartyName }) {
+function ChatMessages({ query, userId, otherPartyName }) {
   const { t } = useTranslation();
-  const { data: messages, error, isFetching, refetch } = useChatMessages(rideId);
+  const { data: messages, error, isFetching, refetch } = query;
   useMarkChatRead(messages);
 
   if (!messages) {
     return isFetching ? (
-      <SkeletonRows />
+      <ChatSkeleton />
     ) : (
       <ErrorState message={getErrorMessage(error)} onRetry={() => refetch()} />
     );

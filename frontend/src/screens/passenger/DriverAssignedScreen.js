@@ -2,52 +2,54 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice, Text } from '../../components';
-import { ActionRow, RowAction } from '../../components/ride/ActionRow';
 import { DriverCard } from '../../components/ride/DriverCard';
 import { RideCode } from '../../components/ride/RideCode';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { useAuthorizedImage } from '../../hooks/useAuthorizedImage';
 import { useDriverPosition } from '../../hooks/useDriverPosition';
 import { useRouteProgress } from '../../hooks/useRouteProgress';
-import { ShareTripButton } from '../../screens/shared/ShareTripButton';
 import { spacing } from '../../theme';
 import { formatDuration, getFirstName } from '../../utils/format';
-import { ContactRowActions } from '../contact/ContactActions';
 import { CancellationTerms } from './ride/CancellationTerms';
-import { CancelRideButton } from './ride/CancelRideButton';
+import { RideActions } from './ride/RideActions';
 import { StalePositionNotice } from './ride/StalePositionNotice';
 import { TrackingLayout } from './ride/TrackingLayout';
 
 export function DriverAssignedScreen({ ride }) {
   const { t } = useTranslation();
   const photo = useAuthorizedImage(ride.driver.photoUrl);
+  const isShortScreen = useIsShortScreen();
+  const hasArrived = ride.status === 'arrived';
 
+  // The code is pinned, so that no length of text pushes it out of view.
   const footer = (
-    <>
-      {ride.status === 'arrived' && (
-        <Notice tone="accent" icon="shield-check" message={t('ride.assigned.checkPlate')} />
-      )}
-      <ActionRow>
-        <ContactRowActions ride={ride} />
-        <ShareTripButton rideId={ride.id} ButtonComponent={RowAction} />
-        <CancelRideButton ride={ride} />
-      </ActionRow>
-      {ride.status !== 'arrived' && <CancellationTerms ride={ride} />}
-    </>
+    <View style={styles.footer}>
+      <RideCode code={ride.code} />
+      <RideActions ride={ride} />
+      {!hasArrived && !isShortScreen && <CancellationTerms ride={ride} />}
+    </View>
   );
 
   return (
     <TrackingLayout ride={ride} footer={footer}>
       <View style={styles.heading}>
         <ArrivalTitle ride={ride} />
-        <Text color="textSecondary" numberOfLines={2}>
+        <Text color="textSecondary" numberOfLines={isShortScreen ? 1 : 2}>
           {t('ride.assigned.meetAt', { pickup: ride.pickup.label })}
         </Text>
       </View>
+      <DriverCard
+        driver={ride.driver}
+        photo={photo}
+        rideType={ride.rideType}
+        isCompact={isShortScreen}
+      />
+      {hasArrived && (
+        <Notice tone="accent" icon="shield-check" message={t('ride.assigned.checkPlate')} />
+      )}
       {ride.previousRideId && (
         <Notice tone="accent" icon="refresh-cw" message={t('cancellation.newSearch.assigned')} />
       )}
-      <DriverCard driver={ride.driver} photo={photo} rideType={ride.rideType} />
-      <RideCode code={ride.code} />
       <StalePositionNotice />
     </TrackingLayout>
   );
@@ -68,5 +70,6 @@ function ArrivalTitle({ ride }) {
 }
 
 const styles = StyleSheet.create({
+  footer: { gap: spacing.md },
   heading: { gap: spacing.xxs },
 });

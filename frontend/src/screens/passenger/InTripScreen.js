@@ -1,15 +1,15 @@
-import { Avatar, Divider, ListRow } from '../../components';
-import { ActionRow, RowAction } from '../../components/ride/ActionRow';
+import { StyleSheet } from 'react-native';
+
+import { Avatar, ListRow } from '../../components';
 import { Plate } from '../../components/ride/Plate';
 import { TripProgress } from '../../components/ride/TripProgress';
 import { useAuthorizedImage } from '../../hooks/useAuthorizedImage';
 import { useDriverPosition } from '../../hooks/useDriverPosition';
 import { useRouteProgress } from '../../hooks/useRouteProgress';
 import { useServerNow } from '../../hooks/useServerNow';
-import { ShareTripButton } from '../../screens/shared/ShareTripButton';
-import { ContactRowActions } from '../contact/ContactActions';
+import { spacing } from '../../theme';
 import { ChangeDestinationButton } from './destination/ChangeDestinationButton';
-import { CancelRideButton } from './ride/CancelRideButton';
+import { RideActions } from './ride/RideActions';
 import { StalePositionNotice } from './ride/StalePositionNotice';
 import { TrackingLayout } from './ride/TrackingLayout';
 
@@ -20,28 +20,17 @@ export function InTripScreen({ ride }) {
   const photo = useAuthorizedImage(photoUrl);
 
   return (
-    <TrackingLayout
-      ride={ride}
-      footer={
-        <>
-          <ChangeDestinationButton />
-          <ActionRow>
-            <ContactRowActions ride={ride} />
-            <ShareTripButton rideId={ride.id} ButtonComponent={RowAction} />
-            <CancelRideButton ride={ride} />
-          </ActionRow>
-        </>
-      }
-    >
+    <TrackingLayout ride={ride} footer={<RideActions ride={ride} />}>
       <LiveTripProgress ride={ride} />
       <StalePositionNotice />
-      <Divider />
       <ListRow
         leading={<Avatar isVerified name={name} source={photo} />}
         title={name}
         subtitle={vehicleModel}
         trailing={<Plate isCompact plate={plate} />}
+        style={styles.driver}
       />
+      <ChangeDestinationButton />
     </TrackingLayout>
   );
 }
@@ -51,3 +40,5 @@ function LiveTripProgress({ ride }) {
   const now = useServerNow(ARRIVAL_TIME_REFRESH_MS);
   return <TripProgress progress={progress} now={now} destination={ride.drop.label} />;
 }
+
+const styles = StyleSheet.create({ driver: { marginVertical: -spacing.xs } });

@@ -11,11 +11,13 @@ import { useRidePayment } from '../../hooks/useRidePayment';
 import { sizes, spacing } from '../../theme';
 import { formatRupees } from '../../utils/format';
 import { SosButton } from '../safety/SosButton';
+import { ReportButton } from '../support/ReportButton';
 import { PaymentFooter } from './payment/PaymentFooter';
 import { PaymentMethodRow } from './payment/PaymentMethodRow';
 
 // Equal to the maxLength of RatingRequest.comment in openapi.json.
 const MAX_COMMENT_LENGTH = 500;
+const LOW_STAR_COUNTS = [1, 2];
 
 export function PayAndRateScreen({ ride }) {
   const { t } = useTranslation();
@@ -33,6 +35,9 @@ export function PayAndRateScreen({ ride }) {
         <PaymentMethodRow ride={ride} payment={payment} />
       </FareBreakdown>
       <RatingFields driver={ride.driver} form={form} />
+      {LOW_STAR_COUNTS.includes(form.stars) && (
+        <ReportButton isCompact variant="secondary" rideId={ride.id} />
+      )}
     </Screen>
   );
 }

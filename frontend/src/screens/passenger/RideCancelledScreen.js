@@ -13,12 +13,13 @@ export function RideCancelledScreen({ navigation, route }) {
   const { ride } = route.params;
   const { t } = useTranslation();
   const hasFee = ride.cancellationFee > 0;
+  const pickupPoint = { lat: ride.pickup.lat, lng: ride.pickup.lng };
 
   return (
     <MapScreen
       header={<RecentRideSosButton />}
       renderMap={(bottomInset) => (
-        <RideMap fitTo={[ride.pickup]} pickup={ride.pickup} bottomInset={bottomInset} />
+        <RideMap fitTo={[pickupPoint]} pickup={pickupPoint} bottomInset={bottomInset} />
       )}
       footer={
         <>

@@ -6,10 +6,12 @@ import { VehicleIdentity } from '../../components/ride/VehicleIdentity';
 import { spacing } from '../../theme';
 import { formatCoordinates } from '../../utils/sos';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** What she reads out to the emergency operator. Any of the props can be unknown. */
 export function OperatorCard({ place, position, vehicle }) {
   const { t } = useTranslation();
-  const coordinates = position && formatCoordinates(position);
+  const coordinates = position && formatCoordinates(position).replace(' ', NO_BREAK_SPACE);
 
   return (
     <Card style={styles.card}>

@@ -23,7 +23,8 @@ export function SafetyLayer({ children }) {
 
   return (
     <>
-      <View aria-hidden={isCovered} style={styles.app}>
+      {/* Otherwise aria-hidden decides whether the view exists, and each change reattaches the app. */}
+      <View collapsable={false} aria-hidden={isCovered} style={styles.app}>
         <SheetSuspensionContext value={isCovered}>
           <SheetHeaderContext value={SHEET_HEADER}>{children}</SheetHeaderContext>
         </SheetSuspensionContext>

@@ -2,9 +2,10 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button, ConfirmSheet } from '../../components';
+import { Button, ConfirmSheet, Divider } from '../../components';
 import { useBottomPadding } from '../../components/useBottomPadding';
 import { useHardwareBack } from '../../components/useHardwareBack';
+import { useScrollOverflow } from '../../components/useScrollOverflow';
 import { useActiveSos } from '../../hooks/useActiveSos';
 import { useEmergencyCall } from '../../hooks/useEmergencyCall';
 import { closeSosScreen, markSafe } from '../../stores/sosStore';
@@ -16,6 +17,7 @@ import { SosHeader } from './SosHeader';
 export function SosScreen({ alert }) {
   const { t } = useTranslation();
   const paddingBottom = useBottomPadding();
+  const { isOverflowing, scrollViewProps } = useScrollOverflow();
   const { number, openDialler } = useEmergencyCall();
   const sos = useActiveSos(alert);
   const [isConfirmingSafe, setIsConfirmingSafe] = useState(false);
@@ -32,7 +34,7 @@ export function SosScreen({ alert }) {
         isDelivered={alert.delivery === 'delivered'}
         onBack={closeSosScreen}
       />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={styles.content} {...scrollViewProps}>
         <OperatorCard place={sos.place} position={sos.position} vehicle={sos.vehicle} />
         <AlertStatusList
           number={number}
@@ -41,6 +43,7 @@ export function SosScreen({ alert }) {
           teamStatus={sos.teamStatus}
         />
       </ScrollView>
+      {isOverflowing && <Divider />}
       <View style={styles.footer}>
         <Button
           variant="danger"
@@ -82,5 +85,5 @@ const styles = StyleSheet.create({
   content: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.lg },
   footer: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
   secondaryActions: { flexDirection: 'row', gap: spacing.md },
-  action: { flex: 1 },
+  action: { flex: 1, paddingHorizontal: spacing.sm },
 });

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { ErrorState, Logo, Screen } from '../../components';
+import { EmptyState, Logo, Screen } from '../../components';
+import { Plate } from '../../components/ride/Plate';
 import { RideCode } from '../../components/ride/RideCode';
 import { useCurrentRide } from '../../hooks/useCurrentRide';
 import { CurrentRideSosButton } from '../safety/SosButton';
@@ -12,6 +14,7 @@ const PICKUP_STATUSES = ['matched', 'arriving', 'arrived'];
 export function CrashScreen({ onRetry }) {
   const { t } = useTranslation();
   const ride = useCurrentRide();
+  const isCodeNeeded = PICKUP_STATUSES.includes(ride?.status) && Boolean(ride.code);
 
   return (
     <Screen
@@ -19,12 +22,21 @@ export function CrashScreen({ onRetry }) {
       headerRight={<CurrentRideSosButton />}
       footer={<EmergencyCallButton />}
     >
-      {PICKUP_STATUSES.includes(ride?.status) && ride.code && <RideCode code={ride.code} />}
-      <ErrorState
+      {isCodeNeeded && <RideCode code={ride.code} />}
+      {isCodeNeeded && ride.driver?.plate && (
+        <View style={styles.plate}>
+          <Plate plate={ride.driver.plate} />
+        </View>
+      )}
+      <EmptyState
+        illustration={isCodeNeeded ? undefined : 'support'}
         title={t('common.crash.title')}
         message={t('common.crash.message')}
-        onRetry={onRetry}
+        actionLabel={t('common.retry')}
+        onAction={onRetry}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ plate: { alignItems: 'center' } });

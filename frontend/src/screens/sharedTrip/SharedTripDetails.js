@@ -15,6 +15,7 @@ export function SharedTripDetails({ trip, isReconnecting }) {
   const { t } = useTranslation();
   const now = useServerNow();
   const names = { passenger: trip.passengerName, driver: trip.driverName };
+  const hasProgress = trip.progress && trip.status !== 'arrived';
   const endingKey = trip.position ? 'endedAtWithPosition' : 'endedAt';
 
   return (
@@ -27,7 +28,7 @@ export function SharedTripDetails({ trip, isReconnecting }) {
           {t(`sharing.viewer.${endingKey}`, { time: formatTime(trip.endedAt) })}
         </Text>
       )}
-      {trip.progress && trip.status !== 'arrived' ? (
+      {hasProgress ? (
         <TripProgress
           progress={trip.progress}
           now={now}
@@ -37,7 +38,7 @@ export function SharedTripDetails({ trip, isReconnecting }) {
         <RouteStops pickup={{ title: trip.pickupLabel }} drop={{ title: trip.dropLabel }} />
       )}
       {isReconnecting && <Notice icon="refresh-cw" message={t('ride.tracking.reconnecting')} />}
-      <Divider />
+      {!hasProgress && <Divider />}
       <ListRow
         title={t('sharing.viewer.people', names)}
         subtitle={trip.vehicleModel}

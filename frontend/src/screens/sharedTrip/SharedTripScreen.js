@@ -1,9 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { EmptyState, ErrorState, MapScreen, Screen } from '../../components';
+import {
+  EmptyState,
+  ErrorState,
+  MapScreen,
+  Screen,
+  Skeleton,
+  SkeletonRows,
+} from '../../components';
 import { useSharedTrip } from '../../hooks/useSharedTrip';
-import { colors, spacing } from '../../theme';
+import { sizes } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { RecentRideSosButton } from '../safety/SosButton';
 import { EmergencyCallButton } from '../support/EmergencyCallButton';
@@ -35,7 +41,6 @@ export function SharedTripScreen({ token, onClose }) {
       {...screenProps}
       title={t('sharing.viewer.title')}
       headerRight={<RecentRideSosButton />}
-      contentStyle={styles.content}
     >
       <ContentWithoutMap trip={trip} isExpired={isExpired} error={error} onRetry={retry} />
     </Screen>
@@ -60,13 +65,9 @@ function ContentWithoutMap({ trip, isExpired, error, onRetry }) {
     return <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />;
   }
   return (
-    <ActivityIndicator
-      size="large"
-      color={colors.accent}
-      aria-label={t('sharing.viewer.loading')}
-      style={styles.spinner}
-    />
+    <>
+      <Skeleton height={sizes.mapPreviewHeight} />
+      <SkeletonRows rowCount={2} />
+    </>
   );
 }
-
-const styles = StyleSheet.create({ content: { gap: spacing.lg }, spinner: { flex: 1 } });

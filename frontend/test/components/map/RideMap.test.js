@@ -1,9 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
+import { Dimensions } from 'react-native';
 import MapView, { MapMarker } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { MapProvider } from '../../../src/components/map/MapContext';
+import { DropMarker } from '../../../src/components/map/markers';
 import { RideMap } from '../../../src/components/map/RideMap';
 import { PhoneMap } from '../../../src/device/PhoneMap';
 import { DROP, PICKUP } from '../../support/factories';
@@ -146,5 +148,27 @@ describe('the vehicle on the phone’s map', () => {
 
     expect(animateMarker).not.toHaveBeenCalled();
     expect(getMarkerLatitude()).toBe(12.92);
+  });
+});
+
+describe('the label of a stop', () => {
+  const NORTH_OF_DROP = { lat: 12.95, lng: DROP.lng };
+  const SOUTH_OF_DROP = { lat: 12.92, lng: DROP.lng };
+
+  it.each([
+    ['below it for a vehicle to the north', NORTH_OF_DROP, true],
+    ['above it for a vehicle to the south', SOUTH_OF_DROP, false],
+  ])('is drawn %s', (_description, vehicle, isLabelBelow) => {
+    renderReadyMap(<RideMap drop={DROP} vehicle={vehicle} />);
+
+    expect(screen.UNSAFE_getByType(DropMarker).props.isLabelBelow).toBe(isLabelBelow);
+  });
+
+  it('is omitted on a short map with a vehicle', () => {
+    const bottomInset = Dimensions.get('window').height - 200;
+
+    renderReadyMap(<RideMap drop={DROP} vehicle={NORTH_OF_DROP} bottomInset={bottomInset} />);
+
+    expect(screen.queryByText('Forum Mall')).not.toBeOnTheScreen();
   });
 });

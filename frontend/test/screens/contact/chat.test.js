@@ -1,5 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { AppState, Linking, RefreshControl } from 'react-native';
 
 import { renderDriverApp } from '../../support/driver';
 import {
@@ -158,5 +158,15 @@ describe('ChatScreen', () => {
     await server.updateRide(buildCompletedRide());
 
     await waitFor(() => expect(screen.queryByLabelText('Your message')).toBeNull());
+  });
+
+  it('loads the messages again on a pull', async () => {
+    const server = await renderChat();
+    await screen.findByText('Message Lakshmi');
+    server.setReply(LIST_ROUTE, [buildMessage()]);
+
+    await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+    expect(await screen.findByText('At gate 2')).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { checkConnection } from '../../../src/stores/connectionStore';
 import { buildStartedRide, buildTime } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
 import { advanceTime } from '../../support/timers';
@@ -65,6 +66,15 @@ describe('InTripScreen', () => {
     const server = await renderTrip({ positionAgeS: 30 });
 
     await server.closeSocket();
+
+    expect(screen.getByText('Reconnecting. Showing the last known position.')).toBeOnTheScreen();
+  });
+
+  it('says that it is reconnecting while offline, before the socket has timed out', async () => {
+    const server = await renderTrip({ positionAgeS: 30 });
+    server.isReachable = false;
+
+    await act(checkConnection);
 
     expect(screen.getByText('Reconnecting. Showing the last known position.')).toBeOnTheScreen();
   });

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeBattery } from '../../../dev/fakes/battery';
 import { useBatteryOfferStore } from '../../../src/stores/batteryOfferStore';
 import { buildStartedRide, buildUser } from '../../support/factories';
+import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 import { advanceTime } from '../../support/timers';
 
@@ -30,7 +31,7 @@ describe('low-battery handover', () => {
 
     await advanceTime(30_000);
 
-    expect(await screen.findByText('Your battery is at 15%')).toBeOnTheScreen();
+    expect(await screen.findByText('Battery 15%. Get ride details by SMS')).toBeOnTheScreen();
   });
 
   it.each([{ percent: 16 }, { percent: 5, isCharging: true }, { percent: null }])(
@@ -38,25 +39,27 @@ describe('low-battery handover', () => {
     async (batteryStatus) => {
       await renderTrip(batteryStatus);
 
-      expect(screen.queryByText(/Your battery/)).not.toBeOnTheScreen();
+      expect(screen.queryByText(/^Battery/)).not.toBeOnTheScreen();
     },
   );
 
   it('confirms both messages when she accepts', async () => {
     const { server } = await renderTrip({ percent: 10 });
     server.setReply('POST /rides/ride-1/battery-handover', { wasContactTexted: true });
+    await pressButton(/^Battery/);
 
-    fireEvent.press(screen.getByRole('button', { name: 'Text us both' }));
+    await pressButton('Text us both');
 
     expect(await screen.findByText(/and Meera the link/)).toBeOnTheScreen();
   });
 
   it('stays closed after Not now', async () => {
     await renderTrip({ percent: 10 });
+    await pressButton(/^Battery/);
 
-    fireEvent.press(screen.getByRole('button', { name: 'Not now' }));
+    await pressButton('Not now');
     await advanceTime(30_000);
 
-    expect(screen.queryByText(/Your battery/)).not.toBeOnTheScreen();
+    expect(screen.queryByText(/^Battery/)).not.toBeOnTheScreen();
   });
 });

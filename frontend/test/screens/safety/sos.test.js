@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 
 import { emitNetInfoChange, relaunchOffline } from '../../support/connection';
 import {
@@ -122,6 +122,17 @@ describe('a delivered SOS', () => {
     await raiseSos();
 
     expect(await screen.findByText('KA 01 AB 1234')).toBeOnTheScreen();
+  });
+
+  it('is announced to the screen reader', async () => {
+    await renderTrip();
+
+    await raiseSos();
+
+    await screen.findByText(SENT_TEXT);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Stay on the line. We have your alert.',
+    );
   });
 
   it('shows that the safety team has seen it', async () => {

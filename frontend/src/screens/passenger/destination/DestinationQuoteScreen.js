@@ -8,7 +8,7 @@ import {
   ListRow,
   MapScreen,
   Notice,
-  SkeletonRows,
+  Skeleton,
   Text,
 } from '../../../components';
 import { RideMap } from '../../../components/map/RideMap';
@@ -60,7 +60,7 @@ export function DestinationQuoteScreen({ navigation, route, ride }) {
         <ListRow icon="map-pin" title={drop.label} subtitle={drop.area} />
       </View>
       {quote && <NewFare quote={quote} previousEstimate={ride.estimatedFare} />}
-      {!quote && !quoteError && <SkeletonRows rowCount={2} />}
+      {!quote && !quoteError && <NewFareSkeleton />}
       {quoteError && (
         <ErrorState
           isCompact
@@ -98,7 +98,19 @@ function NewFare({ quote, previousEstimate }) {
   );
 }
 
+function NewFareSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <Card accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
+      <Skeleton height={spacing.xxl} />
+      <Skeleton width="75%" />
+      <Skeleton width="50%" />
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
+  skeleton: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

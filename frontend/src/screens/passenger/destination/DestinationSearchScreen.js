@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Screen } from '../../../components';
-import { AddressSearch } from '../../../screens/shared/AddressSearch';
 import { CurrentRideSosButton } from '../../safety/SosButton';
+import { AddressSearch } from '../../shared/AddressSearch';
 
 export function DestinationSearchScreen({ navigation }) {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ export function DestinationSearchScreen({ navigation }) {
 
   return (
     <Screen
-      title={t('destination.change')}
+      title={t('destination.searchTitle')}
       onBack={navigation.goBack}
       headerRight={<CurrentRideSosButton />}
       isScrollable={false}

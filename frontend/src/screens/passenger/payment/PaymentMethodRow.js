@@ -2,20 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text, TextLink } from '../../../components';
-import { FeeStatusBadge } from '../../../components/payment/FeeStatusBadge';
 import { PaymentMethodIcon } from '../../../components/payment/PaymentMethodIcon';
-import { PaymentStatusBadge } from '../../../components/ride/PaymentStatusBadge';
+import { RidePaymentBadge } from '../../../components/ride/RidePaymentBadge';
 import { spacing } from '../../../theme';
 
 /** `payment` is the result of useRidePayment. */
 export function PaymentMethodRow({ ride, payment }) {
   const { t } = useTranslation();
   const { method } = ride.payment;
-  const badge = ride.fee ? (
-    <FeeStatusBadge fee={ride.fee} />
-  ) : (
-    <PaymentStatusBadge payment={ride.payment} />
-  );
 
   return (
     <View style={styles.row}>
@@ -31,7 +25,7 @@ export function PaymentMethodRow({ ride, payment }) {
           style={styles.link}
         />
       ) : (
-        badge
+        <RidePaymentBadge ride={ride} />
       )}
     </View>
   );

@@ -1,52 +1,59 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button, Card, Icon, Notice, Text } from '../../../components';
+import { Card, ConfirmSheet, Icon, Text } from '../../../components';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useBatteryHandover } from '../../../hooks/useBatteryHandover';
-import { spacing } from '../../../theme';
+import { radii, sizes, spacing } from '../../../theme';
 
-/** A card, because a modal sheet would block SOS. */
+const HIT_SLOP = (sizes.touchTarget - sizes.pill) / 2;
+
+/** One row that opens the offer. Unasked, a sheet would hide the plate and the ride code. */
 export function LowBatteryOffer({ rideId }) {
   const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const handover = useBatteryHandover(rideId);
-  const { percent, contactName: name } = handover;
+  const { isOffered, percent, contactName: name } = handover;
+  const title = t('sharing.battery.title', { percent });
+  useAnnouncement(isOffered && title);
 
-  if (!handover.isOffered) {
+  if (!isOffered) {
     return null;
   }
   return (
-    <Card isMuted style={styles.card}>
-      <View style={styles.row}>
+    <>
+      <Card isMuted hitSlop={HIT_SLOP} onPress={() => setIsSheetOpen(true)} style={styles.row}>
         <Icon name="battery" color="danger" />
-        <Text role="alert" variant="label" style={styles.fill}>
-          {t('sharing.battery.title', { percent })}
+        <Text variant="bodySmallStrong" style={styles.prompt}>
+          {t('sharing.battery.prompt', { percent })}
         </Text>
-      </View>
-      <Text variant="bodySmall" color="textSecondary">
-        {name ? t('sharing.battery.offerWithContact', { name }) : t('sharing.battery.offer')}
-      </Text>
-      {handover.errorMessage && <Notice tone="danger" message={handover.errorMessage} />}
-      <View style={styles.row}>
-        <Button
-          isCompact
-          variant="secondary"
-          label={t('sharing.battery.dismiss')}
-          onPress={handover.dismissOffer}
-        />
-        <Button
-          isCompact
-          label={t(name ? 'sharing.battery.acceptWithContact' : 'sharing.battery.accept')}
-          isLoading={handover.isSending}
-          onPress={handover.acceptOffer}
-          style={styles.fill}
-        />
-      </View>
-    </Card>
+        <Icon name="chevron-right" color="textSecondary" />
+      </Card>
+      <ConfirmSheet
+        isVisible={isSheetOpen}
+        title={title}
+        message={t(name ? 'sharing.battery.offerWithContact' : 'sharing.battery.offer', { name })}
+        errorMessage={handover.errorMessage}
+        confirmLabel={t(name ? 'sharing.battery.acceptWithContact' : 'sharing.battery.accept')}
+        cancelLabel={t('sharing.battery.dismiss')}
+        isLoading={handover.isSending}
+        onConfirm={handover.acceptOffer}
+        onCancel={handover.dismissOffer}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  fill: { flex: 1 },
+  row: {
+    minHeight: sizes.pill,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.compact,
+  },
+  prompt: { flex: 1 },
 });

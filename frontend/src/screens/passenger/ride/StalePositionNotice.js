@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components';
+import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useSocketStatus } from '../../../hooks/useSocketStatus';
 import { useStalePositionAge } from '../../../hooks/useStalePositionAge';
 
@@ -8,7 +9,9 @@ import { useStalePositionAge } from '../../../hooks/useStalePositionAge';
 export function StalePositionNotice() {
   const { t } = useTranslation();
   const isStale = useStalePositionAge() !== null;
-  const isConnected = useSocketStatus() === 'open';
+  const isOffline = useIsOffline();
+  // A socket reports `open` until its heartbeat times out.
+  const isConnected = useSocketStatus() === 'open' && !isOffline;
 
   if (!isStale) {
     return null;

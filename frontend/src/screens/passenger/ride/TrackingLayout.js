@@ -1,8 +1,11 @@
-import { useRef } from 'react';
+import { useContext, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, MapScreen } from '../../../components';
+import { BannerContext } from '../../../components/BannerContext';
+import { useIsShortScreen } from '../../../components/useIsShortScreen';
 import { SosButton } from '../../safety/SosButton';
+import { OfflinePill } from '../../shared/OfflinePill';
 import { LowBatteryOffer } from './LowBatteryOffer';
 import { TrackingMap } from './TrackingMap';
 
@@ -10,27 +13,37 @@ import { TrackingMap } from './TrackingMap';
 export function TrackingLayout({ ride, footer, children }) {
   const { t } = useTranslation();
   const mapRef = useRef(null);
+  const banner = useContext(BannerContext);
+  // On a short screen the offline banner would cover the vehicle.
+  const isBannerCollapsed = useIsShortScreen() && Boolean(banner);
+
+  // In the header: just above the sheet, it would cover the label of a stop in that corner.
+  const recenterButton = (
+    <IconButton
+      isFloating
+      icon="crosshairs-gps"
+      label={t('common.recenterMap')}
+      onPress={() => mapRef.current.recenter()}
+    />
+  );
+
   return (
-    <MapScreen
-      renderMap={(bottomInset) => (
-        <TrackingMap ref={mapRef} ride={ride} bottomInset={bottomInset} />
-      )}
-      // Just above the sheet, the button would cover the label of a stop in that corner.
-      header={
-        <>
-          <IconButton
-            isFloating
-            icon="crosshairs-gps"
-            label={t('common.recenterMap')}
-            onPress={() => mapRef.current.recenter()}
-          />
-          <SosButton rideId={ride.id} />
-        </>
-      }
-      footer={footer}
-    >
-      <LowBatteryOffer rideId={ride.id} />
-      {children}
-    </MapScreen>
+    <BannerContext value={isBannerCollapsed ? null : banner}>
+      <MapScreen
+        renderMap={(bottomInset) => (
+          <TrackingMap ref={mapRef} ride={ride} bottomInset={bottomInset} />
+        )}
+        header={
+          <>
+            {isBannerCollapsed ? <OfflinePill /> : recenterButton}
+            <SosButton rideId={ride.id} />
+          </>
+        }
+        footer={footer}
+      >
+        {children}
+        <LowBatteryOffer rideId={ride.id} />
+      </MapScreen>
+    </BannerContext>
   );
 }
