@@ -73,6 +73,40 @@ async def test_driving_far_from_the_street_route_asks_passenger(scenario):
     assert await fetch_check_trigger(ride) == "route_deviation"
 
 
+@pytest.fixture
+async def started_ride(scenario):
+    return await scenario.create_started_ride(drop=DROP)
+
+
+async def complete_at(scenario, ride, point):
+    body = {"position": scenario.build_ping(point)}
+    return read_json(await ride.driver.post(f"{ride.path}/complete", body))
+
+
+async def test_gap_in_pings_is_priced_along_streets(scenario, started_ride):
+    await scenario.send_ping(started_ride.driver, PICKUP)
+    await scenario.advance_clock(300)
+
+    view = await complete_at(scenario, started_ride, DROP)
+
+    assert view["drivenDistanceM"] == 3000
+
+
+async def test_trip_without_pings_is_priced_along_streets(scenario, started_ride):
+    view = await complete_at(scenario, started_ride, DROP)
+
+    assert view["drivenDistanceM"] == 3000
+
+
+async def test_short_gap_is_not_priced_as_detour(scenario, started_ride):
+    await scenario.send_ping(started_ride.driver, PICKUP)
+    await scenario.advance_clock(300)
+
+    view = await complete_at(scenario, started_ride, move_north(200))
+
+    assert view["drivenDistanceM"] == 290
+
+
 async def test_running_worker_loads_a_new_import(scenario, passenger, import_city):
     await import_city(build_detour(500))
 

@@ -24,6 +24,19 @@ class Fix:
     accuracy_m: float | None
 
 
+@dataclass(frozen=True, slots=True)
+class DrivenPath:
+    """The distance that fixes cover, and the start and end of each part that they do not."""
+
+    tracked_distance_m: float
+    gaps: list[tuple[Point, Point]]
+
+    def estimate_distance_m(self) -> int:
+        """Bridge the gaps by the simple route model."""
+        gap_distance_m = sum(estimate_road_distance_m(start, end) for start, end in self.gaps)
+        return round(self.tracked_distance_m + gap_distance_m)
+
+
 def calculate_driven_distance_m(
     fixes: Iterable[Fix],
     pickup: Point,
@@ -31,10 +44,23 @@ def calculate_driven_distance_m(
     quoted_distance_m: int,
     started_at: datetime,
 ) -> int:
-    """Return the driven distance. fixes are those from the trip's start to its end, unordered."""
+    path = trace_driven_path(fixes, pickup, final_fix, quoted_distance_m, started_at)
+    return path.estimate_distance_m()
+
+
+def trace_driven_path(
+    fixes: Iterable[Fix],
+    pickup: Point,
+    final_fix: Fix | None,
+    quoted_distance_m: int,
+    started_at: datetime,
+) -> DrivenPath:
+    """`fixes` are those from the trip's start to its end, in any order."""
     track = [fix for fix in fixes if not is_inaccurate(fix)]
+    if not track and final_fix:
+        return DrivenPath(0, gaps=[(pickup, final_fix.point)])
     if not track:
-        return estimate_road_distance_m(pickup, final_fix.point) if final_fix else quoted_distance_m
+        return DrivenPath(quoted_distance_m, gaps=[])
 
     if final_fix and not is_inaccurate(final_fix):
         track.append(final_fix)
@@ -43,7 +69,7 @@ def calculate_driven_distance_m(
     start_fix = Fix(pickup, started_at, accuracy_m=None)
     if is_gap(start_fix, track[0]):
         track.insert(0, start_fix)
-    return round(_sum_movement_m(_flatten_stops(track)))
+    return _trace_movement(_flatten_stops(track))
 
 
 def is_inaccurate(fix: Fix) -> bool:
@@ -125,16 +151,17 @@ def _take_cluster(track: Sequence[Fix], start_index: int) -> list[Fix]:
     return cluster
 
 
-def _sum_movement_m(track: Sequence[Fix]) -> float:
+def _trace_movement(track: Sequence[Fix]) -> DrivenPath:
     """Measure from the last fix that counted, so that slow movement still accumulates."""
-    total_m = 0.0
+    tracked_distance_m = 0.0
+    gaps = []
     anchor = track[0]
     for previous, fix in pairwise(track):
         if is_jitter(anchor, fix):
             continue
         if is_gap(previous, fix):
-            total_m += estimate_road_distance_m(anchor.point, fix.point)
+            gaps.append((anchor.point, fix.point))
         else:
-            total_m += calculate_distance_m(anchor.point, fix.point)
+            tracked_distance_m += calculate_distance_m(anchor.point, fix.point)
         anchor = fix
-    return total_m
+    return DrivenPath(tracked_distance_m, gaps)

@@ -21,7 +21,7 @@ from vahini.services.quotes import (
 from vahini.services.ride_history import get_visible_ride
 from vahini.services.ride_state import check_matched_and_active, lock_own_ride, publish_ride_update
 from vahini.services.ride_views import load_ride_view
-from vahini.services.trip_meter import read_running_meter
+from vahini.services.trip_meter import measure_path_m, read_running_meter
 from vahini.services.trip_safety import reset_route_monitoring
 
 
@@ -42,7 +42,7 @@ async def quote_destination(
         ride_id=ride.id,
         pickup=ride.pickup,
         drop=new_drop,
-        distance_m=meter.distance_m + remaining_route.distance_m,
+        distance_m=await measure_path_m(context, meter.path) + remaining_route.distance_m,
         duration_s=meter.duration_s + remaining_route.duration_s,
         polyline=prepend_track(track[:-1], remaining_route.polyline),
         follows_streets=remaining_route.follows_streets,

@@ -48,7 +48,7 @@ async def complete_at_last_ping(context: Context, operator: User, ride_id: UUID)
                 .limit(1)
             )
             position = None if last_ping is None else Ping.model_validate(last_ping)
-            await finish_trip(session, ride, position, context.get_now())
+            await finish_trip(context, session, ride, position)
             await record_intervention(context, session, operator, ride, "complete_ride")
         return await load_ride_view(context, session, ride, operator)
 

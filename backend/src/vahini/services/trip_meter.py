@@ -6,17 +6,22 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.cancellation import FEE_HOLD_PERIOD, RideProgress, calculate_cancellation_fee
-from vahini.domain.driven_distance import Fix, calculate_driven_distance_m
+from vahini.domain.driven_distance import DrivenPath, Fix, trace_driven_path
 from vahini.domain.fare import calculate_fare
-from vahini.domain.geo import Point
+from vahini.domain.geo import Point, calculate_distance_m
 from vahini.domain.ride_status import RideStatus
+from vahini.domain.route_model import estimate_road_distance_m
 from vahini.models.driver import DriverPosition
 from vahini.models.ride import LocationPing, Ride
+from vahini.services.context import Context
+
+# Across a shorter gap, a fix on the wrong side of a divided road would add a long U-turn.
+MIN_ROUTED_GAP_M = 300
 
 
 @dataclass(frozen=True)
 class MeterReading:
-    distance_m: int
+    path: DrivenPath
     duration_s: int
     fixes: list[Fix]
 
@@ -30,7 +35,7 @@ async def read_final_meter(
 async def read_running_meter(session: AsyncSession, ride: Ride, now: datetime) -> MeterReading:
     """What has been driven so far. Without pings, that is nothing."""
     if ride.in_trip_at is None:
-        return MeterReading(distance_m=0, duration_s=0, fixes=[])
+        return MeterReading(DrivenPath(0, gaps=[]), duration_s=0, fixes=[])
     return await read_meter(session, ride, now, None, distance_without_fixes_m=0)
 
 
@@ -48,10 +53,22 @@ async def read_meter(
         .order_by(LocationPing.at)
     )
     fixes = [Fix(Point(lat, lng), at, accuracy_m) for lat, lng, at, accuracy_m in rows]
-    distance_m = calculate_driven_distance_m(
+    path = trace_driven_path(
         fixes, ride.pickup.point, final_fix, distance_without_fixes_m, started_at
     )
-    return MeterReading(distance_m, round((until - started_at).total_seconds()), fixes)
+    return MeterReading(path, round((until - started_at).total_seconds()), fixes)
+
+
+async def measure_path_m(context: Context, path: DrivenPath) -> int:
+    """Bridge the gaps along the streets of the imported map, where it has them."""
+    gap_distances_m = [await measure_gap_m(context, start, end) for start, end in path.gaps]
+    return round(path.tracked_distance_m + sum(gap_distances_m))
+
+
+async def measure_gap_m(context: Context, start: Point, end: Point) -> int:
+    if calculate_distance_m(start, end) < MIN_ROUTED_GAP_M:
+        return estimate_road_distance_m(start, end)
+    return (await context.plan_route(start, end)).distance_m
 
 
 async def quote_cancellation_fee(session: AsyncSession, ride: Ride, now: datetime) -> Decimal:
@@ -73,13 +90,14 @@ async def hold_cancellation_fee(session: AsyncSession, ride: Ride, now: datetime
 async def calculate_current_fee(session: AsyncSession, ride: Ride, now: datetime) -> Decimal:
     position = await session.get(DriverPosition, ride.driver_id) if ride.driver_id else None
     meter = await read_running_meter(session, ride, now)
-    driven_fare = calculate_fare(ride.tariff, meter.distance_m, meter.duration_s)
+    distance_m = meter.path.estimate_distance_m()
+    driven_fare = calculate_fare(ride.tariff, distance_m, meter.duration_s)
     progress = RideProgress(
         status=ride.status,
         status_times=ride.status_times,
         approach_duration_s=ride.approach_duration_s or 0,
         last_ping_at=position.at if position else None,
-        driven_distance_m=meter.distance_m,
+        driven_distance_m=distance_m,
         driven_fare=min(driven_fare, ride.maximum_fare),
     )
     return calculate_cancellation_fee(progress, ride.tariff.cancel_fee, now)

@@ -24,7 +24,7 @@ from vahini.services.payments import start_collection
 from vahini.services.ride_state import check_transition, lock_own_ride, transition_ride
 from vahini.services.ride_views import load_ride_view
 from vahini.services.safety_checks import ask_passenger
-from vahini.services.trip_meter import read_final_meter
+from vahini.services.trip_meter import measure_path_m, read_final_meter
 from vahini.services.trip_safety import begin_trip_safety, end_ride_safety
 
 MAX_ARRIVAL_DISTANCE_M = 300
@@ -91,23 +91,24 @@ async def complete_trip(
     async with context.begin_transaction() as session:
         ride = await lock_own_ride(session, driver, ride_id)
         if ride.status is not RideStatus.COMPLETED:
-            await finish_trip(session, ride, position, context.get_now())
+            await finish_trip(context, session, ride, position)
         return await load_ride_view(context, session, ride, driver)
 
 
 async def finish_trip(
-    session: AsyncSession, ride: Ride, position: Ping | None, now: datetime
+    context: Context, session: AsyncSession, ride: Ride, position: Ping | None
 ) -> None:
     check_transition(ride, RideStatus.COMPLETED)
+    now = context.get_now()
     started_at = ride.status_times[RideStatus.IN_TRIP]
     ended_at = max(started_at, now if position is None else min(position.at, now))
     final_fix = None if position is None else Fix(position.point, ended_at, position.accuracy_m)
 
     meter = await read_final_meter(session, ride, ended_at, final_fix)
-    ride.driven_distance_m = meter.distance_m
+    ride.driven_distance_m = await measure_path_m(context, meter.path)
     ride.driven_duration_s = meter.duration_s
     ride.fare_lines = itemize_fare(
-        ride.tariff, meter.distance_m, meter.duration_s, ride.maximum_fare
+        ride.tariff, ride.driven_distance_m, meter.duration_s, ride.maximum_fare
     )
     ride.final_fare = sum_fare_lines(ride.fare_lines)
     await settle_carried_fees(session, ride)
