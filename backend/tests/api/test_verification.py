@@ -131,6 +131,14 @@ async def test_rejected_driver_sees_reason_and_parts(operator, pending_driver):
     assert (profile["rejectionReason"], profile["rejectedParts"]) == ("Too dark", ["selfie"])
 
 
+async def test_rejecting_approved_driver_replaces_her_before_the_trip(scenario, operator):
+    ride = await scenario.create_arriving_ride()
+
+    await operator.post(f"/ops/drivers/{ride.driver.id}/rejection", {"reason": "Forged licence"})
+
+    assert (await ride.passenger.fetch_json("/rides/current"))["previousRideId"] == ride.id
+
+
 @pytest.mark.parametrize(("part", "expected_status"), [("licence", 200), ("selfie", 422)])
 async def test_resubmission_needs_only_rejected_part(scenario, part, expected_status):
     driver = await scenario.create_driver(verification="rejected")

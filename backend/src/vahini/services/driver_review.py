@@ -19,12 +19,14 @@ from vahini.schemas.verification import (
     RejectionRequest,
     ReviewRequest,
 )
+from vahini.services.accounts import lock_user
 from vahini.services.audit import record_audit_entry, record_operator_action
 from vahini.services.context import Context
-from vahini.services.drivers import WITH_VEHICLE, lock_driver_profile, take_driver_offline
+from vahini.services.drivers import WITH_VEHICLE, lock_driver_profile
 from vahini.services.notices import add_notice
 from vahini.services.outbox import queue_sms
 from vahini.services.pagination import fetch_page
+from vahini.services.suspension import stop_activity
 
 APPLICATION_QUERY = (
     select(DriverProfile)
@@ -80,7 +82,7 @@ async def reject_driver(
     context: Context, operator: User, driver_id: UUID, request: RejectionRequest
 ) -> DriverApplicationView:
     async with context.begin_transaction() as session:
-        await take_driver_offline(context, session, driver_id)
+        await stop_activity(context, session, await lock_user(session, driver_id))
         profile = await load_application(session, driver_id)
         check_reviewed_submission(profile, request)
         profile.rejected_parts = [part for part in DocumentPart if part in request.parts]
