@@ -1,6 +1,8 @@
 import pytest
 
 from tests.support.actor import Actor, get_error, read_json
+from tests.support.database import fetch_column
+from vahini.models.driver import DriverProfile
 from vahini.services.sessions import create_session
 
 DAY_S = 24 * 3600
@@ -94,6 +96,14 @@ async def test_sign_out_closes_socket(scenario):
     await passenger.post("/auth/sign-out")
 
     assert await socket.wait_for_close_code() == 4401
+
+
+async def test_sign_out_takes_driver_offline(scenario, context):
+    driver = await scenario.create_online_driver()
+
+    await driver.post("/auth/sign-out")
+
+    assert await fetch_column(context, DriverProfile.online) == [False]
 
 
 async def test_sign_out_passes_open_offer_to_next_driver(scenario):

@@ -1,4 +1,4 @@
-"""Reads the street network of an OpenStreetMap file."""
+"""Reads the streets of an OpenStreetMap file."""
 
 from collections.abc import Iterator
 from itertools import groupby, product
@@ -9,6 +9,7 @@ from osmium.osm import Node, Relation, Way
 
 from vahini.domain import street_tags
 from vahini.domain.geo import Point
+from vahini.domain.street_class import STREET_CLASS_BY_HIGHWAY, StreetClass
 from vahini.domain.street_network import Street, StreetNetwork, TurnRestriction
 from vahini.errors import InvalidMapFileError
 
@@ -32,6 +33,24 @@ def read_street_network(path: Path) -> StreetNetwork:
     if not network.streets:
         raise InvalidMapFileError(f"{path} contains no drivable streets")
     return network
+
+
+def read_street_shapes(path: Path) -> Iterator[tuple[StreetClass, list[tuple[float, float]]]]:
+    """Yield the class and the (lat, lng) points of each street that a map draws."""
+    highway_tags = [("highway", highway) for highway in STREET_CLASS_BY_HIGHWAY]
+    ways = (
+        osmium.FileProcessor(path, osmium.osm.NODE | osmium.osm.WAY)
+        .with_locations()
+        .with_filter(osmium.filter.EntityFilter(osmium.osm.WAY))
+        .with_filter(osmium.filter.TagFilter(*highway_tags))
+    )
+    for way in ways:
+        if not isinstance(way, Way):
+            continue
+        # An extract can omit the nodes of a way that lie beyond its border.
+        coordinates = [(node.lat, node.lon) for node in way.nodes if node.location.valid()]
+        if len(coordinates) > 1:
+            yield STREET_CLASS_BY_HIGHWAY[way.tags["highway"]], coordinates
 
 
 def _parse_streets(way: Way, tags: street_tags.Tags) -> Iterator[Street]:

@@ -12,7 +12,7 @@ from vahini.errors import NotFoundError, WrongStateError
 from vahini.models.account import User
 from vahini.models.driver import DriverProfile
 from vahini.models.ride import Ride
-from vahini.models.safety import Incident, IncidentNote
+from vahini.models.safety import INCIDENT_IS_RANKED, Incident, IncidentNote
 from vahini.realtime.publisher import OPERATORS, publish_change
 from vahini.schemas.base import Page
 from vahini.schemas.events import Topic
@@ -40,7 +40,7 @@ async def list_incidents(
     query = INCIDENT_QUERY
     if status is not None:
         is_resolved = status is IncidentStatus.RESOLVED
-        query = query.where(Incident.rank == 0 if is_resolved else Incident.rank > 0)
+        query = query.where(Incident.rank == 0 if is_resolved else INCIDENT_IS_RANKED)
     if isinstance(status, IncidentStatus):
         query = query.where(Incident.status == status)
     sort_columns = (Incident.rank, Incident.created_at, Incident.id)

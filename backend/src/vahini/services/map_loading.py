@@ -1,7 +1,12 @@
-from sqlalchemy import select
+from sqlalchemy import exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.models.street_map import MapImport
 from vahini.services.context import Context
+
+
+async def is_map_imported(session: AsyncSession) -> bool:
+    return bool(await session.scalar(select(exists(MapImport))))
 
 
 async def load_current_map(context: Context) -> None:

@@ -7,10 +7,9 @@ from prometheus_client import CollectorRegistry, Gauge
 from sqlalchemy import Select, extract, func, select
 from sqlalchemy.orm import InstrumentedAttribute
 
-from vahini.domain.incident import IncidentStatus
 from vahini.models.message import OutboxMessage
 from vahini.models.ride import RIDE_IS_ACTIVE, RIDE_IS_SEARCHING, Ride
-from vahini.models.safety import Incident
+from vahini.models.safety import INCIDENT_IS_RANKED, INCIDENT_IS_UNTAKEN
 from vahini.services.context import Context
 from vahini.services.presence import select_socket_count
 
@@ -46,12 +45,12 @@ def list_gauges(now: datetime) -> list[tuple[str, str, Select[Any]]]:
         (
             "open_incidents",
             "Incidents that are not resolved",
-            select(func.count()).where(Incident.rank > 0),
+            select(func.count()).where(INCIDENT_IS_RANKED),
         ),
         (
             "untaken_incidents",
             "Incidents that no operator has taken",
-            select(func.count()).where(Incident.rank > 0, Incident.status == IncidentStatus.OPEN),
+            select(func.count()).where(INCIDENT_IS_UNTAKEN),
         ),
         (
             "outbox_messages",

@@ -8,7 +8,7 @@ from importlib.resources import files
 from itertools import product
 from pathlib import Path
 
-from sqlalchemy import cast, delete, exists, func, insert, select, text
+from sqlalchemy import cast, delete, func, insert, select, text
 from sqlalchemy.dialects.postgresql import REGCLASS
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -29,7 +29,7 @@ from vahini.domain.place_search import (
 )
 from vahini.models.base import Base
 from vahini.models.place import MapPlace, MapPlaceWord, MapStreetPoint
-from vahini.models.street_map import MapImport
+from vahini.services.map_loading import is_map_imported
 
 OVERLAP_SAMPLE_SIZE = 500
 GIN_INDEX_NAMES = (
@@ -61,7 +61,7 @@ def read_bundled_places() -> list[PlaceRecord]:
 
 async def load_bundled_places(session: AsyncSession) -> None:
     """Leave the places alone once a map is imported."""
-    if not await session.scalar(select(exists().select_from(MapImport))):
+    if not await is_map_imported(session):
         await replace_places(session, read_bundled_places())
         await _replace_rows(session, MapStreetPoint, [])
 

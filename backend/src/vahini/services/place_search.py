@@ -2,11 +2,7 @@
 
 from typing import NamedTuple
 
-from sqlalchemy import (
-    bindparam,
-    select,
-    text,
-)
+from sqlalchemy import bindparam, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.geo import Point, calculate_distance_m

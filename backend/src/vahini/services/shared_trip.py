@@ -26,12 +26,13 @@ from vahini.schemas.shared_trip import (
     StreetLayerView,
 )
 from vahini.services.context import Context
+from vahini.services.map_loading import is_map_imported
 from vahini.services.pings import RIDE_PING_INTERVAL_S, STALE_POSITION_AGE_S
 from vahini.services.places import find_nearest_place
 from vahini.services.ride_rows import load_ride_row
 from vahini.services.ride_views import build_ride_view
 from vahini.services.share_links import find_live_link, is_position_visible
-from vahini.services.street_lines import find_street_lines, is_map_imported
+from vahini.services.street_lines import find_street_lines
 
 MAX_MAP_LABEL_COUNT = 80
 

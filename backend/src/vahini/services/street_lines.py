@@ -3,30 +3,24 @@
 import asyncio
 from pathlib import Path
 
-import osmium
 import polyline
-from sqlalchemy import delete, exists, func, insert, select
+from sqlalchemy import delete, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from vahini.adapters.osm_streets import read_street_shapes
 from vahini.domain.geo import BoundingBox
-from vahini.domain.street_class import STREET_CLASS_BY_HIGHWAY, StreetClass
+from vahini.domain.street_class import StreetClass
 from vahini.models.street_line import STREET_LINE_BOUNDS, StreetLine
-from vahini.models.street_map import MapImport
 
 MAX_STREET_LINE_COUNT = 16_000
 
 
-async def is_map_imported(session: AsyncSession) -> bool:
-    return bool(await session.scalar(select(exists(MapImport))))
-
-
-async def replace_street_lines(session: AsyncSession, path: Path) -> int:
-    """Replace all lines with those of the OpenStreetMap file at `path` and return their count."""
-    rows = await asyncio.to_thread(_read_street_lines, path)
+async def replace_street_lines(session: AsyncSession, path: Path) -> None:
+    """Replace all lines with those of the OpenStreetMap file at `path`."""
+    rows = await asyncio.to_thread(_build_rows, path)
     await session.execute(delete(StreetLine))
     if rows:
         await session.execute(insert(StreetLine), rows)
-    return len(rows)
 
 
 async def find_street_lines(
@@ -54,23 +48,8 @@ async def find_street_lines(
     return lines_by_class
 
 
-def _read_street_lines(path: Path) -> list[dict[str, object]]:
-    highway_tags = [("highway", highway) for highway in STREET_CLASS_BY_HIGHWAY]
-    ways = (
-        osmium.FileProcessor(path, osmium.osm.NODE | osmium.osm.WAY)
-        .with_locations()
-        .with_filter(osmium.filter.EntityFilter(osmium.osm.WAY))
-        .with_filter(osmium.filter.TagFilter(*highway_tags))
-    )
-    rows = []
-    for way in ways:
-        if not isinstance(way, osmium.osm.Way):
-            continue
-        # An extract can omit the nodes of a way that lie beyond its border.
-        coordinates = [(node.lat, node.lon) for node in way.nodes if node.location.valid()]
-        if len(coordinates) > 1:
-            rows.append(_build_row(STREET_CLASS_BY_HIGHWAY[way.tags["highway"]], coordinates))
-    return rows
+def _build_rows(path: Path) -> list[dict[str, object]]:
+    return [_build_row(street_class, shape) for street_class, shape in read_street_shapes(path)]
 
 
 def _build_row(

@@ -5,10 +5,10 @@ from vahini.schemas.config import ConfigView, HealthView
 from vahini.schemas.places import Coordinates
 from vahini.services.battery_handover import LOW_BATTERY_PERCENT
 from vahini.services.context import Context
+from vahini.services.map_loading import is_map_imported
 from vahini.services.nearby_drivers import SEARCH_RADIUS_M
 from vahini.services.payments import list_payment_methods
 from vahini.services.pings import IDLE_PING_INTERVAL_S, RIDE_PING_INTERVAL_S, STALE_POSITION_AGE_S
-from vahini.services.street_lines import is_map_imported
 
 
 async def check_health(context: Context) -> HealthView:

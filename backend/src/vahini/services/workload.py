@@ -1,11 +1,11 @@
 from sqlalchemy import func, select
 
 from vahini.domain.enums import ReportStatus, TicketStatus, Verification
-from vahini.domain.incident import IncidentStatus, Priority
+from vahini.domain.incident import Priority
 from vahini.models.account import USER_IS_NOT_DELETED
 from vahini.models.driver import DriverProfile
 from vahini.models.payment import Refund
-from vahini.models.safety import Incident
+from vahini.models.safety import INCIDENT_IS_RANKED, INCIDENT_IS_UNTAKEN, Incident
 from vahini.models.support import Report, Ticket
 from vahini.schemas.operations import WorkloadView
 from vahini.services.context import Context
@@ -22,11 +22,9 @@ async def get_workload(context: Context) -> WorkloadView:
         ),
         "open_report_count": select(func.count()).where(Report.status == ReportStatus.OPEN),
         "due_refund_count": select(func.count()).where(Refund.refunded_at.is_(None)),
-        "unresolved_incident_count": select(func.count()).where(Incident.rank > 0),
+        "unresolved_incident_count": select(func.count()).where(INCIDENT_IS_RANKED),
         "untaken_urgent_incident_count": select(func.count()).where(
-            Incident.rank > 0,
-            Incident.status == IncidentStatus.OPEN,
-            Incident.priority < Priority.LOW,
+            INCIDENT_IS_UNTAKEN, Incident.priority < Priority.LOW
         ),
     }
     query = select(*(count.scalar_subquery().label(name) for name, count in counts.items()))
