@@ -151,6 +151,12 @@ async def test_non_payment_turns_total_into_fee(ride, payment):
     assert (fee["kind"], fee["amount"]) == ("unpaid_ride", payment["amount"])
 
 
+async def test_non_payment_shows_driver_the_open_fee(ride):
+    view = read_json(await ride.driver.post(f"{ride.path}/non-payment"))
+
+    assert (view["fee"]["kind"], view["fee"]["status"]) == ("unpaid_ride", "open")
+
+
 async def test_non_payment_frees_driver(scenario, ride):
     await ride.driver.post(f"{ride.path}/non-payment")
 

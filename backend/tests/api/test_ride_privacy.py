@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.actor import read_json
+
 
 async def test_offered_driver_cannot_read_ride(scenario):
     driver = await scenario.create_online_driver()
@@ -71,3 +73,19 @@ async def test_cancelled_ride_has_no_driver_photo(scenario):
     await ride.passenger.post(f"{ride.path}/cancel")
 
     assert (await ride.passenger.get(f"{ride.path}/driver-photo")).status_code == 404
+
+
+async def test_unpaid_fee_tells_driver_nothing_of_dispute_or_next_ride(scenario):
+    ride = await scenario.create_completed_ride()
+    fee = read_json(await ride.driver.post(f"{ride.path}/non-payment"))["fee"]
+
+    read_json(await ride.passenger.post(f"/fees/{fee['id']}/dispute", {"text": "I paid"}))
+    await scenario.book_ride(ride.passenger)
+
+    assert (await ride.driver.fetch_json(ride.path))["fee"] == fee
+
+
+async def test_driver_cannot_read_cancellation_fee_record(scenario):
+    ride = await scenario.create_ride_with_fee()
+
+    assert (await ride.driver.fetch_json(ride.path))["fee"] is None

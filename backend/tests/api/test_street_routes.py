@@ -92,6 +92,14 @@ async def test_gap_in_pings_is_priced_along_streets(scenario, started_ride):
     assert view["drivenDistanceM"] == 3000
 
 
+async def test_cancellation_fee_prices_gap_along_streets(scenario, started_ride):
+    await scenario.advance_clock(300)
+
+    await scenario.send_ping(started_ride.driver, DROP)
+
+    assert (await started_ride.fetch_view())["cancellationFee"] == 91
+
+
 async def test_trip_without_pings_is_priced_along_streets(scenario, started_ride):
     view = await complete_at(scenario, started_ride, DROP)
 

@@ -3,7 +3,7 @@ from random import Random
 
 import pytest
 
-from vahini.domain.driven_distance import Fix, calculate_driven_distance_m
+from vahini.domain.driven_distance import Fix, trace_driven_path
 from vahini.domain.geo import Point, move_point
 
 PICKUP = Point(12.9755, 77.6068)
@@ -33,9 +33,10 @@ def make_stop(start_s, north_m, seed):
 
 
 def measure_distance_m(fixes, final_fix=None):
-    return calculate_driven_distance_m(
+    path = trace_driven_path(
         fixes, PICKUP, final_fix, quoted_distance_m=7_000, started_at=STARTED_AT
     )
+    return path.estimate_distance_m()
 
 
 def test_distance_follows_path_of_round_trip():

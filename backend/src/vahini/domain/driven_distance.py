@@ -37,17 +37,6 @@ class DrivenPath:
         return round(self.tracked_distance_m + gap_distance_m)
 
 
-def calculate_driven_distance_m(
-    fixes: Iterable[Fix],
-    pickup: Point,
-    final_fix: Fix | None,
-    quoted_distance_m: int,
-    started_at: datetime,
-) -> int:
-    path = trace_driven_path(fixes, pickup, final_fix, quoted_distance_m, started_at)
-    return path.estimate_distance_m()
-
-
 def trace_driven_path(
     fixes: Iterable[Fix],
     pickup: Point,

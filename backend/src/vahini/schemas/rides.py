@@ -156,7 +156,8 @@ class RideView(Schema):
     payment: PaymentView | None
     # Set from completion until the ride is paid or reported as not paid.
     collection_due_at: datetime | None
-    # The fee that this ride created, by its cancellation or by not being paid.
+    # The fee that this ride created, by its cancellation or by not being paid. Its driver
+    # gets only the latter.
     fee: FeeView | None
     rating: RatingView | None
 

@@ -80,9 +80,9 @@ async def cancel_by_passenger(
 ) -> FeeChangedError | None:
     """Return the refusal, without cancelling, when the fee exceeds `accepted_fee`."""
     now = context.get_now()
-    fee = await quote_cancellation_fee(session, ride, now)
+    fee = await quote_cancellation_fee(context, session, ride)
     if fee > (accepted_fee or 0):
-        fee = await hold_cancellation_fee(session, ride, now)
+        fee = await hold_cancellation_fee(context, session, ride)
         return FeeChangedError(f"fee={fee} exceeds acceptedFee={accepted_fee}", fee=float(fee))
     await cancel_ride(session, ride, CancelledBy.PASSENGER, cause, now, fee)
     if is_in_free_period(ride.status_times, now):

@@ -6,13 +6,14 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.cancellation import CONFIDENTIAL_CAUSES, NO_SHOW_WAIT, get_free_period_end
-from vahini.domain.enums import CancelCause, Role, Verification
+from vahini.domain.enums import CancelCause, FeeKind, Role, Verification
 from vahini.domain.ride_status import ACTIVE_STATUSES, RideStatus
 from vahini.domain.text import get_first_name
 from vahini.messages import render_message
 from vahini.models.account import User
 from vahini.models.driver import DriverPosition, calculate_rating_avg
 from vahini.models.ride import Ride, calculate_total_amount, collect_status_times
+from vahini.schemas.payments import FeeView
 from vahini.schemas.pings import PositionView
 from vahini.schemas.rides import RideDriverView, RidePassengerView, RideView, StopView
 from vahini.services.context import Context
@@ -49,9 +50,7 @@ async def add_live_fields(context: Context, session: AsyncSession, views: list[R
     for ride, position in rows:
         view = live_views[ride.id]
         view.driver_position = None if position is None else PositionView.model_validate(position)
-        view.cancellation_fee = float(
-            await quote_cancellation_fee(session, ride, context.get_now())
-        )
+        view.cancellation_fee = float(await quote_cancellation_fee(context, session, ride))
 
 
 def build_ride_view(ride: RideRow, viewer: User) -> RideView:
@@ -97,7 +96,7 @@ def build_ride_view(ride: RideRow, viewer: User) -> RideView:
         payment_method=ride.payment_method,
         payment=ride.payment,
         collection_due_at=ride.collection_due_at,
-        fee=None if is_driver else ride.fee,
+        fee=build_driver_fee_view(ride) if is_driver else ride.fee,
         # A driver who could read one ride's rating would know who gave it.
         rating=None if is_driver else ride.rating,
         cancellation_fee=ride.fee["amount"] if ride.fee and ride.cancelled_at else 0,
@@ -109,6 +108,14 @@ def build_ride_view(ride: RideRow, viewer: User) -> RideView:
         cancelled_by=ride.cancelled_by,
         cancel_reason=ride.cancel_reason,
     )
+
+
+def build_driver_fee_view(ride: RideRow) -> FeeView | None:
+    """She sees her own unpaid fare, without the passenger's dispute or other rides."""
+    if ride.fee is None or ride.fee["kind"] != FeeKind.UNPAID_RIDE:
+        return None
+    hidden_fields = ("reserved_by_ride_id", "settled_on_ride_id", "dispute_ticket_id")
+    return FeeView.model_validate(ride.fee | dict.fromkeys(hidden_fields))
 
 
 def get_visible_cause(ride: RideRow, viewer: User) -> CancelCause | None:

@@ -71,26 +71,27 @@ async def measure_gap_m(context: Context, start: Point, end: Point) -> int:
     return (await context.plan_route(start, end)).distance_m
 
 
-async def quote_cancellation_fee(session: AsyncSession, ride: Ride, now: datetime) -> Decimal:
-    fee = await calculate_current_fee(session, ride, now)
-    if ride.held_fee is None or ride.held_fee_expires_at is None or ride.held_fee_expires_at < now:
+async def quote_cancellation_fee(context: Context, session: AsyncSession, ride: Ride) -> Decimal:
+    fee = await calculate_current_fee(context, session, ride)
+    if ride.held_fee is None or ride.held_fee_expires_at is None:
         return fee
-    return min(fee, ride.held_fee)
+    return min(fee, ride.held_fee) if context.get_now() <= ride.held_fee_expires_at else fee
 
 
-async def hold_cancellation_fee(session: AsyncSession, ride: Ride, now: datetime) -> Decimal:
+async def hold_cancellation_fee(context: Context, session: AsyncSession, ride: Ride) -> Decimal:
     """Return the current fee. In a trip, cancelling costs no more for FEE_HOLD_PERIOD."""
-    fee = await calculate_current_fee(session, ride, now)
+    fee = await calculate_current_fee(context, session, ride)
     if ride.status is RideStatus.IN_TRIP:
         ride.held_fee = fee
-        ride.held_fee_expires_at = now + FEE_HOLD_PERIOD
+        ride.held_fee_expires_at = context.get_now() + FEE_HOLD_PERIOD
     return fee
 
 
-async def calculate_current_fee(session: AsyncSession, ride: Ride, now: datetime) -> Decimal:
+async def calculate_current_fee(context: Context, session: AsyncSession, ride: Ride) -> Decimal:
+    now = context.get_now()
     position = await session.get(DriverPosition, ride.driver_id) if ride.driver_id else None
     meter = await read_running_meter(session, ride, now)
-    distance_m = meter.path.estimate_distance_m()
+    distance_m = await measure_path_m(context, meter.path)
     driven_fare = calculate_fare(ride.tariff, distance_m, meter.duration_s)
     progress = RideProgress(
         status=ride.status,
