@@ -13,3 +13,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* The browser focuses a sheet's scrim, which is the first button of its modal. */
+[aria-modal] button:empty {
+  outline: none;
+}

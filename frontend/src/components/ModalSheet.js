@@ -5,7 +5,7 @@ import { SheetHeaderContext, SheetSuspensionContext } from './SheetContext';
 import { SheetFrame } from './SheetFrame';
 
 /** A sheet that blocks the screen below it. The scrim and Android's back button call `onClose`. */
-export function ModalSheet({ isVisible, title, onClose, children }) {
+export function ModalSheet({ isVisible, title, footer, onClose, children }) {
   const isSuspended = useContext(SheetSuspensionContext);
   const header = useContext(SheetHeaderContext);
 
@@ -18,7 +18,7 @@ export function ModalSheet({ isVisible, title, onClose, children }) {
       statusBarTranslucent
       navigationBarTranslucent
     >
-      <SheetFrame title={title} header={header} onClose={onClose}>
+      <SheetFrame title={title} header={header} footer={footer} onClose={onClose}>
         {children}
       </SheetFrame>
     </Modal>

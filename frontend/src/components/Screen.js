@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '../theme';
 import { BannerContext } from './BannerContext';
-import { Divider } from './Divider';
 import { IconButton } from './IconButton';
+import { PinnedFooter } from './PinnedFooter';
 import { Text } from './Text';
 import { useBottomPadding } from './useBottomPadding';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -60,10 +60,7 @@ export function Screen({
           <View style={[styles.content, styles.fill, contentStyle]}>{children}</View>
         )}
         {footer && (
-          <View style={styles.footer}>
-            {isScrollable && isOverflowing && <Divider style={styles.scrollEdge} />}
-            {footer}
-          </View>
+          <PinnedFooter isContentCut={isScrollable && isOverflowing}>{footer}</PinnedFooter>
         )}
       </KeyboardAvoidingView>
     </View>
@@ -96,6 +93,4 @@ const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
   content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
   scrollContent: { flexGrow: 1, paddingBottom: spacing.lg },
-  footer: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
-  scrollEdge: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

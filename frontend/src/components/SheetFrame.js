@@ -4,16 +4,22 @@ import Animated, { Easing, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, motion, radii, sizes, spacing } from '../theme';
+import { PinnedFooter } from './PinnedFooter';
 import { Text } from './Text';
 import { useBottomPadding } from './useBottomPadding';
+import { useScrollOverflow } from './useScrollOverflow';
 
 const slideIn = SlideInDown.duration(motion.sheetMs).easing(Easing.ease);
 
-/** A titled sheet over a scrim that fills its parent. `header` stays tappable above the scrim. */
-export function SheetFrame({ title, header, onClose, children }) {
+/**
+ * A titled sheet over a scrim that fills its parent. `header` stays tappable above the scrim, and
+ * `footer` stays visible while the content scrolls.
+ */
+export function SheetFrame({ title, header, footer, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
+  const { isOverflowing, scrollViewProps } = useScrollOverflow();
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
@@ -26,14 +32,20 @@ export function SheetFrame({ title, header, onClose, children }) {
         />
         {header}
       </View>
-      <Animated.View entering={slideIn} onAccessibilityEscape={onClose} style={styles.sheet}>
+      <Animated.View
+        entering={slideIn}
+        onAccessibilityEscape={onClose}
+        style={[styles.sheet, footer && { paddingBottom }]}
+      >
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom }]}
+          contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
+          {...scrollViewProps}
         >
           <Text variant="title">{title}</Text>
           {children}
         </ScrollView>
+        {footer && <PinnedFooter isContentCut={isOverflowing}>{footer}</PinnedFooter>}
       </Animated.View>
     </KeyboardAvoidingView>
   );
