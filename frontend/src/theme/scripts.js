@@ -2,6 +2,7 @@ import { NotoSansDevanagari_400Regular } from '@expo-google-fonts/noto-sans-deva
 import { NotoSansDevanagari_600SemiBold } from '@expo-google-fonts/noto-sans-devanagari/600SemiBold';
 import { NotoSansKannada_400Regular } from '@expo-google-fonts/noto-sans-kannada/400Regular';
 import { NotoSansKannada_600SemiBold } from '@expo-google-fonts/noto-sans-kannada/600SemiBold';
+import { NotoSansKannada_800ExtraBold } from '@expo-google-fonts/noto-sans-kannada/800ExtraBold';
 
 import { fonts, typography } from './typography';
 
@@ -10,6 +11,7 @@ export const scriptFontAssets = {
   NotoSansDevanagari_600SemiBold,
   NotoSansKannada_400Regular,
   NotoSansKannada_600SemiBold,
+  NotoSansKannada_800ExtraBold,
 };
 
 // A line centres the font's ascent and descent. These fonts have a deep descent, which lifts their
@@ -18,13 +20,16 @@ const SCRIPTS = [
   {
     pattern: /[\u0900-\u097F]/,
     regularFont: 'NotoSansDevanagari_400Regular',
-    strongFont: 'NotoSansDevanagari_600SemiBold',
+    semiBoldFont: 'NotoSansDevanagari_600SemiBold',
+    boldFont: 'NotoSansDevanagari_600SemiBold',
     baselineShiftEm: 0.08,
   },
   {
     pattern: /[\u0C80-\u0CFF]/,
     regularFont: 'NotoSansKannada_400Regular',
-    strongFont: 'NotoSansKannada_600SemiBold',
+    semiBoldFont: 'NotoSansKannada_600SemiBold',
+    // The lighter weights of this font have only regular Latin letters, as in a driver's name.
+    boldFont: 'NotoSansKannada_800ExtraBold',
     baselineShiftEm: 0.2,
   },
 ];
@@ -38,6 +43,13 @@ function findScript(text = '') {
   return SCRIPTS.find(({ pattern }) => pattern.test(text));
 }
 
+function selectFont(script, latinFont) {
+  if (latinFont === fonts.regular || latinFont === fonts.medium) {
+    return script.regularFont;
+  }
+  return latinFont === fonts.semiBold ? script.semiBoldFont : script.boldFont;
+}
+
 /**
  * Returns the style of `variant` for the script of `text`. The text selects the font, not the app's
  * language, because a name or a message can be in any script. Other scripts use the system's font.
@@ -48,10 +60,9 @@ export function getTextStyle(variant, text) {
   if (!script) {
     return latinStyle;
   }
-  const isRegular = [fonts.regular, fonts.medium].includes(latinStyle.fontFamily);
   const fontSize = SCRIPT_FONT_SIZES[variant] ?? latinStyle.fontSize;
   return {
-    fontFamily: isRegular ? script.regularFont : script.strongFont,
+    fontFamily: selectFont(script, latinStyle.fontFamily),
     fontSize,
     lineHeight: Math.max(latinStyle.lineHeight, Math.ceil(fontSize * MIN_LINE_HEIGHT_RATIO)),
     transform: [{ translateY: Math.round(fontSize * script.baselineShiftEm) }],

@@ -7,6 +7,7 @@ describe('getTextStyle', () => {
     ['title', 'SOS भेजें', 'NotoSansDevanagari_600SemiBold'],
     ['caption', 'ಸವಾರಿ', 'NotoSansKannada_400Regular'],
     ['label', 'ಸವಾರಿ', 'NotoSansKannada_600SemiBold'],
+    ['title', 'Lakshmi ಬಂದಿದ್ದಾರೆ', 'NotoSansKannada_800ExtraBold'],
   ])('sets the %s "%s" in %s', (variant, text, expectedFont) => {
     expect(getTextStyle(variant, text).fontFamily).toBe(expectedFont);
   });
