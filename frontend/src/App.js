@@ -21,6 +21,7 @@ import { TripLinkLayer } from './navigation/TripLinkLayer';
 import { SafetyLayer } from './screens/safety/SafetyLayer';
 import { getDevice } from './services/device';
 import { queryClient } from './services/queryClient';
+import { hideToastUnlessError } from './stores/toastStore';
 import { fontAssets, scriptFontAssets } from './theme';
 
 SplashScreen.preventAutoHideAsync();
@@ -49,7 +50,7 @@ export function App() {
   }
 
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView onTouchStart={hideToastUnlessError}>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <MapProvider value={getDevice().MapView}>

@@ -9,6 +9,13 @@ export function showToast(toast) {
   useToastStore.setState({ toast });
 }
 
+/** A confirmation gives way as soon as she moves on. An error stays long enough to be read. */
+export function hideToastUnlessError() {
+  if (useToastStore.getState().toast?.tone !== 'error') {
+    hideToast();
+  }
+}
+
 export function hideToast() {
   useToastStore.setState({ toast: null });
 }
