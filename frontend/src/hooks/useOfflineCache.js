@@ -50,8 +50,9 @@ async function restoreCache(userId) {
 }
 
 /**
- * Stores the user, the current ride and CACHED_QUERY_KEYS as they change, and restores them when
- * the first snapshot fails. Returns whether they were restored.
+ * Stores the user, the current ride and CACHED_QUERY_KEYS as they change,. Until the first
+ * snapshot arrives it restores them: at once if she had a ride, so that a slow network cannot hide
+ * its code and SOS, and otherwise when the snapshot fails. Returns whether they were restored.
  */
 export function useOfflineCache(user, { hasSnapshot, hasFailed }) {
   useConfig();
@@ -64,10 +65,15 @@ export function useOfflineCache(user, { hasSnapshot, hasFailed }) {
   // Before the first snapshot the store is empty, and saving it would overwrite the cached ride.
   useEffect(() => (hasSnapshot ? saveRideChanges(user.id) : undefined), [hasSnapshot, user.id]);
 
+  const { data: hasCachedRide = false } = useQuery({
+    queryKey: ['offlineCache', user.id, 'hasRide'],
+    queryFn: async () => Boolean(await loadCacheEntry(user.id, RIDE_ENTRY)),
+    staleTime: Infinity,
+  });
   const { data: isRestored = false } = useQuery({
-    queryKey: ['offlineCache', user.id],
+    queryKey: ['offlineCache', user.id, 'isRestored'],
     queryFn: () => restoreCache(user.id),
-    enabled: hasFailed && !hasSnapshot,
+    enabled: !hasSnapshot && (hasCachedRide || hasFailed),
     staleTime: Infinity,
   });
   return isRestored;

@@ -14,6 +14,7 @@ import {
 import { createFakeServer } from '../support/fakeServer';
 import { pressButton, pressByText } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
+import { advanceTime } from '../support/timers';
 
 async function launchOfflineWithRide(ride, user) {
   const app = await renderApp({ ride, user });
@@ -30,6 +31,36 @@ async function openHistoryOffline() {
   await relaunchOffline(app);
   await pressButton(/See past rides/);
 }
+
+async function launchWithHangingSnapshot(ride) {
+  const { server, device } = await renderApp({ ride });
+  await server.waitForSocket();
+  screen.unmount();
+  server.setReply('GET /rides/current', () => new Promise(() => {}));
+  await renderApp({ server, device, user: null });
+}
+
+describe('a launch on a network that hangs', () => {
+  it('shows the cached ride’s code at once', async () => {
+    await launchWithHangingSnapshot(buildAssignedRide({ code: '4821' }));
+
+    expect(await screen.findByLabelText(/4.?8.?2.?1/)).toBeOnTheScreen();
+  });
+
+  it('offers SOS at once', async () => {
+    await launchWithHangingSnapshot(buildStartedRide());
+
+    expect(await screen.findByRole('button', { name: 'SOS' })).toBeOnTheScreen();
+  });
+
+  it('does not open Home without a cached ride, as the server may hold one', async () => {
+    await launchWithHangingSnapshot(undefined);
+
+    await advanceTime(5000);
+
+    expect(screen.queryByRole('button', { name: 'Where to?' })).not.toBeOnTheScreen();
+  });
+});
 
 describe('a launch without a connection', () => {
   it('shows the current ride with its code', async () => {
