@@ -1,6 +1,10 @@
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, notifyManager, QueryClient } from '@tanstack/react-query';
 
 const MAX_RETRY_COUNT = 1;
+
+// The default is a timer. Android pauses timers in the background, where a result must still reach
+// the hook that announces it, such as a safety check.
+notifyManager.setScheduler(queueMicrotask);
 
 // A timeout has already cost at least 10 s, so the screen offers Retry instead of waiting again.
 export function shouldRetryRequest(retryCount, error) {
