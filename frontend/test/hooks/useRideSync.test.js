@@ -20,9 +20,6 @@ async function renderSearch(server = createFakeServer()) {
   return server;
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('useRideSync', () => {
   it('shows a change that was missed while the socket was down', async () => {
     const server = await renderSearch();

@@ -35,7 +35,6 @@ async function startTracking() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   server = createFakeServer();
   ({ notifications } = installFakeDevice(server));
   connectTracking();
@@ -46,7 +45,6 @@ beforeEach(() => {
 afterEach(async () => {
   disconnectSocket();
   await stopTracking();
-  jest.useRealTimers();
 });
 
 describe('offer alerts over the socket', () => {

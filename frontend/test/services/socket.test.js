@@ -16,7 +16,6 @@ async function connect() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   // The jitter's upper bound makes each delay exact.
   jest.spyOn(Math, 'random').mockReturnValue(1);
   server = createFakeServer();
@@ -26,7 +25,6 @@ beforeEach(() => {
 afterEach(() => {
   disconnectSocket();
   jest.restoreAllMocks();
-  jest.useRealTimers();
 });
 
 describe('socket', () => {

@@ -64,7 +64,6 @@ beforeEach(() => {
 afterEach(async () => {
   disconnectSocket();
   await stopTracking();
-  jest.useRealTimers();
 });
 
 describe('tracking', () => {

@@ -1,5 +1,3 @@
-import { act } from '@testing-library/react-native';
-
 const ABNORMAL_CLOSE_CODE = 1006;
 
 /** The part of WebSocket that the app uses, with the server's end open to tests. */
@@ -11,9 +9,7 @@ export class FakeSocket {
   constructor({ url, token, isAccepted }) {
     this.url = url;
     this.token = token;
-    Promise.resolve().then(() => {
-      act(() => (isAccepted ? this.open() : this.close(ABNORMAL_CLOSE_CODE)));
-    });
+    Promise.resolve().then(() => (isAccepted ? this.open() : this.close(ABNORMAL_CLOSE_CODE)));
   }
 
   open() {

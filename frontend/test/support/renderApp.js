@@ -11,13 +11,13 @@ import { installFakeDevice } from './fakeDevice';
 import { createFakeServer } from './fakeServer';
 import { resetAppState } from './resetAppState';
 
-export const SESSION_TOKEN = 'session-token';
+const SESSION_TOKEN = 'session-token';
 
-// Garbage-collection timers would keep Jest running, and retry delays would only slow tests down.
+// Retry delays would use up the timeout of a findBy query.
 const { queries, mutations } = queryClient.getDefaultOptions();
 queryClient.setDefaultOptions({
-  queries: { ...queries, gcTime: Infinity, retryDelay: 0 },
-  mutations: { ...mutations, gcTime: Infinity, retryDelay: 0 },
+  queries: { ...queries, retryDelay: 0 },
+  mutations: { ...mutations, retryDelay: 0 },
 });
 
 // stopTracking() requires a device, also after a test that did not launch the app.

@@ -1,5 +1,6 @@
 import { queryClient } from '../../src/services/queryClient';
 import { syncServerClock } from '../../src/services/serverClock';
+import { useBatteryOfferStore } from '../../src/stores/batteryOfferStore';
 import { useBookingStore } from '../../src/stores/bookingStore';
 import { useConnectionStore } from '../../src/stores/connectionStore';
 import { resetMessageDrafts } from '../../src/stores/messageDraftStore';
@@ -15,6 +16,7 @@ export function resetAppState() {
   resetRideStore();
   resetMessageDrafts();
   hideToast();
+  useBatteryOfferStore.setState(useBatteryOfferStore.getInitialState());
   useBookingStore.getState().resetBooking();
   useConnectionStore.setState(useConnectionStore.getInitialState());
   useSessionStore.setState(useSessionStore.getInitialState());

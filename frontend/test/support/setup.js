@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { configure } from '@testing-library/react-native';
+import i18next from 'i18next';
 import 'react-native-gesture-handler/jestSetup';
 import { setUpTests } from 'react-native-reanimated';
 
 import { initializeLocales } from '../../src/locales';
+import { failOnConsoleOutput } from './failOnConsole';
 
 // The sheet positions itself from layout measurements, which Jest lacks. Playwright runs the real one.
 jest.mock('@gorhom/bottom-sheet', () => ({
@@ -18,6 +19,8 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+// An icon that is rendered without App would load its font and update after the test.
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
 jest.mock(
   'react-native-safe-area-context',
@@ -28,7 +31,12 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 setUpTests();
 configure({ asyncUtilTimeout: 5000 });
 initializeLocales();
-// Query results reach components from a timer, outside the act() of any test step.
-notifyManager.setNotifyFunction((notify) => act(notify));
-
+i18next.options.saveMissing = true;
+i18next.on('missingKey', (_languages, _namespace, key) => console.error(`key=${key} has no text`));
+failOnConsoleOutput();
+// Timers run only inside a test's steps (findBy, waitFor, advanceTime), so the app never updates
+// between two of them, and the machine's load cannot change a result.
+beforeEach(() => {
+  jest.useFakeTimers();
+});
 beforeEach(() => AsyncStorage.clear());

@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 
-/** Runs the timers that are due within `durationMs`. Requires jest.useFakeTimers(). */
+/** Runs the timers that are due within `durationMs`. */
 export function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
