@@ -61,6 +61,7 @@ export function PagedList({
       onEndReached={loadNextPage}
       ListEmptyComponent={renderEmptyState()}
       ListFooterComponent={renderFooter()}
+      keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={[styles.content, contentContainerStyle]}
       {...listProps}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { colors, motion, radii, sizes, spacing } from '../theme';
 
@@ -12,7 +12,8 @@ const pulseAnimation = {
 };
 
 export function Skeleton({ width = '100%', height = spacing.lg, style }) {
-  return <Animated.View style={[styles.block, { width, height }, pulseAnimation, style]} />;
+  const animation = useReducedMotion() ? null : pulseAnimation;
+  return <Animated.View style={[styles.block, { width, height }, animation, style]} />;
 }
 
 /** The loading state of a list of `ListRow`s. */

@@ -39,6 +39,8 @@ export function TextField({
         <FramedInput
           aria-label={label}
           multiline={multiline}
+          // The field grows instead. iOS scrolls a multiline one above the keyboard only then.
+          scrollEnabled={false}
           onFocus={handleFocus}
           onBlur={handleBlur}
           style={[
