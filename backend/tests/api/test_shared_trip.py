@@ -104,3 +104,32 @@ async def test_unknown_token_returns_the_page_with_404(client, token):
     response = await client.get(f"/trip/{token}")
 
     assert (response.status_code, response.headers["Cache-Control"]) == (404, "no-store")
+
+
+@pytest.mark.parametrize(
+    ("accept_language", "expected_locale"),
+    [("kn-IN,kn;q=0.9,en;q=0.8", "kn-IN"), ("ta, HI;q=0.5", "hi-IN"), ("fr,*;q=0.1", "en-IN")],
+)
+async def test_expired_page_uses_browser_language(client, accept_language, expected_locale):
+    response = await client.get("/trip/unknown", headers={"Accept-Language": accept_language})
+
+    assert f'<html lang="{expected_locale}">' in response.text
+
+
+async def test_live_page_prefers_sharer_language_to_browser_language(client, link_path):
+    response = await client.get(link_path, headers={"Accept-Language": "hi"})
+
+    assert '<html lang="en-IN">' in response.text
+
+
+@pytest.mark.parametrize(("language", "expected_locale"), [("kn", "kn-IN"), ("xx", "en-IN")])
+async def test_reader_can_choose_supported_language(client, link_path, language, expected_locale):
+    response = await client.get(link_path, params={"language": language})
+
+    assert f'<html lang="{expected_locale}">' in response.text
+
+
+async def test_font_may_be_cached(client):
+    response = await client.get("/trip-assets/noto-sans-kannada.woff2")
+
+    assert response.headers["Cache-Control"] == "max-age=604800"

@@ -1,14 +1,15 @@
 """The page behind a share link. The token in the path is its only credential."""
 
 import json
+import re
 from functools import cache
 from html import escape
 from importlib.resources import files
-from mimetypes import guess_type
+from pathlib import PurePath
 from string import Template
-from typing import Literal
+from typing import Annotated, Literal
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter, Header, Query, Response
 from fastapi.responses import HTMLResponse
 
 from vahini.domain.enums import Language
@@ -21,14 +22,32 @@ PRIVATE_HEADERS = {
     "Cache-Control": "no-store",
     "Content-Security-Policy": (
         "default-src 'none'; script-src 'self'; style-src 'self'; img-src 'self'; "
-        "connect-src 'self'; base-uri 'none'; form-action 'none'; frame-ancestors 'none'"
+        "font-src 'self'; connect-src 'self'; base-uri 'none'; form-action 'none'; "
+        "frame-ancestors 'none'"
     ),
     "Referrer-Policy": "no-referrer",
     "X-Content-Type-Options": "nosniff",
     "X-Robots-Tag": "noindex, nofollow",
 }
+FONT_HEADERS = {**PRIVATE_HEADERS, "Cache-Control": "max-age=604800"}
+MEDIA_TYPES = {
+    ".css": "text/css",
+    ".js": "text/javascript",
+    ".svg": "image/svg+xml",
+    ".woff2": "font/woff2",
+}
 
-AssetName = Literal["page.css", "page.js", "map.js", "format.js", "streets.js", "logo.svg"]
+AssetName = Literal[
+    "page.css",
+    "page.js",
+    "map.js",
+    "format.js",
+    "streets.js",
+    "logo.svg",
+    "inter.woff2",
+    "noto-sans-devanagari.woff2",
+    "noto-sans-kannada.woff2",
+]
 
 router = APIRouter(tags=["shared trip"])
 
@@ -41,13 +60,28 @@ def render_page(language: Language) -> str:
     return template.substitute(texts, texts=escape(texts_json))
 
 
+def find_language(language_ranges: str) -> Language | None:
+    """Return the first supported language. Browsers list theirs in order of preference."""
+    codes = re.findall(r"(?:^|,)\s*([a-z]+)", language_ranges.lower())
+    return next((Language(code) for code in codes if code in set(Language)), None)
+
+
 @router.get("/trip/{token}", response_class=HTMLResponse)
-async def get_trip_page(context: AppContext, token: str) -> HTMLResponse:
+async def get_trip_page(
+    context: AppContext,
+    token: str,
+    language: Annotated[str, Query(include_in_schema=False)] = "",
+    accept_language: Annotated[str, Header(include_in_schema=False)] = "",
+) -> HTMLResponse:
     """The page holds no ride data, so a messenger's link preview stores none."""
-    language = await shared_trip.find_sharer_language(context, token)
-    if language is None:
-        return HTMLResponse(render_page(Language.ENGLISH), 404, PRIVATE_HEADERS)
-    return HTMLResponse(render_page(language), 200, PRIVATE_HEADERS)
+    sharer_language = await shared_trip.find_sharer_language(context, token)
+    page = render_page(
+        find_language(language)
+        or sharer_language
+        or find_language(accept_language)
+        or Language.ENGLISH
+    )
+    return HTMLResponse(page, 200 if sharer_language else 404, PRIVATE_HEADERS)
 
 
 @router.get("/trip/{token}/data")
@@ -69,4 +103,6 @@ async def list_street_layers(
 @router.get("/trip-assets/{name}", include_in_schema=False)
 def get_page_asset(name: AssetName) -> Response:
     content = PAGE_DIRECTORY.joinpath(name).read_bytes()
-    return Response(content, headers=PRIVATE_HEADERS, media_type=guess_type(name)[0])
+    suffix = PurePath(name).suffix
+    headers = FONT_HEADERS if suffix == ".woff2" else PRIVATE_HEADERS
+    return Response(content, headers=headers, media_type=MEDIA_TYPES[suffix])

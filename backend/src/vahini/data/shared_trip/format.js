@@ -15,7 +15,7 @@ export function formatMinutes(durationS) {
 }
 
 export function formatClockTime(time) {
-  return new Date(time).toLocaleTimeString(texts.locale, { timeStyle: 'short' });
+  return new Date(time).toLocaleTimeString(texts.locale, { hour: 'numeric', minute: '2-digit' });
 }
 
 export function formatAge(ageS) {

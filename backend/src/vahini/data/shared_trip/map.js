@@ -72,14 +72,13 @@ function isBoxInside({ x, y, width, height }, frame) {
   return x > 0 && y > PADDING_PX && x + width < frame.width && y + height < frame.height;
 }
 
-/** Draws each label that fits the frame and covers neither `markers` nor an earlier label. */
-function drawLabels(layers, labels, markers, frame) {
-  const occupiedBoxes = markers.map(({ x, y }) => ({
-    x: x - MARKER_RADIUS_PX / 2,
-    y: y - MARKER_RADIUS_PX / 2,
-    width: MARKER_RADIUS_PX,
-    height: MARKER_RADIUS_PX,
-  }));
+function createBoxAround({ x, y }, size) {
+  return { x: x - size / 2, y: y - size / 2, width: size, height: size };
+}
+
+/** Draws each label that fits the frame and covers neither `obstacles` nor an earlier label. */
+function drawLabels(layers, labels, obstacles, frame) {
+  const occupiedBoxes = [...obstacles];
   for (const { x, y, name, isLocality } of labels) {
     const text = createShape('text', { x, y, class: isLocality ? 'locality' : 'landmark' }, name);
     layers.append(text);
@@ -111,7 +110,12 @@ export function drawMap({ status, progress, position, mapLabels }, streetLayers)
     createLine('remaining', remainingRoute.map(project)),
   );
   const labels = mapLabels.map((label) => ({ ...label, ...project(label) }));
-  drawLabels(layers, labels, [routeEnd, position].filter(Boolean).map(project), frame);
+  const markers = [routeEnd, position].filter(Boolean);
+  const obstacles = [
+    ...markers.map((point) => createBoxAround(project(point), MARKER_RADIUS_PX)),
+    ...remainingRoute.map((point) => createBoxAround(project(point), 0)),
+  ];
+  drawLabels(layers, labels, obstacles, frame);
   if (routeEnd) {
     layers.append(createStop(project(routeEnd), status === 'in_trip'));
   }

@@ -1,3 +1,24 @@
+@font-face {
+  font-family: Inter;
+  font-weight: 100 900;
+  font-display: swap;
+  src: url(inter.woff2);
+}
+@font-face {
+  font-family: 'Noto Sans Devanagari';
+  font-weight: 100 900;
+  font-display: swap;
+  src: url(noto-sans-devanagari.woff2);
+  unicode-range: U+0900-097F, U+200C-200D;
+}
+@font-face {
+  font-family: 'Noto Sans Kannada';
+  font-weight: 100 900;
+  font-display: swap;
+  src: url(noto-sans-kannada.woff2);
+  unicode-range: U+0C80-0CF3, U+200C-200D;
+}
+
 /* The colours are those of frontend/src/theme/colors.js. */
 :root {
   --text: #111318;
@@ -23,10 +44,15 @@
   display: none !important;
 }
 body {
+  display: grid;
+  grid-template: 1fr auto / 100%;
+  min-height: 100dvh;
   background: var(--surface);
   color: var(--text);
   font:
     1rem/1.4 Inter,
+    'Noto Sans Devanagari',
+    'Noto Sans Kannada',
     system-ui,
     sans-serif;
   overflow-wrap: anywhere;
@@ -36,6 +62,11 @@ h1 {
   font-weight: 800;
   line-height: 1.25;
   letter-spacing: -0.02em;
+}
+/* Tight leading and letter spacing break up the joined letters of these scripts. */
+:is(h1, .duration, .locality):not(:lang(en)) {
+  line-height: 1.45;
+  letter-spacing: normal;
 }
 .secondary {
   color: var(--secondary);
@@ -85,9 +116,8 @@ header {
   justify-items: center;
   gap: 8px;
   max-width: 26rem;
-  min-height: 100vh;
   margin: auto;
-  padding: 32px;
+  padding: 72px 32px 32px;
   text-align: center;
 }
 .message img {
@@ -218,11 +248,12 @@ text {
   align-content: start;
   gap: 12px;
   margin-top: -24px;
-  padding: 24px 20px calc(20px + env(safe-area-inset-bottom));
+  padding: 24px 20px 8px;
   border-radius: 24px 24px 0 0;
   background: var(--surface);
 }
 .map-frame[hidden] + .sheet {
+  width: 100%;
   max-width: 30rem;
   margin: 72px auto 0;
 }
@@ -276,7 +307,10 @@ progress::-moz-progress-bar {
   display: grid;
   grid-template-columns: 1fr auto;
   align-items: center;
-  gap: 8px 12px;
+  gap: 4px 12px;
+}
+.people {
+  grid-column: 1 / -1;
 }
 .vehicle p {
   font-size: 0.875rem;
@@ -353,13 +387,25 @@ dd {
   color: var(--surface);
 }
 
+.languages {
+  display: flex;
+  justify-content: center;
+  padding-bottom: calc(8px + env(safe-area-inset-bottom));
+}
+.languages a {
+  padding: 12px 16px;
+  color: var(--accent);
+  font-size: 0.875rem;
+  font-weight: 600;
+  line-height: 20px;
+  text-decoration: none;
+}
+
 @media (min-width: 56rem) {
-  .trip {
-    display: flex;
-  }
   .map-frame {
-    flex: 1;
-    height: 100vh;
+    position: fixed;
+    inset: 0 26rem 0 0;
+    height: auto;
   }
   .map-frame svg {
     height: 100%;
@@ -369,7 +415,14 @@ dd {
   }
   .sheet {
     width: 26rem;
-    margin-top: 0;
-    padding-top: 88px;
+    margin: 0 0 0 auto;
+    padding-top: 72px;
+  }
+  .trip:not([hidden]):has(.map-frame:not([hidden])) + .languages {
+    width: 26rem;
+    margin-left: auto;
+  }
+  .map-frame[hidden] + .sheet {
+    padding-top: 24px;
   }
 }

@@ -47,7 +47,7 @@
 
       <section class="sheet">
         <h1 id="title" aria-live="polite"></h1>
-        <p id="ending" class="secondary" hidden></p>
+        <p id="subtitle" class="secondary" hidden></p>
         <div id="arrival" class="arrival">
           <strong id="duration" class="duration"></strong>
           <strong id="arrival-time"></strong>
@@ -57,11 +57,9 @@
         </div>
         <p id="notice" class="notice" role="status" hidden></p>
 
-        <div class="card vehicle">
-          <div>
-            <strong id="people"></strong>
-            <p id="model" class="secondary"></p>
-          </div>
+        <div id="vehicle" class="card vehicle">
+          <strong id="people" class="people"></strong>
+          <p id="model" class="secondary"></p>
           <span id="plate" class="plate"></span>
           <span class="verified">$verified</span>
         </div>
@@ -85,5 +83,11 @@
         <a id="app-link" class="button">$openApp</a>
       </section>
     </main>
+
+    <nav class="languages" aria-label="$language">
+      <a href="?language=en" lang="en">English</a>
+      <a href="?language=hi" lang="hi">हिन्दी</a>
+      <a href="?language=kn" lang="kn">ಕನ್ನಡ</a>
+    </nav>
   </body>
 </html>

@@ -34,18 +34,28 @@ function showMessage(state) {
   setText('message-text', formatText(`${state}Message`));
 }
 
-function getTitleKey({ status, sharerRole }) {
+function getTitleKey({ status, sharerRole, isReplacingDriver }) {
+  if (isReplacingDriver) {
+    return 'replacingDriver';
+  }
   if (status === 'matched' || status === 'arriving') {
     return `${sharerRole}Waiting`;
   }
   return status === 'in_trip' ? 'inTrip' : status;
 }
 
+function formatSubtitle({ isReplacingDriver, endedAt, position }) {
+  if (isReplacingDriver) {
+    return formatText('replacingDriverHint');
+  }
+  const key = position ? 'endedAtWithPosition' : 'endedAt';
+  return endedAt && formatText(key, { time: formatClockTime(endedAt) });
+}
+
 function showHeading() {
   const names = { passenger: trip.passengerName, driver: trip.driverName };
-  const endingKey = trip.position ? 'endedAtWithPosition' : 'endedAt';
   setText('title', formatText(getTitleKey(trip), { ...names, sharer: names[trip.sharerRole] }));
-  setText('ending', trip.endedAt && formatText(endingKey, { time: formatClockTime(trip.endedAt) }));
+  setText('subtitle', formatSubtitle(trip));
   setText('people', formatText('people', names));
 }
 
@@ -66,6 +76,7 @@ function showArrival() {
 
 function showDetails() {
   const { position, emergencyNumber } = trip;
+  getElement('vehicle').hidden = trip.isReplacingDriver && !position;
   setText('model', trip.vehicleModel);
   setText('plate', spacePlate(trip.plate));
   setText('pickup', trip.pickupLabel);
@@ -90,6 +101,9 @@ function showMap() {
 }
 
 function getTrackingState(ageS) {
+  if (trip.isReplacingDriver) {
+    return isConnected ? 'live' : 'delayed';
+  }
   if (trip.endedAt && !trip.position) {
     return 'ended';
   }

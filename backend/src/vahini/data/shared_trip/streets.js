@@ -16,7 +16,7 @@ function decodeNumber(characters) {
 }
 
 /** Decodes Google's polyline format: pairs of latitude and longitude deltas. */
-function decodePolyline(encoded) {
+export function decodePolyline(encoded) {
   const deltas = encoded.match(POLYLINE_NUMBER_PATTERN).map(decodeNumber);
   const points = [];
   let [lat, lng] = [0, 0];
