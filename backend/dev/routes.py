@@ -72,7 +72,7 @@ async def advance_clock(
 
 @router.put("/payment-outcome", status_code=204)
 async def set_payment_outcome(context: AppContext, body: PaymentOutcomeRequest) -> None:
-    context.adapters.payment_gateway.set_outcome(body.outcome)
+    await context.adapters.payment_gateway.set_outcome(body.outcome)
 
 
 @router.put("/fixed-route", status_code=204)

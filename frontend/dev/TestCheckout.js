@@ -1,21 +1,21 @@
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Button, ModalSheet, Text } from '../src/components';
-import { closeFakeCheckout, useCheckoutStore } from './fakes/checkout';
+import { closeFakeCheckout, submitFakeCheckout, useCheckoutStore } from './fakes/checkout';
 
 /** Takes the place of the passenger's UPI app. */
 export function TestCheckout() {
-  const isOpen = useCheckoutStore((state) => state.isOpen);
+  const isOpen = useCheckoutStore((state) => state.checkoutPath !== null);
   if (!isOpen) {
     return null;
   }
   return (
     <SafeAreaProvider style={{ position: 'absolute' }}>
-      <ModalSheet isVisible title="Test UPI app" onClose={() => closeFakeCheckout('stall')}>
+      <ModalSheet isVisible title="Test UPI app" onClose={closeFakeCheckout}>
         <Text color="textSecondary">No money moves. Choose what the bank reports.</Text>
-        <Button label="Succeed" onPress={() => closeFakeCheckout('succeed')} />
-        <Button variant="secondary" label="Fail" onPress={() => closeFakeCheckout('fail')} />
-        <Button variant="secondary" label="Stall" onPress={() => closeFakeCheckout('stall')} />
+        <Button label="Succeed" onPress={() => submitFakeCheckout('succeed')} />
+        <Button variant="secondary" label="Fail" onPress={() => submitFakeCheckout('fail')} />
+        <Button variant="secondary" label="Stall" onPress={closeFakeCheckout} />
       </ModalSheet>
     </SafeAreaProvider>
   );

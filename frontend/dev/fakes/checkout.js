@@ -2,20 +2,21 @@ import { create } from 'zustand';
 
 import { requestJson } from '../../src/services/apiClient';
 
-export const useCheckoutStore = create(() => ({ isOpen: false }));
+export const useCheckoutStore = create(() => ({ checkoutPath: null }));
 
-/** @param {'succeed' | 'fail' | 'stall'} outcome */
-function setPaymentOutcome(outcome) {
-  return requestJson({ method: 'put', url: '/dev/payment-outcome', data: { outcome } });
+/** `checkoutUrl` names the server's network address, so only its path is used. */
+export async function openFakeCheckout(checkoutUrl) {
+  useCheckoutStore.setState({ checkoutPath: new URL(checkoutUrl).pathname });
 }
 
-/** Stalls the dev server's fake bank, so that the payment waits for a choice in the sheet. */
-export async function openFakeCheckout() {
-  await setPaymentOutcome('stall');
-  useCheckoutStore.setState({ isOpen: true });
+/** Without a result, the payment stays pending. */
+export function closeFakeCheckout() {
+  useCheckoutStore.setState({ checkoutPath: null });
 }
 
-export function closeFakeCheckout(outcome) {
-  useCheckoutStore.setState({ isOpen: false });
-  return setPaymentOutcome(outcome);
+/** @param {'succeed' | 'fail'} result */
+export function submitFakeCheckout(result) {
+  const { checkoutPath } = useCheckoutStore.getState();
+  closeFakeCheckout();
+  return requestJson({ method: 'post', url: `${checkoutPath}/${result}` });
 }
