@@ -7,9 +7,11 @@ import { colors, sizes, spacing } from '../src/theme';
 export function ControlBar({ label, children }) {
   return (
     <View style={styles.bar}>
-      <Text variant="caption" color="textInverseMuted" style={styles.label}>
-        {label}
-      </Text>
+      {label && (
+        <Text variant="caption" color="textInverseMuted" style={styles.label}>
+          {label}
+        </Text>
+      )}
       {children}
     </View>
   );
@@ -19,7 +21,9 @@ const styles = StyleSheet.create({
   bar: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.xs,
     paddingHorizontal: spacing.md,

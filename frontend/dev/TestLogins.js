@@ -23,7 +23,7 @@ function TestLoginBar() {
   });
 
   return (
-    <ControlBar label={accounts ? 'Preview' : 'Waiting for the dev server…'}>
+    <ControlBar label={accounts ? null : 'Waiting for the dev server…'}>
       {accounts?.map(({ role, phone }) => (
         <Pill key={phone} label={`Test ${role}`} onPress={() => signIn.mutate(phone)} />
       ))}

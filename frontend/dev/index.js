@@ -17,14 +17,16 @@ import { openFakeCheckout } from './fakes/checkout';
 import { FakeMap } from './fakes/FakeMap';
 import { createPreviewLocation } from './fakes/location';
 import { createFakeNotifications } from './fakes/notifications';
+import { followVehicle } from './followVehicle';
 import { Preview } from './Preview';
 
 const searchParams = new URLSearchParams(window.location.search);
+const location = createPreviewLocation(searchParams);
 
 setDevice({
   apiUrl: searchParams.get('server') ?? `http://${window.location.hostname}:8000`,
   MapView: FakeMap,
-  location: createPreviewLocation(searchParams),
+  location,
   camera: sampleCamera,
   battery: createFakeBattery({ percent: Number(searchParams.get('battery') ?? 100) }),
   secureStorage: browserSecureStorage,
@@ -40,4 +42,5 @@ initializeLocales();
 restoreLanguage();
 connectTracking();
 connectOfferAlerts();
+followVehicle(location);
 registerRootComponent(Preview);
