@@ -1,14 +1,6 @@
 import { expect, test } from './support/fixtures';
-
-const POSITION = { lat: 12.9719, lng: 77.6412 };
-const DESTINATION = 'Cubbon Park';
-
-async function openRideOptions(page) {
-  await page.getByRole('button', { name: 'Where to?' }).click();
-  await page.getByRole('textbox', { name: 'Destination' }).fill(DESTINATION);
-  await page.getByRole('button', { name: DESTINATION }).first().click();
-  await expect(page.getByRole('radio', { name: /^Mini/ })).toBeVisible();
-}
+import { getButton } from './support/pages';
+import { DESTINATION, openRideOptions, POSITION } from './support/rides';
 
 test('acceptance check 3: Book is disabled until a woman traveller is confirmed', async ({
   api,
@@ -16,7 +8,7 @@ test('acceptance check 3: Book is disabled until a woman traveller is confirmed'
 }) => {
   const page = await openApp(await api.createPassenger(), POSITION);
   await openRideOptions(page);
-  const bookButton = page.getByRole('button', { name: /^Book Mini/ });
+  const bookButton = getButton(page, /^Book Mini/);
   await expect(bookButton).toBeDisabled();
 
   await page.getByRole('checkbox', { name: 'A woman traveller will ride' }).click();
@@ -40,7 +32,7 @@ test('acceptance check 4: a Mini for 5 km and 15 min shows ₹125', async ({ api
 
 test('a passenger without location permission types her pickup', async ({ api, openApp }) => {
   const page = await openApp(await api.createPassenger(), { location: 'denied' });
-  await page.getByRole('button', { name: 'Type your pickup' }).click();
+  await getButton(page, 'Type your pickup').click();
 
   await page.getByRole('textbox', { name: 'Pickup' }).fill(DESTINATION);
   await page.getByRole('button', { name: DESTINATION }).first().click();
@@ -59,7 +51,7 @@ test('a booking whose response is lost creates one ride', async ({ api, openApp 
   });
   await page.getByRole('checkbox', { name: 'A woman traveller will ride' }).click();
 
-  await page.getByRole('button', { name: /^Book Mini/ }).dblclick();
+  await getButton(page, /^Book Mini/).dblclick();
 
   await expect(page.getByText('Finding your driver')).toBeVisible();
   expect((await api.requestJson('GET', '/rides', { account })).items).toHaveLength(1);

@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/pages';
-import { bookMini, createAcceptedRide, openRideOptions, PICKUP } from './support/rides';
+import { bookMini, createAcceptedRide, openRideOptions, PICKUP, startTrip } from './support/rides';
 
 /** Pings halfway, because a driver who is silent for 3 minutes loses the ride. */
 async function advanceThreeMinutes(api, driver) {
@@ -12,8 +12,7 @@ async function advanceThreeMinutes(api, driver) {
 
 async function completeCashRide(api, driver, ride) {
   await api.acceptOffer(driver, ride);
-  await api.postRideAction(driver, ride, 'arrive');
-  await api.postRideAction(driver, ride, 'start', { code: ride.code });
+  await startTrip(api, { driver, ride });
   await api.postRideAction(driver, ride, 'complete');
   await api.postRideAction(driver, ride, 'cash-confirmation');
 }

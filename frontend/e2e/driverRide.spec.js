@@ -35,7 +35,7 @@ async function openBothApps({ api, openApp }, driverPosition) {
   const [passenger, driver] = [await api.createPassenger(), await api.createDriver()];
   const driverPage = await openApp(driver, driverPosition);
   await goOnline(driverPage);
-  const passengerPage = await openApp(passenger, { lat: PICKUP.lat, lng: PICKUP.lng });
+  const passengerPage = await openApp(passenger, PICKUP);
   return { passenger, driver, passengerPage, driverPage };
 }
 

@@ -2,9 +2,7 @@ import { randomInt } from 'node:crypto';
 
 import { expect, test } from './support/fixtures';
 import { getButton, signInWithCode } from './support/pages';
-
-const PICKUP = { lat: 12.9719, lng: 77.6412, label: '12th Main Road' };
-const DROP = { lat: 12.9346, lng: 77.6113, label: 'Forum Mall' };
+import { DROP, PICKUP } from './support/rides';
 
 async function signUpDriver(page, api, name) {
   await signInWithCode(page, api, `+9190002${randomInt(10_000, 100_000)}`);
@@ -70,7 +68,7 @@ test('a new driver is rejected, resubmits, is approved and gets an offer', async
   api,
   openApp,
 }) => {
-  const driverPage = await openApp(undefined, { lat: PICKUP.lat, lng: PICKUP.lng });
+  const driverPage = await openApp(undefined, PICKUP);
   const operatorPage = await openApp(await api.createOperator());
   await signUpDriver(driverPage, api, 'Kaveri Gowda');
   await submitApplication(driverPage);

@@ -1,14 +1,9 @@
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/pages';
-import { answerSafetyCheck, createAcceptedRide, PICKUP } from './support/rides';
+import { answerSafetyCheck, createCompletedRide, PICKUP } from './support/rides';
 
-/** Opens both apps after a trip on which the vehicle did not move: it costs the minimum, ₹80. */
 async function openCompletedRide({ api, openApp }) {
-  const { passenger, driver, ride } = await createAcceptedRide(api);
-  await api.postRideAction(driver, ride, 'arrive');
-  await api.postRideAction(driver, ride, 'start', { code: ride.code });
-  await api.postPing(driver, PICKUP);
-  await api.postRideAction(driver, ride, 'complete');
+  const { passenger, driver } = await createCompletedRide(api);
   const passengerPage = await openApp(passenger);
   await answerSafetyCheck(passengerPage);
   return { passengerPage, driverPage: await openApp(driver, PICKUP) };
@@ -20,11 +15,6 @@ async function payByUpi(page, outcome) {
   await getButton(page, 'Pay ₹80 by UPI').click();
   await getButton(page, outcome).click();
 }
-
-// Otherwise the fake bank could answer before a slow browser has opened the checkout.
-test.beforeEach(({ api }) =>
-  api.requestJson('PUT', '/dev/payment-outcome', { data: { outcome: 'stall' } }),
-);
 
 test('acceptance check 10: a declined payment shows failed, and cash that the driver confirms shows paid', async ({
   api,
@@ -47,4 +37,14 @@ test('a UPI payment that succeeds is confirmed on both phones', async ({ api, op
 
   await expect(passengerPage.getByText('Payment received. Thank you.')).toBeVisible();
   await expect(driverPage.getByText(/has paid$/)).toBeVisible();
+});
+
+test('Not paid frees the driver and gives the passenger an open fee', async ({ api, openApp }) => {
+  const { passengerPage, driverPage } = await openCompletedRide({ api, openApp });
+
+  await getButton(driverPage, 'Not paid').click();
+  await getButton(driverPage, 'Yes, she hasn’t paid').click();
+
+  await expect(driverPage.getByRole('switch', { name: 'Online' })).toBeVisible();
+  await expect(passengerPage.getByText(/₹80 is now an open fee/)).toBeVisible();
 });

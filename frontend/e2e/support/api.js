@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 /**
  * Calls the dev server directly, to arrange what a test does not do through the screens.
  *
@@ -37,8 +39,17 @@ export function createApi(request) {
     await requestJson('POST', '/driver/pings', { account: driver, data: [ping] });
   }
 
+  /** Waits for a text to `phone`, and returns the newest. */
+  async function waitForSms(phone) {
+    const fetchMessages = () => requestJson('GET', '/dev/sms', { params: { phone } });
+    await expect.poll(fetchMessages).not.toEqual([]);
+    const [newestMessage] = await fetchMessages();
+    return newestMessage.text;
+  }
+
   return {
     requestJson,
+    waitForSms,
     postPing,
 
     createPassenger: (options) => createAccount({ role: 'passenger', ...options }),
@@ -61,22 +72,18 @@ export function createApi(request) {
       });
     },
 
-    acceptOffer: (driver, ride) =>
-      requestJson('POST', '/driver/offer/response', {
-        account: driver,
-        data: { rideId: ride.id, accepted: true },
-      }),
+    async acceptOffer(account, ride) {
+      const fetchOffer = () => requestJson('GET', '/driver/offer', { account });
+      await expect.poll(fetchOffer).toMatchObject({ rideId: ride.id });
+      const data = { rideId: ride.id, accepted: true };
+      await requestJson('POST', '/driver/offer/response', { account, data });
+    },
 
-    /** @param {'arrive' | 'start' | 'complete' | 'cancel' | 'cash-confirmation'} action */
+    /** @param {'arrive' | 'start' | 'complete' | 'cancel' | 'cash-confirmation' | 'share-links'} action */
     postRideAction: (account, ride, action, data = {}) =>
       requestJson('POST', `/rides/${ride.id}/${action}`, { account, data }),
 
     advanceClock: (seconds) => requestJson('POST', '/dev/clock/advance', { data: { seconds } }),
-
-    async readSignInCode(phone) {
-      const [newestSms] = await requestJson('GET', '/dev/sms', { params: { phone } });
-      return newestSms.text.match(/\d{6}/)[0];
-    },
 
     /** Ends searches and takes drivers offline, so that the next test is not matched with them. */
     async releaseAccounts() {

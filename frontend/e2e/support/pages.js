@@ -6,7 +6,13 @@ export function getButton(page, name) {
 
 export async function signInWithCode(page, api, phone) {
   await page.getByLabel('Mobile number').fill(phone);
-  await page.getByRole('button', { name: 'Send code' }).click();
+  await getButton(page, 'Send code').click();
   await expect(page.getByText('Enter the 6-digit code')).toBeVisible();
-  await page.getByLabel('6-digit code').fill(await api.readSignInCode(phone));
+  const [code] = (await api.waitForSms(phone)).match(/\d{6}/);
+  await page.getByLabel('6-digit code').fill(code);
+}
+
+/** `text` holds a share link to the server's network address, so only its path is used. */
+export function getSharedTripUrl(text) {
+  return process.env.E2E_SERVER_URL + text.match(/\/trip\/[\w-]+/)[0];
 }

@@ -1,0 +1,87 @@
+import { expect, test } from './support/fixtures';
+import { getSharedTripUrl } from './support/pages';
+import { createAcceptedRide, createStartedRide, PICKUP, startTrip } from './support/rides';
+
+const PASSENGER = { name: 'Ananya Rao' };
+
+async function openSharedTrip({ api, page }, { passenger, ride }) {
+  const link = await api.postRideAction(passenger, ride, 'share-links');
+  await page.goto(getSharedTripUrl(link.url));
+}
+
+test('the shared page follows the ride without a reload', async ({ api, page }) => {
+  const trip = await createAcceptedRide(api, PASSENGER);
+  await openSharedTrip({ api, page }, trip);
+  await expect(page.getByRole('heading')).toHaveText('Ananya is waiting for her ride');
+
+  await startTrip(api, trip);
+
+  await expect(page.getByRole('heading')).toHaveText('Ananya is on her way');
+});
+
+test('the shared page hides the map when the trip ends', async ({ api, page }) => {
+  const trip = await createStartedRide(api, PASSENGER);
+  await openSharedTrip({ api, page }, trip);
+  const map = page.getByRole('img', { name: 'Map of the route and the vehicle' });
+  await expect(map).toBeVisible();
+
+  await api.postRideAction(trip.driver, trip.ride, 'complete');
+
+  await expect(page.getByRole('heading')).toHaveText('Ananya’s trip has ended');
+  await expect(map).toBeHidden();
+});
+
+test('the shared page gives the age of a stale position', async ({ api, page }) => {
+  const trip = await createStartedRide(api);
+  await api.postPing(trip.driver, PICKUP);
+  await api.advanceClock(20);
+
+  await openSharedTrip({ api, page }, trip);
+
+  await expect(page.getByText(/^Last seen \d+s ago$/)).toBeVisible();
+});
+
+test('the shared page hides a driver who is being replaced', async ({ api, page }) => {
+  const trip = await createAcceptedRide(api, PASSENGER);
+  await openSharedTrip({ api, page }, trip);
+  await expect(page.getByText('Verified woman driver')).toBeVisible();
+
+  await api.postRideAction(trip.driver, trip.ride, 'cancel', { reason: 'vehicle_problem' });
+
+  await expect(page.getByRole('heading')).toHaveText('Finding Ananya another driver');
+  await expect(page.getByText('Verified woman driver')).toBeHidden();
+});
+
+test('the shared page keeps the trip while the connection is down', async ({ api, page }) => {
+  await openSharedTrip({ api, page }, await createStartedRide(api, PASSENGER));
+  await expect(page.getByRole('heading')).toHaveText('Ananya is on her way');
+
+  await page.context().setOffline(true);
+
+  await expect(page.getByRole('status')).toHaveText(/^Reconnecting/);
+  await expect(page.getByRole('heading')).toHaveText('Ananya is on her way');
+});
+
+test('a reader changes the language of an expired link', async ({ page }) => {
+  await page.goto(getSharedTripUrl('/trip/expired'));
+  await expect(page.getByRole('heading')).toHaveText('This link is no longer active');
+
+  await page.getByRole('link', { name: 'हिन्दी' }).click();
+
+  await expect(page.getByRole('heading')).toHaveText('यह लिंक अब चालू नहीं है');
+});
+
+test('the shared page decodes the example of the polyline format', async ({ page }) => {
+  await page.goto(getSharedTripUrl('/trip/expired'));
+
+  const points = await page.evaluate(async (moduleUrl) => {
+    const { decodePolyline } = await import(moduleUrl);
+    return decodePolyline('_p~iF~ps|U_ulLnnqC_mqNvxq`@');
+  }, '/trip-assets/streets.js');
+
+  expect(points).toEqual([
+    { lat: expect.closeTo(38.5, 5), lng: expect.closeTo(-120.2, 5) },
+    { lat: expect.closeTo(40.7, 5), lng: expect.closeTo(-120.95, 5) },
+    { lat: expect.closeTo(43.252, 5), lng: expect.closeTo(-126.453, 5) },
+  ]);
+});
