@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import {
   openDraft,
@@ -37,14 +37,32 @@ export function useOpenOnboarding(profile) {
   };
 }
 
-/** The system's back action returns to the previous step, and leaves only from the first. */
+/**
+ * The system's back action returns to the previous step, and leaves only from the first. A step
+ * opened with `editStep` continues to the summary instead of the step after it.
+ */
 export function useOnboardingSteps() {
   const { parts, stepIndex } = useOnboardingStore();
+  const [editedStep, setEditedStep] = useState(null);
   const steps = listSteps(parts);
+  const step = steps[stepIndex];
 
-  usePreventRemove(stepIndex > 0, () => showStep(steps[stepIndex - 1]));
+  usePreventRemove(stepIndex > 0, () => {
+    // The step that she leaves may now be invalid, so she must pass it again.
+    setEditedStep(null);
+    showStep(steps[stepIndex - 1]);
+  });
 
-  return { step: steps[stepIndex], showStep, showNextStep: () => showStep(steps[stepIndex + 1]) };
+  function editStep(chosenStep) {
+    setEditedStep(chosenStep);
+    showStep(chosenStep);
+  }
+
+  function showNextStep() {
+    showStep(step === editedStep ? 'summary' : steps[stepIndex + 1]);
+  }
+
+  return { step, editStep, showNextStep };
 }
 
 /** True from her approval until she goes online. */

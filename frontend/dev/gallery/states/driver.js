@@ -1,8 +1,9 @@
+import { setRecentSubmission } from '../../../src/stores/onboardingStore';
 import { buildEarning, buildWeekEarnings } from '../../../test/support/earnings';
 import { buildPage, buildTime } from '../../../test/support/factories';
 import { PENDING, SERVER_ERROR } from '../cannedServer';
-import { LONG_PLACE } from '../samples';
-import { disconnectServer, pressControl, selectTab, waitForText } from '../steps';
+import { buildSafetyReplies, LONG_PLACE } from '../samples';
+import { disconnectServer, pressControl, scrollToText, selectTab, waitForText } from '../steps';
 import { DRIVER_ONBOARDING_STATES } from './driverOnboarding';
 import { DRIVER_RIDE_STATES } from './driverRide';
 import { buildDriverState, REJECTED, UNREGISTERED } from './driverSamples';
@@ -52,10 +53,11 @@ const ENTRIES = buildPage([
   buildEarning({ id: 'earning-3', kind: 'digital_fare', amount: 104, dropArea: LONG_PLACE.area }),
 ]);
 
-function buildWorkdayState(steps) {
+function buildWorkdayState(steps, extraReplies) {
   const replies = {
     'GET /driver/earnings/today': { amount: 1121, tripCount: 7 },
     'GET /driver/requests': buildPage(PAST_OFFERS),
+    ...extraReplies,
   };
   return buildDriverState({ replies, steps });
 }
@@ -86,6 +88,7 @@ function buildEarningsState({ week = FULL_WEEK, entries = ENTRIES, steps = [] } 
 
 export const DRIVER_STATES = {
   'driver-home': () => buildWorkdayState(),
+  'driver-home-after-ride': () => buildWorkdayState([], buildSafetyReplies()),
   'driver-home-empty': () => buildDriverState({ profile: { online: false, ratingAvg: null } }),
   'driver-home-loading': () => buildUnloadedHomeState(PENDING),
   'driver-home-error': () => buildUnloadedHomeState(SERVER_ERROR),
@@ -101,6 +104,11 @@ export const DRIVER_STATES = {
   'driver-home-pending': () =>
     buildDriverState({ profile: { verification: 'pending', online: false } }),
   'driver-home-rejected': () => buildDriverState({ profile: REJECTED }),
+  'driver-home-approved': () =>
+    buildDriverState({
+      profile: { online: false },
+      steps: [waitForText('Recent requests'), async () => setRecentSubmission(true)],
+    }),
   'driver-past-offers': () => buildWorkdayState([pressControl('See all')]),
 
   ...DRIVER_ONBOARDING_STATES,
@@ -110,7 +118,8 @@ export const DRIVER_STATES = {
   'driver-earnings-empty': () => buildEarningsState({ week: EMPTY_WEEK, entries: buildPage() }),
   'driver-earnings-loading': () => buildEarningsState({ week: PENDING }),
   'driver-earnings-error': () => buildEarningsState({ week: SERVER_ERROR }),
-  'driver-earnings-entries-error': () => buildEarningsState({ entries: SERVER_ERROR }),
+  'driver-earnings-entries-error': () =>
+    buildEarningsState({ entries: SERVER_ERROR, steps: [scrollToText('Try again')] }),
   'driver-earnings-offline': () =>
     buildEarningsState({ steps: [waitForText('Vahini owes you'), disconnectServer()] }),
   'driver-earnings-last-week': () => buildEarningsState({ steps: [pressControl('Last week')] }),

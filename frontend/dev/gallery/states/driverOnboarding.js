@@ -1,4 +1,4 @@
-import { PENDING, Refusal, SERVER_ERROR } from '../cannedServer';
+import { PENDING, Refusal } from '../cannedServer';
 import { pressControl, selectTab, typeText, waitForText } from '../steps';
 import { buildDriverState, LONG_VEHICLE, REJECTED, UNREGISTERED } from './driverSamples';
 
@@ -54,8 +54,4 @@ export const DRIVER_ONBOARDING_STATES = {
   'driver-documents': () => buildDocumentsState(),
   'driver-documents-rejected': () => buildDocumentsState({ profile: REJECTED }),
   'driver-documents-long-text': () => buildDocumentsState({ profile: { vehicle: LONG_VEHICLE } }),
-  'driver-documents-loading': () =>
-    buildDocumentsState({ replies: { 'GET /driver/profile': PENDING } }),
-  'driver-documents-error': () =>
-    buildDocumentsState({ replies: { 'GET /driver/profile': SERVER_ERROR } }),
 };

@@ -80,7 +80,8 @@ export const OPERATIONS_ALERT_STATES = {
   ...buildUnloadedStates('operations-incident', buildIncidentState),
   'operations-incident-long-text': () => buildIncidentState(buildLongTextSos()),
   'operations-incident-taken': () => buildIncidentState(buildTakenSos()),
-  'operations-incident-notes': () => buildIncidentState(buildTakenSos(), [scrollToText('Notes')]),
+  'operations-incident-notes': () =>
+    buildIncidentState(buildTakenSos(), [scrollToText('Add a note')]),
   'operations-incident-resolve': () =>
     buildIncidentState(buildTakenSos(), [waitForText('Who to call'), pressControl('Resolve')]),
   'operations-incident-resolved': () =>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../components';
+import { Divider, Text } from '../../components';
 import { useArrival } from '../../hooks/useArrival';
 import { useOwnProgress } from '../../hooks/useOwnProgress';
 import { spacing } from '../../theme';
@@ -47,6 +47,7 @@ export function PickupScreen({ ride }) {
           {ride.pickup.label}
         </Text>
       </View>
+      <Divider />
     </DrivingLayout>
   );
 }

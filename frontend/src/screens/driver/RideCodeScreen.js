@@ -1,19 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, CodeInput, Notice, Screen, Text } from '../../components';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { RIDE_CODE_LENGTH, useRideCodeForm } from '../../hooks/useRideCodeForm';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { formatCountdown } from '../../utils/format';
 import { SosButton } from '../safety/SosButton';
 import { NoWomanTravellerButton } from './ride/NoWomanTravellerButton';
 import { PassengerRow } from './ride/PassengerRow';
 import { SecondaryActions } from './ride/SecondaryActions';
 
-/** On a short screen the keypad leaves room for only the code and Start, so the rest follows them. */
+/** On a short screen the code comes first: the keypad leaves room for only it and Start trip. */
 export function RideCodeScreen({ ride }) {
   const { t } = useTranslation();
-  const isShortScreen = useWindowDimensions().height < sizes.shortScreenHeight;
+  const isShortScreen = useIsShortScreen();
   const form = useRideCodeForm(ride);
   const noWomanTravellerButton = <NoWomanTravellerButton ride={ride} />;
   const passengerCard = (
@@ -41,7 +42,7 @@ export function RideCodeScreen({ ride }) {
       }
     >
       {!isShortScreen && passengerCard}
-      <CodeField form={form} />
+      <CodeField form={form} isCompact={isShortScreen} />
       {isShortScreen && passengerCard}
       {isShortScreen && noWomanTravellerButton}
       <SecondaryActions ride={ride} />
@@ -49,13 +50,17 @@ export function RideCodeScreen({ ride }) {
   );
 }
 
-function CodeField({ form }) {
+function CodeField({ form, isCompact }) {
   const { t } = useTranslation();
   return (
     <View style={styles.field}>
       <View style={styles.instructions}>
-        <Text variant="title">{t('driver.code.prompt')}</Text>
-        <Text color="textSecondary">{t('driver.code.hint', { count: RIDE_CODE_LENGTH })}</Text>
+        <Text role="heading" variant={isCompact ? 'heading' : 'title'}>
+          {t('driver.code.prompt')}
+        </Text>
+        {!isCompact && (
+          <Text color="textSecondary">{t('driver.code.hint', { count: RIDE_CODE_LENGTH })}</Text>
+        )}
       </View>
       <CodeInput
         isLarge

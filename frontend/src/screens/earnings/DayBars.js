@@ -62,7 +62,13 @@ function DayBar({ day, today, heightFraction, isSelected, onPress }) {
 const styles = StyleSheet.create({
   // The negative margin keeps each column as wide as a touch target on a 360-point screen.
   bars: { flexDirection: 'row', marginHorizontal: -spacing.md },
-  column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xs },
+  column: {
+    flex: 1,
+    minHeight: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
   bar: {
     width: sizes.chartBarWidth,
     minHeight: sizes.progressBar,

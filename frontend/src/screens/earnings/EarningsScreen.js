@@ -1,7 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Divider, ListRow, PagedList, Screen, Text } from '../../components';
+import {
+  Button,
+  Divider,
+  ErrorState,
+  ListRow,
+  PagedList,
+  Screen,
+  SkeletonRows,
+  Text,
+} from '../../components';
 import { useEarningEntries, useOwnWeekEarnings } from '../../hooks/useWeekEarnings';
 import { spacing } from '../../theme';
 import { formatDaySummary } from '../../utils/earnings';
@@ -38,7 +47,6 @@ export function EarningsScreen({ navigation }) {
 }
 
 function EntryList({ onOpenRide }) {
-  const { t } = useTranslation();
   const earnings = useOwnWeekEarnings();
   const { query: weekQuery, selectedDay } = earnings;
   const query = useEarningEntries(selectedDay?.day);
@@ -61,17 +69,27 @@ function EntryList({ onOpenRide }) {
           )}
         </>
       }
-      emptyState={
-        selectedDay && (
-          <ListRow
-            icon="inbox"
-            title={t('earnings.noEntries.title')}
-            subtitle={t('earnings.noEntries.message')}
-          />
-        )
-      }
+      ListEmptyComponent={selectedDay && <NoEntries query={query} />}
       renderItem={({ item }) => <EarningRow entry={item} onPress={() => onOpenRide(item.rideId)} />}
       ItemSeparatorComponent={Divider}
+    />
+  );
+}
+
+/** Compact states: below the chart, an illustration would be off the screen. */
+function NoEntries({ query: { isPending, error, refetch } }) {
+  const { t } = useTranslation();
+  if (isPending) {
+    return <SkeletonRows />;
+  }
+  if (error) {
+    return <ErrorState isCompact message={getErrorMessage(error)} onRetry={() => refetch()} />;
+  }
+  return (
+    <ListRow
+      icon="inbox"
+      title={t('earnings.noEntries.title')}
+      subtitle={t('earnings.noEntries.message')}
     />
   );
 }

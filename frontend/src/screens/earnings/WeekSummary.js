@@ -107,7 +107,7 @@ function WeekStatistics({ week: { tripCount, cashAmount, digitalAmount, feesCred
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.md },
+  summary: { gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   total: { flex: 1 },
   card: { gap: spacing.md },

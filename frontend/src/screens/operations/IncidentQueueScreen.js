@@ -5,6 +5,7 @@ import { useIncidents } from '../../hooks/useIncidents';
 import { useWorkload } from '../../hooks/useOperationsData';
 import { useSingleSelection } from '../../hooks/useSelection';
 import { getErrorMessage } from '../../utils/errorMessage';
+import { formatFilterLabel } from '../../utils/filterLabel';
 import { ConsoleScreen } from './ConsoleScreen';
 import { IncidentCard } from './incidents/IncidentCard';
 
@@ -18,9 +19,7 @@ export function IncidentQueueScreen() {
 
   function getFilterLabel(value) {
     const label = t(`incidents.filter.${value}`);
-    return value === 'unresolved' && incidentCount > 0
-      ? t('incidents.filterWithCount', { filter: label, incidentCount })
-      : label;
+    return value === 'unresolved' ? formatFilterLabel(label, incidentCount) : label;
   }
 
   return (

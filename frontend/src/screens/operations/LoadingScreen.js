@@ -1,4 +1,7 @@
-import { ErrorState, Screen, SkeletonRows } from '../../components';
+import { StyleSheet } from 'react-native';
+
+import { ErrorState, Screen, Skeleton, SkeletonRows } from '../../components';
+import { radii, sizes } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 
 /** The loading and error states of a screen whose `query` has no data yet. */
@@ -8,8 +11,14 @@ export function LoadingScreen({ title, query, onBack }) {
       {query.isError && !query.isFetching ? (
         <ErrorState message={getErrorMessage(query.error)} onRetry={() => query.refetch()} />
       ) : (
-        <SkeletonRows />
+        <>
+          <SkeletonRows rowCount={1} />
+          <Skeleton height={sizes.mapPreviewHeight} style={styles.card} />
+          <SkeletonRows />
+        </>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ card: { borderRadius: radii.control } });

@@ -30,7 +30,6 @@ export function ReasonSheet({
   return (
     <ModalSheet isVisible={isVisible} title={title} onClose={onClose}>
       <Text color="textSecondary">{message}</Text>
-      {children}
       <TextField
         multiline
         label={t('operations.reason')}
@@ -38,6 +37,7 @@ export function ReasonSheet({
         maxLength={MAX_REASON_LENGTH}
         onChangeText={form.setText}
       />
+      {children}
       {form.sendError && <Notice tone="danger" message={form.sendError} />}
       <Button
         label={confirmLabel}

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, FilterPills, PagedList } from '../../components';
-import { useActiveRides, useRefunds } from '../../hooks/useOperationsData';
+import { useActiveRides, useRefunds, useWorkload } from '../../hooks/useOperationsData';
 import { useSingleSelection } from '../../hooks/useSelection';
 import { getErrorMessage } from '../../utils/errorMessage';
+import { formatFilterLabel } from '../../utils/filterLabel';
 import { ConsoleScreen } from './ConsoleScreen';
 import { ActiveRideCard } from './rides/ActiveRideCard';
 import { RefundCard } from './rides/RefundCard';
@@ -13,6 +14,7 @@ const FILTERS = ['active', 'due', 'refunded'];
 export function RideQueueScreen() {
   const { t } = useTranslation();
   const [filter, setFilter] = useSingleSelection('active');
+  const dueRefundCount = useWorkload()?.dueRefundCount;
   const emptyState = (
     <EmptyState
       illustration="emptyHistory"
@@ -21,12 +23,17 @@ export function RideQueueScreen() {
     />
   );
 
+  function getFilterLabel(value) {
+    const label = t(`operations.rides.${value}.title`);
+    return value === 'due' ? formatFilterLabel(label, dueRefundCount) : label;
+  }
+
   return (
     <ConsoleScreen title={t('operations.tabs.rides')}>
       <FilterPills
         filters={FILTERS}
         selectedFilter={filter}
-        getLabel={(value) => t(`operations.rides.${value}.title`)}
+        getLabel={getFilterLabel}
         onSelect={setFilter}
       />
       {filter === 'active' ? (

@@ -63,7 +63,7 @@ describe('driver Home', () => {
 
     await act(checkConnection);
 
-    expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
+    expect(screen.getByText('Connecting…')).toBeOnTheScreen();
     expect(screen.queryByText('You’re online')).not.toBeOnTheScreen();
   });
 

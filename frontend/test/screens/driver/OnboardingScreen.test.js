@@ -109,6 +109,18 @@ describe('application', () => {
     );
   });
 
+  it('returns to the summary after she changes one photo', async () => {
+    await launchApp();
+    await openVehicleStep();
+    await enterVehicle('KA05MN4821');
+    await acceptNewPhoto();
+    await pressButton('Driving licence');
+
+    await pressButton('Use this photo');
+
+    expect(await screen.findByText('Check and send')).toBeOnTheScreen();
+  });
+
   it('returns to the previous step with Back', async () => {
     await launchApp();
     await pressButton('Start verification');

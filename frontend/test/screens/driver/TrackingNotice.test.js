@@ -3,9 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { renderDriverApp } from '../../support/driver';
 import { advanceTime } from '../../support/timers';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('driver’s location task', () => {
   it('is restarted with a warning after 90 s without a position', async () => {
     const { device } = await renderDriverApp();

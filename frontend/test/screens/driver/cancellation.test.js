@@ -44,9 +44,6 @@ async function selectReason(name) {
   await pressByRole('radio', name);
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('cancellation by the driver', () => {
   it('requires a reason', async () => {
     await renderRide(buildAssignedRide());

@@ -12,7 +12,7 @@ function buildActiveRide(status) {
 
 async function openRides(rides, replies) {
   const server = await renderConsole({ 'GET /ops/rides': buildPage(rides), ...replies });
-  await pressByRole('tab', 'Rides');
+  await pressByRole('tab', /Rides/);
   return server;
 }
 
@@ -55,6 +55,12 @@ describe('active rides', () => {
 });
 
 describe('refunds', () => {
+  it('counts those that are due on their filter', async () => {
+    await openRides([], { 'GET /ops/workload': { dueRefundCount: 2 } });
+
+    expect(await screen.findByRole('button', { name: 'Refunds due · 2' })).toBeOnTheScreen();
+  });
+
   it('marks a due refund as sent', async () => {
     const pages = { due: buildPage([buildRefund()]) };
     await openRides([], {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { buildWeekEarnings } from '../../support/earnings';
 import {
@@ -43,6 +44,15 @@ describe('AccountScreen', () => {
     });
 
     expect(await screen.findByText('Forum Mall')).toBeOnTheScreen();
+  });
+
+  it('dials her number', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await openAccount(buildAccount());
+
+    await pressButton(/Tap to call/);
+
+    expect(openUrl).toHaveBeenCalledWith('tel:+919000000001');
   });
 
   it('lists the reports by or about her', async () => {

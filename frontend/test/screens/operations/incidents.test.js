@@ -148,6 +148,26 @@ describe('IncidentScreen', () => {
     expect(Linking.openURL).toHaveBeenCalledWith('tel:+919000000009');
   });
 
+  it('makes calling the reporter the owner’s main action', async () => {
+    await openIncident(buildIncident({ status: 'acknowledged', owner: OPERATOR }));
+
+    await pressButton('Call passenger');
+
+    expect(Linking.openURL).toHaveBeenCalledWith('tel:+919000000001');
+  });
+
+  it('explains the dot where she pressed SOS', async () => {
+    await openIncident(buildIncident({ reporterPosition: { lat: 12.97, lng: 77.64 } }));
+
+    expect(screen.getByText('The dot marks where she pressed SOS')).toBeOnTheScreen();
+  });
+
+  it('does not mention a dot that the vehicle covers', async () => {
+    await openIncident(buildIncident({ reporterPosition: { lat: 12.95, lng: 77.63 } }));
+
+    expect(screen.queryByText(/The dot marks/)).not.toBeOnTheScreen();
+  });
+
   it('takes ownership', async () => {
     const server = await openIncident();
     setActionReply(server, 'ownership', buildIncident({ status: 'acknowledged', owner: OPERATOR }));

@@ -24,7 +24,13 @@ export function AvailabilityToggle({ profile: { online, verification } }) {
   return (
     <View style={styles.toggle}>
       <View style={[styles.dot, status === 'online' && styles.onlineDot]} />
-      <Text variant="heading" aria-live="polite" style={styles.status}>
+      <Text
+        adjustsFontSizeToFit
+        numberOfLines={1}
+        variant="heading"
+        aria-live="polite"
+        style={styles.status}
+      >
         {t(`driver.availability.${status}`)}
       </Text>
       {isSaving && <ActivityIndicator aria-label={t('common.loading')} color={colors.textMuted} />}

@@ -3,18 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorState, ListRow, SkeletonRows, Text, TextLink } from '../../../components';
+import { useIsShortScreen } from '../../../components/useIsShortScreen';
 import { usePastOffers } from '../../../hooks/usePastOffers';
 import { sizes } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errorMessage';
 import { PastOfferRow } from '../PastOfferRow';
 
 const RECENT_OFFER_COUNT = 3;
+const SHORT_SCREEN_OFFER_COUNT = 1;
 
 export function RecentOffers({ isOnline }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = usePastOffers();
   const offers = query.data?.pages[0].items;
+  const shownCount = useIsShortScreen() ? SHORT_SCREEN_OFFER_COUNT : RECENT_OFFER_COUNT;
 
   return (
     <View>
@@ -22,14 +25,18 @@ export function RecentOffers({ isOnline }) {
         <Text variant="heading" role="heading" style={styles.title}>
           {t('driver.requests.recent')}
         </Text>
-        {offers?.length > RECENT_OFFER_COUNT && (
+        {offers?.length > shownCount && (
           <TextLink
             label={t('driver.requests.showAll')}
             onPress={() => navigation.navigate('PastOffers')}
           />
         )}
       </View>
-      {offers ? <OfferRows offers={offers} isOnline={isOnline} /> : <LoadingState query={query} />}
+      {offers ? (
+        <OfferRows offers={offers.slice(0, shownCount)} isOnline={isOnline} />
+      ) : (
+        <LoadingState query={query} />
+      )}
     </View>
   );
 }
@@ -53,12 +60,12 @@ function OfferRows({ offers, isOnline }) {
       />
     );
   }
-  return offers
-    .slice(0, RECENT_OFFER_COUNT)
-    .map((offer, index) => <PastOfferRow key={offer.rideId} offer={offer} isFirst={index === 0} />);
+  return offers.map((offer, index) => (
+    <PastOfferRow key={offer.rideId} offer={offer} isFirst={index === 0} />
+  ));
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: sizes.pill, flexDirection: 'row', alignItems: 'center' },
+  header: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
 });

@@ -34,7 +34,7 @@ export function TodaySummary({ ratingAvg }) {
           {earnings ? (
             <Text variant="amount">{formatRupees(earnings.amount)}</Text>
           ) : (
-            <Skeleton width="40%" height={typography.amount.lineHeight} />
+            <Skeleton width="40%" height={typography.amount.fontSize} style={styles.skeleton} />
           )}
         </View>
         <IconButton
@@ -63,5 +63,6 @@ export function TodaySummary({ ratingAvg }) {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   statistics: { flexDirection: 'row', gap: spacing.lg, paddingVertical: spacing.md },
+  skeleton: { marginTop: typography.amount.lineHeight - typography.amount.fontSize },
   fill: { flex: 1 },
 });

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ErrorState, Notice, Screen, SkeletonRows, Text } from '../../../components';
 import { useDriverProfile } from '../../../hooks/useDriverProfile';
 import { useOpenOnboarding } from '../../../hooks/useOnboarding';
+import { spacing } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errorMessage';
-import { VerificationAction, VerificationStatus } from '../home/VerificationStatus';
 import { VehicleCard } from '../../shared/VehicleCard';
+import { VerificationAction, VerificationStatus } from '../home/VerificationStatus';
 import { DocumentList } from './DocumentList';
 
 export function DocumentsScreen({ navigation }) {
@@ -44,11 +46,15 @@ function SubmittedDocuments({ profile }) {
       {verification === 'approved' && (
         <Notice tone="accent" icon="check-decagram" message={t('onboarding.documents.verified')} />
       )}
-      <Text role="heading" variant="heading">
-        {t('onboarding.documents.replace')}
-      </Text>
-      <DocumentList rejectedParts={rejectedParts} onSelect={openOnboarding} />
+      <View style={styles.documents}>
+        <Text role="heading" variant="heading">
+          {t('onboarding.documents.replace')}
+        </Text>
+        <DocumentList rejectedParts={rejectedParts} onSelect={openOnboarding} />
+      </View>
       <Notice icon="info" message={t('onboarding.summary.goesOffline')} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ documents: { gap: spacing.xs, marginTop: spacing.sm } });

@@ -6,7 +6,7 @@ import { SummaryStep } from './SummaryStep';
 import { VehicleStep } from './VehicleStep';
 
 export function OnboardingScreen({ navigation }) {
-  const { step, showStep, showNextStep } = useOnboardingSteps();
+  const { step, editStep, showNextStep } = useOnboardingSteps();
   // A successful upload empties the draft.
   const isSent = useOnboardingDraft().parts.length === 0;
 
@@ -23,7 +23,7 @@ export function OnboardingScreen({ navigation }) {
     case 'vehicle':
       return <VehicleStep onContinue={showNextStep} />;
     case 'summary':
-      return <SummaryStep onEditStep={showStep} />;
+      return <SummaryStep onEditStep={editStep} />;
     default:
       return <PhotoStep key={step} part={step} onContinue={showNextStep} />;
   }

@@ -37,11 +37,7 @@ export function PhotoStep({ part, onContinue }) {
         </>
       }
     >
-      <PhotoFrame
-        uri={uri}
-        label={t(`onboarding.parts.${part}.photo`)}
-        isSelfie={part === 'selfie'}
-      />
+      <PhotoFrame uri={uri} label={t(`onboarding.parts.${part}.photo`)} part={part} />
       <CaptureTips part={part} />
       <RemainingParts part={part} />
       <ConfirmSheet

@@ -1,13 +1,12 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ConfirmSheet, Divider, MapScreen, Notice } from '../../../components';
+import { Button, ConfirmSheet, Notice } from '../../../components';
 import { RideLegMap } from '../../../components/ride/RideLegMap';
 import { useDirections } from '../../../hooks/useDirections';
 import { useOwnProgress } from '../../../hooks/useOwnProgress';
 import { spacing } from '../../../theme';
-import { SosButton } from '../../safety/SosButton';
+import { RideMapScreen } from '../../shared/RideMapScreen';
 import { TrackingNotice } from '../TrackingNotice';
 import { PassengerRow } from './PassengerRow';
 import { SecondaryActions } from './SecondaryActions';
@@ -21,18 +20,14 @@ import { SecondaryActions } from './SecondaryActions';
  */
 export function DrivingLayout({ ride, destination, action, confirmation, children }) {
   const { t } = useTranslation();
-  const mapRef = useRef(null);
   const openDirections = useDirections(destination);
   const { label, isLoading, errorMessage, onPress } = action;
 
   return (
     <>
-      <MapScreen
-        header={<SosButton rideId={ride.id} />}
-        renderMap={(bottomInset) => (
-          <OwnLegMap ref={mapRef} ride={ride} bottomInset={bottomInset} />
-        )}
-        onRecenter={() => mapRef.current.recenter()}
+      <RideMapScreen
+        ride={ride}
+        MapComponent={OwnLegMap}
         footer={
           <>
             {errorMessage && !confirmation && <Notice tone="danger" message={errorMessage} />}
@@ -57,9 +52,8 @@ export function DrivingLayout({ ride, destination, action, confirmation, childre
       >
         {children}
         <TrackingNotice />
-        <Divider />
-        <PassengerRow ride={ride} />
-      </MapScreen>
+        <PassengerRow ride={ride} style={styles.passenger} />
+      </RideMapScreen>
       {confirmation && (
         <ConfirmSheet
           isVisible
@@ -79,6 +73,7 @@ function OwnLegMap({ ride, ...mapProps }) {
 }
 
 const styles = StyleSheet.create({
+  passenger: { marginVertical: spacing.xs },
   actions: { flexDirection: 'row', gap: spacing.md },
   navigation: { paddingHorizontal: spacing.lg },
   mainAction: { flex: 1, paddingHorizontal: spacing.sm },

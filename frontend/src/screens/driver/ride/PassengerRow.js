@@ -6,14 +6,14 @@ import { spacing } from '../../../theme';
 import { formatRupees } from '../../../utils/format';
 import { ContactIconButtons } from '../../contact/ContactActions';
 
-export function PassengerRow({ ride }) {
+export function PassengerRow({ ride, style }) {
   const { t } = useTranslation();
   const { firstName } = ride.passenger;
   const fare = formatRupees(ride.estimatedFare + ride.carriedFee);
   const method = t(`common.paymentMethod.${ride.paymentMethod}`);
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       <Avatar name={firstName} />
       <View accessible style={styles.texts}>
         <Text variant="label" numberOfLines={1}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ListRow, Notice, TextLink } from '../../../components';
+import { useDialler } from '../../../hooks/useDialler';
 import { useSignInUnlock } from '../../../hooks/useOperationsDecisions';
 import { formatDate, formatMonth, formatPlate, formatTime } from '../../../utils/format';
 import { formatPhone } from '../../../utils/phone';
@@ -12,6 +13,7 @@ import { ReasonCard } from '../ReasonCard';
 export function AccountSummary({ account }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openDialler = useDialler();
 
   return (
     <>
@@ -38,7 +40,8 @@ export function AccountSummary({ account }) {
         <ListRow
           icon="phone"
           title={formatPhone(account.phone)}
-          subtitle={t('operations.account.phone')}
+          subtitle={t('operations.account.call')}
+          onPress={() => openDialler(account.phone)}
         />
         {account.verification && (
           <ListRow

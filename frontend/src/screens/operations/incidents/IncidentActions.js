@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, ConfirmSheet } from '../../../components';
+import { useDialler } from '../../../hooks/useDialler';
 import { useIncidentOwnership, useIncidentResolution } from '../../../hooks/useIncidents';
 import { useSession } from '../../../hooks/useSession';
 import { spacing } from '../../../theme';
@@ -12,22 +13,31 @@ export function IncidentActions({ incident }) {
   const { t } = useTranslation();
   const { user } = useSession();
   const ownership = useIncidentOwnership(incident.id);
+  const openDialler = useDialler();
+  const { reporter } = incident;
   const isOwner = incident.owner?.id === user?.id;
 
   return (
     <View style={styles.row}>
       <SheetButton
-        variant={isOwner ? 'primary' : 'secondary'}
+        variant="secondary"
         label={t('incidents.resolution.open')}
-        style={styles.button}
+        style={styles.resolve}
         renderSheet={(closeSheet) => <ResolutionSheet incident={incident} onClose={closeSheet} />}
       />
-      {!isOwner && (
+      {isOwner ? (
+        <Button
+          icon="phone"
+          label={t(`incidents.call.${reporter.role}`)}
+          onPress={() => openDialler(reporter.phone)}
+          style={styles.mainAction}
+        />
+      ) : (
         <Button
           label={t(incident.owner ? 'incidents.ownership.takeOver' : 'incidents.ownership.take')}
           isLoading={ownership.isPending}
           onPress={() => ownership.mutate()}
-          style={styles.button}
+          style={styles.mainAction}
         />
       )}
     </View>
@@ -58,6 +68,7 @@ function ResolutionSheet({ incident, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  button: { flexGrow: 1, flexShrink: 1 },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  resolve: { flexGrow: 1, paddingHorizontal: spacing.md },
+  mainAction: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });

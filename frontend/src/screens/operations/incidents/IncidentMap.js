@@ -5,7 +5,7 @@ import { decodePolyline } from '../../../utils/geo';
 
 /** Centres on the vehicle. `isOverview` also fits the whole route and the reporter's phone. */
 export function IncidentMap({ incident, height, isOverview = false }) {
-  const { routePolyline, position, reporterPosition } = incident;
+  const { routePolyline, position, reporterPosition, status } = incident;
   const route = routePolyline ? decodePolyline(routePolyline) : [];
   const focusPoint = position ?? reporterPosition;
   const fitTo = isOverview || !focusPoint ? [...route, position, reporterPosition] : [focusPoint];
@@ -18,7 +18,7 @@ export function IncidentMap({ incident, height, isOverview = false }) {
         route={route}
         pickup={reporterPosition}
         drop={route.at(-1)}
-        vehicle={position && { ...position, hasAlert: true }}
+        vehicle={position && { ...position, hasAlert: status !== 'resolved' }}
       />
     </View>
   );

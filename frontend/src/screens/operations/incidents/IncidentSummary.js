@@ -4,10 +4,21 @@ import { Notice, Text } from '../../../components';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { sizes } from '../../../theme';
 import { formatElapsedTime } from '../../../utils/elapsedTime';
+import { calculateDistanceM } from '../../../utils/geo';
 import { formatDateAndTime } from '../../../utils/messageTime';
 import { IncidentFrame } from './IncidentFrame';
 import { IncidentMap } from './IncidentMap';
 import { IncidentProgress } from './IncidentProgress';
+
+// Closer than this, the vehicle's marker covers the dot on the overview map.
+const MIN_DOT_DISTANCE_M = 500;
+
+function isReporterDotVisible({ position, reporterPosition }) {
+  if (!reporterPosition) {
+    return false;
+  }
+  return !position || calculateDistanceM(position, reporterPosition) >= MIN_DOT_DISTANCE_M;
+}
 
 export function IncidentSummary({ incident }) {
   const { t } = useTranslation();
@@ -28,7 +39,9 @@ export function IncidentSummary({ incident }) {
       ) : (
         <PositionAge position={position} />
       )}
-      {incident.reporterPosition && <Notice icon="disc" message={t('incidents.map.reporter')} />}
+      {isReporterDotVisible(incident) && (
+        <Notice icon="disc" message={t('incidents.map.reporter')} />
+      )}
       {incidentType === 'sos' && (
         <Notice icon="message-square" message={t(`incidents.contactAlert.${contactAlertStatus}`)} />
       )}
