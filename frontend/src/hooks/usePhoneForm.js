@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { requestSignInCode } from '../services/auth';
 import { getChosenLanguage } from '../stores/languageStore';
@@ -36,6 +37,8 @@ export function usePhoneForm({ countryCode, onCodeSent }) {
   function submitPhone() {
     setWasSubmitted(true);
     if (phone && !sending.isPending) {
+      // On Android the next screen does not avoid a keyboard that is already open when it mounts.
+      Keyboard.dismiss();
       sending.mutate(phone);
     }
   }

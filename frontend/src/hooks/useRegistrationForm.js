@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { fetchUser, registerUser } from '../services/account';
+import { getChosenLanguage } from '../stores/languageStore';
 import { completeRegistration } from '../stores/sessionStore';
 import { getErrorMessage } from '../utils/errorMessage';
 import { NAME_LENGTH, parseName } from '../utils/personName';
@@ -40,7 +41,7 @@ export function useRegistrationForm() {
   function submitRegistration() {
     setWasSubmitted(true);
     if (name) {
-      saving.mutate({ name, role });
+      saving.mutate({ name, role, language: getChosenLanguage() });
     }
   }
 

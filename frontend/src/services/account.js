@@ -14,9 +14,12 @@ export async function fetchUser() {
   }
 }
 
-/** @returns {Promise<Schemas['UserView']>} */
-export function registerUser({ name, role }) {
-  return requestJson({ method: 'post', url: '/me', data: { name, role } });
+/**
+ * @param {Schemas['RegistrationRequest']} registration
+ * @returns {Promise<Schemas['UserView']>}
+ */
+export function registerUser(registration) {
+  return requestJson({ method: 'post', url: '/me', data: registration });
 }
 
 /**

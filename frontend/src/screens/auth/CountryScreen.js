@@ -49,6 +49,7 @@ export function CountryScreen({ navigation, route }) {
             message={t('auth.country.emptyMessage')}
           />
         }
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />
     </Screen>

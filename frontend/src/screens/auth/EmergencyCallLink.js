@@ -12,4 +12,4 @@ export function EmergencyCallLink() {
   );
 }
 
-const styles = StyleSheet.create({ link: { alignSelf: 'center' } });
+const styles = StyleSheet.create({ link: { alignSelf: 'center', marginTop: 'auto' } });

@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Button, Notice, Text, TextField } from '../../components';
+import { Button, ConfirmSheet, Notice, Text, TextField } from '../../components';
+import { useHardwareBack } from '../../components/useHardwareBack';
 import { useRegistrationForm } from '../../hooks/useRegistrationForm';
 import { useSession } from '../../hooks/useSession';
 import { spacing } from '../../theme';
@@ -12,15 +14,23 @@ const ROLES = ['passenger', 'driver'];
 
 export function RegistrationScreen() {
   const { t } = useTranslation();
-  const { signOut } = useSession();
+  const { signOut, isSigningOut } = useSession();
   const form = useRegistrationForm();
+  const [isConfirmingExit, setIsConfirmingExit] = useState(false);
+
+  function openExitConfirmation() {
+    Keyboard.dismiss();
+    setIsConfirmingExit(true);
+  }
+
+  useHardwareBack(openExitConfirmation);
 
   return (
     <SignInStep
       step={3}
       title={t('auth.registration.title')}
       subtitle={t(`auth.registration.subtitle.${form.role}`)}
-      onBack={signOut}
+      onBack={openExitConfirmation}
       footer={
         <>
           {form.saveError && <Notice tone="danger" message={form.saveError} />}
@@ -54,6 +64,16 @@ export function RegistrationScreen() {
         ))}
       </View>
       <Notice icon="shield-check" message={t('auth.registration.womanTravellerRule')} />
+      <ConfirmSheet
+        isVisible={isConfirmingExit}
+        title={t('auth.registration.leave.title')}
+        message={t('auth.registration.leave.message')}
+        confirmLabel={t('auth.registration.leave.confirm')}
+        cancelLabel={t('auth.registration.leave.cancel')}
+        isLoading={isSigningOut}
+        onConfirm={signOut}
+        onCancel={() => setIsConfirmingExit(false)}
+      />
     </SignInStep>
   );
 }

@@ -19,7 +19,7 @@ export function RoleOption({ userRole, isSelected, onPress }) {
         {userRole === 'driver' ? (
           <VehicleImage rideType="auto" width={sizes.avatarLarge} />
         ) : (
-          <Illustration name="passenger" width={sizes.avatarMedium} />
+          <Illustration name="passenger" width={sizes.avatarMedium + spacing.sm} />
         )}
       </View>
       <View style={styles.texts}>
@@ -36,7 +36,7 @@ export function RoleOption({ userRole, isSelected, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  option: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  option: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   picture: {
     width: sizes.vehicleImage,
     height: sizes.avatarLarge + spacing.sm,

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,8 +5,8 @@ import { Icon, Illustration, Logo, Text } from '../../components';
 import { LanguagePill } from '../../screens/shared/LanguageButton';
 import { colors, radii, sizes, spacing } from '../../theme';
 
-// Below this height the picture's white vehicle would lie behind the white logo.
-const MIN_PICTURE_HEIGHT = 180;
+// Keeps the picture's white vehicle below the white logo; the form covers what does not fit.
+const MIN_PICTURE_HEIGHT = 168;
 // Below this width the city does not fit between the logo and the language control.
 const MIN_WIDTH_WITH_CITY = 390;
 
@@ -16,7 +15,6 @@ export function WelcomeHero({ cityName }) {
   const insets = useSafeAreaInsets();
   const { width, fontScale } = useWindowDimensions();
   const hasCitySpace = width / fontScale >= MIN_WIDTH_WITH_CITY;
-  const [hasPictureSpace, setHasPictureSpace] = useState(true);
 
   return (
     <View style={[styles.hero, { paddingTop: insets.top }]}>
@@ -33,13 +31,10 @@ export function WelcomeHero({ cityName }) {
         )}
         <LanguagePill />
       </View>
-      <View
-        style={styles.pictureFrame}
-        onLayout={({ nativeEvent }) =>
-          setHasPictureSpace(nativeEvent.layout.height >= MIN_PICTURE_HEIGHT)
-        }
-      >
-        {hasPictureSpace && <Illustration name="welcome" width="100%" style={styles.picture} />}
+      <View style={styles.remainingSpace}>
+        <View style={styles.pictureFrame}>
+          <Illustration name="welcome" width="100%" style={styles.picture} />
+        </View>
       </View>
     </View>
   );
@@ -51,13 +46,19 @@ const styles = StyleSheet.create({
     zIndex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingTop: spacing.xl,
+    gap: spacing.md,
+    paddingTop: spacing.lg,
     paddingBottom: spacing.sm,
     paddingHorizontal: spacing.xl,
   },
   spacer: { flexGrow: 1 },
   city: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  pictureFrame: { flexGrow: 1, minHeight: radii.sheet },
+  remainingSpace: { flexGrow: 1, minHeight: radii.sheet },
+  pictureFrame: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    minHeight: MIN_PICTURE_HEIGHT,
+  },
   picture: { position: 'absolute', bottom: spacing.xl },
 });

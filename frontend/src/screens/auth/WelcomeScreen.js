@@ -1,11 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
+import { useRef } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, Icon, Text, TextField, Touchable } from '../../components';
 import { fieldStyles } from '../../components/fieldStyles';
 import { useBottomPadding } from '../../components/useBottomPadding';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { useConfig } from '../../hooks/useConfig';
 import { usePhoneForm } from '../../hooks/usePhoneForm';
 import { colors, radii, sizes, spacing } from '../../theme';
@@ -17,26 +19,39 @@ export function WelcomeScreen({ navigation, route }) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const paddingBottom = useBottomPadding();
+  const isShortScreen = useIsShortScreen();
   const config = useConfig();
   const countryCode = route.params?.countryCode ?? DEFAULT_COUNTRY_CODE;
   const form = usePhoneForm({
     countryCode,
     onCodeSent: ({ phone, resendAt }) => navigation.navigate('SignInCode', { phone, resendAt }),
   });
+  const scrollViewRef = useRef(null);
+  const phoneInputRef = useRef(null);
+
+  // The phone keypad of iOS has no return key, so Send code must stay above it.
+  function scrollToFocusedForm() {
+    if (phoneInputRef.current?.isFocused()) {
+      scrollViewRef.current.scrollToEnd();
+    }
+  }
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {isFocused && <StatusBar style="light" />}
       <ScrollView
+        ref={scrollViewRef}
+        onLayout={scrollToFocusedForm}
         bounces={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
         <WelcomeHero cityName={config?.cityName} />
         <View style={[styles.sheet, { paddingBottom }]}>
-          <Text variant="display">{t('auth.welcome.title')}</Text>
+          <Text variant={isShortScreen ? 'title' : 'display'}>{t('auth.welcome.title')}</Text>
           <Text color="textSecondary">{t('auth.welcome.subtitle')}</Text>
           <TextField
+            ref={phoneInputRef}
             label={t('auth.welcome.phoneLabel')}
             leading={
               <CallingCodeButton
@@ -103,7 +118,7 @@ const styles = StyleSheet.create({
   sheet: {
     gap: spacing.sm,
     marginTop: -radii.sheet,
-    paddingTop: spacing.xxxl,
+    paddingTop: spacing.xxl,
     paddingHorizontal: spacing.xl,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

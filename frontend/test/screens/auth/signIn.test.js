@@ -1,8 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import hindiAuth from '../../../src/locales/hi/auth.json';
+import hindiCommon from '../../../src/locales/hi/common.json';
 import { buildTime, buildUser } from '../../support/factories';
 import { createFakeServer, ErrorReply, failConnection, timeOut } from '../../support/fakeServer';
-import { enterText, pressButton } from '../../support/interactions';
+import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 const PHONE = '+919000012345';
@@ -161,7 +163,7 @@ describe('name and role', () => {
     server.setReply('POST /me', buildUser({ role: 'driver' }));
     await submitCode();
     await enterText('Full name', ' Lakshmi  Devi ');
-    await userEvent.press(screen.getByRole('radio', { name: /I want to drive/ }));
+    await pressByRole('radio', /I want to drive/);
 
     await pressButton('Continue');
 
@@ -201,5 +203,40 @@ describe('name and role', () => {
     await pressButton('Continue');
 
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  });
+
+  it('registers the language that she chose', async () => {
+    server.setReply('POST /me', buildUser({ language: 'hi' }));
+    await renderApp({ server, user: null });
+    await pressButton('Language, English');
+    await pressByRole('radio', 'हिन्दी');
+    await enterText(hindiAuth.welcome.phoneLabel, '9000012345');
+    await pressButton(hindiAuth.welcome.sendCode);
+    await enterText(hindiAuth.code.label, '482916');
+    await enterText(hindiAuth.registration.nameLabel, 'अनन्या');
+
+    await pressButton(hindiCommon.continue);
+
+    expect(server.getRequests('POST /me')[0].body.language).toBe('hi');
+  });
+
+  it('keeps the name when she decides not to go back', async () => {
+    await submitCode();
+    await enterText('Full name', 'Ananya Rao');
+    await pressButton('Back');
+
+    await pressButton('Keep this number');
+
+    expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Ananya Rao');
+  });
+
+  it('returns to the phone number once she confirms', async () => {
+    await submitCode();
+    await screen.findByText('Tell us about you');
+    await pressButton('Back');
+
+    await pressButton('Yes, change number');
+
+    expect(await screen.findByLabelText('Mobile number')).toBeOnTheScreen();
   });
 });
