@@ -35,6 +35,7 @@ export function useCurrentPlace() {
   return {
     position,
     place,
+    isPermissionDenied: positionQuery.isSuccess && position === null,
     isLoading: positionQuery.isPending || isNaming,
     refreshPosition: positionQuery.refetch,
   };

@@ -20,6 +20,7 @@ export function useRebooking(ride) {
   return {
     restoreBooking,
     alternativeOption: quote.data && findAlternativeOption(quote.data.options, ride.rideType),
+    carriedFee: quote.data?.carriedFee,
     isLoadingAlternative: quote.isPending,
   };
 }

@@ -10,6 +10,12 @@ import { useHaptics } from './useHaptics';
 import { usePaymentMethods } from './usePaymentMethods';
 import { useQuote } from './useQuote';
 
+const INITIAL_CHOICES = {
+  paymentMethod: 'cash',
+  womanTravellerConfirmed: false,
+  hasMaleCompanion: false,
+};
+
 /**
  * Quotes the booking draft and books the selected option. A retry sends the same quoteId, for
  * which the server returns the same ride.
@@ -18,7 +24,7 @@ export function useRideBooking() {
   const { pickup, drop, rideType, setRideType } = useBookingStore();
   const haptics = useHaptics();
   const paymentMethods = usePaymentMethods();
-  const [paymentMethod, setPaymentMethod] = useState('cash');
+  const [choices, setChoices] = useState(INITIAL_CHOICES);
   const quoteQuery = useQuote(pickup, drop);
   // A quote that is being replaced is hidden, so that its fare cannot change during a tap.
   const quote = quoteQuery.isSuccess && !quoteQuery.isFetching ? quoteQuery.data : null;
@@ -47,14 +53,9 @@ export function useRideBooking() {
     setRideType(selectedRideType);
   }
 
-  function submitBooking({ womanTravellerConfirmed, hasMaleCompanion }) {
-    booking.mutate({
-      quoteId: quote.id,
-      rideType,
-      paymentMethod,
-      womanTravellerConfirmed,
-      hasMaleCompanion,
-    });
+  function updateChoices(changes) {
+    haptics.playSelection();
+    setChoices((current) => ({ ...current, ...changes }));
   }
 
   return {
@@ -63,14 +64,14 @@ export function useRideBooking() {
     rideType,
     selectRideType,
     paymentMethods,
-    paymentMethod,
-    setPaymentMethod,
+    choices,
+    updateChoices,
     quote,
     selectedOption: quote?.options.find((option) => option.rideType === rideType),
     quoteError: quoteQuery.isFetching ? null : quoteQuery.error,
     retryQuote: () => quoteQuery.refetch(),
     isQuoteRefreshed,
-    submitBooking,
+    submitBooking: () => booking.mutate({ quoteId: quote.id, rideType, ...choices }),
     isBooking: booking.isPending,
     bookingError: isQuoteRefreshed ? null : booking.error,
   };

@@ -4,9 +4,9 @@
  * @returns {{text: string, isMatch: boolean}[]}
  */
 export function splitByMatches(label, searchText) {
-  const searchWords = searchText.toLowerCase().match(/\S+/g) ?? [];
+  const searchWords = searchText.toLowerCase().match(/[^\s(),/-]+/g) ?? [];
   return label
-    .split(/(\s+)/)
+    .split(/([\s(),/-]+)/)
     .flatMap((word) => {
       const matchingWords = searchWords.filter((prefix) => word.toLowerCase().startsWith(prefix));
       const matchLength = Math.max(0, ...matchingWords.map((prefix) => prefix.length));

@@ -4,6 +4,8 @@ import { buildPolyline, buildTime, DROP, PICKUP } from './factories';
 import { createFakeServer } from './fakeServer';
 import { enterText, pressButton } from './interactions';
 
+const SLOW_REPLY_DELAY_MS = 2000;
+
 export function buildQuoteOption(overrides) {
   return {
     rideType: 'mini',
@@ -37,6 +39,11 @@ export function buildQuote(overrides) {
     ],
     ...overrides,
   };
+}
+
+/** Returns a reply that arrives after SLOW_REPLY_DELAY_MS on the test's clock. */
+export function buildSlowReply(body) {
+  return () => new Promise((resolve) => setTimeout(resolve, SLOW_REPLY_DELAY_MS, body));
 }
 
 /** A fake server that finds DROP for any search and quotes any trip. */

@@ -9,6 +9,10 @@ it('marks the start of a word in any case', () => {
   ]);
 });
 
+it('marks a word in parentheses', () => {
+  expect(splitByMatches('Nexus (Forum)', 'forum')).toContainEqual({ text: 'Forum', isMatch: true });
+});
+
 it.each(['lur', '.*', ''])('marks nothing for the search text "%s"', (searchText) => {
   expect(splitByMatches('Domlur', searchText)).toEqual([{ text: 'Domlur', isMatch: false }]);
 });

@@ -139,6 +139,11 @@ export const PASSENGER_STATES = {
   'ride-options': () => buildOptionsState({ steps: [CONFIRM_TRAVELLER] }),
   'ride-options-carried-fee': () =>
     buildOptionsState({ quote: { ...buildSampleQuote(), ...CARRIED_FEE } }),
+  'ride-options-no-drivers': () => {
+    const quote = buildSampleQuote();
+    const options = quote.options.map((option) => ({ ...option, pickupEtaS: null }));
+    return buildOptionsState({ quote: { ...quote, options } });
+  },
   'ride-options-cash-only': () => buildOptionsState({ replies: { 'GET /config': buildConfig() } }),
   'ride-options-loading': () => buildOptionsState({ quote: PENDING }),
   'ride-options-error': () => buildOptionsState({ quote: SERVER_ERROR }),

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../theme';
+import { radii, sizes, spacing } from '../../theme';
 import { formatRupees } from '../../utils/format';
 import { describeCarriedFee } from '../../utils/payment';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Notice } from '../Notice';
+import { Skeleton } from '../Skeleton';
 import { Text } from '../Text';
 
 /** What she agrees to by booking. `maximumFare` excludes `carriedFee`. */
@@ -26,7 +27,7 @@ export function FareTerms({ maximumFare, carriedFee, carriedFeeSince, onOpenFees
             {describeCarriedFee(carriedFeeSince)}
           </Text>
           <Text variant="fareRowStrong">+ {formatRupees(carriedFee)}</Text>
-          {onOpenFees && <Icon name="chevron-right" size={sizes.iconSmall} color="textMuted" />}
+          <Icon name="chevron-right" size={sizes.iconSmall} color="textMuted" />
         </View>
       )}
       <Notice tone="accent" icon="shield-check" message={maximumMessage} />
@@ -34,8 +35,14 @@ export function FareTerms({ maximumFare, carriedFee, carriedFeeSince, onOpenFees
   );
 }
 
+/** As tall as FareTerms without a fee, so that the sheet stays still when the quote arrives. */
+export function FareTermsSkeleton() {
+  return <Skeleton height={sizes.pill} style={styles.skeleton} />;
+}
+
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  skeleton: { borderRadius: radii.control },
   fill: { flex: 1 },
 });

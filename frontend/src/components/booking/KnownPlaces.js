@@ -1,11 +1,19 @@
 import { Fragment } from 'react';
 
+import { formatDistance } from '../../utils/format';
+import { calculateDistanceM } from '../../utils/geo';
+import { getDistinctArea } from '../../utils/place';
 import { getSavedPlaceName, PLACE_KIND_ICONS } from '../../utils/savedPlace';
 import { Divider } from '../Divider';
 import { ListRow } from '../ListRow';
 
-/** Rows for her saved places, then for her recent destinations. */
-export function KnownPlaces({ savedPlaces = [], recentPlaces, onSelect }) {
+function describeRecentPlace(place, origin) {
+  const distance = origin && formatDistance(calculateDistanceM(origin, place));
+  return [getDistinctArea(place), distance].filter(Boolean).join(' · ');
+}
+
+/** Rows for her saved places, then for her recent destinations with their distance from `origin`. */
+export function KnownPlaces({ savedPlaces = [], recentPlaces, origin, onSelect }) {
   const rows = [
     ...savedPlaces.map((savedPlace) => ({
       key: savedPlace.id,
@@ -18,7 +26,7 @@ export function KnownPlaces({ savedPlaces = [], recentPlaces, onSelect }) {
       key: place.label,
       icon: 'clock',
       title: place.label,
-      subtitle: place.area,
+      subtitle: describeRecentPlace(place, origin),
       place,
     })),
   ];

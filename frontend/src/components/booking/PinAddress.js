@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
+import { getDistinctArea } from '../../utils/place';
 import { Card } from '../Card';
 import { StopMarker } from '../StopMarker';
 import { Text } from '../Text';
@@ -21,7 +22,7 @@ export function PinAddress({ field, place, onSearch }) {
           {place?.label ?? t('booking.findingAddress')}
         </Text>
         <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
-          {place?.area ?? t('booking.pin.pinPosition')}
+          {(place && getDistinctArea(place)) ?? t('booking.pin.pinPosition')}
         </Text>
       </View>
       <TextLink label={t('booking.pin.search')} onPress={onSearch} />

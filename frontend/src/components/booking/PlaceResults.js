@@ -3,6 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { fonts, spacing } from '../../theme';
 import { formatDistance } from '../../utils/format';
+import { getDistinctArea } from '../../utils/place';
 import { splitByMatches } from '../../utils/searchHighlight';
 import { Divider } from '../Divider';
 import { ErrorState } from '../ErrorState';
@@ -49,6 +50,7 @@ export function PlaceResults({ searchText, query, onSelect }) {
         />
       }
       ListFooterComponent={query.data.length > 0 ? <MapCredit style={styles.credit} /> : null}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
     />
@@ -71,7 +73,7 @@ function PlaceRow({ place, searchText, onPress }) {
     <ListRow
       icon="map-pin"
       title={title}
-      subtitle={place.area}
+      subtitle={getDistinctArea(place)}
       trailing={distance}
       onPress={onPress}
     />

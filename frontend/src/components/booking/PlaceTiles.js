@@ -1,15 +1,32 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
+import { radii, sizes, spacing } from '../../theme';
 import { getSavedPlaceName, PLACE_KIND_ICONS, UNIQUE_PLACE_KINDS } from '../../utils/savedPlace';
 import { Card } from '../Card';
 import { IconCircle } from '../IconCircle';
+import { Skeleton } from '../Skeleton';
 import { Text } from '../Text';
 
-/** Home and Work. A tile without a saved place calls `onAdd` with its kind. */
-export function PlaceTiles({ savedPlaces, onSelect, onAdd }) {
+/**
+ * Home and Work. `query` is the result of `useSavedPlaces`. A tile without a saved place calls
+ * `onAdd` with its kind.
+ */
+export function PlaceTiles({ query: { data: savedPlaces, isPending }, onSelect, onAdd }) {
   const { t } = useTranslation();
+
+  if (isPending) {
+    return (
+      <View style={styles.tiles}>
+        {UNIQUE_PLACE_KINDS.map((kind) => (
+          <Skeleton key={kind} height={sizes.rideOption} style={styles.skeleton} />
+        ))}
+      </View>
+    );
+  }
+  if (!savedPlaces) {
+    return null;
+  }
 
   function renderTile(kind) {
     const savedPlace = savedPlaces.find((saved) => saved.kind === kind);
@@ -26,7 +43,7 @@ export function PlaceTiles({ savedPlaces, onSelect, onAdd }) {
           </Text>
           {savedPlace && (
             <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
-              {savedPlace.place.area}
+              {savedPlace.place.area || savedPlace.place.label}
             </Text>
           )}
         </View>
@@ -45,6 +62,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.md,
+    paddingRight: spacing.xs,
   },
+  skeleton: { flex: 1, borderRadius: radii.control },
   texts: { flex: 1 },
 });

@@ -1,78 +1,118 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { colors, sizes, spacing } from '../../theme';
+import { colors, radii, sizes, spacing } from '../../theme';
 import { formatDuration, formatRupees } from '../../utils/format';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
+import { Skeleton, SkeletonRows } from '../Skeleton';
 import { Text } from '../Text';
+import { useIsShortScreen } from '../useIsShortScreen';
 import { VehicleImage } from '../VehicleImage';
 
+const TILE_HEIGHT = 108;
+
+/** The ride types of a quote: rows, or on a short screen tiles side by side, so that all are visible. */
 export function RideOptionList({ options, selectedRideType, onSelect, disabled }) {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
+  const RideOption = isShortScreen ? RideOptionTile : RideOptionRow;
+
+  function renderOption(option) {
+    const { rideType, seats, estimatedFare, pickupEtaS } = option;
+    const isSelected = rideType === selectedRideType;
+    const name = t(`common.rideType.${rideType}`);
+    const fare = formatRupees(estimatedFare);
+    const seatCount = t('booking.options.seats', { count: seats });
+    const availability =
+      pickupEtaS === null
+        ? t('booking.options.noDriverNearby')
+        : t('booking.options.pickupEta', { duration: formatDuration(pickupEtaS) });
+
+    return (
+      <RideOption
+        key={rideType}
+        option={option}
+        texts={{ name, fare, availability }}
+        role="radio"
+        aria-label={[name, fare, seatCount, availability].join(', ')}
+        aria-checked={isSelected}
+        isSelected={isSelected}
+        disabled={disabled}
+        onPress={() => onSelect(rideType)}
+      />
+    );
+  }
+
   return (
-    <View role="radiogroup" aria-label={t('booking.options.title')}>
-      {options.map((option) => (
-        <RideOption
-          key={option.rideType}
-          option={option}
-          isSelected={option.rideType === selectedRideType}
-          disabled={disabled}
-          onPress={() => onSelect(option.rideType)}
-        />
-      ))}
+    <View
+      role="radiogroup"
+      aria-label={t('booking.options.title')}
+      style={isShortScreen && styles.tiles}
+    >
+      {options.map(renderOption)}
     </View>
   );
 }
 
-/** @param {{option: import('../../services/apiTypes').components['schemas']['QuoteOptionView']}} props */
-function RideOption({ option, isSelected, disabled, onPress }) {
+export function RideOptionSkeleton() {
   const { t } = useTranslation();
-  // Shorter rows keep all three ride types above the pinned footer.
-  const isShortScreen = useWindowDimensions().height < sizes.shortScreenHeight;
-  const name = t(`common.rideType.${option.rideType}`);
-  const fare = formatRupees(option.estimatedFare);
-  const seats = t('booking.options.seats', { count: option.seats });
-  const availability =
-    option.pickupEtaS === null
-      ? t('booking.options.noDriverNearby')
-      : t('booking.options.pickupEta', { duration: formatDuration(option.pickupEtaS) });
-
+  if (!useIsShortScreen()) {
+    return <SkeletonRows rowHeight={sizes.rideOption} />;
+  }
   return (
-    <Card
-      role="radio"
-      aria-label={[name, fare, seats, availability].join(', ')}
-      aria-checked={isSelected}
-      isSelected={isSelected}
-      disabled={disabled}
-      onPress={onPress}
-      style={[styles.option, isShortScreen && styles.shortOption]}
-    >
-      <VehicleImage
-        rideType={option.rideType}
-        width={isShortScreen ? sizes.vehicleImageSmall : sizes.vehicleImage}
-      />
-      <View style={styles.texts}>
-        <View style={styles.nameRow}>
-          <Text variant="heading" style={styles.name}>
-            {name}
-          </Text>
-          <Icon name="user" size={sizes.iconTiny} color="textSecondary" />
-          <Text variant="bodySmall" color="textSecondary">
-            {option.seats}
-          </Text>
-        </View>
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.tiles}>
+      <Skeleton height={TILE_HEIGHT} style={styles.tileSkeleton} />
+      <Skeleton height={TILE_HEIGHT} style={styles.tileSkeleton} />
+      <Skeleton height={TILE_HEIGHT} style={styles.tileSkeleton} />
+    </View>
+  );
+}
+
+function RideOptionRow({ option, texts, ...cardProps }) {
+  return (
+    <Card style={styles.row} {...cardProps}>
+      <VehicleImage rideType={option.rideType} />
+      <View style={styles.rowTexts}>
+        <NameWithSeats name={texts.name} seats={option.seats} variant="heading" />
         <Text variant="bodySmall" color="textSecondary">
-          {availability}
+          {texts.availability}
         </Text>
       </View>
-      <Text variant="heading">{fare}</Text>
+      <Text variant="heading">{texts.fare}</Text>
     </Card>
   );
 }
 
+function RideOptionTile({ option, texts, ...cardProps }) {
+  return (
+    <Card style={styles.tile} {...cardProps}>
+      <VehicleImage rideType={option.rideType} width={sizes.vehicleImageSmall} />
+      <NameWithSeats name={texts.name} seats={option.seats} variant="bodySmallStrong" />
+      <Text variant="heading">{texts.fare}</Text>
+      <Text variant="caption" color="textSecondary" align="center">
+        {texts.availability}
+      </Text>
+    </Card>
+  );
+}
+
+function NameWithSeats({ name, seats, variant }) {
+  return (
+    <View style={styles.nameWithSeats}>
+      <Text variant={variant} style={styles.name}>
+        {name}
+      </Text>
+      <Icon name="user" size={sizes.iconTiny} color="textSecondary" />
+      <Text variant="bodySmall" color="textSecondary">
+        {seats}
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  option: {
+  row: {
     minHeight: sizes.rideOption,
     flexDirection: 'row',
     alignItems: 'center',
@@ -82,8 +122,10 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     borderColor: colors.transparent,
   },
-  shortOption: { minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
-  texts: { flex: 1 },
-  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xxs },
-  name: { marginRight: spacing.sm },
+  rowTexts: { flex: 1 },
+  tiles: { flexDirection: 'row', gap: spacing.sm },
+  tile: { flex: 1, minHeight: TILE_HEIGHT, alignItems: 'center', padding: spacing.xs },
+  tileSkeleton: { flex: 1, borderRadius: radii.control },
+  nameWithSeats: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xxs },
+  name: { marginRight: spacing.xs },
 });

@@ -1,19 +1,23 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing } from '../../theme';
-import { MAX_QUERY_LENGTH } from '../../utils/placeQuery';
+import { MAX_QUERY_LENGTH } from '../../utils/place';
 import { Divider } from '../Divider';
-import { fieldStyles, inputAppearanceProps } from '../fieldStyles';
+import { fieldStyles } from '../fieldStyles';
+import { FramedInput } from '../FramedInput';
 import { Icon } from '../Icon';
 import { StopMarker } from '../StopMarker';
 import { Touchable } from '../Touchable';
 
 const FIELDS = ['pickup', 'drop'];
 
-/** The pickup and destination inputs. `activeField` has the keyboard focus; null means neither. */
-export function StopFields({ values, activeField, onActivate, onChangeText }) {
+/**
+ * The pickup and destination inputs, each with its entry of `places` or else of `searchTexts`.
+ * `activeField` has the keyboard focus; null means neither.
+ */
+export function StopFields({ places, searchTexts, activeField, onActivate, onChangeText }) {
   return (
     <View style={styles.container}>
       <View style={styles.markers}>
@@ -26,7 +30,8 @@ export function StopFields({ values, activeField, onActivate, onChangeText }) {
           <StopField
             key={field}
             field={field}
-            value={values[field]}
+            place={places[field]}
+            searchText={searchTexts[field]}
             isActive={field === activeField}
             onFocus={() => onActivate(field)}
             onChangeText={(text) => onChangeText(field, text)}
@@ -37,9 +42,10 @@ export function StopFields({ values, activeField, onActivate, onChangeText }) {
   );
 }
 
-function StopField({ field, value, isActive, onFocus, onChangeText }) {
+function StopField({ field, place, searchText, isActive, onFocus, onChangeText }) {
   const { t } = useTranslation();
   const inputRef = useRef(null);
+  const value = place?.label ?? searchText ?? '';
 
   useEffect(() => {
     if (isActive) {
@@ -51,7 +57,7 @@ function StopField({ field, value, isActive, onFocus, onChangeText }) {
 
   return (
     <View>
-      <TextInput
+      <FramedInput
         ref={inputRef}
         aria-label={t(`booking.search.label.${field}`)}
         placeholder={t(`booking.search.placeholder.${field}`)}
@@ -61,14 +67,11 @@ function StopField({ field, value, isActive, onFocus, onChangeText }) {
         maxLength={MAX_QUERY_LENGTH}
         autoCorrect={false}
         enterKeyHint="search"
-        selectTextOnFocus
+        selectTextOnFocus={Boolean(place)}
         style={[
-          fieldStyles.frame,
-          fieldStyles.text,
           styles.input,
           isActive ? [fieldStyles.active, styles.activeInput] : styles.inactiveInput,
         ]}
-        {...inputAppearanceProps}
       />
       {isActive && value !== '' && (
         <Touchable

@@ -2,20 +2,12 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Card,
-  Divider,
-  ListRow,
-  Logo,
-  MapScreen,
-  Notice,
-  SkeletonRows,
-  Text,
-} from '../../components';
+import { Card, Logo, MapScreen, Notice, Text } from '../../components';
 import { KnownPlaces } from '../../components/booking/KnownPlaces';
 import { PlaceTiles } from '../../components/booking/PlaceTiles';
 import { WhereToButton } from '../../components/booking/WhereToButton';
 import { RideMap } from '../../components/map/RideMap';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { useConfig } from '../../hooks/useConfig';
 import { useCurrentPlace } from '../../hooks/useCurrentPlace';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -30,26 +22,30 @@ import { colors, radii, shadows, sizes, spacing } from '../../theme';
 import { getDayPeriod } from '../../utils/dayPeriod';
 import { formatDuration, getFirstName } from '../../utils/format';
 import { RecentRideSosButton } from '../safety/SosButton';
+import { LocationNotice } from './home/LocationNotice';
 import { OfflineHome } from './home/OfflineHome';
+import { PickupRow } from './home/PickupRow';
 
 const GREETING_REFRESH_INTERVAL_MS = 60_000;
-const RECENT_PLACE_COUNT = 2;
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const { user } = useSession();
   const config = useConfig();
   const now = useServerNow(GREETING_REFRESH_INTERVAL_MS);
-  const { position, place, isLoading, refreshPosition } = useCurrentPlace();
+  const { position, place, isLoading, isPermissionDenied, refreshPosition } = useCurrentPlace();
   const pickupEtaS = usePickupEta(position);
   const resetBooking = useBookingStore((state) => state.resetBooking);
   const setPickup = useBookingStore((state) => state.setPickup);
-  const { data: savedPlaces } = useSavedPlaces();
-  const recentPlaces = useRecentPlaces().slice(0, RECENT_PLACE_COUNT);
+  const savedPlacesQuery = useSavedPlaces();
+  // A short screen omits the logo and the second recent place, to keep the pickup's label visible.
+  const isShortScreen = useIsShortScreen();
+  const recentPlaces = useRecentPlaces().slice(0, isShortScreen ? 1 : 2);
   const selectStop = useStopSelection();
   const isOffline = useIsOffline();
   const mapRef = useRef(null);
 
+  const isLocationUnknown = !place && !isLoading;
   const mapCenter = position ?? config?.cityCenter;
   const pickupMarker = position && {
     ...position,
@@ -83,9 +79,7 @@ export function HomeScreen({ navigation }) {
       onRecenter={position && recenterMap}
       header={
         <>
-          <View style={styles.logo}>
-            <Logo />
-          </View>
+          <View style={styles.headerStart}>{!isShortScreen && <LogoPill />}</View>
           <RecentRideSosButton />
           <InboxBell isFloating />
         </>
@@ -94,30 +88,34 @@ export function HomeScreen({ navigation }) {
         <RideMap ref={mapRef} fitTo={[mapCenter]} pickup={pickupMarker} bottomInset={bottomInset} />
       )}
     >
-      <Text variant="title" numberOfLines={2}>
-        {t(`booking.home.greeting.${getDayPeriod(now)}`, { name: getFirstName(user.name) })}
-      </Text>
-      <WhereToButton
-        onPress={() => startBooking('PlaceSearch', place || isLoading ? 'drop' : 'pickup')}
-      />
-      {savedPlaces && (
-        <PlaceTiles
-          savedPlaces={savedPlaces}
-          onSelect={startBookingTo}
-          onAdd={(kind) => navigation.navigate('SavedPlace', { kind })}
-        />
-      )}
       <View>
-        <KnownPlaces recentPlaces={recentPlaces} onSelect={startBookingTo} />
-        {recentPlaces.length > 0 && <Divider />}
+        <Text variant="title" numberOfLines={2}>
+          {t(`booking.home.greeting.${getDayPeriod(now)}`, { name: getFirstName(user.name) })}
+        </Text>
         <PickupRow
           place={place}
           isLoading={isLoading}
           onAdjust={() => startBooking('PinPicker', 'pickup')}
           onEnter={() => startBooking('PlaceSearch', 'pickup')}
         />
+        <WhereToButton
+          onPress={() => startBooking('PlaceSearch', isLocationUnknown ? 'pickup' : 'drop')}
+        />
       </View>
-      {recentPlaces.length === 0 && (
+      {isLocationUnknown && (
+        <LocationNotice isPermissionDenied={isPermissionDenied} onRetry={() => refreshPosition()} />
+      )}
+      <PlaceTiles
+        query={savedPlacesQuery}
+        onSelect={startBookingTo}
+        onAdd={(kind) => navigation.navigate('SavedPlace', { kind })}
+      />
+      {recentPlaces.length > 0 && (
+        <View style={styles.recentPlaces}>
+          <KnownPlaces recentPlaces={recentPlaces} origin={position} onSelect={startBookingTo} />
+        </View>
+      )}
+      {recentPlaces.length === 0 && !isLocationUnknown && (
         <Card isMuted style={styles.promise}>
           <Notice tone="accent" icon="check-decagram" message={t('booking.home.promise')} />
         </Card>
@@ -126,35 +124,16 @@ export function HomeScreen({ navigation }) {
   );
 }
 
-function PickupRow({ place, isLoading, onAdjust, onEnter }) {
-  const { t } = useTranslation();
-
-  if (isLoading) {
-    return <SkeletonRows rowCount={1} />;
-  }
-  if (!place) {
-    return (
-      <ListRow
-        icon="edit-2"
-        title={t('booking.home.enterPickup')}
-        subtitle={t('booking.home.locationUnavailable')}
-        onPress={onEnter}
-      />
-    );
-  }
+function LogoPill() {
   return (
-    <ListRow
-      icon="map-pin"
-      title={place.label}
-      subtitle={t('booking.home.adjustPickupHint')}
-      onPress={onAdjust}
-    />
+    <View style={styles.logo}>
+      <Logo />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   logo: {
-    marginRight: 'auto',
     height: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
@@ -162,5 +141,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     ...shadows.floating,
   },
+  headerStart: { marginRight: 'auto' },
+  recentPlaces: { marginVertical: -spacing.sm },
   promise: { padding: spacing.md },
 });

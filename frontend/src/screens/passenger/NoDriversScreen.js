@@ -1,18 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, Illustration, MapScreen, Skeleton, Text } from '../../components';
 import { RideMap } from '../../components/map/RideMap';
 import { RideTypeRow } from '../../components/ride/RideTypeRow';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { useConfig } from '../../hooks/useConfig';
 import { useRebooking } from '../../hooks/useRebooking';
-import { sizes, spacing } from '../../theme';
-import { formatDistance, formatDuration } from '../../utils/format';
+import { radii, sizes, spacing } from '../../theme';
+import { formatDuration, formatRupees } from '../../utils/format';
 
 export function NoDriversScreen({ navigation, route }) {
   const { ride } = route.params;
   const { t } = useTranslation();
-  const { restoreBooking, alternativeOption, isLoadingAlternative } = useRebooking(ride);
+  const { restoreBooking, alternativeOption, carriedFee, isLoadingAlternative } =
+    useRebooking(ride);
 
   function openRideOptions(rideType) {
     restoreBooking(rideType);
@@ -47,10 +49,11 @@ export function NoDriversScreen({ navigation, route }) {
       }
     >
       <SearchOutcome rideType={ride.rideType} />
-      {isLoadingAlternative && <Skeleton height={sizes.rideOption} />}
+      {isLoadingAlternative && <Skeleton height={sizes.rideOption} style={styles.skeleton} />}
       {alternativeOption && (
         <AlternativeOption
           option={alternativeOption}
+          carriedFee={carriedFee}
           onPress={() => openRideOptions(alternativeOption.rideType)}
         />
       )}
@@ -61,7 +64,7 @@ export function NoDriversScreen({ navigation, route }) {
 function SearchOutcome({ rideType }) {
   const { t } = useTranslation();
   const config = useConfig();
-  const isShortScreen = useWindowDimensions().height < sizes.shortScreenHeight;
+  const isShortScreen = useIsShortScreen();
 
   return (
     <View style={styles.outcome}>
@@ -77,7 +80,7 @@ function SearchOutcome({ rideType }) {
           <Text color="textSecondary" align="center">
             {t('ride.noDrivers.message', {
               rideType: t(`common.rideType.${rideType}`),
-              radius: formatDistance(config.searchRadiusM),
+              radius: t('common.units.kilometres', { value: config.searchRadiusM / 1000 }),
             })}
           </Text>
         )}
@@ -89,12 +92,19 @@ function SearchOutcome({ rideType }) {
   );
 }
 
-function AlternativeOption({ option: { rideType, pickupEtaS, seats, estimatedFare }, onPress }) {
+function AlternativeOption({ option, carriedFee, onPress }) {
   const { t } = useTranslation();
-  const subtitle =
-    pickupEtaS === null
+  const { rideType, pickupEtaS, seats, estimatedFare } = option;
+
+  function getSubtitle() {
+    if (carriedFee > 0) {
+      const amounts = { fare: formatRupees(estimatedFare), fee: formatRupees(carriedFee) };
+      return t('ride.searching.estimateWithFee', amounts);
+    }
+    return pickupEtaS === null
       ? t('ride.noDrivers.seats', { count: seats })
       : t('ride.noDrivers.pickupIn', { duration: formatDuration(pickupEtaS) });
+  }
 
   return (
     <Card onPress={onPress} style={styles.alternative}>
@@ -102,8 +112,8 @@ function AlternativeOption({ option: { rideType, pickupEtaS, seats, estimatedFar
         hasChevron
         rideType={rideType}
         title={t(`ride.noDrivers.tryRideType.${rideType}`)}
-        subtitle={subtitle}
-        fare={estimatedFare}
+        subtitle={getSubtitle()}
+        fare={estimatedFare + carriedFee}
       />
     </Card>
   );
@@ -111,5 +121,6 @@ function AlternativeOption({ option: { rideType, pickupEtaS, seats, estimatedFar
 
 const styles = StyleSheet.create({
   outcome: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xs },
+  skeleton: { borderRadius: radii.control },
   alternative: { minHeight: sizes.rideOption, justifyContent: 'center', padding: spacing.md },
 });

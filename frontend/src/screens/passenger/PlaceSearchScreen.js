@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Pill, Screen } from '../../components';
 import { KnownPlaces } from '../../components/booking/KnownPlaces';
@@ -13,6 +13,7 @@ import { useRecentPlaces, useSavedPlaces } from '../../hooks/useSavedPlaces';
 import { useStopSelection } from '../../hooks/useStopSelection';
 import { useBookingStore } from '../../stores/bookingStore';
 import { spacing } from '../../theme';
+import { getSavedPlaceName, PLACE_KIND_ICONS } from '../../utils/savedPlace';
 
 /** The route parameter `field` ('pickup' or 'drop') is the stop that is being chosen. */
 export function PlaceSearchScreen({ navigation, route }) {
@@ -22,31 +23,53 @@ export function PlaceSearchScreen({ navigation, route }) {
   const { pickup, drop, searchTexts, setSearchText, setPickup } = useBookingStore();
   const { position, place: currentPlace } = useCurrentPlace();
   const searchText = searchTexts[field] ?? '';
-  const searchQuery = usePlaceSearch(searchText, pickup ?? position);
+  const origin = pickup ?? position;
+  const searchQuery = usePlaceSearch(searchText, origin);
   const selectStop = useStopSelection();
   const { data: savedPlaces = [] } = useSavedPlaces();
   const recentPlaces = useRecentPlaces();
   const showsKnownPlaces = searchText.trim() === '' && savedPlaces.length + recentPlaces.length > 0;
 
+  // A destination that was chosen before the position arrived needs no further tap.
+  const fillPickup = useEffectEvent((place) => {
+    if (drop && isFocused) {
+      selectStop('pickup', place);
+    } else {
+      setPickup(place);
+    }
+  });
   const isPickupUntouched = pickup === null && searchTexts.pickup === null;
   useEffect(() => {
     if (isPickupUntouched && currentPlace) {
-      setPickup(currentPlace);
+      fillPickup(currentPlace);
     }
-  }, [isPickupUntouched, currentPlace, setPickup]);
+  }, [isPickupUntouched, currentPlace]);
+
+  const selectPlace = (place) => selectStop(field, place);
 
   return (
     <Screen title={t('booking.search.title')} onBack={navigation.goBack} isScrollable={false}>
       <StopFields
-        values={{
-          pickup: pickup?.label ?? searchTexts.pickup ?? '',
-          drop: drop?.label ?? searchTexts.drop ?? '',
-        }}
+        places={{ pickup, drop }}
+        searchTexts={searchTexts}
         activeField={isFocused ? field : null}
         onActivate={(activeField) => navigation.setParams({ field: activeField })}
         onChangeText={setSearchText}
       />
-      <View style={styles.shortcuts}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        style={styles.shortcutRow}
+        contentContainerStyle={styles.shortcuts}
+      >
+        {pickup && drop && (
+          <Pill
+            icon="arrow-right"
+            label={t('booking.search.seeFares')}
+            onPress={() => navigation.navigate('RideOptions')}
+          />
+        )}
         <Pill
           icon="map"
           label={t('booking.search.chooseOnMap')}
@@ -59,33 +82,43 @@ export function PlaceSearchScreen({ navigation, route }) {
             onPress={() => selectStop('pickup', currentPlace)}
           />
         )}
-        {pickup && drop && (
-          <Pill
-            icon="arrow-right"
-            label={t('booking.search.seeFares')}
-            onPress={() => navigation.navigate('RideOptions')}
-          />
-        )}
-      </View>
+        {!showsKnownPlaces &&
+          savedPlaces.map((savedPlace) => (
+            <Pill
+              key={savedPlace.id}
+              icon={PLACE_KIND_ICONS[savedPlace.kind]}
+              label={getSavedPlaceName(savedPlace)}
+              onPress={() => selectPlace(savedPlace.place)}
+            />
+          ))}
+      </ScrollView>
       {showsKnownPlaces ? (
-        <ScrollView keyboardShouldPersistTaps="handled" showsVerticalScrollIndicator={false}>
+        <ScrollView
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+        >
           <KnownPlaces
             savedPlaces={savedPlaces}
             recentPlaces={recentPlaces}
-            onSelect={(place) => selectStop(field, place)}
+            origin={origin}
+            onSelect={selectPlace}
           />
         </ScrollView>
       ) : (
-        <PlaceResults
-          searchText={searchText}
-          query={searchQuery}
-          onSelect={(place) => selectStop(field, place)}
-        />
+        <PlaceResults searchText={searchText} query={searchQuery} onSelect={selectPlace} />
       )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // The row scrolls to the screen's edges, and its vertical padding holds the pills' hitSlop.
+  shortcutRow: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: -spacing.xl,
+    marginVertical: -spacing.xs,
+  },
+  shortcuts: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
 });

@@ -1,61 +1,73 @@
-import { useMemo, useState } from 'react';
+import { useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Button,
-  Checkbox,
-  ErrorState,
-  MapScreen,
-  Notice,
-  Pill,
-  SkeletonRows,
-  Text,
-} from '../../components';
-import { FareTerms } from '../../components/booking/FareTerms';
-import { RideOptionList } from '../../components/booking/RideOptionList';
+import { Button, ErrorState, MapScreen, Text } from '../../components';
+import { BannerContext } from '../../components/BannerContext';
+import { RideOptionList, RideOptionSkeleton } from '../../components/booking/RideOptionList';
+import { RouteBar } from '../../components/booking/RouteBar';
 import { RideMap } from '../../components/map/RideMap';
-import { PaymentMethodPicker } from '../../components/payment/PaymentMethodPicker';
-import { useIsOffline } from '../../hooks/useIsOffline';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { useRideBooking } from '../../hooks/useRideBooking';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
-import { formatRouteSummary, formatRupees } from '../../utils/format';
+import { formatRouteSummary } from '../../utils/format';
 import { decodePolyline } from '../../utils/geo';
+import { OfflinePill } from '../shared/OfflinePill';
+import { BookingFooter } from './BookingFooter';
 
+/** On a short screen, one header row replaces the title, the map's labels and the offline banner. */
 export function RideOptionsScreen({ navigation }) {
-  const { t } = useTranslation();
   const booking = useRideBooking();
   const { pickup, drop, quote } = booking;
-  const route = useMemo(() => (quote ? decodePolyline(quote.polyline) : []), [quote]);
+  const route = useMemo(() => decodePolyline(quote?.polyline), [quote]);
+  const isShortScreen = useIsShortScreen();
+  const banner = useContext(BannerContext);
+
+  const buildMarker = (place) => (isShortScreen && place ? { ...place, label: null } : place);
+  const header = banner ? <OfflinePill /> : <RouteBar pickup={pickup} drop={drop} quote={quote} />;
 
   return (
-    <MapScreen
-      onBack={navigation.goBack}
-      renderMap={(bottomInset) => (
-        <RideMap
-          fitTo={[pickup, drop, ...route]}
-          pickup={pickup}
-          drop={drop}
-          route={route}
-          bottomInset={bottomInset}
-        />
-      )}
-      footer={<BookingFooter booking={booking} onOpenFees={() => navigation.navigate('Fees')} />}
-    >
-      <View style={styles.titleRow}>
-        <Text variant="title">{t('booking.options.title')}</Text>
-        {quote && (
-          <Text variant="bodySmallStrong" color="textSecondary">
-            {formatRouteSummary(quote.distanceM, quote.durationS)}
-          </Text>
+    <BannerContext value={isShortScreen ? null : banner}>
+      <MapScreen
+        onBack={navigation.goBack}
+        header={isShortScreen && header}
+        renderMap={(bottomInset) => (
+          <RideMap
+            fitTo={[pickup, drop, ...route]}
+            pickup={buildMarker(pickup)}
+            drop={buildMarker(drop)}
+            route={route}
+            bottomInset={bottomInset}
+          />
         )}
-      </View>
-      <QuoteOptions
-        booking={booking}
-        onAdjustStop={(field) => navigation.navigate('PinPicker', { field })}
-      />
-    </MapScreen>
+        footer={
+          !booking.quoteError && (
+            <BookingFooter booking={booking} onOpenFees={() => navigation.navigate('Fees')} />
+          )
+        }
+      >
+        {!isShortScreen && <TitleRow quote={quote} />}
+        <QuoteOptions
+          booking={booking}
+          onAdjustStop={(field) => navigation.navigate('PinPicker', { field })}
+        />
+      </MapScreen>
+    </BannerContext>
+  );
+}
+
+function TitleRow({ quote }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.titleRow}>
+      <Text variant="title">{t('booking.options.title')}</Text>
+      {quote && (
+        <Text variant="bodySmallStrong" color="textSecondary">
+          {formatRouteSummary(quote.distanceM, quote.durationS)}
+        </Text>
+      )}
+    </View>
   );
 }
 
@@ -73,13 +85,17 @@ function QuoteOptions({ booking, onAdjustStop }) {
           onRetry={quoteError.isTransient ? booking.retryQuote : undefined}
         />
         <View style={styles.adjustments}>
-          <Pill
-            icon="map-pin"
+          <Button
+            isCompact
+            variant="secondary"
+            style={styles.adjustment}
             label={t('booking.options.adjustPickup')}
             onPress={() => onAdjustStop('pickup')}
           />
-          <Pill
-            icon="flag"
+          <Button
+            isCompact
+            variant="secondary"
+            style={styles.adjustment}
             label={t('booking.options.adjustDrop')}
             onPress={() => onAdjustStop('drop')}
           />
@@ -88,7 +104,7 @@ function QuoteOptions({ booking, onAdjustStop }) {
     );
   }
   if (!quote) {
-    return <SkeletonRows rowHeight={sizes.rideOption} />;
+    return <RideOptionSkeleton />;
   }
   return (
     <RideOptionList
@@ -100,63 +116,9 @@ function QuoteOptions({ booking, onAdjustStop }) {
   );
 }
 
-// The fare limit and any carried fee are pinned with Book, so they cannot scroll out of view.
-function BookingFooter({ booking, onOpenFees }) {
-  const { t } = useTranslation();
-  const isOffline = useIsOffline();
-  const [womanTravellerConfirmed, setWomanTravellerConfirmed] = useState(false);
-  const [hasMaleCompanion, setHasMaleCompanion] = useState(false);
-  const { quote, selectedOption, bookingError } = booking;
-
-  return (
-    <>
-      {selectedOption && (
-        <FareTerms
-          maximumFare={selectedOption.maximumFare}
-          carriedFee={quote.carriedFee}
-          carriedFeeSince={quote.carriedFeeSince}
-          onOpenFees={onOpenFees}
-        />
-      )}
-      {selectedOption && booking.isQuoteRefreshed && (
-        <Notice icon="refresh-cw" message={t('booking.options.quoteRefreshed')} />
-      )}
-      {bookingError && <Notice tone="danger" message={getErrorMessage(bookingError)} />}
-      <PaymentMethodPicker
-        methods={booking.paymentMethods}
-        selectedMethod={booking.paymentMethod}
-        onSelect={booking.setPaymentMethod}
-        disabled={booking.isBooking}
-      />
-      <View>
-        <Checkbox
-          label={t('booking.options.womanTraveller')}
-          value={womanTravellerConfirmed}
-          onValueChange={setWomanTravellerConfirmed}
-          disabled={booking.isBooking}
-        />
-        <Checkbox
-          label={t('booking.options.maleCompanion')}
-          value={hasMaleCompanion}
-          onValueChange={setHasMaleCompanion}
-          disabled={booking.isBooking}
-        />
-      </View>
-      <Button
-        label={t('booking.options.book', { rideType: t(`common.rideType.${booking.rideType}`) })}
-        trailingLabel={
-          selectedOption && formatRupees(selectedOption.estimatedFare + quote.carriedFee)
-        }
-        disabled={isOffline || !selectedOption || !womanTravellerConfirmed}
-        isLoading={booking.isBooking}
-        onPress={() => booking.submitBooking({ womanTravellerConfirmed, hasMaleCompanion })}
-      />
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
   adjustments: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  adjustment: { flexGrow: 1 },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -6,7 +6,7 @@ import { Pill, TextField } from '../../components';
 import { PlaceResults } from '../../components/booking/PlaceResults';
 import { useCurrentPlace } from '../../hooks/useCurrentPlace';
 import { usePlaceSearch } from '../../hooks/usePlaceSearch';
-import { MAX_QUERY_LENGTH } from '../../utils/placeQuery';
+import { MAX_QUERY_LENGTH } from '../../utils/place';
 
 /** A search for one place, with the map pin as the alternative. */
 export function AddressSearch({ label, placeholder, onSelect, onOpenPin }) {

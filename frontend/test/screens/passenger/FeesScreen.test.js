@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildPage, buildPayment } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
-import { pressButton, pressByRole } from '../../support/interactions';
+import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { buildCheckout, buildFee, CHECKOUT_URL, offerUpi } from '../../support/payments';
 import { renderApp } from '../../support/renderApp';
 
@@ -19,7 +19,7 @@ async function openFees(fees) {
 
 async function sendDispute(text) {
   await pressButton('Dispute');
-  fireEvent.changeText(screen.getByLabelText('What happened?'), text);
+  await enterText('What happened?', text);
   await pressButton('Send dispute');
 }
 

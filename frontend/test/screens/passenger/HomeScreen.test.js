@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { createFakeLocation } from '../../../dev/fakes/location';
+import { DROP } from '../../support/factories';
 import { createFakeServer, failConnection } from '../../support/fakeServer';
 import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
@@ -49,4 +51,36 @@ it('asks her to type the pickup when the phone finds no position', async () => {
   await renderApp({ device: { location } });
 
   expect(await screen.findByRole('button', { name: /Type your pickup/ })).toBeOnTheScreen();
+});
+
+it('opens the phone’s settings to allow a denied permission', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await renderApp({ device: { location: createFakeLocation({ permission: 'denied' }) } });
+
+  await pressButton('Allow');
+
+  expect(openSettings).toHaveBeenCalled();
+});
+
+it('finds the position on retry', async () => {
+  const location = createFakeLocation({});
+  jest.spyOn(location, 'getCurrentPosition').mockRejectedValueOnce(new Error('No position'));
+  await renderApp({ device: { location } });
+
+  await pressButton('Try again');
+
+  expect(await screen.findByRole('button', { name: /12th Main Road/ })).toBeOnTheScreen();
+});
+
+it.each([
+  ['Koramangala', 'Koramangala · 5.3 km'],
+  ['Forum Mall', '5.3 km'],
+  ['', '5.3 km'],
+])('describes a recent place whose area is "%s"', async (area, expectedText) => {
+  const server = createFakeServer();
+  server.setReply('GET /me/recent-places', [{ ...DROP, area }]);
+
+  await renderApp({ server });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import {
   buildQuote,
@@ -11,7 +11,7 @@ import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 const DRAGGED_POINT = { lat: 12.961, lng: 77.6387 };
-const NEAREST_PLACE = { ...DRAGGED_POINT, label: 'Near Domlur Club', area: 'Domlur' };
+const NEAREST_PLACE = { ...DRAGGED_POINT, label: 'Domlur Club', area: 'Domlur' };
 
 let server;
 
@@ -23,7 +23,7 @@ beforeEach(async () => {
 async function dragPin() {
   await screen.findByText('Drag to adjust');
   const region = { latitude: DRAGGED_POINT.lat, longitude: DRAGGED_POINT.lng };
-  fireEvent(screen.getByTestId('phone-map'), 'regionChangeComplete', {
+  await fireEventAsync(screen.getByTestId('phone-map'), 'regionChangeComplete', {
     nativeEvent: { region, isGesture: true },
   });
 }
@@ -39,7 +39,7 @@ it('shows the address of the dragged pin', async () => {
 
   await dragPin();
 
-  expect(await screen.findByText('Near Domlur Club')).toBeOnTheScreen();
+  expect(await screen.findByText('Domlur Club')).toBeOnTheScreen();
 });
 
 it('asks for the destination after the pickup is confirmed', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   createBookingServer,
@@ -37,7 +37,7 @@ it('sends one trimmed query near the pickup after she stops typing', async () =>
   await openPlaceSearch();
 
   await typeDestination('fo');
-  fireEvent.changeText(screen.getByLabelText('Destination'), ' forum ');
+  await enterText('Destination', ' forum ');
   await screen.findByRole('button', { name: /Forum Mall/ });
 
   expect(server.getRequests('GET /places')).toMatchObject([

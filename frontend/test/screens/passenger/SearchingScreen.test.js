@@ -5,9 +5,6 @@ import { failConnection } from '../../support/fakeServer';
 import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('SearchingScreen', () => {
   it('counts from the booking, not from the launch', async () => {
     const statusTimes = { requested: buildTime(-42) };

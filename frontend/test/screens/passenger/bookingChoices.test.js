@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createBookingServer, openRideOptions } from '../../support/booking';
 import { buildRide, buildTime } from '../../support/factories';
 import { ErrorReply } from '../../support/fakeServer';
-import { pressButton } from '../../support/interactions';
+import { pressButton, pressByRole } from '../../support/interactions';
 import { offerUpi } from '../../support/payments';
 import { renderApp } from '../../support/renderApp';
 
@@ -14,7 +14,7 @@ beforeEach(async () => {
   server.setReply('POST /rides', buildRide());
   await renderApp({ server });
   await openRideOptions();
-  fireEvent.press(screen.getByRole('checkbox', { name: 'A woman traveller will ride' }));
+  await pressByRole('checkbox', 'A woman traveller will ride');
 });
 
 async function submitBooking() {
@@ -25,13 +25,13 @@ async function submitBooking() {
 
 describe('booking', () => {
   it('sends UPI as the digital method', async () => {
-    fireEvent.press(screen.getByRole('radio', { name: 'UPI' }));
+    await pressByRole('radio', 'UPI');
 
     expect(await submitBooking()).toMatchObject({ paymentMethod: 'digital' });
   });
 
   it('declares a male companion', async () => {
-    fireEvent.press(screen.getByRole('checkbox', { name: 'An adult man is travelling too' }));
+    await pressByRole('checkbox', 'An adult man is travelling too');
 
     expect(await submitBooking()).toMatchObject({ hasMaleCompanion: true });
   });

@@ -33,39 +33,38 @@ export function FeeCard({ fee, onDispute }) {
       )}
       {fee.settledOnRideId && <Notice icon="info" message={t('payment.fee.settledOnRide')} />}
       {payment.isPayable && <CheckoutNotice payment={payment} />}
-      <View style={styles.actions}>
-        {payment.isPayable && (
-          <CheckoutButton isCompact payment={payment} amount={fee.amount} style={styles.action} />
-        )}
-        <DisputeButton fee={fee} onDispute={onDispute} />
-      </View>
+      {(fee.status !== 'waived' || fee.disputeTicketId) && (
+        <View style={styles.actions}>
+          {payment.isPayable && (
+            <CheckoutButton isCompact payment={payment} amount={fee.amount} style={styles.action} />
+          )}
+          <DisputeButton ticketId={fee.disputeTicketId} onDispute={onDispute} />
+        </View>
+      )}
     </Card>
   );
 }
 
-function DisputeButton({ fee: { status, disputeTicketId }, onDispute }) {
+function DisputeButton({ ticketId, onDispute }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const buttonProps = { isCompact: true, variant: 'secondary', style: styles.action };
 
-  if (disputeTicketId) {
+  if (ticketId) {
     return (
       <Button
         label={t('payment.fee.seeDispute')}
-        onPress={() => navigation.navigate('Ticket', { ticketId: disputeTicketId })}
+        onPress={() => navigation.navigate('Ticket', { ticketId })}
         {...buttonProps}
       />
     );
-  }
-  if (status === 'waived') {
-    return null;
   }
   return <Button label={t('payment.fee.dispute')} onPress={onDispute} {...buttonProps} />;
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingTop: spacing.sm },
+  card: { gap: spacing.sm, paddingVertical: spacing.sm },
   amount: { alignItems: 'flex-end', gap: spacing.xs },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: spacing.sm },
   action: { flexGrow: 1 },
 });

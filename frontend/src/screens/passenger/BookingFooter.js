@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, Checkbox, Notice } from '../../components';
+import { FareTerms, FareTermsSkeleton } from '../../components/booking/FareTerms';
+import { PaymentMethodPicker } from '../../components/payment/PaymentMethodPicker';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { formatRupees } from '../../utils/format';
+
+/**
+ * The fare limit and any carried fee are pinned with Book, so they cannot scroll out of view.
+ * `booking` is the result of `useRideBooking`.
+ */
+export function BookingFooter({ booking, onOpenFees }) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const { quote, selectedOption, choices, updateChoices, bookingError } = booking;
+
+  return (
+    <>
+      {selectedOption ? (
+        <FareTerms
+          maximumFare={selectedOption.maximumFare}
+          carriedFee={quote.carriedFee}
+          carriedFeeSince={quote.carriedFeeSince}
+          onOpenFees={onOpenFees}
+        />
+      ) : (
+        <FareTermsSkeleton />
+      )}
+      <PaymentMethodPicker
+        methods={booking.paymentMethods}
+        selectedMethod={choices.paymentMethod}
+        onSelect={(paymentMethod) => updateChoices({ paymentMethod })}
+        disabled={booking.isBooking}
+      />
+      <View>
+        <Checkbox
+          label={t('booking.options.womanTraveller')}
+          value={choices.womanTravellerConfirmed}
+          onValueChange={(womanTravellerConfirmed) => updateChoices({ womanTravellerConfirmed })}
+          disabled={booking.isBooking}
+        />
+        <Checkbox
+          label={t('booking.options.maleCompanion')}
+          value={choices.hasMaleCompanion}
+          onValueChange={(hasMaleCompanion) => updateChoices({ hasMaleCompanion })}
+          disabled={booking.isBooking}
+        />
+      </View>
+      {selectedOption && booking.isQuoteRefreshed && (
+        <Notice tone="accent" icon="refresh-cw" message={t('booking.options.quoteRefreshed')} />
+      )}
+      {bookingError && <Notice tone="danger" message={getErrorMessage(bookingError)} />}
+      <Button
+        label={t('booking.options.book', { rideType: t(`common.rideType.${booking.rideType}`) })}
+        trailingLabel={
+          selectedOption && formatRupees(selectedOption.estimatedFare + quote.carriedFee)
+        }
+        disabled={isOffline || !selectedOption || !choices.womanTravellerConfirmed}
+        isLoading={booking.isBooking}
+        onPress={booking.submitBooking}
+      />
+    </>
+  );
+}
