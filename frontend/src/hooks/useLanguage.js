@@ -1,7 +1,8 @@
-import { chooseLanguage, useLanguageStore } from '../stores/languageStore';
-import { DEFAULT_LANGUAGE } from '../utils/languages';
+import { useTranslation } from 'react-i18next';
+
+import { chooseLanguage } from '../stores/languageStore';
 
 export function useLanguage() {
-  const language = useLanguageStore((state) => state.chosenLanguage ?? DEFAULT_LANGUAGE);
-  return { language, chooseLanguage };
+  const { i18n } = useTranslation();
+  return { language: i18n.language, chooseLanguage };
 }

@@ -19,6 +19,9 @@ export function useSavedPlaceForm({ kind, savedPlace, place, onDone }) {
 
   const name = nameText.trim() || null;
   const isNameMissing = kind === 'other' && !name;
+  const isNameEdited = name !== (savedPlace?.name ?? null);
+  const hasUnsavedName =
+    isNameEdited && [saving, removal].every(({ isIdle, isError }) => isIdle || isError);
 
   function closeForm(message) {
     showToast({ message });
@@ -49,6 +52,7 @@ export function useSavedPlaceForm({ kind, savedPlace, place, onDone }) {
     nameText,
     setNameText,
     nameError: wasSubmitted && isNameMissing ? t('profile.places.missingName') : null,
+    hasUnsavedName,
     submitPlace,
     isSaving: saving.isPending,
     saveError: saving.error && getSaveErrorMessage(saving.error),

@@ -88,6 +88,7 @@ const SIGN_IN_STATES = {
     buildRegistrationState([pressControl('I want to drive'), pressControl('Continue')]),
   'registration-error': () =>
     buildRegistrationState([typeText('Full name', LONG_NAME), pressControl('Continue')]),
+  'registration-exit': () => buildRegistrationState([waitForText('Tell us'), pressControl('Back')]),
   'launch-loading': () => ({ user: PASSENGER, replies: { 'GET /me': PENDING } }),
   'launch-error': () => ({ user: PASSENGER, replies: { 'GET /me': SERVER_ERROR } }),
   suspended: () => buildSuspendedState('Abusive language towards a driver'),
@@ -130,6 +131,10 @@ const PROFILE_STATES = {
   'saved-place-search': () => buildProfileState({ steps: [ADD_PLACE, typeText('Address', 'for')] }),
   'saved-place-pin': () => buildProfileState({ steps: [ADD_PLACE, pressControl('Choose on map')] }),
   'saved-place': () => buildProfileState({ steps: [...CHOOSE_ADDRESS, typeText('Name', 'Gym')] }),
+  'saved-place-discard': () =>
+    buildProfileState({
+      steps: [...CHOOSE_ADDRESS, typeText('Name', 'Gym'), pressControl('Back')],
+    }),
   'saved-place-error': () =>
     buildProfileState({
       replies: { 'PUT /me/saved-places/place-2': SERVER_ERROR },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -16,6 +16,7 @@ import { useEmergencyContactForm } from '../../hooks/useEmergencyContactForm';
 import { spacing } from '../../theme';
 import { NAME_LENGTH } from '../../utils/personName';
 import { formatPhone } from '../../utils/phone';
+import { NightSharing } from './NightSharing';
 import { ProfileSection } from './ProfileSection';
 
 export function EmergencyContact({ user }) {
@@ -44,6 +45,7 @@ export function EmergencyContact({ user }) {
       <Text variant="bodySmall" color="textSecondary" style={styles.purpose}>
         {t('profile.contact.purpose')}
       </Text>
+      {user.role === 'passenger' && <NightSharing user={user} />}
       <ModalSheet isVisible={isEditing} title={t('profile.contact.title')} onClose={closeSheet}>
         <ContactForm form={form} hasContact={hasContact} />
       </ModalSheet>
@@ -53,6 +55,7 @@ export function EmergencyContact({ user }) {
 
 function ContactForm({ form, hasContact }) {
   const { t } = useTranslation();
+  const phoneInputRef = useRef(null);
   return (
     <>
       <TextField
@@ -63,11 +66,16 @@ function ContactForm({ form, hasContact }) {
         maxLength={NAME_LENGTH.max}
         autoCapitalize="words"
         autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => phoneInputRef.current.focus()}
       />
       <TextField
+        ref={phoneInputRef}
         label={t('profile.contact.phoneLabel')}
         value={form.phoneText}
         onChangeText={form.setPhoneText}
+        onSubmitEditing={form.submitContact}
         error={form.phoneError}
         inputMode="tel"
       />

@@ -7,6 +7,9 @@ import { useNameForm } from '../../hooks/useNameForm';
 import { sizes, spacing } from '../../theme';
 import { formatPhone } from '../../utils/phone';
 
+// A longer name would break inside a word at the size of a title.
+const MAX_TITLE_NAME_LENGTH = 20;
+
 /** The form's state outlives its sheet, so closing the sheet by accident loses no text. */
 export function Identity({ user, photo, isVerified }) {
   const { t } = useTranslation();
@@ -18,7 +21,12 @@ export function Identity({ user, photo, isVerified }) {
     <View style={styles.identity}>
       <Avatar name={user.name} source={photo} size={sizes.avatarLarge} isVerified={isVerified} />
       <View style={styles.texts}>
-        <Text variant="title">{user.name}</Text>
+        <Text
+          role="heading"
+          variant={user.name.length > MAX_TITLE_NAME_LENGTH ? 'heading' : 'title'}
+        >
+          {user.name}
+        </Text>
         <Text color="textSecondary">{formatPhone(user.phone)}</Text>
       </View>
       <IconButton icon="edit-2" label={t('profile.name.edit')} onPress={() => setIsEditing(true)} />
@@ -43,6 +51,6 @@ export function Identity({ user, photo, isVerified }) {
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, marginTop: spacing.sm },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: spacing.sm },
   texts: { flex: 1 },
 });

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { Divider } from '../../components';
 import { useConfig } from '../../hooks/useConfig';
 import { useNightSharing } from '../../hooks/useNightSharing';
 import { formatTime } from '../../utils/format';
-import { ProfileSection } from './ProfileSection';
 import { SwitchRow } from './SwitchRow';
 
 function formatHour(hour) {
@@ -25,7 +25,8 @@ export function NightSharing({ user }) {
     name: user.emergencyContactName,
   });
   return (
-    <ProfileSection>
+    <>
+      <Divider />
       <SwitchRow
         label={t('sharing.night.title')}
         description={hasContact ? description : t('sharing.night.needsContact')}
@@ -33,6 +34,6 @@ export function NightSharing({ user }) {
         disabled={!hasContact || isSaving}
         onValueChange={saveNightSharing}
       />
-    </ProfileSection>
+    </>
   );
 }

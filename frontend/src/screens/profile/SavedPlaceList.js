@@ -50,7 +50,7 @@ function PlaceRow({ kind, savedPlace }) {
   const navigation = useNavigation();
   return (
     <ListRow
-      icon={PLACE_KIND_ICONS[kind]}
+      icon={savedPlace || kind !== 'other' ? PLACE_KIND_ICONS[kind] : 'plus'}
       title={savedPlace ? getSavedPlaceName(savedPlace) : t(`profile.places.add.${kind}`)}
       subtitle={savedPlace?.place.label}
       onPress={() => navigation.navigate('SavedPlace', { kind, savedPlace })}

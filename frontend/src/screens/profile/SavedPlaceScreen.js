@@ -19,7 +19,9 @@ import { useSavedPlaceForm } from '../../hooks/useSavedPlaceForm';
 import { AddressSearch } from '../../screens/shared/AddressSearch';
 import { radii, sizes, spacing } from '../../theme';
 import { NAME_LENGTH } from '../../utils/personName';
+import { getDistinctArea } from '../../utils/place';
 import { getSavedPlaceName } from '../../utils/savedPlace';
+import { DiscardConfirmation } from './DiscardConfirmation';
 
 /**
  * Adds a place of `kind`, or edits `savedPlace`. The chosen address is the route parameter `place`,
@@ -67,6 +69,7 @@ export function SavedPlaceScreen({ navigation, route }) {
           placeholder={t('profile.places.namePlaceholder')}
           value={form.nameText}
           onChangeText={form.setNameText}
+          onSubmitEditing={form.submitPlace}
           error={form.nameError}
           maxLength={NAME_LENGTH.max}
           enterKeyHint="done"
@@ -81,6 +84,7 @@ export function SavedPlaceScreen({ navigation, route }) {
           />
         </View>
       )}
+      <DiscardConfirmation hasUnsavedChanges={form.hasUnsavedName} />
     </Screen>
   );
 }
@@ -93,7 +97,7 @@ function ChosenAddress({ place, onChange, onOpenPin }) {
         <ListRow
           icon="map-pin"
           title={place.label}
-          subtitle={place.area}
+          subtitle={getDistinctArea(place)}
           trailing={<TextLink label={t('profile.places.changeAddress')} onPress={onChange} />}
         />
       </Card>

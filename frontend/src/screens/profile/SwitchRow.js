@@ -1,9 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Switch, Text } from '../../components';
+import { useHaptics } from '../../hooks/useHaptics';
 import { spacing } from '../../theme';
 
-export function SwitchRow({ label, description, ...switchProps }) {
+export function SwitchRow({ label, description, onValueChange, ...switchProps }) {
+  const haptics = useHaptics();
+
+  function changeValue(value) {
+    haptics.playSelection();
+    onValueChange(value);
+  }
+
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
@@ -12,7 +20,7 @@ export function SwitchRow({ label, description, ...switchProps }) {
           {description}
         </Text>
       </View>
-      <Switch label={label} {...switchProps} />
+      <Switch label={label} onValueChange={changeValue} {...switchProps} />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, ModalSheet, Text } from '../../components';
+import { useHaptics } from '../../hooks/useHaptics';
 import { useLanguage } from '../../hooks/useLanguage';
 import { spacing } from '../../theme';
 import { LANGUAGES } from '../../utils/languages';
@@ -9,8 +10,10 @@ import { LANGUAGES } from '../../utils/languages';
 export function LanguageSheet({ onClose }) {
   const { t } = useTranslation();
   const { language: currentLanguage, chooseLanguage } = useLanguage();
+  const haptics = useHaptics();
 
   function selectLanguage(language) {
+    haptics.playSelection();
     chooseLanguage(language);
     onClose();
   }

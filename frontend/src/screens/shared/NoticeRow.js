@@ -45,16 +45,20 @@ export function NoticeRow({ notice, isUnread, onPress }) {
     <Container accessible aria-label={label} onPress={onPress} style={styles.row}>
       <IconCircle name={ICONS[kind]} tone={isUnread ? 'accent' : 'neutral'} />
       <View style={styles.texts}>
-        <Text variant="label">{title}</Text>
-        <Text variant="bodySmall" color="textSecondary">
-          {message}
-        </Text>
-      </View>
-      <View style={styles.trailing}>
-        <Text variant="caption" color={isUnread ? 'accent' : 'textMuted'}>
-          {time}
-        </Text>
-        {isUnread && <View style={styles.dot} />}
+        <View style={[styles.line, styles.titleLine]}>
+          <Text variant="label" style={styles.fill}>
+            {title}
+          </Text>
+          <Text variant="caption" color={isUnread ? 'accent' : 'textMuted'}>
+            {time}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <Text variant="bodySmall" color="textSecondary" style={styles.fill}>
+            {message}
+          </Text>
+          {isUnread && <View style={styles.dot} />}
+        </View>
       </View>
     </Container>
   );
@@ -63,7 +67,9 @@ export function NoticeRow({ notice, isUnread, onPress }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
   texts: { flex: 1, gap: spacing.xxs },
-  trailing: { alignItems: 'flex-end', gap: spacing.sm, paddingTop: spacing.xxs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titleLine: { alignItems: 'baseline' },
+  fill: { flex: 1 },
   dot: {
     width: sizes.statusDot,
     height: sizes.statusDot,

@@ -1,17 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge, Button, Card, Illustration, Logo, Screen, Text } from '../../components';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { useSession } from '../../hooks/useSession';
 import { sizes, spacing } from '../../theme';
-import { formatDate } from '../../utils/format';
+import { formatDateTime } from '../../utils/format';
 import { RecentRideSosButton } from '../safety/SosButton';
 import { InboxBell } from './InboxBell';
 
 export function SuspendedScreen({ navigation }) {
   const { t } = useTranslation();
   const { user } = useSession();
-  const isShortScreen = useWindowDimensions().height < sizes.shortScreenHeight;
+  const isShortScreen = useIsShortScreen();
 
   return (
     <Screen
@@ -52,7 +53,9 @@ export function SuspendedScreen({ navigation }) {
           </Text>
           <Badge
             tone="danger"
-            label={t('profile.suspended.since', { date: formatDate(user.suspendedAt) })}
+            label={t('profile.suspended.since', {
+              date: formatDateTime(user.suspendedAt, 'd MMM'),
+            })}
           />
         </View>
         <Text variant="label">{user.suspensionReason}</Text>

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, Notice, Text } from '../../components';
 import { useHaptics } from '../../hooks/useHaptics';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 
 /** A radio group in two columns. `icons` maps each value to its icon, in display order. */
 export function ChoiceGrid({ label, icons, getLabel, selectedValue, onSelect, error }) {
@@ -28,7 +28,7 @@ export function ChoiceGrid({ label, icons, getLabel, selectedValue, onSelect, er
             style={styles.choice}
           >
             <Icon name={icon} color={value === selectedValue ? 'accent' : 'textSecondary'} />
-            <Text variant="label" style={styles.label}>
+            <Text variant="label" align="center">
               {getLabel(value)}
             </Text>
           </Card>
@@ -45,11 +45,9 @@ const styles = StyleSheet.create({
   choice: {
     flexBasis: '40%',
     flexGrow: 1,
-    minHeight: sizes.control,
-    flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.sm,
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.sm,
   },
-  label: { flexShrink: 1 },
 });

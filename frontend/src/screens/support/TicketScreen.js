@@ -38,7 +38,7 @@ export function TicketScreen({ navigation, route }) {
       headerRight={!isOwner && isOpen && <CloseTicketButton ticket={ticket} />}
       footer={(isOwner || isOpen) && <ReplyComposer ticketId={ticket.id} />}
     >
-      <TicketThread ticket={ticket} isOwner={isOwner} />
+      <TicketThread ticket={ticket} isOwner={isOwner} onRefresh={refetch} />
     </Screen>
   );
 }

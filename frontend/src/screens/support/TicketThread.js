@@ -9,13 +9,13 @@ import { spacing } from '../../theme';
 import { formatDateAndTime } from '../../utils/messageTime';
 import { LinkedRideRow } from './RideRow';
 
-export function TicketThread({ ticket, isOwner }) {
+export function TicketThread({ ticket, isOwner, onRefresh }) {
   const { t } = useTranslation();
   const ownerName = isOwner ? t('support.thread.you') : ticket.user.name;
   const getAuthorName = (message) => (message.isFromSupport ? t('support.thread.team') : ownerName);
 
   return (
-    <ThreadScrollView>
+    <ThreadScrollView onRefresh={onRefresh}>
       {(ticket.rideId || !isOwner) && <TicketLinks ticket={ticket} isOwner={isOwner} />}
       {ticket.messages.map((message) => (
         <MessageBubble

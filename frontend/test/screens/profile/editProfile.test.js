@@ -1,20 +1,20 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildUser } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
-import { pressButton } from '../../support/interactions';
+import { enterText, pressButton } from '../../support/interactions';
 import { openProfile } from '../../support/profile';
 
 async function submitName(name) {
   await pressButton('Edit name');
-  await fireEventAsync.changeText(screen.getByLabelText('Full name'), name);
+  await enterText('Full name', name);
   await pressButton('Save');
 }
 
 async function submitContact(phone) {
   await pressButton('Add');
-  await fireEventAsync.changeText(screen.getByLabelText('Contact’s name'), 'Meera Rao');
-  await fireEventAsync.changeText(screen.getByLabelText('Contact’s mobile number'), phone);
+  await enterText('Contact’s name', 'Meera Rao');
+  await enterText('Contact’s mobile number', phone);
   await pressButton('Save');
 }
 

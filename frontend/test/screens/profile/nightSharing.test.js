@@ -2,36 +2,32 @@ import { screen } from '@testing-library/react-native';
 
 import { buildUser } from '../../support/factories';
 import { pressByRole } from '../../support/interactions';
-import { renderApp } from '../../support/renderApp';
+import { openProfile } from '../../support/profile';
 
 const CONTACT = { emergencyContactName: 'Meera', emergencyContactPhone: '+919000000009' };
-const name = 'Share night trips';
-
-async function renderProfile(user) {
-  const { server } = await renderApp({ user });
-  await pressByRole('tab', 'Profile');
-  return server;
-}
+const SWITCH_NAME = 'Share night trips';
 
 describe('night sharing', () => {
   it('is disabled without an emergency contact', async () => {
-    await renderProfile(buildUser());
+    await openProfile({ user: buildUser() });
 
-    expect(await screen.findByRole('switch', { name })).toBeDisabled();
+    expect(await screen.findByRole('switch', { name: SWITCH_NAME })).toBeDisabled();
   });
 
   it('names the hours and the contact', async () => {
-    await renderProfile(buildUser(CONTACT));
+    await openProfile({ user: buildUser(CONTACT) });
 
     expect(await screen.findByText(/From 9:00 pm to 6:00 am, we text Meera/)).toBeOnTheScreen();
   });
 
   it('turns on once the server has stored the choice', async () => {
-    const server = await renderProfile(buildUser(CONTACT));
+    const { server } = await openProfile({ user: buildUser(CONTACT) });
     server.setReply('PATCH /me', ({ body }) => buildUser({ ...CONTACT, ...body }));
 
-    await pressByRole('switch', name);
+    await pressByRole('switch', SWITCH_NAME);
 
-    expect(await screen.findByRole('switch', { name, checked: true })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('switch', { name: SWITCH_NAME, checked: true }),
+    ).toBeOnTheScreen();
   });
 });

@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { queryClient } from '../../../src/services/queryClient';
 import { buildUser } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
 import { pressButton } from '../../support/interactions';
 import { openProfile } from '../../support/profile';
+import { renderApp } from '../../support/renderApp';
 
 async function signOut() {
   await pressButton('Sign out');
@@ -25,6 +27,25 @@ describe('ProfileScreen', () => {
     await openProfile({ user: buildUser({ role: 'driver' }) });
 
     expect(await screen.findByText('Mini · KA 01 AB 1234')).toBeOnTheScreen();
+  });
+
+  it('reloads the account on pull to refresh', async () => {
+    const { server } = await openProfile();
+    await server.waitForSocket();
+    server.setReply('GET /me', buildUser({ name: 'Ananya Iyer' }));
+
+    await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+    expect(await screen.findByText('Ananya Iyer')).toBeOnTheScreen();
+  });
+
+  it('offers an operations account no deletion', async () => {
+    await renderApp({ user: buildUser({ role: 'ops' }) });
+
+    await pressButton('Profile');
+
+    await screen.findByRole('button', { name: 'Sign out' });
+    expect(screen.queryByRole('button', { name: 'Delete account' })).not.toBeOnTheScreen();
   });
 
   it('revokes the session and closes the socket on sign-out', async () => {

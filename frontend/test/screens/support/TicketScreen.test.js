@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { buildAssignedRide, buildPage } from '../../support/factories';
 import { createFakeServer, ErrorReply, failConnection } from '../../support/fakeServer';
@@ -26,6 +27,16 @@ describe('TicketScreen', () => {
     server.setReply(TICKET_ROUTE, buildAnsweredTicket('We found your bag.'));
 
     await server.emit({ type: 'data.changed', topic: 'tickets' });
+
+    expect(await screen.findByText('We found your bag.')).toBeOnTheScreen();
+  });
+
+  it('reloads the thread on pull to refresh', async () => {
+    const server = await renderTicket();
+    await screen.findByLabelText('Reply');
+    server.setReply(TICKET_ROUTE, buildAnsweredTicket('We found your bag.'));
+
+    await fireEventAsync(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
 
     expect(await screen.findByText('We found your bag.')).toBeOnTheScreen();
   });

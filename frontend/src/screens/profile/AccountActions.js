@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet, Divider, ListRow } from '../../components';
+import { useSession } from '../../hooks/useSession';
+import { ProfileSection } from './ProfileSection';
+
+/** Sign-out and deletion. An operations account belongs to the service, so it has no deletion. */
+export function AccountActions() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { user, signOut, isSigningOut } = useSession();
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+
+  return (
+    <ProfileSection>
+      <ListRow
+        icon="log-out"
+        title={t('profile.signOut')}
+        onPress={() => setIsConfirmingSignOut(true)}
+      />
+      {user.role !== 'ops' && (
+        <>
+          <Divider />
+          <ListRow
+            icon="trash-2"
+            title={t('profile.deletion.title')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </>
+      )}
+      <ConfirmSheet
+        isVisible={isConfirmingSignOut}
+        title={t('profile.signOutTitle')}
+        message={t(`profile.signOutMessage.${user.role}`)}
+        confirmLabel={t('profile.confirmSignOut')}
+        cancelLabel={t('profile.staySignedIn')}
+        isLoading={isSigningOut}
+        onConfirm={signOut}
+        onCancel={() => setIsConfirmingSignOut(false)}
+      />
+    </ProfileSection>
+  );
+}
