@@ -1,6 +1,6 @@
 import { Platform, TextInput } from 'react-native';
 
-import { colors, getInputFontStyle, MAX_FONT_SCALE } from '../theme';
+import { colors, getInputStyle, MAX_FONT_SCALE } from '../theme';
 import { fieldStyles } from './fieldStyles';
 
 // Android paints the selection in exactly this colour, so an opaque one would hide the text.
@@ -9,7 +9,7 @@ const SELECTION_COLOR = Platform.OS === 'android' ? colors.accentRing : colors.a
 /** Base of every visible input: the frame, the colours and the font for the script that it shows. */
 export function FramedInput({ style, ...inputProps }) {
   const { value, placeholder, multiline } = inputProps;
-  const fontStyle = getInputFontStyle(value || placeholder, { multiline });
+  const textStyle = getInputStyle(value || placeholder, { multiline });
 
   return (
     <TextInput
@@ -18,7 +18,7 @@ export function FramedInput({ style, ...inputProps }) {
       selectionColor={SELECTION_COLOR}
       selectionHandleColor={colors.accent}
       cursorColor={colors.accent}
-      style={[fieldStyles.frame, fieldStyles.text, fontStyle, style]}
+      style={[fieldStyles.frame, fieldStyles.text, textStyle, style]}
       {...inputProps}
     />
   );

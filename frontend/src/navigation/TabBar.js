@@ -52,6 +52,8 @@ function Tab({ options, isSelected, onPress }) {
         variant={isSelected ? 'captionStrong' : 'caption'}
         color={color}
         maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        numberOfLines={1}
+        adjustsFontSizeToFit
       >
         {title}
       </Text>

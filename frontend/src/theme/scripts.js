@@ -69,16 +69,14 @@ export function getTextStyle(variant, text) {
   };
 }
 
-/** Returns the styles that replace those of `typography.input` for the script of `text`, or null. */
-export function getInputFontStyle(text, { multiline }) {
+/** Returns the style of an input that shows `text`. */
+export function getInputStyle(text, { multiline }) {
   const script = findScript(text);
   if (!script) {
-    return null;
+    return typography.input;
   }
-  if (multiline) {
-    return { fontFamily: script.regularFont };
-  }
+  const style = { ...typography.input, fontFamily: script.regularFont };
   // A single line is centred between the paddings, so it moves by half of their difference.
-  const paddingTop = 2 * Math.round(typography.input.fontSize * script.baselineShiftEm);
-  return { fontFamily: script.regularFont, paddingTop, paddingBottom: 0 };
+  const paddingTop = 2 * Math.round(style.fontSize * script.baselineShiftEm);
+  return multiline ? style : { ...style, paddingTop, paddingBottom: 0 };
 }
