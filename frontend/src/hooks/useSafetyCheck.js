@@ -1,11 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import { queryClient } from '../services/queryClient';
 import { answerSafetyChecks } from '../services/sos';
 import { SAFETY_STATE_KEY } from '../stores/sosStore';
 import { getErrorMessage } from '../utils/errorMessage';
-import { useHaptics } from './useHaptics';
+import { useRepeatingAlert } from './useRepeatingAlert';
 
 const ALERT_INTERVAL_MS = 5000;
 
@@ -16,17 +15,11 @@ function clearCheck() {
 
 /** Repeats a haptic alert while the caller is mounted. */
 export function useSafetyCheck(check) {
-  const haptics = useHaptics();
   const answer = useMutation({
     mutationFn: () => answerSafetyChecks(check.rideId),
     onSuccess: clearCheck,
   });
-
-  useEffect(() => {
-    haptics.playAlert();
-    const timer = setInterval(haptics.playAlert, ALERT_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [haptics]);
+  useRepeatingAlert({ intervalMs: ALERT_INTERVAL_MS });
 
   return {
     isAnswering: answer.isPending,

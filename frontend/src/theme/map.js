@@ -10,7 +10,7 @@ export const mapSizes = {
   halo: 60,
   labelHeight: 30,
   labelMaxWidth: 156,
-  markerFrameWidth: 200,
+  markerFrameWidth: 232,
   markerFrameHeight: 140,
   searchRing: 260,
 };

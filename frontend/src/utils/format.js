@@ -82,9 +82,10 @@ export function formatPlate(plate) {
   return plate.match(/\d+|[^\d\s]+/g).join(' ');
 }
 
-/** "Ananya Rao" → "Ananya". */
+/** "Ananya Rao" → "Ananya". Initials and titles are skipped: "K. S. Lakshmi" → "Lakshmi". */
 export function getFirstName(name) {
-  return splitName(name)[0];
+  const words = splitName(name);
+  return words.find((word) => word.length > 1 && !word.endsWith('.')) ?? words[0];
 }
 
 /** "Ananya Devi Rao" → "AR"; "Ananya" → "A". */

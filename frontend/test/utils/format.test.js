@@ -60,8 +60,13 @@ it.each([
   expect(formatPlate(plate)).toBe(expected);
 });
 
-it('takes the first word as the first name', () => {
-  expect(getFirstName(' Ananya  Rao')).toBe('Ananya');
+it.each([
+  [' Ananya  Rao', 'Ananya'],
+  ['K. S. Lakshmi', 'Lakshmi'],
+  ['K Lakshmi', 'Lakshmi'],
+  ['K. S.', 'K.'],
+])('takes the first name of %j as %j', (name, expectedFirstName) => {
+  expect(getFirstName(name)).toBe(expectedFirstName);
 });
 
 it.each([

@@ -107,6 +107,12 @@ export const RIDE_STATES = {
       [MESSAGES_ROUTE]: buildMessages(),
     }),
   'driver-assigned-low-battery': () => buildRideState(buildApproach(), [setLowBattery]),
+  'driver-assigned-stale-position': () =>
+    buildRideState(
+      buildApproach({
+        driverPosition: { ...buildSampleApproach().driverPosition, at: buildTime(-18) },
+      }),
+    ),
   'driver-arrived': () => buildRideState(buildArrival()),
   crash: () => buildRideState(buildApproach({ pickup: null })),
   'cancel-ride': () => buildRideState(buildApproach(), [OPEN_CANCELLATION]),

@@ -136,6 +136,15 @@ export const SAFETY_STATES = {
         dropLabel: LONG_PLACE.label,
       }),
     ),
+  'shared-trip-replacing-driver': () =>
+    buildSharedTripState(
+      buildSharedTrip({
+        status: 'cancelled',
+        isReplacingDriver: true,
+        position: null,
+        progress: null,
+      }),
+    ),
   'shared-trip-expired': () => ({ linkPath: '/trip/expired' }),
   'shared-trip-loading': () => buildSharedTripState(PENDING),
   'shared-trip-error': () => ({

@@ -20,29 +20,34 @@ function buildPolylines(route, travelledRoute) {
 }
 
 /** Keeps a stop's label clear of the vehicle: on the far side, or absent on a short map. */
-function getLabelProps({ lat, label, badge }, vehicle, isTall) {
+function getStopLabelProps({ lat, label, badge }, vehicle, isTall) {
   if (!vehicle) {
     return { label, badge };
   }
   return isTall ? { label, badge, isLabelBelow: vehicle.lat > lat } : {};
 }
 
-function buildMarkers({ pickup, drop, vehicle, isTall, glideDurationMs }) {
+function isInUpperHalf({ lat }, { southWest, northEast }) {
+  return lat > (southWest.lat + northEast.lat) / 2;
+}
+
+function buildMarkers({ pickup, drop, vehicle, viewport, isTall, glideDurationMs }) {
   return [
     pickup && {
       id: 'pickup',
       point: pickup,
-      view: <PickupMarker {...getLabelProps(pickup, vehicle, isTall)} />,
+      view: <PickupMarker {...getStopLabelProps(pickup, vehicle, isTall)} />,
     },
     drop && {
       id: 'drop',
       point: drop,
-      view: <DropMarker {...getLabelProps(drop, vehicle, isTall)} />,
+      view: <DropMarker {...getStopLabelProps(drop, vehicle, isTall)} />,
     },
     vehicle && {
       id: 'vehicle',
       point: vehicle,
-      view: <VehicleMarker {...vehicle} />,
+      // Above a vehicle in the upper half, the screen's header would cover the label.
+      view: <VehicleMarker {...vehicle} isLabelBelow={isInUpperHalf(vehicle, viewport)} />,
       glideDurationMs,
     },
   ].filter(Boolean);
@@ -100,7 +105,7 @@ export function RideMap({
         viewport={viewport}
         bottomInset={bottomInset}
         polylines={buildPolylines(route, travelledRoute)}
-        markers={buildMarkers({ pickup, drop, vehicle, isTall, glideDurationMs })}
+        markers={buildMarkers({ pickup, drop, vehicle, viewport, isTall, glideDurationMs })}
         isInteractive={isInteractive && !isSearching}
         onCenterChange={onCenterChange}
       />

@@ -73,13 +73,14 @@ function VehicleSymbol() {
   );
 }
 
-export function VehicleMarker({ heading, isStale, isAvailable, hasAlert, label }) {
+export function VehicleMarker({ heading, isStale, isAvailable, hasAlert, label, isLabelBelow }) {
   // Apple Maps ignores a marker's `rotation` prop, so the child view rotates.
   const rotation = { transform: [{ rotate: `${heading ?? 0}deg` }] };
   return (
     <MarkerFrame
       symbolHeight={mapSizes.halo}
       label={label ? <MapLabel text={label} icon="clock" isDark /> : null}
+      isLabelBelow={isLabelBelow}
     >
       <View
         style={[

@@ -15,7 +15,7 @@ const STREET_SPAN_DEGREES = 0.004;
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 const THUMBNAIL_PADDING = { top: 28, right: 28, bottom: 28, left: 28 };
 // Room for a marker's label, which is drawn above it.
-const MARKER_PADDING = { top: 72, right: 80, bottom: 36, left: 80 };
+const MARKER_PADDING = { top: 72, right: 88, bottom: 36, left: 88 };
 // Keeps a label below a floating Back button, on a map that is tall enough to spare the room.
 const TALL_MAP_TOP_PADDING = 108;
 const LOWER_LABEL_BOTTOM_PADDING = 60;

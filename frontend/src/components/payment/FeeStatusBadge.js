@@ -8,7 +8,9 @@ const APPEARANCES = {
   waived: { tone: 'neutral' },
 };
 
-export function FeeStatusBadge({ fee: { status } }) {
+export function FeeStatusBadge({ fee: { status, disputeTicketId } }) {
   const { t } = useTranslation();
-  return <Badge label={t(`payment.fee.status.${status}`)} {...APPEARANCES[status]} />;
+  const isDisputed = status === 'open' && Boolean(disputeTicketId);
+  const label = isDisputed ? t('payment.fee.disputed') : t(`payment.fee.status.${status}`);
+  return <Badge label={label} {...APPEARANCES[status]} />;
 }

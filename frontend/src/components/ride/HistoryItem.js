@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../theme';
 import { formatDistance, formatRupees } from '../../utils/format';
+import { preventWrapping } from '../../utils/preventWrapping';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { Text } from '../Text';
@@ -28,22 +29,23 @@ export function HistoryItem({ ride, timeLabel, onPress }) {
         <VehicleImage rideType={ride.rideType} width={sizes.vehicleThumbnail} />
       </View>
       <View style={styles.texts}>
-        <Text variant="label" numberOfLines={1}>
-          {ride.drop.label}
-        </Text>
-        <Text
-          variant="bodySmall"
-          color="textSecondary"
-        >{`${timeLabel} · ${describeRide(ride, t)}`}</Text>
-      </View>
-      <View style={styles.outcome}>
-        {amount !== undefined && (
-          <Text variant="heading" style={isWaived && styles.waivedAmount}>
-            {formatRupees(amount)}
+        <View style={styles.line}>
+          <Text variant="label" numberOfLines={1} style={styles.fill}>
+            {ride.drop.label}
           </Text>
-        )}
-        {isCompleted && <RidePaymentBadge ride={ride} />}
-        {ride.status === 'cancelled' && <Badge label={t('history.cancelled')} />}
+          {amount !== undefined && (
+            <Text variant="heading" style={isWaived && styles.waivedAmount}>
+              {formatRupees(amount)}
+            </Text>
+          )}
+        </View>
+        <View style={styles.line}>
+          <Text variant="bodySmall" color="textSecondary" style={styles.fill}>
+            {`${timeLabel} · ${preventWrapping(describeRide(ride, t))}`}
+          </Text>
+          {isCompleted && <RidePaymentBadge ride={ride} />}
+          {ride.status === 'cancelled' && <Badge label={t('history.cancelled')} />}
+        </View>
       </View>
     </Card>
   );
@@ -60,5 +62,6 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, gap: spacing.xxs },
   waivedAmount: { textDecorationLine: 'line-through' },
-  outcome: { alignItems: 'flex-end', gap: spacing.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
 });

@@ -23,7 +23,7 @@ export function RideLegMap({ ride, progress, vehicle, ...mapProps }) {
         fitTo={legPoints}
         route={remainingRoute}
         travelledRoute={travelledRoute}
-        drop={{ ...ride.drop, label: ride.drop.area }}
+        drop={ride.drop}
         vehicle={vehicle}
         {...mapProps}
       />

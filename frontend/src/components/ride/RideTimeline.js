@@ -1,16 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatTime } from '../../utils/format';
+import { formatRouteSummary, formatTime } from '../../utils/format';
 import { Timeline } from './Timeline';
 
 /** What happened when. Both stops always appear; an event appears only if it took place. */
-export function RideTimeline({ ride: { statusTimes, pickup, drop } }) {
+export function RideTimeline({ ride }) {
   const { t } = useTranslation();
+  const { status, statusTimes, pickup, drop, drivenDistanceM, drivenDurationS } = ride;
+  const tripSummary =
+    status === 'completed' ? formatRouteSummary(drivenDistanceM, drivenDurationS) : undefined;
   const entries = [
     { type: 'event', title: t('history.detail.booked'), time: statusTimes.requested },
     { type: 'event', title: t('history.detail.driverArrived'), time: statusTimes.arrived },
     { type: 'pickup', title: pickup.label, time: statusTimes.in_trip },
-    { type: 'drop', title: drop.label, time: statusTimes.completed },
+    { type: 'drop', title: drop.label, subtitle: tripSummary, time: statusTimes.completed },
     { type: 'event', title: t('history.cancelled'), time: statusTimes.cancelled },
   ]
     .filter(({ type, time }) => type !== 'event' || time)

@@ -1,6 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Avatar, ListRow } from '../../components';
+import { Avatar, Text } from '../../components';
 import { Plate } from '../../components/ride/Plate';
 import { TripProgress } from '../../components/ride/TripProgress';
 import { useAuthorizedImage } from '../../hooks/useAuthorizedImage';
@@ -16,20 +16,11 @@ import { TrackingLayout } from './ride/TrackingLayout';
 const ARRIVAL_TIME_REFRESH_MS = 15_000;
 
 export function InTripScreen({ ride }) {
-  const { name, vehicleModel, plate, photoUrl } = ride.driver;
-  const photo = useAuthorizedImage(photoUrl);
-
   return (
     <TrackingLayout ride={ride} footer={<RideActions ride={ride} />}>
       <LiveTripProgress ride={ride} />
       <StalePositionNotice />
-      <ListRow
-        leading={<Avatar isVerified name={name} source={photo} />}
-        title={name}
-        subtitle={vehicleModel}
-        trailing={<Plate isCompact plate={plate} />}
-        style={styles.driver}
-      />
+      <DriverRow driver={ride.driver} />
       <ChangeDestinationButton />
     </TrackingLayout>
   );
@@ -41,4 +32,30 @@ function LiveTripProgress({ ride }) {
   return <TripProgress progress={progress} now={now} destination={ride.drop.label} />;
 }
 
-const styles = StyleSheet.create({ driver: { marginVertical: -spacing.xs } });
+function DriverRow({ driver: { name, vehicleModel, plate, photoUrl } }) {
+  const photo = useAuthorizedImage(photoUrl);
+  return (
+    <View style={styles.driver}>
+      <Avatar isVerified name={name} source={photo} />
+      <View style={styles.texts}>
+        <Text variant="label" numberOfLines={1}>
+          {name}
+        </Text>
+        <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
+          {vehicleModel}
+        </Text>
+      </View>
+      <Plate isCompact plate={plate} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  driver: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginVertical: spacing.xs,
+  },
+  texts: { flex: 1, gap: spacing.xxs },
+});

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, ListRow, Notice, Screen, Text, TextField, VehicleImage } from '../../components';
 import { FareBreakdown } from '../../components/ride/FareBreakdown';
 import { StarInput } from '../../components/ride/StarInput';
-import { TripSummaryBadge } from '../../components/ride/TripSummaryBadge';
 import { useAuthorizedImage } from '../../hooks/useAuthorizedImage';
 import { useRatingForm } from '../../hooks/useRatingForm';
 import { useRidePayment } from '../../hooks/useRidePayment';
 import { sizes, spacing } from '../../theme';
-import { formatRupees } from '../../utils/format';
+import { formatRouteSummary, formatRupees } from '../../utils/format';
+import { preventWrapping } from '../../utils/preventWrapping';
 import { SosButton } from '../safety/SosButton';
 import { ReportButton } from '../support/ReportButton';
 import { PaymentFooter } from './payment/PaymentFooter';
@@ -44,18 +44,16 @@ export function PayAndRateScreen({ ride }) {
 
 function FinalFare({ ride }) {
   const { t } = useTranslation();
+  const tripSummary = formatRouteSummary(ride.drivenDistanceM, ride.drivenDurationS);
   return (
     <View>
+      <Text variant="label" color="textSecondary">
+        {`${t('ride.payment.finalFare')} · ${preventWrapping(tripSummary)}`}
+      </Text>
       <View style={styles.row}>
-        <View accessible style={styles.fill}>
-          <Text variant="label" color="textSecondary">
-            {t('ride.payment.finalFare')}
-          </Text>
-          <Text variant="amount">{formatRupees(ride.totalAmount)}</Text>
-        </View>
-        <View style={styles.trip}>
-          <TripSummaryBadge ride={ride} />
-          <VehicleImage rideType={ride.rideType} width={sizes.vehicleImageLarge} />
+        <Text variant="amount">{formatRupees(ride.totalAmount)}</Text>
+        <View style={styles.image}>
+          <VehicleImage rideType={ride.rideType} width="100%" />
         </View>
       </View>
       <Notice
@@ -98,8 +96,8 @@ function RatingFields({ driver, form }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  trip: { alignItems: 'center' },
-  fill: { flex: 1 },
+  // The image takes what the amount leaves, so that the amount never wraps.
+  image: { flex: 1, maxWidth: sizes.vehicleImageLarge, marginLeft: 'auto' },
   rating: { gap: spacing.xs },
   comment: { marginTop: spacing.md },
 });

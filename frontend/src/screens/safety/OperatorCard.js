@@ -4,14 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Divider, Icon, Text } from '../../components';
 import { VehicleIdentity } from '../../components/ride/VehicleIdentity';
 import { spacing } from '../../theme';
+import { preventWrapping } from '../../utils/preventWrapping';
 import { formatCoordinates } from '../../utils/sos';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 /** What she reads out to the emergency operator. Any of the props can be unknown. */
 export function OperatorCard({ place, position, vehicle }) {
   const { t } = useTranslation();
-  const coordinates = position && formatCoordinates(position).replace(' ', NO_BREAK_SPACE);
+  const coordinates = position && preventWrapping(formatCoordinates(position));
 
   return (
     <Card style={styles.card}>
@@ -21,7 +20,7 @@ export function OperatorCard({ place, position, vehicle }) {
       <View style={styles.location}>
         <Icon name="map-pin" color="danger" />
         <View style={styles.texts}>
-          <Text variant="heading">
+          <Text variant="heading" numberOfLines={3}>
             {place
               ? t('safety.operator.near', { place: place.label })
               : (coordinates ?? t('safety.operator.unknownPosition'))}

@@ -22,8 +22,28 @@ export function SafetyCheckSheet({ check, onDismiss }) {
   const totalSeconds = (Date.parse(check.expiresAt) - Date.parse(check.createdAt)) / 1000;
   const question = check.trigger === 'reached_safely' ? 'arrival' : 'wellbeing';
 
+  const footer = (
+    <>
+      {errorMessage && <Notice tone="danger" message={errorMessage} />}
+      <Button
+        label={t(`safety.check.${question}.answer`)}
+        isLoading={isAnswering}
+        onPress={answerOkay}
+      />
+      <Button
+        variant="danger"
+        icon="alarm-light"
+        label={t('safety.check.needHelp')}
+        onPress={raiseSos}
+      />
+      {question === 'wellbeing' && (
+        <ShareTripButton isCompact variant="text" rideId={check.rideId} />
+      )}
+    </>
+  );
+
   return (
-    <SafetySheet title={t(`safety.check.${question}.title`)} onClose={onDismiss}>
+    <SafetySheet title={t(`safety.check.${question}.title`)} footer={footer} onClose={onDismiss}>
       <View style={styles.reason}>
         <Text color="textSecondary" style={styles.reasonText}>
           {t(`safety.check.reason.${check.trigger}`)}
@@ -38,19 +58,6 @@ export function SafetyCheckSheet({ check, onDismiss }) {
           message={t(remainingSeconds > 0 ? 'safety.check.consequence' : 'safety.check.expired')}
         />
       </Card>
-      {errorMessage && <Notice tone="danger" message={errorMessage} />}
-      <Button
-        label={t(`safety.check.${question}.answer`)}
-        isLoading={isAnswering}
-        onPress={answerOkay}
-      />
-      <Button
-        variant="danger"
-        icon="alarm-light"
-        label={t('safety.check.needHelp')}
-        onPress={raiseSos}
-      />
-      {question === 'wellbeing' && <ShareTripButton variant="text" rideId={check.rideId} />}
     </SafetySheet>
   );
 }

@@ -6,7 +6,7 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import { useHardwareBack } from '../../components/useHardwareBack';
 
 /** Not a Modal: iOS refuses to present one while another is open or still closing. */
-export function SafetySheet({ title, onClose, children }) {
+export function SafetySheet({ title, footer, onClose, children }) {
   useHardwareBack(onClose);
   useAnnouncement(title);
   useEffect(() => {
@@ -15,7 +15,7 @@ export function SafetySheet({ title, onClose, children }) {
 
   return (
     <View role="dialog" style={StyleSheet.absoluteFill}>
-      <SheetFrame title={title} onClose={onClose}>
+      <SheetFrame title={title} footer={footer} onClose={onClose}>
         {children}
       </SheetFrame>
     </View>

@@ -11,13 +11,8 @@ export function SosConfirmationSheet({ rideId }) {
   const { t } = useTranslation();
   const { number, contactName, raiseSos } = useSosTrigger(rideId);
 
-  return (
-    <SafetySheet title={t('safety.confirm.title')} onClose={cancelSosConfirmation}>
-      <Text color="textSecondary" style={styles.message}>
-        {contactName
-          ? t('safety.confirm.messageWithContact', { number, name: contactName })
-          : t('safety.confirm.message', { number })}
-      </Text>
+  const footer = (
+    <>
       <Button
         variant="danger"
         icon="alarm-light"
@@ -30,6 +25,16 @@ export function SosConfirmationSheet({ rideId }) {
         label={t('safety.confirm.dismiss')}
         onPress={cancelSosConfirmation}
       />
+    </>
+  );
+
+  return (
+    <SafetySheet title={t('safety.confirm.title')} footer={footer} onClose={cancelSosConfirmation}>
+      <Text color="textSecondary" style={styles.message}>
+        {contactName
+          ? t('safety.confirm.messageWithContact', { number, name: contactName })
+          : t('safety.confirm.message', { number })}
+      </Text>
     </SafetySheet>
   );
 }

@@ -2,7 +2,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button, ConfirmSheet, Divider } from '../../components';
+import { Button, ConfirmSheet } from '../../components';
+import { PinnedFooter } from '../../components/PinnedFooter';
 import { useBottomPadding } from '../../components/useBottomPadding';
 import { useHardwareBack } from '../../components/useHardwareBack';
 import { useScrollOverflow } from '../../components/useScrollOverflow';
@@ -43,8 +44,7 @@ export function SosScreen({ alert }) {
           teamStatus={sos.teamStatus}
         />
       </ScrollView>
-      {isOverflowing && <Divider />}
-      <View style={styles.footer}>
+      <PinnedFooter isContentCut={isOverflowing}>
         <Button
           variant="danger"
           icon="phone"
@@ -66,7 +66,7 @@ export function SosScreen({ alert }) {
             style={styles.action}
           />
         </View>
-      </View>
+      </PinnedFooter>
       <ConfirmSheet
         isVisible={isConfirmingSafe}
         title={t('safety.safe.title')}
@@ -83,7 +83,6 @@ export function SosScreen({ alert }) {
 const styles = StyleSheet.create({
   screen: { position: 'absolute', inset: 0, backgroundColor: colors.surface },
   content: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.lg },
-  footer: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
   secondaryActions: { flexDirection: 'row', gap: spacing.md },
   action: { flex: 1, paddingHorizontal: spacing.sm },
 });

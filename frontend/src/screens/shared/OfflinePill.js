@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '../../components';
+import { Icon, Text, Touchable } from '../../components';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { checkConnection, useConnectionStore } from '../../stores/connectionStore';
-import { radii } from '../../theme';
+import { colors, radii, shadows, sizes, spacing } from '../../theme';
 
 /** OfflineBanner at the size of a header button. A press checks the connection. */
 export function OfflinePill() {
@@ -14,16 +14,35 @@ export function OfflinePill() {
   useAnnouncement(title);
 
   return (
-    <Button
-      isCompact
-      icon="wifi-off"
-      label={title}
+    <Touchable
       aria-label={`${title}, ${t('offline.banner.retry')}`}
-      isLoading={isChecking}
+      aria-busy={isChecking}
       onPress={checkConnection}
       style={styles.pill}
-    />
+    >
+      <Icon
+        name={isChecking ? 'refresh-cw' : 'wifi-off'}
+        size={sizes.iconSmall}
+        color="textInverse"
+      />
+      <Text variant="bodySmallStrong" color="textInverse" numberOfLines={1} style={styles.title}>
+        {title}
+      </Text>
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ pill: { flexShrink: 1, borderRadius: radii.pill } });
+const styles = StyleSheet.create({
+  pill: {
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceInverse,
+    ...shadows.floating,
+  },
+  title: { flexShrink: 1 },
+});

@@ -25,6 +25,7 @@ import { radii, sizes, spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatDate, formatPlate } from '../../utils/format';
 import { decodePolyline } from '../../utils/geo';
+import { preventWrapping } from '../../utils/preventWrapping';
 import { ReportButton } from '../support/ReportButton';
 import { CancellationCard } from './rideDetail/CancellationCard';
 import { RideFeeCard } from './rideDetail/RideFeeCard';
@@ -133,7 +134,11 @@ function DriverRow({ ride: { driver, rideType, rating }, role }) {
       leading={<Avatar isVerified name={driver.name} source={photo} />}
       title={driver.name}
       // The plate is empty once the driver's account is erased.
-      subtitle={driver.plate ? `${rideTypeLabel} · ${formatPlate(driver.plate)}` : rideTypeLabel}
+      subtitle={
+        driver.plate
+          ? `${rideTypeLabel} · ${preventWrapping(formatPlate(driver.plate))}`
+          : rideTypeLabel
+      }
       trailing={rating && <StarScore score={rating.stars} caption={ratingCaption} />}
     />
   );

@@ -7,7 +7,10 @@ import { TripProgress } from '../../components/ride/TripProgress';
 import { useServerNow } from '../../hooks/useServerNow';
 import { formatTime } from '../../utils/format';
 
-function getTitleKey({ status, sharerRole }) {
+function getTitleKey({ status, sharerRole, isReplacingDriver }) {
+  if (isReplacingDriver) {
+    return 'replacingDriver';
+  }
   return status === 'matched' || status === 'arriving' ? `${sharerRole}Waiting` : status;
 }
 
@@ -23,7 +26,7 @@ export function SharedTripDetails({ trip, isReconnecting }) {
       <Text variant="title" aria-live="polite">
         {t(`sharing.viewer.${getTitleKey(trip)}`, { ...names, sharer: names[trip.sharerRole] })}
       </Text>
-      {trip.endedAt && (
+      {trip.endedAt && !trip.isReplacingDriver && (
         <Text color="textSecondary">
           {t(`sharing.viewer.${endingKey}`, { time: formatTime(trip.endedAt) })}
         </Text>
@@ -38,12 +41,14 @@ export function SharedTripDetails({ trip, isReconnecting }) {
         <RouteStops pickup={{ title: trip.pickupLabel }} drop={{ title: trip.dropLabel }} />
       )}
       {isReconnecting && <Notice icon="refresh-cw" message={t('ride.tracking.reconnecting')} />}
-      {!hasProgress && <Divider />}
-      <ListRow
-        title={t('sharing.viewer.people', names)}
-        subtitle={trip.vehicleModel}
-        trailing={trip.plate ? <Plate isCompact plate={trip.plate} /> : null}
-      />
+      {!hasProgress && !trip.isReplacingDriver && <Divider />}
+      {!trip.isReplacingDriver && (
+        <ListRow
+          title={t('sharing.viewer.people', names)}
+          subtitle={trip.vehicleModel}
+          trailing={trip.plate ? <Plate isCompact plate={trip.plate} /> : null}
+        />
+      )}
     </>
   );
 }

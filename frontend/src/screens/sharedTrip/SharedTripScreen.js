@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
+  Card,
   EmptyState,
   ErrorState,
   MapScreen,
@@ -9,7 +11,7 @@ import {
   SkeletonRows,
 } from '../../components';
 import { useSharedTrip } from '../../hooks/useSharedTrip';
-import { sizes } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { RecentRideSosButton } from '../safety/SosButton';
 import { EmergencyCallButton } from '../support/EmergencyCallButton';
@@ -59,7 +61,11 @@ function ContentWithoutMap({ trip, isExpired, error, onRetry }) {
     );
   }
   if (trip) {
-    return <SharedTripDetails trip={trip} />;
+    return (
+      <Card style={styles.card}>
+        <SharedTripDetails trip={trip} isReconnecting={Boolean(error)} />
+      </Card>
+    );
   }
   if (error) {
     return <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />;
@@ -71,3 +77,5 @@ function ContentWithoutMap({ trip, isExpired, error, onRetry }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: spacing.md } });

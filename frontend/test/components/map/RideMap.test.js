@@ -5,7 +5,7 @@ import MapView, { MapMarker } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { MapProvider } from '../../../src/components/map/MapContext';
-import { DropMarker } from '../../../src/components/map/markers';
+import { DropMarker, VehicleMarker } from '../../../src/components/map/markers';
 import { RideMap } from '../../../src/components/map/RideMap';
 import { PhoneMap } from '../../../src/device/PhoneMap';
 import { DROP, PICKUP } from '../../support/factories';
@@ -92,10 +92,7 @@ describe('the vehicle on the phone’s map', () => {
   const buildMapWithVehicle = (lat) => <RideMap vehicle={{ lat, lng: 77.6 }} />;
   const getMarkerLatitude = () => screen.UNSAFE_getByType(MapMarker).props.coordinate.latitude;
 
-  beforeEach(() => {
-    jest.useFakeTimers();
-    useReducedMotion.mockReturnValue(false);
-  });
+  beforeEach(() => useReducedMotion.mockReturnValue(false));
 
   it('is not animated to its first position', () => {
     renderReadyMap(buildMapWithVehicle(12.91));
@@ -170,5 +167,16 @@ describe('the label of a stop', () => {
     renderReadyMap(<RideMap drop={DROP} vehicle={NORTH_OF_DROP} bottomInset={bottomInset} />);
 
     expect(screen.queryByText('Forum Mall')).not.toBeOnTheScreen();
+  });
+});
+
+describe('the label of the vehicle', () => {
+  it.each([
+    ['below it in the upper half of the map', PICKUP, true],
+    ['above it in the lower half of the map', DROP, false],
+  ])('is drawn %s', (_description, vehicle, isLabelBelow) => {
+    renderReadyMap(<RideMap fitTo={[PICKUP, DROP]} vehicle={vehicle} />);
+
+    expect(screen.UNSAFE_getByType(VehicleMarker).props.isLabelBelow).toBe(isLabelBelow);
   });
 });

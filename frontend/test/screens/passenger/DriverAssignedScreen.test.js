@@ -17,9 +17,6 @@ async function renderAssignedRide(overrides) {
   return server;
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('DriverAssignedScreen', () => {
   it('shows the plate and the ride code', async () => {
     await renderAssignedRide();

@@ -15,9 +15,6 @@ async function renderTrip({ positionAgeS = 0 } = {}) {
   return server;
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('InTripScreen', () => {
   it('shows the distance left from the vehicle', async () => {
     await renderTrip();

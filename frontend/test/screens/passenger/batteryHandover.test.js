@@ -18,11 +18,7 @@ async function renderTrip(batteryStatus) {
   return app;
 }
 
-beforeEach(() => {
-  jest.useFakeTimers();
-  useBatteryOfferStore.setState(useBatteryOfferStore.getInitialState());
-});
-afterEach(() => jest.useRealTimers());
+beforeEach(() => useBatteryOfferStore.setState(useBatteryOfferStore.getInitialState()));
 
 describe('low-battery handover', () => {
   it('is offered when the battery falls to 15%', async () => {

@@ -25,9 +25,6 @@ async function openCancellation(ride, cancelReply = buildCancelledRide()) {
   return server;
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('cancellation by the passenger', () => {
   it('states the fee that follows the free period', async () => {
     await renderApp({ ride: buildAssignedRide() });

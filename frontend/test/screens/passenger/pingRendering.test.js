@@ -30,8 +30,6 @@ function emitPing(server, point) {
   });
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 describe('a driver ping', () => {
   it('moves the vehicle on the map', async () => {
     const { server, MapView } = await renderRide(buildAssignedRide());

@@ -31,9 +31,6 @@ async function receiveCheckOverSheet() {
   await screen.findByText('Are you okay?');
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('a safety check', () => {
   it.each([
     ['long_stop', 'Are you okay?'],

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import {
@@ -55,6 +55,18 @@ describe('RideDetailScreen', () => {
     await renderRideDetail(buildPaidRide());
 
     expect(await screen.findByText('Paid in cash')).toBeOnTheScreen();
+  });
+
+  it('shows the driven distance and duration', async () => {
+    await renderRideDetail(buildPaidRide());
+
+    expect(await screen.findByText('5.0 km · 15 min')).toBeOnTheScreen();
+  });
+
+  it('marks an open fee that she has disputed', async () => {
+    await renderRideDetail(buildCancelledRide({ fee: buildFee({ disputeTicketId: 'ticket-1' }) }));
+
+    expect(await screen.findByText('Disputed')).toBeOnTheScreen();
   });
 
   it('shows her rating', async () => {
@@ -136,7 +148,7 @@ describe('RideDetailScreen', () => {
     const retryButton = await screen.findByRole('button', { name: 'Try again' });
     server.setReply('GET /rides/ride-1', buildPaidRide());
 
-    fireEvent.press(retryButton);
+    await fireEventAsync.press(retryButton);
 
     expect(await screen.findByRole('heading', { name: 'Sun 11 Jan' })).toBeOnTheScreen();
   });

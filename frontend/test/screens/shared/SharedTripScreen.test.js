@@ -45,9 +45,6 @@ async function openLink(reply, { user = null, sosRideId = null } = {}) {
   return server;
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('SharedTripScreen', () => {
   it('opens from a deep link without a session', async () => {
     await openLink(buildSharedTrip());
@@ -97,5 +94,19 @@ describe('SharedTripScreen', () => {
     await pressButton('Back');
 
     expect(screen.queryByText('Ananya is on her way')).not.toBeOnTheScreen();
+  });
+
+  it('shows the search for a replacement driver instead of the former driver', async () => {
+    const cancellation = {
+      status: 'cancelled',
+      endedAt: buildTime(),
+      progress: null,
+      position: null,
+    };
+
+    await openLink(buildSharedTrip({ ...cancellation, isReplacingDriver: true }));
+
+    expect(await screen.findByText('Finding Ananya another driver')).toBeOnTheScreen();
+    expect(screen.queryByText('KA 03 MX 4821')).not.toBeOnTheScreen();
   });
 });

@@ -17,6 +17,7 @@ import { spacing } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errorMessage';
 import { formatRouteSummary, formatRupees } from '../../../utils/format';
 import { decodePolyline } from '../../../utils/geo';
+import { preventWrapping } from '../../../utils/preventWrapping';
 import { SosButton } from '../../safety/SosButton';
 
 /** The new estimate and cap for the route parameter `drop`. Nothing changes until she accepts. */
@@ -90,7 +91,7 @@ function NewFare({ quote, previousEstimate }) {
       <Text variant="bodySmall" color="textSecondary">
         {t('destination.previousEstimate', {
           amount: formatRupees(previousEstimate),
-          summary: formatRouteSummary(distanceM, durationS),
+          summary: preventWrapping(formatRouteSummary(distanceM, durationS)),
         })}
       </Text>
       <Notice tone="accent" icon="shield-check" message={maximumMessage} />
