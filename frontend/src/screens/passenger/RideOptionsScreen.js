@@ -9,11 +9,11 @@ import { RouteBar } from '../../components/booking/RouteBar';
 import { RideMap } from '../../components/map/RideMap';
 import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { useRideBooking } from '../../hooks/useRideBooking';
+import { OfflinePill } from '../../screens/shared/OfflinePill';
 import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatRouteSummary } from '../../utils/format';
 import { decodePolyline } from '../../utils/geo';
-import { OfflinePill } from '../shared/OfflinePill';
 import { BookingFooter } from './BookingFooter';
 
 /** On a short screen, one header row replaces the title, the map's labels and the offline banner. */

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { Pill, TextField } from '../../components';
 import { PlaceResults } from '../../components/booking/PlaceResults';
@@ -13,6 +13,11 @@ export function AddressSearch({ label, placeholder, onSelect, onOpenPin }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const searchQuery = usePlaceSearch(searchText, useCurrentPlace().position);
+
+  function openPin() {
+    Keyboard.dismiss();
+    onOpenPin();
+  }
 
   return (
     <>
@@ -30,7 +35,7 @@ export function AddressSearch({ label, placeholder, onSelect, onOpenPin }) {
       <Pill
         icon="map"
         label={t('booking.search.chooseOnMap')}
-        onPress={onOpenPin}
+        onPress={openPin}
         style={styles.pill}
       />
       <PlaceResults searchText={searchText} query={searchQuery} onSelect={onSelect} />

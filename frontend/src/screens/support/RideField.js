@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +11,7 @@ import {
   Text,
 } from '../../components';
 import { useRideHistory } from '../../hooks/useRideHistory';
+import { SheetButton } from '../../screens/shared/SheetButton';
 import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { LinkedRideRow, RideRow } from './RideRow';
@@ -19,11 +19,14 @@ import { LinkedRideRow, RideRow } from './RideRow';
 /** The optional ride of a new ticket. `onChange` receives a ride's ID, or undefined. */
 export function RideField({ rideId, onChange }) {
   const { t } = useTranslation();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  function selectRide(ride) {
-    onChange(ride.id);
-    setIsSheetVisible(false);
+  function renderSheet(closeSheet) {
+    // The chosen ride's row replaces the button, which unmounts the sheet.
+    return (
+      <ModalSheet isVisible title={t('support.ride.choose')} onClose={closeSheet}>
+        <RecentRides onSelect={(ride) => onChange(ride.id)} />
+      </ModalSheet>
+    );
   }
 
   return (
@@ -42,20 +45,14 @@ export function RideField({ rideId, onChange }) {
             }
           />
         ) : (
-          <ListRow
+          <SheetButton
+            ButtonComponent={ListRow}
             icon="clock"
             title={t('support.ride.choose')}
-            onPress={() => setIsSheetVisible(true)}
+            renderSheet={renderSheet}
           />
         )}
       </Card>
-      <ModalSheet
-        isVisible={isSheetVisible}
-        title={t('support.ride.choose')}
-        onClose={() => setIsSheetVisible(false)}
-      >
-        <RecentRides onSelect={selectRide} />
-      </ModalSheet>
     </View>
   );
 }
