@@ -4,7 +4,7 @@ import secrets
 from datetime import datetime, timedelta
 from functools import partial
 
-from sqlalchemy import exists, true
+from sqlalchemy import Select, exists, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -98,6 +98,17 @@ async def offer_to_nearest_driver(context: Context, session: AsyncSession, ride:
 async def lock_nearest_driver(
     session: AsyncSession, ride: Ride, now: datetime
 ) -> DriverPosition | None:
+    result = await session.scalars(
+        select_candidates(ride, now)
+        .order_by(express_distance_m(ride.pickup.point))
+        .limit(1)
+        .with_for_update(of=DriverProfile, key_share=True, skip_locked=True)
+    )
+    return result.one_or_none()
+
+
+def select_candidates(ride: Ride, now: datetime) -> Select[DriverPosition]:
+    """Select the positions of the drivers who may be offered `ride`."""
     was_offered = exists().where(
         Offer.ride_id == ride.id, Offer.driver_id == DriverPosition.driver_id
     )
@@ -105,20 +116,13 @@ async def lock_nearest_driver(
         BlockedPair.passenger_id == ride.passenger_id,
         BlockedPair.driver_id == DriverPosition.driver_id,
     )
-    result = await session.scalars(
-        select_free_drivers(ride.pickup.point, now)
-        .where(
-            Vehicle.type == ride.ride_type,
-            DriverProfile.accepts_male_companion if ride.has_male_companion else true(),
-            DriverPosition.driver_id.not_in(ride.skipped_driver_ids),
-            ~was_offered,
-            ~is_blocked,
-        )
-        .order_by(express_distance_m(ride.pickup.point))
-        .limit(1)
-        .with_for_update(of=DriverProfile, key_share=True, skip_locked=True)
+    return select_free_drivers(ride.pickup.point, now).where(
+        Vehicle.type == ride.ride_type,
+        DriverProfile.accepts_male_companion if ride.has_male_companion else true(),
+        DriverPosition.driver_id.not_in(ride.skipped_driver_ids),
+        ~was_offered,
+        ~is_blocked,
     )
-    return result.one_or_none()
 
 
 def build_offer_view(offer: Offer, ride: Ride) -> OfferView:
