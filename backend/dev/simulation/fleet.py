@@ -4,9 +4,8 @@ import asyncio
 import logging
 from dataclasses import dataclass
 from datetime import timedelta
-from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
 from dev.accounts import SELFIE_PATH
@@ -21,6 +20,7 @@ from vahini.models.driver import DriverPosition, Vehicle
 from vahini.models.ride import OFFER_OCCUPIES_DRIVER, RIDE_IS_SEARCHING, Offer, Ride
 from vahini.schemas.drivers import OfferAnswer
 from vahini.services.context import Context
+from vahini.services.dispatch import select_candidates
 from vahini.services.drivers import go_offline, go_online
 from vahini.services.nearby_drivers import select_free_drivers
 from vahini.services.offers import answer_offer
@@ -60,7 +60,7 @@ class SimulatedDriver:
 class Demand:
     pickup: Point
     # None before the booking.
-    ride_id: UUID | None = None
+    ride: Ride | None = None
 
 
 class Fleet:
@@ -143,7 +143,7 @@ class Fleet:
     async def _answer_offer(self, driver: SimulatedDriver, offer: Offer) -> None:
         ride = offer.ride
         has_simulated_passenger = ride.passenger.phone.startswith(SIMULATED_PHONE_PREFIX)
-        demand = Demand(ride.pickup.point, ride.id)
+        demand = Demand(ride.pickup.point, ride)
         if has_simulated_passenger or await self._has_real_candidate(demand, ride.ride_type):
             answer = OfferAnswer(ride_id=ride.id, accepted=False)
         elif self._context.get_now() >= offer.offered_at + ACCEPT_DELAY:
@@ -161,16 +161,16 @@ class Fleet:
                 .order_by(Ride.requested_at.desc())
                 .limit(1)
             )
-        return Demand(ride.pickup.point, ride.id) if ride else Demand(self._latest_pickup)
+        return Demand(ride.pickup.point, ride) if ride else Demand(self._latest_pickup)
 
     async def _has_real_candidate(self, demand: Demand, ride_type: RideType) -> bool:
-        was_offered = exists().where(
-            Offer.ride_id == demand.ride_id, Offer.driver_id == DriverPosition.driver_id
-        )
-        candidates = select_free_drivers(demand.pickup, self._context.get_now()).where(
-            Vehicle.type == ride_type,
-            DriverPosition.driver_id.not_in(SIMULATED_USER_IDS),
-            ~was_offered,
+        now = self._context.get_now()
+        if demand.ride is None:
+            drivers = select_free_drivers(demand.pickup, now)
+        else:
+            drivers = select_candidates(demand.ride, now)
+        real_drivers = drivers.where(
+            Vehicle.type == ride_type, DriverPosition.driver_id.not_in(SIMULATED_USER_IDS)
         )
         async with self._context.begin_transaction() as session:
-            return await session.scalar(candidates.limit(1)) is not None
+            return await session.scalar(real_drivers.limit(1)) is not None

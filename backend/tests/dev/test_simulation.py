@@ -124,6 +124,16 @@ async def test_ride_declined_by_real_driver_is_taken(scenario, simulate_time):
     assert (await ride.fetch_view())["status"] == "arriving"
 
 
+async def test_ride_that_real_driver_cannot_be_offered_is_taken(scenario, simulate_time):
+    driver = await scenario.create_online_driver(distance_m=4_000)
+    read_json(await driver.put("/driver/preferences", {"acceptsMaleCompanion": False}))
+    ride = await scenario.book_ride(hasMaleCompanion=True)
+
+    await simulate_time(5)
+
+    assert (await ride.fetch_view())["status"] == "arriving"
+
+
 async def test_ride_of_simulated_passenger_is_never_taken(context, scenario, simulate_time):
     driver = await scenario.create_online_driver(distance_m=100)
     async with context.begin_transaction() as session:
