@@ -32,7 +32,7 @@ test('acceptance check 4: a Mini for 5 km and 15 min shows ₹125', async ({ api
 
 test('a passenger without location permission types her pickup', async ({ api, openApp }) => {
   const page = await openApp(await api.createPassenger(), { location: 'denied' });
-  await getButton(page, 'Type your pickup').click();
+  await getButton(page, /^Type your pickup/).click();
 
   await page.getByRole('textbox', { name: 'Pickup' }).fill(DESTINATION);
   await page.getByRole('button', { name: DESTINATION }).first().click();
