@@ -9,19 +9,10 @@ import { IconButton } from './IconButton';
 import { MapSheet } from './MapSheet';
 
 /**
- * A map under a sheet, with `floatingAction` and then `header` floating at the top.
+ * A map under a sheet, with `header` floating at the top.
  * `renderMap` receives the height that the sheet covers, so that the map can fit its content above it.
  */
-export function MapScreen({
-  renderMap,
-  header,
-  floatingAction,
-  onBack,
-  onRecenter,
-  footer,
-  hasTabBar,
-  children,
-}) {
+export function MapScreen({ renderMap, header, onBack, onRecenter, footer, hasTabBar, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const banner = useContext(BannerContext);
@@ -34,7 +25,6 @@ export function MapScreen({
     <View style={styles.screen}>
       <SafeAreaInsetsContext value={mapInsets}>{renderMap(bottomInset)}</SafeAreaInsetsContext>
       <View style={[styles.top, { top: insets.top + spacing.md }]}>
-        {floatingAction}
         {(onBack || header) && (
           <View style={styles.header}>
             {onBack && (

@@ -5,8 +5,8 @@ import { Button, Card, CountdownRing, Notice, Text } from '../../components';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useSafetyCheck } from '../../hooks/useSafetyCheck';
 import { useSosTrigger } from '../../hooks/useSosTrigger';
+import { ShareTripButton } from '../../screens/shared/ShareTripButton';
 import { spacing } from '../../theme';
-import { ShareTripButton } from '../shared/ShareTripButton';
 import { SafetySheet } from './SafetySheet';
 
 /**

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { PinPicker } from '../../../screens/shared/PinPicker';
 import { SosButton } from '../../safety/SosButton';
-import { PinPicker } from '../../shared/PinPicker';
 
 export function DestinationPinScreen({ navigation, ride }) {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Screen } from '../../../components';
+import { AddressSearch } from '../../../screens/shared/AddressSearch';
 import { CurrentRideSosButton } from '../../safety/SosButton';
-import { AddressSearch } from '../../shared/AddressSearch';
 
 export function DestinationSearchScreen({ navigation }) {
   const { t } = useTranslation();

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components';
 import { RowAction } from '../../../components/ride/ActionRow';
 import { usePassengerCancellation } from '../../../hooks/usePassengerCancellation';
+import { CancellationSheet } from '../../../screens/shared/CancellationSheet';
+import { SheetButton } from '../../../screens/shared/SheetButton';
 import { formatRupees, getFirstName } from '../../../utils/format';
-import { CancellationSheet } from '../../shared/CancellationSheet';
-import { SheetButton } from '../../shared/SheetButton';
 import { CancellationFeeCard } from './CancellationFeeCard';
 
 const PICKUP_REASONS = ['different_driver', 'changed_plans', 'long_wait', 'wrong_pickup', 'other'];

@@ -1,6 +1,6 @@
 import { ActionRow, RowAction } from '../../../components/ride/ActionRow';
+import { ShareTripButton } from '../../../screens/shared/ShareTripButton';
 import { ContactRowActions } from '../../contact/ContactActions';
-import { ShareTripButton } from '../../shared/ShareTripButton';
 import { CancelRideButton } from './CancelRideButton';
 
 export function RideActions({ ride }) {

@@ -1,4 +1,4 @@
-import { RideMapScreen } from '../../shared/RideMapScreen';
+import { RideMapScreen } from '../../../screens/shared/RideMapScreen';
 import { LowBatteryOffer } from './LowBatteryOffer';
 import { TrackingMap } from './TrackingMap';
 
