@@ -9,6 +9,7 @@ import Animated, {
 import Svg, { Circle } from 'react-native-svg';
 
 import { colors, motion, sizes, spacing } from '../theme';
+import { formatCountdown } from '../utils/format';
 import { Text } from './Text';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
@@ -51,17 +52,30 @@ export function CountdownRing({ remainingSeconds, totalSeconds }) {
           animatedProps={arcProps}
         />
       </Svg>
-      <Text
-        variant={remainingSeconds > MAX_TWO_DIGIT_VALUE ? 'title' : 'code'}
-        role="none"
-        allowFontScaling={false}
-      >
-        {remainingSeconds}
+      <RemainingTime seconds={remainingSeconds} />
+    </View>
+  );
+}
+
+function RemainingTime({ seconds }) {
+  const { t } = useTranslation();
+
+  if (seconds > MAX_TWO_DIGIT_VALUE) {
+    return (
+      <Text variant="heading" allowFontScaling={false} style={styles.minutes}>
+        {formatCountdown(seconds)}
+      </Text>
+    );
+  }
+  return (
+    <>
+      <Text variant="code" allowFontScaling={false}>
+        {seconds}
       </Text>
       <Text variant="caption" color="textSecondary" allowFontScaling={false} style={styles.unit}>
         {t('common.units.seconds')}
       </Text>
-    </View>
+    </>
   );
 }
 
@@ -74,5 +88,6 @@ const styles = StyleSheet.create({
   },
   // An SVG stroke starts at 3 o'clock; the rotation moves the start to 12 o'clock.
   circles: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+  minutes: { fontVariant: ['tabular-nums'] },
   unit: { marginTop: -spacing.xs },
 });
