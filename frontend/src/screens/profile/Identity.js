@@ -21,10 +21,7 @@ export function Identity({ user, photo, isVerified }) {
     <View style={styles.identity}>
       <Avatar name={user.name} source={photo} size={sizes.avatarLarge} isVerified={isVerified} />
       <View style={styles.texts}>
-        <Text
-          role="heading"
-          variant={user.name.length > MAX_TITLE_NAME_LENGTH ? 'heading' : 'title'}
-        >
+        <Text role="heading" variant={user.name.length > MAX_TITLE_NAME_LENGTH ? 'label' : 'title'}>
           {user.name}
         </Text>
         <Text color="textSecondary">{formatPhone(user.phone)}</Text>
