@@ -73,7 +73,12 @@ export function useDriverTracking() {
     }
   }, [intervalS]);
 
-  useQuery({ ...buildLocationUpdatesQuery(t), enabled: Boolean(intervalS) });
+  // By default, a query whose result is never read renders its caller on every refetch.
+  useQuery({
+    ...buildLocationUpdatesQuery(t),
+    enabled: Boolean(intervalS),
+    notifyOnChangeProps: [],
+  });
   useScreenAwake(Boolean(intervalS));
 }
 

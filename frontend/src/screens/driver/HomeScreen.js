@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ErrorState, MapScreen } from '../../components';
 import { useDriverProfile } from '../../hooks/useDriverProfile';
 import { useIsNewlyApproved } from '../../hooks/useOnboarding';
+import { InboxBell } from '../../screens/shared/InboxBell';
+import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { listPartsToSubmit } from '../../utils/onboardingSteps';
 import { RecentRideSosButton } from '../safety/SosButton';
-import { InboxBell } from '../shared/InboxBell';
 import { AvailabilityToggle, AvailabilityToggleSkeleton } from './home/AvailabilityToggle';
 import { CancellationNotice } from './home/CancellationNotice';
 import { RecentOffers } from './home/RecentOffers';
@@ -22,15 +24,8 @@ export function HomeScreen() {
   return (
     <>
       <MapScreen
-        floatingAction={<RecentRideSosButton />}
         hasTabBar
-        header={
-          <>
-            {profile && <AvailabilityToggle profile={profile} />}
-            {profileQuery.isPending && <AvailabilityToggleSkeleton />}
-            {!profileQuery.isLoadingError && <InboxBell isFloating />}
-          </>
-        }
+        header={<HomeHeader profileQuery={profileQuery} />}
         footer={
           profile &&
           listPartsToSubmit(profile).length > 0 && <VerificationAction profile={profile} />
@@ -43,6 +38,22 @@ export function HomeScreen() {
       </MapScreen>
       <CancellationNotice />
     </>
+  );
+}
+
+/** While SOS is shown, the bell wraps to a second row: toasts cover that row, and not the first. */
+function HomeHeader({ profileQuery: { data: profile, isPending } }) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.toggle}>
+        {profile && <AvailabilityToggle profile={profile} />}
+        {isPending && <AvailabilityToggleSkeleton />}
+      </View>
+      <View>
+        <RecentRideSosButton />
+      </View>
+      <InboxBell isFloating />
+    </View>
   );
 }
 
@@ -71,3 +82,16 @@ function HomeContent({ profileQuery: { data: profile, error, refetch } }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  header: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  toggle: { flexGrow: 1, flexBasis: '60%' },
+});

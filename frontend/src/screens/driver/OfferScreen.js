@@ -7,6 +7,7 @@ import { useLiveRegionFallback } from '../../components/useAnnouncement';
 import { useOfferResponse } from '../../hooks/useOffer';
 import { spacing } from '../../theme';
 import { formatDistance, formatDuration, formatRupees } from '../../utils/format';
+import { isPickupNearby } from '../../utils/pickupDistance';
 import { OwnPositionMap } from './OwnPositionMap';
 
 /** Shows areas only, also on the map: the exact points follow acceptance. */
@@ -47,10 +48,12 @@ export function OfferScreen({ offer }) {
       <Card>
         <RouteStops
           pickup={{
-            title: t('driver.offer.pickup', {
-              distance: formatDistance(offer.pickupDistanceM),
-              duration: formatDuration(offer.pickupDurationS),
-            }),
+            title: isPickupNearby(offer.pickupDistanceM)
+              ? t('driver.pickup.nearby')
+              : t('driver.offer.pickup', {
+                  distance: formatDistance(offer.pickupDistanceM),
+                  duration: formatDuration(offer.pickupDurationS),
+                }),
             subtitle: offer.pickupArea,
           }}
           drop={{

@@ -6,6 +6,7 @@ import { useArrival } from '../../hooks/useArrival';
 import { useOwnProgress } from '../../hooks/useOwnProgress';
 import { spacing } from '../../theme';
 import { formatDistance, formatRouteSummary } from '../../utils/format';
+import { isPickupNearby } from '../../utils/pickupDistance';
 import { DrivingLayout } from './ride/DrivingLayout';
 
 export function PickupScreen({ ride }) {
@@ -53,10 +54,13 @@ export function PickupScreen({ ride }) {
 }
 
 function RemainingRoute({ ride }) {
-  const { progress } = useOwnProgress(ride);
+  const { t } = useTranslation();
+  const { remainingDistanceM, remainingDurationS } = useOwnProgress(ride).progress;
   return (
     <Text variant="label" color="accent">
-      {formatRouteSummary(progress.remainingDistanceM, progress.remainingDurationS)}
+      {isPickupNearby(remainingDistanceM)
+        ? t('driver.pickup.nearby')
+        : formatRouteSummary(remainingDistanceM, remainingDurationS)}
     </Text>
   );
 }

@@ -10,6 +10,7 @@ import { SosButton } from '../safety/SosButton';
 import { NoWomanTravellerButton } from './ride/NoWomanTravellerButton';
 import { PassengerRow } from './ride/PassengerRow';
 import { SecondaryActions } from './ride/SecondaryActions';
+import { TrackingNotice } from './TrackingNotice';
 
 /** On a short screen the code comes first: the keypad leaves room for only it and Start trip. */
 export function RideCodeScreen({ ride }) {
@@ -46,6 +47,7 @@ export function RideCodeScreen({ ride }) {
       {isShortScreen && passengerCard}
       {isShortScreen && noWomanTravellerButton}
       <SecondaryActions ride={ride} />
+      <TrackingNotice />
     </Screen>
   );
 }

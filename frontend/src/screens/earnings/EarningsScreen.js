@@ -12,11 +12,11 @@ import {
   Text,
 } from '../../components';
 import { useEarningEntries, useOwnWeekEarnings } from '../../hooks/useWeekEarnings';
+import { InboxBell } from '../../screens/shared/InboxBell';
 import { spacing } from '../../theme';
 import { formatDaySummary } from '../../utils/earnings';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatRupees } from '../../utils/format';
-import { InboxBell } from '../shared/InboxBell';
 import { EarningRow } from './EarningRow';
 import { WeekSummary } from './WeekSummary';
 

@@ -23,9 +23,9 @@ function listSections({ role, noWomanTravellerCount }) {
 
 export function AccountScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { userId } = route.params;
+  const { userId, section: initialSection = 'rides' } = route.params;
   const query = useAccountRecord(userId);
-  const [section, setSection] = useSingleSelection('rides');
+  const [section, setSection] = useSingleSelection(initialSection);
   const title = t('operations.account.title');
   const goBack = () => navigation.goBack();
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, Screen } from '../../components';
+import { InboxBell } from '../../screens/shared/InboxBell';
 import { spacing } from '../../theme';
-import { InboxBell } from '../shared/InboxBell';
 
 /** The layout of an operations tab. `children` end with a list that scrolls by itself. */
 export function ConsoleScreen({ title, children }) {

@@ -27,6 +27,12 @@ describe('incoming request', () => {
     },
   );
 
+  it('states no distance for a pickup within 50 m', async () => {
+    await receiveOffer({ offer: buildOffer({ pickupDistanceM: 4 }) });
+
+    expect(screen.getByText('Pickup is nearby')).toBeOnTheScreen();
+  });
+
   it('names a carried fee that she must collect', async () => {
     await receiveOffer({ offer: buildOffer({ carriedFee: 30 }) });
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { renderDriverApp } from '../../support/driver';
-import { buildAssignedRide, buildCancelledRide } from '../../support/factories';
+import { buildAssignedRide, buildCancelledRide, PICKUP } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
 import { pressButton } from '../../support/interactions';
 
@@ -16,6 +16,12 @@ describe('pickup', () => {
     await pressButton('Navigate');
 
     expect(openUrl).toHaveBeenCalledWith(expect.stringContaining('=12.9719,77.6412&'));
+  });
+
+  it('states no distance once she is at the pickup', async () => {
+    await renderDriverApp({ ride: buildAssignedRide(), location: PICKUP });
+
+    expect(await screen.findByText('Pickup is nearby')).toBeOnTheScreen();
   });
 
   it('asks for the code after Arrived', async () => {

@@ -1,10 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { PassengerRow } from '../../../src/screens/driver/ride/PassengerRow';
 import { getNewestPing } from '../../../src/services/tracking';
 import { renderDriverApp } from '../../support/driver';
-import { buildCompletedRide, buildStartedRide, DROP } from '../../support/factories';
+import { buildCompletedRide, buildStartedRide, DROP, PICKUP } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
 import { pressButton } from '../../support/interactions';
+import { advanceTime } from '../../support/timers';
+
+jest.mock('../../../src/screens/driver/ride/PassengerRow', () => ({
+  PassengerRow: jest.fn(() => null),
+}));
 
 const COMPLETE_ROUTE = 'POST /rides/ride-1/complete';
 const PINGS_ROUTE = 'POST /driver/pings';
@@ -29,6 +35,18 @@ describe('trip', () => {
     expect(server.getRequests(COMPLETE_ROUTE)).toMatchObject([
       { body: { position: { lat: 12.9346, lng: 77.6113 } } },
     ]);
+  });
+
+  it('updates the distance on a ping without rendering the rest of the sheet', async () => {
+    const { device } = await renderTrip({ location: PICKUP });
+    await advanceTime(5000);
+    PassengerRow.mockClear();
+
+    device.location.setPosition(DROP);
+    await advanceTime(6000);
+
+    expect(screen.getByText('0 m left')).toBeOnTheScreen();
+    expect(PassengerRow).not.toHaveBeenCalled();
   });
 
   it('asks before ending away from the drop', async () => {

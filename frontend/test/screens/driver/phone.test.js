@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 
 import { setAppState } from '../../support/appState';
 import { renderDriverApp } from '../../support/driver';
-import { buildCancelledRide, buildStartedRide } from '../../support/factories';
+import { buildAssignedRide, buildCancelledRide, buildStartedRide } from '../../support/factories';
 import { pressButton, pressByRole } from '../../support/interactions';
 
 jest.mock('expo-keep-awake', () => ({
@@ -39,6 +39,15 @@ describe('driver’s location permission', () => {
     await screen.findByRole('button', { name: 'End trip' });
 
     await changePermissionInSettings(device.location, 'denied');
+
+    expect(await screen.findByText(REVOKED_WARNING)).toBeOnTheScreen();
+  });
+
+  it('warns her while she waits at the pickup without it', async () => {
+    await renderDriverApp({
+      ride: buildAssignedRide({ status: 'arrived' }),
+      location: { permission: 'denied' },
+    });
 
     expect(await screen.findByText(REVOKED_WARNING)).toBeOnTheScreen();
   });

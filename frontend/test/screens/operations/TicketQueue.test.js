@@ -1,15 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPage } from '../../support/factories';
+import { buildCancelledRide, buildPage } from '../../support/factories';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { renderConsole } from '../../support/operations';
+import { buildAccount } from '../../support/operationsFactories';
+import { buildFee } from '../../support/payments';
 import { buildAnsweredTicket, buildTicket } from '../../support/tickets';
 
-async function renderTicketQueue() {
+async function renderTicketQueue(replies) {
   const ticketsByStatus = { open: [buildTicket()], closed: [] };
   const server = await renderConsole({
     'GET /tickets': ({ params }) => buildPage(ticketsByStatus[params.status]),
     'GET /tickets/ticket-1': buildTicket(),
+    ...replies,
   });
   await pressByRole('tab', /Tickets/);
   return server;
@@ -40,6 +43,21 @@ describe('TicketQueue', () => {
     await pressButton('Send');
 
     expect(await screen.findByText('We found your bag.')).toBeOnTheScreen();
+  });
+
+  it('leads from a dispute to the waiver of its fee', async () => {
+    const fee = buildFee({ disputeTicketId: 'ticket-1' });
+    await renderTicketQueue({
+      'GET /tickets/ticket-1': buildTicket({ rideId: 'ride-1' }),
+      'GET /rides/ride-1': buildCancelledRide({ fee }),
+      'GET /ops/users/user-1': buildAccount(),
+      'GET /ops/users/user-1/fees': buildPage([fee]),
+    });
+    await pressButton(/Ananya Rao/);
+
+    await pressButton(/She disputes a ₹30 fee/);
+
+    expect(await screen.findByRole('button', { name: 'Waive fee' })).toBeOnTheScreen();
   });
 
   it('closes a ticket after confirmation', async () => {

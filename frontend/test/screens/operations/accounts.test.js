@@ -6,6 +6,7 @@ import {
   buildCancelledRide,
   buildCompletedRide,
   buildPage,
+  buildStartedRide,
   buildTime,
 } from '../../support/factories';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
@@ -44,6 +45,14 @@ describe('AccountScreen', () => {
     });
 
     expect(await screen.findByText('Forum Mall')).toBeOnTheScreen();
+  });
+
+  it('shows the status of her active ride', async () => {
+    await openAccount(buildAccount(), {
+      'GET /ops/users/user-1/rides': buildPage([buildStartedRide()]),
+    });
+
+    expect(await screen.findByText('In trip · Mini')).toBeOnTheScreen();
   });
 
   it('dials her number', async () => {

@@ -72,12 +72,11 @@ export function AvailabilityToggleSkeleton() {
 
 const styles = StyleSheet.create({
   toggle: {
-    flex: 1,
     minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    paddingLeft: spacing.xl,
+    gap: spacing.sm,
+    paddingLeft: spacing.lg,
     paddingRight: spacing.md,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,

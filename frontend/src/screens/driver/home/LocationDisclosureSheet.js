@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button, IconParagraph, ModalSheet } from '../../../components';
-import { spacing } from '../../../theme';
 
 const TOPIC_ICONS = { purpose: 'map-pin', choice: 'check-circle', alerts: 'bell' };
 
@@ -10,7 +8,21 @@ const TOPIC_ICONS = { purpose: 'map-pin', choice: 'check-circle', alerts: 'bell'
 export function LocationDisclosureSheet({ isLoading, onContinue, onClose }) {
   const { t } = useTranslation();
   return (
-    <ModalSheet isVisible title={t('driver.permission.disclosure.title')} onClose={onClose}>
+    <ModalSheet
+      isVisible
+      title={t('driver.permission.disclosure.title')}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            label={t('driver.permission.disclosure.confirm')}
+            isLoading={isLoading}
+            onPress={onContinue}
+          />
+          <Button variant="secondary" label={t('driver.permission.notNow')} onPress={onClose} />
+        </>
+      }
+    >
       {Object.entries(TOPIC_ICONS).map(([topic, icon]) => (
         <IconParagraph
           key={topic}
@@ -19,17 +31,6 @@ export function LocationDisclosureSheet({ isLoading, onContinue, onClose }) {
           text={t(`driver.permission.disclosure.${topic}.text`)}
         />
       ))}
-      <Button
-        label={t('driver.permission.disclosure.confirm')}
-        isLoading={isLoading}
-        onPress={onContinue}
-        style={styles.firstButton}
-      />
-      <Button variant="secondary" label={t('driver.permission.notNow')} onPress={onClose} />
     </ModalSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  firstButton: { marginTop: spacing.sm },
-});

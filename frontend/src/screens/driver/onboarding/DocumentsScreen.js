@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { ErrorState, Notice, Screen, SkeletonRows, Text } from '../../../components';
 import { useDriverProfile } from '../../../hooks/useDriverProfile';
 import { useOpenOnboarding } from '../../../hooks/useOnboarding';
+import { VehicleCard } from '../../../screens/shared/VehicleCard';
 import { spacing } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errorMessage';
-import { VehicleCard } from '../../shared/VehicleCard';
 import { VerificationAction, VerificationStatus } from '../home/VerificationStatus';
 import { DocumentList } from './DocumentList';
 
+/** Profile links here only once she has sent a vehicle and its documents. */
 export function DocumentsScreen({ navigation }) {
   const { t } = useTranslation();
   const { data: profile, error, refetch } = useDriverProfile();
@@ -24,18 +25,12 @@ export function DocumentsScreen({ navigation }) {
         <ErrorState message={getErrorMessage(error)} onRetry={() => refetch()} />
       )}
       {!profile && !error && <SkeletonRows rowCount={5} />}
-      {profile && profile.verification !== 'approved' && (
-        <>
-          <VerificationStatus profile={profile} />
-          <VerificationAction profile={profile} />
-        </>
-      )}
-      {profile?.vehicle && <SubmittedDocuments profile={profile} />}
+      {profile && <Documents profile={profile} />}
     </Screen>
   );
 }
 
-function SubmittedDocuments({ profile }) {
+function Documents({ profile }) {
   const { t } = useTranslation();
   const openOnboarding = useOpenOnboarding(profile);
   const { vehicle, rejectedParts, verification } = profile;
@@ -43,8 +38,13 @@ function SubmittedDocuments({ profile }) {
   return (
     <>
       <VehicleCard vehicle={vehicle} />
-      {verification === 'approved' && (
+      {verification === 'approved' ? (
         <Notice tone="accent" icon="check-decagram" message={t('onboarding.documents.verified')} />
+      ) : (
+        <>
+          <VerificationStatus profile={profile} />
+          <VerificationAction profile={profile} />
+        </>
       )}
       <View style={styles.documents}>
         <Text role="heading" variant="heading">

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components';
 import { useCancelRide } from '../../../hooks/useCancelRide';
 import { useCountdown } from '../../../hooks/useCountdown';
+import { CancellationSheet } from '../../../screens/shared/CancellationSheet';
+import { SheetButton } from '../../../screens/shared/SheetButton';
 import { formatCountdown } from '../../../utils/format';
-import { CancellationSheet } from '../../shared/CancellationSheet';
-import { SheetButton } from '../../shared/SheetButton';
 
 const APPROACH_REASONS = ['felt_unsafe', 'vehicle_problem', 'pickup_unreachable', 'other'];
 const REASONS_BY_STATUS = {

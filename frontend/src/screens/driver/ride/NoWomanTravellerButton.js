@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '../../../components';
 import { useCancelRide } from '../../../hooks/useCancelRide';
-import { SheetButton } from '../../shared/SheetButton';
+import { SheetButton } from '../../../screens/shared/SheetButton';
 
 export function NoWomanTravellerButton({ ride }) {
   const { t } = useTranslation();

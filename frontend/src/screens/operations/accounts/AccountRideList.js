@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PagedList } from '../../../components';
 import { HistoryItem } from '../../../components/ride/HistoryItem';
 import { useAccountRides } from '../../../hooks/useOperationsData';
+import { hasEnded } from '../../../stores/rideStore';
 import { spacing } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errorMessage';
 import { formatDate } from '../../../utils/format';
 
 export function AccountRideList({ userId, cancelCause, ...listProps }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useAccountRides(userId, cancelCause);
 
@@ -17,7 +20,11 @@ export function AccountRideList({ userId, cancelCause, ...listProps }) {
       <View style={styles.item}>
         <HistoryItem
           ride={ride}
-          timeLabel={formatDate(ride.statusTimes.requested)}
+          timeLabel={
+            hasEnded(ride)
+              ? formatDate(ride.statusTimes.requested)
+              : t(`operations.status.${ride.status}`)
+          }
           onPress={() => navigation.navigate('RideDetail', { rideId: ride.id })}
         />
       </View>

@@ -5,9 +5,9 @@ import { Button, ConfirmSheet } from '../../../components';
 import { useDialler } from '../../../hooks/useDialler';
 import { useIncidentOwnership, useIncidentResolution } from '../../../hooks/useIncidents';
 import { useSession } from '../../../hooks/useSession';
+import { SheetButton } from '../../../screens/shared/SheetButton';
 import { spacing } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errorMessage';
-import { SheetButton } from '../../shared/SheetButton';
 
 export function IncidentActions({ incident }) {
   const { t } = useTranslation();
