@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar, Card, ListRow, Notice } from '../../components';
 import { MessageBubble } from '../../components/MessageBubble';
 import { ThreadScrollView } from '../../components/ThreadScrollView';
+import { DisputedFeeRow } from '../../screens/shared/DisputedFeeRow';
 import { spacing } from '../../theme';
 import { formatDateAndTime } from '../../utils/messageTime';
 import { LinkedRideRow } from './RideRow';
@@ -30,7 +31,8 @@ export function TicketThread({ ticket, isOwner, onRefresh }) {
   );
 }
 
-function TicketLinks({ ticket: { user, rideId }, isOwner }) {
+function TicketLinks({ ticket, isOwner }) {
+  const { user, rideId } = ticket;
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -49,6 +51,7 @@ function TicketLinks({ ticket: { user, rideId }, isOwner }) {
           onPress={() => navigation.navigate('RideDetail', { rideId })}
         />
       )}
+      {!isOwner && rideId && <DisputedFeeRow ticket={ticket} />}
     </Card>
   );
 }
