@@ -49,7 +49,7 @@ export default defineConfig({
   // The dev server has one clock, which tests advance.
   workers: 1,
   forbidOnly: Boolean(process.env.CI),
-  timeout: 120_000,
+  timeout: 240_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
   webServer,

@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+const STATUSES_THAT_CAN_SEARCH = ['requested', 'matched', 'arriving'];
+
 /**
  * Calls the dev server directly, to arrange what a test does not do through the screens.
  *
@@ -85,12 +87,16 @@ export function createApi(request) {
 
     advanceClock: (seconds) => requestJson('POST', '/dev/clock/advance', { data: { seconds } }),
 
-    /** Ends searches and takes drivers offline, so that the next test is not matched with them. */
+    /**
+     * Keeps later tests from being matched with these accounts. A matched ride is cancelled too,
+     * because it starts a new search once its driver has been silent for 3 minutes.
+     */
     async releaseAccounts() {
       for (const account of accounts) {
         const ride = await (await sendRequest('GET', '/rides/current', { account })).json();
-        if (ride?.status === 'requested') {
-          await sendRequest('POST', `/rides/${ride.id}/cancel`, { account, data: {} });
+        if (account.user.role === 'passenger' && STATUSES_THAT_CAN_SEARCH.includes(ride?.status)) {
+          const data = { acceptedFee: ride.lateCancellationFee };
+          await requestJson('POST', `/rides/${ride.id}/cancel`, { account, data });
         }
         await sendRequest('POST', '/auth/sign-out', { account });
       }
