@@ -1,6 +1,11 @@
-import { buildAssignedRide, buildPage, buildTime } from '../../../test/support/factories';
+import {
+  buildAssignedRide,
+  buildCancelledRide,
+  buildPage,
+  buildTime,
+} from '../../../test/support/factories';
 import { buildRefund, buildReport } from '../../../test/support/operationsFactories';
-import { buildTicket } from '../../../test/support/tickets';
+import { buildTicket, buildTicketMessage } from '../../../test/support/tickets';
 import { buildListStates, buildLongTextRide, LONG_NAME } from '../samples';
 import { pressControl, selectTab, typeText } from '../steps';
 import { OPERATIONS_ACCOUNT_STATES } from './operationsAccounts';
@@ -36,6 +41,18 @@ function buildTickets() {
       lastMessagePreview: 'We have spoken to the driver and will call you this evening.',
     }),
   ];
+}
+
+function buildDisputeState() {
+  const messages = [buildTicketMessage({ text: 'The driver never came to my gate.' })];
+  const ticket = buildTicket({ category: 'payment', rideId: 'ride-1', messages });
+  const fee = { kind: 'late_cancellation', amount: 30, status: 'open', disputeTicketId: ticket.id };
+  const replies = {
+    'GET /tickets': buildPage([ticket]),
+    'GET /tickets/ticket-1': ticket,
+    'GET /rides/ride-1': buildCancelledRide({ fee }),
+  };
+  return buildConsoleState(replies, [selectTab('Tickets'), pressControl(ticket.user.name)]);
 }
 
 function buildFaresState(reply, steps = []) {
@@ -78,6 +95,7 @@ export const OPERATIONS_STATES = {
     route: 'GET /tickets',
     buildItems: buildTickets,
   }),
+  'operations-tickets-dispute': buildDisputeState,
   ...buildListStates('operations-reports', {
     user: OPERATOR,
     steps: [selectTab('Tickets'), pressControl('Reports')],

@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
   route: { gap: spacing.md },
   summary: { alignSelf: 'flex-start' },
   problems: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  problem: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  problem: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

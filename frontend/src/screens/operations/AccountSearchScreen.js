@@ -29,7 +29,7 @@ export function AccountSearchScreen() {
       <TextField
         isLabelHidden
         label={t('operations.accounts.search')}
-        placeholder={t('operations.accounts.search')}
+        placeholder={t('operations.accounts.placeholder')}
         value={searchText}
         maxLength={MAX_QUERY_LENGTH}
         autoCorrect={false}

@@ -26,7 +26,7 @@ export function AvailabilityToggle({ profile: { online, verification } }) {
       <View style={[styles.dot, status === 'online' && styles.onlineDot]} />
       <Text
         adjustsFontSizeToFit
-        numberOfLines={1}
+        numberOfLines={2}
         variant="heading"
         aria-live="polite"
         style={styles.status}
@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    paddingVertical: spacing.xs,
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
     borderRadius: radii.pill,

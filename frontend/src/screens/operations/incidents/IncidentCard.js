@@ -63,7 +63,7 @@ function ResolvedCard({ incident: { reporter, incidentType, resolvedAt }, onOpen
       <ListRow
         icon="check"
         title={reporter.name}
-        subtitle={`${t(`incidents.type.${incidentType}`)} · ${resolution}`}
+        subtitle={`${t(`incidents.type.${incidentType}`)}\n${resolution}`}
         onPress={onOpen}
       />
     </Card>
