@@ -59,3 +59,15 @@ async def test_battery_handover_texts_code_and_link_once(scenario, sms, ride):
 
     assert f"ride code is {ride.code}" in sms.texts_by_phone[ride.passenger.phone][-1]
     assert len(sms.texts_by_phone[CONTACT_PHONE]) == 1
+
+
+async def test_battery_handover_texts_code_of_replacement(scenario, sms, ride):
+    await ride.passenger.post(f"{ride.path}/battery-handover")
+    await ride.driver.post(f"{ride.path}/cancel")
+
+    await scenario.match_waiting_ride()
+    await scenario.advance_clock(1)
+
+    replacement = await ride.passenger.fetch_json("/rides/current")
+    texts = " ".join(sms.texts_by_phone[ride.passenger.phone])
+    assert f"{replacement['code']}. Your vehicle is a Maruti Swift, " in texts

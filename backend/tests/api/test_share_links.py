@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.support.actor import get_error, read_json
+from tests.support.actor import get_error
 from tests.support.safety import list_open_incidents
 from tests.support.scenario import move_north
 from tests.support.sharing import create_link_path, create_sos_link_path, fetch_trip
@@ -20,13 +20,6 @@ async def arriving_ride(scenario):
 
 async def fetch_status_code(client, link_path):
     return (await client.get(f"{link_path}/data")).status_code
-
-
-async def accept_replacement(scenario):
-    driver = await scenario.create_online_driver(name="Kavya Shetty")
-    await scenario.advance_clock(1)
-    answer = {"rideId": (await driver.fetch_json("/driver/offer"))["rideId"], "accepted": True}
-    read_json(await driver.post("/driver/offer/response", answer))
 
 
 async def test_unmatched_ride_cannot_be_shared(scenario):
@@ -112,7 +105,7 @@ async def test_link_follows_passenger_to_replacement(scenario, arriving_ride):
     link_path = await create_link_path(arriving_ride, arriving_ride.passenger)
     await arriving_ride.driver.post(f"{arriving_ride.path}/cancel")
 
-    await accept_replacement(scenario)
+    await scenario.match_waiting_ride(name="Kavya Shetty")
 
     trip = await fetch_trip(scenario.client, link_path)
     assert (trip["status"], trip["driverName"]) == ("arriving", "Kavya")
@@ -132,7 +125,7 @@ async def test_driver_link_does_not_follow_passenger(scenario, arriving_ride):
     link_path = await create_link_path(arriving_ride, arriving_ride.driver)
     await arriving_ride.driver.post(f"{arriving_ride.path}/cancel")
 
-    await accept_replacement(scenario)
+    await scenario.match_waiting_ride()
 
     assert (await fetch_trip(scenario.client, link_path))["status"] == "cancelled"
 
@@ -141,7 +134,7 @@ async def test_sos_link_stays_with_its_vehicle_after_replacement(scenario, arriv
     link_path = await create_sos_link_path(scenario, arriving_ride)
     await arriving_ride.driver.post(f"{arriving_ride.path}/cancel")
 
-    await accept_replacement(scenario)
+    await scenario.match_waiting_ride()
 
     trip = await fetch_trip(scenario.client, link_path)
     assert trip["position"]["lat"] == pytest.approx(move_north(100)["lat"])

@@ -122,6 +122,13 @@ class Scenario:
             "/driver/offer/response", {"rideId": ride.id, "accepted": accepted}
         )
 
+    async def match_waiting_ride(self, **driver_options):
+        """A new driver accepts the ride that is searching."""
+        driver = await self.create_online_driver(**driver_options)
+        await self.advance_clock(1)
+        answer = {"rideId": (await driver.fetch_json("/driver/offer"))["rideId"], "accepted": True}
+        read_json(await driver.post("/driver/offer/response", answer))
+
     async def create_arriving_ride(self, passenger=None, driver=None, **overrides):
         """The driver is 100 m from the pickup, unless one is passed in."""
         driver = driver or await self.create_online_driver(distance_m=100)

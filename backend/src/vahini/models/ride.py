@@ -37,6 +37,7 @@ BOOKING_COLUMNS = (
     "tariff",
     "estimated_fare",
     "maximum_fare",
+    "was_handed_over",
 )
 
 STATUS_TIME_COLUMNS = {status: f"{status}_at" for status in RideStatus}

@@ -18,6 +18,7 @@ from vahini.services.dispatch import advance_search, build_offer_view
 from vahini.services.drivers import lock_driver_profile
 from vahini.services.offer_state import close_offer
 from vahini.services.pagination import fetch_page
+from vahini.services.ride_announcements import text_passenger
 from vahini.services.ride_state import lock_ride, transition_ride
 from vahini.services.ride_views import load_ride_view
 
@@ -81,6 +82,9 @@ async def accept_offer(context: Context, session: AsyncSession, offer: Offer, ri
     ride.approach_duration_s = approach.duration_s
     await transition_ride(session, ride, RideStatus.MATCHED, now)
     await transition_ride(session, ride, RideStatus.ARRIVING, now)
+    if ride.was_handed_over:
+        # This ride replaces the one whose code and plate she was texted.
+        await text_passenger(session, ride, "low_battery", now)
 
 
 async def list_past_offers(
