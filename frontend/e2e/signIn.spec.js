@@ -3,6 +3,12 @@ import { randomInt } from 'node:crypto';
 import { expect, test } from './support/fixtures';
 import { getButton, signInWithCode } from './support/pages';
 
+async function signOut(page) {
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await getButton(page, 'Sign out').click();
+  await getButton(page, 'Yes, sign out').click();
+}
+
 test('acceptance check 1: a new passenger signs in and has no rides', async ({ api, openApp }) => {
   const page = await openApp();
 
@@ -30,12 +36,18 @@ test('signing out revokes the session on the server', async ({ api, openApp }) =
   const account = await api.createPassenger();
   const page = await openApp(account);
 
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await getButton(page, 'Sign out').click();
-  await getButton(page, 'Yes, sign out').click();
+  await signOut(page);
 
   await expect(page.getByLabel('Mobile number')).toBeVisible();
   // The app revokes the session in the background.
   const fetchUser = () => api.requestJson('GET', '/me', { account });
   await expect(() => expect(fetchUser()).rejects.toThrow('status=401')).toPass();
+});
+
+test('the test logins return after a sign-out', async ({ api, openApp }) => {
+  const page = await openApp(await api.createPassenger());
+
+  await signOut(page);
+
+  await expect(getButton(page, 'Test passenger')).toBeVisible();
 });
