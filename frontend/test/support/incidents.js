@@ -8,7 +8,7 @@ export const REPORTER = {
   emergencyContactName: 'Amma',
   emergencyContactPhone: '+919000000009',
 };
-export const OTHER_PARTY = {
+const OTHER_PARTY = {
   id: 'driver-1',
   name: 'Lakshmi Gowda',
   role: 'driver',
