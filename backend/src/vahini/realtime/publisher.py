@@ -1,5 +1,7 @@
 """Events reach every worker through NOTIFY, which PostgreSQL sends only on commit.
 
+A transaction's events are collected on its session and sent in one statement before the commit.
+
 A payload is a list of lines, each `<recipient> <JSON message>`. A recipient is the ID of a user
 or of a session, or OPERATORS.
 """
@@ -8,7 +10,9 @@ from collections.abc import Iterable, Iterator
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Text, bindparam, func, select
+from sqlalchemy.event import listens_for
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Session
 
 from vahini.schemas.events import DataChangedEvent, ServerEvent, Topic
 
@@ -17,6 +21,7 @@ MAX_PAYLOAD_BYTES = 7999
 OPERATORS = "operators"
 # Sent in place of a message: close the recipient's sockets.
 REVOCATION = "revoked"
+QUEUED_LINES_KEY = "queued_event_lines"
 
 NOTIFY_STATEMENT = select(
     func.pg_notify(CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text))))
@@ -25,28 +30,33 @@ NOTIFY_STATEMENT = select(
 Recipient = UUID | str
 
 
-async def publish_event(session: AsyncSession, recipient: Recipient, event: ServerEvent) -> None:
-    await publish_events(session, [(recipient, event)])
+def publish_event(session: AsyncSession, recipient: Recipient, event: ServerEvent) -> None:
+    publish_events(session, [(recipient, event)])
 
 
-async def publish_events(
+def publish_events(
     session: AsyncSession, deliveries: Iterable[tuple[Recipient, ServerEvent]]
 ) -> None:
     lines = [f"{recipient} {event.model_dump_json()}" for recipient, event in deliveries]
-    await notify_lines(session, lines)
+    queue_lines(session, lines)
 
 
-async def publish_change(session: AsyncSession, recipient: Recipient, *topics: Topic) -> None:
-    await publish_events(session, [(recipient, DataChangedEvent(topic=topic)) for topic in topics])
+def publish_change(session: AsyncSession, recipient: Recipient, *topics: Topic) -> None:
+    publish_events(session, [(recipient, DataChangedEvent(topic=topic)) for topic in topics])
 
 
-async def publish_revocation(session: AsyncSession, recipient: Recipient) -> None:
-    await notify_lines(session, [f"{recipient} {REVOCATION}"])
+def publish_revocation(session: AsyncSession, recipient: Recipient) -> None:
+    queue_lines(session, [f"{recipient} {REVOCATION}"])
 
 
-async def notify_lines(session: AsyncSession, lines: list[str]) -> None:
-    if lines:
-        await session.execute(NOTIFY_STATEMENT, {"payloads": list(pack_payloads(lines))})
+def queue_lines(session: AsyncSession, lines: list[str]) -> None:
+    session.info.setdefault(QUEUED_LINES_KEY, []).extend(lines)
+
+
+@listens_for(Session, "before_commit")
+def send_queued_lines(session: Session) -> None:
+    if lines := session.info.pop(QUEUED_LINES_KEY, None):
+        session.execute(NOTIFY_STATEMENT, {"payloads": list(pack_payloads(lines))})
 
 
 def pack_payloads(lines: list[str]) -> Iterator[str]:

@@ -23,7 +23,7 @@ async def suspend_user(context: Context, session: AsyncSession, user: User, reas
         await remember_suspended_phone(context, session, user.phone)
     else:
         user.status = UserStatus.SUSPENDED
-        await announce_status(context, session, user, NoticeKind.ACCOUNT_SUSPENDED)
+        announce_status(context, session, user, NoticeKind.ACCOUNT_SUSPENDED)
 
 
 async def restore_user(context: Context, session: AsyncSession, user: User) -> None:
@@ -32,19 +32,17 @@ async def restore_user(context: Context, session: AsyncSession, user: User) -> N
     await forget_suspended_phone(context, session, user.phone)
     if user.status is UserStatus.SUSPENDED:
         user.status = UserStatus.ACTIVE
-        await announce_status(context, session, user, NoticeKind.ACCOUNT_RESTORED)
+        announce_status(context, session, user, NoticeKind.ACCOUNT_RESTORED)
 
 
-async def announce_status(
-    context: Context, session: AsyncSession, user: User, kind: NoticeKind
-) -> None:
+def announce_status(context: Context, session: AsyncSession, user: User, kind: NoticeKind) -> None:
     now = context.get_now()
-    await add_notice(
+    add_notice(
         session, Notice(user_id=user.id, kind=kind, reason=user.suspension_reason, created_at=now)
     )
     queue_sms(session, user, render_message(user.language, kind), now)
-    await publish_change(session, user.id, Topic.ACCOUNT, Topic.DRIVER)
-    await publish_change(session, OPERATORS, Topic.OPERATIONS)
+    publish_change(session, user.id, Topic.ACCOUNT, Topic.DRIVER)
+    publish_change(session, OPERATORS, Topic.OPERATIONS)
 
 
 def hash_phone(context: Context, phone: str) -> str:

@@ -28,7 +28,7 @@ def record_audit_entry(
     )
 
 
-async def record_operator_action(
+def record_operator_action(
     context: Context,
     session: AsyncSession,
     operator: User,
@@ -38,4 +38,4 @@ async def record_operator_action(
 ) -> None:
     """Audit a change, and refresh the screens of all operators."""
     record_audit_entry(context, session, operator, action, user_id, detail)
-    await publish_change(session, OPERATORS, Topic.OPERATIONS)
+    publish_change(session, OPERATORS, Topic.OPERATIONS)

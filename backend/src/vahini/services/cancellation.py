@@ -114,7 +114,7 @@ async def cancel_by_operator(
     context: Context, session: AsyncSession, ride: Ride, operator: User
 ) -> None:
     await cancel_ride(session, ride, CancelledBy.SYSTEM, CancelCause.OPERATIONS, context.get_now())
-    await record_operator_action(
+    record_operator_action(
         context, session, operator, "cancel_ride", ride.passenger_id, f"ride_id={ride.id}"
     )
 

@@ -53,7 +53,7 @@ async def send_chat_message(
             **dict(request),
         )
         session.add(message)
-        await publish_to_participants(session, ride, ChatMessageEvent.model_validate(message))
+        publish_to_participants(session, ride, ChatMessageEvent.model_validate(message))
         return ChatMessageView.model_validate(message)
 
 

@@ -38,8 +38,8 @@ async def delete_account(context: Context, user: User) -> None:
             delete(AuthSession).where(AuthSession.phone == user.phone).returning(AuthSession.id)
         )
         for session_id in session_ids.all():
-            await publish_revocation(session, session_id)
-        await publish_change(session, OPERATORS, Topic.OPERATIONS)
+            publish_revocation(session, session_id)
+        publish_change(session, OPERATORS, Topic.OPERATIONS)
 
 
 async def list_deletion_blockers(session: AsyncSession, user: User) -> list[DeletionBlocker]:

@@ -81,7 +81,7 @@ async def change_destination(
             spend_quote(quote, context.get_now())
             apply_quote(ride, quote)
             await reset_route_monitoring(session, ride)
-            await publish_ride_update(session, ride)
+            publish_ride_update(session, ride)
         return await load_ride_view(context, session, ride, passenger)
 
 

@@ -91,7 +91,7 @@ async def prepare_checkout(
     if payment is None or (payment.method, payment.status) != resumable_state:
         payment = await open_payment(session, ride, PaymentMethod.DIGITAL, amount, now)
     payment.expires_at = payment.expires_at or now + CHECKOUT_TIMEOUT
-    await publish_payment_update(session, ride)
+    publish_payment_update(session, ride)
     return payment
 
 
@@ -149,7 +149,7 @@ async def apply_received_payment(
             provider_ref=payment.provider_ref,
             created_at=now,
         )
-        await add_refund(session, refund)
+        add_refund(session, refund)
         return
 
     await retire_current_payment(session, ride)
@@ -157,7 +157,7 @@ async def apply_received_payment(
     ride.payment_method = PaymentMethod.DIGITAL
     if open_fees:
         await settle_directly(session, open_fees[0], now)
-        await publish_ride_update(session, ride)
+        publish_ride_update(session, ride)
     else:
         await credit_ride(session, ride, PaymentMethod.DIGITAL, now)
         await end_collection(session, ride)
@@ -165,7 +165,7 @@ async def apply_received_payment(
 
 async def fail_checkout(session: AsyncSession, ride: Ride) -> None:
     await fail_pending_payment(session, ride)
-    await publish_payment_update(session, ride)
+    publish_payment_update(session, ride)
 
 
 async def fail_overdue_checkouts(context: Context) -> None:
@@ -175,6 +175,6 @@ async def fail_overdue_checkouts(context: Context) -> None:
     await process_due_rides(context, Ride.id.in_(overdue_ride_ids), fail_checkout)
 
 
-async def publish_payment_update(session: AsyncSession, ride: Ride) -> None:
-    await publish_ride_update(session, ride)
-    await publish_change(session, ride.passenger_id, Topic.FEES)
+def publish_payment_update(session: AsyncSession, ride: Ride) -> None:
+    publish_ride_update(session, ride)
+    publish_change(session, ride.passenger_id, Topic.FEES)

@@ -39,7 +39,7 @@ async def start_search(
     session.add(ride)
     await session.flush()
     reserve_fees(ride, carried_fees)
-    await publish_ride_update(session, ride)
+    publish_ride_update(session, ride)
     await offer_to_nearest_driver(context, session, ride)
 
 
@@ -60,7 +60,7 @@ async def advance_search(context: Context, session: AsyncSession, ride: Ride) ->
     if offer is not None:
         if offer.expires_at > now:
             return
-        await close_offer(session, offer, OfferStatus.EXPIRED)
+        close_offer(session, offer, OfferStatus.EXPIRED)
 
     if ride.search_expires_at > now:
         await offer_to_nearest_driver(context, session, ride)
@@ -91,7 +91,7 @@ async def offer_to_nearest_driver(context: Context, session: AsyncSession, ride:
         )
         if offer is not None:
             event = OfferEvent.model_validate(build_offer_view(offer, ride))
-            await publish_event(session, offer.driver_id, event)
+            publish_event(session, offer.driver_id, event)
             return
 
 

@@ -73,8 +73,8 @@ async def approve_driver(
         if profile.verification is Verification.PENDING:
             profile.verification = Verification.APPROVED
             profile.verified_name = profile.user.name
-            await announce_decision(context, session, profile, NoticeKind.VERIFICATION_APPROVED)
-            await record_operator_action(context, session, operator, "approve_driver", driver_id)
+            announce_decision(context, session, profile, NoticeKind.VERIFICATION_APPROVED)
+            record_operator_action(context, session, operator, "approve_driver", driver_id)
         return build_application_view(profile)
 
 
@@ -89,8 +89,8 @@ async def reject_driver(
         if profile.rejection_reason != request.reason:
             profile.verification = Verification.REJECTED
             profile.rejection_reason = request.reason
-            await announce_decision(context, session, profile, NoticeKind.VERIFICATION_REJECTED)
-            await record_operator_action(
+            announce_decision(context, session, profile, NoticeKind.VERIFICATION_REJECTED)
+            record_operator_action(
                 context, session, operator, "reject_driver", driver_id, request.reason
             )
         return build_application_view(profile)
@@ -108,18 +108,16 @@ async def load_application(session: AsyncSession, driver_id: UUID) -> DriverProf
     return profile
 
 
-async def announce_decision(
+def announce_decision(
     context: Context, session: AsyncSession, profile: DriverProfile, kind: NoticeKind
 ) -> None:
     now = context.get_now()
     reason = profile.rejection_reason
-    await add_notice(
-        session, Notice(user_id=profile.user_id, kind=kind, reason=reason, created_at=now)
-    )
+    add_notice(session, Notice(user_id=profile.user_id, kind=kind, reason=reason, created_at=now))
     queue_sms(
         session, profile.user, render_message(profile.user.language, kind, reason=reason), now
     )
-    await publish_change(session, profile.user_id, Topic.DRIVER)
+    publish_change(session, profile.user_id, Topic.DRIVER)
 
 
 def build_application_view(profile: DriverProfile) -> DriverApplicationView:

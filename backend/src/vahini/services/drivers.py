@@ -81,7 +81,7 @@ async def take_driver_offline(
     if offer is not None and ride is not None:
         await session.refresh(offer)
         if offer.status is OfferStatus.OPEN:
-            await close_offer(session, offer, OfferStatus.WITHDRAWN)
+            close_offer(session, offer, OfferStatus.WITHDRAWN)
             await advance_search(context, session, ride)
     return profile
 

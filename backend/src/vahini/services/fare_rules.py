@@ -26,5 +26,5 @@ async def update_fare_rule(
             .returning(FareRule)
         )
         detail = f"{ride_type} {request.model_dump_json()}"
-        await record_operator_action(context, session, operator, "update_fare_rule", None, detail)
+        record_operator_action(context, session, operator, "update_fare_rule", None, detail)
         return FareRuleView.model_validate(rules.one())

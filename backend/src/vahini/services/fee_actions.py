@@ -49,7 +49,7 @@ async def waive_fee_as_operator(context: Context, operator: User, fee_id: UUID) 
     async with context.begin_transaction() as session:
         fee = await lock_fee(session, operator, fee_id)
         await waive_fee(session, fee, context.get_now())
-        await record_operator_action(
+        record_operator_action(
             context, session, operator, "waive_fee", fee.passenger_id, f"fee_id={fee_id}"
         )
         return FeeView.model_validate(fee)

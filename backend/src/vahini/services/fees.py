@@ -22,7 +22,7 @@ from vahini.services.notices import add_notice
 from vahini.services.ride_state import lock_ride, publish_ride_update
 
 
-async def charge_fee(
+def charge_fee(
     session: AsyncSession, ride: Ride, kind: FeeKind, amount: Decimal, now: datetime
 ) -> None:
     if amount == 0:
@@ -39,7 +39,7 @@ async def charge_fee(
         created_at=now,
     )
     session.add(fee)
-    await announce_fee(session, fee, NoticeKind.FEE_CHARGED, now)
+    announce_fee(session, fee, NoticeKind.FEE_CHARGED, now)
 
 
 async def list_open_fees(session: AsyncSession, passenger_id: UUID) -> list[PendingFee]:
@@ -72,7 +72,7 @@ async def release_fees(session: AsyncSession, ride: Ride) -> list[PendingFee]:
     fees = await list_fees_where(session, PendingFee.reserved_by_ride_id == ride.id)
     for fee in fees:
         fee.reserved_by_ride_id = None
-    await publish_change(session, ride.passenger_id, Topic.FEES)
+    publish_change(session, ride.passenger_id, Topic.FEES)
     return fees
 
 
@@ -86,7 +86,7 @@ async def settle_directly(session: AsyncSession, fee: PendingFee, now: datetime)
     await remove_from_carrying_ride(session, fee)
     fee.status = FeeStatus.SETTLED
     await credit_fee(session, fee, now)
-    await publish_change(session, fee.passenger_id, Topic.FEES)
+    publish_change(session, fee.passenger_id, Topic.FEES)
 
 
 async def waive_fee(session: AsyncSession, fee: PendingFee, now: datetime) -> None:
@@ -96,7 +96,7 @@ async def waive_fee(session: AsyncSession, fee: PendingFee, now: datetime) -> No
     if fee.paid_at is not None:
         await reverse_fee_credit(session, fee, now)
     fee.status = FeeStatus.WAIVED
-    await announce_fee(session, fee, NoticeKind.FEE_WAIVED, now)
+    announce_fee(session, fee, NoticeKind.FEE_WAIVED, now)
 
 
 async def remove_from_carrying_ride(session: AsyncSession, fee: PendingFee) -> None:
@@ -104,14 +104,12 @@ async def remove_from_carrying_ride(session: AsyncSession, fee: PendingFee) -> N
         ride = await lock_ride(session, fee.reserved_by_ride_id)
         carried_fees = await release_fees(session, ride)
         reserve_fees(ride, [other_fee for other_fee in carried_fees if other_fee is not fee])
-        await publish_ride_update(session, ride)
+        publish_ride_update(session, ride)
 
 
-async def announce_fee(
-    session: AsyncSession, fee: PendingFee, kind: NoticeKind, now: datetime
-) -> None:
+def announce_fee(session: AsyncSession, fee: PendingFee, kind: NoticeKind, now: datetime) -> None:
     notice = Notice(
         user_id=fee.passenger_id, kind=kind, amount=fee.amount, ride_id=fee.ride_id, created_at=now
     )
-    await add_notice(session, notice)
-    await publish_change(session, fee.passenger_id, Topic.FEES)
+    add_notice(session, notice)
+    publish_change(session, fee.passenger_id, Topic.FEES)

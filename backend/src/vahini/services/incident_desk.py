@@ -62,7 +62,7 @@ async def take_incident(context: Context, operator: User, incident_id: UUID) -> 
         incident.owner_id = operator.id
         incident.status = IncidentStatus.ACKNOWLEDGED
         incident.escalate_at = None
-        await publish_incident_change(session, incident)
+        publish_incident_change(session, incident)
         audit_incident(context, session, operator, incident, "take_incident")
         return await load_detail_view(context, session, operator, incident_id)
 
@@ -73,7 +73,7 @@ async def add_note(
     async with context.begin_transaction() as session:
         incident = await lock_incident(session, incident_id)
         await store_note(context, session, operator, incident, request)
-        await publish_change(session, OPERATORS, Topic.OPERATIONS)
+        publish_change(session, OPERATORS, Topic.OPERATIONS)
         return await load_detail_view(context, session, operator, incident_id)
 
 
@@ -86,7 +86,7 @@ async def resolve_incident(
             await store_note(context, session, operator, incident, request)
         if incident.status is not IncidentStatus.RESOLVED:
             incident.owner_id = incident.owner_id or operator.id
-            await close_incident(session, incident, context.get_now())
+            close_incident(session, incident, context.get_now())
             audit_incident(context, session, operator, incident, "resolve_incident")
         return await load_detail_view(context, session, operator, incident_id)
 

@@ -43,11 +43,11 @@ async def open_incident(
         created_at=now,
     )
     session.add(incident)
-    await raise_alarm(session, incident, incident_type, now)
+    raise_alarm(session, incident, incident_type, now)
     return incident
 
 
-async def raise_alarm(
+def raise_alarm(
     session: AsyncSession, incident: Incident, incident_type: IncidentType, now: datetime
 ) -> None:
     """Put the incident before operations as untaken, whether it is new or has become graver."""
@@ -57,7 +57,7 @@ async def raise_alarm(
     incident.status = IncidentStatus.OPEN
     incident.owner_id = incident.marked_safe_at = None
     incident.escalate_at = None if priority is Priority.LOW else now + ESCALATION_DELAY
-    await publish_incident_change(session, incident)
+    publish_incident_change(session, incident)
 
 
 async def open_automatic_incident(
@@ -67,20 +67,20 @@ async def open_automatic_incident(
     if incident is None:
         await open_incident(session, ride, incident_type, ride.passenger_id, now)
     elif should_replace_type(incident.incident_type, incident_type):
-        await raise_alarm(session, incident, incident_type, now)
+        raise_alarm(session, incident, incident_type, now)
 
 
 async def close_signal_incident(session: AsyncSession, ride_id: UUID, now: datetime) -> None:
     incident = await find_automatic_incident(session, ride_id)
     if incident is not None and incident.incident_type is IncidentType.SIGNAL_LOST:
-        await close_incident(session, incident, now)
+        close_incident(session, incident, now)
 
 
-async def close_incident(session: AsyncSession, incident: Incident, now: datetime) -> None:
+def close_incident(session: AsyncSession, incident: Incident, now: datetime) -> None:
     incident.status = IncidentStatus.RESOLVED
     incident.resolved_at = now
     incident.escalate_at = None
-    await publish_incident_change(session, incident)
+    publish_incident_change(session, incident)
 
 
 async def find_automatic_incident(session: AsyncSession, ride_id: UUID) -> Incident | None:
@@ -100,9 +100,9 @@ async def locate_vehicle(session: AsyncSession, ride: Ride) -> Point:
     return ride.pickup.point if position is None else position.point
 
 
-async def publish_incident_change(session: AsyncSession, incident: Incident) -> None:
-    await publish_change(session, OPERATORS, Topic.OPERATIONS)
-    await publish_change(session, incident.reporter_id, Topic.SAFETY)
+def publish_incident_change(session: AsyncSession, incident: Incident) -> None:
+    publish_change(session, OPERATORS, Topic.OPERATIONS)
+    publish_change(session, incident.reporter_id, Topic.SAFETY)
 
 
 async def escalate_untaken_incidents(context: Context) -> None:

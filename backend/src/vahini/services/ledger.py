@@ -37,10 +37,10 @@ async def credit_ride(
 async def credit_fee(session: AsyncSession, fee: PendingFee, now: datetime) -> None:
     fee.paid_at = now
     if fee.status is FeeStatus.WAIVED:
-        await refund_waived_fee(session, fee, fee.amount, now)
+        refund_waived_fee(session, fee, fee.amount, now)
         return
     own_share, included_fees = await split_fee(session, fee)
-    await add_fee_earning(session, fee, own_share, now)
+    add_fee_earning(session, fee, own_share, now)
     notice = Notice(
         user_id=fee.driver_id,
         kind=NoticeKind.FEE_CREDITED,
@@ -48,15 +48,15 @@ async def credit_fee(session: AsyncSession, fee: PendingFee, now: datetime) -> N
         ride_id=fee.ride_id,
         created_at=now,
     )
-    await add_notice(session, notice)
+    add_notice(session, notice)
     for included_fee in included_fees:
         await credit_fee(session, included_fee, now)
 
 
 async def reverse_fee_credit(session: AsyncSession, fee: PendingFee, now: datetime) -> None:
     own_share, included_fees = await split_fee(session, fee)
-    await add_fee_earning(session, fee, -own_share, now)
-    await refund_waived_fee(session, fee, own_share, now)
+    add_fee_earning(session, fee, -own_share, now)
+    refund_waived_fee(session, fee, own_share, now)
     for included_fee in included_fees:
         if included_fee.status is not FeeStatus.WAIVED:
             await reverse_fee_credit(session, included_fee, now)
@@ -74,17 +74,15 @@ async def list_fees_settled_on(session: AsyncSession, ride_id: UUID) -> list[Pen
     return list(await session.scalars(query))
 
 
-async def add_fee_earning(
-    session: AsyncSession, fee: PendingFee, amount: Decimal, now: datetime
-) -> None:
+def add_fee_earning(session: AsyncSession, fee: PendingFee, amount: Decimal, now: datetime) -> None:
     kind = EarningKind.FEE_CREDITED
     session.add(
         Earning(driver_id=fee.driver_id, ride_id=fee.ride_id, kind=kind, amount=amount, at=now)
     )
-    await publish_change(session, fee.driver_id, Topic.DRIVER)
+    publish_change(session, fee.driver_id, Topic.DRIVER)
 
 
-async def refund_waived_fee(
+def refund_waived_fee(
     session: AsyncSession, fee: PendingFee, amount: Decimal, now: datetime
 ) -> None:
     refund = Refund(
@@ -94,4 +92,4 @@ async def refund_waived_fee(
         amount=amount,
         created_at=now,
     )
-    await add_refund(session, refund)
+    add_refund(session, refund)

@@ -16,9 +16,9 @@ from vahini.services.context import Context
 from vahini.services.pagination import fetch_page
 
 
-async def add_notice(session: AsyncSession, notice: Notice) -> None:
+def add_notice(session: AsyncSession, notice: Notice) -> None:
     session.add(notice)
-    await publish_change(session, notice.user_id, Topic.NOTICES)
+    publish_change(session, notice.user_id, Topic.NOTICES)
 
 
 async def notify_operators(
@@ -28,7 +28,7 @@ async def notify_operators(
         Notice(user_id=operator.id, kind=kind, ticket_id=ticket_id, created_at=now)
         for operator in await list_operators(session)
     )
-    await publish_change(session, OPERATORS, Topic.NOTICES, Topic.OPERATIONS)
+    publish_change(session, OPERATORS, Topic.NOTICES, Topic.OPERATIONS)
 
 
 async def list_operators(session: AsyncSession) -> Sequence[User]:
@@ -56,4 +56,4 @@ async def mark_notices_read(context: Context, user: User, until: datetime) -> No
             .where(Notice.user_id == user.id, Notice.read_at.is_(None), Notice.created_at <= until)
             .values(read_at=context.get_now())
         )
-        await publish_change(session, user.id, Topic.NOTICES)
+        publish_change(session, user.id, Topic.NOTICES)

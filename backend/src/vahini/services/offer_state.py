@@ -18,9 +18,9 @@ async def find_occupying_offer(session: AsyncSession, ride_id: UUID) -> Offer | 
     return result.one_or_none()
 
 
-async def close_offer(session: AsyncSession, offer: Offer, status: OfferStatus) -> None:
+def close_offer(session: AsyncSession, offer: Offer, status: OfferStatus) -> None:
     offer.status = status
-    await publish_event(session, offer.driver_id, OfferWithdrawnEvent(ride_id=offer.ride_id))
+    publish_event(session, offer.driver_id, OfferWithdrawnEvent(ride_id=offer.ride_id))
 
 
 async def release_driver(session: AsyncSession, ride: Ride) -> None:
@@ -29,6 +29,6 @@ async def release_driver(session: AsyncSession, ride: Ride) -> None:
     if offer is None:
         return
     if offer.status is OfferStatus.OPEN:
-        await close_offer(session, offer, OfferStatus.WITHDRAWN)
+        close_offer(session, offer, OfferStatus.WITHDRAWN)
     else:
         offer.status = OfferStatus.FINISHED

@@ -59,7 +59,7 @@ async def decline_offer(context: Context, session: AsyncSession, offer: Offer, r
     if offer.status is OfferStatus.ACCEPTED:
         raise OfferUnavailableError(f"offer for ride_id={ride.id} was already accepted")
     if offer.status is OfferStatus.OPEN:
-        await close_offer(session, offer, OfferStatus.DECLINED)
+        close_offer(session, offer, OfferStatus.DECLINED)
         await advance_search(context, session, ride)
 
 

@@ -79,7 +79,7 @@ async def store_submission(
         profile.rejected_parts = []
 
         await notify_operators(session, NoticeKind.DRIVER_APPLIED, profile.submitted_at)
-        await publish_change(session, driver.id, Topic.DRIVER)
+        publish_change(session, driver.id, Topic.DRIVER)
         return build_profile_view(profile)
 
 

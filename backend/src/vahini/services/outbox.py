@@ -125,8 +125,8 @@ async def record_delivery(context: Context, message: OutboxMessage) -> None:
                 .where(Incident.id == message.incident_id)
                 .values(contact_alert_status=ContactAlertStatus.SENT)
             )
-            await publish_change(session, message.user_id, Topic.SAFETY)
-            await publish_change(session, OPERATORS, Topic.OPERATIONS)
+            publish_change(session, message.user_id, Topic.SAFETY)
+            publish_change(session, OPERATORS, Topic.OPERATIONS)
 
 
 async def delete_message(session: AsyncSession, message: OutboxMessage) -> None:

@@ -93,7 +93,7 @@ async def start_collection(session: AsyncSession, ride: Ride, now: datetime) -> 
 async def end_collection(session: AsyncSession, ride: Ride) -> None:
     ride.collection_due_at = None
     await release_driver(session, ride)
-    await publish_ride_update(session, ride)
+    publish_ride_update(session, ride)
 
 
 async def collect_cash(session: AsyncSession, ride: Ride, now: datetime) -> None:
@@ -108,7 +108,7 @@ async def collect_cash(session: AsyncSession, ride: Ride, now: datetime) -> None
 
 async def convert_total_to_fee(session: AsyncSession, ride: Ride, now: datetime) -> None:
     await fail_pending_payment(session, ride)
-    await charge_fee(session, ride, FeeKind.UNPAID_RIDE, ride.amount_due, now)
+    charge_fee(session, ride, FeeKind.UNPAID_RIDE, ride.amount_due, now)
     await end_collection(session, ride)
 
 
@@ -123,7 +123,7 @@ async def change_payment_method(
             if not ride.is_active:
                 check_collecting(ride)
                 await start_collection(session, ride, context.get_now())
-            await publish_ride_update(session, ride)
+            publish_ride_update(session, ride)
         return await load_ride_view(context, session, ride, passenger)
 
 

@@ -18,9 +18,9 @@ from vahini.services.context import Context
 from vahini.services.pagination import fetch_page
 
 
-async def add_refund(session: AsyncSession, refund: Refund) -> None:
+def add_refund(session: AsyncSession, refund: Refund) -> None:
     session.add(refund)
-    await publish_change(session, OPERATORS, Topic.OPERATIONS)
+    publish_change(session, OPERATORS, Topic.OPERATIONS)
 
 
 async def list_refunds(
@@ -57,7 +57,7 @@ async def mark_refunded(context: Context, operator: User, refund_id: UUID) -> Re
                 .where(Payment.id == refund.payment_id)
                 .values(status=PaymentStatus.REFUNDED)
             )
-            await record_operator_action(
+            record_operator_action(
                 context, session, operator, "refund", refund.passenger_id, f"refund_id={refund_id}"
             )
         return RefundView.model_validate(refund)

@@ -70,9 +70,9 @@ async def decide_report(
                 ride_id=report.ride_id,
                 created_at=context.get_now(),
             )
-            await add_notice(session, notice)
+            add_notice(session, notice)
         report.status = status
-        await record_operator_action(
+        record_operator_action(
             context,
             session,
             operator,

@@ -33,7 +33,7 @@ async def announce_ride_status(session: AsyncSession, ride: Ride, at: datetime) 
         notice = Notice(
             user_id=user_id, kind=kind, ride_id=ride.id, amount=ride.total_amount, created_at=at
         )
-        await add_notice(session, notice)
+        add_notice(session, notice)
     if ride.passenger_id in recipient_ids and ride.status is not RideStatus.COMPLETED:
         await text_absent_passenger(session, ride, kind, at)
 

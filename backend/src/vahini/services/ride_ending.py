@@ -30,7 +30,7 @@ async def cancel_ride(
     ride.cancel_cause = cause
     ride.cancel_reason = classify_cancellation(cause, fee)
     released_fees = await release_fees(session, ride)
-    await charge_fee(session, ride, get_fee_kind(ride), fee, now)
+    charge_fee(session, ride, get_fee_kind(ride), fee, now)
     await release_driver(session, ride)
     await transition_ride(session, ride, RideStatus.CANCELLED, now)
     await end_ride_safety(session, ride, now)

@@ -32,7 +32,7 @@ async def record_no_woman_traveller(context: Context, operator: User, ride_id: U
         ride = await lock_ride(session, ride_id)
         if ride.cancel_cause is not CancelCause.NO_WOMAN_TRAVELLER:
             await cancel_for_no_woman_traveller(context, session, ride)
-            await record_intervention(context, session, operator, ride, "record_no_woman_traveller")
+            record_intervention(context, session, operator, ride, "record_no_woman_traveller")
         return await load_ride_view(context, session, ride, operator)
 
 
@@ -49,13 +49,13 @@ async def complete_at_last_ping(context: Context, operator: User, ride_id: UUID)
             )
             position = None if last_ping is None else Ping.model_validate(last_ping)
             await finish_trip(context, session, ride, position)
-            await record_intervention(context, session, operator, ride, "complete_ride")
+            record_intervention(context, session, operator, ride, "complete_ride")
         return await load_ride_view(context, session, ride, operator)
 
 
-async def record_intervention(
+def record_intervention(
     context: Context, session: AsyncSession, operator: User, ride: Ride, action: str
 ) -> None:
-    await record_operator_action(
+    record_operator_action(
         context, session, operator, action, ride.passenger_id, f"ride_id={ride.id}"
     )

@@ -127,16 +127,16 @@ async def transition_ride(
 ) -> None:
     check_transition(ride, next_status)
     ride.set_status(next_status, at)
-    await publish_ride_update(session, ride)
+    publish_ride_update(session, ride)
     await announce_ride_status(session, ride, at)
 
 
-async def publish_ride_update(session: AsyncSession, ride: Ride) -> None:
+def publish_ride_update(session: AsyncSession, ride: Ride) -> None:
     ride.version += 1
     event = RideUpdateEvent(ride_id=ride.id, status=ride.status, version=ride.version)
-    await publish_to_participants(session, ride, event)
+    publish_to_participants(session, ride, event)
 
 
-async def publish_to_participants(session: AsyncSession, ride: Ride, event: ServerEvent) -> None:
+def publish_to_participants(session: AsyncSession, ride: Ride, event: ServerEvent) -> None:
     participant_ids = [ride.passenger_id, ride.driver_id]
-    await publish_events(session, [(user_id, event) for user_id in participant_ids if user_id])
+    publish_events(session, [(user_id, event) for user_id in participant_ids if user_id])

@@ -56,7 +56,7 @@ async def ask_passenger(
         next_step_at=now + REMINDER_DELAY,
     )
     session.add(check)
-    await publish_change(session, ride.passenger_id, Topic.SAFETY)
+    publish_change(session, ride.passenger_id, Topic.SAFETY)
     await text_absent_passenger(session, ride, get_message_key(check), now)
 
 
@@ -96,7 +96,7 @@ async def answer_checks(context: Context, passenger: User, ride_id: UUID) -> Non
             queue_contact_sms(session, passenger, text, now, Priority.LOW)
         if triggers and (incident := await find_automatic_incident(session, ride_id)):
             incident.marked_safe_at = now
-            await publish_incident_change(session, incident)
+            publish_incident_change(session, incident)
 
 
 async def close_unanswered_checks(
@@ -108,7 +108,7 @@ async def close_unanswered_checks(
         .values(answered_at=now, next_step_at=None)
         .returning(SafetyCheck.trigger)
     )
-    await publish_change(session, ride.passenger_id, Topic.SAFETY)
+    publish_change(session, ride.passenger_id, Topic.SAFETY)
     return triggers.all()
 
 

@@ -72,4 +72,4 @@ async def sign_out(context: Context, caller: Caller) -> None:
         if caller.user is not None:
             await take_driver_offline(context, session, caller.user.id)
         await session.execute(delete(AuthSession).where(AuthSession.id == caller.session_id))
-        await publish_revocation(session, caller.session_id)
+        publish_revocation(session, caller.session_id)

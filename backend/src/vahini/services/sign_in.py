@@ -85,7 +85,7 @@ async def unlock_sign_in(context: Context, operator: User, phone: str) -> None:
         await session.execute(delete(SignInCodeSend).where(SignInCodeSend.phone == phone))
         user = await find_user_by_phone(session, phone)
         user_id = None if user is None else user.id
-        await record_operator_action(context, session, operator, "unlock_sign_in", user_id)
+        record_operator_action(context, session, operator, "unlock_sign_in", user_id)
 
 
 async def lock_or_create_challenge(

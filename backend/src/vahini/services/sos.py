@@ -40,7 +40,7 @@ async def raise_sos(context: Context, user: User, ride_id: UUID, request: SosReq
                 )
             incident = await open_incident(session, ride, IncidentType.SOS, user.id, now)
         elif incident.marked_safe_at is not None:
-            await raise_alarm(session, incident, IncidentType.SOS, now)
+            raise_alarm(session, incident, IncidentType.SOS, now)
         else:
             return SosView.model_validate(incident)
 
@@ -88,7 +88,7 @@ async def mark_safe(context: Context, user: User, ride_id: UUID) -> None:
         incident = await find_open_sos(session, ride_id, user.id)
         if incident is not None and incident.marked_safe_at is None:
             incident.marked_safe_at = context.get_now()
-            await publish_incident_change(session, incident)
+            publish_incident_change(session, incident)
 
 
 async def get_safety_state(context: Context, user: User) -> SafetyStateView:

@@ -30,7 +30,7 @@ async def suspend_account(context: Context, operator: User, user_id: UUID, reaso
 async def apply_suspension(
     context: Context, session: AsyncSession, operator: User, user: User, reason: str
 ) -> None:
-    await record_operator_action(context, session, operator, "suspend", user.id, reason)
+    record_operator_action(context, session, operator, "suspend", user.id, reason)
     await suspend_user(context, session, user, reason)
     await stop_activity(context, session, user)
 
@@ -49,7 +49,7 @@ async def lift_suspension(
     async with context.begin_transaction() as session:
         user = await lock_customer(session, user_id)
         if user.suspended_at is not None:
-            await record_operator_action(context, session, operator, "unsuspend", user_id, reason)
+            record_operator_action(context, session, operator, "unsuspend", user_id, reason)
             await restore_user(context, session, user)
         return UserView.model_validate(user)
 

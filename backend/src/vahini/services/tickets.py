@@ -55,7 +55,7 @@ async def create_ticket(
     )
     append_message(ticket, user, request, now)
     session.add(ticket)
-    await publish_ticket_change(session, ticket)
+    publish_ticket_change(session, ticket)
     await notify_operators(session, NoticeKind.TICKET_OPENED, now, ticket.id)
     return ticket
 
@@ -86,9 +86,9 @@ async def reply_to_ticket(
             if len(ticket.messages) >= MAX_MESSAGE_COUNT:
                 raise LimitReachedError("ticket has too many messages", limit=MAX_MESSAGE_COUNT)
             append_message(ticket, user, request, context.get_now())
-            await publish_ticket_change(session, ticket)
+            publish_ticket_change(session, ticket)
             if user.role is Role.OPS:
-                await announce_to_owner(context, session, user, ticket, NoticeKind.TICKET_REPLIED)
+                announce_to_owner(context, session, user, ticket, NoticeKind.TICKET_REPLIED)
         return TicketView.model_validate(ticket)
 
 
@@ -99,8 +99,8 @@ async def close_ticket(context: Context, operator: User, ticket_id: UUID) -> Tic
             ticket.status = TicketStatus.CLOSED
             ticket.is_awaiting_support = False
             ticket.updated_at = context.get_now()
-            await publish_ticket_change(session, ticket)
-            await announce_to_owner(context, session, operator, ticket, NoticeKind.TICKET_CLOSED)
+            publish_ticket_change(session, ticket)
+            announce_to_owner(context, session, operator, ticket, NoticeKind.TICKET_CLOSED)
         return TicketView.model_validate(ticket)
 
 
@@ -148,15 +148,15 @@ def append_message(
         ticket.status = TicketStatus.OPEN
 
 
-async def publish_ticket_change(session: AsyncSession, ticket: Ticket) -> None:
-    await publish_change(session, ticket.user_id, Topic.TICKETS)
-    await publish_change(session, OPERATORS, Topic.TICKETS, Topic.OPERATIONS)
+def publish_ticket_change(session: AsyncSession, ticket: Ticket) -> None:
+    publish_change(session, ticket.user_id, Topic.TICKETS)
+    publish_change(session, OPERATORS, Topic.TICKETS, Topic.OPERATIONS)
 
 
-async def announce_to_owner(
+def announce_to_owner(
     context: Context, session: AsyncSession, operator: User, ticket: Ticket, kind: NoticeKind
 ) -> None:
-    await add_notice(
+    add_notice(
         session,
         Notice(
             user_id=ticket.user_id, kind=kind, ticket_id=ticket.id, created_at=ticket.updated_at
