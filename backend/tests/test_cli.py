@@ -51,3 +51,23 @@ async def test_create_ops_user_refuses_registered_number(settings, passenger):
     )
 
     assert "already has an account with role=passenger" in result.output
+
+
+async def test_delete_ops_user_revokes_session(settings, operator):
+    await run_command(settings, "delete-ops-user", "--phone", operator.phone)
+
+    assert (await operator.get("/ops/users")).status_code == 401
+
+
+async def test_delete_ops_user_closes_socket(settings, scenario, operator):
+    socket = await scenario.open_socket(operator)
+
+    await run_command(settings, "delete-ops-user", "--phone", operator.phone)
+
+    assert await socket.wait_for_close_code() == 4401
+
+
+async def test_delete_ops_user_refuses_passenger(settings, passenger):
+    result = await run_command(settings, "delete-ops-user", "--phone", passenger.phone)
+
+    assert "has no account with role=ops" in result.output

@@ -19,7 +19,7 @@ from vahini.main import UVICORN_OPTIONS
 from vahini.schemas.fields import PersonName
 from vahini.services.database_setup import is_database_migrated, prepare_database
 from vahini.services.map_import import import_map
-from vahini.services.staff import create_operator
+from vahini.services.staff import create_operator, delete_operator
 from vahini.settings import DatabaseSettings, ProductionSettings
 
 SettingsType = TypeVar("SettingsType", bound=BaseSettings)
@@ -68,6 +68,15 @@ def create_ops_user(phone: str, name: str) -> None:
     database_url = load_settings(DatabaseSettings).database_url
     run_on_database(create_operator(database_url, phone, name, SystemClock().get_now()))
     click.echo(f"Created the operations account of {name}, {phone}.")
+
+
+@cli.command("delete-ops-user")
+@click.option("--phone", prompt=True, type=normalize_phone, metavar="NUMBER")
+def delete_ops_user(phone: str) -> None:
+    """Delete an operations account and sign it out on every phone."""
+    database_url = load_settings(DatabaseSettings).database_url
+    run_on_database(delete_operator(database_url, phone, SystemClock().get_now()))
+    click.echo(f"Deleted the operations account of {phone}.")
 
 
 @cli.command("import-map")

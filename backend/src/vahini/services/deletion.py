@@ -1,5 +1,7 @@
 """Deletion ends an account at once. Its data stays for operations until erasure."""
 
+from datetime import datetime
+
 from sqlalchemy import delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -32,14 +34,19 @@ async def delete_account(context: Context, user: User) -> None:
 
         if user.status is UserStatus.SUSPENDED:
             await remember_suspended_phone(context, session, user.phone)
-        user.status = UserStatus.DELETED
-        user.deleted_at = context.get_now()
-        session_ids = await session.scalars(
-            delete(AuthSession).where(AuthSession.phone == user.phone).returning(AuthSession.id)
-        )
-        for session_id in session_ids.all():
-            publish_revocation(session, session_id)
-        publish_change(session, OPERATORS, Topic.OPERATIONS)
+        await end_account(session, user, context.get_now())
+
+
+async def end_account(session: AsyncSession, user: User, now: datetime) -> None:
+    """Mark her deleted and revoke her sessions."""
+    user.status = UserStatus.DELETED
+    user.deleted_at = now
+    session_ids = await session.scalars(
+        delete(AuthSession).where(AuthSession.phone == user.phone).returning(AuthSession.id)
+    )
+    for session_id in session_ids.all():
+        publish_revocation(session, session_id)
+    publish_change(session, OPERATORS, Topic.OPERATIONS)
 
 
 async def list_deletion_blockers(session: AsyncSession, user: User) -> list[DeletionBlocker]:
