@@ -60,3 +60,13 @@ async def test_block_follows_number_to_new_account(scenario, ride):
     await scenario.book_ride(await scenario.sign_up("passenger", ride.passenger.phone))
 
     assert await ride.driver.fetch_json("/driver/offer") is None
+
+
+async def test_late_report_blocks_new_account_of_number(scenario, ride):
+    await ride.passenger.delete("/me")
+    new_account = await scenario.sign_up("passenger", ride.passenger.phone)
+    await ride.driver.post(f"{ride.path}/reports", REPORT)
+
+    await scenario.book_ride(new_account)
+
+    assert await ride.driver.fetch_json("/driver/offer") is None
