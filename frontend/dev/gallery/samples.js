@@ -95,22 +95,6 @@ export function buildPastRides() {
   ];
 }
 
-export function buildSampleTicket() {
-  const [text, at] = ['I left a blue bag on the back seat.', buildTime(-600)];
-  return {
-    id: 'ticket-1',
-    userId: PASSENGER.id,
-    user: PASSENGER,
-    category: 'trip',
-    status: 'open',
-    createdAt: at,
-    updatedAt: at,
-    lastMessagePreview: text,
-    isAwaitingSupport: true,
-    messages: [{ id: 'message-1', authorId: PASSENGER.id, isFromSupport: false, text, at }],
-  };
-}
-
 export function buildSafetyReplies(overrides) {
   return { 'GET /safety': buildSafetyState({ sosRideId: 'ride-1', ...overrides }) };
 }

@@ -6,7 +6,6 @@ import { ConfirmSheet, Divider, ListRow } from '../../components';
 import { useSession } from '../../hooks/useSession';
 import { ProfileSection } from './ProfileSection';
 
-/** Sign-out and deletion. An operations account belongs to the service, so it has no deletion. */
 export function AccountActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -20,16 +19,12 @@ export function AccountActions() {
         title={t('profile.signOut')}
         onPress={() => setIsConfirmingSignOut(true)}
       />
-      {user.role !== 'ops' && (
-        <>
-          <Divider />
-          <ListRow
-            icon="trash-2"
-            title={t('profile.deletion.title')}
-            onPress={() => navigation.navigate('DeleteAccount')}
-          />
-        </>
-      )}
+      <Divider />
+      <ListRow
+        icon="trash-2"
+        title={t('profile.deletion.title')}
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
       <ConfirmSheet
         isVisible={isConfirmingSignOut}
         title={t('profile.signOutTitle')}

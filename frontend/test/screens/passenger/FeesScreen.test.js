@@ -55,7 +55,7 @@ describe('FeesScreen', () => {
 
     await server.emit({ type: 'data.changed', topic: 'fees' });
 
-    expect(await screen.findByText('Paid')).toBeOnTheScreen();
+    expect(await screen.findByText('Settled')).toBeOnTheScreen();
   });
 
   it('offers no direct payment of a fee that a ride carries', async () => {

@@ -32,7 +32,7 @@ async function renderHistory(reply, user = buildUser()) {
 describe('HistoryScreen', () => {
   it.each([
     ['open', /Fee due/],
-    ['settled', /Fee paid/],
+    ['settled', /Fee settled/],
     ['waived', /Fee waived/],
   ])('shows a cancelled ride’s fee that is %s', async (status, expectedText) => {
     await renderHistory(buildPage([buildCancelledRide({ fee: buildFee({ status }) })]));

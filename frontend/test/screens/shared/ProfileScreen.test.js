@@ -39,13 +39,12 @@ describe('ProfileScreen', () => {
     expect(await screen.findByText('Ananya Iyer')).toBeOnTheScreen();
   });
 
-  it('offers an operations account no deletion', async () => {
+  it('offers deletion to an operations account too', async () => {
     await renderApp({ user: buildUser({ role: 'ops' }) });
 
     await pressButton('Profile');
 
-    await screen.findByRole('button', { name: 'Sign out' });
-    expect(screen.queryByRole('button', { name: 'Delete account' })).not.toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Delete account' })).toBeOnTheScreen();
   });
 
   it('revokes the session and closes the socket on sign-out', async () => {
