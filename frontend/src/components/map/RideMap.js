@@ -19,12 +19,16 @@ function buildPolylines(route, travelledRoute) {
   ].filter(({ points }) => points?.length > 1);
 }
 
-/** Keeps a stop's label clear of the vehicle: on the far side, or absent on a short map. */
-function getStopLabelProps({ lat, label, badge }, vehicle, isTall) {
-  if (!vehicle) {
-    return { label, badge };
+/**
+ * A stop's label is on the far side from the vehicle, or else from the other stop, so that it does
+ * not cover the route. A short map with a vehicle has no room for it.
+ */
+function getStopLabelProps({ lat, label, badge }, { otherStop, vehicle, isTall }) {
+  if (vehicle && !isTall) {
+    return {};
   }
-  return isTall ? { label, badge, isLabelBelow: vehicle.lat > lat } : {};
+  const routeEnd = vehicle ?? otherStop;
+  return { label, badge, isLabelBelow: Boolean(routeEnd) && routeEnd.lat > lat };
 }
 
 function isInUpperHalf({ lat }, { southWest, northEast }) {
@@ -36,12 +40,12 @@ function buildMarkers({ pickup, drop, vehicle, viewport, isTall, glideDurationMs
     pickup && {
       id: 'pickup',
       point: pickup,
-      view: <PickupMarker {...getStopLabelProps(pickup, vehicle, isTall)} />,
+      view: <PickupMarker {...getStopLabelProps(pickup, { otherStop: drop, vehicle, isTall })} />,
     },
     drop && {
       id: 'drop',
       point: drop,
-      view: <DropMarker {...getStopLabelProps(drop, vehicle, isTall)} />,
+      view: <DropMarker {...getStopLabelProps(drop, { otherStop: pickup, vehicle, isTall })} />,
     },
     vehicle && {
       id: 'vehicle',
@@ -86,7 +90,7 @@ export function RideMap({
   useImperativeHandle(ref, () => ({ recenter }), []);
 
   const isTall = isTallMap({ topInset, visibleHeight });
-  const hasLowerLabel = isTall && Boolean(vehicle);
+  const hasLowerLabel = vehicle ? isTall : Boolean(pickup?.label && drop?.label);
   const points = isSearching ? [pickup] : fitTo.filter(Boolean);
   const viewport = useStableValue({
     ...calculateViewport(points, {

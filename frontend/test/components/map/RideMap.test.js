@@ -161,6 +161,12 @@ describe('the label of a stop', () => {
     expect(screen.UNSAFE_getByType(DropMarker).props.isLabelBelow).toBe(isLabelBelow);
   });
 
+  it('is drawn below it when the other stop is to the north', () => {
+    renderReadyMap(<RideMap pickup={PICKUP} drop={DROP} />);
+
+    expect(screen.UNSAFE_getByType(DropMarker).props.isLabelBelow).toBe(true);
+  });
+
   it('is omitted on a short map with a vehicle', () => {
     const bottomInset = Dimensions.get('window').height - 200;
 
