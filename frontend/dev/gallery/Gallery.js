@@ -13,8 +13,8 @@ import { DRIVER_STATES } from './states/driver';
 import { OPERATIONS_STATES } from './states/operations';
 import { PASSENGER_STATES } from './states/passenger';
 import { RIDE_STATES } from './states/ride';
-import { SUPPORT_STATES } from './states/support';
 import { SAFETY_STATES } from './states/safety';
+import { SUPPORT_STATES } from './states/support';
 
 // Each value is a function, so that its deadlines are relative to the time of display.
 const STATES = {
