@@ -42,6 +42,10 @@ const ROUTE_POLYLINE = buildPolyline(
   DROP,
 );
 
+function buildSampleDriver() {
+  return { ...buildAssignedRide().driver, photoUrl: '/selfies/avatar-1.jpg' };
+}
+
 export function buildSampleQuote() {
   return {
     id: 'quote-1',
@@ -67,13 +71,18 @@ export function buildSampleApproach() {
     { lat: 12.9727, lng: 77.6353 },
   ];
   return buildAssignedRide({
+    driver: buildSampleDriver(),
     driverPosition: { ...start, heading: 100, at: buildTime() },
     approachPolyline: buildPolyline(start, ...turns, PICKUP),
   });
 }
 
 export function buildSampleTrip(overrides) {
-  return buildStartedRide({ routePolyline: ROUTE_POLYLINE, ...overrides });
+  return buildStartedRide({
+    driver: buildSampleDriver(),
+    routePolyline: ROUTE_POLYLINE,
+    ...overrides,
+  });
 }
 
 export function buildLongTextRide() {

@@ -99,7 +99,7 @@ describe('RideDetailScreen', () => {
 
   it.each([
     [{ status: 'open' }, 'This fee is added to your next ride.'],
-    [{ status: 'settled', settledOnRideId: 'ride-2' }, 'Paid with a later ride.'],
+    [{ status: 'settled', settledOnRideId: 'ride-2' }, 'Included in a later ride’s total.'],
     [{ status: 'waived' }, 'You owe nothing for this ride.'],
   ])('says what became of the fee %j', async (feeFields, expectedText) => {
     await renderRideDetail(buildCancelledRide({ fee: buildFee(feeFields) }));
