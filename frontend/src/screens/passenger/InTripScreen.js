@@ -38,7 +38,7 @@ function DriverRow({ driver: { name, vehicleModel, plate, photoUrl } }) {
     <View style={styles.driver}>
       <Avatar isVerified name={name} source={photo} />
       <View style={styles.texts}>
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={2}>
           {name}
         </Text>
         <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>

@@ -20,7 +20,7 @@ export function OperatorCard({ place, position, vehicle }) {
       <View style={styles.location}>
         <Icon name="map-pin" color="danger" />
         <View style={styles.texts}>
-          <Text variant="heading" numberOfLines={3}>
+          <Text variant="heading">
             {place
               ? t('safety.operator.near', { place: place.label })
               : (coordinates ?? t('safety.operator.unknownPosition'))}

@@ -48,10 +48,10 @@ function TicketHeading({ ticket, isOwner }) {
   const subject = t(`support.subject.${ticket.category}`);
   return (
     <View>
-      <Text role="heading" variant="heading" numberOfLines={1}>
+      <Text role="heading" variant="heading" numberOfLines={2}>
         {isOwner ? subject : ticket.user.name}
       </Text>
-      <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
+      <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
         {isOwner ? t('support.thread.team') : subject}
       </Text>
     </View>
