@@ -1,6 +1,7 @@
 import asyncio
 
 import pytest
+from websockets import InvalidStatus
 
 from tests.support.actor import get_error
 
@@ -17,6 +18,13 @@ async def test_overloaded_worker_refuses_request(passenger, overload_worker):
     overload_worker()
 
     assert get_error(await passenger.get("/me")) == (503, "service_unavailable")
+
+
+async def test_overloaded_worker_refuses_socket(scenario, passenger, overload_worker):
+    overload_worker()
+
+    with pytest.raises(InvalidStatus, match="503"):
+        await scenario.open_socket(passenger)
 
 
 async def test_overloaded_worker_accepts_sos(scenario, overload_worker):

@@ -8,7 +8,7 @@ from pydantic import TypeAdapter, ValidationError
 
 from vahini.domain.enums import Role
 from vahini.domain.rate_limit import TokenBucket
-from vahini.errors import VahiniError
+from vahini.errors import RegistrationRequiredError, UnauthenticatedError, VahiniError
 from vahini.models.account import User
 from vahini.realtime.hub import CLOSE_CODE_LIMIT_EXCEEDED, SocketHub, Subscription
 from vahini.realtime.publisher import OPERATORS
@@ -54,7 +54,7 @@ async def serve_socket(websocket: WebSocket) -> None:
             # Subscribe first, so that a revocation during authentication is not missed.
             hub.add_recipient(subscription, session_id)
             user = await get_user(await authenticate_session(context, session_id))
-        except VahiniError:
+        except (UnauthenticatedError, RegistrationRequiredError):
             await websocket.close()
             return
         # The newest is kept: older ones are usually connections that a phone has lost.
