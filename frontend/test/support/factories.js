@@ -43,13 +43,47 @@ export function buildUser(overrides) {
     status: 'active',
     language: 'en',
     sharesNightTrips: false,
+    canTextEmergencyContact: true,
     createdAt: '2026-01-05T04:30:00Z',
     ...overrides,
   };
 }
 
 export function buildSafetyState(overrides) {
-  return { sosRideId: null, sosAvailableUntil: null, sos: null, check: null, ...overrides };
+  return {
+    sosRideId: null,
+    sosAvailableUntil: null,
+    rideFreeSosUntil: null,
+    sos: null,
+    check: null,
+    ...overrides,
+  };
+}
+
+export function buildSos(overrides) {
+  return {
+    id: 'incident-1',
+    rideId: 'ride-1',
+    incidentType: 'sos',
+    status: 'open',
+    createdAt: buildTime(),
+    raisedAt: buildTime(),
+    contactAlertStatus: 'sent',
+    markedSafeAt: null,
+    ...overrides,
+  };
+}
+
+export function buildSafetyCheck(overrides) {
+  return {
+    id: 'check-1',
+    rideId: 'ride-1',
+    trigger: 'long_stop',
+    plate: 'KA01AB1234',
+    createdAt: buildTime(),
+    expiresAt: buildTime(180),
+    ...overrides,
+  };
 }
 
 export function buildSavedPlace(overrides) {

@@ -1,7 +1,7 @@
 import { enqueueSosAlert } from '../../../src/stores/sosStore';
 import { getSosVehicle } from '../../../src/utils/sos';
-import { buildTime, buildUser, DROP, PICKUP } from '../../../test/support/factories';
-import { PENDING, Refusal, SERVER_ERROR } from '../cannedServer';
+import { buildTime, buildUser, PICKUP } from '../../../test/support/factories';
+import { Refusal, SERVER_ERROR } from '../cannedServer';
 import {
   buildLongTextRide,
   buildSafetyReplies,
@@ -63,36 +63,6 @@ function buildCheckState(trigger, remainingSeconds, steps) {
   };
 }
 
-function buildSharedTrip(overrides) {
-  return {
-    status: 'in_trip',
-    sharerRole: 'passenger',
-    passengerName: 'Ananya',
-    driverName: 'Lakshmi',
-    vehicleModel: 'Maruti Swift',
-    plate: 'KA01AB1234',
-    pickupLabel: PICKUP.label,
-    dropLabel: DROP.label,
-    endedAt: null,
-    position: { ...PICKUP, heading: 210, at: buildTime() },
-    progress: {
-      travelledRoute: [],
-      remainingRoute: [PICKUP, DROP],
-      remainingDistanceM: 5000,
-      remainingDurationS: 900,
-      completedFraction: 0.1,
-    },
-    stalePositionAgeS: 15,
-    refreshIntervalS: 5,
-    emergencyNumber: '112',
-    ...overrides,
-  };
-}
-
-function buildSharedTripState(reply) {
-  return { linkPath: '/trip/sample', replies: { 'GET /trip/sample/data': reply } };
-}
-
 export const SAFETY_STATES = {
   'sos-confirmation': () => ({
     user: PASSENGER,
@@ -125,30 +95,4 @@ export const SAFETY_STATES = {
   'safety-check-expired': () => buildCheckState('long_stop', 0),
   'safety-check-error': () => buildCheckState('long_stop', 140, [pressControl('Yes, I’m okay')]),
   'safety-check-reached-safely': () => buildCheckState('reached_safely', 170),
-  'shared-trip': () => buildSharedTripState(buildSharedTrip()),
-  'shared-trip-ended': () =>
-    buildSharedTripState(
-      buildSharedTrip({
-        status: 'completed',
-        endedAt: buildTime(),
-        position: null,
-        progress: null,
-        dropLabel: LONG_PLACE.label,
-      }),
-    ),
-  'shared-trip-replacing-driver': () =>
-    buildSharedTripState(
-      buildSharedTrip({
-        status: 'cancelled',
-        isReplacingDriver: true,
-        position: null,
-        progress: null,
-      }),
-    ),
-  'shared-trip-expired': () => ({ linkPath: '/trip/expired' }),
-  'shared-trip-loading': () => buildSharedTripState(PENDING),
-  'shared-trip-error': () => ({
-    ...buildSharedTripState(SERVER_ERROR),
-    steps: [waitForText('That didn’t load')],
-  }),
 };
