@@ -14,6 +14,7 @@ import { OPERATIONS_STATES } from './states/operations';
 import { PASSENGER_STATES } from './states/passenger';
 import { RIDE_STATES } from './states/ride';
 import { SAFETY_STATES } from './states/safety';
+import { SHARED_TRIP_STATES } from './states/sharedTrip';
 import { SUPPORT_STATES } from './states/support';
 
 // Each value is a function, so that its deadlines are relative to the time of display.
@@ -23,6 +24,7 @@ const STATES = {
   ...RIDE_STATES,
   ...SUPPORT_STATES,
   ...SAFETY_STATES,
+  ...SHARED_TRIP_STATES,
   ...AFTER_RIDE_STATES,
   ...DRIVER_STATES,
   ...OPERATIONS_STATES,

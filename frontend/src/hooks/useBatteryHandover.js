@@ -5,10 +5,11 @@ import { getDevice } from '../services/device';
 import { requestBatteryHandover } from '../services/sharing';
 import { closeBatteryOffer, useBatteryOfferStore } from '../stores/batteryOfferStore';
 import { showToast } from '../stores/toastStore';
+import { hasUnreachableContact } from '../utils/emergencyContact';
 import { getErrorMessage } from '../utils/errorMessage';
 import { useConfig } from './useConfig';
 import { useSession } from './useSession';
-import { getShareStateKey } from './useTripSharing';
+import { getShareStateKey } from './useShareLinks';
 
 // Polled, because Android reports a level change only at its own low and okay thresholds.
 const BATTERY_POLL_INTERVAL_MS = 30_000;
@@ -26,7 +27,8 @@ function useLowBatteryPercent() {
 export function useBatteryHandover(rideId) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
-  const contactName = useSession().user.emergencyContactName;
+  const { user } = useSession();
+  const contactName = hasUnreachableContact(user) ? null : user.emergencyContactName;
   const percent = useLowBatteryPercent();
   const isAnswered = useBatteryOfferStore((state) => state.answeredRideId === rideId);
   const handover = useMutation({

@@ -31,8 +31,15 @@ export function useEmergencyContactForm({ user, onDone }) {
     return phone === user.phone ? t('profile.contact.ownPhone') : null;
   }
 
+  function applyEdit(edit) {
+    setEdits((current) => ({ ...current, ...edit }));
+    saving.clearErrors();
+  }
+
   function closeForm() {
     setEdits({});
+    saving.clearErrors();
+    removal.clearErrors();
     setWasSubmitted(false);
     onDone();
   }
@@ -50,15 +57,15 @@ export function useEmergencyContactForm({ user, onDone }) {
 
   return {
     nameText,
-    setNameText: (text) => setEdits((current) => ({ ...current, nameText: text })),
-    nameError: wasSubmitted ? nameError : null,
+    setNameText: (text) => applyEdit({ nameText: text }),
+    nameError: wasSubmitted ? (nameError ?? saving.errors.name) : null,
     phoneText,
-    setPhoneText: (text) => setEdits((current) => ({ ...current, phoneText: text })),
-    phoneError: wasSubmitted ? phoneError : null,
+    setPhoneText: (text) => applyEdit({ phoneText: text }),
+    phoneError: wasSubmitted ? (phoneError ?? saving.errors.phone) : null,
     submitContact,
     isSaving: saving.isPending,
     removeContact,
     isRemoving: removal.isPending,
-    requestError: saving.errorMessage ?? removal.errorMessage,
+    requestError: saving.errors.form ?? removal.errors.form,
   };
 }

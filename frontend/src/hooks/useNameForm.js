@@ -15,6 +15,11 @@ export function useNameForm({ user, onDone }) {
   const nameText = editedText ?? user.name;
   const name = parseName(nameText);
 
+  function setNameText(text) {
+    setEditedText(text);
+    saving.clearErrors();
+  }
+
   function closeForm() {
     setEditedText(null);
     setWasSubmitted(false);
@@ -30,10 +35,11 @@ export function useNameForm({ user, onDone }) {
 
   return {
     nameText,
-    setNameText: setEditedText,
-    nameError: wasSubmitted && !name ? t('auth.registration.invalidName', NAME_LENGTH) : null,
+    setNameText,
+    nameError:
+      wasSubmitted && !name ? t('auth.registration.invalidName', NAME_LENGTH) : saving.errors.name,
     submitName,
     isSaving: saving.isPending,
-    saveError: saving.errorMessage,
+    saveError: saving.errors.form,
   };
 }

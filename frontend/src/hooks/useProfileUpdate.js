@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { updateUser } from '../services/account';
 import { applyUser } from '../stores/sessionStore';
 import { showToast } from '../stores/toastStore';
-import { getErrorMessage } from '../utils/errorMessage';
+import { getAccountErrors } from '../utils/accountErrors';
 
 export function useProfileUpdate({ successMessage, onSuccess }) {
   const update = useMutation({
@@ -15,9 +15,17 @@ export function useProfileUpdate({ successMessage, onSuccess }) {
     },
   });
 
+  function clearErrors() {
+    // Resetting a pending mutation would enable its button again.
+    if (update.isError) {
+      update.reset();
+    }
+  }
+
   return {
     updateProfile: update.mutate,
     isPending: update.isPending,
-    errorMessage: update.error && getErrorMessage(update.error),
+    errors: getAccountErrors(update.error),
+    clearErrors,
   };
 }

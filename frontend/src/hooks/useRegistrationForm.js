@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { fetchUser, registerUser } from '../services/account';
 import { getChosenLanguage } from '../stores/languageStore';
 import { completeRegistration } from '../stores/sessionStore';
-import { getErrorMessage } from '../utils/errorMessage';
+import { getAccountErrors } from '../utils/accountErrors';
 import { NAME_LENGTH, parseName } from '../utils/personName';
 import { useHaptics } from './useHaptics';
 
@@ -32,6 +32,14 @@ export function useRegistrationForm() {
     onSuccess: completeRegistration,
   });
   const name = parseName(nameText);
+  const errors = getAccountErrors(saving.error);
+
+  function changeNameText(text) {
+    setNameText(text);
+    if (errors.name) {
+      saving.reset();
+    }
+  }
 
   function selectRole(nextRole) {
     haptics.playSelection();
@@ -47,12 +55,13 @@ export function useRegistrationForm() {
 
   return {
     nameText,
-    setNameText,
-    nameError: wasSubmitted && !name ? t('auth.registration.invalidName', NAME_LENGTH) : null,
+    setNameText: changeNameText,
+    nameError:
+      wasSubmitted && !name ? t('auth.registration.invalidName', NAME_LENGTH) : errors.name,
     role,
     selectRole,
     submitRegistration,
     isSaving: saving.isPending,
-    saveError: saving.error && getErrorMessage(saving.error),
+    saveError: errors.form,
   };
 }

@@ -1,8 +1,10 @@
 import { addEventListener, getInitialURL } from 'expo-linking';
 import { useCallback, useEffect, useState } from 'react';
 
+// Matches /trip?t=<token>, also when a messenger has added parameters of its own.
+const QUERY_TOKEN_PATTERN = /\/trip\/?\?(?:[^#]*&)?t=([\w-]+)/;
 // Matches vahini://trip/<token>, and the exp://<host>/--/trip/<token> of a development client.
-const TRIP_URL_PATTERN = /\/trip\/([\w-]+)\/?$/;
+const PATH_TOKEN_PATTERN = /\/trip\/([\w-]+)\/?$/;
 
 /** Returns the token of the share link that opened the app, until `closeTrip()` is called. */
 export function useTripLink() {
@@ -10,7 +12,7 @@ export function useTripLink() {
 
   useEffect(() => {
     function openUrl(url) {
-      const match = url?.match(TRIP_URL_PATTERN);
+      const match = url?.match(QUERY_TOKEN_PATTERN) ?? url?.match(PATH_TOKEN_PATTERN);
       if (match) {
         setToken(match[1]);
       }

@@ -1,31 +1,21 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
 
-import { createShareLink, fetchShareState, revokeShareLinks } from '../services/sharing';
+import { createShareLink } from '../services/sharing';
 import { getErrorMessage } from '../utils/errorMessage';
-import { useSafetyState } from './useSafetyState';
+import { useShareLinks } from './useShareLinks';
 import { useToast } from './useToast';
-
-export function getShareStateKey(rideId) {
-  return ['safety', 'shareLinks', rideId];
-}
 
 /** The first press opens the phone's share sheet. While a link is live, it opens the link's sheet. */
 export function useTripSharing(rideId) {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  // The server keeps the link that an open SOS sent to her contact.
-  const hasContactLink = ['queued', 'sent'].includes(useSafetyState()?.sos?.contactAlertStatus);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [urlToCopy, setUrlToCopy] = useState(null);
   const [errorMessage, setErrorMessage] = useState(null);
-  const shareState = useQuery({
-    queryKey: getShareStateKey(rideId),
-    queryFn: () => fetchShareState(rideId),
-  });
-  const isSharing = shareState.data?.activeLinkCount > 0;
+  const links = useShareLinks(rideId, { onStopped: closeSheet, onError: showFailure });
 
   function closeSheet() {
     setIsSheetOpen(false);
@@ -57,24 +47,14 @@ export function useTripSharing(rideId) {
     mutationFn: () => createShareLink(rideId),
     onSuccess({ url }) {
       setErrorMessage(null);
-      shareState.refetch();
+      links.refetch();
       openShareSheet(url);
     },
     onError: showFailure,
   });
 
-  const revocation = useMutation({
-    mutationFn: () => revokeShareLinks(rideId),
-    async onSuccess() {
-      await shareState.refetch();
-      closeSheet();
-      showToast({ message: t(`sharing.sheet.${hasContactLink ? 'contactLinkStays' : 'stopped'}`) });
-    },
-    onError: showFailure,
-  });
-
   return {
-    isSharing,
+    isSharing: links.isSharing,
     isSheetOpen,
     urlToCopy,
     errorMessage,
@@ -82,7 +62,7 @@ export function useTripSharing(rideId) {
     closeSheet,
     shareLink: () => linkCreation.mutate(),
     isCreatingLink: linkCreation.isPending,
-    stopSharing: () => revocation.mutate(),
-    isStopping: revocation.isPending,
+    stopSharing: links.stopSharing,
+    isStopping: links.isStopping,
   };
 }

@@ -11,6 +11,12 @@ import {
 } from '../steps';
 
 const OPERATOR = buildUser({ name: 'Kavya Shetty', role: 'ops' });
+const UNREACHABLE_CONTACT = {
+  emergencyContactName: 'Meera Rao',
+  emergencyContactPhone: '+918022221111',
+  canTextEmergencyContact: false,
+};
+const NOT_MOBILE_NUMBER = new Refusal(422, 'not_mobile_number');
 const REQUEST_CODE = [typeText('Mobile number', '9000000001'), pressControl('Send code')];
 const ENTER_CODE = typeText('6-digit code', '482916');
 const NEW_SESSION = { token: 'gallery-token', user: null };
@@ -69,6 +75,10 @@ const SIGN_IN_STATES = {
   'welcome-invalid-number': () => ({
     steps: [typeText('Mobile number', '123'), pressControl('Send code')],
   }),
+  'welcome-landline': () => ({
+    replies: { 'POST /auth/otp/request': NOT_MOBILE_NUMBER },
+    steps: [typeText('Mobile number', '080 2222 1111'), pressControl('Send code')],
+  }),
   'welcome-loading': () => buildSignInState([], { 'POST /auth/otp/request': PENDING }),
   'welcome-offline': () => ({ steps: [disconnectServer(), ...REQUEST_CODE] }),
   language: () => ({ steps: [pressControl('Language')] }),
@@ -119,6 +129,15 @@ const PROFILE_STATES = {
       replies: { 'PATCH /me': SERVER_ERROR },
       steps: [pressControl('Edit name'), pressControl('Save')],
     }),
+  'profile-name-link': () =>
+    buildProfileState({
+      replies: { 'PATCH /me': new Refusal(422, 'link_in_name') },
+      steps: [
+        pressControl('Edit name'),
+        typeText('Full name', ' example.com '),
+        pressControl('Save'),
+      ],
+    }),
   'profile-contact': () => buildProfileState({ steps: [EDIT_CONTACT] }),
   'profile-contact-invalid': () =>
     buildProfileState({
@@ -126,6 +145,16 @@ const PROFILE_STATES = {
       replies: { 'GET /me/saved-places': PENDING },
       steps: [pressControl('Add'), pressControl('Save')],
     }),
+  'profile-contact-unreachable': () =>
+    buildProfileState({ user: { ...PASSENGER, ...UNREACHABLE_CONTACT } }),
+  'profile-contact-landline': () =>
+    buildProfileState({
+      user: { ...PASSENGER, ...UNREACHABLE_CONTACT },
+      replies: { 'PATCH /me': NOT_MOBILE_NUMBER },
+      steps: [EDIT_CONTACT, pressControl('Save')],
+    }),
+  'home-unreachable-contact': () => ({ user: { ...PASSENGER, ...UNREACHABLE_CONTACT } }),
+  'home-unreachable-contact-driver': () => ({ user: { ...DRIVER, ...UNREACHABLE_CONTACT } }),
   'profile-sign-out': () => buildProfileState({ steps: [pressControl('Sign out')] }),
   'saved-place-empty': () => buildProfileState({ steps: [ADD_PLACE] }),
   'saved-place-search': () => buildProfileState({ steps: [ADD_PLACE, typeText('Address', 'for')] }),

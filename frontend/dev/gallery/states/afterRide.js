@@ -82,6 +82,11 @@ function buildHistory() {
   ];
 }
 
+function addActiveLink(state, rideId) {
+  const shareState = { [`GET /rides/${rideId}/share-links`]: { activeLinkCount: 1 } };
+  return { ...state, replies: { ...state.replies, ...shareState } };
+}
+
 function buildDetailState(ride, reply = ride, steps = []) {
   return {
     user,
@@ -91,6 +96,7 @@ function buildDetailState(ride, reply = ride, steps = []) {
 }
 
 export const AFTER_RIDE_STATES = {
+  'pay-sharing': () => addActiveLink(buildPaymentState(), 'ride-1'),
   'pay-and-rate': () => buildPaymentState({}, [pressControl('4 stars')]),
   'pay-and-rate-long-text': () =>
     buildPaymentState({
@@ -134,6 +140,7 @@ export const AFTER_RIDE_STATES = {
     steps: [OPEN_HISTORY, waitForText('Today'), disconnectServer(), pressControl('Cancelled')],
   }),
   'ride-detail': () => buildDetailState(buildPastRide(0)),
+  'ride-detail-sharing': () => addActiveLink(buildDetailState(buildPastRide(0)), 'past-ride-0'),
   'ride-detail-long-text': () =>
     buildDetailState(buildPastRide(0, { drop: LONG_PLACE, driver: buildLongTextRide().driver })),
   'ride-detail-receipt': () =>

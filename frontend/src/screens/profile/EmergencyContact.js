@@ -1,35 +1,31 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  Button,
-  IconCircle,
-  ListRow,
-  ModalSheet,
-  Notice,
-  Text,
-  TextField,
-  TextLink,
-} from '../../components';
-import { useEmergencyContactForm } from '../../hooks/useEmergencyContactForm';
+import { IconCircle, ListRow, Notice, Text, TextLink } from '../../components';
 import { spacing } from '../../theme';
-import { NAME_LENGTH } from '../../utils/personName';
+import { hasUnreachableContact } from '../../utils/emergencyContact';
 import { formatPhone } from '../../utils/phone';
+import { ContactSheet } from './ContactSheet';
 import { NightSharing } from './NightSharing';
 import { ProfileSection } from './ProfileSection';
 
 export function EmergencyContact({ user }) {
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
-  const closeSheet = () => setIsEditing(false);
-  const form = useEmergencyContactForm({ user, onDone: closeSheet });
   const hasContact = Boolean(user.emergencyContactPhone);
+  const isUnreachable = hasUnreachableContact(user);
 
   return (
     <ProfileSection title={t('profile.contact.title')}>
       <ListRow
-        leading={<IconCircle name="shield-check" tone="accent" />}
+        leading={
+          isUnreachable ? (
+            <IconCircle name="shield-off" tone="danger" />
+          ) : (
+            <IconCircle name="shield-check" tone="accent" />
+          )
+        }
         title={hasContact ? user.emergencyContactName : t('profile.contact.emptyTitle')}
         subtitle={
           hasContact ? formatPhone(user.emergencyContactPhone) : t('profile.contact.emptySubtitle')
@@ -42,55 +38,20 @@ export function EmergencyContact({ user }) {
           />
         }
       />
-      <Text variant="bodySmall" color="textSecondary" style={styles.purpose}>
-        {t('profile.contact.purpose')}
-      </Text>
-      {user.role === 'passenger' && <NightSharing user={user} />}
-      <ModalSheet isVisible={isEditing} title={t('profile.contact.title')} onClose={closeSheet}>
-        <ContactForm form={form} hasContact={hasContact} />
-      </ModalSheet>
-    </ProfileSection>
-  );
-}
-
-function ContactForm({ form, hasContact }) {
-  const { t } = useTranslation();
-  const phoneInputRef = useRef(null);
-  return (
-    <>
-      <TextField
-        label={t('profile.contact.nameLabel')}
-        value={form.nameText}
-        onChangeText={form.setNameText}
-        error={form.nameError}
-        maxLength={NAME_LENGTH.max}
-        autoCapitalize="words"
-        autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => phoneInputRef.current.focus()}
-      />
-      <TextField
-        ref={phoneInputRef}
-        label={t('profile.contact.phoneLabel')}
-        value={form.phoneText}
-        onChangeText={form.setPhoneText}
-        onSubmitEditing={form.submitContact}
-        error={form.phoneError}
-        inputMode="tel"
-      />
-      <Notice icon="info" message={t('profile.contact.phoneHint')} />
-      {form.requestError && <Notice tone="danger" message={form.requestError} />}
-      <Button label={t('profile.save')} isLoading={form.isSaving} onPress={form.submitContact} />
-      {hasContact && (
-        <Button
-          variant="text"
-          label={t('profile.contact.remove')}
-          isLoading={form.isRemoving}
-          onPress={form.removeContact}
+      {isUnreachable ? (
+        <Notice
+          tone="danger"
+          message={t('profile.contact.unreachable', { name: user.emergencyContactName })}
+          style={styles.purpose}
         />
+      ) : (
+        <Text variant="bodySmall" color="textSecondary" style={styles.purpose}>
+          {t('profile.contact.purpose')}
+        </Text>
       )}
-    </>
+      {user.role === 'passenger' && <NightSharing user={user} />}
+      <ContactSheet user={user} isVisible={isEditing} onClose={() => setIsEditing(false)} />
+    </ProfileSection>
   );
 }
 

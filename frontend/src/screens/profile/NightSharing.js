@@ -3,11 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { Divider } from '../../components';
 import { useConfig } from '../../hooks/useConfig';
 import { useNightSharing } from '../../hooks/useNightSharing';
+import { hasUnreachableContact } from '../../utils/emergencyContact';
 import { formatTime } from '../../utils/format';
 import { SwitchRow } from './SwitchRow';
 
 function formatHour(hour) {
   return formatTime(new Date().setHours(hour, 0));
+}
+
+function getDescriptionKey(user) {
+  if (!user.emergencyContactPhone) {
+    return 'sharing.night.needsContact';
+  }
+  return hasUnreachableContact(user) ? 'sharing.night.needsMobile' : 'sharing.night.description';
 }
 
 export function NightSharing({ user }) {
@@ -19,7 +27,7 @@ export function NightSharing({ user }) {
     return null;
   }
   const hasContact = Boolean(user.emergencyContactPhone);
-  const description = t('sharing.night.description', {
+  const description = t(getDescriptionKey(user), {
     start: formatHour(config.nightStartHour),
     end: formatHour(config.nightEndHour),
     name: user.emergencyContactName,
@@ -29,7 +37,7 @@ export function NightSharing({ user }) {
       <Divider />
       <SwitchRow
         label={t('sharing.night.title')}
-        description={hasContact ? description : t('sharing.night.needsContact')}
+        description={description}
         value={hasContact && user.sharesNightTrips}
         disabled={!hasContact || isSaving}
         onValueChange={saveNightSharing}

@@ -29,6 +29,7 @@ import { preventWrapping } from '../../utils/preventWrapping';
 import { ReportButton } from '../support/ReportButton';
 import { CancellationCard } from './rideDetail/CancellationCard';
 import { RideFeeCard } from './rideDetail/RideFeeCard';
+import { StopSharingNotice } from './StopSharingNotice';
 
 export function RideDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -63,6 +64,7 @@ export function RideDetailScreen({ navigation, route }) {
         )
       }
     >
+      {ride && isParticipant && <StopSharingNotice rideId={ride.id} />}
       {ride && <RideRecord ride={ride} />}
       {ride?.driver && isParticipant && <ReportButton rideId={ride.id} variant="text" />}
       {!ride && isFetching && (

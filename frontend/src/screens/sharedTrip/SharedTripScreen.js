@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
+  Button,
   Card,
   EmptyState,
   ErrorState,
@@ -10,29 +11,35 @@ import {
   Skeleton,
   SkeletonRows,
 } from '../../components';
+import { useEmergencyCall } from '../../hooks/useEmergencyCall';
 import { useSharedTrip } from '../../hooks/useSharedTrip';
 import { sizes, spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
+import { getSosPhase, hasUnresolvedSos } from '../../utils/sharedTrip';
 import { RecentRideSosButton } from '../safety/SosButton';
 import { EmergencyCallButton } from '../support/EmergencyCallButton';
 import { SharedTripDetails } from './SharedTripDetails';
 import { SharedTripMap } from './SharedTripMap';
+import { SosMap } from './SosMap';
 
 /**
- * Someone else's trip, opened from her share link. It covers the reader's own ride, so it repeats
- * her SOS button.
+ * Someone else's trip, opened from a share link. It covers the reader's own ride, so it repeats
+ * the reader's SOS button.
  */
 export function SharedTripScreen({ token, onClose }) {
   const { t } = useTranslation();
   const { trip, isExpired, error, retry } = useSharedTrip(token);
-  const screenProps = { onBack: onClose, footer: <EmergencyCallButton /> };
+  const isSosActive = !isExpired && getSosPhase(trip) === 'active';
+  const footer = isSosActive ? <SosCallButton /> : <EmergencyCallButton />;
+  const screenProps = { onBack: onClose, footer };
 
-  if (!isExpired && (trip?.progress || trip?.position)) {
+  if (!isExpired && (trip?.progress || trip?.position || trip?.sos?.location)) {
+    const TripMap = hasUnresolvedSos(trip) ? SosMap : SharedTripMap;
     return (
       <MapScreen
         {...screenProps}
         header={<RecentRideSosButton />}
-        renderMap={(bottomInset) => <SharedTripMap trip={trip} bottomInset={bottomInset} />}
+        renderMap={(bottomInset) => <TripMap trip={trip} bottomInset={bottomInset} />}
       >
         <SharedTripDetails trip={trip} isReconnecting={Boolean(error)} />
       </MapScreen>
@@ -46,6 +53,19 @@ export function SharedTripScreen({ token, onClose }) {
     >
       <ContentWithoutMap trip={trip} isExpired={isExpired} error={error} onRetry={retry} />
     </Screen>
+  );
+}
+
+function SosCallButton() {
+  const { t } = useTranslation();
+  const { number, openDialler } = useEmergencyCall();
+  return (
+    <Button
+      variant="danger"
+      icon="phone"
+      label={t('sharing.sos.call', { number })}
+      onPress={openDialler}
+    />
   );
 }
 

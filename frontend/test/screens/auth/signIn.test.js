@@ -44,6 +44,17 @@ describe('phone number', () => {
     expect(server.getRequests('POST /auth/otp/request')).toEqual([]);
   });
 
+  it.each(['080 2222 1111', '1800 425 1111'])(
+    'explains that %s cannot receive SMS',
+    async (phone) => {
+      server.setReply('POST /auth/otp/request', new ErrorReply(422, 'not_mobile_number'));
+
+      await submitPhone(phone);
+
+      expect(await screen.findByRole('alert')).toHaveTextContent(/can’t receive SMS/);
+    },
+  );
+
   it('applies the chosen country code to the typed number', async () => {
     await renderApp({ server, user: null });
     await enterText('Mobile number', '07400 123456');
@@ -181,6 +192,16 @@ describe('name and role', () => {
     await pressButton('Continue');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter your name, in 2 to 50 characters.');
+  });
+
+  it('explains a link in the name', async () => {
+    server.setReply('POST /me', new ErrorReply(422, 'link_in_name'));
+    await submitCode();
+    await enterText('Full name', 'example.com');
+
+    await pressButton('Continue');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/web address/);
   });
 
   it('keeps the name when saving fails', async () => {

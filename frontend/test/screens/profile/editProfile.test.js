@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildUser } from '../../support/factories';
-import { failConnection } from '../../support/fakeServer';
+import { ErrorReply, failConnection } from '../../support/fakeServer';
 import { enterText, pressButton } from '../../support/interactions';
 import { openProfile } from '../../support/profile';
 
@@ -36,6 +36,15 @@ describe('name', () => {
     expect(screen.getByText('Enter your name, in 2 to 50 characters.')).toBeOnTheScreen();
   });
 
+  it('explains a link in the name', async () => {
+    const { server } = await openProfile();
+    server.setReply('PATCH /me', new ErrorReply(422, 'link_in_name'));
+
+    await submitName('example.com');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/web address/);
+  });
+
   it('keeps the typed name when saving fails', async () => {
     const { server } = await openProfile();
     server.setReply('PATCH /me', failConnection);
@@ -66,6 +75,29 @@ describe('emergency contact', () => {
     await submitContact(phone);
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it.each(['080 2222 1111', '1800 425 1111'])(
+    'explains that %s cannot receive SMS',
+    async (phone) => {
+      const { server } = await openProfile();
+      server.setReply('PATCH /me', new ErrorReply(422, 'not_mobile_number'));
+
+      await submitContact(phone);
+
+      expect(await screen.findByRole('alert')).toHaveTextContent(/can’t receive SMS/);
+    },
+  );
+
+  it("clears the server's refusal when the number is edited", async () => {
+    const { server } = await openProfile();
+    server.setReply('PATCH /me', new ErrorReply(422, 'not_mobile_number'));
+    await submitContact('080 2222 1111');
+    await screen.findByRole('alert');
+
+    await enterText('Contact’s mobile number', '90000 12345');
+
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
   it('removes the contact', async () => {

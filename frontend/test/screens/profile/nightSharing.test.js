@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildUser } from '../../support/factories';
-import { pressByRole } from '../../support/interactions';
+import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { openProfile } from '../../support/profile';
 
 const CONTACT = { emergencyContactName: 'Meera', emergencyContactPhone: '+919000000009' };
@@ -18,6 +18,29 @@ describe('night sharing', () => {
     await openProfile({ user: buildUser(CONTACT) });
 
     expect(await screen.findByText(/From 9:00 pm to 6:00 am, we text Meera/)).toBeOnTheScreen();
+  });
+
+  it('promises no SMS to an unreachable contact', async () => {
+    await openProfile({ user: buildUser({ ...CONTACT, canTextEmergencyContact: false }) });
+
+    expect(await screen.findByText(/We can’t text Meera your live link/)).toBeOnTheScreen();
+  });
+
+  it('is off for the contact that follows a removed one', async () => {
+    const { server } = await openProfile({
+      user: buildUser({ ...CONTACT, sharesNightTrips: true }),
+    });
+    server.setReply('PATCH /me', ({ body }) => buildUser({ ...body, sharesNightTrips: false }));
+    await pressButton('Change');
+    await pressButton('Remove contact');
+
+    await pressButton('Add');
+    await enterText('Contact’s name', 'Kavya');
+    await enterText('Contact’s mobile number', '90000 12345');
+    await pressButton('Save');
+
+    await screen.findByText(/we text Kavya/);
+    expect(screen.getByRole('switch', { name: SWITCH_NAME })).not.toBeChecked();
   });
 
   it('turns on once the server has stored the choice', async () => {

@@ -1,13 +1,20 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
-import { buildSafetyState, buildStartedRide } from '../../support/factories';
+import {
+  buildCompletedRide,
+  buildPage,
+  buildPayment,
+  buildSafetyState,
+  buildStartedRide,
+} from '../../support/factories';
 import { createFakeServer, failConnection } from '../../support/fakeServer';
-import { pressButton } from '../../support/interactions';
+import { pressButton, pressByRole, pressByText } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 import { buildSos } from '../../support/sos';
+import { advanceTime } from '../../support/timers';
 
-const LINK_URL = 'https://vahini.test/trip/abc';
+const LINK_URL = 'https://vahini.test/trip?t=abc';
 const LINKS_PATH = '/rides/ride-1/share-links';
 
 async function renderTrip({ activeLinkCount, sos = null }) {
@@ -44,7 +51,7 @@ describe('Share trip', () => {
     expect(await screen.findByText(LINK_URL)).toBeOnTheScreen();
   });
 
-  it('offers Share trip again after she stops sharing', async () => {
+  it('offers Share trip again after Stop sharing', async () => {
     const server = await renderTrip({ activeLinkCount: 1 });
     await pressButton('Sharing');
     server.setReply(`GET ${LINKS_PATH}`, { activeLinkCount: 0 });
@@ -54,7 +61,7 @@ describe('Share trip', () => {
     expect(await screen.findByRole('button', { name: 'Share trip' })).toBeOnTheScreen();
   });
 
-  it("says so when her contact's link survives the revocation", async () => {
+  it("says so when the contact's link survives the revocation", async () => {
     await renderTrip({ activeLinkCount: 1, sos: buildSos({ contactAlertStatus: 'sent' }) });
     await pressButton('Sharing');
 
@@ -72,5 +79,61 @@ describe('Share trip', () => {
 
     expect(await screen.findByRole('alert')).toBeOnTheScreen();
     expect(screen.getByText('Your live link is on')).toBeOnTheScreen();
+  });
+});
+
+describe('Stop sharing after the ride', () => {
+  const STOP_BUTTON = { name: 'Stop sharing' };
+
+  function createServerWithLink() {
+    const server = createFakeServer();
+    server.setReply(`GET ${LINKS_PATH}`, { activeLinkCount: 1 });
+    server.setReply(`DELETE ${LINKS_PATH}`, null);
+    return server;
+  }
+
+  async function openRideDetail() {
+    const ride = buildCompletedRide({ payment: buildPayment({ status: 'paid' }) });
+    const server = createServerWithLink();
+    server.setReply('GET /rides', buildPage([ride]));
+    await renderApp({ server, ride });
+    await pressByRole('tab', 'Rides');
+    await pressByText(ride.drop.label);
+    await screen.findByRole('button', STOP_BUTTON);
+    return server;
+  }
+
+  it('is offered on the payment screen', async () => {
+    await renderApp({ server: createServerWithLink(), ride: buildCompletedRide() });
+
+    expect(await screen.findByRole('button', STOP_BUTTON)).toBeOnTheScreen();
+  });
+
+  it('revokes the links from Ride detail', async () => {
+    const server = await openRideDetail();
+
+    await pressButton('Stop sharing');
+
+    expect(await screen.findByText('Sharing stopped')).toBeOnTheScreen();
+    expect(server.getRequests(`DELETE ${LINKS_PATH}`)).toHaveLength(1);
+  });
+
+  it('stays on offer when the revocation fails', async () => {
+    const server = await openRideDetail();
+    server.setReply(`DELETE ${LINKS_PATH}`, failConnection);
+
+    await pressButton('Stop sharing');
+
+    expect(await screen.findByText(/We can’t reach Vahini/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', STOP_BUTTON)).toBeEnabled();
+  });
+
+  it('disappears once the links have expired', async () => {
+    const server = await openRideDetail();
+    server.setReply(`GET ${LINKS_PATH}`, { activeLinkCount: 0 });
+
+    await advanceTime(60_000);
+
+    expect(screen.queryByRole('button', STOP_BUTTON)).not.toBeOnTheScreen();
   });
 });

@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionNotice } from '../../components/ActionNotice';
+import { useSession } from '../../hooks/useSession';
+import { hasUnreachableContact } from '../../utils/emergencyContact';
+import { ContactSheet } from './ContactSheet';
+
+/** Asks the user to replace an emergency contact whose number cannot receive SMS. */
+export function UnreachableContactNotice() {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  const [isEditing, setIsEditing] = useState(false);
+
+  if (!hasUnreachableContact(user)) {
+    return null;
+  }
+  return (
+    <>
+      <ActionNotice
+        icon="shield-off"
+        tone="danger"
+        message={t('profile.contact.unreachable', { name: user.emergencyContactName })}
+        actionLabel={t('profile.contact.replace')}
+        onAction={() => setIsEditing(true)}
+      />
+      <ContactSheet user={user} isVisible={isEditing} onClose={() => setIsEditing(false)} />
+    </>
+  );
+}
