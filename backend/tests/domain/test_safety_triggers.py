@@ -4,6 +4,7 @@ from random import Random
 
 import polyline
 import pytest
+from pydantic import TypeAdapter
 
 from vahini.domain.driven_distance import Fix
 from vahini.domain.geo import Point, move_point
@@ -22,9 +23,11 @@ SIMPLE_PLAN = TripPlan(DROP, None)
 STREET_PLAN = TripPlan(DROP, polyline.encode([(ORIGIN.lat, ORIGIN.lng), (DROP.lat, DROP.lng)]))
 
 
-def replay_points(points, plan):
+def replay_points(points, plan, accuracy_m=10):
     """Return the triggers after one fix every 5 s."""
-    fixes = [Fix(point, START + timedelta(seconds=5 * i), 10) for i, point in enumerate(points)]
+    fixes = [
+        Fix(point, START + timedelta(seconds=5 * i), accuracy_m) for i, point in enumerate(points)
+    ]
     state = reduce(lambda state, fix: advance_trip_state(state, fix, plan), fixes, TripState())
     return list_triggers(state, plan, fixes[-1].at)
 
@@ -58,6 +61,42 @@ def test_street_route_triggers_after_a_minute_beyond_500_m(offset_m, step_count,
     points = drive_straight(move_point(ORIGIN, 90, offset_m), 0, step_count)
 
     assert replay_points(points, STREET_PLAN) == expected
+
+
+@pytest.mark.parametrize(
+    ("offset_m", "accuracy_m", "expected"),
+    [
+        (550, 65, []),
+        (600, 65, ["route_deviation"]),
+        (1400, 1000, []),
+        (1600, 1000, ["route_deviation"]),
+    ],
+)
+def test_inaccurate_fix_counts_when_offset_exceeds_inaccuracy(offset_m, accuracy_m, expected):
+    points = drive_straight(move_point(ORIGIN, 90, offset_m), 0, 12)
+
+    assert replay_points(points, STREET_PLAN, accuracy_m) == expected
+
+
+def test_inaccurate_fixes_show_long_stop():
+    points = [move_point(ORIGIN, 0, 40), move_point(ORIGIN, 180, 40)] * 31
+
+    assert replay_points(points, SIMPLE_PLAN, accuracy_m=65) == ["long_stop"]
+
+
+def test_released_state_json_is_still_judged():
+    fix = {"point": {"lat": 12.97, "lng": 77.64}, "at": "2027-01-11T04:30:00Z", "accuracy_m": 10}
+    stored_state = {
+        "last_fix": fix,
+        "stop_fix": fix,
+        "closest_to_drop_m": 7000.0,
+        "route_point": None,
+        "off_route_since": None,
+    }
+
+    state = TypeAdapter(TripState).validate_python(stored_state)
+
+    assert list_triggers(state, SIMPLE_PLAN, START) == ["route_deviation"]
 
 
 def test_position_jump_triggers_nothing():

@@ -150,8 +150,13 @@ class Scenario:
     async def create_completed_ride(self, **options):
         """Priced at the quoted distance and no time."""
         ride = await self.create_started_ride(**options)
-        read_json(await ride.driver.post(f"{ride.path}/complete"))
+        await self.complete_trip(ride)
         return ride
+
+    async def complete_trip(self, ride):
+        """End without a position, and answer the early-ending check that follows."""
+        read_json(await ride.driver.post(f"{ride.path}/complete"))
+        read_json(await ride.passenger.post(f"{ride.path}/safety-checks/okay"))
 
     async def create_paid_ride(self, **options):
         ride = await self.create_completed_ride(**options)
@@ -165,20 +170,20 @@ class Scenario:
         read_json(await ride.driver.put("/driver/availability", {"online": False}))
         return ride
 
-    async def wait_with_pings(self, driver, seconds, point=PICKUP):
+    async def wait_with_pings(self, driver, seconds, point=PICKUP, **overrides):
         """Advance the clock while `driver` keeps pinging from `point`."""
         pings = []
         for elapsed_s in range(0, seconds, 5):
             self.context.adapters.clock.advance_time(min(5, seconds - elapsed_s))
-            pings.append(self.build_ping(point))
+            pings.append(self.build_ping(point, **overrides))
         read_json(await driver.post("/driver/pings", pings))
         await self.advance_clock(0)
 
-    async def drive_north(self, ride, step_m, step_count):
+    async def drive_north(self, ride, step_m, step_count, **overrides):
         """Move from the pickup in 5 s steps. Return the last ping, which is not yet sent."""
-        pings = [self.build_ping(PICKUP)]
+        pings = [self.build_ping(PICKUP, **overrides)]
         for step in range(1, step_count + 1):
             self.context.adapters.clock.advance_time(5)
-            pings.append(self.build_ping(move_north(step * step_m)))
+            pings.append(self.build_ping(move_north(step * step_m), **overrides))
         read_json(await ride.driver.post("/driver/pings", pings[:-1]))
         return pings[-1]

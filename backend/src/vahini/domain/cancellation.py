@@ -46,6 +46,8 @@ class RideProgress:
     status_times: Mapping[RideStatus, datetime]
     approach_duration_s: int
     last_ping_at: datetime | None
+    uptime: timedelta
+    has_left_pickup: bool
     driven_distance_m: int = 0
     driven_fare: Decimal = Decimal(0)
 
@@ -55,7 +57,7 @@ def calculate_cancellation_fee(progress: RideProgress, flat_fee: Decimal, now: d
         case RideStatus.ARRIVING:
             is_free = is_in_free_period(progress.status_times, now) or is_driver_late(progress, now)
         case RideStatus.ARRIVED:
-            is_free = is_driver_silent_since_arrival(progress, now)
+            is_free = progress.has_left_pickup or is_driver_silent_since_arrival(progress, now)
         case RideStatus.IN_TRIP if progress.driven_distance_m > MAX_FLAT_FEE_DISTANCE_M:
             return progress.driven_fare
         case RideStatus.IN_TRIP:
@@ -84,7 +86,8 @@ def is_driver_late(progress: RideProgress, now: datetime) -> bool:
 
 def is_driver_silent_since_arrival(progress: RideProgress, now: datetime) -> bool:
     arrived_at = progress.status_times[RideStatus.ARRIVED]
-    return now - max(arrived_at, progress.last_ping_at or arrived_at) >= MAX_DRIVER_SILENCE
+    ping_age = now - max(arrived_at, progress.last_ping_at or arrived_at)
+    return min(ping_age, progress.uptime) >= MAX_DRIVER_SILENCE
 
 
 def classify_cancellation(cause: CancelCause, fee: Decimal) -> CancelReason:

@@ -13,9 +13,11 @@ from vahini.services.incidents import escalate_untaken_incidents
 from vahini.services.map_loading import load_current_map
 from vahini.services.outbox import send_due_messages
 from vahini.services.payments import end_overdue_collections
+from vahini.services.pickup_monitoring import monitor_pickups
 from vahini.services.retention import delete_expired_rows
 from vahini.services.safety_checks import advance_unanswered_checks
 from vahini.services.trip_monitoring import monitor_trips
+from vahini.services.uptime import HeartbeatRecorder
 
 Job = Callable[[Context], Awaitable[None]]
 
@@ -25,6 +27,7 @@ JOB_INTERVALS_S: dict[Job, int] = {
     replace_unresponsive_drivers: 5,
     fail_overdue_checkouts: 5,
     end_overdue_collections: 5,
+    monitor_pickups: 5,
     monitor_trips: 1,
     advance_unanswered_checks: 1,
     escalate_untaken_incidents: 1,
@@ -33,24 +36,30 @@ JOB_INTERVALS_S: dict[Job, int] = {
     erase_due_accounts: 600,
     delete_expired_rows: 600,
 }
+HEARTBEAT_INTERVAL_S = 1
 
 
 class JobRunner:
     def __init__(self, context: Context) -> None:
         self._context = context
         self._scheduler = AsyncIOScheduler()
-        self._locks = {job: asyncio.Lock() for job in JOB_INTERVALS_S}
+        # The heartbeat is first, because run_all_jobs runs the jobs that read it afterwards.
+        self._intervals_s: dict[Job, int] = {
+            HeartbeatRecorder().record_heartbeat: HEARTBEAT_INTERVAL_S,
+            **JOB_INTERVALS_S,
+        }
+        self._locks = {job: asyncio.Lock() for job in self._intervals_s}
 
     def start_schedule(self) -> None:
         """Each job starts at its own fraction of a second, so that they do not run in a burst."""
         now = datetime.now(UTC)
-        for index, (job, interval_s) in enumerate(JOB_INTERVALS_S.items()):
+        for index, (job, interval_s) in enumerate(self._intervals_s.items()):
             self._scheduler.add_job(
                 self._run_job,
                 "interval",
                 [job],
                 seconds=interval_s,
-                start_date=now + timedelta(seconds=index / len(JOB_INTERVALS_S)),
+                start_date=now + timedelta(seconds=index / len(self._intervals_s)),
                 misfire_grace_time=None,
             )
         self._scheduler.start()
@@ -63,7 +72,7 @@ class JobRunner:
         self._scheduler.shutdown()
 
     async def run_all_jobs(self) -> None:
-        for job in JOB_INTERVALS_S:
+        for job in self._intervals_s:
             await self._run_job(job)
 
     async def _run_job(self, job: Job) -> None:

@@ -104,6 +104,10 @@ class Ride(Base):
     approach_distance_m: Mapped[int | None]
     approach_duration_s: Mapped[int | None]
     distant_arrival_m: Mapped[int | None]
+    # When the vehicle left the pickup without the code. Cleared by the answer "not in the vehicle".
+    left_pickup_at: Mapped[datetime | None]
+    # Not null while the replacement search waits for that answer: the fees that it will carry.
+    deferred_replacement_fee_ids: Mapped[list[UUID] | None] = mapped_column(TypedJson(list[UUID]))
 
     code: Mapped[str]
     failed_code_attempt_count: Mapped[int] = mapped_column(default=0)
@@ -152,6 +156,10 @@ class Ride(Base):
     @property
     def is_active(self) -> bool:
         return self.status in ACTIVE_STATUSES
+
+    @property
+    def may_carry_passenger_without_code(self) -> bool:
+        return self.left_pickup_at is not None and self.in_trip_at is None
 
     @property
     def ended_at(self) -> datetime | None:

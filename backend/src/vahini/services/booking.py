@@ -9,6 +9,7 @@ from vahini.errors import (
     NotFoundError,
     QuoteExpiredError,
     QuoteSpentError,
+    SafetyCheckUnansweredError,
     WomanTravellerRequiredError,
 )
 from vahini.models.account import User
@@ -23,6 +24,7 @@ from vahini.services.fees import list_open_fees
 from vahini.services.payments import check_payment_method
 from vahini.services.ride_state import find_active_ride
 from vahini.services.ride_views import load_ride_view
+from vahini.services.safety_checks import IS_PICKUP_CHECK, find_unanswered_check
 
 
 async def book_ride(context: Context, passenger: User, request: BookingRequest) -> RideView:
@@ -40,6 +42,7 @@ async def book_ride(context: Context, passenger: User, request: BookingRequest) 
         ride = await find_active_ride(session, passenger)
         if ride is None:
             check_booking_not_paused(passenger, context.get_now())
+            await require_pickup_answer(session, passenger, context.get_now())
             spend_quote(quote, context.get_now())
             ride = build_ride(quote, request)
             await start_search(context, session, ride, await list_quoted_fees(session, quote))
@@ -53,6 +56,13 @@ def check_booking_not_paused(passenger: User, now: datetime) -> None:
         raise BookingPausedError(
             "booking is paused after repeated cancellations",
             retry_at=passenger.booking_paused_until,
+        )
+
+
+async def require_pickup_answer(session: AsyncSession, passenger: User, now: datetime) -> None:
+    if check := await find_unanswered_check(session, passenger.id, now, IS_PICKUP_CHECK):
+        raise SafetyCheckUnansweredError(
+            f"ride_id={check.ride_id} has an unanswered check with trigger={check.trigger}"
         )
 
 

@@ -11,12 +11,13 @@ from vahini.domain.cancellation import (
     NO_SHOW_WAIT,
     is_in_free_period,
 )
-from vahini.domain.enums import CancelCause, CancelledBy, Role
+from vahini.domain.enums import CancelCause, CancelledBy, Role, UserStatus
 from vahini.domain.incident import IncidentType
 from vahini.domain.ride_status import RideStatus
 from vahini.errors import FeeChangedError, InvalidInputError, NoShowTooEarlyError, WrongStateError
 from vahini.models.account import User
 from vahini.models.driver import DriverPosition
+from vahini.models.payment import PendingFee
 from vahini.models.ride import RIDE_IS_ACTIVE, Ride
 from vahini.schemas.rides import CancellationRequest, RideView
 from vahini.services.audit import record_operator_action
@@ -28,7 +29,9 @@ from vahini.services.cancellation_limits import (
 from vahini.services.context import Context
 from vahini.services.dispatch import start_search
 from vahini.services.drivers import take_driver_offline
+from vahini.services.fees import list_open_fees
 from vahini.services.incidents import open_incident
+from vahini.services.pickup_monitoring import detect_departure
 from vahini.services.ride_ending import cancel_ride
 from vahini.services.ride_state import (
     check_status,
@@ -40,6 +43,7 @@ from vahini.services.ride_state import (
 from vahini.services.ride_views import load_ride_view
 from vahini.services.share_links import move_links
 from vahini.services.trip_meter import hold_cancellation_fee, quote_cancellation_fee
+from vahini.services.uptime import has_uptime
 
 
 async def cancel_on_request(
@@ -80,6 +84,7 @@ async def cancel_by_passenger(
 ) -> FeeChangedError | None:
     """Return the refusal, without cancelling, when the fee exceeds `accepted_fee`."""
     now = context.get_now()
+    await detect_departure(session, ride, now)
     fee = await quote_cancellation_fee(context, session, ride)
     if fee > (accepted_fee or 0):
         fee = await hold_cancellation_fee(context, session, ride)
@@ -163,13 +168,36 @@ async def replace_driver(
     """Cancel without a fee and search again, with the same price, carried fees and share links."""
     now = context.get_now()
     carried_fees = await cancel_ride(session, ride, cancelled_by, cause, now)
+    if ride.may_carry_passenger_without_code:
+        # A new ride would make SOS and the share links name a vehicle that the passenger is not in.
+        ride.deferred_replacement_fee_ids = [fee.id for fee in carried_fees]
+    else:
+        await start_replacement(context, session, ride, carried_fees)
+
+
+async def start_deferred_replacement(context: Context, session: AsyncSession, ride: Ride) -> None:
+    fee_ids = ride.deferred_replacement_fee_ids
+    ride.deferred_replacement_fee_ids = None
+    passenger = await session.get_one(User, ride.passenger_id)
+    if fee_ids is None or passenger.status is not UserStatus.ACTIVE:
+        return
+    open_fees = await list_open_fees(session, ride.passenger_id)
+    await start_replacement(context, session, ride, [fee for fee in open_fees if fee.id in fee_ids])
+
+
+async def start_replacement(
+    context: Context, session: AsyncSession, ride: Ride, carried_fees: list[PendingFee]
+) -> None:
     replacement = ride.copy_booking()
     await start_search(context, session, replacement, carried_fees)
     await move_links(session, ride, replacement)
 
 
 async def replace_unresponsive_drivers(context: Context) -> None:
-    silent_since = context.get_now() - MAX_DRIVER_SILENCE
+    now = context.get_now()
+    if not await has_uptime(context, MAX_DRIVER_SILENCE, now):
+        return
+    silent_since = now - MAX_DRIVER_SILENCE
     has_recent_ping = exists().where(
         DriverPosition.driver_id == Ride.driver_id, DriverPosition.at > silent_since
     )

@@ -49,6 +49,8 @@ async def suspend_if_repeatedly_refused(
         select(func.count(Ride.driver_id.distinct())).where(
             Ride.passenger_id == passenger_id,
             Ride.cancel_cause.in_(REFUSAL_CAUSES),
+            # The passenger may have been in the vehicle, which contradicts the refusal.
+            Ride.left_pickup_at.is_(None) | Ride.in_trip_at.is_not(None),
             Ride.cancelled_at > context.get_now() - REFUSAL_WINDOW,
         )
     )

@@ -25,6 +25,7 @@ from vahini.services.ride_state import (
     publish_ride_update,
 )
 from vahini.services.ride_views import load_ride_view
+from vahini.services.uptime import has_uptime
 
 COLLECTION_TIMEOUT = timedelta(minutes=30)
 
@@ -153,6 +154,8 @@ async def report_non_payment(context: Context, driver: User, ride_id: UUID) -> R
 async def end_overdue_collections(context: Context) -> None:
     """With no action, cash counts as paid and a digital payment as not paid."""
     now = context.get_now()
+    if not await has_uptime(context, COLLECTION_TIMEOUT, now):
+        return
 
     async def end_overdue_collection(session: AsyncSession, ride: Ride) -> None:
         if ride.payment_method is PaymentMethod.CASH:

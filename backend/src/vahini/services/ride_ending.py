@@ -11,8 +11,9 @@ from vahini.models.payment import PendingFee
 from vahini.models.ride import Ride
 from vahini.services.fees import charge_fee, release_fees
 from vahini.services.offer_state import release_driver
+from vahini.services.pickup_monitoring import detect_departure
 from vahini.services.ride_state import check_transition, transition_ride
-from vahini.services.safety_checks import ask_passenger
+from vahini.services.safety_checks import create_check
 from vahini.services.trip_safety import end_ride_safety
 
 
@@ -26,6 +27,9 @@ async def cancel_ride(
 ) -> list[PendingFee]:
     """Cancel the locked `ride`, charge `fee`, and return the carried fees that it releases."""
     check_transition(ride, RideStatus.CANCELLED)
+    await detect_departure(session, ride, now)
+    if ride.may_carry_passenger_without_code:
+        fee = Decimal(0)
     ride.cancelled_by = cancelled_by
     ride.cancel_cause = cause
     ride.cancel_reason = classify_cancellation(cause, fee)
@@ -35,7 +39,7 @@ async def cancel_ride(
     await transition_ride(session, ride, RideStatus.CANCELLED, now)
     await end_ride_safety(session, ride, now)
     if ride.in_trip_at is not None:
-        await ask_passenger(session, ride, IncidentType.TRIP_CANCELLED, now)
+        await create_check(session, ride, IncidentType.TRIP_CANCELLED, now)
     return released_fees
 
 

@@ -1,28 +1,21 @@
-"""Questions to the passenger that open an incident when she does not answer."""
+"""Questions to the passenger that open an incident unless they are answered in time."""
 
-from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, exists, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from vahini.domain.incident import IncidentType, Priority
-from vahini.messages import render_message
-from vahini.models.account import User
+from vahini.domain.incident import IncidentType
+from vahini.models.monitoring import SafetyCheck
 from vahini.models.ride import Ride
-from vahini.models.safety import SafetyCheck
 from vahini.realtime.publisher import publish_change
 from vahini.schemas.events import Topic
+from vahini.schemas.safety_checks import SafetyCheckView
 from vahini.services.context import Context
-from vahini.services.incidents import (
-    find_automatic_incident,
-    open_automatic_incident,
-    publish_incident_change,
-)
-from vahini.services.outbox import queue_contact_sms
+from vahini.services.incidents import open_automatic_incident
 from vahini.services.ride_announcements import text_absent_passenger, text_passenger
-from vahini.services.ride_state import lock_own_ride, process_due_rides
+from vahini.services.ride_state import process_due_rides
 
 REMINDER_DELAY = timedelta(seconds=60)
 CHECK_TIMEOUT = timedelta(minutes=3)
@@ -30,21 +23,35 @@ REACHED_SAFELY_TIMEOUT = timedelta(minutes=10)
 SILENCE_PERIOD = timedelta(minutes=10)
 LATE_ANSWER_PERIOD = timedelta(hours=1)
 
+# Every other trigger asks "Are you okay?".
+MESSAGE_KEYS = {
+    IncidentType.REACHED_SAFELY: "reached_safely",
+    IncidentType.LEFT_PICKUP: "left_pickup",
+}
+
+IS_PICKUP_CHECK = SafetyCheck.trigger == IncidentType.LEFT_PICKUP
+
 
 def filter_silencing_checks(now: datetime) -> ColumnElement[bool]:
     """A check silences its trigger until SILENCE_PERIOD after it is answered or expires."""
     return func.coalesce(SafetyCheck.answered_at, SafetyCheck.expires_at) > now - SILENCE_PERIOD
 
 
-async def ask_passenger(
+async def create_check_unless_silenced(
     session: AsyncSession, ride: Ride, trigger: IncidentType, now: datetime
 ) -> None:
     """`ride` must be locked."""
     is_silenced = exists().where(
         SafetyCheck.ride_id == ride.id, SafetyCheck.trigger == trigger, filter_silencing_checks(now)
     )
-    if await session.scalar(select(is_silenced)):
-        return
+    if not await session.scalar(select(is_silenced)):
+        await create_check(session, ride, trigger, now)
+
+
+async def create_check(
+    session: AsyncSession, ride: Ride, trigger: IncidentType, now: datetime
+) -> None:
+    """`ride` must be locked."""
     is_after_night_trip = trigger is IncidentType.REACHED_SAFELY
     expires_at = now + (REACHED_SAFELY_TIMEOUT if is_after_night_trip else CHECK_TIMEOUT)
     check = SafetyCheck(
@@ -61,7 +68,7 @@ async def ask_passenger(
 
 
 def get_message_key(check: SafetyCheck) -> str:
-    return "reached_safely" if check.trigger is IncidentType.REACHED_SAFELY else "safety_check"
+    return MESSAGE_KEYS.get(check.trigger, "safety_check")
 
 
 async def advance_unanswered_checks(context: Context) -> None:
@@ -84,36 +91,21 @@ async def advance_unanswered_checks(context: Context) -> None:
     await process_due_rides(context, Ride.id.in_(due_ride_ids), advance_checks)
 
 
-async def answer_checks(context: Context, passenger: User, ride_id: UUID) -> None:
-    async with context.begin_transaction() as session:
-        ride = await lock_own_ride(session, passenger, ride_id)
-        now = context.get_now()
-        triggers = await close_unanswered_checks(session, ride, now)
-        if IncidentType.REACHED_SAFELY in triggers:
-            text = render_message(
-                passenger.language, "reached_safely_to_contact", name=passenger.name
-            )
-            queue_contact_sms(session, passenger, text, now, Priority.LOW)
-        if triggers and (incident := await find_automatic_incident(session, ride_id)):
-            incident.marked_safe_at = now
-            publish_incident_change(session, incident)
-
-
 async def close_unanswered_checks(
-    session: AsyncSession, ride: Ride, now: datetime
-) -> Sequence[IncidentType]:
-    triggers = await session.scalars(
+    session: AsyncSession, passenger_id: UUID, now: datetime, *conditions: ColumnElement[bool]
+) -> None:
+    await session.execute(
         update(SafetyCheck)
-        .where(SafetyCheck.ride_id == ride.id, SafetyCheck.answered_at.is_(None))
+        .where(
+            SafetyCheck.passenger_id == passenger_id, SafetyCheck.answered_at.is_(None), *conditions
+        )
         .values(answered_at=now, next_step_at=None)
-        .returning(SafetyCheck.trigger)
     )
-    publish_change(session, ride.passenger_id, Topic.SAFETY)
-    return triggers.all()
+    publish_change(session, passenger_id, Topic.SAFETY)
 
 
 async def find_unanswered_check(
-    session: AsyncSession, passenger_id: UUID, now: datetime
+    session: AsyncSession, passenger_id: UUID, now: datetime, *conditions: ColumnElement[bool]
 ) -> SafetyCheck | None:
     """Return the one that expires next; among expired ones, the earliest."""
     checks = await session.scalars(
@@ -122,7 +114,24 @@ async def find_unanswered_check(
             SafetyCheck.passenger_id == passenger_id,
             SafetyCheck.answered_at.is_(None),
             SafetyCheck.expires_at > now - LATE_ANSWER_PERIOD,
+            *conditions,
         )
         .order_by(SafetyCheck.expires_at <= now, SafetyCheck.expires_at)
     )
     return checks.first()
+
+
+async def find_check_view(
+    session: AsyncSession, passenger_id: UUID, now: datetime
+) -> SafetyCheckView | None:
+    check = await find_unanswered_check(session, passenger_id, now)
+    if check is None:
+        return None
+    return SafetyCheckView(
+        id=check.id,
+        ride_id=check.ride_id,
+        trigger=check.trigger,
+        plate=await session.scalar(select(Ride.vehicle_plate).where(Ride.id == check.ride_id)),
+        created_at=check.created_at,
+        expires_at=check.expires_at,
+    )

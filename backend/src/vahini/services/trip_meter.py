@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -14,6 +15,7 @@ from vahini.domain.route_model import estimate_road_distance_m
 from vahini.models.driver import DriverPosition
 from vahini.models.ride import LocationPing, Ride
 from vahini.services.context import Context
+from vahini.services.uptime import get_uptime
 
 # Across a shorter gap, a fix on the wrong side of a divided road would add a long U-turn.
 MIN_ROUTED_GAP_M = 300
@@ -47,16 +49,22 @@ async def read_meter(
     distance_without_fixes_m: int,
 ) -> MeterReading:
     started_at = ride.status_times[RideStatus.IN_TRIP]
-    rows = await session.execute(
-        select(LocationPing.lat, LocationPing.lng, LocationPing.at, LocationPing.accuracy_m)
-        .where(LocationPing.ride_id == ride.id, LocationPing.at.between(started_at, until))
-        .order_by(LocationPing.at)
-    )
-    fixes = [Fix(Point(lat, lng), at, accuracy_m) for lat, lng, at, accuracy_m in rows]
+    fixes = await load_fixes(session, ride.id, started_at, until)
     path = trace_driven_path(
         fixes, ride.pickup.point, final_fix, distance_without_fixes_m, started_at
     )
     return MeterReading(path, round((until - started_at).total_seconds()), fixes)
+
+
+async def load_fixes(
+    session: AsyncSession, ride_id: UUID, since: datetime, until: datetime
+) -> list[Fix]:
+    rows = await session.execute(
+        select(LocationPing.lat, LocationPing.lng, LocationPing.at, LocationPing.accuracy_m)
+        .where(LocationPing.ride_id == ride_id, LocationPing.at.between(since, until))
+        .order_by(LocationPing.at)
+    )
+    return [Fix(Point(lat, lng), at, accuracy_m) for lat, lng, at, accuracy_m in rows]
 
 
 async def measure_path_m(context: Context, path: DrivenPath) -> int:
@@ -98,6 +106,8 @@ async def calculate_current_fee(context: Context, session: AsyncSession, ride: R
         status_times=ride.status_times,
         approach_duration_s=ride.approach_duration_s or 0,
         last_ping_at=position.at if position else None,
+        uptime=await get_uptime(session, now),
+        has_left_pickup=ride.left_pickup_at is not None,
         driven_distance_m=distance_m,
         driven_fare=min(driven_fare, ride.maximum_fare),
     )

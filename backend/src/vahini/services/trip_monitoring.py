@@ -27,18 +27,20 @@ from vahini.domain.driven_distance import Fix
 from vahini.domain.geo import Point
 from vahini.domain.incident import IncidentType
 from vahini.domain.safety_triggers import (
+    SIGNAL_TIMEOUT,
     TripPlan,
     TripState,
     advance_trip_state,
     has_lost_signal,
     list_triggers,
 )
+from vahini.models.monitoring import SafetyCheck, TripMonitor
 from vahini.models.ride import LocationPing, Ride
-from vahini.models.safety import SafetyCheck, TripMonitor
 from vahini.services.context import Context
 from vahini.services.incidents import close_signal_incident, open_automatic_incident
 from vahini.services.ride_state import lock_ride
-from vahini.services.safety_checks import ask_passenger, filter_silencing_checks
+from vahini.services.safety_checks import create_check_unless_silenced, filter_silencing_checks
+from vahini.services.uptime import has_uptime
 
 CHECK_INTERVAL = timedelta(seconds=5)
 BATCH_SIZE = 200
@@ -72,16 +74,14 @@ class MonitoredTrip:
     state: TripState
     last_ping_at: datetime
     is_signal_lost: bool
+    started_at: datetime
 
 
 async def monitor_trips(context: Context) -> None:
     started_at = context.get_now()
     while trips := await advance_due_trips(context, started_at):
-        await ask_where_triggered(context, trips)
-        now = context.get_now()
-        for trip in trips:
-            if has_lost_signal(trip.last_ping_at, now) != trip.is_signal_lost:
-                await record_signal_change(context, trip.ride_id)
+        await create_triggered_checks(context, trips)
+        await record_signal_changes(context, trips)
 
 
 async def advance_due_trips(context: Context, due_by: datetime) -> list[MonitoredTrip]:
@@ -115,6 +115,7 @@ async def claim_due_trips(session: AsyncSession, due_by: datetime) -> dict[UUID,
             TripMonitor.state,
             TripMonitor.last_ping_at,
             TripMonitor.is_signal_lost,
+            Ride.in_trip_at,
             Ride.drop,
             case((Ride.follows_streets, Ride.route_polyline)),
         )
@@ -124,8 +125,10 @@ async def claim_due_trips(session: AsyncSession, due_by: datetime) -> dict[UUID,
         .with_for_update(of=TripMonitor, skip_locked=True)
     )
     return {
-        ride_id: MonitoredTrip(ride_id, TripPlan(drop.point, route), state, last_ping_at, is_lost)
-        for ride_id, state, last_ping_at, is_lost, drop, route in rows
+        ride_id: MonitoredTrip(
+            ride_id, TripPlan(drop.point, route), state, last_ping_at, is_lost, started_at
+        )
+        for ride_id, state, last_ping_at, is_lost, started_at, drop, route in rows
     }
 
 
@@ -153,7 +156,7 @@ async def load_new_fixes(session: AsyncSession, ride_ids: list[UUID]) -> list[tu
     ]
 
 
-async def ask_where_triggered(context: Context, trips: list[MonitoredTrip]) -> None:
+async def create_triggered_checks(context: Context, trips: list[MonitoredTrip]) -> None:
     now = context.get_now()
     triggered = {
         (trip.ride_id, trigger)
@@ -173,18 +176,29 @@ async def ask_where_triggered(context: Context, trips: list[MonitoredTrip]) -> N
         async with context.begin_transaction() as session:
             ride = await lock_ride(session, ride_id)
             if ride.is_active:
-                await ask_passenger(session, ride, trigger, now)
+                await create_check_unless_silenced(session, ride, trigger, now)
 
 
-async def record_signal_change(context: Context, ride_id: UUID) -> None:
+async def record_signal_changes(context: Context, trips: list[MonitoredTrip]) -> None:
+    now = context.get_now()
+    can_judge_loss = await has_uptime(context, SIGNAL_TIMEOUT, now)
+    for trip in trips:
+        last_fix = trip.state.last_fix
+        is_lost = has_lost_signal(last_fix.at if last_fix else trip.started_at, now)
+        # An outage postpones a loss, but only a usable fix ends one.
+        if is_lost != trip.is_signal_lost and (can_judge_loss or not is_lost):
+            await record_signal_change(context, trip.ride_id, is_lost=is_lost)
+
+
+async def record_signal_change(context: Context, ride_id: UUID, *, is_lost: bool) -> None:
     async with context.begin_transaction() as session:
         ride = await lock_ride(session, ride_id)
         monitor = await session.get(TripMonitor, ride_id, with_for_update=True)
-        if monitor is None:
+        if monitor is None or monitor.is_signal_lost == is_lost:
             return
         now = context.get_now()
-        monitor.is_signal_lost = has_lost_signal(monitor.last_ping_at, now)
-        if monitor.is_signal_lost:
+        monitor.is_signal_lost = is_lost
+        if is_lost:
             await open_automatic_incident(session, ride, IncidentType.SIGNAL_LOST, now)
         else:
             await close_signal_incident(session, ride_id, now)

@@ -10,6 +10,7 @@ from vahini.domain.driven_distance import Fix
 from vahini.domain.fare import itemize_fare, sum_fare_lines
 from vahini.domain.geo import calculate_distance_m
 from vahini.domain.incident import IncidentType
+from vahini.domain.pickup_departure import MAX_ARRIVAL_DISTANCE_M
 from vahini.domain.ride_status import RideStatus
 from vahini.domain.safety_triggers import has_ended_early
 from vahini.errors import DistantArrivalError, RideCodeLockedError, VahiniError, WrongRideCodeError
@@ -23,11 +24,10 @@ from vahini.services.fees import settle_carried_fees
 from vahini.services.payments import start_collection
 from vahini.services.ride_state import check_transition, lock_own_ride, transition_ride
 from vahini.services.ride_views import load_ride_view
-from vahini.services.safety_checks import ask_passenger
+from vahini.services.safety_checks import create_check
 from vahini.services.trip_meter import measure_path_m, read_final_meter
 from vahini.services.trip_safety import begin_trip_safety, end_ride_safety
 
-MAX_ARRIVAL_DISTANCE_M = 300
 MAX_FAILED_CODE_ATTEMPTS = 5
 CODE_LOCK_DURATION = timedelta(seconds=60)
 
@@ -116,6 +116,12 @@ async def finish_trip(
     await transition_ride(session, ride, RideStatus.COMPLETED, ended_at)
 
     await end_ride_safety(session, ride, now)
-    last_fix = final_fix or next(reversed(meter.fixes), None)
-    if last_fix is not None and has_ended_early(last_fix.point, ride.drop.point):
-        await ask_passenger(session, ride, IncidentType.EARLY_ENDING, now)
+    fixes = meter.fixes if final_fix is None else [*meter.fixes, final_fix]
+    if has_ended_early(build_start_fix(ride), fixes, ride.drop.point, ended_at):
+        await create_check(session, ride, IncidentType.EARLY_ENDING, now)
+
+
+def build_start_fix(ride: Ride) -> Fix:
+    """The trip starts within the arrival distance of the pickup."""
+    accuracy_m = ride.distant_arrival_m or MAX_ARRIVAL_DISTANCE_M
+    return Fix(ride.pickup.point, ride.status_times[RideStatus.IN_TRIP], accuracy_m)
