@@ -61,7 +61,7 @@ export function useIncidentOwnership(incidentId) {
 export function useIncidentResolution(incidentId, onSuccess) {
   const { t } = useTranslation();
   return useOperationsAction({
-    mutationFn: () => resolveIncident(incidentId),
+    mutationFn: (version) => resolveIncident(incidentId, version),
     successMessage: t('incidents.resolution.done'),
     onSuccess,
   });

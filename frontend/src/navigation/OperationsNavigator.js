@@ -11,6 +11,7 @@ import { DriverEarningsScreen } from '../screens/operations/DriverEarningsScreen
 import { DriverQueueScreen } from '../screens/operations/DriverQueueScreen';
 import { DriverReviewScreen } from '../screens/operations/DriverReviewScreen';
 import { FaresScreen } from '../screens/operations/FaresScreen';
+import { IncidentMapScreen } from '../screens/operations/IncidentMapScreen';
 import { IncidentQueueScreen } from '../screens/operations/IncidentQueueScreen';
 import { AlarmBannerProvider } from '../screens/operations/incidents/AlarmBannerProvider';
 import { IncidentScreen } from '../screens/operations/IncidentScreen';
@@ -65,6 +66,7 @@ export function OperationsNavigator() {
     <Stack.Navigator screenLayout={renderWithAlarmBanner} screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={OperationsTabs} />
       <Stack.Screen name="Incident" component={IncidentScreen} />
+      <Stack.Screen name="IncidentMap" component={IncidentMapScreen} />
       <Stack.Screen name="DriverReview" component={DriverReviewScreen} />
       {/* The back swipe would conflict with panning the document. */}
       <Stack.Screen

@@ -21,6 +21,11 @@ export function addIncidentNote(incidentId, note) {
   return requestJson({ method: 'post', url: `/ops/incidents/${incidentId}/notes`, data: note });
 }
 
-export function resolveIncident(incidentId) {
-  return requestJson({ method: 'post', url: `/ops/incidents/${incidentId}/resolution` });
+/** Rejects with `incident_changed` if an alarm came after `version`. */
+export function resolveIncident(incidentId, version) {
+  return requestJson({
+    method: 'post',
+    url: `/ops/incidents/${incidentId}/resolution`,
+    data: { version },
+  });
 }

@@ -8,6 +8,8 @@ export const mapSizes = {
   vehicleWidth: 24,
   vehicleHeight: 42,
   halo: 60,
+  person: 28,
+  personIcon: 16,
   labelHeight: 30,
   labelMaxWidth: 156,
   markerFrameWidth: 232,

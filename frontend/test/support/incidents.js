@@ -17,14 +17,64 @@ const OTHER_PARTY = {
   emergencyContactPhone: null,
 };
 
-export function buildIncident(overrides) {
+export const CURRENT_VEHICLE = {
+  rideId: 'ride-2',
+  plate: 'KA05AK7302',
+  vehicleModel: 'Maruti Swift',
+  driver: { ...OTHER_PARTY, id: 'driver-2', name: 'Shobha Naik', phone: '+919000000003' },
+  position: null,
+};
+
+/** The fields that differ for a driver's SOS outside a ride. */
+export const RIDE_FREE_FIELDS = {
+  reporter: OTHER_PARTY,
+  otherParty: null,
+  contactAlertStatus: 'no_contact',
+  rideId: null,
+  rideStatus: null,
+  routePolyline: null,
+  ride: null,
+};
+
+export function buildLocation(overrides) {
   return {
+    lat: 12.961,
+    lng: 77.6387,
+    label: 'Domlur',
+    at: buildTime(-120),
+    source: 'phone',
+    ...overrides,
+  };
+}
+
+export function buildIncidentEvent(overrides) {
+  return {
+    version: 1,
+    kind: 'raised',
+    at: buildTime(-120),
+    incidentType: 'sos',
+    pressedAt: null,
+    position: null,
+    placeLabel: null,
+    plate: null,
+    actor: null,
+    text: null,
+    ...overrides,
+  };
+}
+
+export function buildIncident(overrides) {
+  const createdAt = overrides?.createdAt ?? buildTime(-120);
+  return {
+    version: 1,
     id: 'incident-1',
     rideId: 'ride-1',
     incidentType: 'sos',
     priority: 0,
     status: 'open',
-    createdAt: buildTime(-120),
+    createdAt,
+    raisedAt: createdAt,
+    receivedAt: createdAt,
     contactAlertStatus: 'sent',
     markedSafeAt: null,
     reporter: REPORTER,
@@ -35,7 +85,12 @@ export function buildIncident(overrides) {
     routePolyline: null,
     position: { lat: 12.95, lng: 77.63, heading: 0, at: buildTime(-300) },
     reporterPosition: null,
-    placeLabel: 'Ejipura',
+    reporterLocation: buildLocation(),
+    placeLabel: 'Domlur',
+    positionLabel: 'Ejipura',
+    rideStatus: 'in_trip',
+    currentVehicle: null,
+    events: [buildIncidentEvent({ at: createdAt })],
     ride: buildAssignedRide(),
     notes: [],
     ...overrides,

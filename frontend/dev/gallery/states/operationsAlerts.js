@@ -1,5 +1,13 @@
 import { buildPage, buildTime } from '../../../test/support/factories';
-import { buildIncident, REPORTER } from '../../../test/support/incidents';
+import {
+  buildIncident,
+  buildIncidentEvent,
+  buildLocation,
+  CURRENT_VEHICLE,
+  REPORTER,
+  RIDE_FREE_FIELDS,
+} from '../../../test/support/incidents';
+import { Refusal } from '../cannedServer';
 import { buildListStates, buildSampleTrip, LONG_NAME, LONG_PLACE } from '../samples';
 import { disconnectServer, pressControl, scrollToText, selectTab, waitForText } from '../steps';
 import { buildConsoleState, buildUnloadedStates, OPERATOR, WORKLOAD } from './operationsSamples';
@@ -9,12 +17,23 @@ function buildSos(overrides) {
     createdAt: buildTime(-42),
     routePolyline: buildSampleTrip().routePolyline,
     position: { lat: 12.9515, lng: 77.6255, heading: 200, at: buildTime(-4) },
+    reporterLocation: buildLocation({
+      lat: 12.9516,
+      lng: 77.6256,
+      label: 'Ejipura',
+      at: buildTime(-7),
+    }),
+    placeLabel: 'Ejipura',
     ...overrides,
   });
 }
 
 function buildLongTextSos() {
-  return buildSos({ reporter: { ...REPORTER, name: LONG_NAME }, placeLabel: LONG_PLACE.label });
+  return buildSos({
+    reporter: { ...REPORTER, name: LONG_NAME },
+    placeLabel: LONG_PLACE.label,
+    reporterLocation: buildLocation({ label: LONG_PLACE.label }),
+  });
 }
 
 function buildIncidents() {
@@ -36,18 +55,76 @@ function buildIncidents() {
   ];
 }
 
-function buildTakenSos(overrides) {
+function buildTakenEvents() {
   const text = 'She is at a petrol station with her sister. Calling back in 10 minutes.';
+  return [
+    {
+      at: buildTime(-600),
+      position: { lat: 12.9719, lng: 77.6412 },
+      placeLabel: 'Indiranagar',
+      plate: 'KA03MX4821',
+    },
+    { kind: 'taken', at: buildTime(-560), actor: OPERATOR },
+    { kind: 'note', at: buildTime(-400), actor: OPERATOR, text },
+    { kind: 'marked_safe', at: buildTime(-300) },
+  ].map((event, index) => buildIncidentEvent({ ...event, version: index + 1 }));
+}
+
+function buildTakenSos(overrides) {
   return buildSos({
+    version: 4,
     status: 'acknowledged',
     owner: OPERATOR,
-    markedSafeAt: buildTime(),
-    notes: [{ id: 'note-1', author: OPERATOR, text, at: buildTime() }],
+    createdAt: buildTime(-600),
+    markedSafeAt: buildTime(-300),
+    events: buildTakenEvents(),
     ...overrides,
   });
 }
 
-function buildIncidentState(reply, steps = []) {
+function buildRepeatedSos() {
+  const raisedAt = buildTime(-8);
+  const event = { version: 5, at: raisedAt, position: buildLocation(), placeLabel: 'Domlur' };
+  return buildSos({
+    version: 5,
+    createdAt: buildTime(-600),
+    raisedAt,
+    receivedAt: raisedAt,
+    events: [...buildTakenEvents(), buildIncidentEvent(event)],
+  });
+}
+
+function buildLateSos() {
+  return buildSos({ raisedAt: buildTime(-1302), contactAlertStatus: 'failed' });
+}
+
+function buildReplacedDriverSos() {
+  const position = { lat: 12.968, lng: 77.652, heading: 240, at: buildTime(-3) };
+  return buildSos({
+    rideStatus: 'cancelled',
+    reporterLocation: buildLocation({ source: 'pickup', at: null }),
+    currentVehicle: { ...CURRENT_VEHICLE, position },
+  });
+}
+
+function buildResolvedSos() {
+  const resolvedAt = buildTime();
+  const event = buildIncidentEvent({
+    version: 5,
+    kind: 'resolved',
+    at: resolvedAt,
+    actor: OPERATOR,
+  });
+  return buildTakenSos({
+    status: 'resolved',
+    resolvedAt,
+    position: null,
+    reporterLocation: null,
+    events: [...buildTakenEvents(), event],
+  });
+}
+
+function buildIncidentState(reply, steps = [], actionReplies = {}) {
   const replies = {
     'GET /ops/incidents': buildPage([buildSos()]),
     'GET /ops/incidents/incident-1': reply,
@@ -55,8 +132,27 @@ function buildIncidentState(reply, steps = []) {
       { id: 'message-1', senderId: 'driver-1', text: 'I’m at gate 2', at: buildTime(-900) },
       { id: 'message-2', senderId: 'user-1', text: 'Coming down now', at: buildTime(-880) },
     ],
+    ...actionReplies,
   };
   return buildConsoleState(replies, [pressControl('Open alert'), ...steps]);
+}
+
+function buildChangedIncidentState() {
+  let incident = buildTakenSos();
+  function refuseResolution() {
+    incident = buildRepeatedSos();
+    return new Refusal(409, 'incident_changed');
+  }
+  return buildIncidentState(
+    () => incident,
+    [
+      waitForText('Who to call'),
+      pressControl('Resolve'),
+      pressControl('Yes, resolve'),
+      waitForText('New alarm.'),
+    ],
+    { 'POST /ops/incidents/incident-1/resolution': refuseResolution },
+  );
 }
 
 export const OPERATIONS_ALERT_STATES = {
@@ -80,10 +176,34 @@ export const OPERATIONS_ALERT_STATES = {
   ...buildUnloadedStates('operations-incident', buildIncidentState),
   'operations-incident-long-text': () => buildIncidentState(buildLongTextSos()),
   'operations-incident-taken': () => buildIncidentState(buildTakenSos()),
-  'operations-incident-notes': () =>
-    buildIncidentState(buildTakenSos(), [scrollToText('Add a note')]),
+  'operations-incident-timeline': () =>
+    buildIncidentState(buildRepeatedSos(), [scrollToText('Marked herself safe')]),
   'operations-incident-resolve': () =>
     buildIncidentState(buildTakenSos(), [waitForText('Who to call'), pressControl('Resolve')]),
-  'operations-incident-resolved': () =>
-    buildIncidentState(buildTakenSos({ status: 'resolved', resolvedAt: buildTime() })),
+  'operations-incident-resolved': () => buildIncidentState(buildResolvedSos()),
+  'operations-incident-changed': buildChangedIncidentState,
+  'operations-incident-repeated': () => buildIncidentState(buildRepeatedSos()),
+  'operations-incident-late': () => buildIncidentState(buildLateSos()),
+  'operations-incident-no-ride': () => buildIncidentState(buildSos(RIDE_FREE_FIELDS)),
+  'operations-incident-left-pickup': () =>
+    buildIncidentState(
+      buildSos({
+        incidentType: 'left_pickup',
+        priority: 1,
+        reporterLocation: buildLocation({
+          source: 'vehicle',
+          lat: 12.9515,
+          lng: 77.6255,
+          label: 'Ejipura',
+          at: buildTime(-4),
+        }),
+      }),
+    ),
+  'operations-incident-locations': () =>
+    buildIncidentState(buildReplacedDriverSos(), [scrollToText('Vehicle of the cancelled ride')]),
+  'operations-incident-map': () =>
+    buildIncidentState(buildReplacedDriverSos(), [
+      waitForText('Who to call'),
+      pressControl('Open full-screen map'),
+    ]),
 };

@@ -33,7 +33,7 @@ function Segment({ text, icon, isDark, style }) {
 /** A caption on the map. `badge` is a dark prefix, such as a duration, and is never truncated. */
 export function MapLabel({ text, badge, icon, isDark = false }) {
   return (
-    <View style={[styles.label, !badge && !isDark && styles.addressLabel]}>
+    <View style={[styles.label, !badge && !icon && !isDark && styles.addressLabel]}>
       {badge ? <Segment text={badge} isDark /> : null}
       <Segment text={text} icon={icon} isDark={isDark} style={styles.shrinkable} />
     </View>

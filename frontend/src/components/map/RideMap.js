@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, mapColors, mapSizes, motion, spacing } from '../../theme';
 import { MapContext } from './MapContext';
 import { MapCredit } from './MapCredit';
-import { DropMarker, PickupMarker, VehicleMarker } from './markers';
+import { DropMarker, PersonMarker, PickupMarker, VehicleMarker } from './markers';
 import { SearchRings } from './SearchRings';
 import { calculateViewport, isTallMap } from './viewport';
 
@@ -35,7 +35,7 @@ function isInUpperHalf({ lat }, { southWest, northEast }) {
   return lat > (southWest.lat + northEast.lat) / 2;
 }
 
-function buildMarkers({ pickup, drop, vehicle, viewport, isTall, glideDurationMs }) {
+function buildStopMarkers({ pickup, drop, vehicle, isTall }) {
   return [
     pickup && {
       id: 'pickup',
@@ -47,14 +47,34 @@ function buildMarkers({ pickup, drop, vehicle, viewport, isTall, glideDurationMs
       point: drop,
       view: <DropMarker {...getStopLabelProps(drop, { otherStop: pickup, vehicle, isTall })} />,
     },
-    vehicle && {
-      id: 'vehicle',
-      point: vehicle,
-      // Above a vehicle in the upper half, the screen's header would cover the label.
-      view: <VehicleMarker {...vehicle} isLabelBelow={isInUpperHalf(vehicle, viewport)} />,
-      glideDurationMs,
-    },
-  ].filter(Boolean);
+  ];
+}
+
+/**
+ * A vehicle's label is on the far side from `person`. Without one it is below a vehicle in the
+ * upper half, where the screen's header would cover a label above.
+ */
+function buildVehicleMarkers({ vehicle, secondVehicle, person, viewport, glideDurationMs }) {
+  const isLabelBelow = (point) =>
+    person ? point.lat <= person.lat : isInUpperHalf(point, viewport);
+  return Object.entries({ vehicle, secondVehicle }).map(
+    ([id, point]) =>
+      point && {
+        id,
+        point,
+        view: <VehicleMarker {...point} isLabelBelow={isLabelBelow(point)} />,
+        glideDurationMs,
+      },
+  );
+}
+
+function buildPersonMarker(person, vehicle) {
+  const isLabelBelow = Boolean(vehicle) && vehicle.lat > person.lat;
+  return {
+    id: 'person',
+    point: person,
+    view: <PersonMarker label={person.label} isLabelBelow={isLabelBelow} />,
+  };
 }
 
 /** Memoises by value: a new array of the same points must not undo the user's drag. */
@@ -66,7 +86,8 @@ function useStableValue(value) {
 /**
  * Fills its parent with the device's map. The camera fits `fitTo` into the area above
  * `bottomInset`, again when those values change and on `ref.recenter()`. While `isSearching`, it
- * stays centred on `pickup`.
+ * stays centred on `pickup`. `person` is a point with a `label`; `secondVehicle` is the vehicle that
+ * replaced `vehicle`.
  */
 export function RideMap({
   ref,
@@ -77,6 +98,8 @@ export function RideMap({
   route,
   travelledRoute,
   vehicle,
+  secondVehicle,
+  person,
   isSearching = false,
   isCloseUp = false,
   isInteractive = true,
@@ -99,9 +122,15 @@ export function RideMap({
       hasLowerLabel,
       isCloseUp,
       isInteractive,
+      hasOuterLabels: Boolean(person),
     }),
     recenterCount,
   });
+  const markers = [
+    ...buildStopMarkers({ pickup, drop, vehicle, isTall }),
+    ...buildVehicleMarkers({ vehicle, secondVehicle, person, viewport, glideDurationMs }),
+    person && buildPersonMarker(person, secondVehicle ?? vehicle),
+  ].filter(Boolean);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.map]}>
@@ -109,7 +138,7 @@ export function RideMap({
         viewport={viewport}
         bottomInset={bottomInset}
         polylines={buildPolylines(route, travelledRoute)}
-        markers={buildMarkers({ pickup, drop, vehicle, viewport, isTall, glideDurationMs })}
+        markers={markers}
         isInteractive={isInteractive && !isSearching}
         onCenterChange={onCenterChange}
       />

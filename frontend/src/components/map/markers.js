@@ -10,6 +10,7 @@ import {
   spacing,
   STALE_MARKER_OPACITY,
 } from '../../theme';
+import { Icon } from '../Icon';
 import { MapLabel } from './MapLabel';
 
 // Apple Maps and Google Maps anchor a marker differently unless the anchor is its centre, so the
@@ -73,13 +74,36 @@ function VehicleSymbol() {
   );
 }
 
-export function VehicleMarker({ heading, isStale, isAvailable, hasAlert, label, isLabelBelow }) {
+export function PersonMarker({ label, isLabelBelow }) {
+  return (
+    // The label clears the halo of a vehicle at the same point.
+    <MarkerFrame
+      symbolHeight={mapSizes.halo}
+      label={<MapLabel text={label} icon="user" />}
+      isLabelBelow={isLabelBelow}
+    >
+      <View style={styles.person}>
+        <Icon name="user" size={mapSizes.personIcon} color="textInverse" />
+      </View>
+    </MarkerFrame>
+  );
+}
+
+export function VehicleMarker({
+  heading,
+  isStale,
+  isAvailable,
+  hasAlert,
+  label,
+  labelIcon = 'clock',
+  isLabelBelow,
+}) {
   // Apple Maps ignores a marker's `rotation` prop, so the child view rotates.
   const rotation = { transform: [{ rotate: `${heading ?? 0}deg` }] };
   return (
     <MarkerFrame
       symbolHeight={mapSizes.halo}
-      label={label ? <MapLabel text={label} icon="clock" isDark /> : null}
+      label={label ? <MapLabel text={label} icon={labelIcon} isDark /> : null}
       isLabelBelow={isLabelBelow}
     >
       <View
@@ -118,6 +142,15 @@ const styles = StyleSheet.create({
   round: { borderRadius: radii.pill },
   pickup: { borderRadius: radii.pill, backgroundColor: colors.accent },
   drop: { borderRadius: mapSizes.stopRadius, backgroundColor: colors.textPrimary },
+  person: {
+    ...centered,
+    width: mapSizes.person,
+    height: mapSizes.person,
+    borderRadius: radii.pill,
+    borderWidth: mapSizes.stopCasing,
+    borderColor: colors.surface,
+    backgroundColor: colors.danger,
+  },
   halo: { ...centered, width: mapSizes.halo, height: mapSizes.halo, borderRadius: radii.pill },
   availableHalo: { backgroundColor: colors.successHalo },
   alertHalo: {

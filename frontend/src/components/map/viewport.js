@@ -14,11 +14,13 @@ const STREET_SPAN_DEGREES = 0.004;
 
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 const THUMBNAIL_PADDING = { top: 28, right: 28, bottom: 28, left: 28 };
+const LABELLED_THUMBNAIL_PADDING = { top: 72, right: 88, bottom: 72, left: 88 };
 // Room for a marker's label, which is drawn above it.
 const MARKER_PADDING = { top: 72, right: 88, bottom: 36, left: 88 };
 // Keeps a label below a floating Back button, on a map that is tall enough to spare the room.
 const TALL_MAP_TOP_PADDING = 108;
 const LOWER_LABEL_BOTTOM_PADDING = 60;
+const OUTER_LABEL_BOTTOM_PADDING = 76;
 const TALL_MAP_MIN_HEIGHT = 280;
 // A map cannot fit its points when the padding takes its whole height.
 const MIN_FIT_HEIGHT = 16;
@@ -27,10 +29,21 @@ export function isTallMap({ topInset, visibleHeight }) {
   return visibleHeight - topInset >= TALL_MAP_MIN_HEIGHT;
 }
 
-function calculateMarkerPadding({ topInset, visibleHeight, hasLowerLabel }) {
+function getBottomPadding({ hasLowerLabel, hasOuterLabels }) {
+  if (hasOuterLabels) {
+    return OUTER_LABEL_BOTTOM_PADDING;
+  }
+  return hasLowerLabel ? LOWER_LABEL_BOTTOM_PADDING : MARKER_PADDING.bottom;
+}
+
+function getThumbnailPadding({ hasOuterLabels }) {
+  return hasOuterLabels ? LABELLED_THUMBNAIL_PADDING : THUMBNAIL_PADDING;
+}
+
+function calculateMarkerPadding({ topInset, visibleHeight, ...labels }) {
   const isTall = isTallMap({ topInset, visibleHeight });
   const top = topInset + (isTall ? TALL_MAP_TOP_PADDING : MARKER_PADDING.top);
-  const bottom = hasLowerLabel ? LOWER_LABEL_BOTTOM_PADDING : MARKER_PADDING.bottom;
+  const bottom = getBottomPadding(labels);
   const maxTop = Math.max(0, visibleHeight - bottom - MIN_FIT_HEIGHT);
   return { ...MARKER_PADDING, top: Math.min(top, maxTop), bottom };
 }
@@ -58,9 +71,11 @@ function calculateBounds(points, minimumSpan) {
  * @param {number} options.topInset
  * @param {number} options.visibleHeight
  * @param {boolean} options.hasLowerLabel Whether a label can be drawn below its marker.
+ * @param {boolean} [options.hasOuterLabels] Whether labels face away from each other, towards the
+ *   top and bottom edges.
  * @param {boolean} options.isCloseUp
  * @param {boolean} options.isInteractive A map of several points that is not interactive is a
- *   thumbnail, with no labels or status bar.
+ *   thumbnail, with no status bar.
  * @returns {Viewport}
  */
 export function calculateViewport(points, { isCloseUp, isInteractive, ...layout }) {
@@ -73,6 +88,6 @@ export function calculateViewport(points, { isCloseUp, isInteractive, ...layout 
   }
   return {
     ...calculateBounds(points, STREET_SPAN_DEGREES),
-    padding: isInteractive ? calculateMarkerPadding(layout) : THUMBNAIL_PADDING,
+    padding: isInteractive ? calculateMarkerPadding(layout) : getThumbnailPadding(layout),
   };
 }

@@ -1,14 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing, typography } from '../../theme';
+import { Icon } from '../Icon';
 import { StopMarker } from '../StopMarker';
 import { Text } from '../Text';
 
 /**
  * @typedef {object} TimelineEntry
- * @property {'pickup' | 'drop' | 'event'} type
+ * @property {'pickup' | 'drop' | 'event' | 'milestone'} type A milestone is never truncated.
+ * @property {{name: string, color: string}} [icon] The marker of a milestone.
  * @property {string} title
  * @property {string} [subtitle]
+ * @property {string} [text] Selectable.
  * @property {string} [trailing] Usually a time.
  */
 
@@ -23,13 +26,21 @@ export function Timeline({ entries }) {
   );
 }
 
-function TimelineRow({ entry: { type, title, subtitle, trailing }, isLast }) {
+function TimelineMarker({ type, icon }) {
+  if (type === 'milestone') {
+    return <Icon size={sizes.iconSmall} {...icon} />;
+  }
+  return type === 'event' ? <View style={styles.eventMarker} /> : <StopMarker type={type} />;
+}
+
+function TimelineRow({ entry: { type, icon, title, subtitle, text, trailing }, isLast }) {
   const isEvent = type === 'event';
+  const maxLineCount = type === 'milestone' ? undefined : 2;
   return (
     <View accessible style={styles.row}>
       <View style={styles.rail}>
         <View style={styles.marker}>
-          {isEvent ? <View style={styles.eventMarker} /> : <StopMarker type={type} />}
+          <TimelineMarker type={type} icon={icon} />
         </View>
         {!isLast && <View style={styles.connector} />}
       </View>
@@ -37,13 +48,18 @@ function TimelineRow({ entry: { type, title, subtitle, trailing }, isLast }) {
         <Text
           variant={isEvent ? 'body' : 'label'}
           color={isEvent ? 'textSecondary' : 'textPrimary'}
-          numberOfLines={2}
+          numberOfLines={maxLineCount}
         >
           {title}
         </Text>
         {subtitle && (
-          <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
+          <Text variant="bodySmall" color="textSecondary" numberOfLines={maxLineCount}>
             {subtitle}
+          </Text>
+        )}
+        {text && (
+          <Text selectable variant="bodySmall">
+            {text}
           </Text>
         )}
       </View>
@@ -58,7 +74,7 @@ function TimelineRow({ entry: { type, title, subtitle, trailing }, isLast }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  rail: { width: sizes.stopMarker, alignItems: 'center' },
+  rail: { minWidth: sizes.stopMarker, alignItems: 'center' },
   marker: { height: typography.label.lineHeight, justifyContent: 'center' },
   eventMarker: {
     width: spacing.sm,

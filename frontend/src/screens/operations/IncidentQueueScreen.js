@@ -41,7 +41,7 @@ export function IncidentQueueScreen() {
             message={t('incidents.empty.message')}
           />
         }
-        renderItem={({ item }) => <IncidentCard incident={item} />}
+        renderItem={({ item, index }) => <IncidentCard incident={item} isFirst={index === 0} />}
       />
     </ConsoleScreen>
   );

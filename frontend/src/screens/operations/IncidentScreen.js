@@ -6,9 +6,10 @@ import { getErrorMessage } from '../../utils/errorMessage';
 import { AlarmBannerProvider } from './incidents/AlarmBannerProvider';
 import { ChatTranscript } from './incidents/ChatTranscript';
 import { IncidentActions } from './incidents/IncidentActions';
-import { IncidentNotes } from './incidents/IncidentNotes';
+import { IncidentLocations } from './incidents/IncidentLocations';
 import { IncidentPeople } from './incidents/IncidentPeople';
 import { IncidentSummary } from './incidents/IncidentSummary';
+import { IncidentTimeline } from './incidents/IncidentTimeline';
 import { IncidentTrip } from './incidents/IncidentTrip';
 import { LoadingScreen } from './LoadingScreen';
 
@@ -23,20 +24,27 @@ export function IncidentScreen({ navigation, route }) {
   if (!incident) {
     return <LoadingScreen title={title} query={query} onBack={goBack} />;
   }
+  const isUnresolved = incident.status !== 'resolved';
+
   return (
     <AlarmBannerProvider shownIncident={incident}>
       <Screen
         title={title}
         onBack={goBack}
         onRefresh={query.refetch}
-        footer={incident.status !== 'resolved' && <IncidentActions incident={incident} />}
+        footer={isUnresolved && <IncidentActions incident={incident} />}
       >
         {query.error && <Notice tone="danger" message={getErrorMessage(query.error)} />}
         <IncidentSummary incident={incident} />
+        {isUnresolved && <IncidentLocations incident={incident} />}
         <IncidentPeople incident={incident} />
-        <IncidentTrip ride={incident.ride} />
-        <ChatTranscript incident={incident} />
-        <IncidentNotes incident={incident} />
+        <IncidentTimeline incident={incident} />
+        {incident.ride && (
+          <>
+            <IncidentTrip ride={incident.ride} />
+            <ChatTranscript incident={incident} />
+          </>
+        )}
       </Screen>
     </AlarmBannerProvider>
   );

@@ -4,30 +4,18 @@ import { Linking } from 'react-native';
 import { getDevice } from '../../../src/services/device';
 import { buildPage, buildTime } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
-import { buildIncident } from '../../support/incidents';
+import { buildIncident, buildIncidentEvent } from '../../support/incidents';
+import {
+  INCIDENT_ROUTE,
+  openIncident,
+  OPERATOR,
+  renderAlerts,
+} from '../../support/incidentScreens';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { OPERATIONS_CHANGED, renderConsole } from '../../support/operations';
 
-const INCIDENT_ROUTE = 'GET /ops/incidents/incident-1';
 const NOTE_ROUTE = 'POST /ops/incidents/incident-1/notes';
-const OPERATOR = { id: 'operator-1', name: 'Meera Nair' };
 const ALARM_REPLIES = { 'GET /ops/workload': { untakenUrgentIncidentCount: 1 } };
-
-function renderAlerts(incident = buildIncident(), replies = {}) {
-  return renderConsole({
-    'GET /ops/incidents': buildPage([incident]),
-    [INCIDENT_ROUTE]: incident,
-    'GET /rides/ride-1/messages': [],
-    ...replies,
-  });
-}
-
-async function openIncident(incident, replies) {
-  const server = await renderAlerts(incident, replies);
-  await pressButton('Open alert');
-  await screen.findByText('Who to call');
-  return server;
-}
 
 function setActionReply(server, action, updatedIncident) {
   server.setReply(`POST /ops/incidents/incident-1/${action}`, () => {
@@ -73,7 +61,7 @@ describe('IncidentQueueScreen', () => {
     expect(await screen.findByText('Nothing resolved yet')).toBeOnTheScreen();
   });
 
-  it('shows that she has marked herself safe', async () => {
+  it('shows that the reporter is marked safe', async () => {
     await renderAlerts(buildIncident({ markedSafeAt: buildTime() }));
 
     expect(await screen.findByText(/^She marked herself safe at/)).toBeOnTheScreen();
@@ -134,13 +122,15 @@ describe('incident alarm', () => {
 });
 
 describe('IncidentScreen', () => {
-  it('shows the age of the vehicle’s position', async () => {
-    await openIncident();
+  it('tells the operator to call a contact whose SMS failed', async () => {
+    await openIncident(buildIncident({ contactAlertStatus: 'failed' }));
 
-    expect(screen.getByText('Vehicle last seen 5 min ago')).toBeOnTheScreen();
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'We couldn’t text her emergency contact. Call them.',
+    );
   });
 
-  it('calls her emergency contact', async () => {
+  it('calls the emergency contact', async () => {
     await openIncident();
 
     await pressButton('Call Amma');
@@ -156,18 +146,6 @@ describe('IncidentScreen', () => {
     expect(Linking.openURL).toHaveBeenCalledWith('tel:+919000000001');
   });
 
-  it('explains the dot where she pressed SOS', async () => {
-    await openIncident(buildIncident({ reporterPosition: { lat: 12.97, lng: 77.64 } }));
-
-    expect(screen.getByText('The dot marks where she pressed SOS')).toBeOnTheScreen();
-  });
-
-  it('does not mention a dot that the vehicle covers', async () => {
-    await openIncident(buildIncident({ reporterPosition: { lat: 12.95, lng: 77.63 } }));
-
-    expect(screen.queryByText(/The dot marks/)).not.toBeOnTheScreen();
-  });
-
   it('takes ownership', async () => {
     const server = await openIncident();
     setActionReply(server, 'ownership', buildIncident({ status: 'acknowledged', owner: OPERATOR }));
@@ -178,12 +156,12 @@ describe('IncidentScreen', () => {
   });
 
   it('shows a saved note with its author', async () => {
-    const note = { id: 'note-1', author: OPERATOR, text: 'She is home.', at: buildTime() };
-    await openIncident(buildIncident(), { [NOTE_ROUTE]: buildIncident({ notes: [note] }) });
+    const note = buildIncidentEvent({ kind: 'note', actor: OPERATOR, text: 'She is home.' });
+    await openIncident(buildIncident(), { [NOTE_ROUTE]: buildIncident({ events: [note] }) });
 
     await saveNote('She is home.');
 
-    expect(await screen.findByText(/^Meera Nair · /)).toBeOnTheScreen();
+    expect(await screen.findByText('Meera Nair')).toBeOnTheScreen();
   });
 
   it('keeps the text of a note that could not be saved', async () => {

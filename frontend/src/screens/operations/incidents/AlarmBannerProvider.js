@@ -9,8 +9,8 @@ import { useWorkload } from '../../../hooks/useOperationsData';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import { isUntakenUrgent } from '../../../utils/incident';
 
-// Each screen inside 'Tabs' has a provider of its own, and so has IncidentScreen.
-const ROUTES_WITHOUT_BANNER = ['Tabs', 'Alerts', 'Incident'];
+// Each screen inside 'Tabs' has a provider of its own, and so have an incident's screens.
+const ROUTES_WITHOUT_BANNER = ['Tabs', 'Alerts', 'Incident', 'IncidentMap'];
 
 /**
  * Links the screen `routeName` to Alerts while the alarm sounds for another incident than

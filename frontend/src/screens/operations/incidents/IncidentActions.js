@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ConfirmSheet } from '../../../components';
+import { Button } from '../../../components';
 import { useDialler } from '../../../hooks/useDialler';
-import { useIncidentOwnership, useIncidentResolution } from '../../../hooks/useIncidents';
+import { useIncidentOwnership } from '../../../hooks/useIncidents';
 import { useSession } from '../../../hooks/useSession';
 import { SheetButton } from '../../../screens/shared/SheetButton';
 import { spacing } from '../../../theme';
-import { getErrorMessage } from '../../../utils/errorMessage';
+import { ResolutionSheet } from './ResolutionSheet';
 
 export function IncidentActions({ incident }) {
   const { t } = useTranslation();
@@ -41,29 +41,6 @@ export function IncidentActions({ incident }) {
         />
       )}
     </View>
-  );
-}
-
-function ResolutionSheet({ incident, onClose }) {
-  const { t } = useTranslation();
-  const resolution = useIncidentResolution(incident.id, onClose);
-
-  return (
-    <ConfirmSheet
-      isVisible
-      title={t('incidents.resolution.title')}
-      message={t('incidents.resolution.message', {
-        context: incident.incidentType,
-        name: incident.reporter.name,
-        otherName: incident.otherParty.name,
-      })}
-      errorMessage={resolution.error && getErrorMessage(resolution.error)}
-      confirmLabel={t('incidents.resolution.confirm')}
-      cancelLabel={t('operations.actions.dismiss')}
-      isLoading={resolution.isPending}
-      onConfirm={() => resolution.mutate()}
-      onCancel={onClose}
-    />
   );
 }
 

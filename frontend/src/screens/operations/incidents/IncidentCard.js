@@ -4,15 +4,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, ListRow } from '../../../components';
 import { useDialler } from '../../../hooks/useDialler';
-import { sizes, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { isActiveSos } from '../../../utils/incident';
 import { formatTimeOrDate } from '../../../utils/messageTime';
 import { CardButton } from '../RecordCard';
 import { IncidentFrame } from './IncidentFrame';
-import { IncidentMap } from './IncidentMap';
-import { IncidentProgress } from './IncidentProgress';
+import { IncidentMapPreview } from './IncidentMap';
+import { ContactAlertNotice, IncidentProgress } from './IncidentProgress';
 
-export function IncidentCard({ incident }) {
+/** Only the first card can have a map: each native map costs memory and stalls scrolling. */
+export function IncidentCard({ incident, isFirst }) {
   const navigation = useNavigation();
   const openIncident = () => navigation.navigate('Incident', { incidentId: incident.id });
 
@@ -21,26 +22,29 @@ export function IncidentCard({ incident }) {
       {incident.status === 'resolved' ? (
         <ResolvedCard incident={incident} onOpen={openIncident} />
       ) : (
-        <UnresolvedCard incident={incident} onOpen={openIncident} />
+        <UnresolvedCard incident={incident} isFirst={isFirst} onOpen={openIncident} />
       )}
     </View>
   );
 }
 
-function UnresolvedCard({ incident, onOpen }) {
+function UnresolvedCard({ incident, isFirst, onOpen }) {
   const { t } = useTranslation();
   const openDialler = useDialler();
-  const { reporter, otherParty, placeLabel } = incident;
+  const { reporter, otherParty, placeLabel, contactAlertStatus } = incident;
   const isSos = isActiveSos(incident);
-  const otherPartyLabel = t(`incidents.otherParty.${otherParty.role}`, { name: otherParty.name });
+  const otherPartyLabel = otherParty
+    ? t(`incidents.otherParty.${otherParty.role}`, { name: otherParty.name })
+    : t('incidents.noRide');
 
   return (
     <IncidentFrame
       incident={incident}
-      map={isSos && <IncidentMap incident={incident} height={sizes.mapMinHeight} />}
+      map={isSos && isFirst && <IncidentMapPreview incident={incident} />}
       caption={`${placeLabel} · ${otherPartyLabel}`}
     >
       <IncidentProgress incident={incident} />
+      {contactAlertStatus === 'failed' && <ContactAlertNotice status={contactAlertStatus} />}
       <View style={styles.actions}>
         <CardButton
           icon="phone"

@@ -13,18 +13,26 @@ export function IncidentFrame({ incident, map, caption, children }) {
       <IncidentHeader incident={incident} />
       {map}
       <View style={[styles.body, map && styles.bodyBelowMap]}>
-        <View style={styles.titleRow}>
-          <Text variant="heading" style={styles.name}>
-            {incident.reporter.name}
-          </Text>
-          <Plate isCompact plate={incident.plate} />
-        </View>
-        <Text variant="bodySmall" color="textSecondary">
-          {caption}
-        </Text>
+        <IncidentTitle incident={incident} caption={caption} />
         {children}
       </View>
     </Card>
+  );
+}
+
+export function IncidentTitle({ incident: { reporter, plate }, caption }) {
+  return (
+    <>
+      <View style={styles.titleRow}>
+        <Text variant="heading" style={styles.name}>
+          {reporter.name}
+        </Text>
+        <Plate isCompact plate={plate} />
+      </View>
+      <Text variant="bodySmall" color="textSecondary">
+        {caption}
+      </Text>
+    </>
   );
 }
 

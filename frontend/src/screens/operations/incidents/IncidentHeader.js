@@ -16,11 +16,11 @@ function getBadgeAppearance({ priority, status }) {
     : { tone: 'danger', icon: 'alert-triangle' };
 }
 
-/** The top of an incident's card: its cause and its age. */
+/** The top of an incident's card: the cause and the age of its latest alarm. */
 export function IncidentHeader({ incident }) {
   const { t } = useTranslation();
   const cause = t(`incidents.type.${incident.incidentType}`);
-  const age = formatElapsedTime(incident.createdAt, useServerNow());
+  const age = formatElapsedTime(incident.raisedAt, useServerNow());
 
   if (isActiveSos(incident)) {
     return (

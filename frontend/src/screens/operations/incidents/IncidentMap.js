@@ -1,25 +1,64 @@
-import { View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { IconButton } from '../../../components';
 import { RideMap } from '../../../components/map/RideMap';
+import { useServerNow } from '../../../hooks/useServerNow';
+import { sizes, spacing } from '../../../theme';
 import { decodePolyline } from '../../../utils/geo';
+import { buildLocationMarkers, listIncidentLocations } from '../../../utils/incidentLocations';
 
-/** Centres on the vehicle. `isOverview` also fits the whole route and the reporter's phone. */
-export function IncidentMap({ incident, height, isOverview = false }) {
-  const { routePolyline, position, reporterPosition, status } = incident;
-  const route = routePolyline ? decodePolyline(routePolyline) : [];
-  const focusPoint = position ?? reporterPosition;
-  const fitTo = isOverview || !focusPoint ? [...route, position, reporterPosition] : [focusPoint];
+function decodeRoute(routePolyline) {
+  return routePolyline ? decodePolyline(routePolyline) : [];
+}
+
+/** The points for the camera to fit: the reporter and the vehicles, or else the route. */
+export function listFocusPoints(incident) {
+  const points = listIncidentLocations(incident)
+    .map(({ point }) => point)
+    .filter(Boolean);
+  return points.length > 0 ? points : decodeRoute(incident.routePolyline);
+}
+
+export function IncidentMap({ incident, ...mapProps }) {
+  const route = useMemo(() => decodeRoute(incident.routePolyline), [incident.routePolyline]);
+  const { person, vehicle, currentVehicle } = buildLocationMarkers(incident, useServerNow());
 
   return (
-    <View aria-hidden pointerEvents="none" style={{ height }}>
-      <RideMap
-        isInteractive={false}
-        fitTo={fitTo}
-        route={route}
-        pickup={reporterPosition}
-        drop={route.at(-1)}
-        vehicle={position && { ...position, hasAlert: status !== 'resolved' }}
+    <RideMap
+      route={route}
+      drop={route.at(-1)}
+      person={person}
+      vehicle={vehicle}
+      secondVehicle={currentVehicle}
+      {...mapProps}
+    />
+  );
+}
+
+export function IncidentMapPreview({ incident }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <View>
+      <View aria-hidden style={styles.map}>
+        <IncidentMap incident={incident} fitTo={listFocusPoints(incident)} isInteractive={false} />
+      </View>
+      <IconButton
+        isFloating
+        icon="maximize-2"
+        label={t('incidents.map.open')}
+        onPress={() => navigation.navigate('IncidentMap', { incidentId: incident.id })}
+        style={styles.openButton}
       />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  map: { height: sizes.mapPreviewHeight, pointerEvents: 'none' },
+  openButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+});

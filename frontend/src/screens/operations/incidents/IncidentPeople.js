@@ -9,8 +9,8 @@ import { getFirstName } from '../../../utils/format';
 import { formatPhone } from '../../../utils/phone';
 import { IncidentSection } from './IncidentSection';
 
-/** In calling order: the reporter, her emergency contact, the other party. */
-export function IncidentPeople({ incident: { reporter, otherParty } }) {
+/** In calling order: the reporter, the emergency contact, the other party, the current driver. */
+export function IncidentPeople({ incident: { reporter, otherParty, currentVehicle } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openAccount = ({ id }) => navigation.navigate('Account', { userId: id });
@@ -32,17 +32,29 @@ export function IncidentPeople({ incident: { reporter, otherParty } }) {
             description={contactLabel}
           />
         )}
-        <CallRow
-          name={otherParty.name}
-          phone={otherParty.phone}
-          description={t(`operations.role.${otherParty.role}`)}
-          onPress={() => openAccount(otherParty)}
-        />
+        {otherParty && (
+          <CallRow
+            name={otherParty.name}
+            phone={otherParty.phone}
+            description={t(`operations.role.${otherParty.role}`)}
+            onPress={() => openAccount(otherParty)}
+          />
+        )}
+        {currentVehicle && (
+          <CallRow
+            name={currentVehicle.driver.name}
+            phone={currentVehicle.driver.phone}
+            description={t('incidents.detail.currentDriver')}
+            onPress={() => openAccount(currentVehicle.driver)}
+          />
+        )}
       </View>
-      <Notice
-        icon="eye-off"
-        message={t('incidents.detail.confidential', { name: getFirstName(otherParty.name) })}
-      />
+      {otherParty && (
+        <Notice
+          icon="eye-off"
+          message={t('incidents.detail.confidential', { name: getFirstName(otherParty.name) })}
+        />
+      )}
     </IncidentSection>
   );
 }

@@ -3,15 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components';
 import { useSession } from '../../../hooks/useSession';
 import { formatTime } from '../../../utils/format';
+import { formatDeliveryDelay, isAlertedAgain } from '../../../utils/incident';
 
-/** Who has taken the incident, and whether the reporter has said that she is safe. */
-export function IncidentProgress({ incident: { owner, markedSafeAt } }) {
+/** What has happened to an unresolved incident since its latest alarm. */
+export function IncidentProgress({ incident }) {
   const { t } = useTranslation();
   const { user } = useSession();
+  const { owner, createdAt, raisedAt, receivedAt, markedSafeAt } = incident;
   const ownerKey = owner?.id === user?.id ? 'incidents.ownedByYou' : 'incidents.owner';
+  const deliveryDelay = formatDeliveryDelay(raisedAt, receivedAt);
 
   return (
     <>
+      {isAlertedAgain(incident) && (
+        <Notice
+          tone="danger"
+          icon="repeat"
+          message={t('incidents.alertedAgain', { time: formatTime(createdAt) })}
+        />
+      )}
+      {deliveryDelay && <Notice tone="accent" icon="clock" message={deliveryDelay} />}
       {markedSafeAt && (
         <Notice
           tone="success"
@@ -21,5 +32,16 @@ export function IncidentProgress({ incident: { owner, markedSafeAt } }) {
       )}
       {owner && <Notice tone="accent" icon="user" message={t(ownerKey, { name: owner.name })} />}
     </>
+  );
+}
+
+export function ContactAlertNotice({ status }) {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      tone={status === 'failed' ? 'danger' : 'neutral'}
+      icon="message-square"
+      message={t(`incidents.contactAlert.${status}`)}
+    />
   );
 }

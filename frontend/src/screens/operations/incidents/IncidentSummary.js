@@ -1,33 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
-import { Notice, Text } from '../../../components';
-import { useServerNow } from '../../../hooks/useServerNow';
-import { sizes } from '../../../theme';
-import { formatElapsedTime } from '../../../utils/elapsedTime';
-import { calculateDistanceM } from '../../../utils/geo';
+import { Notice } from '../../../components';
 import { formatDateAndTime } from '../../../utils/messageTime';
 import { IncidentFrame } from './IncidentFrame';
-import { IncidentMap } from './IncidentMap';
-import { IncidentProgress } from './IncidentProgress';
-
-// Closer than this, the vehicle's marker covers the dot on the overview map.
-const MIN_DOT_DISTANCE_M = 500;
-
-function isReporterDotVisible({ position, reporterPosition }) {
-  if (!reporterPosition) {
-    return false;
-  }
-  return !position || calculateDistanceM(position, reporterPosition) >= MIN_DOT_DISTANCE_M;
-}
+import { IncidentMapPreview, listFocusPoints } from './IncidentMap';
+import { ContactAlertNotice, IncidentProgress } from './IncidentProgress';
 
 export function IncidentSummary({ incident }) {
   const { t } = useTranslation();
-  const { incidentType, contactAlertStatus, placeLabel, position, resolvedAt } = incident;
+  const { incidentType, placeLabel, resolvedAt } = incident;
+  const hasMap = listFocusPoints(incident).length > 0;
 
   return (
     <IncidentFrame
       incident={incident}
-      map={<IncidentMap isOverview incident={incident} height={sizes.mapPreviewHeight} />}
+      map={hasMap && <IncidentMapPreview incident={incident} />}
       caption={placeLabel}
     >
       {resolvedAt ? (
@@ -37,29 +24,9 @@ export function IncidentSummary({ incident }) {
           message={t('incidents.resolvedAt', { time: formatDateAndTime(resolvedAt) })}
         />
       ) : (
-        <PositionAge position={position} />
+        <IncidentProgress incident={incident} />
       )}
-      {isReporterDotVisible(incident) && (
-        <Notice icon="disc" message={t('incidents.map.reporter')} />
-      )}
-      {incidentType === 'sos' && (
-        <Notice icon="message-square" message={t(`incidents.contactAlert.${contactAlertStatus}`)} />
-      )}
-      <IncidentProgress incident={incident} />
+      {incidentType === 'sos' && <ContactAlertNotice status={incident.contactAlertStatus} />}
     </IncidentFrame>
-  );
-}
-
-// Not a Notice: a screen reader would announce its live region every second.
-function PositionAge({ position }) {
-  const { t } = useTranslation();
-  const now = useServerNow();
-
-  return (
-    <Text variant="bodySmallStrong">
-      {position
-        ? t('incidents.map.lastSeen', { age: formatElapsedTime(position.at, now) })
-        : t('incidents.map.noPosition')}
-    </Text>
   );
 }

@@ -1,21 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice } from '../../../components';
+import { Timeline } from '../../../components/ride/Timeline';
 import { useIncidentNoteForm } from '../../../hooks/useIncidents';
-import { formatDateAndTime } from '../../../utils/messageTime';
+import { buildEventEntry } from '../../../utils/incidentEvents';
 import { MessageField } from '../../support/MessageField';
-import { ReasonCard } from '../ReasonCard';
 import { IncidentSection } from './IncidentSection';
 
-export function IncidentNotes({ incident }) {
+/** The incident's events, oldest first, and the form that appends a note. */
+export function IncidentTimeline({ incident }) {
   const { t } = useTranslation();
   const form = useIncidentNoteForm(incident.id);
 
   return (
-    <IncidentSection title={t('incidents.notes.title')}>
-      {incident.notes.map(({ id, author, text, at }) => (
-        <ReasonCard key={id} title={`${author.name} · ${formatDateAndTime(at)}`} reason={text} />
-      ))}
+    <IncidentSection title={t('incidents.detail.timeline')}>
+      <Timeline entries={incident.events.map(buildEventEntry)} />
       <MessageField
         form={form}
         label={t('incidents.notes.label')}

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ConfirmSheet, ModalSheet, Notice } from '../../../components';
+import { Timeline } from '../../../components/ride/Timeline';
+import { useIncidentResolution } from '../../../hooks/useIncidents';
+import { getErrorMessage } from '../../../utils/errorMessage';
+import { buildEventEntry } from '../../../utils/incidentEvents';
+
+export function ResolutionSheet({ incident, onClose }) {
+  const { t } = useTranslation();
+  // Fixed at mount: an alarm that arrives behind the open sheet has not been read.
+  const [reviewedVersion] = useState(incident.version);
+  const resolution = useIncidentResolution(incident.id, onClose);
+
+  if (resolution.error?.code === 'incident_changed') {
+    const newEvents = incident.events.filter(({ version }) => version > reviewedVersion);
+    return <ChangedIncidentSheet events={newEvents} onClose={onClose} />;
+  }
+  return (
+    <ConfirmSheet
+      isVisible
+      title={t('incidents.resolution.title')}
+      message={t('incidents.resolution.message', {
+        context: incident.incidentType,
+        name: incident.reporter.name,
+        otherName: incident.otherParty?.name,
+      })}
+      errorMessage={resolution.error && getErrorMessage(resolution.error)}
+      confirmLabel={t('incidents.resolution.confirm')}
+      cancelLabel={t('operations.actions.dismiss')}
+      isLoading={resolution.isPending}
+      onConfirm={() => resolution.mutate(reviewedVersion)}
+      onCancel={onClose}
+    />
+  );
+}
+
+function ChangedIncidentSheet({ events, onClose }) {
+  const { t } = useTranslation();
+
+  return (
+    <ModalSheet
+      isVisible
+      title={t('incidents.changed.title')}
+      footer={<Button label={t('incidents.changed.review')} onPress={onClose} />}
+      onClose={onClose}
+    >
+      <Notice tone="danger" message={t('incidents.changed.message')} />
+      <Timeline entries={events.map(buildEventEntry)} />
+    </ModalSheet>
+  );
+}

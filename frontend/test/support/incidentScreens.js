@@ -1,0 +1,25 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildPage } from './factories';
+import { buildIncident } from './incidents';
+import { pressButton } from './interactions';
+import { renderConsole } from './operations';
+
+export const INCIDENT_ROUTE = 'GET /ops/incidents/incident-1';
+export const OPERATOR = { id: 'operator-1', name: 'Meera Nair' };
+
+export function renderAlerts(incident = buildIncident(), replies = {}) {
+  return renderConsole({
+    'GET /ops/incidents': buildPage([incident]),
+    [INCIDENT_ROUTE]: incident,
+    'GET /rides/ride-1/messages': [],
+    ...replies,
+  });
+}
+
+export async function openIncident(incident, replies) {
+  const server = await renderAlerts(incident, replies);
+  await pressButton('Open alert');
+  await screen.findByText('Who to call');
+  return server;
+}
