@@ -6,8 +6,17 @@ import { fetchNearestPlace } from '../services/places';
 import { useSessionStore } from '../stores/sessionStore';
 import { showToast } from '../stores/toastStore';
 import { coarsenPoint } from '../utils/geo';
-import { buildSosSmsUrl, getContactAlertStatus, getTeamAlertStatus } from '../utils/sos';
+import {
+  buildSosSmsUrl,
+  getContactAlertStatus,
+  getSosVehicle,
+  getTeamAlertStatus,
+} from '../utils/sos';
+import { getSosLocation } from '../utils/sosLocation';
+import { useCurrentRide } from './useCurrentRide';
+import { useDriverPosition } from './useDriverPosition';
 import { useSafetyState } from './useSafetyState';
+import { useServerNow } from './useServerNow';
 import { useSosDetails } from './useSosDetails';
 
 /** @param {import('../stores/sosStore').SosAlert} alert */
@@ -15,19 +24,26 @@ export function useActiveSos(alert) {
   const { t } = useTranslation();
   const isSignedIn = useSessionStore((state) => state.status === 'signedIn');
   const sos = useSafetyState()?.sos;
-  const details = useSosDetails(alert.rideId);
-  const vehicle = alert.vehicle ?? details.vehicle;
-  const position = details.position ?? alert.position;
-  const lookupPosition = position && coarsenPoint(position);
+  const { ride: sosRide, fix } = useSosDetails(alert.rideId);
+  const currentRide = useCurrentRide();
+  const vehiclePosition = useDriverPosition();
+  const now = useServerNow();
+
+  // A trip under way outranks the ride on which the SOS began, such as a replaced driver's.
+  const isInTrip = currentRide?.status === 'in_trip';
+  const ride = isInTrip ? currentRide : sosRide;
+  const vehicle = getSosVehicle(ride) ?? alert.vehicle;
+  const location = getSosLocation({ alert, fix, ride, vehiclePosition, now });
+  const lookupPosition = location && coarsenPoint(location);
   const nearestPlace = useQuery({
     queryKey: ['safety', 'nearestPlace', lookupPosition],
     queryFn: () => fetchNearestPlace(lookupPosition),
-    enabled: position !== null,
+    enabled: location !== null,
     placeholderData: (previousPlace) => previousPlace,
   });
 
   function openPreparedSms() {
-    Linking.openURL(buildSosSmsUrl({ contact: alert.contact, vehicle, position })).catch(() =>
+    Linking.openURL(buildSosSmsUrl({ alert, vehicle, location })).catch(() =>
       showToast({ message: t('safety.sms.failed'), tone: 'error' }),
     );
   }
@@ -36,8 +52,8 @@ export function useActiveSos(alert) {
     teamStatus: getTeamAlertStatus({ alert, sos, isSignedIn }),
     contactStatus: getContactAlertStatus({ alert, sos }),
     vehicle,
-    position,
-    place: nearestPlace.data,
+    location,
+    place: location && nearestPlace.data,
     openPreparedSms,
   };
 }

@@ -10,12 +10,13 @@ function findRideInHistory(rideId) {
   return pages?.flatMap((page) => page.items).find((ride) => ride.id === rideId);
 }
 
-/** Offline, `data` falls back to the ride's entry in the cached history. */
+/** Offline, `data` falls back to the ride's entry in the cached history. A null `rideId` loads nothing. */
 export function useRide(rideId) {
   const isOffline = useIsOffline();
   const query = useQuery({
     queryKey: ['rides', 'detail', rideId],
     queryFn: () => fetchRide(rideId),
+    enabled: rideId !== null,
   });
   return isOffline && !query.data ? { ...query, data: findRideInHistory(rideId) } : query;
 }

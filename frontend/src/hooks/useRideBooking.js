@@ -6,9 +6,11 @@ import { isQuoteOutdated } from '../services/quotes';
 import { bookRide } from '../services/rides';
 import { useBookingStore } from '../stores/bookingStore';
 import { applyRide, refreshRide } from '../stores/rideStore';
+import { reopenSafetyCheck } from '../stores/safetyCheckStore';
 import { useHaptics } from './useHaptics';
 import { usePaymentMethods } from './usePaymentMethods';
 import { useQuote } from './useQuote';
+import { useSafetyState } from './useSafetyState';
 
 const INITIAL_CHOICES = {
   paymentMethod: 'cash',
@@ -40,6 +42,9 @@ export function useRideBooking() {
       if (isQuoteOutdated(error)) {
         quoteQuery.refetch();
       }
+      if (error.code === 'safety_check_unanswered') {
+        reopenSafetyCheck();
+      }
       if (error.code === 'active_ride_exists') {
         // If this fails too, the booking error stays on screen and Book repeats both requests.
         refreshRide().catch(() => {});
@@ -47,6 +52,8 @@ export function useRideBooking() {
     },
   });
   const isQuoteRefreshed = isQuoteOutdated(booking.error);
+  const hasCheck = Boolean(useSafetyState()?.check);
+  const isCheckAnswered = booking.error?.code === 'safety_check_unanswered' && !hasCheck;
 
   function selectRideType(selectedRideType) {
     haptics.playSelection();
@@ -73,6 +80,6 @@ export function useRideBooking() {
     isQuoteRefreshed,
     submitBooking: () => booking.mutate({ quoteId: quote.id, rideType, ...choices }),
     isBooking: booking.isPending,
-    bookingError: isQuoteRefreshed ? null : booking.error,
+    bookingError: isQuoteRefreshed || isCheckAnswered ? null : booking.error,
   };
 }

@@ -7,7 +7,7 @@ import { useSocketStatus } from './useSocketStatus';
 
 const POLL_INTERVAL_MS = 10_000;
 
-/** Returns her SOS window, incident and safety check, or undefined until they have loaded. */
+/** Returns the user's SOS window, incident and safety check, or undefined until they have loaded. */
 export function useSafetyState() {
   const enabled = useSessionStore(({ user }) => user !== null && user.role !== 'ops');
   const isSocketOpen = useSocketStatus() === 'open';

@@ -1,29 +1,19 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSessionStore } from '../stores/sessionStore';
 import {
   discardSosAlert,
   hasPendingRequest,
   restoreSosAlert,
-  sendPendingRequest,
+  startSosDelivery,
+  stopSosDelivery,
   useSosStore,
 } from '../stores/sosStore';
-import { showToast } from '../stores/toastStore';
-import { useSafetyState } from './useSafetyState';
 
-const RETRY_INTERVAL_MS = 3000;
-
-/** Restores the stored alert, retries it while its owner is signed in, and drops it once resolved. */
+/** Restores the stored alert, and delivers it while its owner is signed in. */
 export function useSosDelivery() {
-  const { t } = useTranslation();
   const userId = useSessionStore((state) => state.user?.id);
   const alert = useSosStore((state) => state.alert);
-  const safetyState = useSafetyState();
-  const isResolved =
-    alert?.delivery === 'delivered' &&
-    safetyState !== undefined &&
-    safetyState.sos?.rideId !== alert.rideId;
 
   useEffect(() => {
     restoreSosAlert();
@@ -33,17 +23,13 @@ export function useSosDelivery() {
     if (!hasPendingRequest(alert) || alert.userId !== userId) {
       return undefined;
     }
-    sendPendingRequest();
-    const timer = setInterval(sendPendingRequest, RETRY_INTERVAL_MS);
-    return () => clearInterval(timer);
+    startSosDelivery();
+    return stopSosDelivery;
   }, [alert, userId]);
 
   useEffect(() => {
     if (alert && userId && alert.userId !== userId) {
       discardSosAlert();
-    } else if (isResolved) {
-      discardSosAlert();
-      showToast({ message: t('safety.sos.resolved') });
     }
-  }, [alert, userId, isResolved, t]);
+  }, [alert, userId]);
 }

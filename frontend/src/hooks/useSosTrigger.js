@@ -1,24 +1,39 @@
+import { closeVehicleReport } from '../stores/safetyCheckStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { enqueueSosAlert, sendPendingRequest } from '../stores/sosStore';
+import { getSosContact, getSosVehicle } from '../utils/sos';
 import { useEmergencyCall } from './useEmergencyCall';
 import { useHaptics } from './useHaptics';
 import { useSosDetails } from './useSosDetails';
 
-/** Looks up her position from the moment it mounts, so that `raiseSos` waits for nothing. */
+/**
+ * Reads the phone's position from the moment it mounts, so that `raiseSos` waits for nothing.
+ * Every call of `raiseSos` is a new press, also while an SOS is open.
+ *
+ * @param {string | null} rideId Null for a driver without a ride.
+ */
 export function useSosTrigger(rideId) {
   const user = useSessionStore((state) => state.user);
-  const { vehicle, position } = useSosDetails(rideId);
+  const { ride, fix } = useSosDetails(rideId);
   const { number, openDialler } = useEmergencyCall();
   const haptics = useHaptics();
+  const contact = getSosContact(user);
 
   function raiseSos() {
-    const { id: userId, emergencyContactName: name, emergencyContactPhone: phone } = user;
     openDialler();
-    enqueueSosAlert({ userId, rideId, vehicle, position, contact: phone ? { name, phone } : null });
+    enqueueSosAlert({
+      userId: user.id,
+      rideId,
+      vehicle: getSosVehicle(ride),
+      position: fix && { lat: fix.lat, lng: fix.lng },
+      positionAt: fix?.at,
+      contact,
+    });
     // Not left to useSosDelivery: the dialler can suspend the app before the next render.
     sendPendingRequest();
+    closeVehicleReport();
     haptics.playHeavyImpact();
   }
 
-  return { number, contactName: user.emergencyContactName, raiseSos };
+  return { number, textedContactName: contact?.phone ? contact.name : null, raiseSos };
 }

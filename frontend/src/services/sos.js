@@ -7,15 +7,31 @@ export function fetchSafetyState() {
   return requestJson({ url: '/safety' });
 }
 
-/** @returns {Promise<Schemas['SosView']>} The same incident for a repeated request. */
-export function postSos({ rideId, raisedAt, position }) {
-  return requestJson({ method: 'post', url: `/rides/${rideId}/sos`, data: { raisedAt, position } });
+/**
+ * A request with the same `raisedAt` is a retry. `rideId` is null for a driver without a ride.
+ *
+ * @returns {Promise<Schemas['SosView']>}
+ */
+export function postSos({ rideId, raisedAt, position, positionAt }) {
+  const url = rideId ? `/rides/${rideId}/sos` : '/driver/sos';
+  return requestJson({ method: 'post', url, data: { raisedAt, position, positionAt } });
 }
 
-export function postSafeStatus(rideId) {
-  return requestJson({ method: 'post', url: `/rides/${rideId}/sos/safe` });
+export function postSafeStatus() {
+  return requestJson({ method: 'post', url: '/safety/sos/safe' });
 }
 
-export function answerSafetyChecks(rideId) {
-  return requestJson({ method: 'post', url: `/rides/${rideId}/safety-checks/okay` });
+export function putSosPosition({ lat, lng, at, accuracyM }) {
+  const data = { lat, lng, at, accuracyM };
+  return requestJson({ method: 'put', url: '/safety/sos/position', data });
+}
+
+export function postOkayAnswer({ id: checkId, rideId }) {
+  const url = `/rides/${rideId}/safety-checks/okay`;
+  return requestJson({ method: 'post', url, data: { checkId } });
+}
+
+export function postInVehicleAnswer({ rideId }, isInVehicle) {
+  const url = `/rides/${rideId}/safety-checks/in-vehicle`;
+  return requestJson({ method: 'post', url, data: { isInVehicle } });
 }

@@ -11,6 +11,7 @@ import { useBookingStore } from './bookingStore';
 import { resetMessageDrafts } from './messageDraftStore';
 import { discardDraft } from './onboardingStore';
 import { resetRideStore } from './rideStore';
+import { closeVehicleReport } from './safetyCheckStore';
 import { cancelSosConfirmation, discardSosAlert } from './sosStore';
 
 /** @typedef {import('../services/apiTypes').components['schemas']['UserView']} User */
@@ -116,6 +117,7 @@ export async function deleteAccount() {
 function resetUserStores() {
   resetRideStore();
   cancelSosConfirmation();
+  closeVehicleReport();
   resetMessageDrafts();
   discardDraft();
   useBookingStore.getState().resetBooking();

@@ -6,14 +6,16 @@ import { postSafeStatus, postSos } from '../services/sos';
 import { loadSosAlert, saveSosAlert } from '../services/sosStorage';
 
 /**
- * Holds all that the SOS screen needs, so that the screen works without a server or a session.
+ * A press of SOS. It holds all that the SOS screen needs, so that the screen works without a server
+ * or a session.
  *
  * @typedef {object} SosAlert
  * @property {string} userId
- * @property {string} rideId
+ * @property {?string} rideId Null for a driver without a ride.
  * @property {string} raisedAt ISO 8601
- * @property {?{lat: number, lng: number}} position
- * @property {?{name: string, phone: string}} contact
+ * @property {?{lat: number, lng: number}} position The phone's own.
+ * @property {string} [positionAt] ISO 8601
+ * @property {?import('../utils/sos').SosContact} contact
  * @property {?import('../utils/sos').SosVehicle} vehicle
  * @property {'queued' | 'delivered' | 'refused'} delivery
  * @property {boolean} isMarkedSafe
@@ -23,12 +25,15 @@ export const SAFETY_STATE_KEY = ['safety', 'state'];
 
 // Unauthorized, Request Timeout and Too Many Requests: the same request can succeed later.
 const RETRYABLE_STATUSES = [401, 408, 429];
+const RETRY_INTERVAL_MS = 3000;
+
+let retryTimer;
 
 export const useSosStore = create(() => ({
-  /** @type {SosAlert | null} */
+  /** @type {SosAlert | null} The stored alert; useActiveSosAlert adds the server's state. */
   alert: null,
-  /** @type {string | null} The ride whose SOS awaits her confirmation. */
-  unconfirmedRideId: null,
+  /** @type {?{rideId: ?string}} The SOS that awaits confirmation. */
+  unconfirmedSos: null,
   isScreenOpen: false,
   isSending: false,
 }));
@@ -41,11 +46,11 @@ function setAlert(alert) {
 }
 
 export function requestSosConfirmation(rideId) {
-  setState({ unconfirmedRideId: rideId });
+  setState({ unconfirmedSos: { rideId } });
 }
 
 export function cancelSosConfirmation() {
-  setState({ unconfirmedRideId: null });
+  setState({ unconfirmedSos: null });
 }
 
 export function openSosScreen() {
@@ -56,16 +61,20 @@ export function closeSosScreen() {
   setState({ isScreenOpen: false });
 }
 
-/** @param {Pick<SosAlert, 'userId' | 'rideId' | 'position' | 'contact' | 'vehicle'>} details */
+/** @param {Omit<SosAlert, 'raisedAt' | 'delivery' | 'isMarkedSafe'>} details */
 export function enqueueSosAlert(details) {
   const raisedAt = new Date(getServerNow()).toISOString();
   setAlert({ ...details, raisedAt, delivery: 'queued', isMarkedSafe: false });
-  setState({ unconfirmedRideId: null, isScreenOpen: true });
+  setState({ unconfirmedSos: null, isScreenOpen: true });
 }
 
-/** A queued alert is still sent first: she may have been forced to press the button. */
-export function markSafe() {
-  setAlert({ ...getState().alert, isMarkedSafe: true });
+/**
+ * A queued alert is still sent first, because this press can be coerced.
+ *
+ * @param {SosAlert} activeAlert It is not in the store if another phone raised it.
+ */
+export function markSafe(activeAlert) {
+  setAlert({ ...activeAlert, isMarkedSafe: true });
   closeSosScreen();
 }
 
@@ -104,11 +113,18 @@ async function sendAlert(alert) {
 
 async function sendSafeStatus(alert) {
   if (alert.delivery === 'delivered') {
-    await postSafeStatus(alert.rideId);
+    await postSafeStatus();
+    // An older response has no `markedSafeAt`, which would read as an active SOS.
+    await queryClient.cancelQueries({ queryKey: SAFETY_STATE_KEY });
+    const markedSafeAt = new Date(getServerNow()).toISOString();
+    queryClient.setQueryData(SAFETY_STATE_KEY, (state) =>
+      state?.sos ? { ...state, sos: { ...state.sos, markedSafeAt } } : state,
+    );
   }
   if (isCurrentAlert(alert)) {
     discardSosAlert();
   }
+  queryClient.invalidateQueries({ queryKey: SAFETY_STATE_KEY });
 }
 
 /** Sends the alert or, after it, "I'm safe now". Unless refused, a failed request stays pending. */
@@ -128,4 +144,19 @@ export async function sendPendingRequest() {
   } finally {
     setState({ isSending: false });
   }
+  // A press that arrived during the request must not wait for a timer, which the dialler can pause.
+  if (!isCurrentAlert(alert)) {
+    await sendPendingRequest();
+  }
+}
+
+/** Sends the pending request now, and again every RETRY_INTERVAL_MS until stopSosDelivery(). */
+export function startSosDelivery() {
+  stopSosDelivery();
+  retryTimer = setInterval(sendPendingRequest, RETRY_INTERVAL_MS);
+  sendPendingRequest();
+}
+
+export function stopSosDelivery() {
+  clearInterval(retryTimer);
 }

@@ -1,9 +1,11 @@
 import { t } from 'i18next';
 import { Platform } from 'react-native';
 
-import { formatPlate } from './format';
+import { formatPlate, formatTime } from './format';
 
 /** @typedef {{plate: string, model: string, driverName: string, rideType: string}} SosVehicle */
+/** @typedef {{name: string, phone: ?string}} SosContact `phone` is null if it cannot receive SMS. */
+/** @typedef {import('../stores/sosStore').SosAlert} SosAlert */
 
 // Five decimal places are about 1 m.
 const COORDINATE_DECIMALS = 5;
@@ -17,16 +19,64 @@ export function getSosVehicle(ride) {
   return { plate, model: vehicleModel, driverName: name, rideType: ride.rideType };
 }
 
+/** @returns {SosContact | null} */
+export function getSosContact(user) {
+  if (!user.emergencyContactPhone) {
+    return null;
+  }
+  // The field is absent from a user that an earlier release has cached.
+  const phone = user.canTextEmergencyContact === false ? null : user.emergencyContactPhone;
+  return { name: user.emergencyContactName, phone };
+}
+
+/**
+ * Returns the SOS to show as active, or null. The server's `sos` decides, except while it has not
+ * loaded or `storedAlert` holds something that the server has not received.
+ *
+ * @returns {SosAlert | null}
+ */
+export function getActiveSosAlert({ storedAlert, safetyState, user }) {
+  if (storedAlert?.isMarkedSafe) {
+    return null;
+  }
+  if (storedAlert && (storedAlert.delivery !== 'delivered' || !safetyState)) {
+    return storedAlert;
+  }
+  const sos = safetyState?.sos;
+  if (!sos || sos.markedSafeAt) {
+    return null;
+  }
+  return storedAlert?.rideId === sos.rideId ? storedAlert : convertToAlert(sos, user);
+}
+
+function convertToAlert(sos, user) {
+  return {
+    userId: user.id,
+    rideId: sos.rideId,
+    // A state that an earlier release has cached has no `raisedAt`.
+    raisedAt: sos.raisedAt ?? sos.createdAt,
+    position: null,
+    contact: getSosContact(user),
+    vehicle: null,
+    delivery: 'delivered',
+    isMarkedSafe: false,
+  };
+}
+
 export function formatCoordinates({ lat, lng }) {
   return `${lat.toFixed(COORDINATE_DECIMALS)}, ${lng.toFixed(COORDINATE_DECIMALS)}`;
 }
 
-/** Returns the URL of a prepared SMS. Without `contact`, she chooses the recipient. */
-export function buildSosSmsUrl({ contact, vehicle, position }) {
+/** Returns the URL of a prepared SMS. Without a contact's phone, the user chooses the recipient. */
+export function buildSosSmsUrl({ alert: { rideId, contact }, vehicle, location }) {
   const sentences = [
-    t('safety.sms.help'),
+    t(rideId ? 'safety.sms.help' : 'safety.sms.helpWithoutRide'),
     vehicle && t('safety.sms.vehicle', { plate: formatPlate(vehicle.plate), model: vehicle.model }),
-    position && t('safety.sms.position', { coordinates: formatCoordinates(position) }),
+    location &&
+      t(`safety.sms.location.${location.source}`, {
+        coordinates: formatCoordinates(location),
+        time: location.at && formatTime(location.at),
+      }),
   ];
   const body = encodeURIComponent(sentences.filter(Boolean).join(' '));
   const separator = Platform.OS === 'ios' ? '&' : '?';

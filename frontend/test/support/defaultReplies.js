@@ -25,6 +25,7 @@ export function buildDefaultReplies() {
     'GET /ops/workload': { pendingDriverCount: 0, openTicketCount: 0, openReportCount: 0 },
     'GET /ops/incidents': buildPage(),
     'GET /ops/drivers': buildPage(),
+    'PUT /safety/sos/position': null,
     'POST /driver/pings': null,
     'POST /auth/sign-out': null,
   };

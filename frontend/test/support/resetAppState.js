@@ -5,6 +5,7 @@ import { useBookingStore } from '../../src/stores/bookingStore';
 import { useConnectionStore } from '../../src/stores/connectionStore';
 import { resetMessageDrafts } from '../../src/stores/messageDraftStore';
 import { resetRideStore } from '../../src/stores/rideStore';
+import { useSafetyCheckStore } from '../../src/stores/safetyCheckStore';
 import { useSessionStore } from '../../src/stores/sessionStore';
 import { useSosStore } from '../../src/stores/sosStore';
 import { hideToast } from '../../src/stores/toastStore';
@@ -19,6 +20,7 @@ export function resetAppState() {
   useBatteryOfferStore.setState(useBatteryOfferStore.getInitialState());
   useBookingStore.getState().resetBooking();
   useConnectionStore.setState(useConnectionStore.getInitialState());
+  useSafetyCheckStore.setState(useSafetyCheckStore.getInitialState());
   useSessionStore.setState(useSessionStore.getInitialState());
   useSosStore.setState(useSosStore.getInitialState());
   syncServerClock(buildTime());

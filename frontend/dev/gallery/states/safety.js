@@ -1,6 +1,14 @@
 import { enqueueSosAlert } from '../../../src/stores/sosStore';
-import { getSosVehicle } from '../../../src/utils/sos';
-import { buildTime, buildUser, PICKUP } from '../../../test/support/factories';
+import { getSosContact, getSosVehicle } from '../../../src/utils/sos';
+import {
+  buildCancelledRide,
+  buildSafetyCheck,
+  buildSafetyState,
+  buildSos,
+  buildTime,
+  buildUser,
+  PICKUP,
+} from '../../../test/support/factories';
 import { Refusal, SERVER_ERROR } from '../cannedServer';
 import {
   buildLongTextRide,
@@ -12,6 +20,7 @@ import {
   PASSENGER,
 } from '../samples';
 import { pressControl, waitForText } from '../steps';
+import { buildDriverState } from './driverSamples';
 
 const SOS_ROUTE = 'POST /rides/ride-1/sos';
 
@@ -25,16 +34,14 @@ function buildSosState({
   replies,
   steps = [],
 }) {
-  const { id: userId, emergencyContactName: name, emergencyContactPhone: phone } = user;
-  const contact = phone ? { name, phone } : null;
-  const alert = { userId, rideId: ride.id, vehicle: getSosVehicle(ride), position, contact };
-  const incident = {
-    id: 'incident-1',
+  const alert = {
+    userId: user.id,
     rideId: ride.id,
-    status: 'open',
-    contactAlertStatus: 'sent',
-    ...sos,
+    vehicle: getSosVehicle(ride),
+    position,
+    contact: getSosContact(user),
   };
+  const incident = buildSos(sos);
   return {
     user,
     ride,
@@ -44,20 +51,42 @@ function buildSosState({
   };
 }
 
+function buildUndeliveredSosState(reply) {
+  return buildSosState({ replies: { ...buildSafetyReplies(), [SOS_ROUTE]: reply } });
+}
+
 function buildCheckState(trigger, remainingSeconds, steps) {
-  const check = {
-    id: 'check-1',
-    rideId: 'ride-1',
+  const check = buildSafetyCheck({
     trigger,
     createdAt: buildTime(remainingSeconds - 180),
     expiresAt: buildTime(remainingSeconds),
-  };
+  });
   return {
     user: PASSENGER,
     ride: buildSampleTrip(),
     replies: {
       ...buildSafetyReplies({ check }),
       'POST /rides/ride-1/safety-checks/okay': SERVER_ERROR,
+    },
+    steps,
+  };
+}
+
+function buildInVehicleState({
+  ride = { ...buildSampleApproach(), status: 'arrived' },
+  answerReply = null,
+  steps,
+}) {
+  let check = buildSafetyCheck({ trigger: 'left_pickup' });
+  return {
+    user: PASSENGER,
+    ride,
+    replies: {
+      'GET /safety': () => buildSafetyState({ sosRideId: 'ride-1', check }),
+      'POST /rides/ride-1/safety-checks/in-vehicle': () => {
+        check = answerReply === SERVER_ERROR ? check : null;
+        return answerReply;
+      },
     },
     steps,
   };
@@ -70,9 +99,8 @@ export const SAFETY_STATES = {
     replies: buildSafetyReplies(),
     steps: [pressControl('SOS')],
   }),
-  'sos-unsent': () => buildSosState({ replies: { [SOS_ROUTE]: SERVER_ERROR } }),
-  'sos-refused': () =>
-    buildSosState({ replies: { [SOS_ROUTE]: new Refusal(409, 'sos_unavailable') } }),
+  'sos-unsent': () => buildUndeliveredSosState(SERVER_ERROR),
+  'sos-refused': () => buildUndeliveredSosState(new Refusal(409, 'sos_unavailable')),
   'sos-sent': () => buildSosState({ sos: { contactAlertStatus: 'queued' } }),
   'sos-seen': () => buildSosState({ sos: { status: 'acknowledged' } }),
   'sos-permission-denied': () =>
@@ -83,6 +111,28 @@ export const SAFETY_STATES = {
       position: null,
       permission: 'denied',
     }),
+  'sos-vehicle-location': () => buildSosState({ position: null, permission: 'denied' }),
+  'sos-contact-failed': () => buildSosState({ sos: { contactAlertStatus: 'failed' } }),
+  'sos-location-interrupted': () =>
+    buildSosState({ replies: { 'PUT /safety/sos/position': SERVER_ERROR } }),
+  'sos-driver-without-ride': () =>
+    buildDriverState({
+      replies: {
+        'GET /safety': buildSafetyState({
+          sos: buildSos({ rideId: null, contactAlertStatus: 'no_contact' }),
+        }),
+      },
+      steps: [pressControl('SOS active')],
+    }),
+  'sos-driver-active': () =>
+    buildDriverState({
+      replies: { 'GET /safety': buildSafetyState({ sos: buildSos({ rideId: null }) }) },
+    }),
+  'sos-no-drivers': () => ({
+    user: PASSENGER,
+    ride: buildCancelledRide({ cancelledBy: 'system', cancelReason: 'no_driver' }),
+    replies: buildSafetyReplies(),
+  }),
   'sos-long-text': () =>
     buildSosState({
       user: { ...PASSENGER, emergencyContactName: LONG_NAME },
@@ -95,4 +145,14 @@ export const SAFETY_STATES = {
   'safety-check-expired': () => buildCheckState('long_stop', 0),
   'safety-check-error': () => buildCheckState('long_stop', 140, [pressControl('Yes, I’m okay')]),
   'safety-check-reached-safely': () => buildCheckState('reached_safely', 170),
+  'safety-check-in-vehicle': () => buildInVehicleState({}),
+  'safety-check-in-vehicle-error': () =>
+    buildInVehicleState({ answerReply: SERVER_ERROR, steps: [pressControl('Yes, I’m in it')] }),
+  'safety-check-in-vehicle-yes': () =>
+    buildInVehicleState({ steps: [pressControl('Yes, I’m in it')] }),
+  'safety-check-in-vehicle-cancelled': () =>
+    buildInVehicleState({
+      ride: buildCancelledRide({ cancelledBy: 'driver' }),
+      steps: [waitForText('Are you in this vehicle?'), pressControl('Close')],
+    }),
 };

@@ -9,6 +9,7 @@ import { useConfig } from '../../hooks/useConfig';
 import { useRebooking } from '../../hooks/useRebooking';
 import { radii, sizes, spacing } from '../../theme';
 import { formatDuration, formatRupees } from '../../utils/format';
+import { RecentRideSosButton } from '../safety/SosButton';
 
 export function NoDriversScreen({ navigation, route }) {
   const { ride } = route.params;
@@ -28,6 +29,7 @@ export function NoDriversScreen({ navigation, route }) {
 
   return (
     <MapScreen
+      header={<RecentRideSosButton />}
       renderMap={(bottomInset) => (
         <RideMap fitTo={[ride.pickup]} pickup={ride.pickup} bottomInset={bottomInset} />
       )}

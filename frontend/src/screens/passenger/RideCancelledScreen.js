@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, IconCircle, MapScreen, Notice, Text } from '../../components';
 import { RideMap } from '../../components/map/RideMap';
+import { useSafetyState } from '../../hooks/useSafetyState';
+import { reopenSafetyCheck } from '../../stores/safetyCheckStore';
 import { spacing } from '../../theme';
 import { getCancellationExplanation } from '../../utils/cancellationText';
 import { RecentRideSosButton } from '../safety/SosButton';
@@ -12,6 +14,7 @@ import { CancellationFeeCard } from './ride/CancellationFeeCard';
 export function RideCancelledScreen({ navigation, route }) {
   const { ride } = route.params;
   const { t } = useTranslation();
+  const isAwaitingAnswer = useSafetyState()?.check?.trigger === 'left_pickup';
   const hasFee = ride.cancellationFee > 0;
   const pickupPoint = { lat: ride.pickup.lat, lng: ride.pickup.lng };
 
@@ -23,7 +26,11 @@ export function RideCancelledScreen({ navigation, route }) {
       )}
       footer={
         <>
-          <Button label={t('cancellation.outcome.done')} onPress={navigation.goBack} />
+          {isAwaitingAnswer ? (
+            <Button label={t('cancellation.outcome.answer')} onPress={reopenSafetyCheck} />
+          ) : (
+            <Button label={t('cancellation.outcome.done')} onPress={navigation.goBack} />
+          )}
           {hasFee && (
             <Button
               variant="secondary"
@@ -42,6 +49,9 @@ export function RideCancelledScreen({ navigation, route }) {
         <Text variant="title">{t('cancellation.outcome.title')}</Text>
         <Text color="textSecondary">{getCancellationExplanation(ride, 'passenger')}</Text>
       </View>
+      {isAwaitingAnswer && (
+        <Notice tone="accent" icon="shield" message={t('cancellation.outcome.awaitingAnswer')} />
+      )}
       {hasFee ? (
         <CancellationFeeCard
           fee={ride.cancellationFee}

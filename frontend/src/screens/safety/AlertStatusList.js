@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge, Divider, ListRow } from '../../components';
+import { LocationStatusRow } from './LocationStatusRow';
 
 const UNSENT_BADGE = { labelKey: 'unsent', tone: 'danger' };
 const BADGES = {
   unsent: UNSENT_BADGE,
   signedOut: UNSENT_BADGE,
   refused: UNSENT_BADGE,
+  failed: UNSENT_BADGE,
   queued: { labelKey: 'sending' },
   sent: { labelKey: 'sent', icon: 'check' },
   seen: { labelKey: 'seen', icon: 'check', tone: 'success' },
@@ -31,6 +33,8 @@ export function AlertStatusList({ number, contactName, contactStatus, teamStatus
         subtitle={t(`safety.sos.contactStatus.${contactStatus}`)}
         trailing={<AlertBadge status={contactStatus} />}
       />
+      <Divider />
+      <LocationStatusRow />
       <Divider />
       <ListRow
         icon="phone-call"

@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Divider, Icon, Text } from '../../components';
 import { VehicleIdentity } from '../../components/ride/VehicleIdentity';
 import { spacing } from '../../theme';
+import { formatTime } from '../../utils/format';
 import { preventWrapping } from '../../utils/preventWrapping';
 import { formatCoordinates } from '../../utils/sos';
 
-/** What she reads out to the emergency operator. Any of the props can be unknown. */
-export function OperatorCard({ place, position, vehicle }) {
+/** What the user reads out to the emergency operator. Any of the props can be unknown. */
+export function OperatorCard({ place, location, vehicle }) {
   const { t } = useTranslation();
-  const coordinates = position && preventWrapping(formatCoordinates(position));
+  const coordinates = location && preventWrapping(formatCoordinates(location));
 
   return (
     <Card style={styles.card}>
@@ -30,6 +31,13 @@ export function OperatorCard({ place, position, vehicle }) {
               ? [place.area !== place.label && place.area, coordinates].filter(Boolean).join(' · ')
               : t('safety.operator.landmarkHint')}
           </Text>
+          {location && location.source !== 'phone' && (
+            <Text variant="bodySmallStrong" color="danger">
+              {t(`safety.operator.source.${location.source}`, {
+                time: location.at && formatTime(location.at),
+              })}
+            </Text>
+          )}
         </View>
       </View>
       {vehicle && (

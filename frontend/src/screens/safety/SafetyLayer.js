@@ -1,14 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SheetHeaderContext, SheetSuspensionContext } from '../../components/SheetContext';
+import { useActiveSosAlert } from '../../hooks/useActiveSosAlert';
+import { useRideFreeSosRefetch } from '../../hooks/useSosAvailability';
 import { useSosDelivery } from '../../hooks/useSosDelivery';
+import { useSosResolution } from '../../hooks/useSosResolution';
+import { useSosTracking } from '../../hooks/useSosTracking';
 import { useVisibleSafetyCheck } from '../../hooks/useVisibleSafetyCheck';
+import { useSafetyCheckStore } from '../../stores/safetyCheckStore';
 import { useSessionStore } from '../../stores/sessionStore';
 import { useSosStore } from '../../stores/sosStore';
+import { InVehicleCheckSheet } from './InVehicleCheckSheet';
 import { SafetyCheckSheet } from './SafetyCheckSheet';
 import { CurrentRideSosButton } from './SosButton';
 import { SosConfirmationSheet } from './SosConfirmationSheet';
 import { SosScreen } from './SosScreen';
+import { VehicleReportSheet } from './VehicleReportSheet';
 
 const SHEET_HEADER = <CurrentRideSosButton />;
 
@@ -20,6 +27,9 @@ export function SafetyLayer({ children }) {
   const overlay = useSafetyOverlay();
   const isCovered = overlay !== null;
   useSosDelivery();
+  useSosResolution();
+  useSosTracking();
+  useRideFreeSosRefetch();
 
   return (
     <>
@@ -36,22 +46,29 @@ export function SafetyLayer({ children }) {
 
 /** Returns the most urgent safety view, or null. */
 function useSafetyOverlay() {
-  const alert = useSosStore((state) => state.alert);
+  const alert = useActiveSosAlert();
   const isScreenOpen = useSosStore((state) => state.isScreenOpen);
-  const unconfirmedRideId = useSosStore((state) => state.unconfirmedRideId);
+  const unconfirmedSos = useSosStore((state) => state.unconfirmedSos);
+  const reportedVehicle = useSafetyCheckStore((state) => state.reportedVehicle);
   const isSignedIn = useSessionStore((state) => state.status === 'signedIn');
-  const { check, dismissCheck } = useVisibleSafetyCheck();
+  const check = useVisibleSafetyCheck();
 
-  if (isScreenOpen) {
+  if (isScreenOpen && alert) {
     return <SosScreen alert={alert} />;
   }
   if (!isSignedIn) {
     return null;
   }
-  if (unconfirmedRideId) {
-    return <SosConfirmationSheet rideId={unconfirmedRideId} />;
+  if (unconfirmedSos) {
+    return <SosConfirmationSheet rideId={unconfirmedSos.rideId} />;
   }
-  return check && <SafetyCheckSheet key={check.id} check={check} onDismiss={dismissCheck} />;
+  if (check?.trigger === 'left_pickup') {
+    return <InVehicleCheckSheet key={check.id} check={check} />;
+  }
+  if (check) {
+    return <SafetyCheckSheet key={check.id} check={check} />;
+  }
+  return reportedVehicle && <VehicleReportSheet {...reportedVehicle} />;
 }
 
 const styles = StyleSheet.create({ app: { flex: 1 } });

@@ -2,23 +2,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components';
-import { useCountdown } from '../../hooks/useCountdown';
+import { useActiveSosAlert } from '../../hooks/useActiveSosAlert';
 import { useCurrentRide } from '../../hooks/useCurrentRide';
-import { useSafetyState } from '../../hooks/useSafetyState';
-import { openSosScreen, requestSosConfirmation, useSosStore } from '../../stores/sosStore';
+import { useSosAvailability } from '../../hooks/useSosAvailability';
+import { openSosScreen, requestSosConfirmation } from '../../stores/sosStore';
 import { radii } from '../../theme';
 
-function useActiveSosRideId() {
-  return useSosStore(({ alert }) => (alert && !alert.isMarkedSafe ? alert.rideId : null));
-}
-
 /**
- * A pill that reopens an SOS that is active. It belongs in a screen's top row: toasts, banners and
- * the map's sheet all stay below that row.
+ * A pill that reopens the user's active SOS, whichever ride it began on. It belongs in a screen's
+ * top row: toasts, banners and the map's sheet all stay below that row.
+ *
+ * @param {{rideId: string | null}} props `rideId` is null for a driver without a ride.
  */
 export function SosButton({ rideId }) {
   const { t } = useTranslation();
-  const isActive = useActiveSosRideId() === rideId;
+  const isActive = useActiveSosAlert() !== null;
 
   return (
     <Button
@@ -32,15 +30,11 @@ export function SosButton({ rideId }) {
   );
 }
 
-/** Shows while SOS is active or still available for a ride that has left the screen. */
+/** Shows while SOS is active or available: after a ride, and during and after a driver's shift. */
 export function RecentRideSosButton() {
-  const safetyState = useSafetyState();
-  const activeRideId = useActiveSosRideId();
-
-  if (activeRideId) {
-    return <SosButton rideId={activeRideId} />;
-  }
-  return safetyState?.sosRideId ? <ExpiringSosButton {...safetyState} /> : null;
+  const isActive = useActiveSosAlert() !== null;
+  const { isAvailable, rideId } = useSosAvailability();
+  return (isActive || isAvailable) && <SosButton rideId={rideId} />;
 }
 
 /** For a view that has no ride of its own, such as a sheet's scrim. */
@@ -48,12 +42,6 @@ export function CurrentRideSosButton() {
   const ride = useCurrentRide();
   const hasSos = ride && !['requested', 'cancelled'].includes(ride.status);
   return hasSos ? <SosButton rideId={ride.id} /> : <RecentRideSosButton />;
-}
-
-function ExpiringSosButton({ sosRideId, sosAvailableUntil }) {
-  const remainingSeconds = useCountdown(sosAvailableUntil);
-  const isAvailable = sosAvailableUntil === null || remainingSeconds > 0;
-  return isAvailable && <SosButton rideId={sosRideId} />;
 }
 
 const styles = StyleSheet.create({

@@ -9,7 +9,10 @@ import { SafetySheet } from './SafetySheet';
 
 export function SosConfirmationSheet({ rideId }) {
   const { t } = useTranslation();
-  const { number, contactName, raiseSos } = useSosTrigger(rideId);
+  const { number, textedContactName, raiseSos } = useSosTrigger(rideId);
+  const message = textedContactName
+    ? t('safety.confirm.messageWithContact', { number, name: textedContactName })
+    : t('safety.confirm.message', { number });
 
   const footer = (
     <>
@@ -31,9 +34,7 @@ export function SosConfirmationSheet({ rideId }) {
   return (
     <SafetySheet title={t('safety.confirm.title')} footer={footer} onClose={cancelSosConfirmation}>
       <Text color="textSecondary" style={styles.message}>
-        {contactName
-          ? t('safety.confirm.messageWithContact', { number, name: contactName })
-          : t('safety.confirm.message', { number })}
+        {rideId ? `${message} ${t('safety.confirm.confidential')}` : message}
       </Text>
     </SafetySheet>
   );

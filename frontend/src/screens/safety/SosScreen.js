@@ -36,7 +36,7 @@ export function SosScreen({ alert }) {
         onBack={closeSosScreen}
       />
       <ScrollView contentContainerStyle={styles.content} {...scrollViewProps}>
-        <OperatorCard place={sos.place} position={sos.position} vehicle={sos.vehicle} />
+        <OperatorCard place={sos.place} location={sos.location} vehicle={sos.vehicle} />
         <AlertStatusList
           number={number}
           contactName={alert.contact?.name}
@@ -73,7 +73,7 @@ export function SosScreen({ alert }) {
         message={t('safety.safe.message')}
         confirmLabel={t('safety.safe.confirm')}
         cancelLabel={t('safety.safe.keepActive')}
-        onConfirm={markSafe}
+        onConfirm={() => markSafe(alert)}
         onCancel={() => setIsConfirmingSafe(false)}
       />
     </View>

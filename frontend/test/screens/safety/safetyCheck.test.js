@@ -1,33 +1,22 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { buildSafetyState, buildTime } from '../../support/factories';
+import { buildSafetyCheck, buildSafetyState, buildSos, buildTime } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
 import { pressButton } from '../../support/interactions';
-import { renderTrip, updateSafetyState } from '../../support/sos';
+import { raiseSos, renderTrip, SOS_ROUTE, updateSafetyState } from '../../support/sos';
 import { advanceTime } from '../../support/timers';
 
 const ANSWER_ROUTE = 'POST /rides/ride-1/safety-checks/okay';
 
-function buildCheck(overrides) {
-  return {
-    id: 'check-1',
-    rideId: 'ride-1',
-    trigger: 'long_stop',
-    createdAt: buildTime(),
-    expiresAt: buildTime(180),
-    ...overrides,
-  };
-}
-
 function renderCheck(overrides) {
-  return renderTrip({ safetyState: { check: buildCheck(overrides) } });
+  return renderTrip({ safetyState: { check: buildSafetyCheck(overrides) } });
 }
 
 async function receiveCheckOverSheet() {
   const { server } = await renderTrip();
   await pressButton('Cancel ride');
-  await updateSafetyState(server, { sosRideId: 'ride-1', check: buildCheck() });
+  await updateSafetyState(server, { sosRideId: 'ride-1', check: buildSafetyCheck() });
   await screen.findByText('Are you okay?');
 }
 
@@ -41,7 +30,7 @@ describe('a safety check', () => {
     expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
   });
 
-  it('closes once her answer is saved', async () => {
+  it('closes once the answer is saved', async () => {
     const { server } = await renderCheck();
     server.setReply(ANSWER_ROUTE, () => server.setReply('GET /safety', buildSafetyState()));
 
@@ -50,7 +39,27 @@ describe('a safety check', () => {
     await waitFor(() => expect(screen.queryByText('Are you okay?')).toBeNull());
   });
 
-  it('shows an error when her answer is not saved', async () => {
+  it('sends the checkId of the shown question', async () => {
+    const { server } = await renderCheck({ id: 'check-7' });
+
+    await pressButton('Yes, I’m okay');
+
+    expect(server.getRequests(ANSWER_ROUTE)[0].body).toEqual({ checkId: 'check-7' });
+  });
+
+  it('is followed by the next pending question', async () => {
+    const { server } = await renderCheck({ trigger: 'trip_cancelled' });
+    const check = buildSafetyCheck({ id: 'check-2', trigger: 'reached_safely' });
+    server.setReply(ANSWER_ROUTE, () =>
+      server.setReply('GET /safety', buildSafetyState({ check })),
+    );
+
+    await pressButton('Yes, I’m okay');
+
+    expect(await screen.findByRole('heading', { name: 'Reached safely?' })).toBeOnTheScreen();
+  });
+
+  it('shows an error when the answer is not saved', async () => {
     const { server } = await renderCheck();
     server.setReply(ANSWER_ROUTE, failConnection);
 
@@ -90,6 +99,21 @@ describe('a safety check', () => {
 
     expect(openUrl).toHaveBeenCalledWith('tel:112');
     expect(await screen.findByText('Waiting for someone to see it')).toBeOnTheScreen();
+  });
+
+  it('sends a new press while an SOS is open', async () => {
+    jest.spyOn(Linking, 'openURL').mockResolvedValue();
+    const { server } = await renderTrip();
+    await raiseSos();
+    await pressButton('Back');
+    await advanceTime(1000);
+    await updateSafetyState(server, { sos: buildSos(), check: buildSafetyCheck() });
+
+    await pressButton('I need help now');
+
+    await waitFor(() => expect(server.getRequests(SOS_ROUTE)).toHaveLength(2));
+    const [firstRequest, secondRequest] = server.getRequests(SOS_ROUTE);
+    expect(secondRequest.body.raisedAt).not.toBe(firstRequest.body.raisedAt);
   });
 
   it('says after its deadline that the safety team is alerted', async () => {

@@ -7,6 +7,7 @@ import {
   buildCancelledRide,
   buildCompletedRide,
   buildSafetyState,
+  buildSos,
   buildStartedRide,
   buildTime,
   buildUser,
@@ -16,10 +17,11 @@ import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 import {
   acceptSos,
-  buildSos,
   buildUserWithContact,
+  markSafe,
   raiseSos,
   renderTrip,
+  SAFE_ROUTE,
   SOS_ROUTE,
   updateSafetyState,
 } from '../../support/sos';
@@ -177,13 +179,11 @@ describe('a delivered SOS', () => {
 
   it('records "I’m safe now"', async () => {
     const { server } = await renderTrip();
-    server.setReply(`${SOS_ROUTE}/safe`, null);
     await raiseSos();
 
-    await pressButton('I’m safe now');
-    await pressButton('Yes, I’m safe');
+    await markSafe();
 
-    await waitFor(() => expect(server.getRequests(`${SOS_ROUTE}/safe`)).toHaveLength(1));
+    await waitFor(() => expect(server.getRequests(SAFE_ROUTE)).toHaveLength(1));
   });
 
   it('closes when operations resolves it', async () => {
@@ -208,7 +208,7 @@ describe('an undelivered SOS', () => {
     expect(screen.getByText(UNSENT_TEXT)).toBeOnTheScreen();
   });
 
-  it('offers an SMS to her contact with the plate after a timeout', async () => {
+  it('offers an SMS to the contact with the plate after a timeout', async () => {
     const { server } = await renderTrip();
     server.setReply(SOS_ROUTE, timeOut);
     await raiseSos();
@@ -252,7 +252,7 @@ describe('an undelivered SOS', () => {
     expect(screen.getByText(UNSENT_TEXT)).toBeOnTheScreen();
   });
 
-  it('is sent in her next session', async () => {
+  it('is sent in the next session', async () => {
     const { server, device } = await raiseSosWithExpiredSession();
     screen.unmount();
     acceptSos(server);
@@ -281,7 +281,7 @@ describe('an undelivered SOS', () => {
 
     await raiseSos();
 
-    expect(await screen.findByText('We can’t send an alert for this ride')).toBeOnTheScreen();
+    expect(await screen.findByText('We can’t send this alert')).toBeOnTheScreen();
   });
 });
 

@@ -1,0 +1,31 @@
+import { create } from 'zustand';
+
+import { queryClient } from '../services/queryClient';
+import { SAFETY_STATE_KEY } from './sosStore';
+
+export const useSafetyCheckStore = create(() => ({
+  /** @type {string | null} A check that was closed without an answer. */
+  dismissedCheckId: null,
+  /** @type {?{rideId: string, plate: string}} Set after "Yes" to left_pickup, until it is closed. */
+  reportedVehicle: null,
+}));
+
+const { setState } = useSafetyCheckStore;
+
+export function dismissSafetyCheck(checkId) {
+  setState({ dismissedCheckId: checkId });
+}
+
+/** Refetches too, because the server can know of a check whose event was missed. */
+export function reopenSafetyCheck() {
+  setState({ dismissedCheckId: null });
+  queryClient.invalidateQueries({ queryKey: SAFETY_STATE_KEY });
+}
+
+export function showVehicleReport({ rideId, plate }) {
+  setState({ reportedVehicle: { rideId, plate } });
+}
+
+export function closeVehicleReport() {
+  setState({ reportedVehicle: null });
+}
