@@ -30,8 +30,10 @@ from vahini.routers import (
     relay,
     rides,
     safety,
+    safety_checks,
     shared_trip,
     socket,
+    sos,
     system,
     tickets,
 )
@@ -62,6 +64,8 @@ ROUTER_MODULES = [
     driver,
     documents,
     safety,
+    sos,
+    safety_checks,
     chat,
     relay,
     operations_incidents,
@@ -85,6 +89,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.sos_context = Context(settings, adapters, sos_engine)
     app.state.background_context = Context(settings, adapters, background_engine)
     app.state.hub = SocketHub()
+    app.state.event_listener = EventListener(url, app.state.hub)
     app.state.ping_buffer = PingBuffer(app.state.background_context)
     app.state.rate_limits = RateLimits()
     app.state.job_runner = JobRunner(app.state.background_context)
@@ -136,12 +141,12 @@ async def close_database_pools(app: FastAPI) -> None:
 async def run_realtime(app: FastAPI) -> AsyncIterator[None]:
     """Forward events to sockets and store buffered pings, with a last flush at the end."""
     ping_buffer: PingBuffer = app.state.ping_buffer
-    listener = EventListener(app.state.context.settings.database_url, app.state.hub)
+    listener: EventListener = app.state.event_listener
     tasks = [
         asyncio.create_task(listener.forward_events()),
         asyncio.create_task(ping_buffer.flush_periodically()),
     ]
-    await listener.has_connected.wait()
+    await listener.is_listening.wait()
     yield
     for task in tasks:
         task.cancel()

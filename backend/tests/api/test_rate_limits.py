@@ -65,6 +65,13 @@ async def test_sos_is_not_limited(scenario, count_session_requests):
     assert (await ride.passenger.post(f"{ride.path}/sos")).status_code == 200
 
 
+async def test_driver_sos_without_ride_is_not_limited(scenario, count_session_requests):
+    driver = await scenario.create_online_driver()
+    count_session_requests(driver, 1000)
+
+    assert (await driver.post("/driver/sos")).status_code == 200
+
+
 async def test_socket_handshake_is_limited(scenario, passenger, count_session_requests):
     count_session_requests(passenger, 1000)
 

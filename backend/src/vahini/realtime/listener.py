@@ -19,14 +19,20 @@ class EventListener:
     def __init__(self, database_url: str, hub: SocketHub) -> None:
         self._database_url = database_url
         self._hub = hub
-        self.has_connected = asyncio.Event()
+        # Set only while events are being forwarded.
+        self.is_listening = asyncio.Event()
 
     async def forward_events(self) -> None:
+        """Run until cancelled. Every failure can lose events, so each one reconnects."""
         while True:
             try:
                 await self._forward_until_disconnected()
             except psycopg.OperationalError as error:
                 logger.warning("LISTEN connection failed: %s", error)
+            except Exception:
+                logger.exception("Forwarding events failed")
+            finally:
+                self.is_listening.clear()
             await asyncio.sleep(RECONNECT_DELAY_S)
 
     async def _forward_until_disconnected(self) -> None:
@@ -39,6 +45,6 @@ class EventListener:
             # authenticated again and fetches a snapshot.
             for subscription in self._hub.list_subscriptions():
                 subscription.request_close(CLOSE_CODE_TRY_AGAIN)
-            self.has_connected.set()
+            self.is_listening.set()
             async for notification in connection.notifies():
                 self._hub.deliver_payload(notification.payload)

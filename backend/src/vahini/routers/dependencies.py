@@ -1,5 +1,6 @@
-import re
+from collections.abc import AsyncIterator
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Depends, Query
 from fastapi.requests import HTTPConnection
@@ -11,15 +12,11 @@ from vahini.models.account import User
 from vahini.services.context import Context
 from vahini.services.sessions import Caller, authenticate_session, decode_session_id
 
-SOS_PATH = re.compile(r"/rides/[^/]+/sos")
-
 # Every dependency is async: FastAPI would run a plain function in a thread.
 
 
 async def get_context(connection: HTTPConnection) -> Context:
-    state = connection.app.state
-    is_sos = SOS_PATH.fullmatch(connection.scope["path"])
-    context: Context = state.sos_context if is_sos else state.context
+    context: Context = connection.app.state.context
     return context
 
 
@@ -27,8 +24,14 @@ AppContext = Annotated[Context, Depends(get_context)]
 BearerToken = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-async def get_caller(context: AppContext, bearer: BearerToken) -> Caller:
-    session_id = decode_session_id(context, bearer.credentials if bearer else "")
+async def get_session_id(context: AppContext, bearer: BearerToken) -> UUID:
+    return decode_session_id(context, bearer.credentials if bearer else "")
+
+
+SessionId = Annotated[UUID, Depends(get_session_id)]
+
+
+async def get_caller(context: AppContext, session_id: SessionId) -> Caller:
     return await authenticate_session(context, session_id)
 
 
@@ -71,3 +74,35 @@ CurrentOperator = Annotated[User, Depends(get_operator)]
 CurrentPassenger = Annotated[User, Depends(get_passenger)]
 CurrentDriver = Annotated[User, Depends(get_driver)]
 Cursor = Annotated[str | None, Query(max_length=200)]
+
+
+async def acquire_sos_context(
+    connection: HTTPConnection, session_id: SessionId
+) -> AsyncIterator[Context]:
+    """Admit one request per session to the SOS pool. The others wait and are never refused."""
+    context: Context = connection.app.state.sos_context
+    async with context.sos_locks_by_session.get_lock(session_id):
+        yield context
+
+
+# scope="function" releases the lock before the response is written to a client that may be slow.
+SosContext = Annotated[Context, Depends(acquire_sos_context, scope="function")]
+
+
+async def get_sos_user(context: SosContext, session_id: SessionId) -> User:
+    return await get_user(await authenticate_session(context, session_id))
+
+
+SosUser = Annotated[User, Depends(get_sos_user)]
+
+
+async def get_sos_participant(user: SosUser) -> User:
+    return await get_participant(user)
+
+
+async def get_sos_driver(user: SosUser) -> User:
+    return await get_driver(user)
+
+
+SosParticipant = Annotated[User, Depends(get_sos_participant)]
+SosDriver = Annotated[User, Depends(get_sos_driver)]

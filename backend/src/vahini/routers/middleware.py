@@ -1,13 +1,14 @@
 from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
 from starlette.requests import HTTPConnection
+from starlette.routing import Match
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from vahini.adapters.clock import Clock
 from vahini.domain.enums import DocumentPart
 from vahini.domain.json_depth import exceeds_json_depth
 from vahini.errors import InvalidInputError, RateLimitedError, TooLargeError, UnauthenticatedError
-from vahini.routers.dependencies import SOS_PATH
+from vahini.routers import sos
 from vahini.routers.documents import DOCUMENTS_PATH
 from vahini.routers.error_handlers import build_refusal_response
 from vahini.routers.socket import read_token
@@ -105,6 +106,10 @@ class RateLimitMiddleware:
         return await self._app(scope, receive, send)
 
 
+def is_sos_request(scope: Scope) -> bool:
+    return any(route.matches(scope)[0] is Match.FULL for route in sos.router.routes)
+
+
 def check_request_rate(connection: HTTPConnection) -> None:
     context: Context = connection.app.state.context
     limits: RateLimits = connection.app.state.rate_limits
@@ -114,5 +119,5 @@ def check_request_rate(connection: HTTPConnection) -> None:
         address = connection.client.host if connection.client else None
         check_rate(limits.requests_by_address, address, context.get_now())
     else:
-        if not SOS_PATH.fullmatch(connection.scope["path"]):
+        if not is_sos_request(connection.scope):
             check_rate(limits.requests_by_session, session_id, context.get_now())

@@ -9,6 +9,7 @@ from vahini.adapters import Adapters
 from vahini.adapters.file_storage import FileStorage
 from vahini.domain.geo import Point
 from vahini.domain.route_model import Route
+from vahini.services.lock_table import LockTable
 from vahini.settings import Settings
 
 TOKEN_ALGORITHM = "HS256"
@@ -26,6 +27,8 @@ class Context:
         self.file_storage = FileStorage(settings.upload_directory)
         self.engine = engine
         self.authentication_slots = asyncio.Semaphore(MAX_PENDING_AUTHENTICATION_COUNT)
+        self.sos_locks_by_session = LockTable()
+        self.sign_in_locks_by_phone = LockTable()
         self._session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
         self._autocommit_session_factory = async_sessionmaker(
             self.engine.execution_options(isolation_level="AUTOCOMMIT"), expire_on_commit=False

@@ -1,4 +1,7 @@
+"""Codes are hashed outside transactions: waiting for a thread must not hold a connection."""
+
 import asyncio
+import logging
 import secrets
 from datetime import datetime, timedelta
 
@@ -33,6 +36,8 @@ MAX_SENDS_PER_ADDRESS = 1000
 MAX_FAILED_ATTEMPTS = 5
 LOCK_DURATION = timedelta(minutes=15)
 
+logger = logging.getLogger(__name__)
+
 
 async def request_code(context: Context, request: CodeRequest, client_address: str) -> CodeSentView:
     phone = request.phone
@@ -42,16 +47,22 @@ async def request_code(context: Context, request: CodeRequest, client_address: s
         now = context.get_now()
         check_not_locked(challenge, now)
         await check_send_limits(session, phone, client_address, now)
-        challenge.code_hash = await asyncio.to_thread(pbkdf2_sha256.hash, code)
-        challenge.code_expires_at = now + CODE_LIFETIME
         send = SignInCodeSend(phone=phone, client_address=client_address, sent_at=now)
         session.add(send)
 
+    # After the limits, so that a refused request costs no hash.
+    code_hash = await asyncio.to_thread(pbkdf2_sha256.hash, code)
+    async with context.begin_transaction() as session:
+        challenge = await lock_or_create_challenge(session, phone, now)
+        challenge.code_hash = code_hash
+        challenge.code_expires_at = now + CODE_LIFETIME
+
     try:
         text = render_message(request.language, "sign_in_code", code=code)
-        await context.adapters.sms_sender.send_sms(phone, text)
-    except SmsUnavailableError:
-        # A code that was never sent must not use up her limits.
+        await context.adapters.sms_sender.send_sign_in_code(phone, text)
+    except SmsUnavailableError as error:
+        logger.warning("Sign-in code was not sent: %s", error)
+        # A code that was never sent must not count towards the limits.
         async with context.begin_transaction() as session:
             await session.execute(delete(SignInCodeSend).where(SignInCodeSend.id == send.id))
         raise
@@ -59,15 +70,26 @@ async def request_code(context: Context, request: CodeRequest, client_address: s
 
 
 async def verify_code(context: Context, phone: str, code: str) -> SessionView:
+    # Concurrent guesses wait here, so those past MAX_FAILED_ATTEMPTS cost no hash.
+    async with context.sign_in_locks_by_phone.get_lock(phone):
+        async with context.open_autocommit_session() as session:
+            challenge = await session.get(SignInChallenge, phone)
+        code_hash = get_valid_code_hash(challenge, context.get_now())
+        is_match = await asyncio.to_thread(pbkdf2_sha256.verify, code, code_hash)
+        return await settle_attempt(context, phone, code_hash, is_match=is_match)
+
+
+async def settle_attempt(
+    context: Context, phone: str, code_hash: str, *, is_match: bool
+) -> SessionView:
+    """Check the challenge again under its row lock: while `code_hash` was being compared, another
+    worker may have used, replaced or locked it. `is_match` then stays undisclosed."""
     async with context.begin_transaction() as session:
         challenge = await session.get(SignInChallenge, phone, with_for_update=True)
         now = context.get_now()
-        if challenge is not None:
-            check_not_locked(challenge, now)
-        if challenge is None or challenge.code_hash is None or challenge.code_expires_at <= now:
-            raise SignInCodeExpiredError("phone has no valid code; request a new one")
-
-        if await asyncio.to_thread(pbkdf2_sha256.verify, code, challenge.code_hash):
+        if challenge is None or get_valid_code_hash(challenge, now) != code_hash:
+            raise SignInCodeExpiredError("code was used or replaced during verification")
+        if is_match:
             await session.delete(challenge)
             user = await find_user_by_phone(session, phone)
             return SessionView(
@@ -104,6 +126,14 @@ async def lock_or_create_challenge(
 def check_not_locked(challenge: SignInChallenge, now: datetime) -> None:
     if challenge.locked_until is not None and challenge.locked_until > now:
         raise SignInLockedError("phone is locked", retry_at=challenge.locked_until)
+
+
+def get_valid_code_hash(challenge: SignInChallenge | None, now: datetime) -> str:
+    if challenge is not None:
+        check_not_locked(challenge, now)
+    if challenge is None or challenge.code_hash is None or challenge.code_expires_at <= now:
+        raise SignInCodeExpiredError("phone has no valid code; request a new one")
+    return challenge.code_hash
 
 
 def record_failed_attempt(challenge: SignInChallenge, now: datetime) -> VahiniError:

@@ -1,6 +1,8 @@
 from sqlalchemy import select
 
 from vahini.domain.safety_triggers import NIGHT_END_HOUR, NIGHT_START_HOUR
+from vahini.errors import ServiceUnavailableError
+from vahini.realtime.listener import EventListener
 from vahini.schemas.config import ConfigView, HealthView
 from vahini.schemas.places import Coordinates
 from vahini.services.battery_handover import LOW_BATTERY_PERCENT
@@ -11,7 +13,9 @@ from vahini.services.payments import list_payment_methods
 from vahini.services.pings import IDLE_PING_INTERVAL_S, RIDE_PING_INTERVAL_S, STALE_POSITION_AGE_S
 
 
-async def check_health(context: Context) -> HealthView:
+async def check_health(context: Context, listener: EventListener) -> HealthView:
+    if not listener.is_listening.is_set():
+        raise ServiceUnavailableError("event listener is reconnecting")
     async with context.begin_transaction() as session:
         await session.execute(select(1))
     return HealthView(status="ok")
