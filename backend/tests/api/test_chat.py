@@ -3,6 +3,9 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.actor import get_error, read_json
+from vahini.services import chat
+
 
 @pytest.fixture
 async def ride(scenario):
@@ -28,6 +31,23 @@ async def test_chat_retry_stores_one_message(ride):
 @pytest.mark.parametrize("body", [{}, {"text": " \u200b"}, {"text": "Hi", "preset": "okay"}])
 async def test_chat_rejects_invalid_message(ride, body):
     assert (await ride.passenger.post(f"{ride.path}/messages", body)).status_code == 422
+
+
+@pytest.fixture
+async def full_chat(ride, monkeypatch):
+    """The driver has reached the limit, which is lowered to one message."""
+    monkeypatch.setattr(chat, "MAX_MESSAGES_PER_SENDER", 1)
+    read_json(await ride.driver.post(f"{ride.path}/messages", {"text": "Hello"}))
+
+
+async def test_chat_refuses_sender_at_limit(ride, full_chat):
+    response = await ride.driver.post(f"{ride.path}/messages", {"text": "Hello again"})
+
+    assert get_error(response) == (409, "limit_reached")
+
+
+async def test_chat_limit_does_not_count_other_party(ride, full_chat):
+    assert (await ride.passenger.post(f"{ride.path}/messages", {"text": "Hi"})).status_code == 200
 
 
 async def test_chat_ends_with_ride(ride):

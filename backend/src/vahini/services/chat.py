@@ -18,7 +18,7 @@ from vahini.services.ride_state import (
     publish_to_participants,
 )
 
-MAX_CHAT_MESSAGE_COUNT = 200
+MAX_MESSAGES_PER_SENDER = 200
 
 
 async def list_messages(context: Context, user: User, ride_id: UUID) -> list[ChatMessageView]:
@@ -41,8 +41,11 @@ async def send_chat_message(
         for message in messages:
             if message.request_id == request.request_id:
                 return ChatMessageView.model_validate(message)
-        if len(messages) >= MAX_CHAT_MESSAGE_COUNT:
-            raise LimitReachedError("ride has too many messages", limit=MAX_CHAT_MESSAGE_COUNT)
+        sent_count = sum(message.sender_id == sender.id for message in messages)
+        if sent_count >= MAX_MESSAGES_PER_SENDER:
+            raise LimitReachedError(
+                "sender has too many messages in this ride", limit=MAX_MESSAGES_PER_SENDER
+            )
 
         message = ChatMessage(
             id=uuid4(),
