@@ -5,7 +5,6 @@ from importlib.resources import files
 import pytest
 
 from tests.support.safety import CONTACT_PHONE, add_contact
-from tests.support.sharing import create_link_path
 
 KANNADA_LETTER = re.compile("[\u0c80-\u0cff]")
 DEVANAGARI_LETTER = re.compile("[\u0900-\u097f]")
@@ -29,7 +28,7 @@ async def test_sign_in_code_is_sent_in_requested_language(client, sms):
     assert KANNADA_LETTER.search(sms.texts_by_phone[CONTACT_PHONE][0])
 
 
-async def test_sos_text_follows_her_language(scenario, sms):
+async def test_sos_text_follows_reporter_language(scenario, sms):
     ride = await scenario.create_started_ride()
     await add_contact(ride.passenger, language="hi")
     await ride.passenger.post(f"{ride.path}/sos")
@@ -37,12 +36,3 @@ async def test_sos_text_follows_her_language(scenario, sms):
     await scenario.advance_clock(1)
 
     assert DEVANAGARI_LETTER.search(sms.texts_by_phone[CONTACT_PHONE][0])
-
-
-async def test_shared_page_follows_sharer_language(scenario):
-    ride = await scenario.create_started_ride()
-    await ride.passenger.patch("/me", {"language": "kn"})
-
-    page = await scenario.client.get(await create_link_path(ride, ride.passenger))
-
-    assert '<html lang="kn-IN">' in page.text

@@ -40,7 +40,8 @@ async def test_log_of_ride_holds_no_personal_data(deployment):
         ride = await server.create_paid_ride()
         token = ride.passenger.token
         await ride.passenger.get("/places?q=Jasmine&lat=12.9719&lng=77.6412")
-        await server.client.get("/trip/share-token")
+        await server.client.get("/trip?t=share-token")
+        await server.client.get("/trip/share-token/data")
         socket_url = f"{deployment.socket_url}?token={token}"
         async with connect(socket_url, additional_headers=ride.passenger.headers, proxy=None):
             pass
@@ -50,7 +51,7 @@ async def test_log_of_ride_holds_no_personal_data(deployment):
     log = str([entry | VARYING_FIELDS for entry in entries])
     sign_in_code = server.list_texts(PASSENGER_PHONE)[0][:6]
     values = [PASSENGER_PHONE, sign_in_code, token, "share-token", "12.9719", "Jasmine"]
-    assert "/trip/{token}" in log
+    assert "/trip/{token}/data" in log
     assert [value for value in values if value in log] == []
 
 

@@ -12,7 +12,7 @@ export async function signInWithCode(page, api, phone) {
   await page.getByLabel('6-digit code').fill(code);
 }
 
-/** `text` holds a share link to the server's network address, so only its path is used. */
+/** `text` holds a share link to the server's network address, so only its path and query are used. */
 export function getSharedTripUrl(text) {
-  return process.env.E2E_SERVER_URL + text.match(/\/trip\/[\w-]+/)[0];
+  return process.env.E2E_SERVER_URL + text.match(/\/trip\?t=[\w-]+/)[0];
 }

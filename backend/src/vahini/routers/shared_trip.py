@@ -1,4 +1,4 @@
-"""The page behind a share link. The token in the path is its only credential."""
+"""The page behind a share link. The token in the URL is its only credential."""
 
 import json
 import re
@@ -8,6 +8,7 @@ from importlib.resources import files
 from pathlib import PurePath
 from string import Template
 from typing import Annotated, Literal
+from urllib.parse import quote
 
 from fastapi import APIRouter, Header, Query, Response
 from fastapi.responses import HTMLResponse
@@ -39,7 +40,10 @@ MEDIA_TYPES = {
 
 AssetName = Literal[
     "page.css",
+    "sos.css",
     "page.js",
+    "dom.js",
+    "sos.js",
     "map.js",
     "format.js",
     "streets.js",
@@ -53,11 +57,15 @@ router = APIRouter(tags=["shared trip"])
 
 
 @cache
-def render_page(language: Language) -> str:
-    texts_json = PAGE_DIRECTORY.joinpath(f"texts.{language}.json").read_text(encoding="utf-8")
-    template = Template(PAGE_DIRECTORY.joinpath("page.html").read_text(encoding="utf-8"))
+def read_page_file(name: str) -> str:
+    return PAGE_DIRECTORY.joinpath(name).read_text(encoding="utf-8")
+
+
+def render_page(language: Language, token: str) -> str:
+    texts_json = read_page_file(f"texts.{language}.json")
+    template = Template(read_page_file("page.html"))
     texts = {key: escape(text) for key, text in json.loads(texts_json).items()}
-    return template.substitute(texts, texts=escape(texts_json))
+    return template.substitute(texts, texts=escape(texts_json), token=quote(token, safe=""))
 
 
 def find_language(language_ranges: str) -> Language | None:
@@ -66,21 +74,18 @@ def find_language(language_ranges: str) -> Language | None:
     return next((Language(code) for code in codes if code in set(Language)), None)
 
 
-@router.get("/trip/{token}", response_class=HTMLResponse)
+@router.get("/trip", response_class=HTMLResponse)
 async def get_trip_page(
     context: AppContext,
-    token: str,
+    # SMS templates that Indian carriers register let a link vary only after "?".
+    token: Annotated[str, Query(alias="t")] = "",
     language: Annotated[str, Query(include_in_schema=False)] = "",
     accept_language: Annotated[str, Header(include_in_schema=False)] = "",
 ) -> HTMLResponse:
     """The page holds no ride data, so a messenger's link preview stores none."""
     sharer_language = await shared_trip.find_sharer_language(context, token)
-    page = render_page(
-        find_language(language)
-        or sharer_language
-        or find_language(accept_language)
-        or Language.ENGLISH
-    )
+    page_language = find_language(language) or sharer_language or find_language(accept_language)
+    page = render_page(page_language or Language.ENGLISH, token)
     return HTMLResponse(page, 200 if sharer_language else 404, PRIVATE_HEADERS)
 
 

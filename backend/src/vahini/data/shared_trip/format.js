@@ -7,6 +7,10 @@ export function formatText(key, values) {
   return texts[key].replace(/\{(\w+)\}/g, (_placeholder, name) => values[name]);
 }
 
+export function joinParts(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
 export function formatMinutes(durationS) {
   const totalMinutes = Math.max(1, Math.round(durationS / 60));
   const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
@@ -22,6 +26,21 @@ export function formatAge(ageS) {
   return ageS < MAX_AGE_IN_SECONDS_FORMAT_S
     ? formatText('lastSeenSeconds', { seconds: Math.floor(ageS) })
     : formatText('lastSeenMinutes', { duration: formatMinutes(ageS) });
+}
+
+/** "4s ago" or "3 min ago". Returns null without a `time`. */
+export function formatTimeSince(time, nowMs) {
+  if (!time) {
+    return null;
+  }
+  const ageS = Math.max(0, (nowMs - Date.parse(time)) / 1000);
+  return ageS < MAX_AGE_IN_SECONDS_FORMAT_S
+    ? formatText('secondsAgo', { seconds: Math.floor(ageS) })
+    : formatText('durationAgo', { duration: formatMinutes(ageS) });
+}
+
+export function formatCoordinates({ lat, lng }) {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 
 /** "KA03MX4821" → "KA 03 MX 4821". */

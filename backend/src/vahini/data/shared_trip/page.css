@@ -257,6 +257,10 @@ text {
   max-width: 30rem;
   margin: 72px auto 0;
 }
+.heading {
+  display: grid;
+  gap: 12px;
+}
 .arrival {
   display: grid;
   grid-template-columns: 1fr auto;
@@ -311,6 +315,7 @@ progress::-moz-progress-bar {
 }
 .people {
   grid-column: 1 / -1;
+  font-weight: 700;
 }
 .vehicle p {
   font-size: 0.875rem;
@@ -365,6 +370,16 @@ dt {
 }
 dd {
   font-weight: 600;
+}
+.coordinates {
+  font-weight: 400;
+  font-variant-numeric: tabular-nums;
+  user-select: all;
+}
+.source {
+  color: var(--secondary);
+  font-size: 0.8125rem;
+  font-weight: 400;
 }
 
 .button {

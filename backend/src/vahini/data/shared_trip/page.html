@@ -4,18 +4,19 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>$pageTitle</title>
-    <link rel="icon" href="../trip-assets/logo.svg" />
-    <link rel="stylesheet" href="../trip-assets/page.css" />
-    <script type="module" src="../trip-assets/page.js"></script>
+    <link rel="icon" href="trip-assets/logo.svg" />
+    <link rel="stylesheet" href="trip-assets/page.css" />
+    <link rel="stylesheet" href="trip-assets/sos.css" />
+    <script type="module" src="trip-assets/page.js"></script>
   </head>
-  <body data-texts="$texts">
+  <body data-texts="$texts" data-token="$token">
     <header>
-      <span class="brand"><img src="../trip-assets/logo.svg" alt="" />Vahini</span>
+      <span class="brand"><img src="trip-assets/logo.svg" alt="" />Vahini</span>
       <span id="badge" class="badge" hidden></span>
     </header>
 
     <main id="message" class="message" aria-live="polite">
-      <img src="../trip-assets/logo.svg" alt="" />
+      <img src="trip-assets/logo.svg" alt="" />
       <h1 id="message-title">$loading</h1>
       <p id="message-text" class="secondary"></p>
       <noscript>$needsScript</noscript>
@@ -46,8 +47,18 @@
       </div>
 
       <section class="sheet">
-        <h1 id="title" aria-live="polite"></h1>
-        <p id="subtitle" class="secondary" hidden></p>
+        <div class="heading">
+          <h1 id="title" aria-live="polite"></h1>
+          <p id="subtitle" class="secondary" hidden></p>
+        </div>
+        <div id="steps" class="steps" hidden>
+          <h2>$whatToDo</h2>
+          <ol>
+            <li id="step-call-person"></li>
+            <li id="step-call-emergency"></li>
+            <li>$stepTell</li>
+          </ol>
+        </div>
         <div id="arrival" class="arrival">
           <strong id="duration" class="duration"></strong>
           <strong id="arrival-time"></strong>
@@ -57,21 +68,36 @@
         </div>
         <p id="notice" class="notice" role="status" hidden></p>
 
+        <dl id="positions" class="card stops">
+          <div id="person-row" class="stop person">
+            <dt id="person-name"></dt>
+            <dd id="person-place"></dd>
+            <dd id="person-coordinates" class="coordinates"></dd>
+            <dd id="person-source" class="source"></dd>
+          </div>
+          <div id="position-row" class="stop position">
+            <dt id="position-name"></dt>
+            <dd id="position"></dd>
+            <dd id="coordinates" class="coordinates"></dd>
+          </div>
+        </dl>
+
+        <p id="no-driver" class="card people" hidden></p>
         <div id="vehicle" class="card vehicle">
           <strong id="people" class="people"></strong>
           <p id="model" class="secondary"></p>
           <span id="plate" class="plate"></span>
-          <span class="verified">$verified</span>
+          <span id="verified" class="verified">$verified</span>
         </div>
 
-        <dl class="card stops">
+        <dl id="stops" class="card stops">
+          <div id="ride-status-row">
+            <dt>$ride</dt>
+            <dd id="ride-status"></dd>
+          </div>
           <div class="stop pickup">
             <dt>$pickup</dt>
             <dd id="pickup"></dd>
-          </div>
-          <div id="position-row" class="stop position">
-            <dt>$vehicleNow · <span id="coordinates"></span></dt>
-            <dd id="position"></dd>
           </div>
           <div class="stop drop">
             <dt>$drop</dt>
@@ -85,9 +111,9 @@
     </main>
 
     <nav class="languages" aria-label="$language">
-      <a href="?language=en" lang="en">English</a>
-      <a href="?language=hi" lang="hi">हिन्दी</a>
-      <a href="?language=kn" lang="kn">ಕನ್ನಡ</a>
+      <a href="?t=$token&amp;language=en" lang="en">English</a>
+      <a href="?t=$token&amp;language=hi" lang="hi">हिन्दी</a>
+      <a href="?t=$token&amp;language=kn" lang="kn">ಕನ್ನಡ</a>
     </nav>
   </body>
 </html>

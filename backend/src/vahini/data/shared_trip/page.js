@@ -1,29 +1,37 @@
-import { formatAge, formatClockTime, formatMinutes, formatText, spacePlate } from './format.js';
+import { getElement, setText } from './dom.js';
+import {
+  formatAge,
+  formatClockTime,
+  formatCoordinates,
+  formatMinutes,
+  formatText,
+  formatTimeSince,
+  joinParts,
+  spacePlate,
+} from './format.js';
 import { drawMap } from './map.js';
+import {
+  formatMarkerCaptions,
+  formatSosHeading,
+  getSosState,
+  hasUnresolvedSos,
+  showSos,
+} from './sos.js';
 import { getStreetLayers, refreshStreetLayers } from './streets.js';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 const RETRY_INTERVAL_S = 5;
 const AGE_REFRESH_MS = 1000;
 
-const token = location.pathname.split('/').at(-1);
+const { token } = document.body.dataset;
 
 let trip = null;
 let isConnected = true;
 // The reader's clock can be wrong, so ages use the server's.
 let clockOffsetMs = 0;
 
-function getElement(id) {
-  return document.getElementById(id);
-}
-
-/** Hides the element when `text` is empty. Unchanged text is kept, so it is announced once. */
-function setText(id, text) {
-  const element = getElement(id);
-  element.hidden = !text;
-  if (element.textContent !== (text || '')) {
-    element.textContent = text || '';
-  }
+function getServerTimeMs() {
+  return Date.now() + clockOffsetMs;
 }
 
 function showMessage(state) {
@@ -34,14 +42,17 @@ function showMessage(state) {
   setText('message-text', formatText(`${state}Message`));
 }
 
-function getTitleKey({ status, sharerRole, isReplacingDriver }) {
+function getTitleKey({ status, sharerRole, isReplacingDriver, sos }) {
   if (isReplacingDriver) {
     return 'replacingDriver';
   }
   if (status === 'matched' || status === 'arriving') {
     return `${sharerRole}Waiting`;
   }
-  return status === 'in_trip' ? 'inTrip' : status;
+  if (status === 'in_trip') {
+    return sos ? 'tripInProgress' : 'inTrip';
+  }
+  return status;
 }
 
 function formatSubtitle({ isReplacingDriver, endedAt, position }) {
@@ -52,15 +63,21 @@ function formatSubtitle({ isReplacingDriver, endedAt, position }) {
   return endedAt && formatText(key, { time: formatClockTime(endedAt) });
 }
 
+function formatWithNames(key) {
+  const { passengerName, driverName, sharerName } = trip;
+  return formatText(key, { passenger: passengerName, driver: driverName, sharer: sharerName });
+}
+
 function showHeading() {
-  const names = { passenger: trip.passengerName, driver: trip.driverName };
-  setText('title', formatText(getTitleKey(trip), { ...names, sharer: names[trip.sharerRole] }));
-  setText('subtitle', formatSubtitle(trip));
-  setText('people', formatText('people', names));
+  const { title, subtitle } = trip.sos
+    ? formatSosHeading(trip, getServerTimeMs())
+    : { title: formatWithNames(getTitleKey(trip)), subtitle: formatSubtitle(trip) };
+  setText('title', title);
+  setText('subtitle', subtitle);
 }
 
 function showArrival() {
-  const isMoving = trip.progress !== null && trip.status !== 'arrived';
+  const isMoving = trip.progress !== null && trip.status !== 'arrived' && !hasUnresolvedSos(trip);
   getElement('arrival').hidden = !isMoving;
   if (!isMoving) {
     return;
@@ -68,65 +85,114 @@ function showArrival() {
   const { remainingDurationS, remainingDistanceM, completedFraction } = trip.progress;
   const kilometres = (remainingDistanceM / 1000).toFixed(1);
   setText('duration', formatMinutes(remainingDurationS));
-  setText('arrival-time', formatClockTime(Date.now() + clockOffsetMs + remainingDurationS * 1000));
+  setText('arrival-time', formatClockTime(getServerTimeMs() + remainingDurationS * 1000));
   setText('leg', formatText(trip.status === 'in_trip' ? 'toDrop' : 'toPickup'));
   setText('distance', formatText('distanceLeft', { kilometres }));
   getElement('progress').value = completedFraction;
 }
 
-function showDetails() {
-  const { position, emergencyNumber } = trip;
-  getElement('vehicle').hidden = trip.isReplacingDriver && !position;
+/** An SOS does not imply that the passenger is with the driver. */
+function formatPeople() {
+  if (!trip.sos) {
+    return formatWithNames('people');
+  }
+  const passenger = trip.passengerName && formatWithNames('passengerName');
+  return joinParts(formatWithNames('driverName'), trip.sharerRole === 'driver' && passenger);
+}
+
+function showVehicle() {
+  getElement('vehicle').hidden = !trip.plate;
+  getElement('verified').hidden = Boolean(trip.sos);
+  setText(
+    'no-driver',
+    !trip.plate && trip.sharerRole === 'passenger' && formatWithNames('noDriver'),
+  );
+  setText('people', formatPeople());
   setText('model', trip.vehicleModel);
-  setText('plate', spacePlate(trip.plate));
+  setText('plate', trip.plate && spacePlate(trip.plate));
+}
+
+/** A driver's SOS can have no ride. */
+function showRide() {
+  getElement('stops').hidden = !trip.status;
+  getElement('ride-status-row').hidden = !trip.sos;
+  setText('ride-status', trip.status && formatWithNames(getTitleKey(trip)));
   setText('pickup', trip.pickupLabel);
   setText('drop', trip.dropLabel);
+}
+
+function showPositions() {
+  const { position } = trip;
+  const nowMs = getServerTimeMs();
+  showSos(trip, nowMs);
+  getElement('positions').hidden = !position && !hasUnresolvedSos(trip);
   getElement('position-row').hidden = !position;
+  setText(
+    'position-name',
+    joinParts(formatText('vehicleNow'), formatTimeSince(position?.at, nowMs)),
+  );
   setText('position', position?.label);
-  setText('coordinates', position && `${position.lat.toFixed(5)}, ${position.lng.toFixed(5)}`);
-  setText('emergency', formatText('callEmergency', { number: emergencyNumber }));
-  getElement('emergency').href = `tel:${emergencyNumber}`;
+  setText('coordinates', position && formatCoordinates(position));
+}
+
+function showLinks() {
+  const number = trip.emergencyNumber;
+  const key = getSosState(trip) === 'active' ? 'callNumber' : 'callEmergency';
+  setText('emergency', formatText(key, { number }));
+  getElement('emergency').href = `tel:${number}`;
   getElement('app-link').href = `vahini://trip/${token}`;
 }
 
 function showMap() {
-  const hasMap = Boolean(trip.position || trip.progress?.remainingRoute.length);
+  const hasMap = Boolean(
+    trip.position || trip.sos?.location || trip.progress?.remainingRoute.length,
+  );
   getElement('map-frame').hidden = !hasMap;
   getElement('map-credit').hidden = !trip.usesOpenStreetMap;
   if (hasMap) {
     const streetLayers = getStreetLayers();
     getElement('map-frame').classList.toggle('has-streets', streetLayers.length > 0);
-    drawMap(trip, streetLayers);
+    drawMap(trip, streetLayers, formatMarkerCaptions(trip, getServerTimeMs()));
   }
 }
 
 function getTrackingState(ageS) {
-  if (trip.isReplacingDriver) {
+  const expectsVehicle = Boolean(trip.position || trip.progress);
+  if (expectsVehicle) {
+    return isConnected && ageS <= trip.stalePositionAgeS ? 'live' : 'delayed';
+  }
+  if (trip.isReplacingDriver || hasUnresolvedSos(trip)) {
     return isConnected ? 'live' : 'delayed';
   }
-  if (trip.endedAt && !trip.position) {
-    return 'ended';
-  }
-  return isConnected && trip.position && ageS <= trip.stalePositionAgeS ? 'live' : 'delayed';
+  return 'ended';
 }
 
 function showFreshness() {
-  const ageS = (Date.now() + clockOffsetMs - Date.parse(trip.position?.at)) / 1000;
+  const ageS = (getServerTimeMs() - Date.parse(trip.position?.at)) / 1000;
   const state = getTrackingState(ageS);
   const noticeKey = isConnected ? 'waitingForPosition' : 'reconnecting';
   document.body.dataset.state = state;
-  setText('badge', formatText(state));
-  setText('last-seen', ageS > trip.stalePositionAgeS && formatAge(ageS));
+  setText('badge', formatText(getSosState(trip) === 'active' ? 'sos' : state));
+  // Beside the person's marker, an age that names no marker would be ambiguous.
+  setText('last-seen', !trip.sos?.location && ageS > trip.stalePositionAgeS && formatAge(ageS));
   setText('notice', state === 'delayed' && formatText(noticeKey));
+}
+
+/** Shows every text that depends on the current time. */
+function showAges() {
+  showHeading();
+  showPositions();
+  showFreshness();
 }
 
 function showTrip() {
   getElement('message').hidden = true;
   getElement('trip').hidden = false;
-  showHeading();
+  showAges();
   showArrival();
-  showDetails();
-  showFreshness();
+  showVehicle();
+  showRide();
+  showLinks();
   // Last, because the sheet's height decides the map's.
   showMap();
 }
@@ -134,7 +200,7 @@ function showTrip() {
 /** Resolves to null when the link is revoked or expired. */
 async function fetchTrip() {
   const signal = AbortSignal.timeout?.(REQUEST_TIMEOUT_MS);
-  const response = await fetch(`${token}/data`, { signal });
+  const response = await fetch(`trip/${token}/data`, { signal });
   if (response.status === 404) {
     return null;
   }
@@ -165,6 +231,6 @@ async function pollTrip() {
   }
 }
 
-setInterval(() => trip && showFreshness(), AGE_REFRESH_MS);
+setInterval(() => trip && showAges(), AGE_REFRESH_MS);
 addEventListener('resize', () => trip && showMap());
 pollTrip();

@@ -30,7 +30,7 @@ export function decodePolyline(encoded) {
 
 async function fetchStreetLayers(token) {
   const signal = AbortSignal.timeout?.(REQUEST_TIMEOUT_MS);
-  const response = await fetch(`${token}/streets`, { signal });
+  const response = await fetch(`trip/${token}/streets`, { signal });
   if (!response.ok) {
     throw new Error(`the streets request returned status=${response.status}`);
   }
