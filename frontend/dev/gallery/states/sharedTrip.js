@@ -9,7 +9,7 @@ import {
 } from '../../../test/support/sharedTrip';
 import { PENDING, SERVER_ERROR } from '../cannedServer';
 import { LONG_PLACE } from '../samples';
-import { scrollToText, waitForText } from '../steps';
+import { waitForText } from '../steps';
 
 function buildLinkState(reply, steps) {
   return { linkPath: '/trip?t=sample', replies: { 'GET /trip/sample/data': reply }, steps };
@@ -19,8 +19,8 @@ function buildTripState(overrides) {
   return buildLinkState(buildSharedTrip(overrides));
 }
 
-function buildSosState(sos, trip, steps) {
-  return buildLinkState(buildSharedTrip({ sos: buildSharedSos(sos), ...trip }), steps);
+function buildSosState(sos, trip) {
+  return buildLinkState(buildSharedTrip({ sos: buildSharedSos(sos), ...trip }));
 }
 
 export const SHARED_TRIP_STATES = {
@@ -30,7 +30,6 @@ export const SHARED_TRIP_STATES = {
   'shared-trip-replacing-driver': () => buildTripState({ ...NO_DRIVER, isReplacingDriver: true }),
   'shared-trip-no-driver': () => buildTripState({ ...NO_DRIVER, endedAt: buildTime() }),
   'shared-trip-sos': () => buildSosState(),
-  'shared-trip-sos-end': () => buildSosState({}, {}, [scrollToText('Maruti Swift')]),
   'shared-trip-sos-pickup': () =>
     buildSosState(
       { location: buildSharedLocation({ ...PICKUP, at: null, source: 'pickup' }) },

@@ -31,11 +31,13 @@ export function SharedTripDetails({ trip, isReconnecting }) {
         <SosSummary trip={trip} />
         {reconnectionNotice}
         <SosLocations trip={trip} />
-        {hasRide && <Divider />}
+        <Divider />
         {/* An active ride's title, such as "on the way", would contradict the SOS. */}
-        {hasRide && trip.endedAt && <RideStatus trip={trip} titleVariant="label" />}
+        {(trip.endedAt || trip.isReplacingDriver) && (
+          <RideStatus trip={trip} titleVariant="label" />
+        )}
+        {trip.driverName ? <SosParticipants trip={trip} /> : <NoDriverNotice trip={trip} />}
         {hasRide && <Stops trip={trip} />}
-        <Participants trip={trip} />
       </>
     );
   }
@@ -45,7 +47,7 @@ export function SharedTripDetails({ trip, isReconnecting }) {
       {hasRide && <RideStatus trip={trip} titleVariant="title" />}
       {hasRide && <RouteProgress trip={trip} />}
       {reconnectionNotice}
-      <Participants trip={trip} plate={trip.plate} />
+      {trip.driverName ? <Participants trip={trip} /> : <NoDriverNotice trip={trip} />}
     </>
   );
 }
@@ -91,16 +93,18 @@ function RouteProgress({ trip }) {
   );
 }
 
-function Participants({ trip, plate }) {
+function NoDriverNotice({ trip }) {
   const { t } = useTranslation();
-  const { sharerName: sharer, passengerName: passenger, driverName: driver } = trip;
-  if (!driver) {
-    return (
-      trip.sharerRole === 'passenger' && (
-        <Notice icon="user-x" message={t('sharing.viewer.noDriver', { sharer })} />
-      )
-    );
-  }
+  return (
+    trip.sharerRole === 'passenger' && (
+      <Notice icon="user-x" message={t('sharing.viewer.noDriver', { sharer: trip.sharerName })} />
+    )
+  );
+}
+
+function Participants({ trip }) {
+  const { t } = useTranslation();
+  const { passengerName: passenger, driverName: driver, plate } = trip;
   return (
     <ListRow
       title={passenger ? t('sharing.viewer.people', { driver, passenger }) : driver}
@@ -108,4 +112,16 @@ function Participants({ trip, plate }) {
       trailing={plate ? <Plate isCompact plate={plate} /> : null}
     />
   );
+}
+
+/** Unlike `Participants`, it does not say that the driver and the passenger are together. */
+function SosParticipants({ trip }) {
+  const { t } = useTranslation();
+  const { passengerName: passenger, driverName: driver } = trip;
+  const facts = [
+    t('sharing.viewer.driver', { driver }),
+    trip.vehicleModel,
+    trip.sharerRole === 'driver' && passenger && t('sharing.viewer.passenger', { passenger }),
+  ];
+  return <Text>{facts.filter(Boolean).join(' · ')}</Text>;
 }

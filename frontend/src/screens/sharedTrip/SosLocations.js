@@ -24,7 +24,7 @@ export function SosLocations({ trip }) {
   const { t } = useTranslation();
   const { sharerName: sharer, sos, position, plate } = trip;
   return (
-    <View>
+    <View style={styles.locations}>
       {sos.location ? (
         <SharerLocation sharer={sharer} location={sos.location} />
       ) : (
@@ -40,7 +40,7 @@ function SharerLocation({ sharer, location }) {
   const now = useServerNow();
   const isFromPhone = location.source === 'phone';
   return (
-    <>
+    <View>
       <ListRow
         leading={<IconCircle name={isFromPhone ? 'user' : 'map-pin'} tone="danger" />}
         title={t(`sharing.location.source.${location.source}`, { sharer })}
@@ -56,7 +56,7 @@ function SharerLocation({ sharer, location }) {
           </Text>
         )}
       </View>
-    </>
+    </View>
   );
 }
 
@@ -74,5 +74,6 @@ function VehicleRow({ trip: { position, plate } }) {
 }
 
 const styles = StyleSheet.create({
+  locations: { gap: spacing.xs },
   details: { marginTop: -spacing.sm, marginLeft: sizes.iconCircle + spacing.md },
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, View } from 'react-native';
 
 import { buildSafetyState, buildTime, buildUser } from '../../support/factories';
 import { createFakeServer, ErrorReply, failConnection } from '../../support/fakeServer';
@@ -17,6 +17,11 @@ import { advanceTime } from '../../support/timers';
 
 const TRIP_ROUTE = 'GET /trip/abc-123/data';
 
+// The phone's map renders no marker until its native view is ready.
+function FakeMapView({ markers }) {
+  return markers.map(({ id, view }) => <View key={id}>{view}</View>);
+}
+
 async function openLink(
   reply,
   { user = null, sosRideId = null, url = 'vahini://trip/abc-123' } = {},
@@ -25,7 +30,7 @@ async function openLink(
   const server = createFakeServer();
   server.setReply(TRIP_ROUTE, reply);
   server.setReply('GET /safety', buildSafetyState({ sosRideId }));
-  await renderApp({ server, user });
+  await renderApp({ server, user, device: { MapView: FakeMapView } });
   await advanceTime(1000);
   return server;
 }
@@ -174,6 +179,13 @@ describe('SharedTripScreen with an SOS', () => {
     await openSosLink({ location: buildSharedLocation({ source }) });
 
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  it('does not label a booked stop on the map with the name of the person', async () => {
+    await openSosLink({ location: buildSharedLocation({ source: 'pickup', at: null }) });
+
+    // One is the marker's label, the other the row's title.
+    expect(await screen.findAllByText('Booked pickup')).toHaveLength(2);
   });
 
   it('warns that a booked stop is not a measured position', async () => {

@@ -6,12 +6,12 @@ import {
   buildPage,
   buildPayment,
   buildSafetyState,
+  buildSos,
   buildStartedRide,
 } from '../../support/factories';
 import { createFakeServer, failConnection } from '../../support/fakeServer';
 import { pressButton, pressByRole, pressByText } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-import { buildSos } from '../../support/sos';
 import { advanceTime } from '../../support/timers';
 
 const LINK_URL = 'https://vahini.test/trip?t=abc';
