@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 
 import { formatDuration, formatTime } from './format';
+import { preventWrapping } from './preventWrapping';
 
 export const PRIORITY = { sos: 0, urgent: 1, low: 2 };
 
@@ -30,6 +31,6 @@ export function formatDeliveryDelay(pressedAt, receivedAt) {
   return t('incidents.deliveryDelay', {
     pressedTime: formatTime(pressedAt),
     receivedTime: formatTime(receivedAt),
-    delay: formatDuration(delayS),
+    delay: preventWrapping(formatDuration(delayS)),
   });
 }

@@ -1,9 +1,10 @@
 import { t } from 'i18next';
 
 import { formatElapsedTime } from './elapsedTime';
-import { formatPlate, getFirstName } from './format';
+import { formatPlate } from './format';
 import { formatDateAndTime } from './messageTime';
 import { formatPhone } from './phone';
+import { preventWrapping } from './preventWrapping';
 
 /**
  * A person or a vehicle that an incident tracks.
@@ -26,12 +27,20 @@ export function formatCoordinates({ lat, lng }) {
   return `${lat.toFixed(COORDINATE_DECIMALS)}, ${lng.toFixed(COORDINATE_DECIMALS)}`;
 }
 
+/** The incident's place, prefixed with its source unless that is the reporter's phone. */
+export function formatIncidentPlace({ placeLabel, reporterLocation }) {
+  if (!reporterLocation || reporterLocation.source === 'phone') {
+    return placeLabel;
+  }
+  return `${t(`incidents.map.person.${reporterLocation.source}`)}: ${reporterLocation.label}`;
+}
+
 function buildPersonLocation({ reporter, reporterLocation }) {
   const source = reporterLocation?.source;
   return {
     id: 'person',
     title: reporter.name,
-    mapLabel: source && t(`incidents.map.person.${source}`, { name: getFirstName(reporter.name) }),
+    mapLabel: source && t(`incidents.map.person.${source}`),
     point: reporterLocation,
     placeLabel: reporterLocation?.label,
     source: source && t(`incidents.location.source.${source}`),
@@ -42,7 +51,7 @@ function buildVehicleLocation({ plate, position, positionLabel, rideStatus }) {
   const context = ENDED_RIDE_STATUSES.includes(rideStatus) ? rideStatus : undefined;
   return {
     id: 'vehicle',
-    title: t('incidents.location.vehicle', { context, plate: formatPlate(plate) }),
+    title: t('incidents.location.vehicle', { context, plate: preventWrapping(formatPlate(plate)) }),
     mapLabel: t('incidents.map.vehicle', { context }),
     point: position,
     placeLabel: positionLabel,
@@ -53,7 +62,7 @@ function buildCurrentVehicleLocation({ plate, vehicleModel, position }) {
   return {
     id: 'currentVehicle',
     title: t('incidents.location.currentVehicle', {
-      plate: formatPlate(plate),
+      plate: preventWrapping(formatPlate(plate)),
       model: vehicleModel,
     }),
     mapLabel: t('incidents.map.currentVehicle'),

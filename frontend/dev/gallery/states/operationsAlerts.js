@@ -199,6 +199,7 @@ export const OPERATIONS_ALERT_STATES = {
         }),
       }),
     ),
+  'operations-incident-replaced-driver': () => buildIncidentState(buildReplacedDriverSos()),
   'operations-incident-locations': () =>
     buildIncidentState(buildReplacedDriverSos(), [scrollToText('Vehicle of the cancelled ride')]),
   'operations-incident-map': () =>

@@ -14,13 +14,14 @@ const STREET_SPAN_DEGREES = 0.004;
 
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 const THUMBNAIL_PADDING = { top: 28, right: 28, bottom: 28, left: 28 };
-const LABELLED_THUMBNAIL_PADDING = { top: 72, right: 88, bottom: 72, left: 88 };
+// The right side also clears a button in the corner.
+const LABELLED_THUMBNAIL_PADDING = { top: 72, right: 148, bottom: 72, left: 104 };
 // Room for a marker's label, which is drawn above it.
 const MARKER_PADDING = { top: 72, right: 88, bottom: 36, left: 88 };
 // Keeps a label below a floating Back button, on a map that is tall enough to spare the room.
 const TALL_MAP_TOP_PADDING = 108;
 const LOWER_LABEL_BOTTOM_PADDING = 60;
-const OUTER_LABEL_BOTTOM_PADDING = 76;
+const OUTER_LABEL_PADDING = { right: 112, bottom: 76, left: 112 };
 const TALL_MAP_MIN_HEIGHT = 280;
 // A map cannot fit its points when the padding takes its whole height.
 const MIN_FIT_HEIGHT = 16;
@@ -29,11 +30,11 @@ export function isTallMap({ topInset, visibleHeight }) {
   return visibleHeight - topInset >= TALL_MAP_MIN_HEIGHT;
 }
 
-function getBottomPadding({ hasLowerLabel, hasOuterLabels }) {
+function getLabelPadding({ hasLowerLabel, hasOuterLabels }) {
   if (hasOuterLabels) {
-    return OUTER_LABEL_BOTTOM_PADDING;
+    return OUTER_LABEL_PADDING;
   }
-  return hasLowerLabel ? LOWER_LABEL_BOTTOM_PADDING : MARKER_PADDING.bottom;
+  return hasLowerLabel ? { ...MARKER_PADDING, bottom: LOWER_LABEL_BOTTOM_PADDING } : MARKER_PADDING;
 }
 
 function getThumbnailPadding({ hasOuterLabels }) {
@@ -43,9 +44,9 @@ function getThumbnailPadding({ hasOuterLabels }) {
 function calculateMarkerPadding({ topInset, visibleHeight, ...labels }) {
   const isTall = isTallMap({ topInset, visibleHeight });
   const top = topInset + (isTall ? TALL_MAP_TOP_PADDING : MARKER_PADDING.top);
-  const bottom = getBottomPadding(labels);
-  const maxTop = Math.max(0, visibleHeight - bottom - MIN_FIT_HEIGHT);
-  return { ...MARKER_PADDING, top: Math.min(top, maxTop), bottom };
+  const padding = getLabelPadding(labels);
+  const maxTop = Math.max(0, visibleHeight - padding.bottom - MIN_FIT_HEIGHT);
+  return { ...padding, top: Math.min(top, maxTop) };
 }
 
 function calculateRange(values, minimumSpan) {

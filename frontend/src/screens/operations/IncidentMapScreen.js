@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MapScreen, Notice } from '../../components';
 import { useIncident } from '../../hooks/useIncidents';
 import { getErrorMessage } from '../../utils/errorMessage';
+import { formatIncidentPlace } from '../../utils/incidentLocations';
 import { AlarmBannerProvider } from './incidents/AlarmBannerProvider';
 import { IncidentTitle } from './incidents/IncidentFrame';
 import { ShareLocationsButton } from './incidents/IncidentLocations';
@@ -50,7 +51,7 @@ function LoadedMapScreen({ incident, error, onBack }) {
       )}
       footer={incident.status !== 'resolved' && <ShareLocationsButton incident={incident} />}
     >
-      <IncidentTitle incident={incident} caption={incident.placeLabel} />
+      <IncidentTitle incident={incident} caption={formatIncidentPlace(incident)} />
       {error && <Notice tone="danger" message={getErrorMessage(error)} />}
     </MapScreen>
   );

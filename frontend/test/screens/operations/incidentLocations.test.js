@@ -70,6 +70,12 @@ describe('the locations of an incident', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('names a source other than the phone in the list', async () => {
+    await renderAlerts(buildIncident({ reporterLocation: buildLocation({ source: 'pickup' }) }));
+
+    expect(await screen.findByText('Her pickup: Domlur · Driver Lakshmi Gowda')).toBeOnTheScreen();
+  });
+
   it('says when the reporter has no position', async () => {
     await openIncident(buildIncident({ reporterLocation: null }));
 
@@ -141,7 +147,7 @@ describe('the map of an incident', () => {
   it('labels the reporter and the vehicle with their ages', async () => {
     await openMap();
 
-    expect(screen.getByText('Ananya’s phone · 2 min ago')).toBeOnTheScreen();
+    expect(screen.getByText('Her phone · 2 min ago')).toBeOnTheScreen();
     expect(screen.getByText('Vehicle · 5 min ago')).toBeOnTheScreen();
   });
 

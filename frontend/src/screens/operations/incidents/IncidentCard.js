@@ -6,6 +6,7 @@ import { Card, ListRow } from '../../../components';
 import { useDialler } from '../../../hooks/useDialler';
 import { spacing } from '../../../theme';
 import { isActiveSos } from '../../../utils/incident';
+import { formatIncidentPlace } from '../../../utils/incidentLocations';
 import { formatTimeOrDate } from '../../../utils/messageTime';
 import { CardButton } from '../RecordCard';
 import { IncidentFrame } from './IncidentFrame';
@@ -31,7 +32,7 @@ export function IncidentCard({ incident, isFirst }) {
 function UnresolvedCard({ incident, isFirst, onOpen }) {
   const { t } = useTranslation();
   const openDialler = useDialler();
-  const { reporter, otherParty, placeLabel, contactAlertStatus } = incident;
+  const { reporter, otherParty, contactAlertStatus } = incident;
   const isSos = isActiveSos(incident);
   const otherPartyLabel = otherParty
     ? t(`incidents.otherParty.${otherParty.role}`, { name: otherParty.name })
@@ -41,7 +42,7 @@ function UnresolvedCard({ incident, isFirst, onOpen }) {
     <IncidentFrame
       incident={incident}
       map={isSos && isFirst && <IncidentMapPreview incident={incident} />}
-      caption={`${placeLabel} · ${otherPartyLabel}`}
+      caption={`${formatIncidentPlace(incident)} · ${otherPartyLabel}`}
     >
       <IncidentProgress incident={incident} />
       {contactAlertStatus === 'failed' && <ContactAlertNotice status={contactAlertStatus} />}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components';
+import { formatIncidentPlace } from '../../../utils/incidentLocations';
 import { formatDateAndTime } from '../../../utils/messageTime';
 import { IncidentFrame } from './IncidentFrame';
 import { IncidentMapPreview, listFocusPoints } from './IncidentMap';
@@ -8,14 +9,14 @@ import { ContactAlertNotice, IncidentProgress } from './IncidentProgress';
 
 export function IncidentSummary({ incident }) {
   const { t } = useTranslation();
-  const { incidentType, placeLabel, resolvedAt } = incident;
+  const { incidentType, resolvedAt } = incident;
   const hasMap = listFocusPoints(incident).length > 0;
 
   return (
     <IncidentFrame
       incident={incident}
       map={hasMap && <IncidentMapPreview incident={incident} />}
-      caption={placeLabel}
+      caption={formatIncidentPlace(incident)}
     >
       {resolvedAt ? (
         <Notice

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, Notice } from '../../../components';
 import { Timeline } from '../../../components/ride/Timeline';
 import { useIncidentNoteForm } from '../../../hooks/useIncidents';
+import { spacing } from '../../../theme';
 import { buildEventEntry } from '../../../utils/incidentEvents';
 import { MessageField } from '../../support/MessageField';
 import { IncidentSection } from './IncidentSection';
@@ -14,7 +16,9 @@ export function IncidentTimeline({ incident }) {
 
   return (
     <IncidentSection title={t('incidents.detail.timeline')}>
-      <Timeline entries={incident.events.map(buildEventEntry)} />
+      <View style={styles.events}>
+        <Timeline entries={incident.events.map(buildEventEntry)} />
+      </View>
       <MessageField
         form={form}
         label={t('incidents.notes.label')}
@@ -31,3 +35,5 @@ export function IncidentTimeline({ incident }) {
     </IncidentSection>
   );
 }
+
+const styles = StyleSheet.create({ events: { marginBottom: spacing.sm } });
