@@ -30,6 +30,9 @@ class FakeSmsSender:
         self.texts_by_phone[phone].append(text)
         print(f"SMS to {phone}: {text}", flush=True)
 
+    async def send_sign_in_code(self, phone: str, text: str) -> None:
+        await self.send_sms(phone, text)
+
 
 class FakeRoutePlanner(RoutePlanner):
     """The real planner, except for the pairs of points whose route was fixed."""

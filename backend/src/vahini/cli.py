@@ -16,7 +16,8 @@ from vahini.domain.text import normalize_phone
 from vahini.errors import VahiniError
 from vahini.logs import LOG_CONFIG
 from vahini.main import UVICORN_OPTIONS
-from vahini.schemas.fields import PersonName
+from vahini.messages import list_sms_templates
+from vahini.schemas.fields import PersonName, check_mobile_number
 from vahini.services.database_setup import is_database_migrated, prepare_database
 from vahini.services.map_import import import_map
 from vahini.services.staff import create_operator, delete_operator
@@ -43,6 +44,10 @@ def parse_name(text: str) -> str:
         raise ValueError(error.errors()[0]["msg"]) from error
 
 
+def parse_mobile_phone(text: str) -> str:
+    return check_mobile_number(normalize_phone(text))
+
+
 def run_on_database(task: Coroutine[None, None, Result]) -> Result:
     try:
         return asyncio.run(task)
@@ -61,7 +66,7 @@ def run_migrations() -> None:
 
 
 @cli.command("create-ops-user")
-@click.option("--phone", prompt=True, type=normalize_phone, metavar="NUMBER")
+@click.option("--phone", prompt=True, type=parse_mobile_phone, metavar="NUMBER")
 @click.option("--name", prompt=True, type=parse_name, metavar="NAME")
 def create_ops_user(phone: str, name: str) -> None:
     """Create an operations account, which signs in like any other."""
@@ -117,6 +122,14 @@ def serve_api(host: str, port: int, worker_count: int) -> None:
         log_config=LOG_CONFIG,
         **UVICORN_OPTIONS,
     )
+
+
+@cli.command("list-sms-templates")
+@click.option("--public-url", required=True, envvar="PUBLIC_URL", metavar="URL")
+def print_sms_templates(public_url: str) -> None:
+    """Print the templates to register with the carriers (DLT)."""
+    for name, template in list_sms_templates(public_url.rstrip("/")).items():
+        click.echo(f"{name}\t{template}")
 
 
 @cli.command("export-openapi")

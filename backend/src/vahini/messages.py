@@ -1,9 +1,17 @@
 """The text that the server itself shows or sends to people."""
 
 import json
+from collections import defaultdict
 from importlib.resources import files
 
 from vahini.domain.enums import Language
+from vahini.domain.text import break_links
+
+# Indian carriers deliver only texts that match a registered (DLT) template.
+MAX_VARIABLE_LENGTH = 30
+DLT_VARIABLE = "{#var#}"
+# Shown in the app, or used as a variable. Every other key is an SMS.
+NON_SMS_KEY_PREFIXES = ("deleted_", "suspended_", "source_")
 
 TEMPLATES: dict[Language, dict[str, str]] = {
     language: json.loads(files("vahini").joinpath(f"data/messages.{language}.json").read_bytes())
@@ -11,5 +19,22 @@ TEMPLATES: dict[Language, dict[str, str]] = {
 }
 
 
-def render_message(language: Language, key: str, **values: object) -> str:
-    return TEMPLATES[language][key].format(**values)
+def render_message(language: Language, key: str, *, url: str = "", **values: object) -> str:
+    """`url` stays whole: its token is the variable, and the rest is part of the template."""
+    variables = {name: format_variable(value) for name, value in values.items()}
+    return TEMPLATES[language][key].format(url=url, **variables)
+
+
+def format_variable(value: object) -> str:
+    return break_links(str(value))[:MAX_VARIABLE_LENGTH].rstrip()
+
+
+def list_sms_templates(public_url: str) -> dict[str, str]:
+    """Return every SMS in the form that a DLT portal takes, by `language.key`."""
+    variables = defaultdict(lambda: DLT_VARIABLE, url=f"{public_url}/trip?t={DLT_VARIABLE}")
+    return {
+        f"{language}.{key}": template.format_map(variables)
+        for language, templates in TEMPLATES.items()
+        for key, template in templates.items()
+        if not key.startswith(NON_SMS_KEY_PREFIXES)
+    }

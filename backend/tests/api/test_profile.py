@@ -1,4 +1,8 @@
+import pytest
+
 from tests.support.actor import get_error, read_json
+from tests.support.safety import add_contact
+from tests.support.sms import LANDLINE_PHONE, update_user
 
 
 async def test_update_normalizes_contact_phone(passenger):
@@ -23,3 +27,42 @@ async def test_update_refuses_own_phone_as_contact(passenger):
 
 async def test_update_ignores_role(passenger):
     assert read_json(await passenger.patch("/me", {"role": "ops"}))["role"] == "passenger"
+
+
+@pytest.mark.parametrize("phone", ["080 2222 1111", "1800 425 1111"])
+async def test_update_refuses_contact_that_cannot_receive_sms(passenger, phone):
+    response = await passenger.patch("/me", {"emergencyContactPhone": phone})
+
+    assert get_error(response) == (422, "not_mobile_number")
+
+
+async def test_sign_in_refuses_phone_that_cannot_receive_sms(client):
+    response = await client.post("/auth/otp/request", json={"phone": "080 2222 1111"})
+
+    assert get_error(response) == (422, "not_mobile_number")
+
+
+@pytest.mark.parametrize(
+    ("phone", "expected_flag"), [(LANDLINE_PHONE, False), ("+919876501234", True), (None, True)]
+)
+async def test_profile_flags_stored_contact_that_cannot_receive_sms(
+    context, passenger, phone, expected_flag
+):
+    await update_user(context, passenger, emergency_contact_phone=phone)
+
+    assert (await passenger.fetch_json("/me"))["canTextEmergencyContact"] is expected_flag
+
+
+@pytest.mark.parametrize("field", ["name", "emergencyContactName"])
+async def test_update_refuses_link_in_name(passenger, field):
+    response = await passenger.patch("/me", {field: "Win at prize.com"})
+
+    assert get_error(response) == (422, "link_in_name")
+
+
+async def test_removing_contact_turns_night_sharing_off(passenger):
+    await add_contact(passenger, sharesNightTrips=True)
+
+    user = read_json(await passenger.patch("/me", {"emergencyContactPhone": None}))
+
+    assert user["sharesNightTrips"] is False

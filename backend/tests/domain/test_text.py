@@ -1,6 +1,13 @@
 import pytest
 
-from vahini.domain.text import get_first_name, normalize_code, normalize_line, normalize_phone
+from vahini.domain.text import (
+    can_receive_sms,
+    contains_link,
+    get_first_name,
+    normalize_code,
+    normalize_line,
+    normalize_phone,
+)
 
 
 @pytest.mark.parametrize(
@@ -60,3 +67,40 @@ def test_pasted_phone_is_normalized(typed_phone):
 )
 def test_first_name_skips_initials_and_titles(full_name, expected_name):
     assert get_first_name(full_name) == expected_name
+
+
+@pytest.mark.parametrize(
+    "phone", ["+919876501234", "+918073123456", "+917760123456", "+12025550123"]
+)
+def test_mobile_number_can_receive_sms(phone):
+    assert can_receive_sms(phone)
+
+
+@pytest.mark.parametrize(
+    "phone", ["+918022221111", "+918067123456", "+9118004251111", "+9118602001234", "+442079460000"]
+)
+def test_landline_and_service_number_cannot_receive_sms(phone):
+    assert not can_receive_sms(phone)
+
+
+@pytest.mark.parametrize(
+    "name",
+    [
+        "https://prize",
+        "www.prize.example",
+        "Asha PRIZE.COM",
+        "t.me/prize",
+        "prize.example/a",
+        "10.0.0.1",
+        "prize\uff0ecom",
+    ],
+)
+def test_link_is_found_in_name(name):
+    assert contains_link(name)
+
+
+@pytest.mark.parametrize(
+    "name", ["K.S.Lakshmi", "Dr.Indira", "S.Meena", "Asha D/o K.Rao", "ಕೆ.ಲಕ್ಷ್ಮಿ"]
+)
+def test_initials_are_not_a_link(name):
+    assert not contains_link(name)

@@ -1,6 +1,7 @@
 from datetime import UTC, datetime, timedelta
 
 from dev.fakes import FakeSmsSender
+from vahini.adapters.sms import SmsRefusedError
 from vahini.errors import SmsUnavailableError
 
 # A Monday, 10:00 in Bengaluru.
@@ -23,12 +24,16 @@ class FrozenClock:
 
 class SwitchableSmsSender(FakeSmsSender):
     is_available = True
+    is_refusing = False
 
     def reset_state(self):
         self.is_available = True
+        self.is_refusing = False
         self.texts_by_phone.clear()
 
     async def send_sms(self, phone, text):
         if not self.is_available:
             raise SmsUnavailableError("the test switched the gateway off")
+        if self.is_refusing:
+            raise SmsRefusedError("the test made the gateway refuse")
         await super().send_sms(phone, text)

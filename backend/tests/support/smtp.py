@@ -16,10 +16,29 @@ class Inbox:
         return "250 OK"
 
 
+class RefusingInbox(Inbox):
+    def __init__(self, smtp_code):
+        super().__init__()
+        self._smtp_code = smtp_code
+
+    async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
+        return f"{self._smtp_code} <{address}> was refused"
+
+
+class ContentRefusingInbox(Inbox):
+    async def handle_DATA(self, server, session, envelope):  # noqa: N802
+        return "554 No template matches"
+
+
+class QuitFailingInbox(Inbox):
+    async def handle_QUIT(self, server, session, envelope):  # noqa: N802
+        return "421 Shutting down"
+
+
 @contextmanager
-def run_smtp_server(port):
+def run_smtp_server(port, inbox=None):
     """Yield the list that receives the server's messages."""
-    controller = Controller(Inbox(), hostname="127.0.0.1", port=port)
+    controller = Controller(inbox or Inbox(), hostname="127.0.0.1", port=port)
     controller.start()
     try:
         yield controller.handler.messages

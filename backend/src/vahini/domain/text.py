@@ -20,6 +20,23 @@ BLANK_CATEGORIES = frozenset({"Cc", "Cf", "Zs", "Zl", "Zp", "Mn"})
 FORMAT_CATEGORY = "Cf"
 DASH_CATEGORY = "Pd"
 
+# Many Indian mobile ranges, and all North American ones, have the ambiguous type.
+SMS_NUMBER_TYPES = (
+    phonenumbers.PhoneNumberType.MOBILE,
+    phonenumbers.PhoneNumberType.FIXED_LINE_OR_MOBILE,
+)
+# Bengaluru's 080 66 and 080 67 have the ambiguous type too, but no mobile carrier.
+LANDLINE_PREFIXES = ("+918066", "+918067")
+
+# A dot alone is no sign of a link: initials are often typed as in "K.S.Lakshmi".
+LINK = re.compile(
+    r"://|\bwww\.|\d\.\d+\.\d|\w\.\w{2,}[/?]"
+    r"|\w\.(?:com|net|org|edu|gov|info|biz|app|dev|xyz|top|site|online|shop|store|club|link|live"
+    r"|click|in|co|io|me|ly|gl|cc|to|tv|us|uk|ru|cn)\b",
+    re.IGNORECASE,
+)
+LINK_PUNCTUATION = re.compile(r"(?<=[.:])(?=[^\W\d]|//)")
+
 
 def normalize_line(text: str) -> str:
     """Return one line in NFC, with single spaces and without invisible characters."""
@@ -57,6 +74,21 @@ def normalize_phone(text: str) -> str:
     if not phonenumbers.is_valid_number(number):
         raise ValueError("phone is not a valid number in its country")
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+
+
+def can_receive_sms(phone: str) -> bool:
+    """`phone` must be in E.164."""
+    number_type = phonenumbers.number_type(phonenumbers.parse(phone))
+    return number_type in SMS_NUMBER_TYPES and not phone.startswith(LANDLINE_PREFIXES)
+
+
+def contains_link(text: str) -> bool:
+    return LINK.search(unicodedata.normalize("NFKC", text)) is not None
+
+
+def break_links(text: str) -> str:
+    """Insert a space into anything that a phone could show as a link, whatever its domain."""
+    return LINK_PUNCTUATION.sub(" ", text)
 
 
 def get_first_name(full_name: str) -> str:

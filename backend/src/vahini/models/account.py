@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from vahini.domain.enums import Language, Role, SavedPlaceKind, UserStatus
 from vahini.domain.stop import Stop
+from vahini.domain.text import can_receive_sms
 from vahini.models.base import Base, TypedJson, UuidPrimaryKey, build_substring_index, inline_values
 
 if TYPE_CHECKING:
@@ -37,6 +38,11 @@ class User(Base):
     erased_at: Mapped[datetime | None]
 
     driver_profile: Mapped["DriverProfile | None"] = relationship(lazy="raise", viewonly=True)
+
+    @property
+    def can_text_emergency_contact(self) -> bool:
+        """False only for a stored number that cannot receive SMS, which an earlier release accepted."""
+        return self.emergency_contact_phone is None or can_receive_sms(self.emergency_contact_phone)
 
 
 USER_IS_NOT_DELETED = User.status.in_(inline_values([UserStatus.ACTIVE, UserStatus.SUSPENDED]))

@@ -30,7 +30,7 @@ Index("ix_notices_unread", Notice.user_id, postgresql_where=Notice.read_at.is_(N
 
 
 class OutboxMessage(Base):
-    """An SMS that waits to be sent. The row is deleted once the gateway has accepted it."""
+    """An SMS that waits to be sent. The row is deleted once it is sent, failed or stale."""
 
     __tablename__ = "outbox_messages"
 
@@ -39,13 +39,33 @@ class OutboxMessage(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     phone: Mapped[str]
     text: Mapped[str]
+    # The account's own number, if `phone` is its emergency contact.
+    sender_phone: Mapped[str | None]
+    # See SmsSubject. Null for a text that stays true.
+    subject_key: Mapped[str | None]
+    subject_id: Mapped[UUID | None]
     priority: Mapped[int] = mapped_column(SmallInteger)
-    # The SOS whose screen shows whether this message was sent.
-    incident_id: Mapped[UUID | None]
     created_at: Mapped[datetime]
     expires_at: Mapped[datetime]
     attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime] = mapped_column(index=True)
+
+
+class SmsRecipient(Base):
+    """A contact's number that an account has texted. Keyed by the account's number, so that
+    deleting the account and registering again resets no limit."""
+
+    __tablename__ = "sms_recipients"
+
+    sender_phone: Mapped[str] = mapped_column(primary_key=True)
+    phone: Mapped[str] = mapped_column(primary_key=True)
+    last_attempt_at: Mapped[datetime]
+    # The last SOS text that the gateway accepted, and the last update that followed it.
+    sos_incident_id: Mapped[UUID | None]
+    sos_sent_at: Mapped[datetime | None]
+    sos_update_key: Mapped[str | None]
+    # Set while a text about an SOS is being sent, because the next depends on its outcome.
+    leased_until: Mapped[datetime | None]
 
 
 class ChatMessage(Base):

@@ -14,7 +14,9 @@ from starlette.exceptions import HTTPException
 
 from vahini.errors import (
     InvalidInputError,
+    LinkInNameError,
     NotFoundError,
+    NotMobileNumberError,
     ServiceUnavailableError,
     TooLargeError,
     VahiniError,
@@ -24,6 +26,8 @@ from vahini.schemas.base import ErrorView
 
 MAX_REPORTED_FIELD_COUNT = 10
 HTTP_ERROR_CODES = {404: NotFoundError.code, 405: "method_not_allowed", 413: TooLargeError.code}
+# The rules in schemas/fields.py that have an error code of their own, by problem type.
+FIELD_ERROR_TYPES = {error.code: error for error in (LinkInNameError, NotMobileNumberError)}
 
 logger = logging.getLogger(__name__)
 
@@ -48,7 +52,8 @@ def describe_invalid_fields(problems: Sequence[ErrorDetails]) -> InvalidInputErr
         for problem in problems[:MAX_REPORTED_FIELD_COUNT]
     }
     message = "; ".join(f"{name}: {problem}" for name, problem in fields.items())
-    return InvalidInputError(message, fields=fields)
+    error_type = FIELD_ERROR_TYPES.get(problems[0]["type"], InvalidInputError)
+    return error_type(message, fields=fields)
 
 
 def add_error_handlers(app: FastAPI) -> None:

@@ -6,11 +6,11 @@ from pydantic import StrictBool
 
 from vahini.domain.enums import DeletionBlocker, Language, Role, UserStatus
 from vahini.schemas.base import Schema
-from vahini.schemas.fields import PersonName, Phone, ShortName, SignInCode
+from vahini.schemas.fields import ContactName, MobilePhone, PersonName, Phone, SignInCode
 
 
 class CodeRequest(Schema):
-    phone: Phone
+    phone: MobilePhone
     language: Language = Language.ENGLISH
 
 
@@ -35,8 +35,8 @@ class ProfileUpdateRequest(Schema):
     """Fields that are absent stay as they are. Null removes the emergency contact."""
 
     name: PersonName | None = None
-    emergency_contact_name: ShortName | None = None
-    emergency_contact_phone: Phone | None = None
+    emergency_contact_name: ContactName | None = None
+    emergency_contact_phone: MobilePhone | None = None
     language: Language | None = None
     shares_night_trips: StrictBool | None = None
 
@@ -62,6 +62,7 @@ class UserView(Schema):
     suspended_at: datetime | None
     emergency_contact_name: str | None
     emergency_contact_phone: str | None
+    can_text_emergency_contact: bool
     shares_night_trips: bool
     language: Language
     created_at: datetime

@@ -5,8 +5,16 @@ from decimal import Decimal
 from typing import Annotated
 
 from pydantic import AfterValidator, BeforeValidator, Field, StringConstraints
+from pydantic_core import PydanticCustomError
 
-from vahini.domain.text import clear_if_blank, normalize_code, normalize_line, normalize_phone
+from vahini.domain.text import (
+    can_receive_sms,
+    clear_if_blank,
+    contains_link,
+    normalize_code,
+    normalize_line,
+    normalize_phone,
+)
 
 # PostgreSQL cannot store NUL in text.
 WITHOUT_NUL = r"^[^\x00]*$"
@@ -23,10 +31,25 @@ def constrain_text(min_length: int, max_length: int) -> StringConstraints:
     )
 
 
+def check_mobile_number(phone: str) -> str:
+    if not can_receive_sms(phone):
+        raise PydanticCustomError("not_mobile_number", "phone cannot receive SMS")
+    return phone
+
+
+def check_no_link(name: str) -> str:
+    if contains_link(name):
+        raise PydanticCustomError("link_in_name", "name must not contain a link")
+    return name
+
+
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 Phone = Annotated[str, constrain_text(1, 40), AfterValidator(normalize_phone)]
-PersonName = Annotated[str, constrain_text(2, 50), normalize_first(normalize_line)]
+MobilePhone = Annotated[Phone, AfterValidator(check_mobile_number)]
+PersonName = Annotated[
+    str, constrain_text(2, 50), normalize_first(normalize_line), AfterValidator(check_no_link)
+]
 PlaceLabel = Annotated[str, constrain_text(1, 200), normalize_first(normalize_line)]
 SearchQuery = Annotated[str, constrain_text(0, 100), normalize_first(normalize_line)]
 Comment = Annotated[str, constrain_text(0, 500), normalize_first(clear_if_blank)]
@@ -34,6 +57,7 @@ SignInCode = Annotated[str, Field(pattern=r"^[0-9]{6}$"), normalize_first(normal
 RideCode = Annotated[str, Field(pattern=r"^[0-9]{4}$"), normalize_first(normalize_code)]
 Plate = Annotated[str, Field(pattern=r"^[A-Z0-9]{4,12}$"), normalize_first(normalize_code)]
 ShortName = Annotated[str, constrain_text(1, 50), normalize_first(normalize_line)]
+ContactName = Annotated[ShortName, AfterValidator(check_no_link)]
 Reason = Annotated[str, constrain_text(1, 500), normalize_first(clear_if_blank)]
 ChatText = Annotated[str, constrain_text(1, 500), normalize_first(clear_if_blank)]
 MessageText = Annotated[str, constrain_text(1, 2000), normalize_first(clear_if_blank)]

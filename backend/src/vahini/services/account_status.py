@@ -6,6 +6,7 @@ from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.enums import NoticeKind, UserStatus
+from vahini.domain.sms import SmsSubject
 from vahini.messages import render_message
 from vahini.models.account import SuspendedPhone, User
 from vahini.models.message import Notice
@@ -40,7 +41,9 @@ def announce_status(context: Context, session: AsyncSession, user: User, kind: N
     add_notice(
         session, Notice(user_id=user.id, kind=kind, reason=user.suspension_reason, created_at=now)
     )
-    queue_sms(session, user, render_message(user.language, kind), now)
+    queue_sms(
+        session, user, render_message(user.language, kind), now, subject=SmsSubject(kind, user.id)
+    )
     publish_change(session, user.id, Topic.ACCOUNT, Topic.DRIVER)
     publish_change(session, OPERATORS, Topic.OPERATIONS)
 

@@ -59,6 +59,8 @@ async def update_profile(context: Context, user: User, request: ProfileUpdateReq
             user.emergency_contact_phone = request.emergency_contact_phone
         if request.shares_night_trips is not None:
             user.shares_night_trips = request.shares_night_trips
+        if user.emergency_contact_phone is None:
+            user.shares_night_trips = False
         publish_change(session, user.id, Topic.ACCOUNT)
         return UserView.model_validate(user)
 

@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
 from vahini.domain.enums import DocumentPart, NoticeKind, Verification
+from vahini.domain.sms import SmsSubject
 from vahini.errors import ApplicationChangedError, NotFoundError, WrongStateError
 from vahini.messages import render_message
 from vahini.models.account import USER_IS_NOT_DELETED, User
@@ -114,9 +115,8 @@ def announce_decision(
     now = context.get_now()
     reason = profile.rejection_reason
     add_notice(session, Notice(user_id=profile.user_id, kind=kind, reason=reason, created_at=now))
-    queue_sms(
-        session, profile.user, render_message(profile.user.language, kind, reason=reason), now
-    )
+    text = render_message(profile.user.language, kind)
+    queue_sms(session, profile.user, text, now, subject=SmsSubject(kind, profile.user_id))
     publish_change(session, profile.user_id, Topic.DRIVER)
 
 

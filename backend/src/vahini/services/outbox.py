@@ -4,13 +4,17 @@ import asyncio
 import logging
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from enum import Enum, auto
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import ColumnElement, delete, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
+from vahini.adapters.sms import OUTBOX_THREAD_COUNT, SmsRefusedError
 from vahini.domain.enums import UserStatus
 from vahini.domain.incident import ContactAlertStatus, Priority
+from vahini.domain.sms import SOS_KEY, SOS_UPDATE_KEYS, SmsSubject
 from vahini.errors import SmsUnavailableError
 from vahini.models.account import User
 from vahini.models.message import OutboxMessage
@@ -18,6 +22,16 @@ from vahini.models.safety import Incident
 from vahini.realtime.publisher import OPERATORS, publish_change
 from vahini.schemas.events import Topic
 from vahini.services.context import Context
+from vahini.services.sms_recipients import (
+    can_text_recipient,
+    get_earliest_send_time,
+    is_superseded,
+    is_update_expected,
+    lock_recipient,
+    record_attempt,
+    release_recipient,
+)
+from vahini.services.stale_sms import is_stale
 
 MESSAGE_LIFETIMES = {
     Priority.SOS: timedelta(days=1),
@@ -25,20 +39,43 @@ MESSAGE_LIFETIMES = {
     Priority.URGENT: timedelta(hours=1),
     Priority.LOW: timedelta(days=1),
 }
-BATCH_SIZE = 8
+BATCH_SIZE = OUTBOX_THREAD_COUNT
 # If a worker dies while sending, another takes the message over after this long.
 SEND_LEASE = timedelta(seconds=60)
 FIRST_RETRY_DELAY = timedelta(seconds=5)
 MAX_RETRY_DELAY = timedelta(seconds=30)
 
+OTHER_MESSAGE = aliased(OutboxMessage)
+UPDATE_AWAITS_SOS_TEXT = exists().where(
+    OutboxMessage.subject_key.in_(SOS_UPDATE_KEYS),
+    OTHER_MESSAGE.subject_key == SOS_KEY,
+    OTHER_MESSAGE.subject_id == OutboxMessage.subject_id,
+    OTHER_MESSAGE.phone == OutboxMessage.phone,
+)
+
 logger = logging.getLogger(__name__)
+
+# The time of a message's next attempt, in place of a final outcome.
+RetryAt = datetime
+
+
+class Outcome(Enum):
+    SENT = auto()
+    FAILED = auto()
+    STALE = auto()
 
 
 def queue_sms(
-    session: AsyncSession, user: User, text: str, now: datetime, priority: Priority = Priority.LOW
+    session: AsyncSession,
+    user: User,
+    text: str,
+    now: datetime,
+    priority: Priority = Priority.LOW,
+    *,
+    subject: SmsSubject | None = None,
 ) -> None:
     if user.status is not UserStatus.DELETED:
-        session.add(build_message(user, user.phone, text, now, priority))
+        session.add(build_message(user, user.phone, text, now, priority, subject))
 
 
 def queue_contact_sms(
@@ -47,21 +84,23 @@ def queue_contact_sms(
     text: str,
     now: datetime,
     priority: Priority,
-    incident_id: UUID | None = None,
+    *,
+    subject: SmsSubject | None = None,
 ) -> None:
     if user.emergency_contact_phone is not None:
-        message = build_message(user, user.emergency_contact_phone, text, now, priority)
-        message.incident_id = incident_id
-        session.add(message)
+        session.add(build_message(user, user.emergency_contact_phone, text, now, priority, subject))
 
 
 def build_message(
-    user: User, phone: str, text: str, now: datetime, priority: Priority
+    user: User, phone: str, text: str, now: datetime, priority: Priority, subject: SmsSubject | None
 ) -> OutboxMessage:
     return OutboxMessage(
         user_id=user.id,
         phone=phone,
         text=text,
+        sender_phone=None if phone == user.phone else user.phone,
+        subject_key=subject.key if subject else None,
+        subject_id=subject.id if subject else None,
         priority=priority,
         created_at=now,
         expires_at=now + MESSAGE_LIFETIMES[priority],
@@ -79,7 +118,7 @@ async def claim_due_messages(context: Context) -> Sequence[OutboxMessage]:
     async with context.begin_transaction() as session:
         result = await session.scalars(
             select(OutboxMessage)
-            .where(OutboxMessage.next_attempt_at <= now)
+            .where(OutboxMessage.next_attempt_at <= now, ~UPDATE_AWAITS_SOS_TEXT)
             .order_by(OutboxMessage.priority, OutboxMessage.next_attempt_at)
             .limit(BATCH_SIZE)
             .with_for_update(skip_locked=True)
@@ -92,42 +131,87 @@ async def claim_due_messages(context: Context) -> Sequence[OutboxMessage]:
 
 
 async def send_message(context: Context, message: OutboxMessage) -> None:
-    if message.expires_at <= context.get_now():
-        logger.error("Dropping expired outbox message_id=%s", message.id)
-        async with context.begin_transaction() as session:
-            await delete_message(session, message)
-        return
+    async with context.begin_transaction() as session:
+        outcome = await check_message(session, message, context.get_now())
+        if outcome is not None:
+            await record_outcome(session, message, outcome)
+            return
+    outcome = await attempt_delivery(context, message)
+    async with context.begin_transaction() as session:
+        await record_outcome(session, message, outcome)
+        sent_at = context.get_now() if outcome is Outcome.SENT else None
+        await release_recipient(session, message, sent_at)
+
+
+async def check_message(
+    session: AsyncSession, message: OutboxMessage, now: datetime
+) -> Outcome | RetryAt | None:
+    """Return None if `message` may be sent now."""
+    if await is_stale(session, message):
+        return Outcome.STALE
+    if message.expires_at <= now:
+        logger.error("Outbox message_id=%s has expired", message.id)
+        return Outcome.FAILED
+    if message.sender_phone is None:
+        return None
+    recipient = await lock_recipient(session, message.sender_phone, message.phone)
+    if recipient is not None and (send_at := get_earliest_send_time(recipient, message, now)) > now:
+        return Outcome.STALE if await is_superseded(session, recipient, message, now) else send_at
+    if message.subject_key in SOS_UPDATE_KEYS:
+        if not is_update_expected(recipient, message):
+            return Outcome.STALE
+    elif not await can_text_recipient(session, message.sender_phone, message.phone, now):
+        logger.warning(
+            "Outbox message_id=%s is to a landline or exceeds the daily limit", message.id
+        )
+        return Outcome.FAILED
+    await record_attempt(session, message, now)
+    return None
+
+
+async def attempt_delivery(context: Context, message: OutboxMessage) -> Outcome | RetryAt:
     try:
         await context.adapters.sms_sender.send_sms(message.phone, message.text)
+    except SmsRefusedError as error:
+        logger.error("Outbox message_id=%s was refused: %s", message.id, error)
+        return Outcome.FAILED
     except SmsUnavailableError as error:
         logger.warning("Outbox message_id=%s was not sent: %s", message.id, error)
-        await schedule_retry(context, message)
-    else:
-        await record_delivery(context, message)
+        return context.get_now() + min(FIRST_RETRY_DELAY * message.attempt_count, MAX_RETRY_DELAY)
+    return Outcome.SENT
 
 
-async def schedule_retry(context: Context, message: OutboxMessage) -> None:
-    delay = min(FIRST_RETRY_DELAY * message.attempt_count, MAX_RETRY_DELAY)
-    async with context.begin_transaction() as session:
+async def record_outcome(
+    session: AsyncSession, message: OutboxMessage, outcome: Outcome | RetryAt
+) -> None:
+    is_same_message = OutboxMessage.id == message.id
+    if isinstance(outcome, datetime):
         await session.execute(
-            update(OutboxMessage)
-            .where(OutboxMessage.id == message.id)
-            .values(next_attempt_at=context.get_now() + delay)
+            update(OutboxMessage).where(is_same_message).values(next_attempt_at=outcome)
         )
+        return
+    # Before the message's row, in the order in which an SOS request locks them.
+    if message.subject_key == SOS_KEY:
+        await update_contact_alert_status(session, message, outcome)
+    await session.execute(delete(OutboxMessage).where(is_same_message))
 
 
-async def record_delivery(context: Context, message: OutboxMessage) -> None:
-    async with context.begin_transaction() as session:
-        await delete_message(session, message)
-        if message.incident_id is not None:
-            await session.execute(
-                update(Incident)
-                .where(Incident.id == message.incident_id)
-                .values(contact_alert_status=ContactAlertStatus.SENT)
-            )
-            publish_change(session, message.user_id, Topic.SAFETY)
-            publish_change(session, OPERATORS, Topic.OPERATIONS)
+async def update_contact_alert_status(
+    session: AsyncSession, message: OutboxMessage, outcome: Outcome
+) -> None:
+    incident = await session.get(Incident, message.subject_id, with_for_update={"key_share": True})
+    text_ids = await session.scalars(
+        select(OutboxMessage.id).where(build_sos_text_condition(message.subject_id))
+    )
+    # While another text is queued, that one decides. A stale text repeats one that was sent.
+    if incident is None or text_ids.all() != [message.id]:
+        return
+    incident.contact_alert_status = (
+        ContactAlertStatus.FAILED if outcome is Outcome.FAILED else ContactAlertStatus.SENT
+    )
+    publish_change(session, message.user_id, Topic.SAFETY)
+    publish_change(session, OPERATORS, Topic.OPERATIONS)
 
 
-async def delete_message(session: AsyncSession, message: OutboxMessage) -> None:
-    await session.execute(delete(OutboxMessage).where(OutboxMessage.id == message.id))
+def build_sos_text_condition(incident_id: UUID | None) -> ColumnElement[bool]:
+    return (OutboxMessage.subject_key == SOS_KEY) & (OutboxMessage.subject_id == incident_id)

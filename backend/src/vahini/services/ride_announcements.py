@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from vahini.domain.enums import CancelledBy, NoticeKind
 from vahini.domain.incident import Priority
 from vahini.domain.ride_status import RideStatus
+from vahini.domain.sms import SmsSubject
 from vahini.messages import render_message
 from vahini.models.account import User
 from vahini.models.message import Notice
@@ -66,4 +67,6 @@ async def text_passenger(
         plate=ride.vehicle_plate,
         code=ride.code,
     )
-    queue_sms(session, passenger, text, now, Priority.URGENT)
+    queue_sms(
+        session, passenger, text, now, Priority.URGENT, subject=SmsSubject(message_key, ride.id)
+    )
