@@ -11,7 +11,7 @@ async function openSharedTrip({ api, page }, { passenger, ride }) {
 
 /** Raises SOS at `sosPath`, and opens the link that the contact of `account` is texted. */
 async function openSosLink({ api, page }, account, sosPath, data = {}) {
-  const emergencyContactPhone = `+917${account.user.phone.slice(-9)}`;
+  const emergencyContactPhone = account.user.phone.replace('+9198', '+9199');
   await api.requestJson('PATCH', '/me', { account, data: { emergencyContactPhone } });
   await api.requestJson('POST', sosPath, { account, data });
   await page.goto(getSharedTripUrl(await api.waitForSms(emergencyContactPhone)));
