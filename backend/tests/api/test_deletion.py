@@ -28,7 +28,7 @@ async def used_ride(scenario, operator):
     await passenger.post(f"{ride.path}/messages", {"text": "Yamuna, Zarina here, at Jasmine Lane"})
     incident = read_json(await passenger.post(f"{ride.path}/sos", {"position": PICKUP}))
     await operator.post(f"/ops/incidents/{incident['id']}/resolution", {"text": "Called Zarina"})
-    await driver.post(f"{ride.path}/complete")
+    await scenario.complete_trip(ride)
     await driver.post(f"{ride.path}/cash-confirmation")
     await passenger.put(f"{ride.path}/rating", {"stars": 4, "comment": "Zarina and Yamuna"})
     ticket = read_json(await passenger.post("/tickets", {"category": "trip", "text": "Jasmine"}))

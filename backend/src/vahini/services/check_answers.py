@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import true
 
 from vahini.domain.incident import IncidentType, Priority
+from vahini.domain.sms import SmsSubject
 from vahini.messages import render_message
 from vahini.models.account import User
 from vahini.models.monitoring import SafetyCheck
@@ -39,10 +40,9 @@ async def answer_okay(
         await close_unanswered_checks(session, passenger.id, now, is_answerable, is_same_question)
         await mark_ride_incident_safe(session, ride, now)
         if confirms_arrival:
-            text = render_message(
-                passenger.language, "reached_safely_to_contact", name=passenger.name
-            )
-            queue_contact_sms(session, passenger, text, now, Priority.LOW)
+            subject = SmsSubject("reached_safely_to_contact", ride.id)
+            text = render_message(passenger.language, subject.key, name=passenger.name)
+            queue_contact_sms(session, passenger, text, now, Priority.LOW, subject=subject)
 
 
 async def answer_in_vehicle(

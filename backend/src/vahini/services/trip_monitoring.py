@@ -18,6 +18,7 @@ from sqlalchemy import (
     select,
     text,
     true,
+    type_coerce,
     update,
 )
 from sqlalchemy.dialects.postgresql import JSONB, distinct_on
@@ -115,7 +116,8 @@ async def claim_due_trips(session: AsyncSession, due_by: datetime) -> dict[UUID,
             TripMonitor.state,
             TripMonitor.last_ping_at,
             TripMonitor.is_signal_lost,
-            Ride.in_trip_at,
+            # Never null: a monitor exists only during a trip.
+            type_coerce(Ride.in_trip_at, DateTime(timezone=True)),
             Ride.drop,
             case((Ride.follows_streets, Ride.route_polyline)),
         )
