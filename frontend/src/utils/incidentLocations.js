@@ -74,7 +74,7 @@ function buildCurrentVehicleLocation({ plate, vehicleModel, position }) {
 export function listIncidentLocations(incident) {
   return [
     buildPersonLocation(incident),
-    buildVehicleLocation(incident),
+    incident.plate && buildVehicleLocation(incident),
     incident.currentVehicle && buildCurrentVehicleLocation(incident.currentVehicle),
   ].filter(Boolean);
 }

@@ -214,6 +214,12 @@ describe('a driver’s SOS without a ride', () => {
     expect(screen.queryByText(/^(Trip|Chat)$/)).not.toBeOnTheScreen();
   });
 
+  it('lists no vehicle when plate is null', async () => {
+    await openIncident(buildIncident({ ...RIDE_FREE_FIELDS, plate: null }));
+
+    expect(screen.queryByText(/^Vehicle/)).not.toBeOnTheScreen();
+  });
+
   it('can be resolved', async () => {
     await openIncident(buildIncident(RIDE_FREE_FIELDS));
 

@@ -27,7 +27,7 @@ export function IncidentTitle({ incident: { reporter, plate }, caption }) {
         <Text variant="heading" style={styles.name}>
           {reporter.name}
         </Text>
-        <Plate isCompact plate={plate} />
+        {plate && <Plate isCompact plate={plate} />}
       </View>
       <Text variant="bodySmall" color="textSecondary">
         {caption}
