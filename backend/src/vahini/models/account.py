@@ -41,7 +41,7 @@ class User(Base):
 
     @property
     def can_text_emergency_contact(self) -> bool:
-        """False only for a stored number that cannot receive SMS, which an earlier release accepted."""
+        """False only for a stored number that cannot receive SMS: old accounts can have one."""
         return self.emergency_contact_phone is None or can_receive_sms(self.emergency_contact_phone)
 
 
