@@ -96,7 +96,8 @@ function buildDetailState(ride, reply = ride, steps = []) {
 }
 
 export const AFTER_RIDE_STATES = {
-  'pay-sharing': () => addActiveLink(buildPaymentState(), 'ride-1'),
+  'pay-sharing': () =>
+    addActiveLink(buildPaymentState({}, [scrollToText('Stop sharing')]), 'ride-1'),
   'pay-and-rate': () => buildPaymentState({}, [pressControl('4 stars')]),
   'pay-and-rate-long-text': () =>
     buildPaymentState({

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildUser } from '../../support/factories';
+import { createFakeBattery } from '../../../dev/fakes/battery';
+import { buildStartedRide, buildUser } from '../../support/factories';
 import { enterText, pressButton } from '../../support/interactions';
 import { openProfile } from '../../support/profile';
 import { renderApp } from '../../support/renderApp';
@@ -35,6 +36,18 @@ describe('an emergency contact that cannot receive SMS', () => {
 
     expect(await screen.findByText('Emergency contact saved')).toBeOnTheScreen();
     expect(screen.queryByText(WARNING)).not.toBeOnTheScreen();
+  });
+
+  it('is left out of the low-battery offer', async () => {
+    await renderApp({
+      user: buildUser(UNREACHABLE_CONTACT),
+      ride: buildStartedRide(),
+      device: { battery: createFakeBattery({ percent: 10 }) },
+    });
+
+    await pressButton(/^Battery/);
+
+    expect(await screen.findByRole('button', { name: 'Text me' })).toBeOnTheScreen();
   });
 
   it('is not assumed for a user without canTextEmergencyContact', async () => {
