@@ -15,7 +15,11 @@ export function useRideAlerts(ride) {
   useBackgroundNotification(
     'safetyCheck',
     check && {
-      title: t('notifications.safetyCheck.title'),
+      title: t(
+        check.trigger === 'left_pickup'
+          ? 'safety.check.vehicle.title'
+          : 'notifications.safetyCheck.title',
+      ),
       body: t('notifications.safetyCheck.body'),
     },
   );

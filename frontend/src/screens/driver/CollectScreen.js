@@ -9,6 +9,7 @@ import { useFareCollection } from '../../hooks/useFareCollection';
 import { spacing } from '../../theme';
 import { formatRupees, formatTime } from '../../utils/format';
 import { SosButton } from '../safety/SosButton';
+import { StopSharingNotice } from '../shared/StopSharingNotice';
 import { ReportButton } from '../support/ReportButton';
 import { AmountCard } from './ride/AmountCard';
 
@@ -34,6 +35,7 @@ export function CollectScreen({ ride }) {
           drop={{ title: ride.drop.label, trailing: formatTime(ride.statusTimes.completed) }}
         />
       </Card>
+      <StopSharingNotice rideId={ride.id} />
       <ConfirmSheet
         isVisible={collection.isNonPaymentSheetOpen}
         title={t('payment.collect.notPaidTitle', { name: ride.passenger.firstName })}

@@ -8,6 +8,7 @@ import { InboxBell } from '../../screens/shared/InboxBell';
 import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { listPartsToSubmit } from '../../utils/onboardingSteps';
+import { UnreachableContactNotice } from '../profile/UnreachableContactNotice';
 import { RecentRideSosButton } from '../safety/SosButton';
 import { AvailabilityToggle, AvailabilityToggleSkeleton } from './home/AvailabilityToggle';
 import { CancellationNotice } from './home/CancellationNotice';
@@ -77,6 +78,7 @@ function HomeContent({ profileQuery: { data: profile, error, refetch } }) {
   return (
     <>
       <TrackingNotice />
+      <UnreachableContactNotice />
       <TodaySummary ratingAvg={profile?.ratingAvg} />
       <RecentOffers isOnline={profile?.online} />
     </>

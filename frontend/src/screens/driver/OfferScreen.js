@@ -8,6 +8,7 @@ import { useOfferResponse } from '../../hooks/useOffer';
 import { spacing } from '../../theme';
 import { formatDistance, formatDuration, formatRupees } from '../../utils/format';
 import { isPickupNearby } from '../../utils/pickupDistance';
+import { RecentRideSosButton } from '../safety/SosButton';
 import { OwnPositionMap } from './OwnPositionMap';
 
 /** Shows areas only, also on the map: the exact points follow acceptance. */
@@ -19,6 +20,7 @@ export function OfferScreen({ offer }) {
 
   return (
     <MapScreen
+      header={<RecentRideSosButton />}
       renderMap={(bottomInset) => <OwnPositionMap isAvailable bottomInset={bottomInset} />}
       footer={<OfferActions {...response} />}
     >

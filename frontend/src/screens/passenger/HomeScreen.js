@@ -21,6 +21,7 @@ import { useBookingStore } from '../../stores/bookingStore';
 import { colors, radii, shadows, sizes, spacing } from '../../theme';
 import { getDayPeriod } from '../../utils/dayPeriod';
 import { formatDuration, getFirstName } from '../../utils/format';
+import { UnreachableContactNotice } from '../profile/UnreachableContactNotice';
 import { RecentRideSosButton } from '../safety/SosButton';
 import { LocationNotice } from './home/LocationNotice';
 import { OfflineHome } from './home/OfflineHome';
@@ -105,6 +106,7 @@ export function HomeScreen({ navigation }) {
       {isLocationUnknown && (
         <LocationNotice isPermissionDenied={isPermissionDenied} onRetry={() => refreshPosition()} />
       )}
+      <UnreachableContactNotice />
       <PlaceTiles
         query={savedPlacesQuery}
         onSelect={startBookingTo}

@@ -10,6 +10,7 @@ import { useRebooking } from '../../hooks/useRebooking';
 import { radii, sizes, spacing } from '../../theme';
 import { formatDuration, formatRupees } from '../../utils/format';
 import { RecentRideSosButton } from '../safety/SosButton';
+import { StopSharingNotice } from '../shared/StopSharingNotice';
 
 export function NoDriversScreen({ navigation, route }) {
   const { ride } = route.params;
@@ -59,6 +60,7 @@ export function NoDriversScreen({ navigation, route }) {
           onPress={() => openRideOptions(alternativeOption.rideType)}
         />
       )}
+      {ride.previousRideId && <StopSharingNotice rideId={ride.id} />}
     </MapScreen>
   );
 }

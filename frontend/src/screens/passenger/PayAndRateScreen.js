@@ -11,6 +11,7 @@ import { sizes, spacing } from '../../theme';
 import { formatRouteSummary, formatRupees } from '../../utils/format';
 import { preventWrapping } from '../../utils/preventWrapping';
 import { SosButton } from '../safety/SosButton';
+import { StopSharingNotice } from '../shared/StopSharingNotice';
 import { ReportButton } from '../support/ReportButton';
 import { PaymentFooter } from './payment/PaymentFooter';
 import { PaymentMethodRow } from './payment/PaymentMethodRow';
@@ -38,6 +39,7 @@ export function PayAndRateScreen({ ride }) {
       {LOW_STAR_COUNTS.includes(form.stars) && (
         <ReportButton isCompact variant="secondary" rideId={ride.id} />
       )}
+      <StopSharingNotice rideId={ride.id} />
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { reopenSafetyCheck } from '../../stores/safetyCheckStore';
 import { spacing } from '../../theme';
 import { getCancellationExplanation } from '../../utils/cancellationText';
 import { RecentRideSosButton } from '../safety/SosButton';
+import { StopSharingNotice } from '../shared/StopSharingNotice';
 import { CancellationFeeCard } from './ride/CancellationFeeCard';
 
 /** Explains a cancellation by the driver, operations or the system. */
@@ -60,6 +61,7 @@ export function RideCancelledScreen({ navigation, route }) {
       ) : (
         <Notice tone="success" icon="check-circle" message={t('cancellation.passenger.free')} />
       )}
+      <StopSharingNotice rideId={ride.id} />
     </MapScreen>
   );
 }

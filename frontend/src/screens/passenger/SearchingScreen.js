@@ -10,6 +10,7 @@ import { useCountdown } from '../../hooks/useCountdown';
 import { spacing } from '../../theme';
 import { formatCountdown, formatRupees } from '../../utils/format';
 import { RecentRideSosButton } from '../safety/SosButton';
+import { StopSharingNotice } from '../shared/StopSharingNotice';
 import { NewSearchNotice } from './ride/NewSearchNotice';
 
 export function SearchingScreen({ ride }) {
@@ -59,6 +60,7 @@ export function SearchingScreen({ ride }) {
         <Divider />
         <RouteStops pickup={{ title: ride.pickup.label }} drop={{ title: ride.drop.label }} />
       </Card>
+      {ride.previousRideId && <StopSharingNotice rideId={ride.id} />}
     </MapScreen>
   );
 }

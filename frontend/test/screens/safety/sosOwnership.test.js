@@ -140,6 +140,15 @@ describe('after a driver is reported', () => {
     await waitFor(() => expect(server.getRequests(SOS_ROUTE)).toHaveLength(1));
   });
 
+  it('"Stop sharing" is offered for the links that moved to the search', async () => {
+    const server = await renderReplacementSearch();
+    server.setReply('GET /rides/ride-2/share-links', { activeLinkCount: 1 });
+
+    await server.emit({ type: 'data.changed', topic: 'safety' });
+
+    expect(await screen.findByRole('button', { name: 'Stop sharing' })).toBeOnTheScreen();
+  });
+
   it('SOS is offered on "No drivers nearby"', async () => {
     const server = await renderReplacementSearch();
 
