@@ -95,6 +95,14 @@ class SosUnavailableError(WrongStateError):
     code = "sos_unavailable"
 
 
+class IncidentChangedError(WrongStateError):
+    code = "incident_changed"
+
+
+class SafetyCheckUnansweredError(WrongStateError):
+    code = "safety_check_unanswered"
+
+
 class FeeReservedError(WrongStateError):
     code = "fee_reserved"
 
@@ -149,6 +157,14 @@ class DocumentsMissingError(InvalidInputError):
 
 class OwnPhoneAsContactError(InvalidInputError):
     code = "own_phone_as_contact"
+
+
+class NotMobileNumberError(InvalidInputError):
+    code = "not_mobile_number"
+
+
+class LinkInNameError(InvalidInputError):
+    code = "link_in_name"
 
 
 class WrongSignInCodeError(InvalidInputError):

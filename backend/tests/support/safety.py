@@ -18,3 +18,13 @@ async def list_open_types(operator):
 async def fetch_check_trigger(ride):
     check = (await ride.passenger.fetch_json("/safety"))["check"]
     return check and check["trigger"]
+
+
+async def fetch_open_incident(operator):
+    """Return the details of the incident that heads the dashboard."""
+    incidents = await list_open_incidents(operator)
+    return await operator.fetch_json(f"/ops/incidents/{incidents[0]['id']}")
+
+
+async def raise_sos(actor, ride, **body):
+    return await actor.post(f"{ride.path}/sos", body)

@@ -7,6 +7,7 @@ class IncidentType(StrEnum):
     DIFFERENT_DRIVER = "different_driver"
     # The rest are automatic. All but SIGNAL_LOST begin as a safety check of the same name.
     ROUTE_DEVIATION = "route_deviation"
+    LEFT_PICKUP = "left_pickup"
     EARLY_ENDING = "early_ending"
     TRIP_CANCELLED = "trip_cancelled"
     LONG_STOP = "long_stop"
@@ -20,6 +21,18 @@ class IncidentStatus(StrEnum):
     RESOLVED = "resolved"
 
 
+class IncidentEventKind(StrEnum):
+    # The first three are alarms.
+    RAISED = "raised"
+    CHECK_UNANSWERED = "check_unanswered"
+    SIGNAL_LOST = "signal_lost"
+    SIGNAL_RESTORED = "signal_restored"
+    MARKED_SAFE = "marked_safe"
+    TAKEN = "taken"
+    NOTE = "note"
+    RESOLVED = "resolved"
+
+
 class Priority(IntEnum):
     SOS = 0
     URGENT = 1
@@ -30,6 +43,7 @@ class ContactAlertStatus(StrEnum):
     NO_CONTACT = "no_contact"
     QUEUED = "queued"
     SENT = "sent"
+    FAILED = "failed"
 
 
 REPORTED_TYPES = (IncidentType.SOS, IncidentType.DRIVER_FELT_UNSAFE, IncidentType.DIFFERENT_DRIVER)
@@ -43,8 +57,12 @@ def get_priority(incident_type: IncidentType) -> Priority:
     return Priority.LOW if incident_type in LOW_PRIORITY_TYPES else Priority.URGENT
 
 
-def should_replace_type(current_type: IncidentType, new_type: IncidentType) -> bool:
-    """A ride's one automatic incident shows its gravest cause. A lost signal yields to any other,
-    because it closes by itself."""
-    is_graver = get_priority(new_type) < get_priority(current_type)
-    return is_graver or current_type is IncidentType.SIGNAL_LOST
+def should_replace_type(
+    status: IncidentStatus, current_type: IncidentType, new_type: IncidentType
+) -> bool:
+    """An incident shows its newest alarm, unless that would hide one that nobody has taken and
+    that has a higher priority. A lost signal, which can end by itself, hides no untaken alarm."""
+    if status is not IncidentStatus.OPEN:
+        return True
+    has_lower_priority = get_priority(new_type) > get_priority(current_type)
+    return not has_lower_priority and new_type is not IncidentType.SIGNAL_LOST

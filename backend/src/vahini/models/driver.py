@@ -49,6 +49,7 @@ class DriverProfile(Base):
     # Kept until erasure, so that a new upload cannot destroy evidence.
     replaced_photo_paths: Mapped[list[str]] = mapped_column(TypedJson(list[str]), default=list)
     online: Mapped[bool] = mapped_column(default=False)
+    went_offline_at: Mapped[datetime | None]
     accepts_male_companion: Mapped[bool] = mapped_column(default=True)
     rating_sum: Mapped[int] = mapped_column(default=0)
     rating_count: Mapped[int] = mapped_column(default=0)

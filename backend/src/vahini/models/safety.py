@@ -1,37 +1,69 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKey, Index, SmallInteger
+from sqlalchemy import Computed, ForeignKey, Index, SmallInteger, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from vahini.domain.enums import LinkPurpose
 from vahini.domain.geo import Point
-from vahini.domain.incident import AUTOMATIC_TYPES, ContactAlertStatus, IncidentStatus, IncidentType
-from vahini.domain.safety_triggers import TripState
+from vahini.domain.incident import (
+    AUTOMATIC_TYPES,
+    ContactAlertStatus,
+    IncidentEventKind,
+    IncidentStatus,
+    IncidentType,
+)
 from vahini.models.account import User
 from vahini.models.base import Base, TypedJson, UuidPrimaryKey, inline_values
 from vahini.models.ride import Ride
 
 
-class IncidentNote(Base):
-    __tablename__ = "incident_notes"
+class IncidentEvent(Base):
+    """One entry of an incident's timeline. Only erasure changes or deletes it."""
+
+    __tablename__ = "incident_events"
+    __table_args__ = (
+        UniqueConstraint("incident_id", "version"),
+        Index(None, "actor_id", "pressed_at"),
+    )
 
     id: Mapped[UuidPrimaryKey]
-    incident_id: Mapped[UUID] = mapped_column(ForeignKey("incidents.id"), index=True)
-    request_id: Mapped[UUID]
-    author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    text: Mapped[str]
+    incident_id: Mapped[UUID] = mapped_column(ForeignKey("incidents.id"))
+    version: Mapped[int]
+    kind: Mapped[IncidentEventKind]
+    # When the server recorded the event.
     at: Mapped[datetime]
+    actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
 
-    author: Mapped[User] = relationship(lazy="raise")
+    # Set on an alarm.
+    incident_type: Mapped[IncidentType | None]
+    ride_id: Mapped[UUID | None] = mapped_column(ForeignKey("rides.id"), index=True)
+    place_label: Mapped[str | None]
+    # Set on an SOS, as the phone sent them. `pressed_at` identifies a retry.
+    pressed_at: Mapped[datetime | None]
+    position: Mapped[Point | None] = mapped_column(TypedJson(Point))
+
+    # Set on a note.
+    request_id: Mapped[UUID | None]
+    text: Mapped[str | None]
+
+    incident: Mapped["Incident"] = relationship(lazy="raise")
+    actor: Mapped[User | None] = relationship(lazy="raise", viewonly=True)
+    ride: Mapped[Ride | None] = relationship(lazy="raise", viewonly=True)
 
 
 class Incident(Base):
+    """The state that results from the incident's events."""
+
     __tablename__ = "incidents"
     __table_args__ = (Index(None, "rank", "created_at", "id"),)
 
     id: Mapped[UuidPrimaryKey]
-    ride_id: Mapped[UUID] = mapped_column(ForeignKey("rides.id"), index=True)
+    # The version of the newest event, and of the newest alarm.
+    version: Mapped[int]
+    alarm_version: Mapped[int]
+    # For an SOS, the ride on which it was last pressed. Null for a driver without a ride.
+    ride_id: Mapped[UUID | None] = mapped_column(ForeignKey("rides.id"), index=True)
     incident_type: Mapped[IncidentType]
     priority: Mapped[int] = mapped_column(SmallInteger)
     status: Mapped[IncidentStatus]
@@ -44,18 +76,26 @@ class Incident(Base):
     owner_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     # A driver who cannot go online until the incident is resolved.
     held_driver_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
+    # The newest position of the reporter's own phone.
     reporter_position: Mapped[Point | None] = mapped_column(TypedJson(Point))
+    reporter_position_at: Mapped[datetime | None]
+    was_raised_in_trip: Mapped[bool] = mapped_column(default=False)
+    # The place of the newest alarm.
     place_label: Mapped[str]
     contact_alert_status: Mapped[ContactAlertStatus] = mapped_column(
         default=ContactAlertStatus.NO_CONTACT
     )
     created_at: Mapped[datetime]
+    # When the newest alarm was raised, and when the server received it.
+    raised_at: Mapped[datetime]
+    received_at: Mapped[datetime]
     # When to text operations, unless somebody has taken the incident by then.
     escalate_at: Mapped[datetime | None] = mapped_column(index=True)
     marked_safe_at: Mapped[datetime | None]
     resolved_at: Mapped[datetime | None]
 
-    ride: Mapped[Ride] = relationship(lazy="raise", viewonly=True)
+    ride: Mapped[Ride | None] = relationship(lazy="raise", viewonly=True)
+    reporter: Mapped[User] = relationship(lazy="raise", viewonly=True, foreign_keys=reporter_id)
     owner: Mapped[User | None] = relationship(lazy="raise", viewonly=True, foreign_keys=owner_id)
 
 
@@ -85,37 +125,15 @@ Index(
 )
 
 
-class SafetyCheck(Base):
-    __tablename__ = "safety_checks"
-
-    id: Mapped[UuidPrimaryKey]
-    ride_id: Mapped[UUID] = mapped_column(ForeignKey("rides.id"), index=True)
-    passenger_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
-    trigger: Mapped[IncidentType]
-    created_at: Mapped[datetime]
-    expires_at: Mapped[datetime]
-    # The time of the next step, the reminder or the incident. Null once neither is left.
-    next_step_at: Mapped[datetime | None] = mapped_column(index=True)
-    answered_at: Mapped[datetime | None]
-
-
-class TripMonitor(Base):
-    """Exists while a trip is under way."""
-
-    __tablename__ = "trip_monitors"
-
-    ride_id: Mapped[UUID] = mapped_column(ForeignKey("rides.id"), primary_key=True)
-    state: Mapped[TripState] = mapped_column(TypedJson(TripState))
-    # The time of the newest ping that `state` reflects; at first, the trip's start.
-    last_ping_at: Mapped[datetime]
-    is_signal_lost: Mapped[bool] = mapped_column(default=False)
-    next_check_at: Mapped[datetime]
-
-
 class ShareLink(Base):
     __tablename__ = "share_links"
 
     token_hash: Mapped[str] = mapped_column(primary_key=True)
-    ride_id: Mapped[UUID] = mapped_column(ForeignKey("rides.id"), index=True)
+    # Null for the SOS of a driver without a ride.
+    ride_id: Mapped[UUID | None] = mapped_column(ForeignKey("rides.id"), index=True)
+    # The SOS whose SMS holds the link.
+    incident_id: Mapped[UUID | None] = mapped_column(ForeignKey("incidents.id"))
     sharer_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     purpose: Mapped[LinkPurpose]
+
+    incident: Mapped[Incident | None] = relationship(lazy="raise")

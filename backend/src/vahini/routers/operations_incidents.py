@@ -6,7 +6,12 @@ from fastapi import APIRouter
 from vahini.domain.incident import IncidentStatus
 from vahini.routers.dependencies import AppContext, CurrentOperator, Cursor
 from vahini.schemas.base import Page
-from vahini.schemas.safety import IncidentDetailView, IncidentView, NoteRequest
+from vahini.schemas.incidents import (
+    IncidentDetailView,
+    IncidentView,
+    NoteRequest,
+    ResolutionRequest,
+)
 from vahini.services import incident_desk
 
 router = APIRouter(prefix="/ops/incidents", tags=["operations"])
@@ -49,7 +54,9 @@ async def resolve_incident(
     context: AppContext,
     operator: CurrentOperator,
     incident_id: UUID,
-    body: NoteRequest | None = None,
+    body: ResolutionRequest | None = None,
 ) -> IncidentDetailView:
     """Resolving a `different_driver` incident lets that driver go online again."""
-    return await incident_desk.resolve_incident(context, operator, incident_id, body)
+    return await incident_desk.resolve_incident(
+        context, operator, incident_id, body or ResolutionRequest()
+    )

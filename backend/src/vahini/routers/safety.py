@@ -3,15 +3,14 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from vahini.routers.dependencies import AppContext, CurrentParticipant, CurrentPassenger
+from vahini.schemas.pings import Ping
 from vahini.schemas.safety import (
     BatteryHandoverView,
     SafetyStateView,
     ShareLinkView,
     ShareStateView,
-    SosRequest,
-    SosView,
 )
-from vahini.services import battery_handover, safety_checks, share_links, sos
+from vahini.services import battery_handover, share_links, sos
 
 router = APIRouter(tags=["safety"])
 
@@ -21,23 +20,21 @@ async def get_safety_state(context: AppContext, user: CurrentParticipant) -> Saf
     return await sos.get_safety_state(context, user)
 
 
-@router.post("/rides/{ride_id}/sos")
-async def raise_sos(
-    context: AppContext, user: CurrentParticipant, ride_id: UUID, body: SosRequest | None = None
-) -> SosView:
-    """While her SOS is unresolved, this returns the same incident."""
-    return await sos.raise_sos(context, user, ride_id, body or SosRequest())
+@router.post("/safety/sos/safe", status_code=204)
+async def mark_sos_safe(context: AppContext, user: CurrentParticipant) -> None:
+    await sos.mark_safe(context, user)
 
 
 @router.post("/rides/{ride_id}/sos/safe", status_code=204)
 async def mark_safe(context: AppContext, user: CurrentParticipant, ride_id: UUID) -> None:
-    await sos.mark_safe(context, user, ride_id)
+    """The same as POST /safety/sos/safe: the SOS can be of another ride."""
+    await sos.mark_safe_on_ride(context, user, ride_id)
 
 
-@router.post("/rides/{ride_id}/safety-checks/okay", status_code=204)
-async def answer_checks(context: AppContext, passenger: CurrentPassenger, ride_id: UUID) -> None:
-    """Answer every unanswered check of the ride. To ask for help instead, raise SOS."""
-    await safety_checks.answer_checks(context, passenger, ride_id)
+@router.put("/safety/sos/position", status_code=204)
+async def update_sos_position(context: AppContext, user: CurrentParticipant, body: Ping) -> None:
+    """The position of the caller's own phone. It is stored only while the caller's SOS is open."""
+    await sos.update_position(context, user, body)
 
 
 @router.post("/rides/{ride_id}/share-links")
@@ -54,7 +51,7 @@ async def count_links(
 
 @router.delete("/rides/{ride_id}/share-links", status_code=204)
 async def revoke_links(context: AppContext, user: CurrentParticipant, ride_id: UUID) -> None:
-    """Revoke her links to the ride. While her SOS is open, her contact's link stays."""
+    """Revoke the caller's links to the ride. The link of an open SOS stays."""
     await share_links.revoke_links(context, user, ride_id)
 
 
@@ -62,5 +59,5 @@ async def revoke_links(context: AppContext, user: CurrentParticipant, ride_id: U
 async def hand_over_ride(
     context: AppContext, passenger: CurrentPassenger, ride_id: UUID
 ) -> BatteryHandoverView:
-    """Text her the code and plate, and her contact the live link. Sends once per ride."""
+    """Text the passenger the code and plate, and the contact the live link, once per ride."""
     return await battery_handover.hand_over_ride(context, passenger, ride_id)

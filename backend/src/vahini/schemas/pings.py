@@ -9,12 +9,14 @@ from vahini.schemas.places import Coordinates
 MAX_PINGS_PER_REQUEST = 1000
 MIN_PING_TIME = datetime(2000, 1, 1, tzinfo=UTC)
 
+DeviceTime = Annotated[AwareDatetime, Field(gt=MIN_PING_TIME)]
+
 
 class Ping(Coordinates):
     # iOS reports -1 when the heading is unknown.
     heading: Annotated[float, Field(ge=-1, le=360)] | None = None
     accuracy_m: Annotated[float, Field(ge=0, le=1e7)] | None = None
-    at: Annotated[AwareDatetime, Field(gt=MIN_PING_TIME)]
+    at: DeviceTime
 
 
 PingBatch = Annotated[list[Ping], Field(max_length=MAX_PINGS_PER_REQUEST)]

@@ -1,52 +1,54 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import AwareDatetime
-
-from vahini.domain.incident import ContactAlertStatus, IncidentStatus, IncidentType, Priority
-from vahini.schemas.accounts import PersonView
+from vahini.domain.incident import ContactAlertStatus, IncidentStatus, IncidentType
+from vahini.domain.whereabouts import LocationSource
 from vahini.schemas.base import Schema
-from vahini.schemas.pings import PositionView
+from vahini.schemas.pings import DeviceTime
 from vahini.schemas.places import Coordinates
-from vahini.schemas.rides import RideView
-from vahini.schemas.support import TicketMessageRequest
+from vahini.schemas.safety_checks import SafetyCheckView
 
 
 class SosRequest(Schema):
-    # When she pressed SOS. An alert that was queued offline is accepted however late it arrives.
-    raised_at: AwareDatetime | None = None
-    # Her own phone's position.
+    # When SOS was pressed. An alert that was queued offline is accepted however late it arrives.
+    raised_at: DeviceTime | None = None
+    # The position of the caller's own phone, and when it was measured (default: `raised_at`).
     position: Coordinates | None = None
+    position_at: DeviceTime | None = None
 
 
 class SosView(Schema):
     """`status=acknowledged` means that the safety team has seen it."""
 
     id: UUID
-    ride_id: UUID
+    # Null for a driver without a ride.
+    ride_id: UUID | None
     incident_type: IncidentType
     status: IncidentStatus
     created_at: datetime
+    # The newest press; for another type of incident, the newest alarm.
+    raised_at: datetime
     contact_alert_status: ContactAlertStatus
     marked_safe_at: datetime | None
 
 
-class SafetyCheckView(Schema):
-    id: UUID
-    ride_id: UUID
-    trigger: IncidentType
-    created_at: datetime
-    # An incident opens at this time. The check can still be answered afterwards.
-    expires_at: datetime
-
-
 class SafetyStateView(Schema):
-    # The ride for which she can raise SOS now. `sos_available_until` is null while it is active.
+    # The ride for which SOS can be raised now. `sos_available_until` is null while it is active.
     sos_ride_id: UUID | None
     sos_available_until: datetime | None
-    # Her unresolved SOS.
+    # Until when a driver who has gone offline can call POST /driver/sos.
+    ride_free_sos_until: datetime | None
+    # The caller's unresolved SOS, whatever its ride.
     sos: SosView | None
     check: SafetyCheckView | None
+
+
+class LocationView(Coordinates):
+    """Where a person is, as far as the server knows. `at` is null for a booked stop."""
+
+    label: str
+    source: LocationSource
+    at: datetime | None
 
 
 class ShareLinkView(Schema):
@@ -59,43 +61,3 @@ class ShareStateView(Schema):
 
 class BatteryHandoverView(Schema):
     was_contact_texted: bool
-
-
-class IncidentPersonView(PersonView):
-    phone: str
-    emergency_contact_name: str | None
-    emergency_contact_phone: str | None
-
-
-class IncidentNoteView(Schema):
-    id: UUID
-    author: PersonView
-    text: str
-    at: datetime
-
-
-class IncidentView(SosView):
-    # 0 SOS, 1 urgent, 2 low.
-    priority: Priority
-    # The first person to call.
-    reporter: IncidentPersonView
-    other_party: IncidentPersonView
-    plate: str
-    owner: PersonView | None
-    resolved_at: datetime | None
-    route_polyline: str | None
-    # The vehicle's position, while the incident is unresolved. It sends no events: poll it.
-    position: PositionView | None
-    # Where her own phone was when she raised SOS.
-    reporter_position: Coordinates | None
-    # The name of the place nearest to where the incident began.
-    place_label: str
-
-
-class IncidentDetailView(IncidentView):
-    ride: RideView
-    notes: list[IncidentNoteView]
-
-
-class NoteRequest(TicketMessageRequest):
-    pass

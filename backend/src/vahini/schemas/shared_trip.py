@@ -2,12 +2,15 @@
 
 from datetime import datetime
 
+from pydantic import ConfigDict
+
 from vahini.domain.enums import Role
 from vahini.domain.ride_status import RideStatus
 from vahini.domain.street_class import StreetClass
 from vahini.schemas.base import Schema
 from vahini.schemas.pings import PositionView
 from vahini.schemas.places import Coordinates
+from vahini.schemas.safety import LocationView
 
 
 class SharedProgressView(Schema):
@@ -41,20 +44,39 @@ class StreetLayerView(Schema):
     polylines: list[str]
 
 
-class SharedTripView(Schema):
-    status: RideStatus
-    # The view is of the cancelled ride until the search for its replacement finds a driver.
-    is_replacing_driver: bool
+class SharedSosView(Schema):
+    raised_at: datetime
+    marked_safe_at: datetime | None
+    resolved_at: datetime | None
+    # Null once the SOS is resolved.
+    location: LocationView | None
+
+
+class SharedRideSummary(Schema):
+    model_config = ConfigDict(json_schema_serialization_defaults_required=True)
+
+    # These four are null for the SOS of a driver without a ride.
+    status: RideStatus | None = None
+    passenger_name: str | None = None
+    pickup_label: str | None = None
+    drop_label: str | None = None
+    # `status` is that of the cancelled ride until the search for its replacement finds a driver.
+    is_replacing_driver: bool = False
+    # These three are null while a passenger has no driver.
+    driver_name: str | None
+    vehicle_model: str | None
+    plate: str | None
+    ended_at: datetime | None = None
+
+
+class SharedTripView(SharedRideSummary):
     sharer_role: Role
-    passenger_name: str
-    driver_name: str
-    vehicle_model: str
-    plate: str
-    pickup_label: str
-    drop_label: str
-    ended_at: datetime | None
+    sharer_name: str
+    # Only on a link that the server texted to the emergency contact.
+    sos: SharedSosView | None
     # Null once the ride has ended.
     progress: SharedProgressView | None
+    # The vehicle.
     position: SharedPositionView | None
     # Most important first.
     map_labels: list[MapLabelView]

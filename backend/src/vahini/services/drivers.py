@@ -10,7 +10,9 @@ from vahini.models.account import User
 from vahini.models.driver import DriverProfile
 from vahini.models.ride import OFFER_OCCUPIES_DRIVER, Offer
 from vahini.models.safety import INCIDENT_IS_UNRESOLVED, Incident
+from vahini.realtime.publisher import publish_change
 from vahini.schemas.drivers import DriverPreferencesRequest, DriverProfileView
+from vahini.schemas.events import Topic
 from vahini.services.accounts import lock_active_user
 from vahini.services.context import Context
 from vahini.services.dispatch import advance_search
@@ -76,8 +78,10 @@ async def take_driver_offline(
     )
     ride = None if offer is None else await lock_ride(session, offer.ride_id)
     profile = await lock_driver_profile(session, driver_id)
-    if profile is not None:
+    if profile is not None and profile.online:
         profile.online = False
+        profile.went_offline_at = context.get_now()
+        publish_change(session, driver_id, Topic.SAFETY)
     if offer is not None and ride is not None:
         await session.refresh(offer)
         if offer.status is OfferStatus.OPEN:

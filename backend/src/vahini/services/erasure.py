@@ -2,10 +2,11 @@
 
 from datetime import timedelta
 
-from sqlalchemy import delete, exists, select, update
+from sqlalchemy import delete, exists, select, union, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.enums import ReportStatus, Role, TicketStatus
+from vahini.domain.incident import IncidentEventKind
 from vahini.models.account import USER_AWAITS_ERASURE, SavedPlace, User
 from vahini.models.audit import AuditEntry
 from vahini.models.driver import DriverPosition
@@ -13,7 +14,7 @@ from vahini.models.fare import Quote
 from vahini.models.message import ChatMessage, Notice, OutboxMessage
 from vahini.models.payment import Payment, Refund
 from vahini.models.ride import LocationPing, Rating, Ride
-from vahini.models.safety import INCIDENT_IS_UNRESOLVED, Incident, IncidentNote, ShareLink
+from vahini.models.safety import INCIDENT_IS_UNRESOLVED, Incident, IncidentEvent, ShareLink
 from vahini.models.support import Report, Ticket, TicketMessage
 from vahini.services.context import Context
 from vahini.services.drivers import lock_driver_profile
@@ -27,9 +28,10 @@ async def erase_due_accounts(context: Context) -> None:
     has_open_report = exists().where(filter_reports_of(User.id), Report.status == ReportStatus.OPEN)
     has_open_incident = exists().where(
         INCIDENT_IS_UNRESOLVED,
-        Incident.ride_id == Ride.id,
+        IncidentEvent.incident_id == Incident.id,
+        IncidentEvent.ride_id == Ride.id,
         (Ride.passenger_id == User.id) | (Ride.driver_id == User.id),
-    )
+    ) | exists().where(INCIDENT_IS_UNRESOLVED, Incident.reporter_id == User.id)
     query = (
         select(User)
         .where(
@@ -101,13 +103,19 @@ async def erase_text(session: AsyncSession, user: User) -> None:
 async def erase_safety_records(session: AsyncSession, user: User) -> None:
     """An incident keeps its type and times."""
     ride_ids = select(Ride.id).where(filter_rides_of(user))
-    is_own_incident = Incident.ride_id.in_(ride_ids)
-    incident_ids = select(Incident.id).where(is_own_incident)
+    incident_ids = union(
+        select(IncidentEvent.incident_id).where(IncidentEvent.ride_id.in_(ride_ids)),
+        select(Incident.id).where(Incident.reporter_id == user.id),
+    )
+    is_own_event = IncidentEvent.incident_id.in_(incident_ids)
     for statement in (
         delete(ChatMessage).where(ChatMessage.ride_id.in_(ride_ids)),
-        delete(ShareLink).where(ShareLink.ride_id.in_(ride_ids)),
-        delete(IncidentNote).where(IncidentNote.incident_id.in_(incident_ids)),
-        update(Incident).where(is_own_incident).values(reporter_position=None, place_label=""),
+        delete(ShareLink).where(ShareLink.ride_id.in_(ride_ids) | (ShareLink.sharer_id == user.id)),
+        delete(IncidentEvent).where(is_own_event, IncidentEvent.kind == IncidentEventKind.NOTE),
+        update(IncidentEvent).where(is_own_event).values(position=None, place_label=None),
+        update(Incident)
+        .where(Incident.id.in_(incident_ids))
+        .values(reporter_position=None, reporter_position_at=None, place_label=""),
     ):
         await session.execute(statement)
 

@@ -12,10 +12,9 @@ from vahini.domain.enums import LinkPurpose
 from vahini.errors import LimitReachedError, WrongStateError
 from vahini.models.account import User
 from vahini.models.ride import Ride
-from vahini.models.safety import INCIDENT_IS_OPEN_SOS, INCIDENT_IS_UNRESOLVED, Incident, ShareLink
+from vahini.models.safety import INCIDENT_IS_UNRESOLVED, Incident, ShareLink
 from vahini.schemas.safety import ShareLinkView, ShareStateView
 from vahini.services.context import Context
-from vahini.services.incidents import find_open_sos
 from vahini.services.ride_history import get_visible_ride
 from vahini.services.ride_state import lock_own_ride
 
@@ -26,9 +25,10 @@ TOKEN_BYTES = 18
 async def share_ride(context: Context, user: User, ride_id: UUID) -> ShareLinkView:
     async with context.begin_transaction() as session:
         ride = await lock_own_ride(session, user, ride_id)
-        if not ride.has_safety_features_at(context.get_now()):
+        now = context.get_now()
+        if not ride.has_safety_features_at(now):
             raise WrongStateError(f"ride_id={ride_id} is not matched, or ended too long ago")
-        if await count_own_links(session, user, ride_id) >= MAX_LINK_COUNT:
+        if await count_own_links(session, user, ride_id, now) >= MAX_LINK_COUNT:
             raise LimitReachedError("too many links to this ride", limit=MAX_LINK_COUNT)
         return ShareLinkView(url=create_link(context, session, ride, user, LinkPurpose.MANUAL))
 
@@ -36,7 +36,8 @@ async def share_ride(context: Context, user: User, ride_id: UUID) -> ShareLinkVi
 async def count_links(context: Context, user: User, ride_id: UUID) -> ShareStateView:
     async with context.begin_transaction() as session:
         await get_visible_ride(session, user, ride_id)
-        return ShareStateView(active_link_count=await count_own_links(session, user, ride_id))
+        link_count = await count_own_links(session, user, ride_id, context.get_now())
+        return ShareStateView(active_link_count=link_count)
 
 
 async def revoke_links(context: Context, user: User, ride_id: UUID) -> None:
@@ -46,10 +47,13 @@ async def revoke_links(context: Context, user: User, ride_id: UUID) -> None:
 
 
 async def move_links(session: AsyncSession, cancelled_ride: Ride, replacement: Ride) -> None:
-    """The passenger's contacts follow her. The link of an open SOS stays with its vehicle."""
+    """The passenger's links follow the passenger; the driver's stay with the cancelled ride."""
     await session.execute(
         update(ShareLink)
-        .where(filter_revocable_links(cancelled_ride.passenger_id, cancelled_ride.id))
+        .where(
+            ShareLink.ride_id == cancelled_ride.id,
+            ShareLink.sharer_id == cancelled_ride.passenger_id,
+        )
         .values(ride_id=replacement.id)
     )
 
@@ -57,13 +61,23 @@ async def move_links(session: AsyncSession, cancelled_ride: Ride, replacement: R
 def create_link(
     context: Context, session: AsyncSession, ride: Ride, sharer: User, purpose: LinkPurpose
 ) -> str:
-    token = secrets.token_urlsafe(TOKEN_BYTES)
-    session.add(
-        ShareLink(
-            token_hash=hash_token(token), ride_id=ride.id, sharer_id=sharer.id, purpose=purpose
-        )
+    link = ShareLink(ride_id=ride.id, sharer_id=sharer.id, purpose=purpose)
+    return _store_link(context, session, link)
+
+
+def create_sos_link(context: Context, session: AsyncSession, sos: Incident) -> str:
+    link = ShareLink(
+        ride_id=sos.ride_id, incident=sos, sharer_id=sos.reporter_id, purpose=LinkPurpose.SOS
     )
-    return f"{context.settings.public_url}/trip/{token}"
+    return _store_link(context, session, link)
+
+
+def _store_link(context: Context, session: AsyncSession, link: ShareLink) -> str:
+    token = secrets.token_urlsafe(TOKEN_BYTES)
+    link.token_hash = hash_token(token)
+    session.add(link)
+    # A registered SMS template lets a link vary only after "?".
+    return f"{context.settings.public_url}/trip?t={token}"
 
 
 async def find_live_link(session: AsyncSession, token: str, now: datetime) -> ShareLink | None:
@@ -71,46 +85,29 @@ async def find_live_link(session: AsyncSession, token: str, now: datetime) -> Sh
     return (await session.scalars(query)).one_or_none()
 
 
-async def is_position_visible(session: AsyncSession, link: ShareLink, ride: Ride) -> bool:
-    """After the ride, only an open SOS keeps the vehicle visible, and only to the sharer's contact:
-    a passenger must not be able to follow her driver."""
-    if ride.is_active:
-        return True
-    if link.purpose is LinkPurpose.MANUAL:
-        return False
-    sos = await find_open_sos(session, ride.id, link.sharer_id)
-    return sos is not None and can_contact_see_vehicle(ride, sos)
-
-
-def can_contact_see_vehicle(ride: Ride, sos: Incident) -> bool:
-    """A passenger's SOS is accepted however late it arrives, but by then the driver may be home."""
-    return sos.reporter_id == ride.driver_id or ride.has_safety_features_at(sos.created_at)
-
-
 def filter_expired(now: datetime) -> ColumnElement[bool]:
-    has_ended = exists().where(Ride.id == ShareLink.ride_id, Ride.safety_ends_at <= now)
-    return has_ended & ~filter_sharer_incident(INCIDENT_IS_UNRESOLVED)
-
-
-def filter_sharer_incident(condition: ColumnElement[bool]) -> ColumnElement[bool]:
-    return exists().where(
-        Incident.ride_id == ShareLink.ride_id,
-        Incident.reporter_id == ShareLink.sharer_id,
-        condition,
+    has_current_ride = exists().where(
+        Ride.id == ShareLink.ride_id, Ride.safety_ends_at.is_(None) | (Ride.safety_ends_at > now)
     )
+    has_open_incident = exists().where(
+        Incident.reporter_id == ShareLink.sharer_id,
+        (Incident.ride_id == ShareLink.ride_id) | (Incident.id == ShareLink.incident_id),
+        INCIDENT_IS_UNRESOLVED,
+    )
+    return ~has_current_ride & ~has_open_incident
 
 
 def filter_revocable_links(sharer_id: UUID, ride_id: UUID) -> ColumnElement[bool]:
-    """Whoever takes her phone must not be able to cut off her contact during an SOS."""
-    serves_sos = (ShareLink.purpose == LinkPurpose.SOS) & filter_sharer_incident(
-        INCIDENT_IS_OPEN_SOS
-    )
+    """Whoever takes the sharer's phone must not be able to cut off the contact during an SOS."""
+    serves_sos = exists().where(Incident.id == ShareLink.incident_id, INCIDENT_IS_UNRESOLVED)
     return and_(ShareLink.ride_id == ride_id, ShareLink.sharer_id == sharer_id, ~serves_sos)
 
 
-async def count_own_links(session: AsyncSession, user: User, ride_id: UUID) -> int:
+async def count_own_links(session: AsyncSession, user: User, ride_id: UUID, now: datetime) -> int:
     query = (
-        select(func.count()).select_from(ShareLink).where(filter_revocable_links(user.id, ride_id))
+        select(func.count())
+        .select_from(ShareLink)
+        .where(filter_revocable_links(user.id, ride_id), ~filter_expired(now))
     )
     return (await session.execute(query)).scalar_one()
 

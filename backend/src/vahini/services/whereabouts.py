@@ -1,0 +1,102 @@
+"""Where an incident's reporter and vehicle are."""
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vahini.domain.geo import Point
+from vahini.domain.whereabouts import LocationSource, Whereabouts, choose_newest
+from vahini.models.account import User
+from vahini.models.driver import DriverPosition
+from vahini.models.ride import LocationPing, Ride
+from vahini.models.safety import Incident
+from vahini.schemas.safety import LocationView
+from vahini.services.places import name_point
+from vahini.services.ride_state import filter_rides_of, find_active_ride
+
+
+async def find_sos_ride(session: AsyncSession, sos: Incident, reporter: User) -> Ride | None:
+    """An open SOS follows its reporter to later rides. One that was raised during a trip returns
+    to that trip whenever the reporter has no other vehicle."""
+    active_ride = await find_active_ride(session, reporter)
+    if active_ride is not None and active_ride.driver_id is not None:
+        return active_ride
+    if sos.ride_id is None:
+        return None
+    if sos.was_raised_in_trip:
+        return await session.get_one(Ride, sos.ride_id)
+    return active_ride or await session.scalar(
+        select(Ride).where(filter_rides_of(reporter)).order_by(Ride.requested_at.desc()).limit(1)
+    )
+
+
+async def locate_reporter(
+    session: AsyncSession, incident: Incident, ride: Ride | None
+) -> Whereabouts | None:
+    """Prefer the reporter's own phone, however old its position is."""
+    phone = _get_phone_whereabouts(incident)
+    if ride is None or ride.driver_id == incident.reporter_id:
+        # A driver's pings come from the same phone.
+        ping = await session.get(DriverPosition, incident.reporter_id)
+        return choose_newest(phone, ping and Whereabouts(ping.point, LocationSource.PHONE, ping.at))
+    return phone or await _infer_passenger_whereabouts(session, ride)
+
+
+async def locate_reporter_now(
+    session: AsyncSession, incident: Incident, ride: Ride | None
+) -> Whereabouts | None:
+    """During a trip, prefer the vehicle when its position is newer than the phone's."""
+    reporter = await locate_reporter(session, incident, ride)
+    if ride is None or not _is_under_way(ride):
+        return reporter
+    return choose_newest(reporter, await _locate_vehicle(session, ride)) or reporter
+
+
+async def name_whereabouts(session: AsyncSession, whereabouts: Whereabouts | None) -> str:
+    return "" if whereabouts is None else await name_point(session, whereabouts.point)
+
+
+async def build_location_view(
+    session: AsyncSession, whereabouts: Whereabouts | None
+) -> LocationView | None:
+    if whereabouts is None:
+        return None
+    return LocationView(
+        lat=whereabouts.point.lat,
+        lng=whereabouts.point.lng,
+        label=await name_point(session, whereabouts.point),
+        source=whereabouts.source,
+        at=whereabouts.at,
+    )
+
+
+def _get_phone_whereabouts(incident: Incident) -> Whereabouts | None:
+    point = incident.reporter_position
+    return point and Whereabouts(point, LocationSource.PHONE, incident.reporter_position_at)
+
+
+def _is_under_way(ride: Ride) -> bool:
+    return ride.is_active and (ride.in_trip_at or ride.left_pickup_at) is not None
+
+
+async def _locate_vehicle(session: AsyncSession, ride: Ride) -> Whereabouts | None:
+    position = await session.get(DriverPosition, ride.driver_id)
+    return position and Whereabouts(position.point, LocationSource.VEHICLE, position.at)
+
+
+async def _infer_passenger_whereabouts(session: AsyncSession, ride: Ride) -> Whereabouts:
+    pickup = Whereabouts(ride.pickup.point, LocationSource.PICKUP, None)
+    departed_at = ride.in_trip_at or ride.left_pickup_at
+    if departed_at is None:
+        return pickup
+    if ride.is_active:
+        return await _locate_vehicle(session, ride) or pickup
+    last_ping = await session.scalar(
+        select(LocationPing)
+        .where(LocationPing.ride_id == ride.id, LocationPing.at > departed_at)
+        .order_by(LocationPing.at.desc())
+        .limit(1)
+    )
+    if last_ping is not None:
+        point = Point(last_ping.lat, last_ping.lng)
+        return Whereabouts(point, LocationSource.TRIP_END, last_ping.at)
+    return Whereabouts(ride.drop.point, LocationSource.DROP, None) if ride.completed_at else pickup
