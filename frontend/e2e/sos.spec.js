@@ -19,29 +19,58 @@ async function resolveIncident(page, note) {
   await getButton(page, 'Yes, resolve').click();
 }
 
-test('an SOS reaches operations and gives her contact a live page', async ({
+async function raiseSos(page) {
+  await getButton(page, 'SOS').click();
+  await getButton(page, 'Call 112 and send alert').click();
+  await expect(page.getByText('Waiting for someone to see it')).toBeVisible();
+}
+
+function getPageTitle(page) {
+  return page.getByRole('heading', { level: 1 });
+}
+
+test('an SOS is raised, marked safe, raised again and resolved', async ({
   api,
   openApp,
   page: contactPage,
 }) => {
-  const { passenger } = await createStartedRide(api);
+  const { passenger } = await createStartedRide(api, { name: 'Ananya Rao' });
   const contactPhone = await addEmergencyContact(api, passenger);
   const operatorPage = await openApp(await api.createOperator());
   const passengerPage = await openApp(passenger, PICKUP);
 
-  await getButton(passengerPage, 'SOS').click();
-  await getButton(passengerPage, 'Call 112 and send alert').click();
-  await expect(passengerPage.getByText('Waiting for someone to see it')).toBeVisible();
+  await test.step('the contact and operations see the SOS', async () => {
+    await raiseSos(passengerPage);
+    await contactPage.goto(getSharedTripUrl(await api.waitForSms(contactPhone)));
+    await expect(getPageTitle(contactPage)).toHaveText('Ananya pressed SOS');
+    // The newest SOS comes first, above the incidents of other tests.
+    await expect(operatorPage.getByText('SOS pressed').first()).toBeVisible();
+    await getButton(operatorPage, 'Open alert').first().click();
+    await expect(operatorPage.getByText(/^From her phone · /).last()).toBeVisible();
+    await getButton(operatorPage, 'Take this alert').click();
+    await expect(passengerPage.getByText('Following your alert now')).toBeVisible();
+  });
 
-  await contactPage.goto(getSharedTripUrl(await api.waitForSms(contactPhone)));
-  await expect(contactPage.getByRole('heading', { name: /is on her way/ })).toBeVisible();
+  await test.step('both see that it is marked safe', async () => {
+    await getButton(passengerPage, 'I’m safe now').click();
+    await getButton(passengerPage, 'Yes, I’m safe').click();
+    await expect(getPageTitle(contactPage)).toHaveText('Ananya says she is safe now');
+    await expect(operatorPage.getByText('Marked herself safe', { exact: true })).toBeVisible();
+  });
 
-  // The newest SOS comes first, above the incidents of other tests.
-  await expect(operatorPage.getByText('SOS pressed').first()).toBeVisible();
-  await getButton(operatorPage, 'Open alert').first().click();
-  await getButton(operatorPage, 'Take this alert').click();
-  await expect(passengerPage.getByText('Following your alert now')).toBeVisible();
+  await test.step('a second press stops a resolution that was under way', async () => {
+    await getButton(operatorPage, 'Resolve').click();
+    await raiseSos(passengerPage);
+    await expect(getPageTitle(contactPage)).toHaveText('Ananya pressed SOS');
+    await getButton(operatorPage, 'Yes, resolve').click();
+    await getButton(operatorPage, 'Back to the alert').click();
+    await getButton(operatorPage, 'Take this alert').click();
+  });
 
-  await resolveIncident(operatorPage, 'Spoke to her. She is safe.');
-  await expect(operatorPage.getByText(/^Resolved \w{3} \d/)).toBeVisible();
+  await test.step('all three see the resolution', async () => {
+    await resolveIncident(operatorPage, 'Spoke to her. She is safe.');
+    await expect(operatorPage.getByText('Alert resolved', { exact: true })).toBeVisible();
+    await expect(passengerPage.getByText('The safety team has closed your SOS.')).toBeVisible();
+    await expect(getPageTitle(contactPage)).toHaveText('Ananya’s SOS is closed');
+  });
 });

@@ -67,6 +67,7 @@ describe('a key that is computed from an enum of the API', () => {
     ['inbox.notice.*.title', 'NoticeKind'],
     ['inbox.notice.*.message', 'NoticeKind'],
     ['incidents.contactAlert.*', 'ContactAlertStatus'],
+    ['incidents.location.source.*', 'LocationSource'],
     ['incidents.type.*', 'IncidentType'],
     ['onboarding.parts.*.name', 'DocumentPart'],
     ['operations.documents.*', 'DocumentPart'],
