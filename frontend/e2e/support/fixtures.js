@@ -4,6 +4,15 @@ import { createApi } from './api';
 
 export { expect };
 
+// Chromium answers a tel: link with a dialog that Playwright cannot close, and that blocks clicks.
+function blockDiallerLinks() {
+  window.navigation.addEventListener('navigate', (event) => {
+    if (event.destination.url.startsWith('tel:')) {
+      event.preventDefault();
+    }
+  });
+}
+
 export const test = baseTest.extend({
   api: async ({ request }, use) => {
     const api = createApi(request);
@@ -24,6 +33,7 @@ export const test = baseTest.extend({
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => uncaughtErrors.push(error.stack));
+      await page.addInitScript(blockDiallerLinks);
       if (account) {
         await page.addInitScript(
           (token) => sessionStorage.setItem('sessionToken', token),
