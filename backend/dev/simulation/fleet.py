@@ -17,7 +17,8 @@ from vahini.domain.geo import Point, move_point
 from vahini.errors import WrongStateError
 from vahini.models.account import User
 from vahini.models.driver import DriverPosition, Vehicle
-from vahini.models.ride import OFFER_OCCUPIES_DRIVER, RIDE_IS_SEARCHING, Offer, Ride
+from vahini.models.offer import OFFER_OCCUPIES_DRIVER, Offer
+from vahini.models.ride import RIDE_IS_SEARCHING, Ride
 from vahini.schemas.drivers import OfferAnswer
 from vahini.services.context import Context
 from vahini.services.dispatch import select_candidates

@@ -103,6 +103,16 @@ class SafetyCheckUnansweredError(WrongStateError):
     code = "safety_check_unanswered"
 
 
+class DestinationChangedError(WrongStateError):
+    code = "destination_changed"
+
+
+class UnpaidTripsError(WrongStateError):
+    """details: `amount`, `count`."""
+
+    code = "unpaid_trips"
+
+
 class FeeReservedError(WrongStateError):
     code = "fee_reserved"
 

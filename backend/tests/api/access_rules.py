@@ -61,6 +61,9 @@ RULES = {
     "POST /rides/{ride_id}/complete": Rule(DRIVER),
     "POST /rides/{ride_id}/cancel": Rule(EVERY_ROLE),
     "POST /rides/{ride_id}/destination-quotes": Rule(PASSENGER, {"drop": PICKUP}),
+    "PUT /rides/{ride_id}/passenger-position": Rule(
+        PASSENGER, PICKUP | {"at": "2027-01-11T04:30:00Z"}
+    ),
     "PUT /rides/{ride_id}/destination": Rule(PASSENGER, {"quoteId": str(uuid4())}),
     "PUT /rides/{ride_id}/payment-method": Rule(PASSENGER, {"paymentMethod": "cash"}),
     "POST /rides/{ride_id}/non-payment": Rule(DRIVER),
@@ -124,6 +127,9 @@ RULES = {
     "POST /ops/rides/{ride_id}/completion": Rule(OPS),
     "GET /ops/users/{user_id}/fees": Rule(OPS),
     "POST /ops/fees/{fee_id}/waiver": Rule(OPS),
+    "GET /ops/rides/{ride_id}/completion-quote": Rule(OPS),
+    "POST /ops/fees/{fee_id}/upholding": Rule(OPS),
+    "POST /ops/fees/{fee_id}/payment": Rule(OPS),
     "GET /ops/refunds": Rule(OPS),
     "POST /ops/refunds/{refund_id}/completion": Rule(OPS),
     "GET /ops/drivers/{driver_id}/earnings": Rule(OPS),

@@ -114,6 +114,16 @@ class NoticeKind(StrEnum):
     FEE_CHARGED = "fee_charged"
     FEE_WAIVED = "fee_waived"
     FEE_CREDITED = "fee_credited"
+    FEE_UPHELD = "fee_upheld"
+    # A fee or an unpaid fare that the driver was still waiting for has been waived.
+    FEE_DROPPED = "fee_dropped"
+    FARE_CREDITED = "fare_credited"
+    CREDIT_REVERSED = "credit_reversed"
+    PAYMENT_FAILED = "payment_failed"
+    PAYMENT_RECORDED = "payment_recorded"
+    REFUND_DUE = "refund_due"
+    REFUND_SENT = "refund_sent"
+    OFFERS_MISSED = "offers_missed"
     TICKET_REPLIED = "ticket_replied"
     TICKET_CLOSED = "ticket_closed"
     REPORT_REVIEWED = "report_reviewed"
@@ -159,6 +169,8 @@ class FeeStatus(StrEnum):
 class EarningKind(StrEnum):
     CASH_FARE = "cash_fare"
     DIGITAL_FARE = "digital_fare"
+    # A fare that was reported as not paid, and was paid later.
+    LATE_FARE = "late_fare"
     # Negative when a fee is waived after it was credited.
     FEE_CREDITED = "fee_credited"
     # A carried fee that she took in cash. It is not her income: she owes it to the operator.
@@ -167,6 +179,7 @@ class EarningKind(StrEnum):
 
 class RefundReason(StrEnum):
     DUPLICATE_PAYMENT = "duplicate_payment"
+    WRONG_AMOUNT = "wrong_amount"
     WAIVED_FEE = "waived_fee"
 
 

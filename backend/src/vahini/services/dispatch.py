@@ -11,8 +11,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from vahini.domain.enums import CancelCause, CancelledBy, OfferStatus
 from vahini.domain.ride_status import RideStatus
 from vahini.models.driver import DriverPosition, DriverProfile, Vehicle
+from vahini.models.offer import OFFER_OCCUPIES_DRIVER, Offer
 from vahini.models.payment import PendingFee
-from vahini.models.ride import OFFER_OCCUPIES_DRIVER, RIDE_IS_SEARCHING, Offer, Ride
+from vahini.models.ride import RIDE_IS_SEARCHING, Ride
 from vahini.models.support import BlockedPair
 from vahini.realtime.publisher import publish_event
 from vahini.schemas.drivers import OfferView

@@ -8,7 +8,7 @@ from vahini.domain.enums import DocumentPart, OfferStatus, Verification
 from vahini.errors import DriverNotApprovedError, DriverUnderReviewError, NotFoundError
 from vahini.models.account import User
 from vahini.models.driver import DriverProfile
-from vahini.models.ride import OFFER_OCCUPIES_DRIVER, Offer
+from vahini.models.offer import OFFER_OCCUPIES_DRIVER, Offer
 from vahini.models.safety import INCIDENT_IS_UNRESOLVED, Incident
 from vahini.realtime.publisher import publish_change
 from vahini.schemas.drivers import DriverPreferencesRequest, DriverProfileView

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from vahini.domain.enums import RideType, Verification
 from vahini.domain.geo import EARTH_RADIUS_M, Point, get_bounding_box
 from vahini.models.driver import DriverPosition, DriverProfile, Vehicle
-from vahini.models.ride import OFFER_OCCUPIES_DRIVER, Offer
+from vahini.models.offer import OFFER_OCCUPIES_DRIVER, Offer
 from vahini.schemas.quotes import PickupEstimateView
 from vahini.services.context import Context
 

@@ -4,7 +4,8 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.enums import OfferStatus
-from vahini.models.ride import OFFER_OCCUPIES_DRIVER, Offer, Ride
+from vahini.models.offer import OFFER_OCCUPIES_DRIVER, Offer
+from vahini.models.ride import Ride
 from vahini.realtime.publisher import publish_event
 from vahini.schemas.events import OfferWithdrawnEvent
 

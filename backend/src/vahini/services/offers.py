@@ -9,7 +9,8 @@ from vahini.domain.ride_status import RideStatus
 from vahini.errors import NotFoundError, OfferUnavailableError
 from vahini.models.account import User
 from vahini.models.driver import DriverPosition
-from vahini.models.ride import OFFER_OCCUPIES_DRIVER, Offer, Ride
+from vahini.models.offer import OFFER_OCCUPIES_DRIVER, Offer
+from vahini.models.ride import Ride
 from vahini.schemas.base import Page
 from vahini.schemas.drivers import OfferAnswer, OfferView, PastOfferView
 from vahini.schemas.rides import RideView

@@ -10,7 +10,8 @@ from vahini.errors import NotFoundError
 from vahini.models.account import User
 from vahini.models.base import inline_values
 from vahini.models.driver import DriverProfile
-from vahini.models.ride import OFFER_OCCUPIES_DRIVER, RIDE_IS_ACTIVE, RIDE_IS_CANCELLED, Offer, Ride
+from vahini.models.offer import OFFER_OCCUPIES_DRIVER, Offer
+from vahini.models.ride import RIDE_IS_ACTIVE, RIDE_IS_CANCELLED, Ride
 from vahini.schemas.base import Page
 from vahini.schemas.rides import RideView
 from vahini.services.audit import record_audit_entry
