@@ -1,0 +1,8 @@
+"""Meter trips incrementally"""
+
+revision = "0005"
+down_revision = "0004"
+
+
+def upgrade() -> None:
+    pass

@@ -1,0 +1,8 @@
+"""Record disputes and refund references"""
+
+revision = "0006"
+down_revision = "0005"
+
+
+def upgrade() -> None:
+    pass

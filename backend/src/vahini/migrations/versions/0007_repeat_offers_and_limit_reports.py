@@ -1,0 +1,8 @@
+"""Repeat offers and limit reports"""
+
+revision = "0007"
+down_revision = "0006"
+
+
+def upgrade() -> None:
+    pass
