@@ -55,11 +55,33 @@ export function buildSampleQuote() {
     distanceM: 6800,
     durationS: 1320,
     carriedFee: 0,
+    unpaidTripsAmount: null,
     expiresAt: buildTime(300),
     options: [
-      { rideType: 'auto', seats: 3, estimatedFare: 118, maximumFare: 142, pickupEtaS: 180 },
-      { rideType: 'mini', seats: 4, estimatedFare: 154, maximumFare: 185, pickupEtaS: 240 },
-      { rideType: 'sedan', seats: 4, estimatedFare: 212, maximumFare: 254, pickupEtaS: 420 },
+      {
+        rideType: 'auto',
+        seats: 3,
+        estimatedFare: 118,
+        maximumFare: 142,
+        pickupEtaS: 180,
+        pickupEtaWithCompanionS: 180,
+      },
+      {
+        rideType: 'mini',
+        seats: 4,
+        estimatedFare: 154,
+        maximumFare: 185,
+        pickupEtaS: 240,
+        pickupEtaWithCompanionS: 240,
+      },
+      {
+        rideType: 'sedan',
+        seats: 4,
+        estimatedFare: 212,
+        maximumFare: 254,
+        pickupEtaS: 420,
+        pickupEtaWithCompanionS: 420,
+      },
     ],
   };
 }
