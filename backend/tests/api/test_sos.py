@@ -16,6 +16,7 @@ from tests.support.safety import (
 from tests.support.scenario import DROP, PICKUP
 from tests.support.server import find_free_port
 from tests.support.smtp import build_sender, run_smtp_server
+from vahini.services.outbox import claim_due_messages
 
 
 @pytest.fixture
@@ -167,14 +168,23 @@ async def test_dashboard_lists_sos_before_newer_alert(scenario, operator, ride):
     assert await list_open_types(operator) == ["sos", "signal_lost"]
 
 
-async def test_outbox_sends_sos_first(scenario, sms):
-    ride = await scenario.create_arrived_ride()
+async def test_outbox_claims_sos_first(context, ride):
     await add_contact(ride.passenger)
     await raise_sos(ride.passenger, ride)
 
-    await scenario.advance_clock(1)
+    messages = await claim_due_messages(context)
 
-    assert list(sms.texts_by_phone) == [CONTACT_PHONE, ride.passenger.phone]
+    assert [message.phone for message in messages[:2]] == [CONTACT_PHONE, ride.passenger.phone]
+
+
+async def test_late_safe_answer_does_not_cover_newer_press(scenario, operator, ride):
+    await scenario.advance_clock(60)
+    await raise_sos(ride.passenger, ride)
+
+    await ride.passenger.post("/safety/sos/safe", {"markedAt": "2027-01-11T04:30:30Z"})
+
+    [incident] = await list_open_incidents(operator)
+    assert incident["markedSafeAt"] is None
 
 
 @pytest.fixture

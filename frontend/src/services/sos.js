@@ -17,8 +17,8 @@ export function postSos({ rideId, raisedAt, position, positionAt }) {
   return requestJson({ method: 'post', url, data: { raisedAt, position, positionAt } });
 }
 
-export function postSafeStatus() {
-  return requestJson({ method: 'post', url: '/safety/sos/safe' });
+export function postSafeStatus(markedAt) {
+  return requestJson({ method: 'post', url: '/safety/sos/safe', data: { markedAt } });
 }
 
 export function putSosPosition({ lat, lng, at, accuracyM }) {

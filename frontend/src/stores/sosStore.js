@@ -19,6 +19,7 @@ import { loadSosAlert, saveSosAlert } from '../services/sosStorage';
  * @property {?import('../utils/sos').SosVehicle} vehicle
  * @property {'queued' | 'delivered' | 'refused'} delivery
  * @property {boolean} isMarkedSafe
+ * @property {string} [markedSafeAt] ISO 8601
  */
 
 export const SAFETY_STATE_KEY = ['safety', 'state'];
@@ -74,7 +75,11 @@ export function enqueueSosAlert(details) {
  * @param {SosAlert} activeAlert It is not in the store if another phone raised it.
  */
 export function markSafe(activeAlert) {
-  setAlert({ ...activeAlert, isMarkedSafe: true });
+  setAlert({
+    ...activeAlert,
+    isMarkedSafe: true,
+    markedSafeAt: new Date(getServerNow()).toISOString(),
+  });
   closeSosScreen();
 }
 
@@ -113,7 +118,7 @@ async function sendAlert(alert) {
 
 async function sendSafeStatus(alert) {
   if (alert.delivery === 'delivered') {
-    await postSafeStatus();
+    await postSafeStatus(alert.markedSafeAt);
     // An older response has no `markedSafeAt`, which would read as an active SOS.
     await queryClient.cancelQueries({ queryKey: SAFETY_STATE_KEY });
     const markedSafeAt = new Date(getServerNow()).toISOString();

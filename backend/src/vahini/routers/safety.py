@@ -6,6 +6,7 @@ from vahini.routers.dependencies import AppContext, CurrentParticipant, CurrentP
 from vahini.schemas.pings import Ping
 from vahini.schemas.safety import (
     BatteryHandoverView,
+    SafeAnswerRequest,
     SafetyStateView,
     ShareLinkView,
     ShareStateView,
@@ -21,8 +22,10 @@ async def get_safety_state(context: AppContext, user: CurrentParticipant) -> Saf
 
 
 @router.post("/safety/sos/safe", status_code=204)
-async def mark_sos_safe(context: AppContext, user: CurrentParticipant) -> None:
-    await sos.mark_safe(context, user)
+async def mark_sos_safe(
+    context: AppContext, user: CurrentParticipant, body: SafeAnswerRequest | None = None
+) -> None:
+    await sos.mark_safe(context, user, body.marked_at if body else None)
 
 
 @router.post("/rides/{ride_id}/sos/safe", status_code=204)

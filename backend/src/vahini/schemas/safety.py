@@ -17,6 +17,11 @@ class SosRequest(Schema):
     position_at: DeviceTime | None = None
 
 
+class SafeAnswerRequest(Schema):
+    # When "I'm safe now" was tapped. An answer that was queued offline covers no later press.
+    marked_at: DeviceTime | None = None
+
+
 class SosView(Schema):
     """`status=acknowledged` means that the safety team has seen it."""
 

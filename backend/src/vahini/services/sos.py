@@ -1,6 +1,6 @@
 """An SOS belongs to the person who raised it, and stays open across rides and phones."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import select
@@ -32,6 +32,9 @@ from vahini.services.share_links import create_sos_link
 from vahini.services.sos_texts import SosText, queue_sos_text, queue_sos_update
 from vahini.services.trip_safety import SAFETY_GRACE_PERIOD
 from vahini.services.whereabouts import locate_reporter_now, name_whereabouts
+
+# A phone estimates the server's time, so two phones can disagree by a few seconds.
+CLOCK_TOLERANCE = timedelta(seconds=10)
 
 
 async def raise_sos(context: Context, user: User, ride_id: UUID, request: SosRequest) -> SosView:
@@ -174,10 +177,12 @@ async def update_position(context: Context, user: User, ping: Ping) -> None:
             _store_position(incident, ping, min(ping.at, context.get_now()))
 
 
-async def mark_safe(context: Context, user: User) -> None:
+async def mark_safe(context: Context, user: User, marked_at: datetime | None = None) -> None:
     """Recorded only: the press may have been forced, so operations still resolves the SOS."""
     async with context.begin_transaction() as session:
         query = select_open_sos(user.id).where(Incident.marked_safe_at.is_(None))
+        if marked_at is not None:
+            query = query.where(Incident.raised_at <= marked_at + CLOCK_TOLERANCE)
         for incident in (await session.scalars(query.with_for_update(key_share=True))).all():
             mark_incident_safe(session, incident, context.get_now())
             await queue_sos_update(context, session, incident, user, "sos_marked_safe")
