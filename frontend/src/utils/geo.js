@@ -1,5 +1,5 @@
 import polyline from '@mapbox/polyline';
-import { getDistance } from 'geolib';
+import getDistance from 'geolib/es/getDistance';
 
 /** @typedef {{lat: number, lng: number}} Point */
 

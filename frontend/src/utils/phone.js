@@ -1,4 +1,4 @@
-import { countries } from 'countries-list';
+import countryNames from 'countries-list/minimal/countries.en.min.json';
 import { getCountries, getCountryCallingCode, parsePhoneNumberFromString } from 'libphonenumber-js';
 
 import { extractDigits } from './digits';
@@ -30,8 +30,8 @@ export function formatCallingCode(countryCode) {
 export function searchCountries(query) {
   const searchText = query.trim().toLowerCase();
   return getCountries()
-    .filter((code) => code in countries)
-    .map((code) => ({ code, name: countries[code].name, callingCode: formatCallingCode(code) }))
+    .filter((code) => code in countryNames)
+    .map((code) => ({ code, name: countryNames[code], callingCode: formatCallingCode(code) }))
     .filter(({ name, callingCode }) => `${name} ${callingCode}`.toLowerCase().includes(searchText))
     .sort(compareCountries);
 }
