@@ -33,10 +33,19 @@ class Payment(Base):
     status: Mapped[PaymentStatus]
     # The attempt that the ride shows: the one that settled it, or else the latest.
     is_current: Mapped[bool]
+    # Opened when the trip ended, so it has the ride's payment method at that time.
+    is_first_attempt: Mapped[bool] = mapped_column(server_default="false")
+    # Set on a repeated or wrong-amount transfer: the checkout whose reference it named.
+    checkout_id: Mapped[UUID | None] = mapped_column(ForeignKey("payments.id"))
     provider_ref: Mapped[str | None]
     created_at: Mapped[datetime]
     expires_at: Mapped[datetime | None]
     paid_at: Mapped[datetime | None]
+
+    def mark_paid(self, provider_ref: str, at: datetime) -> None:
+        self.status = PaymentStatus.PAID
+        self.provider_ref = provider_ref
+        self.paid_at = at
 
 
 PAYMENT_IS_PENDING = Payment.status.in_(inline_values([PaymentStatus.PENDING]))
@@ -66,6 +75,8 @@ class PendingFee(Base):
     reserved_by_ride_id: Mapped[UUID | None] = mapped_column(ForeignKey("rides.id"), index=True)
     settled_on_ride_id: Mapped[UUID | None] = mapped_column(ForeignKey("rides.id"), index=True)
     dispute_ticket_id: Mapped[UUID | None] = mapped_column(ForeignKey("tickets.id"))
+    # Disputed and undecided.
+    is_held: Mapped[bool] = mapped_column(default=False, server_default="false")
     created_at: Mapped[datetime]
     # A fee is settled when its carrying ride completes, and paid when that money arrives.
     paid_at: Mapped[datetime | None]
@@ -75,6 +86,10 @@ class PendingFee(Base):
         lazy="raise",
         viewonly=True,
     )
+
+    @property
+    def carrying_ride_id(self) -> UUID | None:
+        return self.reserved_by_ride_id or self.settled_on_ride_id
 
 
 class Earning(Base):
@@ -101,11 +116,14 @@ class Refund(Base):
 
     id: Mapped[UuidPrimaryKey]
     passenger_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    ride_id: Mapped[UUID] = mapped_column(ForeignKey("rides.id"))
-    payment_id: Mapped[UUID | None] = mapped_column(ForeignKey("payments.id"), unique=True)
+    ride_id: Mapped[UUID] = mapped_column(ForeignKey("rides.id"), index=True)
+    # The payment that brought the money in. It belongs to a later ride if that carried the fee.
+    payment_id: Mapped[UUID | None] = mapped_column(ForeignKey("payments.id"), index=True)
     reason: Mapped[RefundReason]
     amount: Mapped[Decimal]
     provider_ref: Mapped[str | None]
+    # Of the transfer that returned the money.
+    bank_reference: Mapped[str | None]
     created_at: Mapped[datetime]
     refunded_at: Mapped[datetime | None]
 

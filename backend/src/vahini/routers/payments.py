@@ -49,6 +49,7 @@ async def change_payment_method(
 
 @router.post("/rides/{ride_id}/cash-confirmation")
 async def confirm_cash(context: AppContext, driver: CurrentDriver, ride_id: UUID) -> RideView:
+    """Record cash for a ride that is being collected, whatever its payment method."""
     return await payments.confirm_cash(context, driver, ride_id)
 
 

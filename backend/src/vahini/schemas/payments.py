@@ -3,10 +3,14 @@ from decimal import Decimal
 from typing import Annotated, Literal
 from uuid import UUID
 
+from pydantic import Field
+
 from vahini.domain.enums import FeeKind, FeeStatus, PaymentMethod, PaymentStatus, RefundReason
 from vahini.schemas.accounts import PersonView
 from vahini.schemas.base import Schema
 from vahini.schemas.fields import MessageText, constrain_text
+
+BankReference = Annotated[str, constrain_text(1, 100)]
 
 
 class PaymentRequest(Schema):
@@ -22,8 +26,8 @@ class PaymentResultRequest(Schema):
 
     reference: UUID
     status: Literal[PaymentStatus.PAID, PaymentStatus.FAILED]
-    amount: Decimal
-    provider_ref: Annotated[str, constrain_text(1, 100)]
+    amount: Annotated[Decimal, Field(gt=0, lt=100_000_000, decimal_places=2)]
+    provider_ref: BankReference
 
 
 class PaymentView(Schema):
@@ -53,6 +57,8 @@ class FeeView(Schema):
     reserved_by_ride_id: UUID | None
     settled_on_ride_id: UUID | None
     dispute_ticket_id: UUID | None
+    # Disputed and undecided. No quote carries a held fee.
+    is_held: bool
     # The pickup was marked as reached from far away. A dispute waives such a fee at once.
     rests_on_distant_arrival: bool
 
@@ -66,12 +72,33 @@ class DisputeRequest(Schema):
     text: MessageText
 
 
-class RefundView(Schema):
+class FeePaymentRequest(Schema):
+    reference: BankReference
+
+
+class CancellationCreditView(Schema):
+    """The fee that a cancelled ride earns its driver."""
+
+    amount: float
+    status: Literal["pending", "credited", "waived"]
+
+
+class RefundCompletionRequest(Schema):
+    bank_reference: BankReference | None = None
+
+
+class RideRefundView(Schema):
     id: UUID
-    passenger: PersonView
-    ride_id: UUID
     reason: RefundReason
     amount: float
-    provider_ref: str | None
     created_at: datetime
     refunded_at: datetime | None
+    # Of the transfer that returned the money.
+    bank_reference: str | None
+
+
+class RefundView(RideRefundView):
+    passenger: PersonView
+    ride_id: UUID
+    # Of the original payment.
+    provider_ref: str | None

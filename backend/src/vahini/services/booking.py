@@ -25,6 +25,7 @@ from vahini.services.payments import check_payment_method
 from vahini.services.ride_state import find_active_ride
 from vahini.services.ride_views import load_ride_view
 from vahini.services.safety_checks import IS_PICKUP_CHECK, find_unanswered_check
+from vahini.services.unpaid_trips import check_unpaid_trips
 
 
 async def book_ride(context: Context, passenger: User, request: BookingRequest) -> RideView:
@@ -43,6 +44,7 @@ async def book_ride(context: Context, passenger: User, request: BookingRequest) 
         if ride is None:
             check_booking_not_paused(passenger, context.get_now())
             await require_pickup_answer(session, passenger, context.get_now())
+            await check_unpaid_trips(session, passenger.id)
             spend_quote(quote, context.get_now())
             ride = build_ride(quote, request)
             await start_search(context, session, ride, await list_quoted_fees(session, quote))

@@ -3,41 +3,43 @@
 import hmac
 from datetime import datetime, timedelta
 from decimal import Decimal
-from uuid import UUID
+from functools import partial
+from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from vahini.domain.enums import FeeStatus, PaymentMethod, PaymentStatus, RefundReason
+from vahini.domain.enums import FeeStatus, NoticeKind, PaymentMethod, PaymentStatus, RefundReason
 from vahini.domain.ride_status import RideStatus
 from vahini.errors import (
     FeeReservedError,
-    InvalidInputError,
     NotFoundError,
     UnauthenticatedError,
     WrongStateError,
 )
 from vahini.models.account import User
-from vahini.models.payment import PAYMENT_IS_PENDING, Payment, PendingFee, Refund
+from vahini.models.message import Notice
+from vahini.models.payment import PAYMENT_IS_PENDING, Payment, PendingFee
 from vahini.models.ride import Ride
 from vahini.realtime.publisher import publish_change
 from vahini.schemas.events import Topic
 from vahini.schemas.payments import CheckoutView, PaymentResultRequest, PaymentView
 from vahini.services.context import Context
-from vahini.services.fee_actions import lock_fee
-from vahini.services.fees import list_fees_where, settle_directly
+from vahini.services.fees import list_fees_where, lock_fee, settle_directly
 from vahini.services.ledger import credit_ride
+from vahini.services.notices import add_notice
+from vahini.services.payment_attempts import (
+    find_current_payment,
+    open_payment,
+    retire_current_payment,
+)
 from vahini.services.payments import (
     COLLECTION_TIMEOUT,
     check_collecting,
     check_payment_method,
     end_collection,
-    fail_pending_payment,
-    find_current_payment,
-    open_payment,
-    retire_current_payment,
 )
-from vahini.services.refunds import add_refund
+from vahini.services.refunds import add_refund, build_refund
 from vahini.services.ride_state import (
     check_status,
     lock_own_ride,
@@ -53,7 +55,7 @@ async def start_ride_checkout(context: Context, passenger: User, ride_id: UUID) 
     async with context.begin_transaction() as session:
         ride = await lock_own_ride(session, passenger, ride_id)
         check_status(ride, RideStatus.COMPLETED)
-        payment = await find_current_payment(session, ride)
+        payment = await find_current_payment(session, ride.id)
         if payment is None or not is_paid_digitally(payment):
             check_collecting(ride)
             ride.payment_method = PaymentMethod.DIGITAL
@@ -66,7 +68,7 @@ async def start_fee_checkout(context: Context, passenger: User, fee_id: UUID) ->
     async with context.begin_transaction() as session:
         fee = await lock_fee(session, passenger, fee_id)
         ride = await session.get_one(Ride, fee.ride_id)
-        payment = await find_current_payment(session, ride)
+        payment = await find_current_payment(session, ride.id)
         if payment is None or not is_paid_digitally(payment):
             if fee.status is not FeeStatus.OPEN:
                 raise WrongStateError(f"fee_id={fee_id} has status={fee.status}")
@@ -83,10 +85,10 @@ def is_paid_digitally(payment: Payment) -> bool:
 async def prepare_checkout(
     context: Context, session: AsyncSession, ride: Ride, amount: Decimal
 ) -> Payment:
-    """Reuse a pending digital payment, so that a retry cannot make her pay twice."""
+    """Reuse a pending digital payment, so that a retry cannot charge the passenger twice."""
     check_payment_method(context, PaymentMethod.DIGITAL)
     now = context.get_now()
-    payment = await find_current_payment(session, ride)
+    payment = await find_current_payment(session, ride.id)
     resumable_state = (PaymentMethod.DIGITAL, PaymentStatus.PENDING)
     if payment is None or (payment.method, payment.status) != resumable_state:
         payment = await open_payment(session, ride, PaymentMethod.DIGITAL, amount, now)
@@ -118,61 +120,110 @@ async def record_payment_result(context: Context, result: PaymentResultRequest) 
         payment = await session.get(Payment, result.reference)
         if payment is None or payment.method is not PaymentMethod.DIGITAL:
             raise NotFoundError(f"reference={result.reference} names no digital payment")
-        if result.amount != payment.amount:
-            raise InvalidInputError(f"amount={result.amount} differs from {payment.amount}")
         ride = await lock_ride(session, payment.ride_id)
         await session.refresh(payment)
+        now = context.get_now()
 
-        if result.status is PaymentStatus.PAID and payment.paid_at is None:
-            payment.status = PaymentStatus.PAID
-            payment.paid_at = now = context.get_now()
-            payment.provider_ref = result.provider_ref
-            await apply_received_payment(session, ride, payment, now)
-        elif payment.status is PaymentStatus.PENDING:
-            await fail_checkout(session, ride)
+        if result.status is PaymentStatus.PAID:
+            if await is_transfer_recorded(session, payment, result):
+                return
+            await record_transfer(session, ride, payment, result, now)
+        if payment.status is PaymentStatus.PENDING:
+            await fail_checkout(session, ride, now)
+
+
+async def is_transfer_recorded(
+    session: AsyncSession, checkout: Payment, result: PaymentResultRequest
+) -> bool:
+    """Erasure clears provider_ref, so a null one matches every reference."""
+    is_recorded = exists().where(
+        Payment.ride_id == checkout.ride_id,
+        (Payment.id == checkout.id) | (Payment.checkout_id == checkout.id),
+        Payment.paid_at.is_not(None),
+        Payment.amount == result.amount,
+        (Payment.provider_ref == result.provider_ref) | Payment.provider_ref.is_(None),
+    )
+    return bool(await session.scalar(select(is_recorded)))
+
+
+async def record_transfer(
+    session: AsyncSession,
+    ride: Ride,
+    checkout: Payment,
+    result: PaymentResultRequest,
+    now: datetime,
+) -> None:
+    """Only the first transfer of the checkout's amount pays it. Any other is listed for refund."""
+    has_expected_amount = result.amount == checkout.amount
+    if has_expected_amount and checkout.paid_at is None:
+        checkout.mark_paid(result.provider_ref, now)
+        await apply_received_payment(session, ride, checkout, now)
+        return
+
+    transfer = Payment(
+        id=uuid4(),
+        ride_id=ride.id,
+        checkout_id=checkout.id,
+        amount=result.amount,
+        method=PaymentMethod.DIGITAL,
+        is_current=False,
+        created_at=now,
+    )
+    transfer.mark_paid(result.provider_ref, now)
+    session.add(transfer)
+    await session.flush()
+    reason = RefundReason.DUPLICATE_PAYMENT if has_expected_amount else RefundReason.WRONG_AMOUNT
+    add_refund(session, ride, build_refund(transfer, reason, transfer.amount, now))
 
 
 async def apply_received_payment(
     session: AsyncSession, ride: Ride, payment: Payment, now: datetime
 ) -> None:
-    """Settle the ride's debt if it is still open, or else list the payment for refund."""
-    open_fees = await list_fees_where(
-        session, PendingFee.ride_id == ride.id, PendingFee.status == FeeStatus.OPEN
-    )
-    if ride.collection_due_at is None and not open_fees:
-        refund = Refund(
-            passenger_id=ride.passenger_id,
-            ride_id=ride.id,
-            payment_id=payment.id,
-            reason=RefundReason.DUPLICATE_PAYMENT,
-            amount=payment.amount,
-            provider_ref=payment.provider_ref,
-            created_at=now,
-        )
-        add_refund(session, refund)
-        return
+    """Settle the ride's debt if it is still open, and list what exceeds it for refund."""
+    fee = next(iter(await list_fees_where(session, PendingFee.ride_id == ride.id)), None)
+    if ride.collection_due_at is not None:
+        await accept_payment(session, ride, payment, ride.amount_due, now)
+        await credit_ride(session, ride, PaymentMethod.DIGITAL, now)
+        await end_collection(session, ride)
+    elif fee is not None and fee.status is FeeStatus.OPEN:
+        await accept_payment(session, ride, payment, fee.amount, now)
+        await settle_directly(session, fee, now)
+    else:
+        was_waived = fee is not None and fee.status is FeeStatus.WAIVED
+        reason = RefundReason.WAIVED_FEE if was_waived else RefundReason.DUPLICATE_PAYMENT
+        add_refund(session, ride, build_refund(payment, reason, payment.amount, now))
 
+
+async def accept_payment(
+    session: AsyncSession, ride: Ride, payment: Payment, amount_due: Decimal, now: datetime
+) -> None:
+    """`payment` exceeds `amount_due` if the debt fell after its checkout had started."""
     await retire_current_payment(session, ride)
     payment.is_current = True
     ride.payment_method = PaymentMethod.DIGITAL
-    if open_fees:
-        await settle_directly(session, open_fees[0], now)
-        publish_ride_update(session, ride)
-    else:
-        await credit_ride(session, ride, PaymentMethod.DIGITAL, now)
-        await end_collection(session, ride)
+    if excess := payment.amount - amount_due:
+        add_refund(session, ride, build_refund(payment, RefundReason.WRONG_AMOUNT, excess, now))
 
 
-async def fail_checkout(session: AsyncSession, ride: Ride) -> None:
-    await fail_pending_payment(session, ride)
+async def fail_checkout(session: AsyncSession, ride: Ride, now: datetime) -> None:
+    payment = await find_current_payment(session, ride.id)
+    assert payment is not None, "a pending payment is the ride's current payment"
+    payment.status = PaymentStatus.FAILED
+    notice = Notice(
+        user_id=ride.passenger_id,
+        kind=NoticeKind.PAYMENT_FAILED,
+        amount=payment.amount,
+        ride_id=ride.id,
+        created_at=now,
+    )
+    add_notice(session, notice)
     publish_payment_update(session, ride)
 
 
 async def fail_overdue_checkouts(context: Context) -> None:
-    overdue_ride_ids = select(Payment.ride_id).where(
-        PAYMENT_IS_PENDING, Payment.expires_at <= context.get_now()
-    )
-    await process_due_rides(context, Ride.id.in_(overdue_ride_ids), fail_checkout)
+    now = context.get_now()
+    overdue_ride_ids = select(Payment.ride_id).where(PAYMENT_IS_PENDING, Payment.expires_at <= now)
+    await process_due_rides(context, Ride.id.in_(overdue_ride_ids), partial(fail_checkout, now=now))
 
 
 def publish_payment_update(session: AsyncSession, ride: Ride) -> None:

@@ -19,7 +19,8 @@ from vahini.schemas.earnings import (
 from vahini.services.context import Context
 from vahini.services.pagination import fetch_page
 
-FARE_KINDS = (EarningKind.CASH_FARE, EarningKind.DIGITAL_FARE)
+DIGITAL_FARE_KINDS = (EarningKind.DIGITAL_FARE, EarningKind.LATE_FARE)
+FARE_KINDS = (EarningKind.CASH_FARE, *DIGITAL_FARE_KINDS)
 INCOME_KINDS = (*FARE_KINDS, EarningKind.FEE_CREDITED)
 DAYS_PER_WEEK = 7
 
@@ -39,7 +40,7 @@ async def get_week_earnings(context: Context, driver_id: UUID, weeks_ago: int) -
         summarize_day(context, monday + timedelta(days=offset), lines)
         for offset in range(DAYS_PER_WEEK)
     ]
-    held_by_operator = sum_lines(lines, EarningKind.DIGITAL_FARE, EarningKind.FEE_CREDITED)
+    held_by_operator = sum_lines(lines, *DIGITAL_FARE_KINDS, EarningKind.FEE_CREDITED)
     fees_collected = sum_lines(lines, EarningKind.FEE_COLLECTED)
     return WeekEarningsView(
         days=days,
@@ -47,7 +48,7 @@ async def get_week_earnings(context: Context, driver_id: UUID, weeks_ago: int) -
         trip_count=sum(day.trip_count for day in days),
         amount=sum_lines(lines, *INCOME_KINDS),
         cash_amount=sum_lines(lines, EarningKind.CASH_FARE),
-        digital_amount=sum_lines(lines, EarningKind.DIGITAL_FARE),
+        digital_amount=sum_lines(lines, *DIGITAL_FARE_KINDS),
         fees_credited=sum_lines(lines, EarningKind.FEE_CREDITED),
         fees_collected=fees_collected,
         balance=held_by_operator - fees_collected,
@@ -96,7 +97,8 @@ def summarize_day(context: Context, day: date, lines: Sequence[LedgerLine]) -> D
     return DayEarningsView(
         day=day,
         amount=sum_lines(day_lines, *INCOME_KINDS),
-        trip_count=sum(line.kind in FARE_KINDS for line in day_lines),
+        # A negative line reverses a waived fare; it is no further trip.
+        trip_count=sum(line.kind in FARE_KINDS and line.amount > 0 for line in day_lines),
     )
 
 

@@ -127,7 +127,9 @@ async def erase_bank_references(session: AsyncSession, user: User) -> None:
     await session.execute(
         update(Payment).where(Payment.ride_id.in_(ride_ids)).values(provider_ref=None)
     )
-    await session.execute(update(Refund).where(was_refunded).values(provider_ref=None))
+    await session.execute(
+        update(Refund).where(was_refunded).values(provider_ref=None, bank_reference=None)
+    )
 
 
 async def erase_driver_profile(context: Context, session: AsyncSession, user: User) -> None:

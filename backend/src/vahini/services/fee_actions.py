@@ -1,21 +1,28 @@
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from vahini.domain.enums import Role, TicketCategory
-from vahini.errors import NotFoundError
+from vahini.domain.enums import FeeStatus, NoticeKind, PaymentMethod, TicketCategory
+from vahini.errors import WrongStateError
 from vahini.models.account import User
 from vahini.models.payment import PendingFee
+from vahini.models.ride import Ride
 from vahini.schemas.base import Page
 from vahini.schemas.payments import FeeDetailView, FeeView
 from vahini.schemas.support import TicketRequest
 from vahini.services.audit import record_operator_action
 from vahini.services.context import Context
-from vahini.services.fees import waive_fee
+from vahini.services.fees import (
+    announce_fee,
+    hold_fee,
+    lock_fee,
+    settle_directly,
+    uphold_fee,
+    waive_fee,
+)
 from vahini.services.pagination import fetch_page
-from vahini.services.ride_state import lock_ride
+from vahini.services.payment_attempts import find_current_payment, open_payment
 from vahini.services.tickets import create_ticket
 
 
@@ -33,7 +40,7 @@ async def list_fees(
 
 
 async def dispute_fee(context: Context, passenger: User, fee_id: UUID, text: str) -> FeeView:
-    """Open a ticket about the fee. A fee has at most one dispute."""
+    """Open a ticket about the fee and hold it. A fee has at most one dispute."""
     async with context.begin_transaction() as session:
         fee = await lock_fee(session, passenger, fee_id)
         if fee.dispute_ticket_id is None:
@@ -42,6 +49,8 @@ async def dispute_fee(context: Context, passenger: User, fee_id: UUID, text: str
             fee.dispute_ticket_id = ticket.id
             if fee.rests_on_distant_arrival:
                 await waive_fee(session, fee, context.get_now())
+            else:
+                await hold_fee(session, fee, context.get_now())
         return FeeView.model_validate(fee)
 
 
@@ -55,10 +64,37 @@ async def waive_fee_as_operator(context: Context, operator: User, fee_id: UUID) 
         return FeeView.model_validate(fee)
 
 
-async def lock_fee(session: AsyncSession, user: User, fee_id: UUID) -> PendingFee:
-    fee = await session.get(PendingFee, fee_id)
-    if fee is None or (user.role is not Role.OPS and fee.passenger_id != user.id):
-        raise NotFoundError(f"fee_id={fee_id} was not found")
-    await lock_ride(session, fee.ride_id)
-    await session.refresh(fee)
-    return fee
+async def uphold_fee_as_operator(context: Context, operator: User, fee_id: UUID) -> FeeView:
+    """A fee that is not held is returned unchanged."""
+    async with context.begin_transaction() as session:
+        fee = await lock_fee(session, operator, fee_id)
+        await uphold_fee(session, fee, context.get_now())
+        record_operator_action(
+            context, session, operator, "uphold_fee", fee.passenger_id, f"fee_id={fee_id}"
+        )
+        return FeeView.model_validate(fee)
+
+
+async def record_fee_payment(
+    context: Context, operator: User, fee_id: UUID, reference: str
+) -> FeeView:
+    """The payment is stored as digital: the operator holds the money, not a driver."""
+    async with context.begin_transaction() as session:
+        fee = await lock_fee(session, operator, fee_id)
+        if fee.status is FeeStatus.OPEN:
+            now = context.get_now()
+            ride = await session.get_one(Ride, fee.ride_id)
+            ride.payment_method = PaymentMethod.DIGITAL
+            payment = await open_payment(session, ride, PaymentMethod.DIGITAL, fee.amount, now)
+            payment.mark_paid(reference, now)
+            await settle_directly(session, fee, now)
+            announce_fee(session, fee, NoticeKind.PAYMENT_RECORDED, now)
+            record_operator_action(
+                context, session, operator, "record_payment", fee.passenger_id, f"fee_id={fee_id}"
+            )
+        else:
+            last_payment = await find_current_payment(session, fee.ride_id)
+            is_retry = last_payment is not None and last_payment.provider_ref == reference
+            if not is_retry:
+                raise WrongStateError(f"fee_id={fee_id} has status={fee.status}")
+        return FeeView.model_validate(fee)

@@ -7,14 +7,16 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from vahini.domain.enums import EarningKind, FeeStatus, NoticeKind, PaymentMethod, RefundReason
+from vahini.domain.enums import EarningKind, FeeKind, NoticeKind, PaymentMethod, RefundReason
 from vahini.models.message import Notice
-from vahini.models.payment import Earning, PendingFee, Refund
+from vahini.models.payment import Earning, Payment, PendingFee
 from vahini.models.ride import Ride
 from vahini.realtime.publisher import publish_change
 from vahini.schemas.events import Topic
 from vahini.services.notices import add_notice
-from vahini.services.refunds import add_refund
+from vahini.services.payment_attempts import find_current_payment
+from vahini.services.refunds import add_refund, build_refund
+from vahini.services.ride_state import lock_ride, publish_ride_update
 
 
 async def credit_ride(
@@ -36,31 +38,36 @@ async def credit_ride(
 
 async def credit_fee(session: AsyncSession, fee: PendingFee, now: datetime) -> None:
     fee.paid_at = now
-    if fee.status is FeeStatus.WAIVED:
-        refund_waived_fee(session, fee, fee.amount, now)
-        return
     own_share, included_fees = await split_fee(session, fee)
     add_fee_earning(session, fee, own_share, now)
-    notice = Notice(
-        user_id=fee.driver_id,
-        kind=NoticeKind.FEE_CREDITED,
-        amount=own_share,
-        ride_id=fee.ride_id,
-        created_at=now,
-    )
-    add_notice(session, notice)
+    is_fare = fee.kind is FeeKind.UNPAID_RIDE
+    notice_kind = NoticeKind.FARE_CREDITED if is_fare else NoticeKind.FEE_CREDITED
+    notify_driver(session, fee, notice_kind, own_share, now)
+    publish_ride_update(session, await lock_ride(session, fee.ride_id))
     for included_fee in included_fees:
         await credit_fee(session, included_fee, now)
 
 
-async def reverse_fee_credit(session: AsyncSession, fee: PendingFee, now: datetime) -> None:
-    own_share, included_fees = await split_fee(session, fee)
-    add_fee_earning(session, fee, -own_share, now)
-    refund_waived_fee(session, fee, own_share, now)
-    for included_fee in included_fees:
-        if included_fee.status is not FeeStatus.WAIVED:
-            await reverse_fee_credit(session, included_fee, now)
-            included_fee.status = FeeStatus.WAIVED
+async def reverse_fee_credit(
+    session: AsyncSession, ride: Ride, fee: PendingFee, amount: Decimal, now: datetime
+) -> None:
+    """Move `amount` from the driver's ledger to a refund. `ride` is the ride that created `fee`."""
+    add_fee_earning(session, fee, -amount, now)
+    notify_driver(session, fee, NoticeKind.CREDIT_REVERSED, amount, now)
+    payment = await get_settling_payment(session, ride.id)
+    add_refund(session, ride, build_refund(payment, RefundReason.WAIVED_FEE, amount, now))
+
+
+async def get_settling_payment(session: AsyncSession, ride_id: UUID) -> Payment:
+    """Return the payment that paid the ride's debt, directly or through later rides' totals."""
+    carrying_ride_id = await session.scalar(
+        select(PendingFee.settled_on_ride_id).where(PendingFee.ride_id == ride_id)
+    )
+    if carrying_ride_id is not None:
+        return await get_settling_payment(session, carrying_ride_id)
+    payment = await find_current_payment(session, ride_id)
+    assert payment is not None, f"ride_id={ride_id} is paid but has no current payment"
+    return payment
 
 
 async def split_fee(session: AsyncSession, fee: PendingFee) -> tuple[Decimal, list[PendingFee]]:
@@ -75,21 +82,17 @@ async def list_fees_settled_on(session: AsyncSession, ride_id: UUID) -> list[Pen
 
 
 def add_fee_earning(session: AsyncSession, fee: PendingFee, amount: Decimal, now: datetime) -> None:
-    kind = EarningKind.FEE_CREDITED
+    kind = EarningKind.LATE_FARE if fee.kind is FeeKind.UNPAID_RIDE else EarningKind.FEE_CREDITED
     session.add(
         Earning(driver_id=fee.driver_id, ride_id=fee.ride_id, kind=kind, amount=amount, at=now)
     )
     publish_change(session, fee.driver_id, Topic.DRIVER)
 
 
-def refund_waived_fee(
-    session: AsyncSession, fee: PendingFee, amount: Decimal, now: datetime
+def notify_driver(
+    session: AsyncSession, fee: PendingFee, kind: NoticeKind, amount: Decimal, now: datetime
 ) -> None:
-    refund = Refund(
-        passenger_id=fee.passenger_id,
-        ride_id=fee.ride_id,
-        reason=RefundReason.WAIVED_FEE,
-        amount=amount,
-        created_at=now,
+    notice = Notice(
+        user_id=fee.driver_id, kind=kind, amount=amount, ride_id=fee.ride_id, created_at=now
     )
-    add_refund(session, refund)
+    add_notice(session, notice)

@@ -1,15 +1,14 @@
 """Collecting a completed ride's total. It ends with the total paid, or turned into a fee."""
 
 from datetime import datetime, timedelta
-from decimal import Decimal
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import and_, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.enums import FeeKind, PaymentMethod, PaymentStatus
 from vahini.domain.ride_status import RideStatus
-from vahini.errors import CollectionClosedError, PaymentMethodUnavailableError, WrongStateError
+from vahini.errors import CollectionClosedError, PaymentMethodUnavailableError
 from vahini.models.account import User
 from vahini.models.payment import PAYMENT_IS_PENDING, Payment, PendingFee
 from vahini.models.ride import Ride
@@ -18,6 +17,11 @@ from vahini.services.context import Context
 from vahini.services.fees import charge_fee, list_fees_where
 from vahini.services.ledger import credit_ride
 from vahini.services.offer_state import release_driver
+from vahini.services.payment_attempts import (
+    fail_pending_payment,
+    find_current_payment,
+    open_payment,
+)
 from vahini.services.ride_state import (
     check_status,
     lock_own_ride,
@@ -28,6 +32,13 @@ from vahini.services.ride_views import load_ride_view
 from vahini.services.uptime import has_uptime
 
 COLLECTION_TIMEOUT = timedelta(minutes=30)
+# The driver may have left before a later switch to cash, so such a switch proves no payment.
+RIDE_IS_PAID_BY_TIMEOUT = and_(
+    Ride.payment_method == PaymentMethod.CASH,
+    exists().where(
+        Payment.ride_id == Ride.id, Payment.is_first_attempt, Payment.method == PaymentMethod.CASH
+    ),
+)
 
 
 def list_payment_methods(context: Context) -> list[PaymentMethod]:
@@ -47,48 +58,14 @@ def check_collecting(ride: Ride) -> None:
         raise CollectionClosedError(f"ride_id={ride.id} is paid, or its total has become a fee")
 
 
-async def find_current_payment(session: AsyncSession, ride: Ride) -> Payment | None:
-    query = select(Payment).where(Payment.ride_id == ride.id, Payment.is_current)
-    return (await session.scalars(query.execution_options(populate_existing=True))).one_or_none()
-
-
-async def fail_pending_payment(session: AsyncSession, ride: Ride) -> None:
-    await session.execute(
-        update(Payment)
-        .where(Payment.ride_id == ride.id, PAYMENT_IS_PENDING)
-        .values(status=PaymentStatus.FAILED)
-    )
-
-
-async def retire_current_payment(session: AsyncSession, ride: Ride) -> None:
-    await fail_pending_payment(session, ride)
-    await session.execute(
-        update(Payment)
-        .where(Payment.ride_id == ride.id, Payment.is_current)
-        .values(is_current=False)
-    )
-
-
-async def open_payment(
-    session: AsyncSession, ride: Ride, method: PaymentMethod, amount: Decimal, now: datetime
-) -> Payment:
-    await retire_current_payment(session, ride)
-    payment = Payment(
-        id=uuid4(),
-        ride_id=ride.id,
-        amount=amount,
-        method=method,
-        status=PaymentStatus.PENDING,
-        is_current=True,
-        created_at=now,
-    )
-    session.add(payment)
-    return payment
-
-
 async def start_collection(session: AsyncSession, ride: Ride, now: datetime) -> None:
+    payment = await restart_collection(session, ride, now)
+    payment.is_first_attempt = True
+
+
+async def restart_collection(session: AsyncSession, ride: Ride, now: datetime) -> Payment:
     ride.collection_due_at = now + COLLECTION_TIMEOUT
-    await open_payment(session, ride, ride.payment_method, ride.amount_due, now)
+    return await open_payment(session, ride, ride.payment_method, ride.amount_due, now)
 
 
 async def end_collection(session: AsyncSession, ride: Ride) -> None:
@@ -98,6 +75,9 @@ async def end_collection(session: AsyncSession, ride: Ride) -> None:
 
 
 async def collect_cash(session: AsyncSession, ride: Ride, now: datetime) -> None:
+    if ride.payment_method is not PaymentMethod.CASH:
+        ride.payment_method = PaymentMethod.CASH
+        await open_payment(session, ride, PaymentMethod.CASH, ride.amount_due, now)
     await session.execute(
         update(Payment)
         .where(Payment.ride_id == ride.id, PAYMENT_IS_PENDING)
@@ -123,7 +103,7 @@ async def change_payment_method(
             ride.payment_method = method
             if not ride.is_active:
                 check_collecting(ride)
-                await start_collection(session, ride, context.get_now())
+                await restart_collection(session, ride, context.get_now())
             publish_ride_update(session, ride)
         return await load_ride_view(context, session, ride, passenger)
 
@@ -132,10 +112,9 @@ async def confirm_cash(context: Context, driver: User, ride_id: UUID) -> RideVie
     async with context.begin_transaction() as session:
         ride = await lock_own_ride(session, driver, ride_id)
         check_status(ride, RideStatus.COMPLETED)
-        if ride.payment_method is not PaymentMethod.CASH:
-            raise WrongStateError(f"ride_id={ride_id} has paymentMethod={ride.payment_method}")
-        payment = await find_current_payment(session, ride)
-        if payment is None or payment.status is not PaymentStatus.PAID:
+        payment = await find_current_payment(session, ride.id)
+        confirmed_state = (PaymentMethod.CASH, PaymentStatus.PAID)
+        if payment is None or (payment.method, payment.status) != confirmed_state:
             check_collecting(ride)
             await collect_cash(session, ride, context.get_now())
         return await load_ride_view(context, session, ride, driver)
@@ -152,13 +131,13 @@ async def report_non_payment(context: Context, driver: User, ride_id: UUID) -> R
 
 
 async def end_overdue_collections(context: Context) -> None:
-    """With no action, cash counts as paid and a digital payment as not paid."""
+    """With no action, only a ride that was and still is a cash ride counts as paid."""
     now = context.get_now()
     if not await has_uptime(context, COLLECTION_TIMEOUT, now):
         return
 
     async def end_overdue_collection(session: AsyncSession, ride: Ride) -> None:
-        if ride.payment_method is PaymentMethod.CASH:
+        if await session.scalar(select(Ride.id).where(Ride.id == ride.id, RIDE_IS_PAID_BY_TIMEOUT)):
             await collect_cash(session, ride, now)
         else:
             await convert_total_to_fee(session, ride, now)

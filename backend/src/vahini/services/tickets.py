@@ -9,6 +9,7 @@ from vahini.domain.enums import NoticeKind, Role, TicketStatus
 from vahini.errors import LimitReachedError, NotFoundError
 from vahini.models.account import User
 from vahini.models.message import Notice
+from vahini.models.payment import PendingFee
 from vahini.models.support import Ticket, TicketMessage
 from vahini.realtime.publisher import OPERATORS, publish_change
 from vahini.schemas.base import Page
@@ -22,6 +23,7 @@ from vahini.schemas.support import (
 from vahini.services.accounts import lock_user
 from vahini.services.audit import record_audit_entry
 from vahini.services.context import Context
+from vahini.services.fees import list_fees_where, lock_fee, uphold_fee
 from vahini.services.notices import add_notice, notify_operators
 from vahini.services.pagination import fetch_page
 from vahini.services.ride_history import get_visible_ride
@@ -93,7 +95,10 @@ async def reply_to_ticket(
 
 
 async def close_ticket(context: Context, operator: User, ticket_id: UUID) -> TicketView:
+    """Closing a dispute's ticket upholds a fee that is still held."""
     async with context.begin_transaction() as session:
+        for fee in await list_fees_where(session, PendingFee.dispute_ticket_id == ticket_id):
+            await uphold_fee(session, await lock_fee(session, operator, fee.id), context.get_now())
         ticket = await lock_ticket(session, operator, ticket_id)
         if ticket.status is TicketStatus.OPEN:
             ticket.status = TicketStatus.CLOSED
