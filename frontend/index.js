@@ -18,6 +18,7 @@ import { setDevice } from './src/services/device';
 import { connectOfferAlerts } from './src/services/offerAlerts';
 import { connectTracking } from './src/services/tracking';
 import { restoreLanguage } from './src/stores/languageStore';
+import { connectTripEnd } from './src/stores/tripEndStore';
 
 // Android's native theme follows the system, which would darken the window behind the light screens.
 Appearance.setColorScheme('light');
@@ -38,5 +39,6 @@ initializeLocales();
 // A background launch for a location update runs this module but mounts no view.
 restoreLanguage();
 connectTracking();
+connectTripEnd();
 connectOfferAlerts();
 registerRootComponent(App);

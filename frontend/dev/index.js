@@ -5,6 +5,7 @@ import { setDevice } from '../src/services/device';
 import { connectOfferAlerts } from '../src/services/offerAlerts';
 import { connectTracking } from '../src/services/tracking';
 import { restoreLanguage } from '../src/stores/languageStore';
+import { connectTripEnd } from '../src/stores/tripEndStore';
 import { createFakeBattery } from './fakes/battery';
 import {
   browserSecureStorage,
@@ -41,6 +42,7 @@ setDevice({
 initializeLocales();
 restoreLanguage();
 connectTracking();
+connectTripEnd();
 connectOfferAlerts();
 followVehicle(location);
 registerRootComponent(Preview);

@@ -4,6 +4,7 @@ import {
   answerSafetyCheck,
   bookMini,
   createAcceptedRide,
+  createStartedRide,
   openRideOptions,
   PICKUP,
 } from './support/rides';
@@ -117,6 +118,39 @@ test('a driver who restarts the app during a trip returns to it', async ({ api, 
   await page.reload();
 
   await expect(page.getByText('to Forum Mall')).toBeVisible();
+});
+
+test('a trip that is ended offline completes on reconnection', async ({ api, openApp }) => {
+  const { driver } = await createStartedRide(api);
+  const page = await openApp(driver, PICKUP);
+  await expect(getButton(page, 'End trip')).toBeVisible();
+  await page.route('**/driver/pings', (route) => route.abort());
+  await endTripEarly(page);
+  await expect(page.getByText(/^You ended the trip at/)).toBeVisible();
+  await page.reload();
+  await expect(page.getByText(/^You ended the trip at/)).toBeVisible();
+
+  await page.unrouteAll();
+
+  await expect(getButton(page, 'I received ₹80')).toBeVisible();
+});
+
+test('a passenger sends a position and cancels while the driver is offline', async ({
+  api,
+  openApp,
+}) => {
+  const { passenger } = await createStartedRide(api);
+  const page = await openApp(passenger, PICKUP);
+  const positionResponse = await page.waitForResponse(
+    (response) =>
+      response.url().endsWith('/passenger-position') && response.request().method() === 'PUT',
+  );
+
+  await getButton(page, 'Cancel ride').click();
+  await getButton(page, /^Cancel with/).click();
+
+  expect(positionResponse.status()).toBe(204);
+  await expect(page.getByText(/^Ride cancelled/)).toBeVisible();
 });
 
 test('the driver is told when the passenger cancels', async ({ api, openApp }) => {

@@ -1,6 +1,7 @@
 import { saveSessionToken } from '../../src/services/sessionToken';
 import { connectTracking, stopTracking } from '../../src/services/tracking';
 import { useOnboardingStore } from '../../src/stores/onboardingStore';
+import { connectTripEnd } from '../../src/stores/tripEndStore';
 import { resetAppState } from '../../test/support/resetAppState';
 import { setReplies } from './cannedServer';
 import { installGalleryDevice } from './galleryDevice';
@@ -38,4 +39,5 @@ export async function prepareState({ user, ride = null, replies, permission, lin
     await saveSessionToken('gallery-token');
   }
   connectTracking();
+  connectTripEnd();
 }

@@ -1,6 +1,7 @@
+import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '../theme';
+import { colors, motion, radii, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -17,7 +18,23 @@ const DISABLED_PALETTE = {
   foreground: 'textDisabled',
 };
 
-/** While `isLoading` is true, the button keeps its label and ignores presses. */
+/** Returns true for `motion.pressGuardMs` after mounting and after each change of `name`. */
+function useIsNewName(name) {
+  const [settledName, setSettledName] = useState(null);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledName(name), motion.pressGuardMs);
+    return () => clearTimeout(timer);
+  }, [name]);
+
+  return name !== settledName;
+}
+
+/**
+ * A button that has just appeared or changed its label is disabled without looking so, because the
+ * second tap of a double tap would land on it. `isEmergency` removes that guard.
+ * While `isLoading` is true, the button keeps its label and ignores presses.
+ */
 export function Button({
   label,
   trailingLabel,
@@ -25,18 +42,24 @@ export function Button({
   variant = 'primary',
   isCompact = false,
   isLoading = false,
+  isEmergency = false,
   disabled = false,
+  onPress,
   style,
   ...touchableProps
 }) {
   const { background, border, foreground } = disabled ? DISABLED_PALETTE : PALETTES[variant];
   const textVariant = isCompact ? 'label' : 'button';
+  const name = trailingLabel ? `${label}, ${trailingLabel}` : label;
+  const isGuarded = useIsNewName(name) && !isEmergency;
 
   return (
     <Touchable
-      aria-label={trailingLabel ? `${label}, ${trailingLabel}` : label}
+      aria-label={name}
       aria-busy={isLoading}
-      disabled={disabled || isLoading}
+      disabled={disabled || isLoading || isGuarded}
+      // `disabled` does not cancel a touch that began before the label changed.
+      onPress={isGuarded ? undefined : onPress}
       style={[
         styles.button,
         isCompact && styles.compact,

@@ -4,14 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { changeDestination, createDestinationQuote } from '../services/destination';
 import { isQuoteOutdated } from '../services/quotes';
 import { showToast } from '../stores/toastStore';
+import { getPassengerPosition } from './usePassengerPosition';
 import { useRideAction } from './useRideAction';
+import { useStalePositionAge } from './useStalePositionAge';
 
 /** Quotes the trip to `drop` and accepts that quote. A retry sends the same quoteId. */
 export function useDestinationChange({ rideId, drop, onChanged }) {
   const { t } = useTranslation();
+  const isDriverOffline = useStalePositionAge() !== null;
   const quoteQuery = useQuery({
     queryKey: ['destinationQuote', rideId, drop],
-    queryFn: () => createDestinationQuote(rideId, drop),
+    queryFn: () => createDestinationQuote(rideId, { drop, position: getPassengerPosition(rideId) }),
     gcTime: 0,
   });
   // A quote that is being replaced is hidden, so that its fare cannot change during a tap.
@@ -22,7 +25,9 @@ export function useDestinationChange({ rideId, drop, onChanged }) {
   function acceptQuote() {
     change.mutate(quote.id, {
       onSuccess() {
-        showToast({ message: t('destination.changed') });
+        showToast({
+          message: t(isDriverOffline ? 'destination.changedDriverOffline' : 'destination.changed'),
+        });
         onChanged();
       },
       onError: (error) => isQuoteOutdated(error) && quoteQuery.refetch(),

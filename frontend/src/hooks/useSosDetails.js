@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { readSosFix, SOS_POSITION_INTERVAL_MS } from '../services/sosTracking';
+import { readPhoneFix } from '../services/phonePosition';
+import { SOS_POSITION_INTERVAL_MS } from '../services/sosTracking';
 import { useCurrentRide } from './useCurrentRide';
 import { useRide } from './useRide';
 
@@ -10,7 +11,7 @@ export function useSosDetails(rideId) {
   const { data: fetchedRide = null } = useRide(rideId);
   const { data: fix = null } = useQuery({
     queryKey: ['sosPosition'],
-    queryFn: readSosFix,
+    queryFn: readPhoneFix,
     refetchInterval: SOS_POSITION_INTERVAL_MS,
     // A position from an earlier emergency must never be reused.
     gcTime: 0,

@@ -1,51 +1,38 @@
 import { useState } from 'react';
 
-import { completeTrip } from '../services/rides';
-import { getNewestPing, postRecentPings } from '../services/tracking';
-import { getErrorMessage } from '../utils/errorMessage';
+import { getNewestPing } from '../services/tracking';
+import { discardPendingEnd, enqueueTripEnd, useTripEndStore } from '../stores/tripEndStore';
 import { calculateDistanceM } from '../utils/geo';
-import { useRideAction } from './useRideAction';
 
 // Farther from the drop, End trip may be an accidental tap, and it cannot be undone.
 const MAX_UNCONFIRMED_DISTANCE_M = 200;
 
 export function useTripCompletion(ride) {
   const [isConfirming, setIsConfirming] = useState(false);
-  const { mutate, isPending, error, variables, reset } = useRideAction(async ({ position }) => {
-    // The fare is final once the trip ends, so the server needs every ping first.
-    await postRecentPings();
-    return completeTrip(ride.id, { position });
-  });
+  const pendingEnd = useTripEndStore((state) => state.pendingEnd);
+  const isDelayed = useTripEndStore((state) => state.isDelayed);
 
-  // A retry keeps the first final position: driving on to find a signal is not part of the fare.
   function endTrip() {
-    mutate(error ? variables : { position: getNewestPing() });
+    setIsConfirming(false);
+    enqueueTripEnd(ride.id);
   }
 
   function requestTripEnd() {
     const position = getNewestPing();
-    const isAtDrop =
-      position && calculateDistanceM(position, ride.drop) <= MAX_UNCONFIRMED_DISTANCE_M;
-    if (isAtDrop || error) {
+    if (position && calculateDistanceM(position, ride.drop) <= MAX_UNCONFIRMED_DISTANCE_M) {
       endTrip();
     } else {
       setIsConfirming(true);
     }
   }
 
-  function continueTrip() {
-    setIsConfirming(false);
-    if (error) {
-      reset();
-    }
-  }
-
   return {
     requestTripEnd,
     endTrip,
-    continueTrip,
+    closeConfirmation: () => setIsConfirming(false),
+    withdrawEnd: discardPendingEnd,
     isConfirming,
-    isEnding: isPending,
-    errorMessage: error && getErrorMessage(error),
+    isEnding: pendingEnd !== null,
+    delayedEnd: isDelayed ? pendingEnd : null,
   };
 }

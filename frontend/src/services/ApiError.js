@@ -1,3 +1,6 @@
+// Unauthorized, Request Timeout and Too Many Requests: the same request can succeed later.
+const RETRYABLE_STATUSES = [401, 408, 429];
+
 /**
  * A failed API request. `status` is undefined when no response arrived; `isAction` is then true if
  * the request was meant to change something.
@@ -15,5 +18,10 @@ export class ApiError extends Error {
   /** Whether the same request can succeed later. */
   get isTransient() {
     return this.status === undefined || this.status >= 500;
+  }
+
+  /** Whether a queued request must be given up. */
+  get isRefusal() {
+    return !this.isTransient && !RETRYABLE_STATUSES.includes(this.status);
   }
 }

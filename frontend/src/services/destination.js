@@ -3,11 +3,11 @@ import { requestJson } from './apiClient';
 /** @typedef {import('./apiTypes').components['schemas']} Schemas */
 
 /** @returns {Promise<Schemas['DestinationQuoteView']>} */
-export function createDestinationQuote(rideId, drop) {
+export function createDestinationQuote(rideId, { drop, position }) {
   return requestJson({
     method: 'post',
     url: `/rides/${rideId}/destination-quotes`,
-    data: { drop },
+    data: { drop, position },
   });
 }
 

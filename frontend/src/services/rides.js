@@ -32,8 +32,12 @@ export function startTrip(rideId, code) {
   return requestJson({ method: 'post', url: `/rides/${rideId}/start`, data: { code } });
 }
 
+export function putPassengerPosition(rideId, position) {
+  return requestJson({ method: 'put', url: `/rides/${rideId}/passenger-position`, data: position });
+}
+
 /** @returns {Promise<Ride>} */
-export function completeTrip(rideId, completion = {}) {
+export function completeTrip(rideId, completion) {
   return requestJson({ method: 'post', url: `/rides/${rideId}/complete`, data: completion });
 }
 

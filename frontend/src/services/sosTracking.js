@@ -1,11 +1,7 @@
-import { getDevice } from './device';
-import { getServerNow } from './serverClock';
+import { readPhoneFix } from './phonePosition';
 import { putSosPosition } from './sos';
 
-/**
- * @typedef {{lat: number, lng: number, accuracyM: ?number, at: string}} SosFix
- * @typedef {'starting' | 'sending' | 'denied' | 'interrupted'} SosTrackingStatus
- */
+/** @typedef {'starting' | 'sending' | 'denied' | 'interrupted'} SosTrackingStatus */
 
 export const SOS_POSITION_INTERVAL_MS = 10_000;
 // A position request has no timeout of its own, and indoors it can stay pending.
@@ -16,17 +12,6 @@ const statusListeners = new Set();
 let status = 'starting';
 let sendTimer = null;
 let interruptionTimer = null;
-
-/** @returns {Promise<SosFix | null>} Null without permission. `at` is on the server's clock. */
-export async function readSosFix() {
-  const { location } = getDevice();
-  if ((await location.getPermission()) !== 'granted') {
-    return null;
-  }
-  const { lat, lng, accuracyM, timestamp } = await location.getCurrentPosition();
-  const ageMs = Math.max(0, Date.now() - timestamp);
-  return { lat, lng, accuracyM, at: new Date(getServerNow() - ageMs).toISOString() };
-}
 
 /** Sends the phone's position now and every SOS_POSITION_INTERVAL_MS. A second call does nothing. */
 export function startSosTracking() {
@@ -60,7 +45,7 @@ async function sendPosition() {
   const isStillRunning = () => sendTimer === startedTimer;
   let nextStatus;
   try {
-    const fix = await readSosFix();
+    const fix = await readPhoneFix();
     if (fix && isStillRunning()) {
       await putSosPosition(fix);
     }

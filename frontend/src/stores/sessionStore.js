@@ -13,6 +13,7 @@ import { discardDraft } from './onboardingStore';
 import { resetRideStore } from './rideStore';
 import { closeVehicleReport } from './safetyCheckStore';
 import { cancelSosConfirmation, discardSosAlert } from './sosStore';
+import { discardPendingEnd } from './tripEndStore';
 
 /** @typedef {import('../services/apiTypes').components['schemas']['UserView']} User */
 
@@ -116,6 +117,7 @@ export async function deleteAccount() {
 // Also runs when a session starts: a response that was in flight at sign-out can refill a store.
 function resetUserStores() {
   resetRideStore();
+  discardPendingEnd();
   cancelSosConfirmation();
   closeVehicleReport();
   resetMessageDrafts();

@@ -24,8 +24,6 @@ import { loadSosAlert, saveSosAlert } from '../services/sosStorage';
 
 export const SAFETY_STATE_KEY = ['safety', 'state'];
 
-// Unauthorized, Request Timeout and Too Many Requests: the same request can succeed later.
-const RETRYABLE_STATUSES = [401, 408, 429];
 const RETRY_INTERVAL_MS = 3000;
 
 let retryTimer;
@@ -142,8 +140,7 @@ export async function sendPendingRequest() {
   try {
     await (alert.delivery === 'queued' ? sendAlert(alert) : sendSafeStatus(alert));
   } catch (error) {
-    const isRefused = error.isTransient === false && !RETRYABLE_STATUSES.includes(error.status);
-    if (isRefused && isCurrentAlert(alert)) {
+    if (error.isRefusal && isCurrentAlert(alert)) {
       setAlert({ ...getState().alert, delivery: 'refused' });
     }
   } finally {

@@ -2,6 +2,7 @@ export const motion = {
   pressMs: 100,
   pressScale: 0.98,
   pressOpacity: 0.8,
+  pressGuardMs: 500,
   sheetMs: 280,
   toastMs: 200,
   toastVisibleMs: 3000,

@@ -26,7 +26,7 @@ function getPressPosition({ position, positionAt, raisedAt }) {
  *
  * @param {object} sources
  * @param {import('../stores/sosStore').SosAlert} sources.alert
- * @param {?import('../services/sosTracking').SosFix} sources.fix The phone's newest position.
+ * @param {?import('../services/phonePosition').PhoneFix} sources.fix The phone's newest position.
  * @param {?import('../services/rides').Ride} sources.ride
  * @param {?{lat: number, lng: number, at: string}} sources.vehiclePosition
  * @param {number} sources.now Epoch milliseconds on the server's clock.

@@ -27,7 +27,7 @@ describe('launch', () => {
     const server = createFakeServer();
     server.setReply(route, failConnection);
     await renderApp({ server });
-    const retryButton = await screen.findByRole('button', { name: 'Try again' });
+    const retryButton = await screen.findByRole('button', { name: 'Try again', disabled: false });
     server.setReply(route, reply);
 
     await userEvent.press(retryButton);

@@ -26,6 +26,7 @@ export function buildDefaultReplies() {
     'GET /ops/incidents': buildPage(),
     'GET /ops/drivers': buildPage(),
     'PUT /safety/sos/position': null,
+    'PUT /rides/ride-1/passenger-position': null,
     'POST /driver/pings': null,
     'POST /auth/sign-out': null,
   };

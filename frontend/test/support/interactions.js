@@ -1,9 +1,9 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 // Each helper queries again after the wait: React can replace the element before findBy resolves,
 // and an event on an unmounted element does nothing.
 
-/** Waits until the control is enabled, then presses it. */
+/** Waits until the control is enabled, which includes a new Button's press guard, then presses it. */
 export async function pressByRole(role, name) {
   const options = { name, disabled: false };
   await screen.findByRole(role, options);
@@ -15,7 +15,7 @@ export function pressButton(name) {
 }
 
 export async function pressByText(text) {
-  await screen.findByText(text);
+  await waitFor(() => expect(screen.getByText(text)).toBeEnabled());
   await fireEventAsync.press(screen.getByText(text));
 }
 

@@ -6,6 +6,7 @@ import { saveSessionToken } from '../../src/services/sessionToken';
 import { connectTracking, stopTracking } from '../../src/services/tracking';
 import { restoreLanguage } from '../../src/stores/languageStore';
 import { useOnboardingStore } from '../../src/stores/onboardingStore';
+import { connectTripEnd } from '../../src/stores/tripEndStore';
 import { buildUser } from './factories';
 import { installFakeDevice } from './fakeDevice';
 import { createFakeServer } from './fakeServer';
@@ -54,6 +55,7 @@ export async function renderApp({
     server.setRide(ride);
   }
   connectTracking();
+  connectTripEnd();
   render(<App />);
   await act(async () => {});
   return { server, device: fakeDevice };

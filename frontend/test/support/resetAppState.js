@@ -9,6 +9,7 @@ import { useSafetyCheckStore } from '../../src/stores/safetyCheckStore';
 import { useSessionStore } from '../../src/stores/sessionStore';
 import { useSosStore } from '../../src/stores/sosStore';
 import { hideToast } from '../../src/stores/toastStore';
+import { useTripEndStore } from '../../src/stores/tripEndStore';
 import { buildTime } from './factories';
 
 /** Clears the module state that a process restart would clear. */
@@ -23,5 +24,6 @@ export function resetAppState() {
   useSafetyCheckStore.setState(useSafetyCheckStore.getInitialState());
   useSessionStore.setState(useSessionStore.getInitialState());
   useSosStore.setState(useSosStore.getInitialState());
+  useTripEndStore.setState(useTripEndStore.getInitialState());
   syncServerClock(buildTime());
 }

@@ -116,6 +116,15 @@ export const DRIVER_RIDE_STATES = {
   'driver-trip-offline': () =>
     buildTripState({ steps: [waitForText('End trip'), disconnectServer()] }),
   'driver-trip-end-early': () => buildTripState({ steps: [pressControl('End trip')] }),
+  'driver-trip-end-pending': () =>
+    buildTripState({
+      steps: [
+        pressControl('End trip'),
+        disconnectServer(),
+        pressControl('Yes, end trip'),
+        waitForText('You ended the trip'),
+      ],
+    }),
   'driver-trip-cancel': () => buildTripState({ steps: [pressControl('Cancel ride')] }),
 
   'driver-collect': () => buildJobState(buildCompletedRide()),

@@ -129,6 +129,10 @@ export const RIDE_STATES = {
     ]),
   'cancel-ride-in-trip': () =>
     buildRideState(buildTrip({ cancellationFee: 86 }), [OPEN_CANCELLATION]),
+  'cancel-ride-estimated-fee': () =>
+    buildRideState(buildTrip({ cancellationFee: 112, isDistanceEstimated: true }), [
+      OPEN_CANCELLATION,
+    ]),
   'ride-cancelled': () => buildCancelledState({ cancelCause: 'no_show' }),
   'ride-cancelled-fee': () =>
     buildCancelledState({ cancelCause: 'no_woman_traveller', cancellationFee: 30 }),

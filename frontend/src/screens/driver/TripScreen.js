@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { ActionNotice } from '../../components/ActionNotice';
 import { TripProgress } from '../../components/ride/TripProgress';
 import { useOwnProgress } from '../../hooks/useOwnProgress';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useTripCompletion } from '../../hooks/useTripCompletion';
+import { formatTime } from '../../utils/format';
 import { DrivingLayout } from './ride/DrivingLayout';
 
 const ARRIVAL_TIME_REFRESH_MS = 15_000;
@@ -17,18 +19,30 @@ export function TripScreen({ ride }) {
       ride={ride}
       destination={ride.drop}
       action={{
-        label: t('driver.trip.end'),
+        label: t(completion.delayedEnd ? 'driver.trip.ending' : 'driver.trip.end'),
         isLoading: completion.isEnding,
-        errorMessage: completion.errorMessage,
         onPress: completion.requestTripEnd,
       }}
+      notice={
+        completion.delayedEnd && (
+          <ActionNotice
+            icon="wifi-off"
+            tone="accent"
+            message={t('driver.trip.pendingEnd', {
+              time: formatTime(completion.delayedEnd.endedAt),
+            })}
+            actionLabel={t('driver.trip.withdrawEnd')}
+            onAction={completion.withdrawEnd}
+          />
+        )
+      }
       confirmation={
         completion.isConfirming && {
           title: t('driver.trip.confirmTitle'),
           message: t('driver.trip.confirmMessage', { destination: ride.drop.label }),
           confirmLabel: t('driver.trip.confirm'),
           onConfirm: completion.endTrip,
-          onCancel: completion.continueTrip,
+          onCancel: completion.closeConfirmation,
         }
       }
     >

@@ -19,7 +19,7 @@ export function InTripScreen({ ride }) {
   return (
     <TrackingLayout ride={ride} footer={<RideActions ride={ride} />}>
       <LiveTripProgress ride={ride} />
-      <StalePositionNotice />
+      <StalePositionNotice tripId={ride.id} />
       <DriverRow driver={ride.driver} />
       <ChangeDestinationButton />
     </TrackingLayout>

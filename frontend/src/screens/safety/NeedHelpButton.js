@@ -10,6 +10,7 @@ export function NeedHelpButton({ rideId }) {
   return (
     <Button
       variant="danger"
+      isEmergency
       icon="alarm-light"
       label={t('safety.check.needHelp')}
       onPress={raiseSos}

@@ -21,6 +21,7 @@ export function SosButton({ rideId }) {
   return (
     <Button
       variant="danger"
+      isEmergency
       icon="alarm-light"
       isCompact
       label={t(isActive ? 'safety.button.active' : 'safety.button.idle')}

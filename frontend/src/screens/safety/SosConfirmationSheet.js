@@ -18,6 +18,7 @@ export function SosConfirmationSheet({ rideId }) {
     <>
       <Button
         variant="danger"
+        isEmergency
         icon="alarm-light"
         label={t('safety.confirm.raise', { number })}
         onPress={raiseSos}

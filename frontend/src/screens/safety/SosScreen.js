@@ -47,6 +47,7 @@ export function SosScreen({ alert }) {
       <PinnedFooter isContentCut={isOverflowing}>
         <Button
           variant="danger"
+          isEmergency
           icon="phone"
           label={t('safety.sos.callAgain', { number })}
           onPress={openDialler}
@@ -54,6 +55,7 @@ export function SosScreen({ alert }) {
         <View style={styles.secondaryActions}>
           {sos.contactStatus !== 'sent' && (
             <Button
+              isEmergency
               label={t('safety.sms.open')}
               onPress={sos.openPreparedSms}
               style={styles.action}

@@ -62,6 +62,7 @@ function SosCallButton() {
   return (
     <Button
       variant="danger"
+      isEmergency
       icon="phone"
       label={t('sharing.sos.call', { number })}
       onPress={openDialler}

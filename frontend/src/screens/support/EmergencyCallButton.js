@@ -11,6 +11,7 @@ export function EmergencyCallButton() {
   return (
     <Button
       isCompact
+      isEmergency
       variant="secondary"
       icon="phone"
       label={t('support.emergency', { number })}

@@ -4,6 +4,7 @@ import { renderDriverApp } from '../../support/driver';
 import { buildAssignedRide, buildStartedRide, buildTime } from '../../support/factories';
 import { ErrorReply, failConnection } from '../../support/fakeServer';
 import { enterText, pressButton } from '../../support/interactions';
+import { waitOutPressGuard } from '../../support/timers';
 
 const START_ROUTE = 'POST /rides/ride-1/start';
 
@@ -24,6 +25,7 @@ describe('ride code', () => {
     await renderAtPickup();
 
     await enterText('Ride code', '482');
+    await waitOutPressGuard();
 
     expect(screen.getByRole('button', { name: 'Start trip' })).toBeDisabled();
   });
@@ -75,6 +77,7 @@ describe('ride code', () => {
     await renderAtPickup({ codeLockedUntil: buildTime(-1) });
 
     await enterText('Ride code', '4821');
+    await waitOutPressGuard();
 
     expect(screen.getByRole('button', { name: 'Start trip' })).toBeEnabled();
   });

@@ -9,7 +9,7 @@ import {
 } from '../../support/factories';
 import { ErrorReply, failConnection } from '../../support/fakeServer';
 import { pressButton, pressByRole } from '../../support/interactions';
-import { advanceTime } from '../../support/timers';
+import { advanceTime, waitOutPressGuard } from '../../support/timers';
 
 const CANCEL_ROUTE = 'POST /rides/ride-1/cancel';
 const ARRIVE_ROUTE = 'POST /rides/ride-1/arrive';
@@ -49,6 +49,7 @@ describe('cancellation by the driver', () => {
     await renderRide(buildAssignedRide());
 
     await pressButton('Cancel ride');
+    await waitOutPressGuard();
 
     expect(screen.getByRole('button', { name: 'Yes, cancel ride' })).toBeDisabled();
   });
@@ -93,6 +94,7 @@ describe('cancellation by the driver', () => {
     await selectReason('She didn’t come');
 
     await advanceTime(6000);
+    await waitOutPressGuard();
 
     expect(screen.getByRole('button', { name: 'Yes, cancel ride' })).toBeEnabled();
   });

@@ -56,7 +56,7 @@ describe('InTripScreen', () => {
   it('attributes a stale position to the driver while the socket is open', async () => {
     await renderTrip({ positionAgeS: 30 });
 
-    expect(await screen.findByText(/^Waiting for your driver’s location/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Your driver’s phone seems to be offline/)).toBeOnTheScreen();
   });
 
   it('says that it is reconnecting while the socket is closed', async () => {

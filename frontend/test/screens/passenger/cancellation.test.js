@@ -73,7 +73,7 @@ describe('cancellation by the passenger', () => {
     const server = await openCancellation(buildLateRide());
 
     fireEvent.press(screen.getByRole('radio', { name: 'The wait is too long' }));
-    fireEvent.press(screen.getByRole('button', { name: 'Cancel with ₹30 fee' }));
+    await pressButton('Cancel with ₹30 fee');
     await screen.findByRole('tab', { name: 'Home' });
 
     expect(server.getRequests(CANCEL_ROUTE)[0].body).toEqual({

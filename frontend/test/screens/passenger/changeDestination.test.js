@@ -10,6 +10,7 @@ import {
 import { createFakeServer, ErrorReply, failConnection, timeOut } from '../../support/fakeServer';
 import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
+import { advanceTime, waitOutPressGuard } from '../../support/timers';
 
 const QUOTE_ROUTE = 'POST /rides/ride-1/destination-quotes';
 const CHANGE_ROUTE = 'PUT /rides/ride-1/destination';
@@ -43,10 +44,14 @@ async function openSearch(quoteReply = buildDestinationQuote()) {
   return server;
 }
 
-async function openQuote(quoteReply) {
-  const server = await openSearch(quoteReply);
+async function selectNewDrop() {
   await userEvent.paste(screen.getByLabelText('New destination'), 'lal');
   await pressButton(/Mavalli/);
+}
+
+async function openQuote(quoteReply) {
+  const server = await openSearch(quoteReply);
+  await selectNewDrop();
   return server;
 }
 
@@ -56,6 +61,29 @@ describe('changing the destination', () => {
 
     expect(await screen.findByText('₹170')).toBeOnTheScreen();
     expect(screen.getByText(/₹234/)).toBeOnTheScreen();
+  });
+
+  it('sends the passenger’s position with the quote while the driver is offline', async () => {
+    const server = await openSearch();
+    await advanceTime(20_000);
+    await advanceTime(1000);
+
+    await selectNewDrop();
+
+    await screen.findByText('₹170');
+    expect(server.getRequests(QUOTE_ROUTE)).toMatchObject([
+      { body: { position: { lat: 12.9719 } } },
+    ]);
+  });
+
+  it('does not say that an offline driver has been told', async () => {
+    const server = await openQuote();
+    server.setReply(CHANGE_ROUTE, buildChangedRide());
+    await advanceTime(20_000);
+
+    await pressButton('Accept new fare');
+
+    expect(await screen.findByText(/offline, so please tell her\.$/)).toBeOnTheScreen();
   });
 
   it('keeps SOS on the screen beside the new fare', async () => {
@@ -131,6 +159,7 @@ describe('changing the destination', () => {
     await openQuote(new ErrorReply(422, 'trip_too_long'));
 
     expect(await screen.findByText(/That trip is too long/)).toBeOnTheScreen();
+    await waitOutPressGuard();
     expect(screen.getByRole('button', { name: 'Accept new fare' })).toBeDisabled();
   });
 

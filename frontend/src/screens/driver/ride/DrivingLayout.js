@@ -17,8 +17,9 @@ import { SecondaryActions } from './SecondaryActions';
  * @param {object} props
  * @param {{label: string, isLoading: boolean, errorMessage?: string, onPress: () => void}} props.action
  * @param {object | false} props.confirmation The ConfirmSheet props, while `action` needs confirming.
+ * @param {import('react').ReactNode} [props.notice] Shown above the buttons.
  */
-export function DrivingLayout({ ride, destination, action, confirmation, children }) {
+export function DrivingLayout({ ride, destination, action, confirmation, notice, children }) {
   const { t } = useTranslation();
   const openDirections = useDirections(destination);
   const { label, isLoading, errorMessage, onPress } = action;
@@ -30,6 +31,7 @@ export function DrivingLayout({ ride, destination, action, confirmation, childre
         MapComponent={OwnLegMap}
         footer={
           <>
+            {notice}
             {errorMessage && !confirmation && <Notice tone="danger" message={errorMessage} />}
             <View style={styles.actions}>
               <Button

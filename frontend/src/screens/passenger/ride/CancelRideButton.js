@@ -29,7 +29,10 @@ export function CancelRideButton({ ride }) {
 function PassengerCancellationSheet({ ride, onClose }) {
   const { t } = useTranslation();
   const [reason, setReason] = useState(null);
-  const { fee, cancelRide, isCancelling, errorMessage } = usePassengerCancellation(ride, reason);
+  const { fee, isFeeEstimated, cancelRide, isCancelling, errorMessage } = usePassengerCancellation(
+    ride,
+    reason,
+  );
   const isInTrip = ride.status === 'in_trip';
   const name = getFirstName(ride.driver.name);
   const confirmLabel =
@@ -55,6 +58,7 @@ function PassengerCancellationSheet({ ride, onClose }) {
       {fee > 0 ? (
         <CancellationFeeCard
           fee={fee}
+          isEstimated={isFeeEstimated}
           message={t(`cancellation.passenger.feeMessage.${ride.status}`, { name })}
         />
       ) : (

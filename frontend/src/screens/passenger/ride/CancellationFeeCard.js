@@ -5,7 +5,7 @@ import { Card, Text } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatRupees } from '../../../utils/format';
 
-export function CancellationFeeCard({ fee, message }) {
+export function CancellationFeeCard({ fee, isEstimated, message }) {
   const { t } = useTranslation();
   return (
     <Card isMuted accessible aria-live="polite" style={styles.card}>
@@ -18,6 +18,11 @@ export function CancellationFeeCard({ fee, message }) {
       <Text variant="bodySmall" color="textSecondary">
         {message}
       </Text>
+      {isEstimated && (
+        <Text variant="bodySmall" color="textSecondary">
+          {t('ride.trip.feeEstimated')}
+        </Text>
+      )}
     </Card>
   );
 }

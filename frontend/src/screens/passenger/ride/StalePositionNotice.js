@@ -2,11 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components';
 import { useIsOffline } from '../../../hooks/useIsOffline';
+import { usePassengerPosition } from '../../../hooks/usePassengerPosition';
 import { useSocketStatus } from '../../../hooks/useSocketStatus';
 import { useStalePositionAge } from '../../../hooks/useStalePositionAge';
 
-/** Says whose connection is missing while the position is stale: this phone's or the driver's. */
-export function StalePositionNotice() {
+/**
+ * Says whose connection is missing while the position is stale: this phone's or the driver's.
+ * With `tripId`, the passenger's own position is sent while the driver's is missing.
+ */
+export function StalePositionNotice({ tripId }) {
   const { t } = useTranslation();
   const isStale = useStalePositionAge() !== null;
   const isOffline = useIsOffline();
@@ -16,9 +20,23 @@ export function StalePositionNotice() {
   if (!isStale) {
     return null;
   }
-  return isConnected ? (
-    <Notice icon="clock" message={t('ride.tracking.waitingForPosition')} />
+  if (!isConnected) {
+    return <Notice icon="refresh-cw" message={t('ride.tracking.reconnecting')} />;
+  }
+  return tripId ? (
+    <DriverOfflineNotice rideId={tripId} />
   ) : (
-    <Notice icon="refresh-cw" message={t('ride.tracking.reconnecting')} />
+    <Notice icon="clock" message={t('ride.tracking.waitingForPosition')} />
+  );
+}
+
+function DriverOfflineNotice({ rideId }) {
+  const { t } = useTranslation();
+  const position = usePassengerPosition(rideId);
+  return (
+    <>
+      <Notice icon="wifi-off" message={t('ride.tracking.driverOffline')} />
+      {position && <Notice icon="map-pin" message={t('ride.tracking.usingOwnPosition')} />}
+    </>
   );
 }
