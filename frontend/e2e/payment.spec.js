@@ -9,7 +9,7 @@ async function openCompletedRide({ api, openApp }) {
   return { passengerPage, driverPage: await openApp(driver, PICKUP) };
 }
 
-/** @param {'Succeed' | 'Fail'} outcome A button of the preview's fake UPI app. */
+/** @param {'Succeed' | 'Fail' | 'Stall'} outcome A button of the preview's fake UPI app. */
 async function payByUpi(page, outcome) {
   await getButton(page, 'Pay by UPI').click();
   await getButton(page, 'Pay ₹80 by UPI').click();
@@ -47,4 +47,28 @@ test('Not paid frees the driver and gives the passenger an open fee', async ({ a
 
   await expect(driverPage.getByRole('switch', { name: 'Online' })).toBeVisible();
   await expect(passengerPage.getByText(/₹80 is now an open fee/)).toBeVisible();
+});
+
+test('the driver records cash after a failed UPI payment', async ({ api, openApp }) => {
+  const { passengerPage, driverPage } = await openCompletedRide({ api, openApp });
+  await payByUpi(passengerPage, 'Fail');
+
+  await getButton(driverPage, 'She paid in cash').click();
+  await getButton(driverPage, 'I received ₹80').click();
+
+  await expect(driverPage.getByRole('switch', { name: 'Online' })).toBeVisible();
+  await expect(passengerPage.getByText('Payment received. Thank you.')).toBeVisible();
+});
+
+test('Home leads back to Pay after a pending payment times out', async ({ api, openApp }) => {
+  const { passengerPage } = await openCompletedRide({ api, openApp });
+  await payByUpi(passengerPage, 'Stall');
+  await getButton(passengerPage, 'Don’t wait').click();
+  await api.advanceClock(360);
+
+  await getButton(passengerPage, 'Pay now').click();
+  await getButton(passengerPage, 'Try UPI again').click();
+  await getButton(passengerPage, 'Succeed').click();
+
+  await expect(passengerPage.getByText('Payment received. Thank you.')).toBeVisible();
 });

@@ -12,6 +12,7 @@ import { AFTER_RIDE_STATES } from './states/afterRide';
 import { DRIVER_STATES } from './states/driver';
 import { OPERATIONS_STATES } from './states/operations';
 import { PASSENGER_STATES } from './states/passenger';
+import { PAYMENT_STATES } from './states/payments';
 import { RIDE_STATES } from './states/ride';
 import { SAFETY_STATES } from './states/safety';
 import { SHARED_TRIP_STATES } from './states/sharedTrip';
@@ -26,6 +27,7 @@ const STATES = {
   ...SAFETY_STATES,
   ...SHARED_TRIP_STATES,
   ...AFTER_RIDE_STATES,
+  ...PAYMENT_STATES,
   ...DRIVER_STATES,
   ...OPERATIONS_STATES,
 };

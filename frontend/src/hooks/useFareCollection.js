@@ -21,8 +21,10 @@ export function useFareCollection(ride) {
   const cashConfirmation = useRideAction(() => confirmCash(ride.id));
   const nonPayment = useRideAction(() => reportNonPayment(ride.id));
   const [isConfirmingNonPayment, setIsConfirmingNonPayment] = useState(false);
+  const [isCashSheetRequested, setIsCashSheetRequested] = useState(false);
   const stage = getPaymentStage(ride);
-  const { method, amount } = ride.payment;
+  const { method } = ride.payment;
+  const amount = ride.totalAmount;
 
   useEffect(() => {
     if (stage === 'unpaid') {
@@ -34,6 +36,11 @@ export function useFareCollection(ride) {
     }
   }, [stage, method, amount, hasOffer, t]);
 
+  function openCashSheet() {
+    cashConfirmation.reset();
+    setIsCashSheetRequested(true);
+  }
+
   function openNonPaymentSheet() {
     nonPayment.reset();
     setIsConfirmingNonPayment(true);
@@ -44,6 +51,9 @@ export function useFareCollection(ride) {
     confirmCash: () => cashConfirmation.mutate(),
     isConfirmingCash: cashConfirmation.isPending,
     cashError: cashConfirmation.error && getErrorMessage(cashConfirmation.error),
+    isCashSheetOpen: isCashSheetRequested && stage !== 'paid',
+    openCashSheet,
+    closeCashSheet: () => setIsCashSheetRequested(false),
     isNonPaymentSheetOpen: isConfirmingNonPayment && stage !== 'paid',
     openNonPaymentSheet,
     closeNonPaymentSheet: () => setIsConfirmingNonPayment(false),

@@ -3,13 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { rateRide } from '../services/rides';
-import { dismissRide } from '../stores/rideStore';
 import { showToast } from '../stores/toastStore';
 import { getErrorMessage } from '../utils/errorMessage';
 import { useHaptics } from './useHaptics';
 
-/** The optional rating of a completed ride. `submitForm` dismisses the ride unless it fails. */
-export function useRatingForm(ride) {
+/** The optional rating of a completed ride. `submitForm` calls `onDone` unless it fails. */
+export function useRatingForm(ride, onDone) {
   const { t } = useTranslation();
   const haptics = useHaptics();
   const queryClient = useQueryClient();
@@ -23,7 +22,7 @@ export function useRatingForm(ride) {
     onSuccess: () => {
       queryClient.invalidateQueries({ queryKey: ['rides'] });
       showToast({ message: t('ride.rating.thanks') });
-      dismissRide();
+      onDone();
     },
     onError: (error) =>
       setErrorMessage(error.isTransient ? t('ride.rating.notSent') : getErrorMessage(error)),
@@ -42,7 +41,7 @@ export function useRatingForm(ride) {
     } else if (trimmedComment) {
       setErrorMessage(t('ride.rating.starsRequired'));
     } else {
-      dismissRide();
+      onDone();
     }
   }
 
@@ -52,7 +51,7 @@ export function useRatingForm(ride) {
     comment,
     setComment,
     submitForm,
-    skipRating: dismissRide,
+    skipRating: () => onDone(),
     isSubmitting: isPending,
     errorMessage,
   };

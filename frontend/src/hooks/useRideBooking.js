@@ -39,7 +39,8 @@ export function useRideBooking() {
       requestNotificationPermission();
     },
     onError: (error) => {
-      if (isQuoteOutdated(error)) {
+      // After `unpaid_trips`, the new quote has the amount, until the trips are paid.
+      if (isQuoteOutdated(error) || error.code === 'unpaid_trips') {
         quoteQuery.refetch();
       }
       if (error.code === 'safety_check_unanswered') {
@@ -54,6 +55,7 @@ export function useRideBooking() {
   const isQuoteRefreshed = isQuoteOutdated(booking.error);
   const hasCheck = Boolean(useSafetyState()?.check);
   const isCheckAnswered = booking.error?.code === 'safety_check_unanswered' && !hasCheck;
+  const isRefusedAsUnpaid = booking.error?.code === 'unpaid_trips';
 
   function selectRideType(selectedRideType) {
     haptics.playSelection();
@@ -80,6 +82,6 @@ export function useRideBooking() {
     isQuoteRefreshed,
     submitBooking: () => booking.mutate({ quoteId: quote.id, rideType, ...choices }),
     isBooking: booking.isPending,
-    bookingError: isQuoteRefreshed || isCheckAnswered ? null : booking.error,
+    bookingError: isQuoteRefreshed || isCheckAnswered || isRefusedAsUnpaid ? null : booking.error,
   };
 }

@@ -66,6 +66,12 @@ export function dismissRide() {
   }
 }
 
+/** Shows a dismissed `ride` again, so that its passenger can pay for it. */
+export function reopenRide(ride) {
+  setState({ dismissedRideIds: getState().dismissedRideIds.filter((id) => id !== ride.id) });
+  applyRide(ride);
+}
+
 export function applyDriverPing({ rideId, lat, lng, heading, at }) {
   const { ride, driverPosition } = getState();
   const isNewest = !driverPosition || Date.parse(at) > Date.parse(driverPosition.at);

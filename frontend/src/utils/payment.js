@@ -10,7 +10,7 @@ import { formatDateTime } from './format';
  */
 export function getCheckoutStage(payment) {
   // "Not paid" also fails a cash payment, which says nothing about a UPI checkout.
-  if (payment?.method !== 'digital') {
+  if (payment?.method !== 'digital' || payment.status === 'refunded') {
     return 'due';
   }
   if (payment.status === 'failed') {
@@ -25,14 +25,42 @@ export function getCheckoutStage(payment) {
  * @param {Schemas['RideView']} ride A completed ride.
  * @returns {'paid' | 'unpaid' | 'cash' | 'due' | 'waiting' | 'failed'}
  */
-export function getPaymentStage({ payment, fee }) {
+export function getPaymentStage({ payment, fee, collectionDueAt }) {
   if (payment.status === 'paid' || fee?.status === 'settled') {
     return 'paid';
   }
   if (fee) {
     return 'unpaid';
   }
+  if (payment.status === 'refunded' && !collectionDueAt) {
+    return 'paid';
+  }
   return payment.method === 'cash' ? 'cash' : getCheckoutStage(payment);
+}
+
+/** Whether `ride` is completed and its total is neither paid nor a fee. */
+export function isAwaitingPayment(ride) {
+  return ride.status === 'completed' && !['paid', 'unpaid'].includes(getPaymentStage(ride));
+}
+
+/**
+ * The texts of a ride's refunds. A ride that an earlier release cached has no `refunds`.
+ *
+ * @param {Schemas['RideView']} ride
+ * @returns {{id: string, label: string, amount: number, details: string[]}[]}
+ */
+export function listRefundRows({ refunds = [] }) {
+  return refunds.map(({ id, reason, amount, refundedAt, bankReference }) => ({
+    id,
+    amount,
+    label: refundedAt
+      ? t('payment.refund.sent', { date: formatDateTime(refundedAt, 'd MMM') })
+      : t('payment.refund.due'),
+    details: [
+      t(`payment.refund.reason.${reason}`),
+      bankReference && t('payment.refund.bankReference', { reference: bankReference }),
+    ].filter(Boolean),
+  }));
 }
 
 /** "Fee carried from 8 Jan". The amount can combine cancellation fees and unpaid rides. */

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import { listFareRows } from './fareRows';
 import { formatDateTime, formatRouteSummary, formatRupees, formatTime } from './format';
-import { getPaymentStage } from './payment';
+import { getPaymentStage, listRefundRows } from './payment';
 
 const REFERENCE_LENGTH = 8;
 
@@ -23,12 +23,16 @@ export function buildReceiptText(ride) {
     t('history.receipt.route', { pickup: pickup.area, drop: drop.area }),
     `${t(`common.rideType.${rideType}`)} · ${formatRouteSummary(drivenDistanceM, drivenDurationS)}`,
   ];
+  if (ride.isDistanceEstimated) {
+    trip.push(t('history.receipt.estimatedDistance'));
+  }
   const fare = listFareRows(ride).map(formatRow);
   const total = [
     formatRow({ label: t('ride.fare.total'), amount: ride.totalAmount }),
     describePayment(ride),
   ];
-  return [heading, trip, fare, total].map((lines) => lines.join('\n')).join('\n\n');
+  const refunds = listRefundRows(ride).map((row) => [formatRow(row), ...row.details]);
+  return [heading, trip, fare, total, ...refunds].map((lines) => lines.join('\n')).join('\n\n');
 }
 
 function formatRow({ label, amount }) {
@@ -42,7 +46,10 @@ function describePayment(ride) {
   if (getPaymentStage(ride) !== 'paid') {
     return t('history.receipt.notPaid');
   }
-  return ride.fee
-    ? t('history.receipt.paidLater')
+  if (ride.fee) {
+    return t('history.receipt.paidLater');
+  }
+  return ride.payment.status === 'refunded'
+    ? t('ride.payment.status.refunded')
     : t(`ride.payment.paidWith.${ride.payment.method}`);
 }

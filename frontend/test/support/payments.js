@@ -14,8 +14,21 @@ export function buildFee(overrides) {
     reservedByRideId: null,
     settledOnRideId: null,
     disputeTicketId: null,
+    isHeld: false,
     restsOnDistantArrival: false,
     payment: null,
+    ...overrides,
+  };
+}
+
+export function buildRideRefund(overrides) {
+  return {
+    id: 'refund-1',
+    reason: 'duplicate_payment',
+    amount: 125,
+    createdAt: '2027-01-08T10:00:00Z',
+    refundedAt: null,
+    bankReference: null,
     ...overrides,
   };
 }

@@ -1,6 +1,6 @@
 import { buildReceiptText } from '../../src/utils/receipt';
 import { buildCompletedRide, buildPayment } from '../support/factories';
-import { buildFee } from '../support/payments';
+import { buildFee, buildRideRefund } from '../support/payments';
 
 describe('buildReceiptText', () => {
   it('itemises the total, with areas and without names', () => {
@@ -31,7 +31,34 @@ describe('buildReceiptText', () => {
     ]);
   });
 
+  it('says when part of the distance is estimated', () => {
+    const ride = buildCompletedRide({ isDistanceEstimated: true });
+
+    expect(buildReceiptText(ride)).toContain('Part of the distance is estimated');
+  });
+
+  it('lists a reduction by operations', () => {
+    const fareLines = [{ kind: 'operator_reduction', amount: -25, rate: null }];
+
+    expect(buildReceiptText(buildCompletedRide({ fareLines }))).toContain(
+      'Reduced by Vahini: −₹25',
+    );
+  });
+
+  it('ends with a sent refund and its bank reference', () => {
+    const refund = buildRideRefund({ refundedAt: '2027-01-09T10:00:00Z', bankReference: 'UTR42' });
+
+    const lines = buildReceiptText(buildCompletedRide({ refunds: [refund] })).split('\n');
+
+    expect(lines.slice(-3)).toEqual([
+      'Refund sent on 9 Jan: ₹125',
+      'This payment wasn’t needed',
+      'Bank reference UTR42',
+    ]);
+  });
+
   it.each([
+    ['refunded', null, 'Refunded'],
     ['pending', null, 'Not paid yet'],
     ['failed', buildFee({ status: 'open' }), 'Not paid yet'],
     ['failed', buildFee({ status: 'settled' }), 'Paid later'],

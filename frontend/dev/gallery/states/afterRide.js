@@ -41,7 +41,7 @@ function buildUpiState(paymentOverrides) {
   });
 }
 
-function buildPastRide(ageDays, overrides) {
+export function buildPastRide(ageDays, overrides) {
   const buildPastTime = (minutes) => buildTime(minutes * 60 - ageDays * DAY_S);
   return buildCompletedRide({
     id: `past-ride-${ageDays}`,
@@ -58,7 +58,7 @@ function buildPastRide(ageDays, overrides) {
   });
 }
 
-function buildLateCancellation() {
+export function buildLateCancellation() {
   return buildCancelledRide({
     id: 'cancelled-ride',
     statusTimes: { requested: buildTime(-DAY_S), cancelled: buildTime(300 - DAY_S) },
@@ -87,7 +87,7 @@ function addActiveLink(state, rideId) {
   return { ...state, replies: { ...state.replies, ...shareState } };
 }
 
-function buildDetailState(ride, reply = ride, steps = []) {
+export function buildDetailState(ride, reply = ride, steps = []) {
   return {
     user,
     steps: [OPEN_HISTORY, pressControl(ride.drop.label), ...steps],

@@ -8,9 +8,9 @@ const APPEARANCES = {
   waived: { tone: 'neutral' },
 };
 
-export function FeeStatusBadge({ fee: { status, disputeTicketId } }) {
+export function FeeStatusBadge({ fee: { status, isHeld } }) {
   const { t } = useTranslation();
-  const isDisputed = status === 'open' && Boolean(disputeTicketId);
+  const isDisputed = status === 'open' && isHeld;
   const label = isDisputed ? t('payment.fee.disputed') : t(`payment.fee.status.${status}`);
   return <Badge label={label} {...APPEARANCES[status]} />;
 }

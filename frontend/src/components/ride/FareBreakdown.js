@@ -6,6 +6,7 @@ import { listFareRows } from '../../utils/fareRows';
 import { formatRupees } from '../../utils/format';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
+import { Notice } from '../Notice';
 import { Text } from '../Text';
 
 /**
@@ -27,6 +28,9 @@ export function FareBreakdown({ ride, totalBadge, children }) {
           </View>
         ))}
       </View>
+      {ride.isDistanceEstimated && (
+        <Notice icon="info" message={t('history.receipt.estimatedDistance')} />
+      )}
       <Divider />
       <View accessible style={styles.row}>
         <View style={[styles.row, styles.description]}>

@@ -17,11 +17,15 @@ function describeRide({ status, fee, drivenDistanceM, rideType }, t) {
   return t(fee ? `history.fee.status.${fee.status}` : `common.rideType.${rideType}`);
 }
 
-/** `timeLabel` is the ride's date or time, whichever its group's heading does not state. */
-export function HistoryItem({ ride, timeLabel, onPress }) {
+/**
+ * `timeLabel` is the ride's date or time, whichever its group's heading does not state. With
+ * `isDriver`, the amount excludes a carried fee, which belongs to another ride's driver.
+ */
+export function HistoryItem({ ride, timeLabel, isDriver, onPress }) {
   const { t } = useTranslation();
   const isCompleted = ride.status === 'completed';
-  const amount = isCompleted ? ride.totalAmount : ride.fee?.amount;
+  const completedAmount = isDriver ? ride.finalFare : ride.totalAmount;
+  const amount = isCompleted ? completedAmount : ride.fee?.amount;
   const isWaived = ride.fee?.status === 'waived';
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -46,6 +50,11 @@ export function HistoryItem({ ride, timeLabel, onPress }) {
           {isCompleted && <RidePaymentBadge ride={ride} />}
           {ride.status === 'cancelled' && <Badge label={t('history.cancelled')} />}
         </View>
+        {isDriver && isCompleted && ride.carriedFee > 0 && (
+          <Text variant="caption" color="textSecondary">
+            {t('history.carriedFee', { amount: formatRupees(ride.carriedFee) })}
+          </Text>
+        )}
       </View>
     </Card>
   );

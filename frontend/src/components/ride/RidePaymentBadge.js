@@ -13,5 +13,8 @@ export function RidePaymentBadge({ ride: { payment, fee }, isMethodShown }) {
   if (fee.status === 'open') {
     return <Badge tone="danger" label={t('history.notPaid')} />;
   }
+  if (fee.status === 'waived' && payment.status === 'refunded') {
+    return <PaymentStatusBadge payment={payment} />;
+  }
   return <FeeStatusBadge fee={fee} />;
 }

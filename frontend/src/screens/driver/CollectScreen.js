@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, ConfirmSheet, Notice, Screen } from '../../components';
+import { TotalReductionNotice } from '../../components/payment/TotalReductionNotice';
 import { FareBreakdown } from '../../components/ride/FareBreakdown';
 import { RouteStops } from '../../components/ride/RouteStops';
 import { TripSummaryBadge } from '../../components/ride/TripSummaryBadge';
 import { useFareCollection } from '../../hooks/useFareCollection';
 import { spacing } from '../../theme';
 import { formatRupees, formatTime } from '../../utils/format';
+import { isAwaitingPayment } from '../../utils/payment';
 import { SosButton } from '../safety/SosButton';
 import { StopSharingNotice } from '../shared/StopSharingNotice';
 import { ReportButton } from '../support/ReportButton';
@@ -25,6 +27,7 @@ export function CollectScreen({ ride }) {
       footer={<CollectFooter ride={ride} collection={collection} />}
     >
       <AmountCard ride={ride} stage={collection.stage} />
+      <TotalReductionNotice totalAmount={ride.totalAmount} />
       <FareBreakdown ride={ride} />
       <Card style={styles.route}>
         <View style={styles.summary}>
@@ -36,6 +39,17 @@ export function CollectScreen({ ride }) {
         />
       </Card>
       <StopSharingNotice rideId={ride.id} />
+      <ConfirmSheet
+        isVisible={collection.isCashSheetOpen}
+        title={t('payment.collect.cashTitle', { name: ride.passenger.firstName })}
+        message={t('payment.collect.cashMessage')}
+        errorMessage={collection.cashError}
+        confirmLabel={t('driver.collect.confirm', { amount: formatRupees(ride.totalAmount) })}
+        cancelLabel={t('payment.collect.keepWaiting')}
+        isLoading={collection.isConfirmingCash}
+        onConfirm={collection.confirmCash}
+        onCancel={collection.closeCashSheet}
+      />
       <ConfirmSheet
         isVisible={collection.isNonPaymentSheetOpen}
         title={t('payment.collect.notPaidTitle', { name: ride.passenger.firstName })}
@@ -66,6 +80,15 @@ function CollectFooter({ ride, collection }) {
           label={t('driver.collect.confirm', { amount: formatRupees(ride.totalAmount) })}
           isLoading={collection.isConfirmingCash}
           onPress={collection.confirmCash}
+        />
+      )}
+      {stage !== 'cash' && isAwaitingPayment(ride) && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon="cash"
+          label={t('payment.collect.paidInCash')}
+          onPress={collection.openCashSheet}
         />
       )}
       {stage === 'paid' && <Button label={t('ride.payment.done')} onPress={collection.closeRide} />}

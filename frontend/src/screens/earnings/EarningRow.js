@@ -6,15 +6,20 @@ import { formatRupees, formatTime } from '../../utils/format';
 const ICONS = {
   cash_fare: 'cash',
   digital_fare: 'smartphone',
+  late_fare: 'clock',
   fee_credited: 'plus-circle',
   fee_reversed: 'rotate-ccw',
+  fare_reversed: 'rotate-ccw',
   fee_collected: 'repeat',
 };
+
+// A waiver reverses a credit with a negative entry of the same kind.
+const REVERSAL_KINDS = { fee_credited: 'fee_reversed', late_fare: 'fare_reversed' };
 
 /** A collected fee is shown muted, because it is not part of the day's total. */
 export function EarningRow({ entry, onPress }) {
   const { t } = useTranslation();
-  const kind = entry.kind === 'fee_credited' && entry.amount < 0 ? 'fee_reversed' : entry.kind;
+  const kind = entry.amount < 0 ? (REVERSAL_KINDS[entry.kind] ?? entry.kind) : entry.kind;
 
   return (
     <ListRow

@@ -7,6 +7,7 @@ import { PaymentMethodPicker } from '../../components/payment/PaymentMethodPicke
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatRupees } from '../../utils/format';
+import { UnpaidTripsFooter } from './payment/UnpaidTripsFooter';
 
 /**
  * The fare limit and any carried fee are pinned with Book, so they cannot scroll out of view.
@@ -17,6 +18,9 @@ export function BookingFooter({ booking, onOpenFees }) {
   const isOffline = useIsOffline();
   const { quote, selectedOption, choices, updateChoices, bookingError } = booking;
 
+  if (quote?.unpaidTripsAmount) {
+    return <UnpaidTripsFooter amount={quote.unpaidTripsAmount} onOpenFees={onOpenFees} />;
+  }
   return (
     <>
       {selectedOption ? (

@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, PagedList, Screen, Text } from '../../components';
+import { PaymentDueNotice } from '../../components/payment/PaymentDueNotice';
 import { useFees } from '../../hooks/useFees';
+import { useRidesAwaitingPayment } from '../../hooks/useRidePayment';
 import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { DisputeSheet } from './fees/DisputeSheet';
@@ -12,6 +14,7 @@ import { FeeCard } from './fees/FeeCard';
 export function FeesScreen({ navigation }) {
   const { t } = useTranslation();
   const query = useFees();
+  const dueRides = useRidesAwaitingPayment();
   const [disputedFee, setDisputedFee] = useState(null);
   const hasFees = query.data?.pages[0].items.length > 0;
 
@@ -21,14 +24,21 @@ export function FeesScreen({ navigation }) {
         query={query}
         errorMessage={query.error && getErrorMessage(query.error)}
         ListHeaderComponent={
-          hasFees ? <Text color="textSecondary">{t('payment.fee.intro')}</Text> : null
+          <View style={styles.list}>
+            {dueRides.map((ride) => (
+              <PaymentDueNotice key={ride.id} ride={ride} />
+            ))}
+            {hasFees && <Text color="textSecondary">{t('payment.fee.intro')}</Text>}
+          </View>
         }
         emptyState={
-          <EmptyState
-            illustration="emptyHistory"
-            title={t('payment.fee.emptyTitle')}
-            message={t('payment.fee.emptyMessage')}
-          />
+          dueRides.length === 0 && (
+            <EmptyState
+              illustration="emptyHistory"
+              title={t('payment.fee.emptyTitle')}
+              message={t('payment.fee.emptyMessage')}
+            />
+          )
         }
         renderItem={({ item: fee }) => <FeeCard fee={fee} onDispute={() => setDisputedFee(fee)} />}
         contentContainerStyle={styles.list}

@@ -7,11 +7,13 @@ import { KnownPlaces } from '../../components/booking/KnownPlaces';
 import { PlaceTiles } from '../../components/booking/PlaceTiles';
 import { WhereToButton } from '../../components/booking/WhereToButton';
 import { RideMap } from '../../components/map/RideMap';
+import { PaymentDueNotice } from '../../components/payment/PaymentDueNotice';
 import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { useConfig } from '../../hooks/useConfig';
 import { useCurrentPlace } from '../../hooks/useCurrentPlace';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { usePickupEta } from '../../hooks/usePickupEta';
+import { useRidesAwaitingPayment } from '../../hooks/useRidePayment';
 import { useRecentPlaces, useSavedPlaces } from '../../hooks/useSavedPlaces';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useSession } from '../../hooks/useSession';
@@ -44,6 +46,7 @@ export function HomeScreen({ navigation }) {
   const recentPlaces = useRecentPlaces().slice(0, isShortScreen ? 1 : 2);
   const selectStop = useStopSelection();
   const isOffline = useIsOffline();
+  const dueUpiRide = useRidesAwaitingPayment().find(({ payment }) => payment.method === 'digital');
   const mapRef = useRef(null);
 
   const isLocationUnknown = !place && !isLoading;
@@ -103,6 +106,7 @@ export function HomeScreen({ navigation }) {
           onPress={() => startBooking('PlaceSearch', isLocationUnknown ? 'pickup' : 'drop')}
         />
       </View>
+      {dueUpiRide && <PaymentDueNotice ride={dueUpiRide} />}
       {isLocationUnknown && (
         <LocationNotice isPermissionDenied={isPermissionDenied} onRetry={() => refreshPosition()} />
       )}
@@ -117,7 +121,7 @@ export function HomeScreen({ navigation }) {
           <KnownPlaces recentPlaces={recentPlaces} origin={position} onSelect={startBookingTo} />
         </View>
       )}
-      {recentPlaces.length === 0 && !isLocationUnknown && (
+      {recentPlaces.length === 0 && !isLocationUnknown && !dueUpiRide && (
         <Card isMuted style={styles.promise}>
           <Notice tone="accent" icon="check-decagram" message={t('booking.home.promise')} />
         </Card>

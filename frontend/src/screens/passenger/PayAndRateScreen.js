@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, ListRow, Notice, Screen, Text, TextField, VehicleImage } from '../../components';
+import { Notice, Screen, Text, VehicleImage } from '../../components';
+import { TotalReductionNotice } from '../../components/payment/TotalReductionNotice';
 import { FareBreakdown } from '../../components/ride/FareBreakdown';
-import { StarInput } from '../../components/ride/StarInput';
-import { useAuthorizedImage } from '../../hooks/useAuthorizedImage';
+import { RatingFields } from '../../components/ride/RatingFields';
 import { useRatingForm } from '../../hooks/useRatingForm';
 import { useRidePayment } from '../../hooks/useRidePayment';
+import { dismissRide } from '../../stores/rideStore';
 import { sizes, spacing } from '../../theme';
 import { formatRouteSummary, formatRupees } from '../../utils/format';
 import { preventWrapping } from '../../utils/preventWrapping';
@@ -16,13 +17,11 @@ import { ReportButton } from '../support/ReportButton';
 import { PaymentFooter } from './payment/PaymentFooter';
 import { PaymentMethodRow } from './payment/PaymentMethodRow';
 
-// Equal to the maxLength of RatingRequest.comment in openapi.json.
-const MAX_COMMENT_LENGTH = 500;
 const LOW_STAR_COUNTS = [1, 2];
 
 export function PayAndRateScreen({ ride }) {
   const { t } = useTranslation();
-  const form = useRatingForm(ride);
+  const form = useRatingForm(ride, dismissRide);
   const payment = useRidePayment(ride);
 
   return (
@@ -32,6 +31,7 @@ export function PayAndRateScreen({ ride }) {
       footer={<PaymentFooter ride={ride} payment={payment} form={form} />}
     >
       <FinalFare ride={ride} />
+      <TotalReductionNotice totalAmount={ride.totalAmount} />
       <FareBreakdown ride={ride}>
         <PaymentMethodRow ride={ride} payment={payment} />
       </FareBreakdown>
@@ -69,37 +69,8 @@ function FinalFare({ ride }) {
   );
 }
 
-function RatingFields({ driver, form }) {
-  const { t } = useTranslation();
-  const photo = useAuthorizedImage(driver.photoUrl);
-  const prompt = t('ride.rating.prompt', { name: driver.name });
-
-  return (
-    <View style={styles.rating}>
-      <ListRow
-        leading={<Avatar isVerified name={driver.name} source={photo} />}
-        title={t('ride.rating.title')}
-        subtitle={prompt}
-      />
-      <StarInput label={prompt} value={form.stars} onValueChange={form.selectStars} />
-      <TextField
-        multiline
-        isLabelHidden
-        label={t('ride.rating.comment')}
-        placeholder={t('ride.rating.comment')}
-        maxLength={MAX_COMMENT_LENGTH}
-        value={form.comment}
-        onChangeText={form.setComment}
-        style={styles.comment}
-      />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   // The image takes what the amount leaves, so that the amount never wraps.
   image: { flex: 1, maxWidth: sizes.vehicleImageLarge, marginLeft: 'auto' },
-  rating: { gap: spacing.xs },
-  comment: { marginTop: spacing.md },
 });

@@ -43,6 +43,7 @@ export function HistoryScreen({ navigation }) {
         <HistoryItem
           ride={ride}
           timeLabel={timeLabel}
+          isDriver={isDriver}
           onPress={() => navigation.navigate('RideDetail', { rideId: ride.id })}
         />
       </View>

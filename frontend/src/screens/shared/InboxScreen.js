@@ -10,11 +10,12 @@ const TABS_BY_NOTICE_KIND = {
   verification_rejected: { screen: 'Home' },
   account_suspended: { screen: 'Home' },
   account_restored: { screen: 'Home' },
+  offers_missed: { screen: 'Home' },
   driver_applied: { screen: 'Drivers' },
   report_filed: { screen: 'Tickets', params: { queue: 'reports' } },
 };
 
-const FEE_NOTICE_KINDS = ['fee_charged', 'fee_waived'];
+const FEE_NOTICE_KINDS = ['fee_charged', 'fee_waived', 'fee_upheld'];
 
 /** Returns the function that opens the subject of `notice`, or undefined if it has none. */
 function getNoticeAction({ kind, ticketId, rideId }, navigation) {

@@ -16,6 +16,15 @@ const ICONS = {
   fee_charged: 'cash',
   fee_waived: 'cash',
   fee_credited: 'cash',
+  fee_upheld: 'cash',
+  fee_dropped: 'minus-circle',
+  fare_credited: 'cash',
+  credit_reversed: 'minus-circle',
+  payment_failed: 'alert-circle',
+  payment_recorded: 'check-circle',
+  refund_due: 'clock',
+  refund_sent: 'rotate-ccw',
+  offers_missed: 'power',
   ticket_replied: 'message-circle',
   ticket_closed: 'check-circle',
   report_reviewed: 'shield',
@@ -34,6 +43,7 @@ export function NoticeRow({ notice, isUnread, onPress }) {
   const kind = notice.kind in ICONS ? notice.kind : 'unknown';
   const title = t(`inbox.notice.${kind}.title`);
   const message = t(`inbox.notice.${kind}.message`, {
+    context: notice.reason ? 'reason' : undefined,
     reason: notice.reason,
     amount: formatRupees(notice.amount ?? 0),
   });

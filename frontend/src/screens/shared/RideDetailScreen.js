@@ -13,6 +13,7 @@ import {
   SkeletonRows,
 } from '../../components';
 import { RideMap } from '../../components/map/RideMap';
+import { PaymentDueNotice } from '../../components/payment/PaymentDueNotice';
 import { FareBreakdown } from '../../components/ride/FareBreakdown';
 import { RidePaymentBadge } from '../../components/ride/RidePaymentBadge';
 import { RideTimeline } from '../../components/ride/RideTimeline';
@@ -25,9 +26,12 @@ import { radii, sizes, spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatDate, formatPlate } from '../../utils/format';
 import { decodePolyline } from '../../utils/geo';
+import { isAwaitingPayment } from '../../utils/payment';
 import { preventWrapping } from '../../utils/preventWrapping';
 import { ReportButton } from '../support/ReportButton';
 import { CancellationCard } from './rideDetail/CancellationCard';
+import { RateRideButton } from './rideDetail/RateRideButton';
+import { RefundCards } from './rideDetail/RefundCards';
 import { RideFeeCard } from './rideDetail/RideFeeCard';
 import { StopSharingNotice } from './StopSharingNotice';
 
@@ -84,8 +88,9 @@ function RideRecord({ ride }) {
   const { role } = useSession().user;
   return (
     <>
+      {role === 'passenger' && isAwaitingPayment(ride) && <PaymentDueNotice ride={ride} />}
       {ride.status === 'cancelled' && <CancellationCard ride={ride} role={role} />}
-      {ride.fee && <RideFeeCard fee={ride.fee} isOwnFee={role === 'passenger'} />}
+      {ride.fee && <RideFeeCard ride={ride} role={role} />}
       {/* A driver's ended ride has no route, so that her history reveals no address. */}
       {ride.routePolyline && <RoutePreview ride={ride} />}
       <RideTimeline ride={ride} />
@@ -96,9 +101,13 @@ function RideRecord({ ride }) {
           {role !== 'driver' && ride.driver && <DriverRow ride={ride} role={role} />}
         </View>
       )}
+      {role === 'passenger' && ride.status === 'completed' && !ride.rating && (
+        <RateRideButton ride={ride} />
+      )}
       {ride.status === 'completed' && (
         <FareBreakdown ride={ride} totalBadge={<RidePaymentBadge isMethodShown ride={ride} />} />
       )}
+      <RefundCards ride={ride} />
     </>
   );
 }

@@ -34,11 +34,30 @@ describe('collect', () => {
 });
 
 describe('a UPI payment', () => {
-  it('shows that it is awaited, with no way to confirm cash', async () => {
+  it('shows that it is awaited', async () => {
     await renderDriverApp({ ride: buildUpiRide({ expiresAt: buildTime(300) }) });
 
     expect(await screen.findByText('Waiting for Ananya’s UPI payment')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'I received ₹125' })).toBeNull();
+  });
+
+  it('is replaced by cash once the driver confirms it', async () => {
+    const paidRide = buildCompletedRide({ version: 6, payment: buildPayment({ status: 'paid' }) });
+    await renderDriverApp({ ride: buildUpiRide(), replies: { [CONFIRMATION_ROUTE]: paidRide } });
+    await pressButton('She paid in cash');
+
+    await pressButton('I received ₹125');
+
+    expect(await screen.findByText('You’re online')).toBeOnTheScreen();
+  });
+
+  it('closes the cash question when it is confirmed meanwhile', async () => {
+    const { server } = await renderDriverApp({ ride: buildUpiRide() });
+    await pressButton('She paid in cash');
+
+    await server.updateRide(buildUpiRide({ status: 'paid' }));
+    await screen.findByText('Ananya has paid');
+
+    expect(screen.queryByText('Ananya paid in cash?')).toBeNull();
   });
 
   it('tells her not to collect cash once it is confirmed', async () => {

@@ -93,6 +93,18 @@ describe('EarningsScreen', () => {
     expect(await screen.findByText('−₹30')).toBeOnTheScreen();
   });
 
+  it('labels a fare that was paid later', async () => {
+    await openEarnings({ entries: buildPage([buildEarning({ kind: 'late_fare' })]) });
+
+    expect(await screen.findByText(/Fare paid later/)).toBeOnTheScreen();
+  });
+
+  it('explains a negative late fare', async () => {
+    await openEarnings({ entries: buildPage([buildEarning({ kind: 'late_fare', amount: -125 })]) });
+
+    expect(await screen.findByText(/Fare waived and taken back/)).toBeOnTheScreen();
+  });
+
   it('explains a negative fee credit', async () => {
     const entry = buildEarning({ kind: 'fee_credited', amount: -30 });
     await openEarnings({ entries: buildPage([entry]) });

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildCompletedRide, buildTime } from '../../support/factories';
+import { buildCompletedRide, buildPage, buildTime } from '../../support/factories';
 import { pressButton } from '../../support/interactions';
 import {
   buildCheckout,
@@ -52,6 +52,27 @@ describe('paying for a ride', () => {
     await pressButton('Don’t wait');
 
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+
+  it('leads from Home back to Pay when a pending payment fails', async () => {
+    const { server } = await renderPayment(buildUpiRide({ expiresAt: buildTime(300) }));
+    await pressButton('Don’t wait');
+    const failedRide = buildUpiRide({ status: 'failed' });
+    server.setReply('GET /rides', buildPage([failedRide]));
+    await server.updateRide(failedRide);
+
+    await pressButton('Pay now');
+
+    expect(await screen.findByRole('button', { name: 'Try UPI again' })).toBeOnTheScreen();
+  });
+
+  it('says that the total fell when a carried fee is waived', async () => {
+    const carriedFee = { carriedFee: 30, carriedFeeSince: buildTime(), totalAmount: 155 };
+    const { server } = await renderPayment(buildCompletedRide(carriedFee));
+
+    await server.updateRide(buildCompletedRide({ version: 6 }));
+
+    expect(await screen.findByText('The total fell from ₹155 to ₹125.')).toBeOnTheScreen();
   });
 
   it('starts another checkout when she retries a failed payment', async () => {

@@ -30,6 +30,14 @@ async function renderHistory(reply, user = buildUser()) {
 }
 
 describe('HistoryScreen', () => {
+  it('shows a driver the fare apart from a carried fee', async () => {
+    const ride = buildCompletedRide({ carriedFee: 30, totalAmount: 155 });
+    await renderHistory(buildPage([ride]), buildUser({ id: 'driver-1', role: 'driver' }));
+
+    expect(await screen.findByText('Plus ₹30 in earlier fees')).toBeOnTheScreen();
+    expect(screen.getByText('₹125')).toBeOnTheScreen();
+  });
+
   it.each([
     ['open', /Fee due/],
     ['settled', /Fee settled/],
@@ -113,7 +121,7 @@ describe('HistoryScreen', () => {
 
   it('loads the rides on retry after a failure', async () => {
     const server = await renderHistory(failConnection);
-    const retryButton = await screen.findByRole('button', { name: 'Try again' });
+    const retryButton = await screen.findByRole('button', { name: 'Try again', disabled: false });
     server.setReply('GET /rides', buildPage([buildPaidRide('Cubbon Park')]));
 
     await fireEventAsync.press(retryButton);

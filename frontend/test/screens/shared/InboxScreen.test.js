@@ -91,3 +91,42 @@ describe('InboxScreen', () => {
     expect(await screen.findByText('You cancelled this ride.')).toBeOnTheScreen();
   });
 });
+
+describe('notices about money and missed offers', () => {
+  it.each([
+    ['payment_failed', null, 'Your ₹125 UPI payment didn’t go through.'],
+    ['payment_recorded', null, 'We recorded your payment of ₹125.'],
+    ['refund_due', null, 'We owe you ₹125. We’ll tell you when it’s sent.'],
+    ['refund_sent', null, 'We sent you ₹125.'],
+    ['refund_sent', 'UTR42', 'We sent you ₹125. Bank reference UTR42.'],
+    ['fee_upheld', null, 'We reviewed your dispute, and the ₹125 fee stands.'],
+    ['fare_credited', null, 'An unpaid trip was paid. Your ₹125 fare was added to your earnings.'],
+    ['credit_reversed', null, '₹125 was waived and taken out of your earnings.'],
+    ['fee_dropped', null, '₹125 was waived, so it won’t be added to your earnings.'],
+    [
+      'offers_missed',
+      null,
+      'Three requests in a row went unanswered. Go online when you’re ready.',
+    ],
+  ])('describes %s with reason %s', async (kind, reason, expectedText) => {
+    await renderInbox(buildNotice({ kind, reason, amount: 125 }));
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('opens Fees from an upheld fee', async () => {
+    await renderInbox(buildNotice({ kind: 'fee_upheld', amount: 30, rideId: 'ride-1' }));
+
+    await pressButton(/Dispute decided/);
+
+    expect(await screen.findByRole('heading', { name: 'Fees' })).toBeOnTheScreen();
+  });
+
+  it('opens Home from missed offers', async () => {
+    await renderInbox(buildNotice({ kind: 'offers_missed' }));
+
+    await pressButton(/You were taken offline/);
+
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+});

@@ -28,6 +28,9 @@ export function FeeCard({ fee, onDispute }) {
         }
         onPress={() => navigation.navigate('RideDetail', { rideId: fee.rideId })}
       />
+      {fee.status === 'open' && fee.isHeld && (
+        <Notice icon="pause-circle" message={t('payment.fee.held')} />
+      )}
       {fee.status === 'open' && fee.reservedByRideId && (
         <Notice icon="info" message={t('payment.fee.reserved')} />
       )}

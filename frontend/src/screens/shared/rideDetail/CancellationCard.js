@@ -6,10 +6,10 @@ import { spacing } from '../../../theme';
 import { getCancellationExplanation } from '../../../utils/cancellationText';
 import { formatRupees } from '../../../utils/format';
 
-/** Why the ride was cancelled. A driver's ride has the fee's amount, but not the fee itself. */
+/** Why the ride was cancelled. A driver's ride has `cancellationCredit` instead of `fee`. */
 export function CancellationCard({ ride, role }) {
   const { t } = useTranslation();
-  const { cancelledBy, cancellationFee, fee } = ride;
+  const { cancelledBy, cancellationCredit: credit, fee } = ride;
   return (
     <Card isMuted style={styles.card}>
       <Text variant="label">
@@ -19,9 +19,14 @@ export function CancellationCard({ ride, role }) {
       </Text>
       {!fee && (
         <Text variant="bodySmall" color="textSecondary">
-          {cancellationFee > 0
-            ? t('history.detail.driverFee', { fee: formatRupees(cancellationFee) })
+          {credit
+            ? t(`history.detail.credit.${credit.status}`, { fee: formatRupees(credit.amount) })
             : t('history.detail.noCharge')}
+        </Text>
+      )}
+      {ride.isDistanceEstimated && (
+        <Text variant="bodySmall" color="textSecondary">
+          {t('history.receipt.estimatedDistance')}
         </Text>
       )}
     </Card>

@@ -7,7 +7,10 @@ import { FeeStatusBadge } from '../../../components/payment/FeeStatusBadge';
 import { spacing } from '../../../theme';
 import { formatRupees } from '../../../utils/format';
 
-function getNoteKey({ status, reservedByRideId, settledOnRideId }) {
+function getPassengerNoteKey({ status, isHeld, reservedByRideId, settledOnRideId }) {
+  if (status === 'open' && isHeld) {
+    return 'payment.fee.held';
+  }
   if (status === 'open') {
     return reservedByRideId ? 'payment.fee.reserved' : 'history.fee.carried';
   }
@@ -17,8 +20,8 @@ function getNoteKey({ status, reservedByRideId, settledOnRideId }) {
   return 'history.fee.nothingOwed';
 }
 
-/** The fee that a ride created. Only its passenger gets the note and the link to act on it. */
-export function RideFeeCard({ fee, isOwnFee }) {
+/** The fee that a ride created. A driver has one only for an unpaid ride. */
+export function RideFeeCard({ ride: { fee, finalFare }, role }) {
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
@@ -29,14 +32,23 @@ export function RideFeeCard({ fee, isOwnFee }) {
         </View>
         <Text variant="heading">{formatRupees(fee.amount)}</Text>
       </View>
-      {isOwnFee && (
+      {role !== 'ops' && (
         <Text variant="bodySmall" color="textSecondary">
-          {t(getNoteKey(fee))}
+          {role === 'driver'
+            ? t(`history.fee.driverFare.${fee.status}`, { fare: formatRupees(finalFare) })
+            : t(getPassengerNoteKey(fee))}
         </Text>
       )}
-      {isOwnFee && fee.status !== 'waived' && <FeeLink fee={fee} />}
+      {role === 'passenger' && fee.status !== 'waived' && <FeeLink fee={fee} />}
     </Card>
   );
+}
+
+function getLinkKey({ status, disputeTicketId }) {
+  if (disputeTicketId) {
+    return 'history.fee.see';
+  }
+  return status === 'open' ? 'payment.seeFees' : 'history.fee.dispute';
 }
 
 function FeeLink({ fee }) {
@@ -45,10 +57,7 @@ function FeeLink({ fee }) {
   return (
     <View style={styles.link}>
       <Divider />
-      <TextLink
-        label={t(fee.status === 'open' ? 'payment.seeFees' : 'history.fee.dispute')}
-        onPress={() => navigation.navigate('Fees')}
-      />
+      <TextLink label={t(getLinkKey(fee))} onPress={() => navigation.navigate('Fees')} />
     </View>
   );
 }
