@@ -101,6 +101,8 @@ async def test_cancellation_fee_prices_gap_along_streets(scenario, started_ride)
 
 
 async def test_trip_without_pings_is_priced_along_streets(scenario, started_ride):
+    await scenario.advance_clock(300)
+
     view = await complete_at(scenario, started_ride, DROP)
 
     assert view["drivenDistanceM"] == 3000

@@ -101,8 +101,11 @@ class Scenario:
         await self.send_ping(driver, move_north(distance_m))
         return driver
 
+    def format_now(self):
+        return self.context.get_now().isoformat()
+
     def build_ping(self, point, **overrides):
-        at = self.context.get_now().isoformat()
+        at = self.format_now()
         return {"lat": point["lat"], "lng": point["lng"], "heading": 0, "at": at, **overrides}
 
     async def send_ping(self, driver, point, **overrides):
@@ -148,7 +151,7 @@ class Scenario:
         return ride
 
     async def create_completed_ride(self, **options):
-        """Priced at the quoted distance and no time."""
+        """The trip ends as it starts, so it costs the minimum fare."""
         ride = await self.create_started_ride(**options)
         await self.complete_trip(ride)
         return ride
@@ -187,3 +190,8 @@ class Scenario:
             pings.append(self.build_ping(move_north(step * step_m), **overrides))
         read_json(await ride.driver.post("/driver/pings", pings[:-1]))
         return pings[-1]
+
+    async def change_destination(self, ride, point):
+        body = {"drop": {**point, "label": "9 Peepal Road"}}
+        quote = read_json(await ride.passenger.post(f"{ride.path}/destination-quotes", body))
+        read_json(await ride.passenger.put(f"{ride.path}/destination", {"quoteId": quote["id"]}))

@@ -30,6 +30,8 @@ class DrivenPath:
 
     tracked_distance_m: float
     gaps: list[tuple[Point, Point]]
+    last_fix: Fix
+    last_moved_at: datetime | None
 
     def estimate_distance_m(self) -> int:
         """Bridge the gaps by the simple route model."""
@@ -37,36 +39,21 @@ class DrivenPath:
         return round(self.tracked_distance_m + gap_distance_m)
 
 
-def trace_driven_path(
-    fixes: Iterable[Fix],
-    pickup: Point,
-    final_fix: Fix | None,
-    quoted_distance_m: int,
-    started_at: datetime,
-) -> DrivenPath:
-    """`fixes` are those from the trip's start to its end, in any order."""
-    track = [fix for fix in fixes if not is_inaccurate(fix)]
-    if not track and final_fix:
-        return DrivenPath(0, gaps=[(pickup, final_fix.point)])
+def trace_driven_path(fixes: Iterable[Fix], start_fix: Fix) -> DrivenPath:
+    """`fixes` are those from `start_fix.at` on, in any order."""
+    track = _sample_each_second(fix for fix in fixes if not is_inaccurate(fix))
     if not track:
-        return DrivenPath(quoted_distance_m, gaps=[])
+        return DrivenPath(0, gaps=[], last_fix=start_fix, last_moved_at=None)
 
-    if final_fix and not is_inaccurate(final_fix):
-        track.append(final_fix)
-    track = _drop_speed_outliers(_drop_duplicates(sorted(track, key=lambda fix: fix.at)))
+    track = _drop_speed_outliers(track)
     # The pickup is only where the pin was, so it counts only when the trip begins with a gap.
-    start_fix = Fix(pickup, started_at, accuracy_m=None)
-    if is_gap(start_fix, track[0]):
+    if is_gap(start_fix.at, track[0].at):
         track.insert(0, start_fix)
     return _trace_movement(_flatten_stops(track))
 
 
 def is_inaccurate(fix: Fix) -> bool:
     return fix.accuracy_m is not None and fix.accuracy_m > MAX_ACCURACY_M
-
-
-def is_duplicate(a: Fix, b: Fix) -> bool:
-    return a.at == b.at
 
 
 def is_too_fast(a: Fix, b: Fix) -> bool:
@@ -78,15 +65,14 @@ def is_jitter(a: Fix, b: Fix) -> bool:
     return calculate_distance_m(a.point, b.point) <= JITTER_RADIUS_M
 
 
-def is_gap(earlier: Fix, later: Fix) -> bool:
-    return later.at - earlier.at > MAX_GAP
+def is_gap(earlier: datetime, later: datetime) -> bool:
+    return later - earlier > MAX_GAP
 
 
-def _drop_duplicates(track: Sequence[Fix]) -> list[Fix]:
-    return [
-        track[0],
-        *(fix for previous, fix in pairwise(track) if not is_duplicate(previous, fix)),
-    ]
+def _sample_each_second(fixes: Iterable[Fix]) -> list[Fix]:
+    """Keep each second's last fix. This bounds the cluster that _flatten_stops scans per fix."""
+    ordered_fixes = sorted(fixes, key=lambda fix: fix.at)
+    return list({int(fix.at.timestamp()): fix for fix in ordered_fixes}.values())
 
 
 def _drop_speed_outliers(track: Sequence[Fix]) -> list[Fix]:
@@ -148,9 +134,11 @@ def _trace_movement(track: Sequence[Fix]) -> DrivenPath:
     for previous, fix in pairwise(track):
         if is_jitter(anchor, fix):
             continue
-        if is_gap(previous, fix):
+        if is_gap(previous.at, fix.at):
             gaps.append((anchor.point, fix.point))
         else:
             tracked_distance_m += calculate_distance_m(anchor.point, fix.point)
         anchor = fix
-    return DrivenPath(tracked_distance_m, gaps)
+    return DrivenPath(
+        tracked_distance_m, gaps, track[-1], None if anchor is track[0] else anchor.at
+    )

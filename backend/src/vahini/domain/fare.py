@@ -28,6 +28,7 @@ class FareLineKind(StrEnum):
     MINIMUM_TOP_UP = "minimum_top_up"
     ROUNDING = "rounding"
     CAP_REDUCTION = "cap_reduction"
+    OPERATOR_REDUCTION = "operator_reduction"
 
 
 @dataclass(frozen=True, slots=True)

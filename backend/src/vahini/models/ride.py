@@ -2,9 +2,10 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Double, ForeignKey, Index
+from sqlalchemy import CheckConstraint, Double, ForeignKey, Index, false
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from vahini.domain.driven_distance import Fix
 from vahini.domain.enums import (
     CancelCause,
     CancelledBy,
@@ -15,6 +16,7 @@ from vahini.domain.enums import (
 from vahini.domain.fare import FareLine, Tariff
 from vahini.domain.ride_status import ACTIVE_STATUSES, RideStatus
 from vahini.domain.stop import Stop
+from vahini.domain.trip_progress import Track
 from vahini.models.account import User
 from vahini.models.base import Base, TypedJson, UuidPrimaryKey, inline_values
 from vahini.models.driver import DriverProfile
@@ -94,6 +96,7 @@ class Ride(Base):
     # Null once the passenger's data is erased.
     route_polyline: Mapped[str | None]
     follows_streets: Mapped[bool]
+    destination_changed_at: Mapped[datetime | None]
     search_expires_at: Mapped[datetime]
 
     driver_id: Mapped[UUID | None] = mapped_column(ForeignKey("driver_profiles.user_id"))
@@ -121,6 +124,7 @@ class Ride(Base):
     fare_lines: Mapped[list[FareLine]] = mapped_column(TypedJson(list[FareLine]), default=list)
     driven_distance_m: Mapped[int | None]
     driven_duration_s: Mapped[int | None]
+    is_distance_estimated: Mapped[bool] = mapped_column(default=False, server_default=false())
     collection_due_at: Mapped[datetime | None]
 
     is_night_shared: Mapped[bool] = mapped_column(default=False)
@@ -221,6 +225,18 @@ Index(
     postgresql_where=RIDE_IS_CANCELLED,
 )
 Index("ix_rides_searching", Ride.requested_at, postgresql_where=RIDE_IS_SEARCHING)
+
+
+class TripMeter(Base):
+    """Exists while a trip is under way, so the passenger's positions do not outlive it."""
+
+    __tablename__ = "trip_meters"
+
+    ride_id: Mapped[UUID] = mapped_column(ForeignKey("rides.id"), primary_key=True)
+    # A checkpoint for reads of the ride. It misses older pings that arrive after it.
+    track: Mapped[Track | None] = mapped_column(TypedJson(Track))
+    # The passenger's last fix before each destination change, and the newest one.
+    passenger_fixes: Mapped[list[Fix]] = mapped_column(TypedJson(list[Fix]), default=list)
 
 
 class LocationPing(Base):

@@ -1,13 +1,11 @@
-from typing import Literal
 from uuid import UUID
 
 from fastapi import APIRouter
 
 from vahini.routers.dependencies import AppContext, CurrentOperator, Cursor
 from vahini.schemas.base import Page
-from vahini.schemas.payments import FeeDetailView, FeeView, RefundView
-from vahini.schemas.rides import RideView
-from vahini.services import fee_actions, refunds, ride_interventions
+from vahini.schemas.rides import CompletionQuoteView, OperatorCompletionRequest, RideView
+from vahini.services import ride_interventions
 
 router = APIRouter(prefix="/ops", tags=["operations"])
 
@@ -27,39 +25,19 @@ async def record_no_woman_traveller(
     return await ride_interventions.record_no_woman_traveller(context, operator, ride_id)
 
 
+@router.get("/rides/{ride_id}/completion-quote")
+async def quote_completion(
+    context: AppContext, _operator: CurrentOperator, ride_id: UUID
+) -> CompletionQuoteView:
+    return await ride_interventions.quote_completion(context, ride_id)
+
+
 @router.post("/rides/{ride_id}/completion")
-async def complete_at_last_ping(
-    context: AppContext, operator: CurrentOperator, ride_id: UUID
-) -> RideView:
-    return await ride_interventions.complete_at_last_ping(context, operator, ride_id)
-
-
-@router.get("/users/{user_id}/fees")
-async def list_account_fees(
-    context: AppContext, _operator: CurrentOperator, user_id: UUID, cursor: Cursor = None
-) -> Page[FeeDetailView]:
-    return await fee_actions.list_fees(context, user_id, cursor)
-
-
-@router.post("/fees/{fee_id}/waiver")
-async def waive_fee(context: AppContext, operator: CurrentOperator, fee_id: UUID) -> FeeView:
-    """A fee that was already paid is listed for refund."""
-    return await fee_actions.waive_fee_as_operator(context, operator, fee_id)
-
-
-@router.get("/refunds")
-async def list_refunds(
+async def complete_as_operator(
     context: AppContext,
-    _operator: CurrentOperator,
-    status: Literal["due", "refunded"] = "due",
-    cursor: Cursor = None,
-) -> Page[RefundView]:
-    return await refunds.list_refunds(context, status, cursor)
-
-
-@router.post("/refunds/{refund_id}/completion")
-async def mark_refunded(
-    context: AppContext, operator: CurrentOperator, refund_id: UUID
-) -> RefundView:
-    """Record that the money was returned through the bank."""
-    return await refunds.mark_refunded(context, operator, refund_id)
+    operator: CurrentOperator,
+    ride_id: UUID,
+    body: OperatorCompletionRequest | None = None,
+) -> RideView:
+    fare = body.fare if body else None
+    return await ride_interventions.complete_as_operator(context, operator, ride_id, fare)

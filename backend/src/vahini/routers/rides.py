@@ -13,6 +13,7 @@ from vahini.routers.dependencies import (
 )
 from vahini.routers.responses import PrivateImageResponse
 from vahini.schemas.base import Page
+from vahini.schemas.pings import Ping
 from vahini.schemas.rides import (
     ArrivalRequest,
     BookingRequest,
@@ -94,7 +95,15 @@ async def complete_trip(
     ride_id: UUID,
     body: TripCompletionRequest | None = None,
 ) -> RideView:
-    return await trips.complete_trip(context, driver, ride_id, body.position if body else None)
+    return await trips.complete_trip(context, driver, ride_id, body or TripCompletionRequest())
+
+
+@router.put("/{ride_id}/passenger-position", status_code=204)
+async def report_passenger_position(
+    context: AppContext, passenger: CurrentPassenger, ride_id: UUID, body: Ping
+) -> None:
+    """Used only for prices while the driver's phone is silent. No response contains it."""
+    await trips.report_passenger_position(context, passenger, ride_id, body)
 
 
 @router.post("/{ride_id}/cancel")
@@ -111,7 +120,7 @@ async def cancel_ride(
 async def quote_destination(
     context: AppContext, passenger: CurrentPassenger, ride_id: UUID, body: DestinationQuoteRequest
 ) -> DestinationQuoteView:
-    return await destination.quote_destination(context, passenger, ride_id, body.drop)
+    return await destination.quote_destination(context, passenger, ride_id, body)
 
 
 @router.put("/{ride_id}/destination")

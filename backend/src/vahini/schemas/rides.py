@@ -16,8 +16,8 @@ from vahini.domain.fare import FareLineKind
 from vahini.domain.ride_status import RideStatus
 from vahini.schemas.base import Schema
 from vahini.schemas.fields import Comment, RideCode
-from vahini.schemas.payments import FeeView, PaymentView
-from vahini.schemas.pings import Ping, PositionView
+from vahini.schemas.payments import CancellationCreditView, FeeView, PaymentView, RideRefundView
+from vahini.schemas.pings import DeviceTime, Ping, PositionView
 from vahini.schemas.places import Place, PlaceInput
 from vahini.schemas.quotes import RouteView
 
@@ -41,10 +41,14 @@ class CancellationRequest(Schema):
     reason: CancelCause | Literal[CancelReason.LATE_PASSENGER] | None = None
     # The fee that the passenger was shown. A higher one is refused with `fee_changed`.
     accepted_fee: Annotated[Decimal, Field(ge=0)] | None = None
+    # The passenger's own position, for a trip whose driver is silent.
+    position: Ping | None = None
 
 
 class DestinationQuoteRequest(Schema):
     drop: PlaceInput
+    # The passenger's own position, for a trip whose driver is silent.
+    position: Ping | None = None
 
 
 class DestinationQuoteView(RouteView):
@@ -68,6 +72,23 @@ class TripStartRequest(Schema):
 
 class TripCompletionRequest(Schema):
     position: Ping | None = None
+    # When End trip was tapped. Defaults to the time of `position`, then to the present.
+    ended_at: DeviceTime | None = None
+
+
+class CompletionQuoteView(Schema):
+    """What completing the trip from operations would bill now."""
+
+    fare: float
+    carried_fee: float
+    distance_m: int
+    duration_s: int
+    is_distance_estimated: bool
+
+
+class OperatorCompletionRequest(Schema):
+    # Whole rupees, at most the computed fare.
+    fare: Annotated[int, Field(gt=0)] | None = None
 
 
 class RatingRequest(Schema):
@@ -128,6 +149,7 @@ class RideView(Schema):
     distance_m: int
     duration_s: int
     route_polyline: str | None
+    destination_changed_at: datetime | None
     search_expires_at: datetime
 
     driver_id: UUID | None
@@ -152,6 +174,8 @@ class RideView(Schema):
     fare_lines: list[FareLineView]
     driven_distance_m: int | None
     driven_duration_s: int | None
+    # Part of driven_distance_m, or of the distance behind a trip's cancellation fee, is estimated.
+    is_distance_estimated: bool
     payment_method: PaymentMethod
     payment: PaymentView | None
     # Set from completion until the ride is paid or reported as not paid.
@@ -159,6 +183,10 @@ class RideView(Schema):
     # The fee that this ride created, by its cancellation or by not being paid. Its driver
     # gets only the latter.
     fee: FeeView | None
+    # Empty for the driver.
+    refunds: list[RideRefundView]
+    # Only for the driver: the fee that this cancelled ride earns.
+    cancellation_credit: CancellationCreditView | None
     rating: RatingView | None
 
     # What the passenger's cancelling would cost now; on a cancelled ride, what it cost.

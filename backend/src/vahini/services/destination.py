@@ -3,17 +3,16 @@ from uuid import UUID
 import polyline
 
 from vahini.domain.driven_distance import is_inaccurate
+from vahini.domain.fare import calculate_fare, calculate_maximum_fare
 from vahini.domain.geo import Point
 from vahini.errors import NotFoundError
 from vahini.models.account import User
 from vahini.models.fare import Quote
-from vahini.schemas.places import PlaceInput
-from vahini.schemas.rides import DestinationQuoteView, RideView
+from vahini.schemas.rides import DestinationQuoteRequest, DestinationQuoteView, RideView
 from vahini.services.booking import apply_quote, spend_quote
 from vahini.services.context import Context
 from vahini.services.quotes import (
     QUOTE_LIFETIME,
-    build_option_view,
     check_maximum_distance,
     check_minimum_distance,
     resolve_stop,
@@ -21,30 +20,33 @@ from vahini.services.quotes import (
 from vahini.services.ride_history import get_visible_ride
 from vahini.services.ride_state import check_matched_and_active, lock_own_ride, publish_ride_update
 from vahini.services.ride_views import load_ride_view
-from vahini.services.trip_meter import measure_path_m, read_running_meter
+from vahini.services.trip_meter import read_full_meter, record_passenger_position
 from vahini.services.trip_safety import reset_route_monitoring
 
 
 async def quote_destination(
-    context: Context, passenger: User, ride_id: UUID, drop: PlaceInput
+    context: Context, passenger: User, ride_id: UUID, request: DestinationQuoteRequest
 ) -> DestinationQuoteView:
+    drop = request.drop
     async with context.begin_transaction() as session:
         ride = await get_visible_ride(session, passenger, ride_id)
         check_matched_and_active(ride)
-        meter = await read_running_meter(session, ride, context.get_now())
+        await record_passenger_position(session, ride, request.position, context.get_now())
+        meter = await read_full_meter(context, session, ride, context.get_now())
         new_drop = await resolve_stop(session, drop)
 
-    check_minimum_distance(ride.pickup.point, drop.point)
+    progress = meter.progress
+    check_minimum_distance(progress.position, drop.point)
     track = [ride.pickup.point, *(fix.point for fix in meter.fixes if not is_inaccurate(fix))]
-    remaining_route = await context.plan_route(track[-1], drop.point)
+    remaining_route = await context.plan_route(progress.position, drop.point)
     quote = Quote(
         passenger_id=passenger.id,
         ride_id=ride.id,
         pickup=ride.pickup,
         drop=new_drop,
-        distance_m=await measure_path_m(context, meter.path) + remaining_route.distance_m,
-        duration_s=meter.duration_s + remaining_route.duration_s,
-        polyline=prepend_track(track[:-1], remaining_route.polyline),
+        distance_m=progress.distance_m + remaining_route.distance_m,
+        duration_s=progress.duration_s + remaining_route.duration_s,
+        polyline=prepend_track(track if progress.distance_m else [], remaining_route.polyline),
         follows_streets=remaining_route.follows_streets,
         tariffs={ride.ride_type: ride.tariff},
         expires_at=context.get_now() + QUOTE_LIFETIME,
@@ -53,7 +55,7 @@ async def quote_destination(
     async with context.begin_transaction() as session:
         session.add(quote)
 
-    option = build_option_view(quote, ride.ride_type, pickup_eta_s=None)
+    estimated_fare = calculate_fare(ride.tariff, quote.distance_m, quote.duration_s)
     return DestinationQuoteView(
         id=quote.id,
         drop=quote.drop,
@@ -61,8 +63,8 @@ async def quote_destination(
         duration_s=quote.duration_s,
         polyline=quote.polyline,
         expires_at=quote.expires_at,
-        estimated_fare=option.estimated_fare,
-        maximum_fare=option.maximum_fare,
+        estimated_fare=estimated_fare,
+        maximum_fare=calculate_maximum_fare(estimated_fare),
         carried_fee=ride.carried_fee,
     )
 
@@ -80,6 +82,7 @@ async def change_destination(
             check_matched_and_active(ride)
             spend_quote(quote, context.get_now())
             apply_quote(ride, quote)
+            ride.destination_changed_at = context.get_now()
             await reset_route_monitoring(session, ride)
             publish_ride_update(session, ride)
         return await load_ride_view(context, session, ride, passenger)

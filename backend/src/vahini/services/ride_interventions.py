@@ -1,25 +1,28 @@
 """What operations can do to a ride, besides cancelling it."""
 
+from dataclasses import replace
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.enums import CancelCause
+from vahini.domain.fare import FareLine, FareLineKind, sum_fare_lines
 from vahini.domain.ride_status import RideStatus
+from vahini.errors import InvalidInputError
 from vahini.models.account import User
-from vahini.models.ride import RIDE_IS_ACTIVE, LocationPing, Ride
+from vahini.models.ride import RIDE_IS_ACTIVE, Ride
 from vahini.schemas.base import Page
-from vahini.schemas.pings import Ping
-from vahini.schemas.rides import RideView
+from vahini.schemas.rides import CompletionQuoteView, RideView
 from vahini.services.audit import record_operator_action
 from vahini.services.cancellation import cancel_for_no_woman_traveller
 from vahini.services.context import Context
 from vahini.services.ride_history import fetch_ride_page
 from vahini.services.ride_rows import RIDE_ROW_QUERY
-from vahini.services.ride_state import lock_ride
+from vahini.services.ride_state import check_transition, lock_ride
 from vahini.services.ride_views import load_ride_view
-from vahini.services.trips import finish_trip
+from vahini.services.trip_meter import MeterReading, read_full_meter
+from vahini.services.trips import finish_trip, itemize_trip
 
 
 async def list_active_rides(context: Context, operator: User, cursor: str | None) -> Page[RideView]:
@@ -36,21 +39,50 @@ async def record_no_woman_traveller(context: Context, operator: User, ride_id: U
         return await load_ride_view(context, session, ride, operator)
 
 
-async def complete_at_last_ping(context: Context, operator: User, ride_id: UUID) -> RideView:
+async def quote_completion(context: Context, ride_id: UUID) -> CompletionQuoteView:
+    async with context.begin_transaction() as session:
+        ride = await lock_ride(session, ride_id)
+        meter = await read_meter_without_waiting(context, session, ride)
+        return CompletionQuoteView(
+            fare=sum_fare_lines(itemize_trip(ride, meter)),
+            carried_fee=ride.carried_fee,
+            distance_m=meter.progress.distance_m,
+            duration_s=meter.progress.duration_s,
+            is_distance_estimated=meter.progress.is_estimated,
+        )
+
+
+async def complete_as_operator(
+    context: Context, operator: User, ride_id: UUID, fare: int | None
+) -> RideView:
     async with context.begin_transaction() as session:
         ride = await lock_ride(session, ride_id)
         if ride.status is not RideStatus.COMPLETED:
-            last_ping = await session.scalar(
-                select(LocationPing)
-                .where(LocationPing.ride_id == ride_id, LocationPing.at >= Ride.in_trip_at)
-                .where(Ride.id == LocationPing.ride_id)
-                .order_by(LocationPing.at.desc())
-                .limit(1)
-            )
-            position = None if last_ping is None else Ping.model_validate(last_ping)
-            await finish_trip(context, session, ride, position)
+            meter = await read_meter_without_waiting(context, session, ride)
+            fare_lines = reduce_fare(itemize_trip(ride, meter), fare)
+            duration = timedelta(seconds=meter.progress.duration_s)
+            ended_at = min(ride.status_times[RideStatus.IN_TRIP] + duration, context.get_now())
+            await finish_trip(context, session, ride, meter, fare_lines, ended_at)
             record_intervention(context, session, operator, ride, "complete_ride")
         return await load_ride_view(context, session, ride, operator)
+
+
+async def read_meter_without_waiting(
+    context: Context, session: AsyncSession, ride: Ride
+) -> MeterReading:
+    check_transition(ride, RideStatus.COMPLETED)
+    meter = await read_full_meter(context, session, ride, context.get_now())
+    progress = replace(meter.progress, duration_s=meter.progress.travel_duration_s)
+    return MeterReading(progress, meter.fixes)
+
+
+def reduce_fare(fare_lines: list[FareLine], fare: int | None) -> list[FareLine]:
+    computed_fare = sum_fare_lines(fare_lines)
+    if fare is None or fare == computed_fare:
+        return fare_lines
+    if fare > computed_fare:
+        raise InvalidInputError(f"fare={fare} exceeds computed_fare={computed_fare}")
+    return [*fare_lines, FareLine(FareLineKind.OPERATOR_REDUCTION, fare - computed_fare)]
 
 
 def record_intervention(

@@ -12,6 +12,7 @@ from vahini.models.base import TypedJson
 from vahini.models.driver import DriverProfile
 from vahini.models.payment import Payment, PendingFee
 from vahini.models.ride import Rating, Ride
+from vahini.services.payment_views import RIDE_REFUNDS_COLUMN
 
 # Reading an attribute of a SQLAlchemy Row is many times slower, and a view reads about sixty.
 RideRow = SimpleNamespace
@@ -44,6 +45,7 @@ RIDE_ROW_QUERY: RideRowQuery = select(
     func.to_json(payments.table_valued()).label("payment"),
     func.to_json(fees.table_valued()).label("fee"),
     func.to_json(ratings.table_valued()).label("rating"),
+    RIDE_REFUNDS_COLUMN,
 ).select_from(
     rides.join(passengers, passengers.c.id == rides.c.passenger_id)
     .outerjoin(profiles, profiles.c.user_id == rides.c.driver_id)

@@ -6,19 +6,19 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.cancellation import CONFIDENTIAL_CAUSES, NO_SHOW_WAIT, get_free_period_end
-from vahini.domain.enums import CancelCause, FeeKind, Role, Verification
+from vahini.domain.enums import CancelCause, Role, Verification
 from vahini.domain.ride_status import ACTIVE_STATUSES, RideStatus
 from vahini.domain.text import get_first_name
 from vahini.messages import render_message
 from vahini.models.account import User
 from vahini.models.driver import DriverPosition, calculate_rating_avg
 from vahini.models.ride import Ride, calculate_total_amount, collect_status_times
-from vahini.schemas.payments import FeeView
 from vahini.schemas.pings import PositionView
 from vahini.schemas.rides import RideDriverView, RidePassengerView, RideView, StopView
 from vahini.services.context import Context
+from vahini.services.payment_views import build_cancellation_credit_view, build_driver_fee_view
 from vahini.services.ride_rows import RideRow, load_ride_row
-from vahini.services.trip_meter import quote_cancellation_fee
+from vahini.services.trip_meter import quote_cancellation_fee, read_running_meter
 
 
 async def load_ride_view(
@@ -50,7 +50,11 @@ async def add_live_fields(context: Context, session: AsyncSession, views: list[R
     for ride, position in rows:
         view = live_views[ride.id]
         view.driver_position = None if position is None else PositionView.model_validate(position)
-        view.cancellation_fee = float(await quote_cancellation_fee(context, session, ride))
+        progress = await read_running_meter(context, session, ride)
+        view.cancellation_fee = float(
+            await quote_cancellation_fee(context, session, ride, progress)
+        )
+        view.is_distance_estimated = progress.is_estimated
 
 
 def build_ride_view(ride: RideRow, viewer: User) -> RideView:
@@ -75,6 +79,7 @@ def build_ride_view(ride: RideRow, viewer: User) -> RideView:
         distance_m=ride.distance_m,
         duration_s=ride.duration_s,
         route_polyline=ride.route_polyline if shows_exact_stops else None,
+        destination_changed_at=ride.destination_changed_at,
         search_expires_at=ride.search_expires_at,
         driver_id=ride.driver_id,
         driver=build_driver_view(ride, viewer),
@@ -93,10 +98,13 @@ def build_ride_view(ride: RideRow, viewer: User) -> RideView:
         fare_lines=ride.fare_lines,
         driven_distance_m=ride.driven_distance_m,
         driven_duration_s=ride.driven_duration_s,
+        is_distance_estimated=ride.is_distance_estimated,
         payment_method=ride.payment_method,
         payment=ride.payment,
         collection_due_at=ride.collection_due_at,
-        fee=build_driver_fee_view(ride) if is_driver else ride.fee,
+        fee=build_driver_fee_view(ride.fee) if is_driver else ride.fee,
+        refunds=[] if is_driver else ride.refunds or [],
+        cancellation_credit=build_cancellation_credit_view(ride.fee) if is_driver else None,
         # A driver who could read one ride's rating would know who gave it.
         rating=None if is_driver else ride.rating,
         cancellation_fee=ride.fee["amount"] if ride.fee and ride.cancelled_at else 0,
@@ -108,14 +116,6 @@ def build_ride_view(ride: RideRow, viewer: User) -> RideView:
         cancelled_by=ride.cancelled_by,
         cancel_reason=ride.cancel_reason,
     )
-
-
-def build_driver_fee_view(ride: RideRow) -> FeeView | None:
-    """She sees her own unpaid fare, without the passenger's dispute or other rides."""
-    if ride.fee is None or ride.fee["kind"] != FeeKind.UNPAID_RIDE:
-        return None
-    hidden_fields = ("reserved_by_ride_id", "settled_on_ride_id", "dispute_ticket_id")
-    return FeeView.model_validate(ride.fee | dict.fromkeys(hidden_fields))
 
 
 def get_visible_cause(ride: RideRow, viewer: User) -> CancelCause | None:

@@ -20,7 +20,7 @@ from vahini.services.outbox import queue_contact_sms
 from vahini.services.pickup_monitoring import close_pickup_check
 from vahini.services.safety_checks import create_check
 from vahini.services.share_links import create_link
-from vahini.services.trip_meter import load_fixes
+from vahini.services.trip_meter import delete_meter, load_fixes
 
 SAFETY_GRACE_PERIOD = timedelta(minutes=30)
 
@@ -52,6 +52,7 @@ async def end_ride_safety(session: AsyncSession, ride: Ride, now: datetime) -> N
     if ride.in_trip_at is None:
         return
     await session.execute(delete(TripMonitor).where(TripMonitor.ride_id == ride.id))
+    await delete_meter(session, ride)
     # A phone that reconnects sends its pings and ends the trip before the monitor's next run.
     recent_fixes = await load_fixes(session, ride.id, now - SIGNAL_TIMEOUT, now)
     if any(is_usable(fix) for fix in recent_fixes):

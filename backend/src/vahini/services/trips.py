@@ -6,26 +6,42 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from vahini.domain.driven_distance import Fix
-from vahini.domain.fare import itemize_fare, sum_fare_lines
+from vahini.domain.driven_distance import Fix, is_gap
+from vahini.domain.fare import FareLine, itemize_fare, sum_fare_lines
 from vahini.domain.geo import calculate_distance_m
 from vahini.domain.incident import IncidentType
 from vahini.domain.pickup_departure import MAX_ARRIVAL_DISTANCE_M
 from vahini.domain.ride_status import RideStatus
 from vahini.domain.safety_triggers import has_ended_early
-from vahini.errors import DistantArrivalError, RideCodeLockedError, VahiniError, WrongRideCodeError
+from vahini.errors import (
+    DestinationChangedError,
+    DistantArrivalError,
+    RideCodeLockedError,
+    VahiniError,
+    WrongRideCodeError,
+)
 from vahini.models.account import User
 from vahini.models.driver import DriverPosition
 from vahini.models.ride import Ride
 from vahini.schemas.pings import Ping
-from vahini.schemas.rides import ArrivalRequest, RideView
+from vahini.schemas.rides import ArrivalRequest, RideView, TripCompletionRequest
 from vahini.services.context import Context
 from vahini.services.fees import settle_carried_fees
 from vahini.services.payments import start_collection
-from vahini.services.ride_state import check_transition, lock_own_ride, transition_ride
+from vahini.services.ride_state import (
+    check_status,
+    check_transition,
+    lock_own_ride,
+    transition_ride,
+)
 from vahini.services.ride_views import load_ride_view
 from vahini.services.safety_checks import create_check
-from vahini.services.trip_meter import measure_path_m, read_final_meter
+from vahini.services.trip_meter import (
+    MeterReading,
+    read_full_meter,
+    record_passenger_position,
+    start_meter,
+)
 from vahini.services.trip_safety import begin_trip_safety, end_ride_safety
 
 MAX_FAILED_CODE_ATTEMPTS = 5
@@ -65,6 +81,7 @@ async def start_trip(context: Context, driver: User, ride_id: UUID, code: str) -
             raise RideCodeLockedError("code entry is locked", retry_at=ride.code_locked_until)
         if is_code_correct:
             await transition_ride(session, ride, RideStatus.IN_TRIP, now)
+            start_meter(session, ride)
             await begin_trip_safety(context, session, ride)
             return await load_ride_view(context, session, ride, driver)
         refusal = record_failed_code_attempt(ride, now)
@@ -85,39 +102,77 @@ def record_failed_code_attempt(ride: Ride, now: datetime) -> VahiniError:
     )
 
 
+async def report_passenger_position(
+    context: Context, passenger: User, ride_id: UUID, position: Ping
+) -> None:
+    async with context.begin_transaction() as session:
+        ride = await lock_own_ride(session, passenger, ride_id)
+        check_status(ride, RideStatus.IN_TRIP)
+        await record_passenger_position(session, ride, position, context.get_now())
+
+
 async def complete_trip(
-    context: Context, driver: User, ride_id: UUID, position: Ping | None
+    context: Context, driver: User, ride_id: UUID, request: TripCompletionRequest
 ) -> RideView:
     async with context.begin_transaction() as session:
         ride = await lock_own_ride(session, driver, ride_id)
         if ride.status is not RideStatus.COMPLETED:
-            await finish_trip(context, session, ride, position)
+            check_transition(ride, RideStatus.COMPLETED)
+            ended_at = resolve_end_time(ride, request, context.get_now())
+            final_fix = build_final_fix(ride, request, ended_at)
+            meter = await read_full_meter(context, session, ride, ended_at, final_fix)
+            await finish_trip(context, session, ride, meter, itemize_trip(ride, meter), ended_at)
         return await load_ride_view(context, session, ride, driver)
 
 
-async def finish_trip(
-    context: Context, session: AsyncSession, ride: Ride, position: Ping | None
-) -> None:
-    check_transition(ride, RideStatus.COMPLETED)
-    now = context.get_now()
-    started_at = ride.status_times[RideStatus.IN_TRIP]
-    ended_at = max(started_at, now if position is None else min(position.at, now))
-    final_fix = None if position is None else Fix(position.point, ended_at, position.accuracy_m)
-
-    meter = await read_final_meter(session, ride, ended_at, final_fix)
-    ride.driven_distance_m = await measure_path_m(context, meter.path)
-    ride.driven_duration_s = meter.duration_s
-    ride.fare_lines = itemize_fare(
-        ride.tariff, ride.driven_distance_m, meter.duration_s, ride.maximum_fare
+def resolve_end_time(ride: Ride, request: TripCompletionRequest, now: datetime) -> datetime:
+    reported_at = request.ended_at or (request.position.at if request.position else now)
+    changed_at = ride.destination_changed_at
+    ended_at = max(ride.status_times[RideStatus.IN_TRIP], min(reported_at, now))
+    if changed_at is None or changed_at <= ended_at:
+        return ended_at
+    if request.ended_at is None:
+        # A client that omits endedAt cannot handle the refusal, and would retry forever.
+        return now
+    raise DestinationChangedError(
+        f"ended_at={ended_at} precedes destination_changed_at={changed_at}"
     )
-    ride.final_fare = sum_fare_lines(ride.fare_lines)
+
+
+def build_final_fix(ride: Ride, request: TripCompletionRequest, ended_at: datetime) -> Fix | None:
+    """A position taken long after `request.ended_at` is not where the trip ended."""
+    position = request.position
+    if position is None or (request.ended_at and is_gap(request.ended_at, position.at)):
+        return None
+    at = max(ride.status_times[RideStatus.IN_TRIP], min(position.at, ended_at))
+    return Fix(position.point, at, position.accuracy_m)
+
+
+def itemize_trip(ride: Ride, meter: MeterReading) -> list[FareLine]:
+    progress = meter.progress
+    return itemize_fare(ride.tariff, progress.distance_m, progress.duration_s, ride.maximum_fare)
+
+
+async def finish_trip(
+    context: Context,
+    session: AsyncSession,
+    ride: Ride,
+    meter: MeterReading,
+    fare_lines: list[FareLine],
+    ended_at: datetime,
+) -> None:
+    now = context.get_now()
+    ride.driven_distance_m = meter.progress.distance_m
+    ride.driven_duration_s = meter.progress.duration_s
+    ride.is_distance_estimated = meter.progress.is_estimated
+    ride.fare_lines = fare_lines
+    ride.final_fare = sum_fare_lines(fare_lines)
     await settle_carried_fees(session, ride)
     await start_collection(session, ride, now)
     await transition_ride(session, ride, RideStatus.COMPLETED, ended_at)
 
     await end_ride_safety(session, ride, now)
-    fixes = meter.fixes if final_fix is None else [*meter.fixes, final_fix]
-    if has_ended_early(build_start_fix(ride), fixes, ride.drop.point, ended_at):
+    if has_ended_early(build_start_fix(ride), meter.fixes, ride.drop.point, ended_at):
         await create_check(session, ride, IncidentType.EARLY_ENDING, now)
 
 
