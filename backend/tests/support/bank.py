@@ -1,6 +1,8 @@
 import hmac
 import json
 
+from tests.support.actor import read_json
+
 CALLBACK_SECRET = "fedcba9876543210" * 4
 
 
@@ -22,3 +24,16 @@ async def report_result(client, payment, status="paid", secret=CALLBACK_SECRET, 
         "X-Signature": sign_body(body, secret),
     }
     return await client.post("/payments/callback", content=body, headers=headers)
+
+
+async def start_checkout(ride):
+    return read_json(await ride.passenger.post("/payments", {"rideId": ride.id}))
+
+
+async def switch_method(ride, method):
+    read_json(await ride.passenger.put(f"{ride.path}/payment-method", {"paymentMethod": method}))
+
+
+async def fetch_payment_state(ride):
+    payment = (await ride.fetch_view())["payment"]
+    return payment["method"], payment["status"]
