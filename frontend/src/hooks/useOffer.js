@@ -22,7 +22,9 @@ export function useOfferResponse({ rideId, offeredAt, expiresAt }) {
     onSuccess: (ride) => (ride ? applyRide(ride) : withdrawOffer(rideId)),
     onError(error) {
       showError(error);
-      if (!error.isTransient) {
+      // The ride may have been offered again while the request was in flight.
+      const isStillShown = useRideStore.getState().offer?.expiresAt === expiresAt;
+      if (!error.isTransient && isStillShown) {
         withdrawOffer(rideId);
       }
     },

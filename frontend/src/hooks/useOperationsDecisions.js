@@ -1,16 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
 import {
-  completeAtLastPing,
+  completeRide,
   decideReport,
   liftSuspension,
   markRefunded,
+  recordFeePayment,
   recordNoWomanTraveller,
   rejectDriver,
   suspendAccount,
   unlockSignIn,
+  upholdFee,
   waiveFee,
 } from '../services/operations';
+import { queryClient } from '../services/queryClient';
 import { cancelRide } from '../services/rides';
 import { useOperationsAction } from './useOperationsAction';
 import { useToast } from './useToast';
@@ -18,18 +21,27 @@ import { useToast } from './useToast';
 const SUSPENSION_REQUESTS = { suspend: suspendAccount, unsuspend: liftSuspension };
 const RECORD_REQUESTS = {
   cancelRide,
-  completeRide: completeAtLastPing,
+  completeRide,
   noWomanTraveller: recordNoWomanTraveller,
   waiveFee,
+  upholdFee,
+  recordFeePayment,
   markRefunded,
 };
 
-/** `name` is a key of RECORD_REQUESTS; `mutate` takes the id of the ride, fee or refund. */
-export function useRecordAction(name, { successMessage, onSuccess }) {
+/**
+ * `name` is a key of RECORD_REQUESTS and `recordId` the id of a ride, fee or refund. `mutate` takes
+ * the request's second argument, if it has one.
+ */
+export function useRecordAction(name, recordId, { successMessage, onSuccess }) {
   return useOperationsAction({
-    mutationFn: (recordId) => RECORD_REQUESTS[name](recordId),
+    mutationFn: (input) => RECORD_REQUESTS[name](recordId, input),
     successMessage,
-    onSuccess,
+    onSuccess: () => {
+      // Ride detail and a dispute's ticket show the same records.
+      queryClient.invalidateQueries({ queryKey: ['rides'] });
+      onSuccess();
+    },
   });
 }
 

@@ -1,9 +1,11 @@
 import { useBookingStore } from '../stores/bookingStore';
+import { getPickupEta } from '../utils/pickupEta';
 import { useQuote } from './useQuote';
 
-function findAlternativeOption(options, failedRideType) {
-  const otherOptions = options.filter(({ rideType }) => rideType !== failedRideType);
-  return otherOptions.find(({ pickupEtaS }) => pickupEtaS !== null) ?? otherOptions[0];
+function findAlternativeOption(options, ride) {
+  return options
+    .map((option) => ({ ...option, pickupEtaS: getPickupEta(option, ride.hasMaleCompanion) }))
+    .find(({ rideType, pickupEtaS }) => rideType !== ride.rideType && pickupEtaS !== null);
 }
 
 /** Prepares another booking of the trip of `ride`, whose search found no driver. */
@@ -19,7 +21,7 @@ export function useRebooking(ride) {
 
   return {
     restoreBooking,
-    alternativeOption: quote.data && findAlternativeOption(quote.data.options, ride.rideType),
+    alternativeOption: quote.data && findAlternativeOption(quote.data.options, ride),
     carriedFee: quote.data?.carriedFee,
     isLoadingAlternative: quote.isPending,
   };

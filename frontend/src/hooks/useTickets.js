@@ -55,5 +55,9 @@ export function useTicketReplyForm(ticketId) {
 }
 
 export function useTicketClosure(ticketId) {
-  return useMutation({ mutationFn: () => closeTicket(ticketId).then(cacheTicket) });
+  return useMutation({
+    mutationFn: () => closeTicket(ticketId).then(cacheTicket),
+    // Closing a dispute upholds the fee of its ride.
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['rides'] }),
+  });
 }

@@ -41,7 +41,7 @@ function renderJobScreen(ride, offer) {
   if (RideScreen) {
     return <RideScreen key={ride.id} ride={ride} />;
   }
-  return offer && <OfferScreen key={offer.rideId} offer={offer} />;
+  return offer && <OfferScreen key={`${offer.rideId} ${offer.expiresAt}`} offer={offer} />;
 }
 
 /** During a ride or an offer the stack holds only its screen, so a restart lands on it too. */

@@ -11,8 +11,8 @@ import { getSocketStatus, subscribeToEvent } from './socket';
 const NOTIFICATION_ID = 'offer';
 const POLL_INTERVAL_MS = 4000;
 
-/** @type {string | null} */
-let alertedRideId = null;
+/** @type {{rideId: string, expiresAt: string} | null} A repeated offer differs in `expiresAt`. */
+let alertedOffer = null;
 /** Epoch milliseconds on the phone's clock. */
 let nextPollTime = 0;
 
@@ -23,7 +23,7 @@ let nextPollTime = 0;
 export function connectOfferAlerts() {
   subscribeToEvent('offer', showOfferAlert);
   subscribeToEvent('offer.withdrawn', ({ rideId }) => {
-    if (rideId === alertedRideId) {
+    if (rideId === alertedOffer?.rideId) {
       dismissOfferAlert();
     }
   });
@@ -47,7 +47,7 @@ export async function pollOfferInBackground() {
     const offer = await fetchOffer();
     if (offer) {
       await showOfferAlert(offer);
-    } else if (alertedRideId) {
+    } else if (alertedOffer) {
       await dismissOfferAlert();
     }
   } catch {
@@ -62,11 +62,13 @@ export function resetOfferAlerts() {
 }
 
 /** @param {import('./apiTypes').components['schemas']['OfferView']} offer */
-async function showOfferAlert({ rideId, estimatedFare, pickupDistanceM, pickupArea, dropArea }) {
-  if (!isInBackground() || rideId === alertedRideId) {
+async function showOfferAlert(offer) {
+  const { rideId, expiresAt, estimatedFare, pickupDistanceM, pickupArea, dropArea } = offer;
+  const isAlerted = rideId === alertedOffer?.rideId && expiresAt === alertedOffer.expiresAt;
+  if (!isInBackground() || isAlerted) {
     return;
   }
-  alertedRideId = rideId;
+  alertedOffer = { rideId, expiresAt };
   await getDevice().notifications.showNotification({
     id: NOTIFICATION_ID,
     title: t('driver.alerts.offerTitle', { fare: formatRupees(estimatedFare) }),
@@ -79,6 +81,6 @@ async function showOfferAlert({ rideId, estimatedFare, pickupDistanceM, pickupAr
 }
 
 function dismissOfferAlert() {
-  alertedRideId = null;
+  alertedOffer = null;
   return getDevice().notifications.dismissNotification(NOTIFICATION_ID);
 }

@@ -87,8 +87,14 @@ export function recordNoWomanTraveller(rideId) {
   return requestJson({ method: 'post', url: `/ops/rides/${rideId}/no-woman-traveller` });
 }
 
-export function completeAtLastPing(rideId) {
-  return requestJson({ method: 'post', url: `/ops/rides/${rideId}/completion` });
+/** @returns {Promise<Schemas['CompletionQuoteView']>} */
+export function fetchCompletionQuote(rideId) {
+  return requestJson({ url: `/ops/rides/${rideId}/completion-quote` });
+}
+
+/** The server rejects a `fare` above the one that it computes. */
+export function completeRide(rideId, fare) {
+  return requestJson({ method: 'post', url: `/ops/rides/${rideId}/completion`, data: { fare } });
 }
 
 /** @returns {Promise<Schemas['Page_FeeDetailView_']>} */
@@ -100,13 +106,25 @@ export function waiveFee(feeId) {
   return requestJson({ method: 'post', url: `/ops/fees/${feeId}/waiver` });
 }
 
+export function upholdFee(feeId) {
+  return requestJson({ method: 'post', url: `/ops/fees/${feeId}/upholding` });
+}
+
+export function recordFeePayment(feeId, reference) {
+  return requestJson({ method: 'post', url: `/ops/fees/${feeId}/payment`, data: { reference } });
+}
+
 /** @returns {Promise<Schemas['Page_RefundView_']>} `status` is 'due' or 'refunded'. */
 export function fetchRefunds({ status, cursor }) {
   return requestJson({ url: '/ops/refunds', params: { status, cursor } });
 }
 
-export function markRefunded(refundId) {
-  return requestJson({ method: 'post', url: `/ops/refunds/${refundId}/completion` });
+export function markRefunded(refundId, bankReference) {
+  return requestJson({
+    method: 'post',
+    url: `/ops/refunds/${refundId}/completion`,
+    data: { bankReference },
+  });
 }
 
 /** @returns {Promise<Schemas['WeekEarningsView']>} */

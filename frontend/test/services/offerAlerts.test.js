@@ -9,7 +9,7 @@ import {
   stopTracking,
 } from '../../src/services/tracking';
 import { setAppState } from '../support/appState';
-import { buildOffer } from '../support/factories';
+import { buildOffer, buildTime } from '../support/factories';
 import { installFakeDevice } from '../support/fakeDevice';
 import { createFakeServer, failConnection } from '../support/fakeServer';
 import { advanceTime } from '../support/timers';
@@ -113,6 +113,17 @@ describe('offer alerts without a socket or a view', () => {
     await advanceTime(12_000);
 
     expect(showNotification).toHaveBeenCalledTimes(1);
+  });
+
+  it('alerts again for a repeated offer of the same ride', async () => {
+    const showNotification = jest.spyOn(notifications, 'showNotification');
+    server.setReply(OFFER_ROUTE, buildOffer());
+    await startTracking();
+    server.setReply(OFFER_ROUTE, buildOffer({ expiresAt: buildTime(40) }));
+
+    await advanceTime(4000);
+
+    expect(showNotification).toHaveBeenCalledTimes(2);
   });
 
   it('removes the notification once the offer has expired', async () => {

@@ -13,6 +13,7 @@ export function buildQuoteOption(overrides) {
     estimatedFare: 125,
     maximumFare: 150,
     pickupEtaS: 240,
+    pickupEtaWithCompanionS: 240,
     ...overrides,
   };
 }
@@ -35,6 +36,7 @@ export function buildQuote(overrides) {
         estimatedFare: 180,
         maximumFare: 216,
         pickupEtaS: null,
+        pickupEtaWithCompanionS: null,
       }),
     ],
     ...overrides,

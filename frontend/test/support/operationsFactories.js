@@ -43,6 +43,18 @@ export function buildRefund(overrides) {
     providerRef: 'UTR123',
     createdAt: buildTime(),
     refundedAt: null,
+    bankReference: null,
+    ...overrides,
+  };
+}
+
+export function buildCompletionQuote(overrides) {
+  return {
+    fare: 266,
+    carriedFee: 0,
+    distanceM: 14_200,
+    durationS: 2700,
+    isDistanceEstimated: false,
     ...overrides,
   };
 }

@@ -90,6 +90,8 @@ export const DRIVER_STATES = {
   'driver-home': () => buildWorkdayState(),
   'driver-home-after-ride': () => buildWorkdayState([], buildSafetyReplies()),
   'driver-home-empty': () => buildDriverState({ profile: { online: false, ratingAvg: null } }),
+  'driver-home-offers-missed': () =>
+    buildDriverState({ profile: { online: false, offlineReason: 'offers_missed' } }),
   'driver-home-loading': () => buildUnloadedHomeState(PENDING),
   'driver-home-error': () => buildUnloadedHomeState(SERVER_ERROR),
   'driver-home-earnings-error': () =>

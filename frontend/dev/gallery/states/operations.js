@@ -4,8 +4,13 @@ import {
   buildPage,
   buildTime,
 } from '../../../test/support/factories';
-import { buildRefund, buildReport } from '../../../test/support/operationsFactories';
+import {
+  buildCompletionQuote,
+  buildRefund,
+  buildReport,
+} from '../../../test/support/operationsFactories';
 import { buildTicket, buildTicketMessage } from '../../../test/support/tickets';
+import { PENDING, SERVER_ERROR } from '../cannedServer';
 import { buildListStates, buildLongTextRide, LONG_NAME } from '../samples';
 import { pressControl, selectTab, typeText } from '../steps';
 import { OPERATIONS_ACCOUNT_STATES } from './operationsAccounts';
@@ -30,6 +35,14 @@ function buildRidesState(ride, steps = []) {
   return buildConsoleState(replies, [selectTab('Rides'), ...steps]);
 }
 
+function buildCompletionState(quoteReply, steps = []) {
+  const replies = {
+    'GET /ops/rides': buildPage([buildActiveRide('in_trip')]),
+    'GET /ops/rides/ride-in_trip/completion-quote': quoteReply,
+  };
+  return buildConsoleState(replies, [selectTab('Rides'), pressControl('Complete trip'), ...steps]);
+}
+
 function buildTickets() {
   return [
     buildTicket(),
@@ -43,16 +56,26 @@ function buildTickets() {
   ];
 }
 
-function buildDisputeState() {
+function buildDisputeState(steps = []) {
   const messages = [buildTicketMessage({ text: 'The driver never came to my gate.' })];
   const ticket = buildTicket({ category: 'payment', rideId: 'ride-1', messages });
-  const fee = { kind: 'late_cancellation', amount: 30, status: 'open', disputeTicketId: ticket.id };
+  const fee = {
+    kind: 'late_cancellation',
+    amount: 30,
+    status: 'open',
+    isHeld: true,
+    disputeTicketId: ticket.id,
+  };
   const replies = {
     'GET /tickets': buildPage([ticket]),
     'GET /tickets/ticket-1': ticket,
     'GET /rides/ride-1': buildCancelledRide({ fee }),
   };
-  return buildConsoleState(replies, [selectTab('Tickets'), pressControl(ticket.user.name)]);
+  return buildConsoleState(replies, [
+    selectTab('Tickets'),
+    pressControl(ticket.user.name),
+    ...steps,
+  ]);
 }
 
 function buildFaresState(reply, steps = []) {
@@ -75,14 +98,28 @@ export const OPERATIONS_STATES = {
     buildRidesState(buildActiveRide('arriving'), [pressControl('Cancel ride')]),
   'operations-rides-no-woman': () =>
     buildRidesState(buildActiveRide('arrived'), [pressControl('Record no woman')]),
-  'operations-rides-complete': () =>
-    buildRidesState(buildActiveRide('in_trip'), [pressControl('Complete trip')]),
+  'operations-rides-complete': () => buildCompletionState(buildCompletionQuote()),
+  'operations-rides-complete-estimated': () =>
+    buildCompletionState(buildCompletionQuote({ isDistanceEstimated: true, carriedFee: 30 })),
+  'operations-rides-complete-too-high': () =>
+    buildCompletionState(buildCompletionQuote(), [typeText('Fare to charge', '300')]),
+  'operations-rides-complete-loading': () => buildCompletionState(PENDING),
+  'operations-rides-complete-error': () => buildCompletionState(SERVER_ERROR),
   ...buildListStates('operations-refunds', {
     user: OPERATOR,
     steps: [selectTab('Rides'), pressControl('Refunds due')],
     route: 'GET /ops/refunds',
-    buildItems: () => [buildRefund()],
+    buildItems: () => [buildRefund({ id: 'refund-2', reason: 'wrong_amount' }), buildRefund()],
   }),
+  'operations-refunds-sent': () =>
+    buildConsoleState(
+      {
+        'GET /ops/refunds': buildPage([
+          buildRefund({ refundedAt: buildTime(), bankReference: '401122334455' }),
+        ]),
+      },
+      [selectTab('Rides'), pressControl('Refunded')],
+    ),
   'operations-refunds-confirm': () =>
     buildRidesState(buildActiveRide('arriving'), [
       pressControl('Refunds due'),
@@ -95,7 +132,8 @@ export const OPERATIONS_STATES = {
     route: 'GET /tickets',
     buildItems: buildTickets,
   }),
-  'operations-tickets-dispute': buildDisputeState,
+  'operations-tickets-dispute': () => buildDisputeState(),
+  'operations-tickets-dispute-close': () => buildDisputeState([pressControl('Close ticket')]),
   ...buildListStates('operations-reports', {
     user: OPERATOR,
     steps: [selectTab('Tickets'), pressControl('Reports')],

@@ -46,6 +46,7 @@ const DISPUTED_FEE = {
   status: 'open',
   createdAt: buildTime(-86_400),
   disputeTicketId: 'ticket-1',
+  isHeld: true,
   restsOnDistantArrival: true,
 };
 
@@ -107,9 +108,18 @@ export const OPERATIONS_ACCOUNT_STATES = {
   ...buildUnloadedStates('operations-account', buildAccountState),
   'operations-account-driver': () => buildAccountState(DRIVER_ACCOUNT),
   'operations-account-suspended': () => buildAccountState(SUSPENDED_ACCOUNT),
-  'operations-account-fees': () => buildAccountState(buildAccount(), [pressControl('Fees')]),
+  'operations-account-fees': () =>
+    buildAccountState(buildAccount(), [pressControl('Fees'), scrollToText('Read her dispute')]),
   'operations-account-waive-fee': () =>
     buildAccountState(buildAccount(), [pressControl('Fees'), pressControl('Waive fee')]),
+  'operations-account-uphold-fee': () =>
+    buildAccountState(buildAccount(), [pressControl('Fees'), pressControl('Uphold fee')]),
+  'operations-account-record-payment': () =>
+    buildAccountState(buildAccount(), [
+      pressControl('Fees'),
+      pressControl('Record payment'),
+      typeText('Bank reference', '401122334455'),
+    ]),
   'operations-account-reports-empty': () =>
     buildAccountState(buildAccount(), [pressControl('Reports')]),
   'operations-account-suspend-error': () =>

@@ -183,6 +183,11 @@ export const OPERATIONS_ALERT_STATES = {
   'operations-incident-resolved': () => buildIncidentState(buildResolvedSos()),
   'operations-incident-changed': buildChangedIncidentState,
   'operations-incident-repeated': () => buildIncidentState(buildRepeatedSos()),
+  'operations-incident-passenger-review': () =>
+    buildIncidentState(
+      buildSos({ incidentType: 'repeated_reports', priority: 1, rideStatus: 'cancelled' }),
+      [scrollToText('Review her account')],
+    ),
   'operations-incident-late': () => buildIncidentState(buildLateSos()),
   'operations-incident-no-ride': () => buildIncidentState(buildSos(RIDE_FREE_FIELDS)),
   'operations-incident-left-pickup': () =>

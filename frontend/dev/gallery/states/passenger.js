@@ -79,6 +79,11 @@ function buildSearchState(reply) {
   };
 }
 
+function buildQuoteWith(optionOverrides) {
+  const quote = buildSampleQuote();
+  return { ...quote, options: quote.options.map((option) => ({ ...option, ...optionOverrides })) };
+}
+
 function buildOptionsState({ quote = buildSampleQuote(), steps = [], replies }) {
   return {
     user,
@@ -139,11 +144,13 @@ export const PASSENGER_STATES = {
   'ride-options': () => buildOptionsState({ steps: [CONFIRM_TRAVELLER] }),
   'ride-options-carried-fee': () =>
     buildOptionsState({ quote: { ...buildSampleQuote(), ...CARRIED_FEE } }),
-  'ride-options-no-drivers': () => {
-    const quote = buildSampleQuote();
-    const options = quote.options.map((option) => ({ ...option, pickupEtaS: null }));
-    return buildOptionsState({ quote: { ...quote, options } });
-  },
+  'ride-options-no-drivers': () =>
+    buildOptionsState({ quote: buildQuoteWith({ pickupEtaS: null }) }),
+  'ride-options-companion': () =>
+    buildOptionsState({
+      quote: buildQuoteWith({ pickupEtaWithCompanionS: null }),
+      steps: [pressControl('An adult man')],
+    }),
   'ride-options-cash-only': () => buildOptionsState({ replies: { 'GET /config': buildConfig() } }),
   'ride-options-loading': () => buildOptionsState({ quote: PENDING }),
   'ride-options-error': () => buildOptionsState({ quote: SERVER_ERROR }),
@@ -164,6 +171,11 @@ export const PASSENGER_STATES = {
     ]),
   'no-drivers': () => buildNoDriversState(buildSampleQuote()),
   'no-drivers-carried-fee': () => buildNoDriversState({ ...buildSampleQuote(), ...CARRIED_FEE }),
+  'no-drivers-no-alternative': () => buildNoDriversState(buildQuoteWith({ pickupEtaS: null })),
+  'ride-cancelled-after-report': () => ({
+    user,
+    ride: buildCancelledRide({ cancelledBy: 'passenger', cancelCause: 'different_driver' }),
+  }),
   'no-drivers-loading': () => buildNoDriversState(PENDING),
   ...buildListStates('fees', { user, steps: OPEN_FEES, route: 'GET /fees', buildItems: buildFees }),
   'fees-upi': () => buildFeesState([]),

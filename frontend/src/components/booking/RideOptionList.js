@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../theme';
 import { formatDuration, formatRupees } from '../../utils/format';
+import { getPickupEta } from '../../utils/pickupEta';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Skeleton, SkeletonRows } from '../Skeleton';
@@ -13,13 +14,20 @@ import { VehicleImage } from '../VehicleImage';
 const TILE_HEIGHT = 108;
 
 /** The ride types of a quote: rows, or on a short screen tiles side by side, so that all are visible. */
-export function RideOptionList({ options, selectedRideType, onSelect, disabled }) {
+export function RideOptionList({
+  options,
+  hasMaleCompanion,
+  selectedRideType,
+  onSelect,
+  disabled,
+}) {
   const { t } = useTranslation();
   const isShortScreen = useIsShortScreen();
   const RideOption = isShortScreen ? RideOptionTile : RideOptionRow;
 
   function renderOption(option) {
-    const { rideType, seats, estimatedFare, pickupEtaS } = option;
+    const { rideType, seats, estimatedFare } = option;
+    const pickupEtaS = getPickupEta(option, hasMaleCompanion);
     const isSelected = rideType === selectedRideType;
     const name = t(`common.rideType.${rideType}`);
     const fare = formatRupees(estimatedFare);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ErrorState, MapScreen } from '../../components';
+import { ErrorState, MapScreen, Notice } from '../../components';
 import { useDriverProfile } from '../../hooks/useDriverProfile';
 import { useIsNewlyApproved } from '../../hooks/useOnboarding';
 import { InboxBell } from '../../screens/shared/InboxBell';
@@ -77,6 +77,9 @@ function HomeContent({ profileQuery: { data: profile, error, refetch } }) {
   }
   return (
     <>
+      {profile?.offlineReason === 'offers_missed' && (
+        <Notice tone="accent" icon="bell-off" message={t('driver.home.offersMissed')} />
+      )}
       <TrackingNotice />
       <UnreachableContactNotice />
       <TodaySummary ratingAvg={profile?.ratingAvg} />

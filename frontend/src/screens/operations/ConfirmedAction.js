@@ -15,7 +15,10 @@ export function ConfirmedAction({ name, recordId, textValues }) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const getText = (key) => t(`operations.actions.${name}.${key}`, textValues);
   const closeSheet = () => setIsSheetVisible(false);
-  const action = useRecordAction(name, { successMessage: getText('done'), onSuccess: closeSheet });
+  const action = useRecordAction(name, recordId, {
+    successMessage: getText('done'),
+    onSuccess: closeSheet,
+  });
 
   function openSheet() {
     action.reset();
@@ -33,7 +36,7 @@ export function ConfirmedAction({ name, recordId, textValues }) {
         confirmLabel={getText('confirm')}
         cancelLabel={t('operations.actions.dismiss')}
         isLoading={action.isPending}
-        onConfirm={() => action.mutate(recordId)}
+        onConfirm={() => action.mutate()}
         onCancel={closeSheet}
       />
     </>

@@ -11,6 +11,7 @@ import { IncidentPeople } from './incidents/IncidentPeople';
 import { IncidentSummary } from './incidents/IncidentSummary';
 import { IncidentTimeline } from './incidents/IncidentTimeline';
 import { IncidentTrip } from './incidents/IncidentTrip';
+import { PassengerReviewNotice } from './incidents/PassengerReviewNotice';
 import { LoadingScreen } from './LoadingScreen';
 
 /** The incident of the route's param `incidentId`. */
@@ -25,6 +26,7 @@ export function IncidentScreen({ navigation, route }) {
     return <LoadingScreen title={title} query={query} onBack={goBack} />;
   }
   const isUnresolved = incident.status !== 'resolved';
+  const needsReview = isUnresolved && incident.incidentType === 'repeated_reports';
 
   return (
     <AlarmBannerProvider shownIncident={incident}>
@@ -36,6 +38,7 @@ export function IncidentScreen({ navigation, route }) {
       >
         {query.error && <Notice tone="danger" message={getErrorMessage(query.error)} />}
         <IncidentSummary incident={incident} />
+        {needsReview && <PassengerReviewNotice passenger={incident.reporter} />}
         {isUnresolved && <IncidentLocations incident={incident} />}
         <IncidentPeople incident={incident} />
         <IncidentTimeline incident={incident} />

@@ -98,16 +98,14 @@ function SearchOutcome({ rideType }) {
 
 function AlternativeOption({ option, carriedFee, onPress }) {
   const { t } = useTranslation();
-  const { rideType, pickupEtaS, seats, estimatedFare } = option;
+  const { rideType, pickupEtaS, estimatedFare } = option;
 
   function getSubtitle() {
     if (carriedFee > 0) {
       const amounts = { fare: formatRupees(estimatedFare), fee: formatRupees(carriedFee) };
       return t('ride.searching.estimateWithFee', amounts);
     }
-    return pickupEtaS === null
-      ? t('ride.noDrivers.seats', { count: seats })
-      : t('ride.noDrivers.pickupIn', { duration: formatDuration(pickupEtaS) });
+    return t('ride.noDrivers.pickupIn', { duration: formatDuration(pickupEtaS) });
   }
 
   return (

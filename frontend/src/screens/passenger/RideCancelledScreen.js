@@ -11,7 +11,7 @@ import { RecentRideSosButton } from '../safety/SosButton';
 import { StopSharingNotice } from '../shared/StopSharingNotice';
 import { CancellationFeeCard } from './ride/CancellationFeeCard';
 
-/** Explains a cancellation by the driver, operations or the system. */
+/** Explains a cancellation that the passenger did not choose, or a report that started no search. */
 export function RideCancelledScreen({ navigation, route }) {
   const { ride } = route.params;
   const { t } = useTranslation();
@@ -52,6 +52,9 @@ export function RideCancelledScreen({ navigation, route }) {
       </View>
       {isAwaitingAnswer && (
         <Notice tone="accent" icon="shield" message={t('cancellation.outcome.awaitingAnswer')} />
+      )}
+      {ride.cancelCause === 'different_driver' && !isAwaitingAnswer && (
+        <Notice tone="accent" icon="shield" message={t('cancellation.outcome.noNewSearch')} />
       )}
       {hasFee ? (
         <CancellationFeeCard

@@ -109,6 +109,7 @@ function QuoteOptions({ booking, onAdjustStop }) {
   return (
     <RideOptionList
       options={quote.options}
+      hasMaleCompanion={booking.choices.hasMaleCompanion}
       selectedRideType={booking.rideType}
       onSelect={booking.selectRideType}
       disabled={booking.isBooking}

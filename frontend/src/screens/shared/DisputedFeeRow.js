@@ -14,11 +14,14 @@ export function DisputedFeeRow({ ticket }) {
   if (fee?.disputeTicketId !== ticket.id) {
     return null;
   }
+  const status = fee.isHeld
+    ? t('operations.fees.heldStatus')
+    : t(`payment.fee.status.${fee.status}`);
   return (
     <ListRow
       icon="alert-circle"
       title={t('operations.fees.disputed', { amount: formatRupees(fee.amount) })}
-      subtitle={`${t(`payment.fee.kind.${fee.kind}`)} · ${t(`payment.fee.status.${fee.status}`)}`}
+      subtitle={`${t(`payment.fee.kind.${fee.kind}`)} · ${status}`}
       onPress={() => navigation.navigate('Account', { userId: ticket.userId, section: 'fees' })}
     />
   );

@@ -2,14 +2,22 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmSheet } from '../../components';
+import { useRide } from '../../hooks/useRide';
 import { useTicketClosure } from '../../hooks/useTickets';
 import { getErrorMessage } from '../../utils/errorMessage';
+import { formatRupees } from '../../utils/format';
 
 /** Render it for an open ticket only: the sheet closes when the button unmounts. */
 export function CloseTicketButton({ ticket }) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const closure = useTicketClosure(ticket.id);
+  const fee = useRide(ticket.rideId).data?.fee;
+  const { name } = ticket.user;
+  const message =
+    fee?.isHeld && fee.disputeTicketId === ticket.id
+      ? t('operations.fees.closureUpholds', { name, amount: formatRupees(fee.amount) })
+      : t('support.closure.message', { name });
 
   return (
     <>
@@ -22,7 +30,7 @@ export function CloseTicketButton({ ticket }) {
       <ConfirmSheet
         isVisible={isConfirming}
         title={t('support.closure.title')}
-        message={t('support.closure.message', { name: ticket.user.name })}
+        message={message}
         errorMessage={closure.error && getErrorMessage(closure.error)}
         confirmLabel={t('support.closure.confirm')}
         cancelLabel={t('support.closure.cancel')}

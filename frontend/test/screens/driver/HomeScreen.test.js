@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { checkConnection } from '../../../src/stores/connectionStore';
 import { buildPastOffer, renderDriverApp } from '../../support/driver';
-import { buildPage } from '../../support/factories';
+import { buildDriverProfile, buildPage } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
 import { pressButton, pressByRole } from '../../support/interactions';
 
@@ -18,6 +18,19 @@ describe('driver Home', () => {
 
     expect(await screen.findByText(title)).toBeOnTheScreen();
     expect(screen.getByRole('switch', { name: 'Online' })).toBeDisabled();
+  });
+
+  it('explains being taken offline after missed offers', async () => {
+    const { server } = await renderDriverApp();
+    await screen.findByText('You’re online');
+    server.setReply(
+      'GET /driver/profile',
+      buildDriverProfile({ ...OFFLINE, offlineReason: 'offers_missed' }),
+    );
+
+    await server.emit({ type: 'data.changed', topic: 'driver' });
+
+    expect(await screen.findByText(/You missed 3 requests in a row/)).toBeOnTheScreen();
   });
 
   it('sends her position once she goes online', async () => {

@@ -57,6 +57,32 @@ describe('incoming request', () => {
     expect(device.haptics.playAlert).toHaveBeenCalled();
   });
 
+  it('shows and alerts again when an expired offer is repeated', async () => {
+    const { server, device } = await receiveOffer();
+    await server.emit({ type: 'offer.withdrawn', rideId: 'ride-1' });
+    device.haptics.playAlert.mockClear();
+
+    await server.emit({ type: 'offer', ...buildOffer({ expiresAt: buildTime(40) }) });
+
+    expect(await screen.findByText('New request')).toBeOnTheScreen();
+    expect(device.haptics.playAlert).toHaveBeenCalled();
+  });
+
+  it('keeps a repeated offer when the response to the expired one is rejected', async () => {
+    let resolveResponse;
+    const response = new Promise((resolve) => {
+      resolveResponse = resolve;
+    });
+    const { server } = await receiveOffer({ reply: () => response });
+    await pressButton('Accept');
+    await server.emit({ type: 'offer', ...buildOffer({ expiresAt: buildTime(40) }) });
+
+    resolveResponse(new ErrorReply(409, 'offer_expired'));
+
+    await screen.findByRole('alert');
+    expect(screen.getByRole('button', { name: 'Accept' })).toBeOnTheScreen();
+  });
+
   it('shows the exact pickup after she accepts', async () => {
     await receiveOffer({ reply: buildAssignedRide() });
 

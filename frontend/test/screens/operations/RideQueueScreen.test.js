@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildAssignedRide, buildPage, buildTime } from '../../support/factories';
-import { failConnection } from '../../support/fakeServer';
-import { pressButton, pressByRole } from '../../support/interactions';
+import { ErrorReply, failConnection } from '../../support/fakeServer';
+import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { renderConsole } from '../../support/operations';
-import { buildRefund } from '../../support/operationsFactories';
+import { buildCompletionQuote, buildRefund } from '../../support/operationsFactories';
+import { waitOutPressGuard } from '../../support/timers';
 
 function buildActiveRide(status) {
   return buildAssignedRide({ status, statusTimes: { [status]: buildTime() } });
@@ -25,7 +26,6 @@ describe('active rides', () => {
       'Record and cancel the ride',
       'POST /ops/rides/ride-1/no-woman-traveller',
     ],
-    ['in_trip', 'Complete trip', 'Yes, complete the trip', 'POST /ops/rides/ride-1/completion'],
   ])('ends a ride with status %s through %s', async (status, label, confirmLabel, route) => {
     const server = await openRides([buildActiveRide(status)], { [route]: null });
     await pressButton(label);
@@ -54,6 +54,84 @@ describe('active rides', () => {
   });
 });
 
+describe('completing a trip', () => {
+  const QUOTE_ROUTE = 'GET /ops/rides/ride-1/completion-quote';
+  const COMPLETION_ROUTE = 'POST /ops/rides/ride-1/completion';
+  const FARE_LABEL = 'Fare to charge (₹). You can lower it.';
+
+  async function openCompletion(quoteReply = buildCompletionQuote()) {
+    const server = await openRides([buildActiveRide('in_trip')], {
+      [QUOTE_ROUTE]: quoteReply,
+      [COMPLETION_ROUTE]: null,
+    });
+    await pressButton('Complete trip');
+    return server;
+  }
+
+  it('bills the displayed fare', async () => {
+    const server = await openCompletion();
+
+    await pressButton('Complete and charge, ₹266');
+
+    await screen.findByText('Trip completed.');
+    expect(server.getRequests(COMPLETION_ROUTE)).toMatchObject([{ body: { fare: 266 } }]);
+  });
+
+  it('bills a lowered fare', async () => {
+    const server = await openCompletion();
+    await enterText(FARE_LABEL, '₹ २००');
+
+    await pressButton('Complete and charge, ₹200');
+
+    await screen.findByText('Trip completed.');
+    expect(server.getRequests(COMPLETION_ROUTE)).toMatchObject([{ body: { fare: 200 } }]);
+  });
+
+  it.each(['267', '0', '99.50', 'two', ''])('rejects the fare %j', async (text) => {
+    await openCompletion();
+
+    await enterText(FARE_LABEL, text);
+    await waitOutPressGuard();
+
+    expect(screen.getByText('Enter whole rupees, from ₹1 to ₹266.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Complete and charge' })).toBeDisabled();
+  });
+
+  it('says that the distance is estimated', async () => {
+    await openCompletion(buildCompletionQuote({ isDistanceEstimated: true }));
+
+    expect(await screen.findByText(/The distance is estimated/)).toBeOnTheScreen();
+  });
+
+  it('includes a carried fee in the total', async () => {
+    await openCompletion(buildCompletionQuote({ carriedFee: 30 }));
+
+    expect(
+      await screen.findByRole('button', { name: 'Complete and charge, ₹296' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('offers no completion without an amount', async () => {
+    await openCompletion(failConnection);
+
+    await screen.findByRole('button', { name: 'Try again' });
+    expect(screen.queryByRole('button', { name: /Complete and charge/ })).not.toBeOnTheScreen();
+  });
+
+  it('shows the new amount after the server rejects the displayed one', async () => {
+    const server = await openCompletion();
+    await screen.findByLabelText(FARE_LABEL);
+    server.setReply(QUOTE_ROUTE, buildCompletionQuote({ fare: 180 }));
+    server.setReply(COMPLETION_ROUTE, new ErrorReply(422, 'validation_failed'));
+
+    await pressButton('Complete and charge, ₹266');
+
+    expect(
+      await screen.findByRole('button', { name: 'Complete and charge, ₹180' }),
+    ).toBeOnTheScreen();
+  });
+});
+
 describe('refunds', () => {
   it('counts those that are due on their filter', async () => {
     await openRides([], { 'GET /ops/workload': { dueRefundCount: 2 } });
@@ -61,18 +139,50 @@ describe('refunds', () => {
     expect(await screen.findByRole('button', { name: 'Refunds due · 2' })).toBeOnTheScreen();
   });
 
-  it('marks a due refund as sent', async () => {
+  it('marks a due refund as sent with its bank reference', async () => {
     const pages = { due: buildPage([buildRefund()]) };
-    await openRides([], {
+    const server = await openRides([], {
       'GET /ops/refunds': ({ params }) => pages[params.status],
       'POST /ops/refunds/refund-1/completion': buildRefund({ refundedAt: buildTime() }),
     });
     await pressButton('Refunds due');
     await pressButton('Mark refunded');
+    await enterText('Bank reference of the refund', ' UTR987 ');
 
     await pressButton('Yes, it was sent');
 
     expect(await screen.findByText('Marked as refunded.')).toBeOnTheScreen();
+    expect(server.getRequests('POST /ops/refunds/refund-1/completion')).toMatchObject([
+      { body: { bankReference: 'UTR987' } },
+    ]);
+  });
+
+  it('requires the bank reference', async () => {
+    await openRides([], { 'GET /ops/refunds': buildPage([buildRefund()]) });
+    await pressButton('Refunds due');
+
+    await pressButton('Mark refunded');
+
+    const button = await screen.findByRole('button', { name: 'Yes, it was sent' });
+    await waitOutPressGuard();
+    expect(button).toBeDisabled();
+  });
+
+  it.each([
+    '₹125 · Wrong amount',
+    'Payment’s bank reference: UTR123',
+    'Refund’s bank reference: UTR987',
+  ])('shows "%s" on a sent refund', async (text) => {
+    const refund = buildRefund({
+      reason: 'wrong_amount',
+      refundedAt: buildTime(),
+      bankReference: 'UTR987',
+    });
+    await openRides([], { 'GET /ops/refunds': buildPage([refund]) });
+
+    await pressButton('Refunded');
+
+    expect(await screen.findByText(text)).toBeOnTheScreen();
   });
 
   it('offers no action on a refund that was sent', async () => {

@@ -60,6 +60,24 @@ describe('TicketQueue', () => {
     expect(await screen.findByRole('button', { name: 'Waive fee' })).toBeOnTheScreen();
   });
 
+  it.each([
+    [true, /Closing it upholds the ₹30 fee/],
+    [false, /who can reopen it by replying/],
+  ])('explains the closure of a dispute with isHeld=%s', async (isHeld, expectedMessage) => {
+    await renderTicketQueue({
+      'GET /tickets/ticket-1': buildTicket({ rideId: 'ride-1' }),
+      'GET /rides/ride-1': buildCancelledRide({
+        fee: buildFee({ disputeTicketId: 'ticket-1', isHeld }),
+      }),
+    });
+    await pressButton(/Ananya Rao/);
+    await screen.findByText(/She disputes/);
+
+    await pressButton('Close ticket');
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
   it('closes a ticket after confirmation', async () => {
     const server = await renderTicketQueue();
     setActionReply(server, 'closure', buildTicket({ status: 'closed' }));

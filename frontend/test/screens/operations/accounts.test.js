@@ -13,6 +13,7 @@ import { enterText, pressButton, pressByRole } from '../../support/interactions'
 import { renderConsole } from '../../support/operations';
 import { buildAccount, buildReport } from '../../support/operationsFactories';
 import { buildFee } from '../../support/payments';
+import { waitOutPressGuard } from '../../support/timers';
 
 async function openAccount(account, replies) {
   const server = await renderConsole({
@@ -97,6 +98,49 @@ describe('AccountScreen', () => {
     expect(await screen.findByText('Fee waived.')).toBeOnTheScreen();
   });
 
+  it('records the payment of an open fee with its reference', async () => {
+    const route = 'POST /ops/fees/fee-1/payment';
+    const server = await openAccount(buildAccount(), {
+      'GET /ops/users/user-1/fees': buildPage([buildFee()]),
+      [route]: buildFee({ status: 'settled' }),
+    });
+    await pressButton('Fees');
+    await pressButton('Record payment');
+    await enterText('Bank reference or receipt number', 'UTR555');
+
+    await pressButton('Record ₹30 as paid');
+
+    await screen.findByText('Payment recorded.');
+    expect(server.getRequests(route)).toMatchObject([{ body: { reference: 'UTR555' } }]);
+  });
+
+  it.each([{ status: 'settled' }, { reservedByRideId: 'ride-2' }])(
+    'offers only the waiver of a fee with %j',
+    async (overrides) => {
+      await openAccount(buildAccount(), {
+        'GET /ops/users/user-1/fees': buildPage([buildFee(overrides)]),
+      });
+
+      await pressButton('Fees');
+
+      await screen.findByRole('button', { name: 'Waive fee' });
+      expect(screen.queryByRole('button', { name: /Record payment|Uphold/ })).not.toBeOnTheScreen();
+    },
+  );
+
+  it('upholds a held fee after confirmation', async () => {
+    await openAccount(buildAccount(), {
+      'GET /ops/users/user-1/fees': buildPage([buildFee({ isHeld: true })]),
+      'POST /ops/fees/fee-1/upholding': buildFee(),
+    });
+    await pressButton('Fees');
+    await pressButton('Uphold fee');
+
+    await pressButton('Uphold ₹30');
+
+    expect(await screen.findByText('Fee upheld.')).toBeOnTheScreen();
+  });
+
   it('warns that waiving a paid fee creates a refund', async () => {
     await openAccount(buildAccount(), {
       'GET /ops/users/user-1/fees': buildPage([buildFee({ status: 'settled' })]),
@@ -122,6 +166,7 @@ describe('AccountScreen', () => {
     await pressButton('Suspend account');
 
     await enterText('Reason', '  ');
+    await waitOutPressGuard();
 
     expect(screen.getByRole('button', { name: 'Suspend' })).toBeDisabled();
   });

@@ -6,6 +6,7 @@ import { ErrorReply, failConnection } from '../../support/fakeServer';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { OPERATIONS_CHANGED, renderConsole } from '../../support/operations';
 import { buildApplication } from '../../support/operationsFactories';
+import { waitOutPressGuard } from '../../support/timers';
 
 const APPROVAL_ROUTE = 'POST /ops/drivers/driver-1/approval';
 const REJECTION_ROUTE = 'POST /ops/drivers/driver-1/rejection';
@@ -87,6 +88,7 @@ describe('DriverReviewScreen', () => {
     await tickAllChecks();
 
     await pressByRole('checkbox', 'ID shows a woman');
+    await waitOutPressGuard();
 
     expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
   });
@@ -147,6 +149,7 @@ describe('DriverReviewScreen', () => {
     await pressButton('Reject');
 
     await enterText('Reason', 'The photo is blurred.');
+    await waitOutPressGuard();
 
     expect(screen.getByRole('button', { name: 'Reject application' })).toBeDisabled();
   });

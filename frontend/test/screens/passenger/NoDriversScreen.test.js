@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildQuote, buildSlowReply } from '../../support/booking';
+import { buildQuote, buildQuoteOption, buildSlowReply } from '../../support/booking';
 import { buildCancelledRide, buildRide } from '../../support/factories';
 import { createFakeServer, failConnection } from '../../support/fakeServer';
 import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
+import { advanceTime } from '../../support/timers';
 
 const OPTIONS = [
   { rideType: 'auto', seats: 3, estimatedFare: 95, maximumFare: 114, pickupEtaS: null },
@@ -12,16 +13,19 @@ const OPTIONS = [
   { rideType: 'sedan', seats: 4, estimatedFare: 180, maximumFare: 216, pickupEtaS: 300 },
 ];
 
-function buildExpiredSearch() {
-  return buildCancelledRide({ cancelledBy: 'system', cancelReason: 'no_driver' });
+function buildExpiredSearch(overrides) {
+  return buildCancelledRide({ cancelledBy: 'system', cancelReason: 'no_driver', ...overrides });
 }
 
-async function renderFailedSearch(quoteReply = buildQuote({ options: OPTIONS })) {
+async function renderFailedSearch(
+  quoteReply = buildQuote({ options: OPTIONS }),
+  rideOverrides = {},
+) {
   const server = createFakeServer();
   server.setReply('POST /quotes', quoteReply);
   await renderApp({ server, ride: buildRide() });
   await screen.findByText('Finding your driver');
-  await server.updateRide(buildExpiredSearch());
+  await server.updateRide(buildExpiredSearch(rideOverrides));
   await screen.findByText('No drivers nearby');
 }
 
@@ -46,6 +50,18 @@ describe('NoDriversScreen', () => {
     await pressButton(/Try a Sedan/);
 
     expect(await screen.findByRole('button', { name: 'Book Sedan, ₹180' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['has no driver nearby', { pickupEtaS: null }, false],
+    ['takes no companion', { pickupEtaWithCompanionS: null }, true],
+  ])('does not suggest a ride type that %s', async (_title, etas, hasMaleCompanion) => {
+    const options = [buildQuoteOption({ rideType: 'sedan', ...etas })];
+    await renderFailedSearch(buildQuote({ options }), { hasMaleCompanion });
+
+    await advanceTime(1000);
+
+    expect(screen.queryByRole('button', { name: /Try a Sedan/ })).not.toBeOnTheScreen();
   });
 
   it('keeps the destination when she changes the pickup', async () => {

@@ -11,6 +11,7 @@ import { buildRide } from '../../support/factories';
 import { ErrorReply, failConnection, timeOut } from '../../support/fakeServer';
 import { pressButton, pressByRole } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
+import { waitOutPressGuard } from '../../support/timers';
 
 let server;
 let notifications;
@@ -46,6 +47,24 @@ describe('the quote', () => {
 
     expect(await screen.findByRole('radio', { name })).toBeOnTheScreen();
   });
+
+  it.each([
+    [540, 'Mini, ₹125, 4 seats, 9 min away'],
+    [null, 'Mini, ₹125, 4 seats, None nearby right now'],
+  ])(
+    'follows pickupEtaWithCompanionS=%s with a companion',
+    async (pickupEtaWithCompanionS, name) => {
+      server.setReply(
+        'POST /quotes',
+        buildQuote({ options: [buildQuoteOption({ pickupEtaWithCompanionS })] }),
+      );
+      await prepareBooking();
+
+      await pressByRole('checkbox', 'An adult man is travelling too');
+
+      expect(await screen.findByRole('radio', { name })).toBeOnTheScreen();
+    },
+  );
 
   it('shows the distance and duration', async () => {
     await openRideOptions();
@@ -109,7 +128,9 @@ describe('booking', () => {
   it('disables Book until the traveller box is checked', async () => {
     await openRideOptions();
 
-    expect(await screen.findByRole('button', { name: 'Book Mini, ₹125' })).toBeDisabled();
+    const button = await screen.findByRole('button', { name: 'Book Mini, ₹125' });
+    await waitOutPressGuard();
+    expect(button).toBeDisabled();
   });
 
   it('requests the notification permission once the ride is booked', async () => {
@@ -183,7 +204,9 @@ describe('booking', () => {
 
     await pressButton('Book Mini, ₹125');
 
-    expect(await screen.findByRole('button', { name: 'Book Mini, ₹140' })).toBeEnabled();
+    expect(
+      await screen.findByRole('button', { name: 'Book Mini, ₹140', disabled: false }),
+    ).toBeOnTheScreen();
     expect(screen.getByText(/That fare expired/)).toBeOnTheScreen();
     expect(getBookedQuoteIds()).toEqual(['quote-1']);
   });

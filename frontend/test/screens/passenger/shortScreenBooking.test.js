@@ -6,6 +6,7 @@ import { disconnectServer } from '../../support/connection';
 import { buildSavedPlace, PICKUP } from '../../support/factories';
 import { pressButton, pressByRole } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
+import { waitOutPressGuard } from '../../support/timers';
 
 let server;
 
@@ -34,6 +35,7 @@ describe('ride options on a short screen', () => {
     await pressByRole('checkbox', 'A woman traveller will ride');
 
     await disconnectServer(server);
+    await waitOutPressGuard();
 
     expect(screen.getByRole('button', { name: /^Book Mini/ })).toBeDisabled();
   });

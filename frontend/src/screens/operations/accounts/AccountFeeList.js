@@ -9,6 +9,7 @@ import { formatRupees } from '../../../utils/format';
 import { formatDateAndTime } from '../../../utils/messageTime';
 import { ConfirmedAction } from '../ConfirmedAction';
 import { RecordCard } from '../RecordCard';
+import { ReferencedAction } from '../ReferencedAction';
 
 export function AccountFeeList({ userId, ...listProps }) {
   const query = useAccountFees(userId);
@@ -33,16 +34,9 @@ function AccountFeeCard({ fee }) {
       caption={formatDateAndTime(fee.createdAt)}
       badge={<FeeStatusBadge fee={fee} />}
       rideId={fee.rideId}
-      actions={
-        fee.status !== 'waived' && (
-          <ConfirmedAction
-            name="waiveFee"
-            textValues={{ amount, context: fee.status }}
-            recordId={fee.id}
-          />
-        )
-      }
+      actions={fee.status !== 'waived' && <FeeActions fee={fee} />}
     >
+      {fee.isHeld && <Notice tone="accent" icon="clock" message={t('operations.fees.held')} />}
       {fee.restsOnDistantArrival && (
         <Notice icon="map-pin" message={t('operations.fees.distantArrival')} />
       )}
@@ -55,5 +49,20 @@ function AccountFeeCard({ fee }) {
         />
       )}
     </RecordCard>
+  );
+}
+
+function FeeActions({ fee }) {
+  const textValues = { amount: formatRupees(fee.amount), context: fee.status };
+  const actionProps = { recordId: fee.id, textValues };
+  // A reserved fee is collected with the ride that carries it.
+  const isPayable = fee.status === 'open' && !fee.reservedByRideId;
+
+  return (
+    <>
+      {isPayable && <ReferencedAction name="recordFeePayment" {...actionProps} />}
+      <ConfirmedAction name="waiveFee" {...actionProps} />
+      {fee.isHeld && <ConfirmedAction name="upholdFee" {...actionProps} />}
+    </>
   );
 }

@@ -8,6 +8,7 @@ import { ConfirmedAction } from '../ConfirmedAction';
 import { PersonRow } from '../PersonRow';
 import { RecordCard } from '../RecordCard';
 import { StatusBadge } from '../StatusBadge';
+import { CompleteTripAction } from './CompleteTripAction';
 
 export function ActiveRideCard({ ride }) {
   const { t } = useTranslation();
@@ -24,7 +25,7 @@ export function ActiveRideCard({ ride }) {
         <>
           <ConfirmedAction name="cancelRide" {...actionProps} />
           {status === 'arrived' && <ConfirmedAction name="noWomanTraveller" {...actionProps} />}
-          {status === 'in_trip' && <ConfirmedAction name="completeRide" {...actionProps} />}
+          {status === 'in_trip' && <CompleteTripAction ride={ride} />}
         </>
       }
     >

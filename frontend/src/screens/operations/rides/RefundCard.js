@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Divider, Text } from '../../../components';
+import { Divider, Notice, Text } from '../../../components';
 import { formatRupees } from '../../../utils/format';
 import { formatDateAndTime } from '../../../utils/messageTime';
-import { ConfirmedAction } from '../ConfirmedAction';
 import { PersonRow } from '../PersonRow';
 import { RecordCard } from '../RecordCard';
+import { ReferencedAction } from '../ReferencedAction';
 import { StatusBadge } from '../StatusBadge';
 
 export function RefundCard({ refund }) {
   const { t } = useTranslation();
-  const { passenger, providerRef, refundedAt } = refund;
+  const { passenger, providerRef, bankReference, refundedAt } = refund;
   const amount = formatRupees(refund.amount);
 
   return (
@@ -22,7 +22,7 @@ export function RefundCard({ refund }) {
       rideId={refund.rideId}
       actions={
         !refundedAt && (
-          <ConfirmedAction
+          <ReferencedAction
             name="markRefunded"
             textValues={{ amount, name: passenger.name }}
             recordId={refund.id}
@@ -30,9 +30,17 @@ export function RefundCard({ refund }) {
         )
       }
     >
+      {refund.reason === 'wrong_amount' && !refundedAt && (
+        <Notice icon="info" message={t('operations.refunds.wrongAmount')} />
+      )}
       {providerRef && (
         <Text selectable variant="bodySmall">
           {t('operations.refunds.reference', { reference: providerRef })}
+        </Text>
+      )}
+      {bankReference && (
+        <Text selectable variant="bodySmall">
+          {t('operations.refunds.refundReference', { reference: bankReference })}
         </Text>
       )}
       <View>

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ModalSheet, Notice, Text, TextField } from '../../components';
+import { useRecordAction } from '../../hooks/useOperationsDecisions';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { CardButton } from './RecordCard';
+
+const MAX_REFERENCE_LENGTH = 100;
+
+/** A `ConfirmedAction` that records a transfer of money, and so requires its reference. */
+export function ReferencedAction({ name, recordId, textValues }) {
+  const { t } = useTranslation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [referenceText, setReferenceText] = useState('');
+  const reference = referenceText.trim();
+  const getText = (key) => t(`operations.actions.${name}.${key}`, textValues);
+  const closeSheet = () => setIsSheetVisible(false);
+  const action = useRecordAction(name, recordId, {
+    successMessage: getText('done'),
+    onSuccess: closeSheet,
+  });
+
+  return (
+    <>
+      <CardButton label={getText('open')} onPress={() => setIsSheetVisible(true)} />
+      <ModalSheet isVisible={isSheetVisible} title={getText('title')} onClose={closeSheet}>
+        <Text color="textSecondary">{getText('message')}</Text>
+        <TextField
+          label={getText('reference')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          maxLength={MAX_REFERENCE_LENGTH}
+          value={referenceText}
+          onChangeText={setReferenceText}
+        />
+        {action.error && <Notice tone="danger" message={getErrorMessage(action.error)} />}
+        <Button
+          label={getText('confirm')}
+          disabled={reference === ''}
+          isLoading={action.isPending}
+          onPress={() => action.mutate(reference)}
+        />
+        <Button label={t('operations.actions.dismiss')} variant="secondary" onPress={closeSheet} />
+      </ModalSheet>
+    </>
+  );
+}
