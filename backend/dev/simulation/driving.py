@@ -12,12 +12,13 @@ from vahini.domain.enums import PaymentMethod
 from vahini.domain.geo import Point, calculate_bearing, calculate_distance_m, move_point
 from vahini.domain.ride_status import RideStatus
 from vahini.models.account import User
-from vahini.models.ride import Ride
+from vahini.models.ride import STATUS_TIME_COLUMNS, Ride
 from vahini.schemas.pings import Ping
-from vahini.schemas.rides import ArrivalRequest
+from vahini.schemas.rides import ArrivalRequest, TripCompletionRequest
 from vahini.services import payments, trips
 from vahini.services.context import Context
 from vahini.services.pings import store_pings
+from vahini.services.ride_state import check_status, lock_ride
 
 STATUS_DURATIONS = {
     RideStatus.ARRIVING: timedelta(seconds=20),
@@ -43,7 +44,8 @@ async def advance_ride(context: Context, driver: User, ride: Ride) -> None:
         case RideStatus.ARRIVED:
             await trips.start_trip(context, driver, ride.id, ride.code)
         case RideStatus.IN_TRIP:
-            await trips.complete_trip(context, driver, ride.id, position=None)
+            await _backdate_ride(context, ride, timedelta(seconds=ride.duration_s) - elapsed_time)
+            await trips.complete_trip(context, driver, ride.id, TripCompletionRequest())
         case RideStatus.COMPLETED if ride.payment_method is PaymentMethod.CASH:
             await payments.confirm_cash(context, driver, ride.id)
 
@@ -57,6 +59,15 @@ async def send_position(context: Context, driver: User, point: Point, heading: f
         at=context.get_now(),
     )
     await store_pings(context, [(driver.id, ping)])
+
+
+async def _backdate_ride(context: Context, ride: Ride, offset: timedelta) -> None:
+    """Give the trip its quoted duration: the meter allows no distance above MAX_SPEED_KMH."""
+    async with context.begin_transaction() as session:
+        locked_ride = await lock_ride(session, ride.id)
+        check_status(locked_ride, RideStatus.IN_TRIP)
+        for status, at in ride.status_times.items():
+            setattr(locked_ride, STATUS_TIME_COLUMNS[status], at - max(offset, timedelta(0)))
 
 
 def _locate_driver(ride: Ride, fraction: float) -> tuple[Point, float]:

@@ -21,7 +21,7 @@ from vahini.models.offer import OFFER_OCCUPIES_DRIVER, Offer
 from vahini.models.ride import RIDE_IS_SEARCHING, Ride
 from vahini.schemas.drivers import OfferAnswer
 from vahini.services.context import Context
-from vahini.services.dispatch import select_candidates
+from vahini.services.dispatch import select_ride_candidates
 from vahini.services.drivers import go_offline, go_online
 from vahini.services.nearby_drivers import select_free_drivers
 from vahini.services.offers import answer_offer
@@ -169,7 +169,8 @@ class Fleet:
         if demand.ride is None:
             drivers = select_free_drivers(demand.pickup, now)
         else:
-            drivers = select_candidates(demand.ride, now)
+            # A real driver who let the offer expire no longer has precedence.
+            drivers = select_ride_candidates(demand.ride, now).where(Offer.status.is_(None))
         real_drivers = drivers.where(
             Vehicle.type == ride_type, DriverPosition.driver_id.not_in(SIMULATED_USER_IDS)
         )

@@ -48,6 +48,7 @@ class RideProgress:
     last_ping_at: datetime | None
     uptime: timedelta
     has_left_pickup: bool
+    is_approach_stalled: bool
     driven_distance_m: int = 0
     driven_fare: Decimal = Decimal(0)
 
@@ -55,7 +56,11 @@ class RideProgress:
 def calculate_cancellation_fee(progress: RideProgress, flat_fee: Decimal, now: datetime) -> Decimal:
     match progress.status:
         case RideStatus.ARRIVING:
-            is_free = is_in_free_period(progress.status_times, now) or is_driver_late(progress, now)
+            is_free = (
+                is_in_free_period(progress.status_times, now)
+                or is_driver_late(progress, now)
+                or progress.is_approach_stalled
+            )
         case RideStatus.ARRIVED:
             is_free = progress.has_left_pickup or is_driver_silent_since_arrival(progress, now)
         case RideStatus.IN_TRIP if progress.driven_distance_m > MAX_FLAT_FEE_DISTANCE_M:

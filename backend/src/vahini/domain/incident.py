@@ -5,6 +5,8 @@ class IncidentType(StrEnum):
     SOS = "sos"
     DRIVER_FELT_UNSAFE = "driver_felt_unsafe"
     DIFFERENT_DRIVER = "different_driver"
+    # A different_driver report over the passenger's limit. Operations reviews the passenger.
+    REPEATED_REPORTS = "repeated_reports"
     # The rest are automatic. All but SIGNAL_LOST begin as a safety check of the same name.
     ROUTE_DEVIATION = "route_deviation"
     LEFT_PICKUP = "left_pickup"
@@ -46,7 +48,12 @@ class ContactAlertStatus(StrEnum):
     FAILED = "failed"
 
 
-REPORTED_TYPES = (IncidentType.SOS, IncidentType.DRIVER_FELT_UNSAFE, IncidentType.DIFFERENT_DRIVER)
+REPORTED_TYPES = (
+    IncidentType.SOS,
+    IncidentType.DRIVER_FELT_UNSAFE,
+    IncidentType.DIFFERENT_DRIVER,
+    IncidentType.REPEATED_REPORTS,
+)
 AUTOMATIC_TYPES = tuple(kind for kind in IncidentType if kind not in REPORTED_TYPES)
 LOW_PRIORITY_TYPES = (IncidentType.LONG_STOP, IncidentType.REACHED_SAFELY, IncidentType.SIGNAL_LOST)
 

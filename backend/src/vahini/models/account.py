@@ -29,6 +29,8 @@ class User(Base):
     )
     suspension_reason: Mapped[str | None]
     suspended_at: Mapped[datetime | None]
+    # When the last suspension was lifted.
+    restored_at: Mapped[datetime | None]
     booking_paused_until: Mapped[datetime | None]
     emergency_contact_name: Mapped[str | None]
     emergency_contact_phone: Mapped[str | None]

@@ -10,6 +10,8 @@ from vahini.domain.geo import Point
 from vahini.models.account import User
 from vahini.models.base import Base, TypedJson, UuidPrimaryKey, build_substring_index
 
+MAX_MISSED_OFFER_COUNT = 3
+
 
 def calculate_rating_avg(rating_sum: int, rating_count: int) -> float | None:
     return round(rating_sum / rating_count, 2) if rating_count else None
@@ -50,6 +52,8 @@ class DriverProfile(Base):
     replaced_photo_paths: Mapped[list[str]] = mapped_column(TypedJson(list[str]), default=list)
     online: Mapped[bool] = mapped_column(default=False)
     went_offline_at: Mapped[datetime | None]
+    # Consecutive expired offers. An answer, or going online, resets it.
+    missed_offer_count: Mapped[int] = mapped_column(default=0, server_default="0")
     accepts_male_companion: Mapped[bool] = mapped_column(default=True)
     rating_sum: Mapped[int] = mapped_column(default=0)
     rating_count: Mapped[int] = mapped_column(default=0)
@@ -61,6 +65,10 @@ class DriverProfile(Base):
         viewonly=True,
     )
     vehicle: Mapped[Vehicle] = relationship(lazy="raise")
+
+    @property
+    def has_reached_missed_offer_limit(self) -> bool:
+        return self.missed_offer_count >= MAX_MISSED_OFFER_COUNT
 
     @property
     def photo_version(self) -> int:

@@ -31,6 +31,6 @@ async def create_quote(
 
 @router.get("/pickup-estimate")
 async def get_pickup_estimate(
-    context: AppContext, _passenger: CurrentPassenger, pickup: Annotated[Coordinates, Query()]
+    context: AppContext, passenger: CurrentPassenger, pickup: Annotated[Coordinates, Query()]
 ) -> PickupEstimateView:
-    return await nearby_drivers.get_pickup_estimate(context, pickup.point)
+    return await nearby_drivers.get_pickup_estimate(context, passenger, pickup.point)

@@ -1,4 +1,5 @@
 from datetime import datetime
+from typing import Literal
 from uuid import UUID
 
 from pydantic import StrictBool
@@ -42,6 +43,8 @@ class DriverProfileView(Schema):
     rejection_reason: str | None
     rejected_parts: list[DocumentPart]
     online: bool
+    # Why the server took the driver offline. Cleared by going online.
+    offline_reason: Literal["offers_missed"] | None
     accepts_male_companion: bool
     rating_avg: float | None
     vehicle: VehicleView | None

@@ -23,11 +23,13 @@ class QuoteRequest(Schema):
 
 
 class PickupEstimateView(Schema):
-    # Null when no driver is free nearby.
+    # Null when no driver nearby could be offered this passenger's ride.
     pickup_eta_s: int | None
 
 
 class QuoteOptionView(PickupEstimateView):
+    # Like pickup_eta_s, among the drivers who accept a male companion.
+    pickup_eta_with_companion_s: int | None
     ride_type: RideType
     seats: int
     estimated_fare: float
@@ -41,4 +43,6 @@ class QuoteView(RouteView):
     expires_at: datetime
     carried_fee: float
     carried_fee_since: datetime | None
+    # Set when unpaid trips would refuse the booking.
+    unpaid_trips_amount: float | None
     options: list[QuoteOptionView]

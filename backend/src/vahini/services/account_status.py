@@ -30,6 +30,7 @@ async def suspend_user(context: Context, session: AsyncSession, user: User, reas
 async def restore_user(context: Context, session: AsyncSession, user: User) -> None:
     user.suspension_reason = None
     user.suspended_at = None
+    user.restored_at = context.get_now()
     await forget_suspended_phone(context, session, user.phone)
     if user.status is UserStatus.SUSPENDED:
         user.status = UserStatus.ACTIVE

@@ -1,4 +1,3 @@
-from decimal import Decimal
 from functools import partial
 from uuid import UUID
 
@@ -23,6 +22,7 @@ from vahini.schemas.rides import CancellationRequest, RideView
 from vahini.services.audit import record_operator_action
 from vahini.services.blocked_pairs import block_pair
 from vahini.services.cancellation_limits import (
+    has_reached_report_limit,
     pause_booking_if_repeated,
     suspend_if_repeatedly_refused,
 )
@@ -42,7 +42,7 @@ from vahini.services.ride_state import (
 )
 from vahini.services.ride_views import load_ride_view
 from vahini.services.share_links import move_links
-from vahini.services.trip_meter import hold_cancellation_fee, quote_cancellation_fee
+from vahini.services.trip_meter import hold_cancellation_fee, price_cancellation
 from vahini.services.uptime import has_uptime
 
 
@@ -62,9 +62,7 @@ async def cancel_on_request(
                 case Role.PASSENGER if cause is CancelCause.DIFFERENT_DRIVER:
                     await cancel_for_different_driver(context, session, ride)
                 case Role.PASSENGER:
-                    refusal = await cancel_by_passenger(
-                        context, session, ride, cause, request.accepted_fee
-                    )
+                    refusal = await cancel_by_passenger(context, session, ride, cause, request)
                 case Role.DRIVER:
                     await cancel_by_driver(context, session, ride, cause)
                 case Role.OPS:
@@ -80,12 +78,13 @@ async def cancel_by_passenger(
     session: AsyncSession,
     ride: Ride,
     cause: CancelCause,
-    accepted_fee: Decimal | None,
+    request: CancellationRequest,
 ) -> FeeChangedError | None:
-    """Return the refusal, without cancelling, when the fee exceeds `accepted_fee`."""
+    """Return the refusal, without cancelling, when the fee exceeds `request.accepted_fee`."""
+    accepted_fee = request.accepted_fee
     now = context.get_now()
     await detect_departure(session, ride, now)
-    fee = await quote_cancellation_fee(context, session, ride)
+    fee = await price_cancellation(context, session, ride, request.position)
     if fee > (accepted_fee or 0):
         fee = await hold_cancellation_fee(context, session, ride)
         return FeeChangedError(f"fee={fee} exceeds acceptedFee={accepted_fee}", fee=float(fee))
@@ -146,16 +145,19 @@ async def cancel_for_different_driver(context: Context, session: AsyncSession, r
     if ride.driver_id is None or ride.status is RideStatus.IN_TRIP:
         raise WrongStateError(f"reason=different_driver does not apply to status={ride.status}")
     now = context.get_now()
+    cancelled_by, cause = CancelledBy.PASSENGER, CancelCause.DIFFERENT_DRIVER
+    await block_pair(session, ride)
+    if await has_reached_report_limit(session, ride.passenger_id, now):
+        await open_incident(session, ride, IncidentType.REPEATED_REPORTS, ride.passenger_id, now)
+        await cancel_ride(session, ride, cancelled_by, cause, now)
+        return
     incident = await open_incident(
         session, ride, IncidentType.DIFFERENT_DRIVER, ride.passenger_id, now
     )
     if ride.status is RideStatus.ARRIVED:
         incident.held_driver_id = ride.driver_id
         await take_driver_offline(context, session, ride.driver_id)
-    await block_pair(session, ride)
-    await replace_driver(
-        context, session, ride, CancelledBy.PASSENGER, CancelCause.DIFFERENT_DRIVER
-    )
+    await replace_driver(context, session, ride, cancelled_by, cause)
 
 
 async def replace_driver(

@@ -1,10 +1,10 @@
-"""The search for a driver: one offer at a time, nearest driver first."""
+"""The search for a driver: one offer at a time, in the order of the candidates' rank."""
 
 import secrets
 from datetime import datetime, timedelta
 from functools import partial
 
-from sqlalchemy import Select, exists, true
+from sqlalchemy import Select, and_, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,18 +14,17 @@ from vahini.models.driver import DriverPosition, DriverProfile, Vehicle
 from vahini.models.offer import OFFER_OCCUPIES_DRIVER, Offer
 from vahini.models.payment import PendingFee
 from vahini.models.ride import RIDE_IS_SEARCHING, Ride
-from vahini.models.support import BlockedPair
 from vahini.realtime.publisher import publish_event
 from vahini.schemas.drivers import OfferView
 from vahini.schemas.events import OfferEvent
 from vahini.services.context import Context
 from vahini.services.fees import reserve_fees
-from vahini.services.nearby_drivers import express_distance_m, select_free_drivers
-from vahini.services.offer_state import close_offer, find_occupying_offer
+from vahini.services.nearby_drivers import express_rank, select_candidates
+from vahini.services.offer_state import OFFER_TIMEOUT, expire_offer, find_occupying_offer
 from vahini.services.ride_ending import cancel_ride
 from vahini.services.ride_state import process_due_rides, publish_ride_update
 
-OFFER_TIMEOUT = timedelta(seconds=20)
+MIN_OFFER_DURATION = timedelta(seconds=5)
 SEARCH_TIMEOUT = timedelta(seconds=120)
 
 
@@ -41,7 +40,7 @@ async def start_search(
     await session.flush()
     reserve_fees(ride, carried_fees)
     publish_ride_update(session, ride)
-    await offer_to_nearest_driver(context, session, ride)
+    await offer_to_next_driver(context, session, ride)
 
 
 async def advance_due_searches(context: Context) -> None:
@@ -61,68 +60,70 @@ async def advance_search(context: Context, session: AsyncSession, ride: Ride) ->
     if offer is not None:
         if offer.expires_at > now:
             return
-        close_offer(session, offer, OfferStatus.EXPIRED)
+        await expire_offer(session, offer, now)
 
-    if ride.search_expires_at > now:
-        await offer_to_nearest_driver(context, session, ride)
-    else:
+    if ride.search_expires_at <= now:
         await cancel_ride(session, ride, CancelledBy.SYSTEM, CancelCause.NO_DRIVER, now)
+    elif ride.search_expires_at - now >= MIN_OFFER_DURATION:
+        await offer_to_next_driver(context, session, ride)
 
 
-async def offer_to_nearest_driver(context: Context, session: AsyncSession, ride: Ride) -> None:
+async def offer_to_next_driver(context: Context, session: AsyncSession, ride: Ride) -> None:
     now = context.get_now()
-    while position := await lock_nearest_driver(session, ride, now):
-        approach = await context.plan_route(position.point, ride.pickup.point)
-        # Another search can commit an offer to her between the query's snapshot and its lock.
-        offer = await session.scalar(
-            insert(Offer)
-            .values(
-                ride_id=ride.id,
-                driver_id=position.driver_id,
-                status=OfferStatus.OPEN,
-                pickup_distance_m=approach.distance_m,
-                pickup_duration_s=approach.duration_s,
-                offered_at=now,
-                expires_at=min(now + OFFER_TIMEOUT, ride.search_expires_at),
-            )
-            .on_conflict_do_nothing(
-                index_elements=[Offer.driver_id], index_where=OFFER_OCCUPIES_DRIVER
-            )
-            .returning(Offer)
-        )
-        if offer is not None:
-            event = OfferEvent.model_validate(build_offer_view(offer, ride))
-            publish_event(session, offer.driver_id, event)
+    while position := await lock_next_driver(session, ride, now):
+        # Another search can commit an offer to the driver between the query's snapshot and lock.
+        is_occupied = exists().where(Offer.driver_id == position.driver_id, OFFER_OCCUPIES_DRIVER)
+        if not await session.scalar(select(is_occupied)):
+            await open_offer(context, session, ride, position, now)
             return
 
 
-async def lock_nearest_driver(
+async def open_offer(
+    context: Context, session: AsyncSession, ride: Ride, position: DriverPosition, now: datetime
+) -> None:
+    """A repeated offer replaces the expired one. The driver's profile must be locked."""
+    approach = await context.plan_route(position.point, ride.pickup.point)
+    values = {
+        "status": OfferStatus.OPEN,
+        "pickup_distance_m": approach.distance_m,
+        "pickup_duration_s": approach.duration_s,
+        "offered_at": now,
+        "expires_at": min(now + OFFER_TIMEOUT, ride.search_expires_at),
+    }
+    result = await session.scalars(
+        insert(Offer)
+        .values(ride_id=ride.id, driver_id=position.driver_id, **values)
+        .on_conflict_do_update(index_elements=[Offer.ride_id, Offer.driver_id], set_=values)
+        .returning(Offer)
+        .execution_options(populate_existing=True)
+    )
+    event = OfferEvent.model_validate(build_offer_view(result.one(), ride))
+    publish_event(session, position.driver_id, event)
+
+
+async def lock_next_driver(
     session: AsyncSession, ride: Ride, now: datetime
 ) -> DriverPosition | None:
+    """Expired offers are repeated, oldest first, once every other candidate has had one."""
     result = await session.scalars(
-        select_candidates(ride, now)
-        .order_by(express_distance_m(ride.pickup.point))
+        select_ride_candidates(ride, now)
+        .order_by(Offer.offered_at.nulls_first(), *express_rank(ride.pickup.point))
         .limit(1)
         .with_for_update(of=DriverProfile, key_share=True, skip_locked=True)
     )
     return result.one_or_none()
 
 
-def select_candidates(ride: Ride, now: datetime) -> Select[DriverPosition]:
-    """Select the positions of the drivers who may be offered `ride`."""
-    was_offered = exists().where(
-        Offer.ride_id == ride.id, Offer.driver_id == DriverPosition.driver_id
+def select_ride_candidates(ride: Ride, now: datetime) -> Select[DriverPosition]:
+    """Select the drivers who may be offered `ride`, outer-joined to their earlier Offer of it."""
+    candidates = select_candidates(
+        ride.passenger_id, ride.pickup.point, now, has_male_companion=ride.has_male_companion
     )
-    is_blocked = exists().where(
-        BlockedPair.passenger_id == ride.passenger_id,
-        BlockedPair.driver_id == DriverPosition.driver_id,
-    )
-    return select_free_drivers(ride.pickup.point, now).where(
+    is_earlier_offer = and_(Offer.ride_id == ride.id, Offer.driver_id == DriverPosition.driver_id)
+    return candidates.outerjoin(Offer, is_earlier_offer).where(
         Vehicle.type == ride.ride_type,
-        DriverProfile.accepts_male_companion if ride.has_male_companion else true(),
         DriverPosition.driver_id.not_in(ride.skipped_driver_ids),
-        ~was_offered,
-        ~is_blocked,
+        Offer.status.is_(None) | (Offer.status == OfferStatus.EXPIRED),
     )
 
 

@@ -10,13 +10,11 @@ from vahini.models.account import User
 from vahini.models.driver import DriverProfile
 from vahini.models.offer import OFFER_OCCUPIES_DRIVER, Offer
 from vahini.models.safety import INCIDENT_IS_UNRESOLVED, Incident
-from vahini.realtime.publisher import publish_change
 from vahini.schemas.drivers import DriverPreferencesRequest, DriverProfileView
-from vahini.schemas.events import Topic
 from vahini.services.accounts import lock_active_user
 from vahini.services.context import Context
 from vahini.services.dispatch import advance_search
-from vahini.services.offer_state import close_offer
+from vahini.services.offer_state import close_offer, stop_offers
 from vahini.services.ride_state import lock_ride
 
 WITH_VEHICLE = [joinedload(DriverProfile.vehicle, innerjoin=True)]
@@ -44,7 +42,9 @@ async def go_online(context: Context, driver: User) -> DriverProfileView:
         is_held = exists().where(Incident.held_driver_id == driver.id, INCIDENT_IS_UNRESOLVED)
         if await session.scalar(select(is_held)):
             raise DriverUnderReviewError("operations must review an incident first")
-        profile.online = True
+        if not profile.online:
+            profile.online = True
+            profile.missed_offer_count = 0
         return build_profile_view(profile)
 
 
@@ -79,9 +79,7 @@ async def take_driver_offline(
     ride = None if offer is None else await lock_ride(session, offer.ride_id)
     profile = await lock_driver_profile(session, driver_id)
     if profile is not None and profile.online:
-        profile.online = False
-        profile.went_offline_at = context.get_now()
-        publish_change(session, driver_id, Topic.SAFETY)
+        stop_offers(session, profile, context.get_now())
     if offer is not None and ride is not None:
         await session.refresh(offer)
         if offer.status is OfferStatus.OPEN:
@@ -108,6 +106,7 @@ def build_profile_view(profile: DriverProfile | None) -> DriverProfileView:
             rejection_reason=None,
             rejected_parts=[],
             online=False,
+            offline_reason=None,
             accepts_male_companion=True,
             rating_avg=None,
             vehicle=None,
@@ -119,6 +118,7 @@ def build_profile_view(profile: DriverProfile | None) -> DriverProfileView:
         rejection_reason=profile.rejection_reason,
         rejected_parts=profile.rejected_parts,
         online=profile.online,
+        offline_reason="offers_missed" if profile.has_reached_missed_offer_limit else None,
         accepts_male_companion=profile.accepts_male_companion,
         rating_avg=profile.rating_avg,
         vehicle=profile.vehicle,

@@ -17,7 +17,7 @@ from vahini.schemas.rides import RideView
 from vahini.services.context import Context
 from vahini.services.dispatch import advance_search, build_offer_view
 from vahini.services.drivers import lock_driver_profile
-from vahini.services.offer_state import close_offer
+from vahini.services.offer_state import close_offer, reset_missed_offers
 from vahini.services.pagination import fetch_page
 from vahini.services.ride_announcements import text_passenger
 from vahini.services.ride_state import lock_ride, transition_ride
@@ -48,6 +48,7 @@ async def answer_offer(context: Context, driver: User, answer: OfferAnswer) -> R
         ride = await lock_ride(session, answer.ride_id)
         await session.refresh(offer)
 
+        await reset_missed_offers(session, driver.id)
         if not answer.accepted:
             await decline_offer(context, session, offer, ride)
             return None
@@ -62,6 +63,9 @@ async def decline_offer(context: Context, session: AsyncSession, offer: Offer, r
     if offer.status is OfferStatus.OPEN:
         close_offer(session, offer, OfferStatus.DECLINED)
         await advance_search(context, session, ride)
+    elif offer.status is OfferStatus.EXPIRED and ride.status is RideStatus.REQUESTED:
+        # A late decline still prevents the offer from being repeated.
+        offer.status = OfferStatus.DECLINED
 
 
 async def accept_offer(context: Context, session: AsyncSession, offer: Offer, ride: Ride) -> None:

@@ -17,6 +17,7 @@ from vahini.services.context import Context
 from vahini.services.fees import list_open_fees, sum_fees
 from vahini.services.nearby_drivers import estimate_pickup_times
 from vahini.services.places import find_area_name
+from vahini.services.unpaid_trips import find_unpaid_trips_amount
 
 QUOTE_LIFETIME = timedelta(minutes=5)
 MIN_TRIP_DISTANCE_M = 100
@@ -64,7 +65,10 @@ async def create_quote(context: Context, passenger: User, request: QuoteRequest)
             expires_at=context.get_now() + QUOTE_LIFETIME,
         )
         session.add(quote)
-        pickup_times = await estimate_pickup_times(context, session, request.pickup.point)
+        unpaid_trips_amount = await find_unpaid_trips_amount(session, passenger.id)
+        pickup_times = await estimate_pickup_times(
+            context, session, passenger, request.pickup.point
+        )
     return QuoteView(
         id=quote.id,
         pickup=quote.pickup,
@@ -75,8 +79,14 @@ async def create_quote(context: Context, passenger: User, request: QuoteRequest)
         expires_at=quote.expires_at,
         carried_fee=sum_fees(fees),
         carried_fee_since=fees[0].created_at if fees else None,
+        unpaid_trips_amount=unpaid_trips_amount,
         options=[
-            build_option_view(quote, ride_type, pickup_times.get(ride_type))
+            build_option_view(
+                quote,
+                ride_type,
+                pickup_times.without_companion_s.get(ride_type),
+                pickup_times.with_companion_s.get(ride_type),
+            )
             for ride_type in RideType
         ],
     )
@@ -87,7 +97,10 @@ async def resolve_stop(session: AsyncSession, place: PlaceInput) -> Stop:
 
 
 def build_option_view(
-    quote: Quote, ride_type: RideType, pickup_eta_s: int | None
+    quote: Quote,
+    ride_type: RideType,
+    pickup_eta_s: int | None,
+    pickup_eta_with_companion_s: int | None = None,
 ) -> QuoteOptionView:
     estimated_fare = calculate_fare(quote.tariffs[ride_type], quote.distance_m, quote.duration_s)
     return QuoteOptionView(
@@ -96,4 +109,5 @@ def build_option_view(
         estimated_fare=estimated_fare,
         maximum_fare=calculate_maximum_fare(estimated_fare),
         pickup_eta_s=pickup_eta_s,
+        pickup_eta_with_companion_s=pickup_eta_with_companion_s,
     )
