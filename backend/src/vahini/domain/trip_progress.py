@@ -4,7 +4,14 @@ from collections.abc import Awaitable, Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 
-from vahini.domain.driven_distance import MAX_SPEED_KMH, Fix, is_gap, is_jitter, trace_driven_path
+from vahini.domain.driven_distance import (
+    MAX_SPEED_KMH,
+    Fix,
+    is_gap,
+    is_jitter,
+    is_too_fast,
+    trace_driven_path,
+)
 from vahini.domain.fix_accuracy import is_reachable, is_usable
 from vahini.domain.geo import Point, calculate_bearing, calculate_distance_m, move_point
 
@@ -56,9 +63,12 @@ async def extend_track(track: Track, fixes: Sequence[Fix], measure_route_m: Meas
     """`fixes` are in time order, and none is older than `track.newest_fix`."""
     if not fixes:
         return track
+    candidate_fixes = fixes
     # Until the vehicle has moved, last_fix may be the pickup pin, which is not an observation.
-    known_fixes = [track.last_fix] if track.distance_m else []
-    path = trace_driven_path([*known_fixes, *fixes], track.last_fix)
+    if track.distance_m:
+        reachable_fixes = [fix for fix in fixes if not is_too_fast(track.last_fix, fix)]
+        candidate_fixes = [track.last_fix, *reachable_fixes]
+    path = trace_driven_path(candidate_fixes, track.last_fix)
     gap_distances_m = [await measure_route_m(start, end) for start, end in path.gaps]
     return Track(
         last_fix=path.last_fix,
