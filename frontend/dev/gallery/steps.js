@@ -2,6 +2,7 @@ import { checkConnection } from '../../src/stores/connectionStore';
 import { failAllRequests } from './cannedServer';
 
 const ELEMENT_TIMEOUT_MS = 8000;
+const EFFECT_DELAY_MS = 100;
 const CONTROL_SELECTOR = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link']
   .map((role) => `[role="${role}"]:not([aria-disabled="true"])`)
   .join();
@@ -29,7 +30,12 @@ async function waitForElement(selector, name) {
 
 /** Returns a step that presses the last control whose accessible name contains `name`. */
 export function pressControl(name) {
-  return async () => (await waitForElement(CONTROL_SELECTOR, name)).click();
+  return async () => {
+    await waitForElement(CONTROL_SELECTOR, name);
+    // react-native-web enables a control's handler in an effect, after it has updated the element.
+    await new Promise((resolve) => setTimeout(resolve, EFFECT_DELAY_MS));
+    (await waitForElement(CONTROL_SELECTOR, name)).click();
+  };
 }
 
 export function selectTab(name) {
