@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, PagedList, Screen, Text } from '../../components';
-import { PaymentDueNotice } from '../../components/payment/PaymentDueNotice';
 import { useFees } from '../../hooks/useFees';
 import { useRidesAwaitingPayment } from '../../hooks/useRidePayment';
 import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { DisputeSheet } from './fees/DisputeSheet';
 import { FeeCard } from './fees/FeeCard';
+import { PaymentDueNotice } from './payment/PaymentDueNotice';
 
 export function FeesScreen({ navigation }) {
   const { t } = useTranslation();

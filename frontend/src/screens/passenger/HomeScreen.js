@@ -7,7 +7,6 @@ import { KnownPlaces } from '../../components/booking/KnownPlaces';
 import { PlaceTiles } from '../../components/booking/PlaceTiles';
 import { WhereToButton } from '../../components/booking/WhereToButton';
 import { RideMap } from '../../components/map/RideMap';
-import { PaymentDueNotice } from '../../components/payment/PaymentDueNotice';
 import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { useConfig } from '../../hooks/useConfig';
 import { useCurrentPlace } from '../../hooks/useCurrentPlace';
@@ -28,6 +27,7 @@ import { RecentRideSosButton } from '../safety/SosButton';
 import { LocationNotice } from './home/LocationNotice';
 import { OfflineHome } from './home/OfflineHome';
 import { PickupRow } from './home/PickupRow';
+import { PaymentDueNotice } from './payment/PaymentDueNotice';
 
 const GREETING_REFRESH_INTERVAL_MS = 60_000;
 

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Notice, Screen, Text, VehicleImage } from '../../components';
 import { TotalReductionNotice } from '../../components/payment/TotalReductionNotice';
 import { FareBreakdown } from '../../components/ride/FareBreakdown';
-import { RatingFields } from '../../components/ride/RatingFields';
 import { useRatingForm } from '../../hooks/useRatingForm';
 import { useRidePayment } from '../../hooks/useRidePayment';
 import { dismissRide } from '../../stores/rideStore';
@@ -16,6 +15,7 @@ import { StopSharingNotice } from '../shared/StopSharingNotice';
 import { ReportButton } from '../support/ReportButton';
 import { PaymentFooter } from './payment/PaymentFooter';
 import { PaymentMethodRow } from './payment/PaymentMethodRow';
+import { RatingFields } from './payment/RatingFields';
 
 const LOW_STAR_COUNTS = [1, 2];
 

@@ -13,7 +13,6 @@ import {
   SkeletonRows,
 } from '../../components';
 import { RideMap } from '../../components/map/RideMap';
-import { PaymentDueNotice } from '../../components/payment/PaymentDueNotice';
 import { FareBreakdown } from '../../components/ride/FareBreakdown';
 import { RidePaymentBadge } from '../../components/ride/RidePaymentBadge';
 import { RideTimeline } from '../../components/ride/RideTimeline';
@@ -28,6 +27,7 @@ import { formatDate, formatPlate } from '../../utils/format';
 import { decodePolyline } from '../../utils/geo';
 import { isAwaitingPayment } from '../../utils/payment';
 import { preventWrapping } from '../../utils/preventWrapping';
+import { PaymentDueNotice } from '../passenger/payment/PaymentDueNotice';
 import { ReportButton } from '../support/ReportButton';
 import { CancellationCard } from './rideDetail/CancellationCard';
 import { RateRideButton } from './rideDetail/RateRideButton';

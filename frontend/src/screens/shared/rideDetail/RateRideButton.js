@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ModalSheet, Notice } from '../../../components';
-import { RatingFields } from '../../../components/ride/RatingFields';
 import { useRatingForm } from '../../../hooks/useRatingForm';
+import { RatingFields } from '../../passenger/payment/RatingFields';
 
 /** The form's state lives outside the sheet, so closing the sheet keeps a typed comment. */
 export function RateRideButton({ ride }) {
