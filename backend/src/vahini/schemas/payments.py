@@ -64,7 +64,7 @@ class FeeView(Schema):
 
 
 class FeeDetailView(FeeView):
-    # Her latest attempt to pay the fee directly.
+    # The passenger's latest attempt to pay the fee directly.
     payment: PaymentView | None
 
 

@@ -29,9 +29,9 @@ from vahini.services.fees import list_fees_where, lock_fee, settle_directly
 from vahini.services.ledger import credit_ride
 from vahini.services.notices import add_notice
 from vahini.services.payment_attempts import (
+    clear_current_payment,
     find_current_payment,
     open_payment,
-    retire_current_payment,
 )
 from vahini.services.payments import (
     COLLECTION_TIMEOUT,
@@ -198,7 +198,7 @@ async def accept_payment(
     session: AsyncSession, ride: Ride, payment: Payment, amount_due: Decimal, now: datetime
 ) -> None:
     """`payment` exceeds `amount_due` if the debt fell after its checkout had started."""
-    await retire_current_payment(session, ride)
+    await clear_current_payment(session, ride)
     payment.is_current = True
     ride.payment_method = PaymentMethod.DIGITAL
     if excess := payment.amount - amount_due:

@@ -25,7 +25,7 @@ async def fail_pending_payment(session: AsyncSession, ride: Ride) -> None:
     )
 
 
-async def retire_current_payment(session: AsyncSession, ride: Ride) -> None:
+async def clear_current_payment(session: AsyncSession, ride: Ride) -> None:
     await fail_pending_payment(session, ride)
     await session.execute(
         update(Payment)
@@ -37,7 +37,7 @@ async def retire_current_payment(session: AsyncSession, ride: Ride) -> None:
 async def open_payment(
     session: AsyncSession, ride: Ride, method: PaymentMethod, amount: Decimal, now: datetime
 ) -> Payment:
-    await retire_current_payment(session, ride)
+    await clear_current_payment(session, ride)
     payment = Payment(
         id=uuid4(),
         ride_id=ride.id,
