@@ -1,6 +1,8 @@
 from datetime import timedelta
+from uuid import UUID
 
-from sqlalchemy import delete, select, union
+from sqlalchemy import ColumnElement, delete, exists
+from sqlalchemy.orm import InstrumentedAttribute
 
 from vahini.models.account import AuthSession, SignInChallenge, SignInCodeSend
 from vahini.models.fare import Quote
@@ -21,11 +23,6 @@ QUOTE_RETENTION = timedelta(days=1)
 
 async def delete_expired_rows(context: Context) -> None:
     now = context.get_now()
-    evidence_ride_ids = union(
-        # One null would make NOT IN match no row.
-        select(IncidentEvent.ride_id).where(IncidentEvent.ride_id.is_not(None)),
-        select(Report.ride_id),
-    )
     cutoff = now - RIDE_DETAIL_RETENTION
     statements = [
         delete(AuthSession).where(AuthSession.expires_at <= now),
@@ -37,12 +34,17 @@ async def delete_expired_rows(context: Context) -> None:
         delete(SmsRecipient).where(build_expired_recipient_condition(now)),
         delete(OpenSocket).where(WORKER_IS_GONE),
         delete(LocationPing).where(
-            LocationPing.at <= cutoff, LocationPing.ride_id.not_in(evidence_ride_ids)
+            LocationPing.at <= cutoff, ~_build_evidence_condition(LocationPing.ride_id)
         ),
         delete(ChatMessage).where(
-            ChatMessage.at <= cutoff, ChatMessage.ride_id.not_in(evidence_ride_ids)
+            ChatMessage.at <= cutoff, ~_build_evidence_condition(ChatMessage.ride_id)
         ),
     ]
     for statement in statements:
         async with context.begin_transaction() as session:
             await session.execute(statement)
+
+
+def _build_evidence_condition(ride_id: InstrumentedAttribute[UUID]) -> ColumnElement[bool]:
+    has_incident = exists().where(IncidentEvent.ride_id == ride_id)
+    return has_incident | exists().where(Report.ride_id == ride_id)

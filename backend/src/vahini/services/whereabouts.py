@@ -1,5 +1,7 @@
 """Where an incident's reporter and vehicle are."""
 
+from uuid import UUID
+
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -36,8 +38,8 @@ async def locate_reporter(
     phone = _get_phone_whereabouts(incident)
     if ride is None or ride.driver_id == incident.reporter_id:
         # A driver's pings come from the same phone.
-        ping = await session.get(DriverPosition, incident.reporter_id)
-        return choose_newest(phone, ping and Whereabouts(ping.point, LocationSource.PHONE, ping.at))
+        ping = await _locate_driver(session, incident.reporter_id, LocationSource.PHONE)
+        return choose_newest(phone, ping)
     return phone or await _infer_passenger_whereabouts(session, ride)
 
 
@@ -71,7 +73,9 @@ async def build_location_view(
 
 def _get_phone_whereabouts(incident: Incident) -> Whereabouts | None:
     point = incident.reporter_position
-    return point and Whereabouts(point, LocationSource.PHONE, incident.reporter_position_at)
+    return (
+        Whereabouts(point, LocationSource.PHONE, incident.reporter_position_at) if point else None
+    )
 
 
 def _is_under_way(ride: Ride) -> bool:
@@ -79,8 +83,14 @@ def _is_under_way(ride: Ride) -> bool:
 
 
 async def _locate_vehicle(session: AsyncSession, ride: Ride) -> Whereabouts | None:
-    position = await session.get(DriverPosition, ride.driver_id)
-    return position and Whereabouts(position.point, LocationSource.VEHICLE, position.at)
+    return await _locate_driver(session, ride.driver_id, LocationSource.VEHICLE)
+
+
+async def _locate_driver(
+    session: AsyncSession, driver_id: UUID | None, source: LocationSource
+) -> Whereabouts | None:
+    position = await session.get(DriverPosition, driver_id)
+    return Whereabouts(position.point, source, position.at) if position else None
 
 
 async def _infer_passenger_whereabouts(session: AsyncSession, ride: Ride) -> Whereabouts:

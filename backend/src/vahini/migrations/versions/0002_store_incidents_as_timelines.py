@@ -1,5 +1,7 @@
 """Store incidents as timelines"""
 
+from typing import Any
+
 import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects import postgresql
@@ -69,7 +71,7 @@ FILL_SHARE_LINKS = """
 
 def upgrade() -> None:
     create_incident_events()
-    required_columns = [
+    required_columns: list[sa.Column[Any]] = [
         sa.Column("version", sa.Integer()),
         sa.Column("alarm_version", sa.Integer()),
         sa.Column("raised_at", sa.DateTime(timezone=True)),
