@@ -19,7 +19,7 @@ from vahini.schemas.drivers import OfferView
 from vahini.schemas.events import OfferEvent
 from vahini.services.context import Context
 from vahini.services.fees import reserve_fees
-from vahini.services.nearby_drivers import express_rank, select_candidates
+from vahini.services.nearby_drivers import build_rank_columns, select_candidates
 from vahini.services.offer_state import OFFER_TIMEOUT, expire_offer, find_occupying_offer
 from vahini.services.ride_ending import cancel_ride
 from vahini.services.ride_state import process_due_rides, publish_ride_update
@@ -107,7 +107,7 @@ async def lock_next_driver(
     """Expired offers are repeated, oldest first, once every other candidate has had one."""
     result = await session.scalars(
         select_ride_candidates(ride, now)
-        .order_by(Offer.offered_at.nulls_first(), *express_rank(ride.pickup.point))
+        .order_by(Offer.offered_at.nulls_first(), *build_rank_columns(ride.pickup.point))
         .limit(1)
         .with_for_update(of=DriverProfile, key_share=True, skip_locked=True)
     )

@@ -32,7 +32,7 @@ class PickupTimes:
     with_companion_s: dict[RideType, int]
 
 
-def express_distance_m(origin: Point) -> ColumnElement[float]:
+def build_distance_column(origin: Point) -> ColumnElement[float]:
     """The equirectangular approximation, exact to a metre within the search radius."""
     north_degrees = DriverPosition.lat - origin.lat
     east_degrees = (DriverPosition.lng - origin.lng) * math.cos(math.radians(origin.lat))
@@ -51,7 +51,7 @@ def select_free_drivers(pickup: Point, now: datetime) -> Select[DriverPosition]:
         .where(
             DriverPosition.lat.between(box.south, box.north),
             DriverPosition.lng.between(box.west, box.east),
-            express_distance_m(pickup) <= SEARCH_RADIUS_M,
+            build_distance_column(pickup) <= SEARCH_RADIUS_M,
             DriverPosition.at > now - MAX_POSITION_AGE,
             DriverProfile.online,
             DriverProfile.verification == Verification.APPROVED,
@@ -72,9 +72,9 @@ def select_candidates(
     )
 
 
-def express_rank(pickup: Point) -> tuple[ColumnElement[bool], ColumnElement[float]]:
+def build_rank_columns(pickup: Point) -> tuple[ColumnElement[bool], ColumnElement[float]]:
     """Nearest first, but a driver who missed the last offer after all others."""
-    return DriverProfile.missed_offer_count > 0, express_distance_m(pickup)
+    return DriverProfile.missed_offer_count > 0, build_distance_column(pickup)
 
 
 async def locate_first_candidates(
@@ -84,7 +84,7 @@ async def locate_first_candidates(
     rows = await session.execute(
         candidates.add_columns(Vehicle.type)
         .ext(distinct_on(Vehicle.type))
-        .order_by(Vehicle.type, *express_rank(pickup))
+        .order_by(Vehicle.type, *build_rank_columns(pickup))
     )
     return {
         ride_type: Point(
