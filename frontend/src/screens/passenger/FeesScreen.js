@@ -7,9 +7,9 @@ import { useFees } from '../../hooks/useFees';
 import { useRidesAwaitingPayment } from '../../hooks/useRidePayment';
 import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
+import { PaymentDueNotice } from '../shared/PaymentDueNotice';
 import { DisputeSheet } from './fees/DisputeSheet';
 import { FeeCard } from './fees/FeeCard';
-import { PaymentDueNotice } from './payment/PaymentDueNotice';
 
 export function FeesScreen({ navigation }) {
   const { t } = useTranslation();

@@ -24,10 +24,10 @@ import { getDayPeriod } from '../../utils/dayPeriod';
 import { formatDuration, getFirstName } from '../../utils/format';
 import { UnreachableContactNotice } from '../profile/UnreachableContactNotice';
 import { RecentRideSosButton } from '../safety/SosButton';
+import { PaymentDueNotice } from '../shared/PaymentDueNotice';
 import { LocationNotice } from './home/LocationNotice';
 import { OfflineHome } from './home/OfflineHome';
 import { PickupRow } from './home/PickupRow';
-import { PaymentDueNotice } from './payment/PaymentDueNotice';
 
 const GREETING_REFRESH_INTERVAL_MS = 60_000;
 

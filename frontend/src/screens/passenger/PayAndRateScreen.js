@@ -11,11 +11,11 @@ import { sizes, spacing } from '../../theme';
 import { formatRouteSummary, formatRupees } from '../../utils/format';
 import { preventWrapping } from '../../utils/preventWrapping';
 import { SosButton } from '../safety/SosButton';
+import { RatingFields } from '../shared/RatingFields';
 import { StopSharingNotice } from '../shared/StopSharingNotice';
 import { ReportButton } from '../support/ReportButton';
 import { PaymentFooter } from './payment/PaymentFooter';
 import { PaymentMethodRow } from './payment/PaymentMethodRow';
-import { RatingFields } from './payment/RatingFields';
 
 const LOW_STAR_COUNTS = [1, 2];
 

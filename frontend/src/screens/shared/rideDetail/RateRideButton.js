@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ModalSheet, Notice } from '../../../components';
 import { useRatingForm } from '../../../hooks/useRatingForm';
-import { RatingFields } from '../../passenger/payment/RatingFields';
+import { RatingFields } from '../RatingFields';
 
 /** The form's state lives outside the sheet, so closing the sheet keeps a typed comment. */
 export function RateRideButton({ ride }) {

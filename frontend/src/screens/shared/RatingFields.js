@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, ListRow, TextField } from '../../../components';
-import { StarInput } from '../../../components/ride/StarInput';
-import { useAuthorizedImage } from '../../../hooks/useAuthorizedImage';
-import { spacing } from '../../../theme';
+import { Avatar, ListRow, TextField } from '../../components';
+import { StarInput } from '../../components/ride/StarInput';
+import { useAuthorizedImage } from '../../hooks/useAuthorizedImage';
+import { spacing } from '../../theme';
 
 // Equal to the maxLength of RatingRequest.comment in openapi.json.
 const MAX_COMMENT_LENGTH = 500;

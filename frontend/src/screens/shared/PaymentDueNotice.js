@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { ActionNotice } from '../../../components/ActionNotice';
-import { useCurrentRide } from '../../../hooks/useCurrentRide';
-import { reopenRide } from '../../../stores/rideStore';
-import { formatRupees } from '../../../utils/format';
-import { getPaymentStage } from '../../../utils/payment';
+import { ActionNotice } from '../../components/ActionNotice';
+import { useCurrentRide } from '../../hooks/useCurrentRide';
+import { reopenRide } from '../../stores/rideStore';
+import { formatRupees } from '../../utils/format';
+import { getPaymentStage } from '../../utils/payment';
 
 const APPEARANCES = {
   cash: { icon: 'cash', tone: 'neutral', action: 'see' },
