@@ -9,7 +9,7 @@ import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { listPartsToSubmit } from '../../utils/onboardingSteps';
 import { UnreachableContactNotice } from '../profile/UnreachableContactNotice';
-import { RecentRideSosButton } from '../safety/SosButton';
+import { RecentRideSosButton, useIsSosButtonShown } from '../safety/SosButton';
 import { AvailabilityToggle, AvailabilityToggleSkeleton } from './home/AvailabilityToggle';
 import { CancellationNotice } from './home/CancellationNotice';
 import { RecentOffers } from './home/RecentOffers';
@@ -42,15 +42,16 @@ export function HomeScreen() {
   );
 }
 
-/** While SOS is shown, the bell wraps to a second row: toasts cover that row, and not the first. */
+/** While SOS is shown, the bell moves to a second row: toasts cover that row, and not the first. */
 function HomeHeader({ profileQuery: { data: profile, isPending } }) {
+  const isSosShown = useIsSosButtonShown();
   return (
     <View style={styles.header}>
-      <View style={styles.toggle}>
-        {profile && <AvailabilityToggle profile={profile} />}
-        {isPending && <AvailabilityToggleSkeleton />}
-      </View>
-      <View>
+      <View style={[styles.topRow, isSosShown && styles.sosRow]}>
+        <View style={styles.toggle}>
+          {profile && <AvailabilityToggle profile={profile} />}
+          {isPending && <AvailabilityToggleSkeleton />}
+        </View>
         <RecentRideSosButton />
       </View>
       <InboxBell isFloating />
@@ -98,5 +99,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  toggle: { flexGrow: 1, flexBasis: '60%' },
+  topRow: { flexGrow: 1, flexBasis: '60%', flexDirection: 'row', gap: spacing.sm },
+  sosRow: { flexBasis: '100%' },
+  toggle: { flex: 1 },
 });

@@ -31,11 +31,17 @@ export function SosButton({ rideId }) {
   );
 }
 
-/** Shows while SOS is active or available: after a ride, and during and after a driver's shift. */
-export function RecentRideSosButton() {
+/** True while SOS is active or available: after a ride, and during and after a driver's shift. */
+export function useIsSosButtonShown() {
   const isActive = useActiveSosAlert() !== null;
-  const { isAvailable, rideId } = useSosAvailability();
-  return (isActive || isAvailable) && <SosButton rideId={rideId} />;
+  const { isAvailable } = useSosAvailability();
+  return isActive || isAvailable;
+}
+
+export function RecentRideSosButton() {
+  const isShown = useIsSosButtonShown();
+  const { rideId } = useSosAvailability();
+  return isShown && <SosButton rideId={rideId} />;
 }
 
 /** For a view that has no ride of its own, such as a sheet's scrim. */
