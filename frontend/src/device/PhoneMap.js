@@ -1,11 +1,13 @@
-import { useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Fragment, useEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { AppState, Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { mapColors } from '../theme';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 // The native animation starts and ends a few frames after the JavaScript timer.
 const GLIDE_END_MARGIN_MS = 100;
 
@@ -29,6 +31,14 @@ function convertToRegion({ southWest, northEast }) {
     longitude: (southWest.lng + northEast.lng) / 2,
     latitudeDelta: northEast.lat - southWest.lat,
     longitudeDelta: northEast.lng - southWest.lng,
+  };
+}
+
+function convertToViewport({ latitude, longitude, latitudeDelta, longitudeDelta }) {
+  return {
+    southWest: { lat: latitude - latitudeDelta / 2, lng: longitude - longitudeDelta / 2 },
+    northEast: { lat: latitude + latitudeDelta / 2, lng: longitude + longitudeDelta / 2 },
+    padding: NO_PADDING,
   };
 }
 
@@ -64,11 +74,12 @@ function useGlide(markerRef, point, durationMs) {
 function PhoneMarker({ point, view, glideDurationMs, zIndex }) {
   const markerRef = useRef(null);
   const restingPoint = useGlide(markerRef, point, glideDurationMs);
+  const appearance = JSON.stringify(view.props);
 
   // Android draws the view into a bitmap and does not detect a change of transform or opacity.
   useEffect(() => {
     markerRef.current.redraw();
-  }, [view]);
+  }, [appearance]);
 
   return (
     <Marker
@@ -82,62 +93,25 @@ function PhoneMarker({ point, view, glideDurationMs, zIndex }) {
   );
 }
 
-/** @param {import('../components/map/MapContext').MapViewProps} props */
-export function PhoneMap({
-  viewport,
-  bottomInset,
-  polylines,
-  markers,
-  isInteractive,
-  onCenterChange,
-}) {
-  const mapRef = useRef(null);
-  // Apple Maps does not report `isGesture`, so a drag is recorded separately.
-  const wasDraggedRef = useRef(false);
-  const [isReady, setIsReady] = useState(false);
-  const isMotionReduced = useReducedMotion();
+function subscribeToAppState(listener) {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
 
-  useEffect(() => {
-    if (isReady) {
-      const corners = [viewport.southWest, viewport.northEast].map(convertToCoordinate);
-      mapRef.current.fitToCoordinates(corners, {
-        edgePadding: viewport.padding,
-        animated: !isMotionReduced,
-      });
-    }
-  }, [isReady, viewport, bottomInset, isMotionReduced]);
-
-  function handleRegionChangeComplete({ latitude, longitude }, { isGesture }) {
-    if (isGesture || wasDraggedRef.current) {
-      wasDraggedRef.current = false;
-      onCenterChange?.({ lat: latitude, lng: longitude });
-    }
+/**
+ * On Android, react-native-maps 1.27.2 tracks a child only if it is appended while the activity is
+ * resumed; an insertion overwrites the child at that index. So the children are absent in the
+ * background, and a change of the id list replaces all of them.
+ */
+function MapFeatures({ polylines, markers }) {
+  const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
+  if (appState === 'background') {
+    return null;
   }
+  const idList = [...polylines, ...markers].map(({ id }) => id).join();
 
   return (
-    <MapView
-      ref={mapRef}
-      testID="phone-map"
-      style={StyleSheet.absoluteFill}
-      initialRegion={convertToRegion(viewport)}
-      // Android applies padding to the native map object, which exists only once it is ready.
-      mapPadding={isReady ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined}
-      customMapStyle={GOOGLE_MAP_STYLE}
-      userInterfaceStyle="light"
-      showsPointsOfInterests={false}
-      showsCompass={false}
-      toolbarEnabled={false}
-      moveOnMarkerPress={false}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      scrollEnabled={isInteractive}
-      zoomEnabled={isInteractive}
-      onMapReady={() => setIsReady(true)}
-      onPanDrag={() => {
-        wasDraggedRef.current = true;
-      }}
-      onRegionChangeComplete={handleRegionChangeComplete}
-    >
+    <Fragment key={idList}>
       {polylines.map(({ id, points, color, width }, index) => (
         <Polyline
           key={id}
@@ -150,6 +124,104 @@ export function PhoneMap({
       {markers.map(({ id, ...marker }, index) => (
         <PhoneMarker key={id} {...marker} zIndex={index} />
       ))}
+    </Fragment>
+  );
+}
+
+/**
+ * Android repeats `onMapReady` when a covered screen is attached again. That native map has ignored
+ * every removal since it was detached and restores each polyline's first coordinates, so a new
+ * `mapKey` replaces it.
+ */
+function useNativeMapLifecycle() {
+  const [{ mapKey, isReady }, setLifecycle] = useState({ mapKey: 0, isReady: false });
+
+  function handleMapReady() {
+    const isReattached = isReady && Platform.OS === 'android';
+    setLifecycle(isReattached ? { mapKey: mapKey + 1, isReady: false } : { mapKey, isReady: true });
+  }
+
+  return { mapKey, isReady, handleMapReady };
+}
+
+/**
+ * On iOS `mapPadding` sets `layoutMargins`, to which UIKit adds the safe area. A full-screen map
+ * with a pin cancels the difference, so that its centre is the centre of the area above `bottomInset`.
+ */
+function useMapPadding({ bottomInset, hasCenterPin }) {
+  const safeArea = useSafeAreaInsets();
+  const correction = hasCenterPin && Platform.OS === 'ios' ? safeArea.top - safeArea.bottom : 0;
+  return { ...NO_PADDING, bottom: bottomInset + correction };
+}
+
+/** @param {import('../components/map/MapContext').MapViewProps} props */
+export function PhoneMap({
+  viewport,
+  bottomInset,
+  polylines,
+  markers,
+  isInteractive,
+  onCenterChange,
+}) {
+  const mapRef = useRef(null);
+  // Apple Maps does not report `isGesture`, so a drag or double tap is recorded separately.
+  const hasGestureRef = useRef(false);
+  // Where the last gesture left the camera. It applies until `viewport` changes.
+  const userCameraRef = useRef(null);
+  const { mapKey, isReady, handleMapReady } = useNativeMapLifecycle();
+  const mapPadding = useMapPadding({ bottomInset, hasCenterPin: Boolean(onCenterChange) });
+  const isMotionReduced = useReducedMotion();
+
+  useEffect(() => {
+    if (!isReady) {
+      return;
+    }
+    const userCamera = userCameraRef.current;
+    const { southWest, northEast, padding } =
+      userCamera?.viewport === viewport ? convertToViewport(userCamera.region) : viewport;
+    mapRef.current.fitToCoordinates([southWest, northEast].map(convertToCoordinate), {
+      edgePadding: padding,
+      animated: !isMotionReduced,
+    });
+  }, [isReady, viewport, bottomInset, isMotionReduced]);
+
+  function recordGesture() {
+    hasGestureRef.current = isInteractive;
+  }
+
+  function handleRegionChangeComplete(region, { isGesture }) {
+    if (isGesture || hasGestureRef.current) {
+      hasGestureRef.current = false;
+      userCameraRef.current = { viewport, region };
+      onCenterChange?.({ lat: region.latitude, lng: region.longitude });
+    }
+  }
+
+  return (
+    <MapView
+      key={mapKey}
+      ref={mapRef}
+      testID="phone-map"
+      style={StyleSheet.absoluteFill}
+      initialRegion={convertToRegion(viewport)}
+      // Android applies padding to the native map object, which exists only once it is ready.
+      mapPadding={isReady ? mapPadding : undefined}
+      customMapStyle={GOOGLE_MAP_STYLE}
+      userInterfaceStyle="light"
+      showsPointsOfInterests={false}
+      showsCompass={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
+      onMapReady={handleMapReady}
+      onPanDrag={recordGesture}
+      onDoublePress={recordGesture}
+      onRegionChangeComplete={handleRegionChangeComplete}
+    >
+      <MapFeatures polylines={polylines} markers={markers} />
     </MapView>
   );
 }

@@ -7,7 +7,8 @@ export const motion = {
   toastMs: 200,
   toastVisibleMs: 3000,
   searchRingMs: 2000,
-  vehicleGlideMs: 5000,
+  // Far below the ping interval: the route line starts at the new position at once.
+  vehicleGlideMs: 800,
   skeletonMs: 800,
   countdownTickMs: 1000,
 };

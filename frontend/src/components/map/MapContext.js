@@ -16,7 +16,8 @@ import { createContext, useMemo } from 'react';
  * @typedef {object} MapMarker
  * @property {string} id
  * @property {Point} point
- * @property {import('react').ReactElement} view Centred on `point`.
+ * @property {import('react').ReactElement} view Centred on `point`. It is drawn again when its
+ *   props change, so they are JSON values that affect its appearance.
  * @property {number} [glideDurationMs] Duration of the move to a new `point`; a jump when absent.
  */
 

@@ -50,6 +50,10 @@ function buildStopMarkers({ pickup, drop, vehicle, isTall }) {
   ];
 }
 
+function getVehicleAppearance({ heading, isStale, isAvailable, hasAlert, label, labelIcon }) {
+  return { heading, isStale, isAvailable, hasAlert, label, labelIcon };
+}
+
 /**
  * A vehicle's label is on the far side from `person`. Without one it is below a vehicle in the
  * upper half, where the screen's header would cover a label above.
@@ -62,7 +66,7 @@ function buildVehicleMarkers({ vehicle, secondVehicle, person, viewport, glideDu
       point && {
         id,
         point,
-        view: <VehicleMarker {...point} isLabelBelow={isLabelBelow(point)} />,
+        view: <VehicleMarker {...getVehicleAppearance(point)} isLabelBelow={isLabelBelow(point)} />,
         glideDurationMs,
       },
   );

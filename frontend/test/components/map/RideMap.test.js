@@ -100,12 +100,12 @@ describe('the vehicle on the phone’s map', () => {
     expect(animateMarker).not.toHaveBeenCalled();
   });
 
-  it('glides to its next position over 5 s', () => {
+  it('glides to its next position over 0.8 s', () => {
     renderReadyMap(buildMapWithVehicle(12.91));
 
     screen.rerender(buildMapWithVehicle(12.92));
 
-    expect(animateMarker).toHaveBeenCalledWith({ latitude: 12.92, longitude: 77.6 }, 5000);
+    expect(animateMarker).toHaveBeenCalledWith({ latitude: 12.92, longitude: 77.6 }, 800);
     expect(getMarkerLatitude()).toBe(12.91);
   });
 
@@ -113,7 +113,7 @@ describe('the vehicle on the phone’s map', () => {
     renderReadyMap(buildMapWithVehicle(12.91));
     screen.rerender(buildMapWithVehicle(12.92));
 
-    await advanceTime(5100);
+    await advanceTime(900);
 
     expect(getMarkerLatitude()).toBe(12.92);
   });
@@ -132,9 +132,9 @@ describe('the vehicle on the phone’s map', () => {
     screen.rerender(buildMapWithVehicle(12.92));
     screen.rerender(buildMapWithVehicle(12.93));
 
-    await advanceTime(5100);
+    await advanceTime(900);
 
-    expect(animateMarker).toHaveBeenLastCalledWith({ latitude: 12.93, longitude: 77.6 }, 5000);
+    expect(animateMarker).toHaveBeenLastCalledWith({ latitude: 12.93, longitude: 77.6 }, 800);
   });
 
   it('jumps to its next position with reduced motion', () => {
