@@ -20,9 +20,9 @@ function getCurrentLeg(ride) {
  */
 export function useRouteProgress(ride, position) {
   const { polyline, distanceM, durationS } = getCurrentLeg(ride);
+  const points = useMemo(() => decodePolyline(polyline), [polyline]);
   return useMemo(
-    () =>
-      calculateRouteProgress({ points: decodePolyline(polyline), distanceM, durationS }, position),
-    [polyline, distanceM, durationS, position],
+    () => calculateRouteProgress({ points, distanceM, durationS }, position),
+    [points, distanceM, durationS, position],
   );
 }
