@@ -13,6 +13,8 @@ from vahini.errors import SmsUnavailableError
 
 # These append the repr of arguments or results, in parentheses or on further lines.
 VALUE_QUOTING_LOGGERS = {"asyncio", "py.warnings"}
+REQUEST_FIELDS = ("method", "route", "status", "duration_ms", "app_version")
+CLIENT_ERROR_FIELDS = ("platform", "error_name", "stack")
 
 
 def omit_handshakes(record: logging.LogRecord) -> bool:
@@ -42,7 +44,7 @@ def create_formatter() -> logging.Formatter:
             structlog.stdlib.add_log_level,
             structlog.stdlib.add_logger_name,
             structlog.contextvars.merge_contextvars,
-            structlog.stdlib.ExtraAdder(["method", "route", "status", "duration_ms"]),
+            structlog.stdlib.ExtraAdder([*REQUEST_FIELDS, *CLIENT_ERROR_FIELDS]),
             remove_values_from_message,
             remove_values_from_traceback,
         ],

@@ -39,7 +39,7 @@ def create_production_app() -> FastAPI:
     payment_gateway = None
     if settings.upi_merchant_address is not None:
         payment_gateway = UpiPaymentGateway(
-            settings.upi_merchant_address, settings.upi_merchant_name
+            settings.upi_merchant_address, settings.upi_merchant_name, settings.upi_merchant_code
         )
     adapters = Adapters(
         clock=SystemClock(),

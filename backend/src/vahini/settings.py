@@ -10,6 +10,7 @@ from vahini.domain.text import normalize_phone
 MIN_SECRET_LENGTH = 32
 MIN_DISTINCT_SECRET_CHARACTERS = 10
 PLACEHOLDER_WORDS = ("change", "replace", "placeholder", "example")
+APP_VERSION_PATTERN = r"^[0-9]{1,4}\.[0-9]{1,4}\.[0-9]{1,4}$"
 
 
 def reject_placeholder(secret: SecretStr) -> SecretStr:
@@ -50,6 +51,7 @@ class Settings(DatabaseSettings):
     city_lat: float = 12.9716
     city_lng: float = 77.5946
     emergency_number: str = "112"
+    min_app_version: Annotated[str, Field(pattern=APP_VERSION_PATTERN)] = "0.0.0"
 
 
 class SmtpSettings(BaseSettings):
@@ -68,6 +70,7 @@ class SmtpSettings(BaseSettings):
 class ProductionSettings(Settings, SmtpSettings):
     upi_merchant_address: Annotated[str, Field(pattern=r"^[\w.-]+@[\w.-]+$")] | None = None
     upi_merchant_name: str = "Vahini"
+    upi_merchant_code: Annotated[str, Field(pattern=r"^[0-9]{4}$")] | None = None
 
     @field_validator("upi_merchant_address")
     @classmethod

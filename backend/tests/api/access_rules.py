@@ -27,6 +27,7 @@ SIGNED = Rule(frozenset())
 RULES = {
     "GET /health": PUBLIC,
     "GET /config": PUBLIC,
+    "POST /client-errors": PUBLIC,
     "GET /trip": PUBLIC,
     "GET /trip/{token}/data": PUBLIC,
     "GET /trip/{token}/streets": PUBLIC,

@@ -1,25 +1,12 @@
-import io
-import json
 import logging
 
 import pytest
 from psycopg.errors import UniqueViolation
 from sqlalchemy.exc import IntegrityError
 
-from vahini.logs import create_formatter
 from vahini.services import system
 
 DUPLICATE_PHONE_ERROR = IntegrityError("INSERT", None, UniqueViolation("(phone)=(+919876501234)"))
-
-
-@pytest.fixture
-def read_entries(caplog):
-    caplog.set_level(logging.INFO, "vahini")
-    handler = logging.StreamHandler(io.StringIO())
-    handler.setFormatter(create_formatter())
-    logging.root.addHandler(handler)
-    yield lambda: [json.loads(line) for line in handler.stream.getvalue().splitlines()]
-    logging.root.removeHandler(handler)
 
 
 @pytest.fixture

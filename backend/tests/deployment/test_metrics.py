@@ -1,27 +1,11 @@
 from uuid import UUID
 
 import pytest
-from prometheus_client.parser import text_string_to_metric_families
-from pydantic import SecretStr
 
 from tests.support.actor import read_json
 from vahini.models.account import User
 from vahini.models.message import OpenSocket
 from vahini.services.outbox import queue_sms
-
-TOKEN = "fedcba9876543210" * 2
-
-
-@pytest.fixture
-def fetch_metric(client, context, monkeypatch):
-    monkeypatch.setattr(context.settings, "metrics_token", SecretStr(TOKEN))
-
-    async def fetch_value(name):
-        response = await client.get("/metrics", headers={"Authorization": f"Bearer {TOKEN}"})
-        families = text_string_to_metric_families(response.text)
-        return {family.name: family.samples[0].value for family in families}[name]
-
-    return fetch_value
 
 
 async def test_metrics_are_off_without_token_setting(client):

@@ -44,3 +44,12 @@ class Heartbeat(Base):
     id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False, default=1)
     recorded_at: Mapped[datetime]
     outage_ended_at: Mapped[datetime | None]
+
+
+class ClientError(Base):
+    """One row per recent crash report, for the metrics. The report's content is in the log."""
+
+    __tablename__ = "client_errors"
+
+    id: Mapped[UuidPrimaryKey]
+    reported_at: Mapped[datetime]

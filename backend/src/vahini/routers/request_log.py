@@ -1,12 +1,17 @@
 import logging
+import re
 import secrets
 import time
 from http import HTTPStatus
 
+from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from structlog.contextvars import bind_contextvars
 
+from vahini.settings import APP_VERSION_PATTERN
+
 REQUEST_ID_HEADER = "x-request-id"
+APP_VERSION_HEADER = "x-app-version"
 
 logger = logging.getLogger(__name__)
 
@@ -48,5 +53,11 @@ class RequestLogMiddleware:
                 "route": getattr(scope.get("route"), "path", None),
                 "status": status,
                 "duration_ms": round((time.perf_counter() - start) * 1000, 1),
+                "app_version": read_app_version(scope),
             }
             logger.info("request", extra=fields)
+
+
+def read_app_version(scope: Scope) -> str | None:
+    version = Headers(scope=scope).get(APP_VERSION_HEADER, "")
+    return version if re.fullmatch(APP_VERSION_PATTERN, version) else None

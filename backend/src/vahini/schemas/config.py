@@ -1,8 +1,11 @@
-from typing import Literal
+from typing import Annotated, Literal
+
+from pydantic import Field
 
 from vahini.domain.enums import PaymentMethod
 from vahini.schemas.base import Schema
 from vahini.schemas.places import Coordinates
+from vahini.settings import APP_VERSION_PATTERN
 
 
 class HealthView(Schema):
@@ -25,3 +28,11 @@ class ConfigView(Schema):
     idle_ping_interval_s: int
     ride_ping_interval_s: int
     stale_position_age_s: int
+    min_app_version: str
+
+
+class ClientErrorReport(Schema):
+    app_version: Annotated[str, Field(pattern=APP_VERSION_PATTERN)]
+    platform: Literal["ios", "android", "web"]
+    error_name: Annotated[str, Field(pattern=r"^[A-Za-z][A-Za-z_ ]{0,63}$")]
+    stack: Annotated[str, Field(max_length=8000)]

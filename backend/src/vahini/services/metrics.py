@@ -8,8 +8,10 @@ from sqlalchemy import Select, extract, func, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from vahini.models.message import OutboxMessage
+from vahini.models.monitoring import ClientError
 from vahini.models.ride import RIDE_IS_ACTIVE, RIDE_IS_SEARCHING, Ride
 from vahini.models.safety import INCIDENT_IS_RANKED, INCIDENT_IS_UNTAKEN
+from vahini.services.client_errors import CLIENT_ERROR_WINDOW
 from vahini.services.context import Context
 from vahini.services.presence import select_socket_count
 
@@ -63,6 +65,11 @@ def list_gauges(now: datetime) -> list[tuple[str, str, Select[Any]]]:
             select_maximum_age(OutboxMessage.created_at, now),
         ),
         ("open_sockets", "WebSockets on running workers", select_socket_count()),
+        (
+            "client_errors",
+            "Crash reports from the app in the last hour",
+            select(func.count()).where(ClientError.reported_at >= now - CLIENT_ERROR_WINDOW),
+        ),
     ]
 
 

@@ -39,4 +39,5 @@ async def get_config(context: Context) -> ConfigView:
         idle_ping_interval_s=IDLE_PING_INTERVAL_S,
         ride_ping_interval_s=RIDE_PING_INTERVAL_S,
         stale_position_age_s=STALE_POSITION_AGE_S,
+        min_app_version=settings.min_app_version,
     )
