@@ -3,9 +3,15 @@ import { useQuery } from '@tanstack/react-query';
 import { fetchConfig } from '../services/config';
 
 export const CONFIG_KEY = ['config'];
+// A process can live for days, and must still learn of a new minAppVersion.
+const STALE_TIME_MS = 60 * 60_000;
 
 /** Returns the server's public settings, or undefined until they have loaded. */
 export function useConfig() {
-  return useQuery({ queryKey: CONFIG_KEY, queryFn: fetchConfig, staleTime: Infinity, retry: true })
-    .data;
+  return useQuery({
+    queryKey: CONFIG_KEY,
+    queryFn: fetchConfig,
+    staleTime: STALE_TIME_MS,
+    retry: true,
+  }).data;
 }

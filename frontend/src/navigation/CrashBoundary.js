@@ -1,12 +1,13 @@
-import { ErrorBoundary } from '../components/ErrorBoundary';
-import { CrashScreen } from '../screens/shared/CrashScreen';
-import { useRideStore } from '../stores/rideStore';
+import { ErrorBoundary } from 'react-error-boundary';
 
-/** Keeps SOS and the ride code reachable after a render error. A new ride status retries. */
+import { useCrashRecovery } from '../hooks/useCrashRecovery';
+import { CrashScreen } from '../screens/shared/CrashScreen';
+
+/** Keeps SOS and the ride code reachable after a render error. */
 export function CrashBoundary({ children }) {
-  const rideStatus = useRideStore((state) => state.ride?.status);
+  const recoveryProps = useCrashRecovery();
   return (
-    <ErrorBoundary FallbackComponent={CrashScreen} resetKey={rideStatus}>
+    <ErrorBoundary FallbackComponent={CrashScreen} {...recoveryProps}>
       {children}
     </ErrorBoundary>
   );

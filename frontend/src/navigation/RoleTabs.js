@@ -1,11 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
+import { useIsUpdateRequired } from '../hooks/useAppUpdate';
 import { useSession } from '../hooks/useSession';
 import { EarningsScreen } from '../screens/earnings/EarningsScreen';
 import { HistoryScreen } from '../screens/shared/HistoryScreen';
 import { ProfileScreen } from '../screens/shared/ProfileScreen';
 import { SuspendedScreen } from '../screens/shared/SuspendedScreen';
+import { UpdateScreen } from '../screens/shared/UpdateScreen';
 import { SupportScreen } from '../screens/support/SupportScreen';
 import { TabBar } from './TabBar';
 
@@ -15,7 +17,12 @@ const Tabs = createBottomTabNavigator();
 export function RoleTabs({ homeScreen }) {
   const { t } = useTranslation();
   const { user } = useSession();
+  const isUpdateRequired = useIsUpdateRequired(user);
 
+  // Only the tabs are replaced: rides, payment and the safety layer are rendered above them.
+  if (isUpdateRequired) {
+    return <UpdateScreen role={user.role} />;
+  }
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}

@@ -1,6 +1,7 @@
 import { AxiosError, create } from 'axios';
 
 import { ApiError } from './ApiError';
+import { APP_VERSION } from './appVersion';
 import { getDevice } from './device';
 import { syncServerClock } from './serverClock';
 import { loadSessionToken } from './sessionToken';
@@ -12,6 +13,7 @@ const unauthorizedListeners = new Set();
 const outcomeListeners = new Set();
 
 export const apiClient = create({
+  headers: { 'X-App-Version': APP_VERSION },
   timeout: REQUEST_TIMEOUT_MS,
   transitional: { clarifyTimeoutError: true },
 });

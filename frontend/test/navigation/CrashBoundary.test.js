@@ -26,6 +26,12 @@ describe('a ride screen that fails to render', () => {
     expect(screen.getByLabelText(/^Ride code 4 8 2 1/)).toBeOnTheScreen();
   });
 
+  it('is reported to the server', async () => {
+    const { server } = await renderCrashedRide();
+
+    expect(server.getRequests('POST /client-errors')).toHaveLength(1);
+  });
+
   it('keeps the plate visible', async () => {
     await renderCrashedRide();
 

@@ -1,4 +1,12 @@
-import { buildTime, buildUser, DROP } from '../../../test/support/factories';
+import {
+  buildConfig,
+  buildDriverProfile,
+  buildSafetyState,
+  buildTime,
+  buildUser,
+  DROP,
+} from '../../../test/support/factories';
+import { buildUpiRide } from '../../../test/support/payments';
 import { PENDING, Refusal, SERVER_ERROR } from '../cannedServer';
 import { DRIVER, LONG_NAME, LONG_PLACE, PASSENGER, SAVED_PLACES } from '../samples';
 import {
@@ -181,4 +189,19 @@ const PROFILE_STATES = {
     buildProfileState({ steps: [OPEN_DELETION, pressControl('Delete my account')] }),
 };
 
-export const ACCOUNT_STATES = { ...SIGN_IN_STATES, ...PROFILE_STATES };
+function buildUpdateState(user, replies) {
+  return { user, replies: { 'GET /config': buildConfig({ minAppVersion: '99.0.0' }), ...replies } };
+}
+
+const UPDATE_STATES = {
+  update: () => buildUpdateState(PASSENGER),
+  'update-driver': () =>
+    buildUpdateState(DRIVER, { 'GET /driver/profile': buildDriverProfile({ online: false }) }),
+  'update-after-ride': () =>
+    buildUpdateState(PASSENGER, {
+      'GET /rides': { items: [buildUpiRide()], nextCursor: null },
+      'GET /safety': buildSafetyState({ sosRideId: 'ride-1', sosAvailableUntil: buildTime(600) }),
+    }),
+};
+
+export const ACCOUNT_STATES = { ...SIGN_IN_STATES, ...PROFILE_STATES, ...UPDATE_STATES };

@@ -11,7 +11,7 @@ import { EmergencyCallButton } from '../support/EmergencyCallButton';
 const PICKUP_STATUSES = ['matched', 'arriving', 'arrived'];
 
 /** Replaces a screen that failed to render. It reads little of the ride, which may be the cause. */
-export function CrashScreen({ onRetry }) {
+export function CrashScreen({ resetErrorBoundary }) {
   const { t } = useTranslation();
   const ride = useCurrentRide();
   const isCodeNeeded = PICKUP_STATUSES.includes(ride?.status) && Boolean(ride.code);
@@ -33,7 +33,7 @@ export function CrashScreen({ onRetry }) {
         title={t('common.crash.title')}
         message={t('common.crash.message')}
         actionLabel={t('common.retry')}
-        onAction={onRetry}
+        onAction={resetErrorBoundary}
       />
     </Screen>
   );
