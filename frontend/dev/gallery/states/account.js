@@ -1,12 +1,13 @@
 import {
+  buildCompletedRide,
   buildConfig,
   buildDriverProfile,
+  buildPayment,
   buildSafetyState,
   buildTime,
   buildUser,
   DROP,
 } from '../../../test/support/factories';
-import { buildUpiRide } from '../../../test/support/payments';
 import { PENDING, Refusal, SERVER_ERROR } from '../cannedServer';
 import { DRIVER, LONG_NAME, LONG_PLACE, PASSENGER, SAVED_PLACES } from '../samples';
 import {
@@ -199,7 +200,10 @@ const UPDATE_STATES = {
     buildUpdateState(DRIVER, { 'GET /driver/profile': buildDriverProfile({ online: false }) }),
   'update-after-ride': () =>
     buildUpdateState(PASSENGER, {
-      'GET /rides': { items: [buildUpiRide()], nextCursor: null },
+      'GET /rides': {
+        items: [buildCompletedRide({ payment: buildPayment({ method: 'digital' }) })],
+        nextCursor: null,
+      },
       'GET /safety': buildSafetyState({ sosRideId: 'ride-1', sosAvailableUntil: buildTime(600) }),
     }),
 };
