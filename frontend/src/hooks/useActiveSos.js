@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 
 import { fetchNearestPlace } from '../services/places';
 import { useSessionStore } from '../stores/sessionStore';
+import { useSosStore } from '../stores/sosStore';
 import { showToast } from '../stores/toastStore';
 import { coarsenPoint } from '../utils/geo';
 import {
@@ -23,6 +24,7 @@ import { useSosDetails } from './useSosDetails';
 export function useActiveSos(alert) {
   const { t } = useTranslation();
   const isSignedIn = useSessionStore((state) => state.status === 'signedIn');
+  const locationAccess = useSosStore((state) => state.locationAccess);
   const sos = useSafetyState()?.sos;
   const { ride: sosRide, fix } = useSosDetails(alert.rideId);
   const currentRide = useCurrentRide();
@@ -49,7 +51,7 @@ export function useActiveSos(alert) {
   }
 
   return {
-    teamStatus: getTeamAlertStatus({ alert, sos, isSignedIn }),
+    teamStatus: getTeamAlertStatus({ alert, sos, isSignedIn, locationAccess }),
     contactStatus: getContactAlertStatus({ alert, sos }),
     vehicle,
     location,

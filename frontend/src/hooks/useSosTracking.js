@@ -1,29 +1,20 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 
-import {
-  getSosTrackingStatus,
-  startSosTracking,
-  stopSosTracking,
-  subscribeToSosTrackingStatus,
-} from '../services/sosTracking';
+import { getSosTrackingStatus, subscribeToSosTrackingStatus } from '../services/sosTracking';
+import { useSosStore } from '../stores/sosStore';
 import { useSafetyState } from './useSafetyState';
 
-/** Sends the phone's position until the SOS is resolved: "I'm safe now" can be coerced. */
-export function useSosTracking() {
-  const hasOpenSos = Boolean(useSafetyState()?.sos);
-
-  useEffect(() => {
-    if (!hasOpenSos) {
-      return undefined;
-    }
-    startSosTracking();
-    return stopSosTracking;
-  }, [hasOpenSos]);
-}
-
-/** @returns {import('../services/sosTracking').SosTrackingStatus | 'stopped'} */
+/** Returns the key, under `safety.sos.locationStatus`, of what happens to the phone's position. */
 export function useSosTrackingStatus() {
   const hasOpenSos = Boolean(useSafetyState()?.sos);
+  const locationAccess = useSosStore((state) => state.locationAccess);
   const status = useSyncExternalStore(subscribeToSosTrackingStatus, getSosTrackingStatus);
-  return hasOpenSos ? status : 'stopped';
+
+  if (locationAccess === 'denied' || locationAccess === 'servicesOff') {
+    return locationAccess;
+  }
+  if (!hasOpenSos) {
+    return 'stopped';
+  }
+  return status === 'sending' && locationAccess === 'background' ? 'sendingInBackground' : status;
 }

@@ -1,13 +1,16 @@
+import { useEffect } from 'react';
+
 import { closeVehicleReport } from '../stores/safetyCheckStore';
 import { useSessionStore } from '../stores/sessionStore';
-import { enqueueSosAlert, sendPendingRequest } from '../stores/sosStore';
+import { enqueueSosAlert, registerSosTrigger } from '../stores/sosStore';
 import { getSosContact, getSosVehicle } from '../utils/sos';
 import { useEmergencyCall } from './useEmergencyCall';
 import { useHaptics } from './useHaptics';
 import { useSosDetails } from './useSosDetails';
 
 /**
- * Reads the phone's position from the moment it mounts, so that `raiseSos` waits for nothing.
+ * Reads the phone's position and starts location updates from the moment it mounts, so that
+ * `raiseSos` waits for nothing.
  * Every call of `raiseSos` is a new press, also while an SOS is open.
  *
  * @param {string | null} rideId Null for a driver without a ride.
@@ -19,6 +22,8 @@ export function useSosTrigger(rideId) {
   const haptics = useHaptics();
   const contact = getSosContact(user);
 
+  useEffect(() => registerSosTrigger(), []);
+
   function raiseSos() {
     openDialler();
     enqueueSosAlert({
@@ -29,8 +34,6 @@ export function useSosTrigger(rideId) {
       positionAt: fix?.at,
       contact,
     });
-    // Not left to useSosDelivery: the dialler can suspend the app before the next render.
-    sendPendingRequest();
     closeVehicleReport();
     haptics.playHeavyImpact();
   }

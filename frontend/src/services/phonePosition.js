@@ -1,4 +1,5 @@
 import { getDevice } from './device';
+import { calculateFixAgeMs } from './fixAge';
 import { getServerNow } from './serverClock';
 
 /** @typedef {{lat: number, lng: number, accuracyM: ?number, at: string}} PhoneFix */
@@ -9,7 +10,19 @@ export async function readPhoneFix() {
   if ((await location.getPermission()) !== 'granted') {
     return null;
   }
-  const { lat, lng, accuracyM, timestamp } = await location.getCurrentPosition();
-  const ageMs = Math.max(0, Date.now() - timestamp);
+  return convertToPhoneFix(await location.getCurrentPosition());
+}
+
+/** @returns {Promise<PhoneFix | null>} Null unless the system holds a fix within `maxAgeMs`. */
+export async function readLastKnownFix(maxAgeMs) {
+  const position = await getDevice().location.getLastKnownPosition();
+  const isRecent = position !== null && calculateFixAgeMs(position) <= maxAgeMs;
+  return isRecent ? convertToPhoneFix(position) : null;
+}
+
+/** @returns {PhoneFix} */
+export function convertToPhoneFix(position) {
+  const { lat, lng, accuracyM } = position;
+  const ageMs = calculateFixAgeMs(position);
   return { lat, lng, accuracyM, at: new Date(getServerNow() - ageMs).toISOString() };
 }

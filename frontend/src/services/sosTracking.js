@@ -1,9 +1,11 @@
-import { readPhoneFix } from './phonePosition';
+import { convertToPhoneFix, readPhoneFix } from './phonePosition';
 import { putSosPosition } from './sos';
 
-/** @typedef {'starting' | 'sending' | 'denied' | 'interrupted'} SosTrackingStatus */
+/** @typedef {'starting' | 'sending' | 'interrupted'} SosTrackingStatus */
 
 export const SOS_POSITION_INTERVAL_MS = 10_000;
+// Without a tolerance, jitter would delay a position by a whole interval of the updates.
+const INTERVAL_TOLERANCE_MS = 500;
 // A position request has no timeout of its own, and indoors it can stay pending.
 const INTERRUPTION_TIMEOUT_MS = 25_000;
 
@@ -12,20 +14,33 @@ const statusListeners = new Set();
 let status = 'starting';
 let sendTimer = null;
 let interruptionTimer = null;
+let lastSentAt = -Infinity;
 
 /** Sends the phone's position now and every SOS_POSITION_INTERVAL_MS. A second call does nothing. */
 export function startSosTracking() {
   if (sendTimer === null) {
-    sendTimer = setInterval(sendPosition, SOS_POSITION_INTERVAL_MS);
+    sendTimer = setInterval(sendCurrentPosition, SOS_POSITION_INTERVAL_MS);
     setStatus('starting');
-    sendPosition();
+    sendCurrentPosition();
   }
 }
 
 export function stopSosTracking() {
-  clearInterval(sendTimer);
-  sendTimer = null;
-  setStatus('starting');
+  if (sendTimer !== null) {
+    clearInterval(sendTimer);
+    sendTimer = null;
+    lastSentAt = -Infinity;
+    setStatus('starting');
+  }
+}
+
+/**
+ * Sends a position of the location updates, if tracking runs and one is due. Never rejects.
+ *
+ * @param {import('./device').Position | undefined} position
+ */
+export function sendSosPosition(position) {
+  return sendFixIfDue(() => position && convertToPhoneFix(position));
 }
 
 /** @returns {SosTrackingStatus} */
@@ -39,17 +54,30 @@ export function subscribeToSosTrackingStatus(listener) {
   return () => statusListeners.delete(listener);
 }
 
+function sendCurrentPosition() {
+  return sendFixIfDue(readPhoneFix);
+}
+
+function isPositionDue() {
+  // The difference is negative after a correction of the phone's clock.
+  return Math.abs(Date.now() - lastSentAt) >= SOS_POSITION_INTERVAL_MS - INTERVAL_TOLERANCE_MS;
+}
+
 // A failed position is not retried: the next one replaces it.
-async function sendPosition() {
+async function sendFixIfDue(readFix) {
   const startedTimer = sendTimer;
   const isStillRunning = () => sendTimer === startedTimer;
-  let nextStatus;
+  if (startedTimer === null || !isPositionDue()) {
+    return;
+  }
+  let nextStatus = 'sending';
   try {
-    const fix = await readPhoneFix();
-    if (fix && isStillRunning()) {
-      await putSosPosition(fix);
+    const fix = await readFix();
+    if (!fix || !isStillRunning() || !isPositionDue()) {
+      return;
     }
-    nextStatus = fix ? 'sending' : 'denied';
+    lastSentAt = Date.now();
+    await putSosPosition(fix);
   } catch {
     nextStatus = 'interrupted';
   }

@@ -26,7 +26,7 @@ export const SAFETY_STATE_KEY = ['safety', 'state'];
 
 const RETRY_INTERVAL_MS = 3000;
 
-let retryTimer;
+let retryTimer = null;
 
 export const useSosStore = create(() => ({
   /** @type {SosAlert | null} The stored alert; useActiveSosAlert adds the server's state. */
@@ -35,6 +35,10 @@ export const useSosStore = create(() => ({
   unconfirmedSos: null,
   isScreenOpen: false,
   isSending: false,
+  /** @type {?import('../services/sosUpdates').SosLocationAccess} Null while updates are not needed. */
+  locationAccess: null,
+  /** The number of mounted controls that raise SOS with one press. */
+  triggerCount: 0,
 }));
 
 const { getState, setState } = useSosStore;
@@ -50,6 +54,12 @@ export function requestSosConfirmation(rideId) {
 
 export function cancelSosConfirmation() {
   setState({ unconfirmedSos: null });
+}
+
+/** Declares that the next press can raise SOS. Returns the function that withdraws it. */
+export function registerSosTrigger() {
+  setState(({ triggerCount }) => ({ triggerCount: triggerCount + 1 }));
+  return () => setState(({ triggerCount }) => ({ triggerCount: Math.max(0, triggerCount - 1) }));
 }
 
 export function openSosScreen() {
@@ -130,12 +140,16 @@ async function sendSafeStatus(alert) {
   queryClient.invalidateQueries({ queryKey: SAFETY_STATE_KEY });
 }
 
-/** Sends the alert or, after it, "I'm safe now". Unless refused, a failed request stays pending. */
+/**
+ * Sends the alert or, after it, "I'm safe now". Unless refused, a failed request stays pending.
+ * Does nothing while delivery is stopped.
+ */
 export async function sendPendingRequest() {
   const { alert, isSending } = getState();
-  if (isSending || !hasPendingRequest(alert)) {
+  if (retryTimer === null || isSending || !hasPendingRequest(alert)) {
     return;
   }
+  const startedAt = Date.now();
   setState({ isSending: true });
   try {
     await (alert.delivery === 'queued' ? sendAlert(alert) : sendSafeStatus(alert));
@@ -146,8 +160,10 @@ export async function sendPendingRequest() {
   } finally {
     setState({ isSending: false });
   }
-  // A press that arrived during the request must not wait for a timer, which the dialler can pause.
-  if (!isCurrentAlert(alert)) {
+  // The dialler pauses `retryTimer` but not a request's timeout, which is native. So neither an
+  // overdue retry nor a request that was queued meanwhile waits for the timer.
+  const isRetryOverdue = Date.now() - startedAt >= RETRY_INTERVAL_MS;
+  if (isRetryOverdue || getState().alert !== alert) {
     await sendPendingRequest();
   }
 }
@@ -161,4 +177,5 @@ export function startSosDelivery() {
 
 export function stopSosDelivery() {
   clearInterval(retryTimer);
+  retryTimer = null;
 }

@@ -84,14 +84,18 @@ export function buildSosSmsUrl({ alert: { rideId, contact }, vehicle, location }
 }
 
 /** `sos` is the server's incident, if it is known. */
-export function getTeamAlertStatus({ alert, sos, isSignedIn }) {
+export function getTeamAlertStatus({ alert, sos, isSignedIn, locationAccess }) {
   if (alert.delivery === 'delivered') {
     return sos?.status === 'acknowledged' ? 'seen' : 'sent';
   }
   if (alert.delivery === 'refused') {
     return 'refused';
   }
-  return isSignedIn ? 'unsent' : 'signedOut';
+  if (!isSignedIn) {
+    return 'signedOut';
+  }
+  // Only location updates keep the retries running in the background.
+  return locationAccess && locationAccess !== 'background' ? 'unsentInForeground' : 'unsent';
 }
 
 export function getContactAlertStatus({ alert, sos }) {

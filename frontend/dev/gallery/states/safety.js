@@ -31,6 +31,7 @@ function buildSosState({
   ride = buildSampleTrip(),
   position = PICKUP,
   permission,
+  location,
   replies,
   steps = [],
 }) {
@@ -46,13 +47,14 @@ function buildSosState({
     user,
     ride,
     permission,
+    location,
     replies: { ...buildSafetyReplies({ sos: incident }), [SOS_ROUTE]: incident, ...replies },
     steps: [waitForText('SOS'), () => enqueueSosAlert(alert), ...steps],
   };
 }
 
-function buildUndeliveredSosState(reply) {
-  return buildSosState({ replies: { ...buildSafetyReplies(), [SOS_ROUTE]: reply } });
+function buildUndeliveredSosState(reply, options) {
+  return buildSosState({ ...options, replies: { ...buildSafetyReplies(), [SOS_ROUTE]: reply } });
 }
 
 function buildCheckState(trigger, remainingSeconds, steps) {
@@ -100,6 +102,11 @@ export const SAFETY_STATES = {
     steps: [pressControl('SOS')],
   }),
   'sos-unsent': () => buildUndeliveredSosState(SERVER_ERROR),
+  'sos-unsent-location-off': () =>
+    buildUndeliveredSosState(SERVER_ERROR, {
+      position: null,
+      location: { areServicesEnabled: false },
+    }),
   'sos-refused': () => buildUndeliveredSosState(new Refusal(409, 'sos_unavailable')),
   'sos-sent': () => buildSosState({ sos: { contactAlertStatus: 'queued' } }),
   'sos-seen': () => buildSosState({ sos: { status: 'acknowledged' } }),

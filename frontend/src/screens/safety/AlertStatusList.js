@@ -7,6 +7,7 @@ import { LocationStatusRow } from './LocationStatusRow';
 const UNSENT_BADGE = { labelKey: 'unsent', tone: 'danger' };
 const BADGES = {
   unsent: UNSENT_BADGE,
+  unsentInForeground: UNSENT_BADGE,
   signedOut: UNSENT_BADGE,
   refused: UNSENT_BADGE,
   failed: UNSENT_BADGE,

@@ -3,22 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { Badge, ListRow } from '../../components';
 import { useLocationPermissionRequest } from '../../hooks/useLocationPermissionRequest';
 import { useSosTrackingStatus } from '../../hooks/useSosTracking';
+import { refreshSosLocationAccess, requestSosLocationServices } from '../../stores/sosLifecycle';
 
-/** Says whether the phone's position reaches the server. Without permission, a press asks for it. */
+/** Says whether the phone's position reaches the server. If a setting prevents it, a press asks for it. */
 export function LocationStatusRow() {
   const { t } = useTranslation();
   const status = useSosTrackingStatus();
   const requestPermission = useLocationPermissionRequest();
+  const isLive = status === 'sending' || status === 'sendingInBackground';
+  const actionsByStatus = {
+    denied: () => requestPermission().then(refreshSosLocationAccess),
+    servicesOff: requestSosLocationServices,
+  };
 
   return (
     <ListRow
       icon="navigation"
       title={t('safety.sos.location')}
       subtitle={t(`safety.sos.locationStatus.${status}`)}
-      trailing={
-        status === 'sending' ? <Badge tone="success" label={t('safety.sos.badge.live')} /> : null
-      }
-      onPress={status === 'denied' ? requestPermission : undefined}
+      trailing={isLive ? <Badge tone="success" label={t('safety.sos.badge.live')} /> : null}
+      onPress={actionsByStatus[status]}
     />
   );
 }

@@ -3,9 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SheetHeaderContext, SheetSuspensionContext } from '../../components/SheetContext';
 import { useActiveSosAlert } from '../../hooks/useActiveSosAlert';
 import { useRideFreeSosRefetch } from '../../hooks/useSosAvailability';
-import { useSosDelivery } from '../../hooks/useSosDelivery';
 import { useSosResolution } from '../../hooks/useSosResolution';
-import { useSosTracking } from '../../hooks/useSosTracking';
 import { useVisibleSafetyCheck } from '../../hooks/useVisibleSafetyCheck';
 import { useSafetyCheckStore } from '../../stores/safetyCheckStore';
 import { useSessionStore } from '../../stores/sessionStore';
@@ -26,9 +24,7 @@ const SHEET_HEADER = <CurrentRideSosButton />;
 export function SafetyLayer({ children }) {
   const overlay = useSafetyOverlay();
   const isCovered = overlay !== null;
-  useSosDelivery();
   useSosResolution();
-  useSosTracking();
   useRideFreeSosRefetch();
 
   return (

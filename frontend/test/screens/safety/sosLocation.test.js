@@ -30,7 +30,7 @@ describe('the phone’s position', () => {
 
     await raiseSos();
 
-    expect(await screen.findByText('Sent while Vahini is open')).toBeOnTheScreen();
+    expect(await screen.findByText('Sent, also during your call')).toBeOnTheScreen();
   });
 
   it('is reported as interrupted when its request fails', async () => {
