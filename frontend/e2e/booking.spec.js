@@ -56,3 +56,18 @@ test('a booking whose response is lost creates one ride', async ({ api, openApp 
   await expect(page.getByText('Finding your driver')).toBeVisible();
   expect((await api.requestJson('GET', '/rides', { account })).items).toHaveLength(1);
 });
+
+test('a ride is booked from where the passenger has moved to', async ({ api, openApp }) => {
+  const account = await api.createPassenger();
+  const page = await openApp(account, POSITION);
+  await getButton(page, /^Change pickup/).waitFor();
+  await page.evaluate(() => window.fakeLocation.setPosition({ lat: 12.9755, lng: 77.6068 }));
+  await openRideOptions(page);
+  await page.getByRole('checkbox', { name: 'A woman traveller will ride' }).click();
+
+  await getButton(page, /^Book Mini/).click();
+
+  await expect(page.getByText('Finding your driver')).toBeVisible();
+  const ride = await api.requestJson('GET', '/rides/current', { account });
+  expect(ride.pickup).toMatchObject({ lat: 12.9755, lng: 77.6068 });
+});

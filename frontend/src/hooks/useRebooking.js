@@ -10,13 +10,14 @@ function findAlternativeOption(options, ride) {
 
 /** Prepares another booking of the trip of `ride`, whose search found no driver. */
 export function useRebooking(ride) {
-  const { setPickup, setDrop, setRideType } = useBookingStore();
+  const { setPlace, setRideType, updateChoices } = useBookingStore();
   const quote = useQuote(ride.pickup, ride.drop);
 
   function restoreBooking(rideType) {
-    setPickup(ride.pickup);
-    setDrop(ride.drop);
+    setPlace('pickup', ride.pickup);
+    setPlace('drop', ride.drop);
     setRideType(rideType);
+    updateChoices({ paymentMethod: ride.paymentMethod, hasMaleCompanion: ride.hasMaleCompanion });
   }
 
   return {

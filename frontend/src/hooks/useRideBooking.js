@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 
 import { requestNotificationPermission } from '../services/notifications';
 import { isQuoteOutdated } from '../services/quotes';
@@ -9,24 +8,19 @@ import { applyRide, refreshRide } from '../stores/rideStore';
 import { reopenSafetyCheck } from '../stores/safetyCheckStore';
 import { useHaptics } from './useHaptics';
 import { usePaymentMethods } from './usePaymentMethods';
+import { usePickupSync } from './usePickupSync';
 import { useQuote } from './useQuote';
 import { useSafetyState } from './useSafetyState';
-
-const INITIAL_CHOICES = {
-  paymentMethod: 'cash',
-  womanTravellerConfirmed: false,
-  hasMaleCompanion: false,
-};
 
 /**
  * Quotes the booking draft and books the selected option. A retry sends the same quoteId, for
  * which the server returns the same ride.
  */
 export function useRideBooking() {
-  const { pickup, drop, rideType, setRideType } = useBookingStore();
+  const draft = useBookingStore();
+  const { pickup, drop, rideType, choices } = draft;
   const haptics = useHaptics();
   const paymentMethods = usePaymentMethods();
-  const [choices, setChoices] = useState(INITIAL_CHOICES);
   const quoteQuery = useQuote(pickup, drop);
   // A quote that is being replaced is hidden, so that its fare cannot change during a tap.
   const quote = quoteQuery.isSuccess && !quoteQuery.isFetching ? quoteQuery.data : null;
@@ -52,6 +46,7 @@ export function useRideBooking() {
       }
     },
   });
+  const { pickupStatus } = usePickupSync({ isPaused: booking.isPending });
   const isQuoteRefreshed = isQuoteOutdated(booking.error);
   const hasCheck = Boolean(useSafetyState()?.check);
   const isCheckAnswered = booking.error?.code === 'safety_check_unanswered' && !hasCheck;
@@ -59,16 +54,17 @@ export function useRideBooking() {
 
   function selectRideType(selectedRideType) {
     haptics.playSelection();
-    setRideType(selectedRideType);
+    draft.setRideType(selectedRideType);
   }
 
   function updateChoices(changes) {
     haptics.playSelection();
-    setChoices((current) => ({ ...current, ...changes }));
+    draft.updateChoices(changes);
   }
 
   return {
     pickup,
+    pickupStatus: booking.isPending ? 'ready' : pickupStatus,
     drop,
     rideType,
     selectRideType,

@@ -4,22 +4,31 @@ import { useBookingStore } from '../stores/bookingStore';
 import { useHaptics } from './useHaptics';
 
 /**
- * Returns a function that stores a place as the 'pickup' or the 'drop' and opens the next step:
- * the search for the other stop if that is missing, otherwise the ride options.
+ * Both functions store a place in the draft and open the next step: the search for the other stop
+ * if that is missing, otherwise the ride options. `field` is 'pickup' or 'drop'.
  */
 export function useStopSelection() {
   const navigation = useNavigation();
   const haptics = useHaptics();
+  const { setPlace, setCurrentPickup } = useBookingStore.getState();
 
-  return function selectStop(field, place) {
-    const booking = useBookingStore.getState();
-    const otherField = field === 'pickup' ? 'drop' : 'pickup';
+  function openNextStep(otherField) {
     haptics.playSelection();
-    booking.setPlace(field, place);
-    if (booking[otherField]) {
+    if (useBookingStore.getState()[otherField]) {
       navigation.navigate('RideOptions', undefined, { pop: true });
     } else {
       navigation.navigate('PlaceSearch', { field: otherField }, { pop: true });
     }
+  }
+
+  return {
+    selectStop(field, place) {
+      setPlace(field, place);
+      openNextStep(field === 'pickup' ? 'drop' : 'pickup');
+    },
+    selectCurrentPickup(place) {
+      setCurrentPickup(place);
+      openNextStep('drop');
+    },
   };
 }

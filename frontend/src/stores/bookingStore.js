@@ -1,23 +1,35 @@
 import { create } from 'zustand';
 
+import { hasEnded, useRideStore } from './rideStore';
+
 /** @typedef {import('../services/apiTypes').components['schemas']['Place']} Place */
 
-const EMPTY_DRAFT = {
+const CHOSEN_PICKUP_TTL_MS = 15 * 60_000;
+
+const EMPTY_STOPS = {
   /** @type {Place | null} */
   pickup: null,
+  /** When the passenger chose or edited `pickup`; null while it follows the phone's position. */
+  pickupChosenAt: null,
   /** @type {Place | null} */
   drop: null,
   /** Text typed into each field since its place was chosen; null while it is unedited. */
   searchTexts: { pickup: null, drop: null },
-  rideType: 'mini',
 };
 
-export const useBookingStore = create((set) => {
+const EMPTY_DRAFT = {
+  ...EMPTY_STOPS,
+  rideType: 'mini',
+  choices: { paymentMethod: 'cash', womanTravellerConfirmed: false, hasMaleCompanion: false },
+};
+
+export const useBookingStore = create((set, get) => {
   // A field holds a place or typed text, never both, so no ride uses a place that is not shown.
-  function updateField(field, { place = null, searchText = null }) {
+  function updateField(field, { place = null, searchText = null, isChosen = true }) {
     set(({ searchTexts }) => ({
       [field]: place,
       searchTexts: { ...searchTexts, [field]: searchText },
+      ...(field === 'pickup' && { pickupChosenAt: isChosen ? Date.now() : null }),
     }));
   }
 
@@ -25,9 +37,35 @@ export const useBookingStore = create((set) => {
     ...EMPTY_DRAFT,
     setPlace: (field, place) => updateField(field, { place }),
     setSearchText: (field, searchText) => updateField(field, { searchText }),
-    setPickup: (place) => updateField('pickup', { place }),
-    setDrop: (place) => updateField('drop', { place }),
+    /** Sets a pickup that follows the phone's position from then on. `place` may be null. */
+    setCurrentPickup: (place) => updateField('pickup', { place, isChosen: false }),
     setRideType: (rideType) => set({ rideType }),
+    updateChoices: (changes) => set(({ choices }) => ({ choices: { ...choices, ...changes } })),
+
+    /** Clears the stops, except a chosen pickup. */
+    startBooking() {
+      const { pickup, pickupChosenAt } = get();
+      set({ ...EMPTY_STOPS, ...(selectChosenPickup(get()) && { pickup, pickupChosenAt }) });
+    },
+
+    discardExpiredPickup() {
+      const { pickupChosenAt, setCurrentPickup } = get();
+      if (pickupChosenAt !== null && Date.now() - pickupChosenAt >= CHOSEN_PICKUP_TTL_MS) {
+        setCurrentPickup(null);
+      }
+    },
+
     resetBooking: () => set(EMPTY_DRAFT),
   };
+});
+
+export function selectChosenPickup({ pickup, pickupChosenAt }) {
+  return pickupChosenAt === null ? null : pickup;
+}
+
+// Not in the booking's onSuccess: after a lost response, the ride arrives through the socket.
+useRideStore.subscribe(({ ride }, previous) => {
+  if (ride && ride.id !== previous.ride?.id && !hasEnded(ride)) {
+    useBookingStore.getState().resetBooking();
+  }
 });

@@ -1,3 +1,4 @@
+import { getDevice } from '../../../src/services/device';
 import {
   buildCancelledRide,
   buildConfig,
@@ -92,6 +93,17 @@ function buildOptionsState({ quote = buildSampleQuote(), steps = [], replies }) 
   };
 }
 
+function buildOptionsStateAfter(changeLocation) {
+  return {
+    ...buildOptionsState({}),
+    steps: [
+      waitForText(PICKUP.label),
+      () => changeLocation(getDevice().location),
+      pressControl(DROP.label),
+    ],
+  };
+}
+
 function buildBookingState(bookingReply) {
   return buildOptionsState({ steps: SUBMIT_BOOKING, replies: { 'POST /rides': bookingReply } });
 }
@@ -124,6 +136,7 @@ export const PASSENGER_STATES = {
     replies: { 'GET /places/nearest': LONG_PLACE, 'GET /me/recent-places': [LONG_PLACE] },
   }),
   'home-permission-denied': () => ({ user, permission: 'denied' }),
+  'home-location-off': () => ({ user, location: { areServicesEnabled: false } }),
   'home-offline': () => ({ user, steps: [waitForText(PICKUP.label), disconnectServer()] }),
   'place-search': () => buildSearchState(SEARCH_RESULTS),
   'place-search-known-places': () => ({ user, replies: KNOWN_PLACE_REPLIES, steps: OPEN_SEARCH }),
@@ -153,6 +166,9 @@ export const PASSENGER_STATES = {
     }),
   'ride-options-cash-only': () => buildOptionsState({ replies: { 'GET /config': buildConfig() } }),
   'ride-options-loading': () => buildOptionsState({ quote: PENDING }),
+  'ride-options-locating': () => buildOptionsStateAfter((location) => location.setFixDelay(60_000)),
+  'ride-options-no-location': () =>
+    buildOptionsStateAfter((location) => location.setServicesEnabled(false)),
   'ride-options-error': () => buildOptionsState({ quote: SERVER_ERROR }),
   'ride-options-too-short': () => buildOptionsState({ quote: new Refusal(422, 'trip_too_short') }),
   'ride-options-offline': () =>

@@ -13,9 +13,8 @@ import { UnpaidTripsFooter } from './payment/UnpaidTripsFooter';
  * The fare limit and any carried fee are pinned with Book, so they cannot scroll out of view.
  * `booking` is the result of `useRideBooking`.
  */
-export function BookingFooter({ booking, onOpenFees }) {
+export function BookingFooter({ booking, onOpenFees, onConfirmPickup }) {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
   const { quote, selectedOption, choices, updateChoices, bookingError } = booking;
 
   if (quote?.unpaidTripsAmount) {
@@ -57,15 +56,36 @@ export function BookingFooter({ booking, onOpenFees }) {
         <Notice tone="accent" icon="refresh-cw" message={t('booking.options.quoteRefreshed')} />
       )}
       {bookingError && <Notice tone="danger" message={getErrorMessage(bookingError)} />}
-      <Button
-        label={t('booking.options.book', { rideType: t(`common.rideType.${booking.rideType}`) })}
-        trailingLabel={
-          selectedOption && formatRupees(selectedOption.estimatedFare + quote.carriedFee)
-        }
-        disabled={isOffline || !selectedOption || !choices.womanTravellerConfirmed}
-        isLoading={booking.isBooking}
-        onPress={booking.submitBooking}
-      />
+      <BookButton booking={booking} onConfirmPickup={onConfirmPickup} />
     </>
+  );
+}
+
+function BookButton({ booking, onConfirmPickup }) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const { quote, selectedOption, choices, pickupStatus } = booking;
+
+  if (pickupStatus === 'locating') {
+    return <Button disabled label={t('booking.options.locating')} />;
+  }
+  if (pickupStatus === 'unavailable') {
+    return (
+      <>
+        <Notice message={t('booking.home.locationUnavailable')} />
+        <Button label={t('booking.options.confirmPickup')} onPress={onConfirmPickup} />
+      </>
+    );
+  }
+  return (
+    <Button
+      label={t('booking.options.book', { rideType: t(`common.rideType.${booking.rideType}`) })}
+      trailingLabel={
+        selectedOption && formatRupees(selectedOption.estimatedFare + quote.carriedFee)
+      }
+      disabled={isOffline || !selectedOption || !choices.womanTravellerConfirmed}
+      isLoading={booking.isBooking}
+      onPress={booking.submitBooking}
+    />
   );
 }

@@ -1,4 +1,5 @@
-import { useRef } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,7 +19,7 @@ import { useServerNow } from '../../hooks/useServerNow';
 import { useSession } from '../../hooks/useSession';
 import { useStopSelection } from '../../hooks/useStopSelection';
 import { InboxBell } from '../../screens/shared/InboxBell';
-import { useBookingStore } from '../../stores/bookingStore';
+import { selectChosenPickup, useBookingStore } from '../../stores/bookingStore';
 import { colors, radii, shadows, sizes, spacing } from '../../theme';
 import { getDayPeriod } from '../../utils/dayPeriod';
 import { formatDuration, getFirstName } from '../../utils/format';
@@ -36,39 +37,52 @@ export function HomeScreen({ navigation }) {
   const { user } = useSession();
   const config = useConfig();
   const now = useServerNow(GREETING_REFRESH_INTERVAL_MS);
-  const { position, place, isLoading, isPermissionDenied, refreshPosition } = useCurrentPlace();
-  const pickupEtaS = usePickupEta(position);
-  const resetBooking = useBookingStore((state) => state.resetBooking);
-  const setPickup = useBookingStore((state) => state.setPickup);
+  const { position, place, isLoading, failure, refreshPosition, enableServices } =
+    useCurrentPlace();
+  const chosenPickup = useBookingStore(selectChosenPickup);
+  const { startBooking, setCurrentPickup, discardExpiredPickup } = useBookingStore.getState();
+  const pickupPoint = chosenPickup ?? position;
+  const pickupEtaS = usePickupEta(pickupPoint);
+  const isFocused = useIsFocused();
   const savedPlacesQuery = useSavedPlaces();
   // A short screen omits the logo and the second recent place, to keep the pickup's label visible.
   const isShortScreen = useIsShortScreen();
   const recentPlaces = useRecentPlaces().slice(0, isShortScreen ? 1 : 2);
-  const selectStop = useStopSelection();
+  const { selectStop } = useStopSelection();
   const isOffline = useIsOffline();
   const dueUpiRide = useRidesAwaitingPayment().find(({ payment }) => payment.method === 'digital');
   const mapRef = useRef(null);
 
-  const isLocationUnknown = !place && !isLoading;
-  const mapCenter = position ?? config?.cityCenter;
-  const pickupMarker = position && {
-    ...position,
+  useEffect(() => {
+    if (isFocused) {
+      discardExpiredPickup();
+    }
+  }, [isFocused, now, discardExpiredPickup]);
+
+  const pickup = chosenPickup ?? place;
+  const isLocationUnknown = failure !== null;
+  const mapCenter = pickupPoint ?? config?.cityCenter;
+  const pickupMarker = pickupPoint && {
+    ...pickupPoint,
     label: t('booking.home.pickupHere'),
     badge: pickupEtaS === null ? undefined : formatDuration(pickupEtaS),
   };
 
-  function startBooking(screenName, field) {
-    resetBooking();
+  function openBooking(screenName, field) {
+    startBooking();
     navigation.navigate(screenName, { field });
   }
 
   function startBookingTo(destination) {
-    resetBooking();
-    setPickup(place);
+    startBooking();
+    if (!chosenPickup) {
+      setCurrentPickup(place);
+    }
     selectStop('drop', destination);
   }
 
   function recenterMap() {
+    setCurrentPickup(null);
     refreshPosition();
     mapRef.current.recenter();
   }
@@ -97,18 +111,24 @@ export function HomeScreen({ navigation }) {
           {t(`booking.home.greeting.${getDayPeriod(now)}`, { name: getFirstName(user.name) })}
         </Text>
         <PickupRow
-          place={place}
+          place={pickup}
           isLoading={isLoading}
-          onAdjust={() => startBooking('PinPicker', 'pickup')}
-          onEnter={() => startBooking('PlaceSearch', 'pickup')}
+          onAdjust={() => openBooking('PinPicker', 'pickup')}
+          onEnter={() => openBooking('PlaceSearch', 'pickup')}
         />
         <WhereToButton
-          onPress={() => startBooking('PlaceSearch', isLocationUnknown ? 'pickup' : 'drop')}
+          onPress={() =>
+            openBooking('PlaceSearch', isLocationUnknown && !pickup ? 'pickup' : 'drop')
+          }
         />
       </View>
       {dueUpiRide && <PaymentDueNotice ride={dueUpiRide} />}
       {isLocationUnknown && (
-        <LocationNotice isPermissionDenied={isPermissionDenied} onRetry={() => refreshPosition()} />
+        <LocationNotice
+          failure={failure}
+          onEnableServices={enableServices}
+          onRetry={refreshPosition}
+        />
       )}
       <UnreachableContactNotice />
       <PlaceTiles
@@ -118,7 +138,7 @@ export function HomeScreen({ navigation }) {
       />
       {recentPlaces.length > 0 && (
         <View style={styles.recentPlaces}>
-          <KnownPlaces recentPlaces={recentPlaces} origin={position} onSelect={startBookingTo} />
+          <KnownPlaces recentPlaces={recentPlaces} origin={pickupPoint} onSelect={startBookingTo} />
         </View>
       )}
       {recentPlaces.length === 0 && !isLocationUnknown && !dueUpiRide && (

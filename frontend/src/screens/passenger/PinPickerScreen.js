@@ -9,7 +9,7 @@ export function PinPickerScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { field } = route.params;
   const booking = useBookingStore();
-  const selectStop = useStopSelection();
+  const { selectStop } = useStopSelection();
 
   function openSearch() {
     // Typing clears the stop, so no screen that needs it may remain below the search.

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -7,7 +6,7 @@ import { Pill, Screen } from '../../components';
 import { KnownPlaces } from '../../components/booking/KnownPlaces';
 import { PlaceResults } from '../../components/booking/PlaceResults';
 import { StopFields } from '../../components/booking/StopFields';
-import { useCurrentPlace } from '../../hooks/useCurrentPlace';
+import { usePickupSync } from '../../hooks/usePickupSync';
 import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 import { useRecentPlaces, useSavedPlaces } from '../../hooks/useSavedPlaces';
 import { useStopSelection } from '../../hooks/useStopSelection';
@@ -20,30 +19,18 @@ export function PlaceSearchScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { field } = route.params;
   const isFocused = useIsFocused();
-  const { pickup, drop, searchTexts, setSearchText, setPickup } = useBookingStore();
-  const { position, place: currentPlace } = useCurrentPlace();
+  const { pickup, drop, searchTexts, setSearchText } = useBookingStore();
+  const { position, currentPlace } = usePickupSync({
+    // A destination that was chosen before the position arrived needs no further tap.
+    onFill: () => drop && navigation.navigate('RideOptions'),
+  });
   const searchText = searchTexts[field] ?? '';
   const origin = pickup ?? position;
   const searchQuery = usePlaceSearch(searchText, origin);
-  const selectStop = useStopSelection();
+  const { selectStop, selectCurrentPickup } = useStopSelection();
   const { data: savedPlaces = [] } = useSavedPlaces();
   const recentPlaces = useRecentPlaces();
   const showsKnownPlaces = searchText.trim() === '' && savedPlaces.length + recentPlaces.length > 0;
-
-  // A destination that was chosen before the position arrived needs no further tap.
-  const fillPickup = useEffectEvent((place) => {
-    if (drop && isFocused) {
-      selectStop('pickup', place);
-    } else {
-      setPickup(place);
-    }
-  });
-  const isPickupUntouched = pickup === null && searchTexts.pickup === null;
-  useEffect(() => {
-    if (isPickupUntouched && currentPlace) {
-      fillPickup(currentPlace);
-    }
-  }, [isPickupUntouched, currentPlace]);
 
   const selectPlace = (place) => selectStop(field, place);
 
@@ -79,7 +66,7 @@ export function PlaceSearchScreen({ navigation, route }) {
           <Pill
             icon="crosshairs-gps"
             label={t('booking.search.currentLocation')}
-            onPress={() => selectStop('pickup', currentPlace)}
+            onPress={() => selectCurrentPickup(currentPlace)}
           />
         )}
         {!showsKnownPlaces &&

@@ -24,6 +24,7 @@ export function RideOptionsScreen({ navigation }) {
   const isShortScreen = useIsShortScreen();
   const banner = useContext(BannerContext);
 
+  const openPin = (field) => navigation.navigate('PinPicker', { field });
   const buildMarker = (place) => (isShortScreen && place ? { ...place, label: null } : place);
   const header = banner ? <OfflinePill /> : <RouteBar pickup={pickup} drop={drop} quote={quote} />;
 
@@ -43,15 +44,16 @@ export function RideOptionsScreen({ navigation }) {
         )}
         footer={
           !booking.quoteError && (
-            <BookingFooter booking={booking} onOpenFees={() => navigation.navigate('Fees')} />
+            <BookingFooter
+              booking={booking}
+              onOpenFees={() => navigation.navigate('Fees')}
+              onConfirmPickup={() => openPin('pickup')}
+            />
           )
         }
       >
         {!isShortScreen && <TitleRow quote={quote} />}
-        <QuoteOptions
-          booking={booking}
-          onAdjustStop={(field) => navigation.navigate('PinPicker', { field })}
-        />
+        <QuoteOptions booking={booking} onAdjustStop={openPin} />
       </MapScreen>
     </BannerContext>
   );

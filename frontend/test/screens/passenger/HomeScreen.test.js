@@ -2,7 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createFakeLocation } from '../../../dev/fakes/location';
+import { setAppState } from '../../support/appState';
 import { DROP } from '../../support/factories';
+import { createAndroidLocation } from '../../support/fakeDevice';
 import { createFakeServer, failConnection } from '../../support/fakeServer';
 import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
@@ -83,4 +85,35 @@ it.each([
   await renderApp({ server });
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+describe('with Location off', () => {
+  let location;
+
+  beforeEach(async () => {
+    location = createAndroidLocation({ areServicesEnabled: false });
+    jest.spyOn(location, 'requestServices');
+    await renderApp({ device: { location } });
+  });
+
+  it('says so without a system dialog', async () => {
+    expect(await screen.findByText('Location is off on your phone')).toBeOnTheScreen();
+    expect(location.requestServices).not.toHaveBeenCalled();
+  });
+
+  it('finds the position after Turn on', async () => {
+    await pressButton('Turn on');
+
+    expect(await screen.findByRole('button', { name: /12th Main Road/ })).toBeOnTheScreen();
+  });
+
+  it('finds the position on return from Settings', async () => {
+    await screen.findByText('Location is off on your phone');
+
+    await setAppState('background');
+    location.setServicesEnabled(true);
+    await setAppState('active');
+
+    expect(await screen.findByRole('button', { name: /12th Main Road/ })).toBeOnTheScreen();
+  });
 });

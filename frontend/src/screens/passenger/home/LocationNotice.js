@@ -5,21 +5,27 @@ import { Card, Text, TextLink } from '../../../components';
 import { useOpenSettings } from '../../../hooks/useOpenSettings';
 import { spacing } from '../../../theme';
 
-/** Shown when the phone's position is unknown. `onRetry` requests it again. */
-export function LocationNotice({ isPermissionDenied, onRetry }) {
+/** Explains a `failure` of useCurrentPlace. `onRetry` requests the position again. */
+export function LocationNotice({ failure, onEnableServices, onRetry }) {
   const { t } = useTranslation();
   const openSettings = useOpenSettings();
 
   return (
     <Card isMuted style={styles.card}>
       <Text variant="bodySmall" color="textSecondary" style={styles.message}>
-        {t('booking.home.locationUnavailable')}
+        {t(
+          failure === 'servicesOff'
+            ? 'booking.home.locationOff'
+            : 'booking.home.locationUnavailable',
+        )}
       </Text>
-      {isPermissionDenied ? (
+      {failure === 'permissionDenied' && (
         <TextLink label={t('booking.home.allowLocation')} onPress={openSettings} />
-      ) : (
-        <TextLink label={t('common.retry')} onPress={onRetry} />
       )}
+      {failure === 'servicesOff' && (
+        <TextLink label={t('booking.home.turnOnLocation')} onPress={onEnableServices} />
+      )}
+      {failure === 'noFix' && <TextLink label={t('common.retry')} onPress={onRetry} />}
     </Card>
   );
 }
