@@ -13,16 +13,14 @@ import { phoneNotifications } from './src/device/notifications';
 import { PhoneMap } from './src/device/PhoneMap';
 import { phoneSecureStorage } from './src/device/secureStorage';
 import { createPhoneSocket } from './src/device/socket';
-import { initializeLocales } from './src/locales';
-import { setDevice } from './src/services/device';
-import { connectOfferAlerts } from './src/services/offerAlerts';
-import { connectTracking } from './src/services/tracking';
-import { restoreLanguage } from './src/stores/languageStore';
-import { connectTripEnd } from './src/stores/tripEndStore';
+import { connectCrashReports } from './src/services/crashReports';
+import { startApp } from './src/startApp';
 
 // Android's native theme follows the system, which would darken the window behind the light screens.
 Appearance.setColorScheme('light');
-setDevice({
+// Not in startApp: ErrorUtils belongs to React Native's runtime.
+connectCrashReports();
+startApp({
   apiUrl: resolveApiUrl(),
   MapView: PhoneMap,
   location: createPhoneLocation(),
@@ -35,10 +33,4 @@ setDevice({
   openCheckout: openPhoneCheckout,
   notifications: phoneNotifications,
 });
-initializeLocales();
-// A background launch for a location update runs this module but mounts no view.
-restoreLanguage();
-connectTracking();
-connectTripEnd();
-connectOfferAlerts();
 registerRootComponent(App);

@@ -1,11 +1,6 @@
 import { registerRootComponent } from 'expo';
 
-import { initializeLocales } from '../src/locales';
-import { setDevice } from '../src/services/device';
-import { connectOfferAlerts } from '../src/services/offerAlerts';
-import { connectTracking } from '../src/services/tracking';
-import { restoreLanguage } from '../src/stores/languageStore';
-import { connectTripEnd } from '../src/stores/tripEndStore';
+import { startApp } from '../src/startApp';
 import { createFakeBattery } from './fakes/battery';
 import {
   browserSecureStorage,
@@ -24,7 +19,7 @@ import { Preview } from './Preview';
 const searchParams = new URLSearchParams(window.location.search);
 const location = createPreviewLocation(searchParams);
 
-setDevice({
+startApp({
   apiUrl: searchParams.get('server') ?? `http://${window.location.hostname}:8000`,
   MapView: FakeMap,
   location,
@@ -39,10 +34,5 @@ setDevice({
     permission: searchParams.get('notifications') ?? 'granted',
   }),
 });
-initializeLocales();
-restoreLanguage();
-connectTracking();
-connectTripEnd();
-connectOfferAlerts();
 followVehicle(location);
 registerRootComponent(Preview);

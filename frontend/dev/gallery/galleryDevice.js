@@ -1,4 +1,3 @@
-import { setDevice } from '../../src/services/device';
 import { createFakeBattery } from '../fakes/battery';
 import { browserSecureStorage, silentAlarm, silentHaptics } from '../fakes/browserAdapters';
 import { sampleCamera } from '../fakes/camera';
@@ -7,12 +6,12 @@ import { createFakeLocation } from '../fakes/location';
 import { createFakeNotifications } from '../fakes/notifications';
 import { createIdleSocket } from './cannedServer';
 
-/** @param {{permission?: import('../../src/services/device').Permission}} options */
-export function installGalleryDevice({ permission = 'granted' }) {
-  setDevice({
+/** @param {import('./prepareState').GalleryState} state */
+export function createGalleryDevice({ permission = 'granted', location }) {
+  return {
     apiUrl: window.location.origin,
     MapView: FakeMap,
-    location: createFakeLocation({ permission }),
+    location: createFakeLocation({ permission, ...location }),
     camera: { ...sampleCamera, requestPermission: async () => permission },
     battery: createFakeBattery(),
     secureStorage: browserSecureStorage,
@@ -21,5 +20,5 @@ export function installGalleryDevice({ permission = 'granted' }) {
     alarm: silentAlarm,
     openCheckout: async () => {},
     notifications: createFakeNotifications({ permission }),
-  });
+  };
 }

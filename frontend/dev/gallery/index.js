@@ -1,9 +1,9 @@
 import { registerRootComponent } from 'expo';
 
-import { initializeLocales } from '../../src/locales';
 import { queryClient } from '../../src/services/queryClient';
+import { startApp } from '../../src/startApp';
 import { Gallery } from './Gallery';
-import { installGalleryDevice } from './galleryDevice';
+import { createGalleryDevice } from './galleryDevice';
 
 const defaultOptions = queryClient.getDefaultOptions();
 queryClient.setDefaultOptions({
@@ -11,6 +11,5 @@ queryClient.setDefaultOptions({
   queries: { ...defaultOptions.queries, retryDelay: 0 },
 });
 
-installGalleryDevice({});
-initializeLocales();
+startApp(createGalleryDevice({}));
 registerRootComponent(Gallery);

@@ -1,17 +1,19 @@
+import { setDevice } from '../../src/services/device';
 import { saveSessionToken } from '../../src/services/sessionToken';
-import { connectTracking, stopTracking } from '../../src/services/tracking';
+import { stopTracking } from '../../src/services/tracking';
+import { startApp } from '../../src/startApp';
 import { useOnboardingStore } from '../../src/stores/onboardingStore';
-import { connectTripEnd } from '../../src/stores/tripEndStore';
 import { resetAppState } from '../../test/support/resetAppState';
 import { setReplies } from './cannedServer';
-import { installGalleryDevice } from './galleryDevice';
+import { createGalleryDevice } from './galleryDevice';
 
 /**
  * @typedef {object} GalleryState
  * @property {object} [user] The signed-in user; absent for a fresh install.
- * @property {object} [ride] Her current ride.
+ * @property {object} [ride] The user's current ride.
  * @property {object} [replies] Response bodies by route, such as `GET /rides`.
  * @property {import('../../src/services/device').Permission} [permission] For every permission.
+ * @property {object} [location] Options of createFakeLocation().
  * @property {string} [linkPath] The path of the link that opens the app.
  * @property {(() => Promise<unknown>)[]} [steps] What leads from the first screen to the state.
  */
@@ -21,14 +23,17 @@ import { installGalleryDevice } from './galleryDevice';
  *
  * @param {GalleryState} state
  */
-export async function prepareState({ user, ride = null, replies, permission, linkPath = '' }) {
+export async function prepareState(state) {
+  const { user, ride = null, replies, linkPath = '' } = state;
   await stopTracking();
   window.history.replaceState(null, '', `#${linkPath}`);
   localStorage.clear();
   sessionStorage.clear();
   resetAppState();
   useOnboardingStore.setState(useOnboardingStore.getInitialState());
-  installGalleryDevice({ permission });
+  const device = createGalleryDevice(state);
+  // saveSessionToken() writes to the device's storage before the launch.
+  setDevice(device);
   setReplies({
     'GET /me': user,
     'GET /rides/current': ride,
@@ -38,6 +43,5 @@ export async function prepareState({ user, ride = null, replies, permission, lin
   if (user) {
     await saveSessionToken('gallery-token');
   }
-  connectTracking();
-  connectTripEnd();
+  await startApp(device);
 }

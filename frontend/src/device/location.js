@@ -1,15 +1,16 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { Linking, Platform } from 'react-native';
 
 import { colors } from '../theme';
 
+// The system keeps a task registered across an app update, so this name must not change.
 const LOCATION_TASK = 'driver-location';
+const MIN_MOVING_SPEED_MPS = 1;
 
 const UPDATE_OPTIONS = {
   accuracy: Location.Accuracy.High,
   activityType: Location.ActivityType.AutomotiveNavigation,
-  // Android only; iOS delivers about one position a second.
-  timeInterval: 1000,
   // A parked driver must keep reporting, or the server stops offering her rides.
   distanceInterval: 0,
   pausesUpdatesAutomatically: false,
@@ -31,12 +32,16 @@ function isValidLocation({ coords }) {
   return (coords.accuracy ?? 0) >= 0;
 }
 
+// Without a heading iOS reports -1 and Android 0, so 0 means north only while the phone moves.
+function hasHeading({ heading, speed }) {
+  return heading > 0 || (heading === 0 && speed >= MIN_MOVING_SPEED_MPS);
+}
+
 function convertToPosition({ coords, timestamp }) {
   return {
     lat: coords.latitude,
     lng: coords.longitude,
-    // iOS reports -1 when the heading is unknown.
-    heading: coords.heading >= 0 ? coords.heading : null,
+    heading: hasHeading(coords) ? coords.heading : null,
     accuracyM: coords.accuracy,
     timestamp,
   };
@@ -54,6 +59,12 @@ async function getTrackingStatus(permissionRequest) {
   return status === 'granted' && isApproximate ? 'denied' : status;
 }
 
+async function requireServices() {
+  if (!(await Location.hasServicesEnabledAsync())) {
+    throw new Error('Reading the position requires enabled location services');
+  }
+}
+
 /** @returns {import('../services/device').LocationAdapter} */
 export function createPhoneLocation() {
   return {
@@ -63,25 +74,51 @@ export function createPhoneLocation() {
     requestBackgroundPermission: () =>
       getTrackingStatus(Location.requestBackgroundPermissionsAsync()),
 
+    hasServicesEnabled: () => Location.hasServicesEnabledAsync(),
+
+    async requestServices() {
+      if (Platform.OS === 'android') {
+        // Rejects when the user declines, which the result reports.
+        await Location.enableNetworkProviderAsync().catch(() => {});
+      } else {
+        await Linking.openSettings();
+      }
+      return Location.hasServicesEnabledAsync();
+    },
+
+    async getLastKnownPosition() {
+      // Rejects without permission.
+      const location = await Location.getLastKnownPositionAsync().catch(() => null);
+      return location && isValidLocation(location) ? convertToPosition(location) : null;
+    },
+
     async getCurrentPosition() {
-      return convertToPosition(
-        await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
-      );
+      await requireServices();
+      const location = await Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.High,
+        // Android's dialog pauses the activity, and the return to the foreground would reopen it.
+        mayShowUserSettingsDialog: false,
+      });
+      return convertToPosition(location);
     },
 
     setPositionListener(listener) {
       positionListener = listener;
     },
 
-    startUpdates({ title, body }) {
-      return Location.startLocationUpdatesAsync(LOCATION_TASK, {
+    async startUpdates({ intervalMs, notification }) {
+      await Location.startLocationUpdatesAsync(LOCATION_TASK, {
         ...UPDATE_OPTIONS,
+        timeInterval: intervalMs,
         foregroundService: {
-          notificationTitle: title,
-          notificationBody: body,
+          notificationTitle: notification.title,
+          notificationBody: notification.body,
           notificationColor: colors.accent,
         },
       });
+      // With services off Android registers the task but requests no updates. This check comes
+      // second because the start must reach the system before the app leaves the foreground.
+      await requireServices();
     },
 
     async stopUpdates() {

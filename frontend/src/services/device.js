@@ -15,21 +15,35 @@
  * @property {NotificationAdapter} notifications
  *
  * @typedef {'granted' | 'denied' | 'undetermined'} Permission
- * @typedef {{lat: number, lng: number, heading: ?number, accuracyM: ?number, timestamp: number}} Position
+ *
+ * @typedef {object} Position
+ * @property {number} lat
+ * @property {number} lng
+ * @property {?number} heading Null when the phone has measured none.
+ * @property {?number} accuracyM
+ * @property {number} timestamp The fix's own time; read it with calculateFixAgeMs().
+ *
+ * @typedef {object} UpdateRequest
+ * @property {number} intervalMs Android only; iOS delivers about one position a second.
+ * @property {{title: string, body: string}} notification Shown by Android while updates run.
  *
  * @typedef {object} LocationAdapter
  * @property {() => Promise<Permission>} getPermission
  * @property {() => Promise<Permission>} requestPermission
  * @property {() => Promise<Permission>} getBackgroundPermission
  * @property {() => Promise<Permission>} requestBackgroundPermission
- * @property {() => Promise<Position>} getCurrentPosition
+ * @property {() => Promise<boolean>} hasServicesEnabled
+ * @property {() => Promise<boolean>} requestServices Shows Android's dialog or opens the Settings
+ *   of iOS, so only a button may call it. Resolves with whether services are now enabled.
+ * @property {() => Promise<Position | null>} getLastKnownPosition Of any age. Never rejects.
+ * @property {() => Promise<Position>} getCurrentPosition Shows no dialog; rejects with services off.
  * @property {(listener: (positions: Position[]) => Promise<void>) => void} setPositionListener
- * @property {(notification: {title: string, body: string}) => Promise<void>} startUpdates
+ * @property {(request: UpdateRequest) => Promise<void>} startUpdates Also changes running updates.
  * @property {() => Promise<void>} stopUpdates
  *
  * @typedef {object} CameraAdapter Photos stay on the phone, under an ID, until they are deleted.
  * @property {() => Promise<Permission>} requestPermission
- * @property {(part: string) => Promise<string | null>} capturePhoto Null if she cancels.
+ * @property {(part: string) => Promise<string | null>} capturePhoto Null if the user cancels.
  * @property {() => Promise<string | null>} recoverPhoto The photo taken while the app was killed.
  * @property {(photoId: string) => string} getPhotoUri
  * @property {(photoId: string) => Promise<unknown>} readFormValue The photo as a FormData value.
@@ -61,7 +75,7 @@
 let currentDevice;
 
 /**
- * An entry point calls this before anything else. The device is module state, not React context,
+ * startApp() calls this before anything else. The device is module state, not React context,
  * because a background location task runs without a mounted view.
  *
  * @param {Device} device
@@ -73,7 +87,7 @@ export function setDevice(device) {
 /** @returns {Device} */
 export function getDevice() {
   if (!currentDevice) {
-    throw new Error('getDevice() requires that the entry point has called setDevice(device)');
+    throw new Error('getDevice() requires that the entry point has called startApp(device)');
   }
   return currentDevice;
 }

@@ -1,21 +1,30 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { t } from 'i18next';
 
-import { getDevice } from './device';
-import { pollOfferInBackground, resetOfferAlerts } from './offerAlerts';
+import { calculateFixAgeMs } from './fixAge';
+import {
+  registerLocationConsumer,
+  restartLocationUpdates,
+  startLocationUpdates,
+  stopLocationUpdates,
+} from './locationUpdates';
 import { enqueuePing, flushPingQueue } from './pingQueue';
 import { getServerNow, syncServerClock } from './serverClock';
 import { sendMessage } from './socket';
 
 /** @typedef {import('./apiTypes').components['schemas']['Ping']} Ping */
 
+const CONSUMER_NAME = 'driver';
 const SETTINGS_KEY = 'trackingSettings';
-// Positions arrive about once a second; without a tolerance, jitter would delay a ping by one.
-const INTERVAL_TOLERANCE_MS = 500;
 // The socket does not acknowledge pings, so those of this period are posted again on request.
 const RESEND_PERIOD_MS = 60_000;
 const POSITION_TIMEOUT_MS = 90_000;
+// Without a socket in the background, fixes also drive the poll for offers, which expire in 20 s.
+// Android refuses to shorten the interval once the app is there.
+const MAX_FIX_INTERVAL_MS = 5000;
 
 const pingListeners = new Set();
+const positionListeners = new Set();
 /** @type {number | null} Null while stopped, and in a background launch until it is restored. */
 let pingIntervalMs = null;
 /** @type {Ping | null} The newest position, whether or not it was due to be sent. */
@@ -26,37 +35,43 @@ let sentPings = [];
 let positionDeadline = null;
 let isStalled = false;
 
-/** An entry point calls this at module scope, because a background launch mounts no view. */
 export function connectTracking() {
-  getDevice().location.setPositionListener(recordPositions);
+  registerLocationConsumer(CONSUMER_NAME, {
+    handlePositions: recordPositions,
+    isActive: isTrackingActive,
+  });
 }
 
 /**
  * Starts location updates unless they run, and restarts them after POSITION_TIMEOUT_MS without a
  * position. Android allows a start only while the app is in the foreground.
  *
- * @param {{title: string, body: string}} notification Shown by Android while updates run.
  * @returns {Promise<{isStalled: boolean}>} `isStalled` lasts from the timeout to the next position.
  */
-export async function ensureLocationUpdates(notification) {
-  const { location } = getDevice();
+export async function ensureLocationUpdates() {
+  if (!(await isTrackingActive())) {
+    return { isStalled: false };
+  }
   if (positionDeadline !== null && Date.now() >= positionDeadline) {
     isStalled = true;
     positionDeadline = null;
-    await location.stopUpdates();
+    await restartLocationUpdates();
+  } else {
+    await requestLocationUpdates();
   }
-  if (positionDeadline === null) {
-    await location.startUpdates(notification);
-    positionDeadline = Date.now() + POSITION_TIMEOUT_MS;
-  }
+  positionDeadline ??= Date.now() + POSITION_TIMEOUT_MS;
   return { isStalled };
 }
 
-/** Sets the time between pings, and stores what a background launch needs to continue. */
-export function setPingInterval(intervalMs) {
+/** Sets the time between pings and fixes, and stores what a background launch needs to continue. */
+export async function setPingInterval(intervalMs) {
   pingIntervalMs = intervalMs;
+  if (positionDeadline !== null) {
+    // ensureLocationUpdates() repeats a rejected request and reports the error.
+    requestLocationUpdates().catch(() => {});
+  }
   const clockOffsetMs = getServerNow() - Date.now();
-  return AsyncStorage.setItem(SETTINGS_KEY, JSON.stringify({ intervalMs, clockOffsetMs }));
+  await AsyncStorage.setItem(SETTINGS_KEY, JSON.stringify({ intervalMs, clockOffsetMs }));
 }
 
 export async function stopTracking() {
@@ -65,11 +80,7 @@ export async function stopTracking() {
   isStalled = false;
   newestPing = null;
   setSentPings([]);
-  await Promise.all([
-    AsyncStorage.removeItem(SETTINGS_KEY),
-    getDevice().location.stopUpdates(),
-    resetOfferAlerts(),
-  ]);
+  await Promise.all([AsyncStorage.removeItem(SETTINGS_KEY), stopLocationUpdates(CONSUMER_NAME)]);
 }
 
 /** Resolves once the server has stored the queue, the last minute of pings and the newest position. */
@@ -94,12 +105,35 @@ export function subscribeToSentPings(listener) {
   return () => pingListeners.delete(listener);
 }
 
-async function recordPositions(positions) {
+/** Awaits `listener` after each batch of the driver's positions. Returns the unsubscribe function. */
+export function subscribeToTrackedPositions(listener) {
+  positionListeners.add(listener);
+  return () => positionListeners.delete(listener);
+}
+
+function requestLocationUpdates() {
+  return startLocationUpdates(CONSUMER_NAME, {
+    intervalMs: Math.min(pingIntervalMs, MAX_FIX_INTERVAL_MS),
+    notification: {
+      title: t('driver.tracking.notificationTitle'),
+      body: t('driver.tracking.notificationBody'),
+    },
+  });
+}
+
+async function isTrackingActive() {
   if (pingIntervalMs === null) {
     await restoreSettings();
   }
-  if (pingIntervalMs === null) {
-    await stopTracking();
+  return pingIntervalMs !== null;
+}
+
+async function recordPositions(positions) {
+  if (!(await isTrackingActive())) {
+    await stopLocationUpdates(CONSUMER_NAME);
+    return;
+  }
+  if (positions.length === 0) {
     return;
   }
 
@@ -108,13 +142,17 @@ async function recordPositions(positions) {
 
   const duePings = [];
   for (const ping of convertToPings(positions)) {
+    const isDue = isPingDue(ping);
     newestPing = ping;
-    if (isPingDue(ping)) {
-      rememberSentPing(ping);
+    if (isDue) {
+      recordSentPing(ping);
       duePings.push(ping);
     }
   }
-  await Promise.all([duePings.length > 0 && sendPings(duePings), pollOfferInBackground()]);
+  await Promise.all([
+    duePings.length > 0 && sendPings(duePings),
+    ...[...positionListeners].map((listener) => listener()),
+  ]);
 }
 
 async function restoreSettings() {
@@ -125,33 +163,35 @@ async function restoreSettings() {
   }
 }
 
-// A position's timestamp can come from the phone's clock or from the satellites', so only its
-// difference to the newest one of the batch is used.
+// The newest fix dates the whole batch, because it identifies the fixes' clock most reliably.
 function convertToPings(positions) {
-  const serverNow = getServerNow();
-  const newestTimestamp = positions.at(-1)?.timestamp;
-  return positions.map(({ lat, lng, heading, accuracyM, timestamp }) => ({
-    lat,
-    lng,
-    heading: heading ?? newestPing?.heading ?? 0,
-    accuracyM,
-    at: new Date(serverNow - (newestTimestamp - timestamp)).toISOString(),
-  }));
+  const newestPosition = positions.at(-1);
+  const newestTime = getServerNow() - calculateFixAgeMs(newestPosition);
+  let lastHeading = newestPing?.heading ?? 0;
+  return positions.map(({ lat, lng, heading, accuracyM, timestamp }) => {
+    lastHeading = heading ?? lastHeading;
+    const at = new Date(newestTime - (newestPosition.timestamp - timestamp)).toISOString();
+    return { lat, lng, heading: lastHeading, accuracyM, at };
+  });
 }
 
 function calculateGapMs(earlierPing, laterPing) {
   return Date.parse(laterPing.at) - Date.parse(earlierPing.at);
 }
 
+// The fix nearest to the due time is sent. On Android fixes are seconds apart, so skipping a
+// slightly early one could double the gap.
 function isPingDue(ping) {
   const lastPing = getLastSentPing();
-  // The gap is negative after a correction of the clock offset, which must not suspend pings.
-  return (
-    !lastPing || Math.abs(calculateGapMs(lastPing, ping)) >= pingIntervalMs - INTERVAL_TOLERANCE_MS
-  );
+  if (!lastPing) {
+    return true;
+  }
+  // A gap is negative after a correction of the clock offset, which must not suspend pings.
+  const toleranceMs = Math.abs(calculateGapMs(newestPing, ping)) / 2;
+  return Math.abs(calculateGapMs(lastPing, ping)) >= pingIntervalMs - toleranceMs;
 }
 
-function rememberSentPing(ping) {
+function recordSentPing(ping) {
   const recentPings = sentPings.filter((sent) => calculateGapMs(sent, ping) <= RESEND_PERIOD_MS);
   setSentPings([...recentPings, ping]);
 }

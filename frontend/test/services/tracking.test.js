@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createFakeLocation } from '../../dev/fakes/location';
+import { connectLocationUpdates } from '../../src/services/locationUpdates';
 import { syncServerClock } from '../../src/services/serverClock';
 import { connectSocket, disconnectSocket } from '../../src/services/socket';
 import {
@@ -11,12 +12,11 @@ import {
   stopTracking,
 } from '../../src/services/tracking';
 import { endSession } from '../../src/stores/sessionStore';
-import { installFakeDevice } from '../support/fakeDevice';
+import { createAndroidLocation, installFakeDevice } from '../support/fakeDevice';
 import { createFakeServer, ErrorReply, failConnection } from '../support/fakeServer';
 
 const START_TIME = '2027-01-10T10:00:00.000Z';
 const PINGS_ROUTE = 'POST /driver/pings';
-const NOTIFICATION = { title: 'Online', body: 'Sharing your location' };
 
 let server;
 let location;
@@ -32,7 +32,7 @@ async function openSocket() {
 
 async function startTracking(intervalS) {
   await setPingInterval(intervalS * 1000);
-  await ensureLocationUpdates(NOTIFICATION);
+  await ensureLocationUpdates();
   await advanceSeconds(0);
 }
 
@@ -52,18 +52,96 @@ async function simulateProcessRestart() {
   await AsyncStorage.multiSet(entries);
 }
 
+function installLocation(fakeLocation) {
+  location = fakeLocation;
+  installFakeDevice(server, { location });
+  connectLocationUpdates();
+}
+
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(START_TIME) });
   syncServerClock(START_TIME);
   server = createFakeServer();
-  location = createFakeLocation();
-  installFakeDevice(server, { location });
+  installLocation(createFakeLocation());
   connectTracking();
 });
 
 afterEach(async () => {
   disconnectSocket();
   await stopTracking();
+});
+
+describe('tracking on Android', () => {
+  beforeEach(() => installLocation(createAndroidLocation()));
+
+  it.each([
+    [3, 3000],
+    [5, 5000],
+    [15, 5000],
+  ])('with a ping every %i s, requests a fix every %i ms', async (intervalS, intervalMs) => {
+    await startTracking(intervalS);
+
+    expect(location.getUpdateRequest().intervalMs).toBe(intervalMs);
+  });
+
+  it('changes the fix interval with the ping interval', async () => {
+    await startTracking(5);
+
+    await setPingInterval(3000);
+    await advanceSeconds(0);
+
+    expect(location.getUpdateRequest().intervalMs).toBe(3000);
+  });
+
+  it('sends a fix that arrives a second early', async () => {
+    await openSocket();
+    await setPingInterval(5000);
+    await location.startUpdates({ intervalMs: 4000 });
+
+    await advanceSeconds(8);
+
+    expect(listSeconds(server.getSocketMessages('driver.ping'))).toEqual([0, 4, 8]);
+  });
+
+  it.each([
+    ['correct', START_TIME, [0, 5, 10]],
+    ['a minute slow', '2027-01-10T10:01:00.000Z', [60, 65, 70]],
+    ['a minute fast', '2027-01-10T09:59:00.000Z', [-60, -55, -50]],
+  ])(
+    'keeps each fix’s time after a 120 s backlog when the phone’s clock is %s',
+    async (_description, serverTime, expectedSeconds) => {
+      syncServerClock(serverTime);
+      server.setReply(PINGS_ROUTE, failConnection);
+      await startTracking(5);
+      location.pauseDelivery();
+      await advanceSeconds(10);
+      location.setServicesEnabled(false);
+      await advanceSeconds(120);
+
+      await location.resumeDelivery();
+
+      expect(listSeconds(getLastBatch())).toEqual(expectedSeconds);
+    },
+  );
+
+  it('keeps the last heading while fixes have none', async () => {
+    location.setPosition({ lat: 12.9, lng: 77.6, heading: 135 });
+    await startTracking(5);
+    location.setPosition({ lat: 12.9, lng: 77.6, heading: null });
+
+    await advanceSeconds(5);
+
+    expect(getLastBatch()).toMatchObject([{ heading: 135 }]);
+  });
+
+  it('continues from the settings that the first release stored', async () => {
+    await AsyncStorage.setItem('trackingSettings', '{"intervalMs":15000,"clockOffsetMs":60000}');
+
+    await location.startUpdates({ intervalMs: 1000 });
+    await advanceSeconds(0);
+
+    expect(listSeconds(getLastBatch())).toEqual([60]);
+  });
 });
 
 describe('tracking', () => {
@@ -140,7 +218,7 @@ describe('tracking', () => {
     expect(listSeconds(getLastBatch())).toEqual([60, 80]);
   });
 
-  it('sends nothing in a background launch after she went offline', async () => {
+  it('sends nothing in a background launch after the driver went offline', async () => {
     await location.startUpdates();
 
     await advanceSeconds(20);
@@ -176,7 +254,7 @@ describe('tracking', () => {
       await startTracking(5);
       await advanceSeconds(silenceS);
 
-      expect(await ensureLocationUpdates(NOTIFICATION)).toEqual({ isStalled });
+      expect(await ensureLocationUpdates()).toEqual({ isStalled });
       expect(startUpdates).toHaveBeenCalledTimes(startCount);
     },
   );

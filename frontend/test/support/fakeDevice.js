@@ -3,6 +3,7 @@ import { createFakeLocation } from '../../dev/fakes/location';
 import { createFakeNotifications } from '../../dev/fakes/notifications';
 import { PhoneMap } from '../../src/device/PhoneMap';
 import { setDevice } from '../../src/services/device';
+import { showSystemDialog } from './appState';
 import { createFakeCamera } from './fakeCamera';
 
 function createMemoryStorage() {
@@ -12,6 +13,11 @@ function createMemoryStorage() {
     setItem: async (key, value) => items.set(key, value),
     removeItem: async (key) => items.delete(key),
   };
+}
+
+/** A fake location adapter with Android's limits, whose dialogs move the app to the background. */
+export function createAndroidLocation(options) {
+  return createFakeLocation({ platform: 'android', showSystemDialog, ...options });
 }
 
 /** Makes the app use fake adapters that are connected to `server`, and returns them. */

@@ -3,10 +3,10 @@ import { act, render } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { queryClient } from '../../src/services/queryClient';
 import { saveSessionToken } from '../../src/services/sessionToken';
-import { connectTracking, stopTracking } from '../../src/services/tracking';
-import { restoreLanguage } from '../../src/stores/languageStore';
+import { stopTracking } from '../../src/services/tracking';
+import { startApp } from '../../src/startApp';
 import { useOnboardingStore } from '../../src/stores/onboardingStore';
-import { connectTripEnd } from '../../src/stores/tripEndStore';
+import { disconnectSos } from '../../src/stores/sosLifecycle';
 import { buildUser } from './factories';
 import { installFakeDevice } from './fakeDevice';
 import { createFakeServer } from './fakeServer';
@@ -26,6 +26,7 @@ beforeAll(() => {
   installFakeDevice({});
 });
 afterEach(() => act(stopTracking));
+afterEach(() => act(disconnectSos));
 // Not in resetAppState(): a second launch within a test must find the persisted draft.
 beforeEach(() => useOnboardingStore.setState(useOnboardingStore.getInitialState()));
 
@@ -35,7 +36,7 @@ beforeEach(() => useOnboardingStore.setState(useOnboardingStore.getInitialState(
  * @param {object} [options]
  * @param {ReturnType<typeof createFakeServer>} [options.server]
  * @param {object | null} [options.user] The signed-in user; null for a fresh install.
- * @param {object} [options.ride] The ride that the server holds for her.
+ * @param {object} [options.ride] The ride that the server holds for the user.
  * @param {object} [options.device] Adapters that replace the default fakes.
  */
 export async function renderApp({
@@ -46,7 +47,6 @@ export async function renderApp({
 } = {}) {
   const fakeDevice = installFakeDevice(server, device);
   resetAppState();
-  await restoreLanguage();
   if (user) {
     server.setDefaultReply('GET /me', user);
     await saveSessionToken(SESSION_TOKEN);
@@ -54,8 +54,7 @@ export async function renderApp({
   if (ride) {
     server.setRide(ride);
   }
-  connectTracking();
-  connectTripEnd();
+  await startApp(fakeDevice);
   render(<App />);
   await act(async () => {});
   return { server, device: fakeDevice };

@@ -1,3 +1,4 @@
+import { resetCrashReports } from '../../src/services/crashReports';
 import { queryClient } from '../../src/services/queryClient';
 import { syncServerClock } from '../../src/services/serverClock';
 import { useBatteryOfferStore } from '../../src/stores/batteryOfferStore';
@@ -7,6 +8,7 @@ import { resetMessageDrafts } from '../../src/stores/messageDraftStore';
 import { resetRideStore } from '../../src/stores/rideStore';
 import { useSafetyCheckStore } from '../../src/stores/safetyCheckStore';
 import { useSessionStore } from '../../src/stores/sessionStore';
+import { disconnectSos } from '../../src/stores/sosLifecycle';
 import { useSosStore } from '../../src/stores/sosStore';
 import { hideToast } from '../../src/stores/toastStore';
 import { useTripEndStore } from '../../src/stores/tripEndStore';
@@ -14,7 +16,9 @@ import { buildTime } from './factories';
 
 /** Clears the module state that a process restart would clear. */
 export function resetAppState() {
+  disconnectSos();
   queryClient.clear();
+  resetCrashReports();
   resetRideStore();
   resetMessageDrafts();
   hideToast();
