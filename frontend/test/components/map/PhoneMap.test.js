@@ -8,7 +8,10 @@ import { PhoneMap } from '../../../src/device/PhoneMap';
 import { setAppState } from '../../support/appState';
 import { fitToCoordinates, redrawMarker } from './androidMapModel';
 
-jest.mock('react-native-maps', () => require('./androidMapModel'));
+jest.mock('react-native-maps', () => {
+  const { MapView, Marker, Polyline } = require('./androidMapModel');
+  return { __esModule: true, default: MapView, Marker, Polyline };
+});
 
 const START = { lat: 1, lng: 77 };
 const FIRST_END = { lat: 2, lng: 77 };

@@ -64,7 +64,7 @@ const NativeMapContext = createContext(null);
 export const fitToCoordinates = jest.fn();
 export const redrawMarker = jest.fn();
 
-export default function MapView({ ref, children, ...props }) {
+export function MapView({ ref, children, ...props }) {
   const [nativeMap] = useState(() => new NativeMap());
   useImperativeHandle(ref, () => ({ fitToCoordinates }));
 
