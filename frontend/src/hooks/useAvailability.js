@@ -20,7 +20,7 @@ async function requestTrackingPermission() {
 
 /**
  * Going online requires background location. `permissionPrompt` is 'disclosure' before the system
- * asks for it, 'settings' after a refusal, and otherwise null.
+ * asks for it, 'settings' after a refusal, 'services' while Location is off, and otherwise null.
  */
 export function useAvailability() {
   const queryClient = useQueryClient();
@@ -29,8 +29,12 @@ export function useAvailability() {
   const [permissionPrompt, setPermissionPrompt] = useState(null);
   const availability = useDriverProfileUpdate(setAvailability);
 
-  // A refusal of notifications does not keep her offline: Home warns her instead.
+  // A refusal of notifications does not keep the driver offline: Home shows a warning.
   async function goOnline() {
+    if (!(await getDevice().location.hasServicesEnabled())) {
+      setPermissionPrompt('services');
+      return;
+    }
     await requestNotificationPermission();
     await queryClient.invalidateQueries({ queryKey: DRIVER_PERMISSIONS_KEY });
     availability.mutate(true);
@@ -63,6 +67,12 @@ export function useAvailability() {
     permissionPrompt,
     requestPermission: () => permissionRequest.mutate(),
     isRequestingPermission: permissionRequest.isPending,
+    async enableServices() {
+      setPermissionPrompt(null);
+      if (await getDevice().location.requestServices()) {
+        await goOnline();
+      }
+    },
     continueInSettings() {
       setPermissionPrompt(null);
       openSettings();

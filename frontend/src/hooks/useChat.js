@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 
-import { fetchChatMessages, sendChatMessage } from '../services/chat';
+import { fetchChatMessages, LAST_READ_ENTRY, sendChatMessage } from '../services/chat';
 import { loadCacheEntry, saveCacheEntry } from '../services/offlineCache';
 import { queryClient } from '../services/queryClient';
 import { getErrorMessage } from '../utils/errorMessage';
@@ -10,18 +10,12 @@ import { useMessageForm } from './useMessageForm';
 import { useSession } from './useSession';
 import { useSocketStatus } from './useSocketStatus';
 
-const CHAT_STATUSES = ['matched', 'arriving', 'arrived', 'in_trip'];
 const MAX_CHAT_LENGTH = 500;
 const POLL_INTERVAL_MS = 5000;
-const LAST_READ_ENTRY = 'lastReadChatMessageId';
 const LAST_READ_KEY = [LAST_READ_ENTRY];
 
 // Under 'rides', so that a reconnect refetches the messages that it missed.
 const getMessagesKey = (rideId) => ['rides', rideId, 'messages'];
-
-export function isChatOpen(ride) {
-  return CHAT_STATUSES.includes(ride?.status);
-}
 
 /** Adds `message` once, although both its response and its event deliver it. */
 export function addChatMessage(rideId, message) {

@@ -1,22 +1,19 @@
-import { useQuery } from '@tanstack/react-query';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ensureLocationUpdates, setPingInterval, stopTracking } from '../services/tracking';
-import { hasEnded } from '../stores/rideStore';
+import {
+  startDriverTracking,
+  stopDriverTracking,
+  stopTrackingChecks,
+  useTrackingStore,
+} from '../stores/driverTracking';
+import { isRideActive } from '../stores/rideStore';
 import { useConfig } from './useConfig';
 import { useCurrentRide } from './useCurrentRide';
 import { useDriverPermissions } from './useDriverPermissions';
 import { useDriverProfile } from './useDriverProfile';
 
-const UPDATES_CHECK_INTERVAL_MS = 5000;
-
-function isRideActive(ride) {
-  return Boolean(ride) && !hasEnded(ride);
-}
-
-/** Returns the seconds between pings: null when she must not be tracked, undefined while unknown. */
+/** Returns the seconds between pings: null when the driver must not be tracked, undefined while unknown. */
 function usePingIntervalS() {
   const config = useConfig();
   const ride = useCurrentRide();
@@ -29,19 +26,6 @@ function usePingIntervalS() {
     return profile.online ? config?.idlePingIntervalS : null;
   }
   return undefined;
-}
-
-// A query, because it repeats only in the foreground and again on each return to it.
-function buildLocationUpdatesQuery(t) {
-  return {
-    queryKey: ['locationUpdates'],
-    queryFn: () =>
-      ensureLocationUpdates({
-        title: t('driver.tracking.notificationTitle'),
-        body: t('driver.tracking.notificationBody'),
-      }),
-    refetchInterval: UPDATES_CHECK_INTERVAL_MS,
-  };
 }
 
 // A request shows only on a screen that is on. A refusal by the system leaves its usual timeout.
@@ -62,38 +46,35 @@ function useScreenAwake(isEnabled) {
  * Android unmounts the app when it is swiped away and the location service keeps running.
  */
 export function useDriverTracking() {
-  const { t } = useTranslation();
   const intervalS = usePingIntervalS();
+  const profile = useDriverProfile().data;
+
+  useEffect(() => {
+    if (intervalS) {
+      startDriverTracking(intervalS * 1000);
+    }
+    return stopTrackingChecks;
+  }, [intervalS]);
 
   useEffect(() => {
     if (intervalS === null) {
-      stopTracking();
-    } else if (intervalS !== undefined) {
-      setPingInterval(intervalS * 1000);
+      stopDriverTracking(profile);
     }
-  }, [intervalS]);
+  }, [intervalS, profile]);
 
-  // By default, a query whose result is never read renders its caller on every refetch.
-  useQuery({
-    ...buildLocationUpdatesQuery(t),
-    enabled: Boolean(intervalS),
-    notifyOnChangeProps: [],
-  });
   useScreenAwake(Boolean(intervalS));
 }
 
 /**
  * Why a driver who should be tracked is not, or would miss offers; null when nothing is wrong.
  *
- * @returns {'locationRevoked' | 'locationInterrupted' | 'notificationsDenied' | null}
+ * @returns {'locationRevoked' | 'locationOff' | 'locationInterrupted' | 'notificationsDenied' | null}
  */
 export function useTrackingProblem() {
-  const { t } = useTranslation();
   const isTracked = Boolean(usePingIntervalS());
   const ride = useCurrentRide();
   const { isLocationMissing, areNotificationsDenied } = useDriverPermissions();
-  // Only useDriverTracking runs the query, after it has set the ping interval.
-  const { data, isError } = useQuery({ ...buildLocationUpdatesQuery(t), enabled: false });
+  const locationProblem = useTrackingStore((state) => state.problem);
 
   if (!isTracked) {
     return null;
@@ -101,8 +82,8 @@ export function useTrackingProblem() {
   if (isLocationMissing) {
     return 'locationRevoked';
   }
-  if (isError || data?.isStalled) {
-    return 'locationInterrupted';
+  if (locationProblem) {
+    return locationProblem;
   }
   return areNotificationsDenied && !isRideActive(ride) ? 'notificationsDenied' : null;
 }

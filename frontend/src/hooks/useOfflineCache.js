@@ -4,25 +4,19 @@ import { useEffect } from 'react';
 import { loadCacheEntry, saveCacheEntry } from '../services/offlineCache';
 import { queryClient } from '../services/queryClient';
 import { saveSessionUser } from '../services/sessionUser';
-import { applyRide, useRideStore } from '../stores/rideStore';
+import { restoreCachedRide, RIDE_ENTRY, saveCachedRide, useRideStore } from '../stores/rideStore';
 import { SAFETY_STATE_KEY } from '../stores/sosStore';
 import { CONFIG_KEY, useConfig } from './useConfig';
 import { DRIVER_PROFILE_KEY } from './useDriverProfile';
 import { FULL_HISTORY_KEY, useHistoryPreload } from './useRideHistory';
 
-const RIDE_ENTRY = 'ride';
 const CACHED_QUERY_KEYS = [CONFIG_KEY, FULL_HISTORY_KEY, DRIVER_PROFILE_KEY, SAFETY_STATE_KEY];
 const CACHED_QUERY_HASHES = CACHED_QUERY_KEYS.map(hashKey);
 
-function saveRide(userId, ride) {
-  const isFinished = ride?.status === 'cancelled' || ride?.payment?.status === 'paid';
-  saveCacheEntry(userId, RIDE_ENTRY, isFinished ? null : ride);
-}
-
 function saveRideChanges(userId) {
-  saveRide(userId, useRideStore.getState().ride);
+  saveCachedRide(userId, useRideStore.getState().ride);
   return useRideStore.subscribe(
-    ({ ride }, previousState) => ride !== previousState.ride && saveRide(userId, ride),
+    ({ ride }, previousState) => ride !== previousState.ride && saveCachedRide(userId, ride),
   );
 }
 
@@ -36,17 +30,13 @@ function saveQueryChanges(userId) {
 
 /** Resolves to whether there was a cache. What the server has sent meanwhile is kept. */
 async function restoreCache(userId) {
-  const [ride, ...queryData] = await Promise.all(
-    [RIDE_ENTRY, ...CACHED_QUERY_HASHES].map((name) => loadCacheEntry(userId, name)),
+  const queryData = await Promise.all(
+    CACHED_QUERY_HASHES.map((name) => loadCacheEntry(userId, name)),
   );
   CACHED_QUERY_KEYS.forEach((queryKey, index) =>
     queryClient.setQueryData(queryKey, (loadedData) => loadedData ?? queryData[index]),
   );
-  if (ride && useRideStore.getState().ride === null) {
-    applyRide(ride);
-  }
-  // `ride` is null when she had none, and undefined when no snapshot was ever stored.
-  return ride !== undefined;
+  return restoreCachedRide(userId);
 }
 
 /**

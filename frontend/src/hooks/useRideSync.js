@@ -17,6 +17,7 @@ import {
   withdrawOffer,
 } from '../stores/rideStore';
 import { useSessionStore } from '../stores/sessionStore';
+import { addChatMessage } from './useChat';
 import { useSocketStatus } from './useSocketStatus';
 import { useUserSync } from './useUserSync';
 
@@ -36,6 +37,9 @@ function subscribeToServerEvents() {
     // A ride includes its fee, whose status changes without a ride.update.
     subscribeToEvent('data.changed', ({ topic }) => topic === 'fees' && refetchRideData()),
     subscribeToEvent('driver.ping', applyDriverPing),
+    subscribeToEvent('chat.message', ({ type, rideId, ...message }) =>
+      addChatMessage(rideId, message),
+    ),
     subscribeToEvent('offer', ({ type, ...offer }) => setOffer(offer)),
     subscribeToEvent('offer.withdrawn', ({ rideId }) => withdrawOffer(rideId)),
   ];

@@ -1,14 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useAnnouncement } from '../components/useAnnouncement';
-import { useChatAlerts } from '../hooks/useChatAlerts';
 import { useCurrentRide } from '../hooks/useCurrentRide';
-import { useDestinationAlert } from '../hooks/useDestinationAlert';
 import { useDriverTracking } from '../hooks/useDriverTracking';
 import { useMilestoneHaptics } from '../hooks/useMilestoneHaptics';
 import { useOpenOffer } from '../hooks/useOffer';
 import { useDraftRestoration } from '../hooks/useOnboarding';
-import { useRideAlerts } from '../hooks/useRideAlerts';
+import { useSafetyCheckAlert } from '../hooks/useSafetyCheckAlert';
 import { CollectScreen } from '../screens/driver/CollectScreen';
 import { HomeScreen } from '../screens/driver/HomeScreen';
 import { OfferScreen } from '../screens/driver/OfferScreen';
@@ -51,10 +49,8 @@ export function DriverNavigator() {
   useDriverTracking();
   useDraftRestoration();
   useMilestoneHaptics(ride);
-  useRideAlerts(ride);
+  useSafetyCheckAlert();
   useAnnouncement(ride && buildRideAnnouncement(ride, 'driver'));
-  useChatAlerts(ride);
-  useDestinationAlert(ride);
 
   return (
     <Stack.Navigator screenLayout={renderWithCrashBoundary} screenOptions={{ headerShown: false }}>

@@ -2,10 +2,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useAnnouncement } from '../components/useAnnouncement';
 import { useCancellationOutcome } from '../hooks/useCancellationOutcome';
-import { useChatAlerts } from '../hooks/useChatAlerts';
 import { useCurrentRide } from '../hooks/useCurrentRide';
 import { useMilestoneHaptics } from '../hooks/useMilestoneHaptics';
-import { useRideAlerts } from '../hooks/useRideAlerts';
+import { useSafetyCheckAlert } from '../hooks/useSafetyCheckAlert';
 import { DestinationPinScreen } from '../screens/passenger/destination/DestinationPinScreen';
 import { DestinationQuoteScreen } from '../screens/passenger/destination/DestinationQuoteScreen';
 import { DestinationSearchScreen } from '../screens/passenger/destination/DestinationSearchScreen';
@@ -45,9 +44,8 @@ export function PassengerNavigator() {
   const ride = useCurrentRide();
   const RideScreen = ride && RIDE_SCREENS[ride.status];
   useMilestoneHaptics(ride);
-  useRideAlerts(ride);
+  useSafetyCheckAlert();
   useAnnouncement(ride && buildRideAnnouncement(ride, 'passenger'));
-  useChatAlerts(ride);
 
   return (
     <Stack.Navigator screenLayout={renderWithCrashBoundary} screenOptions={{ headerShown: false }}>

@@ -1,5 +1,5 @@
-import { isChatOpen } from '../hooks/useChat';
 import { ChatScreen } from '../screens/contact/ChatScreen';
+import { isChatOpen } from '../stores/rideStore';
 
 /** The route exists only while the chat of `ride` is open, so the ride's end closes it. */
 export function renderChatScreen(Stack, ride) {

@@ -2,6 +2,9 @@ import { requestJson } from './apiClient';
 
 /** @typedef {import('./apiTypes').components['schemas']['ChatMessageView']} ChatMessage */
 
+/** The offline cache entry that holds the ID of the last message read. */
+export const LAST_READ_ENTRY = 'lastReadChatMessageId';
+
 /** @returns {Promise<ChatMessage[]>} Oldest first. */
 export function fetchChatMessages(rideId) {
   return requestJson({ url: `/rides/${rideId}/messages` });

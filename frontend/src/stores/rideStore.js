@@ -2,10 +2,13 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 
 import { fetchOffer } from '../services/driver';
+import { loadCacheEntry, saveCacheEntry } from '../services/offlineCache';
 import { fetchCurrentRide, fetchRide } from '../services/rides';
 
 /** @typedef {import('../services/apiTypes').components['schemas']} Schemas */
 
+export const RIDE_ENTRY = 'ride';
+const CHAT_STATUSES = ['matched', 'arriving', 'arrived', 'in_trip'];
 const ENDED_STATUSES = ['completed', 'cancelled'];
 
 export const useRideStore = create(() => ({
@@ -23,6 +26,14 @@ const { getState, setState } = useRideStore;
 
 export function hasEnded(ride) {
   return ENDED_STATUSES.includes(ride.status);
+}
+
+export function isRideActive(ride) {
+  return Boolean(ride) && !hasEnded(ride);
+}
+
+export function isChatOpen(ride) {
+  return CHAT_STATUSES.includes(ride?.status);
 }
 
 function isOutdated(ride) {
@@ -110,6 +121,21 @@ export async function refreshOffer() {
   if (getState().offer === offerBeforeRequest) {
     setOffer(offer);
   }
+}
+
+export function saveCachedRide(userId, ride) {
+  const isFinished = ride?.status === 'cancelled' || ride?.payment?.status === 'paid';
+  return saveCacheEntry(userId, RIDE_ENTRY, isFinished ? null : ride);
+}
+
+/** Fills an empty store from the offline cache. Resolves to whether a snapshot was ever cached. */
+export async function restoreCachedRide(userId) {
+  const ride = await loadCacheEntry(userId, RIDE_ENTRY);
+  if (ride && getState().ride === null) {
+    applyRide(ride);
+  }
+  // `ride` is null for a snapshot without a ride.
+  return ride !== undefined;
 }
 
 export function resetRideStore() {

@@ -1,15 +1,12 @@
 import { AppState } from 'react-native';
 
-import { connectOfferAlerts } from '../../src/services/offerAlerts';
+import { dismissOfferAlert } from '../../src/services/offerAlerts';
+import { saveSessionToken } from '../../src/services/sessionToken';
 import { connectSocket, disconnectSocket } from '../../src/services/socket';
-import {
-  connectTracking,
-  ensureLocationUpdates,
-  setPingInterval,
-  stopTracking,
-} from '../../src/services/tracking';
+import { ensureLocationUpdates, setPingInterval, stopTracking } from '../../src/services/tracking';
+import { startApp } from '../../src/startApp';
 import { setAppState } from '../support/appState';
-import { buildOffer, buildTime } from '../support/factories';
+import { buildDriverProfile, buildOffer, buildTime, buildUser } from '../support/factories';
 import { installFakeDevice } from '../support/fakeDevice';
 import { createFakeServer, failConnection } from '../support/fakeServer';
 import { advanceTime } from '../support/timers';
@@ -30,19 +27,23 @@ async function receiveOffer() {
 
 async function startTracking() {
   await setPingInterval(15_000);
-  await ensureLocationUpdates({ title: 'Online', body: 'Sharing your location' });
+  await ensureLocationUpdates();
   await advanceTime(0);
 }
 
-beforeEach(() => {
+beforeEach(async () => {
   server = createFakeServer();
-  ({ notifications } = installFakeDevice(server));
-  connectTracking();
-  connectOfferAlerts();
+  server.setReply('GET /me', buildUser({ role: 'driver' }));
+  server.setReply('GET /driver/profile', buildDriverProfile({ online: true }));
+  const device = installFakeDevice(server);
+  notifications = device.notifications;
+  await saveSessionToken('session-token');
+  await startApp(device);
   AppState.currentState = 'background';
 });
 
 afterEach(async () => {
+  await dismissOfferAlert();
   disconnectSocket();
   await stopTracking();
 });
@@ -78,7 +79,7 @@ describe('offer alerts over the socket', () => {
     expect(notifications.listNotifications()).toEqual([OFFER_NOTIFICATION]);
   });
 
-  it('removes the notification when she returns to the app', async () => {
+  it('removes the notification when the driver returns to the app', async () => {
     await receiveOffer();
 
     await setAppState('active');

@@ -8,6 +8,7 @@ import { DRIVER_ONBOARDING_STATES } from './driverOnboarding';
 import { DRIVER_RIDE_STATES } from './driverRide';
 import { buildDriverState, REJECTED, UNREGISTERED } from './driverSamples';
 
+const LOCATION_OFF = { areServicesEnabled: false };
 const PAID = { status: 'finished', rideStatus: 'completed', paymentStatus: 'paid' };
 const PAST_OFFERS = [
   { ...PAID, dropArea: 'CMH Road', fare: 104, paymentMethod: 'digital' },
@@ -20,6 +21,8 @@ const PAST_OFFERS = [
   offeredAt: buildTime(-1500 * (index + 1)),
   pickupArea: 'Domlur',
   paymentMethod: 'cash',
+  rideStatus: null,
+  paymentStatus: null,
   ...offer,
 }));
 
@@ -102,6 +105,13 @@ export const DRIVER_STATES = {
   'driver-home-permission-denied': () => buildDriverState({ permission: 'denied' }),
   'driver-home-location-disclosure': () => buildGoOnlineState('undetermined'),
   'driver-home-location-refused': () => buildGoOnlineState('denied', [pressControl('Continue')]),
+  'driver-home-location-off': () => buildDriverState({ location: LOCATION_OFF }),
+  'driver-home-location-off-prompt': () =>
+    buildDriverState({
+      profile: { online: false },
+      location: LOCATION_OFF,
+      steps: [pressControl('Online')],
+    }),
   'driver-home-unverified': () => buildDriverState({ profile: UNREGISTERED }),
   'driver-home-pending': () =>
     buildDriverState({ profile: { verification: 'pending', online: false } }),

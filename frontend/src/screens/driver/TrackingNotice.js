@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components';
+import { ActionNotice } from '../../components/ActionNotice';
 import { useTrackingProblem } from '../../hooks/useDriverTracking';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSocketStatus } from '../../hooks/useSocketStatus';
+import { requestLocationServices } from '../../stores/driverTracking';
 import { SettingsWarning } from './SettingsWarning';
 
 const WARNINGS = {
@@ -16,13 +18,24 @@ const WARNINGS = {
   notificationsDenied: { icon: 'bell-off', tone: 'neutral', messageKey: 'driver.alerts.denied' },
 };
 
-/** Warns the driver when her position does not reach the server, or offers may not reach her. */
+/** Warns the driver when pings do not reach the server, or offers may be missed. */
 export function TrackingNotice() {
   const { t } = useTranslation();
   const problem = useTrackingProblem();
   const hasConnectionBanner = useIsOffline();
   const isReconnecting = useSocketStatus() === 'closed' && !hasConnectionBanner;
 
+  if (problem === 'locationOff') {
+    return (
+      <ActionNotice
+        icon="map-pin"
+        tone="danger"
+        message={t('driver.locationOff.warning')}
+        actionLabel={t('driver.locationOff.turnOn')}
+        onAction={requestLocationServices}
+      />
+    );
+  }
   if (problem) {
     const { messageKey, ...appearance } = WARNINGS[problem];
     return <SettingsWarning {...appearance} message={t(messageKey)} />;

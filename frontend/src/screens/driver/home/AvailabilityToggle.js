@@ -47,6 +47,17 @@ export function AvailabilityToggle({ profile: { online, verification } }) {
           onClose={availability.closePermissionPrompt}
         />
       )}
+      {permissionPrompt === 'services' && (
+        <ConfirmSheet
+          isVisible
+          title={t('driver.locationOff.title')}
+          message={t('driver.locationOff.message')}
+          confirmLabel={t('driver.locationOff.turnOn')}
+          cancelLabel={t('driver.permission.notNow')}
+          onConfirm={availability.enableServices}
+          onCancel={availability.closePermissionPrompt}
+        />
+      )}
       {permissionPrompt === 'settings' && (
         <ConfirmSheet
           isVisible

@@ -22,7 +22,7 @@ beforeEach(() => {
   AppState.currentState = 'active';
 });
 
-describe('useRideAlerts', () => {
+describe('ride alerts', () => {
   it.each([
     ['a match', buildAssignedRide(), 'Lakshmi is on her way'],
     ['an arrival', buildAssignedRide({ status: 'arrived' }), 'Lakshmi has arrived'],
