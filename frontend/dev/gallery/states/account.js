@@ -4,6 +4,7 @@ import {
   buildDriverProfile,
   buildPayment,
   buildSafetyState,
+  buildSentCode,
   buildTime,
   buildUser,
   DROP,
@@ -35,7 +36,7 @@ const CHOOSE_ADDRESS = [ADD_PLACE, typeText('Address', 'for'), pressControl(DROP
 const OPEN_DELETION = pressControl('Delete account');
 
 function buildSignInState(steps, replies) {
-  const sentCode = { phone: PASSENGER.phone, resendAt: buildTime(30) };
+  const sentCode = buildSentCode({ phone: PASSENGER.phone, resendAt: buildTime(30) });
   return {
     replies: { 'POST /auth/otp/request': sentCode, ...replies },
     steps: [...REQUEST_CODE, ...steps],
