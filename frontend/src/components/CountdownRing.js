@@ -2,38 +2,57 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
-  useAnimatedProps,
+  useAnimatedStyle,
   useDerivedValue,
   withTiming,
 } from 'react-native-reanimated';
-import Svg, { Circle } from 'react-native-svg';
 
-import { colors, motion, sizes, spacing } from '../theme';
+import { colors, motion, radii, sizes, spacing } from '../theme';
 import { formatCountdown } from '../utils/format';
 import { Text } from './Text';
 
-const AnimatedCircle = Animated.createAnimatedComponent(Circle);
-
-const CENTER = sizes.countdownRing / 2;
-const RADIUS = CENTER - sizes.countdownRingStroke / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const MAX_TWO_DIGIT_VALUE = 99;
 const TICK_TIMING = { duration: motion.countdownTickMs, easing: Easing.linear };
-const circleProps = {
-  cx: CENTER,
-  cy: CENTER,
-  r: RADIUS,
-  fill: 'none',
-  strokeWidth: sizes.countdownRingStroke,
-};
+
+/** The part of the arc, 0 to `angle` degrees, that lies in the half turn from `startAngle`. */
+function HalfArc({ angle, startAngle }) {
+  const rotation = useAnimatedStyle(() => {
+    const visibleAngle = Math.min(180, Math.max(0, angle.get() - startAngle));
+    return { transform: [{ rotate: `${visibleAngle}deg` }] };
+  });
+
+  // The left half of a circle rotates into a clip of the right half.
+  return (
+    <View style={[styles.layer, { transform: [{ rotate: `${startAngle}deg` }] }]}>
+      <View style={[styles.halfClip, styles.rightAligned]}>
+        <Animated.View style={[styles.layer, styles.rightAligned, rotation]}>
+          <View style={styles.halfClip}>
+            <View style={[styles.layer, styles.circle, styles.arc]} />
+          </View>
+        </Animated.View>
+      </View>
+    </View>
+  );
+}
+
+function RoundedArc({ fraction }) {
+  const angle = useDerivedValue(() => withTiming(360 * fraction, TICK_TIMING));
+  const endRotation = useAnimatedStyle(() => ({ transform: [{ rotate: `${angle.get()}deg` }] }));
+
+  return (
+    <>
+      <HalfArc angle={angle} startAngle={0} />
+      <HalfArc angle={angle} startAngle={180} />
+      <View style={styles.cap} />
+      <Animated.View style={[styles.layer, endRotation]}>
+        <View style={styles.cap} />
+      </Animated.View>
+    </>
+  );
+}
 
 export function CountdownRing({ remainingSeconds, totalSeconds }) {
   const { t } = useTranslation();
-  const elapsedFraction = 1 - Math.min(1, remainingSeconds / totalSeconds);
-  const dashOffset = useDerivedValue(() =>
-    withTiming(CIRCUMFERENCE * elapsedFraction, TICK_TIMING),
-  );
-  const arcProps = useAnimatedProps(() => ({ strokeDashoffset: dashOffset.get() }));
 
   return (
     <View
@@ -42,16 +61,8 @@ export function CountdownRing({ remainingSeconds, totalSeconds }) {
       aria-label={t('common.secondsLeft', { count: remainingSeconds })}
       style={styles.ring}
     >
-      <Svg width={sizes.countdownRing} height={sizes.countdownRing} style={styles.circles}>
-        <Circle {...circleProps} stroke={colors.border} />
-        <AnimatedCircle
-          {...circleProps}
-          stroke={colors.accent}
-          strokeDasharray={CIRCUMFERENCE}
-          strokeLinecap="round"
-          animatedProps={arcProps}
-        />
-      </Svg>
+      <View style={[styles.layer, styles.circle]} />
+      <RoundedArc fraction={Math.min(1, remainingSeconds / totalSeconds)} />
       <RemainingTime seconds={remainingSeconds} />
     </View>
   );
@@ -86,8 +97,29 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  // An SVG stroke starts at 3 o'clock; the rotation moves the start to 12 o'clock.
-  circles: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+  layer: { position: 'absolute', width: sizes.countdownRing, height: sizes.countdownRing },
+  halfClip: {
+    position: 'absolute',
+    width: sizes.countdownRing / 2,
+    height: sizes.countdownRing,
+    overflow: 'hidden',
+  },
+  rightAligned: { right: 0 },
+  circle: {
+    borderRadius: radii.pill,
+    borderWidth: sizes.countdownRingStroke,
+    borderColor: colors.border,
+  },
+  arc: { borderColor: colors.accent },
+  cap: {
+    position: 'absolute',
+    top: 0,
+    alignSelf: 'center',
+    width: sizes.countdownRingStroke,
+    height: sizes.countdownRingStroke,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
   minutes: { fontVariant: ['tabular-nums'] },
   unit: { marginTop: -spacing.xs },
 });

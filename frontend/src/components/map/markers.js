@@ -1,17 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
 
-import {
-  colors,
-  mapColors,
-  mapSizes,
-  radii,
-  sizes,
-  spacing,
-  STALE_MARKER_OPACITY,
-} from '../../theme';
+import { colors, mapSizes, radii, sizes, spacing, STALE_MARKER_OPACITY } from '../../theme';
 import { Icon } from '../Icon';
 import { MapLabel } from './MapLabel';
+import { VehicleSymbol } from './VehicleSymbol';
 
 // Apple Maps and Google Maps anchor a marker differently unless the anchor is its centre, so the
 // frame is symmetric around the symbol and leaves room for the label.
@@ -46,32 +38,6 @@ export function PickupMarker(labelProps) {
 
 export function DropMarker(labelProps) {
   return <StopSymbol {...labelProps} shapeStyle={styles.drop} />;
-}
-
-// Vector paths, not an image: Android captures a marker before an image has finished loading.
-function VehicleSymbol() {
-  return (
-    <Svg width={mapSizes.vehicleWidth} height={mapSizes.vehicleHeight} viewBox="0 0 32 56">
-      <Rect x={1.5} y={18} width={29} height={3.5} rx={1.7} fill={colors.accent} />
-      <Path
-        d="M5 13Q5 2 16 2Q27 2 27 13V45Q27 53 16 53Q5 53 5 45Z"
-        fill={colors.accent}
-        stroke={colors.surface}
-        strokeWidth={1.4}
-      />
-      <Path
-        d="M7.5 17Q16 12.5 24.5 17L22.5 24.5Q16 22.5 9.5 24.5ZM9.5 42Q16 43.5 22.5 42L23.5 47Q16 50 8.5 47ZM7 22L8.6 27V39L7 43ZM25 22L23.4 27V39L25 43Z"
-        fill={colors.textPrimary}
-      />
-      <Rect x={10.3} y={26} width={11.4} height={14.5} rx={2.5} fill={mapColors.vehicleRoof} />
-      <Path
-        d="M8.5 7.5L11 5.3M23.5 7.5L21 5.3"
-        stroke={colors.surface}
-        strokeWidth={1.7}
-        strokeLinecap="round"
-      />
-    </Svg>
-  );
 }
 
 export function PersonMarker({ label, isLabelBelow }) {
