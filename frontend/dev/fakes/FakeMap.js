@@ -92,12 +92,12 @@ export function FakeMap({
               />
             ))}
           </svg>
-          {markers.map(({ id, point, view, glideDurationMs = 0 }) => (
+          {markers.map(({ id, point, view, animationDurationMs = 0 }) => (
             <FakeMarker
-              // A marker glides to a new point, but jumps with the camera.
+              // A marker animates to a new point, but jumps with the camera.
               key={JSON.stringify([id, viewport, width, height])}
               pixel={convertToPixel(point)}
-              glideDurationMs={glideDurationMs}
+              animationDurationMs={animationDurationMs}
             >
               {view}
             </FakeMarker>
@@ -108,12 +108,12 @@ export function FakeMap({
   );
 }
 
-function FakeMarker({ pixel, glideDurationMs, children }) {
+function FakeMarker({ pixel, animationDurationMs, children }) {
   const style = {
     position: 'absolute',
     transform: 'translate(-50%, -50%)',
     translate: `${pixel.x}px ${pixel.y}px`,
-    transition: `translate ${glideDurationMs}ms linear`,
+    transition: `translate ${animationDurationMs}ms linear`,
   };
   return <div style={style}>{children}</div>;
 }

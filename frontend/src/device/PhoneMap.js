@@ -9,7 +9,7 @@ import { mapColors } from '../theme';
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 // The native animation starts and ends a few frames after the JavaScript timer.
-const GLIDE_END_MARGIN_MS = 100;
+const ANIMATION_END_MARGIN_MS = 100;
 
 // Google Maps only; Apple Maps has no custom colours.
 const GOOGLE_MAP_STYLE = [
@@ -47,15 +47,15 @@ function isSamePoint(first, second) {
 }
 
 /**
- * Glides the marker to each new `point` and returns the value for its `coordinate` prop. That value
- * follows only when a glide has ended, because a new `coordinate` makes the marker jump. Apple Maps
+ * Animates the marker to each new `point` and returns the value for its `coordinate` prop. It
+ * follows only after an animation, because a new `coordinate` makes the marker jump. Apple Maps
  * rejects an animation while another is running, so a point that arrives early waits.
  */
-function useGlide(markerRef, point, durationMs) {
-  const [{ origin, target }, setGlide] = useState({ origin: point, target: null });
+function useAnimatedPoint(markerRef, point, durationMs) {
+  const [{ origin, target }, setAnimation] = useState({ origin: point, target: null });
 
   if (durationMs && !target && !isSamePoint(origin, point)) {
-    setGlide({ origin, target: point });
+    setAnimation({ origin, target: point });
   }
 
   useEffect(() => {
@@ -63,17 +63,17 @@ function useGlide(markerRef, point, durationMs) {
       return undefined;
     }
     markerRef.current.animateMarkerToCoordinate(convertToCoordinate(target), durationMs);
-    const finishGlide = () => setGlide({ origin: target, target: null });
-    const timer = setTimeout(finishGlide, durationMs + GLIDE_END_MARGIN_MS);
+    const finishAnimation = () => setAnimation({ origin: target, target: null });
+    const timer = setTimeout(finishAnimation, durationMs + ANIMATION_END_MARGIN_MS);
     return () => clearTimeout(timer);
   }, [markerRef, target, durationMs]);
 
   return durationMs ? origin : point;
 }
 
-function PhoneMarker({ point, view, glideDurationMs, zIndex }) {
+function PhoneMarker({ point, view, animationDurationMs, zIndex }) {
   const markerRef = useRef(null);
-  const restingPoint = useGlide(markerRef, point, glideDurationMs);
+  const restingPoint = useAnimatedPoint(markerRef, point, animationDurationMs);
   const appearance = JSON.stringify(view.props);
 
   // Android draws the view into a bitmap and does not detect a change of transform or opacity.

@@ -8,7 +8,7 @@ export const motion = {
   toastVisibleMs: 3000,
   searchRingMs: 2000,
   // Far below the ping interval: the route line starts at the new position at once.
-  vehicleGlideMs: 800,
+  vehicleAnimationMs: 800,
   skeletonMs: 800,
   countdownTickMs: 1000,
 };

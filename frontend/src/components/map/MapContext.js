@@ -18,7 +18,7 @@ import { createContext, useMemo } from 'react';
  * @property {Point} point
  * @property {import('react').ReactElement} view Centred on `point`. It is drawn again when its
  *   props change, so they are JSON values that affect its appearance.
- * @property {number} [glideDurationMs] Duration of the move to a new `point`; a jump when absent.
+ * @property {number} [animationDurationMs] Duration of the move to a new `point`; a jump when absent.
  */
 
 export const MapContext = createContext(null);

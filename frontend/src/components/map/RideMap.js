@@ -58,7 +58,7 @@ function getVehicleAppearance({ heading, isStale, isAvailable, hasAlert, label, 
  * A vehicle's label is on the far side from `person`. Without one it is below a vehicle in the
  * upper half, where the screen's header would cover a label above.
  */
-function buildVehicleMarkers({ vehicle, secondVehicle, person, viewport, glideDurationMs }) {
+function buildVehicleMarkers({ vehicle, secondVehicle, person, viewport, animationDurationMs }) {
   const isLabelBelow = (point) =>
     person ? point.lat <= person.lat : isInUpperHalf(point, viewport);
   return Object.entries({ vehicle, secondVehicle }).map(
@@ -67,7 +67,7 @@ function buildVehicleMarkers({ vehicle, secondVehicle, person, viewport, glideDu
         id,
         point,
         view: <VehicleMarker {...getVehicleAppearance(point)} isLabelBelow={isLabelBelow(point)} />,
-        glideDurationMs,
+        animationDurationMs,
       },
   );
 }
@@ -112,7 +112,7 @@ export function RideMap({
   const { MapView } = useContext(MapContext);
   const topInset = useSafeAreaInsets().top;
   const visibleHeight = useWindowDimensions().height - bottomInset;
-  const glideDurationMs = useReducedMotion() ? undefined : motion.vehicleGlideMs;
+  const animationDurationMs = useReducedMotion() ? undefined : motion.vehicleAnimationMs;
   const [recenterCount, recenter] = useReducer((count) => count + 1, 0);
   useImperativeHandle(ref, () => ({ recenter }), []);
 
@@ -132,7 +132,7 @@ export function RideMap({
   });
   const markers = [
     ...buildStopMarkers({ pickup, drop, vehicle, isTall }),
-    ...buildVehicleMarkers({ vehicle, secondVehicle, person, viewport, glideDurationMs }),
+    ...buildVehicleMarkers({ vehicle, secondVehicle, person, viewport, animationDurationMs }),
     person && buildPersonMarker(person, secondVehicle ?? vehicle),
   ].filter(Boolean);
 

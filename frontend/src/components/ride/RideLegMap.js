@@ -13,7 +13,7 @@ export function RideLegMap({ ride, progress, vehicle, ...mapProps }) {
   const { t } = useTranslation();
   const { fullRoute, remainingRoute, travelledRoute, remainingDurationS } = progress;
   const pickupPoint = { lat: ride.pickup.lat, lng: ride.pickup.lng };
-  // The bounds stay the same across pings, so that a ping does not undo her drag or zoom.
+  // The bounds stay the same across pings, so that a ping does not undo the user's drag or zoom.
   const vehiclePoint = vehicle && coarsenPoint(vehicle);
   const legPoints = [...fullRoute, vehiclePoint];
 

@@ -100,7 +100,7 @@ describe('the vehicle on the phone’s map', () => {
     expect(animateMarker).not.toHaveBeenCalled();
   });
 
-  it('glides to its next position over 0.8 s', () => {
+  it('is animated to its next position over 0.8 s', () => {
     renderReadyMap(buildMapWithVehicle(12.91));
 
     screen.rerender(buildMapWithVehicle(12.92));
@@ -109,7 +109,7 @@ describe('the vehicle on the phone’s map', () => {
     expect(getMarkerLatitude()).toBe(12.91);
   });
 
-  it('rests at the new position after the glide', async () => {
+  it('rests at the new position after the animation', async () => {
     renderReadyMap(buildMapWithVehicle(12.91));
     screen.rerender(buildMapWithVehicle(12.92));
 
@@ -118,7 +118,7 @@ describe('the vehicle on the phone’s map', () => {
     expect(getMarkerLatitude()).toBe(12.92);
   });
 
-  it('starts no glide while another is running', () => {
+  it('starts no animation while another is running', () => {
     renderReadyMap(buildMapWithVehicle(12.91));
     screen.rerender(buildMapWithVehicle(12.92));
 
@@ -127,7 +127,7 @@ describe('the vehicle on the phone’s map', () => {
     expect(animateMarker).toHaveBeenCalledTimes(1);
   });
 
-  it('glides on to a position that arrived during a glide', async () => {
+  it('is animated to a position that arrived during an animation', async () => {
     renderReadyMap(buildMapWithVehicle(12.91));
     screen.rerender(buildMapWithVehicle(12.92));
     screen.rerender(buildMapWithVehicle(12.93));
