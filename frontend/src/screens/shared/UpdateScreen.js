@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Button, EmptyState, Logo, Screen } from '../../components';
+import { Button, EmptyState, Illustration, Logo, Screen } from '../../components';
 import { useOpenStore } from '../../hooks/useAppUpdate';
 import { useRidesAwaitingPayment } from '../../hooks/useRidePayment';
+import { radii, spacing } from '../../theme';
 import { RecentRideSosButton } from '../safety/SosButton';
 import { EmergencyCallButton } from '../support/EmergencyCallButton';
 import { PaymentDueNotice } from './PaymentDueNotice';
@@ -25,12 +27,16 @@ export function UpdateScreen({ role }) {
         </>
       }
     >
-      {isPaymentDue && <PaymentDueNotice ride={dueRide} />}
-      <EmptyState
-        illustration={isPaymentDue ? undefined : 'welcome'}
-        title={t('common.update.title')}
-        message={t(`common.update.message.${role}`)}
-      />
+      {isPaymentDue ? (
+        <PaymentDueNotice ride={dueRide} />
+      ) : (
+        <Illustration name="welcome" width="100%" style={styles.illustration} />
+      )}
+      <EmptyState title={t('common.update.title')} message={t(`common.update.message.${role}`)} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  illustration: { marginTop: spacing.sm, borderRadius: radii.sheet },
+});
