@@ -1,3 +1,4 @@
+import { convertToPlaceInput } from '../utils/place';
 import { requestJson } from './apiClient';
 
 /** @typedef {import('./apiTypes').components['schemas']} Schemas */
@@ -7,7 +8,7 @@ export function createDestinationQuote(rideId, { drop, position }) {
   return requestJson({
     method: 'post',
     url: `/rides/${rideId}/destination-quotes`,
-    data: { drop, position },
+    data: { drop: convertToPlaceInput(drop), position },
   });
 }
 

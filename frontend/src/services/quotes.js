@@ -1,10 +1,12 @@
+import { convertToPlaceInput } from '../utils/place';
 import { requestJson } from './apiClient';
 
 /** @typedef {import('./apiTypes').components['schemas']} Schemas */
 
 /** @returns {Promise<Schemas['QuoteView']>} */
 export function createQuote({ pickup, drop }) {
-  return requestJson({ method: 'post', url: '/quotes', data: { pickup, drop } });
+  const data = { pickup: convertToPlaceInput(pickup), drop: convertToPlaceInput(drop) };
+  return requestJson({ method: 'post', url: '/quotes', data });
 }
 
 /** Whether `error` refuses a quote that a new one can replace. */

@@ -1,3 +1,4 @@
+import { convertToPlaceInput } from '../utils/place';
 import { requestJson } from './apiClient';
 
 /** @typedef {import('./apiTypes').components['schemas']} Schemas */
@@ -8,8 +9,8 @@ export function fetchSavedPlaces() {
 }
 
 /** Creates or replaces the place with `id`, so a retry adds no duplicate. */
-export function savePlace({ id, kind, name, place: { lat, lng, label } }) {
-  const data = { kind, name, place: { lat, lng, label } };
+export function savePlace({ id, kind, name, place }) {
+  const data = { kind, name, place: convertToPlaceInput(place) };
   return requestJson({ method: 'put', url: `/me/saved-places/${id}`, data });
 }
 

@@ -5,3 +5,8 @@ export const MAX_QUERY_LENGTH = 100;
 export function getDistinctArea({ label, area }) {
   return area && area !== label ? area : undefined;
 }
+
+/** Returns the fields of a place that the server accepts; it looks the area up itself. */
+export function convertToPlaceInput({ lat, lng, label }) {
+  return { lat, lng, label };
+}

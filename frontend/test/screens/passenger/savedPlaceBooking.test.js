@@ -28,7 +28,11 @@ it('books to a saved place in three taps from Home', async () => {
   await pressButton(/^Book /);
 
   expect(await screen.findByText('Finding your driver')).toBeOnTheScreen();
-  expect(server.getRequests('POST /quotes')[0].body.drop).toMatchObject(DROP);
+  expect(server.getRequests('POST /quotes')[0].body.drop).toEqual({
+    lat: 12.9346,
+    lng: 77.6113,
+    label: 'Forum Mall',
+  });
 });
 
 it('quotes the trip to a recent place after one tap', async () => {
