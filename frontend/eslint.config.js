@@ -56,7 +56,7 @@ module.exports = defineConfig([
   { files: ['*.config.mjs'], rules: { 'import/no-default-export': 'off' } },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
   {
-    files: ['*.config.{js,mjs}', 'e2e/**', 'scripts/**'],
+    files: ['*.config.{js,mjs}', 'e2e/**', 'scripts/**', 'test/contract/**'],
     languageOptions: { globals: globals.node },
   },
   {

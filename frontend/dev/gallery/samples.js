@@ -55,6 +55,7 @@ export function buildSampleQuote() {
     distanceM: 6800,
     durationS: 1320,
     carriedFee: 0,
+    carriedFeeSince: null,
     unpaidTripsAmount: null,
     expiresAt: buildTime(300),
     options: [

@@ -42,7 +42,14 @@ describe('the screen reader', () => {
   it('announces nothing for a driver ping', async () => {
     const server = await renderRide(buildAssignedRide());
 
-    await server.emit({ type: 'driver.ping', rideId: 'ride-1', ...PICKUP, at: buildTime(5) });
+    await server.emit({
+      type: 'driver.ping',
+      rideId: 'ride-1',
+      lat: PICKUP.lat,
+      lng: PICKUP.lng,
+      heading: null,
+      at: buildTime(5),
+    });
 
     expect(announceForAccessibility).not.toHaveBeenCalled();
   });

@@ -1,3 +1,6 @@
+import { findSocketEventViolations, findSocketMessageViolations } from '../contract/apiContract';
+import { recordViolations } from '../contract/recordedViolations';
+
 const ABNORMAL_CLOSE_CODE = 1006;
 
 /** The part of WebSocket that the app uses, with the server's end open to tests. */
@@ -25,12 +28,14 @@ export class FakeSocket {
   send(data) {
     const message = JSON.parse(data);
     this.sentMessages.push(message);
+    recordViolations(findSocketMessageViolations(message));
     if (message.type === 'heartbeat' && this.answersHeartbeats) {
       this.receive({ type: 'heartbeat', serverTime: new Date().toISOString() });
     }
   }
 
   receive(event) {
+    recordViolations(findSocketEventViolations(event));
     this.onmessage?.({ data: JSON.stringify(event) });
   }
 }

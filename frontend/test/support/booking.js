@@ -28,6 +28,8 @@ export function buildQuote(overrides) {
     polyline: buildPolyline(PICKUP, DROP),
     expiresAt: buildTime(300),
     carriedFee: 0,
+    carriedFeeSince: null,
+    unpaidTripsAmount: null,
     options: [
       buildQuoteOption({ rideType: 'auto', seats: 3, estimatedFare: 95, maximumFare: 114 }),
       buildQuoteOption(),

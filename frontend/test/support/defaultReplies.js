@@ -1,4 +1,11 @@
-import { buildConfig, buildDriverProfile, buildPage, buildSafetyState, PICKUP } from './factories';
+import {
+  buildConfig,
+  buildDriverProfile,
+  buildPage,
+  buildSafetyState,
+  buildWorkload,
+  PICKUP,
+} from './factories';
 
 /** The replies, by route, for an account without rides, places or tickets. */
 export function buildDefaultReplies() {
@@ -22,12 +29,13 @@ export function buildDefaultReplies() {
     'GET /driver/offer': null,
     'GET /driver/earnings/today': { amount: 0, tripCount: 0 },
     'GET /driver/requests': buildPage(),
-    'GET /ops/workload': { pendingDriverCount: 0, openTicketCount: 0, openReportCount: 0 },
+    'GET /ops/workload': buildWorkload(),
     'GET /ops/incidents': buildPage(),
     'GET /ops/drivers': buildPage(),
     'PUT /safety/sos/position': null,
     'PUT /rides/ride-1/passenger-position': null,
     'POST /driver/pings': null,
     'POST /auth/sign-out': null,
+    'POST /client-errors': null,
   };
 }

@@ -18,10 +18,12 @@ export function buildPage(items = [], nextCursor = null) {
 
 export function buildConfig(overrides) {
   return {
+    minAppVersion: '0.0.0',
     cityName: 'Bengaluru',
     cityCenter: { lat: 12.9716, lng: 77.5946 },
     usesOpenStreetMap: false,
     emergencyNumber: '112',
+    relayNumber: null,
     paymentMethods: ['cash'],
     lowBatteryPercent: 15,
     nightStartHour: 21,
@@ -41,10 +43,23 @@ export function buildUser(overrides) {
     name: 'Ananya Rao',
     role: 'passenger',
     status: 'active',
+    suspensionReason: null,
+    suspendedAt: null,
+    emergencyContactName: null,
+    emergencyContactPhone: null,
     language: 'en',
     sharesNightTrips: false,
     canTextEmergencyContact: true,
     createdAt: '2026-01-05T04:30:00Z',
+    ...overrides,
+  };
+}
+
+export function buildSentCode(overrides) {
+  return {
+    phone: '+919000000001',
+    resendAt: buildTime(30),
+    expiresAt: buildTime(300),
     ...overrides,
   };
 }
@@ -106,6 +121,18 @@ export function buildDriverProfile(overrides) {
   };
 }
 
+export function buildWorkload(overrides) {
+  return {
+    pendingDriverCount: 0,
+    openTicketCount: 0,
+    openReportCount: 0,
+    dueRefundCount: 0,
+    unresolvedIncidentCount: 0,
+    untakenUrgentIncidentCount: 0,
+    ...overrides,
+  };
+}
+
 export function buildOffer(overrides) {
   return {
     rideId: 'ride-1',
@@ -115,6 +142,7 @@ export function buildOffer(overrides) {
     paymentMethod: 'cash',
     estimatedFare: 125,
     carriedFee: 0,
+    hasMaleCompanion: false,
     pickupArea: PICKUP.area,
     pickupDistanceM: 2000,
     pickupDurationS: 360,
@@ -136,6 +164,7 @@ export function buildRide(overrides) {
     passengerId: 'user-1',
     passenger: { firstName: 'Ananya' },
     womanTravellerConfirmed: true,
+    hasMaleCompanion: false,
     pickup: PICKUP,
     drop: DROP,
     distanceM: 5000,
@@ -153,6 +182,7 @@ export function buildRide(overrides) {
     estimatedFare: 125,
     maximumFare: 150,
     carriedFee: 0,
+    carriedFeeSince: null,
     finalFare: null,
     totalAmount: null,
     fareLines: [],
@@ -162,6 +192,8 @@ export function buildRide(overrides) {
     destinationChangedAt: null,
     paymentMethod: 'cash',
     payment: null,
+    collectionDueAt: null,
+    fee: null,
     refunds: [],
     cancellationCredit: null,
     rating: null,
@@ -170,6 +202,7 @@ export function buildRide(overrides) {
     cancellationFee: 0,
     lateCancellationFee: 30,
     noShowAllowedAt: null,
+    distantArrivalM: null,
     cancelCause: null,
     cancelledBy: null,
     cancelReason: null,
@@ -215,9 +248,11 @@ export function buildStartedRide(overrides) {
 export function buildPayment(overrides) {
   return {
     id: 'payment-1',
+    rideId: 'ride-1',
     status: 'pending',
     method: 'cash',
     amount: 125,
+    expiresAt: null,
     paidAt: null,
     ...overrides,
   };

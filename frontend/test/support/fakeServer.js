@@ -2,6 +2,8 @@ import { act, waitFor } from '@testing-library/react-native';
 import MockAdapter from 'axios-mock-adapter';
 
 import { apiClient } from '../../src/services/apiClient';
+import { findReplyViolations, findRequestViolations } from '../contract/apiContract';
+import { recordViolations } from '../contract/recordedViolations';
 import { buildDefaultReplies } from './defaultReplies';
 import { FakeSocket } from './FakeSocket';
 
@@ -31,7 +33,10 @@ function isCurrentRide({ status, payment }) {
   return status !== 'cancelled' && payment?.status !== 'paid';
 }
 
-/** Answers the app's HTTP requests with scripted replies and replays events over its socket. */
+/**
+ * Answers the app's HTTP requests with scripted replies and replays events over its socket.
+ * Traffic in either direction that differs from backend/openapi.json fails the test.
+ */
 export function createFakeServer() {
   const replies = buildDefaultReplies();
   const requests = [];
@@ -41,12 +46,17 @@ export function createFakeServer() {
     const route = `${method.toUpperCase()} ${url}`;
     const request = { route, params, headers, body: parseBody(data) };
     requests.push(request);
+    recordViolations(findRequestViolations({ ...request, isMultipart: data instanceof FormData }));
     if (!server.isReachable) {
       failConnection();
     }
     const reply = route in replies ? replies[route] : new ErrorReply(404, 'not_found');
     const result = typeof reply === 'function' ? await reply(request) : reply;
-    return result instanceof ErrorReply ? [result.status, result.body] : [200, result];
+    if (result instanceof ErrorReply) {
+      return [result.status, result.body];
+    }
+    recordViolations(findReplyViolations(route, result));
+    return [200, result];
   });
 
   async function waitForSocket() {

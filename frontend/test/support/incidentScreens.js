@@ -1,16 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPage } from './factories';
-import { buildIncident } from './incidents';
+import { buildIncident, buildIncidentPage } from './incidents';
 import { pressButton } from './interactions';
 import { renderConsole } from './operations';
 
 export const INCIDENT_ROUTE = 'GET /ops/incidents/incident-1';
-export const OPERATOR = { id: 'operator-1', name: 'Meera Nair' };
+export const OPERATOR = { id: 'operator-1', name: 'Meera Nair', role: 'ops', status: 'active' };
 
 export function renderAlerts(incident = buildIncident(), replies = {}) {
   return renderConsole({
-    'GET /ops/incidents': buildPage([incident]),
+    'GET /ops/incidents': buildIncidentPage([incident]),
     [INCIDENT_ROUTE]: incident,
     'GET /rides/ride-1/messages': [],
     ...replies,

@@ -1,9 +1,10 @@
-import { buildAssignedRide, buildTime } from './factories';
+import { buildAssignedRide, buildPage, buildTime } from './factories';
 
 export const REPORTER = {
   id: 'user-1',
   name: 'Ananya Rao',
   role: 'passenger',
+  status: 'active',
   phone: '+919000000001',
   emergencyContactName: 'Amma',
   emergencyContactPhone: '+919000000009',
@@ -12,6 +13,7 @@ const OTHER_PARTY = {
   id: 'driver-1',
   name: 'Lakshmi Gowda',
   role: 'driver',
+  status: 'active',
   phone: '+919000000002',
   emergencyContactName: null,
   emergencyContactPhone: null,
@@ -95,4 +97,13 @@ export function buildIncident(overrides) {
     notes: [],
     ...overrides,
   };
+}
+
+/** Returns `incident` as the queue lists it. */
+export function summarizeIncident({ events, notes, ride, ...summary }) {
+  return summary;
+}
+
+export function buildIncidentPage(incidents) {
+  return buildPage(incidents.map(summarizeIncident));
 }

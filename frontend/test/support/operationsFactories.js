@@ -16,21 +16,46 @@ export function buildApplication(overrides) {
 }
 
 export function buildAccount(overrides) {
-  return buildUser({ plate: null, verification: null, signInLockedUntil: null, ...overrides });
+  return buildUser({
+    plate: null,
+    verification: null,
+    deletedAt: null,
+    signInLockedUntil: null,
+    noWomanTravellerCount: 0,
+    ...overrides,
+  });
+}
+
+/** Returns `account` as a search lists it. */
+export function summarizeAccount({
+  deletedAt,
+  signInLockedUntil,
+  noWomanTravellerCount,
+  ...summary
+}) {
+  return summary;
 }
 
 export function buildReport(overrides) {
   return {
     id: 'report-1',
     rideId: 'ride-1',
+    reporterId: 'driver-1',
     reason: 'harassment',
     text: 'She shouted at me.',
     status: 'open',
     createdAt: '2026-01-05T04:30:00Z',
+    ...overrides,
+  };
+}
+
+/** A report as the queue lists it, with both people. */
+export function buildReportDetail(overrides) {
+  return buildReport({
     reporter: { id: 'driver-1', name: 'Shobha Naik', role: 'driver', status: 'active' },
     reportedUser: { id: 'user-1', name: 'Ananya Rao', role: 'passenger', status: 'active' },
     ...overrides,
-  };
+  });
 }
 
 export function buildRefund(overrides) {

@@ -16,9 +16,13 @@ export function buildFee(overrides) {
     disputeTicketId: null,
     isHeld: false,
     restsOnDistantArrival: false,
-    payment: null,
     ...overrides,
   };
+}
+
+/** A fee as a list holds it, with its latest payment. */
+export function buildFeeDetail(overrides) {
+  return buildFee({ payment: null, ...overrides });
 }
 
 export function buildRideRefund(overrides) {

@@ -32,3 +32,8 @@ export function buildAnsweredTicket(text) {
   const reply = buildTicketMessage({ id: 'message-2', isFromSupport: true, text });
   return buildTicket({ isAwaitingSupport: false, messages: [buildTicketMessage(), reply] });
 }
+
+/** Returns `ticket` as a list holds it. */
+export function summarizeTicket({ messages, ...summary }) {
+  return summary;
+}

@@ -6,6 +6,7 @@ import {
   buildPayment,
   buildTime,
 } from '../../../test/support/factories';
+import { buildFee } from '../../../test/support/payments';
 import { PENDING, SERVER_ERROR } from '../cannedServer';
 import {
   buildListStates,
@@ -20,7 +21,7 @@ import { disconnectServer, pressControl, scrollToText, selectTab, waitForText } 
 const user = PASSENGER;
 const DAY_S = 86_400;
 const OPEN_HISTORY = selectTab('Rides');
-const UNPAID_RIDE_FEE = { id: 'fee-1', kind: 'unpaid_ride', amount: 125, status: 'open' };
+const UNPAID_RIDE_FEE = buildFee({ id: 'fee-1', kind: 'unpaid_ride', amount: 125 });
 
 function buildPaymentState(overrides, steps) {
   return {
@@ -53,7 +54,7 @@ export function buildPastRide(ageDays, overrides) {
     },
     routePolyline: buildSampleTrip().routePolyline,
     payment: buildPayment({ status: 'paid' }),
-    rating: { stars: 4 },
+    rating: { stars: 4, comment: null },
     ...overrides,
   });
 }
@@ -64,7 +65,7 @@ export function buildLateCancellation() {
     statusTimes: { requested: buildTime(-DAY_S), cancelled: buildTime(300 - DAY_S) },
     driver: buildSampleTrip().driver,
     cancellationFee: 30,
-    fee: { id: 'fee-2', kind: 'late_cancellation', amount: 30, status: 'open' },
+    fee: buildFee({ id: 'fee-2', kind: 'late_cancellation', amount: 30 }),
   });
 }
 
@@ -109,10 +110,10 @@ export const AFTER_RIDE_STATES = {
       drivenDistanceM: 128_000,
       drivenDurationS: 15_000,
       fareLines: [
-        { kind: 'base', amount: 50 },
+        { kind: 'base', amount: 50, rate: null },
         { kind: 'distance', amount: 1536, rate: 12 },
         { kind: 'time', amount: 250, rate: 1 },
-        { kind: 'cap_reduction', amount: -32 },
+        { kind: 'cap_reduction', amount: -32, rate: null },
       ],
     }),
   'pay-and-rate-low-rating': () =>

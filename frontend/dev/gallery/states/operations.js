@@ -7,9 +7,10 @@ import {
 import {
   buildCompletionQuote,
   buildRefund,
-  buildReport,
+  buildReportDetail,
 } from '../../../test/support/operationsFactories';
-import { buildTicket, buildTicketMessage } from '../../../test/support/tickets';
+import { buildFee } from '../../../test/support/payments';
+import { buildTicket, buildTicketMessage, summarizeTicket } from '../../../test/support/tickets';
 import { PENDING, SERVER_ERROR } from '../cannedServer';
 import { buildListStates, buildLongTextRide, LONG_NAME } from '../samples';
 import { pressControl, selectTab, typeText } from '../steps';
@@ -21,7 +22,7 @@ const FARE_RULES = [
   { rideType: 'auto', base: 30, perKm: 10, perMin: 1, minimum: 50, cancelFee: 20 },
   { rideType: 'mini', base: 50, perKm: 12, perMin: 1, minimum: 80, cancelFee: 30 },
   { rideType: 'sedan', base: 70, perKm: 16, perMin: 2, minimum: 120, cancelFee: 40 },
-];
+].map((rule) => ({ ...rule, currency: 'INR' }));
 
 function buildActiveRide(status, ride = buildAssignedRide()) {
   return { ...ride, id: `ride-${status}`, status, statusTimes: { [status]: buildTime(-240) } };
@@ -48,26 +49,20 @@ function buildTickets() {
     buildTicket(),
     buildTicket({
       id: 'ticket-2',
-      user: { name: LONG_NAME },
+      user: { ...buildTicket().user, name: LONG_NAME },
       category: 'safety',
       isAwaitingSupport: false,
       lastMessagePreview: 'We have spoken to the driver and will call you this evening.',
     }),
-  ];
+  ].map(summarizeTicket);
 }
 
 function buildDisputeState(steps = []) {
   const messages = [buildTicketMessage({ text: 'The driver never came to my gate.' })];
   const ticket = buildTicket({ category: 'payment', rideId: 'ride-1', messages });
-  const fee = {
-    kind: 'late_cancellation',
-    amount: 30,
-    status: 'open',
-    isHeld: true,
-    disputeTicketId: ticket.id,
-  };
+  const fee = buildFee({ isHeld: true, disputeTicketId: ticket.id });
   const replies = {
-    'GET /tickets': buildPage([ticket]),
+    'GET /tickets': buildPage([summarizeTicket(ticket)]),
     'GET /tickets/ticket-1': ticket,
     'GET /rides/ride-1': buildCancelledRide({ fee }),
   };
@@ -138,7 +133,7 @@ export const OPERATIONS_STATES = {
     user: OPERATOR,
     steps: [selectTab('Tickets'), pressControl('Reports')],
     route: 'GET /ops/reports',
-    buildItems: () => [buildReport()],
+    buildItems: () => [buildReportDetail()],
   }),
 
   'operations-fares': () => buildFaresState(FARE_RULES),

@@ -1,6 +1,11 @@
 import { buildWeekEarnings } from '../../../test/support/earnings';
 import { buildPage, buildTime } from '../../../test/support/factories';
-import { buildAccount, buildApplication } from '../../../test/support/operationsFactories';
+import {
+  buildAccount,
+  buildApplication,
+  summarizeAccount,
+} from '../../../test/support/operationsFactories';
+import { buildFeeDetail } from '../../../test/support/payments';
 import { SERVER_ERROR } from '../cannedServer';
 import { buildListStates, buildPastRides, LONG_NAME } from '../samples';
 import { pressControl, scrollToText, selectTab, typeText } from '../steps';
@@ -38,17 +43,12 @@ const SUSPENDED_ACCOUNT = buildAccount({
   signInLockedUntil: buildTime(600),
   noWomanTravellerCount: 2,
 });
-const DISPUTED_FEE = {
-  id: 'fee-1',
-  rideId: 'ride-1',
-  kind: 'late_cancellation',
-  amount: 30,
-  status: 'open',
+const DISPUTED_FEE = buildFeeDetail({
   createdAt: buildTime(-86_400),
   disputeTicketId: 'ticket-1',
   isHeld: true,
   restsOnDistantArrival: true,
-};
+});
 
 function buildReviewState(reply, steps = []) {
   return buildConsoleState(
@@ -59,7 +59,7 @@ function buildReviewState(reply, steps = []) {
 
 function buildAccountState(reply, steps = []) {
   const replies = {
-    'GET /ops/users': buildPage([buildAccount()]),
+    'GET /ops/users': buildPage([summarizeAccount(buildAccount())]),
     'GET /ops/users/user-1': reply,
     'GET /ops/users/user-1/rides': buildPage(buildPastRides()),
     'GET /ops/users/user-1/fees': buildPage([DISPUTED_FEE]),
@@ -87,7 +87,13 @@ export const OPERATIONS_ACCOUNT_STATES = {
       scrollToText('Before you approve'),
     ]),
   'operations-review-reject': () => buildReviewState(APPLICANT, [pressControl('Reject')]),
-  'operations-review-rejected': () => buildReviewState({ ...APPLICANT, ...REJECTED }),
+  'operations-review-rejected': () =>
+    buildReviewState({
+      ...APPLICANT,
+      verification: 'rejected',
+      rejectionReason: REJECTED.rejectionReason,
+      rejectedParts: REJECTED.rejectedParts,
+    }),
   'operations-review-approved': () => buildReviewState({ ...APPLICANT, verification: 'approved' }),
   'operations-document': () =>
     buildReviewState(APPLICANT, [pressControl('Enlarge Driving licence')]),
@@ -98,11 +104,12 @@ export const OPERATIONS_ACCOUNT_STATES = {
     user: OPERATOR,
     steps: [selectTab('Accounts')],
     route: 'GET /ops/users',
-    buildItems: () => [
-      buildAccount(),
-      { ...DRIVER_ACCOUNT, id: 'user-2' },
-      { ...SUSPENDED_ACCOUNT, id: 'user-3' },
-    ],
+    buildItems: () =>
+      [
+        buildAccount(),
+        { ...DRIVER_ACCOUNT, id: 'user-2' },
+        { ...SUSPENDED_ACCOUNT, id: 'user-3' },
+      ].map(summarizeAccount),
   }),
   'operations-account': () => buildAccountState(buildAccount()),
   ...buildUnloadedStates('operations-account', buildAccountState),

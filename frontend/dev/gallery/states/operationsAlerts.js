@@ -1,16 +1,25 @@
-import { buildPage, buildTime } from '../../../test/support/factories';
+import { buildTime } from '../../../test/support/factories';
 import {
   buildIncident,
   buildIncidentEvent,
+  buildIncidentPage,
   buildLocation,
   CURRENT_VEHICLE,
   REPORTER,
   RIDE_FREE_FIELDS,
+  summarizeIncident,
 } from '../../../test/support/incidents';
+import { buildChatMessage } from '../../../test/support/messages';
 import { Refusal } from '../cannedServer';
 import { buildListStates, buildSampleTrip, LONG_NAME, LONG_PLACE } from '../samples';
 import { disconnectServer, pressControl, scrollToText, selectTab, waitForText } from '../steps';
-import { buildConsoleState, buildUnloadedStates, OPERATOR, WORKLOAD } from './operationsSamples';
+import {
+  buildConsoleState,
+  buildUnloadedStates,
+  OPERATOR,
+  OPERATOR_PERSON,
+  WORKLOAD,
+} from './operationsSamples';
 
 function buildSos(overrides) {
   return buildIncident({
@@ -52,7 +61,7 @@ function buildIncidents() {
       status: 'resolved',
       resolvedAt: buildTime(-900),
     }),
-  ];
+  ].map(summarizeIncident);
 }
 
 function buildTakenEvents() {
@@ -64,8 +73,8 @@ function buildTakenEvents() {
       placeLabel: 'Indiranagar',
       plate: 'KA03MX4821',
     },
-    { kind: 'taken', at: buildTime(-560), actor: OPERATOR },
-    { kind: 'note', at: buildTime(-400), actor: OPERATOR, text },
+    { kind: 'taken', at: buildTime(-560), actor: OPERATOR_PERSON },
+    { kind: 'note', at: buildTime(-400), actor: OPERATOR_PERSON, text },
     { kind: 'marked_safe', at: buildTime(-300) },
   ].map((event, index) => buildIncidentEvent({ ...event, version: index + 1 }));
 }
@@ -74,7 +83,7 @@ function buildTakenSos(overrides) {
   return buildSos({
     version: 4,
     status: 'acknowledged',
-    owner: OPERATOR,
+    owner: OPERATOR_PERSON,
     createdAt: buildTime(-600),
     markedSafeAt: buildTime(-300),
     events: buildTakenEvents(),
@@ -84,7 +93,12 @@ function buildTakenSos(overrides) {
 
 function buildRepeatedSos() {
   const raisedAt = buildTime(-8);
-  const event = { version: 5, at: raisedAt, position: buildLocation(), placeLabel: 'Domlur' };
+  const event = {
+    version: 5,
+    at: raisedAt,
+    position: { lat: 12.961, lng: 77.6387 },
+    placeLabel: 'Domlur',
+  };
   return buildSos({
     version: 5,
     createdAt: buildTime(-600),
@@ -113,7 +127,7 @@ function buildResolvedSos() {
     version: 5,
     kind: 'resolved',
     at: resolvedAt,
-    actor: OPERATOR,
+    actor: OPERATOR_PERSON,
   });
   return buildTakenSos({
     status: 'resolved',
@@ -126,12 +140,12 @@ function buildResolvedSos() {
 
 function buildIncidentState(reply, steps = [], actionReplies = {}) {
   const replies = {
-    'GET /ops/incidents': buildPage([buildSos()]),
+    'GET /ops/incidents': buildIncidentPage([buildSos()]),
     'GET /ops/incidents/incident-1': reply,
     'GET /rides/ride-1/messages': [
       { id: 'message-1', senderId: 'driver-1', text: 'I’m at gate 2', at: buildTime(-900) },
       { id: 'message-2', senderId: 'user-1', text: 'Coming down now', at: buildTime(-880) },
-    ],
+    ].map(buildChatMessage),
     ...actionReplies,
   };
   return buildConsoleState(replies, [pressControl('Open alert'), ...steps]);
@@ -162,9 +176,9 @@ export const OPERATIONS_ALERT_STATES = {
     buildItems: buildIncidents,
   }),
   'operations-alerts-long-text': () =>
-    buildConsoleState({ 'GET /ops/incidents': buildPage([buildLongTextSos()]) }),
+    buildConsoleState({ 'GET /ops/incidents': buildIncidentPage([buildLongTextSos()]) }),
   'operations-alerts-offline': () =>
-    buildConsoleState({ 'GET /ops/incidents': buildPage(buildIncidents()) }, [
+    buildConsoleState({ 'GET /ops/incidents': buildIncidentPage(buildIncidents()) }, [
       waitForText('SOS pressed'),
       disconnectServer(),
     ]),

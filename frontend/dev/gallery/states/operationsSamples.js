@@ -1,7 +1,14 @@
 import { buildUser } from '../../../test/support/factories';
 import { PENDING, SERVER_ERROR } from '../cannedServer';
 
-export const OPERATOR = buildUser({ id: 'operator-1', name: 'Meera Nair', role: 'ops' });
+/** The operator as an incident names its owner or an event its actor. */
+export const OPERATOR_PERSON = {
+  id: 'operator-1',
+  name: 'Meera Nair',
+  role: 'ops',
+  status: 'active',
+};
+export const OPERATOR = buildUser(OPERATOR_PERSON);
 
 export const WORKLOAD = {
   pendingDriverCount: 6,

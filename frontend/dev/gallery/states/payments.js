@@ -8,6 +8,8 @@ import {
   DROP,
   PICKUP,
 } from '../../../test/support/factories';
+import { buildNotice } from '../../../test/support/messages';
+import { buildFee, buildFeeDetail, buildRideRefund } from '../../../test/support/payments';
 import { buildSafetyReplies, buildSampleQuote, PASSENGER } from '../samples';
 import { pressControl, scrollToText, selectTab, waitForText } from '../steps';
 import { buildDetailState, buildLateCancellation, buildPastRide } from './afterRide';
@@ -17,7 +19,7 @@ const user = PASSENGER;
 const UPI_CONFIG = buildConfig({ paymentMethods: ['cash', 'digital'] });
 const OPEN_DRIVER_HISTORY = [selectTab('Earnings'), pressControl('Rides')];
 const CARRIED_FEE = { carriedFee: 30, carriedFeeSince: buildTime(-172_800), totalAmount: 155 };
-const HELD_FEE = {
+const HELD_FEE = buildFee({
   id: 'fee-2',
   kind: 'late_cancellation',
   amount: 30,
@@ -25,7 +27,7 @@ const HELD_FEE = {
   createdAt: buildTime(-86_400),
   disputeTicketId: 'ticket-1',
   isHeld: true,
-};
+});
 const REFUNDS = [
   { id: 'refund-1', reason: 'waived_fee', amount: 30 },
   {
@@ -35,7 +37,7 @@ const REFUNDS = [
     refundedAt: buildTime(),
     bankReference: 'UTR402918837465',
   },
-];
+].map(buildRideRefund);
 
 function buildUpiRide(paymentOverrides) {
   const payment = buildPayment({ method: 'digital', ...paymentOverrides });
@@ -89,15 +91,17 @@ function buildCreditState(status) {
 }
 
 function buildNoticeReplies(kinds) {
-  const notices = kinds.map((kind, index) => ({
-    id: kind,
-    kind,
-    amount: 125,
-    rideId: 'ride-1',
-    reason: kind === 'refund_sent' ? 'UTR402918837465' : null,
-    createdAt: buildTime(-600 * index),
-    readAt: index === 0 ? null : buildTime(-60),
-  }));
+  const notices = kinds.map((kind, index) =>
+    buildNotice({
+      id: kind,
+      kind,
+      amount: 125,
+      rideId: 'ride-1',
+      reason: kind === 'refund_sent' ? 'UTR402918837465' : null,
+      createdAt: buildTime(-600 * index),
+      readAt: index === 0 ? null : buildTime(-60),
+    }),
+  );
   return { 'GET /notices': buildPage(notices) };
 }
 
@@ -112,7 +116,7 @@ export const PAYMENT_STATES = {
       {},
       {
         steps: [selectTab('Profile'), pressControl('Fees')],
-        replies: { 'GET /fees': buildPage([HELD_FEE]) },
+        replies: { 'GET /fees': buildPage([buildFeeDetail(HELD_FEE)]) },
       },
     ),
   'payment-detail-failed': () => buildDetailState(buildUpiRide({ status: 'failed' })),

@@ -5,6 +5,7 @@ import {
   buildTime,
   PICKUP,
 } from '../../../test/support/factories';
+import { buildChatMessage } from '../../../test/support/messages';
 import { createFakeBattery } from '../../fakes/battery';
 import { PENDING, SERVER_ERROR } from '../cannedServer';
 import {
@@ -69,8 +70,26 @@ function buildDestinationQuoteState(reply) {
   return buildRideState(
     buildTrip(),
     [OPEN_DESTINATION_SEARCH, typeText('New destination', 'Jayadeva'), pressControl('Jayadeva')],
-    { 'GET /places': [LONG_PLACE], 'POST /rides/ride-1/destination-quotes': reply },
+    {
+      'GET /places': [{ ...LONG_PLACE, distanceM: 8400 }],
+      'POST /rides/ride-1/destination-quotes': reply,
+    },
   );
+}
+
+function buildDestinationQuote() {
+  const { id, distanceM, durationS, polyline, expiresAt, carriedFee } = buildSampleQuote();
+  return {
+    id,
+    distanceM,
+    durationS,
+    polyline,
+    expiresAt,
+    carriedFee,
+    drop: LONG_PLACE,
+    estimatedFare: 168,
+    maximumFare: 202,
+  };
 }
 
 function buildChatState(reply, steps = []) {
@@ -86,11 +105,13 @@ function buildMessages() {
     },
     { senderId: 'driver-1', preset: 'stuck_in_traffic' },
     { senderId: 'driver-1', text: 'ಎರಡು ನಿಮಿಷದಲ್ಲಿ ಬರುತ್ತೇನೆ' },
-  ].map((message, index) => ({
-    id: `message-${index}`,
-    at: buildTime(index * 60 - 240),
-    ...message,
-  }));
+  ].map((message, index) =>
+    buildChatMessage({
+      id: `message-${index}`,
+      at: buildTime(index * 60 - 240),
+      ...message,
+    }),
+  );
 }
 
 function setLowBattery() {
@@ -170,13 +191,7 @@ export const RIDE_STATES = {
   'change-destination': () => buildRideState(buildTrip(), [OPEN_DESTINATION_SEARCH]),
   'destination-pin': () =>
     buildRideState(buildTrip(), [OPEN_DESTINATION_SEARCH, pressControl('Choose on map')]),
-  'destination-quote': () =>
-    buildDestinationQuoteState({
-      ...buildSampleQuote(),
-      drop: LONG_PLACE,
-      estimatedFare: 168,
-      maximumFare: 202,
-    }),
+  'destination-quote': () => buildDestinationQuoteState(buildDestinationQuote()),
   'destination-quote-loading': () => buildDestinationQuoteState(PENDING),
   'destination-quote-error': () => buildDestinationQuoteState(SERVER_ERROR),
 };

@@ -32,7 +32,15 @@ export const SHARED_TRIP_STATES = {
   'shared-trip-sos': () => buildSosState(),
   'shared-trip-sos-pickup': () =>
     buildSosState(
-      { location: buildSharedLocation({ ...PICKUP, at: null, source: 'pickup' }) },
+      {
+        location: buildSharedLocation({
+          lat: PICKUP.lat,
+          lng: PICKUP.lng,
+          label: PICKUP.label,
+          at: null,
+          source: 'pickup',
+        }),
+      },
       { ...NO_DRIVER, endedAt: buildTime(), isReplacingDriver: true },
     ),
   'shared-trip-sos-unknown-location': () =>

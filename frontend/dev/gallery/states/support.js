@@ -1,5 +1,6 @@
 import { buildPage, buildTime } from '../../../test/support/factories';
-import { buildTicket, buildTicketMessage } from '../../../test/support/tickets';
+import { buildNotice } from '../../../test/support/messages';
+import { buildTicket, buildTicketMessage, summarizeTicket } from '../../../test/support/tickets';
 import { PENDING, SERVER_ERROR } from '../cannedServer';
 import { buildListStates, buildPastRides, PASSENGER } from '../samples';
 import { disconnectServer, pressControl, selectTab, typeText, waitForText } from '../steps';
@@ -16,11 +17,13 @@ function buildNotices() {
     { kind: 'driver_arrived', createdAt: buildTime(-DAY_S) },
     { kind: 'report_reviewed', createdAt: buildTime(-3 * DAY_S) },
   ];
-  return notices.map((notice, index) => ({
-    id: `notice-${index}`,
-    readAt: buildTime(-60),
-    ...notice,
-  }));
+  return notices.map((notice, index) =>
+    buildNotice({
+      id: `notice-${index}`,
+      readAt: buildTime(-60),
+      ...notice,
+    }),
+  );
 }
 
 function buildAnsweredRideTicket(overrides) {
@@ -52,7 +55,7 @@ function buildTickets() {
       lastMessagePreview: 'We have waived the fee.',
       updatedAt: buildTime(-6 * DAY_S),
     }),
-  ];
+  ].map(summarizeTicket);
 }
 
 function buildState(steps, replies) {

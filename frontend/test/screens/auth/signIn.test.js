@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import hindiAuth from '../../../src/locales/hi/auth.json';
 import hindiCommon from '../../../src/locales/hi/common.json';
-import { buildTime, buildUser } from '../../support/factories';
+import { buildSentCode, buildTime, buildUser } from '../../support/factories';
 import { createFakeServer, ErrorReply, failConnection, timeOut } from '../../support/fakeServer';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
@@ -26,7 +26,7 @@ async function submitCode(text = '482916') {
 
 beforeEach(() => {
   server = createFakeServer();
-  server.setReply('POST /auth/otp/request', { phone: PHONE, resendAt: buildTime(30) });
+  server.setReply('POST /auth/otp/request', buildSentCode({ phone: PHONE }));
   server.setReply('POST /auth/otp/verify', { token: 'new-token', user: null });
 });
 
@@ -160,7 +160,7 @@ describe('code', () => {
     server.setReply('POST /auth/otp/request', { phone: PHONE, resendAt: buildTime(-1) });
     await submitPhone();
     await screen.findByText('Enter the 6-digit code');
-    server.setReply('POST /auth/otp/request', { phone: PHONE, resendAt: buildTime(30) });
+    server.setReply('POST /auth/otp/request', buildSentCode({ phone: PHONE }));
 
     await pressButton('Resend code');
 

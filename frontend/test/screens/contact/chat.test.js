@@ -2,28 +2,17 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking, RefreshControl } from 'react-native';
 
 import { renderDriverApp } from '../../support/driver';
-import {
-  buildAssignedRide,
-  buildCompletedRide,
-  buildConfig,
-  buildTime,
-} from '../../support/factories';
+import { buildAssignedRide, buildCompletedRide, buildConfig } from '../../support/factories';
 import { createFakeServer, failConnection } from '../../support/fakeServer';
 import { enterText, pressButton } from '../../support/interactions';
+import { buildChatMessage } from '../../support/messages';
 import { renderApp } from '../../support/renderApp';
 
 const LIST_ROUTE = 'GET /rides/ride-1/messages';
 const SEND_ROUTE = 'POST /rides/ride-1/messages';
 
 function buildMessage(overrides) {
-  return {
-    id: 'message-1',
-    senderId: 'driver-1',
-    text: 'At gate 2',
-    preset: null,
-    at: buildTime(),
-    ...overrides,
-  };
+  return buildChatMessage({ text: 'At gate 2', ...overrides });
 }
 
 async function renderRide({ messages = [], relayNumber = null } = {}) {
@@ -31,7 +20,11 @@ async function renderRide({ messages = [], relayNumber = null } = {}) {
   server.setReply('GET /config', buildConfig({ relayNumber }));
   server.setReply(LIST_ROUTE, messages);
   server.setReply(SEND_ROUTE, ({ body }) => {
-    const message = buildMessage({ senderId: 'user-1', text: body.text, preset: body.preset });
+    const message = buildMessage({
+      senderId: 'user-1',
+      text: body.text ?? null,
+      preset: body.preset ?? null,
+    });
     server.setReply(LIST_ROUTE, [message]);
     return message;
   });

@@ -1,16 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPage, buildTime } from '../../support/factories';
+import { buildPage, buildWorkload } from '../../support/factories';
 import { pressButton, pressByRole } from '../../support/interactions';
+import { buildNotice } from '../../support/messages';
 import { renderConsole } from '../../support/operations';
-import { buildReport } from '../../support/operationsFactories';
+import { buildReport, buildReportDetail } from '../../support/operationsFactories';
 
 const DECISION_ROUTE = 'PUT /ops/reports/report-1/status';
 
 async function openReports() {
   const pages = {
-    open: buildPage([buildReport()]),
-    dismissed: buildPage([buildReport({ status: 'dismissed', text: 'Muddy seat.' })]),
+    open: buildPage([buildReportDetail()]),
+    dismissed: buildPage([buildReportDetail({ status: 'dismissed', text: 'Muddy seat.' })]),
   };
   const server = await renderConsole({
     'GET /ops/reports': ({ params }) => pages[params.status],
@@ -24,7 +25,9 @@ async function openReports() {
 
 describe('ReportQueue', () => {
   it('counts open tickets and reports together on the Tickets tab', async () => {
-    await renderConsole({ 'GET /ops/workload': { openTicketCount: 2, openReportCount: 3 } });
+    await renderConsole({
+      'GET /ops/workload': buildWorkload({ openTicketCount: 2, openReportCount: 3 }),
+    });
 
     expect(await screen.findByRole('tab', { name: 'Tickets, 5 waiting' })).toBeOnTheScreen();
   });
@@ -43,10 +46,10 @@ describe('ReportQueue', () => {
   });
 
   it('opens from the notice of a new report', async () => {
-    const notice = { id: 'notice-1', kind: 'report_filed', createdAt: buildTime(), readAt: null };
+    const notice = buildNotice({ kind: 'report_filed' });
     await renderConsole({
       'GET /notices': buildPage([notice]),
-      'GET /ops/reports': buildPage([buildReport()]),
+      'GET /ops/reports': buildPage([buildReportDetail()]),
     });
     await pressButton('Inbox');
 

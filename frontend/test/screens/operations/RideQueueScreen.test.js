@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildAssignedRide, buildPage, buildTime } from '../../support/factories';
+import {
+  buildAssignedRide,
+  buildCancelledRide,
+  buildCompletedRide,
+  buildPage,
+  buildTime,
+  buildWorkload,
+} from '../../support/factories';
 import { ErrorReply, failConnection } from '../../support/fakeServer';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { renderConsole } from '../../support/operations';
@@ -27,7 +34,7 @@ describe('active rides', () => {
       'POST /ops/rides/ride-1/no-woman-traveller',
     ],
   ])('ends a ride with status %s through %s', async (status, label, confirmLabel, route) => {
-    const server = await openRides([buildActiveRide(status)], { [route]: null });
+    const server = await openRides([buildActiveRide(status)], { [route]: buildCancelledRide() });
     await pressButton(label);
     server.setReply('GET /ops/rides', buildPage());
 
@@ -62,7 +69,7 @@ describe('completing a trip', () => {
   async function openCompletion(quoteReply = buildCompletionQuote()) {
     const server = await openRides([buildActiveRide('in_trip')], {
       [QUOTE_ROUTE]: quoteReply,
-      [COMPLETION_ROUTE]: null,
+      [COMPLETION_ROUTE]: buildCompletedRide(),
     });
     await pressButton('Complete trip');
     return server;
@@ -134,7 +141,7 @@ describe('completing a trip', () => {
 
 describe('refunds', () => {
   it('counts those that are due on their filter', async () => {
-    await openRides([], { 'GET /ops/workload': { dueRefundCount: 2 } });
+    await openRides([], { 'GET /ops/workload': buildWorkload({ dueRefundCount: 2 }) });
 
     expect(await screen.findByRole('button', { name: 'Refunds due · 2' })).toBeOnTheScreen();
   });

@@ -4,11 +4,11 @@ import { buildCancelledRide, buildPage } from '../../support/factories';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { renderConsole } from '../../support/operations';
 import { buildAccount } from '../../support/operationsFactories';
-import { buildFee } from '../../support/payments';
-import { buildAnsweredTicket, buildTicket } from '../../support/tickets';
+import { buildFee, buildFeeDetail } from '../../support/payments';
+import { buildAnsweredTicket, buildTicket, summarizeTicket } from '../../support/tickets';
 
 async function renderTicketQueue(replies) {
-  const ticketsByStatus = { open: [buildTicket()], closed: [] };
+  const ticketsByStatus = { open: [summarizeTicket(buildTicket())], closed: [] };
   const server = await renderConsole({
     'GET /tickets': ({ params }) => buildPage(ticketsByStatus[params.status]),
     'GET /tickets/ticket-1': buildTicket(),
@@ -51,7 +51,7 @@ describe('TicketQueue', () => {
       'GET /tickets/ticket-1': buildTicket({ rideId: 'ride-1' }),
       'GET /rides/ride-1': buildCancelledRide({ fee }),
       'GET /ops/users/user-1': buildAccount(),
-      'GET /ops/users/user-1/fees': buildPage([fee]),
+      'GET /ops/users/user-1/fees': buildPage([buildFeeDetail(fee)]),
     });
     await pressButton(/Ananya Rao/);
 

@@ -8,16 +8,21 @@ import {
   buildPage,
   buildStartedRide,
   buildTime,
+  buildUser,
 } from '../../support/factories';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { renderConsole } from '../../support/operations';
-import { buildAccount, buildReport } from '../../support/operationsFactories';
-import { buildFee } from '../../support/payments';
+import {
+  buildAccount,
+  buildReportDetail,
+  summarizeAccount,
+} from '../../support/operationsFactories';
+import { buildFee, buildFeeDetail } from '../../support/payments';
 import { waitOutPressGuard } from '../../support/timers';
 
 async function openAccount(account, replies) {
   const server = await renderConsole({
-    'GET /ops/users': buildPage([account]),
+    'GET /ops/users': buildPage([summarizeAccount(account)]),
     'GET /ops/users/user-1': account,
     'GET /ops/users/user-1/rides': buildPage(),
     ...replies,
@@ -29,7 +34,10 @@ async function openAccount(account, replies) {
 
 describe('AccountSearchScreen', () => {
   it('lists the accounts that match the trimmed query', async () => {
-    const pages = { '': buildPage(), 'KA 01': buildPage([buildAccount({ name: 'Shobha Naik' })]) };
+    const pages = {
+      '': buildPage(),
+      'KA 01': buildPage([summarizeAccount(buildAccount({ name: 'Shobha Naik' }))]),
+    };
     await renderConsole({ 'GET /ops/users': ({ params }) => pages[params.q] });
     await pressByRole('tab', 'Accounts');
 
@@ -66,7 +74,7 @@ describe('AccountScreen', () => {
   });
 
   it('lists the reports by or about her', async () => {
-    const pages = { 'user-1': buildPage([buildReport()]) };
+    const pages = { 'user-1': buildPage([buildReportDetail()]) };
     await openAccount(buildAccount(), { 'GET /ops/reports': ({ params }) => pages[params.userId] });
 
     await pressButton('Reports');
@@ -87,7 +95,7 @@ describe('AccountScreen', () => {
 
   it('waives an open fee after confirmation', async () => {
     await openAccount(buildAccount(), {
-      'GET /ops/users/user-1/fees': buildPage([buildFee()]),
+      'GET /ops/users/user-1/fees': buildPage([buildFeeDetail()]),
       'POST /ops/fees/fee-1/waiver': buildFee({ status: 'waived' }),
     });
     await pressButton('Fees');
@@ -101,7 +109,7 @@ describe('AccountScreen', () => {
   it('records the payment of an open fee with its reference', async () => {
     const route = 'POST /ops/fees/fee-1/payment';
     const server = await openAccount(buildAccount(), {
-      'GET /ops/users/user-1/fees': buildPage([buildFee()]),
+      'GET /ops/users/user-1/fees': buildPage([buildFeeDetail()]),
       [route]: buildFee({ status: 'settled' }),
     });
     await pressButton('Fees');
@@ -118,7 +126,7 @@ describe('AccountScreen', () => {
     'offers only the waiver of a fee with %j',
     async (overrides) => {
       await openAccount(buildAccount(), {
-        'GET /ops/users/user-1/fees': buildPage([buildFee(overrides)]),
+        'GET /ops/users/user-1/fees': buildPage([buildFeeDetail(overrides)]),
       });
 
       await pressButton('Fees');
@@ -130,7 +138,7 @@ describe('AccountScreen', () => {
 
   it('upholds a held fee after confirmation', async () => {
     await openAccount(buildAccount(), {
-      'GET /ops/users/user-1/fees': buildPage([buildFee({ isHeld: true })]),
+      'GET /ops/users/user-1/fees': buildPage([buildFeeDetail({ isHeld: true })]),
       'POST /ops/fees/fee-1/upholding': buildFee(),
     });
     await pressButton('Fees');
@@ -143,7 +151,7 @@ describe('AccountScreen', () => {
 
   it('warns that waiving a paid fee creates a refund', async () => {
     await openAccount(buildAccount(), {
-      'GET /ops/users/user-1/fees': buildPage([buildFee({ status: 'settled' })]),
+      'GET /ops/users/user-1/fees': buildPage([buildFeeDetail({ status: 'settled' })]),
     });
     await pressButton('Fees');
 
@@ -174,7 +182,7 @@ describe('AccountScreen', () => {
   it('lifts a suspension with a reason', async () => {
     const route = 'DELETE /ops/users/user-1/suspension';
     const server = await openAccount(buildAccount({ status: 'suspended' }), {
-      [route]: buildAccount(),
+      [route]: buildUser(),
     });
     await pressButton('Lift suspension');
     await enterText('Reason', 'Appeal accepted.');

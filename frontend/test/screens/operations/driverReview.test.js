@@ -1,7 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { getDevice } from '../../../src/services/device';
-import { buildPage } from '../../support/factories';
+import { buildPage, buildWorkload } from '../../support/factories';
 import { ErrorReply, failConnection } from '../../support/fakeServer';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { OPERATIONS_CHANGED, renderConsole } from '../../support/operations';
@@ -49,7 +49,7 @@ describe('DriverQueueScreen', () => {
   });
 
   it('counts the pending applications on its tab', async () => {
-    await renderConsole({ 'GET /ops/workload': { pendingDriverCount: 6 } });
+    await renderConsole({ 'GET /ops/workload': buildWorkload({ pendingDriverCount: 6 }) });
 
     expect(await screen.findByRole('tab', { name: 'Drivers, 6 waiting' })).toBeOnTheScreen();
   });
@@ -61,7 +61,7 @@ describe('DriverReviewScreen', () => {
 
     await openReview({
       'GET /ops/drivers': buildPage([earlierApplication, buildApplication()]),
-      'GET /ops/workload': { pendingDriverCount: 6 },
+      'GET /ops/workload': buildWorkload({ pendingDriverCount: 6 }),
     });
 
     expect(await screen.findByText('2 of 6')).toBeOnTheScreen();

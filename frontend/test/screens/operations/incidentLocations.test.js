@@ -3,9 +3,10 @@ import { setStringAsync } from 'expo-clipboard';
 import { Linking, Share } from 'react-native';
 import MapView from 'react-native-maps';
 
-import { buildPage, buildTime } from '../../support/factories';
+import { buildTime } from '../../support/factories';
 import {
   buildIncident,
+  buildIncidentPage,
   buildLocation,
   CURRENT_VEHICLE,
   RIDE_FREE_FIELDS,
@@ -168,7 +169,7 @@ describe('the map of an incident', () => {
   it('is mounted for only the first SOS of the list', async () => {
     const incidents = [buildIncident(), buildIncident({ id: 'incident-2' })];
 
-    await renderConsole({ 'GET /ops/incidents': buildPage(incidents) });
+    await renderConsole({ 'GET /ops/incidents': buildIncidentPage(incidents) });
 
     expect(await screen.findAllByText('SOS pressed')).toHaveLength(2);
     expect(screen.getAllByTestId('phone-map', { includeHiddenElements: true })).toHaveLength(1);
@@ -185,7 +186,7 @@ describe('an incident after a change of driver', () => {
   });
 
   it('marks the current vehicle on the map', async () => {
-    const position = { lat: 12.97, lng: 77.65, at: buildTime(-180) };
+    const position = { lat: 12.97, lng: 77.65, heading: null, at: buildTime(-180) };
 
     await openMap(buildIncident({ currentVehicle: { ...CURRENT_VEHICLE, position } }));
 
@@ -214,8 +215,8 @@ describe('a driver’s SOS without a ride', () => {
     expect(screen.queryByText(/^(Trip|Chat)$/)).not.toBeOnTheScreen();
   });
 
-  it('lists no vehicle when plate is null', async () => {
-    await openIncident(buildIncident({ ...RIDE_FREE_FIELDS, plate: null }));
+  it('lists no vehicle when the plate has been erased', async () => {
+    await openIncident(buildIncident({ ...RIDE_FREE_FIELDS, plate: '' }));
 
     expect(screen.queryByText(/^Vehicle/)).not.toBeOnTheScreen();
   });

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { getDevice } from '../../../src/services/device';
+import { buildWorkload } from '../../support/factories';
 import { ErrorReply } from '../../support/fakeServer';
 import { buildIncident, buildIncidentEvent } from '../../support/incidents';
 import {
@@ -158,7 +159,7 @@ describe('a repeated alarm', () => {
 
   it('sounds on the screen of an incident that was taken', async () => {
     const server = await openIncident(buildIncident({ status: 'acknowledged', owner: OPERATOR }));
-    server.setReply('GET /ops/workload', { untakenUrgentIncidentCount: 1 });
+    server.setReply('GET /ops/workload', buildWorkload({ untakenUrgentIncidentCount: 1 }));
 
     await repeatSos(server);
 

@@ -2,9 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { getDevice } from '../../../src/services/device';
-import { buildPage, buildTime } from '../../support/factories';
+import { buildPage, buildTime, buildWorkload } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
-import { buildIncident, buildIncidentEvent } from '../../support/incidents';
+import { buildIncident, buildIncidentEvent, buildIncidentPage } from '../../support/incidents';
 import {
   INCIDENT_ROUTE,
   openIncident,
@@ -15,7 +15,7 @@ import { enterText, pressButton, pressByRole } from '../../support/interactions'
 import { OPERATIONS_CHANGED, renderConsole } from '../../support/operations';
 
 const NOTE_ROUTE = 'POST /ops/incidents/incident-1/notes';
-const ALARM_REPLIES = { 'GET /ops/workload': { untakenUrgentIncidentCount: 1 } };
+const ALARM_REPLIES = { 'GET /ops/workload': buildWorkload({ untakenUrgentIncidentCount: 1 }) };
 
 function setActionReply(server, action, updatedIncident) {
   server.setReply(`POST /ops/incidents/incident-1/${action}`, () => {
@@ -37,7 +37,7 @@ describe('IncidentQueueScreen', () => {
   it('lists a new SOS when the server announces a change', async () => {
     const server = await renderConsole({});
     await screen.findByText('No safety alerts');
-    server.setReply('GET /ops/incidents', buildPage([buildIncident()]));
+    server.setReply('GET /ops/incidents', buildIncidentPage([buildIncident()]));
 
     await server.emit(OPERATIONS_CHANGED);
 
@@ -53,7 +53,7 @@ describe('IncidentQueueScreen', () => {
   });
 
   it('filters by status', async () => {
-    const pages = { undefined: buildPage([buildIncident()]), resolved: buildPage() };
+    const pages = { undefined: buildIncidentPage([buildIncident()]), resolved: buildPage() };
     await renderConsole({ 'GET /ops/incidents': ({ params }) => pages[params.status] });
 
     await pressButton('Resolved');
@@ -72,7 +72,7 @@ describe('incident alarm', () => {
   it('sounds on another tab when an urgent incident opens', async () => {
     const server = await renderConsole({});
     await pressByRole('tab', 'Drivers');
-    server.setReply('GET /ops/workload', { untakenUrgentIncidentCount: 1 });
+    server.setReply('GET /ops/workload', buildWorkload({ untakenUrgentIncidentCount: 1 }));
 
     await server.emit(OPERATIONS_CHANGED);
 
@@ -81,7 +81,10 @@ describe('incident alarm', () => {
 
   it('stays silent for a low-priority incident', async () => {
     await renderConsole({
-      'GET /ops/workload': { unresolvedIncidentCount: 1, untakenUrgentIncidentCount: 0 },
+      'GET /ops/workload': buildWorkload({
+        unresolvedIncidentCount: 1,
+        untakenUrgentIncidentCount: 0,
+      }),
     });
 
     await screen.findByRole('tab', { name: 'Alerts, 1 waiting' });
@@ -92,7 +95,7 @@ describe('incident alarm', () => {
   it('stops once the incident is taken', async () => {
     const server = await renderConsole(ALARM_REPLIES);
     await waitFor(() => expect(getDevice().alarm.startSound).toHaveBeenCalled());
-    server.setReply('GET /ops/workload', { untakenUrgentIncidentCount: 0 });
+    server.setReply('GET /ops/workload', buildWorkload({ untakenUrgentIncidentCount: 0 }));
 
     await server.emit(OPERATIONS_CHANGED);
 

@@ -3,7 +3,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildPage, buildPayment } from '../../support/factories';
 import { failConnection } from '../../support/fakeServer';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
-import { buildCheckout, buildFee, CHECKOUT_URL, offerUpi } from '../../support/payments';
+import {
+  buildCheckout,
+  buildFee,
+  buildFeeDetail,
+  CHECKOUT_URL,
+  offerUpi,
+} from '../../support/payments';
 import { renderApp } from '../../support/renderApp';
 
 const DISPUTE_ROUTE = 'POST /fees/fee-1/dispute';
@@ -31,7 +37,7 @@ describe('FeesScreen', () => {
   });
 
   it('opens the checkout of an open fee', async () => {
-    const { server, device } = await openFees([buildFee()]);
+    const { server, device } = await openFees([buildFeeDetail()]);
     server.setReply('POST /fees/fee-1/payment', buildCheckout());
 
     await pressButton('Pay ₹30 by UPI');
@@ -41,7 +47,7 @@ describe('FeesScreen', () => {
 
   it('reports no UPI failure for a cash ride that was not paid', async () => {
     await openFees([
-      buildFee({ kind: 'unpaid_ride', payment: buildPayment({ status: 'failed' }) }),
+      buildFeeDetail({ kind: 'unpaid_ride', payment: buildPayment({ status: 'failed' }) }),
     ]);
     await screen.findByText('Unpaid ride');
 
@@ -49,9 +55,9 @@ describe('FeesScreen', () => {
   });
 
   it('shows a fee as paid when the server reports the change', async () => {
-    const { server } = await openFees([buildFee()]);
+    const { server } = await openFees([buildFeeDetail()]);
     await screen.findByText('Open');
-    server.setReply('GET /fees', buildPage([buildFee({ status: 'settled' })]));
+    server.setReply('GET /fees', buildPage([buildFeeDetail({ status: 'settled' })]));
 
     await server.emit({ type: 'data.changed', topic: 'fees' });
 
@@ -59,14 +65,14 @@ describe('FeesScreen', () => {
   });
 
   it('offers no direct payment of a fee that a ride carries', async () => {
-    await openFees([buildFee({ reservedByRideId: 'ride-2' })]);
+    await openFees([buildFeeDetail({ reservedByRideId: 'ride-2' })]);
 
     expect(await screen.findByText(/Included in the total/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Pay ₹30 by UPI' })).toBeNull();
   });
 
   it('tells her when a dispute waives the fee at once', async () => {
-    const { server } = await openFees([buildFee({ restsOnDistantArrival: true })]);
+    const { server } = await openFees([buildFeeDetail({ restsOnDistantArrival: true })]);
     server.setReply(DISPUTE_ROUTE, buildFee({ status: 'waived' }));
 
     await sendDispute('She never came.');
@@ -75,7 +81,7 @@ describe('FeesScreen', () => {
   });
 
   it('keeps the text of a dispute that was not sent', async () => {
-    const { server } = await openFees([buildFee()]);
+    const { server } = await openFees([buildFeeDetail()]);
     server.setReply(DISPUTE_ROUTE, failConnection);
 
     await sendDispute('She never came.');

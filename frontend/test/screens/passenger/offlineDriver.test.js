@@ -17,7 +17,12 @@ const POSITION_ROUTE = 'PUT /rides/ride-1/passenger-position';
 const CANCEL_ROUTE = 'POST /rides/ride-1/cancel';
 
 async function renderRide({ buildRide = buildStartedRide, positionAgeS = 60, permission } = {}) {
-  const driverPosition = { ...PICKUP, heading: 0, at: buildTime(-positionAgeS) };
+  const driverPosition = {
+    lat: PICKUP.lat,
+    lng: PICKUP.lng,
+    heading: 0,
+    at: buildTime(-positionAgeS),
+  };
   const { server } = await renderApp({
     ride: buildRide({ driverPosition }),
     device: { location: createFakeLocation({ ...DROP, permission }) },

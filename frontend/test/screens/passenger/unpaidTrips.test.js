@@ -4,7 +4,7 @@ import { buildQuote, createBookingServer, openRideOptions } from '../../support/
 import { buildPage } from '../../support/factories';
 import { ErrorReply } from '../../support/fakeServer';
 import { pressButton, pressByRole } from '../../support/interactions';
-import { buildFee, buildUpiRide, offerUpi } from '../../support/payments';
+import { buildFeeDetail, buildUpiRide, offerUpi } from '../../support/payments';
 import { renderApp } from '../../support/renderApp';
 
 const REFUSING_QUOTE = buildQuote({ unpaidTripsAmount: 279 });
@@ -40,7 +40,7 @@ describe('booking with unpaid trips', () => {
   });
 
   it('leads to the payment of a trip that has become a fee', async () => {
-    const fee = buildFee({ kind: 'unpaid_ride', amount: 154 });
+    const fee = buildFeeDetail({ kind: 'unpaid_ride', amount: 154 });
     await renderRideOptions({ 'GET /fees': buildPage([fee]) });
 
     await pressButton('Pay unpaid trips');

@@ -31,8 +31,12 @@ async function enterPlaceName(name) {
 describe('saved places', () => {
   beforeEach(() => {
     server.setReply(SAVE_ROUTE, ({ body }) => {
-      server.setReply('GET /me/saved-places', [buildSavedPlace(body)]);
-      return buildSavedPlace(body);
+      const savedPlace = buildSavedPlace({
+        ...body,
+        place: { ...body.place, area: 'Indiranagar' },
+      });
+      server.setReply('GET /me/saved-places', [savedPlace]);
+      return savedPlace;
     });
   });
 

@@ -16,10 +16,10 @@ import { renderApp } from '../../support/renderApp';
 
 // Without an offset, these are times in the phone's time zone.
 const STATUS_TIMES = {
-  requested: '2026-01-11T20:41:00',
-  arrived: '2026-01-11T20:46:00',
-  in_trip: '2026-01-11T20:47:00',
-  completed: '2026-01-11T21:16:00',
+  requested: new Date('2026-01-11T20:41:00').toISOString(),
+  arrived: new Date('2026-01-11T20:46:00').toISOString(),
+  in_trip: new Date('2026-01-11T20:47:00').toISOString(),
+  completed: new Date('2026-01-11T21:16:00').toISOString(),
 };
 
 function buildPaidRide(overrides) {

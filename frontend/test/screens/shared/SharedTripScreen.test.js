@@ -111,8 +111,8 @@ describe('SharedTripScreen', () => {
 
 describe('SharedTripScreen with an SOS', () => {
   // Without an offset, these are times in the phone's time zone.
-  const RAISED_AT = '2026-01-11T20:47:00';
-  const LATER = '2026-01-11T21:05:00';
+  const RAISED_AT = new Date('2026-01-11T20:47:00').toISOString();
+  const LATER = new Date('2026-01-11T21:05:00').toISOString();
 
   function openSosLink(sos, trip) {
     return openLink(buildSharedTrip({ sos: buildSharedSos(sos), ...trip }));
@@ -149,7 +149,7 @@ describe('SharedTripScreen with an SOS', () => {
   it('lists the person and the vehicle, each with its own age', async () => {
     await openSosLink(
       { location: buildSharedLocation({ at: buildTime(-120) }) },
-      { position: { lat: 12.97, lng: 77.64, label: 'Ulsoor', at: buildTime(-300) } },
+      { position: { lat: 12.97, lng: 77.64, label: 'Ulsoor', heading: null, at: buildTime(-300) } },
     );
 
     expect(await screen.findByText('Domlur · 2 min ago')).toBeOnTheScreen();

@@ -4,12 +4,13 @@ import { renderDriverApp } from '../../support/driver';
 import { buildCompletedRide, buildPage, buildPayment } from '../../support/factories';
 import { createFakeServer, failConnection } from '../../support/fakeServer';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
+import { buildReport } from '../../support/operationsFactories';
 import { renderApp } from '../../support/renderApp';
 
 const REPORT_ROUTE = 'POST /rides/ride-1/reports';
 const TEXT_LABEL = 'Tell us what happened';
 
-async function renderReportFromCollect(reply = { id: 'report-1' }) {
+async function renderReportFromCollect(reply = buildReport()) {
   const { server } = await renderDriverApp({
     ride: buildCompletedRide(),
     replies: { [REPORT_ROUTE]: reply },
@@ -38,7 +39,7 @@ describe('ReportScreen', () => {
     const ride = buildCompletedRide({ payment: buildPayment({ status: 'paid' }) });
     const server = createFakeServer();
     server.setReply('GET /rides', buildPage([ride]));
-    server.setReply(REPORT_ROUTE, { id: 'report-1' });
+    server.setReply(REPORT_ROUTE, buildReport());
     await renderApp({ server, ride });
     await pressByRole('tab', 'Rides');
     await pressButton(/Forum Mall/);

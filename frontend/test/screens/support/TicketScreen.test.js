@@ -5,14 +5,14 @@ import { buildAssignedRide, buildPage } from '../../support/factories';
 import { createFakeServer, ErrorReply, failConnection } from '../../support/fakeServer';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-import { buildAnsweredTicket, buildTicket } from '../../support/tickets';
+import { buildAnsweredTicket, buildTicket, summarizeTicket } from '../../support/tickets';
 
 const TICKET_ROUTE = 'GET /tickets/ticket-1';
 const REPLY_ROUTE = 'POST /tickets/ticket-1/messages';
 
 async function renderTicket(reply = buildTicket()) {
   const server = createFakeServer();
-  server.setReply('GET /tickets', buildPage([buildTicket()]));
+  server.setReply('GET /tickets', buildPage([summarizeTicket(buildTicket())]));
   server.setReply(TICKET_ROUTE, reply);
   await renderApp({ server });
   await pressByRole('tab', 'Support');

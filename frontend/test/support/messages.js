@@ -1,0 +1,26 @@
+import { buildTime } from './factories';
+
+export function buildChatMessage(overrides) {
+  return {
+    id: 'message-1',
+    senderId: 'driver-1',
+    text: null,
+    preset: null,
+    at: buildTime(),
+    ...overrides,
+  };
+}
+
+export function buildNotice(overrides) {
+  return {
+    id: 'notice-1',
+    kind: 'driver_arrived',
+    reason: null,
+    amount: null,
+    rideId: null,
+    ticketId: null,
+    createdAt: buildTime(),
+    readAt: null,
+    ...overrides,
+  };
+}
