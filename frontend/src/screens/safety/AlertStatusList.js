@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge, Divider, ListRow } from '../../components';
+import { useSosTrackingStatus } from '../../hooks/useSosTracking';
 import { LocationStatusRow } from './LocationStatusRow';
 
 const UNSENT_BADGE = { labelKey: 'unsent', tone: 'danger' };
@@ -19,8 +20,18 @@ const BADGES = {
 /** The app cannot know whether the emergency call connected, so that row has no badge. */
 export function AlertStatusList({ number, contactName, contactStatus, teamStatus }) {
   const { t } = useTranslation();
+  // A row that needs a press comes first: on a small phone the third row is below the fold.
+  const isLocationBlocked = ['denied', 'servicesOff'].includes(useSosTrackingStatus());
+  const locationRow = (
+    <>
+      <LocationStatusRow />
+      <Divider />
+    </>
+  );
+
   return (
     <View aria-live="polite">
+      {isLocationBlocked && locationRow}
       <ListRow
         icon="shield"
         title={t('safety.sos.team')}
@@ -35,8 +46,7 @@ export function AlertStatusList({ number, contactName, contactStatus, teamStatus
         trailing={<AlertBadge status={contactStatus} />}
       />
       <Divider />
-      <LocationStatusRow />
-      <Divider />
+      {!isLocationBlocked && locationRow}
       <ListRow
         icon="phone-call"
         title={t('safety.sos.services', { number })}
