@@ -9,6 +9,7 @@ import {
   DROP,
   PICKUP,
 } from '../../../test/support/factories';
+import { buildFeeDetail } from '../../../test/support/payments';
 import { PENDING, Refusal, SERVER_ERROR } from '../cannedServer';
 import {
   buildListStates,
@@ -55,13 +56,14 @@ function buildFees() {
     { kind: 'trip_cancellation', amount: 84, status: 'settled', settledOnRideId: 'ride-3' },
     { kind: 'no_woman_traveller', amount: 30, status: 'waived' },
   ];
-  return fees.map((fee, index) => ({
-    id: `fee-${index}`,
-    rideId: 'ride-2',
-    createdAt: CARRIED_FEE.carriedFeeSince,
-    payment: null,
-    ...fee,
-  }));
+  return fees.map((fee, index) =>
+    buildFeeDetail({
+      id: `fee-${index}`,
+      rideId: 'ride-2',
+      createdAt: CARRIED_FEE.carriedFeeSince,
+      ...fee,
+    }),
+  );
 }
 
 function buildFeesState(steps) {
