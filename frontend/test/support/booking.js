@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPolyline, buildTime, DROP, PICKUP } from './factories';
+import { buildConfig, buildPolyline, buildTime, DROP, PICKUP } from './factories';
 import { createFakeServer } from './fakeServer';
 import { enterText, pressButton } from './interactions';
 
@@ -74,4 +74,10 @@ export async function openRideOptions() {
   await typeDestination('forum');
   await pressButton(/Forum Mall/);
   await screen.findByText('Choose a ride');
+}
+
+/** Makes `server` offer UPI as well as cash, and returns it. */
+export function offerUpi(server = createFakeServer()) {
+  server.setReply('GET /config', buildConfig({ paymentMethods: ['cash', 'digital'] }));
+  return server;
 }

@@ -1,5 +1,4 @@
-import { buildCompletedRide, buildConfig, buildPayment, buildTime } from './factories';
-import { createFakeServer } from './fakeServer';
+import { buildCompletedRide, buildPayment, buildTime } from './factories';
 
 export const CHECKOUT_URL = 'upi://pay?pa=vahini@bank&am=125.00&cu=INR&tr=payment-1';
 
@@ -47,10 +46,4 @@ export function buildUpiRide(paymentOverrides) {
 
 export function buildCheckout() {
   return buildPayment({ method: 'digital', expiresAt: buildTime(300), checkoutUrl: CHECKOUT_URL });
-}
-
-/** Makes `server` offer UPI as well as cash, and returns it. */
-export function offerUpi(server = createFakeServer()) {
-  server.setReply('GET /config', buildConfig({ paymentMethods: ['cash', 'digital'] }));
-  return server;
 }

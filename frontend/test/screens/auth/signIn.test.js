@@ -157,7 +157,10 @@ describe('code', () => {
   });
 
   it('restarts the delay when it is resent', async () => {
-    server.setReply('POST /auth/otp/request', { phone: PHONE, resendAt: buildTime(-1) });
+    server.setReply(
+      'POST /auth/otp/request',
+      buildSentCode({ phone: PHONE, resendAt: buildTime(-1) }),
+    );
     await submitPhone();
     await screen.findByText('Enter the 6-digit code');
     server.setReply('POST /auth/otp/request', buildSentCode({ phone: PHONE }));

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createBookingServer, openRideOptions } from '../../support/booking';
+import { createBookingServer, offerUpi, openRideOptions } from '../../support/booking';
 import { buildRide, buildTime } from '../../support/factories';
 import { ErrorReply } from '../../support/fakeServer';
 import { pressButton, pressByRole } from '../../support/interactions';
-import { offerUpi } from '../../support/payments';
 import { renderApp } from '../../support/renderApp';
 
 let server;

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { setAppState } from '../../support/appState';
 import {
   createBookingServer,
+  offerUpi,
   openPlaceSearch,
   openRideOptions,
   typeDestination,
@@ -10,7 +11,6 @@ import {
 import { buildCancelledRide, buildRide, DROP, PICKUP } from '../../support/factories';
 import { createAndroidLocation } from '../../support/fakeDevice';
 import { pressButton, pressByRole } from '../../support/interactions';
-import { offerUpi } from '../../support/payments';
 import { renderApp } from '../../support/renderApp';
 import { advanceTime } from '../../support/timers';
 

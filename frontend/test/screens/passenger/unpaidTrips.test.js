@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildQuote, createBookingServer, openRideOptions } from '../../support/booking';
+import { buildQuote, createBookingServer, offerUpi, openRideOptions } from '../../support/booking';
 import { buildPage } from '../../support/factories';
 import { ErrorReply } from '../../support/fakeServer';
 import { pressButton, pressByRole } from '../../support/interactions';
-import { buildFeeDetail, buildUpiRide, offerUpi } from '../../support/payments';
+import { buildFeeDetail, buildUpiRide } from '../../support/payments';
 import { renderApp } from '../../support/renderApp';
 
 const REFUSING_QUOTE = buildQuote({ unpaidTripsAmount: 279 });
