@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { approveDriver } from '../services/operations';
+import { approveDriver } from '../services/driverReview';
 import { useOperationsAction } from './useOperationsAction';
 import { useSelection } from './useSelection';
 import { useToast } from './useToast';
@@ -21,7 +21,7 @@ export function useDriverApproval({ id, name, submittedAt }, onApproved) {
 
   const approval = useOperationsAction({
     mutationFn: () => approveDriver(id, { ...answers, submittedAt }),
-    successMessage: t('operations.review.approved', { name }),
+    successMessage: t('review.approved', { name }),
     onSuccess: onApproved,
     onError: showError,
   });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { updateFareRule } from '../services/operations';
+import { updateFareRule } from '../services/fareRules';
 import { parseAmount } from '../utils/amount';
 import { getErrorMessage } from '../utils/errorMessage';
 import { useOperationsAction } from './useOperationsAction';
@@ -20,7 +20,7 @@ export function useFareRuleForm(rule, onSaved) {
 
   const update = useOperationsAction({
     mutationFn: () => updateFareRule(rule.rideType, amounts),
-    successMessage: t('operations.fares.saved', { type: t(`common.rideType.${rule.rideType}`) }),
+    successMessage: t('fares.saved', { type: t(`common.rideType.${rule.rideType}`) }),
     onSuccess: () => {
       setEditedTexts({});
       onSaved();
@@ -30,9 +30,9 @@ export function useFareRuleForm(rule, onSaved) {
 
   function getFieldError(field) {
     if (isValidationShown && amounts[field] === null) {
-      return t('operations.fares.invalidAmount');
+      return t('fares.invalidAmount');
     }
-    return field in refusedFields ? t('operations.fares.outOfRange') : null;
+    return field in refusedFields ? t('fares.outOfRange') : null;
   }
 
   function setText(field, text) {

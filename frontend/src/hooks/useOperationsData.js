@@ -8,12 +8,8 @@ import {
   fetchAccountFees,
   fetchAccountRides,
   fetchActiveRides,
-  fetchApplication,
-  fetchApplications,
   fetchDriverWeekEarnings,
-  fetchFareRules,
   fetchRefunds,
-  fetchReports,
   fetchWorkload,
   searchAccounts,
 } from '../services/operations';
@@ -31,34 +27,6 @@ export function useWorkload() {
     queryFn: fetchWorkload,
     refetchInterval: WORKLOAD_POLL_MS,
   }).data;
-}
-
-export function useApplications(verification) {
-  return usePagedQuery(['operations', 'applications', verification], (cursor) =>
-    fetchApplications({ verification, cursor }),
-  );
-}
-
-/** Her position among the pending applications, from 1. Null unless she is on a loaded page. */
-export function useQueuePosition(driverId) {
-  const pages = useApplications('pending').data?.pages ?? [];
-  const pendingCount = useWorkload()?.pendingDriverCount;
-  const position = pages.flatMap(({ items }) => items).findIndex(({ id }) => id === driverId) + 1;
-  return position > 0 && position <= pendingCount ? { position, pendingCount } : null;
-}
-
-export function useApplication(driverId) {
-  return useQuery({
-    queryKey: ['operations', 'application', driverId],
-    queryFn: () => fetchApplication(driverId),
-  });
-}
-
-/** @param {{status?: string, userId?: string}} filter */
-export function useReports(filter) {
-  return usePagedQuery(['operations', 'reports', filter], (cursor) =>
-    fetchReports({ ...filter, cursor }),
-  );
 }
 
 /** Searches when typing pauses. The previous results stay until the next ones arrive. */
@@ -82,10 +50,6 @@ export function useAccountRides(userId, cancelCause) {
   return usePagedQuery(['operations', 'rides', userId, cancelCause], (cursor) =>
     fetchAccountRides({ userId, cancelCause, cursor }),
   );
-}
-
-export function useFareRules() {
-  return useQuery({ queryKey: ['operations', 'fareRules'], queryFn: fetchFareRules });
 }
 
 export function useAccountFees(userId) {

@@ -2,12 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import {
   completeRide,
-  decideReport,
   liftSuspension,
   markRefunded,
   recordFeePayment,
   recordNoWomanTraveller,
-  rejectDriver,
   suspendAccount,
   unlockSignIn,
   upholdFee,
@@ -45,16 +43,6 @@ export function useRecordAction(name, recordId, { successMessage, onSuccess }) {
   });
 }
 
-/** `mutate` takes the reason. */
-export function useDriverRejection({ id, name, submittedAt }, parts, onSuccess) {
-  const { t } = useTranslation();
-  return useOperationsAction({
-    mutationFn: (reason) => rejectDriver(id, { reason, parts, submittedAt }),
-    successMessage: t('operations.rejection.done', { name }),
-    onSuccess,
-  });
-}
-
 /** `change` is 'suspend' or 'unsuspend'; `mutate` takes the reason. */
 export function useSuspensionChange({ id, name }, change, onSuccess) {
   const { t } = useTranslation();
@@ -62,16 +50,6 @@ export function useSuspensionChange({ id, name }, change, onSuccess) {
     mutationFn: (reason) => SUSPENSION_REQUESTS[change](id, reason),
     successMessage: t(`operations.${change}.done`, { name }),
     onSuccess,
-  });
-}
-
-export function useReportDecision(reportId, status) {
-  const { t } = useTranslation();
-  const { showError } = useToast();
-  return useOperationsAction({
-    mutationFn: () => decideReport(reportId, status),
-    successMessage: t(`operations.reports.decided.${status}`),
-    onError: showError,
   });
 }
 

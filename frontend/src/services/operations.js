@@ -7,36 +7,6 @@ export function fetchWorkload() {
   return requestJson({ url: '/ops/workload' });
 }
 
-/** @returns {Promise<Schemas['Page_DriverApplicationView_']>} The longest-waiting comes first. */
-export function fetchApplications({ verification, cursor }) {
-  return requestJson({ url: '/ops/drivers', params: { verification, cursor } });
-}
-
-/** @returns {Promise<Schemas['DriverApplicationView']>} */
-export function fetchApplication(driverId) {
-  return requestJson({ url: `/ops/drivers/${driverId}` });
-}
-
-/** @param {Schemas['ApprovalRequest']} approval */
-export function approveDriver(driverId, approval) {
-  return requestJson({ method: 'post', url: `/ops/drivers/${driverId}/approval`, data: approval });
-}
-
-/** @param {Schemas['RejectionRequest']} data */
-export function rejectDriver(driverId, data) {
-  return requestJson({ method: 'post', url: `/ops/drivers/${driverId}/rejection`, data });
-}
-
-/** @returns {Promise<Schemas['Page_ReportDetailView_']>} `userId` selects those by or about her. */
-export function fetchReports({ status, userId, cursor }) {
-  return requestJson({ url: '/ops/reports', params: { status, userId, cursor } });
-}
-
-/** @param {'actioned' | 'dismissed'} status */
-export function decideReport(reportId, status) {
-  return requestJson({ method: 'put', url: `/ops/reports/${reportId}/status`, data: { status } });
-}
-
 /** @returns {Promise<Schemas['Page_AccountSummaryView_']>} */
 export function searchAccounts({ query, cursor }) {
   return requestJson({ url: '/ops/users', params: { q: query, cursor } });
@@ -66,16 +36,6 @@ export function liftSuspension(userId, reason) {
 
 export function unlockSignIn(phone) {
   return requestJson({ method: 'post', url: '/ops/sign-in-unlocks', data: { phone } });
-}
-
-/** @returns {Promise<Schemas['FareRuleView'][]>} */
-export function fetchFareRules() {
-  return requestJson({ url: '/ops/fare-rules' });
-}
-
-/** @param {Schemas['FareRuleRequest']} amounts */
-export function updateFareRule(rideType, amounts) {
-  return requestJson({ method: 'put', url: `/ops/fare-rules/${rideType}`, data: amounts });
 }
 
 /** @returns {Promise<Schemas['Page_RideView_']>} The oldest comes first. */

@@ -70,7 +70,7 @@ describe('a key that is computed from an enum of the API', () => {
     ['incidents.location.source.*', 'LocationSource'],
     ['incidents.type.*', 'IncidentType'],
     ['onboarding.parts.*.name', 'DocumentPart'],
-    ['operations.documents.*', 'DocumentPart'],
+    ['review.documents.*', 'DocumentPart'],
     ['operations.refunds.reason.*', 'RefundReason'],
     ['operations.role.*', 'Role'],
     ['operations.status.*', 'ReportStatus'],

@@ -21,7 +21,7 @@ export function ConsoleScreen({ title, children }) {
         <View style={styles.actions}>
           <IconButton
             icon="tag"
-            label={t('operations.fares.title')}
+            label={t('fares.title')}
             onPress={() => navigation.navigate('Fares')}
           />
           <InboxBell />

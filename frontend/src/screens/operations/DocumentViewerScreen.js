@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { FilterPills, Screen, Text } from '../../components';
-import { useApplication } from '../../hooks/useOperationsData';
+import { useApplication } from '../../hooks/useDriverReview';
 import { useSingleSelection } from '../../hooks/useSelection';
 import { formatPlate } from '../../utils/format';
 import { DOCUMENT_PARTS } from '../../utils/onboardingSteps';
@@ -12,7 +12,7 @@ export function DocumentViewerScreen({ navigation, route }) {
   const { t } = useTranslation();
   const query = useApplication(route.params.driverId);
   const [part, setPart] = useSingleSelection(route.params.part);
-  const title = t(`operations.documents.${part}`);
+  const title = t(`review.documents.${part}`);
   const goBack = () => navigation.goBack();
 
   if (!query.data) {
@@ -27,14 +27,14 @@ export function DocumentViewerScreen({ navigation, route }) {
       onBack={goBack}
       footer={
         <Text variant="bodySmall" color="textSecondary" align="center">
-          {t('operations.documents.zoomHint')}
+          {t('review.documents.zoomHint')}
         </Text>
       }
     >
       <FilterPills
         filters={DOCUMENT_PARTS}
         selectedFilter={part}
-        getLabel={(filter) => t(`operations.documents.short.${filter}`)}
+        getLabel={(filter) => t(`review.documents.short.${filter}`)}
         onSelect={setPart}
       />
       <ZoomableDocument key={documentUrls[part]} url={documentUrls[part]} label={title} />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, Divider, EmptyState, FilterPills, ListRow, PagedList } from '../../components';
-import { useApplications } from '../../hooks/useOperationsData';
+import { useApplications } from '../../hooks/useDriverReview';
 import { useSingleSelection } from '../../hooks/useSelection';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatPlate } from '../../utils/format';
@@ -17,7 +17,7 @@ export function DriverQueueScreen({ navigation }) {
 
   function renderApplication({ item: { id, name, vehicle, submittedAt } }) {
     const vehicleLine = `${t(`common.rideType.${vehicle.type}`)} · ${formatPlate(vehicle.plate)}`;
-    const timeLine = t('operations.review.appliedAt', { time: formatDateAndTime(submittedAt) });
+    const timeLine = t('review.appliedAt', { time: formatDateAndTime(submittedAt) });
     // The row shows initials: each fetch of her selfie would be logged as a document view.
     return (
       <ListRow
@@ -44,8 +44,8 @@ export function DriverQueueScreen({ navigation }) {
         emptyState={
           <EmptyState
             illustration="noDrivers"
-            title={t(`operations.drivers.empty.${verification}`)}
-            message={t('operations.drivers.empty.message')}
+            title={t(`review.queue.empty.${verification}`)}
+            message={t('review.queue.empty.message')}
           />
         }
         renderItem={renderApplication}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Screen, Text } from '../../components';
 import { useAuthorizedImage } from '../../hooks/useAuthorizedImage';
 import { APPROVAL_CHECKS, useDriverApproval } from '../../hooks/useDriverApproval';
-import { useApplication, useQueuePosition } from '../../hooks/useOperationsData';
+import { useApplication, useQueuePosition } from '../../hooks/useDriverReview';
 import { VehicleCard } from '../../screens/shared/VehicleCard';
 import { spacing } from '../../theme';
 import { formatDateAndTime } from '../../utils/messageTime';
@@ -22,7 +22,7 @@ export function DriverReviewScreen({ navigation, route }) {
   const goBack = () => navigation.goBack();
 
   if (!query.data) {
-    return <LoadingScreen title={t('operations.review.title')} query={query} onBack={goBack} />;
+    return <LoadingScreen title={t('review.title')} query={query} onBack={goBack} />;
   }
   // A new submission clears the checklist, which was ticked for the previous documents.
   return (
@@ -45,14 +45,12 @@ function ApplicationReview({ application, onRefresh, onClose }) {
 
   const footers = {
     pending: <DecisionButtons approval={approval} onReject={openRejection} />,
-    approved: (
-      <Button label={t('operations.review.withdraw')} variant="secondary" onPress={openRejection} />
-    ),
+    approved: <Button label={t('review.withdraw')} variant="secondary" onPress={openRejection} />,
   };
 
   return (
     <Screen
-      title={t('operations.review.title')}
+      title={t('review.title')}
       onBack={onClose}
       onRefresh={onRefresh}
       headerRight={verification === 'pending' && <QueuePosition driverId={application.id} />}
@@ -60,14 +58,14 @@ function ApplicationReview({ application, onRefresh, onClose }) {
     >
       <PersonHeader
         name={name}
-        caption={t('operations.review.appliedAt', { time: formatDateAndTime(submittedAt) })}
+        caption={t('review.appliedAt', { time: formatDateAndTime(submittedAt) })}
         photo={selfie}
         status={verification}
       />
       {verification === 'rejected' && (
         <ReasonCard
-          title={t('operations.review.awaiting', {
-            parts: rejectedParts.map((part) => t(`operations.documents.${part}`)).join(', '),
+          title={t('review.awaiting', {
+            parts: rejectedParts.map((part) => t(`review.documents.${part}`)).join(', '),
           })}
           reason={rejectionReason}
         />
@@ -76,9 +74,9 @@ function ApplicationReview({ application, onRefresh, onClose }) {
       <DocumentGrid application={application} />
       {verification === 'pending' && (
         <CheckboxGroup
-          title={t('operations.review.checklist')}
+          title={t('review.checklist')}
           keys={APPROVAL_CHECKS}
-          getLabel={(check) => t(`operations.review.checks.${check}`)}
+          getLabel={(check) => t(`review.checks.${check}`)}
           selection={approval.checks}
         />
       )}
@@ -98,7 +96,7 @@ function QueuePosition({ driverId }) {
   return (
     queuePosition && (
       <Text variant="bodySmallStrong" color="textSecondary">
-        {t('operations.review.queuePosition', queuePosition)}
+        {t('review.queuePosition', queuePosition)}
       </Text>
     )
   );
@@ -109,11 +107,11 @@ function DecisionButtons({ approval: { remainingCheckCount, isApproving, approve
   return (
     <>
       <Text aria-live="polite" variant="bodySmall" color="textSecondary" align="center">
-        {t('operations.review.remainingChecks', { count: remainingCheckCount })}
+        {t('review.remainingChecks', { count: remainingCheckCount })}
       </Text>
       <View style={styles.buttons}>
         <Button
-          label={t('operations.review.reject')}
+          label={t('review.reject')}
           variant="secondary"
           disabled={isApproving}
           onPress={onReject}
@@ -121,7 +119,7 @@ function DecisionButtons({ approval: { remainingCheckCount, isApproving, approve
         />
         <Button
           icon="check"
-          label={t('operations.review.approve')}
+          label={t('review.approve')}
           disabled={remainingCheckCount > 0}
           isLoading={isApproving}
           onPress={approve}

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { Screen, Text } from '../../components';
-import { useFareRules } from '../../hooks/useOperationsData';
+import { useFareRules } from '../../hooks/useFareRules';
 import { FareRuleCard } from './fares/FareRuleCard';
 import { LoadingScreen } from './LoadingScreen';
 
 export function FaresScreen({ navigation }) {
   const { t } = useTranslation();
   const query = useFareRules();
-  const title = t('operations.fares.title');
+  const title = t('fares.title');
   const goBack = () => navigation.goBack();
 
   if (!query.data) {
@@ -16,7 +16,7 @@ export function FaresScreen({ navigation }) {
   }
   return (
     <Screen title={title} onBack={goBack} onRefresh={query.refetch}>
-      <Text color="textSecondary">{t('operations.fares.message')}</Text>
+      <Text color="textSecondary">{t('fares.message')}</Text>
       {query.data.map((rule) => (
         <FareRuleCard key={rule.rideType} rule={rule} />
       ))}

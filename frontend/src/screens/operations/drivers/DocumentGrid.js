@@ -14,11 +14,11 @@ export function DocumentGrid({ application: { id, documentUrls, rejectedParts } 
   const navigation = useNavigation();
 
   function renderDocument(part) {
-    const name = t(`operations.documents.${part}`);
+    const name = t(`review.documents.${part}`);
     return (
       <Card
         key={part}
-        aria-label={t('operations.documents.enlarge', { name })}
+        aria-label={t('review.documents.enlarge', { name })}
         onPress={() => navigation.navigate('DocumentViewer', { driverId: id, part })}
         style={styles.tile}
       >
@@ -40,10 +40,10 @@ export function DocumentGrid({ application: { id, documentUrls, rejectedParts } 
     <View style={styles.section}>
       <View style={styles.header}>
         <Text role="heading" variant="heading" style={styles.fill}>
-          {t('operations.documents.title')}
+          {t('review.documents.title')}
         </Text>
         <Text variant="bodySmall" color="textSecondary">
-          {t('operations.documents.received', {
+          {t('review.documents.received', {
             receivedCount: DOCUMENT_PARTS.length - rejectedParts.length,
             partCount: DOCUMENT_PARTS.length,
           })}

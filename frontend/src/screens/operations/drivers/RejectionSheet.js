@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDriverRejection } from '../../../hooks/useOperationsDecisions';
+import { useDriverRejection } from '../../../hooks/useDriverReview';
 import { useSelection } from '../../../hooks/useSelection';
 import { DOCUMENT_PARTS } from '../../../utils/onboardingSteps';
 import { ReasonSheet } from '../ReasonSheet';
@@ -17,18 +17,18 @@ export function RejectionSheet({ application, isVisible, onClose, onRejected }) 
   return (
     <ReasonSheet
       isVisible={isVisible}
-      title={t('operations.rejection.title', { name: application.name })}
-      message={t('operations.rejection.message')}
-      confirmLabel={t('operations.rejection.confirm')}
+      title={t('review.rejection.title', { name: application.name })}
+      message={t('review.rejection.message')}
+      confirmLabel={t('review.rejection.confirm')}
       isComplete={parts.selectedKeys.length > 0}
       draftKey={`rejection:${application.id}`}
       action={rejection}
       onClose={onClose}
     >
       <CheckboxGroup
-        title={t('operations.rejection.parts')}
+        title={t('review.rejection.parts')}
         keys={DOCUMENT_PARTS}
-        getLabel={(part) => t(`operations.documents.${part}`)}
+        getLabel={(part) => t(`review.documents.${part}`)}
         selection={parts}
       />
     </ReasonSheet>

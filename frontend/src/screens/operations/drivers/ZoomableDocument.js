@@ -21,7 +21,7 @@ export function ZoomableDocument({ url, label }) {
 
   if (hasFailed) {
     return (
-      <ErrorState message={t('operations.documents.failed')} onRetry={() => setHasFailed(false)} />
+      <ErrorState message={t('review.documents.failed')} onRetry={() => setHasFailed(false)} />
     );
   }
   return (

@@ -12,7 +12,7 @@ export function FareRuleCard({ rule }) {
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
   const type = t(`common.rideType.${rule.rideType}`);
-  const editLabel = t('operations.fares.edit', { type });
+  const editLabel = t('fares.edit', { type });
 
   return (
     <Card>
@@ -27,7 +27,7 @@ export function FareRuleCard({ rule }) {
       {FARE_FIELDS.map((field) => (
         <View accessible key={field} style={styles.row}>
           <Text variant="fareRow" color="textSecondary" style={styles.fill}>
-            {t(`operations.fares.fields.${field}`)}
+            {t(`fares.fields.${field}`)}
           </Text>
           <Text variant="fareRowStrong">{formatRupees(rule[field])}</Text>
         </View>

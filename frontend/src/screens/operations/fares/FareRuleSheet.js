@@ -20,7 +20,7 @@ export function FareRuleSheet({ rule, title, isVisible, onClose }) {
         {FARE_FIELDS.map((field) => (
           <TextField
             key={field}
-            label={t('operations.fares.inRupees', { field: t(`operations.fares.fields.${field}`) })}
+            label={t('fares.inRupees', { field: t(`fares.fields.${field}`) })}
             inputMode="decimal"
             value={form.getText(field)}
             error={form.getFieldError(field)}
@@ -30,7 +30,7 @@ export function FareRuleSheet({ rule, title, isVisible, onClose }) {
         ))}
       </View>
       {form.errorMessage && <Notice tone="danger" message={form.errorMessage} />}
-      <Button label={t('operations.fares.save')} isLoading={form.isSaving} onPress={form.save} />
+      <Button label={t('fares.save')} isLoading={form.isSaving} onPress={form.save} />
       <Button label={t('common.cancel')} variant="secondary" onPress={discardChanges} />
     </ModalSheet>
   );

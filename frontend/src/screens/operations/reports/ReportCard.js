@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Divider, Text } from '../../../components';
-import { useReportDecision } from '../../../hooks/useOperationsDecisions';
+import { useReportDecision } from '../../../hooks/useReports';
 import { formatDateAndTime } from '../../../utils/messageTime';
 import { PersonRow } from '../PersonRow';
 import { CardButton, RecordCard } from '../RecordCard';
@@ -30,11 +30,8 @@ export function ReportCard({ report }) {
       <Text>{report.text}</Text>
       <View>
         <Divider />
-        <PersonRow
-          person={reportedUser}
-          subtitle={t(`operations.reports.reported.${reportedUser.role}`)}
-        />
-        <PersonRow person={reporter} subtitle={t(`operations.reports.reporter.${reporter.role}`)} />
+        <PersonRow person={reportedUser} subtitle={t(`reports.reported.${reportedUser.role}`)} />
+        <PersonRow person={reporter} subtitle={t(`reports.reporter.${reporter.role}`)} />
       </View>
     </RecordCard>
   );
@@ -46,7 +43,7 @@ function DecisionButton({ reportId, status, variant }) {
 
   return (
     <CardButton
-      label={t(`operations.reports.decide.${status}`)}
+      label={t(`reports.decide.${status}`)}
       variant={variant}
       isLoading={decision.isPending}
       onPress={() => decision.mutate()}

@@ -1,5 +1,5 @@
 import { PagedList } from '../../../components';
-import { useReports } from '../../../hooks/useOperationsData';
+import { useReports } from '../../../hooks/useReports';
 import { getErrorMessage } from '../../../utils/errorMessage';
 import { ReportCard } from './ReportCard';
 

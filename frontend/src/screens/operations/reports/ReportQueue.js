@@ -24,8 +24,8 @@ export function ReportQueue() {
         emptyState={
           <EmptyState
             illustration="emptyHistory"
-            title={t(`operations.reports.empty.${status}`)}
-            message={t('operations.reports.empty.message')}
+            title={t(`reports.empty.${status}`)}
+            message={t('reports.empty.message')}
           />
         }
       />
