@@ -70,3 +70,29 @@ async def test_late_report_blocks_new_account_of_number(scenario, ride):
     await scenario.book_ride(new_account)
 
     assert await ride.driver.fetch_json("/driver/offer") is None
+
+
+@pytest.fixture
+async def actioned_status_path(operator, ride):
+    report = read_json(await ride.driver.post(f"{ride.path}/reports", REPORT))
+    path = f"/ops/reports/{report['id']}/status"
+    await operator.put(path, {"status": "actioned"})
+    return path
+
+
+@pytest.mark.parametrize(
+    ("decision", "expected_status_code", "expected_status"),
+    [
+        ({"status": "dismissed"}, 409, "actioned"),
+        ({"status": "dismissed", "expectedStatus": "open"}, 409, "actioned"),
+        ({"status": "dismissed", "expectedStatus": "actioned"}, 200, "dismissed"),
+        ({"status": "actioned", "expectedStatus": "open"}, 200, "actioned"),
+    ],
+)
+async def test_decision_is_overturned_only_if_it_was_read(
+    operator, actioned_status_path, decision, expected_status_code, expected_status
+):
+    response = await operator.put(actioned_status_path, decision)
+
+    [report] = (await operator.fetch_json("/ops/reports"))["items"]
+    assert (response.status_code, report["status"]) == (expected_status_code, expected_status)

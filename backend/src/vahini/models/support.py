@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import Computed, ForeignKey, Index, SmallInteger, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from vahini.domain.enums import ReportReason, ReportStatus, TicketCategory, TicketStatus
@@ -29,6 +29,7 @@ class Ticket(Base):
         Index(None, "user_id", "updated_at", "id"),
         Index(None, "status", "updated_at", "id"),
         Index(None, "updated_at", "id"),
+        Index(None, "status", "queue_rank", "created_at", "id"),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -41,6 +42,15 @@ class Ticket(Base):
     # Copied from the last message, so that a list of tickets reads no messages.
     last_message_preview: Mapped[str]
     is_awaiting_support: Mapped[bool]
+    # Ascending: tickets that await support come first, and Safety leads each group.
+    queue_rank: Mapped[int] = mapped_column(
+        SmallInteger,
+        Computed(
+            "CASE WHEN is_awaiting_support THEN 0 ELSE 2 END"
+            " + CASE WHEN category = 'safety' THEN 0 ELSE 1 END",
+            persisted=True,
+        ),
+    )
 
     user: Mapped[User] = relationship(lazy="raise")
     messages: Mapped[list[TicketMessage]] = relationship(

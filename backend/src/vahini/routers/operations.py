@@ -34,7 +34,8 @@ async def list_reports(
 async def decide_report(
     context: AppContext, operator: CurrentOperator, report_id: UUID, body: ReportDecisionRequest
 ) -> ReportView:
-    return await reports.decide_report(context, operator, report_id, body.status)
+    """409 if the report has neither `status` nor `expectedStatus`, which defaults to open."""
+    return await reports.decide_report(context, operator, report_id, body)
 
 
 @router.get("/fare-rules")

@@ -1,4 +1,4 @@
-"""A passenger or driver reaches her own tickets; operations reaches all."""
+"""A passenger or driver has access to their own tickets; operations has access to all."""
 
 from uuid import UUID
 
@@ -19,7 +19,7 @@ from vahini.schemas.support import (
     TicketSummaryView,
     TicketView,
 )
-from vahini.services import tickets
+from vahini.services import fee_actions, tickets
 
 router = APIRouter(prefix="/tickets", tags=["tickets"])
 
@@ -28,6 +28,7 @@ router = APIRouter(prefix="/tickets", tags=["tickets"])
 async def open_ticket(
     context: AppContext, user: CurrentParticipant, body: TicketRequest
 ) -> TicketView:
+    """A repeated `requestId` updates that ticket's category and ride, and appends new text."""
     return await tickets.open_ticket(context, user, body)
 
 
@@ -38,6 +39,8 @@ async def list_tickets(
     status: TicketStatus | None = None,
     cursor: Cursor = None,
 ) -> Page[TicketSummaryView]:
+    """Latest update first. For operations, open tickets are in queue order instead: awaiting a
+    reply first, then Safety, then oldest."""
     return await tickets.list_tickets(context, user, status, cursor)
 
 
@@ -50,7 +53,7 @@ async def get_ticket(context: AppContext, user: CurrentUser, ticket_id: UUID) ->
 async def reply_to_ticket(
     context: AppContext, user: CurrentUser, ticket_id: UUID, body: TicketMessageRequest
 ) -> TicketView:
-    """A reply from the ticket's owner reopens it."""
+    """A reply from the ticket's owner reopens it. A deleted account's ticket gives 409."""
     return await tickets.reply_to_ticket(context, user, ticket_id, body)
 
 
@@ -58,4 +61,4 @@ async def reply_to_ticket(
 async def close_ticket(
     context: AppContext, operator: CurrentOperator, ticket_id: UUID
 ) -> TicketView:
-    return await tickets.close_ticket(context, operator, ticket_id)
+    return await fee_actions.close_ticket_and_uphold_fee(context, operator, ticket_id)

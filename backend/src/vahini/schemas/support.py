@@ -68,3 +68,5 @@ class ReportDetailView(ReportView):
 
 class ReportDecisionRequest(Schema):
     status: Literal[ReportStatus.ACTIONED, ReportStatus.DISMISSED]
+    # The status that the operator read.
+    expected_status: ReportStatus = ReportStatus.OPEN

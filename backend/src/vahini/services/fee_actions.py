@@ -10,12 +10,13 @@ from vahini.models.payment import PendingFee
 from vahini.models.ride import Ride
 from vahini.schemas.base import Page
 from vahini.schemas.payments import FeeDetailView, FeeView
-from vahini.schemas.support import TicketRequest
+from vahini.schemas.support import TicketRequest, TicketView
 from vahini.services.audit import record_operator_action
 from vahini.services.context import Context
 from vahini.services.fees import (
     announce_fee,
     hold_fee,
+    list_fees_where,
     lock_fee,
     settle_directly,
     uphold_fee,
@@ -23,7 +24,7 @@ from vahini.services.fees import (
 )
 from vahini.services.pagination import fetch_page
 from vahini.services.payment_attempts import find_current_payment, open_payment
-from vahini.services.tickets import create_ticket
+from vahini.services.tickets import close_ticket, create_ticket
 
 
 async def list_fees(
@@ -73,6 +74,16 @@ async def uphold_fee_as_operator(context: Context, operator: User, fee_id: UUID)
             context, session, operator, "uphold_fee", fee.passenger_id, f"fee_id={fee_id}"
         )
         return FeeView.model_validate(fee)
+
+
+async def close_ticket_and_uphold_fee(
+    context: Context, operator: User, ticket_id: UUID
+) -> TicketView:
+    """Close any ticket. A fee that it disputes is upheld if it is still held."""
+    async with context.begin_transaction() as session:
+        for fee in await list_fees_where(session, PendingFee.dispute_ticket_id == ticket_id):
+            await uphold_fee(session, await lock_fee(session, operator, fee.id), context.get_now())
+        return TicketView.model_validate(await close_ticket(context, session, operator, ticket_id))
 
 
 async def record_fee_payment(

@@ -9,7 +9,12 @@ from vahini.models.account import User
 from vahini.models.message import Notice
 from vahini.models.support import Report
 from vahini.schemas.base import Page
-from vahini.schemas.support import ReportDetailView, ReportRequest, ReportView
+from vahini.schemas.support import (
+    ReportDecisionRequest,
+    ReportDetailView,
+    ReportRequest,
+    ReportView,
+)
 from vahini.services.audit import record_operator_action
 from vahini.services.blocked_pairs import block_pair
 from vahini.services.context import Context
@@ -38,7 +43,12 @@ async def file_report(
             )
             session.add(report)
             await block_pair(session, ride)
-            await notify_operators(session, NoticeKind.REPORT_FILED, report.created_at)
+            await notify_operators(
+                session,
+                NoticeKind.REPORT_FILED,
+                report.created_at,
+                subject_user_id=report.reported_user_id,
+            )
         return ReportView.model_validate(report)
 
 
@@ -57,12 +67,20 @@ async def list_reports(
 
 
 async def decide_report(
-    context: Context, operator: User, report_id: UUID, status: ReportStatus
+    context: Context, operator: User, report_id: UUID, request: ReportDecisionRequest
 ) -> ReportView:
+    """Repeating the current decision changes nothing."""
     async with context.begin_transaction() as session:
         report = await session.get(Report, report_id, with_for_update=True)
         if report is None:
             raise NotFoundError(f"report_id={report_id} was not found")
+        if report.status is request.status:
+            return ReportView.model_validate(report)
+        if report.status is not request.expected_status:
+            raise WrongStateError(
+                f"report_id={report_id} has status={report.status}, "
+                f"not expected_status={request.expected_status}"
+            )
         if report.status is ReportStatus.OPEN:
             notice = Notice(
                 user_id=report.reporter_id,
@@ -71,12 +89,12 @@ async def decide_report(
                 created_at=context.get_now(),
             )
             add_notice(session, notice)
-        report.status = status
+        report.status = request.status
         record_operator_action(
             context,
             session,
             operator,
-            f"report_{status}",
+            f"report_{request.status}",
             report.reported_user_id,
             f"report_id={report_id}",
         )

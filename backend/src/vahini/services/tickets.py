@@ -5,11 +5,10 @@ from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
-from vahini.domain.enums import NoticeKind, Role, TicketStatus
-from vahini.errors import LimitReachedError, NotFoundError
+from vahini.domain.enums import NoticeKind, Role, TicketStatus, UserStatus
+from vahini.errors import LimitReachedError, NotFoundError, WrongStateError
 from vahini.models.account import User
 from vahini.models.message import Notice
-from vahini.models.payment import PendingFee
 from vahini.models.support import Ticket, TicketMessage
 from vahini.realtime.publisher import OPERATORS, publish_change
 from vahini.schemas.base import Page
@@ -23,22 +22,26 @@ from vahini.schemas.support import (
 from vahini.services.accounts import lock_user
 from vahini.services.audit import record_audit_entry
 from vahini.services.context import Context
-from vahini.services.fees import list_fees_where, lock_fee, uphold_fee
 from vahini.services.notices import add_notice, notify_operators
 from vahini.services.pagination import fetch_page
 from vahini.services.ride_history import get_visible_ride
 
 PREVIEW_LENGTH = 120
 MAX_MESSAGE_COUNT = 500
+# `created_at`, so that a follow-up message does not move a ticket down the queue.
+QUEUE_SORT_COLUMNS = (Ticket.queue_rank, Ticket.created_at, Ticket.id)
+HISTORY_SORT_COLUMNS = (Ticket.updated_at, Ticket.id)
 
 
 async def open_ticket(context: Context, user: User, request: TicketRequest) -> TicketView:
     async with context.begin_transaction() as session:
         user = await lock_user(session, user.id)
+        if request.ride_id is not None:
+            await get_visible_ride(session, user, request.ride_id)
         if await session.get(Ticket, request.request_id) is None:
-            if request.ride_id is not None:
-                await get_visible_ride(session, user, request.ride_id)
             await create_ticket(context, session, user, request)
+        else:
+            await amend_ticket(context, session, user, request)
         return TicketView.model_validate(await load_ticket(session, user, request.request_id))
 
 
@@ -62,15 +65,34 @@ async def create_ticket(
     return ticket
 
 
+async def amend_ticket(
+    context: Context, session: AsyncSession, user: User, request: TicketRequest
+) -> None:
+    """Apply an edited retry. New text is appended, since support may have read the original."""
+    ticket = await lock_ticket(session, user, request.request_id)
+    ticket.category = request.category
+    ticket.ride_id = request.ride_id
+    if all(message.text != request.text for message in ticket.messages):
+        append_message(ticket, user, request, context.get_now())
+    publish_ticket_change(session, ticket)
+
+
 async def list_tickets(
     context: Context, user: User, status: TicketStatus | None, cursor: str | None
 ) -> Page[TicketSummaryView]:
     query = select_tickets(user)
     if status is not None:
         query = query.where(Ticket.status == status)
+    is_queue = user.role is Role.OPS and status is TicketStatus.OPEN
+    sort_columns = QUEUE_SORT_COLUMNS if is_queue else HISTORY_SORT_COLUMNS
     async with context.open_autocommit_session() as session:
         return await fetch_page(
-            session, query, (Ticket.updated_at, Ticket.id), cursor, TicketSummaryView.model_validate
+            session,
+            query,
+            sort_columns,
+            cursor,
+            TicketSummaryView.model_validate,
+            oldest_first=is_queue,
         )
 
 
@@ -85,8 +107,8 @@ async def reply_to_ticket(
     async with context.begin_transaction() as session:
         ticket = await lock_ticket(session, user, ticket_id)
         if all(message.request_id != request.request_id for message in ticket.messages):
-            if len(ticket.messages) >= MAX_MESSAGE_COUNT:
-                raise LimitReachedError("ticket has too many messages", limit=MAX_MESSAGE_COUNT)
+            if ticket.user.status is UserStatus.DELETED:
+                raise WrongStateError(f"ticket_id={ticket_id} belongs to a deleted account")
             append_message(ticket, user, request, context.get_now())
             publish_ticket_change(session, ticket)
             if user.role is Role.OPS:
@@ -94,19 +116,17 @@ async def reply_to_ticket(
         return TicketView.model_validate(ticket)
 
 
-async def close_ticket(context: Context, operator: User, ticket_id: UUID) -> TicketView:
-    """Closing a dispute's ticket upholds a fee that is still held."""
-    async with context.begin_transaction() as session:
-        for fee in await list_fees_where(session, PendingFee.dispute_ticket_id == ticket_id):
-            await uphold_fee(session, await lock_fee(session, operator, fee.id), context.get_now())
-        ticket = await lock_ticket(session, operator, ticket_id)
-        if ticket.status is TicketStatus.OPEN:
-            ticket.status = TicketStatus.CLOSED
-            ticket.is_awaiting_support = False
-            ticket.updated_at = context.get_now()
-            publish_ticket_change(session, ticket)
-            announce_to_owner(context, session, operator, ticket, NoticeKind.TICKET_CLOSED)
-        return TicketView.model_validate(ticket)
+async def close_ticket(
+    context: Context, session: AsyncSession, operator: User, ticket_id: UUID
+) -> Ticket:
+    ticket = await lock_ticket(session, operator, ticket_id)
+    if ticket.status is TicketStatus.OPEN:
+        ticket.status = TicketStatus.CLOSED
+        ticket.is_awaiting_support = False
+        ticket.updated_at = context.get_now()
+        publish_ticket_change(session, ticket)
+        announce_to_owner(context, session, operator, ticket, NoticeKind.TICKET_CLOSED)
+    return ticket
 
 
 def select_tickets(user: User) -> Select[Ticket]:
@@ -134,6 +154,8 @@ async def load_ticket(session: AsyncSession, user: User, ticket_id: UUID) -> Tic
 def append_message(
     ticket: Ticket, author: User, request: TicketMessageRequest, now: datetime
 ) -> None:
+    if len(ticket.messages) >= MAX_MESSAGE_COUNT:
+        raise LimitReachedError("ticket has too many messages", limit=MAX_MESSAGE_COUNT)
     is_from_support = author.role is Role.OPS
     ticket.messages.append(
         TicketMessage(
