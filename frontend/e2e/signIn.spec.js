@@ -51,3 +51,22 @@ test('the test logins return after a sign-out', async ({ api, openApp }) => {
 
   await expect(getButton(page, 'Test passenger')).toBeVisible();
 });
+
+test('a deletion whose response is lost is reported as done', async ({ api, openApp }) => {
+  const page = await openApp(await api.createPassenger());
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await getButton(page, 'Delete account').click();
+  await getButton(page, 'Delete my account').click();
+  await page.route(
+    '**/me',
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+
+  await getButton(page, 'Yes, delete it').click();
+
+  await expect(page.getByText('Your account has been deleted.')).toBeVisible();
+});

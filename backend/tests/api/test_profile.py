@@ -66,3 +66,12 @@ async def test_removing_contact_turns_night_sharing_off(passenger):
     user = read_json(await passenger.patch("/me", {"emergencyContactPhone": None}))
 
     assert user["sharesNightTrips"] is False
+
+
+@pytest.mark.parametrize("name", ["12345", "..", "१२३"])
+async def test_update_rejects_name_without_letter(passenger, name):
+    assert get_error(await passenger.patch("/me", {"name": name})) == (422, "invalid_input")
+
+
+async def test_operator_cannot_delete_own_account(operator):
+    assert get_error(await operator.delete("/me")) == (403, "forbidden")

@@ -166,3 +166,11 @@ async def test_gateway_failure_allows_immediate_retry(client, sms):
     sms.is_available = True
 
     assert (await request_code(client)).status_code == 200
+
+
+async def test_failed_resend_leaves_previous_code_valid(scenario, client, sms, code):
+    await scenario.advance_clock(30)
+    sms.is_available = False
+    await request_code(client)
+
+    assert (await verify_code(client, code)).status_code == 200

@@ -1,29 +1,42 @@
 import { useEffect } from 'react';
 
 import { updateUser } from '../services/account';
-import { chooseLanguage, useLanguageStore } from '../stores/languageStore';
+import {
+  adoptAccountLanguage,
+  clearPendingLanguage,
+  useLanguageStore,
+} from '../stores/languageStore';
 import { applyUser, useSessionStore } from '../stores/sessionStore';
-import { DEFAULT_LANGUAGE } from '../utils/languages';
 import { useIsOffline } from './useIsOffline';
 
+async function savePendingLanguage(language) {
+  applyUser(await updateUser({ language }));
+  if (useLanguageStore.getState().pendingLanguage === language) {
+    await clearPendingLanguage();
+  }
+}
+
 /**
- * Keeps the account's language, which SMS follow, equal to the app's. A choice on this phone takes
- * precedence; without one, the app adopts the account's language.
+ * Writes each language choice once to the account, whose language SMS follow. A phone without a
+ * language of its own adopts the account's.
  */
 export function useLanguageSync() {
   const chosenLanguage = useLanguageStore((state) => state.chosenLanguage);
+  const pendingLanguage = useLanguageStore((state) => state.pendingLanguage);
+  const userId = useSessionStore((state) => state.user?.id);
   const accountLanguage = useSessionStore((state) => state.user?.language);
   const isOffline = useIsOffline();
 
   useEffect(() => {
-    if (!accountLanguage || accountLanguage === (chosenLanguage ?? DEFAULT_LANGUAGE)) {
-      return;
+    if (accountLanguage && !chosenLanguage) {
+      adoptAccountLanguage(accountLanguage);
     }
-    if (!chosenLanguage) {
-      chooseLanguage(accountLanguage);
-    } else if (!isOffline) {
+  }, [accountLanguage, chosenLanguage]);
+
+  useEffect(() => {
+    if (userId && pendingLanguage && !isOffline) {
       // After a failure, the next reconnection or launch repeats the request.
-      updateUser({ language: chosenLanguage }).then(applyUser, () => {});
+      savePendingLanguage(pendingLanguage).catch(() => {});
     }
-  }, [accountLanguage, chosenLanguage, isOffline]);
+  }, [userId, pendingLanguage, isOffline]);
 }

@@ -8,24 +8,24 @@ import { getChosenLanguage } from '../stores/languageStore';
 import { getErrorMessage } from '../utils/errorMessage';
 import { parsePhone } from '../utils/phone';
 
-// A refusal inside the resend delay means that a code is already on its way to this number.
-async function ensureCodeIsSent(phone) {
+// Inside the resend delay no SMS is sent, but the previous code can still be valid.
+async function requestCodeUnlessThrottled(phone) {
   try {
     return await requestSignInCode(phone, getChosenLanguage());
   } catch (error) {
     if (error.code === 'resend_too_soon') {
-      return { phone, resendAt: error.details.retryAt };
+      return { phone, resendAt: error.details.retryAt, isThrottled: true };
     }
     throw error;
   }
 }
 
-/** @param {{countryCode: string, onCodeSent: (sent: {phone: string, resendAt: string}) => void}} options */
+/** @param {{countryCode: string, onCodeSent: (sent: {phone: string, resendAt: string, isThrottled?: boolean}) => void}} options */
 export function usePhoneForm({ countryCode, onCodeSent }) {
   const { t } = useTranslation();
   const [phoneText, setPhoneText] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const sending = useMutation({ mutationFn: ensureCodeIsSent, onSuccess: onCodeSent });
+  const sending = useMutation({ mutationFn: requestCodeUnlessThrottled, onSuccess: onCodeSent });
   const phone = parsePhone(phoneText, countryCode);
 
   function changePhoneText(text) {

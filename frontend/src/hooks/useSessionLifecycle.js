@@ -23,9 +23,13 @@ export function useSessionLifecycle() {
 
   useEffect(() => {
     function handleRevocation() {
-      const { status, isSigningOut } = useSessionStore.getState();
+      const { status, isSigningOut, isDeletionUnconfirmed } = useSessionStore.getState();
       if (status !== 'signedOut' && !isSigningOut) {
-        showToast({ message: t('auth.sessionEnded'), tone: 'error' });
+        showToast(
+          isDeletionUnconfirmed
+            ? { message: t('profile.deletion.deleted') }
+            : { message: t('auth.sessionEnded'), tone: 'error' },
+        );
         endSession();
       }
     }

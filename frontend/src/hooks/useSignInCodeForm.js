@@ -12,13 +12,14 @@ import { useToast } from './useToast';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
-/** @param {{phone: string, resendAt: string}} sentCode */
-export function useSignInCodeForm({ phone, resendAt }) {
+/** @param {{phone: string, resendAt: string, isThrottled?: boolean}} sentCode */
+export function useSignInCodeForm({ phone, resendAt, isThrottled = false }) {
   const { t } = useTranslation();
   const haptics = useHaptics();
   const { showToast, showError } = useToast();
   const [code, setCode] = useState('');
   const [nextResendAt, setNextResendAt] = useState(resendAt);
+  const [wasSent, setWasSent] = useState(!isThrottled);
   const resendDelayS = useCountdown(nextResendAt);
 
   const verification = useMutation({
@@ -36,6 +37,7 @@ export function useSignInCodeForm({ phone, resendAt }) {
   const resending = useMutation({
     mutationFn: () => requestSignInCode(phone, getChosenLanguage()),
     onSuccess: (sentCode) => {
+      setWasSent(true);
       setNextResendAt(sentCode.resendAt);
       setCode('');
       verification.reset();
@@ -63,6 +65,7 @@ export function useSignInCodeForm({ phone, resendAt }) {
     isComplete: code.length === SIGN_IN_CODE_LENGTH,
     isVerifying: verification.isPending,
     errorMessage: verification.error && getErrorMessage(verification.error),
+    wasSent,
     resendDelayS,
     resendCode: () => resending.mutate(),
     isResending: resending.isPending,

@@ -8,6 +8,7 @@ import { deleteSessionToken, loadSessionToken, saveSessionToken } from '../servi
 import { deleteSessionUser, loadSessionUser } from '../services/sessionUser';
 import { stopTracking } from '../services/tracking';
 import { useBookingStore } from './bookingStore';
+import { adoptAccountLanguage, clearPendingLanguage } from './languageStore';
 import { resetMessageDrafts } from './messageDraftStore';
 import { discardDraft } from './onboardingStore';
 import { resetRideStore } from './rideStore';
@@ -27,6 +28,8 @@ export const useSessionStore = create(() => ({
   /** @type {Error | null} */
   restoreError: null,
   isSigningOut: false,
+  /** Whether a deletion request got no response. A later 401 then means that it succeeded. */
+  isDeletionUnconfirmed: false,
 }));
 
 const { setState } = useSessionStore;
@@ -68,6 +71,9 @@ export async function startSession({ token, user }) {
   resetUserStores();
   await deleteSessionUser();
   await saveSessionToken(token);
+  if (user) {
+    await adoptAccountLanguage(user.language);
+  }
   setSession({ token, user });
 }
 
@@ -87,9 +93,16 @@ export function applyUser(user) {
 /** Removes the session and its data from this phone. An SOS alert stays, to be sent after sign-in. */
 export async function endSession() {
   await deleteSessionToken();
-  setState({ status: 'signedOut', token: null, user: null, isSigningOut: false });
+  setState({
+    status: 'signedOut',
+    token: null,
+    user: null,
+    isSigningOut: false,
+    isDeletionUnconfirmed: false,
+  });
   resetUserStores();
   await deleteSessionUser();
+  await clearPendingLanguage();
   await stopTracking();
   await clearLocalData();
 }
@@ -105,13 +118,33 @@ export async function deleteAccount() {
   // The server closes the socket before it responds, which must not look like a lost session.
   setState({ isSigningOut: true });
   try {
-    await deleteUser();
+    await ensureUserIsDeleted();
   } catch (error) {
     setState({ isSigningOut: false });
     throw error;
   }
   discardSosAlert();
   await endSession();
+}
+
+async function ensureUserIsDeleted() {
+  try {
+    await deleteUser();
+  } catch (error) {
+    if (error.isOutcomeUnknown) {
+      setState({ isDeletionUnconfirmed: true });
+    }
+    if (!useSessionStore.getState().isDeletionUnconfirmed || !(await isSessionRevoked())) {
+      throw error;
+    }
+  }
+}
+
+function isSessionRevoked() {
+  return fetchUser().then(
+    () => false,
+    (error) => error.status === 401,
+  );
 }
 
 // Also runs when a session starts: a response that was in flight at sign-out can refill a store.

@@ -3,6 +3,8 @@ import i18next, { t } from 'i18next';
 
 import { LANGUAGES } from './languages';
 
+export { getFirstName } from './personName';
+
 const METRES_PER_KILOMETRE = 1000;
 const DISTANCE_STEP_M = 10;
 const SECONDS_PER_MINUTE = 60;
@@ -80,12 +82,6 @@ export function formatMonth(time) {
 /** "KA03MX4821" → "KA 03 MX 4821". */
 export function formatPlate(plate) {
   return plate.match(/\d+|[^\d\s]+/g).join(' ');
-}
-
-/** "Ananya Rao" → "Ananya". Initials and titles are skipped: "K. S. Lakshmi" → "Lakshmi". */
-export function getFirstName(name) {
-  const words = splitName(name);
-  return words.find((word) => word.length > 1 && !word.endsWith('.')) ?? words[0];
 }
 
 /** "Ananya Devi Rao" → "AR"; "Ananya" → "A". */

@@ -4,7 +4,7 @@ export const MAX_MODEL_LENGTH = 50;
 export const PLATE_LENGTH = { min: 4, max: 12 };
 
 // Includes the zero-width characters and dashes that keyboards and pasted text insert.
-const SEPARATOR_PATTERN = /[\s\u200b-\u2015-]/g;
+const SEPARATOR_PATTERN = /[\s.\u200b-\u2015-]/g;
 const PLATE_PATTERN = new RegExp(`^[A-Z0-9]{${PLATE_LENGTH.min},${PLATE_LENGTH.max}}$`);
 
 /** Returns the plate as the server stores it, or null: "ka-01 ab १२३४" → "KA01AB1234". */

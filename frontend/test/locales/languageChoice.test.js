@@ -5,7 +5,7 @@ import hindiCommon from '../../src/locales/hi/common.json';
 import kannadaAuth from '../../src/locales/kn/auth.json';
 import kannadaCommon from '../../src/locales/kn/common.json';
 import kannadaErrors from '../../src/locales/kn/errors.json';
-import { signOut } from '../../src/stores/sessionStore';
+import { applyUser, signOut, startSession } from '../../src/stores/sessionStore';
 import { disconnectServer, emitNetInfoChange } from '../support/connection';
 import { buildUser } from '../support/factories';
 import { createFakeServer, ErrorReply } from '../support/fakeServer';
@@ -107,6 +107,39 @@ describe('the language in Profile', () => {
 describe('a phone without a chosen language', () => {
   it('adopts the language of the account', async () => {
     await renderApp({ server, user: buildUser({ language: 'kn' }) });
+
+    expect(await screen.findByRole('tab', { name: kannadaCommon.tabs.home })).toBeOnTheScreen();
+  });
+});
+
+describe('a saved language choice', () => {
+  beforeEach(async () => {
+    await renderApp({ server });
+    await selectLanguageInProfile('हिन्दी');
+    await waitFor(() => expect(server.getRequests('PATCH /me')).toHaveLength(1));
+  });
+
+  async function signInNextUser() {
+    const user = buildUser({ id: 'user-2', language: 'kn' });
+    server.setReply('GET /me', user);
+    await act(signOut);
+    await act(() => startSession({ token: 'next-token', user }));
+  }
+
+  it('is not written again when another phone changes the account', async () => {
+    await act(async () => applyUser(buildUser({ language: 'kn' })));
+
+    expect(server.getRequests('PATCH /me')).toHaveLength(1);
+  });
+
+  it('is not written to the account of the next user', async () => {
+    await signInNextUser();
+
+    expect(server.getRequests('PATCH /me')).toHaveLength(1);
+  });
+
+  it('is replaced by the language of the next user', async () => {
+    await signInNextUser();
 
     expect(await screen.findByRole('tab', { name: kannadaCommon.tabs.home })).toBeOnTheScreen();
   });

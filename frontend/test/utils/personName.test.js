@@ -1,4 +1,5 @@
-import { parseName } from '../../src/utils/personName';
+import firstNames from '../../../backend/tests/domain/first_names.json';
+import { getFirstName, parseName } from '../../src/utils/personName';
 
 describe('parseName', () => {
   it('normalizes spacing', () => {
@@ -9,7 +10,11 @@ describe('parseName', () => {
     expect(parseName('ಅನನ್ಯಾ')).toBe('ಅನನ್ಯಾ');
   });
 
-  it.each(['', ' A ', 'a'.repeat(51)])('rejects "%s"', (text) => {
+  it.each(['', ' A ', '12345', '..', 'a'.repeat(51)])('rejects "%s"', (text) => {
     expect(parseName(text)).toBeNull();
   });
+});
+
+it.each(firstNames)('takes the first name of %j as %j', (name, expectedFirstName) => {
+  expect(getFirstName(name)).toBe(expectedFirstName);
 });

@@ -6,7 +6,15 @@ import unicodedata
 import phonenumbers
 
 DEFAULT_PHONE_REGION = "IN"
-MIN_FIRST_NAME_LENGTH = 2
+MIN_FIRST_NAME_LETTER_COUNT = 2
+NAME_WORD = re.compile(r"[^\s.]+\.?")
+TITLE = re.compile(
+    r"(adv|dr|er|kum|kumari|miss|mrs?|ms|prof|sh?ri|sh?rimati|smt"
+    r"|कुमारी|श्रीमती|सुश्री|ಕುಮಾರಿ|ಶ್ರೀಮತಿ)\.?",
+    re.IGNORECASE,
+)
+# Two capitals, no vowel, or a final dot: "AK", "ksr", "ಎಸ್.".
+INITIALS = re.compile(r"[A-Z]{2}|[b-df-hj-np-tv-xzB-DF-HJ-NP-TV-XZ]+|.+\.")
 
 # Control characters, direction marks, zero-width spaces and blank fillers, which arrive with
 # pasted text. NUL stays, so that validation refuses it. The joiners U+200C and U+200D stay after a
@@ -60,6 +68,10 @@ def normalize_code(text: str) -> str:
     )
 
 
+def normalize_plate(text: str) -> str:
+    return normalize_code(text).replace(".", "")
+
+
 def normalize_phone(text: str) -> str:
     """Return the number in E.164, or raise ValueError."""
     # The parser would read letters as keypad digits or as an extension.
@@ -91,11 +103,20 @@ def break_links(text: str) -> str:
     return LINK_PUNCTUATION.sub(" ", text)
 
 
+def count_letters(text: str) -> int:
+    return sum(character.isalpha() for character in text)
+
+
 def get_first_name(full_name: str) -> str:
-    """Skip initials and titles, which often lead a South Indian name: "K. S. Lakshmi"."""
-    words = full_name.split(" ")
-    return next(filter(_is_name_word, words), words[0])
+    """Return the first word that is not a title or initials: "Dr K. S. Lakshmi" gives "Lakshmi".
+
+    The app's getFirstName has the same rule. Both are tested against first_names.json.
+    """
+    words: list[str] = [word for word in NAME_WORD.findall(full_name) if not TITLE.fullmatch(word)]
+    if not words:
+        return full_name
+    return next(filter(_is_name_word, words), words[0].removesuffix("."))
 
 
 def _is_name_word(word: str) -> bool:
-    return len(word) >= MIN_FIRST_NAME_LENGTH and word[0].isalpha() and not word.endswith(".")
+    return count_letters(word) >= MIN_FIRST_NAME_LETTER_COUNT and not INITIALS.fullmatch(word)

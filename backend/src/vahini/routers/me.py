@@ -2,7 +2,13 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from vahini.routers.dependencies import AppContext, CurrentCaller, CurrentPassenger, CurrentUser
+from vahini.routers.dependencies import (
+    AppContext,
+    CurrentCaller,
+    CurrentParticipant,
+    CurrentPassenger,
+    CurrentUser,
+)
 from vahini.schemas.accounts import (
     DeletionBlockersView,
     ProfileUpdateRequest,
@@ -35,12 +41,14 @@ async def update_profile(
 
 
 @router.delete("", status_code=204)
-async def delete_account(context: AppContext, user: CurrentUser) -> None:
+async def delete_account(context: AppContext, user: CurrentParticipant) -> None:
     await deletion.delete_account(context, user)
 
 
 @router.get("/deletion-blockers")
-async def get_deletion_blockers(context: AppContext, user: CurrentUser) -> DeletionBlockersView:
+async def get_deletion_blockers(
+    context: AppContext, user: CurrentParticipant
+) -> DeletionBlockersView:
     return await deletion.get_deletion_blockers(context, user)
 
 

@@ -11,9 +11,11 @@ from vahini.domain.text import (
     can_receive_sms,
     clear_if_blank,
     contains_link,
+    count_letters,
     normalize_code,
     normalize_line,
     normalize_phone,
+    normalize_plate,
 )
 
 # PostgreSQL cannot store NUL in text.
@@ -43,19 +45,29 @@ def check_no_link(name: str) -> str:
     return name
 
 
+def check_has_letter(name: str) -> str:
+    if count_letters(name) == 0:
+        raise ValueError("name must contain a letter")
+    return name
+
+
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 Phone = Annotated[str, constrain_text(1, 40), AfterValidator(normalize_phone)]
 MobilePhone = Annotated[Phone, AfterValidator(check_mobile_number)]
 PersonName = Annotated[
-    str, constrain_text(2, 50), normalize_first(normalize_line), AfterValidator(check_no_link)
+    str,
+    constrain_text(2, 50),
+    normalize_first(normalize_line),
+    AfterValidator(check_no_link),
+    AfterValidator(check_has_letter),
 ]
 PlaceLabel = Annotated[str, constrain_text(1, 200), normalize_first(normalize_line)]
 SearchQuery = Annotated[str, constrain_text(0, 100), normalize_first(normalize_line)]
 Comment = Annotated[str, constrain_text(0, 500), normalize_first(clear_if_blank)]
 SignInCode = Annotated[str, Field(pattern=r"^[0-9]{6}$"), normalize_first(normalize_code)]
 RideCode = Annotated[str, Field(pattern=r"^[0-9]{4}$"), normalize_first(normalize_code)]
-Plate = Annotated[str, Field(pattern=r"^[A-Z0-9]{4,12}$"), normalize_first(normalize_code)]
+Plate = Annotated[str, Field(pattern=r"^[A-Z0-9]{4,12}$"), normalize_first(normalize_plate)]
 ShortName = Annotated[str, constrain_text(1, 50), normalize_first(normalize_line)]
 ContactName = Annotated[ShortName, AfterValidator(check_no_link)]
 Reason = Annotated[str, constrain_text(1, 500), normalize_first(clear_if_blank)]

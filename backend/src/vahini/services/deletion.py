@@ -14,9 +14,9 @@ from vahini.realtime.publisher import OPERATORS, publish_change, publish_revocat
 from vahini.schemas.accounts import DeletionBlockersView
 from vahini.schemas.events import Topic
 from vahini.services.account_status import remember_suspended_phone
-from vahini.services.accounts import lock_user
 from vahini.services.context import Context
 from vahini.services.drivers import take_driver_offline
+from vahini.services.lock_order import lock_user_after_ride
 from vahini.services.ride_state import filter_rides_of
 
 
@@ -27,7 +27,7 @@ async def get_deletion_blockers(context: Context, user: User) -> DeletionBlocker
 
 async def delete_account(context: Context, user: User) -> None:
     async with context.begin_transaction() as session:
-        user = await lock_user(session, user.id)
+        user = await lock_user_after_ride(session, user.id)
         await take_driver_offline(context, session, user.id)
         if blockers := await list_deletion_blockers(session, user):
             raise DeletionBlockedError(f"blocked by: {', '.join(blockers)}", blockers=blockers)

@@ -52,11 +52,6 @@ async def request_code(context: Context, request: CodeRequest, client_address: s
 
     # After the limits, so that a refused request costs no hash.
     code_hash = await asyncio.to_thread(pbkdf2_sha256.hash, code)
-    async with context.begin_transaction() as session:
-        challenge = await lock_or_create_challenge(session, phone, now)
-        challenge.code_hash = code_hash
-        challenge.code_expires_at = now + CODE_LIFETIME
-
     try:
         text = render_message(request.language, "sign_in_code", code=code)
         await context.adapters.sms_sender.send_sign_in_code(phone, text)
@@ -66,6 +61,12 @@ async def request_code(context: Context, request: CodeRequest, client_address: s
         async with context.begin_transaction() as session:
             await session.execute(delete(SignInCodeSend).where(SignInCodeSend.id == send.id))
         raise
+
+    # After the SMS, so that a failed send leaves the previous code valid.
+    async with context.begin_transaction() as session:
+        challenge = await lock_or_create_challenge(session, phone, now)
+        challenge.code_hash = code_hash
+        challenge.code_expires_at = now + CODE_LIFETIME
     return CodeSentView(phone=phone, resend_at=now + RESEND_DELAY, expires_at=now + CODE_LIFETIME)
 
 

@@ -98,6 +98,10 @@ const SIGN_IN_STATES = {
   }),
   privacy: () => ({ steps: [pressControl('Privacy notice')] }),
   'sign-in-code': () => buildSignInState([typeText('6-digit code', '4829')]),
+  'sign-in-code-not-sent': () =>
+    buildSignInState([typeText('6-digit code', '48')], {
+      'POST /auth/otp/request': new Refusal(429, 'resend_too_soon', { retryAt: buildTime(20) }),
+    }),
   'sign-in-code-loading': () => buildCodeState(PENDING),
   'sign-in-code-wrong': () =>
     buildCodeState(new Refusal(422, 'wrong_sign_in_code', { attemptsLeft: 4 })),

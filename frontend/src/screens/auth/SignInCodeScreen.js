@@ -24,7 +24,7 @@ export function SignInCodeScreen({ navigation, route }) {
         <Trans
           parent={Text}
           color="textSecondary"
-          i18nKey="auth.code.sentTo"
+          i18nKey={form.wasSent ? 'auth.code.sentTo' : 'auth.code.notSentTo'}
           values={{ phone }}
           components={EMPHASIS}
         />

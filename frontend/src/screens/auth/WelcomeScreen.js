@@ -24,7 +24,7 @@ export function WelcomeScreen({ navigation, route }) {
   const countryCode = route.params?.countryCode ?? DEFAULT_COUNTRY_CODE;
   const form = usePhoneForm({
     countryCode,
-    onCodeSent: ({ phone, resendAt }) => navigation.navigate('SignInCode', { phone, resendAt }),
+    onCodeSent: (sentCode) => navigation.navigate('SignInCode', sentCode),
   });
   const scrollViewRef = useRef(null);
   const phoneInputRef = useRef(null);

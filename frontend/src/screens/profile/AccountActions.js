@@ -19,12 +19,16 @@ export function AccountActions() {
         title={t('profile.signOut')}
         onPress={() => setIsConfirmingSignOut(true)}
       />
-      <Divider />
-      <ListRow
-        icon="trash-2"
-        title={t('profile.deletion.title')}
-        onPress={() => navigation.navigate('DeleteAccount')}
-      />
+      {user.role !== 'ops' && (
+        <>
+          <Divider />
+          <ListRow
+            icon="trash-2"
+            title={t('profile.deletion.title')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </>
+      )}
       <ConfirmSheet
         isVisible={isConfirmingSignOut}
         title={t('profile.signOutTitle')}

@@ -78,13 +78,13 @@ describe('phone number', () => {
     expect(screen.getByLabelText('Mobile number')).toHaveDisplayValue('90000 12345');
   });
 
-  it('asks for the code that is already on its way', async () => {
+  it('says that no SMS was sent inside the resend delay', async () => {
     const refusal = new ErrorReply(429, 'resend_too_soon', { retryAt: buildTime(20) });
     server.setReply('POST /auth/otp/request', refusal);
 
     await submitPhone();
 
-    expect(await screen.findByText('Enter the 6-digit code')).toBeOnTheScreen();
+    expect(await screen.findByText(/^No new SMS was sent/)).toBeOnTheScreen();
   });
 });
 
@@ -194,7 +194,9 @@ describe('name and role', () => {
 
     await pressButton('Continue');
 
-    expect(screen.getByRole('alert')).toHaveTextContent('Enter your name, in 2 to 50 characters.');
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Enter your name, in 2 to 50 characters, including a letter.',
+    );
   });
 
   it('explains a link in the name', async () => {

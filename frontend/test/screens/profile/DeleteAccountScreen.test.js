@@ -53,6 +53,15 @@ it('keeps the session when the request fails', async () => {
 
   await deleteAccount();
 
-  expect(await screen.findByText(/We can’t reach Vahini/)).toBeOnTheScreen();
+  expect(await screen.findByText(/couldn’t confirm/)).toBeOnTheScreen();
   expect(await device.secureStorage.getItem('sessionToken')).toBe('session-token');
+});
+
+it('reports a deletion whose response was lost', async () => {
+  server.setReply('DELETE /me', failConnection);
+  server.setReply('GET /me', new ErrorReply(401, 'unauthenticated'));
+
+  await deleteAccount();
+
+  expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
 });

@@ -39,12 +39,13 @@ describe('ProfileScreen', () => {
     expect(await screen.findByText('Ananya Iyer')).toBeOnTheScreen();
   });
 
-  it('offers deletion to an operations account too', async () => {
+  it('offers no deletion to an operations account', async () => {
     await renderApp({ user: buildUser({ role: 'ops' }) });
 
     await pressButton('Profile');
 
-    expect(await screen.findByRole('button', { name: 'Delete account' })).toBeOnTheScreen();
+    await screen.findByRole('button', { name: 'Sign out' });
+    expect(screen.queryByRole('button', { name: 'Delete account' })).toBeNull();
   });
 
   it('revokes the session and closes the socket on sign-out', async () => {
