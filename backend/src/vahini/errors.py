@@ -133,6 +133,10 @@ class ApplicationChangedError(WrongStateError):
     code = "application_changed"
 
 
+class PlateInUseError(WrongStateError):
+    code = "plate_in_use"
+
+
 class LimitReachedError(WrongStateError):
     """details: `limit`."""
 

@@ -37,8 +37,8 @@ RULES = {
     "POST /me": Rule(EVERY_ROLE),
     "GET /me": Rule(EVERY_ROLE),
     "PATCH /me": Rule(EVERY_ROLE),
-    "DELETE /me": Rule(EVERY_ROLE),
-    "GET /me/deletion-blockers": Rule(EVERY_ROLE),
+    "DELETE /me": Rule(PARTICIPANTS),
+    "GET /me/deletion-blockers": Rule(PARTICIPANTS),
     "GET /me/saved-places": Rule(PASSENGER),
     "PUT /me/saved-places/{place_id}": Rule(PASSENGER, {"kind": "home", "place": PICKUP}),
     "DELETE /me/saved-places/{place_id}": Rule(PASSENGER),
@@ -139,4 +139,5 @@ RULES = {
     "GET /ops/drivers/{driver_id}/documents/{part}": Rule(OPS),
     "POST /ops/drivers/{driver_id}/approval": Rule(OPS),
     "POST /ops/drivers/{driver_id}/rejection": Rule(OPS),
+    "POST /ops/fare-rules/{ride_type}/preview": Rule(OPS),
 }

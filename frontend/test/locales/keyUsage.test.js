@@ -64,6 +64,7 @@ describe('a key that is computed from an enum of the API', () => {
     ['earnings.kind.*', 'EarningKind'],
     ['history.detail.cancelledBy.*', 'CancelledBy'],
     ['history.fee.status.*', 'FeeStatus'],
+    ['history.operations.cause.*', 'CancelCause'],
     ['inbox.notice.*.title', 'NoticeKind'],
     ['inbox.notice.*.message', 'NoticeKind'],
     ['incidents.contactAlert.*', 'ContactAlertStatus'],

@@ -111,6 +111,7 @@ class NoticeKind(StrEnum):
     RIDE_CANCELLED = "ride_cancelled"
     VERIFICATION_APPROVED = "verification_approved"
     VERIFICATION_REJECTED = "verification_rejected"
+    APPROVAL_WITHDRAWN = "approval_withdrawn"
     FEE_CHARGED = "fee_charged"
     FEE_WAIVED = "fee_waived"
     FEE_CREDITED = "fee_credited"
