@@ -29,6 +29,8 @@ class User(Base):
     )
     suspension_reason: Mapped[str | None]
     suspended_at: Mapped[datetime | None]
+    # True from an automatic suspension until an operator upholds or lifts it.
+    awaits_suspension_review: Mapped[bool] = mapped_column(default=False, server_default="false")
     # When the last suspension was lifted.
     restored_at: Mapped[datetime | None]
     booking_paused_until: Mapped[datetime | None]
@@ -48,11 +50,14 @@ class User(Base):
 
 
 USER_IS_NOT_DELETED = User.status.in_(inline_values([UserStatus.ACTIVE, UserStatus.SUSPENDED]))
+USER_IS_SUSPENDED = User.status.in_(inline_values([UserStatus.SUSPENDED]))
+USER_AWAITS_SUSPENSION_REVIEW = USER_IS_SUSPENDED & User.awaits_suspension_review
 USER_IS_OPERATOR = User.role.in_(inline_values([Role.OPS]))
 USER_AWAITS_ERASURE = User.deleted_at.is_not(None) & User.erased_at.is_(None)
 
 Index("uq_users_phone", User.phone, unique=True, postgresql_where=USER_IS_NOT_DELETED)
 Index("ix_users_created_at_id", User.created_at, User.id)
+Index("ix_users_suspended", User.created_at, User.id, postgresql_where=USER_IS_SUSPENDED)
 Index("ix_users_operators", User.id, postgresql_where=USER_IS_OPERATOR)
 Index("ix_users_awaiting_erasure", User.deleted_at, postgresql_where=USER_AWAITS_ERASURE)
 

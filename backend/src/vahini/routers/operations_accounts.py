@@ -9,6 +9,7 @@ from vahini.schemas.accounts import UserView
 from vahini.schemas.base import Page
 from vahini.schemas.fields import SearchQuery
 from vahini.schemas.operations import (
+    AccountFilter,
     AccountSummaryView,
     AccountView,
     SignInUnlockRequest,
@@ -22,10 +23,14 @@ router = APIRouter(prefix="/ops", tags=["operations"])
 
 @router.get("/users")
 async def search_accounts(
-    context: AppContext, _operator: CurrentOperator, q: SearchQuery = "", cursor: Cursor = None
+    context: AppContext,
+    _operator: CurrentOperator,
+    q: SearchQuery = "",
+    account_filter: Annotated[AccountFilter, Query(alias="filter")] = "all",
+    cursor: Cursor = None,
 ) -> Page[AccountSummaryView]:
-    """`q` is part of a name, a phone number or a plate."""
-    return await account_lookup.search_accounts(context, q, cursor)
+    """`q` is part of a current or verified name, a phone number or a plate."""
+    return await account_lookup.search_accounts(context, q, account_filter, cursor)
 
 
 @router.get("/users/{user_id}")
@@ -50,6 +55,7 @@ async def list_account_rides(
 async def suspend_account(
     context: AppContext, operator: CurrentOperator, user_id: UUID, body: SuspensionRequest
 ) -> UserView:
+    """Also upholds an automatic suspension, which ends its review."""
     return await suspension.suspend_account(context, operator, user_id, body.reason)
 
 

@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import Field
 
@@ -8,9 +8,12 @@ from vahini.schemas.accounts import UserView
 from vahini.schemas.base import Schema
 from vahini.schemas.fields import Phone, Reason, Rupees
 
+AccountFilter = Literal["all", "awaiting_review", "suspended"]
+
 
 class WorkloadView(Schema):
     pending_driver_count: int
+    suspension_review_count: int
     open_ticket_count: int
     open_report_count: int
     due_refund_count: int
@@ -26,10 +29,15 @@ class SuspensionRequest(Schema):
 class AccountSummaryView(UserView):
     plate: str | None
     verification: Verification | None
+    # The name that passengers see; null until a driver is approved.
+    verified_name: str | None
+    awaits_suspension_review: bool
 
 
 class AccountView(AccountSummaryView):
     deleted_at: datetime | None
+    # The other accounts with the same phone number that are not erased, newest first.
+    linked_accounts: list[AccountSummaryView]
     sign_in_locked_until: datetime | None
     # Her rides with that reason are at /ops/users/{id}/rides?cancelCause=no_woman_traveller.
     no_woman_traveller_count: int

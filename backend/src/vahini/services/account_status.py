@@ -17,7 +17,10 @@ from vahini.services.notices import add_notice
 from vahini.services.outbox import queue_sms
 
 
-async def suspend_user(context: Context, session: AsyncSession, user: User, reason: str) -> None:
+async def suspend_user(
+    context: Context, session: AsyncSession, user: User, reason: str, *, is_automatic: bool = True
+) -> None:
+    user.awaits_suspension_review = is_automatic
     user.suspension_reason = reason
     user.suspended_at = context.get_now()
     if user.status is UserStatus.DELETED:
@@ -28,6 +31,7 @@ async def suspend_user(context: Context, session: AsyncSession, user: User, reas
 
 
 async def restore_user(context: Context, session: AsyncSession, user: User) -> None:
+    user.awaits_suspension_review = False
     user.suspension_reason = None
     user.suspended_at = None
     user.restored_at = context.get_now()

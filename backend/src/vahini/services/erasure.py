@@ -143,4 +143,4 @@ async def erase_driver_profile(context: Context, session: AsyncSession, user: Us
     profile.photo_paths = {}
     profile.replaced_photo_paths = []
     profile.verified_name = profile.vehicle.plate = ""
-    profile.rejection_reason = None
+    profile.rejection_reason = profile.previous_rejection_reason = profile.last_read_name = None

@@ -8,11 +8,12 @@ from vahini.errors import ForbiddenError
 from vahini.models.account import User
 from vahini.schemas.accounts import UserView
 from vahini.services.account_status import restore_user, suspend_user
-from vahini.services.accounts import find_user_by_phone, lock_user
+from vahini.services.accounts import find_user_by_phone
 from vahini.services.audit import record_operator_action
 from vahini.services.cancellation import replace_driver
 from vahini.services.context import Context
 from vahini.services.drivers import take_driver_offline
+from vahini.services.lock_order import lock_user_after_ride
 from vahini.services.ride_ending import cancel_ride
 from vahini.services.ride_state import lock_active_ride
 
@@ -20,7 +21,7 @@ from vahini.services.ride_state import lock_active_ride
 async def suspend_account(context: Context, operator: User, user_id: UUID, reason: str) -> UserView:
     async with context.begin_transaction() as session:
         user = await lock_customer(session, user_id)
-        if user.suspension_reason != reason:
+        if user.suspension_reason != reason or user.awaits_suspension_review:
             await apply_suspension(context, session, operator, user, reason)
             if successor := await lock_successor(session, user):
                 await apply_suspension(context, session, operator, successor, reason)
@@ -31,7 +32,7 @@ async def apply_suspension(
     context: Context, session: AsyncSession, operator: User, user: User, reason: str
 ) -> None:
     record_operator_action(context, session, operator, "suspend", user.id, reason)
-    await suspend_user(context, session, user, reason)
+    await suspend_user(context, session, user, reason, is_automatic=False)
     await stop_activity(context, session, user)
 
 
@@ -40,7 +41,7 @@ async def lock_successor(session: AsyncSession, user: User) -> User | None:
     successor = await find_user_by_phone(session, user.phone)
     if successor is None or successor.id == user.id or successor.role is Role.OPS:
         return None
-    return await lock_user(session, successor.id)
+    return await lock_user_after_ride(session, successor.id)
 
 
 async def lift_suspension(
@@ -55,18 +56,19 @@ async def lift_suspension(
 
 
 async def lock_customer(session: AsyncSession, user_id: UUID) -> User:
-    user = await lock_user(session, user_id)
+    user = await lock_user_after_ride(session, user_id)
     if user.role is Role.OPS:
         raise ForbiddenError(f"user_id={user_id} has role=ops")
     return user
 
 
 async def stop_activity(context: Context, session: AsyncSession, user: User) -> None:
-    """Take her offline and cancel a ride that has not started. A trip under way finishes."""
-    ride = await lock_active_ride(session, user)
+    """Take `user` offline and cancel a ride that has not started. A trip under way finishes.
+
+    The caller must have locked `user` with `lock_user_after_ride`.
+    """
     await take_driver_offline(context, session, user.id)
-    # She may have accepted an offer just before going offline.
-    ride = ride or await lock_active_ride(session, user)
+    ride = await lock_active_ride(session, user)
     if ride is None or not ride.is_active or ride.status is RideStatus.IN_TRIP:
         return
     cancelled_by, cause = CancelledBy.SYSTEM, CancelCause.OPERATIONS

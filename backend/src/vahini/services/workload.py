@@ -2,7 +2,7 @@ from sqlalchemy import func, select
 
 from vahini.domain.enums import ReportStatus, TicketStatus, Verification
 from vahini.domain.incident import Priority
-from vahini.models.account import USER_IS_NOT_DELETED
+from vahini.models.account import USER_AWAITS_SUSPENSION_REVIEW, USER_IS_NOT_DELETED
 from vahini.models.driver import DriverProfile
 from vahini.models.payment import Refund
 from vahini.models.safety import INCIDENT_IS_RANKED, INCIDENT_IS_UNTAKEN, Incident
@@ -17,6 +17,7 @@ async def get_workload(context: Context) -> WorkloadView:
         .select_from(DriverProfile)
         .join(DriverProfile.user)
         .where(DriverProfile.verification == Verification.PENDING, USER_IS_NOT_DELETED),
+        "suspension_review_count": select(func.count()).where(USER_AWAITS_SUSPENSION_REVIEW),
         "open_ticket_count": select(func.count()).where(
             Ticket.status == TicketStatus.OPEN, Ticket.is_awaiting_support
         ),
