@@ -22,6 +22,8 @@ class Notice(Base):
     amount: Mapped[Decimal | None]
     ride_id: Mapped[UUID | None]
     ticket_id: Mapped[UUID | None]
+    # The user whom a notice to operations is about, unless `ticket_id` identifies that user.
+    subject_user_id: Mapped[UUID | None]
     created_at: Mapped[datetime]
     read_at: Mapped[datetime | None]
 

@@ -125,6 +125,7 @@ class Ride(Base):
     driven_distance_m: Mapped[int | None]
     driven_duration_s: Mapped[int | None]
     is_distance_estimated: Mapped[bool] = mapped_column(default=False, server_default=false())
+    is_completed_by_operations: Mapped[bool] = mapped_column(default=False, server_default="false")
     collection_due_at: Mapped[datetime | None]
 
     is_night_shared: Mapped[bool] = mapped_column(default=False)

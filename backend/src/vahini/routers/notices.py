@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from vahini.routers.dependencies import AppContext, CurrentUser, Cursor
 from vahini.schemas.base import Page
 from vahini.schemas.notices import NoticesReadRequest, NoticeView, UnreadCountView
-from vahini.services import notices
+from vahini.services import notice_views, notices
 
 router = APIRouter(prefix="/notices", tags=["notices"])
 
@@ -12,7 +12,7 @@ router = APIRouter(prefix="/notices", tags=["notices"])
 async def list_notices(
     context: AppContext, user: CurrentUser, cursor: Cursor = None
 ) -> Page[NoticeView]:
-    return await notices.list_notices(context, user, cursor)
+    return await notice_views.list_notices(context, user, cursor)
 
 
 @router.get("/unread-count")

@@ -7,6 +7,12 @@ from vahini.domain.enums import NoticeKind
 from vahini.schemas.base import Schema
 
 
+class NoticeRideView(Schema):
+    pickup_area: str
+    drop_area: str
+    is_completed_by_operations: bool
+
+
 class NoticeView(Schema):
     id: UUID
     kind: NoticeKind
@@ -15,6 +21,10 @@ class NoticeView(Schema):
     amount: float | None
     ride_id: UUID | None
     ticket_id: UUID | None
+    # The ride of the notice, or of its ticket.
+    ride: NoticeRideView | None
+    # For a participant, the other one in `ride`. For operations, the user whom the notice is about.
+    person_name: str | None
     created_at: datetime
     read_at: datetime | None
 
@@ -24,5 +34,5 @@ class UnreadCountView(Schema):
 
 
 class NoticesReadRequest(Schema):
-    # The newest notice that she has seen: it and all older ones become read.
+    # The newest notice that the user has seen: it and all older ones become read.
     until: AwareDatetime

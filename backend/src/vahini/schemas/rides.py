@@ -176,8 +176,11 @@ class RideView(Schema):
     driven_duration_s: int | None
     # Part of driven_distance_m, or of the distance behind a trip's cancellation fee, is estimated.
     is_distance_estimated: bool
+    is_completed_by_operations: bool
     payment_method: PaymentMethod
     payment: PaymentView | None
+    # Of `payment`. Present only for operations.
+    bank_reference: str | None = Field(default=None, exclude_if=lambda value: value is None)
     # Set from completion until the ride is paid or reported as not paid.
     collection_due_at: datetime | None
     # The fee that this ride created, by its cancellation or by not being paid. Its driver

@@ -9,11 +9,9 @@ from vahini.domain.enums import NoticeKind
 from vahini.models.account import USER_IS_NOT_DELETED, USER_IS_OPERATOR, User
 from vahini.models.message import Notice
 from vahini.realtime.publisher import OPERATORS, publish_change
-from vahini.schemas.base import Page
 from vahini.schemas.events import Topic
-from vahini.schemas.notices import NoticeView, UnreadCountView
+from vahini.schemas.notices import UnreadCountView
 from vahini.services.context import Context
-from vahini.services.pagination import fetch_page
 
 
 def add_notice(session: AsyncSession, notice: Notice) -> None:
@@ -22,10 +20,21 @@ def add_notice(session: AsyncSession, notice: Notice) -> None:
 
 
 async def notify_operators(
-    session: AsyncSession, kind: NoticeKind, now: datetime, ticket_id: UUID | None = None
+    session: AsyncSession,
+    kind: NoticeKind,
+    now: datetime,
+    ticket_id: UUID | None = None,
+    *,
+    subject_user_id: UUID | None = None,
 ) -> None:
     session.add_all(
-        Notice(user_id=operator.id, kind=kind, ticket_id=ticket_id, created_at=now)
+        Notice(
+            user_id=operator.id,
+            kind=kind,
+            ticket_id=ticket_id,
+            subject_user_id=subject_user_id,
+            created_at=now,
+        )
         for operator in await list_operators(session)
     )
     publish_change(session, OPERATORS, Topic.NOTICES, Topic.OPERATIONS)
@@ -33,14 +42,6 @@ async def notify_operators(
 
 async def list_operators(session: AsyncSession) -> Sequence[User]:
     return (await session.scalars(select(User).where(USER_IS_OPERATOR, USER_IS_NOT_DELETED))).all()
-
-
-async def list_notices(context: Context, user: User, cursor: str | None) -> Page[NoticeView]:
-    query = select(Notice).where(Notice.user_id == user.id)
-    async with context.open_autocommit_session() as session:
-        return await fetch_page(
-            session, query, (Notice.created_at, Notice.id), cursor, NoticeView.model_validate
-        )
 
 
 async def count_unread_notices(context: Context, user: User) -> UnreadCountView:

@@ -41,12 +41,12 @@ async def announce_ride_status(session: AsyncSession, ride: Ride, at: datetime) 
 
 def list_recipients(ride: Ride) -> list[UUID]:
     """The participants who did not make the change themselves."""
-    if ride.status is not RideStatus.CANCELLED or ride.cancelled_by is CancelledBy.DRIVER:
-        return [ride.passenger_id]
     driver_ids = [] if ride.driver_id is None else [ride.driver_id]
     if ride.cancelled_by is CancelledBy.PASSENGER:
         return driver_ids
-    return [ride.passenger_id, *driver_ids]
+    if ride.cancelled_by is CancelledBy.SYSTEM or ride.is_completed_by_operations:
+        return [ride.passenger_id, *driver_ids]
+    return [ride.passenger_id]
 
 
 async def text_absent_passenger(

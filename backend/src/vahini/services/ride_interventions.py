@@ -62,6 +62,7 @@ async def complete_as_operator(
             fare_lines = reduce_fare(itemize_trip(ride, meter), fare)
             duration = timedelta(seconds=meter.progress.duration_s)
             ended_at = min(ride.status_times[RideStatus.IN_TRIP] + duration, context.get_now())
+            ride.is_completed_by_operations = True
             await finish_trip(context, session, ride, meter, fare_lines, ended_at)
             record_intervention(context, session, operator, ride, "complete_ride")
         return await load_ride_view(context, session, ride, operator)

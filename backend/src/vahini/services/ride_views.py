@@ -99,8 +99,10 @@ def build_ride_view(ride: RideRow, viewer: User) -> RideView:
         driven_distance_m=ride.driven_distance_m,
         driven_duration_s=ride.driven_duration_s,
         is_distance_estimated=ride.is_distance_estimated,
+        is_completed_by_operations=ride.is_completed_by_operations,
         payment_method=ride.payment_method,
         payment=ride.payment,
+        bank_reference=get_visible_bank_reference(ride, viewer),
         collection_due_at=ride.collection_due_at,
         fee=build_driver_fee_view(ride.fee) if is_driver else ride.fee,
         refunds=[] if is_driver else ride.refunds or [],
@@ -122,6 +124,13 @@ def get_visible_cause(ride: RideRow, viewer: User) -> CancelCause | None:
     is_other_party = viewer.role is not Role.OPS and viewer.role.value != ride.cancelled_by
     is_hidden = is_other_party and ride.cancel_cause in CONFIDENTIAL_CAUSES
     return CancelCause.OTHER if is_hidden else ride.cancel_cause
+
+
+def get_visible_bank_reference(ride: RideRow, viewer: User) -> str | None:
+    if viewer.role is not Role.OPS or ride.payment is None:
+        return None
+    reference: str | None = ride.payment["provider_ref"]
+    return reference
 
 
 def build_area_view(area: str) -> StopView:
