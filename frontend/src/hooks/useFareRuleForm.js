@@ -1,12 +1,17 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { updateFareRule } from '../services/fareRules';
+import { previewFareRule, updateFareRule } from '../services/fareRules';
 import { parseAmount } from '../utils/amount';
 import { getErrorMessage } from '../utils/errorMessage';
 import { useOperationsAction } from './useOperationsAction';
 
 export const FARE_FIELDS = ['base', 'perKm', 'perMin', 'minimum', 'cancelFee'];
+
+export function listChangedFields(rule, amounts) {
+  return FARE_FIELDS.filter((field) => amounts[field] !== rule[field]);
+}
 
 /** @param {import('../services/operations').Schemas['FareRuleView']} rule */
 export function useFareRuleForm(rule, onSaved) {
@@ -18,15 +23,17 @@ export function useFareRuleForm(rule, onSaved) {
     FARE_FIELDS.map((field) => [field, parseAmount(getText(field))]),
   );
 
-  const update = useOperationsAction({
-    mutationFn: () => updateFareRule(rule.rideType, amounts),
-    successMessage: t('fares.saved', { type: t(`common.rideType.${rule.rideType}`) }),
-    onSuccess: () => {
-      setEditedTexts({});
-      onSaved();
-    },
+  const preview = useMutation({
+    mutationFn: (proposedAmounts) => previewFareRule(rule.rideType, proposedAmounts),
   });
-  const refusedFields = update.error?.details?.fields ?? {};
+  const update = useOperationsAction({
+    // The previewed amounts: a field can change while the preview loads.
+    mutationFn: () => updateFareRule(rule.rideType, preview.variables),
+    successMessage: t('fares.saved', { type: t(`common.rideType.${rule.rideType}`) }),
+    onSuccess: onSaved,
+  });
+  const error = update.error ?? preview.error;
+  const refusedFields = error?.details?.fields ?? {};
 
   function getFieldError(field) {
     if (isValidationShown && amounts[field] === null) {
@@ -39,25 +46,29 @@ export function useFareRuleForm(rule, onSaved) {
     setEditedTexts((texts) => ({ ...texts, [field]: text }));
   }
 
-  function reset() {
-    setEditedTexts({});
-    update.reset();
-  }
-
-  function save() {
+  function reviewChange() {
     setIsValidationShown(true);
     if (!Object.values(amounts).includes(null)) {
-      update.mutate();
+      preview.mutate(amounts);
     }
+  }
+
+  function resumeEditing() {
+    preview.reset();
+    update.reset();
   }
 
   return {
     getText,
     setText,
     getFieldError,
-    errorMessage: update.error && getErrorMessage(update.error),
+    hasChanges: listChangedFields(rule, amounts).length > 0,
+    errorMessage: error && getErrorMessage(error),
+    proposal: preview.isSuccess ? { amounts: preview.variables, sample: preview.data } : null,
+    isPreviewing: preview.isPending,
     isSaving: update.isPending,
-    reset,
-    save,
+    reviewChange,
+    resumeEditing,
+    saveChange: () => update.mutate(),
   };
 }

@@ -11,3 +11,11 @@ export function fetchFareRules() {
 export function updateFareRule(rideType, amounts) {
   return requestJson({ method: 'put', url: `/ops/fare-rules/${rideType}`, data: amounts });
 }
+
+/**
+ * @param {Schemas['FareRuleRequest']} amounts
+ * @returns {Promise<Schemas['FarePreviewView']>}
+ */
+export function previewFareRule(rideType, amounts) {
+  return requestJson({ method: 'post', url: `/ops/fare-rules/${rideType}/preview`, data: amounts });
+}

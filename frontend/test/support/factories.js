@@ -111,6 +111,7 @@ export function buildDriverProfile(overrides) {
     submittedAt: buildTime(),
     rejectionReason: null,
     rejectedParts: [],
+    isApprovalWithdrawn: false,
     online: false,
     offlineReason: null,
     acceptsMaleCompanion: true,
@@ -124,6 +125,7 @@ export function buildDriverProfile(overrides) {
 export function buildWorkload(overrides) {
   return {
     pendingDriverCount: 0,
+    suspensionReviewCount: 0,
     openTicketCount: 0,
     openReportCount: 0,
     dueRefundCount: 0,
@@ -189,6 +191,7 @@ export function buildRide(overrides) {
     drivenDistanceM: null,
     drivenDurationS: null,
     isDistanceEstimated: false,
+    isCompletedByOperations: false,
     destinationChangedAt: null,
     paymentMethod: 'cash',
     payment: null,

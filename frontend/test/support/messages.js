@@ -19,8 +19,19 @@ export function buildNotice(overrides) {
     amount: null,
     rideId: null,
     ticketId: null,
+    ride: null,
+    personName: null,
     createdAt: buildTime(),
     readAt: null,
+    ...overrides,
+  };
+}
+
+export function buildNoticeRide(overrides) {
+  return {
+    pickupArea: 'Indiranagar',
+    dropArea: 'Koramangala',
+    isCompletedByOperations: false,
     ...overrides,
   };
 }

@@ -1,9 +1,12 @@
 import {
   buildAssignedRide,
   buildCancelledRide,
+  buildCompletedRide,
   buildPage,
+  buildPayment,
   buildTime,
 } from '../../../test/support/factories';
+import { buildNotice, buildNoticeRide } from '../../../test/support/messages';
 import {
   buildCompletionQuote,
   buildRefund,
@@ -34,6 +37,14 @@ function buildRidesState(ride, steps = []) {
     'GET /ops/refunds': buildPage([buildRefund()]),
   };
   return buildConsoleState(replies, [selectTab('Rides'), ...steps]);
+}
+
+function buildRideDetailState(ride) {
+  const replies = {
+    'GET /ops/rides': buildPage([buildAssignedRide()]),
+    'GET /rides/ride-1': ride,
+  };
+  return buildConsoleState(replies, [selectTab('Rides'), pressControl('Open ride')]);
 }
 
 function buildCompletionState(quoteReply, steps = []) {
@@ -143,6 +154,48 @@ export const OPERATIONS_STATES = {
     buildFaresState(FARE_RULES, [
       pressControl('Edit Mini'),
       typeText('Per kilometre', 'x'),
-      pressControl('Save fares'),
+      pressControl('Review change'),
     ]),
+  'operations-fares-confirm': () =>
+    buildConsoleState(
+      {
+        'GET /ops/fare-rules': FARE_RULES,
+        'POST /ops/fare-rules/mini/preview': {
+          distanceM: 5000,
+          durationS: 900,
+          currentFare: 125,
+          proposedFare: 665,
+        },
+      },
+      [
+        pressControl('Fares'),
+        pressControl('Edit Mini'),
+        typeText('Per kilometre', '0'),
+        pressControl('Review change'),
+      ],
+    ),
+
+  'operations-ride-detail-active': () => buildRideDetailState(buildAssignedRide()),
+  'operations-ride-detail-paid': () =>
+    buildRideDetailState(
+      buildCompletedRide({
+        isCompletedByOperations: true,
+        paymentMethod: 'digital',
+        payment: buildPayment({ method: 'digital', status: 'paid' }),
+        bankReference: '401122334455',
+      }),
+    ),
+  'operations-ride-detail-cancelled': () =>
+    buildRideDetailState(buildCancelledRide({ cancelCause: 'felt_unsafe' })),
+  'operations-inbox': () =>
+    buildConsoleState(
+      {
+        'GET /notices': buildPage([
+          buildNotice({ kind: 'ticket_opened', personName: LONG_NAME, ride: buildNoticeRide() }),
+          buildNotice({ id: 'notice-2', kind: 'report_filed', personName: 'Ananya Rao' }),
+          buildNotice({ id: 'notice-3', kind: 'driver_applied', personName: 'Lakshmi Devi' }),
+        ]),
+      },
+      [pressControl('Inbox')],
+    ),
 };

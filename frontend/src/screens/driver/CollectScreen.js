@@ -26,6 +26,9 @@ export function CollectScreen({ ride }) {
       contentStyle={styles.content}
       footer={<CollectFooter ride={ride} collection={collection} />}
     >
+      {ride.isCompletedByOperations && (
+        <Notice icon="info" message={t('history.completedByOperations')} />
+      )}
       <AmountCard ride={ride} stage={collection.stage} />
       <TotalReductionNotice totalAmount={ride.totalAmount} />
       <FareBreakdown ride={ride} />

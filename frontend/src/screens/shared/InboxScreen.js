@@ -8,6 +8,7 @@ import { NoticeRow } from './NoticeRow';
 const TABS_BY_NOTICE_KIND = {
   verification_approved: { screen: 'Home' },
   verification_rejected: { screen: 'Home' },
+  approval_withdrawn: { screen: 'Home' },
   account_suspended: { screen: 'Home' },
   account_restored: { screen: 'Home' },
   offers_missed: { screen: 'Home' },

@@ -13,6 +13,7 @@ const ICONS = {
   ride_cancelled: 'x',
   verification_approved: 'check-decagram',
   verification_rejected: 'file-text',
+  approval_withdrawn: 'file-text',
   fee_charged: 'cash',
   fee_waived: 'cash',
   fee_credited: 'cash',
@@ -36,6 +37,23 @@ const ICONS = {
   unknown: 'bell',
 };
 
+function getMessageContext({ reason, ride }) {
+  if (reason) {
+    return 'reason';
+  }
+  return ride?.isCompletedByOperations ? 'operations' : undefined;
+}
+
+/** Returns the person and the route, or an empty string for a notice that has neither. */
+function formatSubject({ kind, personName, ride }, t) {
+  const person =
+    personName && kind === 'report_filed'
+      ? t('inbox.reportedPerson', { name: personName })
+      : personName;
+  const route = ride && t('earnings.route', { pickup: ride.pickupArea, drop: ride.dropArea });
+  return [person, route].filter(Boolean).join(' · ');
+}
+
 /** @param {{notice: import('../../services/notices').Notice, isUnread: boolean, onPress?: () => void}} props */
 export function NoticeRow({ notice, isUnread, onPress }) {
   const { t } = useTranslation();
@@ -43,12 +61,15 @@ export function NoticeRow({ notice, isUnread, onPress }) {
   const kind = notice.kind in ICONS ? notice.kind : 'unknown';
   const title = t(`inbox.notice.${kind}.title`);
   const message = t(`inbox.notice.${kind}.message`, {
-    context: notice.reason ? 'reason' : undefined,
+    context: getMessageContext(notice),
     reason: notice.reason,
     amount: formatRupees(notice.amount ?? 0),
   });
+  const subject = formatSubject(notice, t);
   const time = formatTimeOrDate(notice.createdAt);
-  const label = [isUnread && t('inbox.unread'), title, message, time].filter(Boolean).join(', ');
+  const label = [isUnread && t('inbox.unread'), title, message, subject, time]
+    .filter(Boolean)
+    .join(', ');
   const Container = onPress ? Touchable : View;
 
   return (
@@ -69,6 +90,11 @@ export function NoticeRow({ notice, isUnread, onPress }) {
           </Text>
           {isUnread && <View style={styles.dot} />}
         </View>
+        {subject !== '' && (
+          <Text variant="caption" color="textMuted">
+            {subject}
+          </Text>
+        )}
       </View>
     </Container>
   );

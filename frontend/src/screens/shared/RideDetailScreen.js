@@ -8,6 +8,7 @@ import {
   ErrorState,
   IconButton,
   ListRow,
+  Notice,
   Screen,
   Skeleton,
   SkeletonRows,
@@ -30,6 +31,7 @@ import { preventWrapping } from '../../utils/preventWrapping';
 import { ReportButton } from '../support/ReportButton';
 import { PaymentDueNotice } from './PaymentDueNotice';
 import { CancellationCard } from './rideDetail/CancellationCard';
+import { OperationsSummary } from './rideDetail/OperationsSummary';
 import { RateRideButton } from './rideDetail/RateRideButton';
 import { RefundCards } from './rideDetail/RefundCards';
 import { RideFeeCard } from './rideDetail/RideFeeCard';
@@ -37,8 +39,14 @@ import { StopSharingNotice } from './StopSharingNotice';
 
 export function RideDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { data: ride, error, isFetching, refetch } = useRide(route.params.rideId);
   const isParticipant = useSession().user.role !== 'ops';
+  // Ride events reach only the participants.
+  const {
+    data: ride,
+    error,
+    isFetching,
+    refetch,
+  } = useRide(route.params.rideId, { isPolled: !isParticipant });
   const shareReceipt = useReceiptSharing();
 
   return (
@@ -85,14 +93,21 @@ export function RideDetailScreen({ navigation, route }) {
 }
 
 function RideRecord({ ride }) {
+  const { t } = useTranslation();
   const { role } = useSession().user;
   return (
     <>
+      {role === 'ops' && <OperationsSummary ride={ride} />}
+      {ride.isCompletedByOperations && (
+        <Notice icon="info" message={t('history.completedByOperations')} />
+      )}
       {role === 'passenger' && isAwaitingPayment(ride) && <PaymentDueNotice ride={ride} />}
       {ride.status === 'cancelled' && <CancellationCard ride={ride} role={role} />}
       {ride.fee && <RideFeeCard ride={ride} role={role} />}
-      {/* A driver's ended ride has no route, so that her history reveals no address. */}
-      {ride.routePolyline && <RoutePreview ride={ride} />}
+      {/* A driver's ended ride has no route, so that the history reveals no address. */}
+      {ride.routePolyline && (
+        <RoutePreview ride={ride} vehicle={role === 'ops' ? ride.driverPosition : null} />
+      )}
       <RideTimeline ride={ride} />
       {(ride.driver || role === 'ops') && (
         <View style={styles.person}>
@@ -112,7 +127,7 @@ function RideRecord({ ride }) {
   );
 }
 
-function RoutePreview({ ride: { pickup, drop, routePolyline } }) {
+function RoutePreview({ ride: { pickup, drop, routePolyline }, vehicle }) {
   const { t } = useTranslation();
   const points = decodePolyline(routePolyline);
   return (
@@ -124,7 +139,8 @@ function RoutePreview({ ride: { pickup, drop, routePolyline } }) {
     >
       <RideMap
         isInteractive={false}
-        fitTo={points}
+        fitTo={vehicle ? [...points, vehicle] : points}
+        vehicle={vehicle ?? undefined}
         route={points}
         pickup={{ lat: pickup.lat, lng: pickup.lng }}
         drop={{ lat: drop.lat, lng: drop.lng }}

@@ -4,7 +4,7 @@ import { allowViolations } from '../../contract/recordedViolations';
 import { buildCancelledRide, buildPage, buildTime } from '../../support/factories';
 import { createFakeServer } from '../../support/fakeServer';
 import { pressButton, pressByRole } from '../../support/interactions';
-import { buildNotice } from '../../support/messages';
+import { buildNotice, buildNoticeRide } from '../../support/messages';
 import { renderApp } from '../../support/renderApp';
 import { buildAnsweredTicket } from '../../support/tickets';
 
@@ -39,6 +39,21 @@ describe('InboxBell', () => {
 });
 
 describe('InboxScreen', () => {
+  it('names the person and the ride of a notice', async () => {
+    await renderInbox(buildInboxNotice({ personName: 'Lakshmi Devi', ride: buildNoticeRide() }));
+
+    expect(await screen.findByText('Lakshmi Devi · Indiranagar to Koramangala')).toBeOnTheScreen();
+  });
+
+  it('says that operations ended a trip', async () => {
+    const ride = buildNoticeRide({ isCompletedByOperations: true });
+    await renderInbox(buildInboxNotice({ kind: 'ride_completed', amount: 125, ride }));
+
+    expect(
+      await screen.findByText('The Vahini team ended this trip. The total was ₹125.'),
+    ).toBeOnTheScreen();
+  });
+
   it('marks the notices as read up to the newest one shown', async () => {
     const server = await renderInbox(buildInboxNotice());
 

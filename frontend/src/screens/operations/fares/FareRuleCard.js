@@ -6,13 +6,13 @@ import { Card, Divider, IconButton, Text, VehicleImage } from '../../../componen
 import { FARE_FIELDS } from '../../../hooks/useFareRuleForm';
 import { sizes, spacing } from '../../../theme';
 import { formatRupees } from '../../../utils/format';
+import { ValueRow } from '../ValueRow';
 import { FareRuleSheet } from './FareRuleSheet';
 
 export function FareRuleCard({ rule }) {
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
   const type = t(`common.rideType.${rule.rideType}`);
-  const editLabel = t('fares.edit', { type });
 
   return (
     <Card>
@@ -21,23 +21,21 @@ export function FareRuleCard({ rule }) {
         <Text role="heading" variant="heading" style={styles.fill}>
           {type}
         </Text>
-        <IconButton icon="edit-2" label={editLabel} onPress={() => setIsEditing(true)} />
+        <IconButton
+          icon="edit-2"
+          label={t('fares.edit', { type })}
+          onPress={() => setIsEditing(true)}
+        />
       </View>
       <Divider style={styles.divider} />
       {FARE_FIELDS.map((field) => (
-        <View accessible key={field} style={styles.row}>
-          <Text variant="fareRow" color="textSecondary" style={styles.fill}>
-            {t(`fares.fields.${field}`)}
-          </Text>
-          <Text variant="fareRowStrong">{formatRupees(rule[field])}</Text>
-        </View>
+        <ValueRow
+          key={field}
+          label={t(`fares.fields.${field}`)}
+          value={formatRupees(rule[field])}
+        />
       ))}
-      <FareRuleSheet
-        rule={rule}
-        title={editLabel}
-        isVisible={isEditing}
-        onClose={() => setIsEditing(false)}
-      />
+      {isEditing && <FareRuleSheet rule={rule} onClose={() => setIsEditing(false)} />}
     </Card>
   );
 }

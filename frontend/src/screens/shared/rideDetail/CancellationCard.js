@@ -17,6 +17,13 @@ export function CancellationCard({ ride, role }) {
           ? t(`history.detail.cancelledBy.${cancelledBy}`)
           : getCancellationExplanation(ride, role)}
       </Text>
+      {role === 'ops' && (
+        <Text variant="bodySmall">
+          {ride.cancelCause
+            ? t(`history.operations.cause.${ride.cancelCause}`)
+            : t('history.operations.noCause')}
+        </Text>
+      )}
       {!fee && (
         <Text variant="bodySmall" color="textSecondary">
           {credit
