@@ -1,3 +1,4 @@
+import itertools
 import secrets
 from pathlib import Path
 
@@ -17,9 +18,12 @@ VEHICLE_MODELS = {
     RideType.SEDAN: "Honda Amaze",
 }
 
+# A driver's plate ends with these digits, and two drivers with one plate cannot both be online.
+PHONE_SUFFIXES = itertools.cycle(range(1000, 10_000))
+
 
 def generate_phone() -> str:
-    return f"+9198{secrets.randbelow(10**8):08d}"
+    return f"+9198{secrets.randbelow(10**4):04d}{next(PHONE_SUFFIXES)}"
 
 
 async def create_account(

@@ -36,17 +36,31 @@ class DriverProfile(Base):
     """Exists once a driver has submitted her documents."""
 
     __tablename__ = "driver_profiles"
-    __table_args__ = (Index(None, "verification", "submitted_at", "user_id"),)
+    __table_args__ = (
+        Index(None, "verification", "submitted_at", "user_id"),
+        build_substring_index("verified_name"),
+    )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     verification: Mapped[Verification]
     # The name that passengers see: hers as it was at approval.
     verified_name: Mapped[str] = mapped_column(default="")
+    # `User.name` when the documents were submitted or an operator last opened the application.
+    last_read_name: Mapped[str | None]
     submitted_at: Mapped[datetime]
     rejection_reason: Mapped[str | None]
     rejected_parts: Mapped[list[DocumentPart]] = mapped_column(
         TypedJson(list[DocumentPart]), default=list
     )
+    is_approval_withdrawn: Mapped[bool] = mapped_column(default=False, server_default="false")
+    # These three describe a pending resubmission. The next decision clears them.
+    resent_parts: Mapped[list[DocumentPart]] = mapped_column(
+        TypedJson(list[DocumentPart]), default=list, server_default="[]"
+    )
+    previous_rejected_parts: Mapped[list[DocumentPart]] = mapped_column(
+        TypedJson(list[DocumentPart]), default=list, server_default="[]"
+    )
+    previous_rejection_reason: Mapped[str | None]
     photo_paths: Mapped[dict[DocumentPart, str]] = mapped_column(TypedJson(dict[DocumentPart, str]))
     # Kept until erasure, so that a new upload cannot destroy evidence.
     replaced_photo_paths: Mapped[list[str]] = mapped_column(TypedJson(list[str]), default=list)

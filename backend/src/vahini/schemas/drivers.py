@@ -42,6 +42,8 @@ class DriverProfileView(Schema):
     submitted_at: datetime | None
     rejection_reason: str | None
     rejected_parts: list[DocumentPart]
+    # With `verification=rejected`: the driver was approved until that decision.
+    is_approval_withdrawn: bool = False
     online: bool
     # Why the server took the driver offline. Cleared by going online.
     offline_reason: Literal["offers_missed"] | None

@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import AwareDatetime, Field
 
 from vahini.domain.enums import DocumentPart, RideType, Verification
+from vahini.domain.ride_status import RideStatus
 from vahini.schemas.base import Schema
 from vahini.schemas.drivers import VehicleView
 from vahini.schemas.fields import Plate, Reason, ShortName
@@ -19,9 +20,13 @@ class VehicleInput(Schema):
 class ReviewRequest(Schema):
     # The submission that was reviewed. If she has submitted again since, the decision is refused.
     submitted_at: AwareDatetime | None = None
+    # The status that the reviewer saw. Only `rejected` lets an approval reverse a rejection.
+    verification: Verification | None = None
 
 
 class ApprovalRequest(ReviewRequest):
+    # The name that the reviewer read. Defaults to the name when the application was last opened.
+    name: str | None = None
     documents_readable: Literal[True]
     selfie_matches: Literal[True]
     woman_confirmed: Literal[True]
@@ -36,14 +41,31 @@ class RejectionRequest(ReviewRequest):
     ]
 
 
+class SamePlateDriverView(Schema):
+    id: UUID
+    name: str
+    verification: Verification
+
+
 class DriverApplicationView(Schema):
     id: UUID
     name: str
+    # The name at the latest approval, which passengers see. Null before the first approval.
+    verified_name: str | None
     phone: str
     verification: Verification
     submitted_at: datetime
     rejection_reason: str | None
     rejected_parts: list[DocumentPart]
+    is_approval_withdrawn: bool
+    # While a resubmission is pending: its parts, and the rejection that it answers.
+    resent_parts: list[DocumentPart]
+    previous_rejected_parts: list[DocumentPart]
+    previous_rejection_reason: str | None
+    # Null unless the account is suspended.
+    suspension_reason: str | None
+    active_ride_status: RideStatus | None
+    same_plate_drivers: list[SamePlateDriverView]
     vehicle: VehicleView
     # Each fetch of a document is written to the audit log.
     document_urls: dict[DocumentPart, str]

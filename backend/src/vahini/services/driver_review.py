@@ -1,3 +1,4 @@
+from collections.abc import Callable, Sequence
 from uuid import UUID
 
 from sqlalchemy import select
@@ -5,12 +6,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
 from vahini.domain.enums import DocumentPart, NoticeKind, Verification
+from vahini.domain.ride_status import RideStatus
 from vahini.domain.sms import SmsSubject
 from vahini.errors import ApplicationChangedError, NotFoundError, WrongStateError
 from vahini.messages import render_message
 from vahini.models.account import USER_IS_NOT_DELETED, User
-from vahini.models.driver import DriverProfile
+from vahini.models.driver import DriverProfile, Vehicle
 from vahini.models.message import Notice
+from vahini.models.ride import RIDE_IS_ACTIVE, Ride
 from vahini.realtime.publisher import publish_change
 from vahini.schemas.base import Page
 from vahini.schemas.events import Topic
@@ -19,14 +22,15 @@ from vahini.schemas.verification import (
     DriverApplicationView,
     RejectionRequest,
     ReviewRequest,
+    SamePlateDriverView,
 )
-from vahini.services.accounts import lock_user
 from vahini.services.audit import record_audit_entry, record_operator_action
 from vahini.services.context import Context
 from vahini.services.drivers import WITH_VEHICLE, lock_driver_profile
+from vahini.services.lock_order import lock_user_after_ride
 from vahini.services.notices import add_notice
 from vahini.services.outbox import queue_sms
-from vahini.services.pagination import fetch_page
+from vahini.services.pagination import build_page, limit_to_page
 from vahini.services.suspension import stop_activity
 
 APPLICATION_QUERY = (
@@ -42,15 +46,17 @@ async def list_applications(
 ) -> Page[DriverApplicationView]:
     query = APPLICATION_QUERY.where(DriverProfile.verification == verification, USER_IS_NOT_DELETED)
     sort_columns = (DriverProfile.submitted_at, DriverProfile.user_id)
+    query = limit_to_page(query, sort_columns, cursor, oldest_first=True)
     async with context.open_autocommit_session() as session:
-        return await fetch_page(
-            session, query, sort_columns, cursor, build_application_view, oldest_first=True
-        )
+        profiles = (await session.scalars(query)).all()
+        return build_page(profiles, sort_columns, await load_view_builder(session, profiles))
 
 
 async def get_application(context: Context, driver_id: UUID) -> DriverApplicationView:
     async with context.begin_transaction() as session:
-        return build_application_view(await load_application(session, driver_id))
+        profile = await load_application(session, driver_id)
+        profile.last_read_name = profile.user.name
+        return await load_application_view(session, profile)
 
 
 async def read_document(
@@ -68,38 +74,64 @@ async def approve_driver(
     async with context.begin_transaction() as session:
         await lock_driver_profile(session, driver_id)
         profile = await load_application(session, driver_id)
-        check_reviewed_submission(profile, request)
-        if profile.verification is Verification.REJECTED:
-            raise WrongStateError(f"driver_id={driver_id} has verification=rejected")
-        if profile.verification is Verification.PENDING:
-            profile.verification = Verification.APPROVED
+        check_reviewed_submission(profile, request, Verification.APPROVED)
+        if profile.verification is Verification.REJECTED and request.verification is None:
+            raise WrongStateError("reversing a rejection requires verification=rejected")
+        if profile.verification is not Verification.APPROVED:
+            if (request.name or profile.last_read_name) not in (None, profile.user.name):
+                raise ApplicationChangedError(f"driver_id={driver_id} has changed name")
             profile.verified_name = profile.user.name
+            set_decision(profile, Verification.APPROVED, None, [])
             announce_decision(context, session, profile, NoticeKind.VERIFICATION_APPROVED)
             record_operator_action(context, session, operator, "approve_driver", driver_id)
-        return build_application_view(profile)
+        return await load_application_view(session, profile)
 
 
 async def reject_driver(
     context: Context, operator: User, driver_id: UUID, request: RejectionRequest
 ) -> DriverApplicationView:
     async with context.begin_transaction() as session:
-        await stop_activity(context, session, await lock_user(session, driver_id))
+        await stop_activity(context, session, await lock_user_after_ride(session, driver_id))
         profile = await load_application(session, driver_id)
-        check_reviewed_submission(profile, request)
-        profile.rejected_parts = [part for part in DocumentPart if part in request.parts]
-        if profile.rejection_reason != request.reason:
-            profile.verification = Verification.REJECTED
-            profile.rejection_reason = request.reason
-            announce_decision(context, session, profile, NoticeKind.VERIFICATION_REJECTED)
+        check_reviewed_submission(profile, request, Verification.REJECTED)
+        parts = [part for part in DocumentPart if part in request.parts]
+        if (profile.rejection_reason, profile.rejected_parts) != (request.reason, parts):
+            set_decision(profile, Verification.REJECTED, request.reason, parts)
+            kind = (
+                NoticeKind.APPROVAL_WITHDRAWN
+                if profile.is_approval_withdrawn
+                else NoticeKind.VERIFICATION_REJECTED
+            )
+            announce_decision(context, session, profile, kind)
             record_operator_action(
                 context, session, operator, "reject_driver", driver_id, request.reason
             )
-        return build_application_view(profile)
+        return await load_application_view(session, profile)
 
 
-def check_reviewed_submission(profile: DriverProfile, request: ReviewRequest) -> None:
+def check_reviewed_submission(
+    profile: DriverProfile, request: ReviewRequest, decision: Verification
+) -> None:
+    """A repeated request finds `decision` already stored, and passes."""
     if request.submitted_at not in (None, profile.submitted_at):
         raise ApplicationChangedError(f"driver_id={profile.user_id} has submitted again")
+    if request.verification and profile.verification not in (request.verification, decision):
+        raise WrongStateError(
+            f"driver_id={profile.user_id} has verification={profile.verification}"
+        )
+
+
+def set_decision(
+    profile: DriverProfile, decision: Verification, reason: str | None, parts: list[DocumentPart]
+) -> None:
+    was_approved = profile.verification is Verification.APPROVED or profile.is_approval_withdrawn
+    profile.is_approval_withdrawn = was_approved and decision is Verification.REJECTED
+    profile.verification = decision
+    profile.rejection_reason = reason
+    profile.rejected_parts = parts
+    profile.resent_parts = []
+    profile.previous_rejected_parts = []
+    profile.previous_rejection_reason = None
 
 
 async def load_application(session: AsyncSession, driver_id: UUID) -> DriverProfile:
@@ -120,16 +152,57 @@ def announce_decision(
     publish_change(session, profile.user_id, Topic.DRIVER)
 
 
-def build_application_view(profile: DriverProfile) -> DriverApplicationView:
+async def load_application_view(
+    session: AsyncSession, profile: DriverProfile
+) -> DriverApplicationView:
+    build_view = await load_view_builder(session, [profile])
+    return build_view(profile)
+
+
+async def load_view_builder(
+    session: AsyncSession, profiles: Sequence[DriverProfile]
+) -> Callable[[DriverProfile], DriverApplicationView]:
+    """Load the rides and plates of all `profiles` at once, so that a page costs two queries."""
+    driver_ids = [profile.user_id for profile in profiles]
+    rides = await session.execute(
+        select(Ride.driver_id, Ride.status).where(Ride.driver_id.in_(driver_ids), RIDE_IS_ACTIVE)
+    )
+    ride_statuses = {ride.driver_id: ride.status for ride in rides}
+    plates = [profile.vehicle.plate for profile in profiles]
+    has_plate = DriverProfile.vehicle.has(Vehicle.plate.in_(plates))
+    query = APPLICATION_QUERY.where(has_plate, USER_IS_NOT_DELETED).order_by(User.name)
+    plate_holders = (await session.scalars(query)).all()
+    return lambda profile: build_application_view(
+        profile, ride_statuses.get(profile.user_id), plate_holders
+    )
+
+
+def build_application_view(
+    profile: DriverProfile, ride_status: RideStatus | None, plate_holders: Sequence[DriverProfile]
+) -> DriverApplicationView:
     version = profile.photo_version
     return DriverApplicationView(
         id=profile.user_id,
         name=profile.user.name,
+        verified_name=profile.verified_name or None,
         phone=profile.user.phone,
         verification=profile.verification,
         submitted_at=profile.submitted_at,
         rejection_reason=profile.rejection_reason,
         rejected_parts=profile.rejected_parts,
+        is_approval_withdrawn=profile.is_approval_withdrawn,
+        resent_parts=profile.resent_parts,
+        previous_rejected_parts=profile.previous_rejected_parts,
+        previous_rejection_reason=profile.previous_rejection_reason,
+        suspension_reason=profile.user.suspension_reason,
+        active_ride_status=ride_status,
+        same_plate_drivers=[
+            SamePlateDriverView(
+                id=other.user_id, name=other.user.name, verification=other.verification
+            )
+            for other in plate_holders
+            if other.vehicle.plate == profile.vehicle.plate and other.user_id != profile.user_id
+        ],
         vehicle=profile.vehicle,
         document_urls={
             part: f"/ops/drivers/{profile.user_id}/documents/{part}?version={version}"

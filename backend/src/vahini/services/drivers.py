@@ -1,14 +1,20 @@
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from vahini.domain.enums import DocumentPart, OfferStatus, Verification
-from vahini.errors import DriverNotApprovedError, DriverUnderReviewError, NotFoundError
+from vahini.errors import (
+    DriverNotApprovedError,
+    DriverUnderReviewError,
+    NotFoundError,
+    PlateInUseError,
+)
 from vahini.models.account import User
-from vahini.models.driver import DriverProfile
+from vahini.models.driver import DriverProfile, Vehicle
 from vahini.models.offer import OFFER_OCCUPIES_DRIVER, Offer
+from vahini.models.ride import RIDE_IS_ACTIVE, Ride
 from vahini.models.safety import INCIDENT_IS_UNRESOLVED, Incident
 from vahini.schemas.drivers import DriverPreferencesRequest, DriverProfileView
 from vahini.services.accounts import lock_active_user
@@ -43,9 +49,29 @@ async def go_online(context: Context, driver: User) -> DriverProfileView:
         if await session.scalar(select(is_held)):
             raise DriverUnderReviewError("operations must review an incident first")
         if not profile.online:
+            await lock_unused_plate(session, profile.vehicle)
             profile.online = True
             profile.missed_offer_count = 0
         return build_profile_view(profile)
+
+
+async def lock_unused_plate(session: AsyncSession, vehicle: Vehicle) -> None:
+    """Raise if the plate is online or on a ride with another driver. Last in the lock order."""
+    await session.execute(
+        select(func.pg_advisory_xact_lock(func.hashtextextended(vehicle.plate, 0)))
+    )
+    has_active_ride = exists().where(Ride.driver_id == DriverProfile.user_id, RIDE_IS_ACTIVE)
+    other_driver_id = await session.scalar(
+        select(DriverProfile.user_id)
+        .join(DriverProfile.vehicle)
+        .where(
+            Vehicle.plate == vehicle.plate,
+            Vehicle.id != vehicle.id,
+            DriverProfile.online | has_active_ride,
+        )
+    )
+    if other_driver_id is not None:
+        raise PlateInUseError(f"plate={vehicle.plate} is online or on a ride with another driver")
 
 
 async def go_offline(context: Context, driver: User) -> DriverProfileView:
@@ -117,6 +143,7 @@ def build_profile_view(profile: DriverProfile | None) -> DriverProfileView:
         submitted_at=profile.submitted_at,
         rejection_reason=profile.rejection_reason,
         rejected_parts=profile.rejected_parts,
+        is_approval_withdrawn=profile.is_approval_withdrawn,
         online=profile.online,
         offline_reason="offers_missed" if profile.has_reached_missed_offer_limit else None,
         accepts_male_companion=profile.accepts_male_companion,

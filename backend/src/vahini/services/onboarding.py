@@ -15,9 +15,9 @@ from vahini.realtime.publisher import publish_change
 from vahini.schemas.drivers import DriverProfileView
 from vahini.schemas.events import Topic
 from vahini.schemas.verification import VehicleInput
-from vahini.services.accounts import lock_user
 from vahini.services.context import Context
 from vahini.services.drivers import build_profile_view, take_driver_offline
+from vahini.services.lock_order import lock_user_after_ride
 from vahini.services.notices import notify_operators
 from vahini.services.ride_state import find_active_ride
 
@@ -55,7 +55,7 @@ async def store_submission(
     context: Context, driver: User, paths: dict[DocumentPart, str], vehicle: VehicleInput | None
 ) -> DriverProfileView:
     async with context.begin_transaction() as session:
-        await lock_user(session, driver.id)
+        driver = await lock_user_after_ride(session, driver.id)
         profile = await take_driver_offline(context, session, driver.id)
         if await find_active_ride(session, driver) is not None:
             raise ActiveRideExistsError("documents cannot change during a ride")
@@ -66,6 +66,8 @@ async def store_submission(
                 user_id=driver.id, photo_paths={}, replaced_photo_paths=[], vehicle=Vehicle()
             )
             session.add(profile)
+        else:
+            record_resubmission(profile, set(paths))
         replaced_paths = [path for part, path in profile.photo_paths.items() if part in paths]
         profile.replaced_photo_paths = profile.replaced_photo_paths + replaced_paths
         profile.photo_paths = profile.photo_paths | paths
@@ -77,10 +79,22 @@ async def store_submission(
         profile.submitted_at = context.get_now()
         profile.rejection_reason = None
         profile.rejected_parts = []
+        profile.is_approval_withdrawn = False
+        profile.last_read_name = driver.name
 
-        await notify_operators(session, NoticeKind.DRIVER_APPLIED, profile.submitted_at)
+        await notify_operators(
+            session, NoticeKind.DRIVER_APPLIED, profile.submitted_at, subject_user_id=driver.id
+        )
         publish_change(session, driver.id, Topic.DRIVER)
         return build_profile_view(profile)
+
+
+def record_resubmission(profile: DriverProfile, parts: set[DocumentPart]) -> None:
+    resent_parts = parts.union(profile.resent_parts)
+    profile.resent_parts = [part for part in DocumentPart if part in resent_parts]
+    if profile.verification is Verification.REJECTED:
+        profile.previous_rejected_parts = profile.rejected_parts
+        profile.previous_rejection_reason = profile.rejection_reason
 
 
 def check_required_parts(

@@ -77,6 +77,7 @@ TRUTH_CONDITIONS: dict[str, Condition] = {
     "account_restored": build_account_condition(UserStatus.ACTIVE),
     "verification_approved": build_verification_condition(Verification.APPROVED),
     "verification_rejected": build_verification_condition(Verification.REJECTED),
+    "approval_withdrawn": build_verification_condition(Verification.REJECTED),
 }
 
 
