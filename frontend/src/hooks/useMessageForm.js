@@ -45,6 +45,7 @@ export function useMessageForm({
 
   return {
     text,
+    hasDraft: Boolean(draft),
     setText: (nextText) => saveMessageDraft(draftKey, nextText),
     textError: areErrorsShown ? textError : null,
     areErrorsShown,

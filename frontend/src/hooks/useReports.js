@@ -12,12 +12,15 @@ export function useReports(filter) {
   );
 }
 
-export function useReportDecision(reportId, status) {
+export function useReportDecision(report, status) {
   const { t } = useTranslation();
-  const { showError } = useToast();
+  const { showToast, showError } = useToast();
   return useOperationsAction({
-    mutationFn: () => decideReport(reportId, status),
+    mutationFn: () => decideReport(report.id, { status, expectedStatus: report.status }),
     successMessage: t(`reports.decided.${status}`),
-    onError: showError,
+    onError: (error) =>
+      error.code === 'wrong_state'
+        ? showToast({ message: t('reports.alreadyDecided'), tone: 'error' })
+        : showError(error),
   });
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { queryClient } from '../services/queryClient';
+import { fetchRide } from '../services/rides';
 import {
   closeTicket,
   fetchTicket,
@@ -10,6 +11,7 @@ import {
   openTicket,
   replyToTicket,
 } from '../services/support';
+import { releaseRequestId, reserveRequestId } from '../stores/messageDraftStore';
 import { useMessageForm } from './useMessageForm';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -31,13 +33,33 @@ export function useTicket(ticketId) {
   });
 }
 
+/** For operations: returns the fee that `ticket` disputes, or null. */
+export function useDisputedFee({ id, rideId }) {
+  // Under 'operations', so that any operator's decision on the fee refetches it.
+  const { data: ride } = useQuery({
+    queryKey: ['operations', 'ticketRide', rideId],
+    queryFn: () => fetchRide(rideId),
+    enabled: rideId !== null,
+  });
+  return ride?.fee?.disputeTicketId === id ? ride.fee : null;
+}
+
 /** @param {{rideId?: string, category?: string}} initialValues */
 export function useNewTicketForm(initialValues, onSent) {
   const [category, setCategory] = useState(initialValues.category);
   const [rideId, setRideId] = useState(initialValues.rideId);
+  const draftKey = `newTicket:${initialValues.rideId ?? 'general'}`;
+
+  async function sendTicket({ text }) {
+    const requestId = reserveRequestId(draftKey);
+    const ticket = await openTicket({ requestId, category, rideId, text });
+    releaseRequestId(draftKey);
+    return cacheTicket(ticket);
+  }
+
   const form = useMessageForm({
-    draftKey: `newTicket:${initialValues.rideId ?? 'general'}`,
-    sendMessage: (draft) => openTicket({ ...draft, category, rideId }).then(cacheTicket),
+    draftKey,
+    sendMessage: sendTicket,
     areOtherFieldsValid: Boolean(category),
     onSent,
   });
@@ -58,6 +80,9 @@ export function useTicketClosure(ticketId) {
   return useMutation({
     mutationFn: () => closeTicket(ticketId).then(cacheTicket),
     // Closing a dispute upholds the fee of its ride.
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['rides'] }),
+    onSuccess: () => {
+      queryClient.invalidateQueries({ queryKey: ['rides'] });
+      queryClient.invalidateQueries({ queryKey: ['operations'] });
+    },
   });
 }

@@ -2,12 +2,12 @@ import { requestJson } from './apiClient';
 
 /** @typedef {import('./apiTypes').components['schemas']} Schemas */
 
-/** @returns {Promise<Schemas['Page_ReportDetailView_']>} `userId` selects those by or about her. */
+/** @returns {Promise<Schemas['Page_ReportDetailView_']>} `userId` selects those by or about that user. */
 export function fetchReports({ status, userId, cursor }) {
   return requestJson({ url: '/ops/reports', params: { status, userId, cursor } });
 }
 
-/** @param {'actioned' | 'dismissed'} status */
-export function decideReport(reportId, status) {
-  return requestJson({ method: 'put', url: `/ops/reports/${reportId}/status`, data: { status } });
+/** @param {Schemas['ReportDecisionRequest']} decision */
+export function decideReport(reportId, decision) {
+  return requestJson({ method: 'put', url: `/ops/reports/${reportId}/status`, data: decision });
 }

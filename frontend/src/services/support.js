@@ -13,10 +13,31 @@ export function fetchTicket(ticketId) {
   return requestJson({ url: `/tickets/${ticketId}` });
 }
 
-/** @returns {Promise<Ticket>} The same ticket when `requestId` repeats. */
-export function openTicket({ requestId, category, rideId, text }) {
+/**
+ * `requestId` becomes the ticket's ID, so a repeat amends the ticket and a lost response is
+ * recovered by reading it.
+ *
+ * @returns {Promise<Ticket>}
+ */
+export async function openTicket({ requestId, category, rideId, text }) {
   const data = { requestId, category, rideId, text };
-  return requestJson({ method: 'post', url: '/tickets', data });
+  try {
+    return await requestJson({ method: 'post', url: '/tickets', data });
+  } catch (error) {
+    const ticket = error.isOutcomeUnknown && (await fetchTicket(requestId).catch(() => null));
+    if (ticket && matchesRequest(ticket, data)) {
+      return ticket;
+    }
+    throw error;
+  }
+}
+
+function matchesRequest(ticket, { category, rideId = null, text }) {
+  return (
+    ticket.category === category &&
+    ticket.rideId === rideId &&
+    ticket.messages.some((message) => message.text === text.trim())
+  );
 }
 
 /** @returns {Promise<Ticket>} */

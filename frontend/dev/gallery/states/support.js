@@ -1,20 +1,23 @@
 import { buildPage, buildTime } from '../../../test/support/factories';
-import { buildNotice } from '../../../test/support/messages';
+import { buildNotice, buildNoticeRide } from '../../../test/support/messages';
+import { buildReportDetail } from '../../../test/support/operationsFactories';
 import { buildTicket, buildTicketMessage, summarizeTicket } from '../../../test/support/tickets';
 import { PENDING, SERVER_ERROR } from '../cannedServer';
 import { buildListStates, buildPastRides, PASSENGER } from '../samples';
 import { disconnectServer, pressControl, selectTab, typeText, waitForText } from '../steps';
+import { buildConsoleState } from './operationsSamples';
 
 const DAY_S = 86_400;
 const SUPPORT_REPLY =
   'Lakshmi found your bag and has left it at our Indiranagar office. You can collect it between 9 am and 6 pm.';
 
 function buildNotices() {
+  const rideFields = { personName: 'Lakshmi Devi', ride: buildNoticeRide() };
   const notices = [
     { kind: 'ticket_replied', ticketId: 'ticket-1', createdAt: buildTime(-60), readAt: null },
-    { kind: 'fee_charged', amount: 30, createdAt: buildTime(-600), readAt: null },
-    { kind: 'ride_completed', amount: 125, createdAt: buildTime(-DAY_S) },
-    { kind: 'driver_arrived', createdAt: buildTime(-DAY_S) },
+    { ...rideFields, kind: 'fee_charged', amount: 30, createdAt: buildTime(-600), readAt: null },
+    { ...rideFields, kind: 'ride_completed', amount: 125, createdAt: buildTime(-DAY_S) },
+    { ...rideFields, kind: 'driver_arrived', createdAt: buildTime(-DAY_S) },
     { kind: 'report_reviewed', createdAt: buildTime(-3 * DAY_S) },
   ];
   return notices.map((notice, index) =>
@@ -87,6 +90,18 @@ function buildReportState(steps) {
   ]);
 }
 
+function buildDeletedOwnerState(steps) {
+  const user = { ...buildTicket().user, name: 'Meera Iyer', status: 'deleted' };
+  const ticket = buildTicket({ id: 'ticket-4', category: 'safety', user });
+  return buildConsoleState(
+    {
+      'GET /tickets': buildPage([ticket, buildTicket()].map(summarizeTicket)),
+      'GET /tickets/ticket-4': ticket,
+    },
+    [selectTab('Tickets'), ...steps],
+  );
+}
+
 export const SUPPORT_STATES = {
   ...buildListStates('inbox', {
     user: PASSENGER,
@@ -129,5 +144,14 @@ export const SUPPORT_STATES = {
       pressControl('Send'),
     ]),
   report: () => buildReportState([pressControl('Harassment')]),
+  'operations-tickets-deleted-owner': () => buildDeletedOwnerState([]),
+  'operations-ticket-deleted-owner': () => buildDeletedOwnerState([pressControl('Meera Iyer')]),
+  'operations-report-dismissal': () =>
+    buildConsoleState({ 'GET /ops/reports': buildPage([buildReportDetail()]) }, [
+      selectTab('Tickets'),
+      pressControl('Reports'),
+      waitForText('She shouted at me.'),
+      pressControl('Dismiss'),
+    ]),
   'report-invalid': () => buildReportState([pressControl('Send report')]),
 };

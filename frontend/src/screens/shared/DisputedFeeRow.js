@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components';
-import { useRide } from '../../hooks/useRide';
+import { useDisputedFee } from '../../hooks/useTickets';
 import { formatRupees } from '../../utils/format';
 
-/** For operations: links a `ticket` that disputes its ride's fee to the fees of her account. */
+/** For operations: links a `ticket` that disputes its ride's fee to the owner's fees. */
 export function DisputedFeeRow({ ticket }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const fee = useRide(ticket.rideId).data?.fee;
+  const fee = useDisputedFee(ticket);
 
-  if (fee?.disputeTicketId !== ticket.id) {
+  if (!fee) {
     return null;
   }
   const status = fee.isHeld

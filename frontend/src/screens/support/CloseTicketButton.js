@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmSheet } from '../../components';
-import { useRide } from '../../hooks/useRide';
-import { useTicketClosure } from '../../hooks/useTickets';
+import { useDisputedFee, useTicketClosure } from '../../hooks/useTickets';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatRupees } from '../../utils/format';
 
@@ -12,12 +11,17 @@ export function CloseTicketButton({ ticket }) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const closure = useTicketClosure(ticket.id);
-  const fee = useRide(ticket.rideId).data?.fee;
-  const { name } = ticket.user;
-  const message =
-    fee?.isHeld && fee.disputeTicketId === ticket.id
-      ? t('operations.fees.closureUpholds', { name, amount: formatRupees(fee.amount) })
+  const fee = useDisputedFee(ticket);
+
+  function getMessage() {
+    const { name, status } = ticket.user;
+    if (fee?.isHeld) {
+      return t('operations.fees.closureUpholds', { name, amount: formatRupees(fee.amount) });
+    }
+    return status === 'deleted'
+      ? t('support.closure.ownerDeleted')
       : t('support.closure.message', { name });
+  }
 
   return (
     <>
@@ -30,7 +34,7 @@ export function CloseTicketButton({ ticket }) {
       <ConfirmSheet
         isVisible={isConfirming}
         title={t('support.closure.title')}
-        message={message}
+        message={getMessage()}
         errorMessage={closure.error && getErrorMessage(closure.error)}
         confirmLabel={t('support.closure.confirm')}
         cancelLabel={t('support.closure.cancel')}

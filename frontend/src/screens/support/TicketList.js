@@ -59,8 +59,11 @@ function TicketCard({ ticket }) {
 }
 
 // The accent marks the tickets in which it is the viewer's turn to reply.
-function StatusBadge({ ticket: { status, isAwaitingSupport }, isOwner }) {
+function StatusBadge({ ticket: { status, isAwaitingSupport, user }, isOwner }) {
   const { t } = useTranslation();
+  if (user.status === 'deleted') {
+    return <Badge label={t('support.status.ownerDeleted')} />;
+  }
   if (status === 'closed') {
     return <Badge icon="check" label={t('support.status.closed')} />;
   }

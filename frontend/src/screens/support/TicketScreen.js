@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ErrorState, Screen, SkeletonRows, Text } from '../../components';
+import { MessageComposer } from '../../components/MessageComposer';
 import { useSession } from '../../hooks/useSession';
-import { useTicket } from '../../hooks/useTickets';
+import { useTicket, useTicketReplyForm } from '../../hooks/useTickets';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { CloseTicketButton } from './CloseTicketButton';
-import { ReplyComposer } from './ReplyComposer';
 import { TicketThread } from './TicketThread';
 
 /** The thread of the route's param `ticketId`, for its owner and for operations. */
@@ -14,6 +14,7 @@ export function TicketScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { user } = useSession();
   const { data: ticket, error, isFetching, refetch } = useTicket(route.params.ticketId);
+  const replyForm = useTicketReplyForm(route.params.ticketId);
   const goBack = () => navigation.goBack();
 
   if (!ticket) {
@@ -30,13 +31,23 @@ export function TicketScreen({ navigation, route }) {
 
   const isOwner = ticket.userId === user.id;
   const isOpen = ticket.status === 'open';
+  // `hasDraft` keeps an operator's typed reply when a colleague closes the ticket.
+  const canReply = ticket.user.status !== 'deleted' && (isOwner || isOpen || replyForm.hasDraft);
   return (
     <Screen
       isScrollable={false}
       onBack={goBack}
       headerContent={<TicketHeading ticket={ticket} isOwner={isOwner} />}
       headerRight={!isOwner && isOpen && <CloseTicketButton ticket={ticket} />}
-      footer={(isOwner || isOpen) && <ReplyComposer ticketId={ticket.id} />}
+      footer={
+        canReply && (
+          <MessageComposer
+            form={replyForm}
+            label={t('support.thread.reply')}
+            placeholder={t('support.thread.placeholder')}
+          />
+        )
+      }
     >
       <TicketThread ticket={ticket} isOwner={isOwner} onRefresh={refetch} />
     </Screen>

@@ -58,6 +58,11 @@ function TicketLinks({ ticket, isOwner }) {
 
 function StatusNotice({ ticket, isOwner }) {
   const { t } = useTranslation();
+  if (ticket.user.status === 'deleted') {
+    return (
+      <Notice icon="user-x" message={t('support.thread.ownerDeleted')} style={styles.status} />
+    );
+  }
   if (ticket.status === 'closed') {
     const message = t(isOwner ? 'support.thread.closed' : 'support.thread.closedForOperations');
     return <Notice icon="check-circle" message={message} style={styles.status} />;

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPage, buildWorkload } from '../../support/factories';
+import { ErrorReply } from '../../support/fakeServer';
 import { pressButton, pressByRole } from '../../support/interactions';
 import { buildNotice } from '../../support/messages';
 import { renderConsole } from '../../support/operations';
@@ -32,17 +33,48 @@ describe('ReportQueue', () => {
     expect(await screen.findByRole('tab', { name: 'Tickets, 5 waiting' })).toBeOnTheScreen();
   });
 
-  it.each([
-    ['Mark actioned', 'actioned'],
-    ['Dismiss', 'dismissed'],
-  ])('%s sets status=%s', async (label, status) => {
+  it('marks a report actioned and names the status that was read', async () => {
     const server = await openReports();
     server.setReply('GET /ops/reports', buildPage());
 
-    await pressButton(label);
+    await pressButton('Mark actioned');
 
     await screen.findByText('No open reports');
-    expect(server.getRequests(DECISION_ROUTE)[0].body).toEqual({ status });
+    expect(server.getRequests(DECISION_ROUTE)[0].body).toEqual({
+      status: 'actioned',
+      expectedStatus: 'open',
+    });
+  });
+
+  it('sends no dismissal before confirmation', async () => {
+    const server = await openReports();
+
+    await pressButton('Dismiss');
+
+    await screen.findByText('Dismiss this report?');
+    expect(server.getRequests(DECISION_ROUTE)).toEqual([]);
+  });
+
+  it('dismisses a report after confirmation', async () => {
+    const server = await openReports();
+    await pressButton('Dismiss');
+
+    await pressButton('Yes, dismiss it');
+
+    await screen.findByText('Report dismissed.');
+    expect(server.getRequests(DECISION_ROUTE)[0].body).toEqual({
+      status: 'dismissed',
+      expectedStatus: 'open',
+    });
+  });
+
+  it('explains a conflict with the decision of another operator', async () => {
+    const server = await openReports();
+    server.setReply(DECISION_ROUTE, new ErrorReply(409, 'wrong_state'));
+
+    await pressButton('Mark actioned');
+
+    expect(await screen.findByText(/A colleague has already decided/)).toBeOnTheScreen();
   });
 
   it('opens from the notice of a new report', async () => {

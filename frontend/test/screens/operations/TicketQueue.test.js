@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCancelledRide, buildPage } from '../../support/factories';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
-import { renderConsole } from '../../support/operations';
+import { OPERATIONS_CHANGED, renderConsole } from '../../support/operations';
 import { buildAccount } from '../../support/operationsFactories';
 import { buildFee, buildFeeDetail } from '../../support/payments';
 import { buildAnsweredTicket, buildTicket, summarizeTicket } from '../../support/tickets';
@@ -25,6 +25,14 @@ function setActionReply(server, action, updatedTicket) {
   });
 }
 
+function renderDeletedOwnerQueue() {
+  const ticket = buildTicket({ user: { ...buildTicket().user, status: 'deleted' } });
+  return renderTicketQueue({
+    'GET /tickets': buildPage([summarizeTicket(ticket)]),
+    'GET /tickets/ticket-1': ticket,
+  });
+}
+
 describe('TicketQueue', () => {
   it('filters the tickets by status', async () => {
     await renderTicketQueue();
@@ -34,7 +42,7 @@ describe('TicketQueue', () => {
     expect(await screen.findByText('No closed tickets')).toBeOnTheScreen();
   });
 
-  it('adds her reply to the thread', async () => {
+  it('adds the operator’s reply to the thread', async () => {
     const server = await renderTicketQueue();
     setActionReply(server, 'messages', buildAnsweredTicket('We found your bag.'));
     await pressButton(/Ananya Rao/);
@@ -76,6 +84,49 @@ describe('TicketQueue', () => {
     await pressButton('Close ticket');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('updates the disputed fee when another operator waives it', async () => {
+    const buildRide = (fee) =>
+      buildCancelledRide({ fee: buildFee({ disputeTicketId: 'ticket-1', ...fee }) });
+    const server = await renderTicketQueue({
+      'GET /tickets/ticket-1': buildTicket({ rideId: 'ride-1' }),
+      'GET /rides/ride-1': buildRide({ isHeld: true }),
+    });
+    await pressButton(/Ananya Rao/);
+    await screen.findByText(/She disputes/);
+    server.setReply('GET /rides/ride-1', buildRide({ status: 'waived' }));
+
+    await server.emit(OPERATIONS_CHANGED);
+
+    expect(await screen.findByText(/Waived/)).toBeOnTheScreen();
+  });
+
+  it('marks the ticket of a deleted account', async () => {
+    await renderDeletedOwnerQueue();
+
+    expect(await screen.findByText('Account deleted')).toBeOnTheScreen();
+  });
+
+  it('offers no reply to a deleted account', async () => {
+    await renderDeletedOwnerQueue();
+
+    await pressButton(/Ananya Rao/);
+
+    await screen.findByText(/a reply can’t reach anyone/);
+    expect(screen.queryByLabelText('Reply')).not.toBeOnTheScreen();
+  });
+
+  it('keeps a typed reply when another operator closes the ticket', async () => {
+    const server = await renderTicketQueue();
+    await pressButton(/Ananya Rao/);
+    await enterText('Reply', 'We found your bag.');
+    server.setReply('GET /tickets/ticket-1', buildTicket({ status: 'closed' }));
+
+    await server.emit({ type: 'data.changed', topic: 'tickets' });
+
+    await screen.findByText('This ticket is closed.');
+    expect(screen.getByLabelText('Reply')).toHaveDisplayValue('We found your bag.');
   });
 
   it('closes a ticket after confirmation', async () => {

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildCancelledRide, buildPage } from '../../support/factories';
-import { createFakeServer, timeOut } from '../../support/fakeServer';
+import { createFakeServer, ErrorReply, timeOut } from '../../support/fakeServer';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-import { buildTicket } from '../../support/tickets';
+import { buildTicket, buildTicketMessage } from '../../support/tickets';
 
 const TEXT_LABEL = 'Tell us what happened';
 
@@ -30,6 +30,14 @@ async function submitPaymentTicket() {
   await pressByRole('radio', 'Payment');
   await enterText(TEXT_LABEL, 'I paid twice.');
   await pressButton('Send to support');
+}
+
+/** Loses the response to POST /tickets, and answers the read that follows with `ticketReply`. */
+function loseResponse(server, ticketReply) {
+  server.setReply('POST /tickets', ({ body }) => {
+    server.setReply(`GET /tickets/${body.requestId}`, ticketReply);
+    timeOut();
+  });
 }
 
 describe('NewTicketScreen', () => {
@@ -90,11 +98,35 @@ describe('NewTicketScreen', () => {
     expect(server.getRequests('POST /tickets')).toEqual([]);
   });
 
-  it('repeats the request ID when she retries after a timeout', async () => {
+  it('opens the stored ticket after a lost response', async () => {
     const server = await renderNewTicket();
-    server.setReply('POST /tickets', timeOut);
+    const messages = [buildTicketMessage({ text: 'I paid twice.' })];
+    loseResponse(server, buildTicket({ category: 'payment', messages }));
+
     await submitPaymentTicket();
-    await screen.findByRole('alert', { name: /That took too long/ });
+
+    expect(await screen.findByText(/We have your message/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['is not found', new ErrorReply(404, 'not_found')],
+    ['cannot be read', timeOut],
+    ['lacks the last edit', buildTicket()],
+  ])('reports an unknown result if the ticket %s', async (_description, ticketReply) => {
+    const server = await renderNewTicket();
+    loseResponse(server, ticketReply);
+
+    await submitPaymentTicket();
+
+    expect(await screen.findByRole('alert', { name: /couldn’t confirm/ })).toBeOnTheScreen();
+  });
+
+  it('repeats the request ID when an edited ticket is retried', async () => {
+    const server = await renderNewTicket();
+    loseResponse(server, timeOut);
+    await submitPaymentTicket();
+    await screen.findByRole('alert', { name: /couldn’t confirm/ });
+    await enterText(TEXT_LABEL, 'I paid three times.');
 
     await pressButton('Send to support');
 
@@ -103,7 +135,20 @@ describe('NewTicketScreen', () => {
     expect(secondRequest.body.requestId).toBe(firstRequest.body.requestId);
   });
 
-  it('restores the text after she leaves the form', async () => {
+  it('uses a new request ID for the next ticket', async () => {
+    const server = await renderNewTicket();
+    await submitPaymentTicket();
+    await screen.findByText(/We have your message/);
+    await pressButton('Back');
+    await pressButton('New ticket');
+
+    await submitPaymentTicket();
+
+    const [firstRequest, secondRequest] = server.getRequests('POST /tickets');
+    expect(secondRequest.body.requestId).not.toBe(firstRequest.body.requestId);
+  });
+
+  it('restores the text when the form is reopened', async () => {
     await renderNewTicket();
     await enterText(TEXT_LABEL, 'I paid twice.');
     await pressButton('Back');

@@ -1,7 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Divider, Text } from '../../../components';
+import { ConfirmSheet, Divider, Text } from '../../../components';
 import { useReportDecision } from '../../../hooks/useReports';
 import { formatDateAndTime } from '../../../utils/messageTime';
 import { PersonRow } from '../PersonRow';
@@ -10,7 +11,7 @@ import { StatusBadge } from '../StatusBadge';
 
 export function ReportCard({ report }) {
   const { t } = useTranslation();
-  const { id, status, reporter, reportedUser } = report;
+  const { status, reporter, reportedUser } = report;
 
   return (
     <RecordCard
@@ -21,8 +22,8 @@ export function ReportCard({ report }) {
       actions={
         status === 'open' && (
           <>
-            <DecisionButton reportId={id} status="dismissed" variant="secondary" />
-            <DecisionButton reportId={id} status="actioned" variant="primary" />
+            <DismissButton report={report} />
+            <MarkActionedButton report={report} />
           </>
         )
       }
@@ -37,14 +38,37 @@ export function ReportCard({ report }) {
   );
 }
 
-function DecisionButton({ reportId, status, variant }) {
+function DismissButton({ report }) {
   const { t } = useTranslation();
-  const decision = useReportDecision(reportId, status);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const decision = useReportDecision(report, 'dismissed');
+  const closeSheet = () => setIsConfirming(false);
+
+  return (
+    <>
+      <CardButton label={t('reports.decide.dismissed')} onPress={() => setIsConfirming(true)} />
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title={t('reports.dismissal.title')}
+        message={t('reports.dismissal.message', { name: report.reportedUser.name })}
+        confirmLabel={t('reports.dismissal.confirm')}
+        cancelLabel={t('reports.dismissal.cancel')}
+        isLoading={decision.isPending}
+        onConfirm={() => decision.mutate(undefined, { onSettled: closeSheet })}
+        onCancel={closeSheet}
+      />
+    </>
+  );
+}
+
+function MarkActionedButton({ report }) {
+  const { t } = useTranslation();
+  const decision = useReportDecision(report, 'actioned');
 
   return (
     <CardButton
-      label={t(`reports.decide.${status}`)}
-      variant={variant}
+      label={t('reports.decide.actioned')}
+      variant="primary"
       isLoading={decision.isPending}
       onPress={() => decision.mutate()}
     />
