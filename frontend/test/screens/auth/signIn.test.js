@@ -84,7 +84,7 @@ describe('phone number', () => {
 
     await submitPhone();
 
-    expect(await screen.findByText(/^No new SMS was sent/)).toBeOnTheScreen();
+    expect(await screen.findByText(/no new SMS was sent/)).toBeOnTheScreen();
   });
 });
 

@@ -33,7 +33,9 @@ describe('name', () => {
 
     await submitName('A');
 
-    expect(screen.getByText('Enter your name, in 2 to 50 characters.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Enter your name, in 2 to 50 characters, including a letter.'),
+    ).toBeOnTheScreen();
   });
 
   it('explains a link in the name', async () => {
