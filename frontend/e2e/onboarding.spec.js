@@ -91,3 +91,23 @@ test('a new driver is rejected, resubmits, is approved and gets an offer', async
 
   await expect(driverPage.getByText('New request')).toBeVisible();
 });
+
+test('a withdrawn approval reaches the driver and can be reversed', async ({ api, openApp }) => {
+  const driver = await api.createDriver();
+  const { vehicle } = await api.requestJson('GET', '/driver/profile', { account: driver });
+  const plateDigits = vehicle.plate.slice(-4);
+  const driverPage = await openApp(driver);
+  const operator = await api.createOperator();
+  await api.requestJson('POST', `/ops/drivers/${driver.user.id}/rejection`, {
+    account: operator,
+    data: { reason: 'The licence has expired.', parts: ['licence'] },
+  });
+  await expect(driverPage.getByText('Your approval was withdrawn').first()).toBeVisible();
+  const operatorPage = await openApp(operator);
+  await operatorPage.getByRole('tab', { name: 'Drivers' }).click();
+  await operatorPage.getByText('Rejected', { exact: true }).click();
+
+  await approveDriver(operatorPage, plateDigits);
+
+  await expect(driverPage.getByRole('switch', { name: 'Online' })).toBeEnabled();
+});

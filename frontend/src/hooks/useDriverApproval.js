@@ -13,15 +13,18 @@ export const APPROVAL_CHECKS = [
 ];
 
 /** @param {import('../services/operations').Schemas['DriverApplicationView']} application */
-export function useDriverApproval({ id, name, submittedAt }, onApproved) {
+export function useDriverApproval(application, onApproved) {
+  const { id, name, submittedAt, verification, suspensionReason } = application;
   const { t } = useTranslation();
   const { showError } = useToast();
   const checks = useSelection();
   const answers = Object.fromEntries(checks.selectedKeys.map((check) => [check, true]));
 
   const approval = useOperationsAction({
-    mutationFn: () => approveDriver(id, { ...answers, submittedAt }),
-    successMessage: t('review.approved', { name }),
+    mutationFn: () => approveDriver(id, { ...answers, name, submittedAt, verification }),
+    successMessage: t(suspensionReason ? 'review.approvedWhileSuspended' : 'review.approved', {
+      name,
+    }),
     onSuccess: onApproved,
     onError: showError,
   });

@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { fetchApplication, fetchApplications, rejectDriver } from '../services/driverReview';
 import { useOperationsAction } from './useOperationsAction';
@@ -28,11 +27,13 @@ export function useApplication(driverId) {
 }
 
 /** `mutate` takes the reason. */
-export function useDriverRejection({ id, name, submittedAt }, parts, onSuccess) {
-  const { t } = useTranslation();
+export function useDriverRejection(
+  { id, submittedAt, verification },
+  { parts, successMessage, onSuccess },
+) {
   return useOperationsAction({
-    mutationFn: (reason) => rejectDriver(id, { reason, parts, submittedAt }),
-    successMessage: t('review.rejection.done', { name }),
+    mutationFn: (reason) => rejectDriver(id, { reason, parts, submittedAt, verification }),
+    successMessage,
     onSuccess,
   });
 }

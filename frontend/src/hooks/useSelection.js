@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useHaptics } from './useHaptics';
 
 /** The state of a group of checkboxes. Each change plays the selection haptic. */
-export function useSelection() {
+export function useSelection(initialKeys = []) {
   const haptics = useHaptics();
-  const [selectedKeys, setSelectedKeys] = useState([]);
+  const [selectedKeys, setSelectedKeys] = useState(initialKeys);
 
   function setSelected(key, isSelected) {
     haptics.playSelection();

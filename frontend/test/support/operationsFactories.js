@@ -9,6 +9,14 @@ export function buildApplication(overrides) {
     submittedAt: '2026-01-05T04:30:00Z',
     rejectionReason: null,
     rejectedParts: [],
+    verifiedName: null,
+    isApprovalWithdrawn: false,
+    resentParts: [],
+    previousRejectedParts: [],
+    previousRejectionReason: null,
+    suspensionReason: null,
+    activeRideStatus: null,
+    samePlateDrivers: [],
     vehicle: buildDriverProfile().vehicle,
     documentUrls: { licence: '/licence', id: '/id', selfie: '/selfie', registration: '/rc' },
     ...overrides,
@@ -19,6 +27,9 @@ export function buildAccount(overrides) {
   return buildUser({
     plate: null,
     verification: null,
+    verifiedName: null,
+    awaitsSuspensionReview: false,
+    linkedAccounts: [],
     deletedAt: null,
     signInLockedUntil: null,
     noWomanTravellerCount: 0,
@@ -28,6 +39,7 @@ export function buildAccount(overrides) {
 
 /** Returns `account` as a search lists it. */
 export function summarizeAccount({
+  linkedAccounts,
   deletedAt,
   signInLockedUntil,
   noWomanTravellerCount,

@@ -5,6 +5,7 @@ import { PENDING, SERVER_ERROR } from '../cannedServer';
 import { buildSafetyReplies, LONG_PLACE } from '../samples';
 import { disconnectServer, pressControl, scrollToText, selectTab, waitForText } from '../steps';
 import { DRIVER_ONBOARDING_STATES } from './driverOnboarding';
+import { DRIVER_REVIEW_STATES } from './driverReview';
 import { DRIVER_RIDE_STATES } from './driverRide';
 import { buildDriverState, REJECTED, UNREGISTERED } from './driverSamples';
 
@@ -115,6 +116,8 @@ export const DRIVER_STATES = {
   'driver-home-unverified': () => buildDriverState({ profile: UNREGISTERED }),
   'driver-home-pending': () =>
     buildDriverState({ profile: { verification: 'pending', online: false } }),
+  'driver-home-withdrawn': () =>
+    buildDriverState({ profile: { ...REJECTED, isApprovalWithdrawn: true } }),
   'driver-home-rejected': () => buildDriverState({ profile: REJECTED }),
   'driver-home-approved': () =>
     buildDriverState({
@@ -124,6 +127,7 @@ export const DRIVER_STATES = {
   'driver-past-offers': () => buildWorkdayState([pressControl('See all')]),
 
   ...DRIVER_ONBOARDING_STATES,
+  ...DRIVER_REVIEW_STATES,
   ...DRIVER_RIDE_STATES,
 
   'driver-earnings': () => buildEarningsState(),

@@ -9,12 +9,12 @@ import { useApplication, useQueuePosition } from '../../hooks/useDriverReview';
 import { VehicleCard } from '../../screens/shared/VehicleCard';
 import { spacing } from '../../theme';
 import { formatDateAndTime } from '../../utils/messageTime';
+import { ApplicationNotes, SamePlateDrivers } from './drivers/ApplicationNotes';
 import { CheckboxGroup } from './drivers/CheckboxGroup';
 import { DocumentGrid } from './drivers/DocumentGrid';
 import { RejectionSheet } from './drivers/RejectionSheet';
 import { LoadingScreen } from './LoadingScreen';
 import { PersonHeader } from './PersonHeader';
-import { ReasonCard } from './ReasonCard';
 
 export function DriverReviewScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -24,10 +24,11 @@ export function DriverReviewScreen({ navigation, route }) {
   if (!query.data) {
     return <LoadingScreen title={t('review.title')} query={query} onBack={goBack} />;
   }
-  // A new submission clears the checklist, which was ticked for the previous documents.
+  const { submittedAt, name, verification } = query.data;
+  // The key clears a checklist that was ticked for other documents, another name or status.
   return (
     <ApplicationReview
-      key={query.data.submittedAt}
+      key={`${submittedAt}:${name}:${verification}`}
       application={query.data}
       onRefresh={query.refetch}
       onClose={goBack}
@@ -37,14 +38,27 @@ export function DriverReviewScreen({ navigation, route }) {
 
 function ApplicationReview({ application, onRefresh, onClose }) {
   const { t } = useTranslation();
-  const { name, verification, submittedAt, rejectionReason, rejectedParts } = application;
+  const { name, verification, submittedAt, suspensionReason, samePlateDrivers } = application;
   const selfie = useAuthorizedImage(application.documentUrls.selfie);
   const approval = useDriverApproval(application, onClose);
   const [isRejecting, setIsRejecting] = useState(false);
   const openRejection = () => setIsRejecting(true);
 
   const footers = {
-    pending: <DecisionButtons approval={approval} onReject={openRejection} />,
+    pending: (
+      <DecisionButtons
+        approval={approval}
+        rejectLabel={t('review.reject')}
+        onReject={openRejection}
+      />
+    ),
+    rejected: (
+      <DecisionButtons
+        approval={approval}
+        rejectLabel={t('review.amend')}
+        onReject={openRejection}
+      />
+    ),
     approved: <Button label={t('review.withdraw')} variant="secondary" onPress={openRejection} />,
   };
 
@@ -60,19 +74,13 @@ function ApplicationReview({ application, onRefresh, onClose }) {
         name={name}
         caption={t('review.appliedAt', { time: formatDateAndTime(submittedAt) })}
         photo={selfie}
-        status={verification}
+        status={suspensionReason ? 'suspended' : verification}
       />
-      {verification === 'rejected' && (
-        <ReasonCard
-          title={t('review.awaiting', {
-            parts: rejectedParts.map((part) => t(`review.documents.${part}`)).join(', '),
-          })}
-          reason={rejectionReason}
-        />
-      )}
+      <ApplicationNotes application={application} />
       <VehicleCard vehicle={application.vehicle} />
+      {samePlateDrivers.length > 0 && <SamePlateDrivers drivers={samePlateDrivers} />}
       <DocumentGrid application={application} />
-      {verification === 'pending' && (
+      {verification !== 'approved' && (
         <CheckboxGroup
           title={t('review.checklist')}
           keys={APPROVAL_CHECKS}
@@ -102,7 +110,11 @@ function QueuePosition({ driverId }) {
   );
 }
 
-function DecisionButtons({ approval: { remainingCheckCount, isApproving, approve }, onReject }) {
+function DecisionButtons({
+  approval: { remainingCheckCount, isApproving, approve },
+  rejectLabel,
+  onReject,
+}) {
   const { t } = useTranslation();
   return (
     <>
@@ -111,7 +123,7 @@ function DecisionButtons({ approval: { remainingCheckCount, isApproving, approve
       </Text>
       <View style={styles.buttons}>
         <Button
-          label={t('review.reject')}
+          label={rejectLabel}
           variant="secondary"
           disabled={isApproving}
           onPress={onReject}

@@ -20,6 +20,14 @@ describe('driver Home', () => {
     expect(screen.getByRole('switch', { name: 'Online' })).toBeDisabled();
   });
 
+  it('says that approval was withdrawn', async () => {
+    await renderDriverApp({
+      profile: { ...OFFLINE, verification: 'rejected', isApprovalWithdrawn: true },
+    });
+
+    expect(await screen.findByText('Your approval was withdrawn')).toBeOnTheScreen();
+  });
+
   it('explains being taken offline after missed offers', async () => {
     const { server } = await renderDriverApp();
     await screen.findByText('You’re online');

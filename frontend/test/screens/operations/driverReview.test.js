@@ -10,6 +10,7 @@ import { waitOutPressGuard } from '../../support/timers';
 
 const APPROVAL_ROUTE = 'POST /ops/drivers/driver-1/approval';
 const REJECTION_ROUTE = 'POST /ops/drivers/driver-1/rejection';
+const REJECTED = { verification: 'rejected', rejectionReason: 'Too dark', rejectedParts: ['id'] };
 
 async function openReview(replies) {
   const server = await renderConsole({
@@ -20,6 +21,15 @@ async function openReview(replies) {
   await pressByRole('tab', /Drivers/);
   await pressButton(/Shobha Naik/);
   return server;
+}
+
+function openApplication(overrides) {
+  const application = buildApplication(overrides);
+  return openReview({
+    'GET /ops/drivers/driver-1': application,
+    [APPROVAL_ROUTE]: application,
+    [REJECTION_ROUTE]: application,
+  });
 }
 
 async function tickAllChecks() {
@@ -105,6 +115,8 @@ describe('DriverReviewScreen', () => {
       selfieMatches: true,
       womanConfirmed: true,
       plateMatches: true,
+      name: 'Shobha Naik',
+      verification: 'pending',
       submittedAt: '2026-01-05T04:30:00Z',
     });
   });
@@ -140,6 +152,7 @@ describe('DriverReviewScreen', () => {
     expect(server.getRequests(REJECTION_ROUTE)[0].body).toEqual({
       reason: 'The photo is blurred.',
       parts: ['licence'],
+      verification: 'pending',
       submittedAt: '2026-01-05T04:30:00Z',
     });
   });
@@ -175,6 +188,75 @@ describe('DriverReviewScreen', () => {
 
     expect(screen.getByLabelText('Reason')).toHaveDisplayValue('The photo is blurred.');
   });
+
+  it('clears the checklist when the name changes', async () => {
+    const server = await openReview();
+    await tickAllChecks();
+    server.setReply('GET /ops/drivers/driver-1', buildApplication({ name: 'Shobha Rao' }));
+
+    await server.emit(OPERATIONS_CHANGED);
+
+    expect(await screen.findByText(/4 checks left/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    [
+      'Passengers see the approved name, Shobha Rao.',
+      { verification: 'approved', verifiedName: 'Shobha Rao' },
+    ],
+    ['Suspended', { suspensionReason: 'Abuse' }],
+    ['Sent again', { resentParts: ['id'] }],
+    [
+      'Rejected last time: Selfie',
+      { previousRejectedParts: ['selfie'], previousRejectionReason: 'Too dark' },
+    ],
+    [
+      'Farah Khan',
+      { samePlateDrivers: [{ id: 'driver-2', name: 'Farah Khan', verification: 'approved' }] },
+    ],
+  ])('shows "%s"', async (expectedText, overrides) => {
+    await openApplication(overrides);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('starts an amendment from the stored reason and parts', async () => {
+    const server = await openApplication(REJECTED);
+    await pressButton('Amend');
+    await pressByRole('checkbox', 'Selfie');
+
+    await pressButton('Save changes');
+
+    await screen.findByText(/now sees this reason/);
+    expect(server.getRequests(REJECTION_ROUTE)[0].body).toMatchObject({
+      reason: 'Too dark',
+      parts: ['id', 'selfie'],
+    });
+  });
+
+  it('reverses a rejection after the checklist', async () => {
+    const server = await openApplication(REJECTED);
+    await tickAllChecks();
+
+    await pressButton('Approve');
+
+    await screen.findByText(/is approved/);
+    expect(server.getRequests(APPROVAL_ROUTE)[0].body.verification).toBe('rejected');
+  });
+
+  it.each([
+    ['arriving', /cancelled without a fee/],
+    ['in_trip', /That trip continues/],
+  ])(
+    'states what a withdrawal does to a ride in status %s',
+    async (activeRideStatus, expectedText) => {
+      await openApplication({ verification: 'approved', activeRideStatus });
+
+      await pressButton('Withdraw approval');
+
+      expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    },
+  );
 
   it('opens a document in the viewer', async () => {
     await openReview();

@@ -11,12 +11,13 @@ const APPEARANCES = {
   pending: { name: 'clock', tone: 'accent' },
   approved: { name: 'check-decagram', tone: 'accent' },
   rejected: { name: 'alert-circle', tone: 'danger' },
+  withdrawn: { name: 'alert-circle', tone: 'danger' },
 };
 
 /** `profile.verification` is null until she has sent her documents. */
 export function VerificationStatus({ profile }) {
   const { t } = useTranslation();
-  const status = profile.verification ?? 'missing';
+  const status = profile.isApprovalWithdrawn ? 'withdrawn' : (profile.verification ?? 'missing');
   return (
     <View aria-live="polite" style={styles.status}>
       <View style={styles.header}>
@@ -32,7 +33,7 @@ export function VerificationStatus({ profile }) {
           message={t('onboarding.status.sentAt', { time: formatDateAndTime(profile.submittedAt) })}
         />
       )}
-      {status === 'rejected' && <Rejection profile={profile} />}
+      {profile.verification === 'rejected' && <Rejection profile={profile} />}
     </View>
   );
 }

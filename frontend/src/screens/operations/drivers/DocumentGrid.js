@@ -9,7 +9,7 @@ import { DocumentImage } from './DocumentImage';
 
 const THUMBNAIL_ASPECT_RATIO = 3 / 2;
 
-export function DocumentGrid({ application: { id, documentUrls, rejectedParts } }) {
+export function DocumentGrid({ application: { id, documentUrls, rejectedParts, resentParts } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -25,6 +25,9 @@ export function DocumentGrid({ application: { id, documentUrls, rejectedParts } 
         <DocumentImage alt="" url={documentUrls[part]} style={styles.thumbnail} />
         {rejectedParts.includes(part) && (
           <Badge tone="danger" label={t('operations.status.rejected')} style={styles.badge} />
+        )}
+        {resentParts.includes(part) && (
+          <Badge tone="accent" label={t('review.documents.resent')} style={styles.badge} />
         )}
         <View style={styles.caption}>
           <Text variant="bodySmallStrong" style={styles.fill}>

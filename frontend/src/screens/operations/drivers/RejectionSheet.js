@@ -1,27 +1,46 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Notice } from '../../../components';
 import { useDriverRejection } from '../../../hooks/useDriverReview';
 import { useSelection } from '../../../hooks/useSelection';
+import { saveMessageDraft, useMessageDraftStore } from '../../../stores/messageDraftStore';
 import { DOCUMENT_PARTS } from '../../../utils/onboardingSteps';
 import { ReasonSheet } from '../ReasonSheet';
 import { CheckboxGroup } from './CheckboxGroup';
 
+const DECISIONS = { pending: 'rejection', approved: 'withdrawal', rejected: 'amendment' };
+
+/** Rejects an application, withdraws an approval or amends a rejection, by `verification`. */
 export function RejectionSheet({ application, isVisible, onClose, onRejected }) {
   const { t } = useTranslation();
-  const parts = useSelection();
-  const rejection = useDriverRejection(application, parts.selectedKeys, () => {
-    onClose();
-    onRejected();
+  const { id, name, verification, rejectionReason, rejectedParts, activeRideStatus } = application;
+  const decision = DECISIONS[verification];
+  const draftKey = `${decision}:${id}`;
+  const parts = useSelection(rejectedParts);
+  const rejection = useDriverRejection(application, {
+    parts: parts.selectedKeys,
+    successMessage: t(`review.${decision}.done`, { name }),
+    onSuccess: () => {
+      onClose();
+      onRejected();
+    },
   });
+
+  useEffect(() => {
+    if (isVisible && rejectionReason && !useMessageDraftStore.getState()[draftKey]) {
+      saveMessageDraft(draftKey, rejectionReason);
+    }
+  }, [isVisible, draftKey, rejectionReason]);
 
   return (
     <ReasonSheet
       isVisible={isVisible}
-      title={t('review.rejection.title', { name: application.name })}
-      message={t('review.rejection.message')}
-      confirmLabel={t('review.rejection.confirm')}
+      title={t(`review.${decision}.title`, { name })}
+      message={t(`review.${decision}.message`)}
+      confirmLabel={t(`review.${decision}.confirm`)}
       isComplete={parts.selectedKeys.length > 0}
-      draftKey={`rejection:${application.id}`}
+      draftKey={draftKey}
       action={rejection}
       onClose={onClose}
     >
@@ -31,6 +50,17 @@ export function RejectionSheet({ application, isVisible, onClose, onRejected }) 
         getLabel={(part) => t(`review.documents.${part}`)}
         selection={parts}
       />
+      {decision === 'withdrawal' && <RideConsequence rideStatus={activeRideStatus} />}
     </ReasonSheet>
   );
+}
+
+function RideConsequence({ rideStatus }) {
+  const { t } = useTranslation();
+  if (!rideStatus) {
+    return <Notice message={t('review.withdrawal.noRide')} />;
+  }
+  const messageKey =
+    rideStatus === 'in_trip' ? 'review.withdrawal.inTrip' : 'review.withdrawal.beforeTrip';
+  return <Notice tone="danger" message={t(messageKey)} />;
 }
