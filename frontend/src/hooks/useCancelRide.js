@@ -1,12 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { cancelRide } from '../services/rides';
 import { getErrorMessage } from '../utils/errorMessage';
 import { useRideAction } from './useRideAction';
 
 /** A failed cancellation is never queued: it might no longer be free when it arrives. */
 export function useCancelRide(rideId) {
-  const { t } = useTranslation();
   const { mutate, isPending, error } = useRideAction((cancellation) =>
     cancelRide(rideId, cancellation),
   );
@@ -14,6 +11,6 @@ export function useCancelRide(rideId) {
   return {
     cancelRide: mutate,
     isCancelling: isPending,
-    errorMessage: error && (error.isTransient ? t('cancellation.notSent') : getErrorMessage(error)),
+    errorMessage: error && getErrorMessage(error),
   };
 }

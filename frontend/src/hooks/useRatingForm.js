@@ -24,8 +24,7 @@ export function useRatingForm(ride, onDone) {
       showToast({ message: t('ride.rating.thanks') });
       onDone();
     },
-    onError: (error) =>
-      setErrorMessage(error.isTransient ? t('ride.rating.notSent') : getErrorMessage(error)),
+    onError: (error) => setErrorMessage(getErrorMessage(error)),
   });
 
   function selectStars(starCount) {

@@ -10,14 +10,13 @@ function findAlternativeOption(options, ride) {
 
 /** Prepares another booking of the trip of `ride`, whose search found no driver. */
 export function useRebooking(ride) {
-  const { setPlace, setRideType, updateChoices } = useBookingStore();
+  const { setPlace, setRideType } = useBookingStore();
   const quote = useQuote(ride.pickup, ride.drop);
 
   function restoreBooking(rideType) {
     setPlace('pickup', ride.pickup);
     setPlace('drop', ride.drop);
     setRideType(rideType);
-    updateChoices({ paymentMethod: ride.paymentMethod, hasMaleCompanion: ride.hasMaleCompanion });
   }
 
   return {

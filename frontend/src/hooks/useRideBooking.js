@@ -1,16 +1,45 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { requestNotificationPermission } from '../services/notifications';
 import { isQuoteOutdated } from '../services/quotes';
 import { bookRide } from '../services/rides';
 import { useBookingStore } from '../stores/bookingStore';
-import { applyRide, refreshRide } from '../stores/rideStore';
+import { applyRide, isRideActive, refreshRide, useRideStore } from '../stores/rideStore';
 import { reopenSafetyCheck } from '../stores/safetyCheckStore';
 import { useHaptics } from './useHaptics';
 import { usePaymentMethods } from './usePaymentMethods';
 import { usePickupSync } from './usePickupSync';
 import { useQuote } from './useQuote';
 import { useSafetyState } from './useSafetyState';
+
+const OUTCOME_RETRY_INTERVAL_MS = 3000;
+
+/** Shows the ride that a booking created, if any. Resolves to whether there is one. */
+async function loadBookedRide() {
+  await refreshRide();
+  const isBooked = isRideActive(useRideStore.getState().ride);
+  if (isBooked) {
+    requestNotificationPermission();
+  }
+  return isBooked;
+}
+
+/** After the mutation `booking` lost its response, polls the current ride until the server answers. */
+function useBookingOutcome(booking) {
+  const isOutcomeUnknown = Boolean(booking.error?.isOutcomeUnknown);
+  const { data: isBooked } = useQuery({
+    queryKey: ['bookingOutcome', booking.submittedAt],
+    queryFn: loadBookedRide,
+    enabled: isOutcomeUnknown,
+    retry: true,
+    retryDelay: OUTCOME_RETRY_INTERVAL_MS,
+    gcTime: 0,
+  });
+  return {
+    isCheckingOutcome: isOutcomeUnknown && isBooked === undefined,
+    isNotBooked: isOutcomeUnknown && isBooked === false,
+  };
+}
 
 /**
  * Quotes the booking draft and books the selected option. A retry sends the same quoteId, for
@@ -46,11 +75,16 @@ export function useRideBooking() {
       }
     },
   });
-  const { pickupStatus } = usePickupSync({ isPaused: booking.isPending });
+  const { isCheckingOutcome, isNotBooked } = useBookingOutcome(booking);
+  // The choices stay locked during the check: a ride that already exists would ignore a change.
+  const isBooking = booking.isPending || isCheckingOutcome;
+  const { pickupStatus } = usePickupSync({ isPaused: isBooking });
   const isQuoteRefreshed = isQuoteOutdated(booking.error);
   const hasCheck = Boolean(useSafetyState()?.check);
   const isCheckAnswered = booking.error?.code === 'safety_check_unanswered' && !hasCheck;
   const isRefusedAsUnpaid = booking.error?.code === 'unpaid_trips';
+  const isErrorHandled =
+    isQuoteRefreshed || isCheckAnswered || isRefusedAsUnpaid || booking.error?.isOutcomeUnknown;
 
   function selectRideType(selectedRideType) {
     haptics.playSelection();
@@ -64,7 +98,7 @@ export function useRideBooking() {
 
   return {
     pickup,
-    pickupStatus: booking.isPending ? 'ready' : pickupStatus,
+    pickupStatus: isBooking ? 'ready' : pickupStatus,
     drop,
     rideType,
     selectRideType,
@@ -77,7 +111,9 @@ export function useRideBooking() {
     retryQuote: () => quoteQuery.refetch(),
     isQuoteRefreshed,
     submitBooking: () => booking.mutate({ quoteId: quote.id, rideType, ...choices }),
-    isBooking: booking.isPending,
-    bookingError: isQuoteRefreshed || isCheckAnswered || isRefusedAsUnpaid ? null : booking.error,
+    isBooking,
+    isCheckingOutcome,
+    isNotBooked,
+    bookingError: isErrorHandled ? null : booking.error,
   };
 }

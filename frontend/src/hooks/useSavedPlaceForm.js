@@ -8,6 +8,10 @@ import { showToast } from '../stores/toastStore';
 import { getErrorMessage } from '../utils/errorMessage';
 import { refetchPlaceLists } from './useSavedPlaces';
 
+function isSameAddress(place, otherPlace) {
+  return ['lat', 'lng', 'label'].every((key) => place[key] === otherPlace?.[key]);
+}
+
 /** Saves `place` as a place of `kind`. `savedPlace` is the one that is being edited, if any. */
 export function useSavedPlaceForm({ kind, savedPlace, place, onDone }) {
   const { t } = useTranslation();
@@ -20,8 +24,10 @@ export function useSavedPlaceForm({ kind, savedPlace, place, onDone }) {
   const name = nameText.trim() || null;
   const isNameMissing = kind === 'other' && !name;
   const isNameEdited = name !== (savedPlace?.name ?? null);
-  const hasUnsavedName =
-    isNameEdited && [saving, removal].every(({ isIdle, isError }) => isIdle || isError);
+  const isAddressEdited = Boolean(place) && !isSameAddress(place, savedPlace?.place);
+  const hasUnsavedChanges =
+    (isNameEdited || isAddressEdited) &&
+    [saving, removal].every(({ isIdle, isError }) => isIdle || isError);
 
   function closeForm(message) {
     showToast({ message });
@@ -52,7 +58,7 @@ export function useSavedPlaceForm({ kind, savedPlace, place, onDone }) {
     nameText,
     setNameText,
     nameError: wasSubmitted && isNameMissing ? t('profile.places.missingName') : null,
-    hasUnsavedName,
+    hasUnsavedChanges,
     submitPlace,
     isSaving: saving.isPending,
     saveError: saving.error && getSaveErrorMessage(saving.error),

@@ -2,17 +2,17 @@
 const RETRYABLE_STATUSES = [401, 408, 429];
 
 /**
- * A failed API request. `status` is undefined when no response arrived; `isAction` is then true if
- * the request was meant to change something.
+ * A failed API request. `status` is undefined when no response arrived. `isOutcomeUnknown` is true
+ * if the request was meant to change something and the server may have carried it out.
  */
 export class ApiError extends Error {
-  constructor({ status, code, message, details, isAction = false }) {
+  constructor({ status, code, message, details, isOutcomeUnknown = false }) {
     super(message);
     this.name = 'ApiError';
     this.status = status;
     this.code = code;
     this.details = details ?? {};
-    this.isAction = isAction;
+    this.isOutcomeUnknown = isOutcomeUnknown;
   }
 
   /** Whether the same request can succeed later. */

@@ -55,12 +55,13 @@ async function usesCurrentToken(config) {
 }
 
 function convertToApiError({ config, response, code, message }) {
+  const isAction = config?.method !== 'get' && !config?.isReadOnly;
   if (!response) {
     const isTimeout = code === AxiosError.ETIMEDOUT;
     return new ApiError({
       code: isTimeout ? 'timeout' : 'network_error',
       message,
-      isAction: config?.method !== 'get',
+      isOutcomeUnknown: isAction,
     });
   }
   return new ApiError({
@@ -68,6 +69,8 @@ function convertToApiError({ config, response, code, message }) {
     code: response.data?.code ?? 'unknown',
     message: response.data?.message ?? message,
     details: response.data?.details,
+    // A 5xx without an error code comes from a proxy, which may have forwarded the request.
+    isOutcomeUnknown: isAction && response.status >= 500 && !response.data?.code,
   });
 }
 
@@ -76,9 +79,10 @@ export function buildAuthorizationHeader(token) {
 }
 
 /**
- * Resolves to the response body, or rejects with an ApiError.
+ * Resolves to the response body, or rejects with an ApiError. `isReadOnly` marks a POST that
+ * changes nothing for the user, so that its failure is not reported as an unknown outcome.
  *
- * @param {import('axios').AxiosRequestConfig} config
+ * @param {import('axios').AxiosRequestConfig & {isReadOnly?: boolean}} config
  */
 export async function requestJson(config) {
   const response = await apiClient.request(config);

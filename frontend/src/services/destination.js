@@ -9,6 +9,7 @@ export function createDestinationQuote(rideId, { drop, position }) {
     method: 'post',
     url: `/rides/${rideId}/destination-quotes`,
     data: { drop: convertToPlaceInput(drop), position },
+    isReadOnly: true,
   });
 }
 

@@ -6,7 +6,7 @@ import { requestJson } from './apiClient';
 /** @returns {Promise<Schemas['QuoteView']>} */
 export function createQuote({ pickup, drop }) {
   const data = { pickup: convertToPlaceInput(pickup), drop: convertToPlaceInput(drop) };
-  return requestJson({ method: 'post', url: '/quotes', data });
+  return requestJson({ method: 'post', url: '/quotes', data, isReadOnly: true });
 }
 
 /** Whether `error` refuses a quote that a new one can replace. */

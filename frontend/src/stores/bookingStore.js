@@ -69,3 +69,11 @@ useRideStore.subscribe(({ ride }, previous) => {
     useBookingStore.getState().resetBooking();
   }
 });
+
+// The same party usually books again after a cancellation, by any route and after a restart too.
+useRideStore.subscribe(({ ride }, previous) => {
+  if (ride !== previous.ride && ride?.status === 'cancelled') {
+    const { paymentMethod, hasMaleCompanion } = ride;
+    useBookingStore.getState().updateChoices({ paymentMethod, hasMaleCompanion });
+  }
+});

@@ -8,12 +8,12 @@ const MINUTE_MS = 60_000;
  * Returns the user's text for a failed request. The server's own message is technical English and
  * is never shown.
  *
- * @param {{code?: string, details?: object, isAction?: boolean} | null | undefined} error
+ * @param {{code?: string, details?: object, isOutcomeUnknown?: boolean} | null | undefined} error
  */
 export function getErrorMessage(error) {
   const { attemptsLeft, retryAt, reason } = error?.details ?? {};
   return t([`errors.${error?.code}`, 'errors.unknown'], {
-    context: error?.isAction ? 'action' : undefined,
+    context: error?.isOutcomeUnknown ? 'action' : undefined,
     count: attemptsLeft,
     reason,
     retryTime: retryAt && formatTime(roundUpToMinute(retryAt)),

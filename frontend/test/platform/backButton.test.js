@@ -97,6 +97,17 @@ describe('Profile', () => {
     expect(screen.queryByLabelText('Full name')).toBeNull();
   });
 
+  it('keeps the name that was typed into the closed sheet', async () => {
+    await openProfile();
+    await pressButton('Edit name');
+    await enterText('Full name', 'Ananya Iyer');
+    await pressHardwareBack();
+
+    await pressButton('Edit name');
+
+    expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Ananya Iyer');
+  });
+
   it('asks before it discards typed text', async () => {
     await openPlaceForm();
     await enterText('Name', 'Gym');

@@ -49,6 +49,30 @@ describe('requestJson', () => {
     });
   });
 
+  it.each([
+    ['no response', (handler) => handler.networkError(), true],
+    ['a timeout', (handler) => handler.timeout(), true],
+    ['a proxy’s error page', (handler) => handler.reply(504, '<html></html>', {}), true],
+    ['the server’s error', (handler) => handler.reply(503, { code: 'sms_unavailable' }, {}), false],
+  ])('sets isOutcomeUnknown of an action after %s', async (_title, setReply, isOutcomeUnknown) => {
+    setReply(new MockAdapter(apiClient).onPost());
+
+    await expect(requestJson({ method: 'post', url: '/rides' })).rejects.toMatchObject({
+      isOutcomeUnknown,
+    });
+  });
+
+  it.each([{ method: 'get' }, { method: 'post', isReadOnly: true }])(
+    'reports no unknown outcome for %j',
+    async (config) => {
+      new MockAdapter(apiClient).onAny().networkError();
+
+      await expect(requestJson({ url: '/quotes', ...config })).rejects.toMatchObject({
+        isOutcomeUnknown: false,
+      });
+    },
+  );
+
   it('takes the time from the server', async () => {
     new MockAdapter(apiClient).onGet().reply(200, null, { 'server-time': '2040-01-01T00:00:00Z' });
 

@@ -10,7 +10,7 @@ import {
   PICKUP,
 } from '../../../test/support/factories';
 import { buildFeeDetail } from '../../../test/support/payments';
-import { PENDING, Refusal, SERVER_ERROR } from '../cannedServer';
+import { failAllRequests, PENDING, Refusal, SERVER_ERROR } from '../cannedServer';
 import {
   buildListStates,
   buildSampleQuote,
@@ -176,6 +176,17 @@ export const PASSENGER_STATES = {
   'ride-options-offline': () =>
     buildOptionsState({ steps: [waitForText('Never more than'), disconnectServer()] }),
   'ride-options-expired': () => buildBookingState(new Refusal(409, 'quote_expired')),
+  'ride-options-checking': () =>
+    buildOptionsState({
+      steps: [
+        CONFIRM_TRAVELLER,
+        waitForText('Never more than'),
+        failAllRequests,
+        pressControl('Book Mini'),
+        waitForText('Checking'),
+      ],
+    }),
+  'ride-options-not-booked': () => buildBookingState(new Refusal(504)),
   'ride-options-paused': () =>
     buildBookingState(new Refusal(429, 'booking_paused', { retryAt: buildTime(1800) })),
   searching: () => buildSearchingState(),

@@ -146,7 +146,7 @@ export const RIDE_STATES = {
       OPEN_CANCELLATION,
       disconnectServer(),
       pressControl('Yes, cancel'),
-      waitForText('couldn’t send'),
+      waitForText('couldn’t confirm'),
     ]),
   'cancel-ride-in-trip': () =>
     buildRideState(buildTrip({ cancellationFee: 86 }), [OPEN_CANCELLATION]),

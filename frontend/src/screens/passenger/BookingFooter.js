@@ -55,6 +55,10 @@ export function BookingFooter({ booking, onOpenFees, onConfirmPickup }) {
       {selectedOption && booking.isQuoteRefreshed && (
         <Notice tone="accent" icon="refresh-cw" message={t('booking.options.quoteRefreshed')} />
       )}
+      {booking.isCheckingOutcome && (
+        <Notice tone="accent" icon="refresh-cw" message={t('booking.options.checkingBooking')} />
+      )}
+      {booking.isNotBooked && <Notice tone="danger" message={t('booking.options.notBooked')} />}
       {bookingError && <Notice tone="danger" message={getErrorMessage(bookingError)} />}
       <BookButton booking={booking} onConfirmPickup={onConfirmPickup} />
     </>

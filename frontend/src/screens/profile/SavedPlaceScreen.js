@@ -84,7 +84,7 @@ export function SavedPlaceScreen({ navigation, route }) {
           />
         </View>
       )}
-      <DiscardConfirmation hasUnsavedChanges={form.hasUnsavedName} />
+      <DiscardConfirmation hasUnsavedChanges={form.hasUnsavedChanges} />
     </Screen>
   );
 }

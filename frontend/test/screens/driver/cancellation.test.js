@@ -72,13 +72,13 @@ describe('cancellation by the driver', () => {
     expect(await screen.findByText(/because of a problem with your vehicle/)).toBeOnTheScreen();
   });
 
-  it('says that the cancellation was not sent while offline', async () => {
+  it('says that the cancellation is unconfirmed while offline', async () => {
     await renderRide(buildAssignedRide(), failConnection);
     await selectReason('Vehicle problem');
 
     await pressButton('Yes, cancel ride');
 
-    expect(await screen.findByText(/We couldn’t send your cancellation/)).toBeOnTheScreen();
+    expect(await screen.findByText(/couldn’t confirm/)).toBeOnTheScreen();
   });
 
   it('disables a no-show before noShowAllowedAt', async () => {

@@ -51,13 +51,13 @@ describe('active rides', () => {
     expect(screen.queryByRole('button', { name: /Complete trip|no woman/ })).not.toBeOnTheScreen();
   });
 
-  it('says that a cancellation was not sent', async () => {
+  it('says that a cancellation is unconfirmed', async () => {
     await openRides([buildActiveRide('arriving')], { 'POST /rides/ride-1/cancel': failConnection });
     await pressButton('Cancel ride');
 
     await pressButton('Yes, cancel the ride');
 
-    expect(await screen.findByText(/wasn’t sent/)).toBeOnTheScreen();
+    expect(await screen.findByText(/couldn’t confirm/)).toBeOnTheScreen();
   });
 });
 

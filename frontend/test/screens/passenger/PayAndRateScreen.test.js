@@ -78,7 +78,7 @@ describe('PayAndRateScreen', () => {
     await enterText(COMMENT_LABEL, 'Careful driver');
 
     await pressPay();
-    await screen.findByText(/^We couldn’t send your rating/);
+    await screen.findByText(/couldn’t confirm/);
 
     expect(screen.getByLabelText(COMMENT_LABEL)).toHaveDisplayValue('Careful driver');
   });

@@ -177,7 +177,7 @@ describe('booking', () => {
     await prepareBooking();
     server.setReply('POST /quotes', buildQuote({ id: 'quote-2' }));
     await pressButton(/^Book Mini/);
-    await screen.findByText(/That took too long/);
+    await screen.findByText(/no ride is booked/);
     server.setReply('POST /rides', buildRide());
 
     await pressButton(/^Book Mini/);

@@ -23,13 +23,13 @@ describe('SearchingScreen', () => {
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
   });
 
-  it('stays and says that the cancellation was not sent while offline', async () => {
+  it('stays and says that the cancellation is unconfirmed while offline', async () => {
     const { server } = await renderApp({ ride: buildRide() });
     server.setReply('POST /rides/ride-1/cancel', failConnection);
 
     await pressButton('Cancel request');
 
-    expect(await screen.findByText(/We couldn’t send your cancellation/)).toBeOnTheScreen();
+    expect(await screen.findByText(/couldn’t confirm/)).toBeOnTheScreen();
     expect(screen.getByText('Finding your driver')).toBeOnTheScreen();
   });
 });

@@ -123,13 +123,13 @@ describe('cancellation by the passenger', () => {
     const ride = buildAssignedRide({ freeCancellationUntil: buildTime(5) });
     const server = await openCancellation(ride, failConnection);
     await pressButton('Yes, cancel ride');
-    await screen.findByText(/We couldn’t send your cancellation/);
+    await screen.findByText(/couldn’t confirm/);
 
     server.setRide({ ...ride, cancellationFee: 30 });
     await server.closeSocket();
     await advanceTime(10_000);
 
-    expect(screen.getByText(/We couldn’t send your cancellation/)).toBeOnTheScreen();
+    expect(screen.getByText(/couldn’t confirm/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Cancel with ₹30 fee' })).toBeOnTheScreen();
     expect(server.getRequests(CANCEL_ROUTE)).toHaveLength(1);
   });

@@ -132,20 +132,20 @@ describe('changing the destination', () => {
     expect(screen.getByText(/That fare has expired/)).toBeOnTheScreen();
   });
 
-  it('says that a change was not sent', async () => {
+  it('says that a change is unconfirmed', async () => {
     const server = await openQuote();
     server.setReply(CHANGE_ROUTE, failConnection);
 
     await pressButton('Accept new fare');
 
-    expect(await screen.findByRole('alert', { name: /That wasn’t sent/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('alert', { name: /couldn’t confirm/ })).toBeOnTheScreen();
   });
 
   it('retries with the same quote after a timeout', async () => {
     const server = await openQuote();
     server.setReply(CHANGE_ROUTE, timeOut);
     await pressButton('Accept new fare');
-    await screen.findByRole('alert', { name: /may not have been sent/ });
+    await screen.findByRole('alert', { name: /That took too long/ });
 
     await pressButton('Accept new fare');
 

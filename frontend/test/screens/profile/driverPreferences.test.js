@@ -20,10 +20,10 @@ describe('male companion preference', () => {
     expect(await screen.findByText(/You get no requests that say a man/)).toBeOnTheScreen();
   });
 
-  it('stays on when the opt-out was not sent', async () => {
+  it('stays on when the opt-out is unconfirmed', async () => {
     await optOut(failConnection);
 
-    await screen.findByText(/wasn’t sent/);
+    await screen.findByText(/couldn’t confirm/);
     expect(screen.getByRole('switch', { name: SWITCH_NAME })).toBeChecked();
   });
 });

@@ -106,6 +106,39 @@ describe('saved places', () => {
     expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
   });
 
+  it('asks before Back discards a changed address', async () => {
+    const place = { lat: 12.9763, lng: 77.5929, label: 'Cubbon Park', area: 'Kasturba Road' };
+    server.setReply('GET /me/saved-places', [buildSavedPlace({ place })]);
+    await openProfile({ server });
+    await pressButton(/Cubbon Park/);
+    await pressButton('Change');
+    await searchAddress();
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  });
+
+  it('asks before Back discards the address of a new place', async () => {
+    await openProfile({ server });
+    await pressButton(/Add home/);
+    await searchAddress();
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  });
+
+  it('leaves an unchanged place without a question', async () => {
+    server.setReply('GET /me/saved-places', [buildSavedPlace()]);
+    await openProfile({ server });
+    await pressButton(/Forum Mall/);
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('heading', { name: 'Saved places' })).toBeOnTheScreen();
+  });
+
   it('returns to Profile once she agrees to discard the name', async () => {
     await enterPlaceName('Gym');
     await pressButton('Back');
