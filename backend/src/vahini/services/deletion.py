@@ -38,7 +38,7 @@ async def delete_account(context: Context, user: User) -> None:
 
 
 async def end_account(session: AsyncSession, user: User, now: datetime) -> None:
-    """Mark her deleted and revoke her sessions."""
+    """Mark `user` deleted and revoke every session of its phone."""
     user.status = UserStatus.DELETED
     user.deleted_at = now
     session_ids = await session.scalars(
