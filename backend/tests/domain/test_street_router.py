@@ -167,6 +167,45 @@ def test_forbidden_turn_is_avoided(osm, find_route):
     assert find_route((-100, 0), (0, 100)).distance_m == 1600
 
 
+def add_banned_turn_before_junction(osm):
+    """The left turn at (0, 0) is forbidden. The next junction is 35 m further east."""
+    west = osm.add_street((-400, 0), (0, 0), oneway="yes")
+    north = osm.add_street((0, 0), (0, 400))
+    osm.add_street((0, 0), (35, 0))
+    osm.add_restriction("no_left_turn", west, (0, 0), north)
+
+
+def test_route_past_a_forbidden_turn_makes_no_u_turn_at_a_junction(osm, find_route):
+    add_banned_turn_before_junction(osm)
+    osm.add_street((35, 0), (400, 0))
+    osm.add_street((400, 0), (400, 400), (0, 400))
+    osm.add_street((35, 0), (35, -2000))
+
+    assert find_route((-100, 0), (0, 100)).distance_m == 1600
+
+
+def test_route_past_a_forbidden_turn_makes_a_u_turn_at_a_dead_end(osm, find_route):
+    add_banned_turn_before_junction(osm)
+    osm.add_street((35, 0), (200, 0))
+
+    assert find_route((-100, 0), (0, 100)).distance_m == 600
+
+
+def test_route_back_to_its_own_one_way_street_makes_no_u_turn(osm, find_route):
+    add_banned_turn_before_junction(osm)
+    osm.add_street((35, 0), (400, 0), (400, 400), (0, 400))
+    osm.add_street((0, 400), (-400, 400), (-400, 0), oneway="yes")
+
+    assert find_route((-100, 0), (-300, 0)).distance_m == 2200
+
+
+def test_u_turn_stays_when_no_other_route_exists(osm, find_route):
+    add_banned_turn_before_junction(osm)
+    osm.add_street((35, 0), (400, 0), oneway="yes")
+
+    assert find_route((-100, 0), (0, 100)).distance_m == 270
+
+
 def test_mandatory_turn_is_taken(osm, find_route):
     west, _, east = add_junction_with_loop(osm)
     osm.add_restriction("only_straight_on", west, (0, 0), east)

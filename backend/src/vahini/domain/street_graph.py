@@ -58,10 +58,13 @@ class StreetGraph:
             is_backward=bool(self.arc_is_backward[index]),
         )
 
-    def list_arcs(self, edge: int) -> list[Arc]:
+    def list_arc_indexes(self, edge: int) -> range:
         # With bounds of another dtype, NumPy would convert all of arc_edges on each call.
         start, stop = self.arc_edges.searchsorted(np.array([edge, edge + 1], dtype=np.int32))
-        return [self.get_arc(index) for index in range(start, stop)]
+        return range(start, stop)
+
+    def list_arcs(self, edge: int) -> list[Arc]:
+        return [self.get_arc(index) for index in self.list_arc_indexes(edge)]
 
     def calculate_arc_costs(self) -> Integers:
         edge_lengths_m = self.point_offsets_m[self.edge_point_starts[1:] - 1]

@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 from dataclasses import astuple, dataclass
 from datetime import datetime
-from itertools import groupby, product
+from itertools import groupby, pairwise, product
 from typing import NamedTuple
 
 import numpy as np
@@ -13,11 +13,14 @@ from routingkit_cch import CCH, CCHMetric, CCHQuery
 from vahini.domain.edge_index import EdgeIndex, Snap
 from vahini.domain.geo import Point, calculate_distance_m
 from vahini.domain.route_model import Route, estimate_trip_duration_s
-from vahini.domain.street_graph import Arc, Floats, StreetGraph
+from vahini.domain.street_graph import COST_UNITS_PER_M, Arc, Floats, StreetGraph
+from vahini.domain.street_turn_graph import TurnGraph
 
 # A pin this close to a street is served at the kerb. Beyond it the car is assumed to drive the
 # rest, on a campus or private road that the graph lacks.
 MAX_WALKING_DISTANCE_M = 50
+# Bounds the search for a path without a U-turn. If no detour is this cheap, the U-turn stays.
+MAX_DETOUR_COST = 10_000 * COST_UNITS_PER_M
 
 
 class Leg(NamedTuple):
@@ -38,6 +41,8 @@ class Link(NamedTuple):
     cost: int
     snap: Snap
     leg: Leg
+    arc_index: int
+    vertex: int
 
 
 @dataclass(frozen=True, slots=True)
@@ -47,6 +52,13 @@ class StreetPath:
     legs: list[Leg]
     end: Point
 
+    @property
+    def has_u_turn(self) -> bool:
+        return any(
+            a.edge == b.edge and (a.end_m - a.start_m) * (b.end_m - b.start_m) < 0
+            for a, b in pairwise(self.legs)
+        )
+
 
 class StreetRouter:
     """Immutable, so threads can share it."""
@@ -54,6 +66,7 @@ class StreetRouter:
     def __init__(self, graph: StreetGraph) -> None:
         self._graph = graph
         self._edge_index = EdgeIndex(graph)
+        self._turn_graph = TurnGraph(graph)
         hierarchy = CCH(
             graph.vertex_order.tolist(),
             graph.arc_tails.tolist(),
@@ -110,29 +123,42 @@ class StreetRouter:
                 leg = Leg(start.edge, start.offset_m, end.offset_m)
                 yield StreetPath(self._calculate_cost(leg), start.point, [leg], end.point)
 
-    def _link_starts(self, snaps: list[Snap]) -> dict[int, Link]:
-        """Return the cheapest link to each vertex that a car at one of `snaps` reaches first."""
-        links: dict[int, Link] = {}
+    def _link_starts(self, snaps: list[Snap]) -> list[Link]:
+        """Return the links to the vertices that a car at one of `snaps` reaches first."""
+        links = []
         for snap in snaps:
             # A car that starts on the edge has no earlier turns, so the copies of an arc do not
             # apply. Reversed, the list ends with the original of each direction.
-            arcs = {arc.is_backward: arc for arc in reversed(self._graph.list_arcs(snap.edge))}
-            for arc in arcs.values():
+            arc_indexes_by_direction = {
+                self._graph.get_arc(index).is_backward: index
+                for index in reversed(self._graph.list_arc_indexes(snap.edge))
+            }
+            for index in arc_indexes_by_direction.values():
+                arc = self._graph.get_arc(index)
                 leg = self._create_leg(arc)._replace(start_m=snap.offset_m)
-                _keep_cheaper_link(links, arc.head, Link(self._calculate_cost(leg), snap, leg))
+                links.append(Link(self._calculate_cost(leg), snap, leg, index, arc.head))
         return links
 
-    def _link_ends(self, snaps: list[Snap]) -> dict[int, Link]:
-        links: dict[int, Link] = {}
+    def _link_ends(self, snaps: list[Snap]) -> list[Link]:
+        links = []
         for snap in snaps:
-            for arc in self._graph.list_arcs(snap.edge):
+            for index in self._graph.list_arc_indexes(snap.edge):
+                arc = self._graph.get_arc(index)
                 leg = self._create_leg(arc)._replace(end_m=snap.offset_m)
-                _keep_cheaper_link(links, arc.tail, Link(self._calculate_cost(leg), snap, leg))
+                links.append(Link(self._calculate_cost(leg), snap, leg, index, arc.tail))
         return links
 
-    def _search_graph(
-        self, sources: dict[int, Link], targets: dict[int, Link]
-    ) -> StreetPath | None:
+    def _search_graph(self, starts: list[Link], ends: list[Link]) -> StreetPath | None:
+        # The hierarchy allows a U-turn at any vertex, but one pays only near a turn restriction.
+        # The slower search of the turn graph runs only then.
+        path = self._search_hierarchy(starts, ends)
+        if path is None or not path.has_u_turn:
+            return path
+        paths = self._search_turn_graph(starts, ends, path.cost + MAX_DETOUR_COST)
+        return min(paths, key=lambda path: path.cost, default=path)
+
+    def _search_hierarchy(self, starts: list[Link], ends: list[Link]) -> StreetPath | None:
+        sources, targets = _index_cheapest_links(starts), _index_cheapest_links(ends)
         # A CCHQuery may be used only by the thread that created it, so it is not kept.
         result = CCHQuery(self._metric).run_multi(
             [(vertex, link.cost) for vertex, link in sources.items()],
@@ -142,10 +168,23 @@ class StreetRouter:
             return None
         vertices = result.node_path
         first, last = sources[vertices[0]], targets[vertices[-1]]
-        legs = [self._create_leg(self._graph.get_arc(index)) for index in result.arc_path]
-        return StreetPath(
-            result.distance, first.snap.point, [first.leg, *legs, last.leg], last.snap.point
-        )
+        return self._build_path(result.distance, first, result.arc_path, last)
+
+    def _search_turn_graph(
+        self, starts: list[Link], ends: list[Link], max_cost: int
+    ) -> Iterator[StreetPath]:
+        ends_by_arc_index = {link.arc_index: link for link in ends}
+        for first in starts:
+            for connection in self._turn_graph.find_connections(
+                first.arc_index, ends_by_arc_index, max_cost
+            ):
+                last = ends_by_arc_index[connection.end_arc_index]
+                cost = first.cost + connection.cost + last.cost
+                yield self._build_path(cost, first, connection.arc_indexes, last)
+
+    def _build_path(self, cost: int, first: Link, arc_indexes: list[int], last: Link) -> StreetPath:
+        legs = [self._create_leg(self._graph.get_arc(index)) for index in arc_indexes]
+        return StreetPath(cost, first.snap.point, [first.leg, *legs, last.leg], last.snap.point)
 
     def _create_leg(self, arc: Arc) -> Leg:
         length_m = self._graph.get_length_m(arc.edge)
@@ -164,9 +203,9 @@ class StreetRouter:
         return points if leg.start_m <= leg.end_m else points[::-1]
 
 
-def _keep_cheaper_link(links: dict[int, Link], vertex: int, link: Link) -> None:
-    if vertex not in links or link.cost < links[vertex].cost:
-        links[vertex] = link
+def _index_cheapest_links(links: list[Link]) -> dict[int, Link]:
+    """Return the cheapest link of each vertex."""
+    return {link.vertex: link for link in sorted(links, key=lambda link: -link.cost)}
 
 
 def _measure_off_street_distance_m(pin: Point, street_point: Point) -> float:
