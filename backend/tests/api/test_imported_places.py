@@ -134,3 +134,38 @@ async def test_pin_on_map_without_localities_has_rounded_coordinates_as_area(
     await import_city(build_city(MUMBAI, name="Tulsi Road"))
 
     assert (await find_nearest(passenger, MUMBAI.lat, MUMBAI.lng))["area"] == "19.1, 72.9"
+
+
+async def test_address_lists_street_of_its_locality_then_locality(passenger, import_city):
+    osm = build_city(MUMBAI, name="5th Cross")
+    osm.add_street((0, 6000), (1000, 6000), name="5th Cross")
+    osm.add_node((500, 300), {"place": "suburb", "name": "Kurla"})
+    osm.add_node((500, 6300), {"place": "suburb", "name": "Powai"})
+    await import_city(osm)
+
+    results = await search_places(passenger, "#12, 5th cross, Powai")
+
+    assert [(result["label"], result["area"]) for result in results] == [
+        ("5th Cross", "Powai"),
+        ("Powai", "Powai"),
+    ]
+
+
+@pytest.mark.parametrize(
+    ("query", "tags"),
+    [
+        ("bus stand", {"highway": "bus_stop"}),
+        ("medical shop near me", {"amenity": "pharmacy"}),
+        ("ಪೊಲೀಸ್ ಠಾಣೆ", {"amenity": "police"}),
+        ("मंदिर", {"amenity": "place_of_worship", "religion": "hindu"}),
+    ],
+)
+async def test_kind_lists_imported_places_by_distance(passenger, import_city, query, tags):
+    osm = build_city(MUMBAI, name="Tulsi Road")
+    osm.add_node((0, 900), {"name": "Kurla", **tags})
+    osm.add_node((0, 100), {"name": "Powai", **tags})
+    await import_city(osm)
+
+    labels = await search_labels(passenger, query, lat=MUMBAI.lat, lng=MUMBAI.lng)
+
+    assert labels == ["Powai", "Kurla"]

@@ -83,6 +83,55 @@ async def test_search_matches_other_names(passenger, query, expected_label):
     assert (await search_labels(passenger, query))[0] == expected_label
 
 
+@pytest.mark.parametrize(
+    ("query", "expected_label"),
+    [
+        ("Indiranagar 2nd stage", "Indiranagar"),
+        ("#12, 5th cross, Indiranagar", "Indiranagar"),
+        ("3rd cross, Koramangala 5th block", "Koramangala 5th Block"),
+        ("MG road near tulsi coffee house", "MG Road Metro Station"),
+        ("hsr sector 2", "HSR Layout"),
+        ("Tulsi Residency, 4th main, Marathalli", "Marathahalli"),
+        ("Flat 4, Tulsi Residency, 2nd floor, 9th main, 3rd cross, JP Nagar", "JP Nagar"),
+        ("Gate 2, Orion Mall, Rajajinagar", "Orion Mall"),
+        ("ಇಂದಿರಾನಗರ 2ನೇ ಹಂತ", "Indiranagar"),
+    ],
+)
+async def test_search_returns_best_partial_match_of_address(passenger, query, expected_label):
+    assert (await search_labels(passenger, query))[0] == expected_label
+
+
+async def test_search_returns_nothing_for_address_without_known_name(passenger):
+    assert await search_labels(passenger, "#12, 5th cross, Eiffel") == []
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_label"),
+    [
+        ("bus stand", "Shivajinagar Bus Station"),
+        ("बस अड्डा", "Shivajinagar Bus Station"),
+        ("ಹತ್ತಿರದ ಬಸ್ ನಿಲ್ದಾಣ", "Shivajinagar Bus Station"),
+        ("hospital near me", "Bowring and Lady Curzon Hospital"),
+        ("nearest hospitals", "Bowring and Lady Curzon Hospital"),
+        ("मेरे पास अस्पताल", "Bowring and Lady Curzon Hospital"),
+        ("train station", "Bengaluru Cantonment Railway Station"),
+        ("ದೇವಸ್ಥಾನ", "Bull Temple"),
+    ],
+)
+async def test_search_for_kind_returns_nearest_first(passenger, query, expected_label):
+    assert (await search_labels(passenger, query, lat=12.984, lng=77.603))[0] == expected_label
+
+
+async def test_search_for_kind_that_map_lacks_returns_no_similar_name(passenger):
+    assert await search_labels(passenger, "atm near me") == []
+
+
+async def test_search_for_kind_in_locality_ignores_own_position(passenger):
+    labels = await search_labels(passenger, "hospital in Malleshwaram", lat=12.98, lng=77.75)
+
+    assert labels[0] == "KC General Hospital"
+
+
 async def test_search_returns_nothing_for_unknown_name(passenger):
     assert await search_labels(passenger, "Eiffel") == []
 

@@ -46,7 +46,19 @@ CATEGORY_BY_TAG = {
     ("leisure", "park"): "park",
     ("tourism", "attraction"): "landmark",
     ("tourism", "museum"): "landmark",
+    ("tourism", "hotel"): "hotel",
+    ("amenity", "atm"): "atm",
+    ("amenity", "bank"): "bank",
+    ("amenity", "clinic"): "clinic",
+    ("amenity", "doctors"): "clinic",
+    ("amenity", "fuel"): "fuel",
+    ("amenity", "pharmacy"): "pharmacy",
+    ("amenity", "police"): "police",
+    ("amenity", "restaurant"): "restaurant",
+    ("amenity", "school"): "school",
+    ("amenity", "toilets"): "toilets",
 }
+CATEGORY_BY_RELIGION = {"christian": "church", "hindu": "temple", "muslim": "mosque"}
 OTHER_CATEGORY = "other"
 OTHER_CATEGORY_KEYS = (
     *("amenity", "shop", "tourism", "leisure", "office", "healthcare", "historic"),
@@ -100,6 +112,8 @@ def _get_category(element: OSMEntity) -> str | None:
     for (key, value), category in CATEGORY_BY_TAG.items():
         if tags.get(key) == value:
             return category
+    if tags.get("amenity") == "place_of_worship":
+        return CATEGORY_BY_RELIGION.get(tags.get("religion") or "", OTHER_CATEGORY)
     return OTHER_CATEGORY if any(key in tags for key in OTHER_CATEGORY_KEYS) else None
 
 

@@ -12,7 +12,7 @@ from itertools import takewhile
 from anyascii import anyascii
 from rapidfuzz.distance import OSA
 
-MAX_QUERY_WORD_COUNT = 8
+MAX_QUERY_WORD_COUNT = 24
 MAX_CORRECTION_COUNT = 30
 WHOLE_NAME_MARKER = "="
 # People end an address with the city, but few of the listed names contain it.
