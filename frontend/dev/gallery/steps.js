@@ -38,6 +38,11 @@ export function pressControl(name) {
   };
 }
 
+/** Returns a step that waits until a control whose accessible name contains `name` is enabled. */
+export function waitForControl(name) {
+  return () => waitForElement(CONTROL_SELECTOR, name);
+}
+
 export function selectTab(name) {
   return async () => (await waitForElement('[role="tab"]', name)).click();
 }

@@ -4,7 +4,14 @@ import { buildReportDetail } from '../../../test/support/operationsFactories';
 import { buildTicket, buildTicketMessage, summarizeTicket } from '../../../test/support/tickets';
 import { PENDING, SERVER_ERROR } from '../cannedServer';
 import { buildListStates, buildPastRides, PASSENGER } from '../samples';
-import { disconnectServer, pressControl, selectTab, typeText, waitForText } from '../steps';
+import {
+  disconnectServer,
+  pressControl,
+  selectTab,
+  typeText,
+  waitForControl,
+  waitForText,
+} from '../steps';
 import { buildConsoleState } from './operationsSamples';
 
 const DAY_S = 86_400;
@@ -150,7 +157,8 @@ export const SUPPORT_STATES = {
     buildConsoleState({ 'GET /ops/reports': buildPage([buildReportDetail()]) }, [
       selectTab('Tickets'),
       pressControl('Reports'),
-      waitForText('She shouted at me.'),
+      // Until the card's buttons are enabled, 'Dismiss' matches only the 'Dismissed' filter.
+      waitForControl('Mark actioned'),
       pressControl('Dismiss'),
     ]),
   'report-invalid': () => buildReportState([pressControl('Send report')]),
