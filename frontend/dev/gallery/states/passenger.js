@@ -156,6 +156,13 @@ export const PASSENGER_STATES = {
     replies: { 'GET /places/nearest': PENDING },
     steps: [...OPEN_SEARCH, pressControl('Choose on map')],
   }),
+  'place-search-outdated': () => {
+    const state = buildSearchState(({ params }) =>
+      params.q === 'Koram' ? SEARCH_RESULTS : PENDING,
+    );
+    const nextSteps = [waitForText('Bus Depot'), typeText('Destination', 'angala 4th')];
+    return { ...state, steps: [...state.steps, ...nextSteps] };
+  },
   'ride-options': () => buildOptionsState({ steps: [CONFIRM_TRAVELLER] }),
   'ride-options-carried-fee': () =>
     buildOptionsState({ quote: { ...buildSampleQuote(), ...CARRIED_FEE } }),

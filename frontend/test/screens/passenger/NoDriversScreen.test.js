@@ -11,7 +11,7 @@ const OPTIONS = [
   { rideType: 'auto', seats: 3, estimatedFare: 95, maximumFare: 114, pickupEtaS: null },
   { rideType: 'mini', seats: 4, estimatedFare: 140, maximumFare: 168, pickupEtaS: null },
   { rideType: 'sedan', seats: 4, estimatedFare: 180, maximumFare: 216, pickupEtaS: 300 },
-];
+].map((option) => buildQuoteOption(option));
 
 function buildExpiredSearch(overrides) {
   return buildCancelledRide({ cancelledBy: 'system', cancelReason: 'no_driver', ...overrides });
