@@ -1,12 +1,16 @@
+import select
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from typing import cast
 
 import psycopg
 from alembic import command
 from alembic.config import Config
 from pydantic_core import from_json
-from sqlalchemy import URL, make_url
+from sqlalchemy import URL, event, make_url
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+from sqlalchemy.pool import ConnectionPoolEntry
 
 # Three pools, so that a flood of requests delays neither an SOS nor the jobs and the ping flush.
 POOL_SIZE = 10
@@ -14,6 +18,9 @@ SOS_POOL_SIZE = 2
 BACKGROUND_POOL_SIZE = 5
 POOL_TIMEOUT_S = 8
 CONNECT_TIMEOUT_S = 5
+# Below POOL_TIMEOUT_S, so that requests behind a held row lock do not exhaust the pool.
+LOCK_TIMEOUT_S = 5
+NO_LOCK_TIMEOUT = 0
 
 
 def parse_database_url(database_url: str) -> URL:
@@ -21,23 +28,40 @@ def parse_database_url(database_url: str) -> URL:
 
 
 def create_database_engine(
-    database_url: str, pool_size: int = POOL_SIZE, *, pre_ping: bool = False
+    database_url: str,
+    pool_size: int = POOL_SIZE,
+    *,
+    pre_ping: bool = False,
+    lock_timeout_s: float = LOCK_TIMEOUT_S,
 ) -> AsyncEngine:
-    return create_async_engine(
+    options = f"-c timezone=UTC -c lock_timeout={lock_timeout_s}s"
+    engine = create_async_engine(
         parse_database_url(database_url),
         pool_size=pool_size,
         max_overflow=0,
         # The connection used last has the prepared statements.
         pool_use_lifo=True,
         pool_timeout=POOL_TIMEOUT_S,
-        # It costs a round trip. Without it, the first use after a database restart fails, which
-        # discards the whole pool.
+        # It costs a round trip, and also detects a host that vanished without closing its sockets.
         pool_pre_ping=pre_ping,
         # Parameters hold phone numbers and positions, which must stay out of logged errors.
         hide_parameters=True,
         json_deserializer=from_json,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_S, "options": "-c timezone=UTC"},
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_S, "options": options},
     )
+    event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
+    return engine
+
+
+def _reject_closed_connection(_connection: object, entry: ConnectionPoolEntry, *_: object) -> None:
+    """Make the pool replace a connection that PostgreSQL has closed, without a round trip.
+
+    An idle connection's socket is readable only once the server has sent its final error or EOF.
+    """
+    poller = select.poll()
+    poller.register(cast(psycopg.AsyncConnection, entry.driver_connection), select.POLLIN)
+    if poller.poll(0):
+        raise DisconnectionError("PostgreSQL closed the idle connection")
 
 
 async def open_direct_connection(database_url: str) -> psycopg.AsyncConnection:
@@ -65,8 +89,8 @@ def migrate_database(database_url: str) -> None:
 
 @asynccontextmanager
 async def begin_standalone_transaction(database_url: str) -> AsyncIterator[AsyncSession]:
-    """One transaction for a command that runs without the app."""
-    engine = create_database_engine(database_url)
+    """One transaction for a command that runs without the app. It waits for locks indefinitely."""
+    engine = create_database_engine(database_url, lock_timeout_s=NO_LOCK_TIMEOUT)
     try:
         async with AsyncSession(engine) as session, session.begin():
             yield session

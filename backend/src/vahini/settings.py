@@ -1,3 +1,4 @@
+import re
 from pathlib import Path
 from typing import Annotated, Literal
 from zoneinfo import ZoneInfo
@@ -10,6 +11,8 @@ from vahini.domain.text import normalize_phone
 MIN_SECRET_LENGTH = 32
 MIN_DISTINCT_SECRET_CHARACTERS = 10
 PLACEHOLDER_WORDS = ("change", "replace", "placeholder", "example")
+# The domains that RFC 2606 reserves for documentation, as a host, in a URL or in an email address.
+EXAMPLE_HOST_PATTERN = re.compile(r"(^|[./@])example(\.(com|net|org))?\.?($|[:/>])", re.IGNORECASE)
 APP_VERSION_PATTERN = r"^[0-9]{1,4}\.[0-9]{1,4}\.[0-9]{1,4}$"
 
 
@@ -71,6 +74,13 @@ class ProductionSettings(Settings, SmtpSettings):
     upi_merchant_address: Annotated[str, Field(pattern=r"^[\w.-]+@[\w.-]+$")] | None = None
     upi_merchant_name: str = "Vahini"
     upi_merchant_code: Annotated[str, Field(pattern=r"^[0-9]{4}$")] | None = None
+
+    @field_validator("public_url", "smtp_host", "smtp_sender", "sms_gateway_domain")
+    @classmethod
+    def reject_example_host(cls, address: str) -> str:
+        if EXAMPLE_HOST_PATTERN.search(address):
+            raise ValueError("names an example host; set this deployment's own")
+        return address
 
     @field_validator("upi_merchant_address")
     @classmethod

@@ -6,6 +6,7 @@ from http import HTTPStatus
 
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
+from psycopg.errors import LockNotAvailable
 from pydantic.alias_generators import to_camel
 from pydantic_core import ErrorDetails
 from sqlalchemy.exc import OperationalError
@@ -79,8 +80,10 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)
     async def handle_database_failure(request: Request, error: Exception) -> Response:
-        logger.error("Database is unavailable: %s", error)
-        return await handle_refusal(request, ServiceUnavailableError("database is unavailable"))
+        is_lock_timeout = isinstance(error.__cause__, LockNotAvailable)
+        message = "timed out waiting for a lock" if is_lock_timeout else "database is unavailable"
+        logger.error("Database request failed: %s", error)
+        return await handle_refusal(request, ServiceUnavailableError(message))
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, _error: Exception) -> Response:

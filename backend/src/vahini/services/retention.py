@@ -1,10 +1,11 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists
+from sqlalchemy import ColumnElement, Delete, delete, exists, func, inspect, select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from vahini.models.account import AuthSession, SignInChallenge, SignInCodeSend
+from vahini.models.base import Base
 from vahini.models.fare import Quote
 from vahini.models.message import ChatMessage, OpenSocket, SmsRecipient
 from vahini.models.ride import LocationPing
@@ -19,30 +20,56 @@ from vahini.services.sms_recipients import build_expired_recipient_condition
 RIDE_DETAIL_RETENTION = timedelta(days=90)
 # Longer than any ride: a retried booking finds its ride through the quote.
 QUOTE_RETENTION = timedelta(days=1)
+BATCH_SIZE = 5000
+# Per table and run. Shutdown waits for a running job, so a backlog is left to later runs.
+MAX_BATCH_COUNT = 100
+# An advisory lock. Negative, so that it is no worker's key: see services/presence.py.
+LOCK_KEY = -1
 
 
 async def delete_expired_rows(context: Context) -> None:
-    now = context.get_now()
+    """Delete in batches, one transaction each. Stop if another worker is deleting a batch."""
+    for model, is_expired in _build_expiry_conditions(context.get_now()).items():
+        statement = _build_batch_delete(model, is_expired)
+        for _ in range(MAX_BATCH_COUNT):
+            async with context.begin_transaction() as session:
+                if not await session.scalar(select(func.pg_try_advisory_xact_lock(LOCK_KEY))):
+                    return
+                connection = await session.connection()
+                deleted_count = (await connection.execute(statement)).rowcount
+            if deleted_count < BATCH_SIZE:
+                break
+
+
+def _build_batch_delete(model: type[Base], is_expired: ColumnElement[bool]) -> Delete:
+    key_columns = inspect(model).primary_key
+    batch = (
+        select(*key_columns)
+        .where(is_expired)
+        .limit(BATCH_SIZE)
+        .with_for_update(of=model, skip_locked=True)
+        # Materialized, because a subquery that the planner runs again could exceed its limit.
+        .cte()
+        .prefix_with("MATERIALIZED")
+    )
+    return delete(model).where(tuple_(*key_columns).in_(select(batch)))
+
+
+def _build_expiry_conditions(now: datetime) -> dict[type[Base], ColumnElement[bool]]:
     cutoff = now - RIDE_DETAIL_RETENTION
-    statements = [
-        delete(AuthSession).where(AuthSession.expires_at <= now),
-        delete(SignInCodeSend).where(SignInCodeSend.sent_at <= now - SEND_LIMIT_WINDOW),
+    return {
+        AuthSession: AuthSession.expires_at <= now,
+        SignInCodeSend: SignInCodeSend.sent_at <= now - SEND_LIMIT_WINDOW,
         # By then a lock has ended, and an hour's pause resets the count of wrong codes.
-        delete(SignInChallenge).where(SignInChallenge.code_expires_at <= now - SEND_LIMIT_WINDOW),
-        delete(Quote).where(Quote.expires_at <= now - QUOTE_RETENTION),
-        delete(ShareLink).where(filter_expired(now)),
-        delete(SmsRecipient).where(build_expired_recipient_condition(now)),
-        delete(OpenSocket).where(WORKER_IS_GONE),
-        delete(LocationPing).where(
-            LocationPing.at <= cutoff, ~_build_evidence_condition(LocationPing.ride_id)
-        ),
-        delete(ChatMessage).where(
-            ChatMessage.at <= cutoff, ~_build_evidence_condition(ChatMessage.ride_id)
-        ),
-    ]
-    for statement in statements:
-        async with context.begin_transaction() as session:
-            await session.execute(statement)
+        SignInChallenge: SignInChallenge.code_expires_at <= now - SEND_LIMIT_WINDOW,
+        Quote: Quote.expires_at <= now - QUOTE_RETENTION,
+        ShareLink: filter_expired(now),
+        SmsRecipient: build_expired_recipient_condition(now),
+        OpenSocket: WORKER_IS_GONE,
+        LocationPing: (LocationPing.at <= cutoff)
+        & ~_build_evidence_condition(LocationPing.ride_id),
+        ChatMessage: (ChatMessage.at <= cutoff) & ~_build_evidence_condition(ChatMessage.ride_id),
+    }
 
 
 def _build_evidence_condition(ride_id: InstrumentedAttribute[UUID]) -> ColumnElement[bool]:
