@@ -43,3 +43,25 @@ test('operations records the payment of an unpaid ride', async ({ api, openApp }
   const fees = await api.requestJson('GET', '/fees', { account: passenger });
   expect(fees.items).toMatchObject([{ status: 'settled' }]);
 });
+
+test('operations sees a sample fare before a change of fares', async ({ api, openApp }) => {
+  const page = await openApp(await api.createOperator());
+  await getButton(page, 'Fares').click();
+  await getButton(page, 'Edit Mini fares').click();
+
+  await page.getByRole('textbox', { name: 'Per kilometre' }).fill('120');
+  await getButton(page, 'Review change').click();
+
+  await expect(page.getByLabel('Before, ₹125')).toBeVisible();
+  await expect(page.getByLabel('After, ₹665')).toBeVisible();
+});
+
+test('a driver is told that operations completed the trip', async ({ api, openApp }) => {
+  const { driver, ride } = await createStartedRide(api);
+  const page = await openApp(driver);
+  const operator = await api.createOperator();
+
+  await api.requestJson('POST', `/ops/rides/${ride.id}/completion`, { account: operator });
+
+  await expect(page.getByText('The Vahini team ended this trip.')).toBeVisible();
+});

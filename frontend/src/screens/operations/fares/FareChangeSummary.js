@@ -5,7 +5,7 @@ import { Card, Icon, Text } from '../../../components';
 import { listChangedFields } from '../../../hooks/useFareRuleForm';
 import { colors, spacing } from '../../../theme';
 import { formatRouteSummary, formatRupees } from '../../../utils/format';
-import { ValueRow } from '../ValueRow';
+import { ValueRow } from '../../shared/ValueRow';
 
 export function FareChangeSummary({ rule, proposal: { amounts, sample } }) {
   const { t } = useTranslation();

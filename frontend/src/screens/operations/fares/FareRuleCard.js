@@ -6,7 +6,7 @@ import { Card, Divider, IconButton, Text, VehicleImage } from '../../../componen
 import { FARE_FIELDS } from '../../../hooks/useFareRuleForm';
 import { sizes, spacing } from '../../../theme';
 import { formatRupees } from '../../../utils/format';
-import { ValueRow } from '../ValueRow';
+import { ValueRow } from '../../shared/ValueRow';
 import { FareRuleSheet } from './FareRuleSheet';
 
 export function FareRuleCard({ rule }) {

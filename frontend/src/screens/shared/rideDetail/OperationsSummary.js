@@ -5,10 +5,14 @@ import { Badge, Card, Text } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatRupees } from '../../../utils/format';
 import { formatDateAndTime, formatTimeOrDate } from '../../../utils/messageTime';
-import { StatusBadge } from '../../operations/StatusBadge';
-import { ValueRow } from '../../operations/ValueRow';
+import { ValueRow } from '../ValueRow';
 
-const ENDED_BADGES = {
+const STATUS_BADGES = {
+  requested: { labelKey: 'operations.status.requested', tone: 'neutral' },
+  matched: { labelKey: 'operations.status.matched', tone: 'accent' },
+  arriving: { labelKey: 'operations.status.arriving', tone: 'accent' },
+  arrived: { labelKey: 'operations.status.arrived', tone: 'accent' },
+  in_trip: { labelKey: 'operations.status.in_trip', tone: 'success' },
   completed: { labelKey: 'history.operations.completed', tone: 'success' },
   cancelled: { labelKey: 'history.cancelled', tone: 'neutral' },
 };
@@ -16,16 +20,13 @@ const ENDED_BADGES = {
 export function OperationsSummary({ ride }) {
   const { t } = useTranslation();
   const { status, totalAmount, bankReference } = ride;
-  const endedBadge = ENDED_BADGES[status];
+  const badge = STATUS_BADGES[status];
+  const isActive = status !== 'completed' && status !== 'cancelled';
 
   return (
     <Card>
       <View accessible style={styles.status}>
-        {endedBadge ? (
-          <Badge label={t(endedBadge.labelKey)} tone={endedBadge.tone} />
-        ) : (
-          <StatusBadge status={status} />
-        )}
+        <Badge label={t(badge.labelKey)} tone={badge.tone} />
         <Text variant="bodySmall" color="textSecondary">
           {formatDateAndTime(ride.statusTimes[status])}
         </Text>
@@ -34,7 +35,7 @@ export function OperationsSummary({ ride }) {
         label={t('history.operations.labels.estimate')}
         value={formatRupees(ride.estimatedFare)}
       />
-      {!endedBadge && (
+      {isActive && (
         <ValueRow
           label={t('history.operations.labels.maximum')}
           value={formatRupees(ride.maximumFare)}
@@ -46,7 +47,7 @@ export function OperationsSummary({ ride }) {
       {bankReference && (
         <ValueRow label={t('history.operations.labels.reference')} value={bankReference} />
       )}
-      {!endedBadge && ride.driver && <PositionRow position={ride.driverPosition} />}
+      {isActive && ride.driver && <PositionRow position={ride.driverPosition} />}
     </Card>
   );
 }
