@@ -23,6 +23,18 @@ async function suspendFromReport(page, name) {
   await getButton(page, 'Suspend').click();
 }
 
+async function refusePassenger(api, passenger) {
+  const driver = await api.createDriver();
+  await api.goOnline(driver, PICKUP);
+  const ride = await api.bookRide(passenger, { pickup: PICKUP, drop: DROP });
+  await api.acceptOffer(driver, ride);
+  await api.postRideAction(driver, ride, 'cancel', { reason: 'felt_unsafe' });
+  await api.requestJson('PUT', '/driver/availability', {
+    account: driver,
+    data: { online: false },
+  });
+}
+
 test('acceptance check 11: a passenger suspended after a report sees the reason and cannot book', async ({
   api,
   openApp,
@@ -43,4 +55,24 @@ test('acceptance check 11: a passenger suspended after a report sees the reason 
   await expect(api.bookRide(passenger, { pickup: PICKUP, drop: DROP })).rejects.toThrow(
     'account_suspended',
   );
+});
+
+test('an operator finds an automatic suspension under To review and lifts it', async ({
+  api,
+  openApp,
+}) => {
+  const name = `Passenger ${randomInt(1e9)}`;
+  const passenger = await api.createPassenger({ name });
+  await refusePassenger(api, passenger);
+  await refusePassenger(api, passenger);
+  const page = await openApp(await api.createOperator());
+  await page.getByRole('tab', { name: 'Accounts' }).click();
+  await page.getByRole('button', { name: 'To review' }).click();
+  await page.getByRole('button', { name }).click();
+
+  await getButton(page, 'Lift suspension').click();
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Both drivers were mistaken.');
+  await getButton(page, 'Restore account').click();
+
+  await expect(getButton(page, 'Suspend account')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 // Every key starts with the topic 'operations', so its data.changed event refetches the query.
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 
 import {
@@ -29,13 +29,13 @@ export function useWorkload() {
   }).data;
 }
 
-/** Searches when typing pauses. The previous results stay until the next ones arrive. */
-export function useAccountSearch(searchText) {
+/** Searches when typing pauses. Results for the same `filter` stay until the next ones arrive. */
+export function useAccountSearch(searchText, filter) {
   const [query] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
   return usePagedQuery(
-    ['operations', 'accounts', query],
-    (cursor) => searchAccounts({ query, cursor }),
-    { placeholderData: keepPreviousData },
+    ['operations', 'accounts', filter, query],
+    (cursor) => searchAccounts({ query, filter, cursor }),
+    { placeholderData: (data, previous) => (previous?.queryKey[2] === filter ? data : undefined) },
   );
 }
 

@@ -16,7 +16,11 @@ import { cancelRide } from '../services/rides';
 import { useOperationsAction } from './useOperationsAction';
 import { useToast } from './useToast';
 
-const SUSPENSION_REQUESTS = { suspend: suspendAccount, unsuspend: liftSuspension };
+const SUSPENSION_REQUESTS = {
+  suspend: suspendAccount,
+  uphold: suspendAccount,
+  unsuspend: liftSuspension,
+};
 const RECORD_REQUESTS = {
   cancelRide,
   completeRide,
@@ -43,12 +47,12 @@ export function useRecordAction(name, recordId, { successMessage, onSuccess }) {
   });
 }
 
-/** `change` is 'suspend' or 'unsuspend'; `mutate` takes the reason. */
-export function useSuspensionChange({ id, name }, change, onSuccess) {
+/** `change` is a key of SUSPENSION_REQUESTS; `mutate` takes the reason. */
+export function useSuspensionChange({ id, name, status }, change, onSuccess) {
   const { t } = useTranslation();
   return useOperationsAction({
     mutationFn: (reason) => SUSPENSION_REQUESTS[change](id, reason),
-    successMessage: t(`operations.${change}.done`, { name }),
+    successMessage: t(`operations.${change}.done`, { name, context: status }),
     onSuccess,
   });
 }

@@ -52,7 +52,12 @@ const TABS = [
     icon: 'inbox',
     countFields: ['openTicketCount', 'openReportCount'],
   },
-  { name: 'Accounts', component: AccountSearchScreen, icon: 'users', countFields: [] },
+  {
+    name: 'Accounts',
+    component: AccountSearchScreen,
+    icon: 'users',
+    countFields: ['suspensionReviewCount'],
+  },
 ];
 
 function renderWithAlarmBanner({ route, children }) {

@@ -8,8 +8,8 @@ export function fetchWorkload() {
 }
 
 /** @returns {Promise<Schemas['Page_AccountSummaryView_']>} */
-export function searchAccounts({ query, cursor }) {
-  return requestJson({ url: '/ops/users', params: { q: query, cursor } });
+export function searchAccounts({ query, filter, cursor }) {
+  return requestJson({ url: '/ops/users', params: { q: query, filter, cursor } });
 }
 
 /** @returns {Promise<Schemas['AccountView']>} */

@@ -1,36 +1,15 @@
 import { buildWeekEarnings } from '../../../test/support/earnings';
 import { buildPage, buildTime } from '../../../test/support/factories';
-import {
-  buildAccount,
-  buildApplication,
-  summarizeAccount,
-} from '../../../test/support/operationsFactories';
+import { buildAccount, summarizeAccount } from '../../../test/support/operationsFactories';
 import { buildFeeDetail } from '../../../test/support/payments';
 import { SERVER_ERROR } from '../cannedServer';
 import { buildListStates, buildPastRides, LONG_NAME } from '../samples';
 import { pressControl, scrollToText, selectTab, typeText } from '../steps';
-import { LONG_VEHICLE, REJECTED } from './driverSamples';
-import { buildConsoleState, buildUnloadedStates, OPERATOR } from './operationsSamples';
-
-const APPLICANT = buildApplication({
-  submittedAt: buildTime(-7200),
-  documentUrls: {
-    licence: '/documents/licence.jpg',
-    id: '/documents/id.jpg',
-    selfie: '/selfies/avatar-1.jpg',
-    registration: '/documents/registration.jpg',
-  },
-});
-const LONG_TEXT_APPLICANT = { ...APPLICANT, name: LONG_NAME, vehicle: LONG_VEHICLE };
-const APPLICANT_WITHOUT_PHOTOS = {
-  ...APPLICANT,
-  documentUrls: Object.fromEntries(
-    Object.keys(APPLICANT.documentUrls).map((part) => [part, '/selfies/missing.jpg']),
-  ),
-};
+import { buildConsoleState, buildUnloadedStates, OPERATOR, WORKLOAD } from './operationsSamples';
 
 const DRIVER_ACCOUNT = buildAccount({
   name: 'Lakshmi Devi',
+  verifiedName: 'Lakshmi Narayan',
   role: 'driver',
   plate: 'KA01AB1234',
   verification: 'approved',
@@ -43,19 +22,25 @@ const SUSPENDED_ACCOUNT = buildAccount({
   signInLockedUntil: buildTime(600),
   noWomanTravellerCount: 2,
 });
+const ACCOUNT_AWAITING_REVIEW = buildAccount({
+  status: 'suspended',
+  suspendedAt: buildTime(-3600),
+  suspensionReason:
+    'Two drivers cancelled your rides recently. Our team is reviewing your account.',
+  awaitsSuspensionReview: true,
+  noWomanTravellerCount: 2,
+});
+const DELETED_ACCOUNT = buildAccount({
+  status: 'deleted',
+  deletedAt: buildTime(-86_400),
+  linkedAccounts: [summarizeAccount(buildAccount({ id: 'user-2', name: 'Anu R' }))],
+});
 const DISPUTED_FEE = buildFeeDetail({
   createdAt: buildTime(-86_400),
   disputeTicketId: 'ticket-1',
   isHeld: true,
   restsOnDistantArrival: true,
 });
-
-function buildReviewState(reply, steps = []) {
-  return buildConsoleState(
-    { 'GET /ops/drivers': buildPage([APPLICANT]), 'GET /ops/drivers/driver-1': reply },
-    [selectTab('Drivers'), pressControl(APPLICANT.name), ...steps],
-  );
-}
 
 function buildAccountState(reply, steps = []) {
   const replies = {
@@ -71,35 +56,6 @@ function buildAccountState(reply, steps = []) {
 }
 
 export const OPERATIONS_ACCOUNT_STATES = {
-  ...buildListStates('operations-drivers', {
-    user: OPERATOR,
-    steps: [selectTab('Drivers')],
-    route: 'GET /ops/drivers',
-    buildItems: () => [APPLICANT, { ...LONG_TEXT_APPLICANT, id: 'driver-2' }],
-  }),
-  'operations-review': () => buildReviewState(APPLICANT),
-  ...buildUnloadedStates('operations-review', buildReviewState),
-  'operations-review-long-text': () => buildReviewState(LONG_TEXT_APPLICANT),
-  'operations-review-photo-error': () => buildReviewState(APPLICANT_WITHOUT_PHOTOS),
-  'operations-review-checklist': () =>
-    buildReviewState(APPLICANT, [
-      pressControl('Documents are readable'),
-      scrollToText('Before you approve'),
-    ]),
-  'operations-review-reject': () => buildReviewState(APPLICANT, [pressControl('Reject')]),
-  'operations-review-rejected': () =>
-    buildReviewState({
-      ...APPLICANT,
-      verification: 'rejected',
-      rejectionReason: REJECTED.rejectionReason,
-      rejectedParts: REJECTED.rejectedParts,
-    }),
-  'operations-review-approved': () => buildReviewState({ ...APPLICANT, verification: 'approved' }),
-  'operations-document': () =>
-    buildReviewState(APPLICANT, [pressControl('Enlarge Driving licence')]),
-  'operations-document-error': () =>
-    buildReviewState(APPLICANT_WITHOUT_PHOTOS, [pressControl('Enlarge Driving licence')]),
-
   ...buildListStates('operations-accounts', {
     user: OPERATOR,
     steps: [selectTab('Accounts')],
@@ -111,6 +67,20 @@ export const OPERATIONS_ACCOUNT_STATES = {
         { ...SUSPENDED_ACCOUNT, id: 'user-3' },
       ].map(summarizeAccount),
   }),
+  'operations-accounts-to-review-empty': () =>
+    buildConsoleState(
+      {
+        'GET /ops/workload': { ...WORKLOAD, suspensionReviewCount: 0 },
+        'GET /ops/users': buildPage(),
+      },
+      [selectTab('Accounts'), pressControl('To review')],
+    ),
+  'operations-account-to-review': () => buildAccountState(ACCOUNT_AWAITING_REVIEW),
+  'operations-account-uphold': () =>
+    buildAccountState(ACCOUNT_AWAITING_REVIEW, [pressControl('Keep suspended')]),
+  'operations-account-deleted': () => buildAccountState(DELETED_ACCOUNT),
+  'operations-account-deleted-suspend': () =>
+    buildAccountState(DELETED_ACCOUNT, [pressControl('Suspend account')]),
   'operations-account': () => buildAccountState(buildAccount()),
   ...buildUnloadedStates('operations-account', buildAccountState),
   'operations-account-driver': () => buildAccountState(DRIVER_ACCOUNT),

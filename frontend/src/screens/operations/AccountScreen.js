@@ -34,7 +34,7 @@ export function AccountScreen({ navigation, route }) {
   }
 
   const account = query.data;
-  const isSuspendable = account.role !== 'ops' && account.status !== 'deleted';
+  const isSuspendable = account.role !== 'ops';
   const listProps = {
     onRefresh: query.refetch,
     ListHeaderComponent: (

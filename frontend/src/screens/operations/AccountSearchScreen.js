@@ -1,27 +1,42 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Divider, EmptyState, PagedList, TextField } from '../../components';
-import { useAccountSearch } from '../../hooks/useOperationsData';
+import { Divider, EmptyState, FilterPills, PagedList, TextField } from '../../components';
+import { useAccountSearch, useWorkload } from '../../hooks/useOperationsData';
+import { useSingleSelection } from '../../hooks/useSelection';
 import { getErrorMessage } from '../../utils/errorMessage';
+import { formatFilterLabel } from '../../utils/filterLabel';
 import { formatPlate } from '../../utils/format';
 import { formatPhone } from '../../utils/phone';
+import { hasDifferentVerifiedName } from './accounts/verifiedName';
 import { ConsoleScreen } from './ConsoleScreen';
 import { PersonRow } from './PersonRow';
 
 const MAX_QUERY_LENGTH = 100;
+const FILTERS = ['all', 'awaiting_review', 'suspended'];
 
 export function AccountSearchScreen() {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const query = useAccountSearch(searchText);
+  const [filter, setFilter] = useSingleSelection('all');
+  const query = useAccountSearch(searchText, filter);
+  const reviewCount = useWorkload()?.suspensionReviewCount;
+  const emptyKey = searchText.trim() === '' ? filter : 'all';
+
+  function getFilterLabel(value) {
+    const label = t(`operations.accounts.filters.${value}`);
+    return value === 'awaiting_review' ? formatFilterLabel(label, reviewCount) : label;
+  }
 
   function renderAccount({ item: account }) {
-    const { role, phone, plate } = account;
+    const { role, phone, plate, verifiedName } = account;
     const summary = [t(`operations.role.${role}`), plate && formatPlate(plate)].filter(Boolean);
-    return (
-      <PersonRow person={account} subtitle={`${summary.join(' · ')}\n${formatPhone(phone)}`} />
-    );
+    const lines = [
+      hasDifferentVerifiedName(account) && t('operations.account.verifiedAs', { verifiedName }),
+      summary.join(' · '),
+      formatPhone(phone),
+    ];
+    return <PersonRow person={account} subtitle={lines.filter(Boolean).join('\n')} />;
   }
 
   return (
@@ -36,13 +51,19 @@ export function AccountSearchScreen() {
         enterKeyHint="search"
         onChangeText={setSearchText}
       />
+      <FilterPills
+        filters={FILTERS}
+        selectedFilter={filter}
+        getLabel={getFilterLabel}
+        onSelect={setFilter}
+      />
       <PagedList
         query={query}
         errorMessage={query.error && getErrorMessage(query.error)}
         emptyState={
           <EmptyState
-            title={t('operations.accounts.empty.title')}
-            message={t('operations.accounts.empty.message')}
+            title={t(`operations.accounts.empty.${emptyKey}.title`)}
+            message={t(`operations.accounts.empty.${emptyKey}.message`)}
           />
         }
         renderItem={renderAccount}

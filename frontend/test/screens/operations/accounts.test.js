@@ -9,6 +9,7 @@ import {
   buildStartedRide,
   buildTime,
   buildUser,
+  buildWorkload,
 } from '../../support/factories';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { renderConsole } from '../../support/operations';
@@ -44,6 +45,34 @@ describe('AccountSearchScreen', () => {
     await enterText('Search by name, phone or plate', ' KA 01 ');
 
     expect(await screen.findByText('Shobha Naik')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['To review', 'awaiting_review'],
+    ['Suspended', 'suspended'],
+  ])('lists the accounts of the filter %s', async (label, filter) => {
+    const pages = { all: buildPage(), [filter]: buildPage([summarizeAccount(buildAccount())]) };
+    await renderConsole({ 'GET /ops/users': ({ params }) => pages[params.filter] });
+    await pressByRole('tab', 'Accounts');
+
+    await pressButton(label);
+
+    expect(await screen.findByText('Ananya Rao')).toBeOnTheScreen();
+  });
+
+  it('counts the suspensions to review on the tab', async () => {
+    await renderConsole({ 'GET /ops/workload': buildWorkload({ suspensionReviewCount: 3 }) });
+
+    expect(await screen.findByRole('tab', { name: /Accounts.*3/ })).toBeOnTheScreen();
+  });
+
+  it('lists a driver with the verified name', async () => {
+    const account = summarizeAccount(buildAccount({ verifiedName: 'Shobha Naik' }));
+    await renderConsole({ 'GET /ops/users': buildPage([account]) });
+
+    await pressByRole('tab', 'Accounts');
+
+    expect(await screen.findByText(/Verified as Shobha Naik/)).toBeOnTheScreen();
   });
 });
 
@@ -193,16 +222,64 @@ describe('AccountScreen', () => {
     expect(server.getRequests(route)[0].body).toEqual({ reason: 'Appeal accepted.' });
   });
 
-  it.each([{ role: 'ops' }, { status: 'deleted' }])(
-    'offers no suspension for %j',
-    async (fields) => {
-      await openAccount(buildAccount(fields));
+  it('offers no suspension for an operator', async () => {
+    await openAccount(buildAccount({ role: 'ops' }));
 
-      await screen.findByText('No rides yet');
+    await screen.findByText('No rides yet');
 
-      expect(screen.queryByRole('button', { name: 'Suspend account' })).not.toBeOnTheScreen();
-    },
-  );
+    expect(screen.queryByRole('button', { name: 'Suspend account' })).not.toBeOnTheScreen();
+  });
+
+  it('offers suspension for a deleted account', async () => {
+    await openAccount(buildAccount({ status: 'deleted' }));
+
+    await pressButton('Suspend account');
+
+    expect(await screen.findByText(/also suspends any account/)).toBeOnTheScreen();
+  });
+
+  it('opens the account that registered the number again', async () => {
+    const successor = buildAccount({
+      id: 'user-2',
+      name: 'Anu R',
+      suspendedAt: buildTime(-60),
+      suspensionReason: 'Abuse',
+    });
+    await openAccount(
+      buildAccount({ status: 'deleted', linkedAccounts: [summarizeAccount(successor)] }),
+      {
+        'GET /ops/users/user-2': successor,
+        'GET /ops/users/user-2/rides': buildPage(),
+      },
+    );
+
+    await pressButton(/Registered again with this number/);
+
+    expect(await screen.findByText('Abuse')).toBeOnTheScreen();
+  });
+
+  it('shows a verified name that differs from the current name', async () => {
+    await openAccount(buildAccount({ verifiedName: 'Shobha Naik' }));
+
+    expect(await screen.findByText('Shobha Naik')).toBeOnTheScreen();
+  });
+
+  it('upholds an automatic suspension with a reason', async () => {
+    const route = 'POST /ops/users/user-1/suspension';
+    const account = buildAccount({
+      status: 'suspended',
+      suspendedAt: buildTime(-60),
+      awaitsSuspensionReview: true,
+    });
+    const server = await openAccount(account, { [route]: buildUser() });
+    await pressButton('Keep suspended');
+    await enterText('Reason', 'Booked for a man twice.');
+
+    await pressButton('Confirm suspension');
+
+    await screen.findByText('Ananya Rao stays suspended.');
+    expect(server.getRequests(route)[0].body).toEqual({ reason: 'Booked for a man twice.' });
+  });
 
   it('clears her sign-in lock', async () => {
     const route = 'POST /ops/sign-in-unlocks';

@@ -8,7 +8,9 @@ import { useSignInUnlock } from '../../../hooks/useOperationsDecisions';
 import { formatDate, formatMonth, formatPlate, formatTime } from '../../../utils/format';
 import { formatPhone } from '../../../utils/phone';
 import { PersonHeader } from '../PersonHeader';
+import { PersonRow } from '../PersonRow';
 import { ReasonCard } from '../ReasonCard';
+import { hasDifferentVerifiedName } from './verifiedName';
 
 export function AccountSummary({ account }) {
   const { t } = useTranslation();
@@ -30,6 +32,9 @@ export function AccountSummary({ account }) {
           message={t('operations.account.deleted', { date: formatDate(account.deletedAt) })}
         />
       )}
+      {account.awaitsSuspensionReview && (
+        <Notice tone="accent" icon="clock" message={t('operations.account.awaitsReview')} />
+      )}
       {account.suspendedAt && (
         <ReasonCard
           title={t('operations.account.suspendedOn', { date: formatDate(account.suspendedAt) })}
@@ -37,6 +42,20 @@ export function AccountSummary({ account }) {
         />
       )}
       <View>
+        {account.linkedAccounts.map((linkedAccount) => (
+          <PersonRow
+            key={linkedAccount.id}
+            person={linkedAccount}
+            subtitle={t('operations.account.linked', { context: linkedAccount.status })}
+          />
+        ))}
+        {hasDifferentVerifiedName(account) && (
+          <ListRow
+            icon="user-check"
+            title={account.verifiedName}
+            subtitle={t('operations.account.verifiedName')}
+          />
+        )}
         <ListRow
           icon="phone"
           title={formatPhone(account.phone)}

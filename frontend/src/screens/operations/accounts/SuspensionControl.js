@@ -6,19 +6,29 @@ import { useSuspensionChange } from '../../../hooks/useOperationsDecisions';
 import { ReasonSheet } from '../ReasonSheet';
 
 const SUSPEND = { name: 'suspend', icon: 'slash', variant: 'danger' };
+const UPHOLD = { ...SUSPEND, name: 'uphold' };
 const UNSUSPEND = { name: 'unsuspend', icon: 'rotate-ccw', variant: 'primary' };
 
-export function SuspensionControl({ account }) {
-  const change = account.status === 'suspended' ? UNSUSPEND : SUSPEND;
-  // The key closes an open sheet when a colleague changes the status first.
-  return <StatusChange key={change.name} account={account} change={change} />;
+function listChanges({ awaitsSuspensionReview, status, suspendedAt }) {
+  if (awaitsSuspensionReview) {
+    return [UPHOLD, UNSUSPEND];
+  }
+  const isSuspended = status === 'deleted' ? suspendedAt !== null : status === 'suspended';
+  return [isSuspended ? UNSUSPEND : SUSPEND];
 }
 
-function StatusChange({ account: { id, name }, change }) {
+export function SuspensionControl({ account }) {
+  // The key closes an open sheet when a colleague changes the status first.
+  return listChanges(account).map((change) => (
+    <StatusChange key={change.name} account={account} change={change} />
+  ));
+}
+
+function StatusChange({ account: { id, name, status }, change }) {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const closeSheet = () => setIsSheetVisible(false);
-  const action = useSuspensionChange({ id, name }, change.name, closeSheet);
+  const action = useSuspensionChange({ id, name, status }, change.name, closeSheet);
 
   return (
     <>
@@ -30,9 +40,9 @@ function StatusChange({ account: { id, name }, change }) {
       />
       <ReasonSheet
         isVisible={isSheetVisible}
-        title={t(`operations.${change.name}.title`, { name })}
-        message={t(`operations.${change.name}.message`)}
-        confirmLabel={t(`operations.${change.name}.confirm`)}
+        title={t(`operations.${change.name}.title`, { name, context: status })}
+        message={t(`operations.${change.name}.message`, { context: status })}
+        confirmLabel={t(`operations.${change.name}.confirm`, { context: status })}
         confirmVariant={change.variant}
         draftKey={`${change.name}:${id}`}
         action={action}

@@ -1,0 +1,3 @@
+export function hasDifferentVerifiedName({ name, verifiedName }) {
+  return verifiedName !== null && verifiedName !== name;
+}
