@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
-import { fonts, spacing } from '../../theme';
+import { colors, fonts, spacing } from '../../theme';
 import { formatDistance } from '../../utils/format';
 import { getDistinctArea } from '../../utils/place';
 import { splitByMatches } from '../../utils/searchHighlight';
@@ -10,7 +10,7 @@ import { ErrorState } from '../ErrorState';
 import { ListRow } from '../ListRow';
 import { MapCredit } from '../map/MapCredit';
 import { Notice } from '../Notice';
-import { SkeletonRows } from '../Skeleton';
+import { Skeleton, SkeletonRows } from '../Skeleton';
 import { Text } from '../Text';
 
 /** `query` is the result of `usePlaceSearch` for `searchText`. */
@@ -20,7 +20,8 @@ export function PlaceResults({ searchText, query, onSelect }) {
   if (searchText.trim() === '') {
     return <Notice icon="search" message={t('booking.search.hint')} />;
   }
-  if (query.isPending) {
+  // An error or an empty result of earlier text says nothing about `searchText`.
+  if (query.isPending || (query.isOutdated && !query.data?.length)) {
     return <SkeletonRows />;
   }
   if (query.isError) {
@@ -37,10 +38,12 @@ export function PlaceResults({ searchText, query, onSelect }) {
   return (
     <FlatList
       data={query.data}
-      keyExtractor={(place) => `${place.label} ${place.area}`}
+      keyExtractor={(place) => `${place.label} ${place.lat} ${place.lng}`}
       renderItem={({ item }) => (
         <PlaceRow place={item} searchText={searchText} onPress={() => onSelect(item)} />
       )}
+      ListHeaderComponent={<LoadingBar isVisible={query.isOutdated} />}
+      stickyHeaderIndices={[0]}
       ItemSeparatorComponent={Divider}
       ListEmptyComponent={
         <ListRow
@@ -54,6 +57,20 @@ export function PlaceResults({ searchText, query, onSelect }) {
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
     />
+  );
+}
+
+/** Keeps its height while hidden, so that no row moves under a finger. */
+function LoadingBar({ isVisible }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.loadingTrack}>
+      {isVisible && (
+        <View accessible role="progressbar" aria-label={t('common.loading')}>
+          <Skeleton height={spacing.xs} style={styles.loadingBar} />
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -82,5 +99,7 @@ function PlaceRow({ place, searchText, onPress }) {
 
 const styles = StyleSheet.create({
   credit: { paddingVertical: spacing.md },
+  loadingTrack: { height: spacing.xs },
+  loadingBar: { backgroundColor: colors.accent },
   match: { fontFamily: fonts.bold },
 });
