@@ -14,8 +14,16 @@ function allowImports(directory, allowedDirectories) {
 }
 
 const IMPORT_ZONES = [
-  allowImports('navigation', ['screens', 'hooks', 'stores', 'components', 'theme', 'utils']),
-  allowImports('screens', ['hooks', 'stores', 'components', 'theme', 'utils']),
+  allowImports('navigation', [
+    'screens',
+    'hooks',
+    'stores',
+    'services',
+    'components',
+    'theme',
+    'utils',
+  ]),
+  allowImports('screens', ['hooks', 'stores', 'services', 'components', 'theme', 'utils']),
   allowImports('hooks', ['stores', 'services', 'theme', 'utils']),
   allowImports('stores', ['services', 'utils']),
   allowImports('services', ['utils']),
@@ -25,7 +33,7 @@ const IMPORT_ZONES = [
   ...SCREEN_GROUPS.map((group) => ({
     target: `./src/screens/!(${group})/**`,
     from: `./src/screens/${group}`,
-    message: 'A screen that several roles use belongs in screens/shared.',
+    message: 'A screen that several roles use belongs in the directory of its feature.',
   })),
   { target: './src/App.js', from: './src/device', message: 'The entry point passes adapters in.' },
   {

@@ -6,8 +6,8 @@ from vahini.domain.enums import DocumentPart, RideType, Role, Verification
 from vahini.models.account import User
 from vahini.models.driver import DriverProfile, Vehicle
 from vahini.schemas.accounts import SessionView, UserView
-from vahini.services.context import Context
-from vahini.services.sessions import create_session
+from vahini.services.accounts.sessions import create_session
+from vahini.services.common.context import Context
 
 SELFIE_PATH = Path(__file__).parent / "selfies" / "avatar-1.jpg"
 DOCUMENT_DIRECTORY = Path(__file__).parent / "documents"

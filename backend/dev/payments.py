@@ -11,8 +11,8 @@ from fastapi.responses import HTMLResponse
 from vahini.domain.enums import PaymentStatus
 from vahini.routers.dependencies import AppContext
 from vahini.schemas.payments import PaymentResultRequest
-from vahini.services.context import Context
-from vahini.services.digital_payments import record_payment_result
+from vahini.services.common.context import Context
+from vahini.services.payments.checkouts import record_payment_result
 
 # Of an automatic result, so that the payer sees the payment pending first.
 RESULT_DELAY_S = 1

@@ -24,8 +24,8 @@ from vahini.errors import ForbiddenError, NotFoundError
 from vahini.models.ride import Ride
 from vahini.routers.dependencies import AppContext, CurrentDriver
 from vahini.schemas.accounts import SessionView
-from vahini.services.accounts import find_user_by_phone
-from vahini.services.sessions import create_session
+from vahini.services.accounts.profiles import find_user_by_phone
+from vahini.services.accounts.sessions import create_session
 
 
 async def require_loopback(request: Request) -> None:

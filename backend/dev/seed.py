@@ -6,8 +6,8 @@ from pathlib import Path
 from dev.accounts import SELFIE_PATH, create_account
 from vahini.domain.enums import RideType, Role
 from vahini.models.account import User
-from vahini.services.accounts import find_user_by_phone
-from vahini.services.context import Context
+from vahini.services.accounts.profiles import find_user_by_phone
+from vahini.services.common.context import Context
 
 
 @dataclass(frozen=True)

@@ -11,7 +11,7 @@ from dev.app import create_dev_app
 from dev.seed import TEST_ACCOUNTS
 from dev.settings import DevSettings
 from vahini.main import UVICORN_OPTIONS
-from vahini.services.database_setup import prepare_database
+from vahini.services.system.database_setup import prepare_database
 
 DATABASE_URL_HINT = "set DATABASE_URL=postgresql://USER:PASSWORD@localhost:5432/vahini_dev"
 

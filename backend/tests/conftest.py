@@ -18,11 +18,11 @@ from vahini.app import close_database_pools, create_app, run_realtime
 from vahini.models.base import Base
 from vahini.models.street_line import StreetLine
 from vahini.models.street_map import MapImport
-from vahini.services.database_setup import prepare_database
-from vahini.services.map_import import import_map
-from vahini.services.map_loading import load_current_map
-from vahini.services.place_import import load_bundled_places
-from vahini.services.rate_limits import RateLimits
+from vahini.services.common.rate_limits import RateLimits
+from vahini.services.maps.map_import import import_map
+from vahini.services.maps.map_loading import load_current_map
+from vahini.services.maps.place_import import load_bundled_places
+from vahini.services.system.database_setup import prepare_database
 from vahini.settings import Settings
 
 FARE_RULES = Base.metadata.tables["fare_rules"]

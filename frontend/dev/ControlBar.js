@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../src/components';
+import { Text } from '../src/components/ui';
 import { colors, sizes, spacing } from '../src/theme';
 
 /** A strip of development controls above the app. */

@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 
 import { App } from '../src/App';
-import { queryClient } from '../src/services/queryClient';
+import { queryClient } from '../src/services/api/queryClient';
 import { colors } from '../src/theme';
 import { TestCheckout } from './TestCheckout';
 import { TestDriverControl } from './TestDriverControl';

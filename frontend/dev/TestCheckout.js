@@ -1,6 +1,6 @@
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { Button, ModalSheet, Text } from '../src/components';
+import { Button, ModalSheet, Text } from '../src/components/ui';
 import { closeFakeCheckout, submitFakeCheckout, useCheckoutStore } from './fakes/checkout';
 
 /** Takes the place of the passenger's UPI app. */

@@ -1,17 +1,16 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { Pill } from '../src/components';
-import { useCurrentRide } from '../src/hooks/useCurrentRide';
-import { useDriverProfile } from '../src/hooks/useDriverProfile';
-import { useOpenOffer } from '../src/hooks/useOffer';
-import { useRouteProgress } from '../src/hooks/useRouteProgress';
-import { useSession } from '../src/hooks/useSession';
-import { useToast } from '../src/hooks/useToast';
-import { requestJson } from '../src/services/apiClient';
+import { Pill } from '../src/components/ui';
+import { useDriverProfile } from '../src/hooks/driver/useDriverProfile';
+import { useOpenOffer } from '../src/hooks/driver/useOffer';
+import { useRouteProgress } from '../src/hooks/ride/useRouteProgress';
+import { requestJson } from '../src/services/api/apiClient';
 import { getDevice } from '../src/services/device';
-import { postRecentPings } from '../src/services/tracking';
-import { hasEnded } from '../src/stores/rideStore';
+import { postRecentPings } from '../src/services/tracking/tracking';
+import { hasEnded, useCurrentRide } from '../src/stores/rideStore';
+import { useSession } from '../src/stores/sessionStore';
+import { useToast } from '../src/stores/toastStore';
 import { ControlBar } from './ControlBar';
 import { driveAlongPath } from './driveAlongPath';
 import { useTestAccounts } from './useTestAccounts';

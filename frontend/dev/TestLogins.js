@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { Pill } from '../src/components';
-import { useSession } from '../src/hooks/useSession';
-import { useToast } from '../src/hooks/useToast';
-import { requestJson } from '../src/services/apiClient';
-import { startSession } from '../src/stores/sessionStore';
+import { Pill } from '../src/components/ui';
+import { requestJson } from '../src/services/api/apiClient';
+import { startSession, useSession } from '../src/stores/sessionStore';
+import { useToast } from '../src/stores/toastStore';
 import { ControlBar } from './ControlBar';
 import { useTestAccounts } from './useTestAccounts';
 

@@ -1,6 +1,6 @@
 import { QueryClient, useQuery } from '@tanstack/react-query';
 
-import { requestJson } from '../src/services/apiClient';
+import { requestJson } from '../src/services/api/apiClient';
 
 // The app clears its own client at sign-out, which would abandon a request in flight.
 const testAccountClient = new QueryClient();

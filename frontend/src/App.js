@@ -6,21 +6,20 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { iconFontAssets, Toast } from './components';
 import { MapProvider } from './components/map/MapContext';
 import { MapCreditContext } from './components/map/MapCredit';
-import { useConfig } from './hooks/useConfig';
-import { useConnectionMonitor } from './hooks/useConnectionMonitor';
-import { useLanguageSync } from './hooks/useLanguageSync';
-import { useRefetchOnForeground } from './hooks/useRefetchOnForeground';
-import { useSessionLifecycle } from './hooks/useSessionLifecycle';
-import { useVisibleToast } from './hooks/useVisibleToast';
+import { iconFontAssets, Toast } from './components/ui';
+import { useConfig } from './hooks/common/useConfig';
+import { useVisibleToast } from './hooks/common/useVisibleToast';
+import { useConnectionMonitor } from './hooks/session/useConnectionMonitor';
+import { useLanguageSync } from './hooks/session/useLanguageSync';
+import { useRefetchOnForeground, useSessionLifecycle } from './hooks/session/useSessionLifecycle';
 import { CrashBoundary } from './navigation/CrashBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
 import { TripLinkLayer } from './navigation/TripLinkLayer';
 import { SafetyLayer } from './screens/safety/SafetyLayer';
+import { queryClient } from './services/api/queryClient';
 import { getDevice } from './services/device';
-import { queryClient } from './services/queryClient';
 import { hideToastUnlessError } from './stores/toastStore';
 import { fontAssets, scriptFontAssets } from './theme';
 

@@ -1,8 +1,8 @@
 import { initializeLocales } from './locales';
 import { setDevice } from './services/device';
-import { connectLocationUpdates } from './services/locationUpdates';
-import { connectOfferAlerts } from './services/offerAlerts';
-import { connectTracking } from './services/tracking';
+import { connectOfferAlerts } from './services/notifications/offerAlerts';
+import { connectLocationUpdates } from './services/tracking/locationUpdates';
+import { connectTracking } from './services/tracking/tracking';
 import { connectDriverPolling } from './stores/driverPolling';
 import { restoreLanguage } from './stores/languageStore';
 import { connectRideAlerts } from './stores/rideAlerts';

@@ -15,10 +15,11 @@ from vahini.models.account import User
 from vahini.models.ride import STATUS_TIME_COLUMNS, Ride
 from vahini.schemas.pings import Ping
 from vahini.schemas.rides import ArrivalRequest, TripCompletionRequest
-from vahini.services import payments, trips
-from vahini.services.context import Context
-from vahini.services.pings import store_pings
-from vahini.services.ride_state import check_status, lock_ride
+from vahini.services.common.context import Context
+from vahini.services.payments import collection
+from vahini.services.ride_flow import trip_steps
+from vahini.services.rides.pings import store_pings
+from vahini.services.rides.state import check_status, lock_ride
 
 STATUS_DURATIONS = {
     RideStatus.ARRIVING: timedelta(seconds=20),
@@ -40,14 +41,14 @@ async def advance_ride(context: Context, driver: User, ride: Ride) -> None:
         return
     match ride.status:
         case RideStatus.ARRIVING:
-            await trips.mark_arrived(context, driver, ride.id, ArrivalRequest())
+            await trip_steps.mark_arrived(context, driver, ride.id, ArrivalRequest())
         case RideStatus.ARRIVED:
-            await trips.start_trip(context, driver, ride.id, ride.code)
+            await trip_steps.start_trip(context, driver, ride.id, ride.code)
         case RideStatus.IN_TRIP:
             await _backdate_ride(context, ride, timedelta(seconds=ride.duration_s) - elapsed_time)
-            await trips.complete_trip(context, driver, ride.id, TripCompletionRequest())
+            await trip_steps.complete_trip(context, driver, ride.id, TripCompletionRequest())
         case RideStatus.COMPLETED if ride.payment_method is PaymentMethod.CASH:
-            await payments.confirm_cash(context, driver, ride.id)
+            await collection.confirm_cash(context, driver, ride.id)
 
 
 async def send_position(context: Context, driver: User, point: Point, heading: float) -> None:

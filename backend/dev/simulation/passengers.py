@@ -10,11 +10,11 @@ from vahini.models.driver import DriverPosition
 from vahini.schemas.places import PlaceInput
 from vahini.schemas.quotes import QuoteRequest
 from vahini.schemas.rides import BookingRequest, RideView
-from vahini.services.booking import book_ride
-from vahini.services.context import Context
-from vahini.services.drivers import get_driver_profile
-from vahini.services.places import find_nearest_place
-from vahini.services.quotes import create_quote
+from vahini.services.common.context import Context
+from vahini.services.maps.places import find_nearest_place
+from vahini.services.ride_flow.booking import book_ride
+from vahini.services.ride_flow.drivers import get_driver_profile
+from vahini.services.ride_flow.quotes import create_quote
 
 PASSENGER_NAMES = ["Divya Nair", "Farah Khan", "Nisha Thomas", "Shreya Hegde"]
 # Short enough to drive in under a minute at a speed that still counts towards the fare.

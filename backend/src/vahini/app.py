@@ -8,6 +8,13 @@ from fastapi import FastAPI
 from vahini.adapters import Adapters
 from vahini.database import BACKGROUND_POOL_SIZE, SOS_POOL_SIZE, create_database_engine
 from vahini.jobs.runner import JobRunner
+from vahini.middleware.limits import (
+    BodyLimitMiddleware,
+    JsonDepthMiddleware,
+    RateLimitMiddleware,
+    ServerTimeMiddleware,
+)
+from vahini.middleware.request_log import RequestLogMiddleware
 from vahini.realtime.hub import SocketHub
 from vahini.realtime.listener import EventListener
 from vahini.routers import (
@@ -19,12 +26,6 @@ from vahini.routers import (
     me,
     metrics,
     notices,
-    operations,
-    operations_accounts,
-    operations_drivers,
-    operations_incidents,
-    operations_payments,
-    operations_rides,
     payments,
     places,
     quotes,
@@ -39,18 +40,17 @@ from vahini.routers import (
     tickets,
 )
 from vahini.routers.error_handlers import add_error_handlers
-from vahini.routers.middleware import (
-    BodyLimitMiddleware,
-    JsonDepthMiddleware,
-    RateLimitMiddleware,
-    ServerTimeMiddleware,
-)
-from vahini.routers.request_log import RequestLogMiddleware
+from vahini.routers.operations import accounts as operations_accounts
+from vahini.routers.operations import console as operations
+from vahini.routers.operations import drivers as operations_drivers
+from vahini.routers.operations import incidents as operations_incidents
+from vahini.routers.operations import payments as operations_payments
+from vahini.routers.operations import rides as operations_rides
 from vahini.schemas.base import ErrorView
-from vahini.services.context import Context
-from vahini.services.map_loading import load_current_map
-from vahini.services.ping_buffer import PingBuffer
-from vahini.services.rate_limits import RateLimits
+from vahini.services.common.context import Context
+from vahini.services.common.rate_limits import RateLimits
+from vahini.services.maps.map_loading import load_current_map
+from vahini.services.rides.ping_buffer import PingBuffer
 from vahini.settings import Settings
 
 ROUTER_MODULES = [

@@ -18,9 +18,9 @@ from vahini.logs import LOG_CONFIG
 from vahini.main import UVICORN_OPTIONS
 from vahini.messages import list_sms_templates
 from vahini.schemas.fields import PersonName, check_mobile_number
-from vahini.services.database_setup import is_database_migrated, prepare_database
-from vahini.services.map_import import import_map
-from vahini.services.staff import create_operator, delete_operator
+from vahini.services.maps.map_import import import_map
+from vahini.services.operations.staff import create_operator, delete_operator
+from vahini.services.system.database_setup import is_database_migrated, prepare_database
 from vahini.settings import DatabaseSettings, ProductionSettings
 
 SettingsType = TypeVar("SettingsType", bound=BaseSettings)
@@ -37,18 +37,18 @@ def load_settings(settings_type: type[SettingsType]) -> SettingsType:
         raise click.ClickException("\n".join(["Invalid settings:", *problems])) from error
 
 
-def parse_name(text: str) -> str:
+def _parse_name(text: str) -> str:
     try:
         return TypeAdapter(PersonName).validate_python(text)
     except ValidationError as error:
         raise ValueError(error.errors()[0]["msg"]) from error
 
 
-def parse_mobile_phone(text: str) -> str:
+def _parse_mobile_phone(text: str) -> str:
     return check_mobile_number(normalize_phone(text))
 
 
-def run_on_database(task: Coroutine[None, None, Result]) -> Result:
+def _run_on_database(task: Coroutine[None, None, Result]) -> Result:
     try:
         return asyncio.run(task)
     except VahiniError as error:
@@ -61,17 +61,17 @@ def run_on_database(task: Coroutine[None, None, Result]) -> Result:
 @cli.command("migrate")
 def run_migrations() -> None:
     """Bring the database up to this release's schema."""
-    run_on_database(prepare_database(load_settings(DatabaseSettings).database_url))
+    _run_on_database(prepare_database(load_settings(DatabaseSettings).database_url))
     click.echo("The database is up to date.")
 
 
 @cli.command("create-ops-user")
-@click.option("--phone", prompt=True, type=parse_mobile_phone, metavar="NUMBER")
-@click.option("--name", prompt=True, type=parse_name, metavar="NAME")
+@click.option("--phone", prompt=True, type=_parse_mobile_phone, metavar="NUMBER")
+@click.option("--name", prompt=True, type=_parse_name, metavar="NAME")
 def create_ops_user(phone: str, name: str) -> None:
     """Create an operations account, which signs in like any other."""
     database_url = load_settings(DatabaseSettings).database_url
-    run_on_database(create_operator(database_url, phone, name, SystemClock().get_now()))
+    _run_on_database(create_operator(database_url, phone, name, SystemClock().get_now()))
     click.echo(f"Created the operations account of {name}, {phone}.")
 
 
@@ -80,7 +80,7 @@ def create_ops_user(phone: str, name: str) -> None:
 def delete_ops_user(phone: str) -> None:
     """Delete an operations account and sign it out on every phone."""
     database_url = load_settings(DatabaseSettings).database_url
-    run_on_database(delete_operator(database_url, phone, SystemClock().get_now()))
+    _run_on_database(delete_operator(database_url, phone, SystemClock().get_now()))
     click.echo(f"Deleted the operations account of {phone}.")
 
 
@@ -94,7 +94,7 @@ def import_map_file(path: Path) -> None:
         click.echo(f"{step}...", err=True)
 
     now = SystemClock().get_now()
-    counts = run_on_database(import_map(database_url, path, now, report_progress))
+    counts = _run_on_database(import_map(database_url, path, now, report_progress))
     click.echo(f"Streets: {counts.street_count:,}")
     click.echo(f"Turn restrictions: {counts.turn_restriction_count:,}")
     click.echo(f"Street names: {counts.places.street_name_count:,}")
@@ -109,7 +109,7 @@ def import_map_file(path: Path) -> None:
 def serve_api(host: str, port: int, worker_count: int) -> None:
     """Serve the API."""
     database_url = load_settings(ProductionSettings).database_url
-    if not run_on_database(is_database_migrated(database_url)):
+    if not _run_on_database(is_database_migrated(database_url)):
         raise click.ClickException(
             "The database does not have this release's schema. Run `vahini migrate`."
         )

@@ -17,7 +17,7 @@ REQUEST_FIELDS = ("method", "route", "status", "duration_ms", "app_version")
 CLIENT_ERROR_FIELDS = ("platform", "error_name", "stack")
 
 
-def omit_handshakes(record: logging.LogRecord) -> bool:
+def _omit_handshakes(record: logging.LogRecord) -> bool:
     """uvicorn's line for each WebSocket handshake quotes the URL and the client."""
     return record.levelno > logging.INFO or "websockets" not in record.pathname
 
@@ -30,7 +30,7 @@ LOG_CONFIG: dict[str, Any] = {
     "root": {"level": "WARNING", "handlers": ["stderr"]},
     "loggers": {
         "vahini": {"level": "INFO"},
-        "uvicorn.error": {"level": "INFO", "filters": [omit_handshakes]},
+        "uvicorn.error": {"level": "INFO", "filters": [_omit_handshakes]},
         # It warns at every tick that a long job overlaps.
         "apscheduler": {"level": "ERROR"},
     },
@@ -45,31 +45,33 @@ def create_formatter() -> logging.Formatter:
             structlog.stdlib.add_logger_name,
             structlog.contextvars.merge_contextvars,
             structlog.stdlib.ExtraAdder([*REQUEST_FIELDS, *CLIENT_ERROR_FIELDS]),
-            remove_values_from_message,
-            remove_values_from_traceback,
+            _remove_values_from_message,
+            _remove_values_from_traceback,
         ],
         pass_foreign_args=True,
         processor=structlog.processors.JSONRenderer(),
     )
 
 
-def remove_values_from_message(_logger: WrappedLogger, _name: str, entry: EventDict) -> EventDict:
+def _remove_values_from_message(_logger: WrappedLogger, _name: str, entry: EventDict) -> EventDict:
     record: logging.LogRecord = entry["_record"]
     arguments = entry.pop("positional_args")
     if record.name in VALUE_QUOTING_LOGGERS:
         entry["event"] = re.split(r"[(\n]", entry["event"])[0]
     elif arguments and isinstance(arguments, tuple):
         entry["event"] = str(record.msg) % tuple(
-            describe_exception(argument) if isinstance(argument, BaseException) else argument
+            _describe_exception(argument) if isinstance(argument, BaseException) else argument
             for argument in arguments
         )
     return entry
 
 
-def remove_values_from_traceback(_logger: WrappedLogger, _name: str, entry: EventDict) -> EventDict:
+def _remove_values_from_traceback(
+    _logger: WrappedLogger, _name: str, entry: EventDict
+) -> EventDict:
     _type, error, stack = entry.pop("exc_info", (None, None, None))
     if error is not None:
-        entry["exception"] = describe_exception(error)
+        entry["exception"] = _describe_exception(error)
         entry["stack"] = [
             f"{frame.f_code.co_filename}:{line_number} {frame.f_code.co_name}"
             for frame, line_number in traceback.walk_tb(stack)
@@ -77,10 +79,10 @@ def remove_values_from_traceback(_logger: WrappedLogger, _name: str, entry: Even
     return entry
 
 
-def describe_exception(error: BaseException) -> str:
+def _describe_exception(error: BaseException) -> str:
     """Name the type, not the text: psycopg's and pydantic's texts quote rows and inputs."""
     if isinstance(error, SmsUnavailableError):
         return error.message
     if isinstance(error, DBAPIError) and error.orig is not None:
-        return describe_exception(error.orig)
+        return _describe_exception(error.orig)
     return f"{type(error).__module__}.{type(error).__qualname__}"

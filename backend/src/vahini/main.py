@@ -33,7 +33,7 @@ UVICORN_OPTIONS: dict[str, Any] = {
 }
 
 
-def create_production_app() -> FastAPI:
+def _create_production_app() -> FastAPI:
     logging.captureWarnings(True)
     settings = ProductionSettings()
     payment_gateway = None
@@ -48,11 +48,11 @@ def create_production_app() -> FastAPI:
         payment_gateway=payment_gateway,
     )
     app = create_app(settings, adapters)
-    tune_garbage_collector()
+    _tune_garbage_collector()
     return app
 
 
-def tune_garbage_collector() -> None:
+def _tune_garbage_collector() -> None:
     """A full collection walks every socket's objects and stalls the worker, so make it rare."""
     gc.freeze()
     gc.set_threshold(*GC_THRESHOLDS)

@@ -21,11 +21,11 @@ TEMPLATES: dict[Language, dict[str, str]] = {
 
 def render_message(language: Language, key: str, *, url: str = "", **values: object) -> str:
     """`url` stays whole: its token is the variable, and the rest is part of the template."""
-    variables = {name: format_variable(value) for name, value in values.items()}
+    variables = {name: _format_variable(value) for name, value in values.items()}
     return TEMPLATES[language][key].format(url=url, **variables)
 
 
-def format_variable(value: object) -> str:
+def _format_variable(value: object) -> str:
     return break_links(str(value))[:MAX_VARIABLE_LENGTH].rstrip()
 
 

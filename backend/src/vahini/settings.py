@@ -16,7 +16,7 @@ EXAMPLE_HOST_PATTERN = re.compile(r"(^|[./@])example(\.(com|net|org))?\.?($|[:/>
 APP_VERSION_PATTERN = r"^[0-9]{1,4}\.[0-9]{1,4}\.[0-9]{1,4}$"
 
 
-def reject_placeholder(secret: SecretStr) -> SecretStr:
+def _reject_placeholder(secret: SecretStr) -> SecretStr:
     text = secret.get_secret_value().lower()
     is_repetitive = len(set(text)) < MIN_DISTINCT_SECRET_CHARACTERS
     if is_repetitive or any(word in text for word in PLACEHOLDER_WORDS):
@@ -26,7 +26,7 @@ def reject_placeholder(secret: SecretStr) -> SecretStr:
 
 DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?(\+psycopg)?://")]
 Secret = Annotated[
-    SecretStr, Field(min_length=MIN_SECRET_LENGTH), AfterValidator(reject_placeholder)
+    SecretStr, Field(min_length=MIN_SECRET_LENGTH), AfterValidator(_reject_placeholder)
 ]
 
 

@@ -4,7 +4,7 @@ import pytest
 from psycopg.errors import UniqueViolation
 from sqlalchemy.exc import IntegrityError
 
-from vahini.services import system
+from vahini.services.system import status
 
 DUPLICATE_PHONE_ERROR = IntegrityError("INSERT", None, UniqueViolation("(phone)=(+919876501234)"))
 
@@ -14,7 +14,7 @@ def failing_config_route(monkeypatch):
     async def raise_error(_context):
         raise DUPLICATE_PHONE_ERROR
 
-    monkeypatch.setattr(system, "get_config", raise_error)
+    monkeypatch.setattr(status, "get_config", raise_error)
 
 
 async def fetch_config(client):

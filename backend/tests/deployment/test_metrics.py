@@ -5,7 +5,7 @@ import pytest
 from tests.support.actor import read_json
 from vahini.models.account import User
 from vahini.models.message import OpenSocket
-from vahini.services.outbox import queue_sms
+from vahini.services.notifications.outbox import queue_sms
 
 
 async def test_metrics_are_off_without_token_setting(client):

@@ -5,7 +5,7 @@ from dev.simulation.passengers import book_ride_near_driver
 from tests.support.actor import read_json
 from tests.support.scenario import PICKUP, build_booking, move_north
 from vahini.models.ride import Ride
-from vahini.services.accounts import find_user_by_phone
+from vahini.services.accounts.profiles import find_user_by_phone
 
 STEP_S = 5
 ESTIMATE_PATH = f"/pickup-estimate?lat={PICKUP['lat']}&lng={PICKUP['lng']}"

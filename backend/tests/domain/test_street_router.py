@@ -7,8 +7,8 @@ import pytest
 
 from tests.support.osm import OsmBuilder, get_grid_point
 from vahini.adapters.osm_streets import read_street_network
-from vahini.domain.street_graph_builder import StreetGraphBuilder
-from vahini.domain.street_router import StreetRouter
+from vahini.domain.streets.graph_builder import StreetGraphBuilder
+from vahini.domain.streets.router import StreetRouter
 
 MONDAY_NOON = datetime(2026, 1, 5, 12, tzinfo=UTC)
 

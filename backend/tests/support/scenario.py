@@ -9,7 +9,7 @@ from tests.support.actor import Actor, EventSocket, read_json
 from vahini.domain.enums import RideType, Role, Verification
 from vahini.domain.geo import Point, move_point
 from vahini.schemas.accounts import UserView
-from vahini.services.sessions import create_session
+from vahini.services.accounts.sessions import create_session
 
 PICKUP = {"lat": 12.9719, "lng": 77.6412, "label": "14 Jasmine Lane"}
 DROP = {"lat": 12.9352, "lng": 77.6245, "label": "7 Tamarind Court"}

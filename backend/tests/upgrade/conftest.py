@@ -18,8 +18,8 @@ from vahini.adapters.routing import RoutePlanner
 from vahini.app import close_database_pools, create_app
 from vahini.database import create_migration_config, open_direct_connection
 from vahini.models.account import User
-from vahini.services.database_setup import prepare_database
-from vahini.services.sessions import create_session
+from vahini.services.accounts.sessions import create_session
+from vahini.services.system.database_setup import prepare_database
 
 DUMP_PATH = Path(__file__).with_name("released_0001.sql")
 DUMP_ELAPSED_S = 90

@@ -1,5 +1,5 @@
 from vahini.database import open_direct_connection
-from vahini.services.database_setup import prepare_database
+from vahini.services.system.database_setup import prepare_database
 
 PUT_ONE_PLATE_ONLINE_TWICE = """
     UPDATE driver_profiles SET online = verified_name IN ('Driver Paid', 'Driver Trip');

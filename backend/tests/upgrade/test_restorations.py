@@ -1,7 +1,7 @@
 from datetime import UTC, datetime
 
 from vahini.database import open_direct_connection
-from vahini.services.database_setup import prepare_database
+from vahini.services.system.database_setup import prepare_database
 
 INSERT_RESTORATIONS = """
     INSERT INTO audit_entries (id, operator_id, action, user_id, at)

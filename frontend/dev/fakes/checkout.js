@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { requestJson } from '../../src/services/apiClient';
+import { requestJson } from '../../src/services/api/apiClient';
 
 export const useCheckoutStore = create(() => ({ checkoutPath: null }));
 

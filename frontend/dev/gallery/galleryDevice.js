@@ -4,7 +4,7 @@ import { sampleCamera } from '../fakes/camera';
 import { FakeMap } from '../fakes/FakeMap';
 import { createFakeLocation } from '../fakes/location';
 import { createFakeNotifications } from '../fakes/notifications';
-import { createIdleSocket } from './cannedServer';
+import { createIdleSocket } from './stubServer';
 
 /** @param {import('./prepareState').GalleryState} state */
 export function createGalleryDevice({ permission = 'granted', location }) {

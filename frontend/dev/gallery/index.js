@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 
-import { queryClient } from '../../src/services/queryClient';
+import { queryClient } from '../../src/services/api/queryClient';
 import { startApp } from '../../src/startApp';
 import { Gallery } from './Gallery';
 import { createGalleryDevice } from './galleryDevice';

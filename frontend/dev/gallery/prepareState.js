@@ -1,11 +1,11 @@
 import { setDevice } from '../../src/services/device';
-import { saveSessionToken } from '../../src/services/sessionToken';
-import { stopTracking } from '../../src/services/tracking';
+import { saveSessionToken } from '../../src/services/storage/sessionToken';
+import { stopTracking } from '../../src/services/tracking/tracking';
 import { startApp } from '../../src/startApp';
 import { useOnboardingStore } from '../../src/stores/onboardingStore';
 import { resetAppState } from '../../test/support/resetAppState';
-import { setReplies } from './cannedServer';
 import { createGalleryDevice } from './galleryDevice';
+import { setReplies } from './stubServer';
 
 /**
  * @typedef {object} GalleryState

@@ -12,8 +12,8 @@ import {
   buildUser,
   DROP,
   PICKUP,
-} from '../../test/support/factories';
-import { PENDING, SERVER_ERROR } from './cannedServer';
+} from '../../test/support/factories/index';
+import { PENDING, SERVER_ERROR } from './stubServer';
 
 export const LONG_NAME = 'Venkatalakshmi Ananthapadmanabhan Subramaniam';
 export const LONG_PLACE = {

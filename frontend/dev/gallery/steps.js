@@ -1,5 +1,5 @@
 import { checkConnection } from '../../src/stores/connectionStore';
-import { failAllRequests } from './cannedServer';
+import { failAllRequests } from './stubServer';
 
 const ELEMENT_TIMEOUT_MS = 8000;
 const EFFECT_DELAY_MS = 100;

@@ -1,4 +1,4 @@
-import { buildAuthorizationHeader } from '../services/apiClient';
+import { buildAuthorizationHeader } from '../services/api/apiClient';
 
 /** React Native's WebSocket takes headers, which keeps the token out of the URL and server logs. */
 export function createPhoneSocket(url, token) {

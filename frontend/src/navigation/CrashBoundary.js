@@ -1,7 +1,7 @@
 import { ErrorBoundary } from 'react-error-boundary';
 
-import { useCrashRecovery } from '../hooks/useCrashRecovery';
-import { CrashScreen } from '../screens/shared/CrashScreen';
+import { useCrashRecovery } from '../hooks/common/useCrashRecovery';
+import { CrashScreen } from '../screens/app/CrashScreen';
 
 /** Keeps SOS and the ride code reachable after a render error. */
 export function CrashBoundary({ children }) {

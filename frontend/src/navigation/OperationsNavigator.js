@@ -2,8 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 
-import { useIncidentAlarm } from '../hooks/useIncidentAlarm';
-import { useWorkload } from '../hooks/useOperationsData';
+import { useIncidentAlarm } from '../hooks/operations/useIncidents';
+import { useWorkload } from '../hooks/operations/useOperationsData';
 import { AccountScreen } from '../screens/operations/AccountScreen';
 import { AccountSearchScreen } from '../screens/operations/AccountSearchScreen';
 import { DocumentViewerScreen } from '../screens/operations/DocumentViewerScreen';
@@ -17,7 +17,7 @@ import { AlarmBannerProvider } from '../screens/operations/incidents/AlarmBanner
 import { IncidentScreen } from '../screens/operations/IncidentScreen';
 import { RideQueueScreen } from '../screens/operations/RideQueueScreen';
 import { SupportQueueScreen } from '../screens/operations/SupportQueueScreen';
-import { ProfileScreen } from '../screens/shared/ProfileScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { colors } from '../theme';
 import { renderSharedScreens } from './sharedScreens';
 import { TabBar } from './TabBar';

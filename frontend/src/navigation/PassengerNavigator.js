@@ -1,10 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { useAnnouncement } from '../components/useAnnouncement';
-import { useCancellationOutcome } from '../hooks/useCancellationOutcome';
-import { useCurrentRide } from '../hooks/useCurrentRide';
-import { useMilestoneHaptics } from '../hooks/useMilestoneHaptics';
-import { useSafetyCheckAlert } from '../hooks/useSafetyCheckAlert';
+import { useAnnouncement } from '../components/ui/useAnnouncement';
+import { useCancellationOutcome } from '../hooks/ride/useCancellation';
+import { useMilestoneHaptics } from '../hooks/ride/useRideSync';
+import { useSafetyCheckAlert } from '../hooks/safety/useSafetyCheck';
 import { DestinationPinScreen } from '../screens/passenger/destination/DestinationPinScreen';
 import { DestinationQuoteScreen } from '../screens/passenger/destination/DestinationQuoteScreen';
 import { DestinationSearchScreen } from '../screens/passenger/destination/DestinationSearchScreen';
@@ -21,7 +20,8 @@ import { RideOptionsScreen } from '../screens/passenger/RideOptionsScreen';
 import { SearchingScreen } from '../screens/passenger/SearchingScreen';
 import { SavedPlacePinScreen } from '../screens/profile/SavedPlacePinScreen';
 import { SavedPlaceScreen } from '../screens/profile/SavedPlaceScreen';
-import { buildRideAnnouncement } from '../utils/rideNotification';
+import { useCurrentRide } from '../stores/rideStore';
+import { buildRideAnnouncement } from '../utils/ride/rideNotification';
 import { renderChatScreen } from './chatScreen';
 import { renderWithCrashBoundary } from './CrashBoundary';
 import { RoleTabs } from './RoleTabs';

@@ -1,14 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
-import { useIsUpdateRequired } from '../hooks/useAppUpdate';
-import { useSession } from '../hooks/useSession';
+import { useIsUpdateRequired } from '../hooks/session/useAppUpdate';
+import { SuspendedScreen } from '../screens/app/SuspendedScreen';
+import { UpdateScreen } from '../screens/app/UpdateScreen';
 import { EarningsScreen } from '../screens/earnings/EarningsScreen';
-import { HistoryScreen } from '../screens/shared/HistoryScreen';
-import { ProfileScreen } from '../screens/shared/ProfileScreen';
-import { SuspendedScreen } from '../screens/shared/SuspendedScreen';
-import { UpdateScreen } from '../screens/shared/UpdateScreen';
+import { HistoryScreen } from '../screens/history/HistoryScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { SupportScreen } from '../screens/support/SupportScreen';
+import { useSession } from '../stores/sessionStore';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();

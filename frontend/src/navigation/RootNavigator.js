@@ -1,13 +1,13 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 
-import { BannerContext } from '../components/BannerContext';
-import { useIsOffline } from '../hooks/useIsOffline';
-import { useOfflineCache } from '../hooks/useOfflineCache';
-import { useRideSync } from '../hooks/useRideSync';
-import { useSession } from '../hooks/useSession';
+import { BannerContext } from '../components/ui/BannerContext';
+import { useRideSync } from '../hooks/ride/useRideSync';
+import { useOfflineCache } from '../hooks/session/useOfflineCache';
+import { LaunchScreen } from '../screens/app/LaunchScreen';
+import { OfflineBanner } from '../screens/app/OfflineBanner';
 import { RegistrationScreen } from '../screens/auth/RegistrationScreen';
-import { LaunchScreen } from '../screens/shared/LaunchScreen';
-import { OfflineBanner } from '../screens/shared/OfflineBanner';
+import { useIsOffline } from '../stores/connectionStore';
+import { useSession } from '../stores/sessionStore';
 import { colors } from '../theme';
 import { AuthNavigator } from './AuthNavigator';
 import { DriverNavigator } from './DriverNavigator';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Text, Touchable } from '../components';
-import { CountBadge } from '../components/CountBadge';
+import { Icon, Text, Touchable } from '../components/ui';
+import { CountBadge } from '../components/ui/CountBadge';
 import { colors, MAX_FIXED_FONT_SCALE, radii, sizes, spacing } from '../theme';
 
 /**

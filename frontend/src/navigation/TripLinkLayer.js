@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useHardwareBack } from '../components/useHardwareBack';
-import { useTripLink } from '../hooks/useTripLink';
+import { useHardwareBack } from '../components/ui/useHardwareBack';
+import { useTripLink } from '../hooks/safety/useSharedTrip';
 import { SharedTripScreen } from '../screens/sharedTrip/SharedTripScreen';
 
 /**

@@ -1,4 +1,4 @@
-import { ChatScreen } from '../screens/contact/ChatScreen';
+import { ChatScreen } from '../screens/chat/ChatScreen';
 import { isChatOpen } from '../stores/rideStore';
 
 /** The route exists only while the chat of `ride` is open, so the ride's end closes it. */

@@ -1,7 +1,7 @@
 import { PrivacyScreen } from '../screens/auth/PrivacyScreen';
+import { RideDetailScreen } from '../screens/history/RideDetailScreen';
+import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { DeleteAccountScreen } from '../screens/profile/DeleteAccountScreen';
-import { InboxScreen } from '../screens/shared/InboxScreen';
-import { RideDetailScreen } from '../screens/shared/RideDetailScreen';
 import { NewTicketScreen } from '../screens/support/NewTicketScreen';
 import { ReportScreen } from '../screens/support/ReportScreen';
 import { TicketScreen } from '../screens/support/TicketScreen';

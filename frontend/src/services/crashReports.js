@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { requestJson } from './apiClient';
+import { requestJson } from './api/apiClient';
 import { APP_VERSION } from './appVersion';
 
 const MAX_REPORTS_PER_LAUNCH = 5;

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { hasEnded, useRideStore } from './rideStore';
 
-/** @typedef {import('../services/apiTypes').components['schemas']['Place']} Place */
+/** @typedef {import('../services/api/apiTypes').components['schemas']['Place']} Place */
 
 const CHOSEN_PICKUP_TTL_MS = 15 * 60_000;
 

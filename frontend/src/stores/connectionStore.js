@@ -1,6 +1,7 @@
+import { useSyncExternalStore } from 'react';
 import { create } from 'zustand';
-
-import { fetchHealth } from '../services/health';
+import { fetchHealth } from '../services/api/health';
+import { getSocketStatus, subscribeToSocketStatus } from '../services/socket/socket';
 
 export const useConnectionStore = create(() => ({
   isOffline: false,
@@ -28,4 +29,14 @@ export async function checkConnection() {
   } finally {
     setState({ isChecking: false });
   }
+}
+
+/** Whether the server is unreachable. It can be outdated, so it must never block an emergency action. */
+export function useIsOffline() {
+  return useConnectionStore((state) => state.isOffline);
+}
+
+/** @returns {'connecting' | 'open' | 'closed'} 'connecting' lasts until the first attempt ends. */
+export function useSocketStatus() {
+  return useSyncExternalStore(subscribeToSocketStatus, getSocketStatus);
 }

@@ -1,8 +1,8 @@
-import { fetchDriverProfile } from '../services/driver';
-import { isInBackground } from '../services/notifications';
-import { pollOffer } from '../services/offerAlerts';
-import { getSocketStatus } from '../services/socket';
-import { subscribeToTrackedPositions } from '../services/tracking';
+import { fetchDriverProfile } from '../services/api/driver';
+import { isInBackground } from '../services/notifications/notifications';
+import { pollOffer } from '../services/notifications/offerAlerts';
+import { getSocketStatus } from '../services/socket/socket';
+import { subscribeToTrackedPositions } from '../services/tracking/tracking';
 import { stopDriverTracking } from './driverTracking';
 import { pollChatMessages } from './rideAlerts';
 import {

@@ -2,14 +2,14 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 import { getDevice } from '../services/device';
-import { isInBackground } from '../services/notifications';
-import { dismissOfferAlert } from '../services/offerAlerts';
+import { isInBackground } from '../services/notifications/notifications';
+import { dismissOfferAlert } from '../services/notifications/offerAlerts';
 import {
   ensureLocationUpdates,
   getLastSentPing,
   setPingInterval,
   stopTracking,
-} from '../services/tracking';
+} from '../services/tracking/tracking';
 import { announceDriverOffline } from './rideAlerts';
 
 const CHECK_INTERVAL_MS = 5000;

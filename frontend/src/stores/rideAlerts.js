@@ -2,13 +2,13 @@ import { t } from 'i18next';
 import { AppState } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
-import { fetchChatMessages, LAST_READ_ENTRY } from '../services/chat';
+import { fetchChatMessages, LAST_READ_ENTRY } from '../services/api/chat';
 import { getDevice } from '../services/device';
-import { dismissNotification, notifyInBackground } from '../services/notifications';
-import { loadCacheEntry, saveCacheEntry } from '../services/offlineCache';
-import { subscribeToEvent } from '../services/socket';
-import { getChatText, getOtherPartyName } from '../utils/chatText';
-import { buildRideNotification } from '../utils/rideNotification';
+import { dismissNotification, notifyInBackground } from '../services/notifications/notifications';
+import { subscribeToEvent } from '../services/socket/socket';
+import { loadCacheEntry, saveCacheEntry } from '../services/storage/offlineCache';
+import { getChatText, getOtherPartyName } from '../utils/chat/chatText';
+import { buildRideNotification } from '../utils/ride/rideNotification';
 import { isChatOpen, useRideStore } from './rideStore';
 import { useSessionStore } from './sessionStore';
 import { showToast } from './toastStore';
@@ -51,7 +51,7 @@ export async function pollChatMessages(ride) {
   }
 }
 
-/** @param {import('../services/apiTypes').components['schemas']['DriverProfileView']} profile */
+/** @param {import('../services/api/apiTypes').components['schemas']['DriverProfileView']} profile */
 export function announceDriverOffline({ offlineReason }) {
   notifyInBackground({
     id: NOTIFICATION_IDS.offline,

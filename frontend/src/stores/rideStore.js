@@ -1,11 +1,10 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
+import { fetchOffer } from '../services/api/driver';
+import { fetchCurrentRide, fetchRide } from '../services/api/rides';
+import { loadCacheEntry, saveCacheEntry } from '../services/storage/offlineCache';
 
-import { fetchOffer } from '../services/driver';
-import { loadCacheEntry, saveCacheEntry } from '../services/offlineCache';
-import { fetchCurrentRide, fetchRide } from '../services/rides';
-
-/** @typedef {import('../services/apiTypes').components['schemas']} Schemas */
+/** @typedef {import('../services/api/apiTypes').components['schemas']} Schemas */
 
 export const RIDE_ENTRY = 'ride';
 const CHAT_STATUSES = ['matched', 'arriving', 'arrived', 'in_trip'];
@@ -140,4 +139,14 @@ export async function restoreCachedRide(userId) {
 
 export function resetRideStore() {
   setState(useRideStore.getInitialState());
+}
+
+/** Returns the ride to show, or null. An ended ride stays until dismissRide() is called. */
+export function useCurrentRide() {
+  return useRideStore((state) => state.ride);
+}
+
+/** Renders on every ping, so call it in the smallest component that shows the result. */
+export function useDriverPosition() {
+  return useRideStore((state) => state.driverPosition);
 }

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { queryClient } from '../services/queryClient';
+import { queryClient } from '../services/api/queryClient';
 import { SAFETY_STATE_KEY } from './sosStore';
 
 export const useSafetyCheckStore = create(() => ({

@@ -1,12 +1,15 @@
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
-
-import { deleteUser, fetchUser } from '../services/account';
-import { clearLocalData } from '../services/localData';
-import { requestSessionRevocation } from '../services/sessionRevocation';
-import { deleteSessionToken, loadSessionToken, saveSessionToken } from '../services/sessionToken';
-import { deleteSessionUser, loadSessionUser } from '../services/sessionUser';
-import { stopTracking } from '../services/tracking';
+import { deleteUser, fetchUser } from '../services/api/account';
+import { requestSessionRevocation } from '../services/socket/sessionRevocation';
+import { clearLocalData } from '../services/storage/localData';
+import {
+  deleteSessionToken,
+  loadSessionToken,
+  saveSessionToken,
+} from '../services/storage/sessionToken';
+import { deleteSessionUser, loadSessionUser } from '../services/storage/sessionUser';
+import { stopTracking } from '../services/tracking/tracking';
 import { useBookingStore } from './bookingStore';
 import { adoptAccountLanguage, clearPendingLanguage } from './languageStore';
 import { resetMessageDrafts } from './messageDraftStore';
@@ -16,7 +19,7 @@ import { closeVehicleReport } from './safetyCheckStore';
 import { cancelSosConfirmation, discardSosAlert } from './sosStore';
 import { discardPendingEnd } from './tripEndStore';
 
-/** @typedef {import('../services/apiTypes').components['schemas']['UserView']} User */
+/** @typedef {import('../services/api/apiTypes').components['schemas']['UserView']} User */
 
 export const useSessionStore = create(() => ({
   /** @type {'restoring' | 'restoreFailed' | 'signedOut' | 'registering' | 'signedIn'} */
@@ -156,4 +159,9 @@ function resetUserStores() {
   resetMessageDrafts();
   discardDraft();
   useBookingStore.getState().resetBooking();
+}
+
+export function useSession() {
+  const { status, user, restoreError, isSigningOut } = useSessionStore();
+  return { status, user, restoreError, isSigningOut, restoreSession, signOut };
 }

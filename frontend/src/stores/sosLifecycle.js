@@ -1,12 +1,20 @@
 import { hashKey } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
+import { queryClient } from '../services/api/queryClient';
+import { fetchSafetyState } from '../services/api/sos';
 import { getDevice } from '../services/device';
-import { queryClient } from '../services/queryClient';
-import { loadSessionUser } from '../services/sessionUser';
-import { fetchSafetyState } from '../services/sos';
-import { sendSosPosition, startSosTracking, stopSosTracking } from '../services/sosTracking';
-import { ensureSosUpdates, setSosPositionListener, stopSosUpdates } from '../services/sosUpdates';
+import { loadSessionUser } from '../services/storage/sessionUser';
+import {
+  sendSosPosition,
+  startSosTracking,
+  stopSosTracking,
+} from '../services/tracking/sosTracking';
+import {
+  ensureSosUpdates,
+  setSosPositionListener,
+  stopSosUpdates,
+} from '../services/tracking/sosUpdates';
 import { useConnectionStore } from './connectionStore';
 import { useSessionStore } from './sessionStore';
 import {

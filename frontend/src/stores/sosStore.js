@@ -1,9 +1,9 @@
 import { create } from 'zustand';
 
-import { queryClient } from '../services/queryClient';
+import { queryClient } from '../services/api/queryClient';
+import { postSafeStatus, postSos } from '../services/api/sos';
 import { getServerNow } from '../services/serverClock';
-import { postSafeStatus, postSos } from '../services/sos';
-import { loadSosAlert, saveSosAlert } from '../services/sosStorage';
+import { loadSosAlert, saveSosAlert } from '../services/storage/sosStorage';
 
 /**
  * A press of SOS. It holds all that the SOS screen needs, so that the screen works without a server
@@ -15,8 +15,8 @@ import { loadSosAlert, saveSosAlert } from '../services/sosStorage';
  * @property {string} raisedAt ISO 8601
  * @property {?{lat: number, lng: number}} position The phone's own.
  * @property {string} [positionAt] ISO 8601
- * @property {?import('../utils/sos').SosContact} contact
- * @property {?import('../utils/sos').SosVehicle} vehicle
+ * @property {?import('../utils/safety/sos').SosContact} contact
+ * @property {?import('../utils/safety/sos').SosVehicle} vehicle
  * @property {'queued' | 'delivered' | 'refused'} delivery
  * @property {boolean} isMarkedSafe
  * @property {string} [markedSafeAt] ISO 8601
@@ -35,7 +35,7 @@ export const useSosStore = create(() => ({
   unconfirmedSos: null,
   isScreenOpen: false,
   isSending: false,
-  /** @type {?import('../services/sosUpdates').SosLocationAccess} Null while updates are not needed. */
+  /** @type {?import('../services/tracking/sosUpdates').SosLocationAccess} Null while updates are not needed. */
   locationAccess: null,
   /** The number of mounted controls that raise SOS with one press. */
   triggerCount: 0,

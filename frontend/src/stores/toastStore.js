@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { getErrorMessage } from '../utils/errorMessage';
 
 /** @typedef {{message: string, tone?: 'success' | 'error'}} Toast */
 
@@ -18,4 +19,12 @@ export function hideToastUnlessError() {
 
 export function hideToast() {
   useToastStore.setState({ toast: null });
+}
+
+function showError(error) {
+  showToast({ message: getErrorMessage(error), tone: 'error' });
+}
+
+export function useToast() {
+  return { showToast, showError };
 }

@@ -1,10 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
-import { queryClient } from '../services/queryClient';
-import { completeTrip } from '../services/rides';
+import { queryClient } from '../services/api/queryClient';
+import { completeTrip } from '../services/api/rides';
 import { getServerNow } from '../services/serverClock';
-import { getNewestPing, postRecentPings, subscribeToSentPings } from '../services/tracking';
+import {
+  getNewestPing,
+  postRecentPings,
+  subscribeToSentPings,
+} from '../services/tracking/tracking';
 import { getErrorMessage } from '../utils/errorMessage';
 import { applyRide, useRideStore } from './rideStore';
 import { showToast } from './toastStore';
@@ -16,7 +20,7 @@ import { showToast } from './toastStore';
  * @typedef {object} PendingEnd
  * @property {string} rideId
  * @property {string} endedAt ISO 8601, on the server's clock.
- * @property {?import('../services/tracking').Ping} position It can be older than `endedAt`.
+ * @property {?import('../services/tracking/tracking').Ping} position It can be older than `endedAt`.
  */
 
 const STORAGE_KEY = 'pendingTripEnd';

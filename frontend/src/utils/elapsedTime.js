@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 
+import { formatTimeOrDate } from './chat/messageTime';
 import { formatDuration } from './format';
-import { formatTimeOrDate } from './messageTime';
 
 const SECONDS_PER_MINUTE = 60;
 const SECONDS_PER_HOUR = 3600;

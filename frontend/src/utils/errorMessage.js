@@ -5,15 +5,18 @@ import { formatTime } from './format';
 const MINUTE_MS = 60_000;
 
 /**
- * Returns the user's text for a failed request. The server's own message is technical English and
- * is never shown.
+ * Returns the user's text for a failed request, or null without `error`. The server's own message is
+ * technical English and is never shown.
  *
  * @param {{code?: string, details?: object, isOutcomeUnknown?: boolean} | null | undefined} error
  */
 export function getErrorMessage(error) {
-  const { attemptsLeft, retryAt, reason } = error?.details ?? {};
-  return t([`errors.${error?.code}`, 'errors.unknown'], {
-    context: error?.isOutcomeUnknown ? 'action' : undefined,
+  if (!error) {
+    return null;
+  }
+  const { attemptsLeft, retryAt, reason } = error.details ?? {};
+  return t([`errors.${error.code}`, 'errors.unknown'], {
+    context: error.isOutcomeUnknown ? 'action' : undefined,
     count: attemptsLeft,
     reason,
     retryTime: retryAt && formatTime(roundUpToMinute(retryAt)),

@@ -5,7 +5,7 @@ export const UNIQUE_PLACE_KINDS = ['home', 'work'];
 
 export const PLACE_KIND_ICONS = { home: 'home', work: 'briefcase', other: 'bookmark' };
 
-/** @param {import('../services/apiTypes').components['schemas']['SavedPlaceView']} savedPlace */
+/** @param {import('../services/api/apiTypes').components['schemas']['SavedPlaceView']} savedPlace */
 export function getSavedPlaceName({ kind, name }) {
   return UNIQUE_PLACE_KINDS.includes(kind) ? t(`profile.places.kind.${kind}`) : name;
 }

@@ -9,7 +9,7 @@ import {
   buildStartedRide,
   buildTime,
   PICKUP,
-} from '../support/factories';
+} from '../support/factories/index';
 import { renderApp } from '../support/renderApp';
 
 const { announceForAccessibility } = AccessibilityInfo;

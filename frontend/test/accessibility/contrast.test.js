@@ -1,4 +1,4 @@
-import { tones } from '../../src/components/tones';
+import { tones } from '../../src/components/ui/tones';
 import { colors, mapColors } from '../../src/theme';
 
 // The thresholds and formulas of WCAG 2.2, level AA.

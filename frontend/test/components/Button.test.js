@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { Button } from '../../src/components';
+import { Button } from '../../src/components/ui';
 import { advanceTime } from '../support/timers';
 
 const onPress = jest.fn();

@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { CodeInput } from '../../src/components';
+import { CodeInput } from '../../src/components/ui';
 
 it.each([
   ['pasted text', 'Code: 48 21', '4821'],

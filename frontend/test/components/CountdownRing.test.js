@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { CountdownRing } from '../../src/components/CountdownRing';
+import { CountdownRing } from '../../src/components/ui/CountdownRing';
 
 it.each([
   [99, '99sec'],

@@ -1,7 +1,7 @@
 import { fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Modal, ScrollView } from 'react-native';
 
-import { Button, ModalSheet } from '../../src/components';
+import { Button, ModalSheet } from '../../src/components/ui';
 
 describe('ModalSheet', () => {
   it('keeps its footer outside the scrolling content', () => {

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { RefreshControl, ScrollView } from 'react-native';
 
-import { Button, Divider, Screen } from '../../src/components';
+import { Button, Divider, Screen } from '../../src/components/ui';
 
 function getRefreshProps() {
   return screen.UNSAFE_getByType(RefreshControl).props;

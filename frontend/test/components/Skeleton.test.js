@@ -2,7 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { Skeleton } from '../../src/components/Skeleton';
+import { Skeleton } from '../../src/components/ui/Skeleton';
 
 jest.mock('react-native-reanimated', () => ({
   __esModule: true,

@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { TextField } from '../../src/components';
+import { TextField } from '../../src/components/ui';
 
 describe('the font of a text field', () => {
   it.each([

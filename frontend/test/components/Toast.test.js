@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
-import { Toast } from '../../src/components';
+import { Toast } from '../../src/components/ui';
 
 it.each([
   { fontScale: 0.85, expectedTop: 68 },

@@ -2,7 +2,7 @@ import { renderHook } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBottomPadding } from '../../src/components/useBottomPadding';
+import { useBottomPadding } from '../../src/components/ui/useBottomPadding';
 
 function getPadding({ bottomInset, hasTabBar }) {
   useSafeAreaInsets.mockReturnValue({ top: 0, right: 0, bottom: bottomInset, left: 0 });

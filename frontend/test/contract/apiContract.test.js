@@ -1,5 +1,5 @@
-import { apiClient } from '../../src/services/apiClient';
-import { buildConfig, buildPage, buildRide, buildUser } from '../support/factories';
+import { apiClient } from '../../src/services/api/apiClient';
+import { buildConfig, buildPage, buildRide, buildUser } from '../support/factories/index';
 import { installFakeDevice } from '../support/fakeDevice';
 import { createFakeServer } from '../support/fakeServer';
 import {

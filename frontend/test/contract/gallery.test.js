@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { PENDING, Refusal, SERVER_ERROR } from '../../dev/gallery/cannedServer';
+import { PENDING, Refusal, SERVER_ERROR } from '../../dev/gallery/stubServer';
 import { buildDefaultReplies } from '../support/defaultReplies';
 import { findReplyViolations } from './apiContract';
 

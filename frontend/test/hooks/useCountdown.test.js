@@ -1,6 +1,6 @@
 import { renderHook } from '@testing-library/react-native';
 
-import { useCountdown } from '../../src/hooks/useCountdown';
+import { useCountdown } from '../../src/hooks/common/useServerClock';
 import { getServerNow } from '../../src/services/serverClock';
 import { advanceTime } from '../support/timers';
 

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { queryClient } from '../../src/services/queryClient';
+import { queryClient } from '../../src/services/api/queryClient';
 import { useRideStore } from '../../src/stores/rideStore';
-import { buildAssignedRide, buildRide, buildTime } from '../support/factories';
+import { buildAssignedRide, buildRide, buildTime } from '../support/factories/index';
 import { createFakeServer, failConnection } from '../support/fakeServer';
 import { renderApp } from '../support/renderApp';
 import { advanceTime } from '../support/timers';

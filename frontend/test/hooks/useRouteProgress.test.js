@@ -1,8 +1,8 @@
 import polyline from '@mapbox/polyline';
 import { renderHook } from '@testing-library/react-native';
 
-import { useRouteProgress } from '../../src/hooks/useRouteProgress';
-import { DROP, PICKUP } from '../support/factories';
+import { useRouteProgress } from '../../src/hooks/ride/useRouteProgress';
+import { DROP, PICKUP } from '../support/factories/index';
 
 const RIDE = { status: 'in_trip', routePolyline: '_p~iF~ps|U_ulLnnqC', distanceM: 1, durationS: 1 };
 

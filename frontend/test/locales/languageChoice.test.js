@@ -7,7 +7,7 @@ import kannadaCommon from '../../src/locales/kn/common.json';
 import kannadaErrors from '../../src/locales/kn/errors.json';
 import { applyUser, signOut, startSession } from '../../src/stores/sessionStore';
 import { disconnectServer, emitNetInfoChange } from '../support/connection';
-import { buildUser } from '../support/factories';
+import { buildUser } from '../support/factories/index';
 import { createFakeServer, ErrorReply } from '../support/fakeServer';
 import { enterText, pressButton, pressByRole } from '../support/interactions';
 import { renderApp } from '../support/renderApp';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { buildAssignedRide, buildCompletedRide } from '../support/factories';
+import { buildAssignedRide, buildCompletedRide } from '../support/factories/index';
 import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { acceptSos, raiseSos } from '../support/sos';

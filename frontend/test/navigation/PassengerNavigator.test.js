@@ -6,7 +6,7 @@ import {
   buildCompletedRide,
   buildRide,
   buildStartedRide,
-} from '../support/factories';
+} from '../support/factories/index';
 import { renderApp } from '../support/renderApp';
 
 describe('PassengerNavigator', () => {

@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildAssignedRide, buildUser } from '../support/factories';
+import { buildAssignedRide, buildUser } from '../support/factories/index';
 import { createFakeServer, ErrorReply, failConnection } from '../support/fakeServer';
 import { renderApp } from '../support/renderApp';
 

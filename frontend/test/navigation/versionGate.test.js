@@ -11,10 +11,10 @@ import {
   buildStartedRide,
   buildTime,
   buildUser,
-} from '../support/factories';
+} from '../support/factories/index';
+import { buildUpiRide } from '../support/factories/payments';
 import { createFakeServer } from '../support/fakeServer';
 import { pressButton } from '../support/interactions';
-import { buildUpiRide } from '../support/payments';
 import { renderApp } from '../support/renderApp';
 import { acceptSos, raiseSos } from '../support/sos';
 

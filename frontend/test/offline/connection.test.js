@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { fetchConfig } from '../../src/services/config';
+import { fetchConfig } from '../../src/services/api/config';
 import { disconnectServer, emitNetInfoChange, OFFLINE_BANNER_TITLE } from '../support/connection';
 import { ErrorReply, failConnection } from '../support/fakeServer';
 import { renderApp } from '../support/renderApp';

@@ -10,7 +10,7 @@ import {
   buildStartedRide,
   buildUser,
   DROP,
-} from '../support/factories';
+} from '../support/factories/index';
 import { createFakeServer } from '../support/fakeServer';
 import { pressButton, pressByText } from '../support/interactions';
 import { renderApp } from '../support/renderApp';

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter, Linking, Modal } from 'react-native';
 
 import { createBookingServer, openPlaceSearch, openRideOptions } from '../support/booking';
-import { buildSentCode } from '../support/factories';
+import { buildSentCode } from '../support/factories/index';
 import { createFakeServer } from '../support/fakeServer';
 import { enterText, pressButton } from '../support/interactions';
 import { openPlaceForm, openProfile } from '../support/profile';

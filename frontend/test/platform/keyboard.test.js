@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 
 import { createBookingServer, openPlaceSearch, typeDestination } from '../support/booking';
-import { buildSafetyCheck, buildSentCode } from '../support/factories';
+import { buildSafetyCheck, buildSentCode } from '../support/factories/index';
 import { createFakeServer } from '../support/fakeServer';
 import { enterText, pressButton } from '../support/interactions';
 import { openPlaceForm } from '../support/profile';

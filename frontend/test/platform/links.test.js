@@ -2,12 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import * as ExpoLinking from 'expo-linking';
 import { Linking, Platform } from 'react-native';
 
-import { buildSosSmsUrl } from '../../src/utils/sos';
-import { buildAssignedRide, buildConfig } from '../support/factories';
+import { buildSosSmsUrl } from '../../src/utils/safety/sos';
+import { buildAssignedRide, buildConfig } from '../support/factories/index';
+import { buildSharedTrip } from '../support/factories/sharedTrip';
 import { createFakeServer } from '../support/fakeServer';
 import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { buildSharedTrip } from '../support/sharedTrip';
 import { raiseSos, renderTrip } from '../support/sos';
 
 describe('tel:', () => {

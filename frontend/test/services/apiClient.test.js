@@ -1,8 +1,8 @@
 import MockAdapter from 'axios-mock-adapter';
 
-import { apiClient, requestJson, subscribeToUnauthorized } from '../../src/services/apiClient';
+import { apiClient, requestJson, subscribeToUnauthorized } from '../../src/services/api/apiClient';
 import { getServerNow } from '../../src/services/serverClock';
-import { saveSessionToken } from '../../src/services/sessionToken';
+import { saveSessionToken } from '../../src/services/storage/sessionToken';
 import { installFakeDevice } from '../support/fakeDevice';
 import { createFakeServer, ErrorReply } from '../support/fakeServer';
 

@@ -3,7 +3,7 @@ import {
   reportCrash,
   resetCrashReports,
 } from '../../src/services/crashReports';
-import { saveSessionToken } from '../../src/services/sessionToken';
+import { saveSessionToken } from '../../src/services/storage/sessionToken';
 import { installFakeDevice } from '../support/fakeDevice';
 import { createFakeServer } from '../support/fakeServer';
 

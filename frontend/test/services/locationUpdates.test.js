@@ -3,7 +3,7 @@ import {
   registerLocationConsumer,
   startLocationUpdates,
   stopLocationUpdates,
-} from '../../src/services/locationUpdates';
+} from '../../src/services/tracking/locationUpdates';
 import { setAppState } from '../support/appState';
 import { createAndroidLocation, installFakeDevice } from '../support/fakeDevice';
 import { advanceTime, advanceTimeInBackground } from '../support/timers';

@@ -1,12 +1,16 @@
 import { AppState } from 'react-native';
 
-import { dismissOfferAlert } from '../../src/services/offerAlerts';
-import { saveSessionToken } from '../../src/services/sessionToken';
-import { connectSocket, disconnectSocket } from '../../src/services/socket';
-import { ensureLocationUpdates, setPingInterval, stopTracking } from '../../src/services/tracking';
+import { dismissOfferAlert } from '../../src/services/notifications/offerAlerts';
+import { connectSocket, disconnectSocket } from '../../src/services/socket/socket';
+import { saveSessionToken } from '../../src/services/storage/sessionToken';
+import {
+  ensureLocationUpdates,
+  setPingInterval,
+  stopTracking,
+} from '../../src/services/tracking/tracking';
 import { startApp } from '../../src/startApp';
 import { setAppState } from '../support/appState';
-import { buildDriverProfile, buildOffer, buildTime, buildUser } from '../support/factories';
+import { buildDriverProfile, buildOffer, buildTime, buildUser } from '../support/factories/index';
 import { installFakeDevice } from '../support/fakeDevice';
 import { createFakeServer, failConnection } from '../support/fakeServer';
 import { advanceTime } from '../support/timers';

@@ -1,4 +1,4 @@
-import { enqueuePing, flushPingQueue } from '../../src/services/pingQueue';
+import { enqueuePing, flushPingQueue } from '../../src/services/tracking/pingQueue';
 import { installFakeDevice } from '../support/fakeDevice';
 import { createFakeServer, failConnection } from '../support/fakeServer';
 

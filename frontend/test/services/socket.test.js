@@ -3,7 +3,7 @@ import {
   disconnectSocket,
   getSocketStatus,
   sendMessage,
-} from '../../src/services/socket';
+} from '../../src/services/socket/socket';
 import { installFakeDevice } from '../support/fakeDevice';
 import { createFakeServer } from '../support/fakeServer';
 

@@ -4,7 +4,7 @@ import {
   getSosTrackingStatus,
   startSosTracking,
   stopSosTracking,
-} from '../../src/services/sosTracking';
+} from '../../src/services/tracking/sosTracking';
 import { installFakeDevice } from '../support/fakeDevice';
 import { createFakeServer } from '../support/fakeServer';
 

@@ -1,16 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createFakeLocation } from '../../dev/fakes/location';
-import { connectLocationUpdates } from '../../src/services/locationUpdates';
 import { syncServerClock } from '../../src/services/serverClock';
-import { connectSocket, disconnectSocket } from '../../src/services/socket';
+import { connectSocket, disconnectSocket } from '../../src/services/socket/socket';
+import { connectLocationUpdates } from '../../src/services/tracking/locationUpdates';
 import {
   connectTracking,
   ensureLocationUpdates,
   postRecentPings,
   setPingInterval,
   stopTracking,
-} from '../../src/services/tracking';
+} from '../../src/services/tracking/tracking';
 import { endSession } from '../../src/stores/sessionStore';
 import { createAndroidLocation, installFakeDevice } from '../support/fakeDevice';
 import { createFakeServer, ErrorReply, failConnection } from '../support/fakeServer';

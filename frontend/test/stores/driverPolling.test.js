@@ -9,7 +9,7 @@ import {
   buildOffer,
   buildStartedRide,
   buildTime,
-} from '../support/factories';
+} from '../support/factories/index';
 import { failConnection } from '../support/fakeServer';
 import { pressButton } from '../support/interactions';
 import { resetAppState } from '../support/resetAppState';

@@ -2,7 +2,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { renderDriverApp } from '../support/driver';
-import { buildAssignedRide, buildCancelledRide, buildRide, buildTime } from '../support/factories';
+import {
+  buildAssignedRide,
+  buildCancelledRide,
+  buildRide,
+  buildTime,
+} from '../support/factories/index';
 import { renderApp } from '../support/renderApp';
 
 async function moveToBackground({ server, device }) {

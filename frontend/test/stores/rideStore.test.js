@@ -9,7 +9,7 @@ import {
   useRideStore,
   withdrawOffer,
 } from '../../src/stores/rideStore';
-import { buildAssignedRide, buildOffer, buildRide, buildTime } from '../support/factories';
+import { buildAssignedRide, buildOffer, buildRide, buildTime } from '../support/factories/index';
 import { installFakeDevice } from '../support/fakeDevice';
 import { createFakeServer } from '../support/fakeServer';
 

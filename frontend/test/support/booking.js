@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildConfig, buildPolyline, buildTime, DROP, PICKUP } from './factories';
+import { buildConfig, buildPolyline, buildTime, DROP, PICKUP } from './factories/index';
 import { createFakeServer } from './fakeServer';
 import { enterText, pressButton } from './interactions';
 

@@ -5,7 +5,7 @@ import {
   buildSafetyState,
   buildWorkload,
   PICKUP,
-} from './factories';
+} from './factories/index';
 
 /** The replies, by route, for an account without rides, places or tickets. */
 export function buildDefaultReplies() {

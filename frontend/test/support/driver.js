@@ -1,6 +1,6 @@
 import { createFakeLocation } from '../../dev/fakes/location';
 import { createFakeNotifications } from '../../dev/fakes/notifications';
-import { buildDriverProfile, buildUser } from './factories';
+import { buildDriverProfile, buildUser } from './factories/index';
 import { createFakeCamera } from './fakeCamera';
 import { createFakeServer } from './fakeServer';
 import { renderApp } from './renderApp';

@@ -1,7 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 import MockAdapter from 'axios-mock-adapter';
 
-import { apiClient } from '../../src/services/apiClient';
+import { apiClient } from '../../src/services/api/apiClient';
 import { findReplyViolations, findRequestViolations } from '../contract/apiContract';
 import { recordViolations } from '../contract/recordedViolations';
 import { buildDefaultReplies } from './defaultReplies';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildIncident, buildIncidentPage } from './incidents';
+import { buildIncident, buildIncidentPage } from './factories/incidents';
 import { pressButton } from './interactions';
 import { renderConsole } from './operations';
 

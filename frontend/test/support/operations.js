@@ -1,4 +1,4 @@
-import { buildUser } from './factories';
+import { buildUser } from './factories/index';
 import { createFakeServer } from './fakeServer';
 import { renderApp } from './renderApp';
 

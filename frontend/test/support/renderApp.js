@@ -1,13 +1,13 @@
 import { act, render } from '@testing-library/react-native';
 
 import { App } from '../../src/App';
-import { queryClient } from '../../src/services/queryClient';
-import { saveSessionToken } from '../../src/services/sessionToken';
-import { stopTracking } from '../../src/services/tracking';
+import { queryClient } from '../../src/services/api/queryClient';
+import { saveSessionToken } from '../../src/services/storage/sessionToken';
+import { stopTracking } from '../../src/services/tracking/tracking';
 import { startApp } from '../../src/startApp';
 import { useOnboardingStore } from '../../src/stores/onboardingStore';
 import { disconnectSos } from '../../src/stores/sosLifecycle';
-import { buildUser } from './factories';
+import { buildUser } from './factories/index';
 import { installFakeDevice } from './fakeDevice';
 import { createFakeServer } from './fakeServer';
 import { resetAppState } from './resetAppState';

@@ -1,4 +1,10 @@
-import { buildSafetyState, buildSos, buildStartedRide, buildTime, buildUser } from './factories';
+import {
+  buildSafetyState,
+  buildSos,
+  buildStartedRide,
+  buildTime,
+  buildUser,
+} from './factories/index';
 import { createFakeServer } from './fakeServer';
 import { pressButton } from './interactions';
 import { renderApp } from './renderApp';

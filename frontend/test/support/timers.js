@@ -25,6 +25,6 @@ export function advanceTimeInBackground(durationMs) {
 }
 
 /** Precedes an assertion on a Button's state, because every new Button is briefly disabled. */
-export function waitOutPressGuard() {
+export function advancePastPressGuard() {
   return advanceTime(motion.pressGuardMs);
 }

@@ -1,4 +1,4 @@
-import { parseAmount } from '../../src/utils/amount';
+import { parseAmount } from '../../src/utils/payment/amount';
 
 describe('parseAmount', () => {
   it.each([

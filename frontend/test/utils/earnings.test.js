@@ -1,4 +1,4 @@
-import { formatWeekRange } from '../../src/utils/earnings';
+import { formatWeekRange } from '../../src/utils/payment/earnings';
 
 describe('formatWeekRange', () => {
   it.each([

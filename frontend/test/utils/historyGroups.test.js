@@ -1,4 +1,4 @@
-import { getHistoryGroup } from '../../src/utils/historyGroups';
+import { getHistoryGroup } from '../../src/utils/ride/historyGroups';
 
 // Without an offset, these are times in the phone's time zone.
 const SUNDAY_NIGHT = Date.parse('2027-01-10T21:20:00');

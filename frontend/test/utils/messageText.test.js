@@ -1,4 +1,4 @@
-import { getMessageTextError } from '../../src/utils/messageText';
+import { getMessageTextError } from '../../src/utils/chat/messageText';
 
 describe('getMessageTextError', () => {
   it.each([

@@ -1,6 +1,6 @@
-import { buildReceiptText } from '../../src/utils/receipt';
-import { buildCompletedRide, buildPayment } from '../support/factories';
-import { buildFee, buildRideRefund } from '../support/payments';
+import { buildReceiptText } from '../../src/utils/payment/receipt';
+import { buildCompletedRide, buildPayment } from '../support/factories/index';
+import { buildFee, buildRideRefund } from '../support/factories/payments';
 
 describe('buildReceiptText', () => {
   it('itemises the total, with areas and without names', () => {

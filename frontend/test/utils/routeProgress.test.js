@@ -1,4 +1,4 @@
-import { calculateRouteProgress } from '../../src/utils/routeProgress';
+import { calculateRouteProgress } from '../../src/utils/ride/routeProgress';
 
 const START = { lat: 0, lng: 0 };
 const MIDPOINT = { lat: 0, lng: 0.02 };

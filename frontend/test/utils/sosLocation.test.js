@@ -1,5 +1,9 @@
-import { getSosLocation } from '../../src/utils/sosLocation';
-import { buildAssignedRide, buildCompletedRide, buildStartedRide } from '../support/factories';
+import { getSosLocation } from '../../src/utils/safety/sosLocation';
+import {
+  buildAssignedRide,
+  buildCompletedRide,
+  buildStartedRide,
+} from '../support/factories/index';
 
 const NOW = '2027-01-05T16:30:00Z';
 const OLD_FIX = { lat: 12.9, lng: 77.6, at: '2027-01-05T16:20:00Z' };

@@ -1,4 +1,4 @@
-import { parsePlate } from '../../src/utils/vehicle';
+import { parsePlate } from '../../src/utils/ride/vehicle';
 
 describe('parsePlate', () => {
   it.each([

@@ -25,7 +25,7 @@ def reencode_photo(content: bytes) -> bytes:
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise Image.DecompressionBombError
             image.thumbnail(MAX_STORED_SIZE)
-            photo = flatten_on_white(apply_orientation(image))
+            photo = _flatten_on_white(_apply_orientation(image))
     except Image.DecompressionBombError as error:
         raise ValueError(f"image has more than {MAX_PIXEL_COUNT} pixels") from error
     except (OSError, SyntaxError) as error:
@@ -36,7 +36,7 @@ def reencode_photo(content: bytes) -> bytes:
     return output.getvalue()
 
 
-def apply_orientation(image: Image.Image) -> Image.Image:
+def _apply_orientation(image: Image.Image) -> Image.Image:
     """ImageOps.exif_transpose also serializes the other tags, and raises on a damaged one."""
     try:
         method = TRANSPOSE_BY_ORIENTATION.get(image.getexif().get(ExifTags.Base.Orientation, 1))
@@ -45,7 +45,7 @@ def apply_orientation(image: Image.Image) -> Image.Image:
     return image if method is None else image.transpose(method)
 
 
-def flatten_on_white(image: Image.Image) -> Image.Image:
+def _flatten_on_white(image: Image.Image) -> Image.Image:
     """Return a new RGB image, which has none of the metadata of `image`."""
     foreground = image.convert("RGBA")
     photo = Image.new("RGB", image.size, "white")

@@ -7,10 +7,10 @@ from pathlib import Path
 import osmium
 from osmium.osm import Node, Relation, Way
 
-from vahini.domain import street_tags
 from vahini.domain.geo import Point
-from vahini.domain.street_class import STREET_CLASS_BY_HIGHWAY, StreetClass
-from vahini.domain.street_network import Street, StreetNetwork, TurnRestriction
+from vahini.domain.streets import tags as street_tags
+from vahini.domain.streets.classes import STREET_CLASS_BY_HIGHWAY, StreetClass
+from vahini.domain.streets.network import Street, StreetNetwork, TurnRestriction
 from vahini.errors import InvalidMapFileError
 
 

@@ -5,8 +5,8 @@ from uuid import UUID
 
 from vahini.domain.geo import Point
 from vahini.domain.route_model import Route, estimate_route
-from vahini.domain.street_graph import deserialize_street_graph
-from vahini.domain.street_router import StreetRouter
+from vahini.domain.streets.graph import deserialize_street_graph
+from vahini.domain.streets.router import StreetRouter
 
 
 class RoutePlanner:

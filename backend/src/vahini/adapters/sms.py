@@ -64,7 +64,7 @@ class SmtpSmsSender:
                 with suppress(OSError):
                     smtp.quit()
         except OSError as error:
-            raise convert_smtp_error(error) from None
+            raise _convert_smtp_error(error) from None
 
     def _build_email(self, phone: str, text: str) -> EmailMessage:
         message = EmailMessage()
@@ -82,14 +82,14 @@ class SmtpSmsSender:
         return smtplib.SMTP(host, port, timeout=SMTP_TIMEOUT_S)
 
 
-def convert_smtp_error(error: OSError) -> SmsUnavailableError:
+def _convert_smtp_error(error: OSError) -> SmsUnavailableError:
     """Omit the text of `error`, which can hold the recipient's number."""
-    smtp_code = get_smtp_code(error)
+    smtp_code = _get_smtp_code(error)
     error_type = SmsRefusedError if smtp_code in PERMANENT_FAILURE_CODES else SmsUnavailableError
     return error_type(f"SMTP delivery failed: {type(error).__name__}, smtp_code={smtp_code}")
 
 
-def get_smtp_code(error: OSError) -> int | None:
+def _get_smtp_code(error: OSError) -> int | None:
     if isinstance(error, smtplib.SMTPRecipientsRefused):
         [(smtp_code, _)] = error.recipients.values()
         return smtp_code

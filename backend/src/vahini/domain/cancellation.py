@@ -8,11 +8,11 @@ from vahini.domain.ride_status import RideStatus
 
 FREE_CANCELLATION_PERIOD = timedelta(minutes=2)
 LATE_DRIVER_MARGIN = timedelta(minutes=5)
-MAX_DRIVER_SILENCE = timedelta(minutes=3)
+DRIVER_PING_TIMEOUT = timedelta(minutes=3)
 NO_SHOW_WAIT = timedelta(minutes=5)
 # Beyond this distance, cancelling a trip costs its fare so far: otherwise it would be a free ride.
 MAX_FLAT_FEE_DISTANCE_M = 500
-# That fare rises while she reads it, so the fee that a refusal states is held for this long.
+# That fare rises while she reads it, so the fee that a error states is held for this long.
 FEE_HOLD_PERIOD = timedelta(minutes=2)
 
 CAUSES_BY_ROLE = {
@@ -58,11 +58,11 @@ def calculate_cancellation_fee(progress: RideProgress, flat_fee: Decimal, now: d
         case RideStatus.ARRIVING:
             is_free = (
                 is_in_free_period(progress.status_times, now)
-                or is_driver_late(progress, now)
+                or _is_driver_late(progress, now)
                 or progress.is_approach_stalled
             )
         case RideStatus.ARRIVED:
-            is_free = progress.has_left_pickup or is_driver_silent_since_arrival(progress, now)
+            is_free = progress.has_left_pickup or _has_ping_timeout_after_arrival(progress, now)
         case RideStatus.IN_TRIP if progress.driven_distance_m > MAX_FLAT_FEE_DISTANCE_M:
             return progress.driven_fare
         case RideStatus.IN_TRIP:
@@ -84,15 +84,15 @@ def is_in_free_period(status_times: Mapping[RideStatus, datetime], now: datetime
     return free_period_end is not None and now <= free_period_end
 
 
-def is_driver_late(progress: RideProgress, now: datetime) -> bool:
+def _is_driver_late(progress: RideProgress, now: datetime) -> bool:
     approach_duration = timedelta(seconds=progress.approach_duration_s)
     return now >= progress.status_times[RideStatus.MATCHED] + approach_duration + LATE_DRIVER_MARGIN
 
 
-def is_driver_silent_since_arrival(progress: RideProgress, now: datetime) -> bool:
+def _has_ping_timeout_after_arrival(progress: RideProgress, now: datetime) -> bool:
     arrived_at = progress.status_times[RideStatus.ARRIVED]
     ping_age = now - max(arrived_at, progress.last_ping_at or arrived_at)
-    return min(ping_age, progress.uptime) >= MAX_DRIVER_SILENCE
+    return min(ping_age, progress.uptime) >= DRIVER_PING_TIMEOUT
 
 
 def classify_cancellation(cause: CancelCause, fee: Decimal) -> CancelReason:

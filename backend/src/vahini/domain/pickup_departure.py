@@ -18,7 +18,7 @@ MAX_DEPARTURE_DISTANCE_M = 500
 def has_left_pickup(fixes: Sequence[Fix], pickup: Point, arrival_distance_m: float) -> bool:
     """After a distant arrival, the departure counts from the closest approach to `pickup`."""
     closest_m = arrival_distance_m
-    for fix in drop_position_jumps(fixes):
+    for fix in _drop_position_jumps(fixes):
         closest_m = min(closest_m, calculate_max_distance_m(fix, pickup))
         baseline_m = closest_m if closest_m > MAX_ARRIVAL_DISTANCE_M else 0
         if calculate_min_distance_m(fix, pickup) > baseline_m + MAX_DEPARTURE_DISTANCE_M:
@@ -26,7 +26,7 @@ def has_left_pickup(fixes: Sequence[Fix], pickup: Point, arrival_distance_m: flo
     return False
 
 
-def drop_position_jumps(fixes: Sequence[Fix]) -> list[Fix]:
+def _drop_position_jumps(fixes: Sequence[Fix]) -> list[Fix]:
     """A jump counts from the next fix that confirms it."""
     return [*fixes[:1], *(fix for previous, fix in pairwise(fixes) if is_reachable(previous, fix))]
 

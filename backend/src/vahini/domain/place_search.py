@@ -40,7 +40,7 @@ def split_words(text: str) -> list[str]:
     return re.findall(r"[a-z0-9]+", re.sub(r"['`]", "", ascii_text))
 
 
-def split_significant_words(text: str) -> list[str]:
+def _split_significant_words(text: str) -> list[str]:
     words = split_words(text)
     return [word for word in words if word not in CITY_WORDS] or words
 
@@ -50,7 +50,7 @@ def split_query(query: str) -> list[str]:
     words = split_words("".join(map(_replace_emoji, query)))
     if len(words) > 1 and words[0] in LANDMARK_PREPOSITIONS:
         words = words[1:]
-    return split_significant_words(" ".join(_drop_address_ending(words)))[:MAX_QUERY_WORD_COUNT]
+    return _split_significant_words(" ".join(_drop_address_ending(words)))[:MAX_QUERY_WORD_COUNT]
 
 
 def _replace_emoji(character: str) -> str:
@@ -72,10 +72,10 @@ def join_words(text: str) -> str:
 
 
 def normalize_name(name: str) -> str:
-    return " ".join(split_significant_words(name))
+    return " ".join(_split_significant_words(name))
 
 
-def list_word_suffixes(words: Sequence[str]) -> list[str]:
+def _list_word_suffixes(words: Sequence[str]) -> list[str]:
     """["mg", "road"] gives ["mgroad", "road"], which "mg", "mgroad" and "road" are prefixes of."""
     return ["".join(words[index:]) for index in range(len(words))]
 
@@ -85,9 +85,9 @@ def build_whole_name_term(words: Sequence[str]) -> str:
 
 
 def build_search_terms(names: Sequence[str], area: str) -> set[str]:
-    terms = {build_whole_name_term(split_significant_words(name)) for name in names}
+    terms = {build_whole_name_term(_split_significant_words(name)) for name in names}
     for text in (*names, area):
-        terms.update(list_word_suffixes(split_words(text)))
+        terms.update(_list_word_suffixes(split_words(text)))
     return terms
 
 
@@ -113,7 +113,7 @@ def rank_match(words: Sequence[str], normalized_names: Sequence[str], category: 
     # "airport" means the airport itself, not a hospital on Old Airport Road.
     if category.startswith(joined_query):
         return MatchRank.CATEGORY
-    suffixes = [suffix for name in normalized_names for suffix in list_word_suffixes(name.split())]
+    suffixes = [suffix for name in normalized_names for suffix in _list_word_suffixes(name.split())]
     if all(any(suffix.startswith(word) for suffix in suffixes) for word in words):
         return MatchRank.NAME_WORDS
     return MatchRank.AREA

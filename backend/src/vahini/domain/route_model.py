@@ -56,7 +56,7 @@ class Route:
 def estimate_route(origin: Point, destination: Point, local_time: datetime) -> Route:
     distance_m = estimate_road_distance_m(origin, destination)
     duration_s = estimate_trip_duration_s(origin, destination, distance_m, local_time)
-    return Route(distance_m, duration_s, encode_arc(origin, destination))
+    return Route(distance_m, duration_s, _encode_arc(origin, destination))
 
 
 def estimate_trip_duration_s(
@@ -80,7 +80,7 @@ def estimate_duration_s(distance_m: float, local_time: datetime) -> int:
     return round(distance_m / (speeds_kmh[local_time.hour] / 3.6))
 
 
-def encode_arc(origin: Point, destination: Point) -> str:
+def _encode_arc(origin: Point, destination: Point) -> str:
     """Return an encoded polyline of a smooth arc. It is for display: its length is not priced."""
     distance_m = calculate_distance_m(origin, destination)
     bearing = calculate_bearing(origin, destination)

@@ -51,27 +51,27 @@ class TripState:
 def advance_trip_state(state: TripState, fix: Fix, plan: TripPlan) -> TripState:
     if state.last_fix is not None and not is_reachable(state.last_fix, fix):
         return state
-    route_point = find_route_point(state, fix, plan)
-    is_far_from_route = route_point is not None and is_beyond(fix, route_point, MAX_ROUTE_OFFSET_M)
+    route_point = _find_route_point(state, fix, plan)
+    is_far_from_route = route_point is not None and _is_beyond(fix, route_point, MAX_ROUTE_OFFSET_M)
     is_deviating = (
-        is_far_from_route if plan.street_polyline else exceeds_drop_distance(state, fix, plan)
+        is_far_from_route if plan.street_polyline else _exceeds_drop_distance(state, fix, plan)
     )
     if not (is_usable(fix) or is_deviating):
         return state
     to_drop_m = calculate_max_distance_m(fix, plan.drop)
     return TripState(
         last_fix=fix,
-        stop_fix=state.stop_fix if is_stationary(state, fix) else fix,
+        stop_fix=state.stop_fix if _is_stationary(state, fix) else fix,
         closest_to_drop_m=min(to_drop_m, state.closest_to_drop_m or to_drop_m),
         route_point=route_point,
         off_route_since=(state.off_route_since or fix.at) if is_far_from_route else None,
     )
 
 
-def find_route_point(state: TripState, fix: Fix, plan: TripPlan) -> Point | None:
+def _find_route_point(state: TripState, fix: Fix, plan: TripPlan) -> Point | None:
     if not plan.street_polyline:
         return None
-    if state.route_point and not is_beyond(fix, state.route_point, MAX_ROUTE_OFFSET_M):
+    if state.route_point and not _is_beyond(fix, state.route_point, MAX_ROUTE_OFFSET_M):
         return state.route_point
     path = [Point(lat, lng) for lat, lng in polyline.decode(plan.street_polyline)]
     return find_nearest_point_on_path(fix.point, path)
@@ -85,39 +85,39 @@ def list_triggers(state: TripState, plan: TripPlan, now: datetime) -> list[Incid
     if state.last_fix is None or now - state.last_fix.at > MAX_EVIDENCE_AGE:
         return []
     has_deviated = (
-        is_off_route(state, now)
+        _is_off_route(state, now)
         if plan.street_polyline
-        else exceeds_drop_distance(state, state.last_fix, plan)
+        else _exceeds_drop_distance(state, state.last_fix, plan)
     )
     conditions = {
         IncidentType.ROUTE_DEVIATION: has_deviated,
-        IncidentType.LONG_STOP: exceeds_stop_timeout(state, now),
+        IncidentType.LONG_STOP: _exceeds_stop_timeout(state, now),
     }
     return [trigger for trigger, applies in conditions.items() if applies]
 
 
-def is_beyond(fix: Fix, point: Point, radius_m: float) -> bool:
+def _is_beyond(fix: Fix, point: Point, radius_m: float) -> bool:
     return calculate_min_distance_m(fix, point) > radius_m
 
 
-def is_stationary(state: TripState, fix: Fix) -> bool:
+def _is_stationary(state: TripState, fix: Fix) -> bool:
     if state.stop_fix is None:
         return False
     radius_m = max(STOP_RADIUS_M, get_inaccuracy_m(state.stop_fix) + get_inaccuracy_m(fix))
     return calculate_distance_m(fix.point, state.stop_fix.point) <= radius_m
 
 
-def exceeds_stop_timeout(state: TripState, now: datetime) -> bool:
+def _exceeds_stop_timeout(state: TripState, now: datetime) -> bool:
     return state.stop_fix is not None and now - state.stop_fix.at >= STOP_TIMEOUT
 
 
-def is_off_route(state: TripState, now: datetime) -> bool:
+def _is_off_route(state: TripState, now: datetime) -> bool:
     return state.off_route_since is not None and now - state.off_route_since >= OFF_ROUTE_TIMEOUT
 
 
-def exceeds_drop_distance(state: TripState, fix: Fix, plan: TripPlan) -> bool:
+def _exceeds_drop_distance(state: TripState, fix: Fix, plan: TripPlan) -> bool:
     closest_m = state.closest_to_drop_m
-    return closest_m is not None and is_beyond(fix, plan.drop, closest_m + MAX_RETREAT_M)
+    return closest_m is not None and _is_beyond(fix, plan.drop, closest_m + MAX_RETREAT_M)
 
 
 def has_lost_signal(last_fix_at: datetime, now: datetime) -> bool:
@@ -126,7 +126,7 @@ def has_lost_signal(last_fix_at: datetime, now: datetime) -> bool:
 
 def has_ended_early(start_fix: Fix, fixes: Sequence[Fix], drop: Point, ended_at: datetime) -> bool:
     """True unless `fixes` prove an ending at `drop`: a missing or impossible one is early too."""
-    if fixes and is_beyond(fixes[-1], drop, MAX_ENDING_DISTANCE_M):
+    if fixes and _is_beyond(fixes[-1], drop, MAX_ENDING_DISTANCE_M):
         return True
     last_fix = start_fix
     for fix in fixes:
@@ -135,7 +135,7 @@ def has_ended_early(start_fix: Fix, fixes: Sequence[Fix], drop: Point, ended_at:
     return (
         last_fix is start_fix
         or has_lost_signal(last_fix.at, ended_at)
-        or is_beyond(last_fix, drop, MAX_ENDING_DISTANCE_M)
+        or _is_beyond(last_fix, drop, MAX_ENDING_DISTANCE_M)
     )
 
 

@@ -11,7 +11,7 @@ import numpy as np
 from scipy.sparse import csr_array
 from scipy.sparse.csgraph import dijkstra
 
-from vahini.domain.street_graph import StreetGraph
+from vahini.domain.streets.graph import StreetGraph
 
 
 class Connection(NamedTuple):

@@ -90,19 +90,19 @@ async def estimate_progress(
     then to `passenger_fixes`, then the time still silent at the quoted speed."""
     last_fix, unobserved_m = track.last_fix, 0.0
     for fix in (track.newest_fix, *passenger_fixes):
-        if fix.at <= until and can_end_silence(last_fix, fix):
+        if fix.at <= until and _can_end_silence(last_fix, fix):
             if not is_jitter(last_fix, fix):
                 unobserved_m += await measure_route_m(last_fix.point, fix.point)
             last_fix = fix
 
     position = last_fix.point
     if is_gap(last_fix.at, until):
-        remaining_m = await measure_remaining_m(
+        remaining_m = await _measure_remaining_m(
             trip, last_fix, track.distance_m + unobserved_m, measure_route_m
         )
         silent_m = min(remaining_m, trip.speed_mps * (until - last_fix.at).total_seconds())
         if silent_m > 0:
-            position = interpolate_point(position, trip.drop, silent_m / remaining_m)
+            position = _interpolate_point(position, trip.drop, silent_m / remaining_m)
             unobserved_m += silent_m
 
     duration_s = (until - trip.started_at).total_seconds()
@@ -119,11 +119,11 @@ async def estimate_progress(
     )
 
 
-def can_end_silence(last_fix: Fix, fix: Fix) -> bool:
+def _can_end_silence(last_fix: Fix, fix: Fix) -> bool:
     return is_gap(last_fix.at, fix.at) and is_usable(fix) and is_reachable(last_fix, fix)
 
 
-async def measure_remaining_m(
+async def _measure_remaining_m(
     trip: QuotedTrip, last_fix: Fix, driven_m: float, measure_route_m: MeasureRoute
 ) -> float:
     # Only the quote knows the part that was driven towards the previous drop after last_fix.
@@ -132,6 +132,6 @@ async def measure_remaining_m(
     return await measure_route_m(last_fix.point, trip.drop)
 
 
-def interpolate_point(start: Point, end: Point, fraction: float) -> Point:
+def _interpolate_point(start: Point, end: Point, fraction: float) -> Point:
     distance_m = calculate_distance_m(start, end) * fraction
     return move_point(start, calculate_bearing(start, end), distance_m)

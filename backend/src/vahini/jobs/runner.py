@@ -4,20 +4,20 @@ from datetime import UTC, datetime, timedelta
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
-from vahini.services.cancellation import replace_unresponsive_drivers
-from vahini.services.context import Context
-from vahini.services.digital_payments import fail_overdue_checkouts
-from vahini.services.dispatch import advance_due_searches
-from vahini.services.erasure import erase_due_accounts
-from vahini.services.incidents import escalate_untaken_incidents
-from vahini.services.map_loading import load_current_map
-from vahini.services.outbox import send_due_messages
-from vahini.services.payments import end_overdue_collections
-from vahini.services.pickup_monitoring import monitor_pickups
-from vahini.services.retention import delete_expired_rows
-from vahini.services.safety_checks import advance_unanswered_checks
-from vahini.services.trip_monitoring import monitor_trips
-from vahini.services.uptime import HeartbeatRecorder
+from vahini.services.common.context import Context
+from vahini.services.common.uptime import HeartbeatRecorder
+from vahini.services.maps.map_loading import load_current_map
+from vahini.services.notifications.outbox import send_due_messages
+from vahini.services.operations.erasure import erase_due_accounts
+from vahini.services.payments.checkouts import fail_overdue_checkouts
+from vahini.services.payments.collection import end_overdue_collections
+from vahini.services.ride_flow.cancellation import replace_unresponsive_drivers
+from vahini.services.ride_flow.dispatch import advance_due_searches
+from vahini.services.safety.checks import advance_unanswered_checks
+from vahini.services.safety.incidents import escalate_unacknowledged_incidents
+from vahini.services.safety.pickup_monitoring import monitor_pickups
+from vahini.services.safety.trip_monitoring import monitor_trips
+from vahini.services.system.retention import delete_expired_rows
 
 Job = Callable[[Context], Awaitable[None]]
 
@@ -30,7 +30,7 @@ JOB_INTERVALS_S: dict[Job, int] = {
     monitor_pickups: 5,
     monitor_trips: 1,
     advance_unanswered_checks: 1,
-    escalate_untaken_incidents: 1,
+    escalate_unacknowledged_incidents: 1,
     send_due_messages: 1,
     load_current_map: 5,
     erase_due_accounts: 600,

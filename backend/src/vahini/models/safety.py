@@ -102,7 +102,7 @@ class Incident(Base):
 INCIDENT_IS_UNRESOLVED = Incident.resolved_at.is_(None)
 # The same incidents, in the form that the dashboard's index serves.
 INCIDENT_IS_RANKED = Incident.rank > 0
-INCIDENT_IS_UNTAKEN = INCIDENT_IS_RANKED & (Incident.status == IncidentStatus.OPEN)
+INCIDENT_IS_UNACKNOWLEDGED = INCIDENT_IS_RANKED & (Incident.status == IncidentStatus.OPEN)
 INCIDENT_IS_OPEN_SOS = INCIDENT_IS_UNRESOLVED & Incident.incident_type.in_(
     inline_values([IncidentType.SOS])
 )

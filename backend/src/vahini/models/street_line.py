@@ -1,7 +1,7 @@
 from sqlalchemy import Double, Index, func
 from sqlalchemy.orm import Mapped, mapped_column
 
-from vahini.domain.street_class import StreetClass
+from vahini.domain.streets.classes import StreetClass
 from vahini.models.base import Base
 
 

@@ -38,7 +38,7 @@ def publish_events(
     session: AsyncSession, deliveries: Iterable[tuple[Recipient, ServerEvent]]
 ) -> None:
     lines = [f"{recipient} {event.model_dump_json()}" for recipient, event in deliveries]
-    queue_lines(session, lines)
+    _queue_lines(session, lines)
 
 
 def publish_change(session: AsyncSession, recipient: Recipient, *topics: Topic) -> None:
@@ -46,10 +46,10 @@ def publish_change(session: AsyncSession, recipient: Recipient, *topics: Topic) 
 
 
 def publish_revocation(session: AsyncSession, recipient: Recipient) -> None:
-    queue_lines(session, [f"{recipient} {REVOCATION}"])
+    _queue_lines(session, [f"{recipient} {REVOCATION}"])
 
 
-def queue_lines(session: AsyncSession, lines: list[str]) -> None:
+def _queue_lines(session: AsyncSession, lines: list[str]) -> None:
     session.info.setdefault(QUEUED_LINES_KEY, []).extend(lines)
 
 

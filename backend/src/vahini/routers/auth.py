@@ -2,7 +2,7 @@ from fastapi import APIRouter, Request
 
 from vahini.routers.dependencies import AppContext, CurrentCaller
 from vahini.schemas.accounts import CodeRequest, CodeSentView, CodeVerificationRequest, SessionView
-from vahini.services import sessions, sign_in
+from vahini.services.accounts import sessions, sign_in
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 

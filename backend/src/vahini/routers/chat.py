@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from vahini.routers.dependencies import AppContext, CurrentParticipant, CurrentUser
 from vahini.schemas.chat import ChatMessageRequest, ChatMessageView
-from vahini.services import chat
+from vahini.services.rides import chat
 
 router = APIRouter(prefix="/rides/{ride_id}/messages", tags=["chat"])
 

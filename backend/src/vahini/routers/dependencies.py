@@ -9,33 +9,33 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from vahini.domain.enums import Role
 from vahini.errors import ForbiddenError, RegistrationRequiredError
 from vahini.models.account import User
-from vahini.services.context import Context
-from vahini.services.sessions import Caller, authenticate_session, decode_session_id
+from vahini.services.accounts.sessions import Caller, authenticate_session, decode_session_id
+from vahini.services.common.context import Context
 
 # Every dependency is async: FastAPI would run a plain function in a thread.
 
 
-async def get_context(connection: HTTPConnection) -> Context:
+async def _get_context(connection: HTTPConnection) -> Context:
     context: Context = connection.app.state.context
     return context
 
 
-AppContext = Annotated[Context, Depends(get_context)]
+AppContext = Annotated[Context, Depends(_get_context)]
 BearerToken = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-async def get_session_id(context: AppContext, bearer: BearerToken) -> UUID:
+async def _get_session_id(context: AppContext, bearer: BearerToken) -> UUID:
     return decode_session_id(context, bearer.credentials if bearer else "")
 
 
-SessionId = Annotated[UUID, Depends(get_session_id)]
+SessionId = Annotated[UUID, Depends(_get_session_id)]
 
 
-async def get_caller(context: AppContext, session_id: SessionId) -> Caller:
+async def _get_caller(context: AppContext, session_id: SessionId) -> Caller:
     return await authenticate_session(context, session_id)
 
 
-CurrentCaller = Annotated[Caller, Depends(get_caller)]
+CurrentCaller = Annotated[Caller, Depends(_get_caller)]
 
 
 async def get_user(caller: CurrentCaller) -> User:
@@ -53,30 +53,30 @@ def require_role(user: User, *roles: Role) -> User:
     return user
 
 
-async def get_passenger(user: CurrentUser) -> User:
+async def _get_passenger(user: CurrentUser) -> User:
     return require_role(user, Role.PASSENGER)
 
 
-async def get_driver(user: CurrentUser) -> User:
+async def _get_driver(user: CurrentUser) -> User:
     return require_role(user, Role.DRIVER)
 
 
-async def get_participant(user: CurrentUser) -> User:
+async def _get_participant(user: CurrentUser) -> User:
     return require_role(user, Role.PASSENGER, Role.DRIVER)
 
 
-async def get_operator(user: CurrentUser) -> User:
+async def _get_operator(user: CurrentUser) -> User:
     return require_role(user, Role.OPS)
 
 
-CurrentParticipant = Annotated[User, Depends(get_participant)]
-CurrentOperator = Annotated[User, Depends(get_operator)]
-CurrentPassenger = Annotated[User, Depends(get_passenger)]
-CurrentDriver = Annotated[User, Depends(get_driver)]
+CurrentParticipant = Annotated[User, Depends(_get_participant)]
+CurrentOperator = Annotated[User, Depends(_get_operator)]
+CurrentPassenger = Annotated[User, Depends(_get_passenger)]
+CurrentDriver = Annotated[User, Depends(_get_driver)]
 Cursor = Annotated[str | None, Query(max_length=200)]
 
 
-async def acquire_sos_context(
+async def _acquire_sos_context(
     connection: HTTPConnection, session_id: SessionId
 ) -> AsyncIterator[Context]:
     """Admit one request per session to the SOS pool. The others wait and are never refused."""
@@ -86,23 +86,23 @@ async def acquire_sos_context(
 
 
 # scope="function" releases the lock before the response is written to a client that may be slow.
-SosContext = Annotated[Context, Depends(acquire_sos_context, scope="function")]
+SosContext = Annotated[Context, Depends(_acquire_sos_context, scope="function")]
 
 
-async def get_sos_user(context: SosContext, session_id: SessionId) -> User:
+async def _get_sos_user(context: SosContext, session_id: SessionId) -> User:
     return await get_user(await authenticate_session(context, session_id))
 
 
-SosUser = Annotated[User, Depends(get_sos_user)]
+SosUser = Annotated[User, Depends(_get_sos_user)]
 
 
-async def get_sos_participant(user: SosUser) -> User:
-    return await get_participant(user)
+async def _get_sos_participant(user: SosUser) -> User:
+    return await _get_participant(user)
 
 
-async def get_sos_driver(user: SosUser) -> User:
-    return await get_driver(user)
+async def _get_sos_driver(user: SosUser) -> User:
+    return await _get_driver(user)
 
 
-SosParticipant = Annotated[User, Depends(get_sos_participant)]
-SosDriver = Annotated[User, Depends(get_sos_driver)]
+SosParticipant = Annotated[User, Depends(_get_sos_participant)]
+SosDriver = Annotated[User, Depends(_get_sos_driver)]

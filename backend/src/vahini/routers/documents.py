@@ -7,8 +7,8 @@ from vahini.routers.dependencies import AppContext, CurrentDriver
 from vahini.routers.error_handlers import describe_invalid_fields
 from vahini.schemas.drivers import DriverProfileView
 from vahini.schemas.verification import VehicleInput
-from vahini.services import onboarding
-from vahini.services.rate_limits import check_rate
+from vahini.services.common.rate_limits import check_rate
+from vahini.services.ride_flow import onboarding
 
 DOCUMENTS_PATH = "/driver/documents"
 FORM_PROPERTIES: dict[str, object] = {
@@ -38,11 +38,11 @@ async def submit_documents(
             for part in DocumentPart
             if isinstance(upload := form.get(part), UploadFile)
         }
-        vehicle = parse_vehicle(form)
+        vehicle = _parse_vehicle(form)
     return await onboarding.submit_documents(context, driver, photos, vehicle)
 
 
-def parse_vehicle(form: FormData) -> VehicleInput | None:
+def _parse_vehicle(form: FormData) -> VehicleInput | None:
     if form.keys().isdisjoint({DocumentPart.REGISTRATION, "vehicleType", "vehicleModel", "plate"}):
         return None
     try:

@@ -13,7 +13,8 @@ from vahini.schemas.drivers import (
 )
 from vahini.schemas.pings import PingBatch
 from vahini.schemas.rides import RideView
-from vahini.services import drivers, offers, pings
+from vahini.services.ride_flow import drivers, offers
+from vahini.services.rides import pings
 
 router = APIRouter(prefix="/driver", tags=["driver"])
 

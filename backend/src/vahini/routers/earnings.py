@@ -7,7 +7,7 @@ from fastapi import APIRouter, Query
 from vahini.routers.dependencies import AppContext, CurrentDriver, CurrentOperator, Cursor
 from vahini.schemas.base import Page
 from vahini.schemas.earnings import EarningView, TodayEarningsView, WeekEarningsView
-from vahini.services import earnings
+from vahini.services.payments import earnings
 
 WeeksAgo = Annotated[int, Query(alias="weeksAgo", ge=0, le=520)]
 Day = Annotated[date, Query(ge=date(2000, 1, 1), le=date(3000, 1, 1))]

@@ -22,7 +22,7 @@ from vahini.errors import (
     TooLargeError,
     VahiniError,
 )
-from vahini.routers.request_log import REQUEST_ID_HEADER
+from vahini.middleware.request_log import REQUEST_ID_HEADER
 from vahini.schemas.base import ErrorView
 
 MAX_REPORTED_FIELD_COUNT = 10
@@ -38,12 +38,12 @@ def build_error_view(error: VahiniError) -> ErrorView:
     return ErrorView(code=error.code, message=error.message, details=details)
 
 
-def build_error_response(status_code: int, view: ErrorView) -> Response:
+def _build_error_response(status_code: int, view: ErrorView) -> Response:
     return Response(view.model_dump_json(), status_code, media_type="application/json")
 
 
-def build_refusal_response(error: VahiniError) -> Response:
-    return build_error_response(error.status_code, build_error_view(error))
+def build_vahini_error_response(error: VahiniError) -> Response:
+    return _build_error_response(error.status_code, build_error_view(error))
 
 
 def describe_invalid_fields(problems: Sequence[ErrorDetails]) -> InvalidInputError:
@@ -60,7 +60,7 @@ def describe_invalid_fields(problems: Sequence[ErrorDetails]) -> InvalidInputErr
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(VahiniError)
     async def handle_refusal(_request: Request, error: VahiniError) -> Response:
-        return build_refusal_response(error)
+        return build_vahini_error_response(error)
 
     @app.exception_handler(RequestValidationError)
     async def handle_invalid_request(request: Request, error: RequestValidationError) -> Response:
@@ -73,7 +73,7 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_http_error(_request: Request, error: HTTPException) -> Response:
         code = HTTP_ERROR_CODES.get(error.status_code, InvalidInputError.code)
         view = ErrorView(code=code, message=error.detail, details={})
-        response = build_error_response(error.status_code, view)
+        response = _build_error_response(error.status_code, view)
         response.headers.update(error.headers or {})
         return response
 
@@ -88,7 +88,7 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, _error: Exception) -> Response:
         view = ErrorView(code="internal_error", message="request failed unexpectedly", details={})
-        response = build_error_response(HTTPStatus.INTERNAL_SERVER_ERROR, view)
+        response = _build_error_response(HTTPStatus.INTERNAL_SERVER_ERROR, view)
         # This handler runs outside every middleware.
         response.headers[REQUEST_ID_HEADER] = request.scope["request_id"]
         return response

@@ -16,7 +16,8 @@ from vahini.schemas.accounts import (
     UserView,
 )
 from vahini.schemas.places import Place, SavedPlaceRequest, SavedPlaceView
-from vahini.services import accounts, deletion, saved_places
+from vahini.services.accounts import profiles, saved_places
+from vahini.services.operations import deletion
 
 router = APIRouter(prefix="/me", tags=["account"])
 
@@ -25,7 +26,7 @@ router = APIRouter(prefix="/me", tags=["account"])
 async def register_user(
     context: AppContext, caller: CurrentCaller, body: RegistrationRequest
 ) -> UserView:
-    return await accounts.register_user(context, caller.phone, body)
+    return await profiles.register_user(context, caller.phone, body)
 
 
 @router.get("")
@@ -37,7 +38,7 @@ async def get_own_user(user: CurrentUser) -> UserView:
 async def update_profile(
     context: AppContext, user: CurrentUser, body: ProfileUpdateRequest
 ) -> UserView:
-    return await accounts.update_profile(context, user, body)
+    return await profiles.update_profile(context, user, body)
 
 
 @router.delete("", status_code=204)

@@ -6,7 +6,7 @@ from prometheus_client import CONTENT_TYPE_LATEST, generate_latest
 
 from vahini.errors import NotFoundError
 from vahini.routers.dependencies import AppContext
-from vahini.services.metrics import collect_metrics
+from vahini.services.system.metrics import collect_metrics
 
 router = APIRouter(include_in_schema=False)
 

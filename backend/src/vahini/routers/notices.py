@@ -3,7 +3,8 @@ from fastapi import APIRouter
 from vahini.routers.dependencies import AppContext, CurrentUser, Cursor
 from vahini.schemas.base import Page
 from vahini.schemas.notices import NoticesReadRequest, NoticeView, UnreadCountView
-from vahini.services import notice_views, notices
+from vahini.services.notifications import notices
+from vahini.services.rides import notice_views
 
 router = APIRouter(prefix="/notices", tags=["notices"])
 

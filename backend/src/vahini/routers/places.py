@@ -4,7 +4,7 @@ from fastapi import APIRouter, Query
 
 from vahini.routers.dependencies import AppContext, CurrentUser
 from vahini.schemas.places import Coordinates, Place, PlaceResult, PlaceSearchRequest
-from vahini.services import place_search, places
+from vahini.services.maps import place_search, places
 
 router = APIRouter(tags=["places"])
 

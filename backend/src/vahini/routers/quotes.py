@@ -11,7 +11,7 @@ from vahini.schemas.quotes import (
     RouteRequest,
     RouteView,
 )
-from vahini.services import nearby_drivers, quotes
+from vahini.services.ride_flow import nearby_drivers, quotes
 
 router = APIRouter(tags=["quotes"])
 

@@ -5,16 +5,16 @@ from fastapi.responses import PlainTextResponse
 
 from vahini.routers.dependencies import AppContext
 from vahini.schemas.relay import RelayLookupRequest
-from vahini.services import relay
+from vahini.services.rides import relay
 
 
-async def require_relay_secret(
+async def _require_relay_secret(
     context: AppContext, x_relay_secret: Annotated[str, Header()] = ""
 ) -> None:
     relay.verify_secret(context, x_relay_secret)
 
 
-router = APIRouter(prefix="/relay", tags=["relay"], dependencies=[Depends(require_relay_secret)])
+router = APIRouter(prefix="/relay", tags=["relay"], dependencies=[Depends(_require_relay_secret)])
 
 
 @router.post("/lookup", response_class=PlainTextResponse)

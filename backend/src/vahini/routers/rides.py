@@ -27,15 +27,9 @@ from vahini.schemas.rides import (
     TripStartRequest,
 )
 from vahini.schemas.support import ReportRequest, ReportView
-from vahini.services import (
-    booking,
-    cancellation,
-    destination,
-    ratings,
-    reports,
-    ride_history,
-    trips,
-)
+from vahini.services.ride_flow import booking, cancellation, destination, trip_steps
+from vahini.services.rides import history, ratings
+from vahini.services.support import reports
 
 router = APIRouter(prefix="/rides", tags=["rides"])
 
@@ -54,38 +48,38 @@ async def list_rides(
     status: RideStatus | None = None,
     cursor: Cursor = None,
 ) -> Page[RideView]:
-    return await ride_history.list_rides(context, user, status, cursor)
+    return await history.list_rides(context, user, status, cursor)
 
 
 @router.get("/current")
 async def find_current_ride(context: AppContext, user: CurrentUser) -> RideView | None:
-    return await ride_history.find_current_ride(context, user)
+    return await history.find_current_ride(context, user)
 
 
 @router.get("/{ride_id}")
 async def get_ride(context: AppContext, user: CurrentUser, ride_id: UUID) -> RideView:
-    return await ride_history.get_ride(context, user, ride_id)
+    return await history.get_ride(context, user, ride_id)
 
 
 @router.get("/{ride_id}/driver-photo", response_class=PrivateImageResponse)
 async def get_driver_photo(
     context: AppContext, user: CurrentUser, ride_id: UUID
 ) -> PrivateImageResponse:
-    return PrivateImageResponse(await ride_history.read_driver_photo(context, user, ride_id))
+    return PrivateImageResponse(await history.read_driver_photo(context, user, ride_id))
 
 
 @router.post("/{ride_id}/arrive")
 async def mark_arrived(
     context: AppContext, driver: CurrentDriver, ride_id: UUID, body: ArrivalRequest | None = None
 ) -> RideView:
-    return await trips.mark_arrived(context, driver, ride_id, body or ArrivalRequest())
+    return await trip_steps.mark_arrived(context, driver, ride_id, body or ArrivalRequest())
 
 
 @router.post("/{ride_id}/start")
 async def start_trip(
     context: AppContext, driver: CurrentDriver, ride_id: UUID, body: TripStartRequest
 ) -> RideView:
-    return await trips.start_trip(context, driver, ride_id, body.code)
+    return await trip_steps.start_trip(context, driver, ride_id, body.code)
 
 
 @router.post("/{ride_id}/complete")
@@ -95,7 +89,7 @@ async def complete_trip(
     ride_id: UUID,
     body: TripCompletionRequest | None = None,
 ) -> RideView:
-    return await trips.complete_trip(context, driver, ride_id, body or TripCompletionRequest())
+    return await trip_steps.complete_trip(context, driver, ride_id, body or TripCompletionRequest())
 
 
 @router.put("/{ride_id}/passenger-position", status_code=204)
@@ -103,7 +97,7 @@ async def report_passenger_position(
     context: AppContext, passenger: CurrentPassenger, ride_id: UUID, body: Ping
 ) -> None:
     """Used only for prices while the driver's phone is silent. No response contains it."""
-    await trips.report_passenger_position(context, passenger, ride_id, body)
+    await trip_steps.report_passenger_position(context, passenger, ride_id, body)
 
 
 @router.post("/{ride_id}/cancel")

@@ -11,7 +11,7 @@ from vahini.schemas.safety import (
     ShareLinkView,
     ShareStateView,
 )
-from vahini.services import battery_handover, share_links, sos
+from vahini.services.safety import low_battery, share_links, sos
 
 router = APIRouter(tags=["safety"])
 
@@ -63,4 +63,4 @@ async def hand_over_ride(
     context: AppContext, passenger: CurrentPassenger, ride_id: UUID
 ) -> BatteryHandoverView:
     """Text the passenger the code and plate, and the contact the live link, once per ride."""
-    return await battery_handover.hand_over_ride(context, passenger, ride_id)
+    return await low_battery.hand_over_ride(context, passenger, ride_id)

@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from vahini.routers.dependencies import AppContext, CurrentPassenger
 from vahini.schemas.safety_checks import InVehicleAnswer, OkayAnswer
-from vahini.services import check_answers
+from vahini.services.ride_flow import check_answers
 
 router = APIRouter(tags=["safety"])
 

@@ -16,7 +16,7 @@ from fastapi.responses import HTMLResponse
 from vahini.domain.enums import Language
 from vahini.routers.dependencies import AppContext
 from vahini.schemas.shared_trip import SharedTripView, StreetLayerView
-from vahini.services import shared_trip
+from vahini.services.safety import shared_trip
 
 PAGE_DIRECTORY = files("vahini").joinpath("data/shared_trip")
 PRIVATE_HEADERS = {
@@ -57,18 +57,18 @@ router = APIRouter(tags=["shared trip"])
 
 
 @cache
-def read_page_file(name: str) -> str:
+def _read_page_file(name: str) -> str:
     return PAGE_DIRECTORY.joinpath(name).read_text(encoding="utf-8")
 
 
-def render_page(language: Language, token: str) -> str:
-    texts_json = read_page_file(f"texts.{language}.json")
-    template = Template(read_page_file("page.html"))
+def _render_page(language: Language, token: str) -> str:
+    texts_json = _read_page_file(f"texts.{language}.json")
+    template = Template(_read_page_file("page.html"))
     texts = {key: escape(text) for key, text in json.loads(texts_json).items()}
     return template.substitute(texts, texts=escape(texts_json), token=quote(token, safe=""))
 
 
-def find_language(language_ranges: str) -> Language | None:
+def _find_language(language_ranges: str) -> Language | None:
     """Return the first supported language. Browsers list theirs in order of preference."""
     codes = re.findall(r"(?:^|,)\s*([a-z]+)", language_ranges.lower())
     return next((Language(code) for code in codes if code in set(Language)), None)
@@ -84,8 +84,8 @@ async def get_trip_page(
 ) -> HTMLResponse:
     """The page holds no ride data, so a messenger's link preview stores none."""
     sharer_language = await shared_trip.find_sharer_language(context, token)
-    page_language = find_language(language) or sharer_language or find_language(accept_language)
-    page = render_page(page_language or Language.ENGLISH, token)
+    page_language = _find_language(language) or sharer_language or _find_language(accept_language)
+    page = _render_page(page_language or Language.ENGLISH, token)
     return HTMLResponse(page, 200 if sharer_language else 404, PRIVATE_HEADERS)
 
 

@@ -23,12 +23,12 @@ from vahini.schemas.events import (
     PingMessage,
     ServerEvent,
 )
-from vahini.services.context import Context
-from vahini.services.offers import answer_offer
-from vahini.services.ping_buffer import PingBuffer
-from vahini.services.presence import record_presence
-from vahini.services.rate_limits import SOCKET_MESSAGE_RATE
-from vahini.services.sessions import authenticate_session, decode_session_id
+from vahini.services.accounts.sessions import authenticate_session, decode_session_id
+from vahini.services.common.context import Context
+from vahini.services.common.rate_limits import SOCKET_MESSAGE_RATE
+from vahini.services.notifications.presence import record_presence
+from vahini.services.ride_flow.offers import answer_offer
+from vahini.services.rides.ping_buffer import PingBuffer
 
 # A browser cannot set headers, so it offers the subprotocols ["bearer", <token>] instead.
 BEARER_SUBPROTOCOL = "bearer"
@@ -63,17 +63,17 @@ async def serve_socket(websocket: WebSocket) -> None:
         if user.role is Role.OPS:
             hub.add_recipient(subscription, OPERATORS)
         async with record_presence(context, user, hub.worker_key):
-            await exchange_messages(websocket, context, user, subscription)
+            await _exchange_messages(websocket, context, user, subscription)
 
 
-async def exchange_messages(
+async def _exchange_messages(
     websocket: WebSocket, context: Context, user: User, subscription: Subscription
 ) -> None:
     offers_bearer = BEARER_SUBPROTOCOL in websocket.scope["subprotocols"]
     await websocket.accept(BEARER_SUBPROTOCOL if offers_bearer else None)
-    writer = asyncio.create_task(write_messages(websocket, subscription))
+    writer = asyncio.create_task(_write_messages(websocket, subscription))
     try:
-        await read_messages(websocket, context, user, subscription)
+        await _read_messages(websocket, context, user, subscription)
     finally:
         writer.cancel()
 
@@ -84,7 +84,7 @@ def read_token(connection: HTTPConnection) -> str:
     return token or next((name for name in subprotocols if name != BEARER_SUBPROTOCOL), "")
 
 
-async def write_messages(websocket: WebSocket, subscription: Subscription) -> None:
+async def _write_messages(websocket: WebSocket, subscription: Subscription) -> None:
     # The server raises RuntimeError for a write after it has closed the connection itself.
     with suppress(WebSocketDisconnect, RuntimeError):
         while subscription.close_code is None:
@@ -93,7 +93,7 @@ async def write_messages(websocket: WebSocket, subscription: Subscription) -> No
         await websocket.close(subscription.close_code)
 
 
-async def read_messages(
+async def _read_messages(
     websocket: WebSocket, context: Context, user: User, subscription: Subscription
 ) -> None:
     ping_buffer: PingBuffer = websocket.app.state.ping_buffer
@@ -103,7 +103,7 @@ async def read_messages(
             subscription.request_close(CLOSE_CODE_LIMIT_EXCEEDED)
             continue
         try:
-            match parse_message(frame.get("text") or frame.get("bytes") or ""):
+            match _parse_message(frame.get("text") or frame.get("bytes") or ""):
                 case PingMessage() as ping:
                     await ping_buffer.add_ping(require_role(user, Role.DRIVER).id, ping)
                 case OfferAnswerMessage() as answer:
@@ -116,7 +116,7 @@ async def read_messages(
             subscription.queue_message(event.model_dump_json())
 
 
-def parse_message(data: str | bytes) -> ClientMessage:
+def _parse_message(data: str | bytes) -> ClientMessage:
     try:
         return CLIENT_MESSAGE_ADAPTER.validate_json(data)
     except ValidationError as error:

@@ -6,7 +6,7 @@ from fastapi import APIRouter
 
 from vahini.routers.dependencies import SosContext, SosDriver, SosParticipant
 from vahini.schemas.safety import SosRequest, SosView
-from vahini.services import sos
+from vahini.services.safety import sos
 
 router = APIRouter(tags=["safety"])
 

@@ -2,8 +2,8 @@ from fastapi import APIRouter, Request
 
 from vahini.routers.dependencies import AppContext
 from vahini.schemas.config import ClientErrorReport, ConfigView, HealthView
-from vahini.services import client_errors, system
-from vahini.services.rate_limits import RateLimits, check_rate
+from vahini.services.common.rate_limits import RateLimits, check_rate
+from vahini.services.system import client_errors, status
 
 router = APIRouter(tags=["system"])
 
@@ -11,12 +11,12 @@ router = APIRouter(tags=["system"])
 @router.get("/health")
 async def check_health(context: AppContext, request: Request) -> HealthView:
     """503 unless this worker reaches the database and is forwarding events to its sockets."""
-    return await system.check_health(context, request.app.state.event_listener)
+    return await status.check_health(context, request.app.state.event_listener)
 
 
 @router.get("/config")
 async def get_config(context: AppContext) -> ConfigView:
-    return await system.get_config(context)
+    return await status.get_config(context)
 
 
 @router.post("/client-errors", status_code=204)

@@ -19,7 +19,8 @@ from vahini.schemas.support import (
     TicketSummaryView,
     TicketView,
 )
-from vahini.services import fee_actions, tickets
+from vahini.services.payments import fee_requests
+from vahini.services.support import tickets
 
 router = APIRouter(prefix="/tickets", tags=["tickets"])
 
@@ -61,4 +62,4 @@ async def reply_to_ticket(
 async def close_ticket(
     context: AppContext, operator: CurrentOperator, ticket_id: UUID
 ) -> TicketView:
-    return await fee_actions.close_ticket_and_uphold_fee(context, operator, ticket_id)
+    return await fee_requests.close_ticket_and_uphold_fee(context, operator, ticket_id)

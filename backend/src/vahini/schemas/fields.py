@@ -22,7 +22,7 @@ from vahini.domain.text import (
 WITHOUT_NUL = r"^[^\x00]*$"
 
 
-def normalize_first(normalize: Callable[[str], str]) -> BeforeValidator:
+def _normalize_first(normalize: Callable[[str], str]) -> BeforeValidator:
     """Apply `normalize` ahead of the constraints, and leave other types for them to reject."""
     return BeforeValidator(lambda value: normalize(value) if isinstance(value, str) else value)
 
@@ -39,13 +39,13 @@ def check_mobile_number(phone: str) -> str:
     return phone
 
 
-def check_no_link(name: str) -> str:
+def _check_no_link(name: str) -> str:
     if contains_link(name):
         raise PydanticCustomError("link_in_name", "name must not contain a link")
     return name
 
 
-def check_has_letter(name: str) -> str:
+def _check_has_letter(name: str) -> str:
     if count_letters(name) == 0:
         raise ValueError("name must contain a letter")
     return name
@@ -58,19 +58,19 @@ MobilePhone = Annotated[Phone, AfterValidator(check_mobile_number)]
 PersonName = Annotated[
     str,
     constrain_text(2, 50),
-    normalize_first(normalize_line),
-    AfterValidator(check_no_link),
-    AfterValidator(check_has_letter),
+    _normalize_first(normalize_line),
+    AfterValidator(_check_no_link),
+    AfterValidator(_check_has_letter),
 ]
-PlaceLabel = Annotated[str, constrain_text(1, 200), normalize_first(normalize_line)]
-SearchQuery = Annotated[str, constrain_text(0, 100), normalize_first(normalize_line)]
-Comment = Annotated[str, constrain_text(0, 500), normalize_first(clear_if_blank)]
-SignInCode = Annotated[str, Field(pattern=r"^[0-9]{6}$"), normalize_first(normalize_code)]
-RideCode = Annotated[str, Field(pattern=r"^[0-9]{4}$"), normalize_first(normalize_code)]
-Plate = Annotated[str, Field(pattern=r"^[A-Z0-9]{4,12}$"), normalize_first(normalize_plate)]
-ShortName = Annotated[str, constrain_text(1, 50), normalize_first(normalize_line)]
-ContactName = Annotated[ShortName, AfterValidator(check_no_link)]
-Reason = Annotated[str, constrain_text(1, 500), normalize_first(clear_if_blank)]
-ChatText = Annotated[str, constrain_text(1, 500), normalize_first(clear_if_blank)]
-MessageText = Annotated[str, constrain_text(1, 2000), normalize_first(clear_if_blank)]
+PlaceLabel = Annotated[str, constrain_text(1, 200), _normalize_first(normalize_line)]
+SearchQuery = Annotated[str, constrain_text(0, 100), _normalize_first(normalize_line)]
+Comment = Annotated[str, constrain_text(0, 500), _normalize_first(clear_if_blank)]
+SignInCode = Annotated[str, Field(pattern=r"^[0-9]{6}$"), _normalize_first(normalize_code)]
+RideCode = Annotated[str, Field(pattern=r"^[0-9]{4}$"), _normalize_first(normalize_code)]
+Plate = Annotated[str, Field(pattern=r"^[A-Z0-9]{4,12}$"), _normalize_first(normalize_plate)]
+ShortName = Annotated[str, constrain_text(1, 50), _normalize_first(normalize_line)]
+ContactName = Annotated[ShortName, AfterValidator(_check_no_link)]
+Reason = Annotated[str, constrain_text(1, 500), _normalize_first(clear_if_blank)]
+ChatText = Annotated[str, constrain_text(1, 500), _normalize_first(clear_if_blank)]
+MessageText = Annotated[str, constrain_text(1, 2000), _normalize_first(clear_if_blank)]
 Rupees = Annotated[Decimal, Field(ge=0, le=5000, decimal_places=2)]

@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from vahini.domain.incident import ContactAlertStatus, IncidentStatus, IncidentType
-from vahini.domain.whereabouts import LocationSource
+from vahini.domain.location import LocationSource
 from vahini.schemas.base import Schema
 from vahini.schemas.pings import DeviceTime
 from vahini.schemas.places import Coordinates

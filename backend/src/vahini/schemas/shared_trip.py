@@ -6,7 +6,7 @@ from pydantic import ConfigDict
 
 from vahini.domain.enums import Role
 from vahini.domain.ride_status import RideStatus
-from vahini.domain.street_class import StreetClass
+from vahini.domain.streets.classes import StreetClass
 from vahini.schemas.base import Schema
 from vahini.schemas.pings import PositionView
 from vahini.schemas.places import Coordinates

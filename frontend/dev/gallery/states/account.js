@@ -8,8 +8,7 @@ import {
   buildTime,
   buildUser,
   DROP,
-} from '../../../test/support/factories';
-import { PENDING, Refusal, SERVER_ERROR } from '../cannedServer';
+} from '../../../test/support/factories/index';
 import { DRIVER, LONG_NAME, LONG_PLACE, PASSENGER, SAVED_PLACES } from '../samples';
 import {
   disconnectServer,
@@ -19,6 +18,7 @@ import {
   typeText,
   waitForText,
 } from '../steps';
+import { PENDING, Refusal, SERVER_ERROR } from '../stubServer';
 
 const OPERATOR = buildUser({ name: 'Kavya Shetty', role: 'ops' });
 const UNREACHABLE_CONTACT = {

@@ -5,9 +5,8 @@ import {
   buildPage,
   buildPayment,
   buildTime,
-} from '../../../test/support/factories';
-import { buildFee } from '../../../test/support/payments';
-import { PENDING, SERVER_ERROR } from '../cannedServer';
+} from '../../../test/support/factories/index';
+import { buildFee } from '../../../test/support/factories/payments';
 import {
   buildListStates,
   buildLongTextRide,
@@ -17,6 +16,7 @@ import {
   PASSENGER,
 } from '../samples';
 import { disconnectServer, pressControl, scrollToText, selectTab, waitForText } from '../steps';
+import { PENDING, SERVER_ERROR } from '../stubServer';
 
 const user = PASSENGER;
 const DAY_S = 86_400;

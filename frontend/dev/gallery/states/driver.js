@@ -1,9 +1,9 @@
 import { setRecentSubmission } from '../../../src/stores/onboardingStore';
-import { buildEarning, buildWeekEarnings } from '../../../test/support/earnings';
-import { buildPage, buildTime } from '../../../test/support/factories';
-import { PENDING, SERVER_ERROR } from '../cannedServer';
+import { buildEarning, buildWeekEarnings } from '../../../test/support/factories/earnings';
+import { buildPage, buildTime } from '../../../test/support/factories/index';
 import { buildSafetyReplies, LONG_PLACE } from '../samples';
 import { disconnectServer, pressControl, scrollToText, selectTab, waitForText } from '../steps';
+import { PENDING, SERVER_ERROR } from '../stubServer';
 import { DRIVER_ONBOARDING_STATES } from './driverOnboarding';
 import { DRIVER_REVIEW_STATES } from './driverReview';
 import { DRIVER_RIDE_STATES } from './driverRide';

@@ -1,5 +1,5 @@
-import { PENDING, Refusal } from '../cannedServer';
 import { pressControl, selectTab, typeText, waitForText } from '../steps';
+import { PENDING, Refusal } from '../stubServer';
 import { buildDriverState, LONG_VEHICLE, REJECTED, UNREGISTERED } from './driverSamples';
 
 const START_STEP = pressControl('Start verification');

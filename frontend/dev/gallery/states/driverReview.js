@@ -1,5 +1,5 @@
-import { buildPage, buildTime } from '../../../test/support/factories';
-import { buildApplication } from '../../../test/support/operationsFactories';
+import { buildPage, buildTime } from '../../../test/support/factories/index';
+import { buildApplication } from '../../../test/support/factories/operations';
 import { buildListStates, LONG_NAME } from '../samples';
 import { pressControl, scrollToText, selectTab } from '../steps';
 import { LONG_VEHICLE, REJECTED } from './driverSamples';

@@ -6,8 +6,7 @@ import {
   buildOffer,
   buildPayment,
   buildTime,
-} from '../../../test/support/factories';
-import { Refusal, SERVER_ERROR } from '../cannedServer';
+} from '../../../test/support/factories/index';
 import {
   buildLongTextRide,
   buildSafetyReplies,
@@ -16,6 +15,7 @@ import {
   LONG_PLACE,
 } from '../samples';
 import { disconnectServer, pressControl, typeText, waitForText } from '../steps';
+import { Refusal, SERVER_ERROR } from '../stubServer';
 import { buildDriverState } from './driverSamples';
 
 const ON_APPROACH = { lat: 12.9806, lng: 77.6365, heading: 190 };

@@ -1,4 +1,4 @@
-import { buildDriverProfile } from '../../../test/support/factories';
+import { buildDriverProfile } from '../../../test/support/factories/index';
 import { DRIVER } from '../samples';
 
 export const UNREGISTERED = {

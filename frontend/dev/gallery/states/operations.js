@@ -5,18 +5,22 @@ import {
   buildPage,
   buildPayment,
   buildTime,
-} from '../../../test/support/factories';
-import { buildNotice, buildNoticeRide } from '../../../test/support/messages';
+} from '../../../test/support/factories/index';
+import { buildNotice, buildNoticeRide } from '../../../test/support/factories/messages';
 import {
   buildCompletionQuote,
   buildRefund,
   buildReportDetail,
-} from '../../../test/support/operationsFactories';
-import { buildFee } from '../../../test/support/payments';
-import { buildTicket, buildTicketMessage, summarizeTicket } from '../../../test/support/tickets';
-import { PENDING, SERVER_ERROR } from '../cannedServer';
+} from '../../../test/support/factories/operations';
+import { buildFee } from '../../../test/support/factories/payments';
+import {
+  buildTicket,
+  buildTicketMessage,
+  summarizeTicket,
+} from '../../../test/support/factories/tickets';
 import { buildListStates, buildLongTextRide, LONG_NAME } from '../samples';
 import { pressControl, selectTab, typeText } from '../steps';
+import { PENDING, SERVER_ERROR } from '../stubServer';
 import { OPERATIONS_ACCOUNT_STATES } from './operationsAccounts';
 import { OPERATIONS_ALERT_STATES } from './operationsAlerts';
 import { buildConsoleState, buildUnloadedStates, OPERATOR } from './operationsSamples';

@@ -1,10 +1,10 @@
-import { buildWeekEarnings } from '../../../test/support/earnings';
-import { buildPage, buildTime } from '../../../test/support/factories';
-import { buildAccount, summarizeAccount } from '../../../test/support/operationsFactories';
-import { buildFeeDetail } from '../../../test/support/payments';
-import { SERVER_ERROR } from '../cannedServer';
+import { buildWeekEarnings } from '../../../test/support/factories/earnings';
+import { buildPage, buildTime } from '../../../test/support/factories/index';
+import { buildAccount, summarizeAccount } from '../../../test/support/factories/operations';
+import { buildFeeDetail } from '../../../test/support/factories/payments';
 import { buildListStates, buildPastRides, LONG_NAME } from '../samples';
 import { pressControl, scrollToText, selectTab, typeText } from '../steps';
+import { SERVER_ERROR } from '../stubServer';
 import { buildConsoleState, buildUnloadedStates, OPERATOR, WORKLOAD } from './operationsSamples';
 
 const DRIVER_ACCOUNT = buildAccount({

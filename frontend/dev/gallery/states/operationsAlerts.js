@@ -1,4 +1,3 @@
-import { buildTime } from '../../../test/support/factories';
 import {
   buildIncident,
   buildIncidentEvent,
@@ -8,11 +7,12 @@ import {
   REPORTER,
   RIDE_FREE_FIELDS,
   summarizeIncident,
-} from '../../../test/support/incidents';
-import { buildChatMessage } from '../../../test/support/messages';
-import { Refusal } from '../cannedServer';
+} from '../../../test/support/factories/incidents';
+import { buildTime } from '../../../test/support/factories/index';
+import { buildChatMessage } from '../../../test/support/factories/messages';
 import { buildListStates, buildSampleTrip, LONG_NAME, LONG_PLACE } from '../samples';
 import { disconnectServer, pressControl, scrollToText, selectTab, waitForText } from '../steps';
+import { Refusal } from '../stubServer';
 import {
   buildConsoleState,
   buildUnloadedStates,

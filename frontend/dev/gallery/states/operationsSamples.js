@@ -1,5 +1,5 @@
-import { buildUser } from '../../../test/support/factories';
-import { PENDING, SERVER_ERROR } from '../cannedServer';
+import { buildUser } from '../../../test/support/factories/index';
+import { PENDING, SERVER_ERROR } from '../stubServer';
 
 /** The operator as an incident names its owner or an event its actor. */
 export const OPERATOR_PERSON = {

@@ -8,9 +8,8 @@ import {
   buildTime,
   DROP,
   PICKUP,
-} from '../../../test/support/factories';
-import { buildFeeDetail } from '../../../test/support/payments';
-import { failAllRequests, PENDING, Refusal, SERVER_ERROR } from '../cannedServer';
+} from '../../../test/support/factories/index';
+import { buildFeeDetail } from '../../../test/support/factories/payments';
 import {
   buildListStates,
   buildSampleQuote,
@@ -20,6 +19,7 @@ import {
   SAVED_PLACES,
 } from '../samples';
 import { disconnectServer, pressControl, selectTab, typeText, waitForText } from '../steps';
+import { failAllRequests, PENDING, Refusal, SERVER_ERROR } from '../stubServer';
 
 const user = PASSENGER;
 const UPI_REPLIES = { 'GET /config': buildConfig({ paymentMethods: ['cash', 'digital'] }) };

@@ -1,4 +1,4 @@
-import { queryClient } from '../../../src/services/queryClient';
+import { queryClient } from '../../../src/services/api/queryClient';
 import {
   buildCompletedRide,
   buildConfig,
@@ -7,9 +7,13 @@ import {
   buildTime,
   DROP,
   PICKUP,
-} from '../../../test/support/factories';
-import { buildNotice } from '../../../test/support/messages';
-import { buildFee, buildFeeDetail, buildRideRefund } from '../../../test/support/payments';
+} from '../../../test/support/factories/index';
+import { buildNotice } from '../../../test/support/factories/messages';
+import {
+  buildFee,
+  buildFeeDetail,
+  buildRideRefund,
+} from '../../../test/support/factories/payments';
 import { buildSafetyReplies, buildSampleQuote, PASSENGER } from '../samples';
 import { pressControl, scrollToText, selectTab, waitForText } from '../steps';
 import { buildDetailState, buildLateCancellation, buildPastRide } from './afterRide';

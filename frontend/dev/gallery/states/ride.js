@@ -4,10 +4,9 @@ import {
   buildConfig,
   buildTime,
   PICKUP,
-} from '../../../test/support/factories';
-import { buildChatMessage } from '../../../test/support/messages';
+} from '../../../test/support/factories/index';
+import { buildChatMessage } from '../../../test/support/factories/messages';
 import { createFakeBattery } from '../../fakes/battery';
-import { PENDING, SERVER_ERROR } from '../cannedServer';
 import {
   buildLongTextRide,
   buildSafetyReplies,
@@ -18,6 +17,7 @@ import {
   PASSENGER,
 } from '../samples';
 import { disconnectServer, pressControl, typeText, waitForText } from '../steps';
+import { PENDING, SERVER_ERROR } from '../stubServer';
 
 const MESSAGES_ROUTE = 'GET /rides/ride-1/messages';
 const SHARE_STATE_ROUTE = 'GET /rides/ride-1/share-links';

@@ -1,5 +1,5 @@
 import { enqueueSosAlert } from '../../../src/stores/sosStore';
-import { getSosContact, getSosVehicle } from '../../../src/utils/sos';
+import { getSosContact, getSosVehicle } from '../../../src/utils/safety/sos';
 import {
   buildCancelledRide,
   buildSafetyCheck,
@@ -8,8 +8,7 @@ import {
   buildTime,
   buildUser,
   PICKUP,
-} from '../../../test/support/factories';
-import { Refusal, SERVER_ERROR } from '../cannedServer';
+} from '../../../test/support/factories/index';
 import {
   buildLongTextRide,
   buildSafetyReplies,
@@ -20,6 +19,7 @@ import {
   PASSENGER,
 } from '../samples';
 import { pressControl, waitForText } from '../steps';
+import { Refusal, SERVER_ERROR } from '../stubServer';
 import { buildDriverState } from './driverSamples';
 
 const SOS_ROUTE = 'POST /rides/ride-1/sos';

@@ -1,4 +1,4 @@
-import { buildTime, PICKUP } from '../../../test/support/factories';
+import { buildTime, PICKUP } from '../../../test/support/factories/index';
 import {
   buildSharedLocation,
   buildSharedSos,
@@ -6,10 +6,10 @@ import {
   DRIVER_WITHOUT_RIDE,
   ENDED_TRIP,
   NO_DRIVER,
-} from '../../../test/support/sharedTrip';
-import { PENDING, SERVER_ERROR } from '../cannedServer';
+} from '../../../test/support/factories/sharedTrip';
 import { LONG_PLACE } from '../samples';
 import { waitForText } from '../steps';
+import { PENDING, SERVER_ERROR } from '../stubServer';
 
 function buildLinkState(reply, steps) {
   return { linkPath: '/trip?t=sample', replies: { 'GET /trip/sample/data': reply }, steps };

@@ -1,8 +1,11 @@
-import { buildPage, buildTime } from '../../../test/support/factories';
-import { buildNotice, buildNoticeRide } from '../../../test/support/messages';
-import { buildReportDetail } from '../../../test/support/operationsFactories';
-import { buildTicket, buildTicketMessage, summarizeTicket } from '../../../test/support/tickets';
-import { PENDING, SERVER_ERROR } from '../cannedServer';
+import { buildPage, buildTime } from '../../../test/support/factories/index';
+import { buildNotice, buildNoticeRide } from '../../../test/support/factories/messages';
+import { buildReportDetail } from '../../../test/support/factories/operations';
+import {
+  buildTicket,
+  buildTicketMessage,
+  summarizeTicket,
+} from '../../../test/support/factories/tickets';
 import { buildListStates, buildPastRides, PASSENGER } from '../samples';
 import {
   disconnectServer,
@@ -12,6 +15,7 @@ import {
   waitForControl,
   waitForText,
 } from '../steps';
+import { PENDING, SERVER_ERROR } from '../stubServer';
 import { buildConsoleState } from './operationsSamples';
 
 const DAY_S = 86_400;

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../theme';
 import { formatRupees } from '../../utils/format';
-import { describeCarriedFee } from '../../utils/payment';
-import { Card } from '../Card';
-import { Icon } from '../Icon';
-import { Notice } from '../Notice';
-import { Skeleton } from '../Skeleton';
-import { Text } from '../Text';
+import { describeCarriedFee } from '../../utils/payment/payment';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Notice } from '../ui/Notice';
+import { Skeleton } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
 
 /** What she agrees to by booking. `maximumFare` excludes `carriedFee`. */
 export function FareTerms({ maximumFare, carriedFee, carriedFeeSince, onOpenFees }) {

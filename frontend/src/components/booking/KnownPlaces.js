@@ -4,8 +4,8 @@ import { formatDistance } from '../../utils/format';
 import { calculateDistanceM } from '../../utils/geo';
 import { getDistinctArea } from '../../utils/place';
 import { getSavedPlaceName, PLACE_KIND_ICONS } from '../../utils/savedPlace';
-import { Divider } from '../Divider';
-import { ListRow } from '../ListRow';
+import { Divider } from '../ui/Divider';
+import { ListRow } from '../ui/ListRow';
 
 function describeRecentPlace(place, origin) {
   const distance = origin && formatDistance(calculateDistanceM(origin, place));

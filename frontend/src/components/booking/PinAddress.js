@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { getDistinctArea } from '../../utils/place';
-import { Card } from '../Card';
-import { StopMarker } from '../StopMarker';
-import { Text } from '../Text';
-import { TextLink } from '../TextLink';
+import { Card } from '../ui/Card';
+import { StopMarker } from '../ui/StopMarker';
+import { Text } from '../ui/Text';
+import { TextLink } from '../ui/TextLink';
 
 /**
  * The address under the pin; `place` is null while it loads. The card always has two lines,

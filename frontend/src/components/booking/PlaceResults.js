@@ -5,13 +5,13 @@ import { colors, fonts, spacing } from '../../theme';
 import { formatDistance } from '../../utils/format';
 import { getDistinctArea } from '../../utils/place';
 import { splitByMatches } from '../../utils/searchHighlight';
-import { Divider } from '../Divider';
-import { ErrorState } from '../ErrorState';
-import { ListRow } from '../ListRow';
 import { MapCredit } from '../map/MapCredit';
-import { Notice } from '../Notice';
-import { Skeleton, SkeletonRows } from '../Skeleton';
-import { Text } from '../Text';
+import { Divider } from '../ui/Divider';
+import { ErrorState } from '../ui/ErrorState';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+import { Skeleton, SkeletonRows } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
 
 /** `query` is the result of `usePlaceSearch` for `searchText`. */
 export function PlaceResults({ searchText, query, onSelect }) {

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../theme';
 import { getSavedPlaceName, PLACE_KIND_ICONS, UNIQUE_PLACE_KINDS } from '../../utils/savedPlace';
-import { Card } from '../Card';
-import { IconCircle } from '../IconCircle';
-import { Skeleton } from '../Skeleton';
-import { Text } from '../Text';
+import { Card } from '../ui/Card';
+import { IconCircle } from '../ui/IconCircle';
+import { Skeleton } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
 
 /**
  * Home and Work. `query` is the result of `useSavedPlaces`. A tile without a saved place calls

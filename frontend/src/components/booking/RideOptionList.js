@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../theme';
 import { formatDuration, formatRupees } from '../../utils/format';
-import { getPickupEta } from '../../utils/pickupEta';
-import { Card } from '../Card';
-import { Icon } from '../Icon';
-import { Skeleton, SkeletonRows } from '../Skeleton';
-import { Text } from '../Text';
-import { useIsShortScreen } from '../useIsShortScreen';
-import { VehicleImage } from '../VehicleImage';
+import { getPickupEta } from '../../utils/ride/pickupEta';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Skeleton, SkeletonRows } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+import { useIsShortScreen } from '../ui/useIsShortScreen';
+import { VehicleImage } from '../ui/VehicleImage';
 
 const TILE_HEIGHT = 108;
 

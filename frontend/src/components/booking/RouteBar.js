@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, MAX_FIXED_FONT_SCALE, radii, shadows, sizes, spacing } from '../../theme';
 import { formatDistance, formatDuration } from '../../utils/format';
-import { StopMarker } from '../StopMarker';
-import { Text } from '../Text';
+import { StopMarker } from '../ui/StopMarker';
+import { Text } from '../ui/Text';
 
 const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE };
 

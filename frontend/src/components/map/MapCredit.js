@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '../Text';
+import { Text } from '../ui/Text';
 
 /** True while routes and places come from OpenStreetMap, whose licence requires the credit. */
 export const MapCreditContext = createContext(false);

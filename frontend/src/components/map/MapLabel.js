@@ -9,8 +9,8 @@ import {
   sizes,
   spacing,
 } from '../../theme';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
 
 function Segment({ text, icon, isDark, style }) {
   const color = isDark ? 'textInverse' : 'textPrimary';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, mapSizes, radii, sizes, spacing, STALE_MARKER_OPACITY } from '../../theme';
-import { Icon } from '../Icon';
+import { Icon } from '../ui/Icon';
 import { MapLabel } from './MapLabel';
 import { VehicleSymbol } from './VehicleSymbol';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatRupees } from '../../utils/format';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
 
 /** `payment` is the result of useRidePayment or useFeePayment. */
 export function CheckoutNotice({ payment: { stage, errorMessage } }) {

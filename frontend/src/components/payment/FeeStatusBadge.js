@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '../Badge';
+import { Badge } from '../ui/Badge';
 
 const APPEARANCES = {
   open: { tone: 'accent' },

@@ -1,4 +1,4 @@
-import { Icon } from '../Icon';
+import { Icon } from '../ui/Icon';
 
 const PAYMENT_METHOD_ICONS = { cash: 'cash', digital: 'smartphone' };
 

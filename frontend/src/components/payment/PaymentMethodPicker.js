@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../theme';
-import { Card } from '../Card';
-import { Text } from '../Text';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
 import { PaymentMethodIcon } from './PaymentMethodIcon';
 
 export function PaymentMethodPicker({ methods, selectedMethod, onSelect, disabled }) {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatRupees } from '../../utils/format';
-import { Notice } from '../Notice';
+import { Notice } from '../ui/Notice';
 
 /** Shown once `totalAmount` is lower than at mount, as after the waiver of a carried fee. */
 export function TotalReductionNotice({ totalAmount }) {

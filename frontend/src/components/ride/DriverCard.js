@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../theme';
-import { Avatar } from '../Avatar';
-import { Badge } from '../Badge';
-import { Card } from '../Card';
-import { Divider } from '../Divider';
-import { Text } from '../Text';
+import { Avatar } from '../ui/Avatar';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+import { Text } from '../ui/Text';
 import { StarScore } from './StarScore';
 import { VehicleIdentity } from './VehicleIdentity';
 

@@ -2,17 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { listFareRows } from '../../utils/fareRows';
 import { formatRupees } from '../../utils/format';
-import { Card } from '../Card';
-import { Divider } from '../Divider';
-import { Notice } from '../Notice';
-import { Text } from '../Text';
+import { listFareRows } from '../../utils/payment/fareRows';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
 
 /**
  * The receipt of a completed ride. `children` appear below the total.
  *
- * @param {{ride: import('../../services/apiTypes').components['schemas']['RideView']}} props
+ * @param {{ride: import('../../services/api/apiTypes').components['schemas']['RideView']}} props
  */
 export function FareBreakdown({ ride, totalBadge, children }) {
   const { t } = useTranslation();

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { formatDistance, formatRupees } from '../../utils/format';
 import { preventWrapping } from '../../utils/preventWrapping';
-import { Badge } from '../Badge';
-import { Card } from '../Card';
-import { Text } from '../Text';
-import { VehicleImage } from '../VehicleImage';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { VehicleImage } from '../ui/VehicleImage';
 import { RidePaymentBadge } from './RidePaymentBadge';
 
 function describeRide({ status, fee, drivenDistanceM, rideType }, t) {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, MAX_FIXED_FONT_SCALE, radii, sizes, spacing } from '../../theme';
 import { formatPlate } from '../../utils/format';
-import { Text } from '../Text';
+import { Text } from '../ui/Text';
 
 export function Plate({ plate, isCompact = false }) {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, MAX_FIXED_FONT_SCALE, radii, sizes, spacing } from '../../theme';
-import { Text } from '../Text';
+import { Text } from '../ui/Text';
 
 export function RideCode({ code }) {
   const { t } = useTranslation();

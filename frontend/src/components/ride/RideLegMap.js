@@ -7,7 +7,7 @@ import { RideMap } from '../map/RideMap';
 /**
  * The vehicle on its way to the pickup, at the pickup, or on its way to the drop.
  *
- * @param {{progress: import('../../utils/routeProgress').RouteProgress}} props
+ * @param {{progress: import('../../utils/ride/routeProgress').RouteProgress}} props
  */
 export function RideLegMap({ ride, progress, vehicle, ...mapProps }) {
   const { t } = useTranslation();

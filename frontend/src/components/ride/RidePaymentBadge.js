@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '../Badge';
 import { FeeStatusBadge } from '../payment/FeeStatusBadge';
+import { Badge } from '../ui/Badge';
 import { PaymentStatusBadge } from './PaymentStatusBadge';
 
 /** Once a completed ride's total has become a fee, the fee's status replaces the payment's. */

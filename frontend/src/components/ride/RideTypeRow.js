@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../theme';
 import { formatRupees } from '../../utils/format';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
-import { VehicleImage } from '../VehicleImage';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { VehicleImage } from '../ui/VehicleImage';
 
 /** A ride type with its fare. */
 export function RideTypeRow({ rideType, title, subtitle, fare, hasChevron = false }) {

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../theme';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
 
 /** A star beside `score`, with an optional `caption` before it. */
 export function StarScore({ score, caption }) {

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing, typography } from '../../theme';
-import { Icon } from '../Icon';
-import { StopMarker } from '../StopMarker';
-import { Text } from '../Text';
+import { Icon } from '../ui/Icon';
+import { StopMarker } from '../ui/StopMarker';
+import { Text } from '../ui/Text';
 
 /**
  * @typedef {object} TimelineEntry

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { formatDistance, formatDuration, formatTime } from '../../utils/format';
-import { ProgressBar } from '../ProgressBar';
-import { Text } from '../Text';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Text } from '../ui/Text';
 
 /**
  * @param {object} props
- * @param {import('../../utils/routeProgress').RouteProgress} props.progress
+ * @param {import('../../utils/ride/routeProgress').RouteProgress} props.progress
  * @param {number} props.now Epoch milliseconds on the server's clock.
  * @param {string} props.destination
  */

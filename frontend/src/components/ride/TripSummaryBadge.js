@@ -1,5 +1,5 @@
 import { formatRouteSummary } from '../../utils/format';
-import { Badge } from '../Badge';
+import { Badge } from '../ui/Badge';
 
 /** The driven distance and duration of a completed ride. */
 export function TripSummaryBadge({ ride }) {

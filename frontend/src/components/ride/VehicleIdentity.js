@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../theme';
-import { Text } from '../Text';
-import { VehicleImage } from '../VehicleImage';
+import { Text } from '../ui/Text';
+import { VehicleImage } from '../ui/VehicleImage';
 import { Plate } from './Plate';
 
 export function VehicleIdentity({ plate, description, rideType }) {

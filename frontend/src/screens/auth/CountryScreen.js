@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import { Divider, EmptyState, Icon, ListRow, Screen, Text, TextField } from '../../components';
+import { Divider, EmptyState, Icon, ListRow, Screen, Text, TextField } from '../../components/ui';
 import { searchCountries } from '../../utils/phone';
 
 export function CountryScreen({ navigation, route }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { TextLink } from '../../components';
-import { useEmergencyCall } from '../../hooks/useEmergencyCall';
+import { TextLink } from '../../components/ui';
+import { useEmergencyCall } from '../../hooks/safety/useSosTrigger';
 
 export function EmergencyCallLink() {
   const { t } = useTranslation();

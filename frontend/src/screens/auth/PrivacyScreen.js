@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconParagraph, Screen } from '../../components';
+import { IconParagraph, Screen } from '../../components/ui';
 
 const SECTIONS = [
   { key: 'account', icon: 'user' },

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Button, ConfirmSheet, Notice, Text, TextField } from '../../components';
-import { useHardwareBack } from '../../components/useHardwareBack';
-import { useRegistrationForm } from '../../hooks/useRegistrationForm';
-import { useSession } from '../../hooks/useSession';
+import { Button, ConfirmSheet, Notice, Text, TextField } from '../../components/ui';
+import { useHardwareBack } from '../../components/ui/useHardwareBack';
+import { useRegistrationForm } from '../../hooks/session/useRegistrationForm';
+import { useSession } from '../../stores/sessionStore';
 import { spacing } from '../../theme';
 import { RoleOption } from './RoleOption';
 import { SignInStep } from './SignInStep';

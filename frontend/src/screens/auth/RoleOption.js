@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Icon, Illustration, Text, VehicleImage } from '../../components';
+import { Card, Icon, Illustration, Text, VehicleImage } from '../../components/ui';
 import { colors, radii, sizes, spacing } from '../../theme';
 
 /** @param {{userRole: 'passenger' | 'driver', isSelected: boolean, onPress: () => void}} props */

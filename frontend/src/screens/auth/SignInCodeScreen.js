@@ -1,8 +1,8 @@
 import { Trans, useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { Button, CodeInput, Icon, Text, TextLink } from '../../components';
-import { SIGN_IN_CODE_LENGTH, useSignInCodeForm } from '../../hooks/useSignInCodeForm';
+import { Button, CodeInput, Icon, Text, TextLink } from '../../components/ui';
+import { SIGN_IN_CODE_LENGTH, useSignInCodeForm } from '../../hooks/session/useSignIn';
 import { sizes, spacing } from '../../theme';
 import { formatCountdown } from '../../utils/format';
 import { formatPhone } from '../../utils/phone';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Screen, StepProgress, Text } from '../../components';
+import { Screen, StepProgress, Text } from '../../components/ui';
 import { spacing } from '../../theme';
 import { EmergencyCallLink } from './EmergencyCallLink';
 

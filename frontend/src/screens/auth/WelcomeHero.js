@@ -1,9 +1,9 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, Illustration, Logo, Text } from '../../components';
-import { LanguagePill } from '../../screens/shared/LanguageButton';
+import { Icon, Illustration, Logo, Text } from '../../components/ui';
 import { colors, radii, sizes, spacing } from '../../theme';
+import { LanguagePill } from '../profile/LanguageButton';
 
 // Keeps the picture's white vehicle below the white logo; the form covers what does not fit.
 const MIN_PICTURE_HEIGHT = 168;

@@ -4,12 +4,12 @@ import { useRef } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button, Icon, Text, TextField, Touchable } from '../../components';
-import { fieldStyles } from '../../components/fieldStyles';
-import { useBottomPadding } from '../../components/useBottomPadding';
-import { useIsShortScreen } from '../../components/useIsShortScreen';
-import { useConfig } from '../../hooks/useConfig';
-import { usePhoneForm } from '../../hooks/usePhoneForm';
+import { Button, Icon, Text, TextField, Touchable } from '../../components/ui';
+import { fieldStyles } from '../../components/ui/fieldStyles';
+import { useBottomPadding } from '../../components/ui/useBottomPadding';
+import { useIsShortScreen } from '../../components/ui/useIsShortScreen';
+import { useConfig } from '../../hooks/common/useConfig';
+import { usePhoneForm } from '../../hooks/session/useSignIn';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { DEFAULT_COUNTRY_CODE, formatCallingCode } from '../../utils/phone';
 import { EmergencyCallLink } from './EmergencyCallLink';

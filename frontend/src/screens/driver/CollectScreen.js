@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, ConfirmSheet, Notice, Screen } from '../../components';
 import { TotalReductionNotice } from '../../components/payment/TotalReductionNotice';
 import { FareBreakdown } from '../../components/ride/FareBreakdown';
 import { RouteStops } from '../../components/ride/RouteStops';
 import { TripSummaryBadge } from '../../components/ride/TripSummaryBadge';
-import { useFareCollection } from '../../hooks/useFareCollection';
+import { Button, Card, ConfirmSheet, Notice, Screen } from '../../components/ui';
+import { useFareCollection } from '../../hooks/payment/useFareCollection';
 import { spacing } from '../../theme';
 import { formatRupees, formatTime } from '../../utils/format';
-import { isAwaitingPayment } from '../../utils/payment';
+import { isAwaitingPayment } from '../../utils/payment/payment';
 import { SosButton } from '../safety/SosButton';
-import { StopSharingNotice } from '../shared/StopSharingNotice';
+import { StopSharingNotice } from '../safety/StopSharingNotice';
 import { ReportButton } from '../support/ReportButton';
 import { AmountCard } from './ride/AmountCard';
 

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ErrorState, MapScreen, Notice } from '../../components';
-import { useDriverProfile } from '../../hooks/useDriverProfile';
-import { useIsNewlyApproved } from '../../hooks/useOnboarding';
-import { InboxBell } from '../../screens/shared/InboxBell';
+import { ErrorState, MapScreen, Notice } from '../../components/ui';
+import { useDriverProfile } from '../../hooks/driver/useDriverProfile';
+import { useIsNewlyApproved } from '../../hooks/driver/useOnboarding';
 import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { listPartsToSubmit } from '../../utils/onboardingSteps';
+import { InboxBell } from '../inbox/InboxBell';
 import { UnreachableContactNotice } from '../profile/UnreachableContactNotice';
 import { RecentRideSosButton, useIsSosButtonShown } from '../safety/SosButton';
 import { AvailabilityToggle, AvailabilityToggleSkeleton } from './home/AvailabilityToggle';

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Button, Card, CountdownRing, MapScreen, Notice, Text } from '../../components';
 import { RouteStops } from '../../components/ride/RouteStops';
-import { useLiveRegionFallback } from '../../components/useAnnouncement';
-import { useOfferResponse } from '../../hooks/useOffer';
+import { Badge, Button, Card, CountdownRing, MapScreen, Notice, Text } from '../../components/ui';
+import { useLiveRegionFallback } from '../../components/ui/useAnnouncement';
+import { useOfferResponse } from '../../hooks/driver/useOffer';
 import { spacing } from '../../theme';
 import { formatDistance, formatDuration, formatRupees } from '../../utils/format';
-import { isPickupNearby } from '../../utils/pickupDistance';
+import { isPickupNearby } from '../../utils/ride/pickupDistance';
 import { RecentRideSosButton } from '../safety/SosButton';
 import { OwnPositionMap } from './OwnPositionMap';
 

@@ -1,5 +1,5 @@
 import { RideMap } from '../../components/map/RideMap';
-import { useOwnPosition } from '../../hooks/useOwnPosition';
+import { useOwnPosition } from '../../hooks/driver/useOwnPosition';
 
 // The camera centres this far north of the vehicle, which moves it below the floating header.
 const CAMERA_OFFSET_DEGREES = 0.0018;

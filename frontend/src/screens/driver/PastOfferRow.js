@@ -1,8 +1,8 @@
 import { isToday } from 'date-fns/isToday';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Divider, ListRow } from '../../components';
 import { PaymentStatusBadge } from '../../components/ride/PaymentStatusBadge';
+import { Badge, Divider, ListRow } from '../../components/ui';
 import { formatDate, formatRupees, formatTime } from '../../utils/format';
 
 const OUTCOME_ICONS = {
@@ -20,7 +20,7 @@ function getOutcome({ status, rideStatus }) {
   return rideStatus ? 'accepted' : status;
 }
 
-/** @param {{offer: import('../../services/apiTypes').components['schemas']['PastOfferView']}} props */
+/** @param {{offer: import('../../services/api/apiTypes').components['schemas']['PastOfferView']}} props */
 export function PastOfferRow({ offer, isFirst }) {
   const { t } = useTranslation();
   const { offeredAt, pickupArea, dropArea, fare, paymentMethod, paymentStatus } = offer;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { PagedList, Screen } from '../../components';
-import { usePastOffers } from '../../hooks/usePastOffers';
+import { PagedList, Screen } from '../../components/ui';
+import { usePastOffers } from '../../hooks/driver/useOffer';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { PastOfferRow } from './PastOfferRow';
 

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Divider, Text } from '../../components';
-import { useArrival } from '../../hooks/useArrival';
-import { useOwnProgress } from '../../hooks/useOwnProgress';
+import { Divider, Text } from '../../components/ui';
+import { useOwnProgress } from '../../hooks/driver/useOwnPosition';
+import { useArrival } from '../../hooks/ride/useRouteProgress';
 import { spacing } from '../../theme';
 import { formatDistance, formatRouteSummary } from '../../utils/format';
-import { isPickupNearby } from '../../utils/pickupDistance';
+import { isPickupNearby } from '../../utils/ride/pickupDistance';
 import { DrivingLayout } from './ride/DrivingLayout';
 
 export function PickupScreen({ ride }) {

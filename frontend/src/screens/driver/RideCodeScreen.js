@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, CodeInput, Notice, Screen, Text } from '../../components';
-import { useIsShortScreen } from '../../components/useIsShortScreen';
-import { RIDE_CODE_LENGTH, useRideCodeForm } from '../../hooks/useRideCodeForm';
+import { Button, Card, CodeInput, Notice, Screen, Text } from '../../components/ui';
+import { useIsShortScreen } from '../../components/ui/useIsShortScreen';
+import { RIDE_CODE_LENGTH, useRideCodeForm } from '../../hooks/driver/useTripSteps';
 import { spacing } from '../../theme';
 import { formatCountdown } from '../../utils/format';
 import { SosButton } from '../safety/SosButton';

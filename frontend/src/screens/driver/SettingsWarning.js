@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { ActionNotice } from '../../components/ActionNotice';
-import { useOpenSettings } from '../../hooks/useOpenSettings';
+import { ActionNotice } from '../../components/ui/ActionNotice';
+import { useOpenSettings } from '../../hooks/common/useExternalApps';
 
 /** A problem that the driver can fix only in the phone's Settings. */
 export function SettingsWarning({ icon, tone, message }) {

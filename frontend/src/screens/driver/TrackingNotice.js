@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../components';
-import { ActionNotice } from '../../components/ActionNotice';
-import { useTrackingProblem } from '../../hooks/useDriverTracking';
-import { useIsOffline } from '../../hooks/useIsOffline';
-import { useSocketStatus } from '../../hooks/useSocketStatus';
+import { Notice } from '../../components/ui';
+import { ActionNotice } from '../../components/ui/ActionNotice';
+import { useTrackingProblem } from '../../hooks/driver/useDriverTracking';
+import { useIsOffline, useSocketStatus } from '../../stores/connectionStore';
 import { requestLocationServices } from '../../stores/driverTracking';
 import { SettingsWarning } from './SettingsWarning';
 

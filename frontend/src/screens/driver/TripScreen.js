@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { ActionNotice } from '../../components/ActionNotice';
 import { TripProgress } from '../../components/ride/TripProgress';
-import { useOwnProgress } from '../../hooks/useOwnProgress';
-import { useServerNow } from '../../hooks/useServerNow';
-import { useTripCompletion } from '../../hooks/useTripCompletion';
+import { ActionNotice } from '../../components/ui/ActionNotice';
+import { useServerNow } from '../../hooks/common/useServerClock';
+import { useOwnProgress } from '../../hooks/driver/useOwnPosition';
+import { useTripCompletion } from '../../hooks/driver/useTripSteps';
 import { formatTime } from '../../utils/format';
 import { DrivingLayout } from './ride/DrivingLayout';
 

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Text, Touchable } from '../../components';
+import { Text, Touchable } from '../../components/ui';
 import { colors, MAX_FIXED_FONT_SCALE, radii, sizes, spacing } from '../../theme';
-import { formatDaySummary, formatWeekday } from '../../utils/earnings';
 import { formatRupees } from '../../utils/format';
+import { formatDaySummary, formatWeekday } from '../../utils/payment/earnings';
 
 export function DayBars({ week: { days, today }, selectedDay, onSelectDate }) {
   const highestAmount = Math.max(...days.map(({ amount }) => amount));

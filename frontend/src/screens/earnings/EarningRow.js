@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, Text } from '../../components';
+import { ListRow, Text } from '../../components/ui';
 import { formatRupees, formatTime } from '../../utils/format';
 
 const ICONS = {

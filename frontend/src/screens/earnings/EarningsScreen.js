@@ -10,13 +10,13 @@ import {
   Screen,
   SkeletonRows,
   Text,
-} from '../../components';
-import { useEarningEntries, useOwnWeekEarnings } from '../../hooks/useWeekEarnings';
-import { InboxBell } from '../../screens/shared/InboxBell';
+} from '../../components/ui';
+import { useEarningEntries, useOwnWeekEarnings } from '../../hooks/driver/useEarnings';
 import { spacing } from '../../theme';
-import { formatDaySummary } from '../../utils/earnings';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatRupees } from '../../utils/format';
+import { formatDaySummary } from '../../utils/payment/earnings';
+import { InboxBell } from '../inbox/InboxBell';
 import { EarningRow } from './EarningRow';
 import { WeekSummary } from './WeekSummary';
 
@@ -55,7 +55,7 @@ function EntryList({ onOpenRide }) {
     <PagedList
       query={query}
       onRefresh={weekQuery.refetch}
-      errorMessage={query.error && getErrorMessage(query.error)}
+      errorMessage={getErrorMessage(query.error)}
       ListHeaderComponent={
         <>
           <WeekSummary earnings={earnings} />

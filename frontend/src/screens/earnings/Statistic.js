@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Skeleton, Text } from '../../components';
+import { Skeleton, Text } from '../../components/ui';
 import { typography } from '../../theme';
 
 /** An undefined `value` is still loading. */

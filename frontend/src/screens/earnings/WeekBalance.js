@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Divider, Icon, ModalSheet, Text, Touchable } from '../../components';
-import { useSession } from '../../hooks/useSession';
+import { Button, Divider, Icon, ModalSheet, Text, Touchable } from '../../components/ui';
+import { useSession } from '../../stores/sessionStore';
 import { sizes, spacing } from '../../theme';
-import { formatWeekRange, getCreditor } from '../../utils/earnings';
 import { formatRupees } from '../../utils/format';
+import { formatWeekRange, getCreditor } from '../../utils/payment/earnings';
 
 /** The balance with the operator. Pressing it shows how it adds up. */
 export function WeekBalance({ week }) {

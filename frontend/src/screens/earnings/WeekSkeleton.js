@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Divider, Skeleton } from '../../components';
+import { Card, Divider, Skeleton } from '../../components/ui';
 import { sizes, spacing, typography } from '../../theme';
 
 const BAR_HEIGHT_FRACTIONS = [0.7, 0.9, 0.6, 1, 1.2, 1.1, 0.8];

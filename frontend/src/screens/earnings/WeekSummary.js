@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Divider, ErrorState, FilterPills, IconButton, Text } from '../../components';
+import { Card, Divider, ErrorState, FilterPills, IconButton, Text } from '../../components/ui';
 import { spacing } from '../../theme';
-import { formatWeekRange } from '../../utils/earnings';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatRupees } from '../../utils/format';
+import { formatWeekRange } from '../../utils/payment/earnings';
 import { DayBars } from './DayBars';
 import { Statistic } from './Statistic';
 import { WeekBalance } from './WeekBalance';

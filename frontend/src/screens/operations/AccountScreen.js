@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, FilterPills, Screen } from '../../components';
-import { useAccountRecord } from '../../hooks/useOperationsData';
-import { useSingleSelection } from '../../hooks/useSelection';
+import { EmptyState, FilterPills, Screen } from '../../components/ui';
+import { useSingleSelection } from '../../hooks/common/useSelection';
+import { useAccountRecord } from '../../hooks/operations/useOperationsData';
 import { spacing } from '../../theme';
 import { AccountFeeList } from './accounts/AccountFeeList';
 import { AccountRideList } from './accounts/AccountRideList';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Divider, EmptyState, FilterPills, PagedList, TextField } from '../../components';
-import { useAccountSearch, useWorkload } from '../../hooks/useOperationsData';
-import { useSingleSelection } from '../../hooks/useSelection';
+import { Divider, EmptyState, FilterPills, PagedList, TextField } from '../../components/ui';
+import { useSingleSelection } from '../../hooks/common/useSelection';
+import { useAccountSearch, useWorkload } from '../../hooks/operations/useOperationsData';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatFilterLabel } from '../../utils/filterLabel';
 import { formatPlate } from '../../utils/format';
@@ -59,7 +59,7 @@ export function AccountSearchScreen() {
       />
       <PagedList
         query={query}
-        errorMessage={query.error && getErrorMessage(query.error)}
+        errorMessage={getErrorMessage(query.error)}
         emptyState={
           <EmptyState
             title={t(`operations.accounts.empty.${emptyKey}.title`)}

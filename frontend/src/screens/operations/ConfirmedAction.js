@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '../../components';
-import { useRecordAction } from '../../hooks/useOperationsDecisions';
+import { ConfirmSheet } from '../../components/ui';
+import { useRecordAction } from '../../hooks/operations/useOperationsDecisions';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { CardButton } from './RecordCard';
 
@@ -32,7 +32,7 @@ export function ConfirmedAction({ name, recordId, textValues }) {
         isVisible={isSheetVisible}
         title={getText('title')}
         message={getText('message')}
-        errorMessage={action.error && getErrorMessage(action.error)}
+        errorMessage={getErrorMessage(action.error)}
         confirmLabel={getText('confirm')}
         cancelLabel={t('operations.actions.dismiss')}
         isLoading={action.isPending}

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, Screen } from '../../components';
-import { InboxBell } from '../../screens/shared/InboxBell';
+import { IconButton, Screen } from '../../components/ui';
 import { spacing } from '../../theme';
+import { InboxBell } from '../inbox/InboxBell';
 
 /** The layout of an operations tab. `children` end with a list that scrolls by itself. */
 export function ConsoleScreen({ title, children }) {

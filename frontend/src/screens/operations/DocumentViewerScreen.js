@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { FilterPills, Screen, Text } from '../../components';
-import { useApplication } from '../../hooks/useDriverReview';
-import { useSingleSelection } from '../../hooks/useSelection';
+import { FilterPills, Screen, Text } from '../../components/ui';
+import { useSingleSelection } from '../../hooks/common/useSelection';
+import { useApplication } from '../../hooks/operations/useDriverReview';
 import { formatPlate } from '../../utils/format';
 import { DOCUMENT_PARTS } from '../../utils/onboardingSteps';
 import { ZoomableDocument } from './drivers/ZoomableDocument';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Screen, Text } from '../../components';
-import { useDriverWeekEarnings } from '../../hooks/useOperationsData';
+import { Screen, Text } from '../../components/ui';
+import { useDriverWeekEarnings } from '../../hooks/operations/useOperationsData';
 import { WeekSummary } from '../earnings/WeekSummary';
 
 export function DriverEarningsScreen({ navigation, route }) {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Divider, EmptyState, FilterPills, ListRow, PagedList } from '../../components';
-import { useApplications } from '../../hooks/useDriverReview';
-import { useSingleSelection } from '../../hooks/useSelection';
+import { Avatar, Divider, EmptyState, FilterPills, ListRow, PagedList } from '../../components/ui';
+import { useSingleSelection } from '../../hooks/common/useSelection';
+import { useApplications } from '../../hooks/operations/useDriverReview';
+import { formatDateAndTime } from '../../utils/chat/messageTime';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatPlate } from '../../utils/format';
-import { formatDateAndTime } from '../../utils/messageTime';
 import { ConsoleScreen } from './ConsoleScreen';
 
 const FILTERS = ['pending', 'approved', 'rejected'];
@@ -40,7 +40,7 @@ export function DriverQueueScreen({ navigation }) {
       <PagedList
         key={verification}
         query={query}
-        errorMessage={query.error && getErrorMessage(query.error)}
+        errorMessage={getErrorMessage(query.error)}
         emptyState={
           <EmptyState
             illustration="noDrivers"

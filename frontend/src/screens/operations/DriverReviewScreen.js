@@ -2,13 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Screen, Text } from '../../components';
-import { useAuthorizedImage } from '../../hooks/useAuthorizedImage';
-import { APPROVAL_CHECKS, useDriverApproval } from '../../hooks/useDriverApproval';
-import { useApplication, useQueuePosition } from '../../hooks/useDriverReview';
-import { VehicleCard } from '../../screens/shared/VehicleCard';
+import { Button, Screen, Text } from '../../components/ui';
+import { useAuthorizedImage } from '../../hooks/common/useAuthorizedImage';
+import {
+  APPROVAL_CHECKS,
+  useApplication,
+  useDriverApproval,
+  useQueuePosition,
+} from '../../hooks/operations/useDriverReview';
 import { spacing } from '../../theme';
-import { formatDateAndTime } from '../../utils/messageTime';
+import { formatDateAndTime } from '../../utils/chat/messageTime';
+import { VehicleCard } from '../ride/VehicleCard';
 import { ApplicationNotes, SamePlateDrivers } from './drivers/ApplicationNotes';
 import { CheckboxGroup } from './drivers/CheckboxGroup';
 import { DocumentGrid } from './drivers/DocumentGrid';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Screen, Text } from '../../components';
-import { useFareRules } from '../../hooks/useFareRules';
+import { Screen, Text } from '../../components/ui';
+import { useFareRules } from '../../hooks/operations/useFareRules';
 import { FareRuleCard } from './fares/FareRuleCard';
 import { LoadingScreen } from './LoadingScreen';
 

@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MapScreen, Notice } from '../../components';
-import { useIncident } from '../../hooks/useIncidents';
+import { MapScreen, Notice } from '../../components/ui';
+import { useIncident } from '../../hooks/operations/useIncidents';
 import { getErrorMessage } from '../../utils/errorMessage';
-import { formatIncidentPlace } from '../../utils/incidentLocations';
+import { formatIncidentPlace } from '../../utils/safety/incidentLocations';
 import { AlarmBannerProvider } from './incidents/AlarmBannerProvider';
 import { IncidentTitle } from './incidents/IncidentFrame';
 import { ShareLocationsButton } from './incidents/IncidentLocations';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, FilterPills, PagedList } from '../../components';
-import { useIncidents } from '../../hooks/useIncidents';
-import { useWorkload } from '../../hooks/useOperationsData';
-import { useSingleSelection } from '../../hooks/useSelection';
+import { EmptyState, FilterPills, PagedList } from '../../components/ui';
+import { useSingleSelection } from '../../hooks/common/useSelection';
+import { useIncidents } from '../../hooks/operations/useIncidents';
+import { useWorkload } from '../../hooks/operations/useOperationsData';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatFilterLabel } from '../../utils/filterLabel';
 import { ConsoleScreen } from './ConsoleScreen';
@@ -33,7 +33,7 @@ export function IncidentQueueScreen() {
       <PagedList
         key={filter}
         query={query}
-        errorMessage={query.error && getErrorMessage(query.error)}
+        errorMessage={getErrorMessage(query.error)}
         emptyState={
           <EmptyState
             illustration="support"

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Notice, Screen } from '../../components';
-import { useIncident } from '../../hooks/useIncidents';
+import { Notice, Screen } from '../../components/ui';
+import { useIncident } from '../../hooks/operations/useIncidents';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { AlarmBannerProvider } from './incidents/AlarmBannerProvider';
 import { ChatTranscript } from './incidents/ChatTranscript';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { ErrorState, Screen, Skeleton, SkeletonRows } from '../../components';
+import { ErrorState, Screen, Skeleton, SkeletonRows } from '../../components/ui';
 import { radii, sizes } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 

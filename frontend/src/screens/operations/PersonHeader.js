@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Text } from '../../components';
+import { Avatar, Text } from '../../components/ui';
 import { sizes, spacing } from '../../theme';
 import { StatusBadge } from './StatusBadge';
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Avatar, ListRow } from '../../components';
+import { Avatar, ListRow } from '../../components/ui';
 import { StatusBadge } from './StatusBadge';
 
 /** Opens her account. A `status` other than 'active' is shown as a badge. */

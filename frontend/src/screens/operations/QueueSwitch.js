@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Text, Touchable } from '../../components';
+import { Badge, Text, Touchable } from '../../components/ui';
 import { colors, sizes, spacing } from '../../theme';
 
 /** `openCounts` maps the name of each queue to its number of open items. */

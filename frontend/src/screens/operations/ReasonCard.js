@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Card, Text } from '../../components';
+import { Card, Text } from '../../components/ui';
 import { spacing } from '../../theme';
 
 /** An earlier decision and the reason that was given for it. */

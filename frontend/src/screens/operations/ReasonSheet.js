@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, ModalSheet, Notice, Text, TextField } from '../../components';
-import { useMessageForm } from '../../hooks/useMessageForm';
+import { Button, ModalSheet, Notice, Text, TextField } from '../../components/ui';
+import { useMessageForm } from '../../hooks/support/useMessageForm';
 
 const MAX_REASON_LENGTH = 500;
 

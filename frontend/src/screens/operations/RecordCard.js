@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Text } from '../../components';
+import { Button, Card, Text } from '../../components/ui';
 import { spacing } from '../../theme';
 
 /** The card of a ride, a fee, a refund or a report. `actions` are CardButtons after "Open ride". */

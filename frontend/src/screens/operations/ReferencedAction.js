@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ModalSheet, Notice, Text, TextField } from '../../components';
-import { useRecordAction } from '../../hooks/useOperationsDecisions';
+import { Button, ModalSheet, Notice, Text, TextField } from '../../components/ui';
+import { useRecordAction } from '../../hooks/operations/useOperationsDecisions';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { CardButton } from './RecordCard';
 

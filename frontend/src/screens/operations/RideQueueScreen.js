@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, FilterPills, PagedList } from '../../components';
-import { useActiveRides, useRefunds, useWorkload } from '../../hooks/useOperationsData';
-import { useSingleSelection } from '../../hooks/useSelection';
+import { EmptyState, FilterPills, PagedList } from '../../components/ui';
+import { useSingleSelection } from '../../hooks/common/useSelection';
+import { useActiveRides, useRefunds, useWorkload } from '../../hooks/operations/useOperationsData';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatFilterLabel } from '../../utils/filterLabel';
 import { ConsoleScreen } from './ConsoleScreen';
@@ -50,7 +50,7 @@ function ActiveRideList({ emptyState }) {
   return (
     <PagedList
       query={query}
-      errorMessage={query.error && getErrorMessage(query.error)}
+      errorMessage={getErrorMessage(query.error)}
       emptyState={emptyState}
       renderItem={({ item }) => <ActiveRideCard ride={item} />}
     />
@@ -62,7 +62,7 @@ function RefundList({ status, emptyState }) {
   return (
     <PagedList
       query={query}
-      errorMessage={query.error && getErrorMessage(query.error)}
+      errorMessage={getErrorMessage(query.error)}
       emptyState={emptyState}
       renderItem={({ item }) => <RefundCard refund={item} />}
     />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '../../components';
+import { Badge } from '../../components/ui';
 
 const STATUS_TONES = {
   pending: 'accent',

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useHaptics } from '../../hooks/useHaptics';
-import { useWorkload } from '../../hooks/useOperationsData';
+import { useHaptics } from '../../hooks/common/useHaptics';
+import { useWorkload } from '../../hooks/operations/useOperationsData';
 import { ConsoleScreen } from './ConsoleScreen';
 import { QueueSwitch } from './QueueSwitch';
 import { ReportQueue } from './reports/ReportQueue';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Checkbox, Notice } from '../../components';
 import { FareTerms, FareTermsSkeleton } from '../../components/booking/FareTerms';
 import { PaymentMethodPicker } from '../../components/payment/PaymentMethodPicker';
-import { useIsOffline } from '../../hooks/useIsOffline';
+import { Button, Checkbox, Notice } from '../../components/ui';
+import { useIsOffline } from '../../stores/connectionStore';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatRupees } from '../../utils/format';
 import { UnpaidTripsFooter } from './payment/UnpaidTripsFooter';

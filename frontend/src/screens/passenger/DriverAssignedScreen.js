@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Notice, Text } from '../../components';
 import { DriverCard } from '../../components/ride/DriverCard';
 import { RideCode } from '../../components/ride/RideCode';
-import { useIsShortScreen } from '../../components/useIsShortScreen';
-import { useAuthorizedImage } from '../../hooks/useAuthorizedImage';
-import { useDriverPosition } from '../../hooks/useDriverPosition';
-import { useRouteProgress } from '../../hooks/useRouteProgress';
+import { Notice, Text } from '../../components/ui';
+import { useIsShortScreen } from '../../components/ui/useIsShortScreen';
+import { useAuthorizedImage } from '../../hooks/common/useAuthorizedImage';
+import { useRouteProgress } from '../../hooks/ride/useRouteProgress';
+import { useDriverPosition } from '../../stores/rideStore';
 import { spacing } from '../../theme';
 import { formatDuration, getFirstName } from '../../utils/format';
 import { CancellationTerms } from './ride/CancellationTerms';

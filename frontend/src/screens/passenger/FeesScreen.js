@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, PagedList, Screen, Text } from '../../components';
-import { useFees } from '../../hooks/useFees';
-import { useRidesAwaitingPayment } from '../../hooks/useRidePayment';
+import { EmptyState, PagedList, Screen, Text } from '../../components/ui';
+import { useFees } from '../../hooks/payment/useFees';
+import { useRidesAwaitingPayment } from '../../hooks/payment/useRidePayment';
 import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
-import { PaymentDueNotice } from '../shared/PaymentDueNotice';
+import { PaymentDueNotice } from '../ride/PaymentDueNotice';
 import { DisputeSheet } from './fees/DisputeSheet';
 import { FeeCard } from './fees/FeeCard';
 
@@ -22,7 +22,7 @@ export function FeesScreen({ navigation }) {
     <Screen isScrollable={false} title={t('payment.fee.title')} onBack={() => navigation.goBack()}>
       <PagedList
         query={query}
-        errorMessage={query.error && getErrorMessage(query.error)}
+        errorMessage={getErrorMessage(query.error)}
         ListHeaderComponent={
           <View style={styles.list}>
             {dueRides.map((ride) => (

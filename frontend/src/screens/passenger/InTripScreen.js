@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Text } from '../../components';
 import { Plate } from '../../components/ride/Plate';
 import { TripProgress } from '../../components/ride/TripProgress';
-import { useAuthorizedImage } from '../../hooks/useAuthorizedImage';
-import { useDriverPosition } from '../../hooks/useDriverPosition';
-import { useRouteProgress } from '../../hooks/useRouteProgress';
-import { useServerNow } from '../../hooks/useServerNow';
+import { Avatar, Text } from '../../components/ui';
+import { useAuthorizedImage } from '../../hooks/common/useAuthorizedImage';
+import { useServerNow } from '../../hooks/common/useServerClock';
+import { useRouteProgress } from '../../hooks/ride/useRouteProgress';
+import { useDriverPosition } from '../../stores/rideStore';
 import { spacing } from '../../theme';
 import { ChangeDestinationButton } from './destination/ChangeDestinationButton';
 import { RideActions } from './ride/RideActions';

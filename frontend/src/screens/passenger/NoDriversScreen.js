@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Illustration, MapScreen, Skeleton, Text } from '../../components';
 import { RideMap } from '../../components/map/RideMap';
 import { RideTypeRow } from '../../components/ride/RideTypeRow';
-import { useIsShortScreen } from '../../components/useIsShortScreen';
-import { useConfig } from '../../hooks/useConfig';
-import { useRebooking } from '../../hooks/useRebooking';
+import { Button, Card, Illustration, MapScreen, Skeleton, Text } from '../../components/ui';
+import { useIsShortScreen } from '../../components/ui/useIsShortScreen';
+import { useRebooking } from '../../hooks/booking/useRideBooking';
+import { useConfig } from '../../hooks/common/useConfig';
 import { radii, sizes, spacing } from '../../theme';
 import { formatDuration, formatRupees } from '../../utils/format';
 import { RecentRideSosButton } from '../safety/SosButton';
-import { StopSharingNotice } from '../shared/StopSharingNotice';
+import { StopSharingNotice } from '../safety/StopSharingNotice';
 
 export function NoDriversScreen({ navigation, route }) {
   const { ride } = route.params;

@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Notice, Screen, Text, VehicleImage } from '../../components';
 import { TotalReductionNotice } from '../../components/payment/TotalReductionNotice';
 import { FareBreakdown } from '../../components/ride/FareBreakdown';
-import { useRatingForm } from '../../hooks/useRatingForm';
-import { useRidePayment } from '../../hooks/useRidePayment';
+import { Notice, Screen, Text, VehicleImage } from '../../components/ui';
+import { useRidePayment } from '../../hooks/payment/useRidePayment';
+import { useRatingForm } from '../../hooks/ride/useRatingForm';
 import { dismissRide } from '../../stores/rideStore';
 import { sizes, spacing } from '../../theme';
 import { formatRouteSummary, formatRupees } from '../../utils/format';
 import { preventWrapping } from '../../utils/preventWrapping';
+import { RatingFields } from '../ride/RatingFields';
 import { SosButton } from '../safety/SosButton';
-import { RatingFields } from '../shared/RatingFields';
-import { StopSharingNotice } from '../shared/StopSharingNotice';
+import { StopSharingNotice } from '../safety/StopSharingNotice';
 import { ReportButton } from '../support/ReportButton';
 import { PaymentFooter } from './payment/PaymentFooter';
 import { PaymentMethodRow } from './payment/PaymentMethodRow';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useStopSelection } from '../../hooks/useStopSelection';
-import { PinPicker } from '../../screens/shared/PinPicker';
+import { useStopSelection } from '../../hooks/booking/useStopSelection';
 import { useBookingStore } from '../../stores/bookingStore';
+import { PinPicker } from '../places/PinPicker';
 
 /** The route parameter `field` ('pickup' or 'drop') is the stop that is being chosen. */
 export function PinPickerScreen({ navigation, route }) {

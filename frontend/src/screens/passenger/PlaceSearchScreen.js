@@ -2,14 +2,13 @@ import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Pill, Screen } from '../../components';
 import { KnownPlaces } from '../../components/booking/KnownPlaces';
 import { PlaceResults } from '../../components/booking/PlaceResults';
 import { StopFields } from '../../components/booking/StopFields';
-import { usePickupSync } from '../../hooks/usePickupSync';
-import { usePlaceSearch } from '../../hooks/usePlaceSearch';
-import { useRecentPlaces, useSavedPlaces } from '../../hooks/useSavedPlaces';
-import { useStopSelection } from '../../hooks/useStopSelection';
+import { Pill, Screen } from '../../components/ui';
+import { usePlaceSearch } from '../../hooks/booking/usePlaces';
+import { usePickupSync, useStopSelection } from '../../hooks/booking/useStopSelection';
+import { useRecentPlaces, useSavedPlaces } from '../../hooks/profile/useSavedPlaces';
 import { useBookingStore } from '../../stores/bookingStore';
 import { spacing } from '../../theme';
 import { getSavedPlaceName, PLACE_KIND_ICONS } from '../../utils/savedPlace';

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, IconCircle, MapScreen, Notice, Text } from '../../components';
 import { RideMap } from '../../components/map/RideMap';
-import { useSafetyState } from '../../hooks/useSafetyState';
+import { Button, IconCircle, MapScreen, Notice, Text } from '../../components/ui';
+import { useSafetyState } from '../../hooks/safety/useSafetyState';
 import { reopenSafetyCheck } from '../../stores/safetyCheckStore';
 import { spacing } from '../../theme';
-import { getCancellationExplanation } from '../../utils/cancellationText';
+import { getCancellationExplanation } from '../../utils/ride/cancellationText';
 import { RecentRideSosButton } from '../safety/SosButton';
-import { StopSharingNotice } from '../shared/StopSharingNotice';
+import { StopSharingNotice } from '../safety/StopSharingNotice';
 import { CancellationFeeCard } from './ride/CancellationFeeCard';
 
 /** Explains a cancellation that the passenger did not choose, or a report that started no search. */

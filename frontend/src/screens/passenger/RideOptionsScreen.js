@@ -2,18 +2,18 @@ import { useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ErrorState, MapScreen, Text } from '../../components';
-import { BannerContext } from '../../components/BannerContext';
 import { RideOptionList, RideOptionSkeleton } from '../../components/booking/RideOptionList';
 import { RouteBar } from '../../components/booking/RouteBar';
 import { RideMap } from '../../components/map/RideMap';
-import { useIsShortScreen } from '../../components/useIsShortScreen';
-import { useRideBooking } from '../../hooks/useRideBooking';
-import { OfflinePill } from '../../screens/shared/OfflinePill';
+import { Button, ErrorState, MapScreen, Text } from '../../components/ui';
+import { BannerContext } from '../../components/ui/BannerContext';
+import { useIsShortScreen } from '../../components/ui/useIsShortScreen';
+import { useRideBooking } from '../../hooks/booking/useRideBooking';
 import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatRouteSummary } from '../../utils/format';
 import { decodePolyline } from '../../utils/geo';
+import { OfflinePill } from '../app/OfflinePill';
 import { BookingFooter } from './BookingFooter';
 
 /** On a short screen, one header row replaces the title, the map's labels and the offline banner. */

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Divider, MapScreen, Notice, ProgressBar, Text } from '../../components';
 import { RideMap } from '../../components/map/RideMap';
 import { RideTypeRow } from '../../components/ride/RideTypeRow';
 import { RouteStops } from '../../components/ride/RouteStops';
-import { useCancelRide } from '../../hooks/useCancelRide';
-import { useCountdown } from '../../hooks/useCountdown';
+import { Button, Card, Divider, MapScreen, Notice, ProgressBar, Text } from '../../components/ui';
+import { useCountdown } from '../../hooks/common/useServerClock';
+import { useCancelRide } from '../../hooks/ride/useCancellation';
 import { spacing } from '../../theme';
 import { formatCountdown, formatRupees } from '../../utils/format';
 import { RecentRideSosButton } from '../safety/SosButton';
-import { StopSharingNotice } from '../shared/StopSharingNotice';
+import { StopSharingNotice } from '../safety/StopSharingNotice';
 import { NewSearchNotice } from './ride/NewSearchNotice';
 
 export function SearchingScreen({ ride }) {

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet, Divider, ListRow } from '../../components';
-import { useSession } from '../../hooks/useSession';
+import { ConfirmSheet, Divider, ListRow } from '../../components/ui';
+import { useSession } from '../../stores/sessionStore';
 import { ProfileSection } from './ProfileSection';
 
 export function AccountActions() {

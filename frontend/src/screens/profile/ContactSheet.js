@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ModalSheet, Notice, TextField } from '../../components';
-import { useEmergencyContactForm } from '../../hooks/useEmergencyContactForm';
+import { Button, ModalSheet, Notice, TextField } from '../../components/ui';
+import { useEmergencyContactForm } from '../../hooks/profile/useEmergencyContactForm';
 import { NAME_LENGTH } from '../../utils/personName';
 
 /** Keeps the form's state while hidden, so closing the sheet by accident loses no text. */

@@ -1,8 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, ConfirmSheet, IconParagraph, Notice, Screen, Text } from '../../components';
-import { useAccountDeletion } from '../../hooks/useAccountDeletion';
+import {
+  Button,
+  Card,
+  ConfirmSheet,
+  IconParagraph,
+  Notice,
+  Screen,
+  Text,
+} from '../../components/ui';
+import { useAccountDeletion } from '../../hooks/profile/useAccountDeletion';
 import { colors, spacing } from '../../theme';
 
 const CONSEQUENCES = [

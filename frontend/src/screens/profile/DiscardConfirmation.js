@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { ConfirmSheet } from '../../components';
+import { ConfirmSheet } from '../../components/ui';
 
 /** While `hasUnsavedChanges`, asks before Back, Android's back button or a swipe closes the screen. */
 export function DiscardConfirmation({ hasUnsavedChanges }) {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Divider, ListRow, VehicleImage } from '../../components';
-import { useAuthorizedImage } from '../../hooks/useAuthorizedImage';
-import { useDriverProfile } from '../../hooks/useDriverProfile';
+import { Divider, ListRow, VehicleImage } from '../../components/ui';
+import { useAuthorizedImage } from '../../hooks/common/useAuthorizedImage';
+import { useDriverProfile } from '../../hooks/driver/useDriverProfile';
 import { sizes } from '../../theme';
 import { formatPlate } from '../../utils/format';
 import { Identity } from './Identity';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDriverPreferences } from '../../hooks/useDriverPreferences';
+import { useDriverPreferences } from '../../hooks/driver/useDriverProfile';
 import { ProfileSection } from './ProfileSection';
 import { SwitchRow } from './SwitchRow';
 

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { IconCircle, ListRow, Notice, Text, TextLink } from '../../components';
+import { IconCircle, ListRow, Notice, Text, TextLink } from '../../components/ui';
 import { spacing } from '../../theme';
-import { hasUnreachableContact } from '../../utils/emergencyContact';
 import { formatPhone } from '../../utils/phone';
+import { hasUnreachableContact } from '../../utils/safety/emergencyContact';
 import { ContactSheet } from './ContactSheet';
 import { NightSharing } from './NightSharing';
 import { ProfileSection } from './ProfileSection';

@@ -2,8 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Button, IconButton, ModalSheet, Notice, Text, TextField } from '../../components';
-import { useNameForm } from '../../hooks/useNameForm';
+import {
+  Avatar,
+  Button,
+  IconButton,
+  ModalSheet,
+  Notice,
+  Text,
+  TextField,
+} from '../../components/ui';
+import { useNameForm } from '../../hooks/profile/useProfileUpdate';
 import { sizes, spacing } from '../../theme';
 import { formatPhone } from '../../utils/phone';
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { Divider } from '../../components';
-import { useConfig } from '../../hooks/useConfig';
-import { useNightSharing } from '../../hooks/useNightSharing';
-import { hasUnreachableContact } from '../../utils/emergencyContact';
+import { Divider } from '../../components/ui';
+import { useConfig } from '../../hooks/common/useConfig';
+import { useNightSharing } from '../../hooks/profile/useEmergencyContactForm';
 import { formatTime } from '../../utils/format';
+import { hasUnreachableContact } from '../../utils/safety/emergencyContact';
 import { SwitchRow } from './SwitchRow';
 
 function formatHour(hour) {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Text } from '../../components';
+import { Card, Text } from '../../components/ui';
 import { spacing } from '../../theme';
 
 /** A card of rows under an optional heading. */

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Divider, ErrorState, ListRow, SkeletonRows } from '../../components';
-import { useSavedPlaces } from '../../hooks/useSavedPlaces';
+import { Divider, ErrorState, ListRow, SkeletonRows } from '../../components/ui';
+import { useSavedPlaces } from '../../hooks/profile/useSavedPlaces';
 import { getSavedPlaceName, PLACE_KIND_ICONS, UNIQUE_PLACE_KINDS } from '../../utils/savedPlace';
 import { ProfileSection } from './ProfileSection';
 

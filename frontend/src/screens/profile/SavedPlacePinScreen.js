@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { PinPicker } from '../../screens/shared/PinPicker';
+import { PinPicker } from '../places/PinPicker';
 
 /** Returns the pinned point to SavedPlace. The route parameter `place` is where the pin starts. */
 export function SavedPlacePinScreen({ navigation, route }) {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { RideMap } from '../../components/map/RideMap';
 import {
   Button,
   Card,
@@ -13,14 +14,13 @@ import {
   Screen,
   TextField,
   TextLink,
-} from '../../components';
-import { RideMap } from '../../components/map/RideMap';
-import { useSavedPlaceForm } from '../../hooks/useSavedPlaceForm';
-import { AddressSearch } from '../../screens/shared/AddressSearch';
+} from '../../components/ui';
+import { useSavedPlaceForm } from '../../hooks/profile/useSavedPlaces';
 import { radii, sizes, spacing } from '../../theme';
 import { NAME_LENGTH } from '../../utils/personName';
 import { getDistinctArea } from '../../utils/place';
 import { getSavedPlaceName } from '../../utils/savedPlace';
+import { AddressSearch } from '../places/AddressSearch';
 import { DiscardConfirmation } from './DiscardConfirmation';
 
 /**

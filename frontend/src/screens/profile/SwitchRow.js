@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Switch, Text } from '../../components';
-import { useHaptics } from '../../hooks/useHaptics';
+import { Switch, Text } from '../../components/ui';
+import { useHaptics } from '../../hooks/common/useHaptics';
 import { spacing } from '../../theme';
 
 export function SwitchRow({ label, description, onValueChange, ...switchProps }) {

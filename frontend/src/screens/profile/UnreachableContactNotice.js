@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionNotice } from '../../components/ActionNotice';
-import { useSession } from '../../hooks/useSession';
-import { hasUnreachableContact } from '../../utils/emergencyContact';
+import { ActionNotice } from '../../components/ui/ActionNotice';
+import { useSession } from '../../stores/sessionStore';
+import { hasUnreachableContact } from '../../utils/safety/emergencyContact';
 import { ContactSheet } from './ContactSheet';
 
 /** Asks the user to replace an emergency contact whose number cannot receive SMS. */

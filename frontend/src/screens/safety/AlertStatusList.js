@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Divider, ListRow } from '../../components';
-import { useSosTrackingStatus } from '../../hooks/useSosTracking';
+import { Badge, Divider, ListRow } from '../../components/ui';
+import { useSosTrackingStatus } from '../../hooks/safety/useActiveSos';
 import { LocationStatusRow } from './LocationStatusRow';
 
 const UNSENT_BADGE = { labelKey: 'unsent', tone: 'danger' };

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, CountdownRing, Notice, Text } from '../../components';
-import { useCountdown } from '../../hooks/useCountdown';
-import { useRepeatingAlert } from '../../hooks/useRepeatingAlert';
+import { Card, CountdownRing, Notice, Text } from '../../components/ui';
+import { useRepeatingAlert } from '../../hooks/common/useRepeatingAlert';
+import { useCountdown } from '../../hooks/common/useServerClock';
 import { dismissSafetyCheck } from '../../stores/safetyCheckStore';
 import { spacing } from '../../theme';
 import { SafetySheet } from './SafetySheet';
@@ -14,7 +14,7 @@ const ALERT_INTERVAL_MS = 5000;
  * The frame of every safety check: its reason, its deadline and a repeating haptic alert.
  *
  * @param {object} props
- * @param {import('../../services/apiTypes').components['schemas']['SafetyCheckView']} props.check
+ * @param {import('../../services/api/apiTypes').components['schemas']['SafetyCheckView']} props.check
  */
 export function CheckSheet({ check, title, errorMessage, actions, children }) {
   const { t } = useTranslation();

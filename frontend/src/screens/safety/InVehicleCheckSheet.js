@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components';
 import { Plate } from '../../components/ride/Plate';
-import { useInVehicleAnswer } from '../../hooks/useSafetyCheck';
+import { Button } from '../../components/ui';
+import { useInVehicleAnswer } from '../../hooks/safety/useSafetyCheck';
 import { spacing } from '../../theme';
 import { CheckSheet } from './CheckSheet';
 import { NeedHelpButton } from './NeedHelpButton';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Badge, ListRow } from '../../components';
-import { useLocationPermissionRequest } from '../../hooks/useLocationPermissionRequest';
-import { useSosTrackingStatus } from '../../hooks/useSosTracking';
+import { Badge, ListRow } from '../../components/ui';
+import { useLocationPermissionRequest } from '../../hooks/booking/useCurrentPlace';
+import { useSosTrackingStatus } from '../../hooks/safety/useActiveSos';
 import { refreshSosLocationAccess, requestSosLocationServices } from '../../stores/sosLifecycle';
 
 /** Says whether the phone's position reaches the server. If a setting prevents it, a press asks for it. */

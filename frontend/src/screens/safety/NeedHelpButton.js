@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components';
-import { useSosTrigger } from '../../hooks/useSosTrigger';
+import { Button } from '../../components/ui';
+import { useSosTrigger } from '../../hooks/safety/useSosTrigger';
 
 /** Raises SOS in one press, without the confirmation. */
 export function NeedHelpButton({ rideId }) {

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Divider, Icon, Text } from '../../components';
 import { VehicleIdentity } from '../../components/ride/VehicleIdentity';
+import { Card, Divider, Icon, Text } from '../../components/ui';
 import { spacing } from '../../theme';
 import { formatTime } from '../../utils/format';
 import { preventWrapping } from '../../utils/preventWrapping';
-import { formatCoordinates } from '../../utils/sos';
+import { formatCoordinates } from '../../utils/safety/sos';
 
 /** What the user reads out to the emergency operator. Any of the props can be unknown. */
 export function OperatorCard({ place, location, vehicle }) {

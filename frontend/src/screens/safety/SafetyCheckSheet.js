@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components';
-import { useOkayAnswer } from '../../hooks/useSafetyCheck';
-import { ShareTripButton } from '../../screens/shared/ShareTripButton';
+import { Button } from '../../components/ui';
+import { useOkayAnswer } from '../../hooks/safety/useSafetyCheck';
 import { CheckSheet } from './CheckSheet';
 import { NeedHelpButton } from './NeedHelpButton';
+import { ShareTripButton } from './ShareTripButton';
 
 /** Asks "Are you okay?" or "Reached safely?". */
 export function SafetyCheckSheet({ check }) {

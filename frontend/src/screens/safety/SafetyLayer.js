@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SheetHeaderContext, SheetSuspensionContext } from '../../components/SheetContext';
-import { useActiveSosAlert } from '../../hooks/useActiveSosAlert';
-import { useRideFreeSosRefetch } from '../../hooks/useSosAvailability';
-import { useSosResolution } from '../../hooks/useSosResolution';
-import { useVisibleSafetyCheck } from '../../hooks/useVisibleSafetyCheck';
+import { SheetHeaderContext, SheetSuspensionContext } from '../../components/ui/SheetContext';
+import { useActiveSosAlert, useSosResolution } from '../../hooks/safety/useActiveSos';
+import { useVisibleSafetyCheck } from '../../hooks/safety/useSafetyCheck';
+import { useRideFreeSosRefetch } from '../../hooks/safety/useSosTrigger';
 import { useSafetyCheckStore } from '../../stores/safetyCheckStore';
 import { useSessionStore } from '../../stores/sessionStore';
 import { useSosStore } from '../../stores/sosStore';

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { SheetFrame } from '../../components/SheetFrame';
-import { useAnnouncement } from '../../components/useAnnouncement';
-import { useHardwareBack } from '../../components/useHardwareBack';
+import { SheetFrame } from '../../components/ui/SheetFrame';
+import { useAnnouncement } from '../../components/ui/useAnnouncement';
+import { useHardwareBack } from '../../components/ui/useHardwareBack';
 
 /** Not a Modal: iOS refuses to present one while another is open or still closing. */
 export function SafetySheet({ title, footer, onClose, children }) {

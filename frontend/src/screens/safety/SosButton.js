@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '../../components';
-import { useActiveSosAlert } from '../../hooks/useActiveSosAlert';
-import { useCurrentRide } from '../../hooks/useCurrentRide';
-import { useSosAvailability } from '../../hooks/useSosAvailability';
+import { Button } from '../../components/ui';
+import { useActiveSosAlert } from '../../hooks/safety/useActiveSos';
+import { useSosAvailability } from '../../hooks/safety/useSosTrigger';
+import { useCurrentRide } from '../../stores/rideStore';
 import { openSosScreen, requestSosConfirmation } from '../../stores/sosStore';
 import { radii } from '../../theme';
 

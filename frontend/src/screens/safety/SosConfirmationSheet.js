@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Text } from '../../components';
-import { useSosTrigger } from '../../hooks/useSosTrigger';
+import { Button, Text } from '../../components/ui';
+import { useSosTrigger } from '../../hooks/safety/useSosTrigger';
 import { cancelSosConfirmation } from '../../stores/sosStore';
 import { sizes, spacing } from '../../theme';
 import { SafetySheet } from './SafetySheet';

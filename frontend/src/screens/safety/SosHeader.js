@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, IconButton, Text } from '../../components';
-import { useAnnouncement } from '../../components/useAnnouncement';
-import { useIsShortScreen } from '../../components/useIsShortScreen';
+import { Icon, IconButton, Text } from '../../components/ui';
+import { useAnnouncement } from '../../components/ui/useAnnouncement';
+import { useIsShortScreen } from '../../components/ui/useIsShortScreen';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { formatTime } from '../../utils/format';
 

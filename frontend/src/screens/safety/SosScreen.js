@@ -2,13 +2,13 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button, ConfirmSheet } from '../../components';
-import { PinnedFooter } from '../../components/PinnedFooter';
-import { useBottomPadding } from '../../components/useBottomPadding';
-import { useHardwareBack } from '../../components/useHardwareBack';
-import { useScrollOverflow } from '../../components/useScrollOverflow';
-import { useActiveSos } from '../../hooks/useActiveSos';
-import { useEmergencyCall } from '../../hooks/useEmergencyCall';
+import { Button, ConfirmSheet } from '../../components/ui';
+import { PinnedFooter } from '../../components/ui/PinnedFooter';
+import { useBottomPadding } from '../../components/ui/useBottomPadding';
+import { useHardwareBack } from '../../components/ui/useHardwareBack';
+import { useScrollOverflow } from '../../components/ui/useScrollOverflow';
+import { useActiveSos } from '../../hooks/safety/useActiveSos';
+import { useEmergencyCall } from '../../hooks/safety/useSosTrigger';
 import { closeSosScreen, markSafe } from '../../stores/sosStore';
 import { colors, spacing } from '../../theme';
 import { AlertStatusList } from './AlertStatusList';
@@ -44,7 +44,7 @@ export function SosScreen({ alert }) {
           teamStatus={sos.teamStatus}
         />
       </ScrollView>
-      <PinnedFooter isContentCut={isOverflowing}>
+      <PinnedFooter isContentOverflowing={isOverflowing}>
         <Button
           variant="danger"
           isEmergency

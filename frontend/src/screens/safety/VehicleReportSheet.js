@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Notice, Text } from '../../components';
+import { Button, Card, Notice, Text } from '../../components/ui';
 import { closeVehicleReport } from '../../stores/safetyCheckStore';
 import { formatPlate } from '../../utils/format';
 import { preventWrapping } from '../../utils/preventWrapping';

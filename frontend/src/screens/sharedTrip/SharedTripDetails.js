@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { Divider, ListRow, Notice, Text } from '../../components';
 import { Plate } from '../../components/ride/Plate';
 import { RouteStops } from '../../components/ride/RouteStops';
 import { TripProgress } from '../../components/ride/TripProgress';
-import { useServerNow } from '../../hooks/useServerNow';
+import { Divider, ListRow, Notice, Text } from '../../components/ui';
+import { useServerNow } from '../../hooks/common/useServerClock';
 import { formatTime } from '../../utils/format';
-import { hasUnresolvedSos } from '../../utils/sharedTrip';
+import { hasUnresolvedSos } from '../../utils/safety/sharedTrip';
 import { SosLocations } from './SosLocations';
 import { SosSummary } from './SosSummary';
 

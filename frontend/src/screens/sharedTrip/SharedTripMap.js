@@ -1,6 +1,6 @@
 import { RideMap } from '../../components/map/RideMap';
-import { useServerNow } from '../../hooks/useServerNow';
-import { buildVehicleMarker, calculateStaleAgeS } from '../../utils/positionAge';
+import { useServerNow } from '../../hooks/common/useServerClock';
+import { buildVehicleMarker, calculateStaleAgeS } from '../../utils/ride/positionAge';
 
 export function SharedTripMap({ trip, bottomInset }) {
   const now = useServerNow();

@@ -10,12 +10,12 @@ import {
   Screen,
   Skeleton,
   SkeletonRows,
-} from '../../components';
-import { useEmergencyCall } from '../../hooks/useEmergencyCall';
-import { useSharedTrip } from '../../hooks/useSharedTrip';
+} from '../../components/ui';
+import { useSharedTrip } from '../../hooks/safety/useSharedTrip';
+import { useEmergencyCall } from '../../hooks/safety/useSosTrigger';
 import { sizes, spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
-import { getSosPhase, hasUnresolvedSos } from '../../utils/sharedTrip';
+import { getSosPhase, hasUnresolvedSos } from '../../utils/safety/sharedTrip';
 import { RecentRideSosButton } from '../safety/SosButton';
 import { EmergencyCallButton } from '../support/EmergencyCallButton';
 import { SharedTripDetails } from './SharedTripDetails';

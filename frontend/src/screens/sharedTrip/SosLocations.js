@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconCircle, ListRow, Notice, Text } from '../../components';
 import { Plate } from '../../components/ride/Plate';
-import { useServerNow } from '../../hooks/useServerNow';
+import { IconCircle, ListRow, Notice, Text } from '../../components/ui';
+import { useServerNow } from '../../hooks/common/useServerClock';
 import { sizes, spacing } from '../../theme';
 import { formatElapsedTime } from '../../utils/elapsedTime';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { RideMap } from '../../components/map/RideMap';
-import { useServerNow } from '../../hooks/useServerNow';
+import { useServerNow } from '../../hooks/common/useServerClock';
 import { formatElapsedTime } from '../../utils/elapsedTime';
-import { calculateStaleAgeS } from '../../utils/positionAge';
+import { calculateStaleAgeS } from '../../utils/ride/positionAge';
 
 /** Fits the sharer and the vehicle, not the route, and labels each with its age. */
 export function SosMap({ trip, bottomInset }) {

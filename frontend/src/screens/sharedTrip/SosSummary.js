@@ -2,13 +2,13 @@ import { isToday } from 'date-fns/isToday';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Text } from '../../components';
-import { useAnnouncement } from '../../components/useAnnouncement';
-import { useEmergencyCall } from '../../hooks/useEmergencyCall';
+import { Icon, Text } from '../../components/ui';
+import { useAnnouncement } from '../../components/ui/useAnnouncement';
+import { useEmergencyCall } from '../../hooks/safety/useSosTrigger';
 import { colors, radii, spacing } from '../../theme';
+import { formatDateAndTime } from '../../utils/chat/messageTime';
 import { formatTime } from '../../utils/format';
-import { formatDateAndTime } from '../../utils/messageTime';
-import { getSosPhase } from '../../utils/sharedTrip';
+import { getSosPhase } from '../../utils/safety/sharedTrip';
 
 const APPEARANCE_BY_PHASE = {
   active: { icon: 'alarm-light', background: 'danger', foreground: 'textInverse' },

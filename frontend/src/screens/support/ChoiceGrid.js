@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Icon, Notice, Text } from '../../components';
-import { useHaptics } from '../../hooks/useHaptics';
+import { Card, Icon, Notice, Text } from '../../components/ui';
+import { useHaptics } from '../../hooks/common/useHaptics';
 import { spacing } from '../../theme';
 
 /** A radio group in two columns. `icons` maps each value to its icon, in display order. */

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmSheet } from '../../components';
-import { useDisputedFee, useTicketClosure } from '../../hooks/useTickets';
+import { Button, ConfirmSheet } from '../../components/ui';
+import { useDisputedFee, useTicketClosure } from '../../hooks/support/useTickets';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatRupees } from '../../utils/format';
 
@@ -35,7 +35,7 @@ export function CloseTicketButton({ ticket }) {
         isVisible={isConfirming}
         title={t('support.closure.title')}
         message={getMessage()}
-        errorMessage={closure.error && getErrorMessage(closure.error)}
+        errorMessage={getErrorMessage(closure.error)}
         confirmLabel={t('support.closure.confirm')}
         cancelLabel={t('support.closure.cancel')}
         isLoading={closure.isPending}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components';
-import { useEmergencyCall } from '../../hooks/useEmergencyCall';
+import { Button } from '../../components/ui';
+import { useEmergencyCall } from '../../hooks/safety/useSosTrigger';
 
 /** For screens that cannot bring help at once, such as a ticket form or a failed launch. */
 export function EmergencyCallButton() {

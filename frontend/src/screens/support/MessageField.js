@@ -1,4 +1,4 @@
-import { TextField } from '../../components';
+import { TextField } from '../../components/ui';
 
 /** `form` is the result of useMessageForm. */
 export function MessageField({ form, label, placeholder }) {

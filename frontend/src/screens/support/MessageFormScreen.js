@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button, Notice, Screen } from '../../components';
+import { Button, Notice, Screen } from '../../components/ui';
 
 /** The frame of a full-page form. `form` is the result of useMessageForm. */
 export function MessageFormScreen({ title, submitLabel, form, children }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useNewTicketForm } from '../../hooks/useTickets';
+import { useNewTicketForm } from '../../hooks/support/useTickets';
 import { CATEGORY_ICONS } from './categoryIcons';
 import { ChoiceGrid } from './ChoiceGrid';
 import { EmergencyCallButton } from './EmergencyCallButton';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components';
-import { useSession } from '../../hooks/useSession';
+import { Button } from '../../components/ui';
+import { useSession } from '../../stores/sessionStore';
 
 export function ReportButton({ rideId, ...buttonProps }) {
   const { t } = useTranslation();

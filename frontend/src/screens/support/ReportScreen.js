@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../components';
-import { useReportForm } from '../../hooks/useReportForm';
-import { useSession } from '../../hooks/useSession';
+import { Notice } from '../../components/ui';
+import { useReportForm } from '../../hooks/support/useMessageForm';
+import { useSession } from '../../stores/sessionStore';
 import { ChoiceGrid } from './ChoiceGrid';
 import { EmergencyCallButton } from './EmergencyCallButton';
 import { MessageField } from './MessageField';

@@ -9,9 +9,9 @@ import {
   ModalSheet,
   SkeletonRows,
   Text,
-} from '../../components';
-import { useRideHistory } from '../../hooks/useRideHistory';
-import { SheetButton } from '../../screens/shared/SheetButton';
+} from '../../components/ui';
+import { SheetButton } from '../../components/ui/SheetButton';
+import { useRideHistory } from '../../hooks/ride/useRide';
 import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { LinkedRideRow, RideRow } from './RideRow';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, VehicleImage } from '../../components';
-import { useRide } from '../../hooks/useRide';
+import { ListRow, VehicleImage } from '../../components/ui';
+import { useRide } from '../../hooks/ride/useRide';
 import { sizes } from '../../theme';
-import { formatDateAndTime } from '../../utils/messageTime';
+import { formatDateAndTime } from '../../utils/chat/messageTime';
 
 export function RideRow({ ride, ...rowProps }) {
   return (

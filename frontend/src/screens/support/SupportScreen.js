@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, EmptyState, Screen } from '../../components';
-import { InboxBell } from '../../screens/shared/InboxBell';
+import { Button, EmptyState, Screen } from '../../components/ui';
 import { spacing } from '../../theme';
+import { InboxBell } from '../inbox/InboxBell';
 import { TicketList } from './TicketList';
 
 export function SupportScreen({ navigation }) {

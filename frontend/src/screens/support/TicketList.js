@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Card, IconCircle, PagedList, Text } from '../../components';
-import { useSession } from '../../hooks/useSession';
-import { useTickets } from '../../hooks/useTickets';
+import { Badge, Card, IconCircle, PagedList, Text } from '../../components/ui';
+import { useTickets } from '../../hooks/support/useTickets';
+import { useSession } from '../../stores/sessionStore';
 import { spacing } from '../../theme';
+import { formatTimeOrDate } from '../../utils/chat/messageTime';
 import { getErrorMessage } from '../../utils/errorMessage';
-import { formatTimeOrDate } from '../../utils/messageTime';
 import { CATEGORY_ICONS } from './categoryIcons';
 
 /** The user's own tickets, or every user's for operations. `status` is an optional filter. */
@@ -16,7 +16,7 @@ export function TicketList({ status, emptyState }) {
   return (
     <PagedList
       query={query}
-      errorMessage={query.error && getErrorMessage(query.error)}
+      errorMessage={getErrorMessage(query.error)}
       emptyState={emptyState}
       renderItem={({ item }) => <TicketCard ticket={item} />}
     />

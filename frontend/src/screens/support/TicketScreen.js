@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ErrorState, Screen, SkeletonRows, Text } from '../../components';
-import { MessageComposer } from '../../components/MessageComposer';
-import { useSession } from '../../hooks/useSession';
-import { useTicket, useTicketReplyForm } from '../../hooks/useTickets';
+import { ErrorState, Screen, SkeletonRows, Text } from '../../components/ui';
+import { MessageComposer } from '../../components/ui/MessageComposer';
+import { useTicket, useTicketReplyForm } from '../../hooks/support/useTickets';
+import { useSession } from '../../stores/sessionStore';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { CloseTicketButton } from './CloseTicketButton';
 import { TicketThread } from './TicketThread';

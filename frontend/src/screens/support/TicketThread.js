@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Avatar, Card, ListRow, Notice } from '../../components';
-import { MessageBubble } from '../../components/MessageBubble';
-import { ThreadScrollView } from '../../components/ThreadScrollView';
-import { DisputedFeeRow } from '../../screens/shared/DisputedFeeRow';
+import { Avatar, Card, ListRow, Notice } from '../../components/ui';
+import { MessageBubble } from '../../components/ui/MessageBubble';
+import { ThreadScrollView } from '../../components/ui/ThreadScrollView';
 import { spacing } from '../../theme';
-import { formatDateAndTime } from '../../utils/messageTime';
+import { formatDateAndTime } from '../../utils/chat/messageTime';
+import { DisputedFeeRow } from './DisputedFeeRow';
 import { LinkedRideRow } from './RideRow';
 
 export function TicketThread({ ticket, isOwner, onRefresh }) {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createBookingServer, openPlaceSearch, typeDestination } from '../../support/booking';
-import { buildConfig } from '../../support/factories';
+import { buildConfig } from '../../support/factories/index';
 import { renderApp } from '../../support/renderApp';
 
 const CREDIT = '© OpenStreetMap contributors';

@@ -8,7 +8,7 @@ import { MapProvider } from '../../../src/components/map/MapContext';
 import { DropMarker, VehicleMarker } from '../../../src/components/map/markers';
 import { RideMap } from '../../../src/components/map/RideMap';
 import { PhoneMap } from '../../../src/device/PhoneMap';
-import { DROP, PICKUP } from '../../support/factories';
+import { DROP, PICKUP } from '../../support/factories/index';
 import { advanceTime } from '../../support/timers';
 
 jest.mock('react-native-reanimated', () => ({

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import hindiAuth from '../../../src/locales/hi/auth.json';
 import hindiCommon from '../../../src/locales/hi/common.json';
-import { buildSentCode, buildTime, buildUser } from '../../support/factories';
+import { buildSentCode, buildTime, buildUser } from '../../support/factories/index';
 import { createFakeServer, ErrorReply, failConnection, timeOut } from '../../support/fakeServer';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';

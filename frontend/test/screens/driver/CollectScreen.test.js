@@ -1,10 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderDriverApp } from '../../support/driver';
-import { buildCompletedRide, buildOffer, buildPayment, buildTime } from '../../support/factories';
+import {
+  buildCompletedRide,
+  buildOffer,
+  buildPayment,
+  buildTime,
+} from '../../support/factories/index';
+import { buildFee, buildUpiRide } from '../../support/factories/payments';
 import { failConnection } from '../../support/fakeServer';
 import { pressButton } from '../../support/interactions';
-import { buildFee, buildUpiRide } from '../../support/payments';
 
 const CONFIRMATION_ROUTE = 'POST /rides/ride-1/cash-confirmation';
 

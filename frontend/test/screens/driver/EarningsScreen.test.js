@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderDriverApp } from '../../support/driver';
-import { buildEarning, buildWeekEarnings } from '../../support/earnings';
-import { buildPage } from '../../support/factories';
+import { buildEarning, buildWeekEarnings } from '../../support/factories/earnings';
+import { buildPage } from '../../support/factories/index';
 import { ErrorReply } from '../../support/fakeServer';
 import { pressButton, pressByRole } from '../../support/interactions';
 

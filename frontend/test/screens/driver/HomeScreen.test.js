@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { checkConnection } from '../../../src/stores/connectionStore';
 import { buildPastOffer, renderDriverApp } from '../../support/driver';
-import { buildDriverProfile, buildPage } from '../../support/factories';
+import { buildDriverProfile, buildPage } from '../../support/factories/index';
 import { failConnection } from '../../support/fakeServer';
 import { pressButton, pressByRole } from '../../support/interactions';
 

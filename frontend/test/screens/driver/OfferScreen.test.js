@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { syncServerClock } from '../../../src/services/serverClock';
 import { renderDriverApp } from '../../support/driver';
-import { buildAssignedRide, buildOffer, buildTime } from '../../support/factories';
+import { buildAssignedRide, buildOffer, buildTime } from '../../support/factories/index';
 import { ErrorReply, failConnection } from '../../support/fakeServer';
 import { pressButton } from '../../support/interactions';
 

@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 
 import { useOnboardingStore } from '../../../src/stores/onboardingStore';
 import { renderDriverApp } from '../../support/driver';
-import { buildDriverProfile } from '../../support/factories';
+import { buildDriverProfile } from '../../support/factories/index';
 import { createFakeCamera } from '../../support/fakeCamera';
 import { ErrorReply, failConnection } from '../../support/fakeServer';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { renderDriverApp } from '../../support/driver';
-import { buildAssignedRide, buildCancelledRide, PICKUP } from '../../support/factories';
+import { buildAssignedRide, buildCancelledRide, PICKUP } from '../../support/factories/index';
 import { failConnection } from '../../support/fakeServer';
 import { pressButton } from '../../support/interactions';
 

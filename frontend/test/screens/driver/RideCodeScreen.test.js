@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderDriverApp } from '../../support/driver';
-import { buildAssignedRide, buildStartedRide, buildTime } from '../../support/factories';
+import { buildAssignedRide, buildStartedRide, buildTime } from '../../support/factories/index';
 import { ErrorReply, failConnection } from '../../support/fakeServer';
 import { enterText, pressButton } from '../../support/interactions';
-import { waitOutPressGuard } from '../../support/timers';
+import { advancePastPressGuard } from '../../support/timers';
 
 const START_ROUTE = 'POST /rides/ride-1/start';
 
@@ -25,7 +25,7 @@ describe('ride code', () => {
     await renderAtPickup();
 
     await enterText('Ride code', '482');
-    await waitOutPressGuard();
+    await advancePastPressGuard();
 
     expect(screen.getByRole('button', { name: 'Start trip' })).toBeDisabled();
   });
@@ -77,7 +77,7 @@ describe('ride code', () => {
     await renderAtPickup({ codeLockedUntil: buildTime(-1) });
 
     await enterText('Ride code', '4821');
-    await waitOutPressGuard();
+    await advancePastPressGuard();
 
     expect(screen.getByRole('button', { name: 'Start trip' })).toBeEnabled();
   });

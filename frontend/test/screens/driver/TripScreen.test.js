@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { PassengerRow } from '../../../src/screens/driver/ride/PassengerRow';
-import { getNewestPing } from '../../../src/services/tracking';
+import { getNewestPing } from '../../../src/services/tracking/tracking';
 import { relaunchOffline } from '../../support/connection';
 import { renderDriverApp } from '../../support/driver';
 import {
@@ -10,7 +10,7 @@ import {
   buildTime,
   DROP,
   PICKUP,
-} from '../../support/factories';
+} from '../../support/factories/index';
 import { ErrorReply, failConnection } from '../../support/fakeServer';
 import { pressButton, pressByText } from '../../support/interactions';
 import { advanceTime } from '../../support/timers';

@@ -6,10 +6,10 @@ import {
   buildCancelledRide,
   buildStartedRide,
   buildTime,
-} from '../../support/factories';
+} from '../../support/factories/index';
 import { ErrorReply, failConnection } from '../../support/fakeServer';
 import { pressButton, pressByRole } from '../../support/interactions';
-import { advanceTime, waitOutPressGuard } from '../../support/timers';
+import { advanceTime, advancePastPressGuard } from '../../support/timers';
 
 const CANCEL_ROUTE = 'POST /rides/ride-1/cancel';
 const ARRIVE_ROUTE = 'POST /rides/ride-1/arrive';
@@ -49,7 +49,7 @@ describe('cancellation by the driver', () => {
     await renderRide(buildAssignedRide());
 
     await pressButton('Cancel ride');
-    await waitOutPressGuard();
+    await advancePastPressGuard();
 
     expect(screen.getByRole('button', { name: 'Yes, cancel ride' })).toBeDisabled();
   });
@@ -94,7 +94,7 @@ describe('cancellation by the driver', () => {
     await selectReason('She didn’t come');
 
     await advanceTime(6000);
-    await waitOutPressGuard();
+    await advancePastPressGuard();
 
     expect(screen.getByRole('button', { name: 'Yes, cancel ride' })).toBeEnabled();
   });

@@ -4,7 +4,11 @@ import { Linking } from 'react-native';
 
 import { setAppState } from '../../support/appState';
 import { renderDriverApp } from '../../support/driver';
-import { buildAssignedRide, buildCancelledRide, buildStartedRide } from '../../support/factories';
+import {
+  buildAssignedRide,
+  buildCancelledRide,
+  buildStartedRide,
+} from '../../support/factories/index';
 import { pressButton, pressByRole } from '../../support/interactions';
 
 jest.mock('expo-keep-awake', () => ({

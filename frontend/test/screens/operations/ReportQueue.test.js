@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPage, buildWorkload } from '../../support/factories';
+import { buildPage, buildWorkload } from '../../support/factories/index';
+import { buildNotice } from '../../support/factories/messages';
+import { buildReport, buildReportDetail } from '../../support/factories/operations';
 import { ErrorReply } from '../../support/fakeServer';
 import { pressButton, pressByRole } from '../../support/interactions';
-import { buildNotice } from '../../support/messages';
 import { renderConsole } from '../../support/operations';
-import { buildReport, buildReportDetail } from '../../support/operationsFactories';
 
 const DECISION_ROUTE = 'PUT /ops/reports/report-1/status';
 

@@ -7,12 +7,12 @@ import {
   buildPage,
   buildTime,
   buildWorkload,
-} from '../../support/factories';
+} from '../../support/factories/index';
+import { buildCompletionQuote, buildRefund } from '../../support/factories/operations';
 import { ErrorReply, failConnection } from '../../support/fakeServer';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { renderConsole } from '../../support/operations';
-import { buildCompletionQuote, buildRefund } from '../../support/operationsFactories';
-import { waitOutPressGuard } from '../../support/timers';
+import { advancePastPressGuard } from '../../support/timers';
 
 function buildActiveRide(status) {
   return buildAssignedRide({ status, statusTimes: { [status]: buildTime() } });
@@ -98,7 +98,7 @@ describe('completing a trip', () => {
     await openCompletion();
 
     await enterText(FARE_LABEL, text);
-    await waitOutPressGuard();
+    await advancePastPressGuard();
 
     expect(screen.getByText('Enter whole rupees, from ₹1 to ₹266.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Complete and charge' })).toBeDisabled();
@@ -171,7 +171,7 @@ describe('refunds', () => {
     await pressButton('Mark refunded');
 
     const button = await screen.findByRole('button', { name: 'Yes, it was sent' });
-    await waitOutPressGuard();
+    await advancePastPressGuard();
     expect(button).toBeDisabled();
   });
 

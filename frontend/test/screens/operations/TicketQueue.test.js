@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCancelledRide, buildPage } from '../../support/factories';
+import { buildCancelledRide, buildPage } from '../../support/factories/index';
+import { buildAccount } from '../../support/factories/operations';
+import { buildFee, buildFeeDetail } from '../../support/factories/payments';
+import { buildAnsweredTicket, buildTicket, summarizeTicket } from '../../support/factories/tickets';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { OPERATIONS_CHANGED, renderConsole } from '../../support/operations';
-import { buildAccount } from '../../support/operationsFactories';
-import { buildFee, buildFeeDetail } from '../../support/payments';
-import { buildAnsweredTicket, buildTicket, summarizeTicket } from '../../support/tickets';
 
 async function renderTicketQueue(replies) {
   const ticketsByStatus = { open: [summarizeTicket(buildTicket())], closed: [] };

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { buildWeekEarnings } from '../../support/earnings';
+import { buildWeekEarnings } from '../../support/factories/earnings';
 import {
   buildCancelledRide,
   buildCompletedRide,
@@ -10,16 +10,16 @@ import {
   buildTime,
   buildUser,
   buildWorkload,
-} from '../../support/factories';
-import { enterText, pressButton, pressByRole } from '../../support/interactions';
-import { renderConsole } from '../../support/operations';
+} from '../../support/factories/index';
 import {
   buildAccount,
   buildReportDetail,
   summarizeAccount,
-} from '../../support/operationsFactories';
-import { buildFee, buildFeeDetail } from '../../support/payments';
-import { waitOutPressGuard } from '../../support/timers';
+} from '../../support/factories/operations';
+import { buildFee, buildFeeDetail } from '../../support/factories/payments';
+import { enterText, pressButton, pressByRole } from '../../support/interactions';
+import { renderConsole } from '../../support/operations';
+import { advancePastPressGuard } from '../../support/timers';
 
 async function openAccount(account, replies) {
   const server = await renderConsole({
@@ -203,7 +203,7 @@ describe('AccountScreen', () => {
     await pressButton('Suspend account');
 
     await enterText('Reason', '  ');
-    await waitOutPressGuard();
+    await advancePastPressGuard();
 
     expect(screen.getByRole('button', { name: 'Suspend' })).toBeDisabled();
   });

@@ -1,12 +1,12 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { getDevice } from '../../../src/services/device';
-import { buildPage, buildWorkload } from '../../support/factories';
+import { buildPage, buildWorkload } from '../../support/factories/index';
+import { buildApplication } from '../../support/factories/operations';
 import { ErrorReply, failConnection } from '../../support/fakeServer';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { OPERATIONS_CHANGED, renderConsole } from '../../support/operations';
-import { buildApplication } from '../../support/operationsFactories';
-import { waitOutPressGuard } from '../../support/timers';
+import { advancePastPressGuard } from '../../support/timers';
 
 const APPROVAL_ROUTE = 'POST /ops/drivers/driver-1/approval';
 const REJECTION_ROUTE = 'POST /ops/drivers/driver-1/rejection';
@@ -98,7 +98,7 @@ describe('DriverReviewScreen', () => {
     await tickAllChecks();
 
     await pressByRole('checkbox', 'ID shows a woman');
-    await waitOutPressGuard();
+    await advancePastPressGuard();
 
     expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
   });
@@ -162,7 +162,7 @@ describe('DriverReviewScreen', () => {
     await pressButton('Reject');
 
     await enterText('Reason', 'The photo is blurred.');
-    await waitOutPressGuard();
+    await advancePastPressGuard();
 
     expect(screen.getByRole('button', { name: 'Reject application' })).toBeDisabled();
   });

@@ -3,14 +3,14 @@ import { setStringAsync } from 'expo-clipboard';
 import { Linking, Share } from 'react-native';
 import MapView from 'react-native-maps';
 
-import { buildTime } from '../../support/factories';
 import {
   buildIncident,
   buildIncidentPage,
   buildLocation,
   CURRENT_VEHICLE,
   RIDE_FREE_FIELDS,
-} from '../../support/incidents';
+} from '../../support/factories/incidents';
+import { buildTime } from '../../support/factories/index';
 import { INCIDENT_ROUTE, openIncident, renderAlerts } from '../../support/incidentScreens';
 import { pressButton } from '../../support/interactions';
 import { OPERATIONS_CHANGED, renderConsole } from '../../support/operations';

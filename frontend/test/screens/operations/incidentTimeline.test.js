@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { getDevice } from '../../../src/services/device';
-import { buildWorkload } from '../../support/factories';
+import { buildIncident, buildIncidentEvent } from '../../support/factories/incidents';
+import { buildWorkload } from '../../support/factories/index';
 import { ErrorReply } from '../../support/fakeServer';
-import { buildIncident, buildIncidentEvent } from '../../support/incidents';
 import {
   INCIDENT_ROUTE,
   openIncident,

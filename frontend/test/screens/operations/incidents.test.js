@@ -2,9 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { getDevice } from '../../../src/services/device';
-import { buildPage, buildTime, buildWorkload } from '../../support/factories';
+import {
+  buildIncident,
+  buildIncidentEvent,
+  buildIncidentPage,
+} from '../../support/factories/incidents';
+import { buildPage, buildTime, buildWorkload } from '../../support/factories/index';
 import { failConnection } from '../../support/fakeServer';
-import { buildIncident, buildIncidentEvent, buildIncidentPage } from '../../support/incidents';
 import {
   INCIDENT_ROUTE,
   openIncident,

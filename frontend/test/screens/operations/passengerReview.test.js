@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPage } from '../../support/factories';
-import { buildIncident, REPORTER } from '../../support/incidents';
+import { buildIncident, REPORTER } from '../../support/factories/incidents';
+import { buildPage } from '../../support/factories/index';
+import { buildAccount } from '../../support/factories/operations';
 import { openIncident } from '../../support/incidentScreens';
 import { pressButton } from '../../support/interactions';
-import { buildAccount } from '../../support/operationsFactories';
 
 const INCIDENT = buildIncident({ incidentType: 'repeated_reports', priority: 1 });
 

@@ -5,7 +5,7 @@ import {
   buildCancelledRide,
   buildCompletedRide,
   buildPage,
-} from '../../support/factories';
+} from '../../support/factories/index';
 import { pressButton, pressByRole } from '../../support/interactions';
 import { renderConsole } from '../../support/operations';
 

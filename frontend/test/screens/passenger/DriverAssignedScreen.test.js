@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { disconnectServer } from '../../support/connection';
-import { buildAssignedRide, buildTime } from '../../support/factories';
+import { buildAssignedRide, buildTime } from '../../support/factories/index';
 import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 import { simulateShortScreen } from '../../support/screenSize';

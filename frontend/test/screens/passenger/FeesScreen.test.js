@@ -1,10 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { offerUpi } from '../../support/booking';
-import { buildPage, buildPayment } from '../../support/factories';
+import { buildPage, buildPayment } from '../../support/factories/index';
+import {
+  buildCheckout,
+  buildFee,
+  buildFeeDetail,
+  CHECKOUT_URL,
+} from '../../support/factories/payments';
 import { failConnection } from '../../support/fakeServer';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
-import { buildCheckout, buildFee, buildFeeDetail, CHECKOUT_URL } from '../../support/payments';
 import { renderApp } from '../../support/renderApp';
 
 const DISPUTE_ROUTE = 'POST /fees/fee-1/dispute';

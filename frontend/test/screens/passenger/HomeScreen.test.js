@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 
 import { createFakeLocation } from '../../../dev/fakes/location';
 import { setAppState } from '../../support/appState';
-import { DROP } from '../../support/factories';
+import { DROP } from '../../support/factories/index';
 import { createAndroidLocation } from '../../support/fakeDevice';
 import { createFakeServer, failConnection } from '../../support/fakeServer';
 import { pressButton } from '../../support/interactions';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { checkConnection } from '../../../src/stores/connectionStore';
-import { buildStartedRide, buildTime } from '../../support/factories';
+import { buildStartedRide, buildTime } from '../../support/factories/index';
 import { renderApp } from '../../support/renderApp';
 import { advanceTime } from '../../support/timers';
 

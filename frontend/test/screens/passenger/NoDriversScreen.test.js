@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildQuote, buildQuoteOption, buildSlowReply } from '../../support/booking';
-import { buildCancelledRide, buildRide } from '../../support/factories';
+import { buildCancelledRide, buildRide } from '../../support/factories/index';
 import { createFakeServer, failConnection } from '../../support/fakeServer';
 import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCompletedRide, buildPayment } from '../../support/factories';
+import { buildCompletedRide, buildPayment } from '../../support/factories/index';
 import { failConnection } from '../../support/fakeServer';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';

@@ -6,7 +6,7 @@ import {
   openRideOptions,
   typeDestination,
 } from '../../support/booking';
-import { DROP } from '../../support/factories';
+import { DROP } from '../../support/factories/index';
 import { failConnection } from '../../support/fakeServer';
 import { enterText, pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';

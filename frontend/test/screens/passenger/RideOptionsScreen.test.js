@@ -7,11 +7,11 @@ import {
   createBookingServer,
   openRideOptions,
 } from '../../support/booking';
-import { buildRide } from '../../support/factories';
+import { buildRide } from '../../support/factories/index';
 import { ErrorReply, failConnection, timeOut } from '../../support/fakeServer';
 import { pressButton, pressByRole } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-import { waitOutPressGuard } from '../../support/timers';
+import { advancePastPressGuard } from '../../support/timers';
 
 let server;
 let notifications;
@@ -129,7 +129,7 @@ describe('booking', () => {
     await openRideOptions();
 
     const button = await screen.findByRole('button', { name: 'Book Mini, ₹125' });
-    await waitOutPressGuard();
+    await advancePastPressGuard();
     expect(button).toBeDisabled();
   });
 

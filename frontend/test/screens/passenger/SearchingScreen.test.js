@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCancelledRide, buildRide, buildTime } from '../../support/factories';
+import { buildCancelledRide, buildRide, buildTime } from '../../support/factories/index';
 import { failConnection } from '../../support/fakeServer';
 import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeBattery } from '../../../dev/fakes/battery';
 import { useBatteryOfferStore } from '../../../src/stores/batteryOfferStore';
-import { buildStartedRide, buildUser } from '../../support/factories';
+import { buildStartedRide, buildUser } from '../../support/factories/index';
 import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 import { advanceTime } from '../../support/timers';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createBookingServer, offerUpi, openRideOptions } from '../../support/booking';
-import { buildRide, buildTime } from '../../support/factories';
+import { buildRide, buildTime } from '../../support/factories/index';
 import { ErrorReply } from '../../support/fakeServer';
 import { pressButton, pressByRole } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';

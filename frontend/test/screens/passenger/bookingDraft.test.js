@@ -6,7 +6,7 @@ import {
   offerUpi,
   openRideOptions,
 } from '../../support/booking';
-import { buildCancelledRide, buildRide } from '../../support/factories';
+import { buildCancelledRide, buildRide } from '../../support/factories/index';
 import { pressButton, pressByRole } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 

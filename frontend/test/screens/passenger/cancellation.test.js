@@ -6,7 +6,7 @@ import {
   buildRide,
   buildStartedRide,
   buildTime,
-} from '../../support/factories';
+} from '../../support/factories/index';
 import { ErrorReply, failConnection } from '../../support/fakeServer';
 import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';

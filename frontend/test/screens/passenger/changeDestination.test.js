@@ -6,11 +6,11 @@ import {
   buildTime,
   buildUser,
   PICKUP,
-} from '../../support/factories';
+} from '../../support/factories/index';
 import { createFakeServer, ErrorReply, failConnection, timeOut } from '../../support/fakeServer';
 import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-import { advanceTime, waitOutPressGuard } from '../../support/timers';
+import { advanceTime, advancePastPressGuard } from '../../support/timers';
 
 const QUOTE_ROUTE = 'POST /rides/ride-1/destination-quotes';
 const CHANGE_ROUTE = 'PUT /rides/ride-1/destination';
@@ -159,7 +159,7 @@ describe('changing the destination', () => {
     await openQuote(new ErrorReply(422, 'trip_too_long'));
 
     expect(await screen.findByText(/That trip is too long/)).toBeOnTheScreen();
-    await waitOutPressGuard();
+    await advancePastPressGuard();
     expect(screen.getByRole('button', { name: 'Accept new fare' })).toBeDisabled();
   });
 

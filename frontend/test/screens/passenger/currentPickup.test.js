@@ -8,7 +8,7 @@ import {
   openRideOptions,
   typeDestination,
 } from '../../support/booking';
-import { buildCancelledRide, buildRide, DROP, PICKUP } from '../../support/factories';
+import { buildCancelledRide, buildRide, DROP, PICKUP } from '../../support/factories/index';
 import { createAndroidLocation } from '../../support/fakeDevice';
 import { pressButton, pressByRole } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildAssignedRide, buildCancelledRide, buildRide } from '../../support/factories';
+import { buildAssignedRide, buildCancelledRide, buildRide } from '../../support/factories/index';
 import { failConnection } from '../../support/fakeServer';
 import { pressButton, pressByRole } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createBookingServer, openRideOptions } from '../../support/booking';
-import { buildRide } from '../../support/factories';
+import { buildRide } from '../../support/factories/index';
 import { failConnection } from '../../support/fakeServer';
 import { pressButton, pressByRole } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';

@@ -8,7 +8,7 @@ import {
   buildTime,
   DROP,
   PICKUP,
-} from '../../support/factories';
+} from '../../support/factories/index';
 import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 import { advanceTime } from '../../support/timers';

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import * as textModule from '../../../src/components/Text';
-import { buildAssignedRide, buildStartedRide, buildTime, PICKUP } from '../../support/factories';
+import * as textModule from '../../../src/components/ui/Text';
+import {
+  buildAssignedRide,
+  buildStartedRide,
+  buildTime,
+  PICKUP,
+} from '../../support/factories/index';
 import { renderApp } from '../../support/renderApp';
 import { advanceTime } from '../../support/timers';
 

@@ -1,9 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { offerUpi } from '../../support/booking';
-import { buildCompletedRide, buildPage, buildTime } from '../../support/factories';
+import { buildCompletedRide, buildPage, buildTime } from '../../support/factories/index';
+import {
+  buildCheckout,
+  buildFee,
+  buildUpiRide,
+  CHECKOUT_URL,
+} from '../../support/factories/payments';
 import { pressButton } from '../../support/interactions';
-import { buildCheckout, buildFee, buildUpiRide, CHECKOUT_URL } from '../../support/payments';
 import { renderApp } from '../../support/renderApp';
 
 const METHOD_ROUTE = 'PUT /rides/ride-1/payment-method';

@@ -7,7 +7,7 @@ import {
   openPlaceSearch,
   typeDestination,
 } from '../../support/booking';
-import { buildRide, buildSavedPlace, DROP, PICKUP } from '../../support/factories';
+import { buildRide, buildSavedPlace, DROP, PICKUP } from '../../support/factories/index';
 import { pressButton, pressByRole } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 

@@ -3,10 +3,10 @@ import { Dimensions } from 'react-native';
 
 import { createBookingServer } from '../../support/booking';
 import { disconnectServer } from '../../support/connection';
-import { buildSavedPlace, PICKUP } from '../../support/factories';
+import { buildSavedPlace, PICKUP } from '../../support/factories/index';
 import { pressButton, pressByRole } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-import { waitOutPressGuard } from '../../support/timers';
+import { advancePastPressGuard } from '../../support/timers';
 
 let server;
 
@@ -35,7 +35,7 @@ describe('ride options on a short screen', () => {
     await pressByRole('checkbox', 'A woman traveller will ride');
 
     await disconnectServer(server);
-    await waitOutPressGuard();
+    await advancePastPressGuard();
 
     expect(screen.getByRole('button', { name: /^Book Mini/ })).toBeDisabled();
   });

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildQuote, createBookingServer, offerUpi, openRideOptions } from '../../support/booking';
-import { buildPage } from '../../support/factories';
+import { buildPage } from '../../support/factories/index';
+import { buildFeeDetail, buildUpiRide } from '../../support/factories/payments';
 import { ErrorReply } from '../../support/fakeServer';
 import { pressButton, pressByRole } from '../../support/interactions';
-import { buildFeeDetail, buildUpiRide } from '../../support/payments';
 import { renderApp } from '../../support/renderApp';
 
 const REFUSING_QUOTE = buildQuote({ unpaidTripsAmount: 279 });

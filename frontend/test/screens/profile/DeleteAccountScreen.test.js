@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { ErrorReply, failConnection } from '../../support/fakeServer';
 import { pressButton } from '../../support/interactions';
 import { openProfile } from '../../support/profile';
-import { waitOutPressGuard } from '../../support/timers';
+import { advancePastPressGuard } from '../../support/timers';
 
 let server;
 let device;
@@ -33,7 +33,7 @@ it('explains a blocker and disables deletion', async () => {
   await pressButton('Delete account');
 
   expect(await screen.findByText(/A ride hasn’t been paid yet/)).toBeOnTheScreen();
-  await waitOutPressGuard();
+  await advancePastPressGuard();
   expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
 });
 

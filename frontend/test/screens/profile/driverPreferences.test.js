@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderDriverApp } from '../../support/driver';
-import { buildDriverProfile } from '../../support/factories';
+import { buildDriverProfile } from '../../support/factories/index';
 import { failConnection } from '../../support/fakeServer';
 import { pressByRole } from '../../support/interactions';
 

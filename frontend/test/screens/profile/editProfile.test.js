@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildUser } from '../../support/factories';
+import { buildUser } from '../../support/factories/index';
 import { ErrorReply, failConnection } from '../../support/fakeServer';
 import { enterText, pressButton } from '../../support/interactions';
 import { openProfile } from '../../support/profile';

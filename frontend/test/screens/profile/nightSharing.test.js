@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildUser } from '../../support/factories';
+import { buildUser } from '../../support/factories/index';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { openProfile } from '../../support/profile';
 

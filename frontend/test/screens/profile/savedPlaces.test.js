@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createBookingServer } from '../../support/booking';
-import { buildSavedPlace } from '../../support/factories';
+import { buildSavedPlace } from '../../support/factories/index';
 import { ErrorReply } from '../../support/fakeServer';
 import { enterText, pressButton } from '../../support/interactions';
 import { openProfile } from '../../support/profile';

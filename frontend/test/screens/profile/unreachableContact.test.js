@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeBattery } from '../../../dev/fakes/battery';
-import { buildStartedRide, buildUser } from '../../support/factories';
+import { buildStartedRide, buildUser } from '../../support/factories/index';
 import { enterText, pressButton } from '../../support/interactions';
 import { openProfile } from '../../support/profile';
 import { renderApp } from '../../support/renderApp';

@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 
 import { relaunchOffline } from '../../support/connection';
 import { renderDriverApp } from '../../support/driver';
-import { buildSafetyState, buildSos, buildTime } from '../../support/factories';
+import { buildSafetyState, buildSos, buildTime } from '../../support/factories/index';
 import { pressButton, pressByRole } from '../../support/interactions';
 import { raiseSos } from '../../support/sos';
 import { advanceTime } from '../../support/timers';

@@ -8,7 +8,7 @@ import {
   buildRide,
   buildSafetyCheck,
   buildSafetyState,
-} from '../../support/factories';
+} from '../../support/factories/index';
 import { ErrorReply, failConnection } from '../../support/fakeServer';
 import { pressButton, pressByRole } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';

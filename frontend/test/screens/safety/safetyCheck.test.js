@@ -1,7 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { buildSafetyCheck, buildSafetyState, buildSos, buildTime } from '../../support/factories';
+import {
+  buildSafetyCheck,
+  buildSafetyState,
+  buildSos,
+  buildTime,
+} from '../../support/factories/index';
 import { failConnection } from '../../support/fakeServer';
 import { pressButton } from '../../support/interactions';
 import { raiseSos, renderTrip, SOS_ROUTE, updateSafetyState } from '../../support/sos';

@@ -11,7 +11,7 @@ import {
   buildStartedRide,
   buildTime,
   buildUser,
-} from '../../support/factories';
+} from '../../support/factories/index';
 import { createFakeServer, ErrorReply, timeOut } from '../../support/fakeServer';
 import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';

@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { startApp } from '../../../src/startApp';
 import { setAppState } from '../../support/appState';
 import { disconnectServer, emitNetInfoChange } from '../../support/connection';
-import { buildSafetyCheck, buildSafetyState, buildSos } from '../../support/factories';
+import { buildSafetyCheck, buildSafetyState, buildSos } from '../../support/factories/index';
 import { createAndroidLocation } from '../../support/fakeDevice';
 import { failConnection, timeOut } from '../../support/fakeServer';
 import { pressButton } from '../../support/interactions';

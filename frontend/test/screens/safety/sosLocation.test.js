@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createFakeLocation } from '../../../dev/fakes/location';
-import { buildAssignedRide, buildSos, buildTime } from '../../support/factories';
+import { buildAssignedRide, buildSos, buildTime } from '../../support/factories/index';
 import { failConnection } from '../../support/fakeServer';
 import { pressButton } from '../../support/interactions';
 import {

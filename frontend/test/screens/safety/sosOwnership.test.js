@@ -10,7 +10,7 @@ import {
   buildSos,
   buildStartedRide,
   buildTime,
-} from '../../support/factories';
+} from '../../support/factories/index';
 import { installFakeDevice } from '../../support/fakeDevice';
 import { createFakeServer, failConnection } from '../../support/fakeServer';
 import { pressButton } from '../../support/interactions';

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { buildCancelledRide, buildPage } from '../../support/factories';
+import { buildCancelledRide, buildPage } from '../../support/factories/index';
+import { buildTicket, buildTicketMessage } from '../../support/factories/tickets';
 import { createFakeServer, ErrorReply, timeOut } from '../../support/fakeServer';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-import { buildTicket, buildTicketMessage } from '../../support/tickets';
 
 const TEXT_LABEL = 'Tell us what happened';
 

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderDriverApp } from '../../support/driver';
-import { buildCompletedRide, buildPage, buildPayment } from '../../support/factories';
+import { buildCompletedRide, buildPage, buildPayment } from '../../support/factories/index';
+import { buildReport } from '../../support/factories/operations';
 import { createFakeServer, failConnection } from '../../support/fakeServer';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
-import { buildReport } from '../../support/operationsFactories';
 import { renderApp } from '../../support/renderApp';
 
 const REPORT_ROUTE = 'POST /rides/ride-1/reports';

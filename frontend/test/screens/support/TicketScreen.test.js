@@ -1,11 +1,11 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { buildAssignedRide, buildPage } from '../../support/factories';
+import { buildAssignedRide, buildPage } from '../../support/factories/index';
+import { buildAnsweredTicket, buildTicket, summarizeTicket } from '../../support/factories/tickets';
 import { createFakeServer, ErrorReply, failConnection } from '../../support/fakeServer';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-import { buildAnsweredTicket, buildTicket, summarizeTicket } from '../../support/tickets';
 
 const TICKET_ROUTE = 'GET /tickets/ticket-1';
 const REPLY_ROUTE = 'POST /tickets/ticket-1/messages';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { ConfirmSheet, Skeleton, Switch, Text } from '../../../components';
-import { useAvailability } from '../../../hooks/useAvailability';
-import { useIsOffline } from '../../../hooks/useIsOffline';
+import { ConfirmSheet, Skeleton, Switch, Text } from '../../../components/ui';
+import { useAvailability } from '../../../hooks/driver/useAvailability';
+import { useIsOffline } from '../../../stores/connectionStore';
 import { colors, radii, shadows, sizes, spacing } from '../../../theme';
 import { LocationDisclosureSheet } from './LocationDisclosureSheet';
 

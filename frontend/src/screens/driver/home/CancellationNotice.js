@@ -1,13 +1,12 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ModalSheet, Notice, Text } from '../../../components';
-import { useCurrentRide } from '../../../hooks/useCurrentRide';
-import { useHaptics } from '../../../hooks/useHaptics';
-import { dismissRide } from '../../../stores/rideStore';
+import { Button, ModalSheet, Notice, Text } from '../../../components/ui';
+import { useHaptics } from '../../../hooks/common/useHaptics';
+import { dismissRide, useCurrentRide } from '../../../stores/rideStore';
 import { showToast } from '../../../stores/toastStore';
-import { getCancellationExplanation } from '../../../utils/cancellationText';
 import { formatRupees } from '../../../utils/format';
+import { getCancellationExplanation } from '../../../utils/ride/cancellationText';
 
 export function CancellationNotice() {
   const ride = useCurrentRide();

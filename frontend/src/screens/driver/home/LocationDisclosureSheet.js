@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconParagraph, ModalSheet } from '../../../components';
+import { Button, IconParagraph, ModalSheet } from '../../../components/ui';
 
 const TOPIC_ICONS = { purpose: 'map-pin', choice: 'check-circle', alerts: 'bell' };
 

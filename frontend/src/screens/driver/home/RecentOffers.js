@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ErrorState, ListRow, SkeletonRows, Text, TextLink } from '../../../components';
-import { useIsShortScreen } from '../../../components/useIsShortScreen';
-import { usePastOffers } from '../../../hooks/usePastOffers';
+import { ErrorState, ListRow, SkeletonRows, Text, TextLink } from '../../../components/ui';
+import { useIsShortScreen } from '../../../components/ui/useIsShortScreen';
+import { usePastOffers } from '../../../hooks/driver/useOffer';
 import { sizes } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errorMessage';
 import { PastOfferRow } from '../PastOfferRow';

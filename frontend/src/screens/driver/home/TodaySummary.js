@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Divider, ErrorState, IconButton, Skeleton, Text } from '../../../components';
-import { useTodayEarnings } from '../../../hooks/useTodayEarnings';
+import { Card, Divider, ErrorState, IconButton, Skeleton, Text } from '../../../components/ui';
+import { useTodayEarnings } from '../../../hooks/driver/useEarnings';
 import { spacing, typography } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errorMessage';
 import { formatRupees } from '../../../utils/format';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Button, Card, IconCircle, Notice, Text } from '../../../components';
-import { useOnboardingDraft, useOpenOnboarding } from '../../../hooks/useOnboarding';
+import { Badge, Button, Card, IconCircle, Notice, Text } from '../../../components/ui';
+import { useOnboardingDraft, useOpenOnboarding } from '../../../hooks/driver/useOnboarding';
 import { spacing } from '../../../theme';
-import { formatDateAndTime } from '../../../utils/messageTime';
+import { formatDateAndTime } from '../../../utils/chat/messageTime';
 
 const APPEARANCES = {
   missing: { name: 'shield-check', tone: 'accent' },

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Text } from '../../../components';
+import { Icon, Text } from '../../../components/ui';
 import { colors, radii, sizes, spacing } from '../../../theme';
 
 const TIP_ICONS = { framing: 'maximize', light: 'sun', detail: 'eye' };

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, ListRow } from '../../../components';
+import { Badge, ListRow } from '../../../components/ui';
 import { DOCUMENT_PARTS } from '../../../utils/onboardingSteps';
 
 const PART_ICONS = {

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ErrorState, Notice, Screen, SkeletonRows, Text } from '../../../components';
-import { useDriverProfile } from '../../../hooks/useDriverProfile';
-import { useOpenOnboarding } from '../../../hooks/useOnboarding';
-import { VehicleCard } from '../../../screens/shared/VehicleCard';
+import { ErrorState, Notice, Screen, SkeletonRows, Text } from '../../../components/ui';
+import { useDriverProfile } from '../../../hooks/driver/useDriverProfile';
+import { useOpenOnboarding } from '../../../hooks/driver/useOnboarding';
 import { spacing } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errorMessage';
+import { VehicleCard } from '../../ride/VehicleCard';
 import { VerificationAction, VerificationStatus } from '../home/VerificationStatus';
 import { DocumentList } from './DocumentList';
 

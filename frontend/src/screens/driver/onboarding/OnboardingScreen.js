@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useOnboardingDraft, useOnboardingSteps } from '../../../hooks/useOnboarding';
+import { useOnboardingDraft, useOnboardingSteps } from '../../../hooks/driver/useOnboarding';
 import { PhotoStep } from './PhotoStep';
 import { SummaryStep } from './SummaryStep';
 import { VehicleStep } from './VehicleStep';

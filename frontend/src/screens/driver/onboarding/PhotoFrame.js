@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import cardGuide from '../../../../assets/images/photo-guide-card.png';
 import certificateGuide from '../../../../assets/images/photo-guide-certificate.png';
 import faceGuide from '../../../../assets/images/photo-guide-face.png';
-import { useIsShortScreen } from '../../../components/useIsShortScreen';
+import { useIsShortScreen } from '../../../components/ui/useIsShortScreen';
 import { colors, radii, sizes } from '../../../theme';
 
 const GUIDE_IMAGES = {

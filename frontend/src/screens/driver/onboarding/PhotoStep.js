@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmSheet, Notice, Text } from '../../../components';
-import { useDocumentCapture, useDocumentPhotoUri } from '../../../hooks/useDocumentPhoto';
-import { useOnboardingDraft } from '../../../hooks/useOnboarding';
+import { Button, ConfirmSheet, Notice, Text } from '../../../components/ui';
+import { useDocumentCapture, useDocumentPhotoUri } from '../../../hooks/driver/useDocuments';
+import { useOnboardingDraft } from '../../../hooks/driver/useOnboarding';
 import { CaptureTips } from './CaptureTips';
 import { PhotoFrame } from './PhotoFrame';
 import { StepLayout } from './StepLayout';

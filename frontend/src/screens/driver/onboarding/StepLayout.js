@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { Screen, StepProgress, Text } from '../../../components';
-import { useOnboardingDraft } from '../../../hooks/useOnboarding';
+import { Screen, StepProgress, Text } from '../../../components/ui';
+import { useOnboardingDraft } from '../../../hooks/driver/useOnboarding';
 import { spacing } from '../../../theme';
 
 /** The header shows the position of `part` in the draft, when the draft has several. */

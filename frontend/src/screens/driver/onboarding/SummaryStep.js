@@ -2,11 +2,10 @@ import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ListRow, Notice, ProgressBar, Text, VehicleImage } from '../../../components';
-import { useDocumentPhotoUri } from '../../../hooks/useDocumentPhoto';
-import { useDocumentUpload } from '../../../hooks/useDocumentUpload';
-import { useDriverProfile } from '../../../hooks/useDriverProfile';
-import { useOnboardingDraft } from '../../../hooks/useOnboarding';
+import { Button, ListRow, Notice, ProgressBar, Text, VehicleImage } from '../../../components/ui';
+import { useDocumentPhotoUri, useDocumentUpload } from '../../../hooks/driver/useDocuments';
+import { useDriverProfile } from '../../../hooks/driver/useDriverProfile';
+import { useOnboardingDraft } from '../../../hooks/driver/useOnboarding';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errorMessage';
 import { formatPlate } from '../../../utils/format';

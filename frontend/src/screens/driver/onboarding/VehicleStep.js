@@ -2,11 +2,11 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Notice, Text, TextField, VehicleImage } from '../../../components';
-import { useHaptics } from '../../../hooks/useHaptics';
-import { useVehicleForm } from '../../../hooks/useVehicleForm';
+import { Button, Card, Notice, Text, TextField, VehicleImage } from '../../../components/ui';
+import { useHaptics } from '../../../hooks/common/useHaptics';
+import { useVehicleForm } from '../../../hooks/driver/useOnboarding';
 import { sizes, spacing } from '../../../theme';
-import { MAX_MODEL_LENGTH } from '../../../utils/vehicle';
+import { MAX_MODEL_LENGTH } from '../../../utils/ride/vehicle';
 import { StepLayout } from './StepLayout';
 
 const RIDE_TYPES = ['auto', 'mini', 'sedan'];

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconCircle, Text } from '../../../components';
+import { IconCircle, Text } from '../../../components/ui';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import { formatRupees } from '../../../utils/format';
 

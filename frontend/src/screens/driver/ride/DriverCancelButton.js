@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../../components';
-import { useCancelRide } from '../../../hooks/useCancelRide';
-import { useCountdown } from '../../../hooks/useCountdown';
-import { CancellationSheet } from '../../../screens/shared/CancellationSheet';
-import { SheetButton } from '../../../screens/shared/SheetButton';
+import { Notice } from '../../../components/ui';
+import { SheetButton } from '../../../components/ui/SheetButton';
+import { useCountdown } from '../../../hooks/common/useServerClock';
+import { useCancelRide } from '../../../hooks/ride/useCancellation';
 import { formatCountdown } from '../../../utils/format';
+import { CancellationSheet } from '../../ride/CancellationSheet';
 
 const APPROACH_REASONS = ['felt_unsafe', 'vehicle_problem', 'pickup_unreachable', 'other'];
 const REASONS_BY_STATUS = {

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ConfirmSheet, Notice } from '../../../components';
 import { RideLegMap } from '../../../components/ride/RideLegMap';
-import { useDirections } from '../../../hooks/useDirections';
-import { useOwnProgress } from '../../../hooks/useOwnProgress';
-import { RideMapScreen } from '../../../screens/shared/RideMapScreen';
+import { Button, ConfirmSheet, Notice } from '../../../components/ui';
+import { useDirections } from '../../../hooks/common/useExternalApps';
+import { useOwnProgress } from '../../../hooks/driver/useOwnPosition';
 import { spacing } from '../../../theme';
+import { RideMapScreen } from '../../ride/RideMapScreen';
 import { TrackingNotice } from '../TrackingNotice';
 import { PassengerRow } from './PassengerRow';
 import { SecondaryActions } from './SecondaryActions';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '../../../components';
-import { useCancelRide } from '../../../hooks/useCancelRide';
-import { SheetButton } from '../../../screens/shared/SheetButton';
+import { ConfirmSheet } from '../../../components/ui';
+import { SheetButton } from '../../../components/ui/SheetButton';
+import { useCancelRide } from '../../../hooks/ride/useCancellation';
 
 export function NoWomanTravellerButton({ ride }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Text } from '../../../components';
+import { Avatar, Text } from '../../../components/ui';
 import { spacing } from '../../../theme';
 import { formatRupees } from '../../../utils/format';
-import { ContactIconButtons } from '../../contact/ContactActions';
+import { ContactIconButtons } from '../../chat/ContactActions';
 
 export function PassengerRow({ ride, style }) {
   const { t } = useTranslation();

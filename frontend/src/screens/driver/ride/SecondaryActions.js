@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ShareTripButton } from '../../../screens/shared/ShareTripButton';
 import { spacing } from '../../../theme';
+import { ShareTripButton } from '../../safety/ShareTripButton';
 import { DriverCancelButton } from './DriverCancelButton';
 
 export function SecondaryActions({ ride }) {

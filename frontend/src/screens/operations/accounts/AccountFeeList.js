@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, Notice, PagedList } from '../../../components';
 import { FeeStatusBadge } from '../../../components/payment/FeeStatusBadge';
-import { useAccountFees } from '../../../hooks/useOperationsData';
+import { ListRow, Notice, PagedList } from '../../../components/ui';
+import { useAccountFees } from '../../../hooks/operations/useOperationsData';
+import { formatDateAndTime } from '../../../utils/chat/messageTime';
 import { getErrorMessage } from '../../../utils/errorMessage';
 import { formatRupees } from '../../../utils/format';
-import { formatDateAndTime } from '../../../utils/messageTime';
 import { ConfirmedAction } from '../ConfirmedAction';
 import { RecordCard } from '../RecordCard';
 import { ReferencedAction } from '../ReferencedAction';
@@ -16,7 +16,7 @@ export function AccountFeeList({ userId, ...listProps }) {
   return (
     <PagedList
       query={query}
-      errorMessage={query.error && getErrorMessage(query.error)}
+      errorMessage={getErrorMessage(query.error)}
       renderItem={({ item }) => <AccountFeeCard fee={item} />}
       {...listProps}
     />

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PagedList } from '../../../components';
 import { HistoryItem } from '../../../components/ride/HistoryItem';
-import { useAccountRides } from '../../../hooks/useOperationsData';
+import { PagedList } from '../../../components/ui';
+import { useAccountRides } from '../../../hooks/operations/useOperationsData';
 import { hasEnded } from '../../../stores/rideStore';
 import { spacing } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errorMessage';
@@ -34,7 +34,7 @@ export function AccountRideList({ userId, cancelCause, ...listProps }) {
   return (
     <PagedList
       query={query}
-      errorMessage={query.error && getErrorMessage(query.error)}
+      errorMessage={getErrorMessage(query.error)}
       renderItem={renderRide}
       {...listProps}
     />

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ListRow, Notice, TextLink } from '../../../components';
-import { useDialler } from '../../../hooks/useDialler';
-import { useSignInUnlock } from '../../../hooks/useOperationsDecisions';
+import { ListRow, Notice, TextLink } from '../../../components/ui';
+import { useDialler } from '../../../hooks/common/useExternalApps';
+import { useSignInUnlock } from '../../../hooks/operations/useOperationsDecisions';
 import { formatDate, formatMonth, formatPlate, formatTime } from '../../../utils/format';
 import { formatPhone } from '../../../utils/phone';
 import { PersonHeader } from '../PersonHeader';

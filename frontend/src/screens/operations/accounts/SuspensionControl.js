@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components';
-import { useSuspensionChange } from '../../../hooks/useOperationsDecisions';
+import { Button } from '../../../components/ui';
+import { useSuspensionChange } from '../../../hooks/operations/useOperationsDecisions';
 import { ReasonSheet } from '../ReasonSheet';
 
 const SUSPEND = { name: 'suspend', icon: 'slash', variant: 'danger' };

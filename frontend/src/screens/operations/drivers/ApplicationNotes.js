@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Card, ListRow, Notice, Text } from '../../../components';
+import { Avatar, Card, ListRow, Notice, Text } from '../../../components/ui';
 import { ReasonCard } from '../ReasonCard';
 
 /** The approved name, a suspension, and the current or previous rejection. */

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Checkbox, Text } from '../../../components';
+import { Checkbox, Text } from '../../../components/ui';
 import { spacing } from '../../../theme';
 
 /** `selection` is the result of `useSelection`. */

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Card, Icon, Text } from '../../../components';
+import { Badge, Card, Icon, Text } from '../../../components/ui';
 import { colors, sizes, spacing } from '../../../theme';
 import { DOCUMENT_PARTS } from '../../../utils/onboardingSteps';
 import { DocumentImage } from './DocumentImage';

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Icon, Text } from '../../../components';
-import { useAuthorizedImage } from '../../../hooks/useAuthorizedImage';
+import { Icon, Text } from '../../../components/ui';
+import { useAuthorizedImage } from '../../../hooks/common/useAuthorizedImage';
 import { colors, spacing } from '../../../theme';
 
 /** Give it `key={url}`, so that the next document starts in the loading state. */

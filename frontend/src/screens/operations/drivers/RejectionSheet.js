@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../../components';
-import { useDriverRejection } from '../../../hooks/useDriverReview';
-import { useSelection } from '../../../hooks/useSelection';
+import { Notice } from '../../../components/ui';
+import { useSelection } from '../../../hooks/common/useSelection';
+import { useDriverRejection } from '../../../hooks/operations/useDriverReview';
 import { saveMessageDraft, useMessageDraftStore } from '../../../stores/messageDraftStore';
 import { DOCUMENT_PARTS } from '../../../utils/onboardingSteps';
 import { ReasonSheet } from '../ReasonSheet';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ResumableZoom } from 'react-native-zoom-toolkit';
 
-import { ErrorState } from '../../../components';
+import { ErrorState } from '../../../components/ui';
 import { colors, radii } from '../../../theme';
 import { DocumentImage } from './DocumentImage';
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Icon, Text } from '../../../components';
-import { listChangedFields } from '../../../hooks/useFareRuleForm';
+import { Card, Icon, Text } from '../../../components/ui';
+import { listChangedFields } from '../../../hooks/operations/useFareRules';
 import { colors, spacing } from '../../../theme';
 import { formatRouteSummary, formatRupees } from '../../../utils/format';
-import { ValueRow } from '../../shared/ValueRow';
+import { ValueRow } from '../../ride/ValueRow';
 
 export function FareChangeSummary({ rule, proposal: { amounts, sample } }) {
   const { t } = useTranslation();

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Divider, IconButton, Text, VehicleImage } from '../../../components';
-import { FARE_FIELDS } from '../../../hooks/useFareRuleForm';
+import { Card, Divider, IconButton, Text, VehicleImage } from '../../../components/ui';
+import { FARE_FIELDS } from '../../../hooks/operations/useFareRules';
 import { sizes, spacing } from '../../../theme';
 import { formatRupees } from '../../../utils/format';
-import { ValueRow } from '../../shared/ValueRow';
+import { ValueRow } from '../../ride/ValueRow';
 import { FareRuleSheet } from './FareRuleSheet';
 
 export function FareRuleCard({ rule }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ModalSheet, Notice, TextField } from '../../../components';
-import { FARE_FIELDS, useFareRuleForm } from '../../../hooks/useFareRuleForm';
+import { Button, ModalSheet, Notice, TextField } from '../../../components/ui';
+import { FARE_FIELDS, useFareRuleForm } from '../../../hooks/operations/useFareRules';
 import { spacing } from '../../../theme';
 import { FareChangeSummary } from './FareChangeSummary';
 

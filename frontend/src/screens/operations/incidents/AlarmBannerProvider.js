@@ -3,11 +3,11 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Icon, Text, Touchable } from '../../../components';
-import { BannerContext } from '../../../components/BannerContext';
-import { useWorkload } from '../../../hooks/useOperationsData';
+import { Icon, Text, Touchable } from '../../../components/ui';
+import { BannerContext } from '../../../components/ui/BannerContext';
+import { useWorkload } from '../../../hooks/operations/useOperationsData';
 import { colors, radii, sizes, spacing } from '../../../theme';
-import { isUntakenUrgent } from '../../../utils/incident';
+import { isUntakenUrgent } from '../../../utils/safety/incident';
 
 // Each screen inside 'Tabs' has a provider of its own, and so have an incident's screens.
 const ROUTES_WITHOUT_BANNER = ['Tabs', 'Alerts', 'Incident', 'IncidentMap'];

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState, SkeletonRows, Text } from '../../../components';
-import { MessageBubble } from '../../../components/MessageBubble';
-import { useChatTranscript } from '../../../hooks/useIncidents';
-import { getChatText } from '../../../utils/chatText';
+import { ErrorState, SkeletonRows, Text } from '../../../components/ui';
+import { MessageBubble } from '../../../components/ui/MessageBubble';
+import { useChatTranscript } from '../../../hooks/operations/useIncidents';
+import { getChatText } from '../../../utils/chat/chatText';
 import { getErrorMessage } from '../../../utils/errorMessage';
 import { formatTime } from '../../../utils/format';
 import { IncidentSection } from './IncidentSection';

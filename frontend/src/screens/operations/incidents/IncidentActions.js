@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../../components';
-import { useDialler } from '../../../hooks/useDialler';
-import { useIncidentOwnership } from '../../../hooks/useIncidents';
-import { useSession } from '../../../hooks/useSession';
-import { SheetButton } from '../../../screens/shared/SheetButton';
+import { Button } from '../../../components/ui';
+import { SheetButton } from '../../../components/ui/SheetButton';
+import { useDialler } from '../../../hooks/common/useExternalApps';
+import { useIncidentOwnership } from '../../../hooks/operations/useIncidents';
+import { useSession } from '../../../stores/sessionStore';
 import { spacing } from '../../../theme';
 import { ResolutionSheet } from './ResolutionSheet';
 

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, ListRow } from '../../../components';
-import { useDialler } from '../../../hooks/useDialler';
+import { Card, ListRow } from '../../../components/ui';
+import { useDialler } from '../../../hooks/common/useExternalApps';
 import { spacing } from '../../../theme';
-import { isActiveSos } from '../../../utils/incident';
-import { formatIncidentPlace } from '../../../utils/incidentLocations';
-import { formatTimeOrDate } from '../../../utils/messageTime';
+import { formatTimeOrDate } from '../../../utils/chat/messageTime';
+import { isActiveSos } from '../../../utils/safety/incident';
+import { formatIncidentPlace } from '../../../utils/safety/incidentLocations';
 import { CardButton } from '../RecordCard';
 import { IncidentFrame } from './IncidentFrame';
 import { IncidentMapPreview } from './IncidentMap';

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Text } from '../../../components';
 import { Plate } from '../../../components/ride/Plate';
+import { Card, Text } from '../../../components/ui';
 import { colors, sizes, spacing } from '../../../theme';
-import { isActiveSos } from '../../../utils/incident';
+import { isActiveSos } from '../../../utils/safety/incident';
 import { IncidentHeader } from './IncidentHeader';
 
 /** The card that the list and the detail screen share. `map` is optional. */

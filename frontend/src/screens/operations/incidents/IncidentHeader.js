@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Icon, Text } from '../../../components';
-import { useServerNow } from '../../../hooks/useServerNow';
+import { Badge, Icon, Text } from '../../../components/ui';
+import { useServerNow } from '../../../hooks/common/useServerClock';
 import { colors, spacing } from '../../../theme';
 import { formatElapsedTime } from '../../../utils/elapsedTime';
-import { isActiveSos, PRIORITY } from '../../../utils/incident';
+import { isActiveSos, PRIORITY } from '../../../utils/safety/incident';
 
 function getBadgeAppearance({ priority, status }) {
   if (status === 'resolved') {

@@ -2,12 +2,12 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Divider, IconButton, IconCircle, Text } from '../../../components';
-import { useIncidentSharing } from '../../../hooks/useIncidentSharing';
-import { useServerNow } from '../../../hooks/useServerNow';
+import { Button, Divider, IconButton, IconCircle, Text } from '../../../components/ui';
+import { useServerNow } from '../../../hooks/common/useServerClock';
+import { useIncidentSharing } from '../../../hooks/operations/useIncidents';
 import { spacing } from '../../../theme';
 import { formatElapsedTime } from '../../../utils/elapsedTime';
-import { formatCoordinates, listIncidentLocations } from '../../../utils/incidentLocations';
+import { formatCoordinates, listIncidentLocations } from '../../../utils/safety/incidentLocations';
 import { IncidentSection } from './IncidentSection';
 
 export function IncidentLocations({ incident }) {

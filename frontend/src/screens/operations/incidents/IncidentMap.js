@@ -3,12 +3,15 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../../../components';
 import { RideMap } from '../../../components/map/RideMap';
-import { useServerNow } from '../../../hooks/useServerNow';
+import { IconButton } from '../../../components/ui';
+import { useServerNow } from '../../../hooks/common/useServerClock';
 import { sizes, spacing } from '../../../theme';
 import { decodePolyline } from '../../../utils/geo';
-import { buildLocationMarkers, listIncidentLocations } from '../../../utils/incidentLocations';
+import {
+  buildLocationMarkers,
+  listIncidentLocations,
+} from '../../../utils/safety/incidentLocations';
 
 function decodeRoute(routePolyline) {
   return routePolyline ? decodePolyline(routePolyline) : [];

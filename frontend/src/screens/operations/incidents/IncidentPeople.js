@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Divider, IconButton, ListRow, Notice } from '../../../components';
-import { useDialler } from '../../../hooks/useDialler';
+import { Avatar, Divider, IconButton, ListRow, Notice } from '../../../components/ui';
+import { useDialler } from '../../../hooks/common/useExternalApps';
 import { spacing } from '../../../theme';
 import { getFirstName } from '../../../utils/format';
 import { formatPhone } from '../../../utils/phone';

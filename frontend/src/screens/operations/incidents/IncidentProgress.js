@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../../components';
-import { useSession } from '../../../hooks/useSession';
+import { Notice } from '../../../components/ui';
+import { useSession } from '../../../stores/sessionStore';
 import { formatTime } from '../../../utils/format';
-import { formatDeliveryDelay, isAlertedAgain } from '../../../utils/incident';
+import { formatDeliveryDelay, isAlertedAgain } from '../../../utils/safety/incident';
 
 /** What has happened to an unresolved incident since its latest alarm. */
 export function IncidentProgress({ incident }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../../components';
-import { formatIncidentPlace } from '../../../utils/incidentLocations';
-import { formatDateAndTime } from '../../../utils/messageTime';
+import { Notice } from '../../../components/ui';
+import { formatDateAndTime } from '../../../utils/chat/messageTime';
+import { formatIncidentPlace } from '../../../utils/safety/incidentLocations';
 import { IncidentFrame } from './IncidentFrame';
 import { IncidentMapPreview, listFocusPoints } from './IncidentMap';
 import { ContactAlertNotice, IncidentProgress } from './IncidentProgress';

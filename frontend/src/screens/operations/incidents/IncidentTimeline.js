@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Notice } from '../../../components';
 import { Timeline } from '../../../components/ride/Timeline';
-import { useIncidentNoteForm } from '../../../hooks/useIncidents';
+import { Button, Notice } from '../../../components/ui';
+import { useIncidentNoteForm } from '../../../hooks/operations/useIncidents';
 import { spacing } from '../../../theme';
-import { buildEventEntry } from '../../../utils/incidentEvents';
+import { buildEventEntry } from '../../../utils/safety/incidentEvents';
 import { MessageField } from '../../support/MessageField';
 import { IncidentSection } from './IncidentSection';
 

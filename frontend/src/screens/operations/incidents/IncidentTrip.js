@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { TextLink } from '../../../components';
 import { RouteStops } from '../../../components/ride/RouteStops';
+import { TextLink } from '../../../components/ui';
 import { IncidentSection } from './IncidentSection';
 
 export function IncidentTrip({ ride: { id, pickup, drop } }) {

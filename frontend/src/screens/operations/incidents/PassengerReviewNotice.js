@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ActionNotice } from '../../../components/ActionNotice';
+import { ActionNotice } from '../../../components/ui/ActionNotice';
 
 export function PassengerReviewNotice({ passenger }) {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmSheet, ModalSheet, Notice } from '../../../components';
 import { Timeline } from '../../../components/ride/Timeline';
-import { useIncidentResolution } from '../../../hooks/useIncidents';
+import { Button, ConfirmSheet, ModalSheet, Notice } from '../../../components/ui';
+import { useIncidentResolution } from '../../../hooks/operations/useIncidents';
 import { getErrorMessage } from '../../../utils/errorMessage';
-import { buildEventEntry } from '../../../utils/incidentEvents';
+import { buildEventEntry } from '../../../utils/safety/incidentEvents';
 
 export function ResolutionSheet({ incident, onClose }) {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function ResolutionSheet({ incident, onClose }) {
         name: incident.reporter.name,
         otherName: incident.otherParty?.name,
       })}
-      errorMessage={resolution.error && getErrorMessage(resolution.error)}
+      errorMessage={getErrorMessage(resolution.error)}
       confirmLabel={t('incidents.resolution.confirm')}
       cancelLabel={t('operations.actions.dismiss')}
       isLoading={resolution.isPending}

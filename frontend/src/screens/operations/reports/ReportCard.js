@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ConfirmSheet, Divider, Text } from '../../../components';
-import { useReportDecision } from '../../../hooks/useReports';
-import { formatDateAndTime } from '../../../utils/messageTime';
+import { ConfirmSheet, Divider, Text } from '../../../components/ui';
+import { useReportDecision } from '../../../hooks/operations/useReports';
+import { formatDateAndTime } from '../../../utils/chat/messageTime';
 import { PersonRow } from '../PersonRow';
 import { CardButton, RecordCard } from '../RecordCard';
 import { StatusBadge } from '../StatusBadge';

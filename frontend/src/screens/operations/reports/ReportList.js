@@ -1,5 +1,5 @@
-import { PagedList } from '../../../components';
-import { useReports } from '../../../hooks/useReports';
+import { PagedList } from '../../../components/ui';
+import { useReports } from '../../../hooks/operations/useReports';
 import { getErrorMessage } from '../../../utils/errorMessage';
 import { ReportCard } from './ReportCard';
 
@@ -8,7 +8,7 @@ export function ReportList({ filter, ...listProps }) {
   return (
     <PagedList
       query={query}
-      errorMessage={query.error && getErrorMessage(query.error)}
+      errorMessage={getErrorMessage(query.error)}
       renderItem={({ item }) => <ReportCard report={item} />}
       {...listProps}
     />

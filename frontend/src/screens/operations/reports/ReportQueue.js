@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, FilterPills } from '../../../components';
-import { useSingleSelection } from '../../../hooks/useSelection';
+import { EmptyState, FilterPills } from '../../../components/ui';
+import { useSingleSelection } from '../../../hooks/common/useSelection';
 import { ReportList } from './ReportList';
 
 const FILTERS = ['open', 'actioned', 'dismissed'];

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Divider } from '../../../components';
+import { Divider } from '../../../components/ui';
+import { formatDateAndTime, formatTimeOrDate } from '../../../utils/chat/messageTime';
 import { formatPlate } from '../../../utils/format';
-import { formatDateAndTime, formatTimeOrDate } from '../../../utils/messageTime';
 import { ConfirmedAction } from '../ConfirmedAction';
 import { PersonRow } from '../PersonRow';
 import { RecordCard } from '../RecordCard';

@@ -11,8 +11,11 @@ import {
   SkeletonRows,
   Text,
   TextField,
-} from '../../../components';
-import { useCompletionForm, useCompletionQuote } from '../../../hooks/useOperationsCompletion';
+} from '../../../components/ui';
+import {
+  useCompletionForm,
+  useCompletionQuote,
+} from '../../../hooks/operations/useOperationsDecisions';
 import { spacing } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errorMessage';
 import { formatRouteSummary, formatRupees } from '../../../utils/format';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Divider, Notice, Text } from '../../../components';
+import { Divider, Notice, Text } from '../../../components/ui';
+import { formatDateAndTime } from '../../../utils/chat/messageTime';
 import { formatRupees } from '../../../utils/format';
-import { formatDateAndTime } from '../../../utils/messageTime';
 import { PersonRow } from '../PersonRow';
 import { RecordCard } from '../RecordCard';
 import { ReferencedAction } from '../ReferencedAction';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components';
+import { Button } from '../../../components/ui';
 
 export function ChangeDestinationButton() {
   const { t } = useTranslation();

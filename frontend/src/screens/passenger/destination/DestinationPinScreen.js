@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { PinPicker } from '../../../screens/shared/PinPicker';
+import { PinPicker } from '../../places/PinPicker';
 import { SosButton } from '../../safety/SosButton';
 
 export function DestinationPinScreen({ navigation, ride }) {

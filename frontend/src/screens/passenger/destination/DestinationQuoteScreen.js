@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { RideMap } from '../../../components/map/RideMap';
 import {
   Button,
   Card,
@@ -10,9 +11,8 @@ import {
   Notice,
   Skeleton,
   Text,
-} from '../../../components';
-import { RideMap } from '../../../components/map/RideMap';
-import { useDestinationChange } from '../../../hooks/useDestinationChange';
+} from '../../../components/ui';
+import { useDestinationChange } from '../../../hooks/ride/useDestinationChange';
 import { spacing } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errorMessage';
 import { formatRouteSummary, formatRupees } from '../../../utils/format';

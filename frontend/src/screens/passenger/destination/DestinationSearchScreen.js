@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { Screen } from '../../../components';
-import { AddressSearch } from '../../../screens/shared/AddressSearch';
+import { Screen } from '../../../components/ui';
+import { AddressSearch } from '../../places/AddressSearch';
 import { CurrentRideSosButton } from '../../safety/SosButton';
 
 export function DestinationSearchScreen({ navigation }) {

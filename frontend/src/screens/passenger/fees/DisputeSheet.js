@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, ModalSheet, Notice, Text } from '../../../components';
-import { useDisputeForm } from '../../../hooks/useFees';
+import { Button, ModalSheet, Notice, Text } from '../../../components/ui';
+import { useDisputeForm } from '../../../hooks/payment/useFees';
 import { formatRupees } from '../../../utils/format';
 import { MessageField } from '../../support/MessageField';
 

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, ListRow, Notice, Text } from '../../../components';
 import { CheckoutButton, CheckoutNotice } from '../../../components/payment/CheckoutControls';
 import { FeeStatusBadge } from '../../../components/payment/FeeStatusBadge';
-import { useFeePayment } from '../../../hooks/useFees';
+import { Button, Card, ListRow, Notice, Text } from '../../../components/ui';
+import { useFeePayment } from '../../../hooks/payment/useFees';
 import { spacing } from '../../../theme';
 import { formatDate, formatRupees, formatTime } from '../../../utils/format';
 
-/** @param {{fee: import('../../../services/apiTypes').components['schemas']['FeeDetailView']}} props */
+/** @param {{fee: import('../../../services/api/apiTypes').components['schemas']['FeeDetailView']}} props */
 export function FeeCard({ fee, onDispute }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, Text, TextLink } from '../../../components';
-import { useOpenSettings } from '../../../hooks/useOpenSettings';
+import { Card, Text, TextLink } from '../../../components/ui';
+import { useOpenSettings } from '../../../hooks/common/useExternalApps';
 import { spacing } from '../../../theme';
 
 /** Explains a `failure` of useCurrentPlace. `onRetry` requests the position again. */

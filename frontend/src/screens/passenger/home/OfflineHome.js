@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { RideMap } from '../../../components/map/RideMap';
 import {
   Divider,
   Icon,
@@ -10,9 +11,8 @@ import {
   MapScreen,
   Text,
   Touchable,
-} from '../../../components';
-import { RideMap } from '../../../components/map/RideMap';
-import { useEmergencyCall } from '../../../hooks/useEmergencyCall';
+} from '../../../components/ui';
+import { useEmergencyCall } from '../../../hooks/safety/useSosTrigger';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import { RecentRideSosButton } from '../../safety/SosButton';
 

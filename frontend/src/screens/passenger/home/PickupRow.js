@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { StopMarker, Text, Touchable } from '../../../components';
+import { StopMarker, Text, Touchable } from '../../../components/ui';
 import { sizes, spacing } from '../../../theme';
 
 /** Where a booking from Home starts. `place` is null while it loads and when it is unknown. */

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Notice } from '../../../components';
 import { CheckoutButton, CheckoutNotice } from '../../../components/payment/CheckoutControls';
+import { Button, Notice } from '../../../components/ui';
 import { spacing } from '../../../theme';
 import { formatRupees } from '../../../utils/format';
 

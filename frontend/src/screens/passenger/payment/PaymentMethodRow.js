@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Text, TextLink } from '../../../components';
 import { PaymentMethodIcon } from '../../../components/payment/PaymentMethodIcon';
 import { RidePaymentBadge } from '../../../components/ride/RidePaymentBadge';
+import { Text, TextLink } from '../../../components/ui';
 import { spacing } from '../../../theme';
 
 /** `payment` is the result of useRidePayment. */

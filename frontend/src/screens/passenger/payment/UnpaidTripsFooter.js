@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Notice, Text } from '../../../components';
-import { usePaymentMethods } from '../../../hooks/usePaymentMethods';
+import { Button, Card, Notice, Text } from '../../../components/ui';
+import { usePaymentMethods } from '../../../hooks/common/useConfig';
 import { spacing } from '../../../theme';
 import { formatRupees } from '../../../utils/format';
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../../components';
 import { RowAction } from '../../../components/ride/ActionRow';
-import { usePassengerCancellation } from '../../../hooks/usePassengerCancellation';
-import { CancellationSheet } from '../../../screens/shared/CancellationSheet';
-import { SheetButton } from '../../../screens/shared/SheetButton';
+import { Notice } from '../../../components/ui';
+import { SheetButton } from '../../../components/ui/SheetButton';
+import { usePassengerCancellation } from '../../../hooks/ride/useCancellation';
 import { formatRupees, getFirstName } from '../../../utils/format';
+import { CancellationSheet } from '../../ride/CancellationSheet';
 import { CancellationFeeCard } from './CancellationFeeCard';
 
 const PICKUP_REASONS = ['different_driver', 'changed_plans', 'long_wait', 'wrong_pickup', 'other'];

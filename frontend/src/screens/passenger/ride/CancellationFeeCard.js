@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Text } from '../../../components';
+import { Card, Text } from '../../../components/ui';
 import { spacing } from '../../../theme';
 import { formatRupees } from '../../../utils/format';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '../../../components';
-import { useCountdown } from '../../../hooks/useCountdown';
+import { Text } from '../../../components/ui';
+import { useCountdown } from '../../../hooks/common/useServerClock';
 import { formatRupees, formatTime } from '../../../utils/format';
 
 export function CancellationTerms({ ride: { freeCancellationUntil, lateCancellationFee } }) {

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, ConfirmSheet, Icon, Text } from '../../../components';
-import { useAnnouncement } from '../../../components/useAnnouncement';
-import { useBatteryHandover } from '../../../hooks/useBatteryHandover';
+import { Card, ConfirmSheet, Icon, Text } from '../../../components/ui';
+import { useAnnouncement } from '../../../components/ui/useAnnouncement';
+import { useBatteryHandover } from '../../../hooks/safety/useBatteryHandover';
 import { radii, sizes, spacing } from '../../../theme';
 
 const HIT_SLOP = (sizes.touchTarget - sizes.pill) / 2;

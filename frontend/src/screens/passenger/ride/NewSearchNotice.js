@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../../components';
-import { useRide } from '../../../hooks/useRide';
-import { getCancellationExplanation } from '../../../utils/cancellationText';
+import { Notice } from '../../../components/ui';
+import { useRide } from '../../../hooks/ride/useRide';
+import { getCancellationExplanation } from '../../../utils/ride/cancellationText';
 
 /** Tells the passenger why a search that she did not start is running. */
 export function NewSearchNotice({ previousRideId }) {

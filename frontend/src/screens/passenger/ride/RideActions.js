@@ -1,6 +1,6 @@
 import { ActionRow, RowAction } from '../../../components/ride/ActionRow';
-import { ShareTripButton } from '../../../screens/shared/ShareTripButton';
-import { ContactRowActions } from '../../contact/ContactActions';
+import { ContactRowActions } from '../../chat/ContactActions';
+import { ShareTripButton } from '../../safety/ShareTripButton';
 import { CancelRideButton } from './CancelRideButton';
 
 export function RideActions({ ride }) {

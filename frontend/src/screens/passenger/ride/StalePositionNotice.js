@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../../components';
-import { useIsOffline } from '../../../hooks/useIsOffline';
-import { usePassengerPosition } from '../../../hooks/usePassengerPosition';
-import { useSocketStatus } from '../../../hooks/useSocketStatus';
-import { useStalePositionAge } from '../../../hooks/useStalePositionAge';
+import { Notice } from '../../../components/ui';
+import { usePassengerPosition } from '../../../hooks/ride/useDestinationChange';
+import { useStalePositionAge } from '../../../hooks/ride/useRouteProgress';
+import { useIsOffline, useSocketStatus } from '../../../stores/connectionStore';
 
 /**
  * Says whose connection is missing while the position is stale: this phone's or the driver's.

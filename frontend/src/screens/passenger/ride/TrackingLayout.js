@@ -1,4 +1,4 @@
-import { RideMapScreen } from '../../../screens/shared/RideMapScreen';
+import { RideMapScreen } from '../../ride/RideMapScreen';
 import { LowBatteryOffer } from './LowBatteryOffer';
 import { TrackingMap } from './TrackingMap';
 

@@ -1,8 +1,7 @@
 import { RideLegMap } from '../../../components/ride/RideLegMap';
-import { useDriverPosition } from '../../../hooks/useDriverPosition';
-import { useRouteProgress } from '../../../hooks/useRouteProgress';
-import { useStalePositionAge } from '../../../hooks/useStalePositionAge';
-import { buildVehicleMarker } from '../../../utils/positionAge';
+import { useRouteProgress, useStalePositionAge } from '../../../hooks/ride/useRouteProgress';
+import { useDriverPosition } from '../../../stores/rideStore';
+import { buildVehicleMarker } from '../../../utils/ride/positionAge';
 
 /** The live map. The vehicle fades and shows its age once its position is stale. */
 export function TrackingMap({ ride, ...mapProps }) {

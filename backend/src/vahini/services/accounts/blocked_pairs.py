@@ -1,0 +1,50 @@
+"""Passengers and drivers who are never matched again."""
+
+from itertools import product
+from uuid import UUID
+
+from sqlalchemy import literal, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vahini.domain.enums import Role
+from vahini.models.account import USER_AWAITS_ERASURE, USER_IS_NOT_DELETED, User
+from vahini.models.ride import Ride
+from vahini.models.support import BlockedPair
+
+
+async def block_pair(session: AsyncSession, ride: Ride) -> None:
+    """Either of them may have deleted her account and registered again since the ride."""
+    passenger_ids = await _list_account_ids(session, ride.passenger_id)
+    driver_ids = await _list_account_ids(session, ride.driver_id)
+    pairs = [
+        {"passenger_id": passenger_id, "driver_id": driver_id}
+        for passenger_id, driver_id in product(passenger_ids, driver_ids)
+    ]
+    await session.execute(insert(BlockedPair).values(pairs).on_conflict_do_nothing())
+
+
+async def _list_account_ids(session: AsyncSession, user_id: UUID | None) -> list[UUID]:
+    """Her account, and the one that her number has now in the same role."""
+    user = await session.get_one(User, user_id)
+    successor_ids = await session.scalars(
+        select(User.id).where(
+            User.phone == user.phone,
+            User.role == user.role,
+            User.id != user.id,
+            USER_IS_NOT_DELETED,
+        )
+    )
+    return [user.id, *successor_ids]
+
+
+async def inherit_blocked_pairs(session: AsyncSession, new_user: User) -> None:
+    """Copy the pairs of her number's deleted accounts, so that deleting cannot lift a block."""
+    own_column, other_column = BlockedPair.passenger_id, BlockedPair.driver_id
+    if new_user.role is Role.DRIVER:
+        own_column, other_column = other_column, own_column
+    deleted_user_ids = select(User.id).where(User.phone == new_user.phone, USER_AWAITS_ERASURE)
+    pairs = select(literal(new_user.id), other_column).where(own_column.in_(deleted_user_ids))
+    await session.execute(
+        insert(BlockedPair).from_select([own_column, other_column], pairs).on_conflict_do_nothing()
+    )

@@ -1,0 +1,89 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vahini.domain.enums import UserStatus
+from vahini.errors import (
+    AccountSuspendedError,
+    AlreadyRegisteredError,
+    NotFoundError,
+    OwnPhoneAsContactError,
+    UnauthenticatedError,
+)
+from vahini.messages import render_message
+from vahini.models.account import USER_IS_NOT_DELETED, User
+from vahini.realtime.publisher import publish_change
+from vahini.schemas.accounts import ProfileUpdateRequest, RegistrationRequest, UserView
+from vahini.schemas.events import Topic
+from vahini.services.accounts.blocked_pairs import inherit_blocked_pairs
+from vahini.services.accounts.status import is_phone_suspended, suspend_user
+from vahini.services.common.context import Context
+
+
+async def register_user(context: Context, phone: str, request: RegistrationRequest) -> UserView:
+    """Create the number's user. Repeating the same request returns her again."""
+    async with context.begin_transaction() as session:
+        new_user = await session.scalar(
+            insert(User)
+            .values(phone=phone, created_at=context.get_now(), **dict(request))
+            .on_conflict_do_nothing()
+            .returning(User)
+        )
+        if new_user is not None:
+            await _inherit_restrictions(context, session, new_user)
+        user = await find_user_by_phone(session, phone)
+        if user is None or (user.name, user.role) != (request.name, request.role):
+            raise AlreadyRegisteredError("phone is registered with another name or role")
+        return UserView.model_validate(user)
+
+
+async def _inherit_restrictions(context: Context, session: AsyncSession, new_user: User) -> None:
+    await inherit_blocked_pairs(session, new_user)
+    if await is_phone_suspended(context, session, new_user.phone):
+        reason = render_message(new_user.language, "suspended_account_was_deleted")
+        await suspend_user(context, session, new_user, reason)
+
+
+async def update_profile(context: Context, user: User, request: ProfileUpdateRequest) -> UserView:
+    if request.emergency_contact_phone == user.phone:
+        raise OwnPhoneAsContactError("emergencyContactPhone is the account's own number")
+    async with context.begin_transaction() as session:
+        user = await lock_user(session, user.id)
+        user.name = request.name or user.name
+        user.language = request.language or user.language
+        if "emergency_contact_name" in request.model_fields_set:
+            user.emergency_contact_name = request.emergency_contact_name
+        if "emergency_contact_phone" in request.model_fields_set:
+            user.emergency_contact_phone = request.emergency_contact_phone
+        if request.shares_night_trips is not None:
+            user.shares_night_trips = request.shares_night_trips
+        if user.emergency_contact_phone is None:
+            user.shares_night_trips = False
+        publish_change(session, user.id, Topic.ACCOUNT)
+        return UserView.model_validate(user)
+
+
+async def find_user_by_phone(session: AsyncSession, phone: str) -> User | None:
+    result = await session.scalars(select(User).where(User.phone == phone, USER_IS_NOT_DELETED))
+    return result.one_or_none()
+
+
+async def lock_user(session: AsyncSession, user_id: UUID) -> User:
+    user = await session.get(
+        User, user_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+    if user is None or user.erased_at is not None:
+        raise NotFoundError(f"user_id={user_id} was not found")
+    return user
+
+
+async def lock_active_user(session: AsyncSession, user_id: UUID) -> User:
+    """Lock her and check her status again: it may have changed since authentication."""
+    user = await lock_user(session, user_id)
+    if user.status is UserStatus.DELETED:
+        raise UnauthenticatedError("account was deleted")
+    if user.status is UserStatus.SUSPENDED:
+        raise AccountSuspendedError("account is suspended", reason=user.suspension_reason)
+    return user

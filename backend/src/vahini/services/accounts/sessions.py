@@ -1,0 +1,75 @@
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vahini.errors import ServiceUnavailableError, UnauthenticatedError
+from vahini.models.account import USER_IS_NOT_DELETED, AuthSession, User
+from vahini.realtime.publisher import publish_revocation
+from vahini.services.common.context import TOKEN_ALGORITHM, Context
+from vahini.services.ride_flow.drivers import take_driver_offline
+
+SESSION_LIFETIME = timedelta(days=60)
+SESSION_RENEWAL_INTERVAL = timedelta(days=1)
+
+SELECT_CALLER = (
+    select(AuthSession.phone, AuthSession.expires_at, User)
+    .outerjoin(User, (User.phone == AuthSession.phone) & USER_IS_NOT_DELETED)
+    .where(AuthSession.id == bindparam("session_id"))
+)
+
+
+@dataclass(frozen=True)
+class Caller:
+    session_id: UUID
+    phone: str
+    # None until a new number has registered.
+    user: User | None
+
+
+def create_session(context: Context, session: AsyncSession, phone: str) -> str:
+    """Store a session for `phone` and return its token. Expiry lives in the row alone."""
+    session_id = uuid4()
+    expires_at = context.get_now() + SESSION_LIFETIME
+    session.add(AuthSession(id=session_id, phone=phone, expires_at=expires_at))
+    return jwt.encode({"sid": str(session_id)}, context.token_key, TOKEN_ALGORITHM)
+
+
+def decode_session_id(context: Context, token: str) -> UUID:
+    try:
+        claims = jwt.decode(
+            token, context.token_key, [TOKEN_ALGORITHM], options={"require": ["sid"]}
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthenticatedError("token is missing, malformed or wrongly signed") from error
+    return UUID(claims["sid"])
+
+
+async def authenticate_session(context: Context, session_id: UUID) -> Caller:
+    """This is a request's first query, so an overloaded worker sheds load here: the requests
+    that it has admitted still finish in time."""
+    if context.authentication_slots.locked():
+        raise ServiceUnavailableError("too many requests are waiting for the database")
+    now = context.get_now()
+    async with context.authentication_slots, context.open_autocommit_session() as session:
+        row = (await session.execute(SELECT_CALLER, {"session_id": session_id})).one_or_none()
+        if row is None or row.expires_at <= now:
+            raise UnauthenticatedError("session has expired or was revoked")
+        if row.expires_at < now + SESSION_LIFETIME - SESSION_RENEWAL_INTERVAL:
+            await session.execute(
+                update(AuthSession)
+                .where(AuthSession.id == session_id)
+                .values(expires_at=now + SESSION_LIFETIME)
+            )
+    return Caller(session_id, row.phone, row.User)
+
+
+async def sign_out(context: Context, caller: Caller) -> None:
+    async with context.begin_transaction() as session:
+        if caller.user is not None:
+            await take_driver_offline(context, session, caller.user.id)
+        await session.execute(delete(AuthSession).where(AuthSession.id == caller.session_id))
+        publish_revocation(session, caller.session_id)

@@ -1,0 +1,53 @@
+import asyncio
+from contextlib import AbstractAsyncContextManager
+from datetime import datetime
+
+import jwt
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
+
+from vahini.adapters import Adapters
+from vahini.adapters.file_storage import FileStorage
+from vahini.domain.geo import Point
+from vahini.domain.route_model import Route
+from vahini.services.common.lock_table import LockTable
+from vahini.settings import Settings
+
+TOKEN_ALGORITHM = "HS256"
+# A longer queue for the pool would outlast the app's 10 s timeout.
+MAX_PENDING_AUTHENTICATION_COUNT = 100
+
+
+class Context:
+    """What every use case needs. A worker has one for each of its connection pools."""
+
+    def __init__(self, settings: Settings, adapters: Adapters, engine: AsyncEngine) -> None:
+        self.settings = settings
+        self.adapters = adapters
+        self.token_key = jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+        self.file_storage = FileStorage(settings.upload_directory)
+        self.engine = engine
+        self.authentication_slots = asyncio.Semaphore(MAX_PENDING_AUTHENTICATION_COUNT)
+        self.sos_locks_by_session = LockTable()
+        self.sign_in_locks_by_phone = LockTable()
+        self._session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
+        self._autocommit_session_factory = async_sessionmaker(
+            self.engine.execution_options(isolation_level="AUTOCOMMIT"), expire_on_commit=False
+        )
+
+    def begin_transaction(self) -> AbstractAsyncContextManager[AsyncSession]:
+        """Commit when the block ends, or roll back if it raises."""
+        return self._session_factory.begin()
+
+    def open_autocommit_session(self) -> AsyncSession:
+        """For reads and single statements: saves the round trips of BEGIN and COMMIT."""
+        return self._autocommit_session_factory()
+
+    def get_now(self) -> datetime:
+        return self.adapters.clock.get_now()
+
+    def get_local_now(self) -> datetime:
+        return self.get_now().astimezone(self.settings.time_zone)
+
+    async def plan_route(self, origin: Point, destination: Point) -> Route:
+        planner = self.adapters.route_planner
+        return await planner.plan_route(origin, destination, self.get_local_now())

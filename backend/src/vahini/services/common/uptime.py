@@ -1,0 +1,59 @@
+"""How long the service has been able to receive requests.
+
+A timeout on a driver's silence expires only once the uptime has reached it too, so that downtime
+of the server or the database never counts against the driver.
+"""
+
+import math
+import time
+from datetime import datetime, timedelta
+
+from sqlalchemy import case, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vahini.models.monitoring import Heartbeat
+from vahini.services.common.context import Context
+
+MAX_HEARTBEAT_GAP = timedelta(seconds=15)
+
+
+class HeartbeatRecorder:
+    """One per worker. An outage is a gap in the heartbeats of all workers together."""
+
+    def __init__(self) -> None:
+        self._last_success_s = -math.inf
+
+    async def record_heartbeat(self, context: Context) -> None:
+        started_s = time.monotonic()
+        now = context.get_now()
+        changes: dict[str, object] = {"recorded_at": func.greatest(Heartbeat.recorded_at, now)}
+        # While this worker's own heartbeats are continuous, a gap is only a step of the clock.
+        if started_s - self._last_success_s > MAX_HEARTBEAT_GAP.total_seconds():
+            changes["outage_ended_at"] = case(
+                (Heartbeat.recorded_at < now - MAX_HEARTBEAT_GAP, now),
+                else_=Heartbeat.outage_ended_at,
+            )
+        async with context.open_autocommit_session() as session:
+            await session.execute(
+                insert(Heartbeat)
+                .values(recorded_at=now)
+                .on_conflict_do_update(index_elements=[Heartbeat.id], set_=changes)
+            )
+        self._last_success_s = started_s
+
+
+async def get_uptime(session: AsyncSession, now: datetime) -> timedelta:
+    """Return the time since the last outage, or `timedelta.max` if there was none."""
+    heartbeat = (await session.scalars(select(Heartbeat))).one_or_none()
+    if heartbeat is None:
+        return timedelta.max
+    if now - heartbeat.recorded_at > MAX_HEARTBEAT_GAP:
+        # The outage has only just ended, and no worker has recorded that yet.
+        return timedelta(0)
+    return timedelta.max if heartbeat.outage_ended_at is None else now - heartbeat.outage_ended_at
+
+
+async def has_uptime(context: Context, duration: timedelta, now: datetime) -> bool:
+    async with context.open_autocommit_session() as session:
+        return await get_uptime(session, now) >= duration

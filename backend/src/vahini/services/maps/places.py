@@ -1,0 +1,79 @@
+"""Names a point after the nearest place and street.
+
+Passenger and driver read the same name in different languages, so it has no words of our own.
+"""
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vahini.domain.geo import Point, calculate_distance_m
+from vahini.domain.place import AREA_RADIUS_M, LOCALITY, STREET
+from vahini.models.place import MapPlace, MapStreetPoint
+from vahini.schemas.places import Place
+from vahini.services.common.context import Context
+
+ON_STREET_RADIUS_M = 60
+AT_PLACE_RADIUS_M = 100
+NEAR_PLACE_RADIUS_M = 300
+IN_AREA_RADIUS_M = 2_000
+# About 10 m for a pin, and 10 km for an area, which must not reveal an address.
+PIN_DECIMAL_COUNT = 4
+AREA_DECIMAL_COUNT = 1
+
+
+async def find_nearest_place(context: Context, point: Point) -> Place:
+    """Name a pin. The coordinates stay those of the pin."""
+    async with context.begin_transaction() as session:
+        label = await reverse_geocode(session, point)
+        area = await find_area_name(session, point)
+    return Place(lat=point.lat, lng=point.lng, label=label, area=area)
+
+
+async def reverse_geocode(session: AsyncSession, point: Point) -> str:
+    street_name = await _find_street_name(session, point)
+    place = await session.scalar(
+        select(MapPlace)
+        .where(MapPlace.category != STREET)
+        .order_by(MapPlace.build_distance_order(point))
+        .limit(1)
+    )
+    if place is None:
+        return street_name or _format_coordinates(point, PIN_DECIMAL_COUNT)
+    distance_m = calculate_distance_m(place.point, point)
+    if distance_m <= AT_PLACE_RADIUS_M:
+        return place.name if street_name in (None, place.name) else f"{place.name}, {street_name}"
+    if street_name:
+        return street_name
+    if distance_m <= NEAR_PLACE_RADIUS_M:
+        return place.name
+    if distance_m <= IN_AREA_RADIUS_M and _get_area_name(place):
+        return _get_area_name(place)
+    return _format_coordinates(point, PIN_DECIMAL_COUNT)
+
+
+async def find_area_name(session: AsyncSession, point: Point) -> str:
+    place = await session.scalar(
+        select(MapPlace).order_by(MapPlace.build_distance_order(point)).limit(1)
+    )
+    coordinates = _format_coordinates(point, AREA_DECIMAL_COUNT)
+    if place is None or calculate_distance_m(place.point, point) > AREA_RADIUS_M:
+        return coordinates
+    return _get_area_name(place) or coordinates
+
+
+def _format_coordinates(point: Point, decimal_count: int) -> str:
+    return f"{point.lat:.{decimal_count}f}, {point.lng:.{decimal_count}f}"
+
+
+def _get_area_name(place: MapPlace) -> str:
+    # A locality's own `area` is a whole side of the city, too wide for a driver to judge by.
+    return place.name if place.category == LOCALITY else place.area
+
+
+async def _find_street_name(session: AsyncSession, point: Point) -> str | None:
+    street = await session.scalar(
+        select(MapStreetPoint).order_by(MapStreetPoint.build_distance_order(point)).limit(1)
+    )
+    if street is None or calculate_distance_m(street.point, point) > ON_STREET_RADIUS_M:
+        return None
+    return street.name

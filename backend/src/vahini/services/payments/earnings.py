@@ -1,0 +1,114 @@
+from collections.abc import Sequence
+from datetime import date, datetime, time, timedelta
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Row, and_, select
+from sqlalchemy.orm import joinedload
+
+from vahini.domain.enums import EarningKind
+from vahini.models.payment import Earning
+from vahini.models.ride import Ride
+from vahini.schemas.base import Page
+from vahini.schemas.earnings import (
+    DayEarningsView,
+    EarningView,
+    TodayEarningsView,
+    WeekEarningsView,
+)
+from vahini.services.common.context import Context
+from vahini.services.common.pagination import fetch_page
+
+DIGITAL_FARE_KINDS = (EarningKind.DIGITAL_FARE, EarningKind.LATE_FARE)
+FARE_KINDS = (EarningKind.CASH_FARE, *DIGITAL_FARE_KINDS)
+INCOME_KINDS = (*FARE_KINDS, EarningKind.FEE_CREDITED)
+DAYS_PER_WEEK = 7
+
+LedgerLine = Row[EarningKind, Decimal, datetime]
+
+
+async def get_today_earnings(context: Context, driver_id: UUID) -> TodayEarningsView:
+    today = context.get_local_now().date()
+    return _summarize_day(context, today, await _load_lines(context, driver_id, today, day_count=1))
+
+
+async def get_week_earnings(context: Context, driver_id: UUID, weeks_ago: int) -> WeekEarningsView:
+    today = context.get_local_now().date()
+    monday = today - timedelta(days=today.weekday(), weeks=weeks_ago)
+    lines = await _load_lines(context, driver_id, monday, DAYS_PER_WEEK)
+    days = [
+        _summarize_day(context, monday + timedelta(days=offset), lines)
+        for offset in range(DAYS_PER_WEEK)
+    ]
+    held_by_operator = _sum_lines(lines, *DIGITAL_FARE_KINDS, EarningKind.FEE_CREDITED)
+    fees_collected = _sum_lines(lines, EarningKind.FEE_COLLECTED)
+    return WeekEarningsView(
+        days=days,
+        today=today,
+        trip_count=sum(day.trip_count for day in days),
+        amount=_sum_lines(lines, *INCOME_KINDS),
+        cash_amount=_sum_lines(lines, EarningKind.CASH_FARE),
+        digital_amount=_sum_lines(lines, *DIGITAL_FARE_KINDS),
+        fees_credited=_sum_lines(lines, EarningKind.FEE_CREDITED),
+        fees_collected=fees_collected,
+        balance=held_by_operator - fees_collected,
+    )
+
+
+async def list_earnings(
+    context: Context, driver_id: UUID, day: date, cursor: str | None
+) -> Page[EarningView]:
+    query = (
+        select(Earning)
+        .options(joinedload(Earning.ride).load_only(Ride.pickup, Ride.drop))
+        .where(_filter_lines(context, driver_id, day, day_count=1))
+    )
+    async with context.open_autocommit_session() as session:
+        return await fetch_page(
+            session, query, (Earning.at, Earning.id), cursor, _build_earning_view
+        )
+
+
+def _filter_lines(
+    context: Context, driver_id: UUID, first_day: date, day_count: int
+) -> ColumnElement[bool]:
+    start = datetime.combine(first_day, time.min, context.settings.time_zone)
+    end = start + timedelta(days=day_count)
+    return and_(Earning.driver_id == driver_id, Earning.at >= start, Earning.at < end)
+
+
+async def _load_lines(
+    context: Context, driver_id: UUID, first_day: date, day_count: int
+) -> Sequence[LedgerLine]:
+    query = select(Earning.kind, Earning.amount, Earning.at).where(
+        _filter_lines(context, driver_id, first_day, day_count)
+    )
+    async with context.open_autocommit_session() as session:
+        return (await session.execute(query)).all()
+
+
+def _sum_lines(lines: Sequence[LedgerLine], *kinds: EarningKind) -> Decimal:
+    return sum((line.amount for line in lines if line.kind in kinds), Decimal(0))
+
+
+def _summarize_day(context: Context, day: date, lines: Sequence[LedgerLine]) -> DayEarningsView:
+    time_zone = context.settings.time_zone
+    day_lines = [line for line in lines if line.at.astimezone(time_zone).date() == day]
+    return DayEarningsView(
+        day=day,
+        amount=_sum_lines(day_lines, *INCOME_KINDS),
+        # A negative line reverses a waived fare; it is no further trip.
+        trip_count=sum(line.kind in FARE_KINDS and line.amount > 0 for line in day_lines),
+    )
+
+
+def _build_earning_view(earning: Earning) -> EarningView:
+    return EarningView(
+        id=earning.id,
+        kind=earning.kind,
+        amount=earning.amount,
+        at=earning.at,
+        ride_id=earning.ride_id,
+        pickup_area=earning.ride.pickup.area,
+        drop_area=earning.ride.drop.area,
+    )

@@ -1,0 +1,109 @@
+from datetime import datetime
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vahini.domain.fare import calculate_fare, calculate_maximum_fare
+from vahini.errors import (
+    ActiveRideExistsError,
+    BookingPausedError,
+    NotFoundError,
+    QuoteExpiredError,
+    QuoteSpentError,
+    SafetyCheckUnansweredError,
+    WomanTravellerRequiredError,
+)
+from vahini.models.account import User
+from vahini.models.fare import Quote
+from vahini.models.payment import PendingFee
+from vahini.models.ride import Ride
+from vahini.schemas.rides import BookingRequest, RideView
+from vahini.services.accounts.profiles import lock_active_user
+from vahini.services.common.context import Context
+from vahini.services.payments.collection import check_payment_method
+from vahini.services.payments.fee_transitions import list_open_fees
+from vahini.services.payments.unpaid_trips import check_unpaid_trips
+from vahini.services.ride_flow.dispatch import start_search
+from vahini.services.rides.state import find_active_ride
+from vahini.services.rides.views import load_ride_view
+from vahini.services.safety.checks import IS_PICKUP_CHECK, find_unanswered_check
+
+
+async def book_ride(context: Context, passenger: User, request: BookingRequest) -> RideView:
+    """Book a quote. A retry, while that quote's ride is active, returns the same ride."""
+    if not request.woman_traveller_confirmed:
+        raise WomanTravellerRequiredError("womanTravellerConfirmed must be true")
+    check_payment_method(context, request.payment_method)
+
+    async with context.begin_transaction() as session:
+        passenger = await lock_active_user(session, passenger.id)
+        quote = await session.get(Quote, request.quote_id)
+        if quote is None or quote.passenger_id != passenger.id or quote.ride_id is not None:
+            raise NotFoundError(f"quote_id={request.quote_id} was not found")
+
+        ride = await find_active_ride(session, passenger)
+        if ride is None:
+            _check_booking_not_paused(passenger, context.get_now())
+            await _require_pickup_answer(session, passenger, context.get_now())
+            await check_unpaid_trips(session, passenger.id)
+            mark_quote_booked(quote, context.get_now())
+            ride = _build_ride(quote, request)
+            await start_search(context, session, ride, await _list_quoted_fees(session, quote))
+        elif ride.quote_id != quote.id:
+            raise ActiveRideExistsError(f"ride_id={ride.id} is still active", ride_id=ride.id)
+        return await load_ride_view(context, session, ride, passenger)
+
+
+def _check_booking_not_paused(passenger: User, now: datetime) -> None:
+    if passenger.booking_paused_until is not None and passenger.booking_paused_until > now:
+        raise BookingPausedError(
+            "booking is paused after repeated cancellations",
+            retry_at=passenger.booking_paused_until,
+        )
+
+
+async def _require_pickup_answer(session: AsyncSession, passenger: User, now: datetime) -> None:
+    if check := await find_unanswered_check(session, passenger.id, now, IS_PICKUP_CHECK):
+        raise SafetyCheckUnansweredError(
+            f"ride_id={check.ride_id} has an unanswered check with trigger={check.trigger}"
+        )
+
+
+def mark_quote_booked(quote: Quote, now: datetime) -> None:
+    if quote.is_booked:
+        raise QuoteSpentError(f"quote_id={quote.id} was already booked")
+    if quote.expires_at <= now:
+        raise QuoteExpiredError(f"quote_id={quote.id} expired at {quote.expires_at.isoformat()}")
+    quote.is_booked = True
+
+
+async def _list_quoted_fees(session: AsyncSession, quote: Quote) -> list[PendingFee]:
+    """A fee charged after the quote was never shown to her, so it waits for the next ride."""
+    if not quote.fee_ids:
+        return []
+    open_fees = await list_open_fees(session, quote.passenger_id)
+    return [fee for fee in open_fees if fee.id in quote.fee_ids]
+
+
+def _build_ride(quote: Quote, request: BookingRequest) -> Ride:
+    ride = Ride(
+        passenger_id=quote.passenger_id,
+        quote_id=quote.id,
+        ride_type=request.ride_type,
+        payment_method=request.payment_method,
+        woman_traveller_confirmed=request.woman_traveller_confirmed,
+        has_male_companion=request.has_male_companion,
+        pickup=quote.pickup,
+        tariff=quote.tariffs[request.ride_type],
+    )
+    apply_quote(ride, quote)
+    return ride
+
+
+def apply_quote(ride: Ride, quote: Quote) -> None:
+    ride.drop = quote.drop
+    ride.distance_m = quote.distance_m
+    ride.duration_s = quote.duration_s
+    ride.route_polyline = quote.polyline
+    ride.follows_streets = quote.follows_streets
+    ride.estimated_fare = calculate_fare(ride.tariff, quote.distance_m, quote.duration_s)
+    ride.maximum_fare = calculate_maximum_fare(ride.estimated_fare)

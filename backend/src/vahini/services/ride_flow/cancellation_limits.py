@@ -1,0 +1,85 @@
+"""What follows when one passenger's rides are cancelled again and again."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import exists, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vahini.domain.cancellation import FREE_CANCELLATION_PERIOD
+from vahini.domain.enums import CancelCause, CancelledBy, FeeStatus
+from vahini.messages import render_message
+from vahini.models.account import User
+from vahini.models.payment import PendingFee
+from vahini.models.ride import Ride
+from vahini.services.accounts.profiles import lock_user
+from vahini.services.accounts.status import suspend_user
+from vahini.services.common.context import Context
+
+MAX_FREE_CANCELLATION_COUNT = 3
+FREE_CANCELLATION_WINDOW = timedelta(hours=1)
+BOOKING_PAUSE = timedelta(minutes=30)
+
+MAX_REFUSING_DRIVER_COUNT = 2
+REFUSAL_WINDOW = timedelta(days=30)
+REFUSAL_CAUSES = [CancelCause.NO_WOMAN_TRAVELLER, CancelCause.FELT_UNSAFE]
+
+MAX_DIFFERENT_DRIVER_REPORT_COUNT = 2
+DIFFERENT_DRIVER_REPORT_WINDOW = timedelta(days=30)
+
+
+async def pause_booking_if_repeated(
+    session: AsyncSession, passenger_id: UUID, now: datetime
+) -> None:
+    """Booking and cancelling for free must not become a way to look drivers up."""
+    result = await session.execute(
+        select(func.count()).where(
+            Ride.passenger_id == passenger_id,
+            Ride.cancelled_by == CancelledBy.PASSENGER,
+            Ride.cancelled_at > now - FREE_CANCELLATION_WINDOW,
+            Ride.cancelled_at <= Ride.matched_at + FREE_CANCELLATION_PERIOD,
+            Ride.arrived_at.is_(None),
+        )
+    )
+    if result.scalar_one() >= MAX_FREE_CANCELLATION_COUNT:
+        passenger = await session.get_one(User, passenger_id)
+        passenger.booking_paused_until = now + BOOKING_PAUSE
+
+
+async def has_reached_report_limit(
+    session: AsyncSession, passenger_id: UUID, now: datetime
+) -> bool:
+    """Reporting a different driver must not become a way to keep drivers offline."""
+    result = await session.execute(
+        select(func.count()).where(
+            Ride.passenger_id == passenger_id,
+            Ride.cancel_cause == CancelCause.DIFFERENT_DRIVER,
+            Ride.cancelled_at > now - DIFFERENT_DRIVER_REPORT_WINDOW,
+        )
+    )
+    return result.scalar_one() >= MAX_DIFFERENT_DRIVER_REPORT_COUNT
+
+
+async def suspend_if_repeatedly_refused(
+    context: Context, session: AsyncSession, passenger_id: UUID
+) -> None:
+    """A error no longer counts once its fee is waived or the passenger is restored."""
+    passenger = await lock_user(session, passenger_id)
+    window_start = context.get_now() - REFUSAL_WINDOW
+    is_fee_waived = exists().where(
+        PendingFee.ride_id == Ride.id, PendingFee.status == FeeStatus.WAIVED
+    )
+    result = await session.execute(
+        select(func.count(Ride.driver_id.distinct())).where(
+            Ride.passenger_id == passenger_id,
+            Ride.cancel_cause.in_(REFUSAL_CAUSES),
+            # The passenger may have been in the vehicle, which contradicts the error.
+            Ride.left_pickup_at.is_(None) | Ride.in_trip_at.is_not(None),
+            Ride.cancelled_at > max(window_start, passenger.restored_at or window_start),
+            ~is_fee_waived,
+        )
+    )
+    if result.scalar_one() >= MAX_REFUSING_DRIVER_COUNT and passenger.suspended_at is None:
+        await suspend_user(
+            context, session, passenger, render_message(passenger.language, "suspended_for_review")
+        )

@@ -1,0 +1,63 @@
+"""The passenger's answers to safety checks. Repeating an answer changes nothing."""
+
+from uuid import UUID
+
+from sqlalchemy import true
+
+from vahini.domain.incident import IncidentType, Priority
+from vahini.domain.sms import SmsSubject
+from vahini.messages import render_message
+from vahini.models.account import User
+from vahini.models.monitoring import SafetyCheck
+from vahini.services.common.context import Context
+from vahini.services.notifications.outbox import queue_contact_sms
+from vahini.services.ride_flow.cancellation import start_deferred_replacement
+from vahini.services.rides.state import lock_own_ride
+from vahini.services.safety.checks import (
+    IS_PICKUP_CHECK,
+    close_unanswered_checks,
+    find_unanswered_check,
+)
+from vahini.services.safety.incidents import mark_ride_incident_safe, report_incident
+
+IS_ARRIVAL_CHECK = SafetyCheck.trigger == IncidentType.REACHED_SAFELY
+
+
+async def answer_okay(
+    context: Context, passenger: User, ride_id: UUID, check_id: UUID | None
+) -> None:
+    """Close the ride's checks that ask the same question as `check_id`, by default the next due."""
+    async with context.begin_transaction() as session:
+        ride = await lock_own_ride(session, passenger, ride_id)
+        now = context.get_now()
+        is_answerable = (SafetyCheck.ride_id == ride.id) & ~IS_PICKUP_CHECK
+        is_requested = true() if check_id is None else SafetyCheck.id == check_id
+        check = await find_unanswered_check(session, passenger.id, now, is_answerable, is_requested)
+        if check is None:
+            return
+        confirms_arrival = check.trigger is IncidentType.REACHED_SAFELY
+        is_same_question = IS_ARRIVAL_CHECK if confirms_arrival else ~IS_ARRIVAL_CHECK
+        await close_unanswered_checks(session, passenger.id, now, is_answerable, is_same_question)
+        await mark_ride_incident_safe(session, ride, now)
+        if confirms_arrival:
+            subject = SmsSubject("reached_safely_to_contact", ride.id)
+            text = render_message(passenger.language, subject.key, name=passenger.name)
+            queue_contact_sms(session, passenger, text, now, Priority.LOW, subject=subject)
+
+
+async def answer_in_vehicle(
+    context: Context, passenger: User, ride_id: UUID, *, is_in_vehicle: bool
+) -> None:
+    async with context.begin_transaction() as session:
+        ride = await lock_own_ride(session, passenger, ride_id)
+        now = context.get_now()
+        is_answerable = (SafetyCheck.ride_id == ride.id) & IS_PICKUP_CHECK
+        if await find_unanswered_check(session, passenger.id, now, is_answerable) is None:
+            return
+        await close_unanswered_checks(session, passenger.id, now, is_answerable)
+        if is_in_vehicle:
+            await report_incident(session, ride, IncidentType.LEFT_PICKUP, now)
+        else:
+            ride.left_pickup_at = None
+            await mark_ride_incident_safe(session, ride, now)
+            await start_deferred_replacement(context, session, ride)

@@ -1,0 +1,146 @@
+"""The search for a driver: one offer at a time, in the order of the candidates' rank."""
+
+import secrets
+from datetime import datetime, timedelta
+from functools import partial
+
+from sqlalchemy import Select, and_, exists, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vahini.domain.enums import CancelCause, CancelledBy, OfferStatus
+from vahini.domain.ride_status import RideStatus
+from vahini.models.driver import DriverPosition, DriverProfile, Vehicle
+from vahini.models.offer import OFFER_OCCUPIES_DRIVER, Offer
+from vahini.models.payment import PendingFee
+from vahini.models.ride import RIDE_IS_SEARCHING, Ride
+from vahini.realtime.publisher import publish_event
+from vahini.schemas.drivers import OfferView
+from vahini.schemas.events import OfferEvent
+from vahini.services.common.context import Context
+from vahini.services.payments.fee_transitions import reserve_fees
+from vahini.services.ride_flow.ending import cancel_ride
+from vahini.services.ride_flow.nearby_drivers import build_rank_columns, select_candidates
+from vahini.services.rides.offer_state import OFFER_TIMEOUT, expire_offer, find_occupying_offer
+from vahini.services.rides.state import process_due_rides, publish_ride_update
+
+MIN_OFFER_DURATION = timedelta(seconds=5)
+SEARCH_TIMEOUT = timedelta(seconds=120)
+
+
+async def start_search(
+    context: Context, session: AsyncSession, ride: Ride, carried_fees: list[PendingFee]
+) -> None:
+    """Store a new ride and offer it at once."""
+    now = context.get_now()
+    ride.set_status(RideStatus.REQUESTED, now)
+    ride.search_expires_at = now + SEARCH_TIMEOUT
+    ride.code = f"{secrets.randbelow(10**4):04d}"
+    session.add(ride)
+    await session.flush()
+    reserve_fees(ride, carried_fees)
+    publish_ride_update(session, ride)
+    await _offer_to_next_driver(context, session, ride)
+
+
+async def advance_due_searches(context: Context) -> None:
+    """Move on every search that is not waiting for a driver's answer."""
+    awaits_answer = exists().where(
+        Offer.ride_id == Ride.id, OFFER_OCCUPIES_DRIVER, Offer.expires_at > context.get_now()
+    )
+    await process_due_rides(
+        context, RIDE_IS_SEARCHING & ~awaits_answer, partial(advance_search, context)
+    )
+
+
+async def advance_search(context: Context, session: AsyncSession, ride: Ride) -> None:
+    """`ride` must be locked and requested."""
+    now = context.get_now()
+    offer = await find_occupying_offer(session, ride.id)
+    if offer is not None:
+        if offer.expires_at > now:
+            return
+        await expire_offer(session, offer, now)
+
+    if ride.search_expires_at <= now:
+        await cancel_ride(session, ride, CancelledBy.SYSTEM, CancelCause.NO_DRIVER, now)
+    elif ride.search_expires_at - now >= MIN_OFFER_DURATION:
+        await _offer_to_next_driver(context, session, ride)
+
+
+async def _offer_to_next_driver(context: Context, session: AsyncSession, ride: Ride) -> None:
+    now = context.get_now()
+    while position := await _lock_next_driver(session, ride, now):
+        # Another search can commit an offer to the driver between the query's snapshot and lock.
+        is_occupied = exists().where(Offer.driver_id == position.driver_id, OFFER_OCCUPIES_DRIVER)
+        if not await session.scalar(select(is_occupied)):
+            await _open_offer(context, session, ride, position, now)
+            return
+
+
+async def _open_offer(
+    context: Context, session: AsyncSession, ride: Ride, position: DriverPosition, now: datetime
+) -> None:
+    """A repeated offer replaces the expired one. The driver's profile must be locked."""
+    approach = await context.plan_route(position.point, ride.pickup.point)
+    values = {
+        "status": OfferStatus.OPEN,
+        "pickup_distance_m": approach.distance_m,
+        "pickup_duration_s": approach.duration_s,
+        "offered_at": now,
+        "expires_at": min(now + OFFER_TIMEOUT, ride.search_expires_at),
+    }
+    result = await session.scalars(
+        insert(Offer)
+        .values(ride_id=ride.id, driver_id=position.driver_id, **values)
+        .on_conflict_do_update(index_elements=[Offer.ride_id, Offer.driver_id], set_=values)
+        .returning(Offer)
+        .execution_options(populate_existing=True)
+    )
+    event = OfferEvent.model_validate(build_offer_view(result.one(), ride))
+    publish_event(session, position.driver_id, event)
+
+
+async def _lock_next_driver(
+    session: AsyncSession, ride: Ride, now: datetime
+) -> DriverPosition | None:
+    """Expired offers are repeated, oldest first, once every other candidate has had one."""
+    result = await session.scalars(
+        select_ride_candidates(ride, now)
+        .order_by(Offer.offered_at.nulls_first(), *build_rank_columns(ride.pickup.point))
+        .limit(1)
+        .with_for_update(of=DriverProfile, key_share=True, skip_locked=True)
+    )
+    return result.one_or_none()
+
+
+def select_ride_candidates(ride: Ride, now: datetime) -> Select[DriverPosition]:
+    """Select the drivers who may be offered `ride`, outer-joined to their earlier Offer of it."""
+    candidates = select_candidates(
+        ride.passenger_id, ride.pickup.point, now, has_male_companion=ride.has_male_companion
+    )
+    is_earlier_offer = and_(Offer.ride_id == ride.id, Offer.driver_id == DriverPosition.driver_id)
+    return candidates.outerjoin(Offer, is_earlier_offer).where(
+        Vehicle.type == ride.ride_type,
+        DriverPosition.driver_id.not_in(ride.skipped_driver_ids),
+        Offer.status.is_(None) | (Offer.status == OfferStatus.EXPIRED),
+    )
+
+
+def build_offer_view(offer: Offer, ride: Ride) -> OfferView:
+    return OfferView(
+        ride_id=ride.id,
+        offered_at=offer.offered_at,
+        expires_at=offer.expires_at,
+        ride_type=ride.ride_type,
+        payment_method=ride.payment_method,
+        estimated_fare=ride.estimated_fare,
+        carried_fee=ride.carried_fee,
+        has_male_companion=ride.has_male_companion,
+        pickup_area=ride.pickup.area,
+        pickup_distance_m=offer.pickup_distance_m,
+        pickup_duration_s=offer.pickup_duration_s,
+        drop_area=ride.drop.area,
+        distance_m=ride.distance_m,
+        duration_s=ride.duration_s,
+    )

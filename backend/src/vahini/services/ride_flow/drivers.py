@@ -1,0 +1,153 @@
+from uuid import UUID
+
+from sqlalchemy import exists, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from vahini.domain.enums import DocumentPart, OfferStatus, Verification
+from vahini.errors import (
+    DriverNotApprovedError,
+    DriverUnderReviewError,
+    NotFoundError,
+    PlateInUseError,
+)
+from vahini.models.account import User
+from vahini.models.driver import DriverProfile, Vehicle
+from vahini.models.offer import OFFER_OCCUPIES_DRIVER, Offer
+from vahini.models.ride import RIDE_IS_ACTIVE, Ride
+from vahini.models.safety import INCIDENT_IS_UNRESOLVED, Incident
+from vahini.schemas.drivers import DriverPreferencesRequest, DriverProfileView
+from vahini.services.accounts.profiles import lock_active_user
+from vahini.services.common.context import Context
+from vahini.services.ride_flow.dispatch import advance_search
+from vahini.services.rides.offer_state import close_offer, stop_offers
+from vahini.services.rides.state import lock_ride
+
+WITH_VEHICLE = [joinedload(DriverProfile.vehicle, innerjoin=True)]
+
+
+async def get_driver_profile(context: Context, driver: User) -> DriverProfileView:
+    async with context.begin_transaction() as session:
+        return build_profile_view(await session.get(DriverProfile, driver.id, options=WITH_VEHICLE))
+
+
+async def read_own_selfie(context: Context, driver: User) -> bytes:
+    async with context.begin_transaction() as session:
+        profile = await session.get(DriverProfile, driver.id)
+    if profile is None:
+        raise NotFoundError(f"driver_id={driver.id} has no selfie")
+    return await context.file_storage.read_image(profile.photo_paths[DocumentPart.SELFIE])
+
+
+async def go_online(context: Context, driver: User) -> DriverProfileView:
+    async with context.begin_transaction() as session:
+        await lock_active_user(session, driver.id)
+        profile = await lock_driver_profile(session, driver.id)
+        if profile is None or profile.verification is not Verification.APPROVED:
+            raise DriverNotApprovedError("going online requires verification=approved")
+        is_held = exists().where(Incident.held_driver_id == driver.id, INCIDENT_IS_UNRESOLVED)
+        if await session.scalar(select(is_held)):
+            raise DriverUnderReviewError("operations must review an incident first")
+        if not profile.online:
+            await _lock_unused_plate(session, profile.vehicle)
+            profile.online = True
+            profile.missed_offer_count = 0
+        return build_profile_view(profile)
+
+
+async def _lock_unused_plate(session: AsyncSession, vehicle: Vehicle) -> None:
+    """Raise if the plate is online or on a ride with another driver. Last in the lock order."""
+    await session.execute(
+        select(func.pg_advisory_xact_lock(func.hashtextextended(vehicle.plate, 0)))
+    )
+    has_active_ride = exists().where(Ride.driver_id == DriverProfile.user_id, RIDE_IS_ACTIVE)
+    other_driver_id = await session.scalar(
+        select(DriverProfile.user_id)
+        .join(DriverProfile.vehicle)
+        .where(
+            Vehicle.plate == vehicle.plate,
+            Vehicle.id != vehicle.id,
+            DriverProfile.online | has_active_ride,
+        )
+    )
+    if other_driver_id is not None:
+        raise PlateInUseError(f"plate={vehicle.plate} is online or on a ride with another driver")
+
+
+async def go_offline(context: Context, driver: User) -> DriverProfileView:
+    async with context.begin_transaction() as session:
+        return build_profile_view(await take_driver_offline(context, session, driver.id))
+
+
+async def set_preferences(
+    context: Context, driver: User, request: DriverPreferencesRequest
+) -> DriverProfileView:
+    async with context.begin_transaction() as session:
+        profile = await lock_driver_profile(session, driver.id)
+        if profile is None:
+            raise DriverNotApprovedError("preferences require submitted documents")
+        profile.accepts_male_companion = request.accepts_male_companion
+        return build_profile_view(profile)
+
+
+async def take_driver_offline(
+    context: Context, session: AsyncSession, driver_id: UUID
+) -> DriverProfile | None:
+    """Stop her offers and pass an open one on. A ride that she has accepted continues.
+
+    Locks a ride, so the caller must not hold her profile's lock yet.
+    """
+    offer = await session.scalar(
+        select(Offer).where(
+            Offer.driver_id == driver_id, OFFER_OCCUPIES_DRIVER, Offer.status == OfferStatus.OPEN
+        )
+    )
+    ride = None if offer is None else await lock_ride(session, offer.ride_id)
+    profile = await lock_driver_profile(session, driver_id)
+    if profile is not None and profile.online:
+        stop_offers(session, profile, context.get_now())
+    if offer is not None and ride is not None:
+        await session.refresh(offer)
+        if offer.status is OfferStatus.OPEN:
+            close_offer(session, offer, OfferStatus.WITHDRAWN)
+            await advance_search(context, session, ride)
+    return profile
+
+
+async def lock_driver_profile(session: AsyncSession, driver_id: UUID) -> DriverProfile | None:
+    return await session.get(
+        DriverProfile,
+        driver_id,
+        options=WITH_VEHICLE,
+        with_for_update={"of": DriverProfile, "key_share": True},
+        populate_existing=True,
+    )
+
+
+def build_profile_view(profile: DriverProfile | None) -> DriverProfileView:
+    if profile is None:
+        return DriverProfileView(
+            verification=None,
+            submitted_at=None,
+            rejection_reason=None,
+            rejected_parts=[],
+            online=False,
+            offline_reason=None,
+            accepts_male_companion=True,
+            rating_avg=None,
+            vehicle=None,
+            selfie_url=None,
+        )
+    return DriverProfileView(
+        verification=profile.verification,
+        submitted_at=profile.submitted_at,
+        rejection_reason=profile.rejection_reason,
+        rejected_parts=profile.rejected_parts,
+        is_approval_withdrawn=profile.is_approval_withdrawn,
+        online=profile.online,
+        offline_reason="offers_missed" if profile.has_reached_missed_offer_limit else None,
+        accepts_male_companion=profile.accepts_male_companion,
+        rating_avg=profile.rating_avg,
+        vehicle=profile.vehicle,
+        selfie_url=f"/driver/selfie?version={profile.photo_version}",
+    )

@@ -1,0 +1,122 @@
+"""A driver's side of the search."""
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from vahini.domain.enums import OfferStatus
+from vahini.domain.ride_status import RideStatus
+from vahini.errors import NotFoundError, OfferUnavailableError
+from vahini.models.account import User
+from vahini.models.driver import DriverPosition
+from vahini.models.offer import OFFER_OCCUPIES_DRIVER, Offer
+from vahini.models.ride import Ride
+from vahini.schemas.base import Page
+from vahini.schemas.drivers import OfferAnswer, OfferView, PastOfferView
+from vahini.schemas.rides import RideView
+from vahini.services.common.context import Context
+from vahini.services.common.pagination import fetch_page
+from vahini.services.ride_flow.dispatch import advance_search, build_offer_view
+from vahini.services.ride_flow.drivers import lock_driver_profile
+from vahini.services.rides.announcements import queue_passenger_sms
+from vahini.services.rides.offer_state import close_offer, reset_missed_offers
+from vahini.services.rides.state import lock_ride, transition_ride
+from vahini.services.rides.views import load_ride_view
+
+
+async def find_open_offer(context: Context, driver: User) -> OfferView | None:
+    async with context.begin_transaction() as session:
+        offer = await session.scalar(
+            select(Offer)
+            .options(joinedload(Offer.ride))
+            .where(
+                Offer.driver_id == driver.id,
+                OFFER_OCCUPIES_DRIVER,
+                Offer.status == OfferStatus.OPEN,
+                Offer.expires_at > context.get_now(),
+            )
+        )
+    return None if offer is None else build_offer_view(offer, offer.ride)
+
+
+async def answer_offer(context: Context, driver: User, answer: OfferAnswer) -> RideView | None:
+    """Return the ride once she has accepted it. Repeating an answer changes nothing."""
+    async with context.begin_transaction() as session:
+        offer = await session.get(Offer, (answer.ride_id, driver.id))
+        if offer is None:
+            raise NotFoundError(f"ride_id={answer.ride_id} was not offered to this driver")
+        ride = await lock_ride(session, answer.ride_id)
+        await session.refresh(offer)
+
+        await reset_missed_offers(session, driver.id)
+        if not answer.accepted:
+            await _decline_offer(context, session, offer, ride)
+            return None
+        if offer.status is not OfferStatus.ACCEPTED:
+            await _accept_offer(context, session, offer, ride)
+        return await load_ride_view(context, session, ride, driver)
+
+
+async def _decline_offer(context: Context, session: AsyncSession, offer: Offer, ride: Ride) -> None:
+    if offer.status is OfferStatus.ACCEPTED:
+        raise OfferUnavailableError(f"offer for ride_id={ride.id} was already accepted")
+    if offer.status is OfferStatus.OPEN:
+        close_offer(session, offer, OfferStatus.DECLINED)
+        await advance_search(context, session, ride)
+    elif offer.status is OfferStatus.EXPIRED and ride.status is RideStatus.REQUESTED:
+        # A late decline still prevents the offer from being repeated.
+        offer.status = OfferStatus.DECLINED
+
+
+async def _accept_offer(context: Context, session: AsyncSession, offer: Offer, ride: Ride) -> None:
+    profile = await lock_driver_profile(session, offer.driver_id)
+    now = context.get_now()
+    if offer.status is not OfferStatus.OPEN or offer.expires_at <= now:
+        raise OfferUnavailableError(f"offer for ride_id={ride.id} is no longer open")
+    if profile is None or not profile.online or profile.vehicle.type is not ride.ride_type:
+        raise OfferUnavailableError(f"driver_id={offer.driver_id} is no longer eligible")
+
+    position = await session.get_one(DriverPosition, offer.driver_id)
+    approach = await context.plan_route(position.point, ride.pickup.point)
+    offer.status = OfferStatus.ACCEPTED
+    ride.driver_id = offer.driver_id
+    ride.vehicle_model = profile.vehicle.model
+    ride.vehicle_plate = profile.vehicle.plate
+    ride.approach_polyline = approach.polyline
+    ride.approach_distance_m = approach.distance_m
+    ride.approach_duration_s = approach.duration_s
+    await transition_ride(session, ride, RideStatus.MATCHED, now)
+    await transition_ride(session, ride, RideStatus.ARRIVING, now)
+    if ride.was_handed_over:
+        # This ride replaces the one whose code and plate she was texted.
+        await queue_passenger_sms(session, ride, "low_battery", now)
+
+
+async def list_past_offers(
+    context: Context, driver: User, cursor: str | None
+) -> Page[PastOfferView]:
+    query = (
+        select(Offer)
+        .options(joinedload(Offer.ride).joinedload(Ride.payment))
+        .where(Offer.driver_id == driver.id, Offer.status != OfferStatus.OPEN)
+    )
+    async with context.open_autocommit_session() as session:
+        return await fetch_page(
+            session, query, (Offer.offered_at, Offer.ride_id), cursor, _build_past_offer_view
+        )
+
+
+def _build_past_offer_view(offer: Offer) -> PastOfferView:
+    ride = offer.ride
+    is_own_ride = ride.driver_id == offer.driver_id
+    return PastOfferView(
+        ride_id=ride.id,
+        offered_at=offer.offered_at,
+        status=offer.status,
+        pickup_area=ride.pickup.area,
+        drop_area=ride.drop.area,
+        fare=ride.final_fare if is_own_ride and ride.final_fare else ride.estimated_fare,
+        payment_method=ride.payment_method,
+        ride_status=ride.status if is_own_ride else None,
+        payment_status=ride.payment.status if is_own_ride and ride.payment else None,
+    )

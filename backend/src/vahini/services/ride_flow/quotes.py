@@ -1,0 +1,113 @@
+from datetime import timedelta
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vahini.domain.enums import RideType
+from vahini.domain.fare import SEAT_COUNTS, calculate_fare, calculate_maximum_fare
+from vahini.domain.geo import Point, calculate_distance_m
+from vahini.domain.route_model import Route
+from vahini.domain.stop import Stop
+from vahini.errors import TripTooLongError, TripTooShortError
+from vahini.models.account import User
+from vahini.models.fare import FareRule, Quote
+from vahini.schemas.places import PlaceInput
+from vahini.schemas.quotes import QuoteOptionView, QuoteRequest, QuoteView
+from vahini.services.common.context import Context
+from vahini.services.maps.places import find_area_name
+from vahini.services.payments.fee_transitions import list_open_fees, sum_fees
+from vahini.services.payments.unpaid_trips import find_unpaid_trips_amount
+from vahini.services.ride_flow.nearby_drivers import estimate_pickup_times
+
+QUOTE_LIFETIME = timedelta(minutes=5)
+MIN_TRIP_DISTANCE_M = 100
+MAX_TRIP_DISTANCE_M = 150_000
+
+
+async def plan_trip(context: Context, pickup: Point, drop: Point) -> Route:
+    check_minimum_distance(pickup, drop)
+    route = await context.plan_route(pickup, drop)
+    check_maximum_distance(route.distance_m)
+    return route
+
+
+def check_minimum_distance(pickup: Point, drop: Point) -> None:
+    if calculate_distance_m(pickup, drop) <= MIN_TRIP_DISTANCE_M:
+        raise TripTooShortError(
+            f"pickup and drop must be more than {MIN_TRIP_DISTANCE_M} m apart",
+            minimum_distance_m=MIN_TRIP_DISTANCE_M,
+        )
+
+
+def check_maximum_distance(distance_m: int) -> None:
+    if distance_m > MAX_TRIP_DISTANCE_M:
+        raise TripTooLongError(
+            f"distance_m={distance_m} exceeds {MAX_TRIP_DISTANCE_M}",
+            maximum_distance_m=MAX_TRIP_DISTANCE_M,
+        )
+
+
+async def create_quote(context: Context, passenger: User, request: QuoteRequest) -> QuoteView:
+    route = await plan_trip(context, request.pickup.point, request.drop.point)
+    async with context.begin_transaction() as session:
+        fare_rules = await session.scalars(select(FareRule))
+        fees = await list_open_fees(session, passenger.id)
+        quote = Quote(
+            passenger_id=passenger.id,
+            pickup=await resolve_stop(session, request.pickup),
+            drop=await resolve_stop(session, request.drop),
+            distance_m=route.distance_m,
+            duration_s=route.duration_s,
+            polyline=route.polyline,
+            follows_streets=route.follows_streets,
+            tariffs={rule.ride_type: rule.tariff for rule in fare_rules},
+            fee_ids=[fee.id for fee in fees],
+            expires_at=context.get_now() + QUOTE_LIFETIME,
+        )
+        session.add(quote)
+        unpaid_trips_amount = await find_unpaid_trips_amount(session, passenger.id)
+        pickup_times = await estimate_pickup_times(
+            context, session, passenger, request.pickup.point
+        )
+    return QuoteView(
+        id=quote.id,
+        pickup=quote.pickup,
+        drop=quote.drop,
+        distance_m=quote.distance_m,
+        duration_s=quote.duration_s,
+        polyline=quote.polyline,
+        expires_at=quote.expires_at,
+        carried_fee=sum_fees(fees),
+        carried_fee_since=fees[0].created_at if fees else None,
+        unpaid_trips_amount=unpaid_trips_amount,
+        options=[
+            _build_option_view(
+                quote,
+                ride_type,
+                pickup_times.without_companion_s.get(ride_type),
+                pickup_times.with_companion_s.get(ride_type),
+            )
+            for ride_type in RideType
+        ],
+    )
+
+
+async def resolve_stop(session: AsyncSession, place: PlaceInput) -> Stop:
+    return Stop(place.lat, place.lng, place.label, await find_area_name(session, place.point))
+
+
+def _build_option_view(
+    quote: Quote,
+    ride_type: RideType,
+    pickup_eta_s: int | None,
+    pickup_eta_with_companion_s: int | None = None,
+) -> QuoteOptionView:
+    estimated_fare = calculate_fare(quote.tariffs[ride_type], quote.distance_m, quote.duration_s)
+    return QuoteOptionView(
+        ride_type=ride_type,
+        seats=SEAT_COUNTS[ride_type],
+        estimated_fare=estimated_fare,
+        maximum_fare=calculate_maximum_fare(estimated_fare),
+        pickup_eta_s=pickup_eta_s,
+        pickup_eta_with_companion_s=pickup_eta_with_companion_s,
+    )

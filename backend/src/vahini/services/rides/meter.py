@@ -1,0 +1,207 @@
+"""Feeds a trip's pings to `domain/trip_progress.py`, and prices its cancellation."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from decimal import Decimal
+from functools import partial
+from uuid import UUID
+
+from sqlalchemy import delete, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vahini.domain.cancellation import (
+    FEE_HOLD_PERIOD,
+    MAX_FLAT_FEE_DISTANCE_M,
+    RideProgress,
+    calculate_cancellation_fee,
+)
+from vahini.domain.driven_distance import Fix
+from vahini.domain.fare import calculate_fare
+from vahini.domain.fix_accuracy import is_usable
+from vahini.domain.geo import Point, calculate_distance_m
+from vahini.domain.ride_status import RideStatus
+from vahini.domain.route_model import estimate_road_distance_m
+from vahini.domain.trip_progress import (
+    QuotedTrip,
+    Track,
+    TripProgress,
+    estimate_progress,
+    extend_track,
+    start_track,
+)
+from vahini.models.driver import DriverPosition
+from vahini.models.ride import LocationPing, Ride, TripMeter
+from vahini.schemas.pings import Ping
+from vahini.services.common.context import Context
+from vahini.services.common.uptime import get_uptime
+from vahini.services.rides.approach_monitoring import is_approach_stalled
+
+# Across a shorter gap, a fix on the wrong side of a divided road would add a long U-turn.
+MIN_ROUTED_GAP_M = 300
+# Long enough for the stop and outlier filters, which see one checkpoint's fixes at a time.
+CHECKPOINT_FIX_COUNT = 60
+
+
+@dataclass(frozen=True)
+class MeterReading:
+    progress: TripProgress
+    fixes: list[Fix]
+
+
+def start_meter(session: AsyncSession, ride: Ride) -> None:
+    session.add(TripMeter(ride_id=ride.id))
+
+
+async def delete_meter(session: AsyncSession, ride: Ride) -> None:
+    await session.execute(delete(TripMeter).where(TripMeter.ride_id == ride.id))
+
+
+async def record_passenger_position(
+    session: AsyncSession, ride: Ride, position: Ping | None, now: datetime
+) -> None:
+    """Ignores a position outside a trip, an unusable one, and one older than the stored one."""
+    if position is None:
+        return
+    meter = await session.get(TripMeter, ride.id, with_for_update=True)
+    fix = Fix(position.point, min(position.at, now), position.accuracy_m)
+    if meter is None or not is_usable(fix):
+        return
+    if all(stored.at < fix.at for stored in meter.passenger_fixes):
+        changed_at = ride.destination_changed_at
+        waypoints = [old for old in meter.passenger_fixes if changed_at and old.at <= changed_at]
+        meter.passenger_fixes = [*waypoints, fix]
+
+
+async def read_full_meter(
+    context: Context,
+    session: AsyncSession,
+    ride: Ride,
+    until: datetime,
+    final_fix: Fix | None = None,
+) -> MeterReading:
+    """Measure every ping, including a late backlog. Use this for a price that is charged."""
+    if ride.in_trip_at is None:
+        return MeterReading(_build_initial_progress(ride), fixes=[])
+    fixes = await load_fixes(session, ride.id, ride.in_trip_at, until)
+    if final_fix:
+        fixes = sorted([*fixes, final_fix], key=lambda fix: fix.at)
+    track = start_track(ride.pickup.point, ride.in_trip_at)
+    track = await extend_track(track, fixes, partial(_measure_gap_m, context))
+    meter = await session.get(TripMeter, ride.id)
+    return MeterReading(await _estimate_ride_progress(context, ride, meter, track, until), fixes)
+
+
+async def read_running_meter(context: Context, session: AsyncSession, ride: Ride) -> TripProgress:
+    """Measure only the pings since the checkpoint. Use this for display."""
+    if ride.in_trip_at is None:
+        return _build_initial_progress(ride)
+    now = context.get_now()
+    meter = await session.get(TripMeter, ride.id)
+    track = (meter and meter.track) or start_track(ride.pickup.point, ride.in_trip_at)
+    fixes = await load_fixes(session, ride.id, track.newest_fix.at, now)
+    track = await extend_track(track, fixes, partial(_measure_gap_m, context))
+    if len(fixes) >= CHECKPOINT_FIX_COUNT:
+        await _save_checkpoint(session, ride.id, track)
+    return await _estimate_ride_progress(context, ride, meter, track, now)
+
+
+async def _save_checkpoint(session: AsyncSession, ride_id: UUID, track: Track) -> None:
+    """Skips a locked row: a read holds no ride lock, so waiting for it could deadlock."""
+    unlocked_ids = (
+        select(TripMeter.ride_id)
+        .where(TripMeter.ride_id == ride_id)
+        .with_for_update(skip_locked=True)
+    )
+    await session.execute(
+        update(TripMeter).where(TripMeter.ride_id.in_(unlocked_ids)).values(track=track)
+    )
+
+
+def _build_initial_progress(ride: Ride) -> TripProgress:
+    return TripProgress(0, 0, 0, ride.pickup.point, is_estimated=False)
+
+
+async def _estimate_ride_progress(
+    context: Context, ride: Ride, meter: TripMeter | None, track: Track, until: datetime
+) -> TripProgress:
+    trip = QuotedTrip(
+        started_at=ride.status_times[RideStatus.IN_TRIP],
+        drop=ride.drop.point,
+        distance_m=ride.distance_m,
+        duration_s=ride.duration_s,
+        destination_changed_at=ride.destination_changed_at,
+    )
+    passenger_fixes = meter.passenger_fixes if meter else []
+    return await estimate_progress(
+        trip, track, passenger_fixes, until, partial(_measure_gap_m, context)
+    )
+
+
+async def load_fixes(
+    session: AsyncSession, ride_id: UUID, since: datetime, until: datetime
+) -> list[Fix]:
+    rows = await session.execute(
+        select(LocationPing.lat, LocationPing.lng, LocationPing.at, LocationPing.accuracy_m)
+        .where(LocationPing.ride_id == ride_id, LocationPing.at.between(since, until))
+        .order_by(LocationPing.at)
+    )
+    return [Fix(Point(lat, lng), at, accuracy_m) for lat, lng, at, accuracy_m in rows]
+
+
+async def _measure_gap_m(context: Context, start: Point, end: Point) -> int:
+    """Follows the streets of the imported map, where it has them."""
+    if calculate_distance_m(start, end) < MIN_ROUTED_GAP_M:
+        return estimate_road_distance_m(start, end)
+    return (await context.plan_route(start, end)).distance_m
+
+
+async def price_cancellation(
+    context: Context, session: AsyncSession, ride: Ride, position: Ping | None
+) -> Decimal:
+    """Return the fee to charge for the locked `ride`. `position` is the passenger's."""
+    now = context.get_now()
+    await record_passenger_position(session, ride, position, now)
+    progress = (await read_full_meter(context, session, ride, now)).progress
+    ride.is_distance_estimated = (
+        progress.is_estimated and progress.distance_m > MAX_FLAT_FEE_DISTANCE_M
+    )
+    return await quote_cancellation_fee(context, session, ride, progress)
+
+
+async def quote_cancellation_fee(
+    context: Context, session: AsyncSession, ride: Ride, progress: TripProgress
+) -> Decimal:
+    fee = await _calculate_current_fee(context, session, ride, progress)
+    if ride.held_fee is None or ride.held_fee_expires_at is None:
+        return fee
+    return min(fee, ride.held_fee) if context.get_now() <= ride.held_fee_expires_at else fee
+
+
+async def hold_cancellation_fee(context: Context, session: AsyncSession, ride: Ride) -> Decimal:
+    """Return the current fee. In a trip, cancelling costs no more for FEE_HOLD_PERIOD."""
+    meter = await read_full_meter(context, session, ride, context.get_now())
+    fee = await _calculate_current_fee(context, session, ride, meter.progress)
+    if ride.status is RideStatus.IN_TRIP:
+        ride.held_fee = fee
+        ride.held_fee_expires_at = context.get_now() + FEE_HOLD_PERIOD
+    return fee
+
+
+async def _calculate_current_fee(
+    context: Context, session: AsyncSession, ride: Ride, trip: TripProgress
+) -> Decimal:
+    now = context.get_now()
+    position = await session.get(DriverPosition, ride.driver_id) if ride.driver_id else None
+    driven_fare = calculate_fare(ride.tariff, trip.distance_m, trip.duration_s)
+    progress = RideProgress(
+        status=ride.status,
+        status_times=ride.status_times,
+        approach_duration_s=ride.approach_duration_s or 0,
+        last_ping_at=position.at if position else None,
+        uptime=await get_uptime(session, now),
+        has_left_pickup=ride.left_pickup_at is not None,
+        is_approach_stalled=await is_approach_stalled(context, session, ride),
+        driven_distance_m=trip.distance_m,
+        driven_fare=min(driven_fare, ride.maximum_fare),
+    )
+    return calculate_cancellation_fee(progress, ride.tariff.cancel_fee, now)

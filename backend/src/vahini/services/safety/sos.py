@@ -1,0 +1,217 @@
+"""An SOS belongs to the person who raised it, and stays open across rides and phones."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vahini.domain.enums import Role
+from vahini.domain.incident import ContactAlertStatus, IncidentEventKind, IncidentType
+from vahini.domain.location import Location
+from vahini.errors import SosUnavailableError
+from vahini.models.account import User
+from vahini.models.driver import DriverProfile, Vehicle
+from vahini.models.ride import Ride
+from vahini.models.safety import Incident, IncidentEvent
+from vahini.schemas.pings import Ping
+from vahini.schemas.places import Coordinates
+from vahini.schemas.safety import SafetyStateView, SosRequest, SosView
+from vahini.services.accounts.profiles import lock_user
+from vahini.services.common.context import Context
+from vahini.services.rides.history import get_visible_ride
+from vahini.services.rides.state import build_participant_condition, lock_active_ride, lock_own_ride
+from vahini.services.safety.checks import close_unanswered_checks, find_check_view
+from vahini.services.safety.incidents import (
+    add_incident,
+    mark_incident_safe,
+    record_alarm,
+    select_open_sos,
+)
+from vahini.services.safety.locations import locate_reporter_now, reverse_geocode_location
+from vahini.services.safety.share_links import create_sos_link
+from vahini.services.safety.sos_texts import SosText, queue_sos_text, queue_sos_update
+from vahini.services.safety.trip_events import SAFETY_GRACE_PERIOD
+
+# A phone estimates the server's time, so two phones can disagree by a few seconds.
+CLOCK_TOLERANCE = timedelta(seconds=10)
+
+
+async def raise_sos(context: Context, user: User, ride_id: UUID, request: SosRequest) -> SosView:
+    async with context.begin_transaction() as session:
+        ride = await lock_own_ride(session, user, ride_id)
+        if ride.driver_id is None and ride.previous_ride_id is not None:
+            # A search for a replacement has no vehicle yet; the cancelled ride has one.
+            ride = await session.get_one(Ride, ride.previous_ride_id)
+        return await _record_press(context, session, user, ride, request)
+
+
+async def raise_driver_sos(context: Context, driver: User, request: SosRequest) -> SosView:
+    async with context.begin_transaction() as session:
+        ride = await lock_active_ride(session, driver)
+        if ride is None:
+            await lock_user(session, driver.id)
+        return await _record_press(context, session, driver, ride, request)
+
+
+async def _record_press(
+    context: Context, session: AsyncSession, user: User, ride: Ride | None, request: SosRequest
+) -> SosView:
+    if retried_incident := await _find_incident_of_press(session, user, request.raised_at):
+        return SosView.model_validate(retried_incident)
+    now = context.get_now()
+    pressed_at = min(request.raised_at or now, now)
+    incident = await _lock_open_sos(session, user, ride)
+    if incident is None:
+        await _check_sos_available(session, user, ride, pressed_at)
+        incident = add_incident(session, user.id, IncidentType.SOS, now)
+    if ride is not None and ride.driver_id is not None:
+        _attach_ride(incident, ride, pressed_at)
+    if request.position is not None:
+        _store_position(incident, request.position, min(request.position_at or pressed_at, now))
+
+    # A new incident cannot be flushed before record_alarm has completed it.
+    with session.no_autoflush:
+        location = await locate_reporter_now(session, incident, ride)
+        alarm = IncidentEvent(
+            kind=IncidentEventKind.RAISED,
+            at=now,
+            actor_id=user.id,
+            incident_type=IncidentType.SOS,
+            ride_id=incident.ride_id,
+            pressed_at=request.raised_at or now,
+            position=request.position.point if request.position else None,
+            place_label=await reverse_geocode_location(session, location),
+        )
+    record_alarm(session, incident, alarm)
+    await _alert_contact(context, session, incident, user, location)
+    if user.role is Role.PASSENGER:
+        await close_unanswered_checks(session, user.id, now)
+    return SosView.model_validate(incident)
+
+
+async def _find_incident_of_press(
+    session: AsyncSession, user: User, pressed_at: datetime | None
+) -> Incident | None:
+    if pressed_at is None:
+        return None
+    query = select(Incident).join(IncidentEvent)
+    query = query.where(IncidentEvent.actor_id == user.id, IncidentEvent.pressed_at == pressed_at)
+    return (await session.scalars(query.limit(1))).first()
+
+
+async def _lock_open_sos(session: AsyncSession, user: User, ride: Ride | None) -> Incident | None:
+    """Prefer the one of `ride`, which can have only one."""
+    result = await session.scalars(select_open_sos(user.id).with_for_update(key_share=True))
+    incidents = result.all()
+    of_ride = [incident for incident in incidents if ride and incident.ride_id == ride.id]
+    return next(iter(of_ride or incidents), None)
+
+
+async def _check_sos_available(
+    session: AsyncSession, user: User, ride: Ride | None, pressed_at: datetime
+) -> None:
+    if ride is not None:
+        if not ride.has_safety_features_at(pressed_at):
+            raise SosUnavailableError(f"ride_id={ride.id} is not matched, or ended too long ago")
+        return
+    profile = await session.get(DriverProfile, user.id)
+    if profile is None or not (profile.online or _get_offline_sos_end(profile, pressed_at)):
+        raise SosUnavailableError(f"driver_id={user.id} is offline, and went offline too long ago")
+
+
+def _get_offline_sos_end(profile: DriverProfile, at: datetime) -> datetime | None:
+    """Return None while the driver is online, and when that time is before `at`."""
+    if profile.online or profile.went_offline_at is None:
+        return None
+    ends_at = profile.went_offline_at + SAFETY_GRACE_PERIOD
+    return ends_at if at <= ends_at else None
+
+
+def _attach_ride(incident: Incident, ride: Ride, pressed_at: datetime) -> None:
+    if incident.ride_id != ride.id:
+        incident.ride_id = ride.id
+        incident.was_raised_in_trip = False
+    departed_at = ride.in_trip_at or ride.left_pickup_at
+    # completed_at can be backdated; safety_ends_at counts from when the server ended the ride.
+    has_ended = ride.safety_ends_at and pressed_at >= ride.safety_ends_at - SAFETY_GRACE_PERIOD
+    if departed_at is not None and departed_at <= pressed_at and not has_ended:
+        incident.was_raised_in_trip = True
+
+
+def _store_position(incident: Incident, position: Coordinates, at: datetime) -> None:
+    if incident.reporter_position_at is None or incident.reporter_position_at <= at:
+        incident.reporter_position = position.point
+        incident.reporter_position_at = at
+
+
+async def _alert_contact(
+    context: Context,
+    session: AsyncSession,
+    incident: Incident,
+    user: User,
+    location: Location | None,
+) -> None:
+    if user.emergency_contact_phone is None:
+        incident.contact_alert_status = ContactAlertStatus.NO_CONTACT
+        return
+    if incident.ride_id is None:
+        plate = await session.scalar(select(Vehicle.plate).where(Vehicle.driver_id == user.id))
+    else:
+        plate = (await session.get_one(Ride, incident.ride_id)).vehicle_plate
+    text = SosText(
+        pressed_at=incident.raised_at,
+        location=location,
+        place_label=incident.place_label,
+        plate=plate or "",
+        url=create_sos_link(context, session, incident),
+    )
+    await queue_sos_text(context, session, incident, user, text)
+
+
+async def update_position(context: Context, user: User, ping: Ping) -> None:
+    async with context.begin_transaction() as session:
+        for incident in await session.scalars(
+            select_open_sos(user.id).with_for_update(key_share=True)
+        ):
+            _store_position(incident, ping, min(ping.at, context.get_now()))
+
+
+async def mark_safe(context: Context, user: User, marked_at: datetime | None = None) -> None:
+    """Recorded only: the press may have been forced, so operations still resolves the SOS."""
+    async with context.begin_transaction() as session:
+        query = select_open_sos(user.id).where(Incident.marked_safe_at.is_(None))
+        if marked_at is not None:
+            query = query.where(Incident.raised_at <= marked_at + CLOCK_TOLERANCE)
+        for incident in (await session.scalars(query.with_for_update(key_share=True))).all():
+            mark_incident_safe(session, incident, context.get_now())
+            await queue_sos_update(context, session, incident, user, "sos_marked_safe")
+
+
+async def mark_safe_on_ride(context: Context, user: User, ride_id: UUID) -> None:
+    async with context.open_autocommit_session() as session:
+        await get_visible_ride(session, user, ride_id)
+    await mark_safe(context, user)
+
+
+async def get_safety_state(context: Context, user: User) -> SafetyStateView:
+    now = context.get_now()
+    is_driver = user.role is Role.DRIVER
+    async with context.open_autocommit_session() as session:
+        ride = await session.scalar(
+            select(Ride)
+            .where(build_participant_condition(user), Ride.matched_at.is_not(None))
+            .order_by(Ride.requested_at.desc())
+            .limit(1)
+        )
+        incident = await session.scalar(select_open_sos(user.id).limit(1))
+        profile = await session.get(DriverProfile, user.id) if is_driver else None
+        check = None if is_driver else await find_check_view(session, user.id, now)
+    sos_ride = ride if ride is not None and ride.has_safety_features_at(now) else None
+    return SafetyStateView(
+        sos_ride_id=sos_ride.id if sos_ride else None,
+        sos_available_until=sos_ride.safety_ends_at if sos_ride else None,
+        ride_free_sos_until=_get_offline_sos_end(profile, now) if profile else None,
+        sos=incident,
+        check=check,
+    )

@@ -1,0 +1,107 @@
+"""The SMS that an emergency contact gets about an SOS."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Literal
+
+from sqlalchemy import delete, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vahini.domain.incident import ContactAlertStatus, Priority
+from vahini.domain.location import Location
+from vahini.domain.sms import SOS_KEY, SmsSubject
+from vahini.messages import render_message
+from vahini.models.account import User
+from vahini.models.message import OutboxMessage, SmsRecipient
+from vahini.models.safety import Incident
+from vahini.services.common.context import Context
+from vahini.services.notifications.outbox import (
+    build_message,
+    build_sos_text_condition,
+    queue_contact_sms,
+)
+from vahini.services.notifications.sms_recipients import can_text_recipient
+
+
+@dataclass(frozen=True)
+class SosText:
+    pressed_at: datetime
+    # None for a driver who has never sent a position.
+    location: Location | None
+    place_label: str
+    plate: str
+    url: str
+
+
+async def queue_sos_text(
+    context: Context, session: AsyncSession, incident: Incident, user: User, sos: SosText
+) -> None:
+    """Called on every press while `user` has a contact. `incident` must be locked."""
+    now = context.get_now()
+    phone = user.emergency_contact_phone
+    if phone is None or not await can_text_recipient(session, user.phone, phone, now):
+        incident.contact_alert_status = ContactAlertStatus.FAILED
+        return
+    # The new text supersedes whatever about this SOS still waits for the same number.
+    await session.execute(
+        delete(OutboxMessage).where(
+            OutboxMessage.subject_id == incident.id, OutboxMessage.phone == phone
+        )
+    )
+    text = render_sos_text(context, user, sos)
+    queue_contact_sms(
+        session, user, text, now, Priority.SOS, subject=SmsSubject(SOS_KEY, incident.id)
+    )
+    incident.contact_alert_status = ContactAlertStatus.QUEUED
+
+
+def render_sos_text(context: Context, user: User, sos: SosText) -> str:
+    values = {
+        "name": user.name,
+        "pressed_at": _format_time(context, sos.pressed_at),
+        "plate": sos.plate,
+        "emergency_number": context.settings.emergency_number,
+    }
+    key = "sos_without_position"
+    if location := sos.location:
+        values |= {
+            "source": render_message(user.language, f"source_{location.source}"),
+            "place": sos.place_label,
+            "coordinates": f"{location.point.lat:.5f}, {location.point.lng:.5f}",
+            "position_at": _format_time(context, location.at or sos.pressed_at),
+        }
+        key = SOS_KEY if values["position_at"] == values["pressed_at"] else "sos_with_position_time"
+    return render_message(user.language, key, url=sos.url, **values)
+
+
+async def queue_sos_update(
+    context: Context,
+    session: AsyncSession,
+    incident: Incident,
+    user: User,
+    key: Literal["sos_marked_safe", "sos_resolved"],
+) -> None:
+    """Text every number that is sent the SOS, even if it is no longer the contact."""
+    now = context.get_now()
+    # The update waits for an unsent SOS text, so have that sent or superseded now.
+    pending_phones = await session.scalars(
+        update(OutboxMessage)
+        .where(build_sos_text_condition(incident.id))
+        .values(next_attempt_at=now)
+        .returning(OutboxMessage.phone)
+    )
+    texted_phones = await session.scalars(
+        select(SmsRecipient.phone).where(
+            SmsRecipient.sender_phone == user.phone, SmsRecipient.sos_incident_id == incident.id
+        )
+    )
+    text = render_message(user.language, key, name=user.name, at=_format_time(context, now))
+    for phone in {*pending_phones, *texted_phones}:
+        session.add(
+            build_message(user, phone, text, now, Priority.SOS, SmsSubject(key, incident.id))
+        )
+
+
+def _format_time(context: Context, at: datetime) -> str:
+    """With the date, because the text can arrive late, and in digits, which suit every language."""
+    return f"{at.astimezone(context.settings.time_zone):%d/%m/%Y %H:%M}"

@@ -1,0 +1,77 @@
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Delete, delete, exists, func, inspect, select, tuple_
+from sqlalchemy.orm import InstrumentedAttribute
+
+from vahini.models.account import AuthSession, SignInChallenge, SignInCodeSend
+from vahini.models.base import Base
+from vahini.models.fare import Quote
+from vahini.models.message import ChatMessage, OpenSocket, SmsRecipient
+from vahini.models.ride import LocationPing
+from vahini.models.safety import IncidentEvent, ShareLink
+from vahini.models.support import Report
+from vahini.services.accounts.sign_in import SEND_LIMIT_WINDOW
+from vahini.services.common.context import Context
+from vahini.services.notifications.presence import WORKER_LOCK_IS_RELEASED
+from vahini.services.notifications.sms_recipients import build_expired_recipient_condition
+from vahini.services.safety.share_links import build_expired_link_condition
+
+RIDE_DETAIL_RETENTION = timedelta(days=90)
+# Longer than any ride: a retried booking finds its ride through the quote.
+QUOTE_RETENTION = timedelta(days=1)
+BATCH_SIZE = 5000
+# Per table and run. Shutdown waits for a running job, so a backlog is left to later runs.
+MAX_BATCH_COUNT = 100
+# An advisory lock. Negative, so that it is no worker's key: see services/presence.py.
+LOCK_KEY = -1
+
+
+async def delete_expired_rows(context: Context) -> None:
+    """Delete in batches, one transaction each. Stop if another worker is deleting a batch."""
+    for model, is_expired in _build_expiry_conditions(context.get_now()).items():
+        statement = _build_batch_delete(model, is_expired)
+        for _ in range(MAX_BATCH_COUNT):
+            async with context.begin_transaction() as session:
+                if not await session.scalar(select(func.pg_try_advisory_xact_lock(LOCK_KEY))):
+                    return
+                connection = await session.connection()
+                deleted_count = (await connection.execute(statement)).rowcount
+            if deleted_count < BATCH_SIZE:
+                break
+
+
+def _build_batch_delete(model: type[Base], is_expired: ColumnElement[bool]) -> Delete:
+    key_columns = inspect(model).primary_key
+    batch = (
+        select(*key_columns)
+        .where(is_expired)
+        .limit(BATCH_SIZE)
+        .with_for_update(of=model, skip_locked=True)
+        # Materialized, because a subquery that the planner runs again could exceed its limit.
+        .cte()
+        .prefix_with("MATERIALIZED")
+    )
+    return delete(model).where(tuple_(*key_columns).in_(select(batch)))
+
+
+def _build_expiry_conditions(now: datetime) -> dict[type[Base], ColumnElement[bool]]:
+    cutoff = now - RIDE_DETAIL_RETENTION
+    return {
+        AuthSession: AuthSession.expires_at <= now,
+        SignInCodeSend: SignInCodeSend.sent_at <= now - SEND_LIMIT_WINDOW,
+        # By then a lock has ended, and an hour's pause resets the count of wrong codes.
+        SignInChallenge: SignInChallenge.code_expires_at <= now - SEND_LIMIT_WINDOW,
+        Quote: Quote.expires_at <= now - QUOTE_RETENTION,
+        ShareLink: build_expired_link_condition(now),
+        SmsRecipient: build_expired_recipient_condition(now),
+        OpenSocket: WORKER_LOCK_IS_RELEASED,
+        LocationPing: (LocationPing.at <= cutoff)
+        & ~_build_evidence_condition(LocationPing.ride_id),
+        ChatMessage: (ChatMessage.at <= cutoff) & ~_build_evidence_condition(ChatMessage.ride_id),
+    }
+
+
+def _build_evidence_condition(ride_id: InstrumentedAttribute[UUID]) -> ColumnElement[bool]:
+    has_incident = exists().where(IncidentEvent.ride_id == ride_id)
+    return has_incident | exists().where(Report.ride_id == ride_id)

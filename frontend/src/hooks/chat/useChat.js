@@ -1,0 +1,129 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { fetchChatMessages, LAST_READ_ENTRY, sendChatMessage } from '../../services/api/chat';
+import { queryClient } from '../../services/api/queryClient';
+import { loadCacheEntry, saveCacheEntry } from '../../services/storage/offlineCache';
+import { useSocketStatus } from '../../stores/connectionStore';
+import { useSession } from '../../stores/sessionStore';
+import { getOtherPartyName } from '../../utils/chat/chatText';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { useConfig } from '../common/useConfig';
+import { useDialler } from '../common/useExternalApps';
+import { useMessageForm } from '../support/useMessageForm';
+
+const MAX_CHAT_LENGTH = 500;
+const POLL_INTERVAL_MS = 5000;
+const LAST_READ_KEY = [LAST_READ_ENTRY];
+
+// Under 'rides', so that a reconnect refetches the messages that it missed.
+const getMessagesKey = (rideId) => ['rides', rideId, 'messages'];
+
+/** Adds `message` once, although both its response and its event deliver it. */
+export function addChatMessage(rideId, message) {
+  const queryKey = getMessagesKey(rideId);
+  queryClient.setQueryData(queryKey, (messages = []) =>
+    messages.some(({ id }) => id === message.id) ? messages : [...messages, message],
+  );
+  // A fetch in flight would otherwise overwrite the list without `message`.
+  queryClient.invalidateQueries({ queryKey });
+}
+
+export function useChatMessages(rideId) {
+  const isSocketOpen = useSocketStatus() === 'open';
+  return useQuery({
+    queryKey: getMessagesKey(rideId),
+    queryFn: () => fetchChatMessages(rideId),
+    refetchInterval: isSocketOpen ? false : POLL_INTERVAL_MS,
+  });
+}
+
+/** Counts the other party's messages after the last read one, whose ID survives a restart. */
+export function useUnreadChatCount(rideId) {
+  const { user } = useSession();
+  const { data: messages = [] } = useChatMessages(rideId);
+  const { data: lastReadId, isPending } = useQuery({
+    queryKey: LAST_READ_KEY,
+    queryFn: async () => (await loadCacheEntry(user.id, LAST_READ_ENTRY)) ?? null,
+    staleTime: Infinity,
+  });
+  const firstUnreadIndex = messages.findIndex(({ id }) => id === lastReadId) + 1;
+  const unreadMessages = messages
+    .slice(firstUnreadIndex)
+    .filter(({ senderId }) => senderId !== user.id);
+  return isPending ? 0 : unreadMessages.length;
+}
+
+/** Marks `messages` as read while the calling component is mounted. */
+export function useMarkChatRead(messages) {
+  const userId = useSession().user.id;
+  const lastMessageId = messages?.at(-1)?.id;
+
+  useEffect(() => {
+    if (lastMessageId) {
+      queryClient.setQueryData(LAST_READ_KEY, lastMessageId);
+      saveCacheEntry(userId, LAST_READ_ENTRY, lastMessageId);
+    }
+  }, [userId, lastMessageId]);
+}
+
+async function postMessage(rideId, content) {
+  addChatMessage(rideId, await sendChatMessage(rideId, content));
+}
+
+export function useChatForm(rideId) {
+  return useMessageForm({
+    draftKey: `chat:${rideId}`,
+    maxLength: MAX_CHAT_LENGTH,
+    sendMessage: (draft) => postMessage(rideId, draft),
+  });
+}
+
+export function useChatPresets(rideId) {
+  const sending = useMutation({ mutationFn: (content) => postMessage(rideId, content) });
+
+  function sendPreset(preset) {
+    // A retry keeps its requestId: the failed request may have reached the server.
+    const isRetry = sending.isError && sending.variables.preset === preset;
+    sending.mutate(isRetry ? sending.variables : { preset, requestId: randomUUID() });
+  }
+
+  return {
+    sendPreset,
+    pendingPreset: sending.isPending ? sending.variables.preset : null,
+    sendError: getErrorMessage(sending.error),
+  };
+}
+
+/** Returns the props of the button that dials the relay, or null without a relay number. */
+export function useCallAction(ride) {
+  const { t } = useTranslation();
+  const name = getOtherPartyName(ride, useSession().user.role);
+  const openDialler = useDialler();
+  const number = useConfig()?.relayNumber;
+
+  return number
+    ? {
+        icon: 'phone',
+        'aria-label': t('chat.callName', { name }),
+        onPress: () => openDialler(number),
+      }
+    : null;
+}
+
+/** Returns the props of the button that opens the chat. */
+export function useMessageAction(ride) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const name = getOtherPartyName(ride, useSession().user.role);
+  const count = useUnreadChatCount(ride.id);
+
+  return {
+    icon: 'message-circle',
+    'aria-label': t(count > 0 ? 'chat.messageNameUnread' : 'chat.messageName', { name, count }),
+    badgeCount: count,
+    onPress: () => navigation.navigate('Chat'),
+  };
+}

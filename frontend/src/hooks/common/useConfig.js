@@ -1,0 +1,21 @@
+import { useQuery } from '@tanstack/react-query';
+import { fetchConfig } from '../../services/api/config';
+
+export const CONFIG_KEY = ['config'];
+// A process can live for days, and must still learn of a new minAppVersion.
+const STALE_TIME_MS = 60 * 60_000;
+
+/** Returns the server's public settings, or undefined until they have loaded. */
+export function useConfig() {
+  return useQuery({
+    queryKey: CONFIG_KEY,
+    queryFn: fetchConfig,
+    staleTime: STALE_TIME_MS,
+    retry: true,
+  }).data;
+}
+
+/** Cash needs no service, so it is offered even before the server's settings have loaded. */
+export function usePaymentMethods() {
+  return useConfig()?.paymentMethods ?? ['cash'];
+}

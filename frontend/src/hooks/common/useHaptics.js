@@ -1,0 +1,5 @@
+import { getDevice } from '../../services/device';
+
+export function useHaptics() {
+  return getDevice().haptics;
+}

@@ -1,0 +1,96 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { setAvailability } from '../../services/api/driver';
+import { getDevice } from '../../services/device';
+import { requestNotificationPermission } from '../../services/notifications/notifications';
+import { useOpenSettings } from '../common/useExternalApps';
+import { useHaptics } from '../common/useHaptics';
+import { useDriverProfileUpdate } from './useDriverProfile';
+
+// Both systems offer the background permission only after the foreground one is granted.
+async function requestTrackingPermission() {
+  const { location } = getDevice();
+  return (
+    (await location.requestPermission()) === 'granted' &&
+    (await location.requestBackgroundPermission()) === 'granted'
+  );
+}
+
+/**
+ * Going online requires background location. `permissionPrompt` is 'disclosure' before the system
+ * asks for it, 'settings' after a refusal, 'services' while Location is off, and otherwise null.
+ */
+export function useAvailability() {
+  const queryClient = useQueryClient();
+  const haptics = useHaptics();
+  const openSettings = useOpenSettings();
+  const [permissionPrompt, setPermissionPrompt] = useState(null);
+  const availability = useDriverProfileUpdate(setAvailability);
+
+  // A refusal of notifications does not keep the driver offline: Home shows a warning.
+  async function goOnline() {
+    if (!(await getDevice().location.hasServicesEnabled())) {
+      setPermissionPrompt('services');
+      return;
+    }
+    await requestNotificationPermission();
+    await queryClient.invalidateQueries({ queryKey: DRIVER_PERMISSIONS_KEY });
+    availability.mutate(true);
+  }
+
+  const permissionRequest = useMutation({
+    mutationFn: requestTrackingPermission,
+    onSettled(isGranted) {
+      setPermissionPrompt(isGranted ? null : 'settings');
+      if (isGranted) {
+        goOnline();
+      }
+    },
+  });
+
+  async function setOnline(online) {
+    haptics.playSelection();
+    if (!online) {
+      availability.mutate(false);
+    } else if ((await getDevice().location.getBackgroundPermission()) === 'granted') {
+      await goOnline();
+    } else {
+      setPermissionPrompt('disclosure');
+    }
+  }
+
+  return {
+    setOnline,
+    isSaving: availability.isPending,
+    permissionPrompt,
+    requestPermission: () => permissionRequest.mutate(),
+    isRequestingPermission: permissionRequest.isPending,
+    async enableServices() {
+      setPermissionPrompt(null);
+      if (await getDevice().location.requestServices()) {
+        await goOnline();
+      }
+    },
+    continueInSettings() {
+      setPermissionPrompt(null);
+      openSettings();
+    },
+    closePermissionPrompt: () => setPermissionPrompt(null),
+  };
+}
+
+export const DRIVER_PERMISSIONS_KEY = ['driverPermissions'];
+
+async function readPermissions() {
+  const { location, notifications } = getDevice();
+  return {
+    isLocationMissing: (await location.getBackgroundPermission()) !== 'granted',
+    areNotificationsDenied: (await notifications.getPermission()) === 'denied',
+  };
+}
+
+/** She can change a permission in Settings at any time, so each return to the app reads them. */
+export function useDriverPermissions() {
+  const { data } = useQuery({ queryKey: DRIVER_PERMISSIONS_KEY, queryFn: readPermissions });
+  return data ?? { isLocationMissing: false, areNotificationsDenied: false };
+}

@@ -1,0 +1,36 @@
+import { useQuery } from '@tanstack/react-query';
+import { fetchTodayEarnings } from '../../services/api/driver';
+import { fetchEarningEntries, fetchWeekEarnings } from '../../services/api/earnings';
+import { usePagedQuery } from '../common/usePagedQuery';
+import { useSingleSelection } from '../common/useSelection';
+
+function findSelectedDay({ days, today }, selectedDate) {
+  const findDay = (date) => days.find(({ day }) => day === date);
+  return findDay(selectedDate) ?? findDay(today) ?? days.at(-1);
+}
+
+/** The selected week and its selected day, which defaults to today or to the week's last day. */
+export function useWeekEarnings(queryKey, fetchWeek) {
+  const [weeksAgo, selectWeek] = useSingleSelection(0);
+  const [selectedDate, selectDate] = useSingleSelection(null);
+  const query = useQuery({ queryKey: [...queryKey, weeksAgo], queryFn: () => fetchWeek(weeksAgo) });
+  const selectedDay = query.data && findSelectedDay(query.data, selectedDate);
+  return { query, weeksAgo, selectWeek, selectedDay, selectDate };
+}
+
+export function useOwnWeekEarnings() {
+  return useWeekEarnings(['driver', 'earnings', 'week'], fetchWeekEarnings);
+}
+
+/** Sends no request while `day` is undefined. */
+export function useEarningEntries(day) {
+  return usePagedQuery(
+    ['driver', 'earnings', 'entries', day],
+    (cursor) => fetchEarningEntries({ day, cursor }),
+    { enabled: Boolean(day) },
+  );
+}
+
+export function useTodayEarnings() {
+  return useQuery({ queryKey: ['driver', 'earnings', 'today'], queryFn: fetchTodayEarnings });
+}

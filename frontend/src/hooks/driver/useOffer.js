@@ -1,0 +1,52 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { fetchDriverRequests, respondToOffer } from '../../services/api/driver';
+import { applyRide, useRideStore, withdrawOffer } from '../../stores/rideStore';
+import { useToast } from '../../stores/toastStore';
+import { usePagedQuery } from '../common/usePagedQuery';
+import { useRepeatingAlert } from '../common/useRepeatingAlert';
+import { useCountdown } from '../common/useServerClock';
+
+export function useOpenOffer() {
+  return useRideStore((state) => state.offer);
+}
+
+/** @param {import('../../services/api/apiTypes').components['schemas']['OfferView']} offer */
+export function useOfferResponse({ rideId, offeredAt, expiresAt }) {
+  const { showError } = useToast();
+  const remainingSeconds = useCountdown(expiresAt);
+  useRepeatingAlert();
+
+  const { mutate, isPending, variables } = useMutation({
+    mutationFn: ({ accepted }) => respondToOffer({ rideId, accepted }),
+    onSuccess: (ride) => (ride ? applyRide(ride) : withdrawOffer(rideId)),
+    onError(error) {
+      showError(error);
+      // The ride may have been offered again while the request was in flight.
+      const isStillShown = useRideStore.getState().offer?.expiresAt === expiresAt;
+      if (!error.isTransient && isStillShown) {
+        withdrawOffer(rideId);
+      }
+    },
+  });
+
+  // The offer.withdrawn event does not arrive while the socket is down.
+  useEffect(() => {
+    if (remainingSeconds === 0 && !isPending) {
+      withdrawOffer(rideId);
+    }
+  }, [remainingSeconds, isPending, rideId]);
+
+  return {
+    remainingSeconds,
+    totalSeconds: (Date.parse(expiresAt) - Date.parse(offeredAt)) / 1000,
+    acceptOffer: () => mutate({ accepted: true }),
+    declineOffer: () => mutate({ accepted: false }),
+    isAccepting: isPending && variables.accepted,
+    isDeclining: isPending && !variables.accepted,
+  };
+}
+
+export function usePastOffers() {
+  return usePagedQuery(['driver', 'requests'], (cursor) => fetchDriverRequests({ cursor }));
+}

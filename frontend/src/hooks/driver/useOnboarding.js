@@ -1,0 +1,104 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  openDraft,
+  restoreDraft,
+  setRecentSubmission,
+  showStep,
+  updateVehicle,
+  useOnboardingStore,
+} from '../../stores/onboardingStore';
+import { useToast } from '../../stores/toastStore';
+import { listPartsToSubmit, listSteps } from '../../utils/onboardingSteps';
+import { parseVehicle, PLATE_LENGTH } from '../../utils/ride/vehicle';
+
+export function useOnboardingDraft() {
+  return useOnboardingStore();
+}
+
+/** Loads the draft at launch, and returns to it if the app was killed during a capture. */
+export function useDraftRestoration() {
+  const navigation = useNavigation();
+  const { showError } = useToast();
+
+  useEffect(() => {
+    restoreDraft()
+      .then((wasCapturing) => wasCapturing && navigation.navigate('Onboarding'))
+      .catch(showError);
+  }, [navigation, showError]);
+}
+
+/** Returns a function that opens the steps for what she must submit, plus an optional part. */
+export function useOpenOnboarding(profile) {
+  const navigation = useNavigation();
+
+  return function openOnboarding(chosenPart) {
+    openDraft(listPartsToSubmit(profile, chosenPart), profile.vehicle);
+    navigation.navigate('Onboarding');
+  };
+}
+
+/**
+ * The system's back action returns to the previous step, and leaves only from the first. A step
+ * opened with `editStep` continues to the summary instead of the step after it.
+ */
+export function useOnboardingSteps() {
+  const { parts, stepIndex } = useOnboardingStore();
+  const [editedStep, setEditedStep] = useState(null);
+  const steps = listSteps(parts);
+  const step = steps[stepIndex];
+
+  usePreventRemove(stepIndex > 0, () => {
+    // The step that she leaves may now be invalid, so she must pass it again.
+    setEditedStep(null);
+    showStep(steps[stepIndex - 1]);
+  });
+
+  function editStep(chosenStep) {
+    setEditedStep(chosenStep);
+    showStep(chosenStep);
+  }
+
+  function showNextStep() {
+    showStep(step === editedStep ? 'summary' : steps[stepIndex + 1]);
+  }
+
+  return { step, editStep, showNextStep };
+}
+
+/** True from her approval until she goes online. */
+export function useIsNewlyApproved(profile) {
+  const hasRecentSubmission = useOnboardingStore((state) => state.hasRecentSubmission);
+  const isOnline = profile?.online;
+
+  useEffect(() => {
+    if (isOnline && useOnboardingStore.getState().hasRecentSubmission) {
+      setRecentSubmission(false);
+    }
+  }, [isOnline]);
+
+  return hasRecentSubmission && profile?.verification === 'approved' && !isOnline;
+}
+
+export function useVehicleForm(onValid) {
+  const { t } = useTranslation();
+  const vehicle = useOnboardingStore((state) => state.vehicle);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const parsedVehicle = parseVehicle(vehicle);
+
+  function getFieldError(field) {
+    const isShown = wasSubmitted && !parsedVehicle[field];
+    return isShown ? t(`onboarding.vehicle.errors.${field}`, PLATE_LENGTH) : null;
+  }
+
+  function submitVehicle() {
+    setWasSubmitted(true);
+    if (Object.values(parsedVehicle).every(Boolean)) {
+      updateVehicle(parsedVehicle);
+      onValid();
+    }
+  }
+
+  return { vehicle, updateVehicle, getFieldError, submitVehicle };
+}

@@ -1,0 +1,20 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { queryClient } from '../../services/api/queryClient';
+import { showToast } from '../../stores/toastStore';
+
+/** A mutation that confirms itself with `successMessage` and refreshes the console's data. */
+export function useOperationsAction({ mutationFn, successMessage, onSuccess, onError }) {
+  return useMutation({
+    mutationFn,
+    onSuccess: () => {
+      showToast({ message: successMessage, tone: 'success' });
+      onSuccess?.();
+    },
+    onError,
+    // Also after a failure: a refusal usually means that someone else changed the record.
+    onSettled: () => {
+      queryClient.invalidateQueries({ queryKey: ['operations'] });
+    },
+  });
+}

@@ -1,0 +1,108 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  completeRide,
+  fetchCompletionQuote,
+  unsuspendAccount,
+  markRefunded,
+  recordFeePayment,
+  recordNoWomanTraveller,
+  suspendAccount,
+  unlockSignIn,
+  upholdFee,
+  waiveFee,
+} from '../../services/api/operations';
+import { queryClient } from '../../services/api/queryClient';
+import { cancelRide } from '../../services/api/rides';
+import { useToast } from '../../stores/toastStore';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { formatRupees } from '../../utils/format';
+import { parseAmount } from '../../utils/payment/amount';
+import { useOperationsAction } from './useOperationsAction';
+
+const SUSPENSION_REQUESTS = {
+  suspend: suspendAccount,
+  uphold: suspendAccount,
+  unsuspend: unsuspendAccount,
+};
+const RECORD_REQUESTS = {
+  cancelRide,
+  completeRide,
+  noWomanTraveller: recordNoWomanTraveller,
+  waiveFee,
+  upholdFee,
+  recordFeePayment,
+  markRefunded,
+};
+
+/**
+ * `name` is a key of RECORD_REQUESTS and `recordId` the id of a ride, fee or refund. `mutate` takes
+ * the request's second argument, if it has one.
+ */
+export function useRecordAction(name, recordId, { successMessage, onSuccess }) {
+  return useOperationsAction({
+    mutationFn: (input) => RECORD_REQUESTS[name](recordId, input),
+    successMessage,
+    onSuccess: () => {
+      // Ride detail and a dispute's ticket show the same records.
+      queryClient.invalidateQueries({ queryKey: ['rides'] });
+      onSuccess();
+    },
+  });
+}
+
+/** `change` is a key of SUSPENSION_REQUESTS; `mutate` takes the reason. */
+export function useSuspensionChange({ id, name, status }, change, onSuccess) {
+  const { t } = useTranslation();
+  return useOperationsAction({
+    mutationFn: (reason) => SUSPENSION_REQUESTS[change](id, reason),
+    successMessage: t(`operations.${change}.done`, { name, context: status }),
+    onSuccess,
+  });
+}
+
+export function useSignInUnlock(phone) {
+  const { t } = useTranslation();
+  const { showError } = useToast();
+  return useOperationsAction({
+    mutationFn: () => unlockSignIn(phone),
+    successMessage: t('operations.signInLock.done'),
+    onError: showError,
+  });
+}
+
+/** The key has no event topic, so that the amount does not change while the operator reads it. */
+export function useCompletionQuote(rideId) {
+  return useQuery({
+    queryKey: ['completionQuote', rideId],
+    queryFn: () => fetchCompletionQuote(rideId),
+    gcTime: 0,
+  });
+}
+
+/** Always sends the displayed fare, so a trip that is still moving is billed no more than that. */
+export function useCompletionForm({ rideId, quote, refetchQuote, onCompleted }) {
+  const { t } = useTranslation();
+  const [editedText, setEditedText] = useState(null);
+  const completion = useRecordAction('completeRide', rideId, {
+    successMessage: t('operations.actions.completeRide.done'),
+    onSuccess: onCompleted,
+  });
+  const fareText = editedText ?? String(quote.fare);
+  const fare = parseAmount(fareText);
+  const isValid = Number.isInteger(fare) && fare > 0 && fare <= quote.fare;
+
+  return {
+    fare,
+    fareText,
+    setFareText: setEditedText,
+    fareError: isValid
+      ? null
+      : t('operations.actions.completeRide.invalidFare', { amount: formatRupees(quote.fare) }),
+    // A late position can lower the computed fare below the displayed one.
+    submitForm: () => completion.mutate(fare, { onError: () => refetchQuote() }),
+    isSending: completion.isPending,
+    sendError: getErrorMessage(completion.error),
+  };
+}

@@ -1,0 +1,58 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { disputeFee, fetchFees, startFeeCheckout } from '../../services/api/payments';
+import { showToast } from '../../stores/toastStore';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { getCheckoutStage } from '../../utils/payment/payment';
+import { usePaymentMethods } from '../common/useConfig';
+import { usePagedQuery } from '../common/usePagedQuery';
+import { useMessageForm } from '../support/useMessageForm';
+import { useCheckout } from './useRidePayment';
+
+export function useFees() {
+  const queryClient = useQueryClient();
+
+  // The screens below this one may show a fee that she has since paid or had waived.
+  useEffect(
+    () => () => {
+      queryClient.invalidateQueries({ queryKey: ['quote'] });
+      queryClient.invalidateQueries({ queryKey: ['rides'] });
+    },
+    [queryClient],
+  );
+
+  return usePagedQuery(['fees', 'list'], (cursor) => fetchFees({ cursor }));
+}
+
+export function useFeePayment(fee) {
+  const isUpiOffered = usePaymentMethods().includes('digital');
+  const checkout = useCheckout(() => startFeeCheckout(fee.id), ['fees']);
+
+  return {
+    isPayable: isUpiOffered && fee.status === 'open' && !fee.reservedByRideId,
+    stage: getCheckoutStage(fee.payment),
+    openCheckout: () => checkout.mutate(),
+    isOpeningCheckout: checkout.isPending,
+    errorMessage: getErrorMessage(checkout.error),
+  };
+}
+
+export function useDisputeForm(fee, onDisputed) {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+
+  return useMessageForm({
+    draftKey: `dispute:${fee.id}`,
+    sendMessage: ({ text }) => disputeFee(fee.id, text),
+    onSent({ status }) {
+      queryClient.invalidateQueries({ queryKey: ['fees'] });
+      queryClient.invalidateQueries({ queryKey: ['tickets'] });
+      showToast({
+        message: t(status === 'waived' ? 'payment.dispute.waived' : 'payment.dispute.sent'),
+      });
+      onDisputed();
+    },
+  });
+}

@@ -1,0 +1,57 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { rateRide } from '../../services/api/rides';
+import { showToast } from '../../stores/toastStore';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { useHaptics } from '../common/useHaptics';
+
+/** The optional rating of a completed ride. `submitForm` calls `onDone` unless it fails. */
+export function useRatingForm(ride, onDone) {
+  const { t } = useTranslation();
+  const haptics = useHaptics();
+  const queryClient = useQueryClient();
+  const [stars, setStars] = useState(ride.rating?.stars ?? 0);
+  const [comment, setComment] = useState(ride.rating?.comment ?? '');
+  const [errorMessage, setErrorMessage] = useState(null);
+  const trimmedComment = comment.trim();
+
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => rateRide(ride.id, { stars, comment: trimmedComment || null }),
+    onSuccess: () => {
+      queryClient.invalidateQueries({ queryKey: ['rides'] });
+      showToast({ message: t('ride.rating.thanks') });
+      onDone();
+    },
+    onError: (error) => setErrorMessage(getErrorMessage(error)),
+  });
+
+  function selectStars(starCount) {
+    haptics.playSelection();
+    setStars(starCount);
+    setErrorMessage(null);
+  }
+
+  function submitForm() {
+    if (stars > 0) {
+      setErrorMessage(null);
+      mutate();
+    } else if (trimmedComment) {
+      setErrorMessage(t('ride.rating.starsRequired'));
+    } else {
+      onDone();
+    }
+  }
+
+  return {
+    stars,
+    selectStars,
+    comment,
+    setComment,
+    submitForm,
+    skipRating: () => onDone(),
+    isSubmitting: isPending,
+    errorMessage,
+  };
+}

@@ -1,0 +1,74 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryClient } from '../../services/api/queryClient';
+import { fetchRide, fetchRides } from '../../services/api/rides';
+import { useIsOffline } from '../../stores/connectionStore';
+import { applyRide } from '../../stores/rideStore';
+import { usePagedQuery } from '../common/usePagedQuery';
+
+const POLL_INTERVAL_MS = 10_000;
+
+function findRideInHistory(rideId) {
+  const pages = queryClient.getQueryData(FULL_HISTORY_KEY)?.pages;
+  return pages?.flatMap((page) => page.items).find((ride) => ride.id === rideId);
+}
+
+/** Offline, `data` falls back to the ride's entry in the cached history. A null `rideId` loads nothing. */
+export function useRide(rideId, { isPolled = false } = {}) {
+  const isOffline = useIsOffline();
+  const query = useQuery({
+    queryKey: ['rides', 'detail', rideId],
+    queryFn: () => fetchRide(rideId),
+    enabled: rideId !== null,
+    refetchInterval: isPolled && POLL_INTERVAL_MS,
+  });
+  return isOffline && !query.data ? { ...query, data: findRideInHistory(rideId) } : query;
+}
+
+/**
+ * A mutation whose `requestAction` resolves to the updated ride. A failure reloads the ride: it
+ * may have changed meanwhile, or the action may have succeeded with its response lost.
+ */
+export function useRideAction(requestAction) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: requestAction,
+    onSuccess: applyRide,
+    onError() {
+      queryClient.invalidateQueries({ queryKey: ['rides'] });
+    },
+  });
+}
+
+export const FULL_HISTORY_KEY = ['rides', 'history', 'all'];
+// Ride events invalidate the history, so opening it need not repeat the preload.
+const STALE_TIME_MS = 60_000;
+
+function useHistoryQuery(filter, queryOptions) {
+  const status = filter === 'all' ? undefined : filter;
+  return usePagedQuery(['rides', 'history', filter], (cursor) => fetchRides({ cursor, status }), {
+    staleTime: STALE_TIME_MS,
+    ...queryOptions,
+  });
+}
+
+function filterPages({ pages, pageParams }, status) {
+  const filterItems = (items) => items.filter((ride) => ride.status === status);
+  return { pageParams, pages: pages.map((page) => ({ ...page, items: filterItems(page.items) })) };
+}
+
+/**
+ * Only the full history is cached, so offline the filter is applied on the phone.
+ *
+ * @param {'all' | 'completed' | 'cancelled'} filter
+ */
+export function useRideHistory(filter) {
+  const isFilteredLocally = useIsOffline() && filter !== 'all';
+  return useHistoryQuery(isFilteredLocally ? 'all' : filter, {
+    select: isFilteredLocally ? (data) => filterPages(data, filter) : undefined,
+  });
+}
+
+/** Keeps the history loaded, so that it is available offline even if she has not opened it. */
+export function useHistoryPreload({ enabled }) {
+  useHistoryQuery('all', { enabled, notifyOnChangeProps: [] });
+}

@@ -1,0 +1,67 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { fetchUser, registerUser } from '../../services/api/account';
+import { getChosenLanguage } from '../../stores/languageStore';
+import { completeRegistration } from '../../stores/sessionStore';
+import { getAccountErrors } from '../../utils/accountErrors';
+import { NAME_LENGTH, parseName } from '../../utils/personName';
+import { useHaptics } from '../common/useHaptics';
+
+// The account already exists when the response to an earlier attempt was lost.
+async function ensureUserIsRegistered(registration) {
+  try {
+    return await registerUser(registration);
+  } catch (error) {
+    if (error.code === 'already_registered') {
+      return fetchUser();
+    }
+    throw error;
+  }
+}
+
+export function useRegistrationForm() {
+  const { t } = useTranslation();
+  const haptics = useHaptics();
+  const [nameText, setNameText] = useState('');
+  const [role, setRole] = useState('passenger');
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const saving = useMutation({
+    mutationFn: ensureUserIsRegistered,
+    onSuccess: completeRegistration,
+  });
+  const name = parseName(nameText);
+  const errors = getAccountErrors(saving.error);
+
+  function changeNameText(text) {
+    setNameText(text);
+    if (errors.name) {
+      saving.reset();
+    }
+  }
+
+  function selectRole(nextRole) {
+    haptics.playSelection();
+    setRole(nextRole);
+  }
+
+  function submitRegistration() {
+    setWasSubmitted(true);
+    if (name) {
+      saving.mutate({ name, role, language: getChosenLanguage() });
+    }
+  }
+
+  return {
+    nameText,
+    setNameText: changeNameText,
+    nameError:
+      wasSubmitted && !name ? t('auth.registration.invalidName', NAME_LENGTH) : errors.name,
+    role,
+    selectRole,
+    submitRegistration,
+    isSaving: saving.isPending,
+    saveError: errors.form,
+  };
+}

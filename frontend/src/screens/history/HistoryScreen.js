@@ -1,0 +1,113 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { HistoryItem } from '../../components/ride/HistoryItem';
+import { EmptyState, FilterPills, PagedList, Screen, Text } from '../../components/ui';
+import { useServerNow } from '../../hooks/common/useServerClock';
+import { useRideHistory } from '../../hooks/ride/useRide';
+import { useSession } from '../../stores/sessionStore';
+import { spacing } from '../../theme';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { getHistoryGroup } from '../../utils/ride/historyGroups';
+import { InboxBell } from '../inbox/InboxBell';
+
+const FILTERS = ['all', 'completed', 'cancelled'];
+const GROUP_REFRESH_MS = 60_000;
+
+/** A passenger's tab. A driver opens it from Earnings, on top of her tabs. */
+export function HistoryScreen({ navigation }) {
+  const { t } = useTranslation();
+  const isDriver = useSession().user.role === 'driver';
+  const [filter, setFilter] = useState('all');
+  const query = useRideHistory(filter);
+  const now = useServerNow(GROUP_REFRESH_MS);
+  const areFiltersShown = filter !== 'all' || query.data?.pages[0].items.length > 0;
+
+  function renderRide({ item: ride, index, items: rides }) {
+    const getGroup = ({ statusTimes }) => getHistoryGroup(statusTimes.requested, now);
+    const { heading, timeLabel } = getGroup(ride);
+    const isFirstInGroup = index === 0 || heading !== getGroup(rides[index - 1]).heading;
+    return (
+      <View style={styles.item}>
+        {isFirstInGroup && (
+          <Text
+            role="heading"
+            variant="bodySmallStrong"
+            color="textSecondary"
+            style={styles.heading}
+          >
+            {heading}
+          </Text>
+        )}
+        <HistoryItem
+          ride={ride}
+          timeLabel={timeLabel}
+          isDriver={isDriver}
+          onPress={() => navigation.navigate('RideDetail', { rideId: ride.id })}
+        />
+      </View>
+    );
+  }
+
+  const emptyState =
+    filter === 'all' ? (
+      <NoRides onAction={() => navigation.popTo('Tabs', { screen: 'Home' })} />
+    ) : (
+      <EmptyState
+        illustration="emptyHistory"
+        title={t(`history.noMatches.${filter}`)}
+        message={t('history.noMatches.message')}
+        actionLabel={t('history.noMatches.action')}
+        onAction={() => setFilter('all')}
+      />
+    );
+
+  return (
+    <Screen
+      hasTabBar={!isDriver}
+      onBack={isDriver ? navigation.goBack : undefined}
+      isScrollable={false}
+      title={t('history.title')}
+      headerRight={<InboxBell />}
+      contentStyle={styles.content}
+    >
+      {areFiltersShown && (
+        <FilterPills
+          filters={FILTERS}
+          getLabel={(value) => t(`history.filter.${value}`)}
+          selectedFilter={filter}
+          onSelect={setFilter}
+        />
+      )}
+      <PagedList
+        // A new key resets the scroll position for the new filter.
+        key={filter}
+        query={query}
+        errorMessage={getErrorMessage(query.error)}
+        emptyState={emptyState}
+        renderItem={renderRide}
+      />
+    </Screen>
+  );
+}
+
+function NoRides({ onAction }) {
+  const { t } = useTranslation();
+  const { role } = useSession().user;
+  return (
+    <EmptyState
+      illustration="emptyHistory"
+      title={t('history.empty.title')}
+      message={t(`history.empty.${role}`)}
+      actionLabel={t(`history.empty.${role}Action`)}
+      onAction={onAction}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xs },
+  item: { marginBottom: spacing.sm },
+  heading: { marginTop: spacing.md, marginBottom: spacing.sm },
+});

@@ -1,0 +1,188 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RideMap } from '../../components/map/RideMap';
+import { FareBreakdown } from '../../components/ride/FareBreakdown';
+import { RidePaymentBadge } from '../../components/ride/RidePaymentBadge';
+import { RideTimeline } from '../../components/ride/RideTimeline';
+import { StarScore } from '../../components/ride/StarScore';
+import {
+  Avatar,
+  Button,
+  Divider,
+  ErrorState,
+  IconButton,
+  ListRow,
+  Notice,
+  Screen,
+  Skeleton,
+  SkeletonRows,
+} from '../../components/ui';
+import { useAuthorizedImage } from '../../hooks/common/useAuthorizedImage';
+import { useReceiptSharing } from '../../hooks/payment/useRidePayment';
+import { useRide } from '../../hooks/ride/useRide';
+import { useSession } from '../../stores/sessionStore';
+import { radii, sizes, spacing } from '../../theme';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { formatDate, formatPlate } from '../../utils/format';
+import { decodePolyline } from '../../utils/geo';
+import { isAwaitingPayment } from '../../utils/payment/payment';
+import { preventWrapping } from '../../utils/preventWrapping';
+import { PaymentDueNotice } from '../ride/PaymentDueNotice';
+import { StopSharingNotice } from '../safety/StopSharingNotice';
+import { ReportButton } from '../support/ReportButton';
+import { CancellationCard } from './rideDetail/CancellationCard';
+import { OperationsSummary } from './rideDetail/OperationsSummary';
+import { RateRideButton } from './rideDetail/RateRideButton';
+import { RefundCards } from './rideDetail/RefundCards';
+import { RideFeeCard } from './rideDetail/RideFeeCard';
+
+export function RideDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const isParticipant = useSession().user.role !== 'ops';
+  // Ride events reach only the participants.
+  const {
+    data: ride,
+    error,
+    isFetching,
+    refetch,
+  } = useRide(route.params.rideId, { isPolled: !isParticipant });
+  const shareReceipt = useReceiptSharing();
+
+  return (
+    <Screen
+      title={ride ? formatDate(ride.statusTimes.requested) : t('history.detail.title')}
+      onBack={() => navigation.goBack()}
+      onRefresh={refetch}
+      headerRight={
+        ride?.status === 'completed' &&
+        isParticipant && (
+          <IconButton
+            icon="share-2"
+            label={t('history.receipt.share')}
+            onPress={() => shareReceipt(ride)}
+          />
+        )
+      }
+      footer={
+        ride &&
+        isParticipant && (
+          <Button
+            variant="secondary"
+            icon="message-circle"
+            label={t('support.ride.help')}
+            onPress={() => navigation.navigate('NewTicket', { rideId: ride.id, category: 'trip' })}
+          />
+        )
+      }
+    >
+      {ride && isParticipant && <StopSharingNotice rideId={ride.id} />}
+      {ride && <RideRecord ride={ride} />}
+      {ride?.driver && isParticipant && <ReportButton rideId={ride.id} variant="text" />}
+      {!ride && isFetching && (
+        <>
+          <Skeleton height={sizes.mapPreviewHeight} />
+          <SkeletonRows />
+        </>
+      )}
+      {!ride && !isFetching && error && (
+        <ErrorState message={getErrorMessage(error)} onRetry={() => refetch()} />
+      )}
+    </Screen>
+  );
+}
+
+function RideRecord({ ride }) {
+  const { t } = useTranslation();
+  const { role } = useSession().user;
+  return (
+    <>
+      {role === 'ops' && <OperationsSummary ride={ride} />}
+      {ride.isCompletedByOperations && (
+        <Notice icon="info" message={t('history.completedByOperations')} />
+      )}
+      {role === 'passenger' && isAwaitingPayment(ride) && <PaymentDueNotice ride={ride} />}
+      {ride.status === 'cancelled' && <CancellationCard ride={ride} role={role} />}
+      {ride.fee && <RideFeeCard ride={ride} role={role} />}
+      {/* A driver's ended ride has no route, so that the history reveals no address. */}
+      {ride.routePolyline && (
+        <RoutePreview ride={ride} vehicle={role === 'ops' ? ride.driverPosition : null} />
+      )}
+      <RideTimeline ride={ride} />
+      {(ride.driver || role === 'ops') && (
+        <View style={styles.person}>
+          <Divider />
+          {role !== 'passenger' && <PassengerRow ride={ride} />}
+          {role !== 'driver' && ride.driver && <DriverRow ride={ride} role={role} />}
+        </View>
+      )}
+      {role === 'passenger' && ride.status === 'completed' && !ride.rating && (
+        <RateRideButton ride={ride} />
+      )}
+      {ride.status === 'completed' && (
+        <FareBreakdown ride={ride} totalBadge={<RidePaymentBadge isMethodShown ride={ride} />} />
+      )}
+      <RefundCards ride={ride} />
+    </>
+  );
+}
+
+function RoutePreview({ ride: { pickup, drop, routePolyline }, vehicle }) {
+  const { t } = useTranslation();
+  const points = decodePolyline(routePolyline);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('history.detail.map', { pickup: pickup.label, drop: drop.label })}
+      style={styles.map}
+    >
+      <RideMap
+        isInteractive={false}
+        fitTo={vehicle ? [...points, vehicle] : points}
+        vehicle={vehicle ?? undefined}
+        route={points}
+        pickup={{ lat: pickup.lat, lng: pickup.lng }}
+        drop={{ lat: drop.lat, lng: drop.lng }}
+      />
+    </View>
+  );
+}
+
+function DriverRow({ ride: { driver, rideType, rating }, role }) {
+  const { t } = useTranslation();
+  const photo = useAuthorizedImage(driver.photoUrl);
+  const rideTypeLabel = t(`common.rideType.${rideType}`);
+  const ratingCaption = t(
+    role === 'passenger' ? 'history.detail.youRated' : 'history.detail.rated',
+  );
+  return (
+    <ListRow
+      leading={<Avatar isVerified name={driver.name} source={photo} />}
+      title={driver.name}
+      // The plate is empty once the driver's account is erased.
+      subtitle={
+        driver.plate
+          ? `${rideTypeLabel} · ${preventWrapping(formatPlate(driver.plate))}`
+          : rideTypeLabel
+      }
+      trailing={rating && <StarScore score={rating.stars} caption={ratingCaption} />}
+    />
+  );
+}
+
+function PassengerRow({ ride: { passenger } }) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      leading={<Avatar name={passenger.firstName} />}
+      title={passenger.firstName}
+      subtitle={t('history.detail.passenger')}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: sizes.mapPreviewHeight, borderRadius: radii.control, overflow: 'hidden' },
+  person: { gap: spacing.sm, marginBottom: -spacing.sm },
+});

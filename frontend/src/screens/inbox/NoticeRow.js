@@ -1,0 +1,115 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconCircle, Text, Touchable } from '../../components/ui';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { formatTimeOrDate } from '../../utils/chat/messageTime';
+import { formatRupees } from '../../utils/format';
+
+const ICONS = {
+  ride_matched: 'user-check',
+  driver_arrived: 'map-pin',
+  ride_completed: 'check',
+  ride_cancelled: 'x',
+  verification_approved: 'check-decagram',
+  verification_rejected: 'file-text',
+  approval_withdrawn: 'file-text',
+  fee_charged: 'cash',
+  fee_waived: 'cash',
+  fee_credited: 'cash',
+  fee_upheld: 'cash',
+  fee_dropped: 'minus-circle',
+  fare_credited: 'cash',
+  credit_reversed: 'minus-circle',
+  payment_failed: 'alert-circle',
+  payment_recorded: 'check-circle',
+  refund_due: 'clock',
+  refund_sent: 'rotate-ccw',
+  offers_missed: 'power',
+  ticket_replied: 'message-circle',
+  ticket_closed: 'check-circle',
+  report_reviewed: 'shield',
+  account_suspended: 'slash',
+  account_restored: 'unlock',
+  driver_applied: 'user-plus',
+  ticket_opened: 'message-circle',
+  report_filed: 'flag',
+  unknown: 'bell',
+};
+
+function getMessageContext({ reason, ride }) {
+  if (reason) {
+    return 'reason';
+  }
+  return ride?.isCompletedByOperations ? 'operations' : undefined;
+}
+
+/** Returns the person and the route, or an empty string for a notice that has neither. */
+function formatSubject({ kind, personName, ride }, t) {
+  const person =
+    personName && kind === 'report_filed'
+      ? t('inbox.reportedPerson', { name: personName })
+      : personName;
+  const route = ride && t('earnings.route', { pickup: ride.pickupArea, drop: ride.dropArea });
+  return [person, route].filter(Boolean).join(' · ');
+}
+
+/** @param {{notice: import('../../services/api/notices').Notice, isUnread: boolean, onPress?: () => void}} props */
+export function NoticeRow({ notice, isUnread, onPress }) {
+  const { t } = useTranslation();
+  // A newer server can send a kind that this version of the app lacks.
+  const kind = notice.kind in ICONS ? notice.kind : 'unknown';
+  const title = t(`inbox.notice.${kind}.title`);
+  const message = t(`inbox.notice.${kind}.message`, {
+    context: getMessageContext(notice),
+    reason: notice.reason,
+    amount: formatRupees(notice.amount ?? 0),
+  });
+  const subject = formatSubject(notice, t);
+  const time = formatTimeOrDate(notice.createdAt);
+  const label = [isUnread && t('inbox.unread'), title, message, subject, time]
+    .filter(Boolean)
+    .join(', ');
+  const Container = onPress ? Touchable : View;
+
+  return (
+    <Container accessible aria-label={label} onPress={onPress} style={styles.row}>
+      <IconCircle name={ICONS[kind]} tone={isUnread ? 'accent' : 'neutral'} />
+      <View style={styles.texts}>
+        <View style={[styles.line, styles.titleLine]}>
+          <Text variant="label" style={styles.fill}>
+            {title}
+          </Text>
+          <Text variant="caption" color={isUnread ? 'accent' : 'textMuted'}>
+            {time}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <Text variant="bodySmall" color="textSecondary" style={styles.fill}>
+            {message}
+          </Text>
+          {isUnread && <View style={styles.dot} />}
+        </View>
+        {subject !== '' && (
+          <Text variant="caption" color="textMuted">
+            {subject}
+          </Text>
+        )}
+      </View>
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
+  texts: { flex: 1, gap: spacing.xxs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titleLine: { alignItems: 'baseline' },
+  fill: { flex: 1 },
+  dot: {
+    width: sizes.statusDot,
+    height: sizes.statusDot,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
+});

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, Pill } from '../../components/ui';
+import { SheetButton } from '../../components/ui/SheetButton';
+import { useLanguage } from '../../stores/languageStore';
+import { LANGUAGES } from '../../utils/languages';
+import { LanguageSheet } from './LanguageSheet';
+
+export function LanguagePill() {
+  const { name } = LANGUAGES[useLanguage().language];
+  return <LanguageButton ButtonComponent={Pill} label={name} />;
+}
+
+export function LanguageRow() {
+  const { t } = useTranslation();
+  const { name } = LANGUAGES[useLanguage().language];
+  return <LanguageButton ButtonComponent={ListRow} title={t('common.language')} subtitle={name} />;
+}
+
+function LanguageButton(buttonProps) {
+  const { t } = useTranslation();
+  const { name } = LANGUAGES[useLanguage().language];
+  return (
+    <SheetButton
+      icon="globe"
+      aria-label={`${t('common.language')}, ${name}`}
+      renderSheet={(closeSheet) => <LanguageSheet onClose={closeSheet} />}
+      {...buttonProps}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Image } from 'expo-image';
+
+import { queryClient } from '../api/queryClient';
+
+/** Erases what the app has cached or queued, so that the phone's next user finds nothing. */
+export async function clearLocalData() {
+  queryClient.clear();
+  await Promise.all([clearStorage(), Image.clearMemoryCache(), Image.clearDiskCache()]);
+}
+
+// AsyncStorage.clear() rejects on iOS when nothing has been stored yet.
+async function clearStorage() {
+  const keys = await AsyncStorage.getAllKeys();
+  await Promise.all(keys.map((key) => AsyncStorage.removeItem(key)));
+}

@@ -1,0 +1,71 @@
+import { t } from 'i18next';
+
+import { formatPlate, getFirstName } from '../format';
+import { getCancellationExplanation } from './cancellationText';
+
+const PASSENGER_ANNOUNCEMENT_KEYS = {
+  requested: 'ride.searching.title',
+  in_trip: 'notifications.tripStarted',
+  completed: 'ride.payment.title',
+};
+
+function translateNotification(key, values) {
+  return {
+    title: t(`notifications.${key}.title`, values),
+    body: t(`notifications.${key}.body`, values),
+  };
+}
+
+function buildDriverNotification(key, { name, vehicleModel, plate }) {
+  const values = { name: getFirstName(name), vehicle: vehicleModel, plate: formatPlate(plate) };
+  return translateNotification(key, values);
+}
+
+function buildCancellationNotification(ride, role) {
+  if (ride.cancelReason === 'no_driver') {
+    return translateNotification('noDrivers');
+  }
+  return { title: t('notifications.cancelled'), body: getCancellationExplanation(ride, role) };
+}
+
+/**
+ * Returns the notification that announces the status of `ride` to `role`, or null if it has none.
+ * The ride code is left out, because a locked phone shows notifications.
+ *
+ * @param {import('../../services/api/rides').Ride} ride
+ * @returns {{title: string, body: string} | null}
+ */
+export function buildRideNotification(ride, role) {
+  if (ride.status === 'cancelled') {
+    return ride.cancelledBy === role ? null : buildCancellationNotification(ride, role);
+  }
+  if (role !== 'passenger') {
+    return null;
+  }
+  switch (ride.status) {
+    case 'requested':
+      return ride.previousRideId ? translateNotification('newSearch') : null;
+    case 'matched':
+    case 'arriving':
+      return buildDriverNotification('matched', ride.driver);
+    case 'arrived':
+      return buildDriverNotification('arrived', ride.driver);
+    default:
+      return null;
+  }
+}
+
+/**
+ * Returns what a screen reader says about the status of `ride`, or null. A driver causes the other
+ * statuses herself, so she hears only of a cancellation.
+ *
+ * @param {import('../../services/api/rides').Ride} ride
+ */
+export function buildRideAnnouncement(ride, role) {
+  const notification = buildRideNotification(ride, role);
+  if (notification) {
+    return `${notification.title}. ${notification.body}`;
+  }
+  const key = PASSENGER_ANNOUNCEMENT_KEYS[ride.status];
+  return role === 'passenger' && key ? t(key) : null;
+}

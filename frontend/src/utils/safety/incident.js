@@ -1,0 +1,36 @@
+import { t } from 'i18next';
+
+import { formatDuration, formatTime } from '../format';
+import { preventWrapping } from '../preventWrapping';
+
+export const PRIORITY = { sos: 0, urgent: 1, low: 2 };
+
+// Times are shown to the minute.
+const MIN_SHOWN_DELAY_S = 60;
+
+export function isActiveSos({ priority, status }) {
+  return priority === PRIORITY.sos && status !== 'resolved';
+}
+
+/** Whether the alarm sounds for the incident. */
+export function isUntakenUrgent({ priority, status }) {
+  return priority !== PRIORITY.low && status === 'open';
+}
+
+/** Whether a later alarm than the first is waiting for an owner. */
+export function isAlertedAgain({ status, createdAt, receivedAt }) {
+  return status === 'open' && Date.parse(receivedAt) > Date.parse(createdAt);
+}
+
+/** Names both times of an alarm that reached the server late. Returns null for a prompt one. */
+export function formatDeliveryDelay(pressedAt, receivedAt) {
+  const delayS = (Date.parse(receivedAt) - Date.parse(pressedAt)) / 1000;
+  if (delayS < MIN_SHOWN_DELAY_S) {
+    return null;
+  }
+  return t('incidents.deliveryDelay', {
+    pressedTime: formatTime(pressedAt),
+    receivedTime: formatTime(receivedAt),
+    delay: preventWrapping(formatDuration(delayS)),
+  });
+}
