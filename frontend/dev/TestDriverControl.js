@@ -3,21 +3,20 @@ import { useEffect, useState } from 'react';
 
 import { Pill } from '../src/components/ui';
 import { useDriverProfile } from '../src/hooks/driver/useDriverProfile';
-import { useOpenOffer } from '../src/hooks/driver/useOffer';
 import { useRouteProgress } from '../src/hooks/ride/useRouteProgress';
 import { requestJson } from '../src/services/api/apiClient';
 import { getDevice } from '../src/services/device';
 import { postRecentPings } from '../src/services/tracking/tracking';
-import { hasEnded, useCurrentRide } from '../src/stores/rideStore';
-import { useSession } from '../src/stores/sessionStore';
-import { useToast } from '../src/stores/toastStore';
+import { hasEnded, useCurrentRide, useOpenOffer } from '../src/stores/rideStore';
+import { useUser } from '../src/stores/sessionStore';
+import { showError } from '../src/stores/toastStore';
 import { ControlBar } from './ControlBar';
 import { driveAlongPath } from './driveAlongPath';
 import { useTestAccounts } from './useTestAccounts';
 
 /** Sends the test driver a request, shows her the passenger's code and drives her vehicle. */
 export function TestDriverControl() {
-  const { user } = useSession();
+  const user = useUser();
   return user?.role === 'driver' && <DriverControl phone={user.phone} />;
 }
 
@@ -41,7 +40,6 @@ async function requestRide() {
 }
 
 function RequestBar({ isBusy }) {
-  const { showError } = useToast();
   const offer = useOpenOffer();
   const isOnline = useDriverProfile().data?.online;
   const request = useMutation({ mutationFn: requestRide, onError: showError });

@@ -2,18 +2,17 @@ import { useMutation } from '@tanstack/react-query';
 
 import { Pill } from '../src/components/ui';
 import { requestJson } from '../src/services/api/apiClient';
-import { startSession, useSession } from '../src/stores/sessionStore';
-import { useToast } from '../src/stores/toastStore';
+import { startSession, useSessionStore } from '../src/stores/sessionStore';
+import { showError } from '../src/stores/toastStore';
 import { ControlBar } from './ControlBar';
 import { useTestAccounts } from './useTestAccounts';
 
 /** One-tap sign-in to the dev server's test accounts. */
 export function TestLogins() {
-  return useSession().status === 'signedOut' && <TestLoginBar />;
+  return useSessionStore().status === 'signedOut' && <TestLoginBar />;
 }
 
 function TestLoginBar() {
-  const { showError } = useToast();
   const accounts = useTestAccounts();
   const signIn = useMutation({
     mutationFn: (phone) => requestJson({ method: 'post', url: '/dev/sessions', data: { phone } }),

@@ -2,7 +2,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useAnnouncement } from '../components/ui/useAnnouncement';
 import { useDriverTracking } from '../hooks/driver/useDriverTracking';
-import { useOpenOffer } from '../hooks/driver/useOffer';
 import { useDraftRestoration } from '../hooks/driver/useOnboarding';
 import { useMilestoneHaptics } from '../hooks/ride/useRideSync';
 import { useSafetyCheckAlert } from '../hooks/safety/useSafetyCheck';
@@ -16,7 +15,7 @@ import { PickupScreen } from '../screens/driver/PickupScreen';
 import { RideCodeScreen } from '../screens/driver/RideCodeScreen';
 import { TripScreen } from '../screens/driver/TripScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
-import { useCurrentRide } from '../stores/rideStore';
+import { useCurrentRide, useOpenOffer } from '../stores/rideStore';
 import { buildRideAnnouncement } from '../utils/ride/rideNotification';
 import { renderChatScreen } from './chatScreen';
 import { renderWithCrashBoundary } from './CrashBoundary';

@@ -8,7 +8,7 @@ import { EarningsScreen } from '../screens/earnings/EarningsScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { SupportScreen } from '../screens/support/SupportScreen';
-import { useSession } from '../stores/sessionStore';
+import { useUser } from '../stores/sessionStore';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
@@ -16,7 +16,7 @@ const Tabs = createBottomTabNavigator();
 /** The tabs of a passenger and of a driver, who has Earnings instead of Rides. */
 export function RoleTabs({ homeScreen }) {
   const { t } = useTranslation();
-  const { user } = useSession();
+  const user = useUser();
   const isUpdateRequired = useIsUpdateRequired(user);
 
   // Only the tabs are replaced: rides, payment and the safety layer are rendered above them.

@@ -7,7 +7,7 @@ import { LaunchScreen } from '../screens/app/LaunchScreen';
 import { OfflineBanner } from '../screens/app/OfflineBanner';
 import { RegistrationScreen } from '../screens/auth/RegistrationScreen';
 import { useIsOffline } from '../stores/connectionStore';
-import { useSession } from '../stores/sessionStore';
+import { restoreSession, useSessionStore } from '../stores/sessionStore';
 import { colors } from '../theme';
 import { AuthNavigator } from './AuthNavigator';
 import { DriverNavigator } from './DriverNavigator';
@@ -26,7 +26,7 @@ const NAVIGATION_THEME = {
 };
 
 export function RootNavigator() {
-  const { status, user, restoreError, restoreSession } = useSession();
+  const { status, user, restoreError } = useSessionStore();
 
   switch (status) {
     case 'signedOut':

@@ -1,5 +1,4 @@
 import { changeLanguage } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 import { getDevice } from '../services/device';
 import { DEFAULT_LANGUAGE } from '../utils/languages';
@@ -64,9 +63,4 @@ export async function adoptAccountLanguage(accountLanguage) {
 export async function clearPendingLanguage() {
   useLanguageStore.setState({ pendingLanguage: null });
   await getDevice().secureStorage.removeItem(PENDING_STORAGE_KEY);
-}
-
-export function useLanguage() {
-  const { i18n } = useTranslation();
-  return { language: i18n.language, chooseLanguage };
 }

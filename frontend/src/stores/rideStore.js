@@ -150,3 +150,7 @@ export function useCurrentRide() {
 export function useDriverPosition() {
   return useRideStore((state) => state.driverPosition);
 }
+
+export function useOpenOffer() {
+  return useRideStore((state) => state.offer);
+}

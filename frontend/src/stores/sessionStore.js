@@ -161,7 +161,7 @@ function resetUserStores() {
   useBookingStore.getState().resetBooking();
 }
 
-export function useSession() {
-  const { status, user, restoreError, isSigningOut } = useSessionStore();
-  return { status, user, restoreError, isSigningOut, restoreSession, signOut };
+/** Returns the signed-in user, or null. */
+export function useUser() {
+  return useSessionStore((state) => state.user);
 }

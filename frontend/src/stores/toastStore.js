@@ -21,10 +21,6 @@ export function hideToast() {
   useToastStore.setState({ toast: null });
 }
 
-function showError(error) {
+export function showError(error) {
   showToast({ message: getErrorMessage(error), tone: 'error' });
-}
-
-export function useToast() {
-  return { showToast, showError };
 }

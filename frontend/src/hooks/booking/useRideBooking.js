@@ -1,13 +1,13 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { isQuoteOutdated } from '../../services/api/quotes';
 import { bookRide } from '../../services/api/rides';
+import { getDevice } from '../../services/device';
 import { requestNotificationPermission } from '../../services/notifications/notifications';
 import { useBookingStore } from '../../stores/bookingStore';
 import { applyRide, isRideActive, refreshRide, useRideStore } from '../../stores/rideStore';
 import { reopenSafetyCheck } from '../../stores/safetyCheckStore';
 import { getPickupEta } from '../../utils/ride/pickupEta';
 import { usePaymentMethods } from '../common/useConfig';
-import { useHaptics } from '../common/useHaptics';
 import { useSafetyState } from '../safety/useSafetyState';
 import { useQuote } from './useQuote';
 import { usePickupSync } from './useStopSelection';
@@ -48,7 +48,7 @@ function useBookingOutcome(booking) {
 export function useRideBooking() {
   const draft = useBookingStore();
   const { pickup, drop, rideType, choices } = draft;
-  const haptics = useHaptics();
+  const { haptics } = getDevice();
   const paymentMethods = usePaymentMethods();
   const quoteQuery = useQuote(pickup, drop);
   // A quote that is being replaced is hidden, so that its fare cannot change during a tap.

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { getDevice } from '../../services/device';
 import { useBookingStore } from '../../stores/bookingStore';
-import { useHaptics } from '../common/useHaptics';
 import { useCurrentPlace } from './useCurrentPlace';
 
 /**
@@ -10,7 +10,7 @@ import { useCurrentPlace } from './useCurrentPlace';
  */
 export function useStopSelection() {
   const navigation = useNavigation();
-  const haptics = useHaptics();
+  const { haptics } = getDevice();
   const { setPlace, setCurrentPickup } = useBookingStore.getState();
 
   function openNextStep(otherField) {

@@ -7,7 +7,7 @@ import { fetchChatMessages, LAST_READ_ENTRY, sendChatMessage } from '../../servi
 import { queryClient } from '../../services/api/queryClient';
 import { loadCacheEntry, saveCacheEntry } from '../../services/storage/offlineCache';
 import { useSocketStatus } from '../../stores/connectionStore';
-import { useSession } from '../../stores/sessionStore';
+import { useUser } from '../../stores/sessionStore';
 import { getOtherPartyName } from '../../utils/chat/chatText';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { useConfig } from '../common/useConfig';
@@ -42,7 +42,7 @@ export function useChatMessages(rideId) {
 
 /** Counts the other party's messages after the last read one, whose ID survives a restart. */
 export function useUnreadChatCount(rideId) {
-  const { user } = useSession();
+  const user = useUser();
   const { data: messages = [] } = useChatMessages(rideId);
   const { data: lastReadId, isPending } = useQuery({
     queryKey: LAST_READ_KEY,
@@ -58,7 +58,7 @@ export function useUnreadChatCount(rideId) {
 
 /** Marks `messages` as read while the calling component is mounted. */
 export function useMarkChatRead(messages) {
-  const userId = useSession().user.id;
+  const userId = useUser().id;
   const lastMessageId = messages?.at(-1)?.id;
 
   useEffect(() => {
@@ -100,7 +100,7 @@ export function useChatPresets(rideId) {
 /** Returns the props of the button that dials the relay, or null without a relay number. */
 export function useCallAction(ride) {
   const { t } = useTranslation();
-  const name = getOtherPartyName(ride, useSession().user.role);
+  const name = getOtherPartyName(ride, useUser().role);
   const openDialler = useDialler();
   const number = useConfig()?.relayNumber;
 
@@ -117,7 +117,7 @@ export function useCallAction(ride) {
 export function useMessageAction(ride) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const name = getOtherPartyName(ride, useSession().user.role);
+  const name = getOtherPartyName(ride, useUser().role);
   const count = useUnreadChatCount(ride.id);
 
   return {

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 
-import { useHaptics } from './useHaptics';
+import { getDevice } from '../../services/device';
 
 const DEFAULT_INTERVAL_MS = 2000;
 
 /** Plays the alert haptic at once and then every `intervalMs`, while `isActive` is true. */
 export function useRepeatingAlert({ isActive = true, intervalMs = DEFAULT_INTERVAL_MS } = {}) {
-  const haptics = useHaptics();
+  const { haptics } = getDevice();
 
   useEffect(() => {
     if (!isActive) {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { useHaptics } from './useHaptics';
+import { getDevice } from '../../services/device';
 
 /** The state of a group of checkboxes. Each change plays the selection haptic. */
 export function useSelection(initialKeys = []) {
-  const haptics = useHaptics();
+  const { haptics } = getDevice();
   const [selectedKeys, setSelectedKeys] = useState(initialKeys);
 
   function setSelected(key, isSelected) {
@@ -19,7 +19,7 @@ export function useSelection(initialKeys = []) {
 
 /** `useState` for one of several options, such as filter pills, with the selection haptic. */
 export function useSingleSelection(initialKey) {
-  const haptics = useHaptics();
+  const { haptics } = getDevice();
   const [selectedKey, setSelectedKey] = useState(initialKey);
 
   function selectKey(key) {

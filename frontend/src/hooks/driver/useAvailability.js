@@ -4,7 +4,6 @@ import { setAvailability } from '../../services/api/driver';
 import { getDevice } from '../../services/device';
 import { requestNotificationPermission } from '../../services/notifications/notifications';
 import { useOpenSettings } from '../common/useExternalApps';
-import { useHaptics } from '../common/useHaptics';
 import { useDriverProfileUpdate } from './useDriverProfile';
 
 // Both systems offer the background permission only after the foreground one is granted.
@@ -22,7 +21,7 @@ async function requestTrackingPermission() {
  */
 export function useAvailability() {
   const queryClient = useQueryClient();
-  const haptics = useHaptics();
+  const { haptics } = getDevice();
   const openSettings = useOpenSettings();
   const [permissionPrompt, setPermissionPrompt] = useState(null);
   const availability = useDriverProfileUpdate(setAvailability);

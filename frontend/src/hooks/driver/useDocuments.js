@@ -10,7 +10,6 @@ import {
   useOnboardingStore,
 } from '../../stores/onboardingStore';
 import { useOpenSettings } from '../common/useExternalApps';
-import { useHaptics } from '../common/useHaptics';
 import { DRIVER_PROFILE_KEY } from './useDriverProfile';
 
 /** Returns the URI of the draft's photo of `part`, or null. */
@@ -49,7 +48,7 @@ export function useDocumentCapture(part) {
 /** The draft and its photos are discarded only once the server has stored them. */
 export function useDocumentUpload() {
   const queryClient = useQueryClient();
-  const haptics = useHaptics();
+  const { haptics } = getDevice();
   const [progress, setProgress] = useState(0);
 
   const upload = useMutation({

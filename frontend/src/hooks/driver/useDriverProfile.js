@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { fetchDriverProfile, updateDriverPreferences } from '../../services/api/driver';
-import { useToast } from '../../stores/toastStore';
+import { showError } from '../../stores/toastStore';
 
 export const DRIVER_PROFILE_KEY = ['driver', 'profile'];
 
@@ -11,7 +11,6 @@ export function useDriverProfile() {
 /** A mutation whose `requestUpdate` resolves to the updated profile. A failure shows a toast. */
 export function useDriverProfileUpdate(requestUpdate) {
   const queryClient = useQueryClient();
-  const { showError } = useToast();
 
   return useMutation({
     mutationFn: requestUpdate,

@@ -2,18 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { fetchDriverRequests, respondToOffer } from '../../services/api/driver';
 import { applyRide, useRideStore, withdrawOffer } from '../../stores/rideStore';
-import { useToast } from '../../stores/toastStore';
+import { showError } from '../../stores/toastStore';
 import { usePagedQuery } from '../common/usePagedQuery';
 import { useRepeatingAlert } from '../common/useRepeatingAlert';
 import { useCountdown } from '../common/useServerClock';
 
-export function useOpenOffer() {
-  return useRideStore((state) => state.offer);
-}
-
 /** @param {import('../../services/api/apiTypes').components['schemas']['OfferView']} offer */
 export function useOfferResponse({ rideId, offeredAt, expiresAt }) {
-  const { showError } = useToast();
   const remainingSeconds = useCountdown(expiresAt);
   useRepeatingAlert();
 

@@ -9,24 +9,19 @@ import {
   updateVehicle,
   useOnboardingStore,
 } from '../../stores/onboardingStore';
-import { useToast } from '../../stores/toastStore';
+import { showError } from '../../stores/toastStore';
 import { listPartsToSubmit, listSteps } from '../../utils/onboardingSteps';
 import { parseVehicle, PLATE_LENGTH } from '../../utils/ride/vehicle';
-
-export function useOnboardingDraft() {
-  return useOnboardingStore();
-}
 
 /** Loads the draft at launch, and returns to it if the app was killed during a capture. */
 export function useDraftRestoration() {
   const navigation = useNavigation();
-  const { showError } = useToast();
 
   useEffect(() => {
     restoreDraft()
       .then((wasCapturing) => wasCapturing && navigation.navigate('Onboarding'))
       .catch(showError);
-  }, [navigation, showError]);
+  }, [navigation]);
 }
 
 /** Returns a function that opens the steps for what she must submit, plus an optional part. */

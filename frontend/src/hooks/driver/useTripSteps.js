@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { startTrip } from '../../services/api/rides';
+import { getDevice } from '../../services/device';
 import { getNewestPing } from '../../services/tracking/tracking';
 import { discardPendingEnd, enqueueTripEnd, useTripEndStore } from '../../stores/tripEndStore';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { calculateDistanceM } from '../../utils/geo';
-import { useHaptics } from '../common/useHaptics';
 import { useCountdown } from '../common/useServerClock';
 import { useRideAction } from '../ride/useRide';
 
 export const RIDE_CODE_LENGTH = 4;
 
 export function useRideCodeForm(ride) {
-  const haptics = useHaptics();
+  const { haptics } = getDevice();
   const [code, setCode] = useState('');
   const { mutate, isPending, error, reset } = useRideAction(() => startTrip(ride.id, code));
   const isLockError = error?.code === 'ride_code_locked';

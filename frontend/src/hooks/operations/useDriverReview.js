@@ -6,7 +6,7 @@ import {
   fetchApplications,
   rejectDriver,
 } from '../../services/api/driverReview';
-import { useToast } from '../../stores/toastStore';
+import { showError } from '../../stores/toastStore';
 import { usePagedQuery } from '../common/usePagedQuery';
 import { useSelection } from '../common/useSelection';
 import { useOperationsAction } from './useOperationsAction';
@@ -56,7 +56,6 @@ export const APPROVAL_CHECKS = [
 export function useDriverApproval(application, onApproved) {
   const { id, name, submittedAt, verification, suspensionReason } = application;
   const { t } = useTranslation();
-  const { showError } = useToast();
   const checks = useSelection();
   const answers = Object.fromEntries(checks.selectedKeys.map((check) => [check, true]));
 

@@ -13,7 +13,7 @@ import {
   takeIncident,
 } from '../../services/api/incidents';
 import { getDevice } from '../../services/device';
-import { showToast, useToast } from '../../stores/toastStore';
+import { showError, showToast } from '../../stores/toastStore';
 import { buildLocationShareText, formatCoordinates } from '../../utils/safety/incidentLocations';
 import { usePagedQuery } from '../common/usePagedQuery';
 import { useRepeatingAlert } from '../common/useRepeatingAlert';
@@ -55,7 +55,6 @@ export function useChatTranscript({ rideId, status }) {
 
 export function useIncidentOwnership(incidentId) {
   const { t } = useTranslation();
-  const { showError } = useToast();
   return useOperationsAction({
     mutationFn: () => takeIncident(incidentId),
     successMessage: t('incidents.ownership.done'),

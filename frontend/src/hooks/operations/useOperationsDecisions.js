@@ -15,7 +15,7 @@ import {
 } from '../../services/api/operations';
 import { queryClient } from '../../services/api/queryClient';
 import { cancelRide } from '../../services/api/rides';
-import { useToast } from '../../stores/toastStore';
+import { showError } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatRupees } from '../../utils/format';
 import { parseAmount } from '../../utils/payment/amount';
@@ -64,7 +64,6 @@ export function useSuspensionChange({ id, name, status }, change, onSuccess) {
 
 export function useSignInUnlock(phone) {
   const { t } = useTranslation();
-  const { showError } = useToast();
   return useOperationsAction({
     mutationFn: () => unlockSignIn(phone),
     successMessage: t('operations.signInLock.done'),

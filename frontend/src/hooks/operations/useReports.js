@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { decideReport, fetchReports } from '../../services/api/reports';
-import { useToast } from '../../stores/toastStore';
+import { showError, showToast } from '../../stores/toastStore';
 import { usePagedQuery } from '../common/usePagedQuery';
 import { useOperationsAction } from './useOperationsAction';
 
@@ -14,7 +14,6 @@ export function useReports(filter) {
 
 export function useReportDecision(report, status) {
   const { t } = useTranslation();
-  const { showToast, showError } = useToast();
   return useOperationsAction({
     mutationFn: () => decideReport(report.id, { status, expectedStatus: report.status }),
     successMessage: t(`reports.decided.${status}`),

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { reportNonPayment } from '../../services/api/payments';
 import { confirmCash } from '../../services/api/rides';
-import { dismissRide } from '../../stores/rideStore';
+import { dismissRide, useOpenOffer } from '../../stores/rideStore';
 import { showToast } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatRupees } from '../../utils/format';
 import { getPaymentStage } from '../../utils/payment/payment';
-import { useOpenOffer } from '../driver/useOffer';
 import { useRideAction } from '../ride/useRide';
 
 /**

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { updateUser } from '../../services/api/account';
 import { applyUser } from '../../stores/sessionStore';
-import { useToast } from '../../stores/toastStore';
+import { showError } from '../../stores/toastStore';
 import { DEFAULT_COUNTRY_CODE, formatPhone, parsePhone } from '../../utils/phone';
 import { useProfileUpdate } from './useProfileUpdate';
 
@@ -75,7 +75,6 @@ export function useEmergencyContactForm({ user, onDone }) {
 
 /** The user changes only once the server has stored the choice, so she never relies on an unsent one. */
 export function useNightSharing() {
-  const { showError } = useToast();
   const update = useMutation({
     mutationFn: (sharesNightTrips) => updateUser({ sharesNightTrips }),
     onSuccess: (user) => applyUser(user),

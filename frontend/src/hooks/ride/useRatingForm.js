@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { rateRide } from '../../services/api/rides';
+import { getDevice } from '../../services/device';
 import { showToast } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/errorMessage';
-import { useHaptics } from '../common/useHaptics';
 
 /** The optional rating of a completed ride. `submitForm` calls `onDone` unless it fails. */
 export function useRatingForm(ride, onDone) {
   const { t } = useTranslation();
-  const haptics = useHaptics();
+  const { haptics } = getDevice();
   const queryClient = useQueryClient();
   const [stars, setStars] = useState(ride.rating?.stars ?? 0);
   const [comment, setComment] = useState(ride.rating?.comment ?? '');

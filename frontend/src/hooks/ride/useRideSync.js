@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { queryClient } from '../../services/api/queryClient';
+import { getDevice } from '../../services/device';
 import { subscribeToDataChanges } from '../../services/socket/liveData';
 import {
   connectSocket,
@@ -18,7 +19,6 @@ import {
 } from '../../stores/rideStore';
 import { useSessionStore } from '../../stores/sessionStore';
 import { addChatMessage } from '../chat/useChat';
-import { useHaptics } from '../common/useHaptics';
 import { useUserSync } from '../session/useSessionLifecycle';
 
 const POLL_INTERVAL_MS = 5000;
@@ -96,7 +96,7 @@ const MILESTONES = ['arriving', 'arrived', 'in_trip', 'paid'];
 
 /** Plays a haptic when the ride reaches a milestone, but not for the state found at launch. */
 export function useMilestoneHaptics(ride) {
-  const haptics = useHaptics();
+  const { haptics } = getDevice();
   const stage = ride?.payment?.status ?? ride?.status;
   const previousStage = useRef(stage);
 

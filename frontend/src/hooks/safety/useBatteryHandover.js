@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { requestBatteryHandover } from '../../services/api/sharing';
 import { getDevice } from '../../services/device';
 import { closeBatteryOffer, useBatteryOfferStore } from '../../stores/batteryOfferStore';
-import { useSession } from '../../stores/sessionStore';
+import { useUser } from '../../stores/sessionStore';
 import { showToast } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { hasUnreachableContact } from '../../utils/safety/emergencyContact';
@@ -27,7 +27,7 @@ function useLowBatteryPercent() {
 export function useBatteryHandover(rideId) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
-  const { user } = useSession();
+  const user = useUser();
   const contactName = hasUnreachableContact(user) ? null : user.emergencyContactName;
   const percent = useLowBatteryPercent();
   const isAnswered = useBatteryOfferStore((state) => state.answeredRideId === rideId);

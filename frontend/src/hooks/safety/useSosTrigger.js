@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { fetchDriverProfile } from '../../services/api/driver';
 import { queryClient } from '../../services/api/queryClient';
+import { getDevice } from '../../services/device';
 import { readLastKnownFix, readPhoneFix } from '../../services/tracking/phonePosition';
 import { SOS_POSITION_INTERVAL_MS } from '../../services/tracking/sosTracking';
 import { useCurrentRide } from '../../stores/rideStore';
@@ -11,7 +12,6 @@ import { enqueueSosAlert, registerSosTrigger, SAFETY_STATE_KEY } from '../../sto
 import { getSosContact, getSosVehicle } from '../../utils/safety/sos';
 import { useConfig } from '../common/useConfig';
 import { useDialler } from '../common/useExternalApps';
-import { useHaptics } from '../common/useHaptics';
 import { useServerNow } from '../common/useServerClock';
 import { DRIVER_PROFILE_KEY } from '../driver/useDriverProfile';
 import { useRide } from '../ride/useRide';
@@ -28,7 +28,7 @@ export function useSosTrigger(rideId) {
   const user = useSessionStore((state) => state.user);
   const { ride, fix } = useSosDetails(rideId);
   const { number, openDialler } = useEmergencyCall();
-  const haptics = useHaptics();
+  const { haptics } = getDevice();
   const contact = getSosContact(user);
 
   useEffect(() => registerSosTrigger(), []);

@@ -3,14 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
 import { createShareLink, fetchShareState, revokeShareLinks } from '../../services/api/sharing';
-import { useToast } from '../../stores/toastStore';
+import { showToast } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { useSafetyState } from './useSafetyState';
 
 /** The first press opens the phone's share sheet. While a link is live, it opens the link's sheet. */
 export function useTripSharing(rideId) {
   const { t } = useTranslation();
-  const { showToast } = useToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [urlToCopy, setUrlToCopy] = useState(null);
   const [errorMessage, setErrorMessage] = useState(null);
@@ -80,7 +79,6 @@ function hasActiveLinks(shareState) {
 /** Whether the user has a live link to the ride, and the action that revokes all of them. */
 export function useShareLinks(rideId, { onStopped, onError }) {
   const { t } = useTranslation();
-  const { showToast } = useToast();
   // The server keeps the link that an open SOS sent to the emergency contact.
   const hasContactLink = ['queued', 'sent'].includes(useSafetyState()?.sos?.contactAlertStatus);
   const { data, refetch } = useQuery({

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { fetchUser, registerUser } from '../../services/api/account';
+import { getDevice } from '../../services/device';
 import { getChosenLanguage } from '../../stores/languageStore';
 import { completeRegistration } from '../../stores/sessionStore';
 import { getAccountErrors } from '../../utils/accountErrors';
 import { NAME_LENGTH, parseName } from '../../utils/personName';
-import { useHaptics } from '../common/useHaptics';
 
 // The account already exists when the response to an earlier attempt was lost.
 async function ensureUserIsRegistered(registration) {
@@ -23,7 +23,7 @@ async function ensureUserIsRegistered(registration) {
 
 export function useRegistrationForm() {
   const { t } = useTranslation();
-  const haptics = useHaptics();
+  const { haptics } = getDevice();
   const [nameText, setNameText] = useState('');
   const [role, setRole] = useState('passenger');
   const [wasSubmitted, setWasSubmitted] = useState(false);

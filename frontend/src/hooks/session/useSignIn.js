@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { requestSignInCode, verifySignInCode } from '../../services/api/auth';
+import { getDevice } from '../../services/device';
 import { getChosenLanguage } from '../../stores/languageStore';
 import { startSession } from '../../stores/sessionStore';
-import { useToast } from '../../stores/toastStore';
+import { showError, showToast } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { parsePhone } from '../../utils/phone';
-import { useHaptics } from '../common/useHaptics';
 import { useCountdown } from '../common/useServerClock';
 
 // Inside the resend delay no SMS is sent, but the previous code can still be valid.
@@ -63,8 +63,7 @@ export const SIGN_IN_CODE_LENGTH = 6;
 /** @param {{phone: string, resendAt: string, isThrottled?: boolean}} sentCode */
 export function useSignInCodeForm({ phone, resendAt, isThrottled = false }) {
   const { t } = useTranslation();
-  const haptics = useHaptics();
-  const { showToast, showError } = useToast();
+  const { haptics } = getDevice();
   const [code, setCode] = useState('');
   const [nextResendAt, setNextResendAt] = useState(resendAt);
   const [wasSent, setWasSent] = useState(!isThrottled);

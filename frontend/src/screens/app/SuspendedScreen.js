@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge, Button, Card, Illustration, Logo, Screen, Text } from '../../components/ui';
 import { useIsShortScreen } from '../../components/ui/useIsShortScreen';
-import { useSession } from '../../stores/sessionStore';
+import { useUser } from '../../stores/sessionStore';
 import { sizes, spacing } from '../../theme';
 import { formatDateTime } from '../../utils/format';
 import { InboxBell } from '../inbox/InboxBell';
@@ -11,7 +11,7 @@ import { RecentRideSosButton } from '../safety/SosButton';
 
 export function SuspendedScreen({ navigation }) {
   const { t } = useTranslation();
-  const { user } = useSession();
+  const user = useUser();
   const isShortScreen = useIsShortScreen();
 
   return (

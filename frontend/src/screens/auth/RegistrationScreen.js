@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button, ConfirmSheet, Notice, Text, TextField } from '../../components/ui';
 import { useHardwareBack } from '../../components/ui/useHardwareBack';
 import { useRegistrationForm } from '../../hooks/session/useRegistrationForm';
-import { useSession } from '../../stores/sessionStore';
+import { signOut, useSessionStore } from '../../stores/sessionStore';
 import { spacing } from '../../theme';
 import { RoleOption } from './RoleOption';
 import { SignInStep } from './SignInStep';
@@ -14,7 +14,7 @@ const ROLES = ['passenger', 'driver'];
 
 export function RegistrationScreen() {
   const { t } = useTranslation();
-  const { signOut, isSigningOut } = useSession();
+  const { isSigningOut } = useSessionStore();
   const form = useRegistrationForm();
   const [isConfirmingExit, setIsConfirmingExit] = useState(false);
 

@@ -10,7 +10,7 @@ import {
   useChatMessages,
   useMarkChatRead,
 } from '../../hooks/chat/useChat';
-import { useSession } from '../../stores/sessionStore';
+import { useUser } from '../../stores/sessionStore';
 import { getChatText, getOtherPartyName } from '../../utils/chat/chatText';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatTime } from '../../utils/format';
@@ -20,7 +20,7 @@ import { ChatSkeleton } from './ChatSkeleton';
 
 export function ChatScreen({ navigation, ride }) {
   const { t } = useTranslation();
-  const { user } = useSession();
+  const user = useUser();
   const messagesQuery = useChatMessages(ride.id);
   const form = useChatForm(ride.id);
   const callAction = useCallAction(ride);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Divider, Icon, ModalSheet, Text, Touchable } from '../../components/ui';
-import { useSession } from '../../stores/sessionStore';
+import { useUser } from '../../stores/sessionStore';
 import { sizes, spacing } from '../../theme';
 import { formatRupees } from '../../utils/format';
 import { formatWeekRange, getCreditor } from '../../utils/payment/earnings';
@@ -11,7 +11,7 @@ import { formatWeekRange, getCreditor } from '../../utils/payment/earnings';
 /** The balance with the operator. Pressing it shows how it adds up. */
 export function WeekBalance({ week }) {
   const { t } = useTranslation();
-  const { role } = useSession().user;
+  const { role } = useUser();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const closeSheet = () => setIsSheetVisible(false);
   const label = t(`earnings.balance.${role}.dueTo.${getCreditor(week.balance)}`);

@@ -6,7 +6,7 @@ import { HistoryItem } from '../../components/ride/HistoryItem';
 import { EmptyState, FilterPills, PagedList, Screen, Text } from '../../components/ui';
 import { useServerNow } from '../../hooks/common/useServerClock';
 import { useRideHistory } from '../../hooks/ride/useRide';
-import { useSession } from '../../stores/sessionStore';
+import { useUser } from '../../stores/sessionStore';
 import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { getHistoryGroup } from '../../utils/ride/historyGroups';
@@ -18,7 +18,7 @@ const GROUP_REFRESH_MS = 60_000;
 /** A passenger's tab. A driver opens it from Earnings, on top of her tabs. */
 export function HistoryScreen({ navigation }) {
   const { t } = useTranslation();
-  const isDriver = useSession().user.role === 'driver';
+  const isDriver = useUser().role === 'driver';
   const [filter, setFilter] = useState('all');
   const query = useRideHistory(filter);
   const now = useServerNow(GROUP_REFRESH_MS);
@@ -94,7 +94,7 @@ export function HistoryScreen({ navigation }) {
 
 function NoRides({ onAction }) {
   const { t } = useTranslation();
-  const { role } = useSession().user;
+  const { role } = useUser();
   return (
     <EmptyState
       illustration="emptyHistory"

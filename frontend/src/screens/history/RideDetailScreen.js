@@ -21,7 +21,7 @@ import {
 import { useAuthorizedImage } from '../../hooks/common/useAuthorizedImage';
 import { useReceiptSharing } from '../../hooks/payment/useRidePayment';
 import { useRide } from '../../hooks/ride/useRide';
-import { useSession } from '../../stores/sessionStore';
+import { useUser } from '../../stores/sessionStore';
 import { radii, sizes, spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatDate, formatPlate } from '../../utils/format';
@@ -39,7 +39,7 @@ import { RideFeeCard } from './rideDetail/RideFeeCard';
 
 export function RideDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const isParticipant = useSession().user.role !== 'ops';
+  const isParticipant = useUser().role !== 'ops';
   // Ride events reach only the participants.
   const {
     data: ride,
@@ -94,7 +94,7 @@ export function RideDetailScreen({ navigation, route }) {
 
 function RideRecord({ ride }) {
   const { t } = useTranslation();
-  const { role } = useSession().user;
+  const { role } = useUser();
   return (
     <>
       {role === 'ops' && <OperationsSummary ride={ride} />}

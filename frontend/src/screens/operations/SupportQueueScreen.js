@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useHaptics } from '../../hooks/common/useHaptics';
 import { useWorkload } from '../../hooks/operations/useOperationsData';
+import { getDevice } from '../../services/device';
 import { ConsoleScreen } from './ConsoleScreen';
 import { QueueSwitch } from './QueueSwitch';
 import { ReportQueue } from './reports/ReportQueue';
@@ -10,7 +10,7 @@ import { TicketQueue } from './TicketQueue';
 /** The route's param `queue` is 'tickets' or 'reports', so that a notice can open either. */
 export function SupportQueueScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const haptics = useHaptics();
+  const { haptics } = getDevice();
   const workload = useWorkload();
   const selectedQueue = route.params?.queue ?? 'tickets';
 

@@ -18,7 +18,7 @@ import { useRidesAwaitingPayment } from '../../hooks/payment/useRidePayment';
 import { useRecentPlaces, useSavedPlaces } from '../../hooks/profile/useSavedPlaces';
 import { selectChosenPickup, useBookingStore } from '../../stores/bookingStore';
 import { useIsOffline } from '../../stores/connectionStore';
-import { useSession } from '../../stores/sessionStore';
+import { useUser } from '../../stores/sessionStore';
 import { colors, radii, shadows, sizes, spacing } from '../../theme';
 import { getDayPeriod } from '../../utils/dayPeriod';
 import { formatDuration, getFirstName } from '../../utils/format';
@@ -34,7 +34,7 @@ const GREETING_REFRESH_INTERVAL_MS = 60_000;
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
-  const { user } = useSession();
+  const user = useUser();
   const config = useConfig();
   const now = useServerNow(GREETING_REFRESH_INTERVAL_MS);
   const { position, place, isLoading, failure, refreshPosition, enableServices } =

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, Divider, ListRow } from '../../components/ui';
-import { useSession } from '../../stores/sessionStore';
+import { signOut, useSessionStore } from '../../stores/sessionStore';
 import { ProfileSection } from './ProfileSection';
 
 export function AccountActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { user, signOut, isSigningOut } = useSession();
+  const { user, isSigningOut } = useSessionStore();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   return (

@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, ModalSheet, Text } from '../../components/ui';
-import { useHaptics } from '../../hooks/common/useHaptics';
-import { useLanguage } from '../../stores/languageStore';
+import { getDevice } from '../../services/device';
+import { chooseLanguage } from '../../stores/languageStore';
 import { spacing } from '../../theme';
 import { LANGUAGES } from '../../utils/languages';
 
 export function LanguageSheet({ onClose }) {
-  const { t } = useTranslation();
-  const { language: currentLanguage, chooseLanguage } = useLanguage();
-  const haptics = useHaptics();
+  const { t, i18n } = useTranslation();
+  const currentLanguage = i18n.language;
+  const { haptics } = getDevice();
 
   function selectLanguage(language) {
     haptics.playSelection();

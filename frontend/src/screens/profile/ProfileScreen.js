@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Divider, ListRow, Screen } from '../../components/ui';
 import { useProfileRefresh } from '../../hooks/profile/useProfileUpdate';
-import { useSession } from '../../stores/sessionStore';
+import { useUser } from '../../stores/sessionStore';
 import { InboxBell } from '../inbox/InboxBell';
 import { AccountActions } from './AccountActions';
 import { DriverIdentity, DriverVehicle } from './DriverDetails';
@@ -17,7 +17,7 @@ import { SavedPlaceList } from './SavedPlaceList';
 /** A tab for passengers and drivers. Operations opens it from the header, on top of its tabs. */
 export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
-  const { user } = useSession();
+  const user = useUser();
   const refreshProfile = useProfileRefresh();
   const isOperator = user.role === 'ops';
 

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Switch, Text } from '../../components/ui';
-import { useHaptics } from '../../hooks/common/useHaptics';
+import { getDevice } from '../../services/device';
 import { spacing } from '../../theme';
 
 export function SwitchRow({ label, description, onValueChange, ...switchProps }) {
-  const haptics = useHaptics();
+  const { haptics } = getDevice();
 
   function changeValue(value) {
     haptics.playSelection();

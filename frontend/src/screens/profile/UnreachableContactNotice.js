@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionNotice } from '../../components/ui/ActionNotice';
-import { useSession } from '../../stores/sessionStore';
+import { useUser } from '../../stores/sessionStore';
 import { hasUnreachableContact } from '../../utils/safety/emergencyContact';
 import { ContactSheet } from './ContactSheet';
 
 /** Asks the user to replace an emergency contact whose number cannot receive SMS. */
 export function UnreachableContactNotice() {
   const { t } = useTranslation();
-  const { user } = useSession();
+  const user = useUser();
   const [isEditing, setIsEditing] = useState(false);
 
   if (!hasUnreachableContact(user)) {

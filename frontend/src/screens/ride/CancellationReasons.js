@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, ListRow, Text } from '../../components/ui';
-import { useHaptics } from '../../hooks/common/useHaptics';
+import { getDevice } from '../../services/device';
 import { sizes, spacing } from '../../theme';
 
 const REASON_ICONS = {
@@ -19,7 +19,7 @@ const REASON_ICONS = {
 
 /** A radio group with one row for each of `reasons`. */
 export function CancellationReasons({ label, reasons, selectedReason, onSelect }) {
-  const haptics = useHaptics();
+  const { haptics } = getDevice();
 
   function selectReason(reason) {
     haptics.playSelection();

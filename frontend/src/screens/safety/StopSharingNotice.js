@@ -2,12 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionNotice } from '../../components/ui/ActionNotice';
 import { useShareLinks } from '../../hooks/safety/useTripSharing';
-import { useToast } from '../../stores/toastStore';
+import { showError } from '../../stores/toastStore';
 
 /** Offers "Stop sharing" while a link to the ride is live, which outlasts the ride. */
 export function StopSharingNotice({ rideId }) {
   const { t } = useTranslation();
-  const { showError } = useToast();
   const { isSharing, stopSharing, isStopping } = useShareLinks(rideId, { onError: showError });
 
   if (!isSharing) {

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, Notice, Text } from '../../components/ui';
-import { useHaptics } from '../../hooks/common/useHaptics';
+import { getDevice } from '../../services/device';
 import { spacing } from '../../theme';
 
 /** A radio group in two columns. `icons` maps each value to its icon, in display order. */
 export function ChoiceGrid({ label, icons, getLabel, selectedValue, onSelect, error }) {
-  const haptics = useHaptics();
+  const { haptics } = getDevice();
 
   function selectValue(value) {
     haptics.playSelection();

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/ui';
-import { useSession } from '../../stores/sessionStore';
+import { useUser } from '../../stores/sessionStore';
 
 export function ReportButton({ rideId, ...buttonProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { role } = useSession().user;
+  const { role } = useUser();
   return (
     <Button
       icon="flag"

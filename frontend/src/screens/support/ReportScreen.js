@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components/ui';
 import { useReportForm } from '../../hooks/support/useMessageForm';
-import { useSession } from '../../stores/sessionStore';
+import { useUser } from '../../stores/sessionStore';
 import { ChoiceGrid } from './ChoiceGrid';
 import { EmergencyCallButton } from './EmergencyCallButton';
 import { MessageField } from './MessageField';
@@ -18,7 +18,7 @@ const REASON_ICONS = {
 /** Reports the other participant of the ride in the route's param `rideId`. */
 export function ReportScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { role } = useSession().user;
+  const { role } = useUser();
   const form = useReportForm(route.params.rideId, () => navigation.goBack());
 
   return (

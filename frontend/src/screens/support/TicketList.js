@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge, Card, IconCircle, PagedList, Text } from '../../components/ui';
 import { useTickets } from '../../hooks/support/useTickets';
-import { useSession } from '../../stores/sessionStore';
+import { useUser } from '../../stores/sessionStore';
 import { spacing } from '../../theme';
 import { formatTimeOrDate } from '../../utils/chat/messageTime';
 import { getErrorMessage } from '../../utils/errorMessage';
@@ -26,7 +26,7 @@ export function TicketList({ status, emptyState }) {
 function TicketCard({ ticket }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOwner = ticket.userId === useSession().user.id;
+  const isOwner = ticket.userId === useUser().id;
   const subject = t(`support.subject.${ticket.category}`);
   const isOpenSafetyTicket = ticket.category === 'safety' && ticket.status === 'open';
 

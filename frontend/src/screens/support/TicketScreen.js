@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ErrorState, Screen, SkeletonRows, Text } from '../../components/ui';
 import { MessageComposer } from '../../components/ui/MessageComposer';
 import { useTicket, useTicketReplyForm } from '../../hooks/support/useTickets';
-import { useSession } from '../../stores/sessionStore';
+import { useUser } from '../../stores/sessionStore';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { CloseTicketButton } from './CloseTicketButton';
 import { TicketThread } from './TicketThread';
@@ -12,7 +12,7 @@ import { TicketThread } from './TicketThread';
 /** The thread of the route's param `ticketId`, for its owner and for operations. */
 export function TicketScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { user } = useSession();
+  const user = useUser();
   const { data: ticket, error, isFetching, refetch } = useTicket(route.params.ticketId);
   const replyForm = useTicketReplyForm(route.params.ticketId);
   const goBack = () => navigation.goBack();

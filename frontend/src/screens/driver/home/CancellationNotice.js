@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ModalSheet, Notice, Text } from '../../../components/ui';
-import { useHaptics } from '../../../hooks/common/useHaptics';
+import { getDevice } from '../../../services/device';
 import { dismissRide, useCurrentRide } from '../../../stores/rideStore';
 import { showToast } from '../../../stores/toastStore';
 import { formatRupees } from '../../../utils/format';
@@ -26,7 +26,7 @@ export function CancellationNotice() {
 /** Stays until it is dismissed: a driver in her navigation app would miss a toast. */
 function CancelledRideSheet({ ride }) {
   const { t } = useTranslation();
-  const haptics = useHaptics();
+  const { haptics } = getDevice();
   const isByPassenger = ride.cancelledBy === 'passenger';
   const title = isByPassenger
     ? t('cancellation.driver.byPassenger', { name: ride.passenger.firstName })

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, Button, Card, IconCircle, Notice, Text } from '../../../components/ui';
-import { useOnboardingDraft, useOpenOnboarding } from '../../../hooks/driver/useOnboarding';
+import { useOpenOnboarding } from '../../../hooks/driver/useOnboarding';
+import { useOnboardingStore } from '../../../stores/onboardingStore';
 import { spacing } from '../../../theme';
 import { formatDateAndTime } from '../../../utils/chat/messageTime';
 
@@ -61,7 +62,7 @@ function Rejection({ profile: { rejectionReason, rejectedParts } }) {
 export function VerificationAction({ profile }) {
   const { t } = useTranslation();
   const openOnboarding = useOpenOnboarding(profile);
-  const isStarted = Object.keys(useOnboardingDraft().photoIds).length > 0;
+  const isStarted = Object.keys(useOnboardingStore().photoIds).length > 0;
   const labelKeys = { missing: isStarted ? 'resume' : 'start', rejected: 'resubmit' };
   const labelKey = labelKeys[profile.verification ?? 'missing'];
 

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
-import { useOnboardingDraft, useOnboardingSteps } from '../../../hooks/driver/useOnboarding';
+import { useOnboardingSteps } from '../../../hooks/driver/useOnboarding';
+import { useOnboardingStore } from '../../../stores/onboardingStore';
 import { PhotoStep } from './PhotoStep';
 import { SummaryStep } from './SummaryStep';
 import { VehicleStep } from './VehicleStep';
@@ -8,7 +9,7 @@ import { VehicleStep } from './VehicleStep';
 export function OnboardingScreen({ navigation }) {
   const { step, editStep, showNextStep } = useOnboardingSteps();
   // A successful upload empties the draft.
-  const isSent = useOnboardingDraft().parts.length === 0;
+  const isSent = useOnboardingStore().parts.length === 0;
 
   useEffect(() => {
     if (isSent) {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmSheet, Notice, Text } from '../../../components/ui';
 import { useDocumentCapture, useDocumentPhotoUri } from '../../../hooks/driver/useDocuments';
-import { useOnboardingDraft } from '../../../hooks/driver/useOnboarding';
+import { useOnboardingStore } from '../../../stores/onboardingStore';
 import { CaptureTips } from './CaptureTips';
 import { PhotoFrame } from './PhotoFrame';
 import { StepLayout } from './StepLayout';
@@ -55,7 +55,7 @@ export function PhotoStep({ part, onContinue }) {
 
 function RemainingParts({ part }) {
   const { t } = useTranslation();
-  const { parts } = useOnboardingDraft();
+  const { parts } = useOnboardingStore();
   const names = parts
     .slice(parts.indexOf(part) + 1)
     .map((nextPart) => t(`onboarding.parts.${nextPart}.name`));

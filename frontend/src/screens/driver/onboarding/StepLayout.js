@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen, StepProgress, Text } from '../../../components/ui';
-import { useOnboardingDraft } from '../../../hooks/driver/useOnboarding';
+import { useOnboardingStore } from '../../../stores/onboardingStore';
 import { spacing } from '../../../theme';
 
 /** The header shows the position of `part` in the draft, when the draft has several. */
 export function StepLayout({ part, title, subtitle, footer, children }) {
   const navigation = useNavigation();
-  const { parts } = useOnboardingDraft();
+  const { parts } = useOnboardingStore();
   const hasProgress = parts.length > 1 && parts.includes(part);
 
   return (

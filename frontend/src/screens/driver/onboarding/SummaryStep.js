@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, ListRow, Notice, ProgressBar, Text, VehicleImage } from '../../../components/ui';
 import { useDocumentPhotoUri, useDocumentUpload } from '../../../hooks/driver/useDocuments';
 import { useDriverProfile } from '../../../hooks/driver/useDriverProfile';
-import { useOnboardingDraft } from '../../../hooks/driver/useOnboarding';
+import { useOnboardingStore } from '../../../stores/onboardingStore';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errorMessage';
 import { formatPlate } from '../../../utils/format';
@@ -13,7 +13,7 @@ import { StepLayout } from './StepLayout';
 
 export function SummaryStep({ onEditStep }) {
   const { t } = useTranslation();
-  const { parts, vehicle } = useOnboardingDraft();
+  const { parts, vehicle } = useOnboardingStore();
   const isApproved = useDriverProfile().data?.verification === 'approved';
   const upload = useDocumentUpload();
 

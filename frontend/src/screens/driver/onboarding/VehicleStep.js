@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, Notice, Text, TextField, VehicleImage } from '../../../components/ui';
-import { useHaptics } from '../../../hooks/common/useHaptics';
 import { useVehicleForm } from '../../../hooks/driver/useOnboarding';
+import { getDevice } from '../../../services/device';
 import { sizes, spacing } from '../../../theme';
 import { MAX_MODEL_LENGTH } from '../../../utils/ride/vehicle';
 import { StepLayout } from './StepLayout';
@@ -59,7 +59,7 @@ export function VehicleStep({ onContinue }) {
 
 function VehicleTypeField({ selectedType, onSelect, error }) {
   const { t } = useTranslation();
-  const haptics = useHaptics();
+  const { haptics } = getDevice();
 
   function selectType(type) {
     haptics.playSelection();

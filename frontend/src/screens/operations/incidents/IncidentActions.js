@@ -5,13 +5,13 @@ import { Button } from '../../../components/ui';
 import { SheetButton } from '../../../components/ui/SheetButton';
 import { useDialler } from '../../../hooks/common/useExternalApps';
 import { useIncidentOwnership } from '../../../hooks/operations/useIncidents';
-import { useSession } from '../../../stores/sessionStore';
+import { useUser } from '../../../stores/sessionStore';
 import { spacing } from '../../../theme';
 import { ResolutionSheet } from './ResolutionSheet';
 
 export function IncidentActions({ incident }) {
   const { t } = useTranslation();
-  const { user } = useSession();
+  const user = useUser();
   const ownership = useIncidentOwnership(incident.id);
   const openDialler = useDialler();
   const { reporter } = incident;

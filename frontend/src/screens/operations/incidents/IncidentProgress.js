@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/ui';
-import { useSession } from '../../../stores/sessionStore';
+import { useUser } from '../../../stores/sessionStore';
 import { formatTime } from '../../../utils/format';
 import { formatDeliveryDelay, isAlertedAgain } from '../../../utils/safety/incident';
 
 /** What has happened to an unresolved incident since its latest alarm. */
 export function IncidentProgress({ incident }) {
   const { t } = useTranslation();
-  const { user } = useSession();
+  const user = useUser();
   const { owner, createdAt, raisedAt, receivedAt, markedSafeAt } = incident;
   const ownerKey = owner?.id === user?.id ? 'incidents.ownedByYou' : 'incidents.owner';
   const deliveryDelay = formatDeliveryDelay(raisedAt, receivedAt);

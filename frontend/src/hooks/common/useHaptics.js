@@ -1,5 +1,0 @@
-import { getDevice } from '../../services/device';
-
-export function useHaptics() {
-  return getDevice().haptics;
-}
