@@ -3,7 +3,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Button, ModalSheet, Text } from '../src/components/ui';
 import { closeFakeCheckout, submitFakeCheckout, useCheckoutStore } from './fakes/checkout';
 
-/** Takes the place of the passenger's UPI app. */
+/** A fake of the passenger's UPI app. */
 export function TestCheckout() {
   const isOpen = useCheckoutStore((state) => state.checkoutPath !== null);
   if (!isOpen) {

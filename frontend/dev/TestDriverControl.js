@@ -14,7 +14,7 @@ import { ControlBar } from './ControlBar';
 import { driveAlongPath } from './driveAlongPath';
 import { useTestAccounts } from './useTestAccounts';
 
-/** Sends the test driver a request, shows her the passenger's code and drives her vehicle. */
+/** Sends the test driver a request, shows the passenger's code and moves the vehicle. */
 export function TestDriverControl() {
   const user = useUser();
   return user?.role === 'driver' && <DriverControl phone={user.phone} />;

@@ -30,7 +30,7 @@ test('acceptance check 4: a Mini for 5 km and 15 min shows ₹125', async ({ api
   await expect(page.getByRole('radio', { name: /^Mini/ })).toContainText('₹125');
 });
 
-test('a passenger without location permission types her pickup', async ({ api, openApp }) => {
+test('a passenger without location permission types the pickup', async ({ api, openApp }) => {
   const page = await openApp(await api.createPassenger(), { location: 'denied' });
   await getButton(page, /^Type your pickup/).click();
 

@@ -2,7 +2,7 @@ import { expect, test } from './support/fixtures';
 import { getButton } from './support/pages';
 import { bookMini, createAcceptedRide, openRideOptions, PICKUP, startTrip } from './support/rides';
 
-/** Pings halfway, because a driver who is silent for 3 minutes loses the ride. */
+/** Pings halfway, because a driver without a ping for 3 minutes is unassigned. */
 async function advanceThreeMinutes(api, driver) {
   await api.advanceClock(90);
   await api.postPing(driver, PICKUP);
@@ -61,7 +61,7 @@ test('acceptance check 9: No woman traveller cancels the ride with that reason, 
   });
 });
 
-test('the passenger sees a new search when her driver cancels', async ({ api, openApp }) => {
+test('the passenger sees a new search when the driver cancels', async ({ api, openApp }) => {
   const { passenger, driver, ride } = await createAcceptedRide(api);
   const page = await openApp(passenger, PICKUP);
   await expect(getButton(page, 'Cancel ride')).toBeVisible();

@@ -40,7 +40,7 @@ async function openBothApps({ api, openApp }, driverPosition) {
   return { passenger, driver, passengerPage, driverPage };
 }
 
-test('acceptance check 5: a Mini driver 2 km away accepts, and the passenger sees her name, plate and code', async ({
+test('acceptance check 5: a Mini driver 2 km away accepts, and the passenger sees the driver name, plate and code', async ({
   api,
   openApp,
 }) => {

@@ -48,7 +48,7 @@ async function approveDriver(page, rowText) {
   await getButton(page, 'Approve').click();
 }
 
-test('acceptance check 2: the toggle works only after operations approves her', async ({
+test('acceptance check 2: the toggle works only after operations approves the driver', async ({
   api,
   openApp,
 }) => {

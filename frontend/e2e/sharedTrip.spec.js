@@ -9,7 +9,7 @@ async function openSharedTrip({ api, page }, { passenger, ride }) {
   await page.goto(getSharedTripUrl(link.url));
 }
 
-/** Raises SOS at `sosPath`, and opens the link that the contact of `account` is texted. */
+/** Raises SOS at `sosPath`, and opens the link in the SMS to the contact of `account`. */
 async function openSosLink({ api, page }, account, sosPath, data = {}) {
   const emergencyContactPhone = account.user.phone.replace('+9198', '+9199');
   await api.requestJson('PATCH', '/me', { account, data: { emergencyContactPhone } });
@@ -93,7 +93,7 @@ test('the SOS page names the pickup when the phone gave no position', async ({ a
   await expect(page.getByText('The ride’s pickup, not her phone’s position')).toBeVisible();
 });
 
-test('the SOS page drops its instructions once the sender is safe', async ({ api, page }) => {
+test('the SOS page hides its instructions once the sender is safe', async ({ api, page }) => {
   const trip = await createStartedRide(api, PASSENGER);
   await openSosLink({ api, page }, trip.passenger, `/rides/${trip.ride.id}/sos`);
 

@@ -23,7 +23,7 @@ async function suspendFromReport(page, name) {
   await getButton(page, 'Suspend').click();
 }
 
-async function refusePassenger(api, passenger) {
+async function createFeltUnsafeCancellation(api, passenger) {
   const driver = await api.createDriver();
   await api.goOnline(driver, PICKUP);
   const ride = await api.bookRide(passenger, { pickup: PICKUP, drop: DROP });
@@ -57,14 +57,14 @@ test('acceptance check 11: a passenger suspended after a report sees the reason 
   );
 });
 
-test('an operator finds an automatic suspension under To review and lifts it', async ({
+test('an operator finds an automatic suspension under To review and unsuspends the account', async ({
   api,
   openApp,
 }) => {
   const name = `Passenger ${randomInt(1e9)}`;
   const passenger = await api.createPassenger({ name });
-  await refusePassenger(api, passenger);
-  await refusePassenger(api, passenger);
+  await createFeltUnsafeCancellation(api, passenger);
+  await createFeltUnsafeCancellation(api, passenger);
   const page = await openApp(await api.createOperator());
   await page.getByRole('tab', { name: 'Accounts' }).click();
   await page.getByRole('button', { name: 'To review' }).click();

@@ -4,7 +4,7 @@ import { expect, test } from './support/fixtures';
 import { getButton } from './support/pages';
 import { PICKUP } from './support/rides';
 
-async function loseResponse(route) {
+async function abortResponse(route) {
   await route.fetch();
   await route.abort();
 }
@@ -15,7 +15,7 @@ test('a new ticket opens although its response is lost', async ({ api, openApp }
   await getButton(page, 'New ticket').click();
   await page.getByRole('radio', { name: 'Payment' }).click();
   await page.getByRole('textbox', { name: 'Tell us what happened' }).fill('I paid twice. ');
-  await page.route('**/tickets', loseResponse, { times: 1 });
+  await page.route('**/tickets', abortResponse, { times: 1 });
 
   await getButton(page, 'Send to support').click();
 

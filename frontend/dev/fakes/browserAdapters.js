@@ -5,7 +5,7 @@ export const browserSecureStorage = {
   removeItem: async (key) => sessionStorage.removeItem(key),
 };
 
-/** A browser's WebSocket takes no headers, so the token travels as a subprotocol. */
+/** A browser's WebSocket takes no headers, so the token is sent as a subprotocol. */
 export function createBrowserSocket(url, token) {
   return new WebSocket(url, ['bearer', token]);
 }
@@ -18,7 +18,7 @@ export const silentHaptics = {
   playHeavyImpact() {},
 };
 
-/** A browser refuses to play sound on a page that nobody has touched. */
+/** Browsers block audio playback until the first user gesture. */
 export const silentAlarm = {
   startSound() {},
   stopSound() {},

@@ -10,7 +10,7 @@ const ACCURACY_M = 5;
  *
  * @param {object} [options]
  * @param {'ios' | 'android'} [options.platform] iOS delivers a fix every second. Android delivers
- *   one per requested interval, and refuses to start or change updates in the background.
+ *   one per requested interval, and throws on starting or changing updates in the background.
  * @param {boolean} [options.areServicesEnabled]
  * @param {number} [options.fixDelayMs] The duration of getCurrentPosition(), and the time from a
  *   start of updates to their first fix.
@@ -132,7 +132,7 @@ export function createFakeLocation({
     /** Null while updates are stopped. */
     getUpdateRequest: () => updateRequest,
 
-    /** Does what the system does while JavaScript timers are paused. */
+    /** Emits fixes as the OS does while JavaScript timers are paused. */
     deliverDueFixes() {
       [...pendingFixes]
         .filter(({ dueTime }) => dueTime <= Date.now())

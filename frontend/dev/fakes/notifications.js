@@ -1,5 +1,5 @@
 /**
- * A notification adapter that keeps what a phone would show. A permission request is granted
+ * A notification adapter that records the notifications that a phone would show. A permission request is granted
  * unless the permission is 'denied'.
  */
 export function createFakeNotifications({ permission: initialPermission = 'granted' } = {}) {

@@ -15,7 +15,7 @@ import { setReplies } from './stubServer';
  * @property {import('../../src/services/device').Permission} [permission] For every permission.
  * @property {object} [location] Options of createFakeLocation().
  * @property {string} [linkPath] The path of the link that opens the app.
- * @property {(() => Promise<unknown>)[]} [steps] What leads from the first screen to the state.
+ * @property {(() => Promise<unknown>)[]} [steps] Interactions that lead from the first screen to the state.
  */
 
 /**

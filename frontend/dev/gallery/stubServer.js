@@ -8,8 +8,8 @@ export const PENDING = Symbol('pending');
 /** A reply with status 500. */
 export const SERVER_ERROR = Symbol('serverError');
 
-/** A reply that refuses the request, such as `new Refusal(409, 'quote_expired')`. */
-export class Refusal {
+/** An error response, such as `new ErrorReply(409, 'quote_expired')`. */
+export class ErrorReply {
   constructor(status, code, details = {}) {
     this.status = status;
     this.body = { code, details };
@@ -28,7 +28,7 @@ export function setReplies(replies) {
   mockAdapter.onAny().reply((request) => {
     const routeReply = repliesByRoute[`${request.method.toUpperCase()} ${request.url}`];
     const reply = typeof routeReply === 'function' ? routeReply(request) : routeReply;
-    if (reply instanceof Refusal) {
+    if (reply instanceof ErrorReply) {
       return [reply.status, reply.body];
     }
     switch (reply) {

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-const STATUSES_THAT_CAN_SEARCH = ['requested', 'matched', 'arriving'];
+const REMATCHABLE_STATUSES = ['requested', 'matched', 'arriving'];
 
 /**
  * Calls the dev server directly, to arrange what a test does not do through the screens.
@@ -41,7 +41,7 @@ export function createApi(request) {
     await requestJson('POST', '/driver/pings', { account: driver, data: [ping] });
   }
 
-  /** Waits for a text to `phone`, and returns the newest. */
+  /** Waits for an SMS to `phone`, and returns the newest. */
   async function waitForSms(phone) {
     const fetchMessages = () => requestJson('GET', '/dev/sms', { params: { phone } });
     await expect.poll(fetchMessages).not.toEqual([]);
@@ -89,12 +89,12 @@ export function createApi(request) {
 
     /**
      * Keeps later tests from being matched with these accounts. A matched ride is cancelled too,
-     * because it starts a new search once its driver has been silent for 3 minutes.
+     * because it starts a new search once its driver has sent no ping for 3 minutes.
      */
     async releaseAccounts() {
       for (const account of accounts) {
         const ride = await (await sendRequest('GET', '/rides/current', { account })).json();
-        if (account.user.role === 'passenger' && STATUSES_THAT_CAN_SEARCH.includes(ride?.status)) {
+        if (account.user.role === 'passenger' && REMATCHABLE_STATUSES.includes(ride?.status)) {
           const data = { acceptedFee: ride.lateCancellationFee };
           await requestJson('POST', `/rides/${ride.id}/cancel`, { account, data });
         }

@@ -45,7 +45,7 @@ export async function bookMini(page) {
   await getButton(page, /^Book Mini/).click();
 }
 
-/** A trip that ends far from its drop asks the passenger whether she is okay. */
+/** A trip that ends far from its drop opens a safety check for the passenger. */
 export async function answerSafetyCheck(page) {
   await getButton(page, 'Yes, I’m okay').click();
 }

@@ -18,7 +18,7 @@ import {
   typeText,
   waitForText,
 } from '../steps';
-import { PENDING, Refusal, SERVER_ERROR } from '../stubServer';
+import { PENDING, ErrorReply, SERVER_ERROR } from '../stubServer';
 
 const OPERATOR = buildUser({ name: 'Kavya Shetty', role: 'ops' });
 const UNREACHABLE_CONTACT = {
@@ -26,7 +26,7 @@ const UNREACHABLE_CONTACT = {
   emergencyContactPhone: '+918022221111',
   canTextEmergencyContact: false,
 };
-const NOT_MOBILE_NUMBER = new Refusal(422, 'not_mobile_number');
+const NOT_MOBILE_NUMBER = new ErrorReply(422, 'not_mobile_number');
 const REQUEST_CODE = [typeText('Mobile number', '9000000001'), pressControl('Send code')];
 const ENTER_CODE = typeText('6-digit code', '482916');
 const NEW_SESSION = { token: 'gallery-token', user: null };
@@ -100,13 +100,13 @@ const SIGN_IN_STATES = {
   'sign-in-code': () => buildSignInState([typeText('6-digit code', '4829')]),
   'sign-in-code-not-sent': () =>
     buildSignInState([typeText('6-digit code', '48')], {
-      'POST /auth/otp/request': new Refusal(429, 'resend_too_soon', { retryAt: buildTime(20) }),
+      'POST /auth/otp/request': new ErrorReply(429, 'resend_too_soon', { retryAt: buildTime(20) }),
     }),
   'sign-in-code-loading': () => buildCodeState(PENDING),
   'sign-in-code-wrong': () =>
-    buildCodeState(new Refusal(422, 'wrong_sign_in_code', { attemptsLeft: 4 })),
+    buildCodeState(new ErrorReply(422, 'wrong_sign_in_code', { attemptsLeft: 4 })),
   'sign-in-code-locked': () =>
-    buildCodeState(new Refusal(429, 'sign_in_locked', { retryAt: buildTime(900) })),
+    buildCodeState(new ErrorReply(429, 'sign_in_locked', { retryAt: buildTime(900) })),
   registration: () => buildRegistrationState([typeText('Full name', PASSENGER.name)]),
   'registration-invalid-name': () =>
     buildRegistrationState([pressControl('I want to drive'), pressControl('Continue')]),
@@ -145,7 +145,7 @@ const PROFILE_STATES = {
     }),
   'profile-name-link': () =>
     buildProfileState({
-      replies: { 'PATCH /me': new Refusal(422, 'link_in_name') },
+      replies: { 'PATCH /me': new ErrorReply(422, 'link_in_name') },
       steps: [
         pressControl('Edit name'),
         typeText('Full name', ' example.com '),

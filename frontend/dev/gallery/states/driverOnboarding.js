@@ -1,5 +1,5 @@
 import { pressControl, selectTab, typeText, waitForText } from '../steps';
-import { PENDING, Refusal } from '../stubServer';
+import { PENDING, ErrorReply } from '../stubServer';
 import { buildDriverState, LONG_VEHICLE, REJECTED, UNREGISTERED } from './driverSamples';
 
 const START_STEP = pressControl('Start verification');
@@ -50,7 +50,7 @@ export const DRIVER_ONBOARDING_STATES = {
   'driver-onboarding-summary': () => buildOnboardingState(STEPS_TO_SUMMARY),
   'driver-onboarding-uploading': () => buildUploadState(stallUpload),
   'driver-onboarding-upload-error': () =>
-    buildUploadState(new Refusal(422, 'invalid_image', { part: 'selfie' })),
+    buildUploadState(new ErrorReply(422, 'invalid_image', { part: 'selfie' })),
   'driver-documents': () => buildDocumentsState(),
   'driver-documents-rejected': () => buildDocumentsState({ profile: REJECTED }),
   'driver-documents-long-text': () => buildDocumentsState({ profile: { vehicle: LONG_VEHICLE } }),

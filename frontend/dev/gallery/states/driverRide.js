@@ -15,7 +15,7 @@ import {
   LONG_PLACE,
 } from '../samples';
 import { disconnectServer, pressControl, typeText, waitForText } from '../steps';
-import { Refusal, SERVER_ERROR } from '../stubServer';
+import { ErrorReply, SERVER_ERROR } from '../stubServer';
 import { buildDriverState } from './driverSamples';
 
 const ON_APPROACH = { lat: 12.9806, lng: 77.6365, heading: 190 };
@@ -85,7 +85,7 @@ export const DRIVER_RIDE_STATES = {
   'driver-pickup-distant': () =>
     buildPickupState({
       replies: {
-        'POST /rides/ride-1/arrive': new Refusal(409, 'distant_arrival', { distanceM: 1200 }),
+        'POST /rides/ride-1/arrive': new ErrorReply(409, 'distant_arrival', { distanceM: 1200 }),
       },
       steps: [pressControl('Arrived')],
     }),
@@ -99,7 +99,7 @@ export const DRIVER_RIDE_STATES = {
   'driver-ride-code-wrong': () =>
     buildCodeState({
       replies: {
-        'POST /rides/ride-1/start': new Refusal(422, 'wrong_ride_code', { attemptsLeft: 4 }),
+        'POST /rides/ride-1/start': new ErrorReply(422, 'wrong_ride_code', { attemptsLeft: 4 }),
       },
       steps: [typeText('Ride code', '7315'), pressControl('Start trip')],
     }),

@@ -12,7 +12,7 @@ import { buildTime } from '../../../test/support/factories/index';
 import { buildChatMessage } from '../../../test/support/factories/messages';
 import { buildListStates, buildSampleTrip, LONG_NAME, LONG_PLACE } from '../samples';
 import { disconnectServer, pressControl, scrollToText, selectTab, waitForText } from '../steps';
-import { Refusal } from '../stubServer';
+import { ErrorReply } from '../stubServer';
 import {
   buildConsoleState,
   buildUnloadedStates,
@@ -64,7 +64,7 @@ function buildIncidents() {
   ].map(summarizeIncident);
 }
 
-function buildTakenEvents() {
+function buildAcknowledgedEvents() {
   const text = 'She is at a petrol station with her sister. Calling back in 10 minutes.';
   return [
     {
@@ -79,14 +79,14 @@ function buildTakenEvents() {
   ].map((event, index) => buildIncidentEvent({ ...event, version: index + 1 }));
 }
 
-function buildTakenSos(overrides) {
+function buildAcknowledgedSos(overrides) {
   return buildSos({
     version: 4,
     status: 'acknowledged',
     owner: OPERATOR_PERSON,
     createdAt: buildTime(-600),
     markedSafeAt: buildTime(-300),
-    events: buildTakenEvents(),
+    events: buildAcknowledgedEvents(),
     ...overrides,
   });
 }
@@ -104,7 +104,7 @@ function buildRepeatedSos() {
     createdAt: buildTime(-600),
     raisedAt,
     receivedAt: raisedAt,
-    events: [...buildTakenEvents(), buildIncidentEvent(event)],
+    events: [...buildAcknowledgedEvents(), buildIncidentEvent(event)],
   });
 }
 
@@ -129,12 +129,12 @@ function buildResolvedSos() {
     at: resolvedAt,
     actor: OPERATOR_PERSON,
   });
-  return buildTakenSos({
+  return buildAcknowledgedSos({
     status: 'resolved',
     resolvedAt,
     position: null,
     reporterLocation: null,
-    events: [...buildTakenEvents(), event],
+    events: [...buildAcknowledgedEvents(), event],
   });
 }
 
@@ -152,10 +152,10 @@ function buildIncidentState(reply, steps = [], actionReplies = {}) {
 }
 
 function buildChangedIncidentState() {
-  let incident = buildTakenSos();
-  function refuseResolution() {
+  let incident = buildAcknowledgedSos();
+  function rejectResolution() {
     incident = buildRepeatedSos();
-    return new Refusal(409, 'incident_changed');
+    return new ErrorReply(409, 'incident_changed');
   }
   return buildIncidentState(
     () => incident,
@@ -165,7 +165,7 @@ function buildChangedIncidentState() {
       pressControl('Yes, resolve'),
       waitForText('New alarm.'),
     ],
-    { 'POST /ops/incidents/incident-1/resolution': refuseResolution },
+    { 'POST /ops/incidents/incident-1/resolution': rejectResolution },
   );
 }
 
@@ -189,11 +189,14 @@ export const OPERATIONS_ALERT_STATES = {
   'operations-incident': () => buildIncidentState(buildSos()),
   ...buildUnloadedStates('operations-incident', buildIncidentState),
   'operations-incident-long-text': () => buildIncidentState(buildLongTextSos()),
-  'operations-incident-taken': () => buildIncidentState(buildTakenSos()),
+  'operations-incident-taken': () => buildIncidentState(buildAcknowledgedSos()),
   'operations-incident-timeline': () =>
     buildIncidentState(buildRepeatedSos(), [scrollToText('Marked herself safe')]),
   'operations-incident-resolve': () =>
-    buildIncidentState(buildTakenSos(), [waitForText('Who to call'), pressControl('Resolve')]),
+    buildIncidentState(buildAcknowledgedSos(), [
+      waitForText('Who to call'),
+      pressControl('Resolve'),
+    ]),
   'operations-incident-resolved': () => buildIncidentState(buildResolvedSos()),
   'operations-incident-changed': buildChangedIncidentState,
   'operations-incident-repeated': () => buildIncidentState(buildRepeatedSos()),

@@ -19,7 +19,7 @@ import {
   SAVED_PLACES,
 } from '../samples';
 import { disconnectServer, pressControl, selectTab, typeText, waitForText } from '../steps';
-import { failAllRequests, PENDING, Refusal, SERVER_ERROR } from '../stubServer';
+import { failAllRequests, PENDING, ErrorReply, SERVER_ERROR } from '../stubServer';
 
 const user = PASSENGER;
 const UPI_REPLIES = { 'GET /config': buildConfig({ paymentMethods: ['cash', 'digital'] }) };
@@ -179,10 +179,11 @@ export const PASSENGER_STATES = {
   'ride-options-no-location': () =>
     buildOptionsStateAfter((location) => location.setServicesEnabled(false)),
   'ride-options-error': () => buildOptionsState({ quote: SERVER_ERROR }),
-  'ride-options-too-short': () => buildOptionsState({ quote: new Refusal(422, 'trip_too_short') }),
+  'ride-options-too-short': () =>
+    buildOptionsState({ quote: new ErrorReply(422, 'trip_too_short') }),
   'ride-options-offline': () =>
     buildOptionsState({ steps: [waitForText('Never more than'), disconnectServer()] }),
-  'ride-options-expired': () => buildBookingState(new Refusal(409, 'quote_expired')),
+  'ride-options-expired': () => buildBookingState(new ErrorReply(409, 'quote_expired')),
   'ride-options-checking': () =>
     buildOptionsState({
       steps: [
@@ -193,9 +194,9 @@ export const PASSENGER_STATES = {
         waitForText('Checking'),
       ],
     }),
-  'ride-options-not-booked': () => buildBookingState(new Refusal(504)),
+  'ride-options-not-booked': () => buildBookingState(new ErrorReply(504)),
   'ride-options-paused': () =>
-    buildBookingState(new Refusal(429, 'booking_paused', { retryAt: buildTime(1800) })),
+    buildBookingState(new ErrorReply(429, 'booking_paused', { retryAt: buildTime(1800) })),
   searching: () => buildSearchingState(),
   'searching-long-text': () =>
     buildSearchingState({ ...CARRIED_FEE, pickup: { ...PICKUP, label: LONG_PLACE.label } }),

@@ -19,7 +19,7 @@ import {
   PASSENGER,
 } from '../samples';
 import { pressControl, waitForText } from '../steps';
-import { Refusal, SERVER_ERROR } from '../stubServer';
+import { ErrorReply, SERVER_ERROR } from '../stubServer';
 import { buildDriverState } from './driverSamples';
 
 const SOS_ROUTE = 'POST /rides/ride-1/sos';
@@ -107,7 +107,7 @@ export const SAFETY_STATES = {
       position: null,
       location: { areServicesEnabled: false },
     }),
-  'sos-refused': () => buildUndeliveredSosState(new Refusal(409, 'sos_unavailable')),
+  'sos-refused': () => buildUndeliveredSosState(new ErrorReply(409, 'sos_unavailable')),
   'sos-sent': () => buildSosState({ sos: { contactAlertStatus: 'queued' } }),
   'sos-seen': () => buildSosState({ sos: { status: 'acknowledged' } }),
   'sos-permission-denied': () =>

@@ -81,10 +81,23 @@ function buildPersonMarker(person, vehicle) {
   };
 }
 
-/** Memoises by value: a new array of the same points must not undo the user's drag. */
-function useStableValue(value) {
-  const json = JSON.stringify(value);
-  return useMemo(() => JSON.parse(json), [json]);
+/**
+ * The map moves its camera when the viewport's identity changes, so the object is replaced only
+ * when a value or `recenterCount` changes. A new array of equal points must not undo a drag.
+ */
+function useStableViewport({ southWest, northEast, padding }, recenterCount) {
+  const { lat: south, lng: west } = southWest;
+  const { lat: north, lng: east } = northEast;
+  const { top, right, bottom, left } = padding;
+  return useMemo(
+    () => ({
+      southWest: { lat: south, lng: west },
+      northEast: { lat: north, lng: east },
+      padding: { top, right, bottom, left },
+      recenterCount,
+    }),
+    [south, west, north, east, top, right, bottom, left, recenterCount],
+  );
 }
 
 /**
@@ -119,8 +132,8 @@ export function RideMap({
   const isTall = isTallMap({ topInset, visibleHeight });
   const hasLowerLabel = vehicle ? isTall : Boolean(pickup?.label && drop?.label);
   const points = isSearching ? [pickup] : fitTo.filter(Boolean);
-  const viewport = useStableValue({
-    ...calculateViewport(points, {
+  const viewport = useStableViewport(
+    calculateViewport(points, {
       topInset,
       visibleHeight,
       hasLowerLabel,
@@ -129,7 +142,7 @@ export function RideMap({
       hasOuterLabels: Boolean(person),
     }),
     recenterCount,
-  });
+  );
   const markers = [
     ...buildStopMarkers({ pickup, drop, vehicle, isTall }),
     ...buildVehicleMarkers({ vehicle, secondVehicle, person, viewport, animationDurationMs }),

@@ -1,12 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { focusManager, useQuery } from '@tanstack/react-query';
 import { queryClient } from '../../services/api/queryClient';
+import { deviceKeys } from '../../services/api/queryKeys';
 import { getDevice } from '../../services/device';
 import { calculateDistanceM } from '../../utils/geo';
 import { useOpenSettings } from '../common/useExternalApps';
 import { usePlaceAtPoint } from './usePlaces';
 
-const QUERY_KEY = ['currentPosition'];
 const POSITION_STALE_TIME_MS = 30_000;
 const MIN_JITTER_RADIUS_M = 30;
 const MAX_JITTER_RADIUS_M = 100;
@@ -28,7 +28,7 @@ async function readPosition() {
     return { position: null, failure: 'servicesOff' };
   }
   const fix = await location.getCurrentPosition();
-  const previous = queryClient.getQueryData(QUERY_KEY);
+  const previous = queryClient.getQueryData(deviceKeys.currentPosition);
   // A new position causes an address lookup and a quote.
   if (previous?.position && isJitter(fix, previous.position)) {
     return previous;
@@ -37,7 +37,7 @@ async function readPosition() {
 }
 
 function refreshPosition() {
-  queryClient.invalidateQueries({ queryKey: QUERY_KEY });
+  queryClient.invalidateQueries({ queryKey: deviceKeys.currentPosition });
 }
 
 async function enableServices() {
@@ -63,7 +63,7 @@ function refreshNowAndOnForeground() {
  */
 export function useCurrentPlace({ refetchInterval } = {}) {
   const query = useQuery({
-    queryKey: QUERY_KEY,
+    queryKey: deviceKeys.currentPosition,
     queryFn: readPosition,
     staleTime: POSITION_STALE_TIME_MS,
     refetchInterval,

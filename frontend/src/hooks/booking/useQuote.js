@@ -1,26 +1,24 @@
 import { useQuery } from '@tanstack/react-query';
-import { fetchPickupEstimate } from '../../services/api/places';
+import { quoteKeys } from '../../services/api/queryKeys';
 import { createQuote } from '../../services/api/quotes';
 
-/** A quote expires and can be booked once, so it is not cached after its screen closes. */
-export function useQuote(pickup, drop) {
-  return useQuery({
-    queryKey: ['quote', pickup, drop],
-    queryFn: () => createQuote({ pickup, drop }),
-    enabled: Boolean(pickup && drop),
-    gcTime: 0,
-  });
+/** A quote expires and can be accepted once, so it is not cached after its screen closes. */
+export function useQuote({ queryKey, queryFn, enabled }) {
+  const query = useQuery({ queryKey, queryFn, enabled, gcTime: 0 });
+  return {
+    // A quote that is being replaced is hidden, so that its fare cannot change during a tap.
+    quote: query.isSuccess && !query.isFetching ? query.data : null,
+    quoteError: query.isFetching ? null : query.error,
+    refetchQuote: () => query.refetch(),
+    latestQuote: query.data,
+    isPending: query.isPending,
+  };
 }
 
-const REFRESH_INTERVAL_MS = 30_000;
-
-/** Returns the seconds that the nearest free driver needs to reach `point`, or null if unknown. */
-export function usePickupEta(point) {
-  const query = useQuery({
-    queryKey: ['pickupEstimate', point],
-    queryFn: () => fetchPickupEstimate(point),
-    enabled: Boolean(point),
-    refetchInterval: REFRESH_INTERVAL_MS,
+export function useBookingQuote(pickup, drop) {
+  return useQuote({
+    queryKey: quoteKeys.booking(pickup, drop),
+    queryFn: () => createQuote({ pickup, drop }),
+    enabled: Boolean(pickup && drop),
   });
-  return query.isSuccess ? query.data.pickupEtaS : null;
 }

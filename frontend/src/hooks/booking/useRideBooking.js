@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { appKeys } from '../../services/api/queryKeys';
 import { isQuoteOutdated } from '../../services/api/quotes';
 import { bookRide } from '../../services/api/rides';
 import { getDevice } from '../../services/device';
@@ -6,11 +7,11 @@ import { requestNotificationPermission } from '../../services/notifications/noti
 import { useBookingStore } from '../../stores/bookingStore';
 import { applyRide, isRideActive, refreshRide, useRideStore } from '../../stores/rideStore';
 import { reopenSafetyCheck } from '../../stores/safetyCheckStore';
-import { getPickupEta } from '../../utils/ride/pickupEta';
+import { getPickupEta } from '../../utils/ride/pickup';
 import { usePaymentMethods } from '../common/useConfig';
 import { useSafetyState } from '../safety/useSafetyState';
-import { useQuote } from './useQuote';
-import { usePickupSync } from './useStopSelection';
+import { usePickupSync } from './usePickupSync';
+import { useBookingQuote } from './useQuote';
 
 const OUTCOME_RETRY_INTERVAL_MS = 3000;
 
@@ -28,7 +29,7 @@ async function loadBookedRide() {
 function useBookingOutcome(booking) {
   const isOutcomeUnknown = Boolean(booking.error?.isOutcomeUnknown);
   const { data: isBooked } = useQuery({
-    queryKey: ['bookingOutcome', booking.submittedAt],
+    queryKey: appKeys.bookingOutcome(booking.submittedAt),
     queryFn: loadBookedRide,
     enabled: isOutcomeUnknown,
     retry: true,
@@ -50,21 +51,19 @@ export function useRideBooking() {
   const { pickup, drop, rideType, choices } = draft;
   const { haptics } = getDevice();
   const paymentMethods = usePaymentMethods();
-  const quoteQuery = useQuote(pickup, drop);
-  // A quote that is being replaced is hidden, so that its fare cannot change during a tap.
-  const quote = quoteQuery.isSuccess && !quoteQuery.isFetching ? quoteQuery.data : null;
+  const { quote, quoteError, refetchQuote } = useBookingQuote(pickup, drop);
 
   const booking = useMutation({
     mutationFn: bookRide,
     onSuccess: (ride) => {
       applyRide(ride);
-      // Asked while she waits for a driver, so that the prompt never delays the booking.
+      // Requested during the driver search, so that the prompt never delays the booking.
       requestNotificationPermission();
     },
     onError: (error) => {
       // After `unpaid_trips`, the new quote has the amount, until the trips are paid.
       if (isQuoteOutdated(error) || error.code === 'unpaid_trips') {
-        quoteQuery.refetch();
+        refetchQuote();
       }
       if (error.code === 'safety_check_unanswered') {
         reopenSafetyCheck();
@@ -82,9 +81,9 @@ export function useRideBooking() {
   const isQuoteRefreshed = isQuoteOutdated(booking.error);
   const hasCheck = Boolean(useSafetyState()?.check);
   const isCheckAnswered = booking.error?.code === 'safety_check_unanswered' && !hasCheck;
-  const isRefusedAsUnpaid = booking.error?.code === 'unpaid_trips';
+  const hasUnpaidTrips = booking.error?.code === 'unpaid_trips';
   const isErrorHandled =
-    isQuoteRefreshed || isCheckAnswered || isRefusedAsUnpaid || booking.error?.isOutcomeUnknown;
+    isQuoteRefreshed || isCheckAnswered || hasUnpaidTrips || booking.error?.isOutcomeUnknown;
 
   function selectRideType(selectedRideType) {
     haptics.playSelection();
@@ -107,8 +106,8 @@ export function useRideBooking() {
     updateChoices,
     quote,
     selectedOption: quote?.options.find((option) => option.rideType === rideType),
-    quoteError: quoteQuery.isFetching ? null : quoteQuery.error,
-    retryQuote: () => quoteQuery.refetch(),
+    quoteError,
+    retryQuote: refetchQuote,
     isQuoteRefreshed,
     submitBooking: () => booking.mutate({ quoteId: quote.id, rideType, ...choices }),
     isBooking,
@@ -127,7 +126,7 @@ function findAlternativeOption(options, ride) {
 /** Prepares another booking of the trip of `ride`, whose search found no driver. */
 export function useRebooking(ride) {
   const { setPlace, setRideType } = useBookingStore();
-  const quote = useQuote(ride.pickup, ride.drop);
+  const { latestQuote, isPending } = useBookingQuote(ride.pickup, ride.drop);
 
   function restoreBooking(rideType) {
     setPlace('pickup', ride.pickup);
@@ -137,8 +136,8 @@ export function useRebooking(ride) {
 
   return {
     restoreBooking,
-    alternativeOption: quote.data && findAlternativeOption(quote.data.options, ride),
-    carriedFee: quote.data?.carriedFee,
-    isLoadingAlternative: quote.isPending,
+    alternativeOption: latestQuote && findAlternativeOption(latestQuote.options, ride),
+    carriedFee: latestQuote?.carriedFee,
+    isLoadingAlternative: isPending,
   };
 }

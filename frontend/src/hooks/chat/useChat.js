@@ -1,29 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { fetchChatMessages, LAST_READ_ENTRY, sendChatMessage } from '../../services/api/chat';
 import { queryClient } from '../../services/api/queryClient';
+import { deviceKeys, rideKeys } from '../../services/api/queryKeys';
 import { loadCacheEntry, saveCacheEntry } from '../../services/storage/offlineCache';
 import { useSocketStatus } from '../../stores/connectionStore';
 import { useUser } from '../../stores/sessionStore';
-import { getOtherPartyName } from '../../utils/chat/chatText';
 import { getErrorMessage } from '../../utils/errorMessage';
-import { useConfig } from '../common/useConfig';
-import { useDialler } from '../common/useExternalApps';
 import { useMessageForm } from '../support/useMessageForm';
 
 const MAX_CHAT_LENGTH = 500;
 const POLL_INTERVAL_MS = 5000;
-const LAST_READ_KEY = [LAST_READ_ENTRY];
-
-// Under 'rides', so that a reconnect refetches the messages that it missed.
-const getMessagesKey = (rideId) => ['rides', rideId, 'messages'];
 
 /** Adds `message` once, although both its response and its event deliver it. */
 export function addChatMessage(rideId, message) {
-  const queryKey = getMessagesKey(rideId);
+  const queryKey = rideKeys.messages(rideId);
   queryClient.setQueryData(queryKey, (messages = []) =>
     messages.some(({ id }) => id === message.id) ? messages : [...messages, message],
   );
@@ -34,7 +26,7 @@ export function addChatMessage(rideId, message) {
 export function useChatMessages(rideId) {
   const isSocketOpen = useSocketStatus() === 'open';
   return useQuery({
-    queryKey: getMessagesKey(rideId),
+    queryKey: rideKeys.messages(rideId),
     queryFn: () => fetchChatMessages(rideId),
     refetchInterval: isSocketOpen ? false : POLL_INTERVAL_MS,
   });
@@ -45,7 +37,7 @@ export function useUnreadChatCount(rideId) {
   const user = useUser();
   const { data: messages = [] } = useChatMessages(rideId);
   const { data: lastReadId, isPending } = useQuery({
-    queryKey: LAST_READ_KEY,
+    queryKey: deviceKeys.lastReadChatMessageId,
     queryFn: async () => (await loadCacheEntry(user.id, LAST_READ_ENTRY)) ?? null,
     staleTime: Infinity,
   });
@@ -63,7 +55,7 @@ export function useMarkChatRead(messages) {
 
   useEffect(() => {
     if (lastMessageId) {
-      queryClient.setQueryData(LAST_READ_KEY, lastMessageId);
+      queryClient.setQueryData(deviceKeys.lastReadChatMessageId, lastMessageId);
       saveCacheEntry(userId, LAST_READ_ENTRY, lastMessageId);
     }
   }, [userId, lastMessageId]);
@@ -94,36 +86,5 @@ export function useChatPresets(rideId) {
     sendPreset,
     pendingPreset: sending.isPending ? sending.variables.preset : null,
     sendError: getErrorMessage(sending.error),
-  };
-}
-
-/** Returns the props of the button that dials the relay, or null without a relay number. */
-export function useCallAction(ride) {
-  const { t } = useTranslation();
-  const name = getOtherPartyName(ride, useUser().role);
-  const openDialler = useDialler();
-  const number = useConfig()?.relayNumber;
-
-  return number
-    ? {
-        icon: 'phone',
-        'aria-label': t('chat.callName', { name }),
-        onPress: () => openDialler(number),
-      }
-    : null;
-}
-
-/** Returns the props of the button that opens the chat. */
-export function useMessageAction(ride) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const name = getOtherPartyName(ride, useUser().role);
-  const count = useUnreadChatCount(ride.id);
-
-  return {
-    icon: 'message-circle',
-    'aria-label': t(count > 0 ? 'chat.messageNameUnread' : 'chat.messageName', { name, count }),
-    badgeCount: count,
-    onPress: () => navigation.navigate('Chat'),
   };
 }

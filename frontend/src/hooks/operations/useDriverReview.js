@@ -6,19 +6,20 @@ import {
   fetchApplications,
   rejectDriver,
 } from '../../services/api/driverReview';
+import { operationsKeys } from '../../services/api/queryKeys';
 import { showError } from '../../stores/toastStore';
 import { usePagedQuery } from '../common/usePagedQuery';
 import { useSelection } from '../common/useSelection';
 import { useOperationsAction } from './useOperationsAction';
-import { useWorkload } from './useOperationsData';
+import { useWorkload } from './useOperationsQueries';
 
 export function useApplications(verification) {
-  return usePagedQuery(['operations', 'applications', verification], (cursor) =>
+  return usePagedQuery(operationsKeys.applications(verification), (cursor) =>
     fetchApplications({ verification, cursor }),
   );
 }
 
-/** Her position among the pending applications, from 1. Null unless she is on a loaded page. */
+/** The 1-based position of `driverId` among pending applications; null if on no loaded page. */
 export function useQueuePosition(driverId) {
   const pages = useApplications('pending').data?.pages ?? [];
   const pendingCount = useWorkload()?.pendingDriverCount;
@@ -28,7 +29,7 @@ export function useQueuePosition(driverId) {
 
 export function useApplication(driverId) {
   return useQuery({
-    queryKey: ['operations', 'application', driverId],
+    queryKey: operationsKeys.application(driverId),
     queryFn: () => fetchApplication(driverId),
   });
 }

@@ -2,12 +2,14 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fetchFareRules, previewFareRule, updateFareRule } from '../../services/api/fareRules';
+import { operationsKeys } from '../../services/api/queryKeys';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { parseAmount } from '../../utils/payment/amount';
+import { useFormValidation } from '../common/useFormValidation';
 import { useOperationsAction } from './useOperationsAction';
 
 export function useFareRules() {
-  return useQuery({ queryKey: ['operations', 'fareRules'], queryFn: fetchFareRules });
+  return useQuery({ queryKey: operationsKeys.fareRules, queryFn: fetchFareRules });
 }
 
 export const FARE_FIELDS = ['base', 'perKm', 'perMin', 'minimum', 'cancelFee'];
@@ -20,10 +22,14 @@ export function listChangedFields(rule, amounts) {
 export function useFareRuleForm(rule, onSaved) {
   const { t } = useTranslation();
   const [editedTexts, setEditedTexts] = useState({});
-  const [isValidationShown, setIsValidationShown] = useState(false);
   const getText = (field) => editedTexts[field] ?? String(rule[field]);
   const amounts = Object.fromEntries(
     FARE_FIELDS.map((field) => [field, parseAmount(getText(field))]),
+  );
+  const validation = useFormValidation(
+    Object.fromEntries(
+      FARE_FIELDS.map((field) => [field, amounts[field] === null && t('fares.invalidAmount')]),
+    ),
   );
 
   const preview = useMutation({
@@ -36,13 +42,11 @@ export function useFareRuleForm(rule, onSaved) {
     onSuccess: onSaved,
   });
   const error = update.error ?? preview.error;
-  const refusedFields = error?.details?.fields ?? {};
+  const rejectedFields = error?.details?.fields ?? {};
 
   function getFieldError(field) {
-    if (isValidationShown && amounts[field] === null) {
-      return t('fares.invalidAmount');
-    }
-    return field in refusedFields ? t('fares.outOfRange') : null;
+    const serverError = field in rejectedFields ? t('fares.outOfRange') : null;
+    return validation.getFieldError(field) ?? serverError;
   }
 
   function setText(field, text) {
@@ -50,8 +54,7 @@ export function useFareRuleForm(rule, onSaved) {
   }
 
   function reviewChange() {
-    setIsValidationShown(true);
-    if (!Object.values(amounts).includes(null)) {
+    if (validation.validateForm()) {
       preview.mutate(amounts);
     }
   }

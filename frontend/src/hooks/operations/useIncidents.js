@@ -12,6 +12,7 @@ import {
   resolveIncident,
   takeIncident,
 } from '../../services/api/incidents';
+import { operationsKeys } from '../../services/api/queryKeys';
 import { getDevice } from '../../services/device';
 import { showError, showToast } from '../../stores/toastStore';
 import { buildLocationShareText, formatCoordinates } from '../../utils/safety/incidentLocations';
@@ -23,15 +24,11 @@ import { useOperationsAction } from './useOperationsAction';
 // Operations receives no event for a new position or chat message.
 const INCIDENT_POLL_MS = 5000;
 
-function getIncidentKey(incidentId) {
-  return ['operations', 'incident', incidentId];
-}
-
 /** @param {'unresolved' | 'resolved'} [status] */
 export function useIncidents(status) {
   const isFocused = useIsFocused();
   return usePagedQuery(
-    ['operations', 'incidents', status],
+    operationsKeys.incidents(status),
     (cursor) => fetchIncidents({ status, cursor }),
     { subscribed: isFocused, refetchInterval: INCIDENT_POLL_MS },
   );
@@ -39,7 +36,7 @@ export function useIncidents(status) {
 
 export function useIncident(incidentId) {
   return useQuery({
-    queryKey: getIncidentKey(incidentId),
+    queryKey: operationsKeys.incident(incidentId),
     queryFn: () => fetchIncident(incidentId),
     refetchInterval: ({ state }) => state.data?.status !== 'resolved' && INCIDENT_POLL_MS,
   });
@@ -47,7 +44,7 @@ export function useIncident(incidentId) {
 
 export function useChatTranscript({ rideId, status }) {
   return useQuery({
-    queryKey: ['operations', 'chat', rideId],
+    queryKey: operationsKeys.chat(rideId),
     queryFn: () => fetchChatMessages(rideId),
     refetchInterval: status !== 'resolved' && INCIDENT_POLL_MS,
   });
@@ -76,7 +73,7 @@ export function useIncidentNoteForm(incidentId) {
   return useMessageForm({
     draftKey: `incidentNote:${incidentId}`,
     sendMessage: (note) => addIncidentNote(incidentId, note),
-    onSent: (incident) => queryClient.setQueryData(getIncidentKey(incidentId), incident),
+    onSent: (incident) => queryClient.setQueryData(operationsKeys.incident(incidentId), incident),
   });
 }
 

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { queryClient } from '../../services/api/queryClient';
+import { operationsKeys } from '../../services/api/queryKeys';
 import { showToast } from '../../stores/toastStore';
 
 /** A mutation that confirms itself with `successMessage` and refreshes the console's data. */
@@ -12,9 +13,9 @@ export function useOperationsAction({ mutationFn, successMessage, onSuccess, onE
       onSuccess?.();
     },
     onError,
-    // Also after a failure: a refusal usually means that someone else changed the record.
+    // Also after a failure: a rejected request usually means that someone else changed the record.
     onSettled: () => {
-      queryClient.invalidateQueries({ queryKey: ['operations'] });
+      queryClient.invalidateQueries({ queryKey: operationsKeys.all });
     },
   });
 }

@@ -14,6 +14,7 @@ import {
   waiveFee,
 } from '../../services/api/operations';
 import { queryClient } from '../../services/api/queryClient';
+import { quoteKeys, rideKeys } from '../../services/api/queryKeys';
 import { cancelRide } from '../../services/api/rides';
 import { showError } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/errorMessage';
@@ -46,7 +47,7 @@ export function useRecordAction(name, recordId, { successMessage, onSuccess }) {
     successMessage,
     onSuccess: () => {
       // Ride detail and a dispute's ticket show the same records.
-      queryClient.invalidateQueries({ queryKey: ['rides'] });
+      queryClient.invalidateQueries({ queryKey: rideKeys.all });
       onSuccess();
     },
   });
@@ -71,10 +72,9 @@ export function useSignInUnlock(phone) {
   });
 }
 
-/** The key has no event topic, so that the amount does not change while the operator reads it. */
 export function useCompletionQuote(rideId) {
   return useQuery({
-    queryKey: ['completionQuote', rideId],
+    queryKey: quoteKeys.completion(rideId),
     queryFn: () => fetchCompletionQuote(rideId),
     gcTime: 0,
   });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { operationsKeys } from '../../services/api/queryKeys';
 import { decideReport, fetchReports } from '../../services/api/reports';
 import { showError, showToast } from '../../stores/toastStore';
 import { usePagedQuery } from '../common/usePagedQuery';
@@ -7,7 +8,7 @@ import { useOperationsAction } from './useOperationsAction';
 
 /** @param {{status?: string, userId?: string}} filter */
 export function useReports(filter) {
-  return usePagedQuery(['operations', 'reports', filter], (cursor) =>
+  return usePagedQuery(operationsKeys.reports(filter), (cursor) =>
     fetchReports({ ...filter, cursor }),
   );
 }

@@ -11,8 +11,8 @@ import { getPaymentStage } from '../../utils/payment/payment';
 import { useRideAction } from '../ride/useRide';
 
 /**
- * The driver's side of a completed ride's payment. A UPI confirmation stays on screen until she
- * closes it or an offer arrives; every other result dismisses the ride at once.
+ * The driver's side of a completed ride's payment. A UPI confirmation stays on screen until the
+ * driver closes it or an offer arrives; every other result dismisses the ride at once.
  */
 export function useFareCollection(ride) {
   const { t } = useTranslation();

@@ -3,32 +3,33 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { disputeFee, fetchFees, startFeeCheckout } from '../../services/api/payments';
+import { feeKeys, quoteKeys, rideKeys, ticketKeys } from '../../services/api/queryKeys';
 import { showToast } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { getCheckoutStage } from '../../utils/payment/payment';
 import { usePaymentMethods } from '../common/useConfig';
 import { usePagedQuery } from '../common/usePagedQuery';
 import { useMessageForm } from '../support/useMessageForm';
-import { useCheckout } from './useRidePayment';
+import { useCheckout } from './useCheckout';
 
 export function useFees() {
   const queryClient = useQueryClient();
 
-  // The screens below this one may show a fee that she has since paid or had waived.
+  // The screens below this one may show a fee that has since been paid or waived.
   useEffect(
     () => () => {
-      queryClient.invalidateQueries({ queryKey: ['quote'] });
-      queryClient.invalidateQueries({ queryKey: ['rides'] });
+      queryClient.invalidateQueries({ queryKey: quoteKeys.allBookings });
+      queryClient.invalidateQueries({ queryKey: rideKeys.all });
     },
     [queryClient],
   );
 
-  return usePagedQuery(['fees', 'list'], (cursor) => fetchFees({ cursor }));
+  return usePagedQuery(feeKeys.list, (cursor) => fetchFees({ cursor }));
 }
 
 export function useFeePayment(fee) {
   const isUpiOffered = usePaymentMethods().includes('digital');
-  const checkout = useCheckout(() => startFeeCheckout(fee.id), ['fees']);
+  const checkout = useCheckout(() => startFeeCheckout(fee.id), feeKeys.all);
 
   return {
     isPayable: isUpiOffered && fee.status === 'open' && !fee.reservedByRideId,
@@ -47,8 +48,8 @@ export function useDisputeForm(fee, onDisputed) {
     draftKey: `dispute:${fee.id}`,
     sendMessage: ({ text }) => disputeFee(fee.id, text),
     onSent({ status }) {
-      queryClient.invalidateQueries({ queryKey: ['fees'] });
-      queryClient.invalidateQueries({ queryKey: ['tickets'] });
+      queryClient.invalidateQueries({ queryKey: feeKeys.all });
+      queryClient.invalidateQueries({ queryKey: ticketKeys.all });
       showToast({
         message: t(status === 'waived' ? 'payment.dispute.waived' : 'payment.dispute.sent'),
       });

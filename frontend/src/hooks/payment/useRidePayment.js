@@ -1,14 +1,14 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
 import { changePaymentMethod, startRideCheckout } from '../../services/api/payments';
-import { getDevice } from '../../services/device';
+import { rideKeys } from '../../services/api/queryKeys';
 import { showToast } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { getPaymentStage, isAwaitingPayment } from '../../utils/payment/payment';
 import { buildReceiptText } from '../../utils/payment/receipt';
 import { usePaymentMethods } from '../common/useConfig';
 import { useRideAction, useRideHistory } from '../ride/useRide';
+import { useCheckout } from './useCheckout';
 
 /** The passenger's recent rides whose total is still being collected, newest first. */
 export function useRidesAwaitingPayment() {
@@ -19,7 +19,7 @@ export function useRidesAwaitingPayment() {
 /** The passenger's side of paying for a completed ride. */
 export function useRidePayment(ride) {
   const isUpiOffered = usePaymentMethods().includes('digital');
-  const checkout = useCheckout(() => startRideCheckout(ride.id), ['rides']);
+  const checkout = useCheckout(() => startRideCheckout(ride.id), rideKeys.all);
   const methodChange = useRideAction((method) => changePaymentMethod(ride.id, method));
   const stage = getPaymentStage(ride);
   const isCollectionOpen = isAwaitingPayment(ride);
@@ -43,45 +43,11 @@ export function useRidePayment(ride) {
     isOpeningCheckout: checkout.isPending,
     switchMethod,
     isSwitchingMethod: methodChange.isPending,
-    errorMessage: isCollectionOpen && error ? getErrorMessage(error) : null,
+    errorMessage: isCollectionOpen ? getErrorMessage(error) : null,
   };
 }
 
-class CheckoutAppError extends Error {
-  code = 'no_upi_app';
-}
-
-async function openCheckoutUrl(checkoutUrl) {
-  try {
-    await getDevice().openCheckout(checkoutUrl);
-  } catch (cause) {
-    throw new CheckoutAppError(`No app opened checkoutUrl=${checkoutUrl}`, { cause });
-  }
-}
-
-/**
- * A mutation that starts a digital payment and opens her UPI app. Its success does not mean paid:
- * only the server reports that, through the queries under `queryKey`.
- *
- * @param {() => Promise<{checkoutUrl: string | null}>} startCheckout
- * @param {string[]} queryKey
- */
-export function useCheckout(startCheckout, queryKey) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    async mutationFn() {
-      const { checkoutUrl } = await startCheckout();
-      if (checkoutUrl) {
-        await openCheckoutUrl(checkoutUrl);
-      }
-    },
-    onSettled() {
-      queryClient.invalidateQueries({ queryKey });
-    },
-  });
-}
-
-/** Returns a function that hands a completed ride's receipt to the phone's share sheet. */
+/** Returns a function that opens the share sheet with a completed ride's receipt. */
 export function useReceiptSharing() {
   const { t } = useTranslation();
   return async (ride) => {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { fetchDeletionBlockers } from '../../services/api/account';
+import { rideKeys } from '../../services/api/queryKeys';
 import { deleteAccount } from '../../stores/sessionStore';
 import { showToast } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/errorMessage';
@@ -10,9 +11,8 @@ import { getErrorMessage } from '../../utils/errorMessage';
 export function useAccountDeletion() {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  // Every blocker depends on a ride, so the key follows ride events.
   const blockersQuery = useQuery({
-    queryKey: ['rides', 'deletionBlockers'],
+    queryKey: rideKeys.deletionBlockers,
     queryFn: fetchDeletionBlockers,
   });
   const deletion = useMutation({
@@ -32,7 +32,7 @@ export function useAccountDeletion() {
   }
 
   return {
-    // The server checks again when it deletes, so a failed request need not block her.
+    // The server checks again when it deletes, so a failed request need not disable deletion.
     blockers: blockersQuery.data?.blockers ?? [],
     isChecking: blockersQuery.isPending,
     isConfirming,

@@ -1,16 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { updateUser } from '../../services/api/account';
-import { applyUser } from '../../stores/sessionStore';
-import { showError } from '../../stores/toastStore';
 import { DEFAULT_COUNTRY_CODE, formatPhone, parsePhone } from '../../utils/phone';
+import { useFormValidation } from '../common/useFormValidation';
 import { useProfileUpdate } from './useProfileUpdate';
 
 export function useEmergencyContactForm({ user, onDone }) {
   const { t } = useTranslation();
   const [edits, setEdits] = useState({});
-  const [wasSubmitted, setWasSubmitted] = useState(false);
   const saving = useProfileUpdate({
     successMessage: t('profile.contact.saved'),
     onSuccess: closeForm,
@@ -24,8 +20,10 @@ export function useEmergencyContactForm({ user, onDone }) {
   const phoneText = edits.phoneText ?? formatPhone(user.emergencyContactPhone ?? '');
   const name = nameText.trim();
   const phone = parsePhone(phoneText, DEFAULT_COUNTRY_CODE);
-  const nameError = name ? null : t('profile.contact.missingName');
-  const phoneError = getPhoneError();
+  const validation = useFormValidation({
+    name: !name && t('profile.contact.missingName'),
+    phone: getPhoneError(),
+  });
 
   function getPhoneError() {
     if (!phone) {
@@ -43,13 +41,12 @@ export function useEmergencyContactForm({ user, onDone }) {
     setEdits({});
     saving.clearErrors();
     removal.clearErrors();
-    setWasSubmitted(false);
+    validation.hideErrors();
     onDone();
   }
 
   function submitContact() {
-    setWasSubmitted(true);
-    if (!nameError && !phoneError) {
+    if (validation.validateForm()) {
       saving.updateProfile({ emergencyContactName: name, emergencyContactPhone: phone });
     }
   }
@@ -61,24 +58,14 @@ export function useEmergencyContactForm({ user, onDone }) {
   return {
     nameText,
     setNameText: (text) => applyEdit({ nameText: text }),
-    nameError: wasSubmitted ? (nameError ?? saving.errors.name) : null,
+    nameError: validation.getFieldError('name') ?? saving.errors.name,
     phoneText,
     setPhoneText: (text) => applyEdit({ phoneText: text }),
-    phoneError: wasSubmitted ? (phoneError ?? saving.errors.phone) : null,
+    phoneError: validation.getFieldError('phone') ?? saving.errors.phone,
     submitContact,
     isSaving: saving.isPending,
     removeContact,
     isRemoving: removal.isPending,
     requestError: saving.errors.form ?? removal.errors.form,
   };
-}
-
-/** The user changes only once the server has stored the choice, so she never relies on an unsent one. */
-export function useNightSharing() {
-  const update = useMutation({
-    mutationFn: (sharesNightTrips) => updateUser({ sharesNightTrips }),
-    onSuccess: (user) => applyUser(user),
-    onError: showError,
-  });
-  return { saveNightSharing: update.mutate, isSaving: update.isPending };
 }

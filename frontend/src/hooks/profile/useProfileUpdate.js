@@ -1,11 +1,10 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useMutation } from '@tanstack/react-query';
 import { updateUser } from '../../services/api/account';
+import { queryClient } from '../../services/api/queryClient';
+import { accountKeys, driverKeys } from '../../services/api/queryKeys';
 import { applyUser } from '../../stores/sessionStore';
-import { showToast } from '../../stores/toastStore';
+import { showError, showToast } from '../../stores/toastStore';
 import { getAccountErrors } from '../../utils/accountErrors';
-import { NAME_LENGTH, parseName } from '../../utils/personName';
 
 export function useProfileUpdate({ successMessage, onSuccess }) {
   const update = useMutation({
@@ -32,52 +31,20 @@ export function useProfileUpdate({ successMessage, onSuccess }) {
   };
 }
 
-/** Returns a function that reloads the user, her saved places and her driver profile. */
-export function useProfileRefresh() {
-  const queryClient = useQueryClient();
-  return () =>
-    Promise.all([
-      queryClient.invalidateQueries({ queryKey: ['account'] }),
-      queryClient.invalidateQueries({ queryKey: ['driver'] }),
+/** Refetches the user, the saved places and the driver profile. */
+export function refetchProfile() {
+  return     Promise.all([
+      queryClient.invalidateQueries({ queryKey: accountKeys.all }),
+      queryClient.invalidateQueries({ queryKey: driverKeys.all }),
     ]);
 }
 
-export function useNameForm({ user, onDone }) {
-  const { t } = useTranslation();
-  const [editedText, setEditedText] = useState(null);
-  const [wasSubmitted, setWasSubmitted] = useState(false);
-  const saving = useProfileUpdate({
-    successMessage: t('profile.name.saved'),
-    onSuccess: closeForm,
+/** Not optimistic: `sharesNightTrips` shows as on only after the server has stored it. */
+export function useNightSharing() {
+  const update = useMutation({
+    mutationFn: (sharesNightTrips) => updateUser({ sharesNightTrips }),
+    onSuccess: (user) => applyUser(user),
+    onError: showError,
   });
-  const nameText = editedText ?? user.name;
-  const name = parseName(nameText);
-
-  function setNameText(text) {
-    setEditedText(text);
-    saving.clearErrors();
-  }
-
-  function closeForm() {
-    setEditedText(null);
-    setWasSubmitted(false);
-    onDone();
-  }
-
-  function submitName() {
-    setWasSubmitted(true);
-    if (name) {
-      saving.updateProfile({ name });
-    }
-  }
-
-  return {
-    nameText,
-    setNameText,
-    nameError:
-      wasSubmitted && !name ? t('auth.registration.invalidName', NAME_LENGTH) : saving.errors.name,
-    submitName,
-    isSaving: saving.isPending,
-    saveError: saving.errors.form,
-  };
+  return { saveNightSharing: update.mutate, isSaving: update.isPending };
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queryClient } from '../../services/api/queryClient';
+import { accountKeys, rideKeys } from '../../services/api/queryKeys';
 import {
   fetchRecentPlaces,
   fetchSavedPlaces,
@@ -11,25 +12,23 @@ import {
 } from '../../services/api/savedPlaces';
 import { showToast } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/errorMessage';
-
-const SAVED_PLACES_KEY = ['account', 'savedPlaces'];
-const RECENT_PLACES_KEY = ['rides', 'recentPlaces'];
+import { useFormValidation } from '../common/useFormValidation';
 
 export function useSavedPlaces() {
-  return useQuery({ queryKey: SAVED_PLACES_KEY, queryFn: fetchSavedPlaces });
+  return useQuery({ queryKey: accountKeys.savedPlaces, queryFn: fetchSavedPlaces });
 }
 
-/** Her latest destinations. They are only shortcuts, so a failed request gives an empty list. */
+/** The passenger's latest destinations. They are only shortcuts, so a failed request gives an empty list. */
 export function useRecentPlaces() {
-  const { data } = useQuery({ queryKey: RECENT_PLACES_KEY, queryFn: fetchRecentPlaces });
+  const { data } = useQuery({ queryKey: rideKeys.recentPlaces, queryFn: fetchRecentPlaces });
   return data ?? [];
 }
 
 /** Recent places omit saved ones, so a change affects both lists. */
 export function refetchPlaceLists() {
   return Promise.all([
-    queryClient.invalidateQueries({ queryKey: SAVED_PLACES_KEY }),
-    queryClient.invalidateQueries({ queryKey: RECENT_PLACES_KEY }),
+    queryClient.invalidateQueries({ queryKey: accountKeys.savedPlaces }),
+    queryClient.invalidateQueries({ queryKey: rideKeys.recentPlaces }),
   ]);
 }
 
@@ -42,12 +41,13 @@ export function useSavedPlaceForm({ kind, savedPlace, place, onDone }) {
   const { t } = useTranslation();
   const [id] = useState(() => savedPlace?.id ?? randomUUID());
   const [nameText, setNameText] = useState(savedPlace?.name ?? '');
-  const [wasSubmitted, setWasSubmitted] = useState(false);
   const saving = useMutation({ mutationFn: savePlace, onSuccess: refetchPlaceLists });
   const removal = useMutation({ mutationFn: removeSavedPlace, onSuccess: refetchPlaceLists });
 
   const name = nameText.trim() || null;
-  const isNameMissing = kind === 'other' && !name;
+  const validation = useFormValidation({
+    name: kind === 'other' && !name && t('profile.places.missingName'),
+  });
   const isNameEdited = name !== (savedPlace?.name ?? null);
   const isAddressEdited = Boolean(place) && !isSameAddress(place, savedPlace?.place);
   const hasUnsavedChanges =
@@ -60,8 +60,7 @@ export function useSavedPlaceForm({ kind, savedPlace, place, onDone }) {
   }
 
   function submitPlace() {
-    setWasSubmitted(true);
-    if (!isNameMissing) {
+    if (validation.validateForm()) {
       saving.mutate(
         { id, kind, name, place },
         { onSuccess: () => closeForm(t('profile.places.saved')) },
@@ -82,7 +81,7 @@ export function useSavedPlaceForm({ kind, savedPlace, place, onDone }) {
   return {
     nameText,
     setNameText,
-    nameError: wasSubmitted && isNameMissing ? t('profile.places.missingName') : null,
+    nameError: validation.getFieldError('name'),
     hasUnsavedChanges,
     submitPlace,
     isSaving: saving.isPending,

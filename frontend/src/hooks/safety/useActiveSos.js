@@ -3,6 +3,7 @@ import { useEffect, useRef, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { fetchNearestPlace } from '../../services/api/places';
+import { safetyKeys } from '../../services/api/queryKeys';
 import {
   getSosTrackingStatus,
   subscribeToSosTrackingStatus,
@@ -35,14 +36,14 @@ export function useActiveSos(alert) {
   const vehiclePosition = useDriverPosition();
   const now = useServerNow();
 
-  // A trip under way outranks the ride on which the SOS began, such as a replaced driver's.
+  // A trip in progress takes precedence over the ride on which the SOS began, such as a replaced driver's.
   const isInTrip = currentRide?.status === 'in_trip';
   const ride = isInTrip ? currentRide : sosRide;
   const vehicle = getSosVehicle(ride) ?? alert.vehicle;
   const location = getSosLocation({ alert, fix, ride, vehiclePosition, now });
   const lookupPosition = location && coarsenPoint(location);
   const nearestPlace = useQuery({
-    queryKey: ['safety', 'nearestPlace', lookupPosition],
+    queryKey: safetyKeys.nearestPlace(lookupPosition),
     queryFn: () => fetchNearestPlace(lookupPosition),
     enabled: location !== null,
     placeholderData: (previousPlace) => previousPlace,

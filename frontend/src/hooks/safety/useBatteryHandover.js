@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { deviceKeys, safetyKeys } from '../../services/api/queryKeys';
 import { requestBatteryHandover } from '../../services/api/sharing';
 import { getDevice } from '../../services/device';
 import { closeBatteryOffer, useBatteryOfferStore } from '../../stores/batteryOfferStore';
@@ -9,7 +10,6 @@ import { showToast } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { hasUnreachableContact } from '../../utils/safety/emergencyContact';
 import { useConfig } from '../common/useConfig';
-import { getShareStateKey } from './useTripSharing';
 
 // Polled, because Android reports a level change only at its own low and okay thresholds.
 const BATTERY_POLL_INTERVAL_MS = 30_000;
@@ -17,7 +17,7 @@ const BATTERY_POLL_INTERVAL_MS = 30_000;
 function useLowBatteryPercent() {
   const threshold = useConfig()?.lowBatteryPercent;
   const { data: battery } = useQuery({
-    queryKey: ['battery'],
+    queryKey: deviceKeys.battery,
     queryFn: () => getDevice().battery.getStatus(),
     refetchInterval: BATTERY_POLL_INTERVAL_MS,
   });
@@ -37,7 +37,7 @@ export function useBatteryHandover(rideId) {
       const messageKey = wasContactTexted ? 'sentWithContact' : 'sent';
       showToast({ message: t(`sharing.battery.${messageKey}`, { name: contactName }) });
       closeBatteryOffer(rideId);
-      queryClient.invalidateQueries({ queryKey: getShareStateKey(rideId) });
+      queryClient.invalidateQueries({ queryKey: safetyKeys.shareLinks(rideId) });
     },
   });
 

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queryClient } from '../../services/api/queryClient';
+import { rideKeys, safetyKeys } from '../../services/api/queryKeys';
 import { postInVehicleAnswer, postOkayAnswer } from '../../services/api/sos';
 import { announceSafetyCheck } from '../../stores/rideAlerts';
 import {
@@ -9,17 +10,16 @@ import {
   showVehicleReport,
   useSafetyCheckStore,
 } from '../../stores/safetyCheckStore';
-import { SAFETY_STATE_KEY } from '../../stores/sosStore';
 import { showToast } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { useSafetyState } from './useSafetyState';
 
 // The next check can arrive before the response to the answer.
 function removeCheck({ id }) {
-  queryClient.setQueryData(SAFETY_STATE_KEY, (state) =>
+  queryClient.setQueryData(safetyKeys.state, (state) =>
     state?.check?.id === id ? { ...state, check: null } : state,
   );
-  queryClient.invalidateQueries({ queryKey: SAFETY_STATE_KEY });
+  queryClient.invalidateQueries({ queryKey: safetyKeys.state });
 }
 
 export function useOkayAnswer(check) {
@@ -46,7 +46,7 @@ export function useInVehicleAnswer(check) {
       } else {
         showToast({ message: t('safety.check.vehicle.notInVehicleSaved') });
         // This answer can start a replacement search.
-        queryClient.invalidateQueries({ queryKey: ['rides'] });
+        queryClient.invalidateQueries({ queryKey: rideKeys.all });
       }
       removeCheck(check);
     },

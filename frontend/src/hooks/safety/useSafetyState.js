@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { safetyKeys } from '../../services/api/queryKeys';
 import { fetchSafetyState } from '../../services/api/sos';
 import { useSocketStatus } from '../../stores/connectionStore';
 import { useSessionStore } from '../../stores/sessionStore';
-import { SAFETY_STATE_KEY } from '../../stores/sosStore';
 
 const POLL_INTERVAL_MS = 10_000;
 
@@ -12,7 +12,7 @@ export function useSafetyState() {
   const enabled = useSessionStore(({ user }) => user !== null && user.role !== 'ops');
   const isSocketOpen = useSocketStatus() === 'open';
   const { data } = useQuery({
-    queryKey: SAFETY_STATE_KEY,
+    queryKey: safetyKeys.state,
     queryFn: fetchSafetyState,
     enabled,
     // SafetyLayer is always mounted and keeps the data current.

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { addEventListener, getInitialURL } from 'expo-linking';
 import { useCallback, useEffect, useState } from 'react';
+import { appKeys } from '../../services/api/queryKeys';
 import { fetchSharedTrip } from '../../services/api/sharing';
 
 function isExpiryError(error) {
@@ -14,7 +15,7 @@ function getRefetchInterval({ state: { data, error } }) {
 /** Polls the trip behind a share link. It needs no session. */
 export function useSharedTrip(token) {
   const { data, error, refetch } = useQuery({
-    queryKey: ['sharedTrip', token],
+    queryKey: appKeys.sharedTrip(token),
     queryFn: () => fetchSharedTrip(token),
     refetchInterval: getRefetchInterval,
     gcTime: 0,

@@ -2,18 +2,19 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
+import { safetyKeys } from '../../services/api/queryKeys';
 import { createShareLink, fetchShareState, revokeShareLinks } from '../../services/api/sharing';
 import { showToast } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { useSafetyState } from './useSafetyState';
 
-/** The first press opens the phone's share sheet. While a link is live, it opens the link's sheet. */
+/** The first press opens the phone's share sheet. While a link is active, it opens the link's sheet. */
 export function useTripSharing(rideId) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [urlToCopy, setUrlToCopy] = useState(null);
   const [errorMessage, setErrorMessage] = useState(null);
-  const links = useShareLinks(rideId, { onStopped: closeSheet, onError: showFailure });
+  const links = useShareLinks(rideId, { onStopped: closeSheet, onError: showSharingError });
 
   function closeSheet() {
     setIsSheetOpen(false);
@@ -22,7 +23,7 @@ export function useTripSharing(rideId) {
   }
 
   // A toast would be hidden behind the open sheet.
-  function showFailure(error) {
+  function showSharingError(error) {
     const message = getErrorMessage(error);
     if (isSheetOpen) {
       setErrorMessage(message);
@@ -48,7 +49,7 @@ export function useTripSharing(rideId) {
       links.refetch();
       openShareSheet(url);
     },
-    onError: showFailure,
+    onError: showSharingError,
   });
 
   return {
@@ -68,21 +69,17 @@ export function useTripSharing(rideId) {
 // No event announces the expiry of a link.
 const EXPIRY_POLL_INTERVAL_MS = 60_000;
 
-export function getShareStateKey(rideId) {
-  return ['safety', 'shareLinks', rideId];
-}
-
 function hasActiveLinks(shareState) {
   return shareState?.activeLinkCount > 0;
 }
 
-/** Whether the user has a live link to the ride, and the action that revokes all of them. */
+/** Whether the user has an active link to the ride, and the action that revokes all of them. */
 export function useShareLinks(rideId, { onStopped, onError }) {
   const { t } = useTranslation();
   // The server keeps the link that an open SOS sent to the emergency contact.
   const hasContactLink = ['queued', 'sent'].includes(useSafetyState()?.sos?.contactAlertStatus);
   const { data, refetch } = useQuery({
-    queryKey: getShareStateKey(rideId),
+    queryKey: safetyKeys.shareLinks(rideId),
     queryFn: () => fetchShareState(rideId),
     refetchInterval: ({ state }) => hasActiveLinks(state.data) && EXPIRY_POLL_INTERVAL_MS,
   });

@@ -1,13 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { fileReport } from '../../services/api/support';
 import {
   discardSentDraft,
   saveMessageDraft,
   useMessageDraftStore,
 } from '../../stores/messageDraftStore';
-import { showToast } from '../../stores/toastStore';
 import { getMessageTextError } from '../../utils/chat/messageText';
 import { getErrorMessage } from '../../utils/errorMessage';
 
@@ -56,22 +53,4 @@ export function useMessageForm({
     sendErrorCode: sending.error?.code,
     sendError: getErrorMessage(sending.error),
   };
-}
-
-export function useReportForm(rideId, onSent) {
-  const { t } = useTranslation();
-  const [reason, setReason] = useState();
-
-  async function sendReport({ text }) {
-    await fileReport(rideId, { reason, text });
-    showToast({ message: t('support.report.sent') });
-  }
-
-  const form = useMessageForm({
-    draftKey: `report:${rideId}`,
-    sendMessage: sendReport,
-    areOtherFieldsValid: Boolean(reason),
-    onSent,
-  });
-  return { ...form, reason, setReason };
 }

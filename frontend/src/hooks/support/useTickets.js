@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { queryClient } from '../../services/api/queryClient';
+import { operationsKeys, rideKeys, ticketKeys } from '../../services/api/queryKeys';
 import { fetchRide } from '../../services/api/rides';
 import {
   closeTicket,
@@ -16,28 +17,27 @@ import { usePagedQuery } from '../common/usePagedQuery';
 import { useMessageForm } from './useMessageForm';
 
 function cacheTicket(ticket) {
-  queryClient.setQueryData(['tickets', 'detail', ticket.id], ticket);
-  queryClient.invalidateQueries({ queryKey: ['tickets'] });
+  queryClient.setQueryData(ticketKeys.detail(ticket.id), ticket);
+  queryClient.invalidateQueries({ queryKey: ticketKeys.all });
   return ticket;
 }
 
 /** @param {'open' | 'closed'} [status] */
 export function useTickets(status) {
-  return usePagedQuery(['tickets', 'list', status], (cursor) => fetchTickets({ cursor, status }));
+  return usePagedQuery(ticketKeys.list(status), (cursor) => fetchTickets({ cursor, status }));
 }
 
 export function useTicket(ticketId) {
   return useQuery({
-    queryKey: ['tickets', 'detail', ticketId],
+    queryKey: ticketKeys.detail(ticketId),
     queryFn: () => fetchTicket(ticketId),
   });
 }
 
 /** For operations: returns the fee that `ticket` disputes, or null. */
 export function useDisputedFee({ id, rideId }) {
-  // Under 'operations', so that any operator's decision on the fee refetches it.
   const { data: ride } = useQuery({
-    queryKey: ['operations', 'ticketRide', rideId],
+    queryKey: operationsKeys.ticketRide(rideId),
     queryFn: () => fetchRide(rideId),
     enabled: rideId !== null,
   });
@@ -81,8 +81,8 @@ export function useTicketClosure(ticketId) {
     mutationFn: () => closeTicket(ticketId).then(cacheTicket),
     // Closing a dispute upholds the fee of its ride.
     onSuccess: () => {
-      queryClient.invalidateQueries({ queryKey: ['rides'] });
-      queryClient.invalidateQueries({ queryKey: ['operations'] });
+      queryClient.invalidateQueries({ queryKey: rideKeys.all });
+      queryClient.invalidateQueries({ queryKey: operationsKeys.all });
     },
   });
 }

@@ -1,4 +1,3 @@
-// Every key starts with the topic 'operations', so its data.changed event refetches the query.
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
@@ -13,6 +12,7 @@ import {
   fetchWorkload,
   searchAccounts,
 } from '../../services/api/operations';
+import { operationsKeys } from '../../services/api/queryKeys';
 import { usePagedQuery } from '../common/usePagedQuery';
 import { useWeekEarnings } from '../driver/useEarnings';
 
@@ -23,7 +23,7 @@ const WORKLOAD_POLL_MS = 15_000;
 /** Also polled: the alarm depends on it and must sound while the socket is down. */
 export function useWorkload() {
   return useQuery({
-    queryKey: ['operations', 'workload'],
+    queryKey: operationsKeys.workload,
     queryFn: fetchWorkload,
     refetchInterval: WORKLOAD_POLL_MS,
   }).data;
@@ -33,7 +33,7 @@ export function useWorkload() {
 export function useAccountSearch(searchText, filter) {
   const [query] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
   return usePagedQuery(
-    ['operations', 'accounts', filter, query],
+    operationsKeys.accounts(filter, query),
     (cursor) => searchAccounts({ query, filter, cursor }),
     { placeholderData: (data, previous) => (previous?.queryKey[2] === filter ? data : undefined) },
   );
@@ -41,25 +41,25 @@ export function useAccountSearch(searchText, filter) {
 
 export function useAccountRecord(userId) {
   return useQuery({
-    queryKey: ['operations', 'account', userId],
+    queryKey: operationsKeys.account(userId),
     queryFn: () => fetchAccount(userId),
   });
 }
 
 export function useAccountRides(userId, cancelCause) {
-  return usePagedQuery(['operations', 'rides', userId, cancelCause], (cursor) =>
+  return usePagedQuery(operationsKeys.accountRides(userId, cancelCause), (cursor) =>
     fetchAccountRides({ userId, cancelCause, cursor }),
   );
 }
 
 export function useAccountFees(userId) {
-  return usePagedQuery(['operations', 'fees', userId], (cursor) =>
+  return usePagedQuery(operationsKeys.accountFees(userId), (cursor) =>
     fetchAccountFees({ userId, cursor }),
   );
 }
 
 export function useDriverWeekEarnings(driverId) {
-  return useWeekEarnings(['operations', 'earnings', driverId], (weeksAgo) =>
+  return useWeekEarnings(operationsKeys.weekEarnings(driverId), (weeksAgo) =>
     fetchDriverWeekEarnings(driverId, weeksAgo),
   );
 }
@@ -67,14 +67,14 @@ export function useDriverWeekEarnings(driverId) {
 /** The server sends no event for this list, so it is polled while its screen is focused. */
 export function useActiveRides() {
   const isFocused = useIsFocused();
-  return usePagedQuery(['operations', 'activeRides'], fetchActiveRides, {
+  return usePagedQuery(operationsKeys.activeRides, fetchActiveRides, {
     subscribed: isFocused,
     refetchInterval: ACTIVE_RIDES_POLL_MS,
   });
 }
 
 export function useRefunds(status) {
-  return usePagedQuery(['operations', 'refunds', status], (cursor) =>
+  return usePagedQuery(operationsKeys.refunds(status), (cursor) =>
     fetchRefunds({ status, cursor }),
   );
 }
