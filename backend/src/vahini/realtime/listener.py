@@ -37,7 +37,7 @@ class EventListener:
 
     async def _forward_until_disconnected(self) -> None:
         async with await open_direct_connection(self._database_url) as connection:
-            # Held for as long as this connection lives: see services/presence.py.
+            # Held until this connection closes: see services/notifications/presence.py.
             self._hub.worker_key = secrets.randbits(63)
             await connection.execute("SELECT pg_advisory_lock(%s)", [self._hub.worker_key])
             await connection.execute(f"LISTEN {CHANNEL}")

@@ -19,7 +19,7 @@ from vahini.schemas.events import DataChangedEvent, ServerEvent, Topic
 CHANNEL = "vahini_events"
 MAX_PAYLOAD_BYTES = 7999
 OPERATORS = "operators"
-# Sent in place of a message: close the recipient's sockets.
+# Sent instead of a message: close the recipient's sockets.
 REVOCATION = "revoked"
 QUEUED_LINES_KEY = "queued_event_lines"
 

@@ -14,7 +14,7 @@ from vahini.models.support import BlockedPair
 
 
 async def block_pair(session: AsyncSession, ride: Ride) -> None:
-    """Either of them may have deleted her account and registered again since the ride."""
+    """Either participant may have deleted the account and registered again since the ride."""
     passenger_ids = await _list_account_ids(session, ride.passenger_id)
     driver_ids = await _list_account_ids(session, ride.driver_id)
     pairs = [
@@ -25,7 +25,7 @@ async def block_pair(session: AsyncSession, ride: Ride) -> None:
 
 
 async def _list_account_ids(session: AsyncSession, user_id: UUID | None) -> list[UUID]:
-    """Her account, and the one that her number has now in the same role."""
+    """Return `user_id` and the ID of the current account with the same phone and role."""
     user = await session.get_one(User, user_id)
     successor_ids = await session.scalars(
         select(User.id).where(
@@ -39,7 +39,7 @@ async def _list_account_ids(session: AsyncSession, user_id: UUID | None) -> list
 
 
 async def inherit_blocked_pairs(session: AsyncSession, new_user: User) -> None:
-    """Copy the pairs of her number's deleted accounts, so that deleting cannot lift a block."""
+    """Copy the pairs of deleted accounts with the same phone, so that a block survives deletion."""
     own_column, other_column = BlockedPair.passenger_id, BlockedPair.driver_id
     if new_user.role is Role.DRIVER:
         own_column, other_column = other_column, own_column

@@ -23,7 +23,7 @@ from vahini.services.common.context import Context
 
 
 async def register_user(context: Context, phone: str, request: RegistrationRequest) -> UserView:
-    """Create the number's user. Repeating the same request returns her again."""
+    """Create the user for `phone`. Repeating the same request returns the existing user."""
     async with context.begin_transaction() as session:
         new_user = await session.scalar(
             insert(User)
@@ -80,7 +80,7 @@ async def lock_user(session: AsyncSession, user_id: UUID) -> User:
 
 
 async def lock_active_user(session: AsyncSession, user_id: UUID) -> User:
-    """Lock her and check her status again: it may have changed since authentication."""
+    """Lock the user and check `status` again: it may have changed since authentication."""
     user = await lock_user(session, user_id)
     if user.status is UserStatus.DELETED:
         raise UnauthenticatedError("account was deleted")

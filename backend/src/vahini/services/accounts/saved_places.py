@@ -11,7 +11,7 @@ from vahini.models.ride import Ride
 from vahini.schemas.places import Place, SavedPlaceRequest, SavedPlaceView
 from vahini.services.accounts.profiles import lock_user
 from vahini.services.common.context import Context
-from vahini.services.ride_flow.quotes import resolve_stop
+from vahini.services.maps.places import resolve_stop
 
 MAX_SAVED_PLACE_COUNT = 20
 MAX_RECENT_PLACE_COUNT = 5
@@ -19,7 +19,7 @@ RECENT_RIDE_COUNT = 30
 
 
 async def list_saved_places(context: Context, passenger: User) -> list[SavedPlaceView]:
-    """Home, then work, then the others in the order that she saved them."""
+    """Home, then work, then the others in order of creation."""
     async with context.begin_transaction() as session:
         places = await _load_saved_places(session, passenger)
     kinds = list(SavedPlaceKind)
@@ -68,7 +68,7 @@ async def remove_saved_place(context: Context, passenger: User, place_id: UUID) 
 
 
 async def list_recent_places(context: Context, passenger: User) -> list[Place]:
-    """Her latest destinations, each once, without those that she has saved."""
+    """Return the latest distinct destinations of `passenger`, excluding saved places."""
     async with context.begin_transaction() as session:
         saved_points = {saved.place.point for saved in await _load_saved_places(session, passenger)}
         drops = await session.scalars(

@@ -3,14 +3,12 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.errors import ServiceUnavailableError, UnauthenticatedError
 from vahini.models.account import USER_IS_NOT_DELETED, AuthSession, User
-from vahini.realtime.publisher import publish_revocation
 from vahini.services.common.context import TOKEN_ALGORITHM, Context
-from vahini.services.ride_flow.drivers import take_driver_offline
 
 SESSION_LIFETIME = timedelta(days=60)
 SESSION_RENEWAL_INTERVAL = timedelta(days=1)
@@ -31,7 +29,7 @@ class Caller:
 
 
 def create_session(context: Context, session: AsyncSession, phone: str) -> str:
-    """Store a session for `phone` and return its token. Expiry lives in the row alone."""
+    """Store a session for `phone` and return its token. Only the row holds the expiry."""
     session_id = uuid4()
     expires_at = context.get_now() + SESSION_LIFETIME
     session.add(AuthSession(id=session_id, phone=phone, expires_at=expires_at))
@@ -65,11 +63,3 @@ async def authenticate_session(context: Context, session_id: UUID) -> Caller:
                 .values(expires_at=now + SESSION_LIFETIME)
             )
     return Caller(session_id, row.phone, row.User)
-
-
-async def sign_out(context: Context, caller: Caller) -> None:
-    async with context.begin_transaction() as session:
-        if caller.user is not None:
-            await take_driver_offline(context, session, caller.user.id)
-        await session.execute(delete(AuthSession).where(AuthSession.id == caller.session_id))
-        publish_revocation(session, caller.session_id)

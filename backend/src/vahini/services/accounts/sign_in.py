@@ -77,10 +77,10 @@ async def verify_code(context: Context, phone: str, code: str) -> SessionView:
             challenge = await session.get(SignInChallenge, phone)
         code_hash = _get_valid_code_hash(challenge, context.get_now())
         is_match = await asyncio.to_thread(pbkdf2_sha256.verify, code, code_hash)
-        return await _settle_attempt(context, phone, code_hash, is_match=is_match)
+        return await _commit_attempt(context, phone, code_hash, is_match=is_match)
 
 
-async def _settle_attempt(
+async def _commit_attempt(
     context: Context, phone: str, code_hash: str, *, is_match: bool
 ) -> SessionView:
     """Check the challenge again under its row lock: while `code_hash` was being compared, another
@@ -170,10 +170,10 @@ async def _check_send_limits(
 
 
 async def _find_nth_latest_send_time(
-    session: AsyncSession, condition: ColumnElement[bool], rank: int
+    session: AsyncSession, condition: ColumnElement[bool], position: int
 ) -> datetime | None:
     sent_at = SignInCodeSend.sent_at
     result = await session.scalars(
-        select(sent_at).where(condition).order_by(sent_at.desc()).offset(rank - 1).limit(1)
+        select(sent_at).where(condition).order_by(sent_at.desc()).offset(position - 1).limit(1)
     )
     return result.one_or_none()

@@ -1,4 +1,4 @@
-"""Suspending and restoring a locked user. A deleted user's suspension stays with her number."""
+"""Suspending and restoring a locked user. A deleted user's suspension stays on the phone."""
 
 import hmac
 

@@ -1,6 +1,8 @@
 import asyncio
+from collections.abc import Hashable
 from contextlib import AbstractAsyncContextManager
 from datetime import datetime
+from weakref import WeakValueDictionary
 
 import jwt
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
@@ -9,7 +11,6 @@ from vahini.adapters import Adapters
 from vahini.adapters.file_storage import FileStorage
 from vahini.domain.geo import Point
 from vahini.domain.route_model import Route
-from vahini.services.common.lock_table import LockTable
 from vahini.settings import Settings
 
 TOKEN_ALGORITHM = "HS256"
@@ -17,8 +18,18 @@ TOKEN_ALGORITHM = "HS256"
 MAX_PENDING_AUTHENTICATION_COUNT = 100
 
 
+class LockTable:
+    """One in-memory lock per key, which exists only while a task holds it or waits for it."""
+
+    def __init__(self) -> None:
+        self._locks: WeakValueDictionary[Hashable, asyncio.Lock] = WeakValueDictionary()
+
+    def get_lock(self, key: Hashable) -> asyncio.Lock:
+        return self._locks.setdefault(key, asyncio.Lock())
+
+
 class Context:
-    """What every use case needs. A worker has one for each of its connection pools."""
+    """The dependencies of every service. A worker has one Context per connection pool."""
 
     def __init__(self, settings: Settings, adapters: Adapters, engine: AsyncEngine) -> None:
         self.settings = settings

@@ -4,8 +4,6 @@ import operator
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Callable, Sequence
 from datetime import datetime
-from functools import cache
-from types import GenericAlias
 from typing import Annotated, Any, TypeVar
 from uuid import UUID
 
@@ -21,10 +19,15 @@ from vahini.schemas.base import Page
 PAGE_SIZE = 20
 # In the SQL text: PostgreSQL would plan a statement with a bound limit anew on every run.
 PAGE_LIMIT = literal_column(str(PAGE_SIZE + 1), Integer)
-CURSOR_FIELD_TYPES: dict[type, object] = {
-    datetime: AwareDatetime,
-    UUID: UUID,
-    int: Annotated[int, Field(ge=0, lt=2**31)],
+
+# A cursor is the last row's sort key, as a JSON array in URL-safe base64.
+Rank = Annotated[int, Field(ge=0, lt=2**31)]
+TimeCursor = tuple[AwareDatetime, UUID]
+RankedCursor = tuple[Rank, AwareDatetime, UUID]
+# By the Python types of the sort columns.
+CURSOR_ADAPTERS: dict[tuple[type, ...], TypeAdapter[TimeCursor] | TypeAdapter[RankedCursor]] = {
+    (datetime, UUID): TypeAdapter(TimeCursor),
+    (int, datetime, UUID): TypeAdapter(RankedCursor),
 }
 
 Query = TypeVar("Query", bound=Select[*tuple[Any, ...]])
@@ -66,16 +69,9 @@ def build_page(
     return Page(items=[build_view(row) for row in rows[:PAGE_SIZE]], next_cursor=next_cursor)
 
 
-def _decode_cursor(cursor: str, sort_columns: SortColumns) -> tuple[object, ...]:
-    adapter = _build_key_adapter(*(column.type.python_type for column in sort_columns))
+def _decode_cursor(cursor: str, sort_columns: SortColumns) -> TimeCursor | RankedCursor:
+    adapter = CURSOR_ADAPTERS[tuple(column.type.python_type for column in sort_columns)]
     try:
         return adapter.validate_json(urlsafe_b64decode(cursor))
     except ValueError as error:
         raise InvalidInputError("cursor is not a nextCursor value from this API") from error
-
-
-@cache
-def _build_key_adapter(*column_types: type) -> TypeAdapter[tuple[object, ...]]:
-    field_types = tuple(CURSOR_FIELD_TYPES[column_type] for column_type in column_types)
-    key_type: Any = GenericAlias(tuple, field_types)
-    return TypeAdapter(key_type)

@@ -1,4 +1,4 @@
-"""Rates far above real use. Each worker counts alone, in memory."""
+"""Rate limits far above normal use. Each worker keeps its own counters, in memory."""
 
 from collections.abc import Hashable
 from datetime import datetime, timedelta

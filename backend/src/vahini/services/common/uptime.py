@@ -1,6 +1,6 @@
 """How long the service has been able to receive requests.
 
-A timeout on a driver's silence expires only once the uptime has reached it too, so that downtime
+A driver ping timeout expires only once the uptime has reached it too, so that downtime
 of the server or the database never counts against the driver.
 """
 

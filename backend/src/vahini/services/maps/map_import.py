@@ -29,7 +29,7 @@ async def import_map(
 ) -> MapCounts:
     """Replace the whole map in one transaction, so that any failure leaves the old one in use."""
     async with begin_standalone_transaction(database_url) as session:
-        # Concurrent imports take turns. This lock mode does not block readers.
+        # Serializes concurrent imports. This lock mode does not block readers.
         await session.execute(text(f"LOCK TABLE {MapImport.__tablename__} IN EXCLUSIVE MODE"))
         map_import = await asyncio.to_thread(_build_map_import, path, now, report_progress)
         await session.execute(delete(MapImport))

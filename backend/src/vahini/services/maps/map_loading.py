@@ -10,7 +10,7 @@ async def is_map_imported(session: AsyncSession) -> bool:
 
 
 async def load_current_map(context: Context) -> None:
-    """Give this worker's route planner the stored map, unless it already has it."""
+    """Load the stored map into this worker's route planner, unless it is already loaded."""
     planner = context.adapters.route_planner
     async with context.begin_transaction() as session:
         if await session.scalar(select(MapImport.id)) == planner.map_import_id:

@@ -60,7 +60,7 @@ def read_bundled_places() -> list[PlaceRecord]:
 
 
 async def load_bundled_places(session: AsyncSession) -> None:
-    """Leave the places alone once a map is imported."""
+    """Does nothing once a map is imported."""
     if not await is_map_imported(session):
         await replace_places(session, read_bundled_places())
         await _replace_rows(session, MapStreetPoint, [])

@@ -1,6 +1,6 @@
-"""Names a point after the nearest place and street.
+"""Reverse geocoding: labels a point with the nearest place and street.
 
-Passenger and driver read the same name in different languages, so it has no words of our own.
+Labels hold only map names and coordinates: passenger and driver may use different languages.
 """
 
 from sqlalchemy import select
@@ -8,8 +8,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.geo import Point, calculate_distance_m
 from vahini.domain.place import AREA_RADIUS_M, LOCALITY, STREET
+from vahini.domain.stop import Stop
 from vahini.models.place import MapPlace, MapStreetPoint
-from vahini.schemas.places import Place
+from vahini.schemas.places import Place, PlaceInput
 from vahini.services.common.context import Context
 
 ON_STREET_RADIUS_M = 60
@@ -22,11 +23,15 @@ AREA_DECIMAL_COUNT = 1
 
 
 async def find_nearest_place(context: Context, point: Point) -> Place:
-    """Name a pin. The coordinates stay those of the pin."""
+    """Return the label and area of `point`, with its coordinates unchanged."""
     async with context.begin_transaction() as session:
         label = await reverse_geocode(session, point)
         area = await find_area_name(session, point)
     return Place(lat=point.lat, lng=point.lng, label=label, area=area)
+
+
+async def resolve_stop(session: AsyncSession, place: PlaceInput) -> Stop:
+    return Stop(place.lat, place.lng, place.label, await find_area_name(session, place.point))
 
 
 async def reverse_geocode(session: AsyncSession, point: Point) -> str:
@@ -66,7 +71,7 @@ def _format_coordinates(point: Point, decimal_count: int) -> str:
 
 
 def _get_area_name(place: MapPlace) -> str:
-    # A locality's own `area` is a whole side of the city, too wide for a driver to judge by.
+    # A locality's own `area` is a whole city zone, too coarse for an offer.
     return place.name if place.category == LOCALITY else place.area
 
 

@@ -23,7 +23,7 @@ from vahini.realtime.publisher import OPERATORS, publish_change
 from vahini.schemas.events import Topic
 from vahini.services.common.context import Context
 from vahini.services.notifications.sms_recipients import (
-    can_text_recipient,
+    can_send_to_recipient,
     get_earliest_send_time,
     is_superseded,
     is_update_expected,
@@ -40,7 +40,7 @@ MESSAGE_LIFETIMES = {
     Priority.LOW: timedelta(days=1),
 }
 BATCH_SIZE = OUTBOX_THREAD_COUNT
-# If a worker dies while sending, another takes the message over after this long.
+# If a worker exits while sending, another can claim the message after this timeout.
 SEND_LEASE = timedelta(seconds=60)
 FIRST_RETRY_DELAY = timedelta(seconds=5)
 MAX_RETRY_DELAY = timedelta(seconds=30)
@@ -55,7 +55,7 @@ UPDATE_AWAITS_SOS_TEXT = exists().where(
 
 logger = logging.getLogger(__name__)
 
-# The time of a message's next attempt, in place of a final outcome.
+# The time of a message's next attempt, instead of a final outcome.
 RetryAt = datetime
 
 
@@ -160,7 +160,7 @@ async def _check_message(
     if message.subject_key in SOS_UPDATE_KEYS:
         if not is_update_expected(recipient, message):
             return Outcome.STALE
-    elif not await can_text_recipient(session, message.sender_phone, message.phone, now):
+    elif not await can_send_to_recipient(session, message.sender_phone, message.phone, now):
         logger.warning(
             "Outbox message_id=%s is to a landline or exceeds the daily limit", message.id
         )
@@ -200,11 +200,11 @@ async def _update_contact_alert_status(
     session: AsyncSession, message: OutboxMessage, outcome: Outcome
 ) -> None:
     incident = await session.get(Incident, message.subject_id, with_for_update={"key_share": True})
-    text_ids = await session.scalars(
+    message_ids = await session.scalars(
         select(OutboxMessage.id).where(build_sos_text_condition(message.subject_id))
     )
-    # While another text is queued, that one decides. A stale text repeats one that was sent.
-    if incident is None or text_ids.all() != [message.id]:
+    # The last queued SOS message sets the status. A stale one duplicates one that was sent.
+    if incident is None or message_ids.all() != [message.id]:
         return
     incident.contact_alert_status = (
         ContactAlertStatus.FAILED if outcome is Outcome.FAILED else ContactAlertStatus.SENT

@@ -1,6 +1,6 @@
 """The sockets that are open on any worker.
 
-A worker's LISTEN connection holds an advisory lock, so a killed worker's rows are void at once.
+A worker's LISTEN connection holds an advisory lock, so a killed worker's rows are invalid at once.
 """
 
 from collections.abc import AsyncIterator
@@ -42,8 +42,8 @@ async def _insert_open_socket(context: Context, user: User, worker_key: int) -> 
 
 
 async def _delete_open_socket(context: Context, socket_id: UUID) -> None:
-    """A row left behind would stop her SMS fallback, so a busy pool is waited out. Without a
-    database the worker's lock is gone too, which voids the row."""
+    """Retry on PoolTimeoutError: a stale row would suppress the user's SMS fallback. After an
+    OperationalError the worker's lock is released too, which invalidates the row."""
     with suppress(OperationalError):
         while True:
             with suppress(PoolTimeoutError):
@@ -53,16 +53,20 @@ async def _delete_open_socket(context: Context, socket_id: UUID) -> None:
 
 
 async def has_open_socket(session: AsyncSession, user_id: UUID) -> bool:
-    workers_gone = await session.scalars(
+    lock_released_flags = await session.scalars(
         select(WORKER_LOCK_IS_RELEASED).where(OpenSocket.user_id == user_id)
     )
-    return not all(workers_gone)
+    return not all(lock_released_flags)
 
 
 def select_socket_count() -> Select[Any]:
     counts_by_worker = (
-        select(func.count().label("socket_count"), WORKER_LOCK_IS_RELEASED.label("is_gone"))
+        select(
+            func.count().label("socket_count"), WORKER_LOCK_IS_RELEASED.label("is_lock_released")
+        )
         .group_by(OpenSocket.worker_key)
         .subquery()
     )
-    return select(func.sum(counts_by_worker.c.socket_count)).where(~counts_by_worker.c.is_gone)
+    return select(func.sum(counts_by_worker.c.socket_count)).where(
+        ~counts_by_worker.c.is_lock_released
+    )

@@ -1,4 +1,4 @@
-"""Limits on texts to emergency contacts, whose numbers an account chooses freely."""
+"""Limits on SMS to emergency contacts, whose numbers an account chooses freely."""
 
 from datetime import datetime, timedelta
 
@@ -16,7 +16,7 @@ SOS_INTERVAL = timedelta(minutes=2)
 LEASE_POLL_INTERVAL = timedelta(seconds=1)
 
 
-async def can_text_recipient(
+async def can_send_to_recipient(
     session: AsyncSession, sender_phone: str, phone: str, now: datetime
 ) -> bool:
     result = await session.scalars(
@@ -44,7 +44,7 @@ def get_earliest_send_time(
     recipient: SmsRecipient, message: OutboxMessage, now: datetime
 ) -> datetime:
     if (
-        _is_about_sos(message)
+        _is_sos_related(message)
         and recipient.leased_until is not None
         and recipient.leased_until > now
     ):
@@ -57,7 +57,7 @@ def get_earliest_send_time(
 async def is_superseded(
     session: AsyncSession, recipient: SmsRecipient, message: OutboxMessage, now: datetime
 ) -> bool:
-    """A deferred SOS text yields to an update, if `recipient` already has that SOS's link."""
+    """An update replaces a deferred SOS message if `recipient` already has that SOS's link."""
     is_deferred_repeat = (
         message.subject_key == SOS_KEY
         and recipient.sos_incident_id == message.subject_id
@@ -81,7 +81,7 @@ def is_update_expected(recipient: SmsRecipient | None, message: OutboxMessage) -
     )
 
 
-def _is_about_sos(message: OutboxMessage) -> bool:
+def _is_sos_related(message: OutboxMessage) -> bool:
     return message.subject_key in (SOS_KEY, *SOS_UPDATE_KEYS)
 
 
@@ -89,7 +89,7 @@ async def record_attempt(session: AsyncSession, message: OutboxMessage, now: dat
     recipient = await session.merge(
         SmsRecipient(sender_phone=message.sender_phone, phone=message.phone, last_attempt_at=now)
     )
-    if _is_about_sos(message):
+    if _is_sos_related(message):
         # The end of the message's own lease.
         recipient.leased_until = message.next_attempt_at
 
@@ -98,7 +98,7 @@ async def release_recipient(
     session: AsyncSession, message: OutboxMessage, sent_at: datetime | None
 ) -> None:
     """`sent_at` is None when the gateway did not accept `message`."""
-    if not _is_about_sos(message):
+    if not _is_sos_related(message):
         return
     recipient = await session.get_one(SmsRecipient, (message.sender_phone, message.phone))
     recipient.leased_until = None

@@ -1,4 +1,4 @@
-"""A queued text is sent only while what it states is true, however long it has waited."""
+"""A queued SMS is sent only while the condition that it reports still holds."""
 
 from sqlalchemy import ColumnElement, exists, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -16,7 +16,7 @@ from vahini.models.safety import INCIDENT_IS_OPEN_SOS, INCIDENT_IS_UNRESOLVED, I
 
 Condition = ColumnElement[bool]
 
-OWN_QUESTION_TRIGGERS = (IncidentType.REACHED_SAFELY, IncidentType.LEFT_PICKUP)
+TRIGGERS_WITH_OWN_SMS = (IncidentType.REACHED_SAFELY, IncidentType.LEFT_PICKUP)
 HAS_NO_OPEN_SOS = ~exists().where(
     Incident.reporter_id == OutboxMessage.user_id, INCIDENT_IS_OPEN_SOS
 )
@@ -51,7 +51,7 @@ def _build_verification_condition(verification: Verification) -> Condition:
 
 
 # By `OutboxMessage.subject_key`.
-TRUTH_CONDITIONS: dict[str, Condition] = {
+VALIDITY_CONDITIONS: dict[str, Condition] = {
     "ride_matched": _build_ride_condition(RideStatus.MATCHED, RideStatus.ARRIVING),
     "driver_arrived": _build_ride_condition(RideStatus.ARRIVED),
     # After the next match, the passenger would take it to mean that ride.
@@ -63,11 +63,11 @@ TRUTH_CONDITIONS: dict[str, Condition] = {
     "low_battery": _build_ride_condition(*ACTIVE_STATUSES),
     "low_battery_to_contact": _build_ride_condition(*ACTIVE_STATUSES),
     "night_to_contact": _build_ride_condition(RideStatus.IN_TRIP),
-    "safety_check": _build_check_condition(SafetyCheck.trigger.not_in(OWN_QUESTION_TRIGGERS)),
+    "safety_check": _build_check_condition(SafetyCheck.trigger.not_in(TRIGGERS_WITH_OWN_SMS)),
     "reached_safely": _build_check_condition(SafetyCheck.trigger == IncidentType.REACHED_SAFELY),
     "left_pickup": _build_check_condition(SafetyCheck.trigger == IncidentType.LEFT_PICKUP),
     "reached_safely_to_contact": HAS_NO_OPEN_SOS,
-    # It is dated, and "I'm safe now" may have been forced.
+    # Never stale: the message states its time, and marking safe may have been coerced.
     SOS_KEY: true(),
     "sos_marked_safe": _build_incident_condition(Incident.marked_safe_at.is_not(None)),
     "sos_resolved": HAS_NO_OPEN_SOS,
@@ -85,5 +85,5 @@ async def is_stale(session: AsyncSession, message: OutboxMessage) -> bool:
     """A message that was superseded after it was claimed has no row, and is stale too."""
     query = select(OutboxMessage.id).where(OutboxMessage.id == message.id)
     if message.subject_key is not None:
-        query = query.where(TRUTH_CONDITIONS[message.subject_key])
+        query = query.where(VALIDITY_CONDITIONS[message.subject_key])
     return await session.scalar(query) is None

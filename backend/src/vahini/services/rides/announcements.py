@@ -1,4 +1,4 @@
-"""Tells a ride's participants of its new status: in the inbox, and by SMS if the app is closed."""
+"""Notifies a ride's participants of its status: by notice, and by SMS if no socket is open."""
 
 from datetime import datetime
 from uuid import UUID

@@ -1,4 +1,4 @@
-"""Detects a driver who has accepted a ride and comes no nearer to the pickup."""
+"""Detects a driver who has accepted a ride and makes no progress towards the pickup."""
 
 from datetime import datetime, timedelta
 from uuid import UUID

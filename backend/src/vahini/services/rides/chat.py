@@ -11,12 +11,9 @@ from vahini.models.message import ChatMessage
 from vahini.schemas.chat import ChatMessageRequest, ChatMessageView
 from vahini.schemas.events import ChatMessageEvent
 from vahini.services.common.context import Context
-from vahini.services.rides.history import get_visible_ride
-from vahini.services.rides.state import (
-    check_matched_and_active,
-    lock_own_ride,
-    publish_to_participants,
-)
+from vahini.services.rides.access import get_visible_ride
+from vahini.services.rides.locking import lock_own_ride
+from vahini.services.rides.state import check_matched_and_active, publish_to_participants
 
 MAX_MESSAGES_PER_SENDER = 200
 

@@ -1,4 +1,4 @@
-"""Names a notice's ride and person when it is read, so that deletion and erasure apply to it."""
+"""Resolves a notice's ride and person at read time, so that deletion and erasure apply to it."""
 
 from typing import Any
 

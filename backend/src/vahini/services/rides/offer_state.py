@@ -76,7 +76,7 @@ def stop_offers(session: AsyncSession, profile: DriverProfile, now: datetime) ->
 
 
 async def release_driver(session: AsyncSession, ride: Ride) -> None:
-    """Free the driver whom the locked `ride` occupies, if there is one."""
+    """End the offer by which the locked `ride` occupies a driver, if there is one."""
     offer = await find_occupying_offer(session, ride.id)
     if offer is None:
         return

@@ -1,6 +1,6 @@
 """The fee and refund fields of a RideView. `fee` is a pending_fees row as JSON."""
 
-from typing import Any
+from typing import TypedDict
 
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
@@ -10,7 +10,15 @@ from vahini.models.payment import Refund
 from vahini.models.ride import Ride
 from vahini.schemas.payments import CancellationCreditView, FeeView
 
-FeeJson = dict[str, Any]
+
+class FeeJson(TypedDict):
+    """The keys that are read by name. FeeView validates the others."""
+
+    kind: str
+    status: str
+    amount: float
+    paid_at: str | None
+
 
 refunds = Refund.__table__.alias()
 
@@ -23,7 +31,6 @@ RIDE_REFUNDS_COLUMN = (
     )
     .where(refunds.c.ride_id == Ride.__table__.c.id)
     .scalar_subquery()
-    .label("refunds")
 )
 
 
@@ -42,7 +49,7 @@ def build_driver_fee_view(fee: FeeJson | None) -> FeeView | None:
         "dispute_ticket_id": None,
         "is_held": False,
     }
-    return FeeView.model_validate(fee | overrides)
+    return FeeView.model_validate({**fee, **overrides})
 
 
 def build_cancellation_credit_view(fee: FeeJson | None) -> CancellationCreditView | None:

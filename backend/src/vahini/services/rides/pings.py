@@ -5,24 +5,9 @@ from datetime import timedelta
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import (
-    JSON,
-    DateTime,
-    Double,
-    Integer,
-    Text,
-    Uuid,
-    bindparam,
-    cast,
-    column,
-    func,
-    literal_column,
-    select,
-)
-from sqlalchemy.dialects.postgresql import distinct_on, insert
+from sqlalchemy import text
 
-from vahini.models.driver import DriverPosition
-from vahini.models.ride import RIDE_IS_ACTIVE, LocationPing, Ride
+from vahini.domain.ride_status import ACTIVE_STATUSES
 from vahini.realtime.publisher import CHANNEL
 from vahini.schemas.pings import Ping
 from vahini.services.common.context import Context
@@ -38,93 +23,54 @@ EVENTS_PER_PAYLOAD = 30
 
 DriverPing = tuple[UUID, Ping]
 
-BATCH_ROWS = (
-    func.json_to_recordset(cast(bindparam("batch_json", type_=Text), JSON))
-    .table_valued(
-        column("driver_id", Uuid),
-        column("lat", Double),
-        column("lng", Double),
-        column("heading", Double),
-        column("accuracy_m", Double),
-        column("timestamp", Double),
-    )
-    .render_derived("batch_rows", with_types=True)
-)
+# In the SQL text: a prepared statement with bound statuses cannot use the partial index.
+ACTIVE_STATUSES_SQL = ", ".join(f"'{status}'" for status in sorted(ACTIVE_STATUSES))
 
-# A ping dated in the future would outrank every true ping until that time.
-PING_TIME = func.least(
-    func.to_timestamp(BATCH_ROWS.c.timestamp), bindparam("now", type_=DateTime(timezone=True))
-)
-
-BATCH = select(
-    *BATCH_ROWS.c["driver_id", "lat", "lng", "heading", "accuracy_m"], PING_TIME.label("at")
-).cte("batch")
-
-INSERTED_PINGS = (
-    insert(LocationPing)
-    .from_select(
-        ["ride_id", *BATCH.c.keys()],
-        select(Ride.id, *BATCH.c)
-        .join_from(BATCH, Ride, Ride.driver_id == BATCH.c.driver_id)
-        .where(RIDE_IS_ACTIVE, BATCH.c.at >= Ride.requested_at)
-        .order_by(Ride.id, BATCH.c.at),
-    )
-    .on_conflict_do_nothing()
-    .returning(*LocationPing.__table__.c)
-    .cte("inserted_pings")
-)
-
-# The recipient and a DriverPingEvent. Building it here saves reading every ping back into Python.
-EVENT_LINE = func.format(
-    '%s {"type":"driver.ping","rideId":"%s","lat":%s,"lng":%s,"heading":%s,"at":"%s"}',
-    Ride.passenger_id,
-    INSERTED_PINGS.c.ride_id,
-    INSERTED_PINGS.c.lat,
-    INSERTED_PINGS.c.lng,
-    func.coalesce(cast(INSERTED_PINGS.c.heading, Text), "null"),
-    func.to_char(INSERTED_PINGS.c.at, 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'),
-)
-
-EVENT_LINES = (
-    select(
-        EVENT_LINE.label("line"),
-        func.row_number().over(order_by=INSERTED_PINGS.c.at).label("number"),
-    )
-    .join_from(INSERTED_PINGS, Ride, Ride.id == INSERTED_PINGS.c.ride_id)
-    .where(INSERTED_PINGS.c.at >= bindparam("live_since"))
-    .subquery()
-)
-
-PAYLOAD_NUMBER = EVENT_LINES.c.number // literal_column(str(EVENTS_PER_PAYLOAD), Integer)
-
-POSITION_COLUMNS = ["driver_id", "lat", "lng", "heading", "at"]
-
-# Rows are written in driver_id order, so that two workers' batches cannot deadlock.
-INSERT_POSITIONS = insert(DriverPosition).from_select(
-    POSITION_COLUMNS,
-    select(*(BATCH.c[name] for name in POSITION_COLUMNS))
-    .ext(distinct_on(BATCH.c.driver_id))
-    .order_by(BATCH.c.driver_id, BATCH.c.at.desc()),
-)
-
-UPSERT_POSITIONS = INSERT_POSITIONS.on_conflict_do_update(
-    index_elements=[DriverPosition.driver_id],
-    set_={name: INSERT_POSITIONS.excluded[name] for name in POSITION_COLUMNS[1:]},
-    where=DriverPosition.at < INSERT_POSITIONS.excluded.at,
-)
-
-
-STORE_AND_PUBLISH = (
-    select(
-        func.pg_notify(
-            CHANNEL,
-            func.string_agg(EVENT_LINES.c.line, "\n").aggregate_order_by(EVENT_LINES.c.number),
+STORE_AND_PUBLISH = text(f"""
+    WITH batch AS (
+        SELECT driver_id, lat, lng, heading, accuracy_m,
+            -- A ping dated in the future would outrank every valid ping until that time.
+            least(to_timestamp(epoch_s), :now) AS at
+        FROM json_to_recordset(CAST(:batch_json AS json)) AS batch_rows(
+            driver_id uuid, lat float8, lng float8, heading float8, accuracy_m float8,
+            epoch_s float8
         )
+    ), upserted_positions AS (
+        -- The newest ping of each driver. Writing in driver_id order prevents deadlocks
+        -- between the batches of two workers.
+        INSERT INTO driver_positions (driver_id, lat, lng, heading, at)
+        SELECT DISTINCT ON (driver_id) driver_id, lat, lng, heading, at
+        FROM batch
+        ORDER BY driver_id, at DESC
+        ON CONFLICT (driver_id) DO UPDATE
+        SET lat = excluded.lat, lng = excluded.lng, heading = excluded.heading, at = excluded.at
+        WHERE driver_positions.at < excluded.at
+    ), inserted_pings AS (
+        -- The pings of active rides. A duplicate is not returned, so it is not published again.
+        INSERT INTO location_pings (ride_id, driver_id, lat, lng, heading, accuracy_m, at)
+        SELECT rides.id, batch.driver_id, lat, lng, heading, accuracy_m, at
+        FROM batch JOIN rides ON rides.driver_id = batch.driver_id
+        WHERE rides.status IN ({ACTIVE_STATUSES_SQL}) AND at >= rides.requested_at
+        ORDER BY rides.id, at
+        ON CONFLICT DO NOTHING
+        RETURNING ride_id, lat, lng, heading, at
+    ), event_lines AS (
+        -- The recipient and a DriverPingEvent, built here to avoid reading pings back into Python.
+        SELECT row_number() OVER (ORDER BY at) AS line_number,
+            format(
+              '%s {{"type":"driver.ping","rideId":"%s","lat":%s,"lng":%s,"heading":%s,"at":"%s"}}',
+              rides.passenger_id, ride_id, lat, lng, coalesce(CAST(heading AS text), 'null'),
+              to_char(at, 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"')
+            ) AS line
+        FROM inserted_pings JOIN rides ON rides.id = inserted_pings.ride_id
+        WHERE at >= :live_since
     )
-    .group_by(PAYLOAD_NUMBER)
-    .order_by(PAYLOAD_NUMBER)
-    .add_cte(UPSERT_POSITIONS.cte("upserted_positions"))
-)
+    -- One NOTIFY per EVENTS_PER_PAYLOAD lines, oldest first.
+    SELECT pg_notify('{CHANNEL}', string_agg(line, chr(10) ORDER BY line_number))
+    FROM event_lines
+    GROUP BY line_number / {EVENTS_PER_PAYLOAD}
+    ORDER BY line_number / {EVENTS_PER_PAYLOAD}
+""")
 
 
 async def store_pings(context: Context, driver_pings: Sequence[DriverPing]) -> None:
@@ -148,7 +94,7 @@ def _encode_batch(driver_pings: Sequence[DriverPing]) -> str:
             "lng": ping.lng,
             "heading": ping.heading,
             "accuracy_m": ping.accuracy_m,
-            "timestamp": ping.at.timestamp(),
+            "epoch_s": ping.at.timestamp(),
         }
         for driver_id, ping in driver_pings
     ]

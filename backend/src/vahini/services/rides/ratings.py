@@ -9,7 +9,8 @@ from vahini.models.ride import Rating
 from vahini.schemas.rides import RatingRequest, RideView
 from vahini.services.accounts.blocked_pairs import block_pair
 from vahini.services.common.context import Context
-from vahini.services.rides.state import check_status, lock_own_ride
+from vahini.services.rides.locking import lock_own_ride
+from vahini.services.rides.state import check_status
 from vahini.services.rides.views import load_ride_view
 
 BLOCKING_STAR_COUNT = 1
@@ -18,18 +19,18 @@ BLOCKING_STAR_COUNT = 1
 async def rate_ride(
     context: Context, passenger: User, ride_id: UUID, request: RatingRequest
 ) -> RideView:
-    """Store her rating of the ride, replacing an earlier one."""
+    """Store the passenger's rating of the ride, replacing an earlier one."""
     async with context.begin_transaction() as session:
         ride = await lock_own_ride(session, passenger, ride_id)
         check_status(ride, RideStatus.COMPLETED)
-        earlier_rating = await session.get(Rating, ride.id)
-        added_stars = request.stars - (earlier_rating.stars if earlier_rating else 0)
+        previous_rating = await session.get(Rating, ride.id)
+        added_stars = request.stars - (previous_rating.stars if previous_rating else 0)
         await session.execute(
             update(DriverProfile)
             .where(DriverProfile.user_id == ride.driver_id)
             .values(
                 rating_sum=DriverProfile.rating_sum + added_stars,
-                rating_count=DriverProfile.rating_count + (0 if earlier_rating else 1),
+                rating_count=DriverProfile.rating_count + (0 if previous_rating else 1),
             )
         )
         await session.merge(

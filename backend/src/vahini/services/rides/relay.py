@@ -1,4 +1,4 @@
-"""Tells the operator's SIP proxy whom a call to the relay number should reach."""
+"""Resolves the callee of a call to the relay number, for the operator's SIP proxy."""
 
 import hmac
 

@@ -1,21 +1,121 @@
-"""A ride with what its view shows, as one Core row, which is cheaper than ORM objects."""
+"""Loads a ride and the related data of its view in one Core query, without ORM overhead."""
 
-from types import SimpleNamespace
-from typing import Any
+from dataclasses import dataclass, fields
+from datetime import datetime
+from decimal import Decimal
+from typing import Any, TypedDict
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, func, select, type_coerce
+from sqlalchemy import ColumnElement, Select, bindparam, func, literal_column, select, type_coerce
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from vahini.domain.enums import (
+    CancelCause,
+    CancelledBy,
+    CancelReason,
+    PaymentMethod,
+    RideType,
+    Verification,
+)
+from vahini.domain.ride_status import RideStatus
 from vahini.models.account import User
-from vahini.models.base import TypedJson
 from vahini.models.driver import DriverProfile
 from vahini.models.payment import Payment, PendingFee
 from vahini.models.ride import Rating, Ride
-from vahini.services.rides.payment_views import RIDE_REFUNDS_COLUMN
+from vahini.services.rides.payment_views import RIDE_REFUNDS_COLUMN, FeeJson
 
-# Reading an attribute of a SQLAlchemy Row is many times slower, and a view reads about sixty.
-RideRow = SimpleNamespace
+
+class StopJson(TypedDict):
+    lat: float
+    lng: float
+    label: str
+    area: str
+
+
+class PaymentJson(TypedDict):
+    """The keys that are read by name. PaymentView validates the others."""
+
+    provider_ref: str | None
+
+
+@dataclass(slots=True)
+class RideRow:
+    """Each field is its entry in DERIVED_COLUMNS, or else the `rides` column of the same name.
+
+    Reading an attribute of a SQLAlchemy Row is many times slower, and a view reads about sixty.
+    """
+
+    id: UUID
+    version: int
+    status: RideStatus
+    quote_id: UUID
+    previous_ride_id: UUID | None
+    ride_type: RideType
+    woman_traveller_confirmed: bool
+    has_male_companion: bool
+
+    passenger_id: UUID
+    passenger_name: str
+    passenger_deleted_at: datetime | None
+    passenger_erased_at: datetime | None
+
+    pickup: StopJson
+    drop: StopJson
+    distance_m: int
+    duration_s: int
+    route_polyline: str | None
+    destination_changed_at: datetime | None
+    search_expires_at: datetime
+
+    driver_id: UUID | None
+    driver_name: str | None
+    driver_verification: Verification | None
+    driver_rating_sum: int
+    driver_rating_count: int
+    driver_deleted_at: datetime | None
+    driver_erased_at: datetime | None
+    vehicle_model: str | None
+    vehicle_plate: str | None
+    approach_polyline: str | None
+    approach_distance_m: int | None
+    approach_duration_s: int | None
+    distant_arrival_m: int | None
+
+    code: str
+    code_locked_until: datetime | None
+
+    estimated_fare: Decimal
+    maximum_fare: Decimal
+    carried_fee: Decimal
+    carried_fee_since: datetime | None
+    final_fare: Decimal | None
+    fare_lines: list[dict[str, object]]
+    driven_distance_m: int | None
+    driven_duration_s: int | None
+    is_distance_estimated: bool
+    is_completed_by_operations: bool
+    payment_method: PaymentMethod
+    payment: PaymentJson | None
+    collection_due_at: datetime | None
+    fee: FeeJson | None
+    refunds: list[dict[str, object]] | None
+    rating: dict[str, object] | None
+
+    late_cancellation_fee: str
+    cancelled_by: CancelledBy | None
+    cancel_cause: CancelCause | None
+    cancel_reason: CancelReason | None
+
+    requested_at: datetime
+    matched_at: datetime | None
+    arriving_at: datetime | None
+    arrived_at: datetime | None
+    in_trip_at: datetime | None
+    completed_at: datetime | None
+    cancelled_at: datetime | None
+
+
 RideRowQuery = Select[*tuple[Any, ...]]
 
 rides = Ride.__table__
@@ -27,25 +127,33 @@ fees = PendingFee.__table__.alias()
 ratings = Rating.__table__.alias()
 
 # JSON values stay dictionaries and lists, since the view validates them anyway.
+DERIVED_COLUMNS: dict[str, ColumnElement[Any]] = {
+    "pickup": type_coerce(rides.c.pickup, JSONB),
+    "drop": type_coerce(rides.c.drop, JSONB),
+    "fare_lines": type_coerce(rides.c.fare_lines, JSONB),
+    "late_cancellation_fee": type_coerce(rides.c.tariff, JSONB)["cancel_fee"].astext,
+    "passenger_name": passengers.c.name,
+    "passenger_deleted_at": passengers.c.deleted_at,
+    "passenger_erased_at": passengers.c.erased_at,
+    "driver_name": profiles.c.verified_name,
+    "driver_verification": profiles.c.verification,
+    "driver_rating_sum": func.coalesce(profiles.c.rating_sum, literal_column("0")),
+    "driver_rating_count": func.coalesce(profiles.c.rating_count, literal_column("0")),
+    "driver_deleted_at": drivers.c.deleted_at,
+    "driver_erased_at": drivers.c.erased_at,
+    "payment": func.to_json(payments.table_valued()),
+    "fee": func.to_json(fees.table_valued()),
+    "rating": func.to_json(ratings.table_valued()),
+    "refunds": RIDE_REFUNDS_COLUMN,
+}
+
+
+def _get_column(name: str) -> ColumnElement[Any]:
+    return DERIVED_COLUMNS[name].label(name) if name in DERIVED_COLUMNS else rides.c[name]
+
+
 RIDE_ROW_QUERY: RideRowQuery = select(
-    *(column for column in rides.c if not isinstance(column.type, TypedJson)),
-    type_coerce(rides.c.pickup, JSONB).label("pickup"),
-    type_coerce(rides.c.drop, JSONB).label("drop"),
-    type_coerce(rides.c.fare_lines, JSONB).label("fare_lines"),
-    type_coerce(rides.c.tariff, JSONB)["cancel_fee"].astext.label("late_cancellation_fee"),
-    passengers.c.name.label("passenger_name"),
-    passengers.c.deleted_at.label("passenger_deleted_at"),
-    passengers.c.erased_at.label("passenger_erased_at"),
-    profiles.c.verified_name.label("driver_name"),
-    profiles.c.verification.label("driver_verification"),
-    profiles.c.rating_sum.label("driver_rating_sum"),
-    profiles.c.rating_count.label("driver_rating_count"),
-    drivers.c.deleted_at.label("driver_deleted_at"),
-    drivers.c.erased_at.label("driver_erased_at"),
-    func.to_json(payments.table_valued()).label("payment"),
-    func.to_json(fees.table_valued()).label("fee"),
-    func.to_json(ratings.table_valued()).label("rating"),
-    RIDE_REFUNDS_COLUMN,
+    *(_get_column(field.name) for field in fields(RideRow))
 ).select_from(
     rides.join(passengers, passengers.c.id == rides.c.passenger_id)
     .outerjoin(profiles, profiles.c.user_id == rides.c.driver_id)
@@ -65,8 +173,7 @@ async def fetch_ride_rows(
     await session.flush()
     connection = await session.connection()
     result = await connection.execute(query, parameters)
-    names = list(result.keys())
-    return [RideRow(**dict(zip(names, row, strict=True))) for row in result.all()]
+    return [RideRow(*row) for row in result.all()]
 
 
 async def find_ride_row(session: AsyncSession, *conditions: ColumnElement[bool]) -> RideRow | None:

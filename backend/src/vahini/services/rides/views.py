@@ -16,7 +16,8 @@ from vahini.models.ride import Ride, calculate_total_amount, collect_status_time
 from vahini.schemas.pings import PositionView
 from vahini.schemas.rides import RideDriverView, RidePassengerView, RideView, StopView
 from vahini.services.common.context import Context
-from vahini.services.rides.meter import quote_cancellation_fee, read_running_meter
+from vahini.services.rides.cancellation_fees import quote_cancellation_fee
+from vahini.services.rides.meter import read_running_meter
 from vahini.services.rides.payment_views import (
     build_cancellation_credit_view,
     build_driver_fee_view,
@@ -27,7 +28,11 @@ from vahini.services.rides.rows import RideRow, load_ride_row
 async def load_ride_view(
     context: Context, session: AsyncSession, ride: Ride, viewer: User
 ) -> RideView:
-    return await build_live_ride_view(context, session, await load_ride_row(session, ride), viewer)
+    view = build_ride_view(await load_ride_row(session, ride), viewer)
+    if _has_live_fields(view):
+        position = await session.get(DriverPosition, ride.driver_id)
+        await _set_live_fields(context, session, view, ride, position)
+    return view
 
 
 async def build_live_ride_view(
@@ -39,10 +44,8 @@ async def build_live_ride_view(
 
 
 async def add_live_fields(context: Context, session: AsyncSession, views: list[RideView]) -> None:
-    """Fill in what changes by itself while a matched ride is active."""
-    live_views = {
-        view.id: view for view in views if view.status in ACTIVE_STATUSES and view.driver_id
-    }
+    """Set the position, cancellation fee and meter fields of each matched, active ride."""
+    live_views = {view.id: view for view in views if _has_live_fields(view)}
     if not live_views:
         return
     rows = await session.execute(
@@ -51,13 +54,24 @@ async def add_live_fields(context: Context, session: AsyncSession, views: list[R
         .where(Ride.id.in_(live_views))
     )
     for ride, position in rows:
-        view = live_views[ride.id]
-        view.driver_position = None if position is None else PositionView.model_validate(position)
-        progress = await read_running_meter(context, session, ride)
-        view.cancellation_fee = float(
-            await quote_cancellation_fee(context, session, ride, progress)
-        )
-        view.is_distance_estimated = progress.is_estimated
+        await _set_live_fields(context, session, live_views[ride.id], ride, position)
+
+
+def _has_live_fields(view: RideView) -> bool:
+    return view.status in ACTIVE_STATUSES and view.driver_id is not None
+
+
+async def _set_live_fields(
+    context: Context,
+    session: AsyncSession,
+    view: RideView,
+    ride: Ride,
+    position: DriverPosition | None,
+) -> None:
+    view.driver_position = None if position is None else PositionView.model_validate(position)
+    progress = await read_running_meter(context, session, ride)
+    view.cancellation_fee = float(await quote_cancellation_fee(context, session, ride, progress))
+    view.is_distance_estimated = progress.is_estimated
 
 
 def build_ride_view(ride: RideRow, viewer: User) -> RideView:
@@ -132,8 +146,7 @@ def _get_visible_cause(ride: RideRow, viewer: User) -> CancelCause | None:
 def _get_visible_bank_reference(ride: RideRow, viewer: User) -> str | None:
     if viewer.role is not Role.OPS or ride.payment is None:
         return None
-    reference: str | None = ride.payment["provider_ref"]
-    return reference
+    return ride.payment["provider_ref"]
 
 
 def _build_area_view(area: str) -> StopView:

@@ -1,0 +1,107 @@
+"""Ride locks. The order in every transaction is passenger, ride, driver, fees, payment."""
+
+from collections.abc import Awaitable, Callable
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select, true
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vahini.errors import NotFoundError
+from vahini.models.account import User
+from vahini.models.driver import DriverProfile
+from vahini.models.offer import OFFER_OCCUPIES_DRIVER, Offer
+from vahini.models.ride import Ride
+from vahini.services.accounts.profiles import lock_user
+from vahini.services.common.context import Context
+from vahini.services.rides.access import build_participant_condition, find_active_ride
+
+
+async def lock_active_ride(session: AsyncSession, user: User) -> Ride | None:
+    """The ride can end while this waits for its lock."""
+    ride = await find_active_ride(session, user)
+    return None if ride is None else await lock_ride(session, ride.id)
+
+
+async def lock_own_ride(session: AsyncSession, user: User, ride_id: UUID) -> Ride:
+    return await lock_ride(session, ride_id, build_participant_condition(user))
+
+
+async def lock_ride(
+    session: AsyncSession, ride_id: UUID, condition: ColumnElement[bool] | None = None
+) -> Ride:
+    """Lock the ride's passenger, then the ride. `condition` restricts which rides match."""
+    passenger_id = await session.scalar(
+        select(User.id)
+        .join(Ride, Ride.passenger_id == User.id)
+        .where(Ride.id == ride_id, true() if condition is None else condition)
+        .with_for_update(of=User, key_share=True)
+    )
+    if passenger_id is None:
+        raise NotFoundError(f"ride_id={ride_id} was not found")
+    return await session.get_one(
+        Ride, ride_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+
+
+async def lock_user_after_ride(session: AsyncSession, user_id: UUID) -> User:
+    """Lock the ride that occupies a driver, if any, then the user and the driver profile."""
+    while True:
+        ride_id = await _find_occupying_ride_id(session, user_id)
+        savepoint = await session.begin_nested()
+        if ride_id is not None:
+            await lock_ride(session, ride_id)
+        user = await lock_user(session, user_id)
+        await session.execute(
+            select(DriverProfile.user_id)
+            .where(DriverProfile.user_id == user_id)
+            .with_for_update(key_share=True)
+        )
+        if await _find_occupying_ride_id(session, user_id) in (None, ride_id):
+            await savepoint.commit()
+            return user
+        # Another ride was offered before the profile was locked. The rollback releases the locks.
+        await savepoint.rollback()
+
+
+async def _find_occupying_ride_id(session: AsyncSession, driver_id: UUID) -> UUID | None:
+    result = await session.scalars(
+        select(Offer.ride_id).where(Offer.driver_id == driver_id, OFFER_OCCUPIES_DRIVER)
+    )
+    return result.one_or_none()
+
+
+async def process_due_rides(
+    context: Context,
+    is_due: ColumnElement[bool],
+    handle_ride: Callable[[AsyncSession, Ride], Awaitable[None]],
+) -> None:
+    """Handle each due ride in its own transaction. A locked ride is skipped until the next run."""
+    async with context.begin_transaction() as session:
+        due_rides = await session.execute(
+            select(Ride.id, Ride.passenger_id).where(is_due).order_by(Ride.requested_at)
+        )
+    failures = []
+    for ride_id, passenger_id in due_rides:
+        try:
+            async with context.begin_transaction() as session:
+                if ride := await _try_lock_due_ride(session, ride_id, passenger_id, is_due):
+                    await handle_ride(session, ride)
+        except (OperationalError, PoolTimeoutError):
+            raise
+        except Exception as error:
+            # One ride's failure must not block the remaining rides.
+            failures.append(error)
+    if failures:
+        raise failures[0]
+
+
+async def _try_lock_due_ride(
+    session: AsyncSession, ride_id: UUID, passenger_id: UUID, is_due: ColumnElement[bool]
+) -> Ride | None:
+    passenger_query = select(User.id).where(User.id == passenger_id)
+    if not await session.scalar(passenger_query.with_for_update(key_share=True, skip_locked=True)):
+        return None
+    ride_query = select(Ride).where(Ride.id == ride_id, is_due)
+    return (await session.scalars(ride_query.with_for_update(of=Ride, key_share=True))).first()
