@@ -36,7 +36,7 @@ async def create_account(
     verification: Verification = Verification.APPROVED,
     selfie_path: Path = SELFIE_PATH,
 ) -> SessionView:
-    """Create a signed-in user. A driver has her documents and is offline."""
+    """Create a signed-in user. A driver has submitted documents and is offline."""
     user = User(
         phone=phone or generate_phone(),
         name=name or DEFAULT_NAMES[role],

@@ -8,7 +8,7 @@ from vahini.domain.route_model import Route
 
 
 class FakeClock:
-    """The system's time, plus an offset that only grows."""
+    """System time plus a monotonically increasing offset."""
 
     def __init__(self) -> None:
         self._offset = timedelta()

@@ -1,4 +1,4 @@
-"""A payment gateway that plays the bank's part too, and its checkout page."""
+"""A fake payment gateway that also sends the bank's callback, and its checkout page."""
 
 import asyncio
 from decimal import Decimal
@@ -14,7 +14,7 @@ from vahini.schemas.payments import PaymentResultRequest
 from vahini.services.common.context import Context
 from vahini.services.payments.checkouts import record_payment_result
 
-# Of an automatic result, so that the payer sees the payment pending first.
+# Delays an automatic result, so that the payer sees the pending state first.
 RESULT_DELAY_S = 1
 PAGE_TEMPLATE = """<!doctype html>
 <meta name="viewport" content="width=device-width">

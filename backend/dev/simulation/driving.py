@@ -1,6 +1,6 @@
-"""A simulated driver's ride, from the approach to the cash, on a compressed timeline.
+"""A simulated driver's ride, from approach to cash payment, on a compressed timeline.
 
-Her progress follows from the ride's status times, so it survives a restart of the server.
+Progress is derived from the ride's status times, so it survives a server restart.
 """
 
 from datetime import timedelta
@@ -18,8 +18,9 @@ from vahini.schemas.rides import ArrivalRequest, TripCompletionRequest
 from vahini.services.common.context import Context
 from vahini.services.payments import collection
 from vahini.services.ride_flow import trip_steps
+from vahini.services.rides.locking import lock_ride
 from vahini.services.rides.pings import store_pings
-from vahini.services.rides.state import check_status, lock_ride
+from vahini.services.rides.state import check_status
 
 STATUS_DURATIONS = {
     RideStatus.ARRIVING: timedelta(seconds=20),
@@ -27,13 +28,13 @@ STATUS_DURATIONS = {
     RideStatus.IN_TRIP: timedelta(seconds=40),
     RideStatus.COMPLETED: timedelta(seconds=15),
 }
-# She moves faster than any car. Pings too inaccurate to be priced still move her on the map,
-# and leave the trip charged at its quoted distance.
+# The simulated speed is implausible. Pings with this accuracy move the map marker but are excluded
+# from pricing, so the trip is charged at its quoted distance.
 PING_ACCURACY_M = MAX_ACCURACY_M + 1
 
 
 async def advance_ride(context: Context, driver: User, ride: Ride) -> None:
-    """Report her position, and take the next step once the current status has run its time."""
+    """Send a ping, and advance the ride once the current status's duration has elapsed."""
     elapsed_time = context.get_now() - ride.status_times[ride.status]
     fraction = elapsed_time / STATUS_DURATIONS[ride.status]
     await send_position(context, driver, *_locate_driver(ride, fraction))

@@ -1,4 +1,4 @@
-"""Simulated drivers wait around the latest pickup, and take the rides that no real driver can."""
+"""Simulated drivers wait near the latest pickup and accept rides without a real candidate."""
 
 import asyncio
 import logging
@@ -72,7 +72,7 @@ class Fleet:
         self._step_lock = asyncio.Lock()
 
     async def seed_drivers(self, driver_count: int) -> None:
-        """Take those of an earlier run offline first: it may have had more than driver_count."""
+        """Set all drivers offline first: an earlier run may have had a higher driver_count."""
         async with self._context.begin_transaction() as session:
             users = await session.scalars(
                 select(User).where(USER_IS_SIMULATED, User.role == Role.DRIVER)
@@ -133,7 +133,7 @@ class Fleet:
             await advance_ride(self._context, driver.user, offer.ride)
 
     async def _wait_near_pickup(self, driver: SimulatedDriver, demand: Demand) -> None:
-        """Make way by going offline: after declining, she could not be offered the ride again."""
+        """Go offline instead of declining: a driver who declines is not offered the ride again."""
         if await self._has_real_candidate(demand, driver.ride_type):
             await go_offline(self._context, driver.user)
             return
@@ -154,7 +154,7 @@ class Fleet:
         await answer_offer(self._context, driver.user, answer)
 
     async def _find_latest_demand(self) -> Demand:
-        """Return a real passenger's newest search, or else the pickup last asked about."""
+        """Return a real passenger's newest search, or else the most recently requested pickup."""
         async with self._context.begin_transaction() as session:
             ride = await session.scalar(
                 select(Ride)

@@ -1,4 +1,4 @@
-"""Brings the simulated drivers to a pickup before the server estimates how far away they are."""
+"""Moves the simulated drivers to a pickup before the server estimates the pickup ETA."""
 
 from fastapi import Request, Response
 from pydantic import ValidationError

@@ -12,7 +12,7 @@ from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.pool import ConnectionPoolEntry
 
-# Three pools, so that a flood of requests delays neither an SOS nor the jobs and the ping flush.
+# Three pools, so that request overload delays neither an SOS nor the jobs and the ping flush.
 POOL_SIZE = 10
 SOS_POOL_SIZE = 2
 BACKGROUND_POOL_SIZE = 5
@@ -39,10 +39,10 @@ def create_database_engine(
         parse_database_url(database_url),
         pool_size=pool_size,
         max_overflow=0,
-        # The connection used last has the prepared statements.
+        # The most recently used connection has the prepared statements.
         pool_use_lifo=True,
         pool_timeout=POOL_TIMEOUT_S,
-        # It costs a round trip, and also detects a host that vanished without closing its sockets.
+        # Costs a round trip, but also detects a host that failed without closing its sockets.
         pool_pre_ping=pre_ping,
         # Parameters hold phone numbers and positions, which must stay out of logged errors.
         hide_parameters=True,
@@ -65,7 +65,7 @@ def _reject_closed_connection(_connection: object, entry: ConnectionPoolEntry, *
 
 
 async def open_direct_connection(database_url: str) -> psycopg.AsyncConnection:
-    """Open a connection outside the pool, with keepalives that detect a vanished server."""
+    """Open a connection outside the pool, with keepalives that detect an unreachable server."""
     libpq_url = make_url(database_url).set(drivername="postgresql")
     return await psycopg.AsyncConnection.connect(
         libpq_url.render_as_string(hide_password=False),

@@ -1,4 +1,4 @@
-"""Every error that the API can give. The app maps `code` to the text that users read."""
+"""Every error that the API returns. The app maps `code` to the text that users read."""
 
 
 class VahiniError(Exception):

@@ -80,7 +80,7 @@ def _remove_values_from_traceback(
 
 
 def _describe_exception(error: BaseException) -> str:
-    """Name the type, not the text: psycopg's and pydantic's texts quote rows and inputs."""
+    """Log the exception type only: psycopg and pydantic messages contain rows and inputs."""
     if isinstance(error, SmsUnavailableError):
         return error.message
     if isinstance(error, DBAPIError) and error.orig is not None:

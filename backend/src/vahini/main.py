@@ -53,6 +53,6 @@ def _create_production_app() -> FastAPI:
 
 
 def _tune_garbage_collector() -> None:
-    """A full collection walks every socket's objects and stalls the worker, so make it rare."""
+    """A full collection traverses every socket's objects and blocks the worker, so run fewer."""
     gc.freeze()
     gc.set_threshold(*GC_THRESHOLDS)

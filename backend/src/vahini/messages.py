@@ -1,4 +1,4 @@
-"""The text that the server itself shows or sends to people."""
+"""User-facing text that the server renders or sends."""
 
 import json
 from collections import defaultdict

@@ -41,7 +41,7 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     secret_key: Secret
     upload_directory: Path
-    # Where people reach this server: the start of every share link.
+    # The server's public base URL, which prefixes every share link.
     public_url: Annotated[
         str, Field(pattern=r"^https?://\S+$"), AfterValidator(lambda url: url.rstrip("/"))
     ]

@@ -73,7 +73,7 @@ function useAnimatedPoint(markerRef, point, durationMs) {
 
 function PhoneMarker({ point, view, animationDurationMs, zIndex }) {
   const markerRef = useRef(null);
-  const restingPoint = useAnimatedPoint(markerRef, point, animationDurationMs);
+  const committedCoordinate = useAnimatedPoint(markerRef, point, animationDurationMs);
   const appearance = JSON.stringify(view.props);
 
   // Android draws the view into a bitmap and does not detect a change of transform or opacity.
@@ -84,7 +84,7 @@ function PhoneMarker({ point, view, animationDurationMs, zIndex }) {
   return (
     <Marker
       ref={markerRef}
-      coordinate={convertToCoordinate(restingPoint)}
+      coordinate={convertToCoordinate(committedCoordinate)}
       anchor={CENTER_ANCHOR}
       zIndex={zIndex}
     >
@@ -166,7 +166,7 @@ export function PhoneMap({
   const mapRef = useRef(null);
   // Apple Maps does not report `isGesture`, so a drag or double tap is recorded separately.
   const hasGestureRef = useRef(false);
-  // Where the last gesture left the camera. It applies until `viewport` changes.
+  // The camera position after the last gesture. It applies until `viewport` changes.
   const userCameraRef = useRef(null);
   const { mapKey, isReady, handleMapReady } = useNativeMapLifecycle();
   const mapPadding = useMapPadding({ bottomInset, hasCenterPin: Boolean(onCenterChange) });

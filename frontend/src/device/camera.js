@@ -6,7 +6,7 @@ import * as ImagePicker from 'expo-image-picker';
 const MAX_SIDE_PX = 1600;
 const JPEG_QUALITY = 0.8;
 
-// The system may empty the cache directory, so photos wait in the document directory.
+// The system may clear the cache directory, so pending photos use the document directory.
 function getPhotoDirectory() {
   return new Directory(Paths.document, 'driver-documents');
 }

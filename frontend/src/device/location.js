@@ -11,7 +11,7 @@ const MIN_MOVING_SPEED_MPS = 1;
 const UPDATE_OPTIONS = {
   accuracy: Location.Accuracy.High,
   activityType: Location.ActivityType.AutomotiveNavigation,
-  // A parked driver must keep reporting, or the server stops offering her rides.
+  // A stationary driver must keep sending pings, or the server stops sending offers.
   distanceInterval: 0,
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,
@@ -51,7 +51,7 @@ async function getStatus(permissionRequest) {
   return (await permissionRequest).status;
 }
 
-// An approximate position is off by kilometres, so for tracking it counts as a refusal.
+// An approximate position has an error of kilometres, so tracking treats it as denied.
 async function getTrackingStatus(permissionRequest) {
   const status = await getStatus(permissionRequest);
   const { android, ios } = await Location.getForegroundPermissionsAsync();

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAnnouncement } from '../components/ui/useAnnouncement';
 import { useDriverTracking } from '../hooks/driver/useDriverTracking';
 import { useDraftRestoration } from '../hooks/driver/useOnboarding';
-import { useMilestoneHaptics } from '../hooks/ride/useRideSync';
+import { useMilestoneHaptics } from '../hooks/ride/useMilestoneHaptics';
 import { useSafetyCheckAlert } from '../hooks/safety/useSafetyCheck';
 import { CollectScreen } from '../screens/driver/CollectScreen';
 import { HomeScreen } from '../screens/driver/HomeScreen';
@@ -41,7 +41,7 @@ function renderJobScreen(ride, offer) {
   return offer && <OfferScreen key={`${offer.rideId} ${offer.expiresAt}`} offer={offer} />;
 }
 
-/** During a ride or an offer the stack holds only its screen, so a restart lands on it too. */
+/** During a ride or an offer the stack holds only its screen, so a restart also opens it. */
 export function DriverNavigator() {
   const ride = useCurrentRide();
   const jobScreen = renderJobScreen(ride, useOpenOffer());

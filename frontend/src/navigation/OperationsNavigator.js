@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 
 import { useIncidentAlarm } from '../hooks/operations/useIncidents';
-import { useWorkload } from '../hooks/operations/useOperationsData';
+import { useWorkload } from '../hooks/operations/useOperationsQueries';
 import { AccountScreen } from '../screens/operations/AccountScreen';
 import { AccountSearchScreen } from '../screens/operations/AccountSearchScreen';
 import { DocumentViewerScreen } from '../screens/operations/DocumentViewerScreen';

@@ -2,7 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useAnnouncement } from '../components/ui/useAnnouncement';
 import { useCancellationOutcome } from '../hooks/ride/useCancellation';
-import { useMilestoneHaptics } from '../hooks/ride/useRideSync';
+import { useMilestoneHaptics } from '../hooks/ride/useMilestoneHaptics';
 import { useSafetyCheckAlert } from '../hooks/safety/useSafetyCheck';
 import { DestinationPinScreen } from '../screens/passenger/destination/DestinationPinScreen';
 import { DestinationQuoteScreen } from '../screens/passenger/destination/DestinationQuoteScreen';
@@ -39,7 +39,7 @@ const RIDE_SCREENS = {
   completed: PayAndRateScreen,
 };
 
-/** During a ride the screen for its status replaces the tabs, so a restart lands on it too. */
+/** During a ride the screen for its status replaces the tabs, so a restart also opens it. */
 export function PassengerNavigator() {
   const ride = useCurrentRide();
   const RideScreen = ride && RIDE_SCREENS[ride.status];

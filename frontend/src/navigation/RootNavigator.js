@@ -1,8 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 
-import { BannerContext } from '../components/ui/BannerContext';
-import { useRideSync } from '../hooks/ride/useRideSync';
-import { useOfflineCache } from '../hooks/session/useOfflineCache';
+import { BannerContext } from '../components/ui/layout/BannerContext';
+import { useServerSync } from '../hooks/session/useServerSync';
 import { LaunchScreen } from '../screens/app/LaunchScreen';
 import { OfflineBanner } from '../screens/app/OfflineBanner';
 import { RegistrationScreen } from '../screens/auth/RegistrationScreen';
@@ -45,13 +44,12 @@ export function RootNavigator() {
 }
 
 function SignedInNavigator({ user }) {
-  const { hasSnapshot, hasFailed, error, retry } = useRideSync();
-  const isCacheRestored = useOfflineCache(user, { hasSnapshot, hasFailed });
+  const { isReady, error, retry } = useServerSync(user);
   const isOffline = useIsOffline();
   const RoleNavigator = ROLE_NAVIGATORS[user.role];
 
   // Waiting for the snapshot lets a restart during a ride open that ride, and never Home first.
-  if (!hasSnapshot && !isCacheRestored) {
+  if (!isReady) {
     return <LaunchScreen error={error} onRetry={retry} />;
   }
   return (

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useHardwareBack } from '../components/ui/useHardwareBack';
+import { useHardwareBack } from '../components/ui/layout/useHardwareBack';
 import { useTripLink } from '../hooks/safety/useSharedTrip';
 import { SharedTripScreen } from '../screens/sharedTrip/SharedTripScreen';
 
 /**
- * Covers `children` with a shared trip, whoever is signed in. It is not a Modal, which would
- * also cover her own safety check.
+ * Covers `children` with a shared trip, for any session state. It is not a Modal, which would also
+ * cover the viewer's own safety check.
  */
 export function TripLinkLayer({ children }) {
   const { token, closeTrip } = useTripLink();

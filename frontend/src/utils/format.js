@@ -3,8 +3,6 @@ import i18next, { t } from 'i18next';
 
 import { LANGUAGES } from './languages';
 
-export { getFirstName } from './personName';
-
 const METRES_PER_KILOMETRE = 1000;
 const DISTANCE_STEP_M = 10;
 const SECONDS_PER_MINUTE = 60;
@@ -95,4 +93,14 @@ export function getInitials(name) {
 
 function splitName(name) {
   return name.trim().split(/\s+/);
+}
+
+/** ("Open", 2) → "Open · 2". A zero or unknown `count` is left out. */
+export function formatFilterLabel(label, count) {
+  return count > 0 ? `${label} · ${count}` : label;
+}
+
+/** Replaces spaces with no-break spaces, so that a plate or a measure stays on one line. */
+export function preventWrapping(text) {
+  return text.replaceAll(' ', '\u00A0');
 }

@@ -4,7 +4,7 @@ import { kn } from 'date-fns/locale/kn';
 
 export const DEFAULT_LANGUAGE = 'en';
 
-/** Each `name` is untranslated, so that a reader finds hers whichever language is active. */
+/** Each `name` is in its own language, so that it is recognizable in any active language. */
 export const LANGUAGES = {
   // date-fns includes en-US in any case, and the patterns in utils/format.js set the field order.
   en: { name: 'English', dateLocale: enUS },

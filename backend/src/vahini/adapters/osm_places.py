@@ -22,7 +22,7 @@ STREET_POINT_SPACING_M = 30
 NAME_KEYS = ("name:en", "name", "name:kn", "name:hi")
 OTHER_NAME_KEYS = ("alt_name", "old_name", "short_name", "loc_name", "official_name")
 
-# The first matching tag decides.
+# The first matching tag determines the category.
 CATEGORY_BY_TAG = {
     ("place", "city"): CITY,
     ("place", "town"): LOCALITY,

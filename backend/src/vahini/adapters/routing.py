@@ -10,17 +10,17 @@ from vahini.domain.streets.router import StreetRouter
 
 
 class RoutePlanner:
-    """Follows the streets of the loaded map. Where it has no route, the simple model answers."""
+    """Routes on the loaded street graph, and falls back to the simple model without a route."""
 
     def __init__(self) -> None:
         self.map_import_id: UUID | None = None
         self._router: StreetRouter | None = None
-        # Not the default executor, which a slow SMS gateway can fill. Queries hold the GIL, so
-        # more threads would only take turns away from the event loop.
+        # Not the default executor, which a slow SMS gateway can saturate. Queries hold the GIL, so
+        # more threads would only starve the event loop.
         self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="routing")
 
     async def load_map(self, map_import_id: UUID, street_graph: bytes) -> None:
-        """The previous map answers until the new one is ready."""
+        """The previous map serves queries until the new one is loaded."""
         graph = await asyncio.to_thread(deserialize_street_graph, street_graph)
         self._router = await asyncio.to_thread(StreetRouter, graph)
         self.map_import_id = map_import_id

@@ -11,7 +11,7 @@ from typing import Protocol
 from vahini.errors import SmsUnavailableError
 from vahini.settings import SmtpSettings
 
-# Below the app's 10 s request timeout, so that the app gets the real reason.
+# Below the app's 10 s request timeout, so that the app receives the SMS error.
 SMTP_TIMEOUT_S = 8
 OUTBOX_THREAD_COUNT = 8
 SIGN_IN_THREAD_COUNT = 32
@@ -27,7 +27,7 @@ class SmsSender(Protocol):
         """Raise SmsUnavailableError when the message was not accepted for delivery."""
 
     async def send_sign_in_code(self, phone: str, text: str) -> None:
-        """Like `send_sms`, on capacity of its own: anonymous callers must not delay an SOS."""
+        """Like `send_sms`, with separate capacity: anonymous callers must not delay an SOS."""
 
 
 class SmtpSmsSender:

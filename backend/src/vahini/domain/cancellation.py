@@ -10,9 +10,9 @@ FREE_CANCELLATION_PERIOD = timedelta(minutes=2)
 LATE_DRIVER_MARGIN = timedelta(minutes=5)
 DRIVER_PING_TIMEOUT = timedelta(minutes=3)
 NO_SHOW_WAIT = timedelta(minutes=5)
-# Beyond this distance, cancelling a trip costs its fare so far: otherwise it would be a free ride.
+# Beyond this distance, the cancellation fee is the metered fare; otherwise the trip would be free.
 MAX_FLAT_FEE_DISTANCE_M = 500
-# That fare rises while she reads it, so the fee that a error states is held for this long.
+# The metered fare keeps rising, so the fee stated in an error is held for this period.
 FEE_HOLD_PERIOD = timedelta(minutes=2)
 
 CAUSES_BY_ROLE = {
@@ -34,13 +34,13 @@ CAUSES_BY_ROLE = {
     Role.OPS: {CancelCause.OPERATIONS, CancelCause.OTHER},
 }
 
-# The other party sees these as OTHER: they accuse her.
+# These causes accuse the other party, who sees them as OTHER.
 CONFIDENTIAL_CAUSES = {CancelCause.DIFFERENT_DRIVER, CancelCause.FELT_UNSAFE}
 
 
 @dataclass(frozen=True, slots=True)
 class RideProgress:
-    """What the passenger's cancellation fee depends on."""
+    """The inputs of the passenger's cancellation fee."""
 
     status: RideStatus
     status_times: Mapping[RideStatus, datetime]

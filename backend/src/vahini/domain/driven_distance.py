@@ -46,7 +46,7 @@ def trace_driven_path(fixes: Iterable[Fix], start_fix: Fix) -> DrivenPath:
         return DrivenPath(0, gaps=[], last_fix=start_fix, last_moved_at=None)
 
     track = _drop_speed_outliers(track)
-    # The pickup is only where the pin was, so it counts only when the trip begins with a gap.
+    # The pickup is a pin, not a measured fix, so it is used only if the trip begins with a gap.
     if is_gap(start_fix.at, track[0].at):
         track.insert(0, start_fix)
     return _trace_movement(_flatten_stops(track))

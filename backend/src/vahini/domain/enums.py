@@ -28,7 +28,7 @@ class RideType(StrEnum):
 class OfferStatus(StrEnum):
     OPEN = "open"
     ACCEPTED = "accepted"
-    # The accepted ride no longer occupies the driver: it was cancelled, or she has collected.
+    # The accepted ride no longer occupies the driver: it was cancelled, or collection has ended.
     FINISHED = "finished"
     DECLINED = "declined"
     EXPIRED = "expired"
@@ -116,7 +116,7 @@ class NoticeKind(StrEnum):
     FEE_WAIVED = "fee_waived"
     FEE_CREDITED = "fee_credited"
     FEE_UPHELD = "fee_upheld"
-    # A fee or an unpaid fare that the driver was still waiting for has been waived.
+    # A fee or an unpaid fare that was not yet credited to the driver has been waived.
     FEE_DROPPED = "fee_dropped"
     FARE_CREDITED = "fare_credited"
     CREDIT_REVERSED = "credit_reversed"
@@ -130,7 +130,7 @@ class NoticeKind(StrEnum):
     REPORT_REVIEWED = "report_reviewed"
     ACCOUNT_SUSPENDED = "account_suspended"
     ACCOUNT_RESTORED = "account_restored"
-    # These three go to operations.
+    # The recipient of these three is operations.
     DRIVER_APPLIED = "driver_applied"
     TICKET_OPENED = "ticket_opened"
     REPORT_FILED = "report_filed"
@@ -174,7 +174,8 @@ class EarningKind(StrEnum):
     LATE_FARE = "late_fare"
     # Negative when a fee is waived after it was credited.
     FEE_CREDITED = "fee_credited"
-    # A carried fee that she took in cash. It is not her income: she owes it to the operator.
+    # A carried fee that the driver collected in cash. It is owed to the operator, and is not
+    # income.
     FEE_COLLECTED = "fee_collected"
 
 

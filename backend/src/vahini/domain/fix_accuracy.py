@@ -1,6 +1,6 @@
-"""What a fix proves, given that the vehicle is anywhere within `accuracy_m` of it.
+"""Distance bounds for a fix, given that the vehicle is anywhere within `accuracy_m` of it.
 
-The fare discards inaccurate fixes. Safety cannot: a phone in a pocket may send no others.
+Pricing discards inaccurate fixes. Safety checks use them, since they may be the only fixes.
 """
 
 from vahini.domain.driven_distance import MAX_SPEED_KMH, Fix

@@ -67,8 +67,11 @@ def get_priority(incident_type: IncidentType) -> Priority:
 def should_replace_type(
     status: IncidentStatus, current_type: IncidentType, new_type: IncidentType
 ) -> bool:
-    """An incident shows its newest alarm, unless that would hide one that nobody has taken and
-    that has a higher priority. A lost signal, which can end by itself, hides no untaken alarm."""
+    """The newest alarm sets the incident's type, unless an unacknowledged alarm has a higher
+    priority.
+
+    SIGNAL_LOST, which can resolve automatically, never replaces an unacknowledged alarm.
+    """
     if status is not IncidentStatus.OPEN:
         return True
     has_lower_priority = get_priority(new_type) > get_priority(current_type)

@@ -16,11 +16,11 @@ class LocationSource(StrEnum):
 
 @dataclass(frozen=True, slots=True)
 class Location:
-    """Where a person is, as far as the server knows."""
+    """A person's last known location."""
 
     point: Point
     source: LocationSource
-    # None for a booked stop, which nobody measured.
+    # None for a booked stop, which is not a measured position.
     at: datetime | None
 
 

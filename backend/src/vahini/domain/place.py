@@ -19,7 +19,7 @@ AREA_RADIUS_M = 10_000
 EXTENSIVE_DUPLICATE_RADIUS_M = 1_500
 PLACE_DUPLICATE_RADIUS_M = 300
 
-# A place of importance N ranks level with one of importance 1 that is N times nearer.
+# A place of importance N ranks equal to one of importance 1 that is N times nearer.
 DEFAULT_IMPORTANCE = 1
 IMPORTANCE_BY_CATEGORY = {
     "airport": 30,

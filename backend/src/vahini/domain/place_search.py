@@ -15,9 +15,9 @@ from rapidfuzz.distance import OSA
 MAX_QUERY_WORD_COUNT = 24
 MAX_CORRECTION_COUNT = 30
 WHOLE_NAME_MARKER = "="
-# People end an address with the city, but few of the listed names contain it.
+# Queries often end with the city, but few place names contain it.
 CITY_WORDS = frozenset(map(anyascii, ("bengaluru", "bangalore", "ಬೆಂಗಳೂರು", "बेंगलुरु", "बैंगलोर")))
-# A pasted address goes on with these after its city or postal code.
+# In a pasted address, these follow the city or postal code.
 REGION_WORDS = frozenset({"karnataka", "india"})
 POSTAL_CODE = re.compile(r"[0-9]{6}")
 # An address that starts with one of these names a landmark.
@@ -110,7 +110,7 @@ def rank_match(words: Sequence[str], normalized_names: Sequence[str], category: 
         return MatchRank.WHOLE_NAME
     if any(name.startswith(joined_query) for name in joined_names):
         return MatchRank.NAME_PREFIX
-    # "airport" means the airport itself, not a hospital on Old Airport Road.
+    # "airport" must rank the airport above a hospital on Old Airport Road.
     if category.startswith(joined_query):
         return MatchRank.CATEGORY
     suffixes = [suffix for name in normalized_names for suffix in _list_word_suffixes(name.split())]

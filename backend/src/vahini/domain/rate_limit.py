@@ -12,7 +12,7 @@ class Rate:
 
 
 class TokenBucket:
-    """Allows `rate.burst_count` actions at once, and `rate.per_second` in the long run."""
+    """Allows bursts of `rate.burst_count` actions and a sustained `rate.per_second`."""
 
     __slots__ = ("_rate", "_token_count", "_updated_at_s")
 

@@ -1,4 +1,4 @@
-"""How far along its route a vehicle is."""
+"""A vehicle's progress along its route."""
 
 from dataclasses import dataclass
 from itertools import pairwise

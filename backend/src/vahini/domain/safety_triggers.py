@@ -1,4 +1,4 @@
-"""When to ask a passenger "Are you okay?". A trip's state advances by one fix at a time."""
+"""Triggers for a passenger's safety check. A trip's state advances by one fix at a time."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -23,7 +23,7 @@ OFF_ROUTE_TIMEOUT = timedelta(seconds=60)
 MAX_RETREAT_M = 1000
 MAX_ENDING_DISTANCE_M = 500
 SIGNAL_TIMEOUT = timedelta(seconds=90)
-# With an older fix, nobody knows whether the vehicle still stands or strays.
+# An older fix is no evidence that a stop or a route deviation is still in progress.
 MAX_EVIDENCE_AGE = timedelta(seconds=30)
 NIGHT_START_HOUR = 21
 NIGHT_END_HOUR = 6
@@ -40,7 +40,7 @@ class TripPlan:
 class TripState:
     # The newest fix that was usable or proved a deviation.
     last_fix: Fix | None = None
-    # The first fix of the current standstill.
+    # The first fix of the current stop.
     stop_fix: Fix | None = None
     closest_to_drop_m: float | None = None
     # The route's point nearest to a recent fix. While fixes stay near it, the route is not read.

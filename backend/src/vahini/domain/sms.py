@@ -7,7 +7,7 @@ SOS_UPDATE_KEYS = ("sos_marked_safe", "sos_resolved")
 
 @dataclass(frozen=True, slots=True)
 class SmsSubject:
-    """What a queued text states: its template's `key`, about the ride, incident or user `id`."""
+    """The subject of a queued SMS: its template `key`, and the `id` of a ride, incident or user."""
 
     key: str
     id: UUID

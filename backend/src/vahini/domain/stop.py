@@ -17,5 +17,5 @@ class Stop:
         return Point(self.lat, self.lng)
 
     def reduce_to_area(self) -> "Stop":
-        """Keep the area, and coordinates that name only a square of about 100 km."""
+        """Keep the area, and reduce the coordinates to a precision of about 100 km."""
         return Stop(round(self.lat), round(self.lng), self.area, self.area)

@@ -36,7 +36,7 @@ SMS_NUMBER_TYPES = (
 # Bengaluru's 080 66 and 080 67 have the ambiguous type too, but no mobile carrier.
 LANDLINE_PREFIXES = ("+918066", "+918067")
 
-# A dot alone is no sign of a link: initials are often typed as in "K.S.Lakshmi".
+# A dot alone does not indicate a link: initials are often typed as in "K.S.Lakshmi".
 LINK = re.compile(
     r"://|\bwww\.|\d\.\d+\.\d|\w\.\w{2,}[/?]"
     r"|\w\.(?:com|net|org|edu|gov|info|biz|app|dev|xyz|top|site|online|shop|store|club|link|live"
@@ -77,7 +77,7 @@ def normalize_phone(text: str) -> str:
     # The parser would read letters as keypad digits or as an extension.
     if any(character.isalpha() for character in text):
         raise ValueError("phone must not contain letters")
-    # A number pasted after a typed calling code brings its own.
+    # A number pasted after a typed calling code can include a second calling code.
     _, plus_sign, digits = normalize_code(text).rpartition("+")
     try:
         number = phonenumbers.parse(plus_sign + digits, DEFAULT_PHONE_REGION)

@@ -33,7 +33,7 @@ class QuotedTrip:
 
 @dataclass(frozen=True, slots=True)
 class Track:
-    """What the driver's fixes show. It can be stored, and extended by later fixes."""
+    """State accumulated from the driver's fixes. It can be stored, and extended later."""
 
     # The newest fix that counted for distance_m; at first, the pickup.
     last_fix: Fix
@@ -86,11 +86,14 @@ async def estimate_progress(
     until: datetime,
     measure_route_m: MeasureRoute,
 ) -> TripProgress:
-    """Add the unobserved end of the trip to `track`: the route to the driver's newest fix,
-    then to `passenger_fixes`, then the time still silent at the quoted speed."""
+    """Add the unobserved end of the trip to `track`.
+
+    It consists of the route to the driver's newest fix, then to `passenger_fixes`, then the
+    remaining time without fixes at the quoted speed.
+    """
     last_fix, unobserved_m = track.last_fix, 0.0
     for fix in (track.newest_fix, *passenger_fixes):
-        if fix.at <= until and _can_end_silence(last_fix, fix):
+        if fix.at <= until and _is_valid_gap_end(last_fix, fix):
             if not is_jitter(last_fix, fix):
                 unobserved_m += await measure_route_m(last_fix.point, fix.point)
             last_fix = fix
@@ -100,15 +103,15 @@ async def estimate_progress(
         remaining_m = await _measure_remaining_m(
             trip, last_fix, track.distance_m + unobserved_m, measure_route_m
         )
-        silent_m = min(remaining_m, trip.speed_mps * (until - last_fix.at).total_seconds())
-        if silent_m > 0:
-            position = _interpolate_point(position, trip.drop, silent_m / remaining_m)
-            unobserved_m += silent_m
+        extrapolated_m = min(remaining_m, trip.speed_mps * (until - last_fix.at).total_seconds())
+        if extrapolated_m > 0:
+            position = _interpolate_point(position, trip.drop, extrapolated_m / remaining_m)
+            unobserved_m += extrapolated_m
 
     duration_s = (until - trip.started_at).total_seconds()
     distance_m = min(track.distance_m + unobserved_m, MAX_SPEED_KMH / 3.6 * duration_s)
     tracked_s = (track.last_moved_at - trip.started_at).total_seconds()
-    # A gap can hide a wait of any length, so the quoted speed bounds the tracked time too.
+    # A gap can contain a stop of any duration, so the quoted speed bounds the tracked time too.
     travel_s = min(tracked_s + unobserved_m / trip.speed_mps, distance_m / trip.speed_mps)
     return TripProgress(
         distance_m=round(distance_m),
@@ -119,14 +122,14 @@ async def estimate_progress(
     )
 
 
-def _can_end_silence(last_fix: Fix, fix: Fix) -> bool:
+def _is_valid_gap_end(last_fix: Fix, fix: Fix) -> bool:
     return is_gap(last_fix.at, fix.at) and is_usable(fix) and is_reachable(last_fix, fix)
 
 
 async def _measure_remaining_m(
     trip: QuotedTrip, last_fix: Fix, driven_m: float, measure_route_m: MeasureRoute
 ) -> float:
-    # Only the quote knows the part that was driven towards the previous drop after last_fix.
+    # Only the quote includes the distance driven towards the previous drop after last_fix.
     if trip.destination_changed_at and is_gap(last_fix.at, trip.destination_changed_at):
         return max(0, trip.distance_m - driven_m)
     return await measure_route_m(last_fix.point, trip.drop)

@@ -23,15 +23,15 @@ class User(Base):
     name: Mapped[str]
     role: Mapped[Role]
     status: Mapped[UserStatus] = mapped_column(default=UserStatus.ACTIVE)
-    # For her SMS, those to her emergency contact, and the pages that she shares.
+    # The language of SMS to the user and the emergency contact, and of shared trip pages.
     language: Mapped[Language] = mapped_column(
         default=Language.ENGLISH, server_default=Language.ENGLISH.value
     )
     suspension_reason: Mapped[str | None]
     suspended_at: Mapped[datetime | None]
-    # True from an automatic suspension until an operator upholds or lifts it.
+    # True from an automatic suspension until an operator upholds it or unsuspends the account.
     awaits_suspension_review: Mapped[bool] = mapped_column(default=False, server_default="false")
-    # When the last suspension was lifted.
+    # When the account was last unsuspended.
     restored_at: Mapped[datetime | None]
     booking_paused_until: Mapped[datetime | None]
     emergency_contact_name: Mapped[str | None]
@@ -82,7 +82,7 @@ class SavedPlace(Base):
 
 
 class AuthSession(Base):
-    """A signed-in device. It names a phone number, since a new number has no user yet."""
+    """A signed-in device. It references a phone number, since a new number has no user yet."""
 
     __tablename__ = "auth_sessions"
 

@@ -13,7 +13,7 @@ class AuditEntry(Base):
     id: Mapped[UuidPrimaryKey]
     operator_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     action: Mapped[str]
-    # The user whom the action concerns. Erasing her account clears `detail`.
+    # The subject of the action. Erasing that account clears `detail`.
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     detail: Mapped[str | None]
     at: Mapped[datetime]

@@ -33,7 +33,7 @@ class Vehicle(Base):
 
 
 class DriverProfile(Base):
-    """Exists once a driver has submitted her documents."""
+    """Created when a driver first submits documents."""
 
     __tablename__ = "driver_profiles"
     __table_args__ = (
@@ -43,7 +43,7 @@ class DriverProfile(Base):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     verification: Mapped[Verification]
-    # The name that passengers see: hers as it was at approval.
+    # The name that passengers see: `User.name` at the time of approval.
     verified_name: Mapped[str] = mapped_column(default="")
     # `User.name` when the documents were submitted or an operator last opened the application.
     last_read_name: Mapped[str | None]
@@ -95,7 +95,7 @@ class DriverProfile(Base):
 
 
 class DriverPosition(Base):
-    """A driver's newest ping. Apart from her profile, so that pings never wait for its lock."""
+    """A driver's newest ping. Separate from DriverProfile, so pings never wait for its lock."""
 
     __tablename__ = "driver_positions"
 

@@ -10,7 +10,7 @@ from vahini.models.base import Base, UuidPrimaryKey
 
 
 class Notice(Base):
-    """An entry in a user's inbox. The app chooses its words from `kind`."""
+    """An entry in a user's inbox. The app derives its text from `kind`."""
 
     __tablename__ = "notices"
     __table_args__ = (Index(None, "user_id", "created_at", "id"),)
@@ -32,18 +32,18 @@ Index("ix_notices_unread", Notice.user_id, postgresql_where=Notice.read_at.is_(N
 
 
 class OutboxMessage(Base):
-    """An SMS that waits to be sent. The row is deleted once it is sent, failed or stale."""
+    """A queued SMS. The row is deleted once it is sent, failed or stale."""
 
     __tablename__ = "outbox_messages"
 
     id: Mapped[UuidPrimaryKey]
-    # The user whom the text is about; `phone` can be someone else's.
+    # The subject of the SMS; `phone` can belong to a different person.
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     phone: Mapped[str]
     text: Mapped[str]
     # The account's own number, if `phone` is its emergency contact.
     sender_phone: Mapped[str | None]
-    # See SmsSubject. Null for a text that stays true.
+    # See SmsSubject. Null for an SMS that cannot become stale.
     subject_key: Mapped[str | None]
     subject_id: Mapped[UUID | None]
     priority: Mapped[int] = mapped_column(SmallInteger)
@@ -85,7 +85,7 @@ class ChatMessage(Base):
 
 
 class OpenSocket(Base):
-    """A user's socket. It counts only while its worker holds the lock `worker_key`."""
+    """A user's socket. The row is valid only while its worker holds the lock `worker_key`."""
 
     __tablename__ = "open_sockets"
 

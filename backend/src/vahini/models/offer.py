@@ -26,7 +26,7 @@ class Offer(Base):
 
 OFFER_OCCUPIES_DRIVER = Offer.status.in_(inline_values([OfferStatus.OPEN, OfferStatus.ACCEPTED]))
 
-# An offer stays accepted until the driver has collected, so this one index gives her at most
-# one open offer or one ride.
+# An offer stays accepted until collection ends, so this index limits a driver to one open offer or
+# one ride.
 Index("uq_offers_driver", Offer.driver_id, unique=True, postgresql_where=OFFER_OCCUPIES_DRIVER)
 Index("uq_offers_ride", Offer.ride_id, unique=True, postgresql_where=OFFER_OCCUPIES_DRIVER)

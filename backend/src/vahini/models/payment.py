@@ -31,7 +31,7 @@ class Payment(Base):
     amount: Mapped[Decimal]
     method: Mapped[PaymentMethod]
     status: Mapped[PaymentStatus]
-    # The attempt that the ride shows: the one that settled it, or else the latest.
+    # The attempt included in the ride's view: the one that settled the ride, or else the latest.
     is_current: Mapped[bool]
     # Opened when the trip ended, so it has the ride's payment method at that time.
     is_first_attempt: Mapped[bool] = mapped_column(server_default="false")
@@ -93,7 +93,7 @@ class PendingFee(Base):
 
 
 class Earning(Base):
-    """A line of a driver's ledger. Lines are only ever added."""
+    """An entry of a driver's append-only ledger."""
 
     __tablename__ = "earnings"
     __table_args__ = (Index(None, "driver_id", "at", "id"),)
@@ -117,12 +117,12 @@ class Refund(Base):
     id: Mapped[UuidPrimaryKey]
     passenger_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     ride_id: Mapped[UUID] = mapped_column(ForeignKey("rides.id"), index=True)
-    # The payment that brought the money in. It belongs to a later ride if that carried the fee.
+    # The payment being refunded. It belongs to a later ride if that ride carried the fee.
     payment_id: Mapped[UUID | None] = mapped_column(ForeignKey("payments.id"), index=True)
     reason: Mapped[RefundReason]
     amount: Mapped[Decimal]
     provider_ref: Mapped[str | None]
-    # Of the transfer that returned the money.
+    # The reference of the refund transfer.
     bank_reference: Mapped[str | None]
     created_at: Mapped[datetime]
     refunded_at: Mapped[datetime | None]

@@ -56,7 +56,7 @@ class MapPlaceWord(Base):
 
 
 class MapStreetPoint(Located, Base):
-    """One of the closely spaced points along a named street, for naming a pin."""
+    """One of the closely spaced points along a named street, for reverse geocoding."""
 
     __tablename__ = "map_street_points"
     __table_args__ = (

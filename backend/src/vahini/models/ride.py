@@ -76,7 +76,7 @@ class Ride(Base):
     )
 
     id: Mapped[UuidPrimaryKey]
-    # Rises with every published change, so that clients can ignore stale data.
+    # Incremented with every published change, so that clients can ignore stale data.
     version: Mapped[int] = mapped_column(default=0)
     status: Mapped[RideStatus]
     passenger_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
@@ -133,7 +133,7 @@ class Ride(Base):
     # When SOS and share links end. Not derived from completed_at, which can be backdated.
     safety_ends_at: Mapped[datetime | None]
 
-    # The most that cancelling the trip costs until held_fee_expires_at.
+    # The maximum cancellation fee until held_fee_expires_at.
     held_fee: Mapped[Decimal | None]
     held_fee_expires_at: Mapped[datetime | None]
     cancelled_by: Mapped[CancelledBy | None]

@@ -80,7 +80,7 @@ class Incident(Base):
     reporter_position: Mapped[Point | None] = mapped_column(TypedJson(Point))
     reporter_position_at: Mapped[datetime | None]
     was_raised_in_trip: Mapped[bool] = mapped_column(default=False)
-    # The place of the newest alarm.
+    # The location of the newest alarm.
     place_label: Mapped[str]
     contact_alert_status: Mapped[ContactAlertStatus] = mapped_column(
         default=ContactAlertStatus.NO_CONTACT
@@ -89,7 +89,7 @@ class Incident(Base):
     # When the newest alarm was raised, and when the server received it.
     raised_at: Mapped[datetime]
     received_at: Mapped[datetime]
-    # When to text operations, unless somebody has taken the incident by then.
+    # When to send operations an SMS if the incident is still unacknowledged.
     escalate_at: Mapped[datetime | None] = mapped_column(index=True)
     marked_safe_at: Mapped[datetime | None]
     resolved_at: Mapped[datetime | None]

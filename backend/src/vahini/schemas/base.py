@@ -7,7 +7,7 @@ Item = TypeVar("Item")
 
 
 class Schema(BaseModel):
-    """snake_case in Python, camelCase on the wire."""
+    """snake_case in Python, camelCase in JSON."""
 
     model_config = ConfigDict(
         alias_generator=to_camel,

@@ -10,7 +10,7 @@ from vahini.schemas.fields import ChatText
 
 
 class ChatMessageRequest(Schema):
-    """Exactly one of `text` and `preset`. Each reader sees a preset in her own language."""
+    """Exactly one of `text` and `preset`. The app translates a preset for each reader."""
 
     request_id: UUID = Field(default_factory=uuid4)
     text: ChatText | None = None

@@ -37,7 +37,7 @@ class VehicleView(Schema):
 
 
 class DriverProfileView(Schema):
-    # Null until she has submitted her documents.
+    # Null until the driver has submitted documents.
     verification: Verification | None
     submitted_at: datetime | None
     rejection_reason: str | None
@@ -78,6 +78,6 @@ class PastOfferView(Schema):
     drop_area: str
     fare: float
     payment_method: PaymentMethod
-    # Both are null unless she took the ride.
+    # Both are null unless the driver accepted the offer.
     ride_status: RideStatus | None
     payment_status: PaymentStatus | None

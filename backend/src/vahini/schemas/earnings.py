@@ -25,7 +25,7 @@ class WeekEarningsView(Schema):
     digital_amount: float
     fees_credited: float
     fees_collected: float
-    # digital_amount + fees_credited - fees_collected. Positive when the operator owes her.
+    # digital_amount + fees_credited - fees_collected. Positive when the operator owes the driver.
     balance: float
 
 

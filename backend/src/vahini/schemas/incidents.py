@@ -1,4 +1,4 @@
-"""Incidents as operations reads and handles them."""
+"""Incident views and requests for operations."""
 
 from datetime import datetime
 from typing import Annotated
@@ -81,7 +81,7 @@ class IncidentView(SosView):
     # The newest position that the reporter's own phone has sent.
     reporter_position: Coordinates | None
     reporter_location: LocationView | None
-    # The reporter's current place; once resolved, the place of the last alarm.
+    # The reporter's current location; once resolved, the location of the last alarm.
     place_label: str
 
 

@@ -18,7 +18,7 @@ class WorkloadView(Schema):
     open_report_count: int
     due_refund_count: int
     unresolved_incident_count: int
-    # SOS and urgent incidents that nobody has taken: the alarm sounds while this is above 0.
+    # Unacknowledged SOS and urgent incidents: the alarm sounds while this is above 0.
     untaken_urgent_incident_count: int
 
 
@@ -39,7 +39,7 @@ class AccountView(AccountSummaryView):
     # The other accounts with the same phone number that are not erased, newest first.
     linked_accounts: list[AccountSummaryView]
     sign_in_locked_until: datetime | None
-    # Her rides with that reason are at /ops/users/{id}/rides?cancelCause=no_woman_traveller.
+    # The matching rides are at /ops/users/{id}/rides?cancelCause=no_woman_traveller.
     no_woman_traveller_count: int
 
 

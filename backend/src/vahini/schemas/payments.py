@@ -93,7 +93,7 @@ class RideRefundView(Schema):
     amount: float
     created_at: datetime
     refunded_at: datetime | None
-    # Of the transfer that returned the money.
+    # The reference of the refund transfer.
     bank_reference: str | None
 
 

@@ -45,7 +45,7 @@ class SavedPlaceRequest(Schema):
     """Saving a home or a work place replaces the earlier one."""
 
     kind: SavedPlaceKind
-    # Her own name for a place of kind `other`.
+    # The passenger's label for a place of kind `other`.
     name: ShortName | None = None
     place: PlaceInput
 

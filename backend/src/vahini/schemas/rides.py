@@ -41,18 +41,18 @@ class CancellationRequest(Schema):
     reason: CancelCause | Literal[CancelReason.LATE_PASSENGER] | None = None
     # The fee that the passenger was shown. A higher one is refused with `fee_changed`.
     accepted_fee: Annotated[Decimal, Field(ge=0)] | None = None
-    # The passenger's own position, for a trip whose driver is silent.
+    # The passenger's position, used when the driver's pings are missing.
     position: Ping | None = None
 
 
 class DestinationQuoteRequest(Schema):
     drop: PlaceInput
-    # The passenger's own position, for a trip whose driver is silent.
+    # The passenger's position, used when the driver's pings are missing.
     position: Ping | None = None
 
 
 class DestinationQuoteView(RouteView):
-    """The whole trip: what has been driven, plus the route from there to `drop`."""
+    """The whole trip: the driven distance plus the remaining route to `drop`."""
 
     id: UUID
     drop: Place
@@ -77,7 +77,7 @@ class TripCompletionRequest(Schema):
 
 
 class CompletionQuoteView(Schema):
-    """What completing the trip from operations would bill now."""
+    """The current fare if operations completes the trip."""
 
     fare: float
     carried_fee: float
@@ -192,7 +192,7 @@ class RideView(Schema):
     cancellation_credit: CancellationCreditView | None
     rating: RatingView | None
 
-    # What the passenger's cancelling would cost now; on a cancelled ride, what it cost.
+    # The passenger's current cancellation fee; on a cancelled ride, the fee that was charged.
     cancellation_fee: float
     free_cancellation_until: datetime | None
     # The fee once the free period has ended.

@@ -23,7 +23,7 @@ class SafeAnswerRequest(Schema):
 
 
 class SosView(Schema):
-    """`status=acknowledged` means that the safety team has seen it."""
+    """`status=acknowledged` means that an operator has acknowledged the incident."""
 
     id: UUID
     # Null for a driver without a ride.
@@ -49,7 +49,7 @@ class SafetyStateView(Schema):
 
 
 class LocationView(Coordinates):
-    """Where a person is, as far as the server knows. `at` is null for a booked stop."""
+    """A person's last known location. `at` is null for a booked stop."""
 
     label: str
     source: LocationSource

@@ -18,7 +18,7 @@ class VehicleInput(Schema):
 
 
 class ReviewRequest(Schema):
-    # The submission that was reviewed. If she has submitted again since, the decision is refused.
+    # The reviewed submission. The decision is rejected if a newer submission exists.
     submitted_at: AwareDatetime | None = None
     # The status that the reviewer saw. Only `rejected` lets an approval reverse a rejection.
     verification: Verification | None = None
@@ -35,7 +35,7 @@ class ApprovalRequest(ReviewRequest):
 
 class RejectionRequest(ReviewRequest):
     reason: Reason
-    # What she must submit again. `registration` covers the vehicle's details.
+    # The parts that the driver must resubmit. `registration` covers the vehicle's details.
     parts: Annotated[
         set[DocumentPart], Field(min_length=1, default_factory=lambda: {*DocumentPart})
     ]

@@ -10,7 +10,7 @@ import { Notice } from '../ui/Notice';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 
-/** What she agrees to by booking. `maximumFare` excludes `carriedFee`. */
+/** The terms that the passenger accepts by booking. `maximumFare` excludes `carriedFee`. */
 export function FareTerms({ maximumFare, carriedFee, carriedFeeSince, onOpenFees }) {
   const { t } = useTranslation();
   const hasCarriedFee = carriedFee > 0;
@@ -35,7 +35,9 @@ export function FareTerms({ maximumFare, carriedFee, carriedFeeSince, onOpenFees
   );
 }
 
-/** As tall as FareTerms without a fee, so that the sheet stays still when the quote arrives. */
+/**
+ * Same height as FareTerms without a fee, so that the sheet does not resize when the quote loads.
+ */
 export function FareTermsSkeleton() {
   return <Skeleton height={sizes.pill} style={styles.skeleton} />;
 }

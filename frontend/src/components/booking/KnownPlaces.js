@@ -2,17 +2,16 @@ import { Fragment } from 'react';
 
 import { formatDistance } from '../../utils/format';
 import { calculateDistanceM } from '../../utils/geo';
-import { getDistinctArea } from '../../utils/place';
-import { getSavedPlaceName, PLACE_KIND_ICONS } from '../../utils/savedPlace';
+import { getDistinctArea, getSavedPlaceName, PLACE_KIND_ICONS } from '../../utils/place';
+import { ListRow } from '../ui/controls/ListRow';
 import { Divider } from '../ui/Divider';
-import { ListRow } from '../ui/ListRow';
 
 function describeRecentPlace(place, origin) {
   const distance = origin && formatDistance(calculateDistanceM(origin, place));
   return [getDistinctArea(place), distance].filter(Boolean).join(' · ');
 }
 
-/** Rows for her saved places, then for her recent destinations with their distance from `origin`. */
+/** Rows for saved places, then for recent destinations with their distance from `origin`. */
 export function KnownPlaces({ savedPlaces = [], recentPlaces, origin, onSelect }) {
   const rows = [
     ...savedPlaces.map((savedPlace) => ({

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { getDistinctArea } from '../../utils/place';
 import { Card } from '../ui/Card';
+import { TextLink } from '../ui/controls/TextLink';
 import { StopMarker } from '../ui/StopMarker';
 import { Text } from '../ui/Text';
-import { TextLink } from '../ui/TextLink';
 
 /**
  * The address under the pin; `place` is null while it loads. The card always has two lines,

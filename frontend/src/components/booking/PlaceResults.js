@@ -6,9 +6,9 @@ import { formatDistance } from '../../utils/format';
 import { getDistinctArea } from '../../utils/place';
 import { splitByMatches } from '../../utils/searchHighlight';
 import { MapCredit } from '../map/MapCredit';
+import { ListRow } from '../ui/controls/ListRow';
 import { Divider } from '../ui/Divider';
 import { ErrorState } from '../ui/ErrorState';
-import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { Skeleton, SkeletonRows } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
@@ -20,7 +20,7 @@ export function PlaceResults({ searchText, query, onSelect }) {
   if (searchText.trim() === '') {
     return <Notice icon="search" message={t('booking.search.hint')} />;
   }
-  // An error or an empty result of earlier text says nothing about `searchText`.
+  // An error or empty result for a previous query does not apply to `searchText`.
   if (query.isPending || (query.isOutdated && !query.data?.length)) {
     return <SkeletonRows />;
   }
@@ -60,7 +60,7 @@ export function PlaceResults({ searchText, query, onSelect }) {
   );
 }
 
-/** Keeps its height while hidden, so that no row moves under a finger. */
+/** Keeps its height while hidden, to prevent a layout shift during a press. */
 function LoadingBar({ isVisible }) {
   const { t } = useTranslation();
   return (

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../theme';
-import { getSavedPlaceName, PLACE_KIND_ICONS, UNIQUE_PLACE_KINDS } from '../../utils/savedPlace';
+import { getSavedPlaceName, PLACE_KIND_ICONS, UNIQUE_PLACE_KINDS } from '../../utils/place';
 import { Card } from '../ui/Card';
 import { IconCircle } from '../ui/IconCircle';
 import { Skeleton } from '../ui/Skeleton';

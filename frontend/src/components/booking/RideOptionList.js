@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../theme';
 import { formatDuration, formatRupees } from '../../utils/format';
-import { getPickupEta } from '../../utils/ride/pickupEta';
+import { getPickupEta } from '../../utils/ride/pickup';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { useIsShortScreen } from '../ui/layout/useIsShortScreen';
 import { Skeleton, SkeletonRows } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
-import { useIsShortScreen } from '../ui/useIsShortScreen';
 import { VehicleImage } from '../ui/VehicleImage';
 
 const TILE_HEIGHT = 108;

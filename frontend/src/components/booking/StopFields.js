@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing } from '../../theme';
 import { MAX_QUERY_LENGTH } from '../../utils/place';
+import { fieldStyles } from '../ui/controls/fieldStyles';
+import { FramedInput } from '../ui/controls/FramedInput';
+import { Touchable } from '../ui/controls/Touchable';
 import { Divider } from '../ui/Divider';
-import { fieldStyles } from '../ui/fieldStyles';
-import { FramedInput } from '../ui/FramedInput';
 import { Icon } from '../ui/Icon';
 import { StopMarker } from '../ui/StopMarker';
-import { Touchable } from '../ui/Touchable';
 
 const FIELDS = ['pickup', 'drop'];
 

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../theme';
+import { Touchable } from '../ui/controls/Touchable';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 
 export function WhereToButton({ onPress }) {
   const { t } = useTranslation();

@@ -18,7 +18,7 @@ const THUMBNAIL_PADDING = { top: 28, right: 28, bottom: 28, left: 28 };
 const LABELLED_THUMBNAIL_PADDING = { top: 72, right: 148, bottom: 72, left: 104 };
 // Room for a marker's label, which is drawn above it.
 const MARKER_PADDING = { top: 72, right: 88, bottom: 36, left: 88 };
-// Keeps a label below a floating Back button, on a map that is tall enough to spare the room.
+// Keeps a label below a floating Back button, on a map of at least TALL_MAP_MIN_HEIGHT.
 const TALL_MAP_TOP_PADDING = 108;
 const LOWER_LABEL_BOTTOM_PADDING = 60;
 const OUTER_LABEL_PADDING = { right: 112, bottom: 76, left: 112 };

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatRupees } from '../../utils/format';
-import { Button } from '../ui/Button';
+import { Button } from '../ui/controls/Button';
 import { Notice } from '../ui/Notice';
 
 /** `payment` is the result of useRidePayment or useFeePayment. */

@@ -1,10 +1,10 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../theme';
+import { Touchable } from '../ui/controls/Touchable';
 import { CountBadge } from '../ui/CountBadge';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 
 /** Divides its width equally among its RowAction children. */
 export function ActionRow({ children }) {

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../theme';
-import { formatDistance, formatRupees } from '../../utils/format';
-import { preventWrapping } from '../../utils/preventWrapping';
+import { formatDistance, formatRupees, preventWrapping } from '../../utils/format';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatRouteSummary, formatTime } from '../../utils/format';
 import { Timeline } from './Timeline';
 
-/** What happened when. Both stops always appear; an event appears only if it took place. */
+/** The ride's events in time order. Both stops always appear; an event only if it occurred. */
 export function RideTimeline({ ride }) {
   const { t } = useTranslation();
   const { status, statusTimes, pickup, drop, drivenDistanceM, drivenDurationS } = ride;

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../theme';
+import { Touchable } from '../ui/controls/Touchable';
 import { Icon } from '../ui/Icon';
-import { Touchable } from '../ui/Touchable';
 
 const STAR_COUNTS = [1, 2, 3, 4, 5];
 

@@ -24,6 +24,6 @@ export function VehicleIdentity({ plate, description, rideType }) {
 const styles = StyleSheet.create({
   identity: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  // The image takes what the plate leaves, so that large text never truncates the plate.
+  // The image shrinks to the remaining width, so that large text never truncates the plate.
   image: { flex: 1, maxWidth: sizes.vehicleImage, marginLeft: 'auto', marginVertical: -spacing.xs },
 });

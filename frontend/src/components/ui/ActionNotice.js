@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../theme';
+import { TextLink } from './controls/TextLink';
 import { Notice } from './Notice';
-import { TextLink } from './TextLink';
 import { tones } from './tones';
 
 /** A tinted `Notice` with one link below its message. */

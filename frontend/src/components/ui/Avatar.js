@@ -20,7 +20,7 @@ export function Avatar({ name, source, size = sizes.avatarSmall, isVerified = fa
       {source && (
         <Image
           source={source}
-          // A driver's photo must not stay on the passenger's phone.
+          // A driver's photo must not be cached on the passenger's device.
           cachePolicy="memory"
           style={[StyleSheet.absoluteFill, styles.photo]}
         />

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../theme';
-import { fieldStyles } from './fieldStyles';
-import { Touchable } from './Touchable';
+import { fieldStyles } from './controls/fieldStyles';
+import { Touchable } from './controls/Touchable';
 
 export function Card({ isSelected = false, isMuted = false, style, ...containerProps }) {
   const Container = containerProps.onPress ? Touchable : View;

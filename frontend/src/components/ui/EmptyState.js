@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../theme';
-import { Button } from './Button';
+import { Button } from './controls/Button';
 import { Illustration } from './Illustration';
 import { Text } from './Text';
 

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { Card } from './Card';
+import { TextLink } from './controls/TextLink';
 import { EmptyState } from './EmptyState';
 import { Text } from './Text';
-import { TextLink } from './TextLink';
 
 /** A failed request with a retry. `isCompact` fits it inside a sheet or below a list. */
 export function ErrorState({ title, message, onRetry, isCompact = false }) {

@@ -4,7 +4,7 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, MAX_FONT_SCALE, motion, radii, shadows, sizes, spacing } from '../../theme';
-import { IconButton } from './IconButton';
+import { IconButton } from './controls/IconButton';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 import { useLiveRegionFallback } from './useAnnouncement';

@@ -10,7 +10,10 @@ import { EmergencyCallButton } from '../support/EmergencyCallButton';
 
 const PICKUP_STATUSES = ['matched', 'arriving', 'arrived'];
 
-/** Replaces a screen that failed to render. It reads little of the ride, which may be the cause. */
+/**
+ * Replaces a screen that failed to render. It reads few ride fields, since the ride data may have
+ * caused the error.
+ */
 export function CrashScreen({ resetErrorBoundary }) {
   const { t } = useTranslation();
   const ride = useCurrentRide();

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, Button, Card, Illustration, Logo, Screen, Text } from '../../components/ui';
-import { useIsShortScreen } from '../../components/ui/useIsShortScreen';
+import { useIsShortScreen } from '../../components/ui/layout/useIsShortScreen';
 import { useUser } from '../../stores/sessionStore';
 import { sizes, spacing } from '../../theme';
 import { formatDateTime } from '../../utils/format';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { TextLink } from '../../components/ui';
-import { useEmergencyCall } from '../../hooks/safety/useSosTrigger';
+import { useEmergencyCall } from '../../hooks/safety/useEmergencyCall';
 
 export function EmergencyCallLink() {
   const { t } = useTranslation();

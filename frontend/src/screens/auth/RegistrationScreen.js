@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button, ConfirmSheet, Notice, Text, TextField } from '../../components/ui';
-import { useHardwareBack } from '../../components/ui/useHardwareBack';
+import { useHardwareBack } from '../../components/ui/layout/useHardwareBack';
 import { useRegistrationForm } from '../../hooks/session/useRegistrationForm';
 import { signOut, useSessionStore } from '../../stores/sessionStore';
 import { spacing } from '../../theme';

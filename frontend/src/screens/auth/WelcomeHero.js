@@ -10,7 +10,7 @@ const MIN_PICTURE_HEIGHT = 168;
 // Below this width the city does not fit between the logo and the language control.
 const MIN_WIDTH_WITH_CITY = 390;
 
-/** Takes the height that the form leaves, so the keyboard displaces the picture and not the form. */
+/** Fills the remaining height, so the keyboard shrinks the image and not the form. */
 export function WelcomeHero({ cityName }) {
   const insets = useSafeAreaInsets();
   const { width, fontScale } = useWindowDimensions();

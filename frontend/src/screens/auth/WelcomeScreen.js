@@ -5,9 +5,9 @@ import { Trans, useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, Icon, Text, TextField, Touchable } from '../../components/ui';
-import { fieldStyles } from '../../components/ui/fieldStyles';
-import { useBottomPadding } from '../../components/ui/useBottomPadding';
-import { useIsShortScreen } from '../../components/ui/useIsShortScreen';
+import { fieldStyles } from '../../components/ui/controls/fieldStyles';
+import { useBottomPadding } from '../../components/ui/layout/useBottomPadding';
+import { useIsShortScreen } from '../../components/ui/layout/useIsShortScreen';
 import { useConfig } from '../../hooks/common/useConfig';
 import { usePhoneForm } from '../../hooks/session/useSignIn';
 import { colors, radii, sizes, spacing } from '../../theme';

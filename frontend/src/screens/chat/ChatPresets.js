@@ -17,7 +17,7 @@ const PRESETS_BY_ROLE = {
   ],
 };
 
-/** Phrases that one tap sends. */
+/** Preset messages, each sent with one press. */
 export function ChatPresets({ rideId, userRole }) {
   const { t } = useTranslation();
   const { sendPreset, pendingPreset, sendError } = useChatPresets(rideId);

@@ -1,15 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ErrorState, IconButton, Screen, Text } from '../../components/ui';
+import { MessageComposer } from '../../components/ui/controls/MessageComposer';
+import { ThreadScrollView } from '../../components/ui/layout/ThreadScrollView';
 import { MessageBubble } from '../../components/ui/MessageBubble';
-import { MessageComposer } from '../../components/ui/MessageComposer';
-import { ThreadScrollView } from '../../components/ui/ThreadScrollView';
-import {
-  useCallAction,
-  useChatForm,
-  useChatMessages,
-  useMarkChatRead,
-} from '../../hooks/chat/useChat';
+import { useChatForm, useChatMessages, useMarkChatRead } from '../../hooks/chat/useChat';
+import { useCallAction } from '../../hooks/chat/useContactActions';
 import { useUser } from '../../stores/sessionStore';
 import { getChatText, getOtherPartyName } from '../../utils/chat/chatText';
 import { getErrorMessage } from '../../utils/errorMessage';

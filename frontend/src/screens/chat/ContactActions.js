@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RowAction } from '../../components/ride/ActionRow';
 import { IconButton } from '../../components/ui';
-import { useCallAction, useMessageAction } from '../../hooks/chat/useChat';
+import { useCallAction, useMessageAction } from '../../hooks/chat/useContactActions';
 import { spacing } from '../../theme';
 
 /** Call and Message, as children of an ActionRow. */

@@ -7,7 +7,7 @@ import { useLiveRegionFallback } from '../../components/ui/useAnnouncement';
 import { useOfferResponse } from '../../hooks/driver/useOffer';
 import { spacing } from '../../theme';
 import { formatDistance, formatDuration, formatRupees } from '../../utils/format';
-import { isPickupNearby } from '../../utils/ride/pickupDistance';
+import { isPickupNearby } from '../../utils/ride/pickup';
 import { RecentRideSosButton } from '../safety/SosButton';
 import { OwnPositionMap } from './OwnPositionMap';
 

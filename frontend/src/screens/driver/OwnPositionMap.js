@@ -4,7 +4,7 @@ import { useOwnPosition } from '../../hooks/driver/useOwnPosition';
 // The camera centres this far north of the vehicle, which moves it below the floating header.
 const CAMERA_OFFSET_DEGREES = 0.0018;
 
-/** Follows the driver's vehicle, so it takes no gestures. */
+/** The camera tracks the driver's vehicle, so gestures are disabled. */
 export function OwnPositionMap({ isAvailable, bottomInset }) {
   const position = useOwnPosition();
   return (

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Divider, Text } from '../../components/ui';
 import { useOwnProgress } from '../../hooks/driver/useOwnPosition';
-import { useArrival } from '../../hooks/ride/useRouteProgress';
+import { useArrival } from '../../hooks/driver/useTripSteps';
 import { spacing } from '../../theme';
 import { formatDistance, formatRouteSummary } from '../../utils/format';
-import { isPickupNearby } from '../../utils/ride/pickupDistance';
+import { isPickupNearby } from '../../utils/ride/pickup';
 import { DrivingLayout } from './ride/DrivingLayout';
 
 export function PickupScreen({ ride }) {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, CodeInput, Notice, Screen, Text } from '../../components/ui';
-import { useIsShortScreen } from '../../components/ui/useIsShortScreen';
+import { useIsShortScreen } from '../../components/ui/layout/useIsShortScreen';
 import { RIDE_CODE_LENGTH, useRideCodeForm } from '../../hooks/driver/useTripSteps';
 import { spacing } from '../../theme';
 import { formatCountdown } from '../../utils/format';

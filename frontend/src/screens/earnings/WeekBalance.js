@@ -8,7 +8,7 @@ import { sizes, spacing } from '../../theme';
 import { formatRupees } from '../../utils/format';
 import { formatWeekRange, getCreditor } from '../../utils/payment/earnings';
 
-/** The balance with the operator. Pressing it shows how it adds up. */
+/** The balance with the operator. A press shows its breakdown. */
 export function WeekBalance({ week }) {
   const { t } = useTranslation();
   const { role } = useUser();

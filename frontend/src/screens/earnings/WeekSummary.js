@@ -13,7 +13,7 @@ import { WeekCardSkeleton, WeekTotalSkeleton } from './WeekSkeleton';
 
 const RECENT_WEEKS = [0, 1];
 
-/** A week as the driver and operations both see it. `earnings` is a result of useWeekEarnings. */
+/** The weekly summary for the driver and operations. `earnings` is a result of useWeekEarnings. */
 export function WeekSummary({ earnings }) {
   const { t } = useTranslation();
   const { query, weeksAgo, selectWeek, selectedDay, selectDate } = earnings;

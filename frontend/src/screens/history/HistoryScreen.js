@@ -15,7 +15,7 @@ import { InboxBell } from '../inbox/InboxBell';
 const FILTERS = ['all', 'completed', 'cancelled'];
 const GROUP_REFRESH_MS = 60_000;
 
-/** A passenger's tab. A driver opens it from Earnings, on top of her tabs. */
+/** A tab for passengers, and a stack screen that drivers open from Earnings. */
 export function HistoryScreen({ navigation }) {
   const { t } = useTranslation();
   const isDriver = useUser().role === 'driver';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, FilterPills, Screen } from '../../components/ui';
 import { useSingleSelection } from '../../hooks/common/useSelection';
-import { useAccountRecord } from '../../hooks/operations/useOperationsData';
+import { useAccountRecord } from '../../hooks/operations/useOperationsQueries';
 import { spacing } from '../../theme';
 import { AccountFeeList } from './accounts/AccountFeeList';
 import { AccountRideList } from './accounts/AccountRideList';

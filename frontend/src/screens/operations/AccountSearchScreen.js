@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Divider, EmptyState, FilterPills, PagedList, TextField } from '../../components/ui';
 import { useSingleSelection } from '../../hooks/common/useSelection';
-import { useAccountSearch, useWorkload } from '../../hooks/operations/useOperationsData';
+import { useAccountSearch, useWorkload } from '../../hooks/operations/useOperationsQueries';
 import { getErrorMessage } from '../../utils/errorMessage';
-import { formatFilterLabel } from '../../utils/filterLabel';
-import { formatPlate } from '../../utils/format';
+import { formatFilterLabel, formatPlate } from '../../utils/format';
 import { formatPhone } from '../../utils/phone';
 import { hasDifferentVerifiedName } from './accounts/verifiedName';
 import { ConsoleScreen } from './ConsoleScreen';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Screen, Text } from '../../components/ui';
-import { useDriverWeekEarnings } from '../../hooks/operations/useOperationsData';
+import { useDriverWeekEarnings } from '../../hooks/operations/useOperationsQueries';
 import { WeekSummary } from '../earnings/WeekSummary';
 
 export function DriverEarningsScreen({ navigation, route }) {

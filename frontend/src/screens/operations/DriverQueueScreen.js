@@ -18,7 +18,7 @@ export function DriverQueueScreen({ navigation }) {
   function renderApplication({ item: { id, name, vehicle, submittedAt } }) {
     const vehicleLine = `${t(`common.rideType.${vehicle.type}`)} · ${formatPlate(vehicle.plate)}`;
     const timeLine = t('review.appliedAt', { time: formatDateAndTime(submittedAt) });
-    // The row shows initials: each fetch of her selfie would be logged as a document view.
+    // The row shows initials: each fetch of the selfie would be logged as a document view.
     return (
       <ListRow
         leading={<Avatar name={name} />}

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, FilterPills, PagedList } from '../../components/ui';
 import { useSingleSelection } from '../../hooks/common/useSelection';
 import { useIncidents } from '../../hooks/operations/useIncidents';
-import { useWorkload } from '../../hooks/operations/useOperationsData';
+import { useWorkload } from '../../hooks/operations/useOperationsQueries';
 import { getErrorMessage } from '../../utils/errorMessage';
-import { formatFilterLabel } from '../../utils/filterLabel';
+import { formatFilterLabel } from '../../utils/format';
 import { ConsoleScreen } from './ConsoleScreen';
 import { IncidentCard } from './incidents/IncidentCard';
 

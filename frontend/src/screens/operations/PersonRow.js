@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Avatar, ListRow } from '../../components/ui';
 import { StatusBadge } from './StatusBadge';
 
-/** Opens her account. A `status` other than 'active' is shown as a badge. */
+/** Opens the user's account. A `status` other than 'active' is shown as a badge. */
 export function PersonRow({ person: { id, name, status = 'active' }, subtitle, style }) {
   const navigation = useNavigation();
   return (

@@ -2,9 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, FilterPills, PagedList } from '../../components/ui';
 import { useSingleSelection } from '../../hooks/common/useSelection';
-import { useActiveRides, useRefunds, useWorkload } from '../../hooks/operations/useOperationsData';
+import {
+  useActiveRides,
+  useRefunds,
+  useWorkload,
+} from '../../hooks/operations/useOperationsQueries';
 import { getErrorMessage } from '../../utils/errorMessage';
-import { formatFilterLabel } from '../../utils/filterLabel';
+import { formatFilterLabel } from '../../utils/format';
 import { ConsoleScreen } from './ConsoleScreen';
 import { ActiveRideCard } from './rides/ActiveRideCard';
 import { RefundCard } from './rides/RefundCard';

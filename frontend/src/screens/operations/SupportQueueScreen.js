@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useWorkload } from '../../hooks/operations/useOperationsData';
+import { useWorkload } from '../../hooks/operations/useOperationsQueries';
 import { getDevice } from '../../services/device';
 import { ConsoleScreen } from './ConsoleScreen';
 import { QueueSwitch } from './QueueSwitch';

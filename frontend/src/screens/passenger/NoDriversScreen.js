@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RideMap } from '../../components/map/RideMap';
 import { RideTypeRow } from '../../components/ride/RideTypeRow';
 import { Button, Card, Illustration, MapScreen, Skeleton, Text } from '../../components/ui';
-import { useIsShortScreen } from '../../components/ui/useIsShortScreen';
+import { useIsShortScreen } from '../../components/ui/layout/useIsShortScreen';
 import { useRebooking } from '../../hooks/booking/useRideBooking';
 import { useConfig } from '../../hooks/common/useConfig';
 import { radii, sizes, spacing } from '../../theme';

@@ -8,8 +8,7 @@ import { useRidePayment } from '../../hooks/payment/useRidePayment';
 import { useRatingForm } from '../../hooks/ride/useRatingForm';
 import { dismissRide } from '../../stores/rideStore';
 import { sizes, spacing } from '../../theme';
-import { formatRouteSummary, formatRupees } from '../../utils/format';
-import { preventWrapping } from '../../utils/preventWrapping';
+import { formatRouteSummary, formatRupees, preventWrapping } from '../../utils/format';
 import { RatingFields } from '../ride/RatingFields';
 import { SosButton } from '../safety/SosButton';
 import { StopSharingNotice } from '../safety/StopSharingNotice';
@@ -71,6 +70,6 @@ function FinalFare({ ride }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  // The image takes what the amount leaves, so that the amount never wraps.
+  // The image shrinks to the remaining width, so that the amount never wraps.
   image: { flex: 1, maxWidth: sizes.vehicleImageLarge, marginLeft: 'auto' },
 });

@@ -18,7 +18,7 @@ export function PinPickerScreen({ navigation, route }) {
   }
 
   function confirmPlace(place) {
-    // Leave first, so that Back from the next screen does not return to the pin.
+    // Close this screen first, so that Back from the next screen does not return to the pin.
     navigation.goBack();
     selectStop(field, place);
   }

@@ -6,12 +6,13 @@ import { KnownPlaces } from '../../components/booking/KnownPlaces';
 import { PlaceResults } from '../../components/booking/PlaceResults';
 import { StopFields } from '../../components/booking/StopFields';
 import { Pill, Screen } from '../../components/ui';
+import { usePickupSync } from '../../hooks/booking/usePickupSync';
 import { usePlaceSearch } from '../../hooks/booking/usePlaces';
-import { usePickupSync, useStopSelection } from '../../hooks/booking/useStopSelection';
+import { useStopSelection } from '../../hooks/booking/useStopSelection';
 import { useRecentPlaces, useSavedPlaces } from '../../hooks/profile/useSavedPlaces';
 import { useBookingStore } from '../../stores/bookingStore';
 import { spacing } from '../../theme';
-import { getSavedPlaceName, PLACE_KIND_ICONS } from '../../utils/savedPlace';
+import { getSavedPlaceName, PLACE_KIND_ICONS } from '../../utils/place';
 
 /** The route parameter `field` ('pickup' or 'drop') is the stop that is being chosen. */
 export function PlaceSearchScreen({ navigation, route }) {

@@ -6,8 +6,8 @@ import { RideOptionList, RideOptionSkeleton } from '../../components/booking/Rid
 import { RouteBar } from '../../components/booking/RouteBar';
 import { RideMap } from '../../components/map/RideMap';
 import { Button, ErrorState, MapScreen, Text } from '../../components/ui';
-import { BannerContext } from '../../components/ui/BannerContext';
-import { useIsShortScreen } from '../../components/ui/useIsShortScreen';
+import { BannerContext } from '../../components/ui/layout/BannerContext';
+import { useIsShortScreen } from '../../components/ui/layout/useIsShortScreen';
 import { useRideBooking } from '../../hooks/booking/useRideBooking';
 import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';

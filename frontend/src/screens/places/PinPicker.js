@@ -11,7 +11,9 @@ import { usePlaceAtPoint } from '../../hooks/booking/usePlaces';
 import { useConfig } from '../../hooks/common/useConfig';
 import { spacing } from '../../theme';
 
-/** A map under a fixed pin, which starts at `initialPlace`, `fallbackPoint` or her position. */
+/**
+ * A map under a fixed pin, which starts at `initialPlace`, `fallbackPoint` or the device position.
+ */
 export function PinPicker({
   field,
   title,
@@ -33,7 +35,7 @@ export function PinPicker({
   // The map refits when startPoint changes, so a position that arrives after a drag is ignored.
   const startPoint =
     drag?.startPoint ?? initialPlace ?? fallbackPoint ?? position ?? config?.cityCenter;
-  // A place that she has not moved keeps the name under which she chose it.
+  // Until the first drag, `initialPlace` keeps its label and is not reverse geocoded.
   const unmovedPlace = drag ? null : initialPlace;
   const lookup = usePlaceAtPoint(unmovedPlace ? null : (drag?.endPoint ?? startPoint));
   const place = unmovedPlace ?? lookup.place;

@@ -15,7 +15,7 @@ export function DriverIdentity({ user }) {
   return <Identity user={user} photo={selfie} isVerified={profile?.verification === 'approved'} />;
 }
 
-/** Empty until she has submitted her documents, which she does from Home. */
+/** Empty until the driver has submitted documents from Home. */
 export function DriverVehicle() {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -4,7 +4,7 @@ import { useDriverPreferences } from '../../hooks/driver/useDriverProfile';
 import { ProfileSection } from './ProfileSection';
 import { SwitchRow } from './SwitchRow';
 
-/** Empty until she has submitted her documents: she gets no requests before that. */
+/** Empty until the driver has submitted documents, which offers require. */
 export function DriverPreferences() {
   const { t } = useTranslation();
   const { profile, savePreferences, isSaving } = useDriverPreferences();

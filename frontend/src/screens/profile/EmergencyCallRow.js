@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { IconCircle, ListRow } from '../../components/ui';
-import { useEmergencyCall } from '../../hooks/safety/useSosTrigger';
+import { useEmergencyCall } from '../../hooks/safety/useEmergencyCall';
 import { ProfileSection } from './ProfileSection';
 
 export function EmergencyCallRow() {

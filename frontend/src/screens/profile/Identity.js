@@ -11,7 +11,7 @@ import {
   Text,
   TextField,
 } from '../../components/ui';
-import { useNameForm } from '../../hooks/profile/useProfileUpdate';
+import { useNameForm } from '../../hooks/profile/useNameForm';
 import { sizes, spacing } from '../../theme';
 import { formatPhone } from '../../utils/phone';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, Pill } from '../../components/ui';
-import { SheetButton } from '../../components/ui/SheetButton';
+import { SheetButton } from '../../components/ui/layout/SheetButton';
 import { LANGUAGES } from '../../utils/languages';
 import { LanguageSheet } from './LanguageSheet';
 

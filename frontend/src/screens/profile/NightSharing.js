@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Divider } from '../../components/ui';
 import { useConfig } from '../../hooks/common/useConfig';
-import { useNightSharing } from '../../hooks/profile/useEmergencyContactForm';
+import { useNightSharing } from '../../hooks/profile/useProfileUpdate';
 import { formatTime } from '../../utils/format';
 import { hasUnreachableContact } from '../../utils/safety/emergencyContact';
 import { SwitchRow } from './SwitchRow';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Divider, ListRow, Screen } from '../../components/ui';
-import { useProfileRefresh } from '../../hooks/profile/useProfileUpdate';
+import { refetchProfile } from '../../hooks/profile/useProfileUpdate';
 import { useUser } from '../../stores/sessionStore';
 import { InboxBell } from '../inbox/InboxBell';
 import { AccountActions } from './AccountActions';
@@ -18,7 +18,6 @@ import { SavedPlaceList } from './SavedPlaceList';
 export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useUser();
-  const refreshProfile = useProfileRefresh();
   const isOperator = user.role === 'ops';
 
   return (
@@ -26,7 +25,7 @@ export function ProfileScreen({ navigation }) {
       title={t('profile.title')}
       hasTabBar={!isOperator}
       onBack={isOperator ? navigation.goBack : undefined}
-      onRefresh={refreshProfile}
+      onRefresh={refetchProfile}
       headerRight={<InboxBell />}
     >
       {user.role === 'driver' ? <DriverIdentity user={user} /> : <Identity user={user} />}

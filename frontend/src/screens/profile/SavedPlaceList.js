@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Divider, ErrorState, ListRow, SkeletonRows } from '../../components/ui';
 import { useSavedPlaces } from '../../hooks/profile/useSavedPlaces';
-import { getSavedPlaceName, PLACE_KIND_ICONS, UNIQUE_PLACE_KINDS } from '../../utils/savedPlace';
+import { getSavedPlaceName, PLACE_KIND_ICONS, UNIQUE_PLACE_KINDS } from '../../utils/place';
 import { ProfileSection } from './ProfileSection';
 
 export function SavedPlaceList() {

@@ -18,8 +18,7 @@ import {
 import { useSavedPlaceForm } from '../../hooks/profile/useSavedPlaces';
 import { radii, sizes, spacing } from '../../theme';
 import { NAME_LENGTH } from '../../utils/personName';
-import { getDistinctArea } from '../../utils/place';
-import { getSavedPlaceName } from '../../utils/savedPlace';
+import { getDistinctArea, getSavedPlaceName } from '../../utils/place';
 import { AddressSearch } from '../places/AddressSearch';
 import { DiscardConfirmation } from './DiscardConfirmation';
 

@@ -2,8 +2,8 @@ import { useContext, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, MapScreen } from '../../components/ui';
-import { BannerContext } from '../../components/ui/BannerContext';
-import { useIsShortScreen } from '../../components/ui/useIsShortScreen';
+import { BannerContext } from '../../components/ui/layout/BannerContext';
+import { useIsShortScreen } from '../../components/ui/layout/useIsShortScreen';
 import { OfflinePill } from '../app/OfflinePill';
 import { SosButton } from '../safety/SosButton';
 

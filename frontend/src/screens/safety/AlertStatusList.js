@@ -20,7 +20,8 @@ const BADGES = {
 /** The app cannot know whether the emergency call connected, so that row has no badge. */
 export function AlertStatusList({ number, contactName, contactStatus, teamStatus }) {
   const { t } = useTranslation();
-  // A row that needs a press comes first: on a small phone the third row is below the fold.
+  // A row that requires a press comes first: on a small screen the third row is outside the
+  // viewport.
   const isLocationBlocked = ['denied', 'servicesOff'].includes(useSosTrackingStatus());
   const locationRow = (
     <>

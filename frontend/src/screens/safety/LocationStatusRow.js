@@ -5,7 +5,10 @@ import { useLocationPermissionRequest } from '../../hooks/booking/useCurrentPlac
 import { useSosTrackingStatus } from '../../hooks/safety/useActiveSos';
 import { refreshSosLocationAccess, requestSosLocationServices } from '../../stores/sosLifecycle';
 
-/** Says whether the phone's position reaches the server. If a setting prevents it, a press asks for it. */
+/**
+ * Shows whether the position reaches the server. If a setting blocks it, a press requests that
+ * setting.
+ */
 export function LocationStatusRow() {
   const { t } = useTranslation();
   const status = useSosTrackingStatus();

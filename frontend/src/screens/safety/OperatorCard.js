@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { VehicleIdentity } from '../../components/ride/VehicleIdentity';
 import { Card, Divider, Icon, Text } from '../../components/ui';
 import { spacing } from '../../theme';
-import { formatTime } from '../../utils/format';
-import { preventWrapping } from '../../utils/preventWrapping';
+import { formatTime, preventWrapping } from '../../utils/format';
 import { formatCoordinates } from '../../utils/safety/sos';
 
-/** What the user reads out to the emergency operator. Any of the props can be unknown. */
+/** The details to read to the emergency operator. Every prop is optional. */
 export function OperatorCard({ place, location, vehicle }) {
   const { t } = useTranslation();
   const coordinates = location && preventWrapping(formatCoordinates(location));

@@ -1,9 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SheetHeaderContext, SheetSuspensionContext } from '../../components/ui/SheetContext';
+import {
+  SheetHeaderContext,
+  SheetSuspensionContext,
+} from '../../components/ui/layout/SheetContext';
 import { useActiveSosAlert, useSosResolution } from '../../hooks/safety/useActiveSos';
 import { useVisibleSafetyCheck } from '../../hooks/safety/useSafetyCheck';
-import { useRideFreeSosRefetch } from '../../hooks/safety/useSosTrigger';
+import { useRideFreeSosRefetch } from '../../hooks/safety/useSosAvailability';
 import { useSafetyCheckStore } from '../../stores/safetyCheckStore';
 import { useSessionStore } from '../../stores/sessionStore';
 import { useSosStore } from '../../stores/sosStore';

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { SheetFrame } from '../../components/ui/SheetFrame';
+import { SheetFrame } from '../../components/ui/layout/SheetFrame';
+import { useHardwareBack } from '../../components/ui/layout/useHardwareBack';
 import { useAnnouncement } from '../../components/ui/useAnnouncement';
-import { useHardwareBack } from '../../components/ui/useHardwareBack';
 
 /** Not a Modal: iOS refuses to present one while another is open or still closing. */
 export function SafetySheet({ title, footer, onClose, children }) {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/ui';
 import { useActiveSosAlert } from '../../hooks/safety/useActiveSos';
-import { useSosAvailability } from '../../hooks/safety/useSosTrigger';
+import { useSosAvailability } from '../../hooks/safety/useSosAvailability';
 import { useCurrentRide } from '../../stores/rideStore';
 import { openSosScreen, requestSosConfirmation } from '../../stores/sosStore';
 import { radii } from '../../theme';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, IconButton, Text } from '../../components/ui';
+import { useIsShortScreen } from '../../components/ui/layout/useIsShortScreen';
 import { useAnnouncement } from '../../components/ui/useAnnouncement';
-import { useIsShortScreen } from '../../components/ui/useIsShortScreen';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { formatTime } from '../../utils/format';
 

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, ConfirmSheet } from '../../components/ui';
-import { PinnedFooter } from '../../components/ui/PinnedFooter';
-import { useBottomPadding } from '../../components/ui/useBottomPadding';
-import { useHardwareBack } from '../../components/ui/useHardwareBack';
-import { useScrollOverflow } from '../../components/ui/useScrollOverflow';
+import { PinnedFooter } from '../../components/ui/layout/PinnedFooter';
+import { useBottomPadding } from '../../components/ui/layout/useBottomPadding';
+import { useHardwareBack } from '../../components/ui/layout/useHardwareBack';
+import { useScrollOverflow } from '../../components/ui/layout/useScrollOverflow';
 import { useActiveSos } from '../../hooks/safety/useActiveSos';
-import { useEmergencyCall } from '../../hooks/safety/useSosTrigger';
+import { useEmergencyCall } from '../../hooks/safety/useEmergencyCall';
 import { closeSosScreen, markSafe } from '../../stores/sosStore';
 import { colors, spacing } from '../../theme';
 import { AlertStatusList } from './AlertStatusList';

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Notice, Text } from '../../components/ui';
 import { closeVehicleReport } from '../../stores/safetyCheckStore';
-import { formatPlate } from '../../utils/format';
-import { preventWrapping } from '../../utils/preventWrapping';
+import { formatPlate, preventWrapping } from '../../utils/format';
 import { NeedHelpButton } from './NeedHelpButton';
 import { SafetySheet } from './SafetySheet';
 

@@ -12,7 +12,7 @@ import {
   SkeletonRows,
 } from '../../components/ui';
 import { useSharedTrip } from '../../hooks/safety/useSharedTrip';
-import { useEmergencyCall } from '../../hooks/safety/useSosTrigger';
+import { useEmergencyCall } from '../../hooks/safety/useEmergencyCall';
 import { sizes, spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { getSosPhase, hasUnresolvedSos } from '../../utils/safety/sharedTrip';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text } from '../../components/ui';
 import { useAnnouncement } from '../../components/ui/useAnnouncement';
-import { useEmergencyCall } from '../../hooks/safety/useSosTrigger';
+import { useEmergencyCall } from '../../hooks/safety/useEmergencyCall';
 import { colors, radii, spacing } from '../../theme';
 import { formatDateAndTime } from '../../utils/chat/messageTime';
 import { formatTime } from '../../utils/format';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/ui';
-import { useEmergencyCall } from '../../hooks/safety/useSosTrigger';
+import { useEmergencyCall } from '../../hooks/safety/useEmergencyCall';
 
-/** For screens that cannot bring help at once, such as a ticket form or a failed launch. */
+/** For screens without immediate assistance, such as a ticket form or a failed launch. */
 export function EmergencyCallButton() {
   const { t } = useTranslation();
   const { number, openDialler } = useEmergencyCall();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components/ui';
-import { useReportForm } from '../../hooks/support/useMessageForm';
+import { useReportForm } from '../../hooks/support/useReportForm';
 import { useUser } from '../../stores/sessionStore';
 import { ChoiceGrid } from './ChoiceGrid';
 import { EmergencyCallButton } from './EmergencyCallButton';

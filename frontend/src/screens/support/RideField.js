@@ -10,7 +10,7 @@ import {
   SkeletonRows,
   Text,
 } from '../../components/ui';
-import { SheetButton } from '../../components/ui/SheetButton';
+import { SheetButton } from '../../components/ui/layout/SheetButton';
 import { useRideHistory } from '../../hooks/ride/useRide';
 import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';

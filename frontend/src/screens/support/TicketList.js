@@ -58,7 +58,7 @@ function TicketCard({ ticket }) {
   );
 }
 
-// The accent marks the tickets in which it is the viewer's turn to reply.
+// The accent marks tickets that await the viewer's reply.
 function StatusBadge({ ticket: { status, isAwaitingSupport, user }, isOwner }) {
   const { t } = useTranslation();
   if (user.status === 'deleted') {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ErrorState, Screen, SkeletonRows, Text } from '../../components/ui';
-import { MessageComposer } from '../../components/ui/MessageComposer';
+import { MessageComposer } from '../../components/ui/controls/MessageComposer';
 import { useTicket, useTicketReplyForm } from '../../hooks/support/useTickets';
 import { useUser } from '../../stores/sessionStore';
 import { getErrorMessage } from '../../utils/errorMessage';
@@ -31,7 +31,7 @@ export function TicketScreen({ navigation, route }) {
 
   const isOwner = ticket.userId === user.id;
   const isOpen = ticket.status === 'open';
-  // `hasDraft` keeps an operator's typed reply when a colleague closes the ticket.
+  // `hasDraft` keeps an operator's typed reply when another operator closes the ticket.
   const canReply = ticket.user.status !== 'deleted' && (isOwner || isOpen || replyForm.hasDraft);
   return (
     <Screen

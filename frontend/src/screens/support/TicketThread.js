@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Avatar, Card, ListRow, Notice } from '../../components/ui';
+import { ThreadScrollView } from '../../components/ui/layout/ThreadScrollView';
 import { MessageBubble } from '../../components/ui/MessageBubble';
-import { ThreadScrollView } from '../../components/ui/ThreadScrollView';
 import { spacing } from '../../theme';
 import { formatDateAndTime } from '../../utils/chat/messageTime';
 import { DisputedFeeRow } from './DisputedFeeRow';

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import { getFirstName } from '../format';
+import { getFirstName } from '../personName';
 
 /** @param {import('../../services/api/chat').ChatMessage} message A preset is translated for the reader. */
 export function getChatText({ text, preset }) {

@@ -9,7 +9,7 @@ import { formatDateTime } from '../format';
  * @returns {'due' | 'waiting' | 'failed'} The stage of a digital payment that is not paid.
  */
 export function getCheckoutStage(payment) {
-  // "Not paid" also fails a cash payment, which says nothing about a UPI checkout.
+  // "Not paid" also fails a cash payment, which does not imply a failed UPI checkout.
   if (payment?.method !== 'digital' || payment.status === 'refunded') {
     return 'due';
   }

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 
-import { formatPlate, getFirstName } from '../format';
+import { formatPlate } from '../format';
+import { getFirstName } from '../personName';
 import { getCancellationExplanation } from './cancellationText';
 
 const PASSENGER_ANNOUNCEMENT_KEYS = {
@@ -56,8 +57,8 @@ export function buildRideNotification(ride, role) {
 }
 
 /**
- * Returns what a screen reader says about the status of `ride`, or null. A driver causes the other
- * statuses herself, so she hears only of a cancellation.
+ * Returns the screen reader announcement for the status of `ride`, or null. For a driver, only a
+ * cancellation is announced: the driver's own actions cause the other statuses.
  *
  * @param {import('../../services/api/rides').Ride} ride
  */

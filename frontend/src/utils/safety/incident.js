@@ -1,7 +1,6 @@
 import { t } from 'i18next';
 
-import { formatDuration, formatTime } from '../format';
-import { preventWrapping } from '../preventWrapping';
+import { formatDuration, formatTime, preventWrapping } from '../format';
 
 export const PRIORITY = { sos: 0, urgent: 1, low: 2 };
 
@@ -13,16 +12,16 @@ export function isActiveSos({ priority, status }) {
 }
 
 /** Whether the alarm sounds for the incident. */
-export function isUntakenUrgent({ priority, status }) {
+export function isUnacknowledgedUrgent({ priority, status }) {
   return priority !== PRIORITY.low && status === 'open';
 }
 
-/** Whether a later alarm than the first is waiting for an owner. */
+/** Whether an alarm after the first is unacknowledged. */
 export function isAlertedAgain({ status, createdAt, receivedAt }) {
   return status === 'open' && Date.parse(receivedAt) > Date.parse(createdAt);
 }
 
-/** Names both times of an alarm that reached the server late. Returns null for a prompt one. */
+/** Formats both times of an alarm that reached the server late. Returns null without a delay. */
 export function formatDeliveryDelay(pressedAt, receivedAt) {
   const delayS = (Date.parse(receivedAt) - Date.parse(pressedAt)) / 1000;
   if (delayS < MIN_SHOWN_DELAY_S) {

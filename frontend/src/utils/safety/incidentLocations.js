@@ -2,9 +2,8 @@ import { t } from 'i18next';
 
 import { formatDateAndTime } from '../chat/messageTime';
 import { formatElapsedTime } from '../elapsedTime';
-import { formatPlate } from '../format';
+import { formatPlate, preventWrapping } from '../format';
 import { formatPhone } from '../phone';
-import { preventWrapping } from '../preventWrapping';
 
 /**
  * A person or a vehicle that an incident tracks.

@@ -27,7 +27,7 @@ const { token } = document.body.dataset;
 
 let trip = null;
 let isConnected = true;
-// The reader's clock can be wrong, so ages use the server's.
+// The client clock can be wrong, so ages use server time.
 let clockOffsetMs = 0;
 
 function getServerTimeMs() {
@@ -193,7 +193,7 @@ function showTrip() {
   showVehicle();
   showRide();
   showLinks();
-  // Last, because the sheet's height decides the map's.
+  // Last, because the map's height depends on the sheet's height.
   showMap();
 }
 

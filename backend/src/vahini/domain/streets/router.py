@@ -16,10 +16,11 @@ from vahini.domain.street_turn_graph import TurnGraph
 from vahini.domain.streets.edge_index import EdgeIndex, Snap
 from vahini.domain.streets.graph import COST_UNITS_PER_M, Arc, Floats, StreetGraph
 
-# A pin this close to a street is served at the kerb. Beyond it the car is assumed to drive the
-# rest, on a campus or private road that the graph lacks.
+# Within this distance, a pin snaps to the street at no cost. Beyond it, the off-street distance is
+# added, as for a campus or private road that the graph lacks.
 MAX_WALKING_DISTANCE_M = 50
-# Bounds the search for a path without a U-turn. If no detour is this cheap, the U-turn stays.
+# Bounds the search for a path without a U-turn. Without a detour below this cost, the U-turn is
+# kept.
 MAX_DETOUR_COST = 10_000 * COST_UNITS_PER_M
 
 
@@ -149,8 +150,8 @@ class StreetRouter:
         return links
 
     def _search_graph(self, starts: list[Link], ends: list[Link]) -> StreetPath | None:
-        # The hierarchy allows a U-turn at any vertex, but one pays only near a turn restriction.
-        # The slower search of the turn graph runs only then.
+        # The hierarchy allows a U-turn at any vertex, but one is optimal only near a turn
+        # restriction. The slower turn graph search runs only in that case.
         path = self._search_hierarchy(starts, ends)
         if path is None or not path.has_u_turn:
             return path

@@ -1,4 +1,4 @@
-"""What OpenStreetMap's tags mean for a car."""
+"""Interprets OpenStreetMap tags for car routing."""
 
 from collections.abc import Mapping
 

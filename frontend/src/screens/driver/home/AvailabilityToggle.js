@@ -11,7 +11,7 @@ function getStatus({ online, isServerUnreachable }) {
   if (!online) {
     return 'offline';
   }
-  // No request reaches her without a connection, so the toggle must not claim that she is online.
+  // Offers require a connection, so the toggle must not show the online state without one.
   return isServerUnreachable ? 'reconnecting' : 'online';
 }
 

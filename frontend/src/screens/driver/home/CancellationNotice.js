@@ -23,7 +23,7 @@ export function CancellationNotice() {
   return isCancelled && !isOwnCancellation && <CancelledRideSheet ride={ride} />;
 }
 
-/** Stays until it is dismissed: a driver in her navigation app would miss a toast. */
+/** Persists until dismissed: a driver using a navigation app would miss a toast. */
 function CancelledRideSheet({ ride }) {
   const { t } = useTranslation();
   const { haptics } = getDevice();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorState, ListRow, SkeletonRows, Text, TextLink } from '../../../components/ui';
-import { useIsShortScreen } from '../../../components/ui/useIsShortScreen';
+import { useIsShortScreen } from '../../../components/ui/layout/useIsShortScreen';
 import { usePastOffers } from '../../../hooks/driver/useOffer';
 import { sizes } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errorMessage';

@@ -15,7 +15,7 @@ const APPEARANCES = {
   withdrawn: { name: 'alert-circle', tone: 'danger' },
 };
 
-/** `profile.verification` is null until she has sent her documents. */
+/** `profile.verification` is null until the driver has submitted documents. */
 export function VerificationStatus({ profile }) {
   const { t } = useTranslation();
   const status = profile.isApprovalWithdrawn ? 'withdrawn' : (profile.verification ?? 'missing');
@@ -58,7 +58,7 @@ function Rejection({ profile: { rejectionReason, rejectedParts } }) {
   );
 }
 
-/** Opens the steps that she must complete. Renders nothing when she has none. */
+/** Opens the driver's remaining onboarding steps. Renders nothing without any. */
 export function VerificationAction({ profile }) {
   const { t } = useTranslation();
   const openOnboarding = useOpenOnboarding(profile);

@@ -10,7 +10,7 @@ import { VehicleCard } from '../../ride/VehicleCard';
 import { VerificationAction, VerificationStatus } from '../home/VerificationStatus';
 import { DocumentList } from './DocumentList';
 
-/** Profile links here only once she has sent a vehicle and its documents. */
+/** Profile links here only after the driver has submitted a vehicle and its documents. */
 export function DocumentsScreen({ navigation }) {
   const { t } = useTranslation();
   const { data: profile, error, refetch } = useDriverProfile();

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import cardGuide from '../../../../assets/images/photo-guide-card.png';
 import certificateGuide from '../../../../assets/images/photo-guide-certificate.png';
 import faceGuide from '../../../../assets/images/photo-guide-face.png';
-import { useIsShortScreen } from '../../../components/ui/useIsShortScreen';
+import { useIsShortScreen } from '../../../components/ui/layout/useIsShortScreen';
 import { colors, radii, sizes } from '../../../theme';
 
 const GUIDE_IMAGES = {
@@ -14,7 +14,7 @@ const GUIDE_IMAGES = {
   registration: certificateGuide,
 };
 
-/** Shows the whole photo for review. Before there is one, it shows how to frame it. */
+/** Shows the uncropped photo for review, or a framing guide without a photo. */
 export function PhotoFrame({ uri, label, part }) {
   const isShortScreen = useIsShortScreen();
   return (

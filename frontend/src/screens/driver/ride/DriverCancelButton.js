@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/ui';
-import { SheetButton } from '../../../components/ui/SheetButton';
+import { SheetButton } from '../../../components/ui/layout/SheetButton';
 import { useCountdown } from '../../../hooks/common/useServerClock';
 import { useCancelRide } from '../../../hooks/ride/useCancellation';
 import { formatCountdown } from '../../../utils/format';

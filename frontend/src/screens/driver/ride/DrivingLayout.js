@@ -12,7 +12,7 @@ import { PassengerRow } from './PassengerRow';
 import { SecondaryActions } from './SecondaryActions';
 
 /**
- * The screen of a driver on her way to `destination`.
+ * The layout for driving to `destination`.
  *
  * @param {object} props
  * @param {{label: string, isLoading: boolean, errorMessage?: string, onPress: () => void}} props.action

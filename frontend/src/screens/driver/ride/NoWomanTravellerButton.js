@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '../../../components/ui';
-import { SheetButton } from '../../../components/ui/SheetButton';
+import { SheetButton } from '../../../components/ui/layout/SheetButton';
 import { useCancelRide } from '../../../hooks/ride/useCancellation';
 
 export function NoWomanTravellerButton({ ride }) {

@@ -5,7 +5,7 @@ import { Button, ModalSheet, Notice } from '../../../components/ui';
 import { useRatingForm } from '../../../hooks/ride/useRatingForm';
 import { RatingFields } from '../../ride/RatingFields';
 
-/** The form's state lives outside the sheet, so closing the sheet keeps a typed comment. */
+/** The form state is held outside the sheet, so closing the sheet keeps a typed comment. */
 export function RateRideButton({ ride }) {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FeeStatusBadge } from '../../../components/payment/FeeStatusBadge';
 import { ListRow, Notice, PagedList } from '../../../components/ui';
-import { useAccountFees } from '../../../hooks/operations/useOperationsData';
+import { useAccountFees } from '../../../hooks/operations/useOperationsQueries';
 import { formatDateAndTime } from '../../../utils/chat/messageTime';
 import { getErrorMessage } from '../../../utils/errorMessage';
 import { formatRupees } from '../../../utils/format';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { HistoryItem } from '../../../components/ride/HistoryItem';
 import { PagedList } from '../../../components/ui';
-import { useAccountRides } from '../../../hooks/operations/useOperationsData';
+import { useAccountRides } from '../../../hooks/operations/useOperationsQueries';
 import { hasEnded } from '../../../stores/rideStore';
 import { spacing } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errorMessage';

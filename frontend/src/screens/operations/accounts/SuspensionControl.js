@@ -18,7 +18,7 @@ function listChanges({ awaitsSuspensionReview, status, suspendedAt }) {
 }
 
 export function SuspensionControl({ account }) {
-  // The key closes an open sheet when a colleague changes the status first.
+  // The key closes an open sheet when another operator changes the status first.
   return listChanges(account).map((change) => (
     <StatusChange key={change.name} account={account} change={change} />
   ));

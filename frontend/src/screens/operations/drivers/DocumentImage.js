@@ -7,7 +7,7 @@ import { Icon, Text } from '../../../components/ui';
 import { useAuthorizedImage } from '../../../hooks/common/useAuthorizedImage';
 import { colors, spacing } from '../../../theme';
 
-/** Give it `key={url}`, so that the next document starts in the loading state. */
+/** Pass `key={url}`, so that the next document starts in the loading state. */
 export function DocumentImage({ url, onError, style, ...imageProps }) {
   const { t } = useTranslation();
   const source = useAuthorizedImage(url);
@@ -32,7 +32,7 @@ export function DocumentImage({ url, onError, style, ...imageProps }) {
       <Image
         source={source}
         contentFit="contain"
-        // No copy stays on the reviewer's phone, and each view reaches the server's audit log.
+        // Uncached, so that the device stores no copy and the server audits each view.
         cachePolicy="none"
         onLoad={() => setStatus('loaded')}
         onError={handleError}

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon, Text, Touchable } from '../../../components/ui';
-import { BannerContext } from '../../../components/ui/BannerContext';
-import { useWorkload } from '../../../hooks/operations/useOperationsData';
+import { BannerContext } from '../../../components/ui/layout/BannerContext';
+import { useWorkload } from '../../../hooks/operations/useOperationsQueries';
 import { colors, radii, sizes, spacing } from '../../../theme';
-import { isUntakenUrgent } from '../../../utils/safety/incident';
+import { isUnacknowledgedUrgent } from '../../../utils/safety/incident';
 
 // Each screen inside 'Tabs' has a provider of its own, and so have an incident's screens.
 const ROUTES_WITHOUT_BANNER = ['Tabs', 'Alerts', 'Incident', 'IncidentMap'];
@@ -18,7 +18,7 @@ const ROUTES_WITHOUT_BANNER = ['Tabs', 'Alerts', 'Incident', 'IncidentMap'];
  */
 export function AlarmBannerProvider({ routeName, shownIncident, children }) {
   const offlineBanner = useContext(BannerContext);
-  const shownCount = shownIncident && isUntakenUrgent(shownIncident) ? 1 : 0;
+  const shownCount = shownIncident && isUnacknowledgedUrgent(shownIncident) ? 1 : 0;
   const incidentCount = (useWorkload()?.untakenUrgentIncidentCount ?? 0) - shownCount;
   const isVisible = incidentCount > 0 && !ROUTES_WITHOUT_BANNER.includes(routeName);
   const alarmBanner = isVisible ? <AlarmBanner incidentCount={incidentCount} /> : null;

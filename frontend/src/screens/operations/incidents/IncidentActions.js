@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/ui';
-import { SheetButton } from '../../../components/ui/SheetButton';
+import { SheetButton } from '../../../components/ui/layout/SheetButton';
 import { useDialler } from '../../../hooks/common/useExternalApps';
 import { useIncidentOwnership } from '../../../hooks/operations/useIncidents';
 import { useUser } from '../../../stores/sessionStore';

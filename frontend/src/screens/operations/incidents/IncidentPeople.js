@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, Divider, IconButton, ListRow, Notice } from '../../../components/ui';
 import { useDialler } from '../../../hooks/common/useExternalApps';
 import { spacing } from '../../../theme';
-import { getFirstName } from '../../../utils/format';
+import { getFirstName } from '../../../utils/personName';
 import { formatPhone } from '../../../utils/phone';
 import { IncidentSection } from './IncidentSection';
 

@@ -5,7 +5,7 @@ import { useUser } from '../../../stores/sessionStore';
 import { formatTime } from '../../../utils/format';
 import { formatDeliveryDelay, isAlertedAgain } from '../../../utils/safety/incident';
 
-/** What has happened to an unresolved incident since its latest alarm. */
+/** The status of an unresolved incident since its latest alarm. */
 export function IncidentProgress({ incident }) {
   const { t } = useTranslation();
   const user = useUser();

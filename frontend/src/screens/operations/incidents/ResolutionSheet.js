@@ -9,7 +9,7 @@ import { buildEventEntry } from '../../../utils/safety/incidentEvents';
 
 export function ResolutionSheet({ incident, onClose }) {
   const { t } = useTranslation();
-  // Fixed at mount: an alarm that arrives behind the open sheet has not been read.
+  // Captured at mount: an alarm that arrives while the sheet is open is unread.
   const [reviewedVersion] = useState(incident.version);
   const resolution = useIncidentResolution(incident.id, onClose);
 

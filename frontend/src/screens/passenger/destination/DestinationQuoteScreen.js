@@ -15,12 +15,11 @@ import {
 import { useDestinationChange } from '../../../hooks/ride/useDestinationChange';
 import { spacing } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errorMessage';
-import { formatRouteSummary, formatRupees } from '../../../utils/format';
+import { formatRouteSummary, formatRupees, preventWrapping } from '../../../utils/format';
 import { decodePolyline } from '../../../utils/geo';
-import { preventWrapping } from '../../../utils/preventWrapping';
 import { SosButton } from '../../safety/SosButton';
 
-/** The new estimate and cap for the route parameter `drop`. Nothing changes until she accepts. */
+/** The new estimate and cap for the route parameter `drop`. They apply only once accepted. */
 export function DestinationQuoteScreen({ navigation, route, ride }) {
   const { t } = useTranslation();
   const { drop } = route.params;

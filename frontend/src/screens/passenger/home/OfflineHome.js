@@ -12,11 +12,11 @@ import {
   Text,
   Touchable,
 } from '../../../components/ui';
-import { useEmergencyCall } from '../../../hooks/safety/useSosTrigger';
+import { useEmergencyCall } from '../../../hooks/safety/useEmergencyCall';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import { RecentRideSosButton } from '../../safety/SosButton';
 
-/** Home while the server is unreachable. `position` is hers, if it is known. */
+/** Home while the server is unreachable. `position` is the device's position, if known. */
 export function OfflineHome({ mapCenter, position }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

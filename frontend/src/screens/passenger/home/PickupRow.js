@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { StopMarker, Text, Touchable } from '../../../components/ui';
 import { sizes, spacing } from '../../../theme';
 
-/** Where a booking from Home starts. `place` is null while it loads and when it is unknown. */
+/** The pickup of a booking from Home. `place` is null while it loads and when it is unknown. */
 export function PickupRow({ place, isLoading, onAdjust, onEnter }) {
   const { t } = useTranslation();
 

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { RowAction } from '../../../components/ride/ActionRow';
 import { Notice } from '../../../components/ui';
-import { SheetButton } from '../../../components/ui/SheetButton';
+import { SheetButton } from '../../../components/ui/layout/SheetButton';
 import { usePassengerCancellation } from '../../../hooks/ride/useCancellation';
-import { formatRupees, getFirstName } from '../../../utils/format';
+import { formatRupees } from '../../../utils/format';
+import { getFirstName } from '../../../utils/personName';
 import { CancellationSheet } from '../../ride/CancellationSheet';
 import { CancellationFeeCard } from './CancellationFeeCard';
 
@@ -25,7 +26,7 @@ export function CancelRideButton({ ride }) {
   );
 }
 
-/** The reason is optional: nothing may delay a passenger who wants to leave a ride. */
+/** The reason is optional, so that it never delays a cancellation. */
 function PassengerCancellationSheet({ ride, onClose }) {
   const { t } = useTranslation();
   const [reason, setReason] = useState(null);

@@ -9,7 +9,7 @@ import { radii, sizes, spacing } from '../../../theme';
 
 const HIT_SLOP = (sizes.touchTarget - sizes.pill) / 2;
 
-/** One row that opens the offer. Unasked, a sheet would hide the plate and the ride code. */
+/** A row that opens the offer. An automatic sheet would cover the plate and the ride code. */
 export function LowBatteryOffer({ rideId }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);

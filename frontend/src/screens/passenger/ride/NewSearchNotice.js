@@ -4,7 +4,7 @@ import { Notice } from '../../../components/ui';
 import { useRide } from '../../../hooks/ride/useRide';
 import { getCancellationExplanation } from '../../../utils/ride/cancellationText';
 
-/** Tells the passenger why a search that she did not start is running. */
+/** Explains a search that the server started automatically. */
 export function NewSearchNotice({ previousRideId }) {
   const { t } = useTranslation();
   const { data: previousRide } = useRide(previousRideId);

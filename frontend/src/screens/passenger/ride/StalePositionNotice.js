@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/ui';
-import { usePassengerPosition } from '../../../hooks/ride/useDestinationChange';
+import { usePassengerPosition } from '../../../hooks/ride/usePassengerPosition';
 import { useStalePositionAge } from '../../../hooks/ride/useRouteProgress';
 import { useIsOffline, useSocketStatus } from '../../../stores/connectionStore';
 

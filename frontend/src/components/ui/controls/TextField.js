@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing } from '../../../theme';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
 import { fieldStyles } from './fieldStyles';
 import { FramedInput } from './FramedInput';
-import { Notice } from './Notice';
-import { Text } from './Text';
 
 /** `leading` is an element on the input's row, such as a country code button. */
 export function TextField({
@@ -39,7 +39,7 @@ export function TextField({
         <FramedInput
           aria-label={label}
           multiline={multiline}
-          // The field grows instead. iOS scrolls a multiline one above the keyboard only then.
+          // The field grows instead of scrolling, which iOS requires to keep it above the keyboard.
           scrollEnabled={false}
           onFocus={handleFocus}
           onBlur={handleBlur}

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, shadows, sizes } from '../../theme';
-import { CountBadge } from './CountBadge';
-import { Icon } from './Icon';
+import { colors, radii, shadows, sizes } from '../../../theme';
+import { CountBadge } from '../CountBadge';
+import { Icon } from '../Icon';
 import { Touchable } from './Touchable';
 
 /** `label` is read by screen readers. `isFloating` is the raised style for use over a map. */

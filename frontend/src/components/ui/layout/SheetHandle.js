@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '../../theme';
+import { colors, radii, sizes, spacing } from '../../../theme';
 
 export function SheetHandle() {
   return <View style={styles.handle} />;

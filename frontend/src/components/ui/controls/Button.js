@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { colors, motion, radii, sizes, spacing } from '../../theme';
-import { Icon } from './Icon';
-import { Text } from './Text';
+import { colors, motion, radii, sizes, spacing } from '../../../theme';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
 import { Touchable } from './Touchable';
 
 const PALETTES = {
@@ -20,14 +20,14 @@ const DISABLED_PALETTE = {
 
 /** Returns true for `motion.pressGuardMs` after mounting and after each change of `name`. */
 function useIsNewName(name) {
-  const [settledName, setSettledName] = useState(null);
+  const [enabledName, setEnabledName] = useState(null);
 
   useEffect(() => {
-    const timer = setTimeout(() => setSettledName(name), motion.pressGuardMs);
+    const timer = setTimeout(() => setEnabledName(name), motion.pressGuardMs);
     return () => clearTimeout(timer);
   }, [name]);
 
-  return name !== settledName;
+  return name !== enabledName;
 }
 
 /**

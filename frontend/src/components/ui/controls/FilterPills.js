@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
+import { spacing } from '../../../theme';
 import { Pill } from './Pill';
 
 /** A row of pills of which one is selected. `getLabel` returns the text of one of `filters`. */

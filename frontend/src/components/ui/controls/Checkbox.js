@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '../../theme';
-import { Icon } from './Icon';
-import { Text } from './Text';
+import { colors, radii, sizes, spacing } from '../../../theme';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
 import { Touchable } from './Touchable';
 
 export function Checkbox({ label, value, onValueChange, disabled }) {

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '../../theme';
+import { spacing } from '../../../theme';
 
 // iOS's inset includes a margin above the home indicator. Android's is exactly its navigation bar.
 const INSET_MARGIN = Platform.OS === 'android' ? spacing.sm : 0;

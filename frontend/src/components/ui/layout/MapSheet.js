@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, motion, radii, shadows, sizes, spacing } from '../../theme';
-import { Divider } from './Divider';
+import { colors, motion, radii, shadows, sizes, spacing } from '../../../theme';
+import { Divider } from '../Divider';
 import { SHEET_HANDLE_HEIGHT, SheetHandle } from './SheetHandle';
 import { useBottomPadding } from './useBottomPadding';
 

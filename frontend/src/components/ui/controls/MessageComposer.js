@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '../../theme';
+import { colors, radii, sizes, spacing } from '../../../theme';
+import { Icon } from '../Icon';
+import { Notice } from '../Notice';
 import { FramedInput } from './FramedInput';
-import { Icon } from './Icon';
-import { Notice } from './Notice';
 import { Touchable } from './Touchable';
 
 /** A text field with a send button. `form` is the result of useMessageForm. */

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { colors, MAX_FIXED_FONT_SCALE, sizes, spacing } from '../../theme';
-import { extractDigits } from '../../utils/digits';
+import { colors, MAX_FIXED_FONT_SCALE, sizes, spacing } from '../../../theme';
+import { extractDigits } from '../../../utils/digits';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
 import { fieldStyles } from './fieldStyles';
-import { Notice } from './Notice';
-import { Text } from './Text';
 
 /**
  * One transparent input covers the cells, so paste, SMS autofill and screen readers see a single

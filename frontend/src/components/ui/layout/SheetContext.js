@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-/** True while something more urgent than any ModalSheet below the provider is on the screen. */
+/** True while a higher-priority overlay hides every ModalSheet below the provider. */
 export const SheetSuspensionContext = createContext(false);
 
 /** The element that every ModalSheet below the provider shows above its scrim, or null. */

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
-import { Divider } from './Divider';
+import { spacing } from '../../../theme';
+import { Divider } from '../Divider';
 
-/** The actions below scrolling content. With `isContentOverflowing`, a divider shows that there is more. */
+/** The actions below scrolling content. `isContentOverflowing` adds a divider above them. */
 export function PinnedFooter({ isContentOverflowing, children }) {
   return (
     <View style={styles.footer}>

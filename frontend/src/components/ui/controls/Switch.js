@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
-import { colors, motion, radii, sizes, spacing } from '../../theme';
+import { colors, motion, radii, sizes, spacing } from '../../../theme';
 import { Touchable } from './Touchable';
 
 /** `label` is read by screen readers only. */

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 
-import { spacing } from '../../theme';
+import { spacing } from '../../../theme';
 import { usePullToRefresh } from './usePullToRefresh';
 
 /**

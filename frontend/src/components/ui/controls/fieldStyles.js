@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, sizes, typography } from '../../theme';
+import { colors, radii, sizes, typography } from '../../../theme';
 
 // A thicker state is an inset outline, not a wider border, so that the content does not shift.
 function createOutline(color) {

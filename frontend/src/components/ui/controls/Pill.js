@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '../../theme';
-import { Icon } from './Icon';
-import { Text } from './Text';
+import { colors, radii, sizes, spacing } from '../../../theme';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
 import { Touchable } from './Touchable';
 
 const HIT_SLOP = (sizes.touchTarget - sizes.pill) / 2;

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { sizes } from '../../theme';
-import { Text } from './Text';
+import { sizes } from '../../../theme';
+import { Text } from '../Text';
 import { Touchable } from './Touchable';
 
 export function TextLink({ label, disabled = false, style, ...touchableProps }) {

@@ -1,6 +1,6 @@
 import { Platform, TextInput } from 'react-native';
 
-import { colors, getInputStyle, MAX_FONT_SCALE } from '../../theme';
+import { colors, getInputStyle, MAX_FONT_SCALE } from '../../../theme';
 import { fieldStyles } from './fieldStyles';
 
 // Android paints the selection in exactly this colour, so an opaque one would hide the text.

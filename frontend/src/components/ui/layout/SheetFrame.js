@@ -3,9 +3,9 @@ import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'r
 import Animated, { Easing, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, motion, radii, sizes, spacing } from '../../theme';
+import { colors, motion, radii, sizes, spacing } from '../../../theme';
+import { Text } from '../Text';
 import { PinnedFooter } from './PinnedFooter';
-import { Text } from './Text';
 import { useBottomPadding } from './useBottomPadding';
 import { useScrollOverflow } from './useScrollOverflow';
 

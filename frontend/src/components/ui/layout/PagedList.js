@@ -1,8 +1,8 @@
 import { FlatList, StyleSheet } from 'react-native';
 
-import { spacing } from '../../theme';
-import { ErrorState } from './ErrorState';
-import { SkeletonRows } from './Skeleton';
+import { spacing } from '../../../theme';
+import { ErrorState } from '../ErrorState';
+import { SkeletonRows } from '../Skeleton';
 import { usePullToRefresh } from './usePullToRefresh';
 
 const LOADING_ROW_COUNT = 5;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Pressable } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { motion } from '../../theme';
+import { motion } from '../../../theme';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 

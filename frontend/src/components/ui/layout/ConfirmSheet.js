@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../theme';
-import { Button } from './Button';
+import { spacing } from '../../../theme';
+import { Button } from '../controls/Button';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
 import { ModalSheet } from './ModalSheet';
-import { Notice } from './Notice';
-import { Text } from './Text';
 
 export function ConfirmSheet({
   isVisible,

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, sizes, spacing } from '../../theme';
+import { colors, sizes, spacing } from '../../../theme';
+import { IconButton } from '../controls/IconButton';
+import { Text } from '../Text';
 import { BannerContext } from './BannerContext';
-import { IconButton } from './IconButton';
 import { PinnedFooter } from './PinnedFooter';
-import { Text } from './Text';
 import { useBottomPadding } from './useBottomPadding';
 import { usePullToRefresh } from './usePullToRefresh';
 import { useScrollOverflow } from './useScrollOverflow';

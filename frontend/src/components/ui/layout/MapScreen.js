@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { mapColors, spacing } from '../../theme';
+import { mapColors, spacing } from '../../../theme';
+import { IconButton } from '../controls/IconButton';
 import { BannerContext } from './BannerContext';
-import { IconButton } from './IconButton';
 import { MapSheet } from './MapSheet';
 
 /**

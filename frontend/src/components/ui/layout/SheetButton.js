@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Button } from '.';
+import { Button } from '../controls/Button';
 
 /** A button that mounts `renderSheet(closeSheet)`, so each opening starts with fresh state. */
 export function SheetButton({ renderSheet, ButtonComponent = Button, ...buttonProps }) {

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { sizes } from '../../theme';
+import { sizes } from '../../../theme';
 
 /** True on a small phone. */
 export function useIsShortScreen() {

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../theme';
-import { Icon } from './Icon';
-import { IconCircle } from './IconCircle';
-import { Text } from './Text';
+import { sizes, spacing } from '../../../theme';
+import { Icon } from '../Icon';
+import { IconCircle } from '../IconCircle';
+import { Text } from '../Text';
 import { Touchable } from './Touchable';
 
 /** A row with `onPress` shows a chevron unless `trailing` is given. */
