@@ -31,7 +31,7 @@ export function App() {
     ...scriptFontAssets,
     ...iconFontAssets,
   });
-  // After a font error the system font is better than no app.
+  // A font error falls back to the system font.
   const isReady = areFontsLoaded || Boolean(fontError);
   useConnectionMonitor();
   useSessionLifecycle();

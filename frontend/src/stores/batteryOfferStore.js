@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-/** The low-battery offer is made once a ride, although the ride passes through several screens. */
+/** The low-battery offer is shown once per ride, across all of the ride's screens. */
 export const useBatteryOfferStore = create(() => ({ answeredRideId: null }));
 
 export function closeBatteryOffer(rideId) {

@@ -23,7 +23,7 @@ function applyLanguage(chosenLanguage) {
   return changeLanguage(chosenLanguage ?? DEFAULT_LANGUAGE);
 }
 
-// After a read error the default language is better than no app.
+// A read error falls back to the default language.
 function loadLanguage(storageKey) {
   return getDevice()
     .secureStorage.getItem(storageKey)

@@ -14,7 +14,7 @@ const EMPTY_DRAFT = {
   vehicle: { type: null, model: '', plate: '' },
   /** Set while the camera is open, which is when Android is most likely to kill the app. */
   capturingPart: null,
-  /** True from an upload until she next goes online. */
+  /** True from an upload until the driver next goes online. */
   hasRecentSubmission: false,
 };
 

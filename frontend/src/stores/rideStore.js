@@ -17,7 +17,7 @@ export const useRideStore = create(() => ({
   driverPosition: null,
   /** @type {Schemas['OfferView'] | null} */
   offer: null,
-  /** Rides that have left the screen. A late response or event must not bring them back. */
+  /** A late response or event must not restore these rides. */
   dismissedRideIds: [],
 }));
 

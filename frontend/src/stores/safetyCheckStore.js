@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import { queryClient } from '../services/api/queryClient';
-import { SAFETY_STATE_KEY } from './sosStore';
+import { safetyKeys } from '../services/api/queryKeys';
 
 export const useSafetyCheckStore = create(() => ({
   /** @type {string | null} A check that was closed without an answer. */
@@ -19,7 +19,7 @@ export function dismissSafetyCheck(checkId) {
 /** Refetches too, because the server can know of a check whose event was missed. */
 export function reopenSafetyCheck() {
   setState({ dismissedCheckId: null });
-  queryClient.invalidateQueries({ queryKey: SAFETY_STATE_KEY });
+  queryClient.invalidateQueries({ queryKey: safetyKeys.state });
 }
 
 export function showVehicleReport({ rideId, plate }) {

@@ -45,7 +45,7 @@ async function resumeSession(token) {
   const storedUser = await loadSessionUser();
   if (storedUser) {
     setSession({ token, user: storedUser });
-    // After a failure, useUserSync reloads her when the socket connects.
+    // After a failure, startUserSync() reloads the user when the socket connects.
     fetchUser().then(applyUser, () => {});
   } else {
     setSession({ token, user: await fetchUser() });
@@ -69,7 +69,7 @@ export async function restoreSession() {
   }
 }
 
-/** @param {{token: string, user: User | null}} session `user` is null until she registers. */
+/** @param {{token: string, user: User | null}} session `user` is null until registration. */
 export async function startSession({ token, user }) {
   resetUserStores();
   await deleteSessionUser();
@@ -85,7 +85,7 @@ export function completeRegistration(user) {
   setState({ status: 'signedIn', user });
 }
 
-/** @param {User | null} user Ignored unless she is signed in: a response can outlive its session. */
+/** @param {User | null} user Ignored unless it is the current user: a response can outlive its session. */
 export function applyUser(user) {
   const currentUser = useSessionStore.getState().user;
   if (user && user.id === currentUser?.id && !shallow(user, currentUser)) {

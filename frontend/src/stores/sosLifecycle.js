@@ -2,6 +2,7 @@ import { hashKey } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import { queryClient } from '../services/api/queryClient';
+import { safetyKeys } from '../services/api/queryKeys';
 import { fetchSafetyState } from '../services/api/sos';
 import { getDevice } from '../services/device';
 import { loadSessionUser } from '../services/storage/sessionUser';
@@ -21,7 +22,6 @@ import {
   discardSosAlert,
   hasPendingRequest,
   restoreSosAlert,
-  SAFETY_STATE_KEY,
   sendPendingRequest,
   startSosDelivery,
   stopSosDelivery,
@@ -31,7 +31,7 @@ import {
 // Android's quick settings switch Location without a change of AppState.
 const ACCESS_CHECK_INTERVAL_MS = 5000;
 const SAFETY_STATE_MAX_AGE_MS = 30_000;
-const SAFETY_STATE_HASH = hashKey(SAFETY_STATE_KEY);
+const SAFETY_STATE_HASH = hashKey(safetyKeys.state);
 
 let unsubscribeFunctions = [];
 let restoration = Promise.resolve();
@@ -133,7 +133,7 @@ function synchronizeDelivery(alert) {
 }
 
 function synchronizeTracking(userId) {
-  const safetyState = queryClient.getQueryData(SAFETY_STATE_KEY);
+  const safetyState = queryClient.getQueryData(safetyKeys.state);
   hasOpenSos = userId !== null && (safetyState ? Boolean(safetyState.sos) : hasOpenSos);
   if (hasOpenSos) {
     startSosTracking();
@@ -165,7 +165,7 @@ function handleAppStateChange(appState) {
   }
 }
 
-// In the background Android pauses timers, so each batch of positions takes their place.
+// In the background Android pauses timers, so each batch of positions triggers the retry.
 async function handlePositions(positions) {
   await restoration;
   if (AppState.currentState !== 'active') {
@@ -180,13 +180,13 @@ async function detectResolution() {
   const isSignedIn = getUserId() !== null;
   if (isSignedIn && (accessTimer === null || AppState.currentState !== 'active')) {
     await queryClient.prefetchQuery({
-      queryKey: SAFETY_STATE_KEY,
+      queryKey: safetyKeys.state,
       queryFn: fetchSafetyState,
       staleTime: SAFETY_STATE_MAX_AGE_MS,
       retry: false,
     });
   }
-  const isStateKnown = !isSignedIn || queryClient.getQueryData(SAFETY_STATE_KEY) !== undefined;
+  const isStateKnown = !isSignedIn || queryClient.getQueryData(safetyKeys.state) !== undefined;
   if (isStateKnown && accessTimer === null) {
     await stopSosUpdates();
   }

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import { queryClient } from '../services/api/queryClient';
+import { safetyKeys } from '../services/api/queryKeys';
 import { postSafeStatus, postSos } from '../services/api/sos';
 import { getServerNow } from '../services/serverClock';
 import { loadSosAlert, saveSosAlert } from '../services/storage/sosStorage';
@@ -21,8 +22,6 @@ import { loadSosAlert, saveSosAlert } from '../services/storage/sosStorage';
  * @property {boolean} isMarkedSafe
  * @property {string} [markedSafeAt] ISO 8601
  */
-
-export const SAFETY_STATE_KEY = ['safety', 'state'];
 
 const RETRY_INTERVAL_MS = 3000;
 
@@ -116,28 +115,28 @@ function isCurrentAlert({ raisedAt }) {
 async function sendAlert(alert) {
   const sos = await postSos(alert);
   // An older response has no `sos`, which would read as a resolved incident.
-  await queryClient.cancelQueries({ queryKey: SAFETY_STATE_KEY });
+  await queryClient.cancelQueries({ queryKey: safetyKeys.state });
   if (isCurrentAlert(alert)) {
-    queryClient.setQueryData(SAFETY_STATE_KEY, (state) => ({ ...state, sos, check: null }));
+    queryClient.setQueryData(safetyKeys.state, (state) => ({ ...state, sos, check: null }));
     setAlert({ ...getState().alert, delivery: 'delivered' });
   }
-  queryClient.invalidateQueries({ queryKey: SAFETY_STATE_KEY });
+  queryClient.invalidateQueries({ queryKey: safetyKeys.state });
 }
 
 async function sendSafeStatus(alert) {
   if (alert.delivery === 'delivered') {
     await postSafeStatus(alert.markedSafeAt);
     // An older response has no `markedSafeAt`, which would read as an active SOS.
-    await queryClient.cancelQueries({ queryKey: SAFETY_STATE_KEY });
+    await queryClient.cancelQueries({ queryKey: safetyKeys.state });
     const markedSafeAt = new Date(getServerNow()).toISOString();
-    queryClient.setQueryData(SAFETY_STATE_KEY, (state) =>
+    queryClient.setQueryData(safetyKeys.state, (state) =>
       state?.sos ? { ...state, sos: { ...state.sos, markedSafeAt } } : state,
     );
   }
   if (isCurrentAlert(alert)) {
     discardSosAlert();
   }
-  queryClient.invalidateQueries({ queryKey: SAFETY_STATE_KEY });
+  queryClient.invalidateQueries({ queryKey: safetyKeys.state });
 }
 
 /**

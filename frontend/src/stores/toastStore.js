@@ -10,7 +10,7 @@ export function showToast(toast) {
   useToastStore.setState({ toast });
 }
 
-/** A confirmation gives way as soon as she moves on. An error stays long enough to be read. */
+/** Hides the toast unless `tone` is 'error', which stays until its timeout so that it is read. */
 export function hideToastUnlessError() {
   if (useToastStore.getState().toast?.tone !== 'error') {
     hideToast();

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
 import { queryClient } from '../services/api/queryClient';
+import { rideKeys } from '../services/api/queryKeys';
 import { completeTrip } from '../services/api/rides';
 import { getServerNow } from '../services/serverClock';
 import {
@@ -9,9 +10,8 @@ import {
   postRecentPings,
   subscribeToSentPings,
 } from '../services/tracking/tracking';
-import { getErrorMessage } from '../utils/errorMessage';
 import { applyRide, useRideStore } from './rideStore';
-import { showToast } from './toastStore';
+import { showError } from './toastStore';
 
 /**
  * A press of End trip that the server has not confirmed. Every retry sends the same values, so
@@ -106,8 +106,8 @@ async function postEnd(pendingEnd) {
 function handleFailure(error) {
   if (error.isRefusal) {
     discardPendingEnd();
-    showToast({ message: getErrorMessage(error), tone: 'error' });
-    queryClient.invalidateQueries({ queryKey: ['rides'] });
+    showError(error);
+    queryClient.invalidateQueries({ queryKey: rideKeys.all });
   } else {
     setState({ isDelayed: true });
   }

@@ -1,14 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { fetchConfig } from '../../services/api/config';
+import { appKeys } from '../../services/api/queryKeys';
 
-export const CONFIG_KEY = ['config'];
-// A process can live for days, and must still learn of a new minAppVersion.
+// A process can live for days, and must still fetch a new minAppVersion.
 const STALE_TIME_MS = 60 * 60_000;
 
 /** Returns the server's public settings, or undefined until they have loaded. */
 export function useConfig() {
   return useQuery({
-    queryKey: CONFIG_KEY,
+    queryKey: appKeys.config,
     queryFn: fetchConfig,
     staleTime: STALE_TIME_MS,
     retry: true,

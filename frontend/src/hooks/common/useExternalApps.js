@@ -14,7 +14,7 @@ export function useDialler() {
   };
 }
 
-/** Returns a function that hands `destination` to the phone's navigation app. */
+/** Returns a function that opens `destination` in the phone's navigation app. */
 export function useDirections(destination) {
   const { t } = useTranslation();
   return () =>

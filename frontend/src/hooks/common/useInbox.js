@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { fetchNotices, fetchUnreadCount, markNoticesRead } from '../../services/api/notices';
+import { noticeKeys } from '../../services/api/queryKeys';
 import { getServerNow } from '../../services/serverClock';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -10,11 +11,11 @@ export function useInbox() {
   const queryClient = useQueryClient();
   const isFocused = useIsFocused();
   const [openedAt] = useState(getServerNow);
-  const query = usePagedQuery(['notices', 'list'], (cursor) => fetchNotices({ cursor }));
+  const query = usePagedQuery(noticeKeys.list, (cursor) => fetchNotices({ cursor }));
   // After a failure the notices stay unread, and the next visit repeats the request.
   const { mutate: markReadUntil } = useMutation({
     mutationFn: markNoticesRead,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['notices'] }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: noticeKeys.all }),
   });
   const newestUnreadAt = query.data?.pages[0].items.find(({ readAt }) => !readAt)?.createdAt;
 
@@ -29,6 +30,6 @@ export function useInbox() {
 
 /** Returns the number of unread notices, or 0 until it has loaded. */
 export function useUnreadCount() {
-  const { data } = useQuery({ queryKey: ['notices', 'unreadCount'], queryFn: fetchUnreadCount });
+  const { data } = useQuery({ queryKey: noticeKeys.unreadCount, queryFn: fetchUnreadCount });
   return data?.unreadCount ?? 0;
 }

@@ -1,11 +1,13 @@
 import { useEffect, useReducer } from 'react';
 import { getServerNow } from '../../services/serverClock';
 
+const TICK_INTERVAL_MS = 1000;
+
 /**
  * Returns the server's time in epoch milliseconds, and renders again every `intervalMs` unless
  * that is null.
  */
-export function useServerNow(intervalMs = 1000) {
+export function useServerNow(intervalMs = TICK_INTERVAL_MS) {
   const [, requestRender] = useReducer((tickCount) => tickCount + 1, 0);
 
   useEffect(() => {
@@ -18,8 +20,6 @@ export function useServerNow(intervalMs = 1000) {
 
   return getServerNow();
 }
-
-const TICK_INTERVAL_MS = 1000;
 
 /**
  * Returns the seconds left on the server's clock, rounded up; 0 when the deadline is past or absent.

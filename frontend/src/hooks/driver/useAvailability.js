@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { setAvailability } from '../../services/api/driver';
+import { deviceKeys } from '../../services/api/queryKeys';
 import { getDevice } from '../../services/device';
 import { requestNotificationPermission } from '../../services/notifications/notifications';
 import { useOpenSettings } from '../common/useExternalApps';
@@ -26,14 +27,14 @@ export function useAvailability() {
   const [permissionPrompt, setPermissionPrompt] = useState(null);
   const availability = useDriverProfileUpdate(setAvailability);
 
-  // A refusal of notifications does not keep the driver offline: Home shows a warning.
+  // A refusal of notifications does not prevent going online: Home shows a warning.
   async function goOnline() {
     if (!(await getDevice().location.hasServicesEnabled())) {
       setPermissionPrompt('services');
       return;
     }
     await requestNotificationPermission();
-    await queryClient.invalidateQueries({ queryKey: DRIVER_PERMISSIONS_KEY });
+    await queryClient.invalidateQueries({ queryKey: deviceKeys.driverPermissions });
     availability.mutate(true);
   }
 
@@ -78,8 +79,6 @@ export function useAvailability() {
   };
 }
 
-export const DRIVER_PERMISSIONS_KEY = ['driverPermissions'];
-
 async function readPermissions() {
   const { location, notifications } = getDevice();
   return {
@@ -88,8 +87,8 @@ async function readPermissions() {
   };
 }
 
-/** She can change a permission in Settings at any time, so each return to the app reads them. */
+/** Permissions can change in Settings at any time, so each return to the foreground reads them. */
 export function useDriverPermissions() {
-  const { data } = useQuery({ queryKey: DRIVER_PERMISSIONS_KEY, queryFn: readPermissions });
+  const { data } = useQuery({ queryKey: deviceKeys.driverPermissions, queryFn: readPermissions });
   return data ?? { isLocationMissing: false, areNotificationsDenied: false };
 }

@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { uploadDocuments } from '../../services/api/documents';
 import { shouldRetryRequest } from '../../services/api/queryClient';
+import { driverKeys } from '../../services/api/queryKeys';
 import { getDevice } from '../../services/device';
 import {
   captureDraftPhoto,
@@ -10,7 +11,6 @@ import {
   useOnboardingStore,
 } from '../../stores/onboardingStore';
 import { useOpenSettings } from '../common/useExternalApps';
-import { DRIVER_PROFILE_KEY } from './useDriverProfile';
 
 /** Returns the URI of the draft's photo of `part`, or null. */
 export function useDocumentPhotoUri(part) {
@@ -59,7 +59,7 @@ export function useDocumentUpload() {
     retry: shouldRetryRequest,
     onSuccess(profile) {
       haptics.playSuccess();
-      queryClient.setQueryData(DRIVER_PROFILE_KEY, profile);
+      queryClient.setQueryData(driverKeys.profile, profile);
       discardDraft();
       setRecentSubmission(true);
     },

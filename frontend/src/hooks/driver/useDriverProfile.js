@@ -1,11 +1,10 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { fetchDriverProfile, updateDriverPreferences } from '../../services/api/driver';
+import { driverKeys } from '../../services/api/queryKeys';
 import { showError } from '../../stores/toastStore';
 
-export const DRIVER_PROFILE_KEY = ['driver', 'profile'];
-
 export function useDriverProfile() {
-  return useQuery({ queryKey: DRIVER_PROFILE_KEY, queryFn: fetchDriverProfile });
+  return useQuery({ queryKey: driverKeys.profile, queryFn: fetchDriverProfile });
 }
 
 /** A mutation whose `requestUpdate` resolves to the updated profile. A failure shows a toast. */
@@ -14,16 +13,16 @@ export function useDriverProfileUpdate(requestUpdate) {
 
   return useMutation({
     mutationFn: requestUpdate,
-    onSuccess: (profile) => queryClient.setQueryData(DRIVER_PROFILE_KEY, profile),
+    onSuccess: (profile) => queryClient.setQueryData(driverKeys.profile, profile),
     onError(error) {
       showError(error);
       // After a timeout the server may have applied the change.
-      queryClient.invalidateQueries({ queryKey: DRIVER_PROFILE_KEY });
+      queryClient.invalidateQueries({ queryKey: driverKeys.profile });
     },
   });
 }
 
-/** `profile` holds only what the server has stored, so that she never relies on an unsent choice. */
+/** `profile` holds only what the server has stored, so an unsent choice never looks saved. */
 export function useDriverPreferences() {
   const { data: profile } = useDriverProfile();
   const update = useDriverProfileUpdate((preferences) => updateDriverPreferences(preferences));

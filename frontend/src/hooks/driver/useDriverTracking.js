@@ -27,7 +27,7 @@ function usePingIntervalS() {
   return undefined;
 }
 
-// A request shows only on a screen that is on. A refusal by the system leaves its usual timeout.
+// An offer is visible only while the display is on. After a rejection the display timeout applies.
 function useScreenAwake(isEnabled) {
   useEffect(() => {
     if (!isEnabled) {

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { fetchTodayEarnings } from '../../services/api/driver';
 import { fetchEarningEntries, fetchWeekEarnings } from '../../services/api/earnings';
+import { driverKeys } from '../../services/api/queryKeys';
 import { usePagedQuery } from '../common/usePagedQuery';
 import { useSingleSelection } from '../common/useSelection';
 
@@ -19,18 +20,18 @@ export function useWeekEarnings(queryKey, fetchWeek) {
 }
 
 export function useOwnWeekEarnings() {
-  return useWeekEarnings(['driver', 'earnings', 'week'], fetchWeekEarnings);
+  return useWeekEarnings(driverKeys.weekEarnings, fetchWeekEarnings);
 }
 
 /** Sends no request while `day` is undefined. */
 export function useEarningEntries(day) {
   return usePagedQuery(
-    ['driver', 'earnings', 'entries', day],
+    driverKeys.earningEntries(day),
     (cursor) => fetchEarningEntries({ day, cursor }),
     { enabled: Boolean(day) },
   );
 }
 
 export function useTodayEarnings() {
-  return useQuery({ queryKey: ['driver', 'earnings', 'today'], queryFn: fetchTodayEarnings });
+  return useQuery({ queryKey: driverKeys.todayEarnings, queryFn: fetchTodayEarnings });
 }

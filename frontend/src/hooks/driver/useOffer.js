@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { fetchDriverRequests, respondToOffer } from '../../services/api/driver';
+import { driverKeys } from '../../services/api/queryKeys';
 import { applyRide, useRideStore, withdrawOffer } from '../../stores/rideStore';
 import { showError } from '../../stores/toastStore';
 import { usePagedQuery } from '../common/usePagedQuery';
@@ -43,5 +44,5 @@ export function useOfferResponse({ rideId, offeredAt, expiresAt }) {
 }
 
 export function usePastOffers() {
-  return usePagedQuery(['driver', 'requests'], (cursor) => fetchDriverRequests({ cursor }));
+  return usePagedQuery(driverKeys.requests, (cursor) => fetchDriverRequests({ cursor }));
 }

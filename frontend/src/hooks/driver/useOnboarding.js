@@ -12,6 +12,7 @@ import {
 import { showError } from '../../stores/toastStore';
 import { listPartsToSubmit, listSteps } from '../../utils/onboardingSteps';
 import { parseVehicle, PLATE_LENGTH } from '../../utils/ride/vehicle';
+import { useFormValidation } from '../common/useFormValidation';
 
 /** Loads the draft at launch, and returns to it if the app was killed during a capture. */
 export function useDraftRestoration() {
@@ -24,7 +25,7 @@ export function useDraftRestoration() {
   }, [navigation]);
 }
 
-/** Returns a function that opens the steps for what she must submit, plus an optional part. */
+/** Returns a function that opens the steps for the required parts, plus an optional part. */
 export function useOpenOnboarding(profile) {
   const navigation = useNavigation();
 
@@ -45,7 +46,7 @@ export function useOnboardingSteps() {
   const step = steps[stepIndex];
 
   usePreventRemove(stepIndex > 0, () => {
-    // The step that she leaves may now be invalid, so she must pass it again.
+    // The step being left may now be invalid, so it must be validated again.
     setEditedStep(null);
     showStep(steps[stepIndex - 1]);
   });
@@ -62,7 +63,7 @@ export function useOnboardingSteps() {
   return { step, editStep, showNextStep };
 }
 
-/** True from her approval until she goes online. */
+/** True from approval until the driver goes online. */
 export function useIsNewlyApproved(profile) {
   const hasRecentSubmission = useOnboardingStore((state) => state.hasRecentSubmission);
   const isOnline = profile?.online;
@@ -79,17 +80,18 @@ export function useIsNewlyApproved(profile) {
 export function useVehicleForm(onValid) {
   const { t } = useTranslation();
   const vehicle = useOnboardingStore((state) => state.vehicle);
-  const [wasSubmitted, setWasSubmitted] = useState(false);
   const parsedVehicle = parseVehicle(vehicle);
-
-  function getFieldError(field) {
-    const isShown = wasSubmitted && !parsedVehicle[field];
-    return isShown ? t(`onboarding.vehicle.errors.${field}`, PLATE_LENGTH) : null;
-  }
+  const { getFieldError, validateForm } = useFormValidation(
+    Object.fromEntries(
+      Object.entries(parsedVehicle).map(([field, value]) => [
+        field,
+        !value && t(`onboarding.vehicle.errors.${field}`, PLATE_LENGTH),
+      ]),
+    ),
+  );
 
   function submitVehicle() {
-    setWasSubmitted(true);
-    if (Object.values(parsedVehicle).every(Boolean)) {
+    if (validateForm()) {
       updateVehicle(parsedVehicle);
       onValid();
     }

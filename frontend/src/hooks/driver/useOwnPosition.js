@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
+import { deviceKeys } from '../../services/api/queryKeys';
 import { getDevice } from '../../services/device';
 import { getLastSentPing, subscribeToSentPings } from '../../services/tracking/tracking';
 import { useRouteProgress } from '../ride/useRouteProgress';
@@ -9,11 +10,11 @@ export async function readPositionIfPermitted() {
   return (await location.getPermission()) === 'granted' ? location.getCurrentPosition() : null;
 }
 
-/** The driver's last ping or, before the first one, her phone's position. Null when unknown. */
+/** The driver's last ping or, before the first one, the phone's position. Null when unknown. */
 export function useOwnPosition() {
   const lastPing = useSyncExternalStore(subscribeToSentPings, getLastSentPing);
   const phonePosition = useQuery({
-    queryKey: ['ownPosition'],
+    queryKey: deviceKeys.ownPosition,
     queryFn: readPositionIfPermitted,
     enabled: lastPing === null,
   });

@@ -1,14 +1,46 @@
 import { useState } from 'react';
-import { startTrip } from '../../services/api/rides';
+import { markArrived, startTrip } from '../../services/api/rides';
 import { getDevice } from '../../services/device';
-import { getNewestPing } from '../../services/tracking/tracking';
+import { getNewestPing, postRecentPings } from '../../services/tracking/tracking';
 import { discardPendingEnd, enqueueTripEnd, useTripEndStore } from '../../stores/tripEndStore';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { calculateDistanceM } from '../../utils/geo';
 import { useCountdown } from '../common/useServerClock';
 import { useRideAction } from '../ride/useRide';
 
+// Farther from the drop, End trip may be an accidental tap, and it cannot be undone.
+const MAX_UNCONFIRMED_DISTANCE_M = 200;
 export const RIDE_CODE_LENGTH = 4;
+
+/** `unconfirmedDistanceM` is set while the server requires confirmation of a distant arrival. */
+export function useArrival(rideId) {
+  const [unconfirmedDistanceM, setUnconfirmedDistanceM] = useState(null);
+  const { mutate, isPending, error, reset } = useRideAction(async (arrival) => {
+    // The server measures the distance to the pickup from the driver's newest stored ping.
+    await postRecentPings();
+    return markArrived(rideId, arrival);
+  });
+
+  function requestConfirmationIfDistant({ code, details }) {
+    if (code === 'distant_arrival') {
+      setUnconfirmedDistanceM(details.distanceM);
+    }
+  }
+
+  function continueDriving() {
+    setUnconfirmedDistanceM(null);
+    reset();
+  }
+
+  return {
+    reportArrival: () => mutate({}, { onError: requestConfirmationIfDistant }),
+    confirmDistantArrival: () => mutate({ distantArrivalConfirmed: true }),
+    continueDriving,
+    unconfirmedDistanceM,
+    isSaving: isPending,
+    errorMessage: error && error.code !== 'distant_arrival' ? getErrorMessage(error) : null,
+  };
+}
 
 export function useRideCodeForm(ride) {
   const { haptics } = getDevice();
@@ -44,9 +76,6 @@ export function useRideCodeForm(ride) {
     submitCode: () => mutate(undefined, { onError: clearRefusedCode }),
   };
 }
-
-// Farther from the drop, End trip may be an accidental tap, and it cannot be undone.
-const MAX_UNCONFIRMED_DISTANCE_M = 200;
 
 export function useTripCompletion(ride) {
   const [isConfirming, setIsConfirming] = useState(false);

@@ -1,14 +1,17 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { rideKeys } from '../../services/api/queryKeys';
 import { cancelRide, fetchCurrentRide, fetchRide } from '../../services/api/rides';
 import { dismissRide, useCurrentRide } from '../../stores/rideStore';
 import { showToast } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatRupees } from '../../utils/format';
 import { useCountdown } from '../common/useServerClock';
-import { getPassengerPosition } from './useDestinationChange';
+import { getPassengerPosition } from './usePassengerPosition';
 import { useRideAction } from './useRide';
+
+const FEE_REFRESH_INTERVAL_MS = 10_000;
 
 /** A failed cancellation is never queued: it might no longer be free when it arrives. */
 export function useCancelRide(rideId) {
@@ -23,8 +26,6 @@ export function useCancelRide(rideId) {
   };
 }
 
-const FEE_REFRESH_INTERVAL_MS = 10_000;
-
 /**
  * Cancels `ride` for at most `fee`. The fee changes with time and distance, without a ride event,
  * so it is fetched on mount, at intervals and when the free period ends. Reporting a different
@@ -37,7 +38,7 @@ export function usePassengerCancellation(ride, reason) {
   const hasFreePeriodEnded = ride.freeCancellationUntil !== null && freeSeconds === 0;
   const lastKnownFee = hasFreePeriodEnded ? ride.lateCancellationFee : ride.cancellationFee;
 
-  const queryKey = ['rides', 'cancellationFee', ride.id, hasFreePeriodEnded];
+  const queryKey = rideKeys.cancellationFee(ride.id, hasFreePeriodEnded);
   const { data: currentRide } = useQuery({
     queryKey,
     queryFn: () => fetchRide(ride.id),
@@ -69,7 +70,7 @@ export function usePassengerCancellation(ride, reason) {
   };
 }
 
-/** Dismisses the passenger's cancelled ride and tells her why it ended, whoever ended it. */
+/** Dismisses the passenger's cancelled ride and shows the reason, for any `cancelledBy`. */
 export function useCancellationOutcome(navigation) {
   const { t } = useTranslation();
   const ride = useCurrentRide();

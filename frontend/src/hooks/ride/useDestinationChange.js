@@ -1,11 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { changeDestination, createDestinationQuote } from '../../services/api/destination';
-import { queryClient } from '../../services/api/queryClient';
+import { quoteKeys } from '../../services/api/queryKeys';
 import { isQuoteOutdated } from '../../services/api/quotes';
-import { putPassengerPosition } from '../../services/api/rides';
-import { readPhoneFix } from '../../services/tracking/phonePosition';
 import { showToast } from '../../stores/toastStore';
+import { useQuote } from '../booking/useQuote';
+import { getPassengerPosition } from './usePassengerPosition';
 import { useRideAction } from './useRide';
 import { useStalePositionAge } from './useRouteProgress';
 
@@ -13,13 +12,10 @@ import { useStalePositionAge } from './useRouteProgress';
 export function useDestinationChange({ rideId, drop, onChanged }) {
   const { t } = useTranslation();
   const isDriverOffline = useStalePositionAge() !== null;
-  const quoteQuery = useQuery({
-    queryKey: ['destinationQuote', rideId, drop],
+  const { quote, quoteError, refetchQuote } = useQuote({
+    queryKey: quoteKeys.destination(rideId, drop),
     queryFn: () => createDestinationQuote(rideId, { drop, position: getPassengerPosition(rideId) }),
-    gcTime: 0,
   });
-  // A quote that is being replaced is hidden, so that its fare cannot change during a tap.
-  const quote = quoteQuery.isSuccess && !quoteQuery.isFetching ? quoteQuery.data : null;
   const change = useRideAction((quoteId) => changeDestination(rideId, quoteId));
   const isQuoteRefreshed = isQuoteOutdated(change.error);
 
@@ -31,47 +27,17 @@ export function useDestinationChange({ rideId, drop, onChanged }) {
         });
         onChanged();
       },
-      onError: (error) => isQuoteOutdated(error) && quoteQuery.refetch(),
+      onError: (error) => isQuoteOutdated(error) && refetchQuote(),
     });
   }
 
   return {
     quote,
-    quoteError: quoteQuery.isFetching ? null : quoteQuery.error,
-    retryQuote: () => quoteQuery.refetch(),
+    quoteError,
+    retryQuote: refetchQuote,
     isQuoteRefreshed,
     acceptQuote,
     isAccepting: change.isPending,
     acceptError: isQuoteRefreshed ? null : change.error,
   };
-}
-
-const SEND_INTERVAL_MS = 10_000;
-
-function buildQueryKey(rideId) {
-  return ['passengerPosition', rideId];
-}
-
-async function sendPosition(rideId) {
-  const position = await readPhoneFix();
-  if (position) {
-    // A failed position is not retried: the next one replaces it.
-    await putPassengerPosition(rideId, position).catch(() => {});
-  }
-  return position;
-}
-
-/** Sends the passenger's position while mounted, if already permitted. Returns the latest one. */
-export function usePassengerPosition(rideId) {
-  return useQuery({
-    queryKey: buildQueryKey(rideId),
-    queryFn: () => sendPosition(rideId),
-    refetchInterval: SEND_INTERVAL_MS,
-    gcTime: 0,
-  }).data;
-}
-
-/** The latest position of a mounted usePassengerPosition. A request never waits for a new one. */
-export function getPassengerPosition(rideId) {
-  return queryClient.getQueryData(buildQueryKey(rideId)) ?? undefined;
 }

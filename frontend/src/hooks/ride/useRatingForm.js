@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { rideKeys } from '../../services/api/queryKeys';
 import { rateRide } from '../../services/api/rides';
 import { getDevice } from '../../services/device';
 import { showToast } from '../../stores/toastStore';
@@ -20,7 +21,7 @@ export function useRatingForm(ride, onDone) {
   const { mutate, isPending } = useMutation({
     mutationFn: () => rateRide(ride.id, { stars, comment: trimmedComment || null }),
     onSuccess: () => {
-      queryClient.invalidateQueries({ queryKey: ['rides'] });
+      queryClient.invalidateQueries({ queryKey: rideKeys.all });
       showToast({ message: t('ride.rating.thanks') });
       onDone();
     },

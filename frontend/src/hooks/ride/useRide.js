@@ -1,14 +1,17 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { queryClient } from '../../services/api/queryClient';
+import { rideKeys } from '../../services/api/queryKeys';
 import { fetchRide, fetchRides } from '../../services/api/rides';
 import { useIsOffline } from '../../stores/connectionStore';
 import { applyRide } from '../../stores/rideStore';
 import { usePagedQuery } from '../common/usePagedQuery';
 
+// Ride events invalidate the history, so opening it need not repeat the preload.
+const HISTORY_STALE_TIME_MS = 60_000;
 const POLL_INTERVAL_MS = 10_000;
 
 function findRideInHistory(rideId) {
-  const pages = queryClient.getQueryData(FULL_HISTORY_KEY)?.pages;
+  const pages = queryClient.getQueryData(rideKeys.history('all'))?.pages;
   return pages?.flatMap((page) => page.items).find((ride) => ride.id === rideId);
 }
 
@@ -16,7 +19,7 @@ function findRideInHistory(rideId) {
 export function useRide(rideId, { isPolled = false } = {}) {
   const isOffline = useIsOffline();
   const query = useQuery({
-    queryKey: ['rides', 'detail', rideId],
+    queryKey: rideKeys.detail(rideId),
     queryFn: () => fetchRide(rideId),
     enabled: rideId !== null,
     refetchInterval: isPolled && POLL_INTERVAL_MS,
@@ -29,24 +32,19 @@ export function useRide(rideId, { isPolled = false } = {}) {
  * may have changed meanwhile, or the action may have succeeded with its response lost.
  */
 export function useRideAction(requestAction) {
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: requestAction,
     onSuccess: applyRide,
     onError() {
-      queryClient.invalidateQueries({ queryKey: ['rides'] });
+      queryClient.invalidateQueries({ queryKey: rideKeys.all });
     },
   });
 }
 
-export const FULL_HISTORY_KEY = ['rides', 'history', 'all'];
-// Ride events invalidate the history, so opening it need not repeat the preload.
-const STALE_TIME_MS = 60_000;
-
 function useHistoryQuery(filter, queryOptions) {
   const status = filter === 'all' ? undefined : filter;
-  return usePagedQuery(['rides', 'history', filter], (cursor) => fetchRides({ cursor, status }), {
-    staleTime: STALE_TIME_MS,
+  return usePagedQuery(rideKeys.history(filter), (cursor) => fetchRides({ cursor, status }), {
+    staleTime: HISTORY_STALE_TIME_MS,
     ...queryOptions,
   });
 }
@@ -68,7 +66,7 @@ export function useRideHistory(filter) {
   });
 }
 
-/** Keeps the history loaded, so that it is available offline even if she has not opened it. */
+/** Keeps the history loaded, so that it is available offline before its screen has been opened. */
 export function useHistoryPreload({ enabled }) {
   useHistoryQuery('all', { enabled, notifyOnChangeProps: [] });
 }

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 
 import { fetchDriverProfile } from '../../services/api/driver';
+import { driverKeys } from '../../services/api/queryKeys';
 import { APP_VERSION, isVersionBelow } from '../../services/appVersion';
 import { useCurrentRide } from '../../stores/rideStore';
 import { showToast } from '../../stores/toastStore';
 import { useConfig } from '../common/useConfig';
-import { DRIVER_PROFILE_KEY } from '../driver/useDriverProfile';
 
 const STORE_URL = Platform.select({
   android: 'https://play.google.com/store/apps/details?id=com.vahini.app',
@@ -21,7 +21,7 @@ export function useIsUpdateRequired(user) {
   const hasRide = useCurrentRide() !== null;
   const isDriver = user.role === 'driver';
   const { data: profile } = useQuery({
-    queryKey: DRIVER_PROFILE_KEY,
+    queryKey: driverKeys.profile,
     queryFn: fetchDriverProfile,
     enabled: isOutdated && isDriver,
   });

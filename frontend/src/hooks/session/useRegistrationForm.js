@@ -8,6 +8,7 @@ import { getChosenLanguage } from '../../stores/languageStore';
 import { completeRegistration } from '../../stores/sessionStore';
 import { getAccountErrors } from '../../utils/accountErrors';
 import { NAME_LENGTH, parseName } from '../../utils/personName';
+import { useFormValidation } from '../common/useFormValidation';
 
 // The account already exists when the response to an earlier attempt was lost.
 async function ensureUserIsRegistered(registration) {
@@ -26,12 +27,14 @@ export function useRegistrationForm() {
   const { haptics } = getDevice();
   const [nameText, setNameText] = useState('');
   const [role, setRole] = useState('passenger');
-  const [wasSubmitted, setWasSubmitted] = useState(false);
   const saving = useMutation({
     mutationFn: ensureUserIsRegistered,
     onSuccess: completeRegistration,
   });
   const name = parseName(nameText);
+  const validation = useFormValidation({
+    name: !name && t('auth.registration.invalidName', NAME_LENGTH),
+  });
   const errors = getAccountErrors(saving.error);
 
   function changeNameText(text) {
@@ -47,8 +50,7 @@ export function useRegistrationForm() {
   }
 
   function submitRegistration() {
-    setWasSubmitted(true);
-    if (name) {
+    if (validation.validateForm()) {
       saving.mutate({ name, role, language: getChosenLanguage() });
     }
   }
@@ -56,8 +58,7 @@ export function useRegistrationForm() {
   return {
     nameText,
     setNameText: changeNameText,
-    nameError:
-      wasSubmitted && !name ? t('auth.registration.invalidName', NAME_LENGTH) : errors.name,
+    nameError: validation.getFieldError('name') ?? errors.name,
     role,
     selectRole,
     submitRegistration,

@@ -1,12 +1,11 @@
-import { focusManager, useQuery } from '@tanstack/react-query';
+import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
-import { fetchUser } from '../../services/api/account';
 import { subscribeToUnauthorized } from '../../services/api/apiClient';
 import { retrySessionRevocation } from '../../services/socket/sessionRevocation';
 import { SESSION_REVOKED_EVENT, subscribeToEvent } from '../../services/socket/socket';
-import { applyUser, endSession, restoreSession, useSessionStore } from '../../stores/sessionStore';
+import { endSession, restoreSession, useSessionStore } from '../../stores/sessionStore';
 import { showToast } from '../../stores/toastStore';
 
 /** Restores the stored session at launch, and ends it when the server no longer accepts it. */
@@ -18,7 +17,7 @@ export function useSessionLifecycle() {
     restoreSession();
   }, []);
 
-  // Runs at launch and at sign-in, so that an old session's revocation cannot take her offline later.
+  // Runs at launch and at sign-in: a later revocation of the old session would set a driver offline.
   useEffect(() => {
     retrySessionRevocation();
   }, [token]);
@@ -42,23 +41,6 @@ export function useSessionLifecycle() {
       unsubscribeFromSocket();
     };
   }, [t]);
-}
-
-async function refreshUser() {
-  applyUser(await fetchUser());
-  // The data goes to the session store; the query only schedules and retries the requests.
-  return null;
-}
-
-/** Reloads the session's user when the topic `account` changes or the app returns to the front. */
-export function useUserSync() {
-  useQuery({
-    queryKey: ['account', 'user'],
-    queryFn: refreshUser,
-    // The session starts with a fresh user.
-    initialData: null,
-    refetchOnMount: false,
-  });
 }
 
 /** The system suspends the socket in the background, so queries reload when the app returns. */

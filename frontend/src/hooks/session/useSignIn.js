@@ -9,7 +9,10 @@ import { startSession } from '../../stores/sessionStore';
 import { showError, showToast } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { parsePhone } from '../../utils/phone';
+import { useFormValidation } from '../common/useFormValidation';
 import { useCountdown } from '../common/useServerClock';
+
+export const SIGN_IN_CODE_LENGTH = 6;
 
 // Inside the resend delay no SMS is sent, but the previous code can still be valid.
 async function requestCodeUnlessThrottled(phone) {
@@ -27,38 +30,36 @@ async function requestCodeUnlessThrottled(phone) {
 export function usePhoneForm({ countryCode, onCodeSent }) {
   const { t } = useTranslation();
   const [phoneText, setPhoneText] = useState('');
-  const [wasSubmitted, setWasSubmitted] = useState(false);
   const sending = useMutation({ mutationFn: requestCodeUnlessThrottled, onSuccess: onCodeSent });
   const phone = parsePhone(phoneText, countryCode);
+  const invalidPhoneMessage = t('auth.welcome.invalidPhone');
+  const validation = useFormValidation({ phone: !phone && invalidPhoneMessage });
 
   function changePhoneText(text) {
     setPhoneText(text);
-    setWasSubmitted(false);
+    validation.hideErrors();
     sending.reset();
   }
 
   function submitPhone() {
-    setWasSubmitted(true);
-    if (phone && !sending.isPending) {
+    if (validation.validateForm() && !sending.isPending) {
       // On Android the next screen does not avoid a keyboard that is already open when it mounts.
       Keyboard.dismiss();
       sending.mutate(phone);
     }
   }
 
-  const isInvalid = (wasSubmitted && !phone) || sending.error?.code === 'invalid_input';
-  const requestError = getErrorMessage(sending.error);
+  const requestError =
+    sending.error?.code === 'invalid_input' ? invalidPhoneMessage : getErrorMessage(sending.error);
 
   return {
     phoneText,
     changePhoneText,
     submitPhone,
     isSending: sending.isPending,
-    errorMessage: isInvalid ? t('auth.welcome.invalidPhone') : requestError,
+    errorMessage: validation.getFieldError('phone') ?? requestError,
   };
 }
-
-export const SIGN_IN_CODE_LENGTH = 6;
 
 /** @param {{phone: string, resendAt: string, isThrottled?: boolean}} sentCode */
 export function useSignInCodeForm({ phone, resendAt, isThrottled = false }) {

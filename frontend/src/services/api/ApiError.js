@@ -3,7 +3,7 @@ const RETRYABLE_STATUSES = [401, 408, 429];
 
 /**
  * A failed API request. `status` is undefined when no response arrived. `isOutcomeUnknown` is true
- * if the request was meant to change something and the server may have carried it out.
+ * if the request was meant to change something and the server may have executed it.
  */
 export class ApiError extends Error {
   constructor({ status, code, message, details, isOutcomeUnknown = false }) {
@@ -20,7 +20,7 @@ export class ApiError extends Error {
     return this.status === undefined || this.status >= 500;
   }
 
-  /** Whether a queued request must be given up. */
+  /** Whether a queued request must be discarded. */
   get isRefusal() {
     return !this.isTransient && !RETRYABLE_STATUSES.includes(this.status);
   }

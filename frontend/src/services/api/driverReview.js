@@ -2,7 +2,7 @@ import { requestJson } from './apiClient';
 
 /** @typedef {import('./apiTypes').components['schemas']} Schemas */
 
-/** @returns {Promise<Schemas['Page_DriverApplicationView_']>} The longest-waiting comes first. */
+/** @returns {Promise<Schemas['Page_DriverApplicationView_']>} Oldest first. */
 export function fetchApplications({ verification, cursor }) {
   return requestJson({ url: '/ops/drivers', params: { verification, cursor } });
 }

@@ -1,4 +1,5 @@
 import { MutationCache, notifyManager, QueryClient } from '@tanstack/react-query';
+import { accountKeys } from './queryKeys';
 
 const MAX_RETRY_COUNT = 1;
 
@@ -14,7 +15,7 @@ export function shouldRetryRequest(retryCount, error) {
 // The refusal can arrive before the event that announces the suspension.
 function refetchAccountIfSuspended(error) {
   if (error.code === 'account_suspended') {
-    queryClient.invalidateQueries({ queryKey: ['account'] });
+    queryClient.invalidateQueries({ queryKey: accountKeys.all });
   }
 }
 

@@ -1,7 +1,7 @@
 import { revokeSession } from '../api/auth';
 import { getDevice } from '../device';
 
-// A separate key from the session's token: this one signs nobody in and is only ever revoked.
+// A separate key from the session's token: this token is only revoked, never used to authenticate a session.
 const STORAGE_KEY = 'unrevokedToken';
 
 /** Revokes the session of `token` now or, without a connection, at a later retrySessionRevocation(). */

@@ -96,7 +96,7 @@ function openSocket(token, failedAttemptCount) {
     }
   };
 
-  // A mobile connection often dies without a close event. The same timer ends a stalled handshake.
+  // A mobile connection often drops without a close event. The same timer ends a stalled handshake.
   heartbeatTimer = setInterval(() => {
     if (isAwaitingServer) {
       scheduleReconnect();

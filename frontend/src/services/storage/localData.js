@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 
 import { queryClient } from '../api/queryClient';
 
-/** Erases what the app has cached or queued, so that the phone's next user finds nothing. */
+/** Erases what the app has cached or queued, so that the phone's next user cannot read it. */
 export async function clearLocalData() {
   queryClient.clear();
   await Promise.all([clearStorage(), Image.clearMemoryCache(), Image.clearDiskCache()]);

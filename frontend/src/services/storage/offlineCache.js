@@ -7,7 +7,7 @@ function buildStorageKey(userId, name) {
   return `offlineCache:${CACHE_VERSION}:${userId}:${name}`;
 }
 
-/** Never rejects: a full disk must not disturb a ride. */
+/** Never rejects: a full disk must not interrupt a ride. */
 export async function saveCacheEntry(userId, name, value) {
   await AsyncStorage.setItem(buildStorageKey(userId, name), JSON.stringify(value)).catch(() => {});
 }
