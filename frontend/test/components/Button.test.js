@@ -43,7 +43,7 @@ describe('Button', () => {
     expect(screen.getByRole('button')).toBeDisabled();
   });
 
-  it('accepts an emergency press at once', () => {
+  it('accepts an emergency press immediately', () => {
     render(<Button isEmergency label="SOS" onPress={onPress} />);
 
     fireEvent.press(screen.getByRole('button'));

@@ -14,7 +14,7 @@ async function pullToRefresh() {
 }
 
 describe('pull to refresh', () => {
-  it('spins while onRefresh is pending', async () => {
+  it('sets refreshing while onRefresh is pending', async () => {
     render(<Screen onRefresh={() => new Promise(() => {})} />);
 
     await pullToRefresh();
@@ -22,7 +22,7 @@ describe('pull to refresh', () => {
     expect(getRefreshProps().refreshing).toBe(true);
   });
 
-  it('stops once onRefresh resolves', async () => {
+  it('clears refreshing once onRefresh resolves', async () => {
     render(<Screen onRefresh={async () => {}} />);
 
     await pullToRefresh();
@@ -33,7 +33,7 @@ describe('pull to refresh', () => {
 
 describe('the divider above the footer', () => {
   it.each([
-    ['shows when the content is cut off', 700, 1],
+    ['shows when the content overflows', 700, 1],
     ['is hidden when the content fits', 500, 0],
   ])('%s', (_title, contentHeight, expectedDividerCount) => {
     render(<Screen footer={<Button label="Continue" />} />);

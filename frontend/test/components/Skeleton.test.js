@@ -12,7 +12,7 @@ jest.mock('react-native-reanimated', () => ({
 
 it.each([
   ['pulses', false, 'infinite'],
-  ['stands still when motion is reduced', true, undefined],
+  ['is not animated when motion is reduced', true, undefined],
 ])('%s', (_title, isMotionReduced, expectedIterationCount) => {
   useReducedMotion.mockReturnValue(isMotionReduced);
 

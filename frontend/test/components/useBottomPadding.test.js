@@ -2,7 +2,7 @@ import { renderHook } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBottomPadding } from '../../src/components/ui/useBottomPadding';
+import { useBottomPadding } from '../../src/components/ui/layout/useBottomPadding';
 
 function getPadding({ bottomInset, hasTabBar }) {
   useSafeAreaInsets.mockReturnValue({ top: 0, right: 0, bottom: bottomInset, left: 0 });
@@ -10,7 +10,7 @@ function getPadding({ bottomInset, hasTabBar }) {
 }
 
 describe('useBottomPadding', () => {
-  it('clears the system’s bar, with a margin on Android', () => {
+  it('returns the bottom inset, plus a margin on Android', () => {
     expect(getPadding({ bottomInset: 48 })).toBe({ ios: 48, android: 56 }[Platform.OS]);
   });
 
@@ -18,7 +18,7 @@ describe('useBottomPadding', () => {
     expect(getPadding({ bottomInset: 0 })).toBe(16);
   });
 
-  it('leaves the inset to a tab bar', () => {
+  it('omits the inset above a tab bar', () => {
     expect(getPadding({ bottomInset: 48, hasTabBar: true })).toBe(0);
   });
 });

@@ -91,13 +91,13 @@ describe('a request', () => {
 });
 
 describe('the socket', () => {
-  it('refuses an event with a missing field', () => {
+  it('rejects an event with a missing field', () => {
     expect(findSocketEventViolations({ type: 'heartbeat' })).toEqual([
       "Socket event heartbeat must have required property 'serverTime'",
     ]);
   });
 
-  it('refuses a message of an unknown type', () => {
+  it('rejects a message of an unknown type', () => {
     expect(findSocketMessageViolations({ type: 'driver.position' })).toEqual([
       "Socket message has the unknown type 'driver.position'",
     ]);

@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { PENDING, Refusal, SERVER_ERROR } from '../../dev/gallery/stubServer';
+import { PENDING, ErrorReply, SERVER_ERROR } from '../../dev/gallery/stubServer';
 import { buildDefaultReplies } from '../support/defaultReplies';
 import { findReplyViolations } from './apiContract';
 
@@ -16,7 +16,7 @@ const STATES = readdirSync(STATES_DIRECTORY)
 const EMPTY_REQUEST = { params: {}, data: '{}', onUploadProgress() {} };
 
 function isSuccessful(reply) {
-  return ![undefined, PENDING, SERVER_ERROR].includes(reply) && !(reply instanceof Refusal);
+  return ![undefined, PENDING, SERVER_ERROR].includes(reply) && !(reply instanceof ErrorReply);
 }
 
 function findViolations(replies) {

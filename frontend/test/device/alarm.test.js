@@ -19,13 +19,13 @@ describe('phone alarm', () => {
     expect(getPlayer().play).toHaveBeenCalledTimes(1);
   });
 
-  it('sounds on a silenced phone', async () => {
+  it('plays in silent mode', async () => {
     await phoneAlarm.startSound();
 
     expect(setAudioModeAsync.mock.lastCall[0]).toMatchObject({ playsInSilentMode: true });
   });
 
-  it('plays although the system refuses the audio mode', async () => {
+  it('plays when setting the audio mode fails', async () => {
     setAudioModeAsync.mockRejectedValueOnce(new Error('The audio session is busy'));
 
     await phoneAlarm.startSound();

@@ -16,7 +16,7 @@ describe('resolveApiUrl', () => {
     expect(resolveApiUrl()).toBe('https://api.example.com');
   });
 
-  it('finds the server on the bundler’s host', () => {
+  it('derives the URL from the bundler’s host', () => {
     Constants.expoConfig = { hostUri: '192.168.1.20:8081' };
 
     expect(resolveApiUrl()).toBe('http://192.168.1.20:8000');

@@ -82,7 +82,7 @@ describe('capturePhoto', () => {
     expect(resize).not.toHaveBeenCalled();
   });
 
-  it('resolves to null when she cancels', async () => {
+  it('resolves to null when the capture is cancelled', async () => {
     ImagePicker.launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
 
     expect(await phoneCamera.capturePhoto('licence')).toBeNull();

@@ -123,7 +123,7 @@ describe('phone location', () => {
     expect(await deliverLocation({ accuracy: -1 })).toEqual([]);
   });
 
-  it('starts the task so that a parked driver keeps reporting', async () => {
+  it('starts the task with options that keep stationary updates enabled', async () => {
     await createPhoneLocation().startUpdates(REQUEST);
 
     expect(Location.startLocationUpdatesAsync).toHaveBeenCalledWith(

@@ -12,7 +12,7 @@ jest.mock('expo-notifications', () => ({
 const NOTIFICATION = { id: 'ride', title: 'Lakshmi has arrived', body: 'KA 01 AB 1234' };
 
 describe('phone notifications', () => {
-  it('creates the channel before it asks, as Android requires', async () => {
+  it('creates the channel before the permission request, as Android requires', async () => {
     await phoneNotifications.requestPermission({ channelName: 'Rides' });
 
     const [channelCallIndex] = Notifications.setNotificationChannelAsync.mock.invocationCallOrder;
@@ -29,7 +29,7 @@ describe('phone notifications', () => {
     expect(Notifications.scheduleNotificationAsync.mock.lastCall[0].trigger).toEqual({ channelId });
   });
 
-  it('posts with sound, past a Focus mode, under the ID that replaces an earlier one', async () => {
+  it('posts a time-sensitive notification with sound and the given ID', async () => {
     await phoneNotifications.showNotification(NOTIFICATION);
 
     expect(Notifications.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject({

@@ -62,7 +62,7 @@ describe('useRideSync', () => {
     expect(await screen.findByText(PLATE)).toBeOnTheScreen();
   });
 
-  it('leaves ride B’s screen unchanged by late events of ride A', async () => {
+  it('ignores late events of a previous ride', async () => {
     const server = await renderSearch();
     await server.closeSocket();
     server.setRide(buildRide({ id: 'ride-1', version: 7, status: 'cancelled' }));

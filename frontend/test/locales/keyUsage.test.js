@@ -7,12 +7,12 @@ import { listKeys } from '../support/locales';
 
 const SOURCE_DIRECTORY = path.join(process.cwd(), 'src');
 const NAMESPACES = Object.keys(resources.en.translation).join('|');
-// A string or a template that starts with a namespace, wherever it is: keys also sit in tables.
+// A string or a template that starts with a namespace, wherever it is: lookup tables also contain keys.
 const REFERENCE_PATTERN = new RegExp(`['"\`]((?:${NAMESPACES})\\.(?:[\\w.]|\\$\\{[^}]+})+)`, 'g');
 const COMMENT_PATTERN = /\/\*[^]*?\*\/|^\s*\/\/.*/gm;
 const SOCKET_EVENT_TYPES = ['ride.update', 'driver.ping'];
 
-/** Returns the keys that the source names, with `*` for each computed part. */
+/** Returns the keys that the source names, with `*` for each computed segment. */
 function listKeyReferences() {
   const references = readdirSync(SOURCE_DIRECTORY, { recursive: true })
     .filter((fileName) => fileName.endsWith('.js'))
@@ -48,7 +48,7 @@ describe('the keys in the source', () => {
     expect(listMissingKeys(listKeyReferences())).toEqual([]);
   });
 
-  it('leave no text unused', () => {
+  it('reference every text', () => {
     const patterns = listKeyReferences().map(buildKeyPattern);
 
     expect(keys.filter((key) => !patterns.some((pattern) => pattern.test(key)))).toEqual([]);

@@ -64,7 +64,7 @@ describe('the language before sign-in', () => {
 });
 
 describe('the language in Profile', () => {
-  it('applies at once', async () => {
+  it('applies immediately', async () => {
     await renderApp({ server });
 
     await selectLanguageInProfile('हिन्दी');

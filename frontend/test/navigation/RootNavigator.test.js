@@ -14,7 +14,7 @@ describe('launch', () => {
     expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
   });
 
-  it('opens the ride that is under way', async () => {
+  it('opens the active ride', async () => {
     await renderApp({ ride: buildAssignedRide() });
 
     expect(await screen.findByText('KA 01 AB 1234')).toBeOnTheScreen();

@@ -67,7 +67,7 @@ describe('an app below minAppVersion', () => {
     expect(await screen.findByText(/^The store didn’t open/)).toBeOnTheScreen();
   });
 
-  it('shows a ride under way', async () => {
+  it('shows an active ride', async () => {
     await renderOutdatedApp({ ride: buildStartedRide() });
 
     expect(await screen.findByRole('button', { name: 'Cancel ride' })).toBeOnTheScreen();

@@ -58,7 +58,7 @@ describe('Home without a connection', () => {
 });
 
 describe('the offline banner', () => {
-  it('clears when NetInfo says offline while the API answers', async () => {
+  it('clears when NetInfo reports offline but the API responds', async () => {
     const server = await renderOfflineHome();
     server.isReachable = true;
 
@@ -67,7 +67,7 @@ describe('the offline banner', () => {
     expect(screen.queryByText(OFFLINE_BANNER_TITLE)).not.toBeOnTheScreen();
   });
 
-  it('shows when a proxy answers for a server that is down', async () => {
+  it('shows when a proxy responds for an unreachable server', async () => {
     const server = await renderHome();
     server.setReply('GET /health', new ErrorReply(502, 'unknown'));
 
@@ -76,7 +76,7 @@ describe('the offline banner', () => {
     expect(await screen.findByText(OFFLINE_BANNER_TITLE)).toBeOnTheScreen();
   });
 
-  it('stays hidden when another request is answered during a failed health check', async () => {
+  it('stays hidden when another request succeeds during a failed health check', async () => {
     const server = await renderHome();
     server.setReply('GET /health', () => fetchConfig().then(failConnection));
 
@@ -95,7 +95,7 @@ describe('the offline banner', () => {
   });
 });
 
-it('points NetInfo at the health check of the server', async () => {
+it('configures NetInfo with the health check URL', async () => {
   await renderHome();
 
   expect(NetInfo.configure).toHaveBeenLastCalledWith(

@@ -40,20 +40,20 @@ async function launchWithHangingSnapshot(ride) {
   await renderApp({ server, device, user: null });
 }
 
-describe('a launch on a network that hangs', () => {
-  it('shows the cached ride’s code at once', async () => {
+describe('a launch while requests stay pending', () => {
+  it('shows the cached ride’s code immediately', async () => {
     await launchWithHangingSnapshot(buildAssignedRide({ code: '4821' }));
 
     expect(await screen.findByLabelText(/4.?8.?2.?1/)).toBeOnTheScreen();
   });
 
-  it('offers SOS at once', async () => {
+  it('offers SOS immediately', async () => {
     await launchWithHangingSnapshot(buildStartedRide());
 
     expect(await screen.findByRole('button', { name: 'SOS' })).toBeOnTheScreen();
   });
 
-  it('does not open Home without a cached ride, as the server may hold one', async () => {
+  it('does not open Home without a cached ride while the snapshot is pending', async () => {
     await launchWithHangingSnapshot(undefined);
 
     await advanceTime(5000);
@@ -69,13 +69,13 @@ describe('a launch without a connection', () => {
     expect(await screen.findByLabelText(/4.?8.?2.?1/)).toBeOnTheScreen();
   });
 
-  it('shows a driver her trip', async () => {
+  it('shows the cached trip to a driver', async () => {
     await launchOfflineWithRide(buildStartedRide(), buildUser({ role: 'driver' }));
 
     expect(await screen.findByRole('button', { name: 'End trip' })).toBeOnTheScreen();
   });
 
-  it('replaces the cached ride once the server answers', async () => {
+  it('replaces the cached ride once the server responds', async () => {
     const server = await launchOfflineWithRide(buildAssignedRide());
     await screen.findByText('KA 01 AB 1234');
     server.setRide(buildStartedRide());
@@ -92,7 +92,7 @@ describe('a launch without a connection', () => {
     expect(await screen.findByRole('button', { name: /Call 112/ })).toBeOnTheScreen();
   });
 
-  it('lists the history although she never opened it', async () => {
+  it('lists the prefetched history', async () => {
     await openHistoryOffline();
 
     expect(await screen.findByRole('button', { name: /Forum Mall/ })).toBeOnTheScreen();

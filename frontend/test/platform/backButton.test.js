@@ -46,7 +46,7 @@ describe('sign-in', () => {
     expect(screen.getByLabelText('Mobile number')).toHaveDisplayValue('90000 00001');
   });
 
-  it('asks before it abandons the registration', async () => {
+  it('requires confirmation to discard the registration', async () => {
     await openCodeScreen();
     await enterText('6-digit code', '482916');
     await screen.findByLabelText('Full name');
@@ -58,7 +58,7 @@ describe('sign-in', () => {
 });
 
 describe('booking', () => {
-  it('leaves the app from Home', async () => {
+  it('exits the app from Home', async () => {
     await renderApp();
     await screen.findByRole('button', { name: 'Where to?' });
 
@@ -108,7 +108,7 @@ describe('Profile', () => {
     expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Ananya Iyer');
   });
 
-  it('asks before it discards typed text', async () => {
+  it('requires confirmation to discard typed text', async () => {
     await openPlaceForm();
     await enterText('Name', 'Gym');
 
@@ -117,7 +117,7 @@ describe('Profile', () => {
     expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
   });
 
-  it('keeps the typed text when a second press closes the question', async () => {
+  it('keeps the typed text when a second press closes the confirmation', async () => {
     await openPlaceForm();
     await enterText('Name', 'Gym');
 

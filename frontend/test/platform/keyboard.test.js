@@ -19,14 +19,14 @@ const SCREEN_LAYOUT = { x: 0, y: 0, width: 390, height: 800 };
 const KEYBOARD_FRAME = { screenX: 0, screenY: 500, width: 390, height: 300 };
 const SHOW_EVENT = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
 
-function getEnclosing(type, text) {
+function getAncestor(type, text) {
   return screen.UNSAFE_getAllByType(type).findLast((element) => within(element).queryByText(text));
 }
 
 /** Opens the keyboard, and returns the view that must keep `text` above it. */
 async function showKeyboardBelow(text) {
   await screen.findByText(text);
-  const view = getEnclosing(KeyboardAvoidingView, text).find(({ type }) => type === 'View');
+  const view = getAncestor(KeyboardAvoidingView, text).find(({ type }) => type === 'View');
   await act(async () => {
     fireEvent(view, 'layout', { persist() {}, nativeEvent: { layout: SCREEN_LAYOUT } });
     DeviceEventEmitter.emit(SHOW_EVENT, { endCoordinates: KEYBOARD_FRAME });
@@ -60,7 +60,7 @@ describe('sign-in', () => {
     expect(Keyboard.dismiss).toHaveBeenCalled();
   });
 
-  it('leaves the keyboard open for an invalid number', async () => {
+  it('keeps the keyboard open for an invalid number', async () => {
     await submitPhone('9000');
 
     expect(Keyboard.dismiss).not.toHaveBeenCalled();
@@ -68,14 +68,14 @@ describe('sign-in', () => {
 });
 
 describe('booking', () => {
-  it('lets the first tap choose a result while the keyboard is open', async () => {
+  it('selects a result on the first tap while the keyboard is open', async () => {
     await renderApp({ server: createBookingServer() });
     await openPlaceSearch();
 
     await typeDestination('forum');
     await screen.findByRole('button', { name: /Forum Mall/ });
 
-    expect(getEnclosing(ScrollView, 'Koramangala').props.keyboardShouldPersistTaps).toBe('handled');
+    expect(getAncestor(ScrollView, 'Koramangala').props.keyboardShouldPersistTaps).toBe('handled');
   });
 });
 
@@ -86,7 +86,7 @@ describe('Profile', () => {
     expect(await showKeyboardBelow(/^Save/)).toHaveStyle({ paddingBottom: 312 });
   });
 
-  it('dismisses the keyboard before it asks about unsaved text', async () => {
+  it('dismisses the keyboard before the discard confirmation', async () => {
     await openPlaceForm();
     await enterText('Name', 'Gym');
 

@@ -56,7 +56,7 @@ async function launchHeadless(device) {
 beforeEach(() => setAppState('active'));
 
 describe.each([
-  ['after the app is swiped away', unmountApp],
+  ['after the app is removed from recent apps', unmountApp],
   ['in a headless launch', launchHeadless],
 ])('driver polling %s', (_, closeApp) => {
   it('announces a cancellation once', async () => {

@@ -53,7 +53,7 @@ describe('applyRide', () => {
     expect(getState().ride).toBe(ride);
   });
 
-  it('does not bring a dismissed ride back', () => {
+  it('does not restore a dismissed ride', () => {
     applyRide(buildRide({ status: 'completed' }));
     dismissRide();
 
@@ -88,7 +88,7 @@ describe('applyRide', () => {
 });
 
 describe('applyDriverPing', () => {
-  it('moves the driver', () => {
+  it('updates the driver’s position', () => {
     applyRide(buildAssignedRide());
 
     applyDriverPing(buildPing());

@@ -3,7 +3,7 @@ import { recordViolations } from '../contract/recordedViolations';
 
 const ABNORMAL_CLOSE_CODE = 1006;
 
-/** The part of WebSocket that the app uses, with the server's end open to tests. */
+/** The part of WebSocket that the app uses, with methods that simulate the server side. */
 export class FakeSocket {
   isOpen = false;
   answersHeartbeats = true;

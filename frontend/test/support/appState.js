@@ -13,7 +13,7 @@ export function setAppState(appState) {
   return act(async () => emitAppState(appState));
 }
 
-/** A dialog of Android pauses the activity, so the app sees 'background' and then 'active'. */
+/** A dialog of Android pauses the activity, so AppState becomes 'background' and then 'active'. */
 export async function showSystemDialog() {
   emitAppState('background');
   await Promise.resolve();

@@ -58,7 +58,7 @@ export function createBookingServer() {
   return server;
 }
 
-/** Goes from Home to the place search, once the current location is known. */
+/** Navigates from Home to the place search, once the current location is known. */
 export async function openPlaceSearch() {
   await screen.findByText(PICKUP.label);
   await pressButton('Where to?');
@@ -68,7 +68,7 @@ export async function typeDestination(text) {
   await enterText('Destination', text);
 }
 
-/** Goes from Home to the ride options for the trip from the current location to DROP. */
+/** Navigates from Home to the ride options for the trip from the current location to DROP. */
 export async function openRideOptions() {
   await openPlaceSearch();
   await typeDestination('forum');

@@ -18,7 +18,7 @@ export async function disconnectServer(server) {
   await screen.findByText(OFFLINE_BANNER_TITLE);
 }
 
-/** Ends the app once it has loaded, and launches it again on the same phone, with `server` unreachable. */
+/** Unmounts the loaded app and relaunches it with the same storage and `server` unreachable. */
 export async function relaunchOffline({ server, device }) {
   await server.waitForSocket();
   screen.unmount();

@@ -7,7 +7,7 @@ import { recordViolations } from '../contract/recordedViolations';
 import { buildDefaultReplies } from './defaultReplies';
 import { FakeSocket } from './FakeSocket';
 
-/** A reply that the server refuses with, for example `new ErrorReply(409, 'quote_expired')`. */
+/** An HTTP error reply, for example `new ErrorReply(409, 'quote_expired')`. */
 export class ErrorReply {
   constructor(status, code, details = {}) {
     this.status = status;
@@ -15,12 +15,12 @@ export class ErrorReply {
   }
 }
 
-/** A reply that never arrives because the connection fails. */
+/** A reply function that fails with ERR_NETWORK. */
 export function failConnection() {
   throw Object.assign(new Error('Network Error'), { code: 'ERR_NETWORK' });
 }
 
-/** A reply that the client stops waiting for. */
+/** A reply function that fails with ETIMEDOUT. */
 export function timeOut() {
   throw Object.assign(new Error('timeout exceeded'), { code: 'ETIMEDOUT' });
 }
@@ -89,7 +89,7 @@ export function createFakeServer() {
       replies[route] ??= reply;
     },
 
-    /** Stores `ride` without announcing it. */
+    /** Stores `ride` without sending a ride.update event. */
     setRide(ride) {
       server.setReply(`GET /rides/${ride.id}`, ride);
       server.setReply('GET /rides/current', isCurrentRide(ride) ? ride : null);

@@ -14,7 +14,7 @@ import { resetAppState } from './resetAppState';
 
 const SESSION_TOKEN = 'session-token';
 
-// Retry delays would use up the timeout of a findBy query.
+// Retry delays would exceed the timeout of a findBy query.
 const { queries, mutations } = queryClient.getDefaultOptions();
 queryClient.setDefaultOptions({
   queries: { ...queries, retryDelay: 0 },
@@ -36,7 +36,7 @@ beforeEach(() => useOnboardingStore.setState(useOnboardingStore.getInitialState(
  * @param {object} [options]
  * @param {ReturnType<typeof createFakeServer>} [options.server]
  * @param {object | null} [options.user] The signed-in user; null for a fresh install.
- * @param {object} [options.ride] The ride that the server holds for the user.
+ * @param {object} [options.ride] The user's current ride on the server.
  * @param {object} [options.device] Adapters that replace the default fakes.
  */
 export async function renderApp({

@@ -11,7 +11,7 @@ export function advanceTime(durationMs) {
 }
 
 /**
- * Passes time as Android does in the background: the clock advances and fixes arrive, but no timer
+ * Advances time as Android does in the background: the clock advances and fixes arrive, but no timer
  * with a delay runs. Call setAppState('background') first.
  */
 export function advanceTimeInBackground(durationMs) {

@@ -16,11 +16,11 @@ describe('getTextStyle', () => {
     expect(getTextStyle('caption', 'ಕನ್ನಡ')).toMatchObject({ fontSize: 12, lineHeight: 19 });
   });
 
-  it('lowers Kannada, whose font sets its letters high in the line', () => {
+  it('offsets Kannada text downwards to correct the font’s baseline', () => {
     expect(getTextStyle('button', 'ಕನ್ನಡ').transform).toEqual([{ translateY: 3 }]);
   });
 
-  it('omits the letter spacing that would split the headline of Devanagari', () => {
+  it('omits letter spacing for Devanagari, whose glyphs are joined', () => {
     expect(getTextStyle('display', 'हिन्दी')).not.toHaveProperty('letterSpacing');
   });
 });

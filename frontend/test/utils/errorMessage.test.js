@@ -16,7 +16,7 @@ describe('getErrorMessage', () => {
   });
 
   it.each([{ code: 'unlisted_code' }, new TypeError('x is undefined')])(
-    'gives a general message for %p',
+    'returns the generic message for %p',
     (error) => {
       expect(getErrorMessage(error)).toBe('Something went wrong. Please try again.');
     },

@@ -55,7 +55,7 @@ it('formats a date with its weekday', () => {
 it.each([
   ['KA03MX4821', 'KA 03 MX 4821'],
   ['22BH1234AA', '22 BH 1234 AA'],
-])('spaces the plate %s as %s', (plate, expected) => {
+])('formats the plate %s as %s', (plate, expected) => {
   expect(formatPlate(plate)).toBe(expected);
 });
 

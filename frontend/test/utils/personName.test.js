@@ -15,6 +15,6 @@ describe('parseName', () => {
   });
 });
 
-it.each(firstNames)('takes the first name of %j as %j', (name, expectedFirstName) => {
+it.each(firstNames)('extracts the first name of %j as %j', (name, expectedFirstName) => {
   expect(getFirstName(name)).toBe(expectedFirstName);
 });

@@ -10,7 +10,7 @@ describe('parsePhone', () => {
     '919000012345',
     '९००००१२३४५',
     '೯೦೦೦೦೧೨೩೪೫',
-  ])('reads %s as the same Indian number', (text) => {
+  ])('parses %s as the same Indian number', (text) => {
     expect(parsePhone(text, 'IN')).toBe('+919000012345');
   });
 

@@ -61,7 +61,7 @@ function mockPlatform(platformName) {
 describe('the Android map’s children', () => {
   mockPlatform('android');
 
-  it('lose no marker when a route is inserted before it', () => {
+  it('retain a marker when a route is inserted before it', () => {
     renderReadyMap(<RideMap pickup={START} />);
 
     screen.rerender(<RideMap pickup={START} route={[START, FIRST_END]} />);
@@ -93,7 +93,7 @@ describe('the Android map’s children', () => {
     expect(listDrawnFeatures()).toEqual(['line to 3', 'line to 3']);
   });
 
-  it('can drop a marker that arrived in the background', async () => {
+  it('allow removal of a marker that was added in the background', async () => {
     renderReadyMap(<RideMap />);
     await changeAppState('background');
     screen.rerender(<RideMap pickup={START} />);

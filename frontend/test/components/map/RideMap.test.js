@@ -51,7 +51,7 @@ describe('RideMap on the phone', () => {
     ]);
   });
 
-  it('leaves the camera alone when it renders again with equal points', () => {
+  it('does not refit the camera on a render with equal points', () => {
     renderReadyMap(<RideMap fitTo={[PICKUP]} />);
 
     screen.rerender(<RideMap fitTo={[{ ...PICKUP }]} />);
@@ -109,7 +109,7 @@ describe('the vehicle on the phone’s map', () => {
     expect(getMarkerLatitude()).toBe(12.91);
   });
 
-  it('rests at the new position after the animation', async () => {
+  it('has the new coordinate after the animation', async () => {
     renderReadyMap(buildMapWithVehicle(12.91));
     screen.rerender(buildMapWithVehicle(12.92));
 
@@ -137,7 +137,7 @@ describe('the vehicle on the phone’s map', () => {
     expect(animateMarker).toHaveBeenLastCalledWith({ latitude: 12.93, longitude: 77.6 }, 800);
   });
 
-  it('jumps to its next position with reduced motion', () => {
+  it('moves without animation when reduced motion is enabled', () => {
     useReducedMotion.mockReturnValue(true);
     renderReadyMap(buildMapWithVehicle(12.91));
 

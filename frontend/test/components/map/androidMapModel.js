@@ -1,7 +1,7 @@
 import { createContext, useContext, useImperativeHandle, useLayoutEffect, useState } from 'react';
 import { View } from 'react-native';
 
-/** The child bookkeeping of MapView.java and MapPolyline.java in react-native-maps 1.27.2. */
+/** Models the child list handling of MapView.java and MapPolyline.java in react-native-maps 1.27.2. */
 class NativeMap {
   children = [];
   features = [];

@@ -14,13 +14,13 @@ function buildSuspendedUser(overrides) {
   });
 }
 
-it('tells a suspended driver that she cannot go online', async () => {
+it('shows a suspended driver that going online is blocked', async () => {
   await renderApp({ user: buildSuspendedUser({ role: 'driver' }) });
 
   expect(await screen.findByText(/You can’t go online for now/)).toBeOnTheScreen();
 });
 
-it('replaces Home with the reason as soon as she is suspended', async () => {
+it('replaces Home with the reason when the account is suspended', async () => {
   const { server } = await renderApp();
   await screen.findByText('Where to?');
   server.setReply('GET /me', buildSuspendedUser());
@@ -31,7 +31,7 @@ it('replaces Home with the reason as soon as she is suspended', async () => {
   expect(screen.queryByText('Where to?')).not.toBeOnTheScreen();
 });
 
-it('restores Home when the suspension is lifted', async () => {
+it('restores Home when the account is unsuspended', async () => {
   const { server } = await renderApp({ user: buildSuspendedUser() });
   await screen.findByText('Abusive language');
   server.setReply('GET /me', buildUser());

@@ -78,9 +78,9 @@ describe('phone number', () => {
     expect(screen.getByLabelText('Mobile number')).toHaveDisplayValue('90000 12345');
   });
 
-  it('says that no SMS was sent inside the resend delay', async () => {
-    const refusal = new ErrorReply(429, 'resend_too_soon', { retryAt: buildTime(20) });
-    server.setReply('POST /auth/otp/request', refusal);
+  it('shows that no SMS was sent inside the resend delay', async () => {
+    const errorReply = new ErrorReply(429, 'resend_too_soon', { retryAt: buildTime(20) });
+    server.setReply('POST /auth/otp/request', errorReply);
 
     await submitPhone();
 
@@ -106,7 +106,7 @@ describe('code', () => {
     expect(await device.secureStorage.getItem('sessionToken')).toBe('new-token');
   });
 
-  it('takes a known user straight to Home', async () => {
+  it('opens Home for a registered user', async () => {
     server.setReply('POST /auth/otp/verify', { token: 'new-token', user: buildUser() });
 
     await submitCode();
@@ -114,22 +114,19 @@ describe('code', () => {
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
   });
 
-  it.each([422, 401])(
-    'stays and shows the attempts left after a wrong code (%i)',
-    async (status) => {
-      const refusal = new ErrorReply(status, 'wrong_sign_in_code', { attemptsLeft: 4 });
-      server.setReply('POST /auth/otp/verify', refusal);
+  it.each([422, 401])('shows the remaining attempts after a wrong code (%i)', async (status) => {
+    const errorReply = new ErrorReply(status, 'wrong_sign_in_code', { attemptsLeft: 4 });
+    server.setReply('POST /auth/otp/verify', errorReply);
 
-      await submitCode();
+    await submitCode();
 
-      expect(await screen.findByRole('alert')).toHaveTextContent(
-        'That code didn’t match. 4 attempts left.',
-      );
-      expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
-    },
-  );
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      'That code didn’t match. 4 attempts left.',
+    );
+    expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+  });
 
-  it('says until when a number is locked', async () => {
+  it('shows the lock expiry of a number', async () => {
     const retryAt = new Date(2027, 0, 10, 20, 47).toISOString();
     server.setReply('POST /auth/otp/verify', new ErrorReply(429, 'sign_in_locked', { retryAt }));
 
@@ -231,7 +228,7 @@ describe('name and role', () => {
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
   });
 
-  it('registers the language that she chose', async () => {
+  it('registers the selected language', async () => {
     server.setReply('POST /me', buildUser({ language: 'hi' }));
     await renderApp({ server, user: null });
     await pressButton('Language, English');
@@ -246,7 +243,7 @@ describe('name and role', () => {
     expect(server.getRequests('POST /me')[0].body.language).toBe('hi');
   });
 
-  it('keeps the name when she decides not to go back', async () => {
+  it('keeps the name when the discard confirmation is cancelled', async () => {
     await submitCode();
     await enterText('Full name', 'Ananya Rao');
     await pressButton('Back');
@@ -256,7 +253,7 @@ describe('name and role', () => {
     expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Ananya Rao');
   });
 
-  it('returns to the phone number once she confirms', async () => {
+  it('returns to the phone number after the discard confirmation', async () => {
     await submitCode();
     await screen.findByText('Tell us about you');
     await pressButton('Back');

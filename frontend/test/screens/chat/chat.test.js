@@ -133,7 +133,7 @@ describe('receiving a message', () => {
     ).toBeOnTheScreen();
   });
 
-  it('clears the unread count once she has opened the chat', async () => {
+  it('clears the unread count when the chat is opened', async () => {
     await renderChat({ messages: [buildMessage()] });
     await screen.findByText('At gate 2');
 
@@ -153,7 +153,7 @@ describe('ChatScreen', () => {
     await waitFor(() => expect(screen.queryByLabelText('Your message')).toBeNull());
   });
 
-  it('loads the messages again on a pull', async () => {
+  it('reloads the messages on pull to refresh', async () => {
     const server = await renderChat();
     await screen.findByText('Message Lakshmi');
     server.setReply(LIST_ROUTE, [buildMessage()]);

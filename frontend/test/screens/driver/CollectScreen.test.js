@@ -18,7 +18,7 @@ function renderCollect(reply) {
 }
 
 describe('collect', () => {
-  it('returns to Home once she confirms the cash', async () => {
+  it('returns to Home after the driver confirms the cash', async () => {
     await renderCollect(
       buildCompletedRide({ version: 6, payment: buildPayment({ status: 'paid' }) }),
     );
@@ -39,7 +39,7 @@ describe('collect', () => {
 });
 
 describe('a UPI payment', () => {
-  it('shows that it is awaited', async () => {
+  it('shows the pending status', async () => {
     await renderDriverApp({ ride: buildUpiRide({ expiresAt: buildTime(300) }) });
 
     expect(await screen.findByText('Waiting for Ananya’s UPI payment')).toBeOnTheScreen();
@@ -55,7 +55,7 @@ describe('a UPI payment', () => {
     expect(await screen.findByText('You’re online')).toBeOnTheScreen();
   });
 
-  it('closes the cash question when it is confirmed meanwhile', async () => {
+  it('closes the cash confirmation when the UPI payment succeeds', async () => {
     const { server } = await renderDriverApp({ ride: buildUpiRide() });
     await pressButton('She paid in cash');
 
@@ -65,7 +65,7 @@ describe('a UPI payment', () => {
     expect(screen.queryByText('Ananya paid in cash?')).toBeNull();
   });
 
-  it('tells her not to collect cash once it is confirmed', async () => {
+  it('instructs the driver not to collect cash once it is confirmed', async () => {
     const { server } = await renderDriverApp({ ride: buildUpiRide() });
 
     await server.updateRide(buildUpiRide({ status: 'paid' }));
@@ -94,7 +94,7 @@ describe('Not paid', () => {
     await pressButton('Yes, she hasn’t paid');
   }
 
-  it('returns to Home once she confirms it', async () => {
+  it('returns to Home after confirmation', async () => {
     await reportNonPayment(
       buildCompletedRide({ version: 6, fee: buildFee({ kind: 'unpaid_ride' }) }),
     );
@@ -102,7 +102,7 @@ describe('Not paid', () => {
     expect(await screen.findByText('You’re online')).toBeOnTheScreen();
   });
 
-  it('keeps the question open when the request fails', async () => {
+  it('keeps the confirmation open when the request fails', async () => {
     await reportNonPayment(failConnection);
 
     expect(await screen.findByRole('alert')).toBeOnTheScreen();

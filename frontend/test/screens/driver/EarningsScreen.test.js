@@ -49,7 +49,7 @@ describe('EarningsScreen', () => {
     expect(await screen.findByRole('button', { name: /Thu 7 Jan/ })).toBeDisabled();
   });
 
-  it('goes back beyond last week', async () => {
+  it('loads weeks before the previous week', async () => {
     const weeks = [1720, 900, 450].map((amount) => buildWeekEarnings({ amount }));
     await openEarnings({ week: ({ params }) => weeks[params.weeksAgo] });
 
@@ -69,7 +69,7 @@ describe('EarningsScreen', () => {
     expect(await screen.findByText('₹450')).toBeOnTheScreen();
   });
 
-  it('says so when the selected day has no entries', async () => {
+  it('shows the empty state for a day without entries', async () => {
     await openEarnings();
 
     expect(await screen.findByText('Nothing earned on this day')).toBeOnTheScreen();
@@ -79,7 +79,7 @@ describe('EarningsScreen', () => {
     [690, 'Vahini owes you, ₹690'],
     [-30, 'You owe Vahini, ₹30'],
     [0, /Nothing to settle/],
-  ])('says who owes a balance of %d', async (balance, name) => {
+  ])('names the debtor for a balance of %d', async (balance, name) => {
     await openEarnings({ week: buildWeekEarnings({ balance }) });
 
     expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
@@ -112,7 +112,7 @@ describe('EarningsScreen', () => {
     expect(await screen.findByText(/Fee waived and taken back/)).toBeOnTheScreen();
   });
 
-  it('updates when her data changes', async () => {
+  it('reloads on a data.changed event', async () => {
     const server = await openEarnings();
     await screen.findByText('₹1,720');
     server.setReply(WEEK_ROUTE, buildWeekEarnings({ amount: 1845 }));

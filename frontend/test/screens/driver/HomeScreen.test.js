@@ -13,14 +13,14 @@ describe('driver Home', () => {
     [null, 'You need to be verified'],
     ['pending', 'We’re checking your documents'],
     ['rejected', 'Your documents weren’t approved'],
-  ])('disables the toggle and says why when verification is %s', async (verification, title) => {
+  ])('disables the toggle with a reason when verification is %s', async (verification, title) => {
     await renderDriverApp({ profile: { ...OFFLINE, verification } });
 
     expect(await screen.findByText(title)).toBeOnTheScreen();
     expect(screen.getByRole('switch', { name: 'Online' })).toBeDisabled();
   });
 
-  it('says that approval was withdrawn', async () => {
+  it('shows that approval was withdrawn', async () => {
     await renderDriverApp({
       profile: { ...OFFLINE, verification: 'rejected', isApprovalWithdrawn: true },
     });
@@ -41,7 +41,7 @@ describe('driver Home', () => {
     expect(await screen.findByText(/You missed 3 requests in a row/)).toBeOnTheScreen();
   });
 
-  it('sends her position once she goes online', async () => {
+  it('sends the position after the driver goes online', async () => {
     const { server } = await renderDriverApp({
       profile: OFFLINE,
       location: { lat: 12.9, lng: 77.6 },
@@ -56,7 +56,7 @@ describe('driver Home', () => {
     );
   });
 
-  it('stops location updates when she goes offline', async () => {
+  it('stops location updates when the driver goes offline', async () => {
     const { device } = await renderDriverApp();
     const stopUpdates = jest.spyOn(device.location, 'stopUpdates');
 
@@ -65,7 +65,7 @@ describe('driver Home', () => {
     await waitFor(() => expect(stopUpdates).toHaveBeenCalled());
   });
 
-  it('stays offline and says so when the request fails', async () => {
+  it('stays offline with an error when the request fails', async () => {
     await renderDriverApp({
       profile: OFFLINE,
       replies: { 'PUT /driver/availability': failConnection },
@@ -77,7 +77,7 @@ describe('driver Home', () => {
     expect(screen.getByText('You’re offline')).toBeOnTheScreen();
   });
 
-  it('does not say that she is online while the server is unreachable', async () => {
+  it('hides the online status while the server is unreachable', async () => {
     const { server } = await renderDriverApp();
     await screen.findByText('You’re online');
     server.isReachable = false;
@@ -88,7 +88,7 @@ describe('driver Home', () => {
     expect(screen.queryByText('You’re online')).not.toBeOnTheScreen();
   });
 
-  it('explains background location before the system asks for it', async () => {
+  it('explains background location before the permission request', async () => {
     await renderDriverApp({ profile: OFFLINE, location: { permission: 'undetermined' } });
 
     await pressByRole('switch', 'Online');

@@ -33,13 +33,13 @@ describe('incoming request', () => {
     expect(screen.getByText('Pickup is nearby')).toBeOnTheScreen();
   });
 
-  it('names a carried fee that she must collect', async () => {
+  it('shows a carried fee that the driver must collect', async () => {
     await receiveOffer({ offer: buildOffer({ carriedFee: 30 }) });
 
     expect(screen.getByText(/Also collect a ₹30 fee/)).toBeOnTheScreen();
   });
 
-  it('does not ask her to collect a fee that is paid digitally', async () => {
+  it('omits the collection notice for a fee that is paid digitally', async () => {
     await receiveOffer({ offer: buildOffer({ carriedFee: 30, paymentMethod: 'digital' }) });
 
     expect(screen.getByText(/She also pays a ₹30 fee/)).toBeOnTheScreen();
@@ -51,7 +51,7 @@ describe('incoming request', () => {
     expect(screen.getByText('An adult man travels with her.')).toBeOnTheScreen();
   });
 
-  it('alerts her by vibration', async () => {
+  it('vibrates the phone', async () => {
     const { device } = await receiveOffer();
 
     expect(device.haptics.playAlert).toHaveBeenCalled();
@@ -83,7 +83,7 @@ describe('incoming request', () => {
     expect(screen.getByRole('button', { name: 'Accept' })).toBeOnTheScreen();
   });
 
-  it('shows the exact pickup after she accepts', async () => {
+  it('shows the exact pickup after acceptance', async () => {
     await receiveOffer({ reply: buildAssignedRide() });
 
     await pressButton('Accept');
@@ -91,7 +91,7 @@ describe('incoming request', () => {
     expect(await screen.findByText('12th Main Road')).toBeOnTheScreen();
   });
 
-  it('returns to Home after she declines', async () => {
+  it('returns to Home after a decline', async () => {
     const { server } = await receiveOffer();
 
     await pressButton('Decline');
@@ -111,7 +111,7 @@ describe('incoming request', () => {
     expect(await screen.findByText('You’re online')).toBeOnTheScreen();
   });
 
-  it('says so when the request was withdrawn before her answer', async () => {
+  it('shows a message when the offer was withdrawn before the response', async () => {
     await receiveOffer({ reply: new ErrorReply(409, 'offer_unavailable') });
 
     await pressButton('Accept');
@@ -120,7 +120,7 @@ describe('incoming request', () => {
     expect(screen.queryByText('New request')).toBeNull();
   });
 
-  it('stays open when her answer is not delivered', async () => {
+  it('stays open when the response is not delivered', async () => {
     await receiveOffer({ reply: failConnection });
 
     await pressButton('Accept');

@@ -31,7 +31,7 @@ async function launchApp({
   return { server, camera };
 }
 
-/** Loses everything in memory and keeps what was persisted, as a killed process does. */
+/** Simulates process termination: clears in-memory state and keeps persisted state. */
 async function killApp() {
   const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   await screen.unmountAsync();
@@ -109,7 +109,7 @@ describe('application', () => {
     );
   });
 
-  it('returns to the summary after she changes one photo', async () => {
+  it('returns to the summary after one photo is replaced', async () => {
     await launchApp();
     await openVehicleStep();
     await enterVehicle('KA05MN4821');
@@ -168,15 +168,25 @@ describe('camera', () => {
 });
 
 describe('draft', () => {
-  it('restores both photos when the app is killed during the third capture', async () => {
+  it('restores the ID photo when the app is killed during the third capture', async () => {
     const camera = await killAppDuringSelfie();
-
     await launchApp({ camera });
+    await screen.findByText('3 of 4');
 
+    await pressButton('Back');
+
+    expect(await screen.findByLabelText('Photo of your ID document')).toBeOnTheScreen();
+  });
+
+  it('restores the licence photo when the app is killed during the third capture', async () => {
+    const camera = await killAppDuringSelfie();
+    await launchApp({ camera });
     await screen.findByText('3 of 4');
     await pressButton('Back');
-    expect(await screen.findByLabelText('Photo of your ID document')).toBeOnTheScreen();
+    await screen.findByText('2 of 4');
+
     await pressButton('Back');
+
     expect(await screen.findByLabelText('Photo of your driving licence')).toBeOnTheScreen();
   });
 
@@ -223,7 +233,7 @@ describe('upload', () => {
     expect(server.getRequests(UPLOAD_ROUTE)[0].body).toEqual({ selfie: 'selfie-1' });
   });
 
-  it('deletes the photos once the server has them', async () => {
+  it('deletes the photos after a successful upload', async () => {
     const { camera } = await launchApp({ profile: REJECTED });
 
     await resubmitSelfie();
@@ -232,7 +242,7 @@ describe('upload', () => {
     expect(camera.photoIds.size).toBe(0);
   });
 
-  it('retries by itself after a dropped connection', async () => {
+  it('retries automatically after a connection failure', async () => {
     const uploadReply = jest.fn(() => PENDING_PROFILE).mockImplementationOnce(failConnection);
     await launchApp({ profile: REJECTED, uploadReply });
 
@@ -259,7 +269,7 @@ describe('upload', () => {
     expect(await screen.findByText(/Tap “Selfie” to retake it/)).toBeOnTheScreen();
   });
 
-  it('warns an approved driver that a replacement takes her offline', async () => {
+  it('warns an approved driver that a replacement sets the status to offline', async () => {
     await launchApp({ profile: { verification: 'approved' } });
     await pressByRole('tab', 'Profile');
     await pressButton(/Vehicle and documents/);

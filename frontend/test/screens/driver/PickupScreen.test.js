@@ -9,7 +9,7 @@ import { pressButton } from '../../support/interactions';
 const ARRIVE_ROUTE = 'POST /rides/ride-1/arrive';
 
 describe('pickup', () => {
-  it('hands the pickup to the navigation app', async () => {
+  it('opens the navigation app with the pickup coordinates', async () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     await renderDriverApp({ ride: buildAssignedRide() });
 
@@ -18,7 +18,7 @@ describe('pickup', () => {
     expect(openUrl).toHaveBeenCalledWith(expect.stringContaining('=12.9719,77.6412&'));
   });
 
-  it('states no distance once she is at the pickup', async () => {
+  it('shows no distance when the driver is at the pickup', async () => {
     await renderDriverApp({ ride: buildAssignedRide(), location: PICKUP });
 
     expect(await screen.findByText('Pickup is nearby')).toBeOnTheScreen();
@@ -46,7 +46,7 @@ describe('pickup', () => {
     expect(await screen.findByRole('alert', { name: /We can’t reach Vahini/ })).toBeOnTheScreen();
   });
 
-  it('tells her when the passenger cancels', async () => {
+  it('notifies the driver when the passenger cancels', async () => {
     const { server } = await renderDriverApp({ ride: buildAssignedRide() });
 
     await server.updateRide(buildCancelledRide());

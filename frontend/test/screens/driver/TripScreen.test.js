@@ -34,7 +34,7 @@ async function renderTrip({ location = DROP, replies } = {}) {
 }
 
 describe('trip', () => {
-  it('ends at the drop with her final position', async () => {
+  it('ends at the drop with the driver’s final position', async () => {
     const { server } = await renderTrip();
 
     await pressButton('End trip');
@@ -57,7 +57,7 @@ describe('trip', () => {
     expect(PassengerRow).not.toHaveBeenCalled();
   });
 
-  it('asks before ending away from the drop', async () => {
+  it('requires confirmation to end away from the drop', async () => {
     const { server } = await renderTrip({ location: { lat: 12.96, lng: 77.63 } });
 
     await pressButton('End trip');
@@ -104,7 +104,7 @@ describe('pending end of a trip', () => {
     await advanceTime(5000);
   }
 
-  it('is not sent until the server has the pings', async () => {
+  it('is not sent until the pings are uploaded', async () => {
     const { server } = await renderPendingEnd();
 
     expect(server.getRequests(COMPLETE_ROUTE)).toEqual([]);
@@ -158,7 +158,7 @@ describe('pending end of a trip', () => {
     expect(server.getRequests(COMPLETE_ROUTE)).toEqual([]);
   });
 
-  it('is dropped when the destination changes', async () => {
+  it('is discarded when the destination changes', async () => {
     const { server } = await renderPendingEnd();
 
     await server.updateRide(buildStartedRide({ version: 5, destinationChangedAt: buildTime(1) }));
@@ -166,7 +166,7 @@ describe('pending end of a trip', () => {
     expect(await screen.findByRole('button', { name: 'End trip' })).toBeOnTheScreen();
   });
 
-  it('is dropped when the server reports a changed destination', async () => {
+  it('is discarded when the server reports a changed destination', async () => {
     const { server } = await renderPendingEnd();
     server.setReply(COMPLETE_ROUTE, new ErrorReply(409, 'destination_changed'));
 

@@ -54,7 +54,7 @@ describe('cancellation by the driver', () => {
     expect(screen.getByRole('button', { name: 'Yes, cancel ride' })).toBeDisabled();
   });
 
-  it('confirms that the safety team was told when she felt unsafe', async () => {
+  it('confirms the safety team alert for a safety reason', async () => {
     await renderRide(buildStartedRide());
     await selectReason('I feel unsafe');
 
@@ -72,7 +72,7 @@ describe('cancellation by the driver', () => {
     expect(await screen.findByText(/because of a problem with your vehicle/)).toBeOnTheScreen();
   });
 
-  it('says that the cancellation is unconfirmed while offline', async () => {
+  it('shows that the cancellation is unconfirmed while offline', async () => {
     await renderRide(buildAssignedRide(), failConnection);
     await selectReason('Vehicle problem');
 
@@ -107,7 +107,7 @@ describe('cancellation by the driver', () => {
     expect(screen.getByText(/A cancelled trip isn’t paid/)).toBeOnTheScreen();
   });
 
-  it('sends nothing for No woman traveller until she confirms', async () => {
+  it('sends no request for No woman traveller before confirmation', async () => {
     const server = await renderRide(buildArrivedRide());
 
     await pressButton('No woman traveller');
@@ -116,7 +116,7 @@ describe('cancellation by the driver', () => {
     expect(server.getRequests(CANCEL_ROUTE)).toEqual([]);
   });
 
-  it('tells her the fee that she earns from a late cancellation', async () => {
+  it('shows the fee that the driver earns from a late cancellation', async () => {
     const server = await renderRide(buildAssignedRide());
 
     await server.updateRide(buildCancelledRide({ cancellationFee: 30 }));
@@ -134,7 +134,7 @@ describe('distant arrival', () => {
     expect(await screen.findByText(/Your phone shows you 2.1 km from it/)).toBeOnTheScreen();
   });
 
-  it('asks for the code once she confirms', async () => {
+  it('opens the code screen after confirmation', async () => {
     await renderRide(buildAssignedRide());
     await pressButton('Arrived');
 

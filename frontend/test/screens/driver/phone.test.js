@@ -26,7 +26,7 @@ async function changePermissionInSettings(location, permission) {
 }
 
 describe('driver’s location permission', () => {
-  it('is not requested when she declines the explanation', async () => {
+  it('is not requested when the explanation is declined', async () => {
     const { device } = await renderDriverApp({
       profile: OFFLINE,
       location: { permission: 'undetermined' },
@@ -38,7 +38,7 @@ describe('driver’s location permission', () => {
     expect(await device.location.getPermission()).toBe('undetermined');
   });
 
-  it('warns her during a trip when she has revoked it in Settings', async () => {
+  it('shows a warning during a trip after revocation in Settings', async () => {
     const { device } = await renderDriverApp({ ride: buildStartedRide() });
     await screen.findByRole('button', { name: 'End trip' });
 
@@ -47,7 +47,7 @@ describe('driver’s location permission', () => {
     expect(await screen.findByText(REVOKED_WARNING)).toBeOnTheScreen();
   });
 
-  it('warns her while she waits at the pickup without it', async () => {
+  it('shows a warning at the pickup while it is denied', async () => {
     await renderDriverApp({
       ride: buildAssignedRide({ status: 'arrived' }),
       location: { permission: 'denied' },
@@ -64,7 +64,7 @@ describe('driver’s location permission', () => {
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });
 
-  it('clears the warning when she has granted it again', async () => {
+  it('clears the warning when it is granted again', async () => {
     const { device } = await renderDriverApp({ location: { permission: 'denied' } });
     await screen.findByText(REVOKED_WARNING);
 
@@ -75,7 +75,7 @@ describe('driver’s location permission', () => {
 });
 
 describe('driver’s notification permission', () => {
-  it('is requested when she goes online', async () => {
+  it('is requested when the driver goes online', async () => {
     const { device } = await renderDriverApp({
       profile: OFFLINE,
       notifications: { permission: 'undetermined' },
@@ -87,7 +87,7 @@ describe('driver’s notification permission', () => {
     expect(await device.notifications.getPermission()).toBe('granted');
   });
 
-  it('lets her go online with a warning when it is denied', async () => {
+  it('allows going online with a warning when it is denied', async () => {
     await renderDriverApp({ profile: OFFLINE, notifications: { permission: 'denied' } });
 
     await pressByRole('switch', 'Online');
@@ -104,7 +104,7 @@ describe('driver’s screen', () => {
     await waitFor(() => expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1));
   });
 
-  it('may sleep once the ride has ended and she is offline', async () => {
+  it('is not kept awake for an offline driver after the ride', async () => {
     const { server } = await renderDriverApp({ profile: OFFLINE, ride: buildStartedRide() });
     await screen.findByRole('button', { name: 'End trip' });
 

@@ -56,7 +56,7 @@ describe('HistoryScreen', () => {
     expect(await screen.findByText('Not paid')).toBeOnTheScreen();
   });
 
-  it('leads from an empty history to Home', async () => {
+  it('navigates from an empty history to Home', async () => {
     await renderHistory(buildPage());
 
     await pressButton('Book a ride');

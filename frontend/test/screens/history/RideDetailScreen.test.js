@@ -63,13 +63,13 @@ describe('RideDetailScreen', () => {
     expect(await screen.findByText('5.0 km · 15 min')).toBeOnTheScreen();
   });
 
-  it('marks an open fee that she has disputed', async () => {
+  it('marks an open fee as disputed', async () => {
     await renderRideDetail(buildCancelledRide({ fee: buildFee({ isHeld: true }) }));
 
     expect(await screen.findByText('Disputed')).toBeOnTheScreen();
   });
 
-  it('shows her rating', async () => {
+  it('shows the submitted rating', async () => {
     await renderRideDetail(buildPaidRide({ rating: { stars: 4, comment: null } }));
 
     expect(await screen.findByLabelText('Rated 4 out of 5')).toBeOnTheScreen();
@@ -102,13 +102,13 @@ describe('RideDetailScreen', () => {
     [{ status: 'open' }, 'This fee is added to your next ride.'],
     [{ status: 'settled', settledOnRideId: 'ride-2' }, 'Included in a later ride’s total.'],
     [{ status: 'waived' }, 'You owe nothing for this ride.'],
-  ])('says what became of the fee %j', async (feeFields, expectedText) => {
+  ])('shows the status of the fee %j', async (feeFields, expectedText) => {
     await renderRideDetail(buildCancelledRide({ fee: buildFee(feeFields) }));
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('leads from an open fee to Fees', async () => {
+  it('navigates from an open fee to Fees', async () => {
     await renderRideDetail(buildCancelledRide({ fee: buildFee() }));
 
     await pressButton('Pay or dispute the fee');
@@ -126,7 +126,7 @@ describe('RideDetailScreen', () => {
     expect(await screen.findByText('Waived')).toBeOnTheScreen();
   });
 
-  it('hands the receipt to the share sheet', async () => {
+  it('passes the receipt to the share sheet', async () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
     await renderRideDetail(buildPaidRide());
 
@@ -135,7 +135,7 @@ describe('RideDetailScreen', () => {
     expect(share.mock.lastCall[0].message).toContain('Total: ₹125\nPaid in cash');
   });
 
-  it('says so when the share sheet fails', async () => {
+  it('shows an error when the share sheet fails', async () => {
     jest.spyOn(Share, 'share').mockRejectedValue(new Error('No activity found'));
     await renderRideDetail(buildPaidRide());
 
@@ -156,7 +156,7 @@ describe('RideDetailScreen', () => {
 });
 
 describe('a passenger’s payment in Ride detail', () => {
-  it('leads back to Pay after a failure', async () => {
+  it('navigates back to Pay after a failure', async () => {
     await renderRideDetail(buildUpiRide({ status: 'failed' }));
 
     await pressButton('Pay now');
@@ -184,7 +184,7 @@ describe('a passenger’s payment in Ride detail', () => {
     expect(await screen.findByText('Refunded')).toBeOnTheScreen();
   });
 
-  it('says when part of the distance is estimated', async () => {
+  it('shows when part of the distance is estimated', async () => {
     await renderRideDetail(buildPaidRide({ isDistanceEstimated: true }));
 
     expect(await screen.findByText(/^Part of the distance is estimated/)).toBeOnTheScreen();
@@ -207,7 +207,7 @@ describe('rating in Ride detail', () => {
   });
 });
 
-describe('a driver’s money in Ride detail', () => {
+describe('a driver’s earnings in Ride detail', () => {
   const user = buildUser({ id: 'driver-1', role: 'driver' });
 
   it.each([

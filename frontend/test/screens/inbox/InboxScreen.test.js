@@ -45,7 +45,7 @@ describe('InboxScreen', () => {
     expect(await screen.findByText('Lakshmi Devi · Indiranagar to Koramangala')).toBeOnTheScreen();
   });
 
-  it('says that operations ended a trip', async () => {
+  it('shows that operations ended a trip', async () => {
     const ride = buildNoticeRide({ isCompletedByOperations: true });
     await renderInbox(buildInboxNotice({ kind: 'ride_completed', amount: 125, ride }));
 
@@ -106,7 +106,7 @@ describe('InboxScreen', () => {
   });
 });
 
-describe('notices about money and missed offers', () => {
+describe('notices about payments and missed offers', () => {
   it.each([
     ['payment_failed', null, 'Your ₹125 UPI payment didn’t go through.'],
     ['payment_recorded', null, 'We recorded your payment of ₹125.'],

@@ -61,7 +61,7 @@ describe('FaresScreen', () => {
     expect(server.getRequests(PREVIEW_ROUTE)).toEqual([]);
   });
 
-  it('marks the amount that the server refuses', async () => {
+  it('marks the amount that the server rejects', async () => {
     allowViolations(`${PREVIEW_ROUTE} body/perKm`);
     await reviewPerKmRate('9000', {
       [PREVIEW_ROUTE]: new ErrorReply(422, 'invalid_input', { fields: { perKm: 'too large' } }),

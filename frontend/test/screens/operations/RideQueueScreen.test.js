@@ -51,7 +51,7 @@ describe('active rides', () => {
     expect(screen.queryByRole('button', { name: /Complete trip|no woman/ })).not.toBeOnTheScreen();
   });
 
-  it('says that a cancellation is unconfirmed', async () => {
+  it('shows that a cancellation is unconfirmed', async () => {
     await openRides([buildActiveRide('arriving')], { 'POST /rides/ride-1/cancel': failConnection });
     await pressButton('Cancel ride');
 
@@ -104,7 +104,7 @@ describe('completing a trip', () => {
     expect(screen.getByRole('button', { name: 'Complete and charge' })).toBeDisabled();
   });
 
-  it('says that the distance is estimated', async () => {
+  it('shows that the distance is estimated', async () => {
     await openCompletion(buildCompletionQuote({ isDistanceEstimated: true }));
 
     expect(await screen.findByText(/The distance is estimated/)).toBeOnTheScreen();
@@ -140,7 +140,7 @@ describe('completing a trip', () => {
 });
 
 describe('refunds', () => {
-  it('counts those that are due on their filter', async () => {
+  it('shows the count of due refunds on the filter', async () => {
     await openRides([], { 'GET /ops/workload': buildWorkload({ dueRefundCount: 2 }) });
 
     expect(await screen.findByRole('button', { name: 'Refunds due · 2' })).toBeOnTheScreen();

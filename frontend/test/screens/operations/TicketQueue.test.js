@@ -53,7 +53,7 @@ describe('TicketQueue', () => {
     expect(await screen.findByText('We found your bag.')).toBeOnTheScreen();
   });
 
-  it('leads from a dispute to the waiver of its fee', async () => {
+  it('navigates from a dispute to the waiver of its fee', async () => {
     const fee = buildFee({ disputeTicketId: 'ticket-1' });
     await renderTicketQueue({
       'GET /tickets/ticket-1': buildTicket({ rideId: 'ride-1' }),

@@ -77,7 +77,7 @@ describe('AccountSearchScreen', () => {
 });
 
 describe('AccountScreen', () => {
-  it('lists her rides', async () => {
+  it('lists the account’s rides', async () => {
     await openAccount(buildAccount(), {
       'GET /ops/users/user-1/rides': buildPage([buildCompletedRide()]),
     });
@@ -85,7 +85,7 @@ describe('AccountScreen', () => {
     expect(await screen.findByText('Forum Mall')).toBeOnTheScreen();
   });
 
-  it('shows the status of her active ride', async () => {
+  it('shows the status of the account’s active ride', async () => {
     await openAccount(buildAccount(), {
       'GET /ops/users/user-1/rides': buildPage([buildStartedRide()]),
     });
@@ -93,7 +93,7 @@ describe('AccountScreen', () => {
     expect(await screen.findByText('In trip · Mini')).toBeOnTheScreen();
   });
 
-  it('dials her number', async () => {
+  it('dials the account’s phone number', async () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     await openAccount(buildAccount());
 
@@ -102,7 +102,7 @@ describe('AccountScreen', () => {
     expect(openUrl).toHaveBeenCalledWith('tel:+919000000001');
   });
 
-  it('lists the reports by or about her', async () => {
+  it('lists the reports by or about the account', async () => {
     const pages = { 'user-1': buildPage([buildReportDetail()]) };
     await openAccount(buildAccount(), { 'GET /ops/reports': ({ params }) => pages[params.userId] });
 
@@ -111,7 +111,7 @@ describe('AccountScreen', () => {
     expect(await screen.findByText('She shouted at me.')).toBeOnTheScreen();
   });
 
-  it('lists her no-woman-traveller cancellations', async () => {
+  it('lists the account’s no-woman-traveller cancellations', async () => {
     const pages = { no_woman_traveller: buildPage([buildCancelledRide()]) };
     await openAccount(buildAccount({ noWomanTravellerCount: 1 }), {
       'GET /ops/users/user-1/rides': ({ params }) => pages[params.cancelCause] ?? buildPage(),
@@ -208,7 +208,7 @@ describe('AccountScreen', () => {
     expect(screen.getByRole('button', { name: 'Suspend' })).toBeDisabled();
   });
 
-  it('lifts a suspension with a reason', async () => {
+  it('unsuspends the account with a reason', async () => {
     const route = 'DELETE /ops/users/user-1/suspension';
     const server = await openAccount(buildAccount({ status: 'suspended' }), {
       [route]: buildUser(),
@@ -281,7 +281,7 @@ describe('AccountScreen', () => {
     expect(server.getRequests(route)[0].body).toEqual({ reason: 'Booked for a man twice.' });
   });
 
-  it('clears her sign-in lock', async () => {
+  it('clears the account’s sign-in lock', async () => {
     const route = 'POST /ops/sign-in-unlocks';
     const server = await openAccount(buildAccount({ signInLockedUntil: buildTime(600) }), {
       [route]: null,

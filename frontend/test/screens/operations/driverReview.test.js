@@ -32,7 +32,7 @@ function openApplication(overrides) {
   });
 }
 
-async function tickAllChecks() {
+async function checkAllBoxes() {
   await pressByRole('checkbox', 'Documents are readable');
   await pressByRole('checkbox', 'Selfie matches licence and ID');
   await pressByRole('checkbox', 'ID shows a woman');
@@ -66,7 +66,7 @@ describe('DriverQueueScreen', () => {
 });
 
 describe('DriverReviewScreen', () => {
-  it('shows her position among the pending applications', async () => {
+  it('shows the application’s position in the pending queue', async () => {
     const earlierApplication = buildApplication({ id: 'driver-2', name: 'Farah Khan' });
 
     await openReview({
@@ -85,7 +85,7 @@ describe('DriverReviewScreen', () => {
     expect(await screen.findByText('3 of 4 received')).toBeOnTheScreen();
   });
 
-  it('plays the selection haptic when a check is ticked', async () => {
+  it('plays the selection haptic when a checkbox is checked', async () => {
     await openReview();
 
     await pressByRole('checkbox', 'ID shows a woman');
@@ -93,9 +93,9 @@ describe('DriverReviewScreen', () => {
     expect(getDevice().haptics.playSelection).toHaveBeenCalledTimes(1);
   });
 
-  it('disables Approve while one check is unticked', async () => {
+  it('disables Approve while one checkbox is unchecked', async () => {
     await openReview();
-    await tickAllChecks();
+    await checkAllBoxes();
 
     await pressByRole('checkbox', 'ID shows a woman');
     await advancePastPressGuard();
@@ -105,7 +105,7 @@ describe('DriverReviewScreen', () => {
 
   it('approves the submission that was reviewed', async () => {
     const server = await openReview({ [APPROVAL_ROUTE]: buildApplication() });
-    await tickAllChecks();
+    await checkAllBoxes();
 
     await pressButton('Approve');
 
@@ -121,9 +121,9 @@ describe('DriverReviewScreen', () => {
     });
   });
 
-  it('clears the checklist when she submits new documents', async () => {
+  it('clears the checklist when the driver submits new documents', async () => {
     const server = await openReview();
-    await tickAllChecks();
+    await checkAllBoxes();
     server.setReply(
       'GET /ops/drivers/driver-1',
       buildApplication({ submittedAt: '2026-01-06T04:30:00Z' }),
@@ -134,9 +134,9 @@ describe('DriverReviewScreen', () => {
     expect(await screen.findByText(/4 checks left/)).toBeOnTheScreen();
   });
 
-  it('explains an approval that is refused for newer documents', async () => {
+  it('explains an approval that fails because of newer documents', async () => {
     await openReview({ [APPROVAL_ROUTE]: new ErrorReply(409, 'application_changed') });
-    await tickAllChecks();
+    await checkAllBoxes();
 
     await pressButton('Approve');
 
@@ -176,7 +176,7 @@ describe('DriverReviewScreen', () => {
     expect(screen.getByLabelText('Reason')).toHaveDisplayValue(' The photo is blurred. ');
   });
 
-  it('keeps an unsent reason after she leaves the screen', async () => {
+  it('keeps an unsent reason after the operator leaves the screen', async () => {
     await openReview();
     await pressButton('Reject');
     await enterText('Reason', 'The photo is blurred.');
@@ -191,7 +191,7 @@ describe('DriverReviewScreen', () => {
 
   it('clears the checklist when the name changes', async () => {
     const server = await openReview();
-    await tickAllChecks();
+    await checkAllBoxes();
     server.setReply('GET /ops/drivers/driver-1', buildApplication({ name: 'Shobha Rao' }));
 
     await server.emit(OPERATIONS_CHANGED);
@@ -236,7 +236,7 @@ describe('DriverReviewScreen', () => {
 
   it('reverses a rejection after the checklist', async () => {
     const server = await openApplication(REJECTED);
-    await tickAllChecks();
+    await checkAllBoxes();
 
     await pressButton('Approve');
 
@@ -248,7 +248,7 @@ describe('DriverReviewScreen', () => {
     ['arriving', /cancelled without a fee/],
     ['in_trip', /That trip continues/],
   ])(
-    'states what a withdrawal does to a ride in status %s',
+    'describes the effect of a withdrawal on a ride in status %s',
     async (activeRideStatus, expectedText) => {
       await openApplication({ verification: 'approved', activeRideStatus });
 

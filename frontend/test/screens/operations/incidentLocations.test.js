@@ -77,7 +77,7 @@ describe('the locations of an incident', () => {
     expect(await screen.findByText('Her pickup: Domlur · Driver Lakshmi Gowda')).toBeOnTheScreen();
   });
 
-  it('says when the reporter has no position', async () => {
+  it('shows when the reporter has no position', async () => {
     await openIncident(buildIncident({ reporterLocation: null }));
 
     expect(screen.getByText('Position not known')).toBeOnTheScreen();
@@ -203,7 +203,7 @@ describe('an incident after a change of driver', () => {
 });
 
 describe('a driver’s SOS without a ride', () => {
-  it('says so in the list', async () => {
+  it('is labelled as having no ride in the list', async () => {
     await renderAlerts(buildIncident(RIDE_FREE_FIELDS));
 
     expect(await screen.findByText('Domlur · Driver, not on a ride')).toBeOnTheScreen();

@@ -157,7 +157,7 @@ describe('a repeated alarm', () => {
     expect(screen.queryByText(/^New alarm/)).not.toBeOnTheScreen();
   });
 
-  it('sounds on the screen of an incident that was taken', async () => {
+  it('plays on the screen of an acknowledged incident', async () => {
     const server = await openIncident(buildIncident({ status: 'acknowledged', owner: OPERATOR }));
     server.setReply('GET /ops/workload', buildWorkload({ untakenUrgentIncidentCount: 1 }));
 

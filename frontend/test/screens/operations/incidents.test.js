@@ -73,7 +73,7 @@ describe('IncidentQueueScreen', () => {
 });
 
 describe('incident alarm', () => {
-  it('sounds on another tab when an urgent incident opens', async () => {
+  it('plays on another tab when an urgent incident opens', async () => {
     const server = await renderConsole({});
     await pressByRole('tab', 'Drivers');
     server.setReply('GET /ops/workload', buildWorkload({ untakenUrgentIncidentCount: 1 }));
@@ -96,7 +96,7 @@ describe('incident alarm', () => {
     expect(getDevice().alarm.startSound).not.toHaveBeenCalled();
   });
 
-  it('stops once the incident is taken', async () => {
+  it('stops once the incident is acknowledged', async () => {
     const server = await renderConsole(ALARM_REPLIES);
     await waitFor(() => expect(getDevice().alarm.startSound).toHaveBeenCalled());
     server.setReply('GET /ops/workload', buildWorkload({ untakenUrgentIncidentCount: 0 }));
@@ -106,13 +106,13 @@ describe('incident alarm', () => {
     await waitFor(() => expect(getDevice().alarm.stopSound).toHaveBeenCalledTimes(1));
   });
 
-  it('shows no banner on the incident that it sounds for', async () => {
+  it('shows no banner on the incident that triggered it', async () => {
     await openIncident(buildIncident(), ALARM_REPLIES);
 
     expect(screen.queryByText(/needs? an owner/)).not.toBeOnTheScreen();
   });
 
-  it('shows the banner on an incident when it sounds for another one', async () => {
+  it('shows the banner on an incident when another incident triggered it', async () => {
     await openIncident(buildIncident({ status: 'acknowledged', owner: OPERATOR }), ALARM_REPLIES);
 
     expect(await screen.findByText('An urgent alert needs an owner')).toBeOnTheScreen();
@@ -153,7 +153,7 @@ describe('IncidentScreen', () => {
     expect(Linking.openURL).toHaveBeenCalledWith('tel:+919000000001');
   });
 
-  it('takes ownership', async () => {
+  it('assigns the incident to the operator', async () => {
     const server = await openIncident();
     setActionReply(server, 'ownership', buildIncident({ status: 'acknowledged', owner: OPERATOR }));
 

@@ -9,7 +9,7 @@ import { pressButton } from '../../support/interactions';
 const INCIDENT = buildIncident({ incidentType: 'repeated_reports', priority: 1 });
 
 describe('a repeated_reports incident', () => {
-  it('leads to the passenger’s account', async () => {
+  it('navigates to the passenger’s account', async () => {
     await openIncident(INCIDENT, {
       [`GET /ops/users/${REPORTER.id}`]: buildAccount(),
       [`GET /ops/users/${REPORTER.id}/rides`]: buildPage(),

@@ -23,7 +23,7 @@ describe('ProfileScreen', () => {
     expect(screen.getByText('+91 90000 12345')).toBeOnTheScreen();
   });
 
-  it('shows a driver her vehicle', async () => {
+  it('shows the vehicle to a driver', async () => {
     await openProfile({ user: buildUser({ role: 'driver' }) });
 
     expect(await screen.findByText('Mini · KA 01 AB 1234')).toBeOnTheScreen();

@@ -14,7 +14,7 @@ async function optOut(reply) {
 }
 
 describe('male companion preference', () => {
-  it('saves her opt-out', async () => {
+  it('saves the opt-out', async () => {
     await optOut(({ body }) => buildDriverProfile(body));
 
     expect(await screen.findByText(/You get no requests that say a man/)).toBeOnTheScreen();

@@ -28,7 +28,7 @@ describe('name', () => {
     expect(await screen.findByRole('heading', { name: 'Ananya Iyer' })).toBeOnTheScreen();
   });
 
-  it('refuses a name of one character', async () => {
+  it('rejects a name of one character', async () => {
     await openProfile();
 
     await submitName('A');
@@ -71,7 +71,7 @@ describe('emergency contact', () => {
   it.each([
     ['12345', 'Enter a valid mobile number.'],
     ['9000000001', 'That’s your own number. Enter someone else’s.'],
-  ])('refuses %s', async (phone, expectedMessage) => {
+  ])('rejects %s', async (phone, expectedMessage) => {
     await openProfile();
 
     await submitContact(phone);
@@ -91,7 +91,7 @@ describe('emergency contact', () => {
     },
   );
 
-  it("clears the server's refusal when the number is edited", async () => {
+  it('clears the server error when the number is edited', async () => {
     const { server } = await openProfile();
     server.setReply('PATCH /me', new ErrorReply(422, 'not_mobile_number'));
     await submitContact('080 2222 1111');

@@ -20,7 +20,7 @@ describe('night sharing', () => {
     expect(await screen.findByText(/From 9:00 pm to 6:00 am, we text Meera/)).toBeOnTheScreen();
   });
 
-  it('promises no SMS to an unreachable contact', async () => {
+  it('omits the SMS description for an unreachable contact', async () => {
     await openProfile({ user: buildUser({ ...CONTACT, canTextEmergencyContact: false }) });
 
     expect(await screen.findByText(/We can’t text Meera your live link/)).toBeOnTheScreen();

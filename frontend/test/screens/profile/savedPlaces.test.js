@@ -40,7 +40,7 @@ describe('saved places', () => {
     });
   });
 
-  it('lists a place that she found by search', async () => {
+  it('lists a place that was saved from a search result', async () => {
     await enterPlaceName('Gym');
 
     await pressButton('Save place');
@@ -73,7 +73,7 @@ describe('saved places', () => {
     expect(screen.getByText('Give this place a name.')).toBeOnTheScreen();
   });
 
-  it('states the limit when she has too many places', async () => {
+  it('shows the limit when the saved place count exceeds it', async () => {
     server.setReply(SAVE_ROUTE, new ErrorReply(409, 'limit_reached', { limit: 20 }));
     await openProfile({ server });
 
@@ -84,7 +84,7 @@ describe('saved places', () => {
     expect(await screen.findByText(/You can save up to 20 places/)).toBeOnTheScreen();
   });
 
-  it('removes a place after she confirms', async () => {
+  it('removes a place after confirmation', async () => {
     server.setReply('GET /me/saved-places', [buildSavedPlace()]);
     server.setReply('DELETE /me/saved-places/place-1', () =>
       server.setReply('GET /me/saved-places', []),
@@ -98,7 +98,7 @@ describe('saved places', () => {
     expect(await screen.findByRole('button', { name: /Add home/ })).toBeOnTheScreen();
   });
 
-  it('asks before Back discards a typed name', async () => {
+  it('requires confirmation before Back discards a typed name', async () => {
     await enterPlaceName('Gym');
 
     await pressButton('Back');
@@ -106,7 +106,7 @@ describe('saved places', () => {
     expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
   });
 
-  it('asks before Back discards a changed address', async () => {
+  it('requires confirmation before Back discards a changed address', async () => {
     const place = { lat: 12.9763, lng: 77.5929, label: 'Cubbon Park', area: 'Kasturba Road' };
     server.setReply('GET /me/saved-places', [buildSavedPlace({ place })]);
     await openProfile({ server });
@@ -119,7 +119,7 @@ describe('saved places', () => {
     expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
   });
 
-  it('asks before Back discards the address of a new place', async () => {
+  it('requires confirmation before Back discards the address of a new place', async () => {
     await openProfile({ server });
     await pressButton(/Add home/);
     await searchAddress();
@@ -129,7 +129,7 @@ describe('saved places', () => {
     expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
   });
 
-  it('leaves an unchanged place without a question', async () => {
+  it('closes an unchanged place without confirmation', async () => {
     server.setReply('GET /me/saved-places', [buildSavedPlace()]);
     await openProfile({ server });
     await pressButton(/Forum Mall/);
@@ -139,7 +139,7 @@ describe('saved places', () => {
     expect(await screen.findByRole('heading', { name: 'Saved places' })).toBeOnTheScreen();
   });
 
-  it('returns to Profile once she agrees to discard the name', async () => {
+  it('returns to Profile after the discard confirmation', async () => {
     await enterPlaceName('Gym');
     await pressButton('Back');
 

@@ -38,7 +38,7 @@ describe('an emergency contact that cannot receive SMS', () => {
     expect(screen.queryByText(WARNING)).not.toBeOnTheScreen();
   });
 
-  it('is left out of the low-battery offer', async () => {
+  it('is omitted from the low-battery offer', async () => {
     await renderApp({
       user: buildUser(UNREACHABLE_CONTACT),
       ride: buildStartedRide(),

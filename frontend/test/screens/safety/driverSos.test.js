@@ -42,7 +42,7 @@ describe('SOS for a driver without a ride', () => {
     expect(await screen.findByRole('button', { name: 'SOS' })).toBeOnTheScreen();
   });
 
-  it('leaves Home at rideFreeSosUntil', async () => {
+  it('is removed from Home at rideFreeSosUntil', async () => {
     await renderOfflineDriver(buildTime(5));
     await screen.findByRole('button', { name: 'SOS' });
 

@@ -55,7 +55,7 @@ describe('the left_pickup check', () => {
     expect(server.getRequests(ANSWER_ROUTE).map(({ body }) => body)).toEqual([{ isInVehicle }]);
   });
 
-  it('says after "Yes" that the safety team is alerted', async () => {
+  it('shows after "Yes" that the safety team is alerted', async () => {
     await renderCheck();
 
     await pressButton('Yes, I’m in it');
@@ -82,7 +82,7 @@ describe('the left_pickup check', () => {
     expect(await screen.findByText('Waiting for someone to see it')).toBeOnTheScreen();
   });
 
-  it('returns when a booking is refused with safety_check_unanswered', async () => {
+  it('reopens when a booking is rejected with safety_check_unanswered', async () => {
     const server = createBookingServer();
     server.setReply('GET /safety', buildSafetyState({ check: buildLeftPickupCheck() }));
     server.setReply('POST /rides', new ErrorReply(409, 'safety_check_unanswered'));
@@ -98,7 +98,7 @@ describe('the left_pickup check', () => {
 });
 
 describe('a ride cancelled before the answer', () => {
-  it('says that no new search has started', async () => {
+  it('shows that no new search has started', async () => {
     await renderCancelledRide();
 
     await pressButton('Close');

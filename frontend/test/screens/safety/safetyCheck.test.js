@@ -87,7 +87,7 @@ describe('a safety check', () => {
     expect(screen.getByText('Cancel this trip?')).toBeOnTheScreen();
   });
 
-  it('returns 30 seconds after it is dismissed', async () => {
+  it('reopens 30 seconds after it is dismissed', async () => {
     await renderCheck();
     await pressButton('Close');
 
@@ -106,7 +106,7 @@ describe('a safety check', () => {
     expect(await screen.findByText('Waiting for someone to see it')).toBeOnTheScreen();
   });
 
-  it('sends a new press while an SOS is open', async () => {
+  it('sends a new SOS request while an SOS is open', async () => {
     jest.spyOn(Linking, 'openURL').mockResolvedValue();
     const { server } = await renderTrip();
     await raiseSos();
@@ -121,7 +121,7 @@ describe('a safety check', () => {
     expect(secondRequest.body.raisedAt).not.toBe(firstRequest.body.raisedAt);
   });
 
-  it('says after its deadline that the safety team is alerted', async () => {
+  it('shows after its deadline that the safety team is alerted', async () => {
     await renderCheck({ createdAt: buildTime(-200), expiresAt: buildTime(-20) });
 
     expect(await screen.findByText(/We didn’t hear from you/)).toBeOnTheScreen();

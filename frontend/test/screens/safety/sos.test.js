@@ -90,7 +90,7 @@ describe('the SOS button', () => {
     expect(await screen.findByRole('button', { name: 'SOS' })).toBeOnTheScreen();
   });
 
-  it('leaves Home after sosAvailableUntil', async () => {
+  it('is removed from Home after sosAvailableUntil', async () => {
     await renderHomeAfterRide({ sosAvailableUntil: buildTime(-1) });
 
     await screen.findByRole('button', { name: 'Where to?' });
@@ -137,7 +137,7 @@ describe('a delivered SOS', () => {
     );
   });
 
-  it('shows that the safety team has seen it', async () => {
+  it('shows the safety team’s acknowledgement', async () => {
     const { server } = await renderTrip();
     await raiseSos();
     await screen.findByText(SENT_TEXT);
@@ -198,7 +198,7 @@ describe('a delivered SOS', () => {
 });
 
 describe('an undelivered SOS', () => {
-  it('opens the dialler and says "not sent yet" while the request hangs', async () => {
+  it('opens the dialler and shows "not sent yet" while the request is pending', async () => {
     const { server } = await renderTrip();
     server.setReply(SOS_ROUTE, () => new Promise(() => {}));
 
@@ -275,7 +275,7 @@ describe('an undelivered SOS', () => {
     expect(server.getRequests(SOS_ROUTE)).toEqual([]);
   });
 
-  it('says so when the server refuses it', async () => {
+  it('shows an error when the server rejects it', async () => {
     const { server } = await renderTrip();
     server.setReply(SOS_ROUTE, new ErrorReply(404, 'not_found'));
 

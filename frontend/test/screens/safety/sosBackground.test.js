@@ -44,7 +44,7 @@ async function raiseDeliveredSos(locationOptions) {
   return app;
 }
 
-describe('behind the dialler', () => {
+describe('while the dialler is in the foreground', () => {
   it('a failed alert is retried', async () => {
     const { server } = await raiseUnsentSos();
     await setAppState('background');
@@ -167,7 +167,7 @@ describe('location updates', () => {
 });
 
 describe('with Location off', () => {
-  it('no system dialog opens by itself', async () => {
+  it('no system dialog opens automatically', async () => {
     const showSystemDialog = jest.fn();
 
     await raiseDeliveredSos({ areServicesEnabled: false, showSystemDialog });

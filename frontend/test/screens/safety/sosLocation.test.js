@@ -25,7 +25,7 @@ async function raiseSosWithoutPermission(ride) {
 }
 
 describe('the phone’s position', () => {
-  it('is reported as sent once the server has it', async () => {
+  it('is reported as sent once its request succeeds', async () => {
     await renderTrip();
 
     await raiseSos();
@@ -83,7 +83,7 @@ describe('without the location permission', () => {
     expect(screen.getByText(/^The vehicle’s location at/)).toBeOnTheScreen();
   });
 
-  it('the alert does not carry the vehicle’s position as the phone’s', async () => {
+  it('the alert does not include the vehicle’s position as the phone’s', async () => {
     const { server } = await raiseSosWithoutPermission();
 
     expect(server.getRequests(SOS_ROUTE)[0].body.position).toBeNull();

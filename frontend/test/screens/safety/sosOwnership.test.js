@@ -55,7 +55,7 @@ describe('an active SOS', () => {
     expect(screen.getByRole('button', { name: 'SOS active' })).toBeOnTheScreen();
   });
 
-  it('shows the plate of the trip under way after a change of driver', async () => {
+  it('shows the plate of the current trip after a change of driver', async () => {
     const { server } = await renderTrip({ ride: buildAssignedRide() });
     await raiseSos();
     const driver = { ...buildStartedRide().driver, plate: 'KA05ZZ9876' };

@@ -28,7 +28,7 @@ async function renderTrip({ activeLinkCount, sos = null }) {
 }
 
 describe('Share trip', () => {
-  it('hands the link to the share sheet', async () => {
+  it('passes the link to the share sheet', async () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({});
     await renderTrip({ activeLinkCount: 0 });
 
@@ -61,7 +61,7 @@ describe('Share trip', () => {
     expect(await screen.findByRole('button', { name: 'Share trip' })).toBeOnTheScreen();
   });
 
-  it("says so when the contact's link survives the revocation", async () => {
+  it("shows a notice when the contact's link stays valid after the revocation", async () => {
     await renderTrip({ activeLinkCount: 1, sos: buildSos({ contactAlertStatus: 'sent' }) });
     await pressButton('Sharing');
 
@@ -118,7 +118,7 @@ describe('Stop sharing after the ride', () => {
     expect(server.getRequests(`DELETE ${LINKS_PATH}`)).toHaveLength(1);
   });
 
-  it('stays on offer when the revocation fails', async () => {
+  it('stays available when the revocation fails', async () => {
     const server = await openRideDetail();
     server.setReply(`DELETE ${LINKS_PATH}`, failConnection);
 

@@ -59,7 +59,7 @@ describe('SharedTripScreen', () => {
     expect(screen.getByRole('button', { name: 'SOS' })).toBeOnTheScreen();
   });
 
-  it('shows the end of the trip by itself', async () => {
+  it('shows the end of the trip without a manual refresh', async () => {
     const server = await openLink(buildSharedTrip());
     const ending = { status: 'completed', endedAt: buildTime(), progress: null, position: null };
     server.setReply(TRIP_ROUTE, buildSharedTrip(ending));
@@ -102,7 +102,7 @@ describe('SharedTripScreen', () => {
     expect(await screen.findByText('Finding Ananya another driver')).toBeOnTheScreen();
   });
 
-  it('says that the passenger has no driver after a cancellation', async () => {
+  it('shows that the passenger has no driver after a cancellation', async () => {
     await openLink(buildSharedTrip({ ...NO_DRIVER, endedAt: buildTime() }));
 
     expect(await screen.findByText('Ananya has no driver right now.')).toBeOnTheScreen();
@@ -131,7 +131,7 @@ describe('SharedTripScreen with an SOS', () => {
     expect(await screen.findByText(/^At Sun 11 Jan, 8:47 pm\./)).toBeOnTheScreen();
   });
 
-  it('says what to do', async () => {
+  it('shows the emergency instructions', async () => {
     await openSosLink();
 
     expect(await screen.findByText(/^Call Ananya now\..*call 112/)).toBeOnTheScreen();
@@ -194,7 +194,7 @@ describe('SharedTripScreen with an SOS', () => {
     expect(await screen.findByText(/This isn’t from Ananya’s phone/)).toBeOnTheScreen();
   });
 
-  it('says when the location is unknown', async () => {
+  it('shows when the location is unknown', async () => {
     await openSosLink({ location: null });
 
     expect(await screen.findByText('We don’t know where Ananya is.')).toBeOnTheScreen();

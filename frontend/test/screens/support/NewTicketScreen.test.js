@@ -32,8 +32,8 @@ async function submitPaymentTicket() {
   await pressButton('Send to support');
 }
 
-/** Loses the response to POST /tickets, and answers the read that follows with `ticketReply`. */
-function loseResponse(server, ticketReply) {
+/** Fails the response to POST /tickets, and replies to the next ticket GET with `ticketReply`. */
+function simulateLostResponse(server, ticketReply) {
   server.setReply('POST /tickets', ({ body }) => {
     server.setReply(`GET /tickets/${body.requestId}`, ticketReply);
     timeOut();
@@ -78,7 +78,7 @@ describe('NewTicketScreen', () => {
     });
   });
 
-  it('refuses a ticket without a category', async () => {
+  it('rejects a ticket without a category', async () => {
     const server = await renderNewTicket();
     await enterText(TEXT_LABEL, 'I paid twice.');
 
@@ -88,7 +88,7 @@ describe('NewTicketScreen', () => {
     expect(server.getRequests('POST /tickets')).toEqual([]);
   });
 
-  it('refuses a ticket without text', async () => {
+  it('rejects a ticket without text', async () => {
     const server = await renderNewTicket();
     await pressByRole('radio', 'Payment');
 
@@ -101,7 +101,7 @@ describe('NewTicketScreen', () => {
   it('opens the stored ticket after a lost response', async () => {
     const server = await renderNewTicket();
     const messages = [buildTicketMessage({ text: 'I paid twice.' })];
-    loseResponse(server, buildTicket({ category: 'payment', messages }));
+    simulateLostResponse(server, buildTicket({ category: 'payment', messages }));
 
     await submitPaymentTicket();
 
@@ -114,7 +114,7 @@ describe('NewTicketScreen', () => {
     ['lacks the last edit', buildTicket()],
   ])('reports an unknown result if the ticket %s', async (_description, ticketReply) => {
     const server = await renderNewTicket();
-    loseResponse(server, ticketReply);
+    simulateLostResponse(server, ticketReply);
 
     await submitPaymentTicket();
 
@@ -123,7 +123,7 @@ describe('NewTicketScreen', () => {
 
   it('repeats the request ID when an edited ticket is retried', async () => {
     const server = await renderNewTicket();
-    loseResponse(server, timeOut);
+    simulateLostResponse(server, timeOut);
     await submitPaymentTicket();
     await screen.findByRole('alert', { name: /couldn’t confirm/ });
     await enterText(TEXT_LABEL, 'I paid three times.');

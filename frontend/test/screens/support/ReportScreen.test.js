@@ -26,7 +26,7 @@ async function submitReport() {
 }
 
 describe('ReportScreen', () => {
-  it('returns the driver to Collect after her report', async () => {
+  it('returns the driver to Collect after the report is sent', async () => {
     await renderReportFromCollect();
 
     await submitReport();
@@ -53,7 +53,7 @@ describe('ReportScreen', () => {
     });
   });
 
-  it('refuses a report without a reason', async () => {
+  it('rejects a report without a reason', async () => {
     const server = await renderReportFromCollect();
     await enterText(TEXT_LABEL, 'She shouted at me.');
 

@@ -8,7 +8,7 @@ const DAY_AMOUNTS = {
   '2027-01-10': 0,
 };
 
-/** A week seen on its Wednesday. */
+/** Weekly earnings as of the Wednesday of that week. */
 export function buildWeekEarnings(overrides) {
   return {
     days: Object.entries(DAY_AMOUNTS).map(([day, amount]) => ({

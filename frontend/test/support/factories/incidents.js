@@ -99,7 +99,7 @@ export function buildIncident(overrides) {
   };
 }
 
-/** Returns `incident` as the queue lists it. */
+/** Returns the queue item for `incident`. */
 export function summarizeIncident({ events, notes, ride, ...summary }) {
   return summary;
 }

@@ -213,7 +213,7 @@ export function buildRide(overrides) {
   };
 }
 
-/** A ride whose driver is on her way to the pickup. */
+/** A ride whose assigned driver is en route to the pickup. */
 export function buildAssignedRide(overrides) {
   const driverStart = { lat: 12.9899, lng: 77.6412 };
   return buildRide({
@@ -237,7 +237,7 @@ export function buildAssignedRide(overrides) {
   });
 }
 
-/** A trip under way, with the vehicle still at the pickup. */
+/** A started ride, with the vehicle still at the pickup. */
 export function buildStartedRide(overrides) {
   return buildAssignedRide({
     version: 4,

@@ -37,7 +37,7 @@ export function buildAccount(overrides) {
   });
 }
 
-/** Returns `account` as a search lists it. */
+/** Returns the search result item for `account`. */
 export function summarizeAccount({
   linkedAccounts,
   deletedAt,
@@ -61,7 +61,7 @@ export function buildReport(overrides) {
   };
 }
 
-/** A report as the queue lists it, with both people. */
+/** A report queue item, with the reporter and the reported user. */
 export function buildReportDetail(overrides) {
   return buildReport({
     reporter: { id: 'driver-1', name: 'Shobha Naik', role: 'driver', status: 'active' },

@@ -19,7 +19,7 @@ export function buildFee(overrides) {
   };
 }
 
-/** A fee as a list holds it, with its latest payment. */
+/** A fee list item, with its latest payment. */
 export function buildFeeDetail(overrides) {
   return buildFee({ payment: null, ...overrides });
 }

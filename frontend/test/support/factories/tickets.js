@@ -33,7 +33,7 @@ export function buildAnsweredTicket(text) {
   return buildTicket({ isAwaitingSupport: false, messages: [buildTicketMessage(), reply] });
 }
 
-/** Returns `ticket` as a list holds it. */
+/** Returns the list item for `ticket`. */
 export function summarizeTicket({ messages, ...summary }) {
   return summary;
 }
