@@ -8,13 +8,10 @@ from fastapi import FastAPI
 from vahini.adapters import Adapters
 from vahini.database import BACKGROUND_POOL_SIZE, SOS_POOL_SIZE, create_database_engine
 from vahini.jobs.runner import JobRunner
-from vahini.middleware.limits import (
-    BodyLimitMiddleware,
-    JsonDepthMiddleware,
-    RateLimitMiddleware,
-    ServerTimeMiddleware,
-)
+from vahini.middleware.body_limit import BodyLimitMiddleware
+from vahini.middleware.rate_limit import RateLimitMiddleware
 from vahini.middleware.request_log import RequestLogMiddleware
+from vahini.middleware.server_time import ServerTimeMiddleware
 from vahini.realtime.hub import SocketHub
 from vahini.realtime.listener import EventListener
 from vahini.routers import (
@@ -26,6 +23,7 @@ from vahini.routers import (
     me,
     metrics,
     notices,
+    operations,
     payments,
     places,
     quotes,
@@ -40,12 +38,6 @@ from vahini.routers import (
     tickets,
 )
 from vahini.routers.error_handlers import add_error_handlers
-from vahini.routers.operations import accounts as operations_accounts
-from vahini.routers.operations import console as operations
-from vahini.routers.operations import drivers as operations_drivers
-from vahini.routers.operations import incidents as operations_incidents
-from vahini.routers.operations import payments as operations_payments
-from vahini.routers.operations import rides as operations_rides
 from vahini.schemas.base import ErrorView
 from vahini.services.common.context import Context
 from vahini.services.common.rate_limits import RateLimits
@@ -69,15 +61,10 @@ ROUTER_MODULES = [
     safety_checks,
     chat,
     relay,
-    operations_incidents,
     payments,
     earnings,
-    operations_payments,
-    operations_rides,
     tickets,
     operations,
-    operations_accounts,
-    operations_drivers,
     shared_trip,
 ]
 
@@ -95,7 +82,6 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.ping_buffer = PingBuffer(app.state.background_context)
     app.state.rate_limits = RateLimits()
     app.state.job_runner = JobRunner(app.state.background_context)
-    app.add_middleware(JsonDepthMiddleware)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RateLimitMiddleware)
     app.add_middleware(ServerTimeMiddleware, clock=adapters.clock)
@@ -104,7 +90,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
 
 
 def create_api() -> FastAPI:
-    """The routes alone, which is enough to export the OpenAPI file."""
+    """Create the app without state or middleware, which suffices to export the OpenAPI file."""
     app = FastAPI(
         title="Vahini",
         version=version("vahini"),
@@ -141,7 +127,7 @@ async def close_database_pools(app: FastAPI) -> None:
 
 @asynccontextmanager
 async def run_realtime(app: FastAPI) -> AsyncIterator[None]:
-    """Forward events to sockets and store buffered pings, with a last flush at the end."""
+    """Forward events to sockets and store buffered pings, with a final flush on exit."""
     ping_buffer: PingBuffer = app.state.ping_buffer
     listener: EventListener = app.state.event_listener
     tasks = [

@@ -21,7 +21,7 @@ from vahini.services.system.retention import delete_expired_rows
 
 Job = Callable[[Context], Awaitable[None]]
 
-# Every worker runs every job. A job finds its work by deadline columns and skips locked rows.
+# Every worker runs every job. A job selects its rows by deadline and must be concurrency-safe.
 JOB_INTERVALS_S: dict[Job, int] = {
     advance_due_searches: 1,
     replace_unresponsive_drivers: 5,

@@ -8,9 +8,9 @@ from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from structlog.contextvars import bind_contextvars
 
+from vahini.routers.responses import REQUEST_ID_HEADER
 from vahini.settings import APP_VERSION_PATTERN
 
-REQUEST_ID_HEADER = "x-request-id"
 APP_VERSION_HEADER = "x-app-version"
 
 logger = logging.getLogger(__name__)

@@ -2,7 +2,8 @@ from fastapi import APIRouter, Request
 
 from vahini.routers.dependencies import AppContext, CurrentCaller
 from vahini.schemas.accounts import CodeRequest, CodeSentView, CodeVerificationRequest, SessionView
-from vahini.services.accounts import sessions, sign_in
+from vahini.services.accounts import sign_in
+from vahini.services.operations import deletion
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
@@ -20,4 +21,4 @@ async def verify_code(context: AppContext, body: CodeVerificationRequest) -> Ses
 
 @router.post("/sign-out", status_code=204)
 async def sign_out(context: AppContext, caller: CurrentCaller) -> None:
-    await sessions.sign_out(context, caller)
+    await deletion.sign_out(context, caller)

@@ -4,7 +4,7 @@ from starlette.datastructures import FormData, UploadFile
 
 from vahini.domain.enums import DocumentPart, RideType
 from vahini.routers.dependencies import AppContext, CurrentDriver
-from vahini.routers.error_handlers import describe_invalid_fields
+from vahini.routers.error_handlers import build_invalid_input_error
 from vahini.schemas.drivers import DriverProfileView
 from vahini.schemas.verification import VehicleInput
 from vahini.services.common.rate_limits import check_rate
@@ -48,4 +48,4 @@ def _parse_vehicle(form: FormData) -> VehicleInput | None:
     try:
         return VehicleInput.model_validate(dict(form))
     except ValidationError as error:
-        raise describe_invalid_fields(error.errors()) from error
+        raise build_invalid_input_error(error.errors()) from error

@@ -22,7 +22,7 @@ from vahini.errors import (
     TooLargeError,
     VahiniError,
 )
-from vahini.middleware.request_log import REQUEST_ID_HEADER
+from vahini.routers.responses import REQUEST_ID_HEADER
 from vahini.schemas.base import ErrorView
 
 MAX_REPORTED_FIELD_COUNT = 10
@@ -46,8 +46,8 @@ def build_vahini_error_response(error: VahiniError) -> Response:
     return _build_error_response(error.status_code, build_error_view(error))
 
 
-def describe_invalid_fields(problems: Sequence[ErrorDetails]) -> InvalidInputError:
-    """Name each field and its problem. The input is not echoed: it can be large or secret."""
+def build_invalid_input_error(problems: Sequence[ErrorDetails]) -> InvalidInputError:
+    """Report each invalid field. The input is not echoed: it can be large or secret."""
     fields = {
         ".".join(map(str, problem["loc"][1:] or problem["loc"])) or "message": problem["msg"]
         for problem in problems[:MAX_REPORTED_FIELD_COUNT]
@@ -59,15 +59,15 @@ def describe_invalid_fields(problems: Sequence[ErrorDetails]) -> InvalidInputErr
 
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(VahiniError)
-    async def handle_refusal(_request: Request, error: VahiniError) -> Response:
+    async def handle_vahini_error(_request: Request, error: VahiniError) -> Response:
         return build_vahini_error_response(error)
 
     @app.exception_handler(RequestValidationError)
     async def handle_invalid_request(request: Request, error: RequestValidationError) -> Response:
         problems = error.errors()
         if any(problem["loc"][0] == "path" for problem in problems):
-            return await handle_refusal(request, NotFoundError("path names no resource"))
-        return await handle_refusal(request, describe_invalid_fields(problems))
+            return await handle_vahini_error(request, NotFoundError("path names no resource"))
+        return await handle_vahini_error(request, build_invalid_input_error(problems))
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> Response:
@@ -83,7 +83,7 @@ def add_error_handlers(app: FastAPI) -> None:
         is_lock_timeout = isinstance(error.__cause__, LockNotAvailable)
         message = "timed out waiting for a lock" if is_lock_timeout else "database is unavailable"
         logger.error("Database request failed: %s", error)
-        return await handle_refusal(request, ServiceUnavailableError(message))
+        return await handle_vahini_error(request, ServiceUnavailableError(message))
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, _error: Exception) -> Response:

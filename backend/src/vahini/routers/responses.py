@@ -1,5 +1,7 @@
 from fastapi import Response
 
+REQUEST_ID_HEADER = "x-request-id"
+
 
 class PrivateImageResponse(Response):
     media_type = "image/jpeg"

@@ -28,7 +28,7 @@ from vahini.schemas.rides import (
 )
 from vahini.schemas.support import ReportRequest, ReportView
 from vahini.services.ride_flow import booking, cancellation, destination, trip_steps
-from vahini.services.rides import history, ratings
+from vahini.services.rides import details, history, ratings
 from vahini.services.support import reports
 
 router = APIRouter(prefix="/rides", tags=["rides"])
@@ -53,19 +53,19 @@ async def list_rides(
 
 @router.get("/current")
 async def find_current_ride(context: AppContext, user: CurrentUser) -> RideView | None:
-    return await history.find_current_ride(context, user)
+    return await details.find_current_ride(context, user)
 
 
 @router.get("/{ride_id}")
 async def get_ride(context: AppContext, user: CurrentUser, ride_id: UUID) -> RideView:
-    return await history.get_ride(context, user, ride_id)
+    return await details.get_ride(context, user, ride_id)
 
 
 @router.get("/{ride_id}/driver-photo", response_class=PrivateImageResponse)
 async def get_driver_photo(
     context: AppContext, user: CurrentUser, ride_id: UUID
 ) -> PrivateImageResponse:
-    return PrivateImageResponse(await history.read_driver_photo(context, user, ride_id))
+    return PrivateImageResponse(await details.read_driver_photo(context, user, ride_id))
 
 
 @router.post("/{ride_id}/arrive")

@@ -63,4 +63,4 @@ async def hand_over_ride(
     context: AppContext, passenger: CurrentPassenger, ride_id: UUID
 ) -> BatteryHandoverView:
     """Text the passenger the code and plate, and the contact the live link, once per ride."""
-    return await low_battery.hand_over_ride(context, passenger, ride_id)
+    return await low_battery.send_low_battery_sms(context, passenger, ride_id)

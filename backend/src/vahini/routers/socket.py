@@ -13,7 +13,7 @@ from vahini.models.account import User
 from vahini.realtime.hub import CLOSE_CODE_LIMIT_EXCEEDED, SocketHub, Subscription
 from vahini.realtime.publisher import OPERATORS
 from vahini.routers.dependencies import get_user, require_role
-from vahini.routers.error_handlers import build_error_view, describe_invalid_fields
+from vahini.routers.error_handlers import build_error_view, build_invalid_input_error
 from vahini.schemas.events import (
     ClientMessage,
     ErrorEvent,
@@ -57,7 +57,7 @@ async def serve_socket(websocket: WebSocket) -> None:
         except (UnauthenticatedError, RegistrationRequiredError):
             await websocket.close()
             return
-        # The newest is kept: older ones are usually connections that a phone has lost.
+        # The newest is kept: older ones are usually stale connections.
         hub.close_oldest_subscriptions(session_id, MAX_SOCKETS_PER_SESSION)
         hub.add_recipient(subscription, user.id)
         if user.role is Role.OPS:
@@ -120,4 +120,4 @@ def _parse_message(data: str | bytes) -> ClientMessage:
     try:
         return CLIENT_MESSAGE_ADAPTER.validate_json(data)
     except ValidationError as error:
-        raise describe_invalid_fields(error.errors()) from error
+        raise build_invalid_input_error(error.errors()) from error

@@ -1,0 +1,22 @@
+from fastapi import APIRouter
+
+from vahini.routers.operations import (
+    accounts,
+    drivers,
+    fare_rules,
+    incidents,
+    payments,
+    reports,
+    rides,
+    workload,
+)
+
+router = APIRouter()
+router.include_router(accounts.router)
+router.include_router(drivers.router)
+router.include_router(fare_rules.router)
+router.include_router(incidents.router)
+router.include_router(payments.router)
+router.include_router(reports.router)
+router.include_router(rides.router)
+router.include_router(workload.router)

@@ -69,7 +69,7 @@ async def lift_suspension(
     body: SuspensionRequest | None = None,
 ) -> UserView:
     reason = body.reason if body else None
-    return await suspension.lift_suspension(context, operator, user_id, reason)
+    return await suspension.unsuspend_account(context, operator, user_id, reason)
 
 
 @router.post("/sign-in-unlocks", status_code=204)

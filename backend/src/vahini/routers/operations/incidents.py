@@ -39,7 +39,7 @@ async def get_incident(
 async def take_incident(
     context: AppContext, operator: CurrentOperator, incident_id: UUID
 ) -> IncidentDetailView:
-    return await incident_management.take_incident(context, operator, incident_id)
+    return await incident_management.assign_incident(context, operator, incident_id)
 
 
 @router.post("/{incident_id}/notes")

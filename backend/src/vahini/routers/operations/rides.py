@@ -2,14 +2,10 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from vahini.domain.enums import RideType
 from vahini.routers.dependencies import AppContext, CurrentOperator, Cursor
 from vahini.schemas.base import Page
-from vahini.schemas.fares import FarePreviewView
-from vahini.schemas.operations import FareRuleRequest
 from vahini.schemas.rides import CompletionQuoteView, OperatorCompletionRequest, RideView
 from vahini.services.operations import ride_interventions
-from vahini.services.payments import fare_rules
 
 router = APIRouter(prefix="/ops", tags=["operations"])
 
@@ -45,11 +41,3 @@ async def complete_as_operator(
 ) -> RideView:
     fare = body.fare if body else None
     return await ride_interventions.complete_as_operator(context, operator, ride_id, fare)
-
-
-@router.post("/fare-rules/{ride_type}/preview")
-async def preview_fare_rule(
-    context: AppContext, _operator: CurrentOperator, ride_type: RideType, body: FareRuleRequest
-) -> FarePreviewView:
-    """Saves nothing."""
-    return await fare_rules.preview_fare_rule(context, ride_type, body)

@@ -23,7 +23,7 @@ from vahini.schemas.base import Page
 from vahini.schemas.operations import AccountFilter, AccountSummaryView, AccountView
 from vahini.services.common.context import Context
 from vahini.services.common.pagination import fetch_page, limit_to_page
-from vahini.services.rides.state import build_participant_condition
+from vahini.services.rides.access import build_participant_condition
 
 TRIGRAM_LENGTH = 3
 PHONE_PUNCTUATION = str.maketrans("", "", "+().")

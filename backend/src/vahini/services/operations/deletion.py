@@ -1,4 +1,4 @@
-"""Deletion ends an account at once. Its data stays for operations until erasure."""
+"""Sign-out and account deletion. A deleted account's data stays for operations until erasure."""
 
 from datetime import datetime
 
@@ -13,11 +13,20 @@ from vahini.models.ride import RIDE_IS_ACTIVE, Ride
 from vahini.realtime.publisher import OPERATORS, publish_change, publish_revocation
 from vahini.schemas.accounts import DeletionBlockersView
 from vahini.schemas.events import Topic
+from vahini.services.accounts.sessions import Caller
 from vahini.services.accounts.status import insert_suspended_phone
 from vahini.services.common.context import Context
 from vahini.services.ride_flow.drivers import take_driver_offline
-from vahini.services.rides.lock_order import lock_user_after_ride
-from vahini.services.rides.state import build_participant_condition
+from vahini.services.rides.access import build_participant_condition
+from vahini.services.rides.locking import lock_user_after_ride
+
+
+async def sign_out(context: Context, caller: Caller) -> None:
+    async with context.begin_transaction() as session:
+        if caller.user is not None:
+            await take_driver_offline(context, session, caller.user.id)
+        await session.execute(delete(AuthSession).where(AuthSession.id == caller.session_id))
+        publish_revocation(session, caller.session_id)
 
 
 async def get_deletion_blockers(context: Context, user: User) -> DeletionBlockersView:
@@ -34,10 +43,10 @@ async def delete_account(context: Context, user: User) -> None:
 
         if user.status is UserStatus.SUSPENDED:
             await insert_suspended_phone(context, session, user.phone)
-        await end_account(session, user, context.get_now())
+        await deactivate_account(session, user, context.get_now())
 
 
-async def end_account(session: AsyncSession, user: User, now: datetime) -> None:
+async def deactivate_account(session: AsyncSession, user: User, now: datetime) -> None:
     """Mark `user` deleted and revoke every session of its phone."""
     user.status = UserStatus.DELETED
     user.deleted_at = now

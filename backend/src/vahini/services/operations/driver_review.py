@@ -29,9 +29,9 @@ from vahini.services.common.context import Context
 from vahini.services.common.pagination import build_page, limit_to_page
 from vahini.services.notifications.notices import add_notice
 from vahini.services.notifications.outbox import queue_sms
-from vahini.services.operations.suspension import stop_activity
+from vahini.services.operations.suspension import stop_user_activity
 from vahini.services.ride_flow.drivers import WITH_VEHICLE, lock_driver_profile
-from vahini.services.rides.lock_order import lock_user_after_ride
+from vahini.services.rides.locking import lock_user_after_ride
 
 APPLICATION_QUERY = (
     select(DriverProfile)
@@ -82,7 +82,7 @@ async def approve_driver(
                 raise ApplicationChangedError(f"driver_id={driver_id} has changed name")
             profile.verified_name = profile.user.name
             _set_decision(profile, Verification.APPROVED, None, [])
-            _announce_decision(context, session, profile, NoticeKind.VERIFICATION_APPROVED)
+            _notify_decision(context, session, profile, NoticeKind.VERIFICATION_APPROVED)
             record_operator_action(context, session, operator, "approve_driver", driver_id)
         return await _load_application_view(session, profile)
 
@@ -91,7 +91,7 @@ async def reject_driver(
     context: Context, operator: User, driver_id: UUID, request: RejectionRequest
 ) -> DriverApplicationView:
     async with context.begin_transaction() as session:
-        await stop_activity(context, session, await lock_user_after_ride(session, driver_id))
+        await stop_user_activity(context, session, await lock_user_after_ride(session, driver_id))
         profile = await _load_application(session, driver_id)
         _check_reviewed_submission(profile, request, Verification.REJECTED)
         parts = [part for part in DocumentPart if part in request.parts]
@@ -102,7 +102,7 @@ async def reject_driver(
                 if profile.is_approval_withdrawn
                 else NoticeKind.VERIFICATION_REJECTED
             )
-            _announce_decision(context, session, profile, kind)
+            _notify_decision(context, session, profile, kind)
             record_operator_action(
                 context, session, operator, "reject_driver", driver_id, request.reason
             )
@@ -141,7 +141,7 @@ async def _load_application(session: AsyncSession, driver_id: UUID) -> DriverPro
     return profile
 
 
-def _announce_decision(
+def _notify_decision(
     context: Context, session: AsyncSession, profile: DriverProfile, kind: NoticeKind
 ) -> None:
     now = context.get_now()

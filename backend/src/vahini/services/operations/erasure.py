@@ -1,4 +1,4 @@
-"""Erases a deleted user's personal data. Her rides keep their areas, times and amounts."""
+"""Erases a deleted user's personal data. The user's rides keep their areas, times and amounts."""
 
 from datetime import timedelta
 
@@ -18,7 +18,7 @@ from vahini.models.safety import INCIDENT_IS_UNRESOLVED, Incident, IncidentEvent
 from vahini.models.support import Report, Ticket, TicketMessage
 from vahini.services.common.context import Context
 from vahini.services.ride_flow.drivers import lock_driver_profile
-from vahini.services.rides.state import build_participant_condition
+from vahini.services.rides.access import build_participant_condition
 from vahini.services.support.reports import build_report_party_condition
 
 EVIDENCE_RETENTION = timedelta(days=30)
@@ -73,7 +73,7 @@ async def _erase_account(context: Context, session: AsyncSession, user: User) ->
 
 
 async def _erase_rides(session: AsyncSession, user: User) -> None:
-    """A driver's erasure leaves the stops, which are her passengers' data."""
+    """A driver's erasure keeps the stops, which are the passengers' data."""
     ride_ids = select(Ride.id).where(build_participant_condition(user))
     await session.execute(delete(LocationPing).where(LocationPing.ride_id.in_(ride_ids)))
     await session.execute(update(Rating).where(Rating.ride_id.in_(ride_ids)).values(comment=None))
@@ -88,7 +88,7 @@ async def _erase_rides(session: AsyncSession, user: User) -> None:
 
 
 async def _erase_text(session: AsyncSession, user: User) -> None:
-    """What others wrote to her or about her goes too: it can hold her name."""
+    """Also erase text that others wrote to or about the user: it can contain the user's name."""
     is_own_ticket = Ticket.user_id == user.id
     ticket_ids = select(Ticket.id).where(is_own_ticket)
     for statement in (
@@ -138,7 +138,7 @@ async def _erase_driver_profile(context: Context, session: AsyncSession, user: U
     profile = await lock_driver_profile(session, user.id)
     if profile is None:
         return
-    # Files go before the commit: if it fails, the next run still knows their names.
+    # Delete files before the commit: after a rollback, the next run still has their paths.
     await context.file_storage.delete_images(
         [*profile.photo_paths.values(), *profile.replaced_photo_paths]
     )

@@ -1,4 +1,4 @@
-"""What operations can do to a ride, besides cancelling it."""
+"""Operator actions on a ride, other than cancellation."""
 
 from dataclasses import replace
 from datetime import timedelta
@@ -19,9 +19,10 @@ from vahini.services.common.context import Context
 from vahini.services.ride_flow.cancellation import cancel_for_no_woman_traveller
 from vahini.services.ride_flow.trip_steps import finish_trip, itemize_trip
 from vahini.services.rides.history import fetch_ride_page
+from vahini.services.rides.locking import lock_ride
 from vahini.services.rides.meter import MeterReading, read_full_meter
 from vahini.services.rides.rows import RIDE_ROW_QUERY
-from vahini.services.rides.state import check_transition, lock_ride
+from vahini.services.rides.state import check_transition
 from vahini.services.rides.views import load_ride_view
 
 

@@ -7,7 +7,7 @@ from vahini.domain.enums import Role
 from vahini.errors import AlreadyRegisteredError, NotFoundError
 from vahini.models.account import User
 from vahini.services.accounts.profiles import find_user_by_phone
-from vahini.services.operations.deletion import end_account
+from vahini.services.operations.deletion import deactivate_account
 
 
 async def create_operator(database_url: str, phone: str, name: str, now: datetime) -> None:
@@ -23,4 +23,4 @@ async def delete_operator(database_url: str, phone: str, now: datetime) -> None:
         user = await find_user_by_phone(session, phone)
         if user is None or user.role is not Role.OPS:
             raise NotFoundError(f"{phone} has no account with role=ops")
-        await end_account(session, user, now)
+        await deactivate_account(session, user, now)

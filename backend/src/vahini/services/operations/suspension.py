@@ -14,8 +14,7 @@ from vahini.services.common.context import Context
 from vahini.services.ride_flow.cancellation import replace_driver
 from vahini.services.ride_flow.drivers import take_driver_offline
 from vahini.services.ride_flow.ending import cancel_ride
-from vahini.services.rides.lock_order import lock_user_after_ride
-from vahini.services.rides.state import lock_active_ride
+from vahini.services.rides.locking import lock_active_ride, lock_user_after_ride
 
 
 async def suspend_account(context: Context, operator: User, user_id: UUID, reason: str) -> UserView:
@@ -23,8 +22,8 @@ async def suspend_account(context: Context, operator: User, user_id: UUID, reaso
         user = await _lock_customer(session, user_id)
         if user.suspension_reason != reason or user.awaits_suspension_review:
             await _apply_suspension(context, session, operator, user, reason)
-            if successor := await _lock_successor(session, user):
-                await _apply_suspension(context, session, operator, successor, reason)
+            if reregistered_user := await _lock_reregistered_user(session, user):
+                await _apply_suspension(context, session, operator, reregistered_user, reason)
         return UserView.model_validate(user)
 
 
@@ -33,18 +32,22 @@ async def _apply_suspension(
 ) -> None:
     record_operator_action(context, session, operator, "suspend", user.id, reason)
     await suspend_user(context, session, user, reason, is_automatic=False)
-    await stop_activity(context, session, user)
+    await stop_user_activity(context, session, user)
 
 
-async def _lock_successor(session: AsyncSession, user: User) -> User | None:
+async def _lock_reregistered_user(session: AsyncSession, user: User) -> User | None:
     """The account that a deleted user's number has registered since, unless it is staff."""
-    successor = await find_user_by_phone(session, user.phone)
-    if successor is None or successor.id == user.id or successor.role is Role.OPS:
+    reregistered_user = await find_user_by_phone(session, user.phone)
+    if (
+        reregistered_user is None
+        or reregistered_user.id == user.id
+        or reregistered_user.role is Role.OPS
+    ):
         return None
-    return await lock_user_after_ride(session, successor.id)
+    return await lock_user_after_ride(session, reregistered_user.id)
 
 
-async def lift_suspension(
+async def unsuspend_account(
     context: Context, operator: User, user_id: UUID, reason: str | None
 ) -> UserView:
     async with context.begin_transaction() as session:
@@ -62,7 +65,7 @@ async def _lock_customer(session: AsyncSession, user_id: UUID) -> User:
     return user
 
 
-async def stop_activity(context: Context, session: AsyncSession, user: User) -> None:
+async def stop_user_activity(context: Context, session: AsyncSession, user: User) -> None:
     """Take `user` offline and cancel a ride that has not started. A trip under way finishes.
 
     The caller must have locked `user` with `lock_user_after_ride`.

@@ -33,20 +33,15 @@ from vahini.services.payments.attempts import (
 )
 from vahini.services.payments.collection import (
     COLLECTION_TIMEOUT,
-    check_collecting,
+    check_collection_open,
     check_payment_method,
     end_collection,
 )
-from vahini.services.payments.fee_transitions import list_fees_where, lock_fee, settle_directly
+from vahini.services.payments.fee_transitions import list_fees_where, lock_fee, settle_fee_directly
 from vahini.services.payments.ledger import credit_ride
 from vahini.services.payments.refunds import add_refund, build_refund
-from vahini.services.rides.state import (
-    check_status,
-    lock_own_ride,
-    lock_ride,
-    process_due_rides,
-    publish_ride_update,
-)
+from vahini.services.rides.locking import lock_own_ride, lock_ride, process_due_rides
+from vahini.services.rides.state import check_status, publish_ride_update
 
 CHECKOUT_TIMEOUT = timedelta(minutes=5)
 
@@ -57,7 +52,7 @@ async def start_ride_checkout(context: Context, passenger: User, ride_id: UUID) 
         check_status(ride, RideStatus.COMPLETED)
         payment = await find_current_payment(session, ride.id)
         if payment is None or not _is_paid_digitally(payment):
-            check_collecting(ride)
+            check_collection_open(ride)
             ride.payment_method = PaymentMethod.DIGITAL
             ride.collection_due_at = context.get_now() + COLLECTION_TIMEOUT
             payment = await _prepare_checkout(context, session, ride, ride.amount_due)
@@ -187,7 +182,7 @@ async def _apply_received_payment(
         await end_collection(session, ride)
     elif fee is not None and fee.status is FeeStatus.OPEN:
         await _accept_payment(session, ride, payment, fee.amount, now)
-        await settle_directly(session, fee, now)
+        await settle_fee_directly(session, fee, now)
     else:
         was_waived = fee is not None and fee.status is FeeStatus.WAIVED
         reason = RefundReason.WAIVED_FEE if was_waived else RefundReason.DUPLICATE_PAYMENT

@@ -1,4 +1,4 @@
-"""Collecting a completed ride's total. It ends with the total paid, or turned into a fee."""
+"""Collecting a completed ride's total. The total is either paid or converted to a fee."""
 
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -22,13 +22,9 @@ from vahini.services.payments.attempts import (
 )
 from vahini.services.payments.fee_transitions import charge_fee, list_fees_where
 from vahini.services.payments.ledger import credit_ride
+from vahini.services.rides.locking import lock_own_ride, process_due_rides
 from vahini.services.rides.offer_state import release_driver
-from vahini.services.rides.state import (
-    check_status,
-    lock_own_ride,
-    process_due_rides,
-    publish_ride_update,
-)
+from vahini.services.rides.state import check_status, publish_ride_update
 from vahini.services.rides.views import load_ride_view
 
 COLLECTION_TIMEOUT = timedelta(minutes=30)
@@ -52,7 +48,7 @@ def check_payment_method(context: Context, method: PaymentMethod) -> None:
         raise PaymentMethodUnavailableError(f"paymentMethod={method} is not offered")
 
 
-def check_collecting(ride: Ride) -> None:
+def check_collection_open(ride: Ride) -> None:
     check_status(ride, RideStatus.COMPLETED)
     if ride.collection_due_at is None:
         raise CollectionClosedError(f"ride_id={ride.id} is paid, or its total has become a fee")
@@ -102,7 +98,7 @@ async def change_payment_method(
         if method is not ride.payment_method:
             ride.payment_method = method
             if not ride.is_active:
-                check_collecting(ride)
+                check_collection_open(ride)
                 await _restart_collection(session, ride, context.get_now())
             publish_ride_update(session, ride)
         return await load_ride_view(context, session, ride, passenger)
@@ -115,7 +111,7 @@ async def confirm_cash(context: Context, driver: User, ride_id: UUID) -> RideVie
         payment = await find_current_payment(session, ride.id)
         confirmed_state = (PaymentMethod.CASH, PaymentStatus.PAID)
         if payment is None or (payment.method, payment.status) != confirmed_state:
-            check_collecting(ride)
+            check_collection_open(ride)
             await _collect_cash(session, ride, context.get_now())
         return await load_ride_view(context, session, ride, driver)
 
@@ -125,7 +121,7 @@ async def report_non_payment(context: Context, driver: User, ride_id: UUID) -> R
         ride = await lock_own_ride(session, driver, ride_id)
         check_status(ride, RideStatus.COMPLETED)
         if not await list_fees_where(session, PendingFee.ride_id == ride_id):
-            check_collecting(ride)
+            check_collection_open(ride)
             await _convert_total_to_fee(session, ride, context.get_now())
         return await load_ride_view(context, session, ride, driver)
 

@@ -97,7 +97,7 @@ def _summarize_day(context: Context, day: date, lines: Sequence[LedgerLine]) -> 
     return DayEarningsView(
         day=day,
         amount=_sum_lines(day_lines, *INCOME_KINDS),
-        # A negative line reverses a waived fare; it is no further trip.
+        # A negative line reverses a waived fare and does not count as a trip.
         trip_count=sum(line.kind in FARE_KINDS and line.amount > 0 for line in day_lines),
     )
 

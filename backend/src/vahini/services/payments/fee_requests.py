@@ -20,7 +20,7 @@ from vahini.services.payments.fee_transitions import (
     hold_fee,
     list_fees_where,
     lock_fee,
-    settle_directly,
+    settle_fee_directly,
     uphold_fee,
     waive_fee,
 )
@@ -98,7 +98,7 @@ async def record_fee_payment(
             ride.payment_method = PaymentMethod.DIGITAL
             payment = await open_payment(session, ride, PaymentMethod.DIGITAL, fee.amount, now)
             payment.mark_paid(reference, now)
-            await settle_directly(session, fee, now)
+            await settle_fee_directly(session, fee, now)
             announce_fee(session, fee, NoticeKind.PAYMENT_RECORDED, now)
             record_operator_action(
                 context, session, operator, "record_payment", fee.passenger_id, f"fee_id={fee_id}"

@@ -1,4 +1,4 @@
-"""A fee's life: charged, reserved by a ride or held by a dispute, then settled or waived.
+"""`PendingFee` transitions: charged, reserved by a ride or held, then settled or waived.
 
 The caller holds the passenger's lock, which covers all of that passenger's fees and payments.
 """
@@ -26,7 +26,8 @@ from vahini.services.payments.attempts import (
     open_payment,
 )
 from vahini.services.payments.ledger import credit_fee, notify_driver, reverse_fee_credit, split_fee
-from vahini.services.rides.state import lock_ride, publish_ride_update
+from vahini.services.rides.locking import lock_ride
+from vahini.services.rides.state import publish_ride_update
 
 
 def charge_fee(
@@ -34,7 +35,7 @@ def charge_fee(
 ) -> None:
     if amount == 0:
         return
-    rests_on_arrival = ride.in_trip_at is None
+    depends_on_arrival = ride.in_trip_at is None
     fee = PendingFee(
         passenger_id=ride.passenger_id,
         ride_id=ride.id,
@@ -42,7 +43,7 @@ def charge_fee(
         kind=kind,
         amount=amount,
         status=FeeStatus.OPEN,
-        rests_on_distant_arrival=rests_on_arrival and ride.distant_arrival_m is not None,
+        rests_on_distant_arrival=depends_on_arrival and ride.distant_arrival_m is not None,
         created_at=now,
     )
     session.add(fee)
@@ -106,7 +107,7 @@ async def settle_carried_fees(session: AsyncSession, ride: Ride) -> None:
         fee.settled_on_ride_id = ride.id
 
 
-async def settle_directly(session: AsyncSession, fee: PendingFee, now: datetime) -> None:
+async def settle_fee_directly(session: AsyncSession, fee: PendingFee, now: datetime) -> None:
     await _remove_from_unpaid_total(session, fee, now)
     fee.status = FeeStatus.SETTLED
     await credit_fee(session, fee, now)

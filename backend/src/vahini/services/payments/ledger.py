@@ -1,4 +1,4 @@
-"""Where money goes once it has arrived: every rupee is credited to a driver or due for refund."""
+"""Allocates received payments: every amount is credited to a driver or due for refund."""
 
 from datetime import datetime
 from decimal import Decimal
@@ -16,7 +16,8 @@ from vahini.schemas.events import Topic
 from vahini.services.notifications.notices import add_notice
 from vahini.services.payments.attempts import find_current_payment
 from vahini.services.payments.refunds import add_refund, build_refund
-from vahini.services.rides.state import lock_ride, publish_ride_update
+from vahini.services.rides.locking import lock_ride
+from vahini.services.rides.state import publish_ride_update
 
 
 async def credit_ride(

@@ -21,7 +21,8 @@ from vahini.services.common.audit import record_operator_action
 from vahini.services.common.context import Context
 from vahini.services.common.pagination import fetch_page
 from vahini.services.notifications.notices import add_notice
-from vahini.services.rides.state import lock_ride, publish_ride_update
+from vahini.services.rides.locking import lock_ride
+from vahini.services.rides.state import publish_ride_update
 
 
 def build_refund(payment: Payment, reason: RefundReason, amount: Decimal, now: datetime) -> Refund:

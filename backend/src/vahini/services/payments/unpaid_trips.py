@@ -1,4 +1,4 @@
-"""The limit on what a passenger can owe for trips."""
+"""Enforces UNPAID_TRIP_LIMIT per passenger."""
 
 from dataclasses import dataclass
 from decimal import Decimal

@@ -23,8 +23,8 @@ from vahini.services.payments.collection import check_payment_method
 from vahini.services.payments.fee_transitions import list_open_fees
 from vahini.services.payments.unpaid_trips import check_unpaid_trips
 from vahini.services.ride_flow.dispatch import start_search
-from vahini.services.rides.state import find_active_ride
-from vahini.services.rides.views import load_ride_view
+from vahini.services.rides.access import find_active_ride_row
+from vahini.services.rides.views import build_live_ride_view, load_ride_view
 from vahini.services.safety.checks import IS_PICKUP_CHECK, find_unanswered_check
 
 
@@ -40,16 +40,19 @@ async def book_ride(context: Context, passenger: User, request: BookingRequest) 
         if quote is None or quote.passenger_id != passenger.id or quote.ride_id is not None:
             raise NotFoundError(f"quote_id={request.quote_id} was not found")
 
-        ride = await find_active_ride(session, passenger)
-        if ride is None:
-            _check_booking_not_paused(passenger, context.get_now())
-            await _require_pickup_answer(session, passenger, context.get_now())
-            await check_unpaid_trips(session, passenger.id)
-            mark_quote_booked(quote, context.get_now())
-            ride = _build_ride(quote, request)
-            await start_search(context, session, ride, await _list_quoted_fees(session, quote))
-        elif ride.quote_id != quote.id:
-            raise ActiveRideExistsError(f"ride_id={ride.id} is still active", ride_id=ride.id)
+        if active_ride := await find_active_ride_row(session, passenger):
+            if active_ride.quote_id != quote.id:
+                raise ActiveRideExistsError(
+                    f"ride_id={active_ride.id} is still active", ride_id=active_ride.id
+                )
+            return await build_live_ride_view(context, session, active_ride, passenger)
+
+        _check_booking_not_paused(passenger, context.get_now())
+        await _require_pickup_answer(session, passenger, context.get_now())
+        await check_unpaid_trips(session, passenger.id)
+        mark_quote_booked(quote, context.get_now())
+        ride = _build_ride(quote, request)
+        await start_search(context, session, ride, await _list_quoted_fees(session, quote))
         return await load_ride_view(context, session, ride, passenger)
 
 
@@ -77,7 +80,7 @@ def mark_quote_booked(quote: Quote, now: datetime) -> None:
 
 
 async def _list_quoted_fees(session: AsyncSession, quote: Quote) -> list[PendingFee]:
-    """A fee charged after the quote was never shown to her, so it waits for the next ride."""
+    """Exclude fees charged after `quote`: the passenger has not seen them."""
     if not quote.fee_ids:
         return []
     open_fees = await list_open_fees(session, quote.passenger_id)

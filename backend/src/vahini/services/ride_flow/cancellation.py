@@ -32,14 +32,10 @@ from vahini.services.ride_flow.cancellation_limits import (
 from vahini.services.ride_flow.dispatch import start_search
 from vahini.services.ride_flow.drivers import take_driver_offline
 from vahini.services.ride_flow.ending import cancel_ride
-from vahini.services.rides.meter import hold_cancellation_fee, price_cancellation
-from vahini.services.rides.state import (
-    build_visibility_condition,
-    check_status,
-    check_transition,
-    lock_ride,
-    process_due_rides,
-)
+from vahini.services.rides.access import build_visibility_condition
+from vahini.services.rides.cancellation_fees import hold_cancellation_fee, price_cancellation
+from vahini.services.rides.locking import lock_ride, process_due_rides
+from vahini.services.rides.state import check_status, check_transition
 from vahini.services.rides.views import load_ride_view
 from vahini.services.safety.incidents import open_incident
 from vahini.services.safety.pickup_monitoring import detect_departure
@@ -201,14 +197,14 @@ async def replace_unresponsive_drivers(context: Context) -> None:
     now = context.get_now()
     if not await has_uptime(context, DRIVER_PING_TIMEOUT, now):
         return
-    silent_since = now - DRIVER_PING_TIMEOUT
+    ping_cutoff = now - DRIVER_PING_TIMEOUT
     has_recent_ping = exists().where(
-        DriverPosition.driver_id == Ride.driver_id, DriverPosition.at > silent_since
+        DriverPosition.driver_id == Ride.driver_id, DriverPosition.at > ping_cutoff
     )
     is_due = and_(
         RIDE_IS_ACTIVE,
         Ride.status == RideStatus.ARRIVING,
-        Ride.matched_at <= silent_since,
+        Ride.matched_at <= ping_cutoff,
         ~has_recent_ping,
     )
     handle_ride = partial(

@@ -1,4 +1,4 @@
-"""What follows when one passenger's rides are cancelled again and again."""
+"""Limits on repeated cancellations of one passenger's rides."""
 
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -31,7 +31,7 @@ DIFFERENT_DRIVER_REPORT_WINDOW = timedelta(days=30)
 async def pause_booking_if_repeated(
     session: AsyncSession, passenger_id: UUID, now: datetime
 ) -> None:
-    """Booking and cancelling for free must not become a way to look drivers up."""
+    """Prevents enumerating drivers through repeated free cancellations."""
     result = await session.execute(
         select(func.count()).where(
             Ride.passenger_id == passenger_id,
@@ -49,7 +49,7 @@ async def pause_booking_if_repeated(
 async def has_reached_report_limit(
     session: AsyncSession, passenger_id: UUID, now: datetime
 ) -> bool:
-    """Reporting a different driver must not become a way to keep drivers offline."""
+    """Prevents keeping drivers offline through repeated `different_driver` reports."""
     result = await session.execute(
         select(func.count()).where(
             Ride.passenger_id == passenger_id,
@@ -63,7 +63,7 @@ async def has_reached_report_limit(
 async def suspend_if_repeatedly_refused(
     context: Context, session: AsyncSession, passenger_id: UUID
 ) -> None:
-    """A error no longer counts once its fee is waived or the passenger is restored."""
+    """Count drivers who cancelled with REFUSAL_CAUSES since `restored_at`, except waived fees."""
     passenger = await lock_user(session, passenger_id)
     window_start = context.get_now() - REFUSAL_WINDOW
     is_fee_waived = exists().where(
@@ -73,7 +73,7 @@ async def suspend_if_repeatedly_refused(
         select(func.count(Ride.driver_id.distinct())).where(
             Ride.passenger_id == passenger_id,
             Ride.cancel_cause.in_(REFUSAL_CAUSES),
-            # The passenger may have been in the vehicle, which contradicts the error.
+            # The passenger may have been in the vehicle, which contradicts cancel_cause.
             Ride.left_pickup_at.is_(None) | Ride.in_trip_at.is_not(None),
             Ride.cancelled_at > max(window_start, passenger.restored_at or window_start),
             ~is_fee_waived,

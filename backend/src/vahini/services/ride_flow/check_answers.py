@@ -1,4 +1,4 @@
-"""The passenger's answers to safety checks. Repeating an answer changes nothing."""
+"""The passenger's answers to safety checks. Each answer is idempotent."""
 
 from uuid import UUID
 
@@ -12,7 +12,7 @@ from vahini.models.monitoring import SafetyCheck
 from vahini.services.common.context import Context
 from vahini.services.notifications.outbox import queue_contact_sms
 from vahini.services.ride_flow.cancellation import start_deferred_replacement
-from vahini.services.rides.state import lock_own_ride
+from vahini.services.rides.locking import lock_own_ride
 from vahini.services.safety.checks import (
     IS_PICKUP_CHECK,
     close_unanswered_checks,
@@ -36,8 +36,8 @@ async def answer_okay(
         if check is None:
             return
         confirms_arrival = check.trigger is IncidentType.REACHED_SAFELY
-        is_same_question = IS_ARRIVAL_CHECK if confirms_arrival else ~IS_ARRIVAL_CHECK
-        await close_unanswered_checks(session, passenger.id, now, is_answerable, is_same_question)
+        is_same_check_type = IS_ARRIVAL_CHECK if confirms_arrival else ~IS_ARRIVAL_CHECK
+        await close_unanswered_checks(session, passenger.id, now, is_answerable, is_same_check_type)
         await mark_ride_incident_safe(session, ride, now)
         if confirms_arrival:
             subject = SmsSubject("reached_safely_to_contact", ride.id)

@@ -10,16 +10,17 @@ from vahini.models.account import User
 from vahini.models.fare import Quote
 from vahini.schemas.rides import DestinationQuoteRequest, DestinationQuoteView, RideView
 from vahini.services.common.context import Context
+from vahini.services.maps.places import resolve_stop
 from vahini.services.ride_flow.booking import apply_quote, mark_quote_booked
 from vahini.services.ride_flow.quotes import (
     QUOTE_LIFETIME,
     check_maximum_distance,
     check_minimum_distance,
-    resolve_stop,
 )
-from vahini.services.rides.history import get_visible_ride
+from vahini.services.rides.access import get_visible_ride
+from vahini.services.rides.locking import lock_own_ride
 from vahini.services.rides.meter import read_full_meter, record_passenger_position
-from vahini.services.rides.state import check_matched_and_active, lock_own_ride, publish_ride_update
+from vahini.services.rides.state import check_matched_and_active, publish_ride_update
 from vahini.services.rides.views import load_ride_view
 from vahini.services.safety.trip_events import reset_route_monitoring
 

@@ -21,8 +21,9 @@ from vahini.services.common.context import Context
 from vahini.services.payments.fee_transitions import reserve_fees
 from vahini.services.ride_flow.ending import cancel_ride
 from vahini.services.ride_flow.nearby_drivers import build_rank_columns, select_candidates
+from vahini.services.rides.locking import process_due_rides
 from vahini.services.rides.offer_state import OFFER_TIMEOUT, expire_offer, find_occupying_offer
-from vahini.services.rides.state import process_due_rides, publish_ride_update
+from vahini.services.rides.state import publish_ride_update
 
 MIN_OFFER_DURATION = timedelta(seconds=5)
 SEARCH_TIMEOUT = timedelta(seconds=120)
@@ -44,7 +45,7 @@ async def start_search(
 
 
 async def advance_due_searches(context: Context) -> None:
-    """Move on every search that is not waiting for a driver's answer."""
+    """Advance every search that has no unexpired offer."""
     awaits_answer = exists().where(
         Offer.ride_id == Ride.id, OFFER_OCCUPIES_DRIVER, Offer.expires_at > context.get_now()
     )

@@ -20,8 +20,8 @@ from vahini.schemas.drivers import DriverPreferencesRequest, DriverProfileView
 from vahini.services.accounts.profiles import lock_active_user
 from vahini.services.common.context import Context
 from vahini.services.ride_flow.dispatch import advance_search
+from vahini.services.rides.locking import lock_ride
 from vahini.services.rides.offer_state import close_offer, stop_offers
-from vahini.services.rides.state import lock_ride
 
 WITH_VEHICLE = [joinedload(DriverProfile.vehicle, innerjoin=True)]
 
@@ -93,9 +93,9 @@ async def set_preferences(
 async def take_driver_offline(
     context: Context, session: AsyncSession, driver_id: UUID
 ) -> DriverProfile | None:
-    """Stop her offers and pass an open one on. A ride that she has accepted continues.
+    """Set the driver offline and reassign an open offer. An accepted ride continues.
 
-    Locks a ride, so the caller must not hold her profile's lock yet.
+    Locks a ride, so the caller must not hold the DriverProfile lock yet.
     """
     offer = await session.scalar(
         select(Offer).where(

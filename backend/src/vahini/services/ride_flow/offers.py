@@ -1,4 +1,4 @@
-"""A driver's side of the search."""
+"""Reading, accepting and declining a driver's offers."""
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -19,8 +19,9 @@ from vahini.services.common.pagination import fetch_page
 from vahini.services.ride_flow.dispatch import advance_search, build_offer_view
 from vahini.services.ride_flow.drivers import lock_driver_profile
 from vahini.services.rides.announcements import queue_passenger_sms
+from vahini.services.rides.locking import lock_ride
 from vahini.services.rides.offer_state import close_offer, reset_missed_offers
-from vahini.services.rides.state import lock_ride, transition_ride
+from vahini.services.rides.state import transition_ride
 from vahini.services.rides.views import load_ride_view
 
 
@@ -40,7 +41,7 @@ async def find_open_offer(context: Context, driver: User) -> OfferView | None:
 
 
 async def answer_offer(context: Context, driver: User, answer: OfferAnswer) -> RideView | None:
-    """Return the ride once she has accepted it. Repeating an answer changes nothing."""
+    """Return the ride if `driver` has accepted it. Idempotent."""
     async with context.begin_transaction() as session:
         offer = await session.get(Offer, (answer.ride_id, driver.id))
         if offer is None:
@@ -88,7 +89,7 @@ async def _accept_offer(context: Context, session: AsyncSession, offer: Offer, r
     await transition_ride(session, ride, RideStatus.MATCHED, now)
     await transition_ride(session, ride, RideStatus.ARRIVING, now)
     if ride.was_handed_over:
-        # This ride replaces the one whose code and plate she was texted.
+        # This ride replaces the one whose code and plate the passenger got by SMS.
         await queue_passenger_sms(session, ride, "low_battery", now)
 
 

@@ -18,8 +18,8 @@ from vahini.schemas.verification import VehicleInput
 from vahini.services.common.context import Context
 from vahini.services.notifications.notices import notify_operators
 from vahini.services.ride_flow.drivers import build_profile_view, take_driver_offline
-from vahini.services.rides.lock_order import lock_user_after_ride
-from vahini.services.rides.state import find_active_ride
+from vahini.services.rides.access import find_active_ride
+from vahini.services.rides.locking import lock_user_after_ride
 
 MAX_PHOTO_BYTES = 10 * 1024 * 1024
 
@@ -30,7 +30,7 @@ async def submit_documents(
     photos: dict[DocumentPart, bytes],
     vehicle: VehicleInput | None,
 ) -> DriverProfileView:
-    """Store the documents and return her to pending. A refused submission stores nothing."""
+    """Store the documents and set verification=pending. An invalid submission stores nothing."""
     jpegs = {part: await _convert_photo(part, content) for part, content in photos.items()}
     paths = {part: await context.file_storage.save_image(jpeg) for part, jpeg in jpegs.items()}
     try:

@@ -1,20 +1,17 @@
 from datetime import timedelta
 
 from sqlalchemy import select
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.enums import RideType
 from vahini.domain.fare import SEAT_COUNTS, calculate_fare, calculate_maximum_fare
 from vahini.domain.geo import Point, calculate_distance_m
 from vahini.domain.route_model import Route
-from vahini.domain.stop import Stop
 from vahini.errors import TripTooLongError, TripTooShortError
 from vahini.models.account import User
 from vahini.models.fare import FareRule, Quote
-from vahini.schemas.places import PlaceInput
 from vahini.schemas.quotes import QuoteOptionView, QuoteRequest, QuoteView
 from vahini.services.common.context import Context
-from vahini.services.maps.places import find_area_name
+from vahini.services.maps.places import resolve_stop
 from vahini.services.payments.fee_transitions import list_open_fees, sum_fees
 from vahini.services.payments.unpaid_trips import find_unpaid_trips_amount
 from vahini.services.ride_flow.nearby_drivers import estimate_pickup_times
@@ -90,10 +87,6 @@ async def create_quote(context: Context, passenger: User, request: QuoteRequest)
             for ride_type in RideType
         ],
     )
-
-
-async def resolve_stop(session: AsyncSession, place: PlaceInput) -> Stop:
-    return Stop(place.lat, place.lng, place.label, await find_area_name(session, place.point))
 
 
 def _build_option_view(

@@ -28,18 +28,14 @@ from vahini.schemas.rides import ArrivalRequest, RideView, TripCompletionRequest
 from vahini.services.common.context import Context
 from vahini.services.payments.collection import start_collection
 from vahini.services.payments.fee_transitions import settle_carried_fees
+from vahini.services.rides.locking import lock_own_ride
 from vahini.services.rides.meter import (
     MeterReading,
     read_full_meter,
     record_passenger_position,
     start_meter,
 )
-from vahini.services.rides.state import (
-    check_status,
-    check_transition,
-    lock_own_ride,
-    transition_ride,
-)
+from vahini.services.rides.state import check_status, check_transition, transition_ride
 from vahini.services.rides.views import load_ride_view
 from vahini.services.safety.checks import create_check
 from vahini.services.safety.trip_events import begin_trip_safety, end_ride_safety

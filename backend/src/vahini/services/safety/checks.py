@@ -1,4 +1,4 @@
-"""Questions to the passenger that open an incident unless they are answered in time."""
+"""Safety checks: each opens an incident unless the passenger answers before `expires_at`."""
 
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -14,13 +14,13 @@ from vahini.schemas.events import Topic
 from vahini.schemas.safety_checks import SafetyCheckView
 from vahini.services.common.context import Context
 from vahini.services.rides.announcements import queue_passenger_sms, queue_sms_if_disconnected
-from vahini.services.rides.state import process_due_rides
+from vahini.services.rides.locking import process_due_rides
 from vahini.services.safety.incidents import open_automatic_incident
 
 REMINDER_DELAY = timedelta(seconds=60)
 CHECK_TIMEOUT = timedelta(minutes=3)
 REACHED_SAFELY_TIMEOUT = timedelta(minutes=10)
-SILENCE_PERIOD = timedelta(minutes=10)
+SUPPRESSION_PERIOD = timedelta(minutes=10)
 LATE_ANSWER_PERIOD = timedelta(hours=1)
 
 # Every other trigger asks "Are you okay?".
@@ -33,20 +33,20 @@ IS_PICKUP_CHECK = SafetyCheck.trigger == IncidentType.LEFT_PICKUP
 
 
 def build_suppressing_check_condition(now: datetime) -> ColumnElement[bool]:
-    """A check silences its trigger until SILENCE_PERIOD after it is answered or expires."""
-    return func.coalesce(SafetyCheck.answered_at, SafetyCheck.expires_at) > now - SILENCE_PERIOD
+    """A check suppresses its trigger until SUPPRESSION_PERIOD after it is answered or expires."""
+    return func.coalesce(SafetyCheck.answered_at, SafetyCheck.expires_at) > now - SUPPRESSION_PERIOD
 
 
-async def create_check_unless_silenced(
+async def create_check_unless_suppressed(
     session: AsyncSession, ride: Ride, trigger: IncidentType, now: datetime
 ) -> None:
     """`ride` must be locked."""
-    is_silenced = exists().where(
+    is_suppressed = exists().where(
         SafetyCheck.ride_id == ride.id,
         SafetyCheck.trigger == trigger,
         build_suppressing_check_condition(now),
     )
-    if not await session.scalar(select(is_silenced)):
+    if not await session.scalar(select(is_suppressed)):
         await create_check(session, ride, trigger, now)
 
 
@@ -109,7 +109,7 @@ async def close_unanswered_checks(
 async def find_unanswered_check(
     session: AsyncSession, passenger_id: UUID, now: datetime, *conditions: ColumnElement[bool]
 ) -> SafetyCheck | None:
-    """Return the one that expires next; among expired ones, the earliest."""
+    """Return the check that expires next; among expired checks, the earliest."""
     checks = await session.scalars(
         select(SafetyCheck)
         .where(

@@ -50,8 +50,10 @@ async def get_incident(context: Context, operator: User, incident_id: UUID) -> I
         return await load_detail_view(context, session, operator, incident_id)
 
 
-async def take_incident(context: Context, operator: User, incident_id: UUID) -> IncidentDetailView:
-    """A colleague's incident can be taken over, as at the end of a shift."""
+async def assign_incident(
+    context: Context, operator: User, incident_id: UUID
+) -> IncidentDetailView:
+    """Assign the incident to `operator`, even if another operator owns it."""
     async with context.begin_transaction() as session:
         incident = await _lock_incident(session, incident_id)
         if incident.status is IncidentStatus.RESOLVED:
@@ -84,7 +86,7 @@ async def resolve_incident(
         incident = await _lock_incident(session, incident_id)
         is_unresolved = incident.status is not IncidentStatus.RESOLVED
         if is_unresolved:
-            await _check_alarms_were_read(session, operator, incident, request.version)
+            await _check_alarms_read(session, operator, incident, request.version)
         if request.text is not None:
             note = NoteRequest(request_id=request.request_id, text=request.text)
             await _store_note(context, session, operator, incident, note)
@@ -98,7 +100,7 @@ async def resolve_incident(
         return await load_detail_view(context, session, operator, incident_id)
 
 
-async def _check_alarms_were_read(
+async def _check_alarms_read(
     session: AsyncSession, operator: User, incident: Incident, read_version: int | None
 ) -> None:
     """Without `read_version`, the operator's own newest event shows what was read."""

@@ -1,4 +1,4 @@
-"""Opening, escalating and closing incidents. None of it touches the ride or its version, which
+"""Opening, escalating and closing incidents. Nothing here updates the ride or its version, which
 the other party would see."""
 
 from datetime import datetime, timedelta
@@ -64,7 +64,7 @@ def record_event(session: AsyncSession, incident: Incident, event: IncidentEvent
 
 
 def record_alarm(session: AsyncSession, incident: Incident, alarm: IncidentEvent) -> None:
-    """Put the incident before operations as untaken and not marked safe."""
+    """Alert operations, and reset the incident to unassigned and not marked safe."""
     assert alarm.incident_type is not None, "an alarm has an incident_type"
     record_event(session, incident, alarm)
     priority = get_priority(alarm.incident_type)

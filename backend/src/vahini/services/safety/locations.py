@@ -1,4 +1,4 @@
-"""Where an incident's reporter and vehicle are."""
+"""Resolves the locations of an incident's reporter and vehicle."""
 
 from uuid import UUID
 
@@ -13,7 +13,7 @@ from vahini.models.ride import LocationPing, Ride
 from vahini.models.safety import Incident
 from vahini.schemas.safety import LocationView
 from vahini.services.maps.places import reverse_geocode
-from vahini.services.rides.state import build_participant_condition, find_active_ride
+from vahini.services.rides.access import build_participant_condition, find_active_ride
 
 
 async def find_sos_ride(session: AsyncSession, sos: Incident, reporter: User) -> Ride | None:
@@ -51,7 +51,7 @@ async def locate_reporter_now(
 ) -> Location | None:
     """During a trip, prefer the vehicle when its position is newer than the phone's."""
     reporter = await locate_reporter(session, incident, ride)
-    if ride is None or not _is_under_way(ride):
+    if ride is None or not _is_in_progress(ride):
         return reporter
     return choose_newest(reporter, await _locate_vehicle(session, ride)) or reporter
 
@@ -79,7 +79,7 @@ def _get_phone_location(incident: Incident) -> Location | None:
     return Location(point, LocationSource.PHONE, incident.reporter_position_at) if point else None
 
 
-def _is_under_way(ride: Ride) -> bool:
+def _is_in_progress(ride: Ride) -> bool:
     return ride.is_active and (ride.in_trip_at or ride.left_pickup_at) is not None
 
 

@@ -18,8 +18,8 @@ from vahini.models.driver import DriverPosition
 from vahini.models.monitoring import SafetyCheck
 from vahini.models.ride import RIDE_IS_ACTIVE, Ride
 from vahini.services.common.context import Context
+from vahini.services.rides.locking import process_due_rides
 from vahini.services.rides.meter import load_fixes
-from vahini.services.rides.state import process_due_rides
 from vahini.services.safety.checks import IS_PICKUP_CHECK, close_unanswered_checks, create_check
 
 RIDE_IS_AT_PICKUP = and_(
@@ -64,7 +64,7 @@ async def detect_departure(session: AsyncSession, ride: Ride, now: datetime) -> 
 
 
 async def close_pickup_check(session: AsyncSession, ride: Ride, now: datetime) -> None:
-    """The correct code makes the question moot. An incident that is already open stays open."""
+    """Close the `left_pickup` check after a correct code. An open incident stays open."""
     if ride.left_pickup_at is not None:
         await close_unanswered_checks(
             session, ride.passenger_id, now, SafetyCheck.ride_id == ride.id, IS_PICKUP_CHECK

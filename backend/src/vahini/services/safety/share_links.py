@@ -15,8 +15,8 @@ from vahini.models.ride import Ride
 from vahini.models.safety import INCIDENT_IS_UNRESOLVED, Incident, ShareLink
 from vahini.schemas.safety import ShareLinkView, ShareStateView
 from vahini.services.common.context import Context
-from vahini.services.rides.history import get_visible_ride
-from vahini.services.rides.state import lock_own_ride
+from vahini.services.rides.access import get_visible_ride
+from vahini.services.rides.locking import lock_own_ride
 
 MAX_LINK_COUNT = 20
 TOKEN_BYTES = 18
@@ -49,7 +49,7 @@ async def revoke_links(context: Context, user: User, ride_id: UUID) -> None:
 
 
 async def move_links(session: AsyncSession, cancelled_ride: Ride, replacement: Ride) -> None:
-    """The passenger's links follow the passenger; the driver's stay with the cancelled ride."""
+    """Move only the passenger's links; the driver's links keep the cancelled ride."""
     await session.execute(
         update(ShareLink)
         .where(
@@ -102,7 +102,7 @@ def build_expired_link_condition(now: datetime) -> ColumnElement[bool]:
 
 
 def _build_revocable_link_condition(sharer_id: UUID, ride_id: UUID) -> ColumnElement[bool]:
-    """Whoever takes the sharer's phone must not be able to cut off the contact during an SOS."""
+    """An open SOS's link is irrevocable, because an attacker may hold the sharer's phone."""
     serves_sos = exists().where(Incident.id == ShareLink.incident_id, INCIDENT_IS_UNRESOLVED)
     return and_(ShareLink.ride_id == ride_id, ShareLink.sharer_id == sharer_id, ~serves_sos)
 

@@ -1,4 +1,4 @@
-"""The ride as the holder of a share link sees it."""
+"""Builds the ride view that a share link exposes."""
 
 from datetime import datetime
 
@@ -99,7 +99,7 @@ async def get_shared_trip(context: Context, token: str) -> SharedTripView:
 
 
 async def _find_visible_sos(session: AsyncSession, link: ShareLink) -> Incident | None:
-    """A link that the sharer sent by hand may be with anyone, the other party included."""
+    """Anyone can hold a manually shared link, including the other party."""
     if link.purpose is LinkPurpose.MANUAL:
         return None
     open_sos = await session.scalar(select_open_sos(link.sharer_id).limit(1))
@@ -109,7 +109,7 @@ async def _find_visible_sos(session: AsyncSession, link: ShareLink) -> Incident 
 
 
 def _is_vehicle_visible(ride: Ride, open_sos: Incident | None, now: datetime) -> bool:
-    """A passenger must not be able to follow the driver home through a contact's link."""
+    """A contact's link must not let a passenger track the driver after the ride."""
     if ride.is_active:
         return ride.driver_id is not None
     is_ride_of_sos = open_sos and open_sos.ride_id == ride.id and open_sos.was_raised_in_trip
@@ -143,7 +143,7 @@ async def _summarize_ride(session: AsyncSession, ride: Ride, sharer: User) -> Sh
         status=RideStatus.CANCELLED if is_searching and ride.previous_ride_id else ride.status,
         is_replacing_driver=is_searching,
         passenger_name=view.passenger.first_name,
-        # The passenger's addresses are not the driver's to pass on.
+        # A driver's link must not expose the passenger's addresses.
         pickup_label=view.pickup.label if is_passenger else view.pickup.area,
         drop_label=view.drop.label if is_passenger else view.drop.area,
         driver_name=get_first_name(driver.name) if driver else None,

@@ -19,8 +19,8 @@ from vahini.schemas.places import Coordinates
 from vahini.schemas.safety import SafetyStateView, SosRequest, SosView
 from vahini.services.accounts.profiles import lock_user
 from vahini.services.common.context import Context
-from vahini.services.rides.history import get_visible_ride
-from vahini.services.rides.state import build_participant_condition, lock_active_ride, lock_own_ride
+from vahini.services.rides.access import build_participant_condition, get_visible_ride
+from vahini.services.rides.locking import lock_active_ride, lock_own_ride
 from vahini.services.safety.checks import close_unanswered_checks, find_check_view
 from vahini.services.safety.incidents import (
     add_incident,
@@ -43,7 +43,7 @@ async def raise_sos(context: Context, user: User, ride_id: UUID, request: SosReq
         if ride.driver_id is None and ride.previous_ride_id is not None:
             # A search for a replacement has no vehicle yet; the cancelled ride has one.
             ride = await session.get_one(Ride, ride.previous_ride_id)
-        return await _record_press(context, session, user, ride, request)
+        return await _record_sos_request(context, session, user, ride, request)
 
 
 async def raise_driver_sos(context: Context, driver: User, request: SosRequest) -> SosView:
@@ -51,13 +51,13 @@ async def raise_driver_sos(context: Context, driver: User, request: SosRequest) 
         ride = await lock_active_ride(session, driver)
         if ride is None:
             await lock_user(session, driver.id)
-        return await _record_press(context, session, driver, ride, request)
+        return await _record_sos_request(context, session, driver, ride, request)
 
 
-async def _record_press(
+async def _record_sos_request(
     context: Context, session: AsyncSession, user: User, ride: Ride | None, request: SosRequest
 ) -> SosView:
-    if retried_incident := await _find_incident_of_press(session, user, request.raised_at):
+    if retried_incident := await _find_retried_incident(session, user, request.raised_at):
         return SosView.model_validate(retried_incident)
     now = context.get_now()
     pressed_at = min(request.raised_at or now, now)
@@ -90,7 +90,7 @@ async def _record_press(
     return SosView.model_validate(incident)
 
 
-async def _find_incident_of_press(
+async def _find_retried_incident(
     session: AsyncSession, user: User, pressed_at: datetime | None
 ) -> Incident | None:
     if pressed_at is None:
@@ -101,11 +101,11 @@ async def _find_incident_of_press(
 
 
 async def _lock_open_sos(session: AsyncSession, user: User, ride: Ride | None) -> Incident | None:
-    """Prefer the one of `ride`, which can have only one."""
+    """Prefer the open SOS of `ride`; a ride has at most one per reporter."""
     result = await session.scalars(select_open_sos(user.id).with_for_update(key_share=True))
     incidents = result.all()
-    of_ride = [incident for incident in incidents if ride and incident.ride_id == ride.id]
-    return next(iter(of_ride or incidents), None)
+    ride_incidents = [incident for incident in incidents if ride and incident.ride_id == ride.id]
+    return next(iter(ride_incidents or incidents), None)
 
 
 async def _check_sos_available(
@@ -178,7 +178,7 @@ async def update_position(context: Context, user: User, ping: Ping) -> None:
 
 
 async def mark_safe(context: Context, user: User, marked_at: datetime | None = None) -> None:
-    """Recorded only: the press may have been forced, so operations still resolves the SOS."""
+    """Does not resolve the SOS: the request may be coerced, so an operator must resolve it."""
     async with context.begin_transaction() as session:
         query = select_open_sos(user.id).where(Incident.marked_safe_at.is_(None))
         if marked_at is not None:

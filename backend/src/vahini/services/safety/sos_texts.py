@@ -1,4 +1,4 @@
-"""The SMS that an emergency contact gets about an SOS."""
+"""Renders and queues the SOS SMS for an emergency contact."""
 
 from dataclasses import dataclass
 from datetime import datetime
@@ -20,7 +20,7 @@ from vahini.services.notifications.outbox import (
     build_sos_text_condition,
     queue_contact_sms,
 )
-from vahini.services.notifications.sms_recipients import can_text_recipient
+from vahini.services.notifications.sms_recipients import can_send_to_recipient
 
 
 @dataclass(frozen=True)
@@ -39,10 +39,10 @@ async def queue_sos_text(
     """Called on every press while `user` has a contact. `incident` must be locked."""
     now = context.get_now()
     phone = user.emergency_contact_phone
-    if phone is None or not await can_text_recipient(session, user.phone, phone, now):
+    if phone is None or not await can_send_to_recipient(session, user.phone, phone, now):
         incident.contact_alert_status = ContactAlertStatus.FAILED
         return
-    # The new text supersedes whatever about this SOS still waits for the same number.
+    # The new SMS supersedes this incident's pending SMS to the same number.
     await session.execute(
         delete(OutboxMessage).where(
             OutboxMessage.subject_id == incident.id, OutboxMessage.phone == phone
@@ -81,27 +81,27 @@ async def queue_sos_update(
     user: User,
     key: Literal["sos_marked_safe", "sos_resolved"],
 ) -> None:
-    """Text every number that is sent the SOS, even if it is no longer the contact."""
+    """Queue an SMS to every recipient of the SOS SMS, including a former contact."""
     now = context.get_now()
-    # The update waits for an unsent SOS text, so have that sent or superseded now.
+    # An unsent SOS SMS blocks the update, so it must be sent or superseded now.
     pending_phones = await session.scalars(
         update(OutboxMessage)
         .where(build_sos_text_condition(incident.id))
         .values(next_attempt_at=now)
         .returning(OutboxMessage.phone)
     )
-    texted_phones = await session.scalars(
+    recipient_phones = await session.scalars(
         select(SmsRecipient.phone).where(
             SmsRecipient.sender_phone == user.phone, SmsRecipient.sos_incident_id == incident.id
         )
     )
     text = render_message(user.language, key, name=user.name, at=_format_time(context, now))
-    for phone in {*pending_phones, *texted_phones}:
+    for phone in {*pending_phones, *recipient_phones}:
         session.add(
             build_message(user, phone, text, now, Priority.SOS, SmsSubject(key, incident.id))
         )
 
 
 def _format_time(context: Context, at: datetime) -> str:
-    """With the date, because the text can arrive late, and in digits, which suit every language."""
+    """Include the date, because an SMS can arrive late. Digits need no translation."""
     return f"{at.astimezone(context.settings.time_zone):%d/%m/%Y %H:%M}"

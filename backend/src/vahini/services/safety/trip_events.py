@@ -1,4 +1,4 @@
-"""What safety does when a locked ride starts its trip, changes its destination or ends."""
+"""Safety handlers for a locked ride's trip start, destination change and end."""
 
 from datetime import datetime, timedelta
 

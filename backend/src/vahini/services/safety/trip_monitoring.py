@@ -4,16 +4,9 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from pydantic_core import to_json
 from sqlalchemy import (
-    JSON,
     DateTime,
-    Text,
-    Uuid,
-    bindparam,
     case,
-    cast,
-    column,
     func,
     select,
     text,
@@ -21,7 +14,7 @@ from sqlalchemy import (
     type_coerce,
     update,
 )
-from sqlalchemy.dialects.postgresql import JSONB, distinct_on
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.driven_distance import Fix
@@ -39,36 +32,16 @@ from vahini.models.monitoring import SafetyCheck, TripMonitor
 from vahini.models.ride import LocationPing, Ride
 from vahini.services.common.context import Context
 from vahini.services.common.uptime import has_uptime
-from vahini.services.rides.state import lock_ride
+from vahini.services.rides.locking import lock_ride
 from vahini.services.safety.checks import (
     build_suppressing_check_condition,
-    create_check_unless_silenced,
+    create_check_unless_suppressed,
 )
 from vahini.services.safety.incidents import close_signal_incident, open_automatic_incident
 
 CHECK_INTERVAL = timedelta(seconds=5)
 BATCH_SIZE = 200
 SAMPLE_PERIOD_SQL = text("interval '4 seconds'")
-
-NEW_STATES = (
-    func.json_to_recordset(cast(bindparam("states_json", type_=Text), JSON))
-    .table_valued(
-        column("ride_id", Uuid),
-        column("state", JSONB),
-        column("last_ping_at", DateTime(timezone=True)),
-    )
-    .render_derived("new_states", with_types=True)
-)
-
-UPDATE_MONITORS = (
-    update(TripMonitor)
-    .where(TripMonitor.ride_id == NEW_STATES.c.ride_id)
-    .values(
-        state=NEW_STATES.c.state,
-        last_ping_at=NEW_STATES.c.last_ping_at,
-        next_check_at=bindparam("next_time"),
-    )
-)
 
 
 @dataclass(slots=True)
@@ -97,18 +70,17 @@ async def _advance_due_trips(context: Context, due_by: datetime) -> list[Monitor
             trip = trips[ride_id]
             trip.state = advance_trip_state(trip.state, fix, trip.plan)
             trip.last_ping_at = fix.at
-        states = [
-            {"ride_id": trip.ride_id, "state": trip.state, "last_ping_at": trip.last_ping_at}
+        next_check_at = context.get_now() + CHECK_INTERVAL
+        monitor_values = [
+            {
+                "ride_id": trip.ride_id,
+                "state": trip.state,
+                "last_ping_at": trip.last_ping_at,
+                "next_check_at": next_check_at,
+            }
             for trip in trips.values()
         ]
-        connection = await session.connection()
-        await connection.execute(
-            UPDATE_MONITORS,
-            {
-                "states_json": to_json(states).decode(),
-                "next_time": context.get_now() + CHECK_INTERVAL,
-            },
-        )
+        await session.execute(update(TripMonitor), monitor_values)
     return list(trips.values())
 
 
@@ -171,27 +143,27 @@ async def _create_triggered_checks(context: Context, trips: list[MonitoredTrip])
     if not triggered:
         return
     async with context.begin_transaction() as session:
-        silenced = await session.execute(
+        suppressed = await session.execute(
             select(SafetyCheck.ride_id, SafetyCheck.trigger).where(
                 SafetyCheck.ride_id.in_({ride_id for ride_id, _ in triggered}),
                 build_suppressing_check_condition(now),
             )
         )
-    for ride_id, trigger in triggered - {(ride_id, trigger) for ride_id, trigger in silenced}:
+    for ride_id, trigger in triggered - {(ride_id, trigger) for ride_id, trigger in suppressed}:
         async with context.begin_transaction() as session:
             ride = await lock_ride(session, ride_id)
             if ride.is_active:
-                await create_check_unless_silenced(session, ride, trigger, now)
+                await create_check_unless_suppressed(session, ride, trigger, now)
 
 
 async def _record_signal_changes(context: Context, trips: list[MonitoredTrip]) -> None:
     now = context.get_now()
-    can_judge_loss = await has_uptime(context, SIGNAL_TIMEOUT, now)
+    can_detect_signal_loss = await has_uptime(context, SIGNAL_TIMEOUT, now)
     for trip in trips:
         last_fix = trip.state.last_fix
         is_lost = has_lost_signal(last_fix.at if last_fix else trip.started_at, now)
-        # An outage postpones a loss, but only a usable fix ends one.
-        if is_lost != trip.is_signal_lost and (can_judge_loss or not is_lost):
+        # A server outage defers setting is_signal_lost; only a usable fix clears it.
+        if is_lost != trip.is_signal_lost and (can_detect_signal_loss or not is_lost):
             await _record_signal_change(context, trip.ride_id, is_lost=is_lost)
 
 

@@ -20,7 +20,7 @@ from vahini.services.common.audit import record_operator_action
 from vahini.services.common.context import Context
 from vahini.services.common.pagination import fetch_page
 from vahini.services.notifications.notices import add_notice, notify_operators
-from vahini.services.rides.state import lock_own_ride
+from vahini.services.rides.locking import lock_own_ride
 
 
 async def file_report(
@@ -69,7 +69,7 @@ async def list_reports(
 async def decide_report(
     context: Context, operator: User, report_id: UUID, request: ReportDecisionRequest
 ) -> ReportView:
-    """Repeating the current decision changes nothing."""
+    """Idempotent: the current decision is not stored again."""
     async with context.begin_transaction() as session:
         report = await session.get(Report, report_id, with_for_update=True)
         if report is None:

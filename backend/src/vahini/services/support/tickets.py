@@ -24,7 +24,7 @@ from vahini.services.common.audit import record_audit_entry
 from vahini.services.common.context import Context
 from vahini.services.common.pagination import fetch_page
 from vahini.services.notifications.notices import add_notice, notify_operators
-from vahini.services.rides.history import get_visible_ride
+from vahini.services.rides.access import get_visible_ride
 
 PREVIEW_LENGTH = 120
 MAX_MESSAGE_COUNT = 500
@@ -112,7 +112,7 @@ async def reply_to_ticket(
             _append_message(ticket, user, request, context.get_now())
             _publish_ticket_change(session, ticket)
             if user.role is Role.OPS:
-                _announce_to_owner(context, session, user, ticket, NoticeKind.TICKET_REPLIED)
+                _notify_owner(context, session, user, ticket, NoticeKind.TICKET_REPLIED)
         return TicketView.model_validate(ticket)
 
 
@@ -125,7 +125,7 @@ async def close_ticket(
         ticket.is_awaiting_support = False
         ticket.updated_at = context.get_now()
         _publish_ticket_change(session, ticket)
-        _announce_to_owner(context, session, operator, ticket, NoticeKind.TICKET_CLOSED)
+        _notify_owner(context, session, operator, ticket, NoticeKind.TICKET_CLOSED)
     return ticket
 
 
@@ -180,7 +180,7 @@ def _publish_ticket_change(session: AsyncSession, ticket: Ticket) -> None:
     publish_change(session, OPERATORS, Topic.TICKETS, Topic.OPERATIONS)
 
 
-def _announce_to_owner(
+def _notify_owner(
     context: Context, session: AsyncSession, operator: User, ticket: Ticket, kind: NoticeKind
 ) -> None:
     add_notice(

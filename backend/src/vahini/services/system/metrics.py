@@ -1,4 +1,4 @@
-"""Every figure is read from the database, so any worker answers for all workers and machines."""
+"""Every metric is queried from the database, so any worker reports for the whole deployment."""
 
 from datetime import datetime, timedelta
 from typing import Any

@@ -23,7 +23,7 @@ QUOTE_RETENTION = timedelta(days=1)
 BATCH_SIZE = 5000
 # Per table and run. Shutdown waits for a running job, so a backlog is left to later runs.
 MAX_BATCH_COUNT = 100
-# An advisory lock. Negative, so that it is no worker's key: see services/presence.py.
+# An advisory lock. Negative, so that it cannot collide with a worker_key.
 LOCK_KEY = -1
 
 
@@ -60,7 +60,7 @@ def _build_expiry_conditions(now: datetime) -> dict[type[Base], ColumnElement[bo
     return {
         AuthSession: AuthSession.expires_at <= now,
         SignInCodeSend: SignInCodeSend.sent_at <= now - SEND_LIMIT_WINDOW,
-        # By then a lock has ended, and an hour's pause resets the count of wrong codes.
+        # By then a lockout has expired, and one idle hour resets the failed attempt count.
         SignInChallenge: SignInChallenge.code_expires_at <= now - SEND_LIMIT_WINDOW,
         Quote: Quote.expires_at <= now - QUOTE_RETENTION,
         ShareLink: build_expired_link_condition(now),
