@@ -83,7 +83,7 @@ def reset_app(shared_app, initial_fare_rules):
         context = shared_app.state.context
         await shared_app.state.ping_buffer.flush_pings()
         context.adapters.clock.reset_time()
-        # The frozen clock refills no bucket.
+        # Token buckets do not refill under FrozenClock.
         shared_app.state.rate_limits = RateLimits()
         context.adapters.sms_sender.reset_state()
         async with context.begin_transaction() as session:

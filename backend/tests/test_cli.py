@@ -12,6 +12,11 @@ from vahini.database import create_migration_config
 OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
 
 
+async def delete_operator(settings, operator):
+    result = await run_command(settings, "delete-ops-user", "--phone", operator.phone)
+    assert result.exit_code == 0, result.output
+
+
 @pytest.mark.parametrize("secret_key", [None, "short", "a" * 64, "change-me-0123456789" * 2])
 def test_serve_refuses_missing_or_placeholder_secret(secret_key):
     result = CliRunner().invoke(cli, ["serve"], env={"SECRET_KEY": secret_key})
@@ -36,9 +41,10 @@ def test_migrations_match_models(settings, capsys):
 
 
 async def test_create_ops_user_creates_operator(settings, operator):
-    await run_command(
+    result = await run_command(
         settings, "create-ops-user", "--phone", "098765 01234", "--name", "Night Desk"
     )
+    assert result.exit_code == 0, result.output
 
     [account] = (await operator.fetch_json("/ops/users?q=Night"))["items"]
 
@@ -54,7 +60,7 @@ async def test_create_ops_user_refuses_registered_number(settings, passenger):
 
 
 async def test_delete_ops_user_revokes_session(settings, operator):
-    await run_command(settings, "delete-ops-user", "--phone", operator.phone)
+    await delete_operator(settings, operator)
 
     assert (await operator.get("/ops/users")).status_code == 401
 
@@ -62,7 +68,7 @@ async def test_delete_ops_user_revokes_session(settings, operator):
 async def test_delete_ops_user_closes_socket(settings, scenario, operator):
     socket = await scenario.open_socket(operator)
 
-    await run_command(settings, "delete-ops-user", "--phone", operator.phone)
+    await delete_operator(settings, operator)
 
     assert await socket.wait_for_close_code() == 4401
 

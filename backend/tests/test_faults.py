@@ -2,6 +2,8 @@ import pytest
 
 from benchmarks.faults import FAULTS, measure_recovery, start_fault_run
 
+pytestmark = pytest.mark.faults
+
 
 @pytest.fixture(scope="module")
 def fault_run():

@@ -60,7 +60,7 @@ async def test_starttls_never_falls_back_to_clear_text(port):
         (ContentRefusingInbox(), SmsRefusedError, "SMTPDataError, smtp_code=554"),
     ],
 )
-async def test_refusal_has_smtp_code_and_no_phone(
+async def test_delivery_error_has_smtp_code_and_no_phone(
     port, refusing_inbox, expected_type, expected_text
 ):
     with run_smtp_server(port, refusing_inbox), pytest.raises(SmsUnavailableError) as raised:
@@ -102,12 +102,12 @@ async def saturated_sender(port, inbox, monkeypatch):
     await sends
 
 
-async def test_sign_in_code_fails_at_once_when_its_threads_are_busy(saturated_sender):
+async def test_sign_in_code_fails_immediately_when_thread_pool_is_full(saturated_sender):
     with pytest.raises(SmsUnavailableError, match="threads are busy"):
         await saturated_sender.send_sign_in_code(PHONE, "Code")
 
 
-async def test_busy_sign_in_threads_do_not_delay_other_texts(saturated_sender, inbox):
+async def test_busy_sign_in_threads_do_not_delay_other_sms(saturated_sender, inbox):
     await saturated_sender.send_sms(PHONE, "SOS")
 
     assert [message.get_content().rstrip() for message in inbox] == ["SOS"]

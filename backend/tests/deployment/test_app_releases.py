@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.actor import get_error, read_json
+from tests.support.actor import assert_success, get_error, read_json
 
 REPORT = {
     "appVersion": "1.2.0",
@@ -13,7 +13,7 @@ REPORT = {
 @pytest.fixture
 async def exhausted_address(client):
     for _ in range(10):
-        await client.post("/client-errors", json=REPORT)
+        assert_success(await client.post("/client-errors", json=REPORT))
 
 
 async def test_config_allows_every_version_by_default(client):
@@ -28,13 +28,13 @@ async def test_config_has_min_app_version_setting(client, context, monkeypatch):
 
 @pytest.mark.parametrize(("header", "expected"), [("1.2.0", "1.2.0"), ("+919876501234", None)])
 async def test_request_entry_has_only_valid_app_version(client, read_entries, header, expected):
-    await client.get("/config", headers={"X-App-Version": header})
+    assert_success(await client.get("/config", headers={"X-App-Version": header}))
 
     assert read_entries()[0]["app_version"] == expected
 
 
 async def test_client_error_is_logged_without_its_message(client, read_entries):
-    await client.post("/client-errors", json=REPORT)
+    assert_success(await client.post("/client-errors", json=REPORT))
 
     entry = read_entries()[0]
 
@@ -47,7 +47,9 @@ async def test_client_error_is_logged_without_its_message(client, read_entries):
 
 
 async def test_logged_stack_has_at_most_thirty_frames(client, read_entries):
-    await client.post("/client-errors", json={**REPORT, "stack": "  at run (a.js:1:2)\n" * 31})
+    assert_success(
+        await client.post("/client-errors", json={**REPORT, "stack": "  at run (a.js:1:2)\n" * 31})
+    )
 
     assert len(read_entries()[0]["stack"]) == 30
 
@@ -73,13 +75,13 @@ async def test_eleventh_report_of_address_is_refused(client):
 
 
 async def test_metric_counts_reports(client, fetch_metric):
-    await client.post("/client-errors", json=REPORT)
+    assert_success(await client.post("/client-errors", json=REPORT))
 
     assert await fetch_metric("vahini_client_errors") == 1
 
 
 async def test_metric_omits_report_older_than_one_hour(client, context, fetch_metric):
-    await client.post("/client-errors", json=REPORT)
+    assert_success(await client.post("/client-errors", json=REPORT))
 
     context.adapters.clock.advance_time(3601)
 

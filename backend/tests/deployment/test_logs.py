@@ -4,6 +4,7 @@ import pytest
 from psycopg.errors import UniqueViolation
 from sqlalchemy.exc import IntegrityError
 
+from tests.support.actor import assert_success
 from vahini.services.system import status
 
 DUPLICATE_PHONE_ERROR = IntegrityError("INSERT", None, UniqueViolation("(phone)=(+919876501234)"))
@@ -48,7 +49,7 @@ async def test_exception_entry_has_request_id_of_response(client, read_entries):
 
 @pytest.mark.usefixtures("failing_config_route")
 async def test_exception_entry_has_stack_without_exception_text(client, read_entries):
-    await fetch_config(client)
+    assert_success(await fetch_config(client))
 
     entry = read_entries()[-1]
 
@@ -62,7 +63,7 @@ def test_exception_argument_is_logged_as_its_type(read_entries):
     assert read_entries()[0]["event"] == "Keeping 3 pings: psycopg.errors.UniqueViolation"
 
 
-def test_asyncio_message_is_cut_before_values(read_entries):
+def test_asyncio_message_is_truncated_before_values(read_entries):
     logging.getLogger("asyncio").error("Exception in callback send_sms('+919876501234')")
 
     assert read_entries()[0]["event"] == "Exception in callback send_sms"

@@ -2,7 +2,7 @@ from uuid import UUID
 
 import pytest
 
-from tests.support.actor import read_json
+from tests.support.actor import assert_success
 from vahini.models.account import User
 from vahini.models.message import OpenSocket
 from vahini.services.notifications.outbox import queue_sms
@@ -22,7 +22,7 @@ async def test_search_time_runs_from_booking_to_match(scenario, fetch_metric):
     ride = await scenario.book_ride()
     await scenario.advance_clock(7)
 
-    read_json(await scenario.answer_offer(driver, ride))
+    assert_success(await scenario.answer_offer(driver, ride))
 
     assert await fetch_metric("vahini_search_median_seconds") == 7
 
@@ -30,7 +30,7 @@ async def test_search_time_runs_from_booking_to_match(scenario, fetch_metric):
 async def test_open_incidents_counts_sos(scenario, fetch_metric):
     ride = await scenario.create_started_ride()
 
-    read_json(await ride.passenger.post(f"{ride.path}/sos", {}))
+    assert_success(await ride.passenger.post(f"{ride.path}/sos", {}))
 
     assert await fetch_metric("vahini_open_incidents") == 1
 

@@ -6,7 +6,7 @@ from websockets.asyncio.client import connect
 from benchmarks.harness import create_deployment
 from benchmarks.population import create_users
 from dev.database import create_throwaway_database
-from tests.support.actor import EventSocket, read_json
+from tests.support.actor import EventSocket, assert_success
 from tests.support.production import PASSENGER_PHONE, run_production_server
 from vahini.cli import cli
 from vahini.database import begin_standalone_transaction
@@ -39,9 +39,9 @@ async def test_log_of_ride_holds_no_personal_data(deployment):
     async with run_production_server(deployment) as server:
         ride = await server.create_paid_ride()
         token = ride.passenger.token
-        await ride.passenger.get("/places?q=Jasmine&lat=12.9719&lng=77.6412")
-        await server.client.get("/trip?t=share-token")
-        await server.client.get("/trip/share-token/data")
+        assert_success(await ride.passenger.get("/places?q=Jasmine&lat=12.9719&lng=77.6412"))
+        assert_success(await server.client.get("/trip?t=share-token"))
+        assert_success(await server.client.get("/trip/share-token/data"))
         socket_url = f"{deployment.socket_url}?token={token}"
         async with connect(socket_url, additional_headers=ride.passenger.headers, proxy=None):
             pass
@@ -60,7 +60,7 @@ async def test_sign_in_limit_uses_address_that_proxy_appended(deployment):
 
     async with run_production_server(deployment) as server:
         body = {"phone": "+919876501234"}
-        read_json(await server.client.post("/auth/otp/request", json=body, headers=headers))
+        assert_success(await server.client.post("/auth/otp/request", json=body, headers=headers))
 
     async with begin_standalone_transaction(deployment.database_url) as session:
         query = select(SignInCodeSend.client_address).filter_by(phone="+919876501234")

@@ -2,7 +2,7 @@ from urllib.parse import urlparse
 
 import pytest
 
-from tests.support.actor import read_json
+from tests.support.actor import assert_success, read_json
 
 
 @pytest.fixture
@@ -28,15 +28,15 @@ async def test_checkout_page_offers_both_results(dev_client, ride):
 
 @pytest.mark.parametrize(("result", "expected_status"), [("succeed", "paid"), ("fail", "failed")])
 async def test_payer_chooses_result(dev_client, ride, result, expected_status):
-    await dev_client.post(f"{await start_checkout(ride)}/{result}")
+    assert_success(await dev_client.post(f"{await start_checkout(ride)}/{result}"))
 
     assert await fetch_payment_status(ride) == expected_status
 
 
 async def test_retry_is_independent_of_earlier_result(dev_client, ride):
-    await dev_client.post(f"{await start_checkout(ride)}/fail")
+    assert_success(await dev_client.post(f"{await start_checkout(ride)}/fail"))
 
-    await dev_client.post(f"{await start_checkout(ride)}/succeed")
+    assert_success(await dev_client.post(f"{await start_checkout(ride)}/succeed"))
 
     assert await fetch_payment_status(ride) == "paid"
 
@@ -44,6 +44,6 @@ async def test_retry_is_independent_of_earlier_result(dev_client, ride):
 async def test_outcome_ends_stalled_checkout(dev_client, ride):
     await start_checkout(ride)
 
-    await dev_client.put("/dev/payment-outcome", json={"outcome": "fail"})
+    assert_success(await dev_client.put("/dev/payment-outcome", json={"outcome": "fail"}))
 
     assert await fetch_payment_status(ride) == "failed"

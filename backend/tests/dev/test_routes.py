@@ -6,7 +6,7 @@ import httpx
 import pytest
 
 from dev.seed import seed_test_accounts
-from tests.support.actor import Actor, get_error, read_json
+from tests.support.actor import Actor, assert_success, get_error, read_json
 from tests.support.scenario import DROP, PICKUP
 
 
@@ -59,9 +59,9 @@ async def test_seeding_again_keeps_test_account(dev_app, dev_client):
 
 async def test_newest_sms_holds_valid_sign_in_code(dev_client):
     phone = {"phone": "90000 00003"}
-    read_json(await dev_client.post("/auth/otp/request", json=phone))
-    read_json(await dev_client.post("/dev/clock/advance", json={"seconds": 31}))
-    read_json(await dev_client.post("/auth/otp/request", json=phone))
+    assert_success(await dev_client.post("/auth/otp/request", json=phone))
+    assert_success(await dev_client.post("/dev/clock/advance", json={"seconds": 31}))
+    assert_success(await dev_client.post("/auth/otp/request", json=phone))
 
     newest_sms, _ = read_json(await dev_client.get("/dev/sms", params=phone))
 
@@ -80,7 +80,7 @@ async def test_clock_advance_returns_new_time(dev_client):
 async def test_clock_advance_runs_due_jobs(dev_client, dev_scenario):
     ride = await dev_scenario.book_ride()
 
-    read_json(await dev_client.post("/dev/clock/advance", json={"seconds": 120}))
+    assert_success(await dev_client.post("/dev/clock/advance", json={"seconds": 120}))
 
     assert (await ride.fetch_view())["cancelReason"] == "no_driver"
 
@@ -93,7 +93,7 @@ async def test_clock_cannot_go_back(dev_client):
 
 async def test_fixed_route_is_quoted(dev_client, dev_scenario):
     route = {"pickup": PICKUP, "drop": DROP, "distanceM": 10_000, "durationS": 1_200}
-    read_json(await dev_client.put("/dev/fixed-route", json=route))
+    assert_success(await dev_client.put("/dev/fixed-route", json=route))
 
     quote = await dev_scenario.create_quote(await dev_scenario.create_passenger())
 

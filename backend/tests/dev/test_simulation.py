@@ -2,7 +2,7 @@ import pytest
 
 from dev.simulation.fleet import Fleet
 from dev.simulation.passengers import book_ride_near_driver
-from tests.support.actor import read_json
+from tests.support.actor import assert_success
 from tests.support.scenario import PICKUP, build_booking, move_north
 from vahini.models.ride import Ride
 from vahini.services.accounts.profiles import find_user_by_phone
@@ -74,7 +74,7 @@ async def test_passenger_sees_driver_approach(scenario, simulate_time):
 async def test_driver_appears_near_distant_pickup(scenario, simulate_time, ride_type):
     passenger = await scenario.create_passenger()
     quote = await scenario.create_quote(passenger, pickup={**PICKUP, **move_north(20_000)})
-    read_json(await passenger.post("/rides", build_booking(quote, rideType=ride_type)))
+    assert_success(await passenger.post("/rides", build_booking(quote, rideType=ride_type)))
 
     await simulate_time(15)
 
@@ -84,7 +84,7 @@ async def test_driver_appears_near_distant_pickup(scenario, simulate_time, ride_
 async def test_driver_takes_next_ride_after_cancellation(scenario, simulate_time):
     cancelled_ride = await scenario.book_ride()
     await simulate_time(5)
-    read_json(await cancelled_ride.passenger.post(f"{cancelled_ride.path}/cancel", {}))
+    assert_success(await cancelled_ride.passenger.post(f"{cancelled_ride.path}/cancel", {}))
     ride = await scenario.book_ride()
 
     await simulate_time(10)
@@ -113,20 +113,20 @@ async def test_offer_is_passed_to_farther_real_driver(scenario, simulate_time):
     assert (await driver.fetch_json("/driver/offer"))["rideId"] == ride.id
 
 
-async def test_ride_declined_by_real_driver_is_taken(scenario, simulate_time):
+async def test_ride_declined_by_real_driver_is_accepted(scenario, simulate_time):
     driver = await scenario.create_online_driver(distance_m=4_000)
     await simulate_time(5)
     ride = await scenario.book_ride()
-    read_json(await scenario.answer_offer(driver, ride, accepted=False))
+    assert_success(await scenario.answer_offer(driver, ride, accepted=False))
 
     await simulate_time(15)
 
     assert (await ride.fetch_view())["status"] == "arriving"
 
 
-async def test_ride_that_real_driver_cannot_be_offered_is_taken(scenario, simulate_time):
+async def test_ride_that_real_driver_cannot_be_offered_is_accepted(scenario, simulate_time):
     driver = await scenario.create_online_driver(distance_m=4_000)
-    read_json(await driver.put("/driver/preferences", {"acceptsMaleCompanion": False}))
+    assert_success(await driver.put("/driver/preferences", {"acceptsMaleCompanion": False}))
     ride = await scenario.book_ride(hasMaleCompanion=True)
 
     await simulate_time(5)
@@ -134,7 +134,7 @@ async def test_ride_that_real_driver_cannot_be_offered_is_taken(scenario, simula
     assert (await ride.fetch_view())["status"] == "arriving"
 
 
-async def test_ride_of_simulated_passenger_is_never_taken(context, scenario, simulate_time):
+async def test_ride_of_simulated_passenger_is_never_accepted(context, scenario, simulate_time):
     driver = await scenario.create_online_driver(distance_m=100)
     async with context.begin_transaction() as session:
         driver_user = await find_user_by_phone(session, driver.phone)

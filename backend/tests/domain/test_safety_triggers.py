@@ -84,7 +84,7 @@ def test_inaccurate_fixes_show_long_stop():
     assert replay_points(points, SIMPLE_PLAN, accuracy_m=65) == ["long_stop"]
 
 
-def test_released_state_json_is_still_judged():
+def test_released_state_json_is_still_evaluated():
     fix = {"point": {"lat": 12.97, "lng": 77.64}, "at": "2027-01-11T04:30:00Z", "accuracy_m": 10}
     stored_state = {
         "last_fix": fix,

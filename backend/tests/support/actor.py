@@ -47,9 +47,20 @@ class EventSocket:
         return self.connection.close_code
 
 
+def assert_success(response):
+    """Check a set-up call, so that a test cannot pass because its set-up failed."""
+    assert response.is_success, f"status_code={response.status_code}: {response.text}"
+
+
+async def send_concurrently(requests):
+    """Await `requests` together. Each must succeed."""
+    for response in await asyncio.gather(*requests):
+        assert_success(response)
+
+
 def read_json(response):
     """Return the body of a call that must succeed."""
-    assert response.is_success, response.text
+    assert_success(response)
     return response.json() if response.content else None
 
 

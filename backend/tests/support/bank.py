@@ -1,7 +1,7 @@
 import hmac
 import json
 
-from tests.support.actor import read_json
+from tests.support.actor import assert_success, read_json
 
 CALLBACK_SECRET = "fedcba9876543210" * 4
 
@@ -31,7 +31,9 @@ async def start_checkout(ride):
 
 
 async def switch_method(ride, method):
-    read_json(await ride.passenger.put(f"{ride.path}/payment-method", {"paymentMethod": method}))
+    assert_success(
+        await ride.passenger.put(f"{ride.path}/payment-method", {"paymentMethod": method})
+    )
 
 
 async def fetch_payment_state(ride):

@@ -1,12 +1,12 @@
 """Steps and reads for fees and refunds. A trip that ends at once costs the minimum fare, ₹80."""
 
-from tests.support.actor import read_json
+from tests.support.actor import assert_success, read_json
 
 
 async def report_non_payment(ride):
     """The driver also goes offline, so that the next ride gets a new driver."""
-    read_json(await ride.driver.post(f"{ride.path}/non-payment"))
-    read_json(await ride.driver.put("/driver/availability", {"online": False}))
+    assert_success(await ride.driver.post(f"{ride.path}/non-payment"))
+    assert_success(await ride.driver.put("/driver/availability", {"online": False}))
 
 
 async def create_unpaid_ride(scenario, passenger):
@@ -20,7 +20,7 @@ async def fetch_fee_path(ride):
 
 
 async def waive_fee(operator, ride):
-    read_json(await operator.post(f"/ops{await fetch_fee_path(ride)}/waiver"))
+    assert_success(await operator.post(f"/ops{await fetch_fee_path(ride)}/waiver"))
 
 
 async def dispute_fee(ride):
@@ -45,7 +45,7 @@ async def list_due_refunds(operator):
 async def send_refund(operator):
     [refund] = (await operator.fetch_json("/ops/refunds"))["items"]
     path = f"/ops/refunds/{refund['id']}/completion"
-    read_json(await operator.post(path, {"bankReference": "UTR900"}))
+    assert_success(await operator.post(path, {"bankReference": "UTR900"}))
 
 
 async def list_notice_values(actor, kind, field="amount"):

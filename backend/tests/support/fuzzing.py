@@ -1,4 +1,4 @@
-"""Requests that schemathesis generates from the OpenAPI file, with real resource IDs put in."""
+"""Requests that schemathesis generates from the OpenAPI file, with real resource IDs."""
 
 import os
 import re
@@ -12,7 +12,7 @@ from hypothesis import HealthCheck, Phase, given, seed, settings
 from hypothesis.errors import Unsatisfiable
 from pydantic.alias_generators import to_snake
 
-from tests.support.actor import read_json
+from tests.support.actor import assert_success, read_json
 from tests.support.bank import report_result
 from tests.support.documents import upload_application
 from tests.support.scenario import PICKUP
@@ -70,10 +70,12 @@ async def create_refund(scenario):
     """The bank reports a payment after the passenger has paid in cash."""
     ride = await scenario.create_completed_ride(paymentMethod="digital")
     payment = read_json(await ride.passenger.post("/payments", {"rideId": ride.id}))
-    read_json(await ride.passenger.put(f"{ride.path}/payment-method", {"paymentMethod": "cash"}))
-    read_json(await ride.driver.post(f"{ride.path}/cash-confirmation"))
-    read_json(await ride.driver.put("/driver/availability", {"online": False}))
-    read_json(await report_result(scenario.client, payment))
+    assert_success(
+        await ride.passenger.put(f"{ride.path}/payment-method", {"paymentMethod": "cash"})
+    )
+    assert_success(await ride.driver.post(f"{ride.path}/cash-confirmation"))
+    assert_success(await ride.driver.put("/driver/availability", {"online": False}))
+    assert_success(await report_result(scenario.client, payment))
 
 
 async def create_resources(scenario, create_ride, operator):
@@ -83,12 +85,14 @@ async def create_resources(scenario, create_ride, operator):
     quote = await scenario.create_quote(passenger)
     ride = await create_ride(scenario, passenger=passenger)
     applicant = await scenario.sign_up("driver", "+919876500001")
-    read_json(await upload_application(applicant))
+    assert_success(await upload_application(applicant))
     ticket = await passenger.post("/tickets", {"category": "other", "text": "Hello"})
     place = await passenger.put(f"/me/saved-places/{uuid4()}", {"kind": "home", "place": PICKUP})
     incident = await passenger.post(f"{ride.path}/sos")
     share_link = await passenger.post(f"{ride.path}/share-links")
-    read_json(await passenger.post(f"{ride.path}/reports", {"reason": "other", "text": "Late"}))
+    assert_success(
+        await passenger.post(f"{ride.path}/reports", {"reason": "other", "text": "Late"})
+    )
     return ride, {
         "ride_id": ride.id,
         "user_id": passenger.id,

@@ -1,4 +1,4 @@
-"""Uses a running `vahini serve` as people do: over HTTP, with codes that arrive by SMTP."""
+"""A client of a running `vahini serve`: requests over HTTP, sign-in codes over SMTP."""
 
 import asyncio
 import json
@@ -9,7 +9,7 @@ from datetime import UTC, datetime
 import httpx
 
 from benchmarks.harness import Deployment
-from tests.support.actor import Actor, read_json
+from tests.support.actor import Actor, assert_success, read_json
 from tests.support.documents import CHECKLIST, upload_application
 from tests.support.scenario import DROP, PICKUP, BookedRide, build_booking
 from tests.support.smtp import run_smtp_server
@@ -32,7 +32,7 @@ class ProductionServer:
         return [json.loads(line) for line in self.deployment.log_path.read_text().splitlines()]
 
     async def sign_in(self, phone):
-        read_json(await self.client.post("/auth/otp/request", json={"phone": phone}))
+        assert_success(await self.client.post("/auth/otp/request", json={"phone": phone}))
         body = {"phone": phone, "code": self.list_texts(phone)[-1][:6]}
         session = read_json(await self.client.post("/auth/otp/verify", json=body))
         return Actor(self.client, session["token"], None)
@@ -47,12 +47,12 @@ class ProductionServer:
         await asyncio.to_thread(self.deployment.run_command, *arguments)
         operator = await self.sign_in(OPERATOR_PHONE)
         driver = await self.sign_up(DRIVER_PHONE, "driver")
-        read_json(await upload_application(driver))
-        read_json(await operator.post(f"/ops/drivers/{driver.id}/approval", CHECKLIST))
-        read_json(await driver.put("/driver/availability", {"online": True}))
+        assert_success(await upload_application(driver))
+        assert_success(await operator.post(f"/ops/drivers/{driver.id}/approval", CHECKLIST))
+        assert_success(await driver.put("/driver/availability", {"online": True}))
         now = datetime.now(UTC).isoformat()
         ping = {"lat": PICKUP["lat"], "lng": PICKUP["lng"], "heading": 0, "at": now}
-        read_json(await driver.post("/driver/pings", [ping]))
+        assert_success(await driver.post("/driver/pings", [ping]))
         return driver
 
     async def create_paid_ride(self):
@@ -62,11 +62,11 @@ class ProductionServer:
         view = read_json(await passenger.post("/rides", build_booking(quote, rideType="auto")))
         ride = BookedRide(view["id"], view["code"], passenger, driver)
         answer = {"rideId": ride.id, "accepted": True}
-        read_json(await driver.post("/driver/offer/response", answer))
-        read_json(await driver.post(f"{ride.path}/arrive"))
-        read_json(await driver.post(f"{ride.path}/start", {"code": ride.code}))
-        read_json(await driver.post(f"{ride.path}/complete"))
-        read_json(await driver.post(f"{ride.path}/cash-confirmation"))
+        assert_success(await driver.post("/driver/offer/response", answer))
+        assert_success(await driver.post(f"{ride.path}/arrive"))
+        assert_success(await driver.post(f"{ride.path}/start", {"code": ride.code}))
+        assert_success(await driver.post(f"{ride.path}/complete"))
+        assert_success(await driver.post(f"{ride.path}/cash-confirmation"))
         return ride
 
 

@@ -1,10 +1,10 @@
-from tests.support.actor import read_json
+from tests.support.actor import assert_success
 
 CONTACT_PHONE = "+919876501234"
 
 
 async def add_contact(user, **fields):
-    read_json(await user.patch("/me", {"emergencyContactPhone": CONTACT_PHONE, **fields}))
+    assert_success(await user.patch("/me", {"emergencyContactPhone": CONTACT_PHONE, **fields}))
 
 
 async def list_open_incidents(operator):
@@ -21,7 +21,7 @@ async def fetch_check_trigger(ride):
 
 
 async def fetch_open_incident(operator):
-    """Return the details of the incident that heads the dashboard."""
+    """Return the details of the first unresolved incident."""
     incidents = await list_open_incidents(operator)
     return await operator.fetch_json(f"/ops/incidents/{incidents[0]['id']}")
 

@@ -1,11 +1,11 @@
-"""Brings accounts and rides to a given state, through the API."""
+"""Creates accounts and rides in a given state through the API."""
 
 from dataclasses import dataclass
 
 from websockets.asyncio.client import connect
 
 from dev.accounts import create_account
-from tests.support.actor import Actor, EventSocket, read_json
+from tests.support.actor import Actor, EventSocket, assert_success, read_json
 from vahini.domain.enums import RideType, Role, Verification
 from vahini.domain.geo import Point, move_point
 from vahini.schemas.accounts import UserView
@@ -97,7 +97,7 @@ class Scenario:
 
     async def create_online_driver(self, distance_m=1000, **options):
         driver = await self.create_driver(**options)
-        read_json(await driver.put("/driver/availability", {"online": True}))
+        assert_success(await driver.put("/driver/availability", {"online": True}))
         await self.send_ping(driver, move_north(distance_m))
         return driver
 
@@ -109,7 +109,7 @@ class Scenario:
         return {"lat": point["lat"], "lng": point["lng"], "heading": 0, "at": at, **overrides}
 
     async def send_ping(self, driver, point, **overrides):
-        read_json(await driver.post("/driver/pings", [self.build_ping(point, **overrides)]))
+        assert_success(await driver.post("/driver/pings", [self.build_ping(point, **overrides)]))
 
     async def create_quote(self, passenger, pickup=PICKUP, drop=DROP):
         return read_json(await passenger.post("/quotes", {"pickup": pickup, "drop": drop}))
@@ -130,24 +130,24 @@ class Scenario:
         driver = await self.create_online_driver(**driver_options)
         await self.advance_clock(1)
         answer = {"rideId": (await driver.fetch_json("/driver/offer"))["rideId"], "accepted": True}
-        read_json(await driver.post("/driver/offer/response", answer))
+        assert_success(await driver.post("/driver/offer/response", answer))
 
     async def create_arriving_ride(self, passenger=None, driver=None, **overrides):
         """The driver is 100 m from the pickup, unless one is passed in."""
         driver = driver or await self.create_online_driver(distance_m=100)
         ride = await self.book_ride(passenger, **overrides)
-        read_json(await self.answer_offer(driver, ride))
+        assert_success(await self.answer_offer(driver, ride))
         ride.driver = driver
         return ride
 
     async def create_arrived_ride(self, **options):
         ride = await self.create_arriving_ride(**options)
-        read_json(await ride.driver.post(f"{ride.path}/arrive"))
+        assert_success(await ride.driver.post(f"{ride.path}/arrive"))
         return ride
 
     async def create_started_ride(self, **options):
         ride = await self.create_arrived_ride(**options)
-        read_json(await ride.driver.post(f"{ride.path}/start", {"code": ride.code}))
+        assert_success(await ride.driver.post(f"{ride.path}/start", {"code": ride.code}))
         return ride
 
     async def create_completed_ride(self, **options):
@@ -158,19 +158,19 @@ class Scenario:
 
     async def complete_trip(self, ride):
         """End without a position, and answer the early-ending check that follows."""
-        read_json(await ride.driver.post(f"{ride.path}/complete"))
-        read_json(await ride.passenger.post(f"{ride.path}/safety-checks/okay"))
+        assert_success(await ride.driver.post(f"{ride.path}/complete"))
+        assert_success(await ride.passenger.post(f"{ride.path}/safety-checks/okay"))
 
     async def create_paid_ride(self, **options):
         ride = await self.create_completed_ride(**options)
-        read_json(await ride.driver.post(f"{ride.path}/cash-confirmation"))
+        assert_success(await ride.driver.post(f"{ride.path}/cash-confirmation"))
         return ride
 
     async def create_ride_with_fee(self, **options):
         """The passenger cancels after the driver has arrived, for ₹30. The driver goes offline."""
         ride = await self.create_arrived_ride(**options)
-        read_json(await ride.passenger.post(f"{ride.path}/cancel", {"acceptedFee": 30}))
-        read_json(await ride.driver.put("/driver/availability", {"online": False}))
+        assert_success(await ride.passenger.post(f"{ride.path}/cancel", {"acceptedFee": 30}))
+        assert_success(await ride.driver.put("/driver/availability", {"online": False}))
         return ride
 
     async def wait_with_pings(self, driver, seconds, point=PICKUP, **overrides):
@@ -179,7 +179,7 @@ class Scenario:
         for elapsed_s in range(0, seconds, 5):
             self.context.adapters.clock.advance_time(min(5, seconds - elapsed_s))
             pings.append(self.build_ping(point, **overrides))
-        read_json(await driver.post("/driver/pings", pings))
+        assert_success(await driver.post("/driver/pings", pings))
         await self.advance_clock(0)
 
     async def drive_north(self, ride, step_m, step_count, **overrides):
@@ -188,10 +188,12 @@ class Scenario:
         for step in range(1, step_count + 1):
             self.context.adapters.clock.advance_time(5)
             pings.append(self.build_ping(move_north(step * step_m), **overrides))
-        read_json(await ride.driver.post("/driver/pings", pings[:-1]))
+        assert_success(await ride.driver.post("/driver/pings", pings[:-1]))
         return pings[-1]
 
     async def change_destination(self, ride, point):
         body = {"drop": {**point, "label": "9 Peepal Road"}}
         quote = read_json(await ride.passenger.post(f"{ride.path}/destination-quotes", body))
-        read_json(await ride.passenger.put(f"{ride.path}/destination", {"quoteId": quote["id"]}))
+        assert_success(
+            await ride.passenger.put(f"{ride.path}/destination", {"quoteId": quote["id"]})
+        )

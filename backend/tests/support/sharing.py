@@ -1,6 +1,6 @@
 import re
 
-from tests.support.actor import read_json
+from tests.support.actor import assert_success, read_json
 from tests.support.safety import CONTACT_PHONE, add_contact
 
 
@@ -17,7 +17,7 @@ async def create_link_path(ride, sharer):
 async def create_sos_link_path(scenario, ride, **sos_fields):
     """The passenger raises SOS. Return the link that the contact is texted."""
     await add_contact(ride.passenger)
-    read_json(await ride.passenger.post(f"{ride.path}/sos", sos_fields))
+    assert_success(await ride.passenger.post(f"{ride.path}/sos", sos_fields))
     await scenario.advance_clock(0)
     text = scenario.context.adapters.sms_sender.texts_by_phone[CONTACT_PHONE][-1]
     return read_link_path(text)

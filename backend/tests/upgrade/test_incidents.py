@@ -1,3 +1,4 @@
+from tests.support.actor import assert_success
 from tests.support.safety import CONTACT_PHONE, list_open_incidents
 from tests.support.sharing import fetch_trip
 
@@ -34,7 +35,7 @@ async def test_released_note_keeps_its_text(upgraded):
 async def test_released_open_sos_takes_further_events(upgraded):
     passenger = await upgraded.sign_in("Passenger Trip")
 
-    await passenger.post("/safety/sos/safe")
+    assert_success(await passenger.post("/safety/sos/safe"))
 
     incidents = await list_open_incidents(await upgraded.sign_in("Night Desk"))
     assert (incidents[0]["version"], incidents[0]["markedSafeAt"]) == (2, "2027-01-11T04:31:30Z")

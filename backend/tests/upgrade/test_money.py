@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.actor import assert_success
 from tests.support.bank import report_result
 from tests.support.debts import list_due_refunds, list_notice_values, send_refund
 from vahini.database import open_direct_connection
@@ -62,7 +63,7 @@ async def test_sending_due_refund_marks_payment_refunded(upgraded):
 
 
 async def test_pending_checkout_can_be_paid(upgraded):
-    await report_result(upgraded.client, CHECKOUT)
+    assert_success(await report_result(upgraded.client, CHECKOUT))
 
     driver = await upgraded.sign_in("Driver Checkout")
     assert (await driver.fetch_json("/driver/earnings"))["digitalAmount"] == 123

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.actor import get_error, read_json
+from tests.support.actor import assert_success, get_error, read_json
 from tests.support.safety import add_contact
 from tests.support.sms import LANDLINE_PHONE, update_user
 
@@ -12,7 +12,7 @@ async def test_update_normalizes_contact_phone(passenger):
 
 
 async def test_update_keeps_absent_fields(passenger):
-    await passenger.patch("/me", {"emergencyContactName": "Amma"})
+    assert_success(await passenger.patch("/me", {"emergencyContactName": "Amma"}))
 
     user = read_json(await passenger.patch("/me", {"name": "Asha Rao"}))
 

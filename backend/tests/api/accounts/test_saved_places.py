@@ -1,7 +1,6 @@
-import asyncio
 from uuid import uuid4
 
-from tests.support.actor import get_error
+from tests.support.actor import assert_success, get_error, send_concurrently
 from tests.support.scenario import DROP, PICKUP
 
 
@@ -10,16 +9,16 @@ async def save_place(passenger, kind, place):
 
 
 async def test_new_home_replaces_earlier_home(passenger):
-    await save_place(passenger, "home", PICKUP)
+    assert_success(await save_place(passenger, "home", PICKUP))
 
-    await save_place(passenger, "home", DROP)
+    assert_success(await save_place(passenger, "home", DROP))
 
     [home] = await passenger.fetch_json("/me/saved-places")
     assert home["place"]["label"] == "7 Tamarind Court"
 
 
 async def test_saved_places_are_limited_to_twenty(passenger):
-    await asyncio.gather(*(save_place(passenger, "other", DROP) for _ in range(20)))
+    await send_concurrently(save_place(passenger, "other", DROP) for _ in range(20))
 
     assert get_error(await save_place(passenger, "other", DROP)) == (409, "limit_reached")
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.actor import Actor, get_error, read_json
+from tests.support.actor import Actor, assert_success, get_error, read_json
 from tests.support.database import fetch_column
 from vahini.models.driver import DriverProfile
 from vahini.services.accounts.sessions import create_session
@@ -22,7 +22,7 @@ async def test_new_number_must_register(new_number):
     ("typed_name", "expected_name"), [("  Asha   Rao ", "Asha Rao"), ("ಆಶಾ ರಾವ್", "ಆಶಾ ರಾವ್")]
 )
 async def test_register_stores_normalized_name(new_number, typed_name, expected_name):
-    await new_number.post("/me", {"name": typed_name, "role": "driver"})
+    assert_success(await new_number.post("/me", {"name": typed_name, "role": "driver"}))
 
     assert (await new_number.fetch_json("/me"))["name"] == expected_name
 
@@ -74,7 +74,7 @@ async def test_unused_session_expires(scenario):
 async def test_session_renews_on_use(scenario):
     passenger = await scenario.create_passenger()
     await scenario.advance_clock(40 * DAY_S)
-    await passenger.get("/me")
+    assert_success(await passenger.get("/me"))
 
     await scenario.advance_clock(40 * DAY_S)
 
@@ -84,7 +84,7 @@ async def test_session_renews_on_use(scenario):
 async def test_sign_out_revokes_token(scenario):
     passenger = await scenario.create_passenger()
 
-    await passenger.post("/auth/sign-out")
+    assert_success(await passenger.post("/auth/sign-out"))
 
     assert (await passenger.get("/me")).status_code == 401
 
@@ -93,7 +93,7 @@ async def test_sign_out_closes_socket(scenario):
     passenger = await scenario.create_passenger()
     socket = await scenario.open_socket(passenger)
 
-    await passenger.post("/auth/sign-out")
+    assert_success(await passenger.post("/auth/sign-out"))
 
     assert await socket.wait_for_close_code() == 4401
 
@@ -101,7 +101,7 @@ async def test_sign_out_closes_socket(scenario):
 async def test_sign_out_takes_driver_offline(scenario, context):
     driver = await scenario.create_online_driver()
 
-    await driver.post("/auth/sign-out")
+    assert_success(await driver.post("/auth/sign-out"))
 
     assert await fetch_column(context, DriverProfile.online) == [False]
 
@@ -111,6 +111,6 @@ async def test_sign_out_passes_open_offer_to_next_driver(scenario):
     next_driver = await scenario.create_online_driver(distance_m=900)
     ride = await scenario.book_ride()
 
-    await driver.post("/auth/sign-out")
+    assert_success(await driver.post("/auth/sign-out"))
 
     assert (await next_driver.fetch_json("/driver/offer"))["rideId"] == ride.id

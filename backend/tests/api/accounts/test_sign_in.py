@@ -4,7 +4,7 @@ from collections import Counter
 import pytest
 from sqlalchemy import select
 
-from tests.support.actor import get_error, read_json
+from tests.support.actor import assert_success, get_error, read_json
 from vahini.models.account import SignInChallenge, SignInCodeSend
 
 PHONE = "+919876501234"
@@ -18,20 +18,23 @@ async def verify_code(client, code, phone=PHONE):
     return await client.post("/auth/otp/verify", json={"phone": phone, "code": code})
 
 
-async def guess_wrongly(client, code, count, phone=PHONE):
+async def submit_wrong_codes(client, code, count, phone=PHONE):
     wrong_code = f"{(int(code) + 1) % 10**6:06d}"
-    return await asyncio.gather(*(verify_code(client, wrong_code, phone) for _ in range(count)))
+    guesses = [verify_code(client, wrong_code, phone) for _ in range(count)]
+    responses = await asyncio.gather(*guesses)
+    assert {response.status_code for response in responses} <= {422, 429}
+    return responses
 
 
 async def request_codes(scenario, count):
     for _ in range(count):
-        read_json(await request_code(scenario.client))
+        assert_success(await request_code(scenario.client))
         await scenario.advance_clock(30)
 
 
 @pytest.fixture
 async def code(client, sms):
-    read_json(await request_code(client))
+    assert_success(await request_code(client))
     return sms.texts_by_phone[PHONE][-1][:6]
 
 
@@ -84,37 +87,37 @@ async def test_code_expires_after_five_minutes(scenario, code):
 
 
 async def test_wrong_code_reports_attempts_left(client, code):
-    [response] = await guess_wrongly(client, code, 1)
+    [response] = await submit_wrong_codes(client, code, 1)
 
     assert (response.status_code, response.json()["details"]) == (422, {"attemptsLeft": 4})
 
 
 async def test_five_wrong_codes_lock_out_correct_code(client, code):
-    await guess_wrongly(client, code, 5)
+    await submit_wrong_codes(client, code, 5)
 
     assert get_error(await verify_code(client, code)) == (429, "sign_in_locked")
 
 
 async def test_concurrent_guesses_share_one_counter(client, code):
-    responses = await guess_wrongly(client, code, 12)
+    responses = await submit_wrong_codes(client, code, 12)
 
     assert Counter(response.status_code for response in responses) == {422: 4, 429: 8}
 
 
 async def test_counter_survives_resend_and_other_spelling(scenario, sms, code):
-    await guess_wrongly(scenario.client, code, 4)
+    await submit_wrong_codes(scenario.client, code, 4)
     await scenario.advance_clock(30)
-    await request_code(scenario.client)
+    assert_success(await request_code(scenario.client))
     new_code = sms.texts_by_phone[PHONE][-1][:6]
 
-    [response] = await guess_wrongly(scenario.client, new_code, 1, "098765 01234")
+    [response] = await submit_wrong_codes(scenario.client, new_code, 1, "098765 01234")
 
     assert get_error(response) == (429, "sign_in_locked")
 
 
 @pytest.mark.parametrize(("elapsed_s", "expected_status"), [(899, 429), (900, 200)])
 async def test_lock_lasts_fifteen_minutes(scenario, code, elapsed_s, expected_status):
-    await guess_wrongly(scenario.client, code, 5)
+    await submit_wrong_codes(scenario.client, code, 5)
     await scenario.advance_clock(elapsed_s)
 
     assert (await request_code(scenario.client)).status_code == expected_status
@@ -123,7 +126,7 @@ async def test_lock_lasts_fifteen_minutes(scenario, code, elapsed_s, expected_st
 async def test_lock_leaves_existing_session_valid(scenario, code):
     passenger = await scenario.create_passenger(phone=PHONE)
 
-    await guess_wrongly(scenario.client, code, 5)
+    await submit_wrong_codes(scenario.client, code, 5)
 
     assert (await passenger.get("/me")).status_code == 200
 
@@ -162,7 +165,7 @@ async def test_gateway_failure_is_reported(client, sms):
 
 async def test_gateway_failure_allows_immediate_retry(client, sms):
     sms.is_available = False
-    await request_code(client)
+    assert get_error(await request_code(client)) == (503, "sms_unavailable")
     sms.is_available = True
 
     assert (await request_code(client)).status_code == 200
@@ -171,6 +174,6 @@ async def test_gateway_failure_allows_immediate_retry(client, sms):
 async def test_failed_resend_leaves_previous_code_valid(scenario, client, sms, code):
     await scenario.advance_clock(30)
     sms.is_available = False
-    await request_code(client)
+    assert get_error(await request_code(client)) == (503, "sms_unavailable")
 
     assert (await verify_code(client, code)).status_code == 200

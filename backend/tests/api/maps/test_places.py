@@ -42,7 +42,7 @@ async def test_search_returns_position_area_and_distance(passenger):
         ("Indiranagar, Bengaluru, Karnataka 560038, India", "Indiranagar"),
     ],
 )
-async def test_search_accepts_query_as_people_type_it(passenger, query, expected_label):
+async def test_search_normalizes_query(passenger, query, expected_label):
     assert (await search_labels(passenger, query))[0] == expected_label
 
 

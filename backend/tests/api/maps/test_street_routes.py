@@ -18,7 +18,7 @@ DROP = {**move_north(1000), "label": "North Gate"}
 
 
 def build_detour(width_m):
-    """The only street from the pickup to 1 km north of it swings `width_m` to the east."""
+    """The only street from the pickup to 1 km north of it detours `width_m` to the east."""
     osm = OsmBuilder(PICKUP_POINT)
     osm.add_street((0, 0), (width_m, 0), (width_m, 1000), (0, 1000), name="Ring Road")
     return osm
@@ -44,7 +44,7 @@ async def test_quote_follows_streets(scenario, passenger):
     assert quote["distanceM"] == 3000
 
 
-async def test_simple_model_answers_off_the_map(passenger):
+async def test_route_falls_back_to_simple_model_outside_map(passenger):
     assert await fetch_distance_m(passenger, move_north(3000)) == 4170
 
 
@@ -64,7 +64,7 @@ async def test_pickup_estimate_follows_streets_from_the_rounded_position(scenari
     assert estimate["pickupEtaS"] == 660
 
 
-async def test_driving_far_from_the_street_route_asks_passenger(scenario):
+async def test_deviation_from_street_route_creates_check(scenario):
     """The car gets no farther from the drop than the simple model's check allows."""
     driver = await scenario.create_online_driver(distance_m=100)
     ride = await scenario.create_started_ride(driver=driver, drop=DROP)

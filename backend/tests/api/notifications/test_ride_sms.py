@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.actor import assert_success
 from tests.support.safety import CONTACT_PHONE, add_contact
 from vahini.models.message import OpenSocket
 
@@ -24,7 +25,7 @@ async def test_passenger_without_socket_is_texted_driver_action(
 ):
     await scenario.advance_clock(1)
 
-    await ride.driver.post(f"{ride.path}/{action}")
+    assert_success(await ride.driver.post(f"{ride.path}/{action}"))
     await scenario.advance_clock(1)
 
     assert expected_text in sms.texts_by_phone[ride.passenger.phone][-1]
@@ -49,21 +50,21 @@ async def test_socket_of_dead_worker_does_not_count(scenario, context, sms, pass
     assert len(sms.texts_by_phone[passenger.phone]) == 1
 
 
-async def test_battery_handover_texts_code_and_link_once(scenario, sms, ride):
+async def test_low_battery_sms_sends_code_and_link_once(scenario, sms, ride):
     await add_contact(ride.passenger)
     await scenario.advance_clock(1)
-    await ride.passenger.post(f"{ride.path}/battery-handover")
+    assert_success(await ride.passenger.post(f"{ride.path}/battery-handover"))
 
-    await ride.passenger.post(f"{ride.path}/battery-handover")
+    assert_success(await ride.passenger.post(f"{ride.path}/battery-handover"))
     await scenario.advance_clock(1)
 
     assert f"ride code is {ride.code}" in sms.texts_by_phone[ride.passenger.phone][-1]
     assert len(sms.texts_by_phone[CONTACT_PHONE]) == 1
 
 
-async def test_battery_handover_texts_code_of_replacement(scenario, sms, ride):
-    await ride.passenger.post(f"{ride.path}/battery-handover")
-    await ride.driver.post(f"{ride.path}/cancel")
+async def test_low_battery_sms_has_code_of_replacement(scenario, sms, ride):
+    assert_success(await ride.passenger.post(f"{ride.path}/battery-handover"))
+    assert_success(await ride.driver.post(f"{ride.path}/cancel"))
 
     await scenario.match_waiting_ride()
     await scenario.advance_clock(1)

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.actor import read_json
+from tests.support.actor import assert_success, read_json
 from tests.support.safety import CONTACT_PHONE, add_contact
 from vahini.messages import list_sms_templates
 from vahini.services.notifications.stale_sms import TRUTH_CONDITIONS
@@ -37,7 +37,7 @@ async def test_only_current_ride_status_is_texted(scenario, sms, restore_gateway
 
 async def test_cancellation_text_is_dropped_after_next_match(scenario, sms, restore_gateway):
     ride = await scenario.create_arriving_ride()
-    await ride.driver.post(f"{ride.path}/cancel")
+    assert_success(await ride.driver.post(f"{ride.path}/cancel"))
     await scenario.match_waiting_ride()
 
     await restore_gateway()
@@ -48,9 +48,11 @@ async def test_cancellation_text_is_dropped_after_next_match(scenario, sms, rest
 
 async def test_answered_check_is_not_texted(scenario, sms, restore_gateway):
     ride = await scenario.create_started_ride()
-    await ride.driver.post(f"{ride.path}/complete")
+    assert_success(await ride.driver.post(f"{ride.path}/complete"))
     check = (await ride.passenger.fetch_json("/safety"))["check"]
-    await ride.passenger.post(f"{ride.path}/safety-checks/okay", {"checkId": check["id"]})
+    assert_success(
+        await ride.passenger.post(f"{ride.path}/safety-checks/okay", {"checkId": check["id"]})
+    )
 
     await restore_gateway()
 
@@ -60,21 +62,21 @@ async def test_answered_check_is_not_texted(scenario, sms, restore_gateway):
 async def test_low_battery_link_is_dropped_after_ride(scenario, sms, restore_gateway):
     ride = await scenario.create_started_ride()
     await add_contact(ride.passenger)
-    await ride.passenger.post(f"{ride.path}/battery-handover")
-    await ride.driver.post(f"{ride.path}/complete")
+    assert_success(await ride.passenger.post(f"{ride.path}/battery-handover"))
+    assert_success(await ride.driver.post(f"{ride.path}/complete"))
 
     await restore_gateway()
 
     assert sms.texts_by_phone[CONTACT_PHONE] == []
 
 
-async def test_escalation_is_dropped_once_incident_is_taken(
+async def test_escalation_is_dropped_once_incident_is_acknowledged(
     scenario, sms, operator, restore_gateway
 ):
     ride = await scenario.create_started_ride()
     sos = read_json(await ride.passenger.post(f"{ride.path}/sos"))
     await scenario.advance_clock(60)
-    await operator.post(f"/ops/incidents/{sos['id']}/ownership")
+    assert_success(await operator.post(f"/ops/incidents/{sos['id']}/ownership"))
 
     await restore_gateway()
 
@@ -84,8 +86,10 @@ async def test_escalation_is_dropped_once_incident_is_taken(
 async def test_suspension_text_is_dropped_once_account_is_restored(
     sms, operator, passenger, restore_gateway
 ):
-    await operator.post(f"/ops/users/{passenger.id}/suspension", {"reason": "Abuse"})
-    await operator.send_request("DELETE", f"/ops/users/{passenger.id}/suspension")
+    assert_success(
+        await operator.post(f"/ops/users/{passenger.id}/suspension", {"reason": "Abuse"})
+    )
+    assert_success(await operator.send_request("DELETE", f"/ops/users/{passenger.id}/suspension"))
 
     await restore_gateway()
 

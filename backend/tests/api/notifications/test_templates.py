@@ -34,7 +34,7 @@ def test_link_is_within_first_160_characters(language, key):
     assert URL in render_message(language, key, url=URL, **LONGEST_VALUES)[:160]
 
 
-def test_variable_is_cut_to_30_characters():
+def test_variable_is_truncated_to_30_characters():
     text = render_message(Language.ENGLISH, "reached_safely_to_contact", name="N" * 50)
 
     assert text == f"Vahini: {'N' * 30} has reached safely."

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.actor import read_json
+from tests.support.actor import assert_success, read_json
 
 
 async def search_accounts(operator, **params):
@@ -14,12 +14,12 @@ async def list_linked_ids(operator, user):
 
 @pytest.fixture
 async def successor(scenario, passenger):
-    await passenger.delete("/me")
+    assert_success(await passenger.delete("/me"))
     return await scenario.sign_up("passenger", passenger.phone)
 
 
 @pytest.fixture
-async def _two_pages_of_namesakes(scenario):
+async def _two_pages_of_same_name(scenario):
     for _ in range(23):
         await scenario.create_passenger(name="Zarina Khan")
 
@@ -35,7 +35,7 @@ async def test_successor_links_to_deleted_account(operator, passenger, successor
 @pytest.mark.parametrize("query", ["Shobha", "Yamuna"])
 async def test_renamed_driver_is_found_by_either_name(scenario, operator, query):
     driver = await scenario.create_driver(name="Shobha Naik")
-    read_json(await driver.patch("/me", {"name": "Yamuna Gowda"}))
+    assert_success(await driver.patch("/me", {"name": "Yamuna Gowda"}))
 
     [account] = (await search_accounts(operator, q=query))["items"]
 
@@ -49,7 +49,7 @@ async def test_short_word_matches_start_of_word(scenario, operator, query, expec
     assert len((await search_accounts(operator, q=query))["items"]) == expected_count
 
 
-@pytest.mark.usefixtures("_two_pages_of_namesakes")
+@pytest.mark.usefixtures("_two_pages_of_same_name")
 async def test_search_continues_on_second_page(operator):
     cursor = (await search_accounts(operator, q="Zarina"))["nextCursor"]
 

@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.actor import read_json
+from tests.support.actor import assert_success, read_json
 from tests.support.bank import report_result
 from tests.support.database import dump_tables, fetch_column, list_stored_files
 from tests.support.documents import build_image, upload_photos
@@ -16,31 +16,51 @@ REPORT = {"reason": "abuse", "text": "Zarina shouted"}
 
 @pytest.fixture
 async def used_ride(scenario, operator):
-    """A paid ride whose two participants have left personal data wherever they can."""
+    """A paid ride whose two participants have stored personal data in every field."""
     passenger = await scenario.create_passenger(name="Zarina Quadri")
     driver = await scenario.create_online_driver(distance_m=100, name="Yamuna Xavier")
-    await scenario.client.post("/auth/otp/request", json={"phone": passenger.phone})
-    await passenger.patch(
-        "/me", {"emergencyContactName": "Wahida", "emergencyContactPhone": "+919876501234"}
+    assert_success(await scenario.client.post("/auth/otp/request", json={"phone": passenger.phone}))
+    assert_success(
+        await passenger.patch(
+            "/me", {"emergencyContactName": "Wahida", "emergencyContactPhone": "+919876501234"}
+        )
     )
-    await passenger.put(f"/me/saved-places/{uuid4()}", {"kind": "home", "place": PICKUP})
+    assert_success(
+        await passenger.put(f"/me/saved-places/{uuid4()}", {"kind": "home", "place": PICKUP})
+    )
     ride = await scenario.create_started_ride(passenger=passenger, driver=driver)
-    await passenger.post(f"{ride.path}/messages", {"text": "Yamuna, Zarina here, at Jasmine Lane"})
+    assert_success(
+        await passenger.post(
+            f"{ride.path}/messages", {"text": "Yamuna, Zarina here, at Jasmine Lane"}
+        )
+    )
     incident = read_json(await passenger.post(f"{ride.path}/sos", {"position": PICKUP}))
-    await operator.post(f"/ops/incidents/{incident['id']}/resolution", {"text": "Called Zarina"})
+    assert_success(
+        await operator.post(
+            f"/ops/incidents/{incident['id']}/resolution", {"text": "Called Zarina"}
+        )
+    )
     await scenario.complete_trip(ride)
-    await driver.post(f"{ride.path}/cash-confirmation")
-    await passenger.put(f"{ride.path}/rating", {"stars": 4, "comment": "Zarina and Yamuna"})
+    assert_success(await driver.post(f"{ride.path}/cash-confirmation"))
+    assert_success(
+        await passenger.put(f"{ride.path}/rating", {"stars": 4, "comment": "Zarina and Yamuna"})
+    )
     ticket = read_json(await passenger.post("/tickets", {"category": "trip", "text": "Jasmine"}))
-    await operator.post(f"/tickets/{ticket['id']}/messages", {"text": "Dear Zarina"})
+    assert_success(
+        await operator.post(f"/tickets/{ticket['id']}/messages", {"text": "Dear Zarina"})
+    )
     report = read_json(await driver.post(f"{ride.path}/reports", REPORT))
-    await operator.put(f"/ops/reports/{report['id']}/status", {"status": "dismissed"})
-    await operator.post(f"/ops/users/{passenger.id}/suspension", {"reason": "Zarina shouted"})
+    assert_success(
+        await operator.put(f"/ops/reports/{report['id']}/status", {"status": "dismissed"})
+    )
+    assert_success(
+        await operator.post(f"/ops/users/{passenger.id}/suspension", {"reason": "Zarina shouted"})
+    )
     return ride
 
 
 async def test_deletion_revokes_token(passenger):
-    await passenger.delete("/me")
+    assert_success(await passenger.delete("/me"))
 
     assert (await passenger.get("/me")).status_code == 401
 
@@ -48,7 +68,7 @@ async def test_deletion_revokes_token(passenger):
 async def test_deletion_closes_socket(scenario, passenger):
     socket = await scenario.open_socket(passenger)
 
-    await passenger.delete("/me")
+    assert_success(await passenger.delete("/me"))
 
     assert await socket.wait_for_close_code() == 4401
 
@@ -79,8 +99,8 @@ async def test_open_fee_blocks_deletion(scenario):
 
 async def test_erasure_removes_bank_reference(scenario, context):
     ride = await scenario.create_completed_ride(paymentMethod="digital")
-    await report_result(scenario.client, (await ride.fetch_view())["payment"])
-    await ride.passenger.delete("/me")
+    assert_success(await report_result(scenario.client, (await ride.fetch_view())["payment"]))
+    assert_success(await ride.passenger.delete("/me"))
 
     await scenario.advance_clock(THIRTY_DAYS_S)
 
@@ -89,7 +109,7 @@ async def test_erasure_removes_bank_reference(scenario, context):
 
 async def test_number_can_register_again_with_empty_history(scenario):
     ride = await scenario.create_paid_ride()
-    await ride.passenger.delete("/me")
+    assert_success(await ride.passenger.delete("/me"))
 
     new_account = await scenario.sign_up("passenger", ride.passenger.phone)
 
@@ -99,14 +119,14 @@ async def test_number_can_register_again_with_empty_history(scenario):
 async def test_deleted_driver_is_anonymous_to_passenger(scenario):
     ride = await scenario.create_paid_ride()
 
-    await ride.driver.delete("/me")
+    assert_success(await ride.driver.delete("/me"))
 
     driver = (await ride.fetch_view())["driver"]
     assert (driver["name"], driver["plate"], driver["photoUrl"]) == ("Former driver", "", None)
 
 
 async def test_operations_keeps_access_until_day_thirty(scenario, operator, used_ride):
-    await used_ride.passenger.delete("/me")
+    assert_success(await used_ride.passenger.delete("/me"))
 
     await scenario.advance_clock(THIRTY_DAYS_S - 1)
 
@@ -115,8 +135,8 @@ async def test_operations_keeps_access_until_day_thirty(scenario, operator, used
 
 async def test_open_report_postpones_erasure(scenario, operator):
     ride = await scenario.create_paid_ride()
-    await ride.driver.post(f"{ride.path}/reports", REPORT)
-    await ride.passenger.delete("/me")
+    assert_success(await ride.driver.post(f"{ride.path}/reports", REPORT))
+    assert_success(await ride.passenger.delete("/me"))
 
     await scenario.advance_clock(THIRTY_DAYS_S)
 
@@ -126,17 +146,17 @@ async def test_open_report_postpones_erasure(scenario, operator):
 
 async def test_open_incident_postpones_erasure_but_not_deletion(scenario, operator):
     ride = await scenario.create_paid_ride()
-    await ride.passenger.post(f"{ride.path}/sos")
-    read_json(await ride.driver.delete("/me"))
+    assert_success(await ride.passenger.post(f"{ride.path}/sos"))
+    assert_success(await ride.driver.delete("/me"))
 
     await scenario.advance_clock(THIRTY_DAYS_S)
 
     assert (await operator.fetch_json(f"/ops/users/{ride.driver.id}"))["phone"] == ride.driver.phone
 
 
-async def test_erasure_leaves_no_trace_of_passenger(scenario, context, used_ride):
+async def test_erasure_removes_personal_data_of_passenger(scenario, context, used_ride):
     traces = ["Zarina", "Wahida", "9876501234", "Jasmine", "Tamarind", "12.9719", "12.9352"]
-    await used_ride.passenger.delete("/me")
+    assert_success(await used_ride.passenger.delete("/me"))
 
     await scenario.advance_clock(THIRTY_DAYS_S)
 
@@ -144,8 +164,8 @@ async def test_erasure_leaves_no_trace_of_passenger(scenario, context, used_ride
     assert re.findall(pattern, await dump_tables(context)) == []
 
 
-async def test_erasure_leaves_no_trace_of_driver(scenario, context, used_ride):
-    await used_ride.driver.delete("/me")
+async def test_erasure_removes_personal_data_of_driver(scenario, context, used_ride):
+    assert_success(await used_ride.driver.delete("/me"))
 
     await scenario.advance_clock(THIRTY_DAYS_S)
 
@@ -156,8 +176,8 @@ async def test_erasure_leaves_no_trace_of_driver(scenario, context, used_ride):
 async def test_erasure_deletes_current_and_replaced_documents(scenario, context):
     files_before = list_stored_files(context)
     driver = await scenario.create_driver()
-    read_json(await upload_photos(driver, {"selfie": build_image()}))
-    await driver.delete("/me")
+    assert_success(await upload_photos(driver, {"selfie": build_image()}))
+    assert_success(await driver.delete("/me"))
 
     await scenario.advance_clock(THIRTY_DAYS_S)
 
@@ -166,7 +186,7 @@ async def test_erasure_deletes_current_and_replaced_documents(scenario, context)
 
 async def test_driver_keeps_amount_of_erased_passengers_ride(scenario, used_ride):
     total_amount = (await used_ride.fetch_view())["totalAmount"]
-    await used_ride.passenger.delete("/me")
+    assert_success(await used_ride.passenger.delete("/me"))
 
     await scenario.advance_clock(THIRTY_DAYS_S)
 

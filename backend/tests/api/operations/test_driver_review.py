@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.support.actor import get_error, read_json
+from tests.support.actor import assert_success, get_error, read_json
 from tests.support.documents import CHECKLIST, build_image, upload_application, upload_photos
 
 # A test driver's plate ends with the last four digits of the phone.
@@ -14,7 +14,7 @@ REJECTION = {"reason": "Too dark", "parts": ["selfie"]}
 @pytest.fixture
 async def applicant(scenario):
     driver = await scenario.sign_up("driver", PHONE, "Kavya Shetty")
-    read_json(await upload_application(driver))
+    assert_success(await upload_application(driver))
     return driver
 
 
@@ -40,7 +40,7 @@ async def fetch_notice_kinds(driver):
 
 @pytest.mark.parametrize("fields", [{"name": "Kavya Shetty"}, {}])
 async def test_rename_during_review_refuses_approval(operator, applicant, fields):
-    await applicant.patch("/me", {"name": "Someone Else"})
+    assert_success(await applicant.patch("/me", {"name": "Someone Else"}))
 
     response = await approve_driver(operator, applicant, **fields)
 
@@ -48,15 +48,15 @@ async def test_rename_during_review_refuses_approval(operator, applicant, fields
 
 
 async def test_new_name_is_approved_once_read(operator, applicant):
-    await applicant.patch("/me", {"name": "Kavya Rao"})
+    assert_success(await applicant.patch("/me", {"name": "Kavya Rao"}))
     await fetch_application(operator, applicant)
 
     assert read_json(await approve_driver(operator, applicant))["verifiedName"] == "Kavya Rao"
 
 
 async def test_application_has_both_names_after_rename(operator, applicant):
-    await approve_driver(operator, applicant)
-    await applicant.patch("/me", {"name": "Kavya Rao"})
+    assert_success(await approve_driver(operator, applicant))
+    assert_success(await applicant.patch("/me", {"name": "Kavya Rao"}))
 
     application = await fetch_application(operator, applicant)
 
@@ -64,15 +64,17 @@ async def test_application_has_both_names_after_rename(operator, applicant):
 
 
 async def test_application_has_suspension_reason(operator, applicant):
-    await operator.post(f"/ops/users/{applicant.id}/suspension", {"reason": "Abuse"})
+    assert_success(
+        await operator.post(f"/ops/users/{applicant.id}/suspension", {"reason": "Abuse"})
+    )
 
     assert (await fetch_application(operator, applicant))["suspensionReason"] == "Abuse"
 
 
 async def test_resubmissions_keep_resent_parts_and_rejection(operator, applicant):
-    await reject_driver(operator, applicant)
-    await upload_photos(applicant, {"selfie": build_image()})
-    await upload_photos(applicant, {"id": build_image()})
+    assert_success(await reject_driver(operator, applicant))
+    assert_success(await upload_photos(applicant, {"selfie": build_image()}))
+    assert_success(await upload_photos(applicant, {"id": build_image()}))
 
     application = await fetch_application(operator, applicant)
 
@@ -82,8 +84,8 @@ async def test_resubmissions_keep_resent_parts_and_rejection(operator, applicant
 
 
 async def test_decision_clears_resubmission(operator, applicant):
-    await reject_driver(operator, applicant)
-    await upload_photos(applicant, {"selfie": build_image()})
+    assert_success(await reject_driver(operator, applicant))
+    assert_success(await upload_photos(applicant, {"selfie": build_image()}))
 
     application = read_json(await approve_driver(operator, applicant))
 
@@ -94,15 +96,15 @@ async def test_decision_clears_resubmission(operator, applicant):
 async def test_second_rejection_notifies_only_if_amended(
     operator, applicant, parts, expected_count
 ):
-    await reject_driver(operator, applicant)
+    assert_success(await reject_driver(operator, applicant))
 
-    await reject_driver(operator, applicant, parts=parts)
+    assert_success(await reject_driver(operator, applicant, parts=parts))
 
     assert await fetch_notice_kinds(applicant) == ["verification_rejected"] * expected_count
 
 
 async def test_approval_reverses_rejection_that_reviewer_saw(operator, applicant):
-    await reject_driver(operator, applicant)
+    assert_success(await reject_driver(operator, applicant))
 
     application = read_json(await approve_driver(operator, applicant, verification="rejected"))
 
@@ -111,13 +113,13 @@ async def test_approval_reverses_rejection_that_reviewer_saw(operator, applicant
 
 @pytest.mark.parametrize("fields", [{"verification": "pending"}, {}])
 async def test_approval_does_not_reverse_unseen_rejection(operator, applicant, fields):
-    await reject_driver(operator, applicant)
+    assert_success(await reject_driver(operator, applicant))
 
     assert get_error(await approve_driver(operator, applicant, **fields)) == (409, "wrong_state")
 
 
 async def test_rejection_does_not_withdraw_unseen_approval(operator, applicant):
-    await approve_driver(operator, applicant)
+    assert_success(await approve_driver(operator, applicant))
 
     response = await reject_driver(operator, applicant, verification="pending")
 
@@ -127,7 +129,7 @@ async def test_rejection_does_not_withdraw_unseen_approval(operator, applicant):
 async def test_withdrawal_has_own_notice_and_flag(scenario, operator):
     driver = await scenario.create_driver()
 
-    await reject_driver(operator, driver)
+    assert_success(await reject_driver(operator, driver))
 
     assert await fetch_notice_kinds(driver) == ["approval_withdrawn"]
     assert (await driver.fetch_json("/driver/profile"))["isApprovalWithdrawn"] is True
@@ -162,7 +164,7 @@ async def test_plate_is_in_use_while_offline_driver_has_ride(scenario):
     first = await scenario.create_online_driver(phone=PHONE)
     second = await scenario.create_driver(phone=SAME_PLATE_PHONE)
     await scenario.create_arriving_ride(driver=first)
-    read_json(await set_online(first, False))
+    assert_success(await set_online(first, False))
 
     assert get_error(await set_online(second)) == (409, "plate_in_use")
 
@@ -170,6 +172,6 @@ async def test_plate_is_in_use_while_offline_driver_has_ride(scenario):
 async def test_going_offline_releases_plate(scenario):
     first = await scenario.create_online_driver(phone=PHONE)
     second = await scenario.create_driver(phone=SAME_PLATE_PHONE)
-    await set_online(first, False)
+    assert_success(await set_online(first, False))
 
     assert read_json(await set_online(second))["online"] is True

@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.support.actor import read_json
+from tests.support.actor import assert_success, get_error, read_json
 
 FARE_RULE = {"base": 60, "perKm": 12.5, "perMin": 1, "minimum": 999, "cancelFee": 30}
 
@@ -52,17 +52,19 @@ async def test_account_rides_omit_code(scenario, operator):
 
 async def test_unlock_lets_number_request_code(client, operator):
     body = {"phone": "+919876501234"}
-    await client.post("/auth/otp/request", json=body)
+    assert_success(await client.post("/auth/otp/request", json=body))
     wrong_guess = body | {"code": "000000"}
-    await asyncio.gather(*(client.post("/auth/otp/verify", json=wrong_guess) for _ in range(5)))
+    guesses = [client.post("/auth/otp/verify", json=wrong_guess) for _ in range(5)]
+    responses = await asyncio.gather(*guesses)
+    assert (429, "sign_in_locked") in map(get_error, responses)
 
-    await operator.post("/ops/sign-in-unlocks", body)
+    assert_success(await operator.post("/ops/sign-in-unlocks", body))
 
     assert (await client.post("/auth/otp/request", json=body)).status_code == 200
 
 
 async def test_new_fare_rule_prices_next_quote(scenario, operator, passenger):
-    await operator.put("/ops/fare-rules/mini", FARE_RULE)
+    assert_success(await operator.put("/ops/fare-rules/mini", FARE_RULE))
 
     quote = await scenario.create_quote(passenger)
 

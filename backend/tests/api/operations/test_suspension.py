@@ -1,13 +1,13 @@
 import pytest
 
-from tests.support.actor import get_error, read_json
+from tests.support.actor import assert_success, get_error, read_json
 from tests.support.database import fetch_column
 from tests.support.scenario import build_booking
 from vahini.models.audit import AuditEntry
 
 
 async def suspend_user(operator, user):
-    read_json(await operator.post(f"/ops/users/{user.id}/suspension", {"reason": "Abuse"}))
+    assert_success(await operator.post(f"/ops/users/{user.id}/suspension", {"reason": "Abuse"}))
 
 
 async def test_suspended_passenger_cannot_book(scenario, operator, passenger):
@@ -61,10 +61,10 @@ async def test_suspension_withdraws_open_offer(scenario, operator):
     assert get_error(await scenario.answer_offer(driver, ride)) == (409, "offer_unavailable")
 
 
-async def test_lifting_suspension_restores_account(operator, passenger):
+async def test_unsuspension_restores_account(operator, passenger):
     await suspend_user(operator, passenger)
 
-    await operator.delete(f"/ops/users/{passenger.id}/suspension")
+    assert_success(await operator.delete(f"/ops/users/{passenger.id}/suspension"))
 
     user = await passenger.fetch_json("/me")
     assert (user["status"], user["suspensionReason"]) == ("active", None)
@@ -76,9 +76,9 @@ async def test_suspension_is_audited(context, operator, passenger):
     assert await fetch_column(context, AuditEntry.detail) == ["Abuse"]
 
 
-async def test_suspension_follows_number_through_erasure(scenario, operator, passenger):
+async def test_suspension_of_phone_persists_after_erasure(scenario, operator, passenger):
     await suspend_user(operator, passenger)
-    await passenger.delete("/me")
+    assert_success(await passenger.delete("/me"))
     await scenario.advance_clock(31 * 24 * 3600)
 
     new_account = await scenario.sign_up("passenger", passenger.phone)
@@ -87,7 +87,7 @@ async def test_suspension_follows_number_through_erasure(scenario, operator, pas
 
 
 async def test_suspending_deleted_account_suspends_its_successor(scenario, operator, passenger):
-    await passenger.delete("/me")
+    assert_success(await passenger.delete("/me"))
     new_account = await scenario.sign_up("passenger", passenger.phone)
 
     await suspend_user(operator, passenger)
@@ -103,7 +103,7 @@ async def test_suspending_arriving_driver_starts_new_search(scenario, operator):
     assert (await ride.passenger.fetch_json("/rides/current"))["previousRideId"] == ride.id
 
 
-async def test_sms_is_sent_once_when_gateway_returns(scenario, sms, operator, passenger):
+async def test_sms_is_sent_once_after_gateway_recovers(scenario, sms, operator, passenger):
     sms.is_available = False
     await suspend_user(operator, passenger)
     await scenario.advance_clock(1)

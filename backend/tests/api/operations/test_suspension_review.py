@@ -3,7 +3,7 @@ import asyncio
 import pytest
 from sqlalchemy import select, text
 
-from tests.support.actor import read_json
+from tests.support.actor import assert_success, read_json
 from vahini.models.account import User
 from vahini.services.accounts.profiles import lock_user
 
@@ -13,11 +13,11 @@ LOCK_WAITER_QUERY = text("""
 
 async def refuse_passenger(scenario, passenger):
     ride = await scenario.create_arriving_ride(passenger)
-    read_json(await ride.driver.post(f"{ride.path}/cancel", {"reason": "felt_unsafe"}))
+    assert_success(await ride.driver.post(f"{ride.path}/cancel", {"reason": "felt_unsafe"}))
 
 
 async def suspend_user(operator, user, reason="Abuse"):
-    read_json(await operator.post(f"/ops/users/{user.id}/suspension", {"reason": reason}))
+    assert_success(await operator.post(f"/ops/users/{user.id}/suspension", {"reason": reason}))
 
 
 async def list_account_ids(operator, account_filter):
@@ -55,16 +55,16 @@ async def test_upholding_with_unchanged_reason_ends_review(operator, refused_pas
     assert await list_account_ids(operator, "awaiting_review") == []
 
 
-async def test_lifting_ends_review(operator, refused_passenger):
+async def test_unsuspension_ends_review(operator, refused_passenger):
     path = f"/ops/users/{refused_passenger.id}"
 
-    await operator.delete(f"{path}/suspension")
+    assert_success(await operator.delete(f"{path}/suspension"))
 
     assert (await operator.fetch_json(path))["awaitsSuspensionReview"] is False
 
 
 async def test_review_moves_to_account_that_registers_again(scenario, operator, refused_passenger):
-    await refused_passenger.delete("/me")
+    assert_success(await refused_passenger.delete("/me"))
 
     successor = await scenario.sign_up("passenger", refused_passenger.phone)
 

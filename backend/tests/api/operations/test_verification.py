@@ -3,7 +3,7 @@ from io import BytesIO
 import pytest
 from PIL import ExifTags, Image
 
-from tests.support.actor import get_error, read_json
+from tests.support.actor import assert_success, get_error, read_json
 from tests.support.database import fetch_column, list_stored_files
 from tests.support.documents import CHECKLIST, build_image, upload_application, upload_photos
 from vahini.models.audit import AuditEntry
@@ -69,27 +69,36 @@ async def test_incomplete_application_names_missing_parts(context, applicant):
     assert list_stored_files(context) == files_before
 
 
-async def test_stored_photo_is_upright_and_has_no_metadata(applicant):
+@pytest.fixture
+async def stored_photo(applicant):
+    """Uploaded at 60x40 pixels, with a comment and an EXIF rotation of 90 degrees."""
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
-    await upload_application(applicant, selfie=build_image((60, 40), exif=exif, comment="home"))
+    assert_success(
+        await upload_application(applicant, selfie=build_image((60, 40), exif=exif, comment="home"))
+    )
+    return Image.open(BytesIO((await applicant.get("/driver/selfie")).content))
 
-    stored = Image.open(BytesIO((await applicant.get("/driver/selfie")).content))
 
-    assert (stored.size, dict(stored.getexif()), stored.info.get("comment")) == ((40, 60), {}, None)
+async def test_stored_photo_is_upright(stored_photo):
+    assert stored_photo.size == (40, 60)
 
 
-async def test_application_reaches_operations_live(scenario, operator, applicant):
+async def test_stored_photo_has_no_metadata(stored_photo):
+    assert (dict(stored_photo.getexif()), stored_photo.info.get("comment")) == ({}, None)
+
+
+async def test_application_publishes_event_to_operations(scenario, operator, applicant):
     socket = await scenario.open_socket(operator)
 
-    await upload_application(applicant)
+    assert_success(await upload_application(applicant))
 
     assert (await socket.receive_event("data.changed"))["topic"] == "notices"
 
 
 async def test_queue_lists_longest_waiting_first(scenario, operator, pending_driver, applicant):
     await scenario.advance_clock(1)
-    await upload_application(applicant)
+    assert_success(await upload_application(applicant))
 
     page = await operator.fetch_json("/ops/drivers")
 
@@ -106,7 +115,7 @@ async def test_approval_requires_whole_checklist(operator, pending_driver, untic
 
 
 async def test_approved_driver_can_go_online(operator, pending_driver):
-    await operator.post(f"/ops/drivers/{pending_driver.id}/approval", CHECKLIST)
+    assert_success(await operator.post(f"/ops/drivers/{pending_driver.id}/approval", CHECKLIST))
 
     assert read_json(await pending_driver.put("/driver/availability", {"online": True}))["online"]
 
@@ -114,7 +123,7 @@ async def test_approved_driver_can_go_online(operator, pending_driver):
 async def test_approval_of_outdated_submission_is_refused(scenario, operator, pending_driver):
     reviewed = await operator.fetch_json(f"/ops/drivers/{pending_driver.id}")
     await scenario.advance_clock(5)
-    await upload_photos(pending_driver, {"selfie": build_image()})
+    assert_success(await upload_photos(pending_driver, {"selfie": build_image()}))
 
     body = CHECKLIST | {"submittedAt": reviewed["submittedAt"]}
     response = await operator.post(f"/ops/drivers/{pending_driver.id}/approval", body)
@@ -124,17 +133,21 @@ async def test_approval_of_outdated_submission_is_refused(scenario, operator, pe
 
 async def test_rejected_driver_sees_reason_and_parts(operator, pending_driver):
     body = {"reason": "Too dark", "parts": ["selfie"]}
-    await operator.post(f"/ops/drivers/{pending_driver.id}/rejection", body)
+    assert_success(await operator.post(f"/ops/drivers/{pending_driver.id}/rejection", body))
 
     profile = await pending_driver.fetch_json("/driver/profile")
 
     assert (profile["rejectionReason"], profile["rejectedParts"]) == ("Too dark", ["selfie"])
 
 
-async def test_rejecting_approved_driver_replaces_her_before_the_trip(scenario, operator):
+async def test_rejection_replaces_approved_driver_before_trip(scenario, operator):
     ride = await scenario.create_arriving_ride()
 
-    await operator.post(f"/ops/drivers/{ride.driver.id}/rejection", {"reason": "Forged licence"})
+    assert_success(
+        await operator.post(
+            f"/ops/drivers/{ride.driver.id}/rejection", {"reason": "Forged licence"}
+        )
+    )
 
     assert (await ride.passenger.fetch_json("/rides/current"))["previousRideId"] == ride.id
 
@@ -164,7 +177,7 @@ async def test_documents_cannot_change_during_ride(scenario):
 
 async def test_passenger_sees_name_from_approval(scenario):
     driver = await scenario.create_online_driver(name="Kavya Shetty")
-    await driver.patch("/me", {"name": "Someone Else"})
+    assert_success(await driver.patch("/me", {"name": "Someone Else"}))
 
     ride = await scenario.create_arriving_ride(driver=driver)
 
@@ -172,6 +185,6 @@ async def test_passenger_sees_name_from_approval(scenario):
 
 
 async def test_document_view_is_audited(context, operator, pending_driver):
-    await operator.get(f"/ops/drivers/{pending_driver.id}/documents/licence")
+    assert_success(await operator.get(f"/ops/drivers/{pending_driver.id}/documents/licence"))
 
     assert await fetch_column(context, AuditEntry.action) == ["view_document"]

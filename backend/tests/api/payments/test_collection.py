@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.actor import get_error, read_json
+from tests.support.actor import assert_success, get_error, read_json
 from tests.support.bank import fetch_payment_state, report_result, start_checkout, switch_method
 from tests.support.debts import list_due_refunds, list_notice_values, send_refund
 
@@ -17,8 +17,8 @@ async def payment(ride):
 
 @pytest.fixture
 async def twice_paid_ride(client, ride, payment):
-    read_json(await ride.driver.post(f"{ride.path}/cash-confirmation"))
-    await report_result(client, payment)
+    assert_success(await ride.driver.post(f"{ride.path}/cash-confirmation"))
+    assert_success(await report_result(client, payment))
     return ride
 
 
@@ -30,7 +30,7 @@ async def test_driver_records_cash_on_digital_ride(ride, payment):
 
 
 async def test_cash_is_refused_once_paid_digitally(client, ride, payment):
-    await report_result(client, payment)
+    assert_success(await report_result(client, payment))
 
     response = await ride.driver.post(f"{ride.path}/cash-confirmation")
 
@@ -38,8 +38,8 @@ async def test_cash_is_refused_once_paid_digitally(client, ride, payment):
 
 
 async def test_repeated_failure_notifies_passenger_once(client, ride, payment):
-    await report_result(client, payment, "failed")
-    await report_result(client, payment, "failed")
+    assert_success(await report_result(client, payment, "failed"))
+    assert_success(await report_result(client, payment, "failed"))
 
     assert await list_notice_values(ride.passenger, "payment_failed") == [80]
 
@@ -69,23 +69,23 @@ async def test_cash_ride_switched_to_digital_is_not_paid_by_timeout(scenario):
 
 
 async def test_second_transfer_is_listed_for_refund_once(client, operator, payment):
-    await report_result(client, payment)
+    assert_success(await report_result(client, payment))
 
-    await report_result(client, payment, providerRef="BANK4712")
-    await report_result(client, payment, providerRef="BANK4712")
+    assert_success(await report_result(client, payment, providerRef="BANK4712"))
+    assert_success(await report_result(client, payment, providerRef="BANK4712"))
 
     assert await list_due_refunds(operator) == [("duplicate_payment", 80, "BANK4712")]
 
 
 async def test_wrong_amount_is_listed_for_refund_once(client, operator, payment):
-    read_json(await report_result(client, payment, amount=8))
-    read_json(await report_result(client, payment, amount=8))
+    assert_success(await report_result(client, payment, amount=8))
+    assert_success(await report_result(client, payment, amount=8))
 
     assert await list_due_refunds(operator) == [("wrong_amount", 8, "BANK4711")]
 
 
 async def test_wrong_amount_fails_checkout(client, ride, payment):
-    await report_result(client, payment, amount=8)
+    assert_success(await report_result(client, payment, amount=8))
 
     assert await fetch_payment_state(ride) == ("digital", "failed")
 
@@ -110,7 +110,7 @@ async def test_receipt_lists_sent_refund(operator, twice_paid_ride):
 
 async def test_erasure_clears_refund_references(scenario, operator, twice_paid_ride):
     await send_refund(operator)
-    read_json(await twice_paid_ride.passenger.delete("/me"))
+    assert_success(await twice_paid_ride.passenger.delete("/me"))
 
     await scenario.advance_clock(30 * 24 * 3600)
 
@@ -124,8 +124,8 @@ async def test_driver_sees_no_refund(twice_paid_ride):
 
 
 async def test_refund_of_second_transfer_leaves_ride_paid(client, operator, ride, payment):
-    await report_result(client, payment)
-    await report_result(client, payment, providerRef="BANK4712")
+    assert_success(await report_result(client, payment))
+    assert_success(await report_result(client, payment, providerRef="BANK4712"))
 
     await send_refund(operator)
 

@@ -1,9 +1,8 @@
-import asyncio
 from dataclasses import replace
 
 import pytest
 
-from tests.support.actor import get_error, read_json
+from tests.support.actor import assert_success, get_error, read_json, send_concurrently
 from tests.support.bank import fetch_payment_state, report_result, start_checkout, switch_method
 from tests.support.scenario import build_booking
 
@@ -20,10 +19,10 @@ async def payment(ride):
 
 async def pay_cash_instead(ride):
     await switch_method(ride, "cash")
-    read_json(await ride.driver.post(f"{ride.path}/cash-confirmation"))
+    assert_success(await ride.driver.post(f"{ride.path}/cash-confirmation"))
 
 
-async def test_checkout_gives_upi_link(payment):
+async def test_checkout_returns_upi_link(payment):
     reference = payment["id"].replace("-", "")
 
     assert payment["checkoutUrl"] == (
@@ -35,7 +34,7 @@ async def test_checkout_retry_returns_same_payment(ride, payment):
     assert await start_checkout(ride) == payment
 
 
-async def test_checkout_refuses_ride_of_another(passenger, ride):
+async def test_checkout_refuses_ride_of_other_passenger(passenger, ride):
     assert (await passenger.post("/payments", {"rideId": ride.id})).status_code == 404
 
 
@@ -46,10 +45,10 @@ async def test_service_without_gateway_refuses_digital(scenario, context, passen
     assert get_error(await passenger.post("/rides", booking)) == (422, "payment_method_unavailable")
 
 
-async def test_success_reaches_driver_live(scenario, ride, payment):
+async def test_success_publishes_event_to_driver(scenario, ride, payment):
     socket = await scenario.open_socket(ride.driver)
 
-    await report_result(scenario.client, payment)
+    assert_success(await report_result(scenario.client, payment))
 
     await socket.receive_event("ride.update")
     assert (await ride.driver.fetch_json(ride.path))["payment"]["status"] == "paid"
@@ -66,29 +65,29 @@ async def test_wrong_callback_changes_nothing(client, ride, payment, overrides, 
 
 
 async def test_repeated_callback_credits_once(client, ride, payment):
-    await asyncio.gather(*(report_result(client, payment) for _ in range(3)))
+    await send_concurrently(report_result(client, payment) for _ in range(3))
 
     assert (await ride.driver.fetch_json("/driver/earnings"))["digitalAmount"] == payment["amount"]
 
 
 async def test_failure_after_success_is_ignored(client, ride, payment):
-    await report_result(client, payment)
+    assert_success(await report_result(client, payment))
 
-    await report_result(client, payment, "failed")
+    assert_success(await report_result(client, payment, "failed"))
 
     assert await fetch_payment_state(ride) == ("digital", "paid")
 
 
 async def test_failed_payment_can_be_retried(client, ride, payment):
-    await report_result(client, payment, "failed")
+    assert_success(await report_result(client, payment, "failed"))
 
-    await report_result(client, await start_checkout(ride))
+    assert_success(await report_result(client, await start_checkout(ride)))
 
     assert await fetch_payment_state(ride) == ("digital", "paid")
 
 
 async def test_failed_payment_can_switch_to_cash(client, ride, payment):
-    await report_result(client, payment, "failed")
+    assert_success(await report_result(client, payment, "failed"))
 
     await pay_cash_instead(ride)
 
@@ -105,7 +104,7 @@ async def test_late_success_settles_open_debt(scenario, ride, payment):
     await scenario.advance_clock(300)
     await start_checkout(ride)
 
-    await report_result(scenario.client, payment)
+    assert_success(await report_result(scenario.client, payment))
 
     assert await fetch_payment_state(ride) == ("digital", "paid")
 
@@ -113,7 +112,7 @@ async def test_late_success_settles_open_debt(scenario, ride, payment):
 async def test_success_after_cash_is_listed_for_refund(client, operator, ride, payment):
     await pay_cash_instead(ride)
 
-    await report_result(client, payment)
+    assert_success(await report_result(client, payment))
 
     [refund] = (await operator.fetch_json("/ops/refunds"))["items"]
     assert (refund["amount"], refund["providerRef"]) == (payment["amount"], "BANK4711")
@@ -122,16 +121,16 @@ async def test_success_after_cash_is_listed_for_refund(client, operator, ride, p
 
 async def test_completed_refund_leaves_list(client, operator, ride, payment):
     await pay_cash_instead(ride)
-    await report_result(client, payment)
+    assert_success(await report_result(client, payment))
     [refund] = (await operator.fetch_json("/ops/refunds"))["items"]
 
-    await operator.post(f"/ops/refunds/{refund['id']}/completion")
+    assert_success(await operator.post(f"/ops/refunds/{refund['id']}/completion"))
 
     assert (await operator.fetch_json("/ops/refunds"))["items"] == []
 
 
 async def test_non_payment_turns_total_into_fee(ride, payment):
-    await ride.driver.post(f"{ride.path}/non-payment")
+    assert_success(await ride.driver.post(f"{ride.path}/non-payment"))
 
     fee = await ride.fetch_fee()
 
@@ -145,7 +144,7 @@ async def test_non_payment_shows_driver_the_open_fee(ride):
 
 
 async def test_non_payment_frees_driver(scenario, ride):
-    await ride.driver.post(f"{ride.path}/non-payment")
+    assert_success(await ride.driver.post(f"{ride.path}/non-payment"))
 
     next_ride = await scenario.book_ride()
 
@@ -153,9 +152,9 @@ async def test_non_payment_frees_driver(scenario, ride):
 
 
 async def test_late_success_settles_unpaid_ride_fee(client, ride, payment):
-    await ride.driver.post(f"{ride.path}/non-payment")
+    assert_success(await ride.driver.post(f"{ride.path}/non-payment"))
 
-    await report_result(client, payment)
+    assert_success(await report_result(client, payment))
 
     assert (await ride.fetch_fee())["status"] == "settled"
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.actor import get_error, read_json
+from tests.support.actor import assert_success, get_error, read_json
 from tests.support.bank import report_result
 from tests.support.debts import (
     create_unpaid_ride,
@@ -30,9 +30,9 @@ async def request_booking(scenario, passenger):
 async def cancel_after_three_km(scenario, passenger):
     ride = await scenario.create_started_ride(passenger=passenger)
     await scenario.drive_north(ride, step_m=100, step_count=31)
-    read_json(await passenger.post(f"{ride.path}/cancel", {"acceptedFee": 1000}))
-    read_json(await passenger.post(f"{ride.path}/safety-checks/okay"))
-    read_json(await ride.driver.put("/driver/availability", {"online": False}))
+    assert_success(await passenger.post(f"{ride.path}/cancel", {"acceptedFee": 1000}))
+    assert_success(await passenger.post(f"{ride.path}/safety-checks/okay"))
+    assert_success(await ride.driver.put("/driver/availability", {"online": False}))
 
 
 async def test_two_unpaid_rides_refuse_booking(scenario, passenger, second_ride):
@@ -72,33 +72,33 @@ async def test_disputed_trip_counts(scenario, passenger, second_ride):
 
 
 async def test_recorded_payment_allows_booking(scenario, operator, passenger, second_ride):
-    await record_payment(operator, second_ride)
+    assert_success(await record_payment(operator, second_ride))
 
     assert read_json(await request_booking(scenario, passenger))["carriedFee"] == 0
 
 
 async def test_repeated_recording_notifies_passenger_once(operator, passenger, first_ride):
-    read_json(await record_payment(operator, first_ride))
-    read_json(await record_payment(operator, first_ride))
+    assert_success(await record_payment(operator, first_ride))
+    assert_success(await record_payment(operator, first_ride))
 
     assert await list_notice_values(passenger, "payment_recorded") == [80]
 
 
 async def test_recording_is_refused_for_paid_fee(client, operator, first_ride):
-    await report_result(client, await start_fee_checkout(first_ride))
+    assert_success(await report_result(client, await start_fee_checkout(first_ride)))
 
     assert get_error(await record_payment(operator, first_ride)) == (409, "wrong_state")
 
 
 async def test_late_fare_counts_as_trip(operator, first_ride):
-    await record_payment(operator, first_ride)
+    assert_success(await record_payment(operator, first_ride))
 
     week = await first_ride.driver.fetch_json("/driver/earnings")
     assert (week["tripCount"], week["digitalAmount"], week["feesCredited"]) == (1, 80, 0)
 
 
 async def test_reversed_late_fare_adds_no_trip(operator, first_ride):
-    await record_payment(operator, first_ride)
+    assert_success(await record_payment(operator, first_ride))
 
     await waive_fee(operator, first_ride)
 
@@ -107,7 +107,7 @@ async def test_reversed_late_fare_adds_no_trip(operator, first_ride):
 
 
 async def test_late_fare_notice_excludes_carried_fee(operator, second_ride):
-    await record_payment(operator, second_ride)
+    assert_success(await record_payment(operator, second_ride))
 
     assert await list_notice_values(second_ride.driver, "fare_credited") == [80]
 

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.actor import assert_success
 from tests.support.bank import fetch_payment_state, report_result, start_checkout
 from tests.support.debts import (
     create_unpaid_ride,
@@ -26,7 +27,7 @@ async def carrying_ride(scenario, passenger, lost_ride):
 
 @pytest.fixture
 async def credited_ride(client, lost_ride):
-    await report_result(client, await start_fee_checkout(lost_ride))
+    assert_success(await report_result(client, await start_fee_checkout(lost_ride)))
     return lost_ride
 
 
@@ -70,7 +71,7 @@ async def test_checkout_for_old_total_refunds_excess(client, operator, lost_ride
     payment = await start_checkout(carrying_ride)
     await waive_fee(operator, lost_ride)
 
-    await report_result(client, payment)
+    assert_success(await report_result(client, payment))
 
     assert await fetch_payment_state(carrying_ride) == ("digital", "paid")
     assert await list_due_refunds(operator) == [("wrong_amount", 30, "BANK4711")]
@@ -105,7 +106,7 @@ async def test_paid_fee_shows_as_credited(credited_ride):
 
 
 async def test_refund_of_carried_fee_names_payment(client, operator, lost_ride, carrying_ride):
-    await report_result(client, await start_checkout(carrying_ride))
+    assert_success(await report_result(client, await start_checkout(carrying_ride)))
 
     await waive_fee(operator, lost_ride)
 
@@ -121,7 +122,7 @@ async def test_full_refund_marks_payment_refunded(operator, credited_ride):
 
 
 async def test_partial_refund_leaves_payment_paid(client, operator, lost_ride, carrying_ride):
-    await report_result(client, await start_checkout(carrying_ride))
+    assert_success(await report_result(client, await start_checkout(carrying_ride)))
     await waive_fee(operator, lost_ride)
 
     await send_refund(operator)
@@ -145,7 +146,7 @@ async def test_dispute_lowers_total_under_collection(lost_ride, carrying_ride):
 async def test_quote_carries_upheld_fee(scenario, operator, passenger, lost_ride):
     await dispute_fee(lost_ride)
 
-    await operator.post(f"/ops{await fetch_fee_path(lost_ride)}/upholding")
+    assert_success(await operator.post(f"/ops{await fetch_fee_path(lost_ride)}/upholding"))
 
     assert (await scenario.create_quote(passenger))["carriedFee"] == 30
 
@@ -153,7 +154,7 @@ async def test_quote_carries_upheld_fee(scenario, operator, passenger, lost_ride
 async def test_closing_ticket_upholds_fee(operator, passenger, lost_ride):
     fee = await dispute_fee(lost_ride)
 
-    await operator.post(f"/tickets/{fee['disputeTicketId']}/closure")
+    assert_success(await operator.post(f"/tickets/{fee['disputeTicketId']}/closure"))
 
     assert await list_notice_values(passenger, "fee_upheld") == [30]
 

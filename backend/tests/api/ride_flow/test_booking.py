@@ -3,7 +3,7 @@ import asyncio
 import pytest
 from sqlalchemy import update
 
-from tests.support.actor import get_error, read_json
+from tests.support.actor import assert_success, get_error, read_json
 from tests.support.scenario import DROP, PICKUP, build_booking, move_north
 from vahini.models.fare import FareRule
 
@@ -98,8 +98,8 @@ async def test_book_refuses_second_active_ride(scenario, passenger, quote):
     assert get_error(response) == (409, "active_ride_exists")
 
 
-async def test_quote_is_spent_once_its_ride_ends(passenger, quote):
+async def test_quote_cannot_be_rebooked_after_ride_ends(passenger, quote):
     ride = read_json(await passenger.post("/rides", build_booking(quote)))
-    await passenger.post(f"/rides/{ride['id']}/cancel")
+    assert_success(await passenger.post(f"/rides/{ride['id']}/cancel"))
 
     assert get_error(await passenger.post("/rides", build_booking(quote))) == (409, "quote_spent")

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.actor import get_error, read_json
+from tests.support.actor import assert_success, get_error, read_json
 from tests.support.scenario import build_booking, move_north
 
 
@@ -9,7 +9,7 @@ async def test_cancel_during_search_withdraws_offer(scenario):
     socket = await scenario.open_socket(driver)
     ride = await scenario.book_ride()
 
-    await ride.passenger.post(f"{ride.path}/cancel")
+    assert_success(await ride.passenger.post(f"{ride.path}/cancel"))
 
     assert (await socket.receive_event("offer.withdrawn"))["rideId"] == ride.id
 
@@ -27,7 +27,7 @@ async def cancel_as(actor, ride, **body):
 async def cancel_matched_rides(scenario, passenger, count):
     driver = await scenario.create_online_driver()
     for _ in range(count):
-        read_json(
+        assert_success(
             await cancel_as(passenger, await scenario.create_arriving_ride(passenger, driver))
         )
 
@@ -42,7 +42,7 @@ async def test_fee_applies_between_free_period_and_late_driver(scenario, elapsed
 
 
 @pytest.mark.parametrize(("silence_s", "expected_fee"), [(0, 30), (179, 30), (180, 0)])
-async def test_fee_applies_after_arrival_until_driver_is_silent(scenario, silence_s, expected_fee):
+async def test_fee_applies_after_arrival_until_ping_timeout(scenario, silence_s, expected_fee):
     ride = await scenario.create_arrived_ride()
 
     await scenario.advance_clock(silence_s)
@@ -60,7 +60,7 @@ async def test_trip_beyond_500_m_costs_its_fare(scenario, step_count, expected_f
 
 
 @pytest.mark.parametrize("body", [{}, {"acceptedFee": 29}])
-async def test_cancel_is_refused_when_fee_exceeds_what_she_saw(scenario, body):
+async def test_cancel_is_refused_when_fee_exceeds_accepted_fee(scenario, body):
     ride = await scenario.create_arrived_ride()
 
     response = await cancel_as(ride.passenger, ride, **body)
@@ -70,7 +70,7 @@ async def test_cancel_is_refused_when_fee_exceeds_what_she_saw(scenario, body):
 
 @pytest.fixture
 async def refused_ride(scenario):
-    """3 km into the trip, her cancellation was refused with a fee of ₹91."""
+    """3 km into the trip, the passenger's cancellation was refused with a fee of ₹91."""
     ride = await scenario.create_started_ride()
     await scenario.drive_north(ride, step_m=50, step_count=61)
     assert (await cancel_as(ride.passenger, ride)).json()["details"] == {"fee": 91}
@@ -103,7 +103,7 @@ async def test_repeated_refusal_does_not_extend_earlier_fee(scenario, refused_ri
 async def test_driver_cancels_trip_without_fee_or_new_search(scenario):
     ride = await scenario.create_started_ride()
 
-    await cancel_as(ride.driver, ride, reason="vehicle_problem")
+    assert_success(await cancel_as(ride.driver, ride, reason="vehicle_problem"))
 
     assert await ride.fetch_fee() is None
     assert await ride.passenger.fetch_json("/rides/current") is None
@@ -124,11 +124,11 @@ async def test_passenger_cannot_give_driver_reason(scenario):
     assert (await cancel_as(ride.passenger, ride, reason="no_woman_traveller")).status_code == 422
 
 
-async def test_driver_cancel_starts_search_that_skips_her(scenario):
+async def test_driver_cancel_starts_search_that_excludes_driver(scenario):
     ride = await scenario.create_arriving_ride()
     far_driver = await scenario.create_online_driver(distance_m=4000)
 
-    await cancel_as(ride.driver, ride, reason="vehicle_problem")
+    assert_success(await cancel_as(ride.driver, ride, reason="vehicle_problem"))
 
     new_ride = await ride.passenger.fetch_json("/rides/current")
     assert (await far_driver.fetch_json("/driver/offer"))["rideId"] == new_ride["id"]
@@ -139,16 +139,16 @@ async def test_new_search_keeps_price_and_carried_fee(scenario, operator):
     ride = await scenario.create_arriving_ride(passenger)
     estimated_fare = (await ride.fetch_view())["estimatedFare"]
     rule = {"base": 500, "perKm": 1, "perMin": 1, "minimum": 1, "cancelFee": 1}
-    await operator.put("/ops/fare-rules/mini", rule)
+    assert_success(await operator.put("/ops/fare-rules/mini", rule))
 
-    await cancel_as(ride.driver, ride)
+    assert_success(await cancel_as(ride.driver, ride))
 
     new_ride = await passenger.fetch_json("/rides/current")
     assert new_ride["previousRideId"] == ride.id
     assert (new_ride["estimatedFare"], new_ride["carriedFee"]) == (estimated_fare, 30)
 
 
-async def test_driver_silent_for_three_minutes_is_replaced(scenario):
+async def test_driver_without_ping_for_three_minutes_is_replaced(scenario):
     ride = await scenario.create_arriving_ride()
 
     await scenario.advance_clock(180)
@@ -164,20 +164,26 @@ async def test_no_show_needs_five_minutes(scenario, elapsed_s, expected_status):
     assert (await cancel_as(ride.driver, ride, reason="no_show")).status_code == expected_status
 
 
-async def test_no_show_has_no_fee_and_no_new_search(scenario):
+@pytest.fixture
+async def no_show_ride(scenario):
     ride = await scenario.create_arrived_ride()
     await scenario.wait_with_pings(ride.driver, 300)
+    assert_success(await cancel_as(ride.driver, ride, reason="no_show"))
+    return ride
 
-    await cancel_as(ride.driver, ride, reason="no_show")
 
-    assert await ride.fetch_fee() is None
-    assert await ride.passenger.fetch_json("/rides/current") is None
+async def test_no_show_has_no_fee(no_show_ride):
+    assert await no_show_ride.fetch_fee() is None
+
+
+async def test_no_show_starts_no_search(no_show_ride):
+    assert await no_show_ride.passenger.fetch_json("/rides/current") is None
 
 
 async def test_no_woman_traveller_creates_fee(scenario):
     ride = await scenario.create_arrived_ride()
 
-    await cancel_as(ride.driver, ride, reason="no_woman_traveller")
+    assert_success(await cancel_as(ride.driver, ride, reason="no_woman_traveller"))
 
     view = await ride.fetch_view()
     assert (view["cancelReason"], view["fee"]["amount"]) == ("no_woman_traveller", 30)
@@ -191,11 +197,11 @@ async def test_no_woman_traveller_requires_arrival(scenario):
 
 async def test_second_refusing_driver_suspends_passenger(scenario, operator, passenger):
     first_ride = await scenario.create_arrived_ride(passenger=passenger)
-    await cancel_as(first_ride.driver, first_ride, reason="no_woman_traveller")
+    assert_success(await cancel_as(first_ride.driver, first_ride, reason="no_woman_traveller"))
     second_driver = await scenario.create_online_driver(distance_m=10)
     second_ride = await scenario.create_arrived_ride(passenger=passenger, driver=second_driver)
 
-    await operator.post(f"/ops{second_ride.path}/no-woman-traveller")
+    assert_success(await operator.post(f"/ops{second_ride.path}/no-woman-traveller"))
 
     account = await operator.fetch_json(f"/ops/users/{passenger.id}")
     assert (account["status"], account["noWomanTravellerCount"]) == ("suspended", 2)

@@ -2,7 +2,7 @@ from unittest.mock import Mock
 
 import pytest
 
-from tests.support.actor import read_json
+from tests.support.actor import assert_success, read_json
 from tests.support.scenario import move_north
 from vahini.domain import driven_distance
 
@@ -19,7 +19,7 @@ async def test_read_work_is_linear_for_pings_1_ms_apart(scenario, distance_spy):
     times = [f"2027-01-11T04:30:00.{millisecond:03d}Z" for millisecond in range(1000)]
     await scenario.advance_clock(1)
     pings = [scenario.build_ping(move_north(0), at=at) for at in times]
-    read_json(await ride.driver.post("/driver/pings", pings))
+    assert_success(await ride.driver.post("/driver/pings", pings))
 
     await ride.fetch_view()
 
@@ -52,7 +52,7 @@ async def test_backlog_older_than_checkpoint_counts_in_final_fare(scenario):
     final_ping = await scenario.drive_north(ride, step_m=50, step_count=100)
     await ride.fetch_view()
     detour_ping = scenario.build_ping(move_north(1100), at="2027-01-11T04:31:42.5Z")
-    read_json(await ride.driver.post("/driver/pings", [detour_ping]))
+    assert_success(await ride.driver.post("/driver/pings", [detour_ping]))
 
     view = read_json(await ride.driver.post(f"{ride.path}/complete", {"position": final_ping}))
 

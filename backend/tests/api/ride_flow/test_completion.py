@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.actor import get_error, read_json
+from tests.support.actor import assert_success, get_error, read_json
 from tests.support.safety import fetch_check_trigger
 from tests.support.scenario import move_north
 
@@ -19,7 +19,7 @@ async def stale_completion(scenario, start_trip):
     ride = await start_trip(3830, "sedan")
     last_ping = await scenario.drive_north(ride, step_m=50, step_count=8)
     await scenario.advance_clock(1200)
-    read_json(await end_trip(ride, position=last_ping, endedAt=scenario.format_now()))
+    assert_success(await end_trip(ride, position=last_ping, endedAt=scenario.format_now()))
     return ride
 
 
@@ -53,7 +53,7 @@ async def test_fully_tracked_trip_is_not_estimated(scenario):
 
 
 @pytest.mark.parametrize("accuracy_m", [8, 200])
-async def test_final_position_ends_silent_trip(scenario, accuracy_m):
+async def test_final_position_ends_trip_without_pings(scenario, accuracy_m):
     ride = await scenario.create_started_ride()
     await scenario.advance_clock(600)
     position = scenario.build_ping(move_north(3000), accuracyM=accuracy_m)

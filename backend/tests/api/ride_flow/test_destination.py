@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.actor import get_error, read_json
+from tests.support.actor import assert_success, get_error, read_json
 from tests.support.scenario import build_booking, move_north
 
 NEW_DROP = {**move_north(12_000), "label": "3 Neem Avenue"}
@@ -31,12 +31,12 @@ async def test_quote_adds_driven_distance_to_new_route(ride, quote):
     assert quote["distanceM"] == 2000 + remaining_route["distanceM"]
 
 
-async def test_quote_alone_changes_nothing(ride, quote):
+async def test_unaccepted_quote_changes_nothing(ride, quote):
     assert (await ride.fetch_view())["drop"]["label"] == "7 Tamarind Court"
 
 
 async def test_accepted_quote_gives_driver_new_drop_and_cap(ride, quote):
-    await accept_quote(ride, quote)
+    assert_success(await accept_quote(ride, quote))
 
     view = await ride.driver.fetch_json(ride.path)
 
@@ -44,7 +44,7 @@ async def test_accepted_quote_gives_driver_new_drop_and_cap(ride, quote):
 
 
 async def test_accept_can_be_retried(ride, quote):
-    await accept_quote(ride, quote)
+    assert_success(await accept_quote(ride, quote))
 
     assert (await accept_quote(ride, quote)).status_code == 200
 
@@ -56,6 +56,6 @@ async def test_expired_quote_is_refused(scenario, ride, quote):
 
 
 async def test_destination_quote_cannot_book_new_ride(ride, quote):
-    await ride.driver.post(f"{ride.path}/complete")
+    assert_success(await ride.driver.post(f"{ride.path}/complete"))
 
     assert (await ride.passenger.post("/rides", build_booking(quote))).status_code == 404

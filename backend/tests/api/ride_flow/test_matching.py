@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.support.actor import get_error, read_json
+from tests.support.actor import assert_success, get_error, read_json
 from tests.support.database import hold_every_connection
 from tests.support.scenario import move_north
 from vahini.app import close_database_pools, create_app
@@ -46,7 +46,7 @@ async def test_offer_declares_male_companion(scenario, near_driver):
 
 
 async def test_opted_out_driver_gets_no_male_companion_offer(scenario, near_driver, far_driver):
-    await near_driver.put("/driver/preferences", {"acceptsMaleCompanion": False})
+    assert_success(await near_driver.put("/driver/preferences", {"acceptsMaleCompanion": False}))
 
     ride = await scenario.book_ride(hasMaleCompanion=True)
 
@@ -54,14 +54,14 @@ async def test_opted_out_driver_gets_no_male_companion_offer(scenario, near_driv
 
 
 async def test_offline_driver_gets_no_offer(scenario, near_driver):
-    await near_driver.put("/driver/availability", {"online": False})
+    assert_success(await near_driver.put("/driver/availability", {"online": False}))
 
     await scenario.book_ride()
 
     assert await fetch_offered_ride_id(near_driver) is None
 
 
-async def test_driver_unseen_for_a_minute_gets_no_offer(scenario, near_driver):
+async def test_driver_without_ping_for_a_minute_gets_no_offer(scenario, near_driver):
     await scenario.advance_clock(60)
 
     await scenario.book_ride()
@@ -91,7 +91,7 @@ async def test_offer_holds_no_exact_stop(scenario, near_driver):
 async def test_decline_moves_to_next_driver_at_once(scenario, near_driver, far_driver):
     ride = await scenario.book_ride()
 
-    await scenario.answer_offer(near_driver, ride, accepted=False)
+    assert_success(await scenario.answer_offer(near_driver, ride, accepted=False))
 
     assert await fetch_offered_ride_id(far_driver) == ride.id
 
@@ -126,7 +126,7 @@ async def test_search_ends_while_requests_hold_every_connection(scenario, contex
 
 async def test_driver_is_not_offered_same_ride_twice(scenario, near_driver):
     ride = await scenario.book_ride()
-    await scenario.answer_offer(near_driver, ride, accepted=False)
+    assert_success(await scenario.answer_offer(near_driver, ride, accepted=False))
 
     await scenario.advance_clock(1)
 
@@ -155,7 +155,7 @@ async def test_search_is_cancelled_after_two_minutes(scenario):
 async def test_accept_shows_driver_to_passenger(scenario, near_driver):
     ride = await scenario.book_ride()
 
-    await scenario.answer_offer(near_driver, ride)
+    assert_success(await scenario.answer_offer(near_driver, ride))
 
     view = await ride.fetch_view()
     assert (view["status"], view["driver"]["name"]) == ("arriving", "Kavya Shetty")
@@ -175,7 +175,7 @@ async def test_accept_is_refused_after_expiry_before_job_runs(scenario, context,
     assert get_error(await scenario.answer_offer(near_driver, ride)) == (409, "offer_unavailable")
 
 
-async def test_driver_cannot_accept_offer_to_another(scenario, near_driver, far_driver):
+async def test_driver_cannot_accept_offer_to_other_driver(scenario, near_driver, far_driver):
     ride = await scenario.book_ride()
 
     assert (await scenario.answer_offer(far_driver, ride)).status_code == 404
@@ -218,10 +218,11 @@ async def test_older_ping_does_not_move_driver(scenario, near_driver):
 async def test_cancel_racing_accept_frees_driver(scenario, near_driver, attempt):
     ride = await scenario.book_ride()
 
-    await asyncio.gather(
+    acceptance, cancellation = await asyncio.gather(
         scenario.answer_offer(near_driver, ride), ride.passenger.post(f"{ride.path}/cancel")
     )
 
+    assert (acceptance.status_code, cancellation.status_code) in {(200, 200), (409, 200)}
     assert (await ride.fetch_view())["status"] == "cancelled"
     next_ride = await scenario.book_ride(ride.passenger)
     assert await fetch_offered_ride_id(near_driver) == next_ride.id
@@ -229,7 +230,9 @@ async def test_cancel_racing_accept_frees_driver(scenario, near_driver, attempt)
 
 
 async def test_requests_list_shows_declined_offer(scenario, near_driver):
-    await scenario.answer_offer(near_driver, await scenario.book_ride(), accepted=False)
+    assert_success(
+        await scenario.answer_offer(near_driver, await scenario.book_ride(), accepted=False)
+    )
 
     page = await near_driver.fetch_json("/driver/requests")
 

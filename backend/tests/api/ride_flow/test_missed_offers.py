@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.actor import read_json
+from tests.support.actor import assert_success, read_json
 from vahini.jobs.runner import JobRunner
 
 
@@ -20,7 +20,7 @@ async def miss_offers(scenario, driver, offer_count):
 
 
 async def cancel_search(ride):
-    read_json(await ride.passenger.post(f"{ride.path}/cancel"))
+    assert_success(await ride.passenger.post(f"{ride.path}/cancel"))
 
 
 @pytest.fixture
@@ -73,7 +73,7 @@ async def test_oldest_expired_offer_is_repeated_first(scenario, near_driver, far
 async def test_offer_declined_after_expiry_is_not_repeated(scenario, near_driver, far_driver):
     ride = await scenario.book_ride()
     await scenario.advance_clock(20)
-    await scenario.answer_offer(near_driver, ride, accepted=False)
+    assert_success(await scenario.answer_offer(near_driver, ride, accepted=False))
 
     await scenario.advance_clock(20)
 
@@ -116,7 +116,7 @@ async def test_going_online_clears_offline_reason(scenario, near_driver):
     await scenario.book_ride()
     await miss_offers(scenario, near_driver, 3)
 
-    await near_driver.put("/driver/availability", {"online": True})
+    assert_success(await near_driver.put("/driver/availability", {"online": True}))
 
     assert await fetch_availability(near_driver) == (True, None)
 
@@ -125,7 +125,7 @@ async def test_going_online_clears_offline_reason(scenario, near_driver):
 async def test_answer_resets_missed_offer_count(scenario, near_driver, accepted):
     first_ride = await scenario.book_ride()
     await miss_offers(scenario, near_driver, 2)
-    read_json(await scenario.answer_offer(near_driver, first_ride, accepted))
+    assert_success(await scenario.answer_offer(near_driver, first_ride, accepted))
     await cancel_search(first_ride)
     await scenario.book_ride()
 

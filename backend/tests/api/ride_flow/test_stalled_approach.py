@@ -2,6 +2,7 @@ from dataclasses import replace
 
 import pytest
 
+from tests.support.actor import assert_success
 from tests.support.scenario import move_north
 from vahini.domain.geo import Point
 from vahini.jobs.runner import JobRunner
@@ -38,7 +39,7 @@ async def test_fee_ends_after_five_stationary_minutes(scenario, ride, duration_s
 async def test_cancelling_stalled_approach_creates_no_fee(scenario, ride):
     await wait_at_distance(scenario, ride, 300, 3000)
 
-    await ride.passenger.post(f"{ride.path}/cancel")
+    assert_success(await ride.passenger.post(f"{ride.path}/cancel"))
 
     view = await ride.fetch_view()
     assert (view["status"], view["fee"]) == ("cancelled", None)

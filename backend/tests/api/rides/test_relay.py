@@ -39,7 +39,7 @@ async def test_lookup_accepts_caller_in_carrier_formats(scenario, client, prefix
     assert response.text == ride.driver.phone
 
 
-async def test_lookup_finds_nobody_before_match(scenario, client):
+async def test_lookup_finds_no_callee_before_match(scenario, client):
     await scenario.create_online_driver()
     ride = await scenario.book_ride()
 
@@ -48,7 +48,7 @@ async def test_lookup_finds_nobody_before_match(scenario, client):
     assert response.status_code == 404
 
 
-async def test_lookup_finds_nobody_after_completion(scenario, client):
+async def test_lookup_finds_no_callee_after_completion(scenario, client):
     ride = await scenario.create_completed_ride()
 
     response = await look_up_callee(client, ride.driver.phone)
@@ -56,7 +56,7 @@ async def test_lookup_finds_nobody_after_completion(scenario, client):
     assert response.status_code == 404
 
 
-async def test_lookup_finds_nobody_after_cancellation(scenario, client):
+async def test_lookup_finds_no_callee_after_cancellation(scenario, client):
     ride = await scenario.create_ride_with_fee()
 
     response = await look_up_callee(client, ride.driver.phone)
@@ -64,7 +64,7 @@ async def test_lookup_finds_nobody_after_cancellation(scenario, client):
     assert response.status_code == 404
 
 
-async def test_lookup_finds_nobody_for_caller_outside_the_ride(scenario, client, passenger):
+async def test_lookup_finds_no_callee_for_non_participant(scenario, client, passenger):
     await scenario.create_arriving_ride()
 
     response = await look_up_callee(client, passenger.phone)

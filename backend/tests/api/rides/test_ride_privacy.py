@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.actor import read_json
+from tests.support.actor import assert_success, read_json
 
 
 async def test_offered_driver_cannot_read_ride(scenario):
@@ -48,7 +48,7 @@ async def test_driver_history_shows_only_areas(scenario):
 
 async def test_driver_cannot_read_rating_of_ride(scenario):
     ride = await scenario.create_paid_ride()
-    await ride.passenger.put(f"{ride.path}/rating", {"stars": 2})
+    assert_success(await ride.passenger.put(f"{ride.path}/rating", {"stars": 2}))
 
     assert (await ride.driver.fetch_json(ride.path))["rating"] is None
 
@@ -70,16 +70,16 @@ async def test_matched_passenger_gets_driver_photo(scenario):
 async def test_cancelled_ride_has_no_driver_photo(scenario):
     ride = await scenario.create_arriving_ride()
 
-    await ride.passenger.post(f"{ride.path}/cancel")
+    assert_success(await ride.passenger.post(f"{ride.path}/cancel"))
 
     assert (await ride.passenger.get(f"{ride.path}/driver-photo")).status_code == 404
 
 
-async def test_unpaid_fee_tells_driver_nothing_of_dispute_or_next_ride(scenario):
+async def test_unpaid_fee_hides_dispute_and_next_ride_from_driver(scenario):
     ride = await scenario.create_completed_ride()
     fee = read_json(await ride.driver.post(f"{ride.path}/non-payment"))["fee"]
 
-    read_json(await ride.passenger.post(f"/fees/{fee['id']}/dispute", {"text": "I paid"}))
+    assert_success(await ride.passenger.post(f"/fees/{fee['id']}/dispute", {"text": "I paid"}))
     await scenario.book_ride(ride.passenger)
 
     assert (await ride.driver.fetch_json(ride.path))["fee"] == fee

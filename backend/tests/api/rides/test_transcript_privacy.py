@@ -6,7 +6,7 @@ from contextlib import suppress
 import pytest
 from websockets import ConnectionClosed
 
-from tests.support.actor import read_json
+from tests.support.actor import assert_success
 from tests.support.safety import add_contact
 from tests.support.scenario import DROP
 
@@ -54,11 +54,11 @@ async def record_ride(scenario, role, *, has_sos):
         assert response.is_success, response.text
         transcript += [response.text] if actor is viewer else []
         if has_sos:
-            read_json(await other_party.post(f"{ride.path}/sos"))
+            assert_success(await other_party.post(f"{ride.path}/sos"))
         await scenario.advance_clock(1)
         transcript += [(await viewer.get(path)).text for path in paths]
-    # The revocation travels behind every earlier event, so the socket has them all when it closes.
-    await viewer.post("/auth/sign-out")
+    # The revocation is ordered after all earlier events, so they arrive before the socket closes.
+    assert_success(await viewer.post("/auth/sign-out"))
     transcript += [message async for message in iterate_until_closed(socket.connection)]
     return transcript, other_party
 

@@ -1,19 +1,19 @@
 import pytest
 
-from tests.support.actor import get_error, read_json
+from tests.support.actor import assert_success, get_error, read_json
 from tests.support.safety import fetch_check_trigger, list_open_incidents, list_open_types
 from tests.support.scenario import PICKUP, build_booking, move_north
 
 
 async def answer_in_vehicle(ride, is_in_vehicle):
     body = {"isInVehicle": is_in_vehicle}
-    read_json(await ride.passenger.post(f"{ride.path}/safety-checks/in-vehicle", body))
+    assert_success(await ride.passenger.post(f"{ride.path}/safety-checks/in-vehicle", body))
 
 
 async def drive_and_cancel(scenario, ride, reason="other"):
     """No job runs between the departure and the cancellation."""
     await scenario.drive_north(ride, step_m=100, step_count=31)
-    read_json(await ride.driver.post(f"{ride.path}/cancel", {"reason": reason}))
+    assert_success(await ride.driver.post(f"{ride.path}/cancel", {"reason": reason}))
 
 
 async def fetch_current_ride(ride):
@@ -52,7 +52,7 @@ async def test_departure_without_code_creates_check(
 @pytest.mark.parametrize(("distance_m", "expected_trigger"), [(1000, None), (1510, "left_pickup")])
 async def test_departure_counts_from_distant_arrival(scenario, distance_m, expected_trigger):
     ride = await scenario.create_arriving_ride(driver=await scenario.create_online_driver(1000))
-    read_json(await ride.driver.post(f"{ride.path}/arrive", {"distantArrivalConfirmed": True}))
+    assert_success(await ride.driver.post(f"{ride.path}/arrive", {"distantArrivalConfirmed": True}))
 
     await scenario.wait_with_pings(ride.driver, 5, move_north(distance_m))
 
@@ -82,7 +82,7 @@ async def test_booking_is_refused_while_check_is_unanswered(scenario, cancelled_
     assert get_error(response) == (409, "safety_check_unanswered")
 
 
-async def test_yes_opens_urgent_incident_on_that_ride(operator, cancelled_ride):
+async def test_answer_yes_opens_urgent_incident_on_that_ride(operator, cancelled_ride):
     await answer_in_vehicle(cancelled_ride, True)
 
     [incident] = await list_open_incidents(operator)
@@ -90,7 +90,7 @@ async def test_yes_opens_urgent_incident_on_that_ride(operator, cancelled_ride):
     assert incident["rideId"] == cancelled_ride.id
 
 
-async def test_yes_starts_no_search(cancelled_ride):
+async def test_answer_yes_starts_no_search(cancelled_ride):
     await answer_in_vehicle(cancelled_ride, True)
 
     assert await fetch_current_ride(cancelled_ride) is None
@@ -103,12 +103,12 @@ async def test_unanswered_check_opens_incident(scenario, operator, cancelled_rid
 
 
 async def test_okay_does_not_answer_check(departed_ride):
-    await departed_ride.passenger.post(f"{departed_ride.path}/safety-checks/okay")
+    assert_success(await departed_ride.passenger.post(f"{departed_ride.path}/safety-checks/okay"))
 
     assert await fetch_check_trigger(departed_ride) == "left_pickup"
 
 
-async def test_no_starts_replacement_with_same_price_and_carried_fee(scenario, passenger):
+async def test_answer_no_starts_replacement_with_same_price_and_carried_fee(scenario, passenger):
     await scenario.create_ride_with_fee(passenger=passenger)
     ride = await scenario.create_arrived_ride(passenger=passenger)
     await drive_and_cancel(scenario, ride)
@@ -120,9 +120,9 @@ async def test_no_starts_replacement_with_same_price_and_carried_fee(scenario, p
     assert replacement["estimatedFare"] == (await ride.fetch_view())["estimatedFare"]
 
 
-async def test_no_moves_share_links_to_replacement(cancelled_ride):
+async def test_answer_no_moves_share_links_to_replacement(cancelled_ride):
     passenger = cancelled_ride.passenger
-    read_json(await passenger.post(f"{cancelled_ride.path}/share-links"))
+    assert_success(await passenger.post(f"{cancelled_ride.path}/share-links"))
 
     await answer_in_vehicle(cancelled_ride, False)
 
@@ -131,16 +131,16 @@ async def test_no_moves_share_links_to_replacement(cancelled_ride):
     assert share_state["activeLinkCount"] == 1
 
 
-async def test_no_starts_no_search_for_suspended_passenger(operator, cancelled_ride):
+async def test_answer_no_starts_no_search_for_suspended_passenger(operator, cancelled_ride):
     path = f"/ops/users/{cancelled_ride.passenger.id}/suspension"
-    read_json(await operator.post(path, {"reason": "Under review"}))
+    assert_success(await operator.post(path, {"reason": "Under review"}))
 
     await answer_in_vehicle(cancelled_ride, False)
 
     assert await fetch_current_ride(cancelled_ride) is None
 
 
-async def test_no_is_not_asked_again_for_same_departure(scenario, departed_ride):
+async def test_answer_no_prevents_second_check_for_same_departure(scenario, departed_ride):
     await answer_in_vehicle(departed_ride, False)
 
     await scenario.wait_with_pings(departed_ride.driver, 60, move_north(1500))
@@ -158,7 +158,9 @@ async def test_second_departure_creates_new_check(scenario, departed_ride):
 
 
 async def test_correct_code_closes_check(departed_ride):
-    await departed_ride.driver.post(f"{departed_ride.path}/start", {"code": departed_ride.code})
+    assert_success(
+        await departed_ride.driver.post(f"{departed_ride.path}/start", {"code": departed_ride.code})
+    )
 
     assert await fetch_check_trigger(departed_ride) is None
 
@@ -171,7 +173,9 @@ async def test_no_woman_traveller_after_departure_has_no_fee(scenario, ride):
 
 async def test_refusal_after_departure_does_not_count_towards_suspension(scenario, passenger):
     first_ride = await scenario.create_arrived_ride(passenger=passenger)
-    await first_ride.driver.post(f"{first_ride.path}/cancel", {"reason": "felt_unsafe"})
+    assert_success(
+        await first_ride.driver.post(f"{first_ride.path}/cancel", {"reason": "felt_unsafe"})
+    )
     second_ride = await scenario.create_arrived_ride(passenger=passenger)
 
     await drive_and_cancel(scenario, second_ride, "no_woman_traveller")

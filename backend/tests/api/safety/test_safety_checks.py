@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.actor import assert_success
 from tests.support.safety import CONTACT_PHONE, add_contact, fetch_check_trigger, list_open_types
 from tests.support.scenario import DROP, move_north
 
@@ -25,11 +26,11 @@ async def night_ride(scenario, passenger):
     return await scenario.create_started_ride(passenger=passenger)
 
 
-async def test_long_stop_asks_passenger(stopped_ride):
+async def test_long_stop_creates_check(stopped_ride):
     assert await fetch_check_trigger(stopped_ride) == "long_stop"
 
 
-async def test_driving_away_from_drop_asks_passenger(scenario, ride):
+async def test_driving_away_from_drop_creates_check(scenario, ride):
     await scenario.drive_north(ride, step_m=60, step_count=25)
 
     await scenario.advance_clock(0)
@@ -38,11 +39,11 @@ async def test_driving_away_from_drop_asks_passenger(scenario, ride):
 
 
 @pytest.mark.parametrize(("distance_m", "expected_trigger"), [(490, None), (510, "early_ending")])
-async def test_ending_far_from_drop_asks_passenger(scenario, ride, distance_m, expected_trigger):
+async def test_ending_far_from_drop_creates_check(scenario, ride, distance_m, expected_trigger):
     await scenario.advance_clock(600)
     position = scenario.build_ping(move_north(distance_m, DROP))
 
-    await ride.driver.post(f"{ride.path}/complete", {"position": position})
+    assert_success(await ride.driver.post(f"{ride.path}/complete", {"position": position}))
 
     assert await fetch_check_trigger(ride) == expected_trigger
 
@@ -50,7 +51,7 @@ async def test_ending_far_from_drop_asks_passenger(scenario, ride, distance_m, e
 async def test_ending_without_any_position_creates_check(scenario):
     ride = await scenario.create_started_ride(drop=DISTANT_DROP)
 
-    await ride.driver.post(f"{ride.path}/complete")
+    assert_success(await ride.driver.post(f"{ride.path}/complete"))
 
     assert await fetch_check_trigger(ride) == "early_ending"
 
@@ -59,7 +60,11 @@ async def test_ending_at_unreachable_drop_creates_check(scenario):
     ride = await scenario.create_started_ride(drop=DISTANT_DROP)
     await scenario.wait_with_pings(ride.driver, 10, DISTANT_DROP)
 
-    await ride.driver.post(f"{ride.path}/complete", {"position": scenario.build_ping(DISTANT_DROP)})
+    assert_success(
+        await ride.driver.post(
+            f"{ride.path}/complete", {"position": scenario.build_ping(DISTANT_DROP)}
+        )
+    )
 
     assert await fetch_check_trigger(ride) == "early_ending"
 
@@ -72,7 +77,7 @@ async def test_ending_without_position_relies_on_recent_ping(
     await scenario.send_ping(ride.driver, DROP)
     await scenario.advance_clock(ping_age_s)
 
-    await ride.driver.post(f"{ride.path}/complete")
+    assert_success(await ride.driver.post(f"{ride.path}/complete"))
 
     assert await fetch_check_trigger(ride) == expected_trigger
 
@@ -94,14 +99,14 @@ async def test_signal_loss_counts_from_last_usable_fix(
     assert await list_open_types(operator) == expected_types
 
 
-async def test_cancelled_trip_asks_passenger(ride):
-    await ride.driver.post(f"{ride.path}/cancel")
+async def test_cancelled_trip_creates_check(ride):
+    assert_success(await ride.driver.post(f"{ride.path}/cancel"))
 
     assert await fetch_check_trigger(ride) == "trip_cancelled"
 
 
 async def test_ending_ride_leaves_check_pending(stopped_ride):
-    await stopped_ride.driver.post(f"{stopped_ride.path}/complete")
+    assert_success(await stopped_ride.driver.post(f"{stopped_ride.path}/complete"))
 
     assert await fetch_check_trigger(stopped_ride) == "long_stop"
 
@@ -125,10 +130,10 @@ async def test_unanswered_check_opens_incident(
 
 
 @pytest.mark.parametrize(("elapsed_s", "expected_trigger"), [(595, None), (600, "long_stop")])
-async def test_okay_silences_trigger_for_ten_minutes(
+async def test_okay_suppresses_trigger_for_ten_minutes(
     scenario, stopped_ride, elapsed_s, expected_trigger
 ):
-    await stopped_ride.passenger.post(f"{stopped_ride.path}/safety-checks/okay")
+    assert_success(await stopped_ride.passenger.post(f"{stopped_ride.path}/safety-checks/okay"))
 
     await scenario.wait_with_pings(stopped_ride.driver, elapsed_s)
 
@@ -148,15 +153,17 @@ async def test_lost_signal_incident_closes_when_resumed_pings_end_trip(scenario,
     await scenario.advance_clock(90)
     await scenario.send_ping(ride.driver, DROP)
 
-    await ride.driver.post(f"{ride.path}/complete")
+    assert_success(await ride.driver.post(f"{ride.path}/complete"))
 
     assert await list_open_types(operator) == []
 
 
-async def test_lost_signal_incident_outlives_trip_that_ends_without_pings(scenario, operator, ride):
+async def test_lost_signal_incident_stays_open_after_trip_ends_without_pings(
+    scenario, operator, ride
+):
     await scenario.advance_clock(90)
 
-    await operator.post(f"/ops{ride.path}/completion")
+    assert_success(await operator.post(f"/ops{ride.path}/completion"))
 
     assert await list_open_types(operator) == ["signal_lost"]
 
@@ -169,9 +176,9 @@ async def test_low_priority_incident_is_not_texted(scenario, sms, operator, ride
     assert sms.texts_by_phone[operator.phone] == []
 
 
-async def test_graver_cause_takes_over_the_one_automatic_incident(scenario, operator, ride):
+async def test_higher_priority_cause_updates_existing_automatic_incident(scenario, operator, ride):
     await scenario.advance_clock(90)
-    await ride.driver.post(f"{ride.path}/cancel")
+    assert_success(await ride.driver.post(f"{ride.path}/cancel"))
 
     await scenario.advance_clock(180)
 
@@ -197,7 +204,7 @@ async def test_night_trip_texts_link(scenario, sms, night_ride):
 async def test_answer_to_reached_safely_is_texted(scenario, sms, night_ride):
     await scenario.complete_trip(night_ride)
 
-    await night_ride.passenger.post(f"{night_ride.path}/safety-checks/okay")
+    assert_success(await night_ride.passenger.post(f"{night_ride.path}/safety-checks/okay"))
     await scenario.advance_clock(1)
 
     assert sms.texts_by_phone[CONTACT_PHONE][-1] == "Vahini: Test Passenger has reached safely."
@@ -205,25 +212,25 @@ async def test_answer_to_reached_safely_is_texted(scenario, sms, night_ride):
 
 async def test_okay_after_cancelled_night_trip_is_not_texted(scenario, sms, night_ride):
     await scenario.drive_north(night_ride, step_m=50, step_count=10)
-    await night_ride.driver.post(f"{night_ride.path}/cancel")
+    assert_success(await night_ride.driver.post(f"{night_ride.path}/cancel"))
 
-    await night_ride.passenger.post(f"{night_ride.path}/safety-checks/okay")
+    assert_success(await night_ride.passenger.post(f"{night_ride.path}/safety-checks/okay"))
     await scenario.advance_clock(1)
 
     assert "reached safely" not in " ".join(sms.texts_by_phone[CONTACT_PHONE])
 
 
 async def test_repeated_okay_does_not_answer_next_question(night_ride):
-    await night_ride.driver.post(f"{night_ride.path}/cancel")
+    assert_success(await night_ride.driver.post(f"{night_ride.path}/cancel"))
     body = {"checkId": (await night_ride.passenger.fetch_json("/safety"))["check"]["id"]}
-    await night_ride.passenger.post(f"{night_ride.path}/safety-checks/okay", body)
+    assert_success(await night_ride.passenger.post(f"{night_ride.path}/safety-checks/okay", body))
 
-    await night_ride.passenger.post(f"{night_ride.path}/safety-checks/okay", body)
+    assert_success(await night_ride.passenger.post(f"{night_ride.path}/safety-checks/okay", body))
 
     assert await fetch_check_trigger(night_ride) == "reached_safely"
 
 
-async def test_silence_after_night_trip_opens_incident(scenario, operator, night_ride):
+async def test_unanswered_check_after_night_trip_opens_incident(scenario, operator, night_ride):
     await scenario.complete_trip(night_ride)
 
     await scenario.advance_clock(600)

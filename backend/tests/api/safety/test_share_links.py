@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.support.actor import get_error
+from tests.support.actor import assert_success, get_error
 from tests.support.safety import list_open_incidents
 from tests.support.sharing import create_link_path, create_sos_link_path, fetch_trip
 
@@ -38,7 +38,7 @@ async def test_links_are_limited_to_twenty(ride):
 async def test_revoked_link_returns_no_data(client, ride):
     link_path = await create_link_path(ride, ride.passenger)
 
-    await ride.passenger.delete(f"{ride.path}/share-links")
+    assert_success(await ride.passenger.delete(f"{ride.path}/share-links"))
 
     assert await fetch_status_code(client, link_path) == 404
 
@@ -66,7 +66,7 @@ async def test_link_can_be_revoked_after_ride(scenario, ride):
     link_path = await create_link_path(ride, ride.passenger)
     await scenario.complete_trip(ride)
 
-    await ride.passenger.delete(f"{ride.path}/share-links")
+    assert_success(await ride.passenger.delete(f"{ride.path}/share-links"))
 
     assert await fetch_status_code(scenario.client, link_path) == 404
 
@@ -77,7 +77,7 @@ async def test_sos_link_expires_once_incident_is_resolved(scenario, operator, ri
     await scenario.advance_clock(3600)
     [incident] = await list_open_incidents(operator)
 
-    await operator.post(f"/ops/incidents/{incident['id']}/resolution")
+    assert_success(await operator.post(f"/ops/incidents/{incident['id']}/resolution"))
 
     assert await fetch_status_code(scenario.client, link_path) == 404
 
@@ -85,7 +85,7 @@ async def test_sos_link_expires_once_incident_is_resolved(scenario, operator, ri
 async def test_sos_link_cannot_be_revoked(scenario, ride):
     link_path = await create_sos_link_path(scenario, ride)
 
-    await ride.passenger.delete(f"{ride.path}/share-links")
+    assert_success(await ride.passenger.delete(f"{ride.path}/share-links"))
 
     assert await fetch_status_code(scenario.client, link_path) == 200
 
@@ -102,7 +102,7 @@ async def test_link_of_late_sos_hides_vehicle(scenario):
 async def test_link_shows_search_for_replacement_without_vehicle(client, arriving_ride):
     link_path = await create_link_path(arriving_ride, arriving_ride.passenger)
 
-    await arriving_ride.driver.post(f"{arriving_ride.path}/cancel")
+    assert_success(await arriving_ride.driver.post(f"{arriving_ride.path}/cancel"))
 
     trip = await fetch_trip(client, link_path)
     assert (trip["isReplacingDriver"], trip["position"]) == (True, None)
@@ -110,7 +110,7 @@ async def test_link_shows_search_for_replacement_without_vehicle(client, arrivin
 
 async def test_link_follows_passenger_to_replacement(scenario, arriving_ride):
     link_path = await create_link_path(arriving_ride, arriving_ride.passenger)
-    await arriving_ride.driver.post(f"{arriving_ride.path}/cancel")
+    assert_success(await arriving_ride.driver.post(f"{arriving_ride.path}/cancel"))
 
     await scenario.match_waiting_ride(name="Kavya Shetty")
 
@@ -120,7 +120,7 @@ async def test_link_follows_passenger_to_replacement(scenario, arriving_ride):
 
 async def test_link_shows_cancellation_when_no_replacement_is_found(scenario, arriving_ride):
     link_path = await create_link_path(arriving_ride, arriving_ride.passenger)
-    await arriving_ride.driver.post(f"{arriving_ride.path}/cancel")
+    assert_success(await arriving_ride.driver.post(f"{arriving_ride.path}/cancel"))
 
     await scenario.advance_clock(120)
 
@@ -130,7 +130,7 @@ async def test_link_shows_cancellation_when_no_replacement_is_found(scenario, ar
 
 async def test_driver_link_does_not_follow_passenger(scenario, arriving_ride):
     link_path = await create_link_path(arriving_ride, arriving_ride.driver)
-    await arriving_ride.driver.post(f"{arriving_ride.path}/cancel")
+    assert_success(await arriving_ride.driver.post(f"{arriving_ride.path}/cancel"))
 
     await scenario.match_waiting_ride()
 
@@ -142,8 +142,10 @@ async def test_link_names_no_driver_after_different_driver_report(
     scenario, arriving_ride, elapsed_s
 ):
     link_path = await create_link_path(arriving_ride, arriving_ride.passenger)
-    await arriving_ride.passenger.post(
-        f"{arriving_ride.path}/cancel", {"reason": "different_driver"}
+    assert_success(
+        await arriving_ride.passenger.post(
+            f"{arriving_ride.path}/cancel", {"reason": "different_driver"}
+        )
     )
 
     await scenario.advance_clock(elapsed_s)

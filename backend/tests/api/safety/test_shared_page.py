@@ -3,7 +3,7 @@ from html import unescape
 
 import pytest
 
-from tests.support.actor import read_json
+from tests.support.actor import assert_success, read_json
 
 
 @pytest.fixture
@@ -66,7 +66,7 @@ async def test_expired_page_uses_browser_language(client, accept_language, expec
 
 
 async def test_live_page_prefers_sharer_language_to_browser_language(client, ride, page_url):
-    await ride.passenger.patch("/me", {"language": "kn"})
+    assert_success(await ride.passenger.patch("/me", {"language": "kn"}))
 
     response = await client.get(page_url, headers={"Accept-Language": "hi"})
 

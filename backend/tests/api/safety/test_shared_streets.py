@@ -1,7 +1,7 @@
 import polyline
 import pytest
 
-from tests.support.actor import get_error, read_json
+from tests.support.actor import assert_success, get_error, read_json
 from tests.support.osm import OsmBuilder
 from tests.support.scenario import PICKUP, move_north
 from tests.support.sharing import create_link_path, fetch_trip
@@ -80,7 +80,7 @@ async def test_streets_are_empty_without_an_imported_map(client, link_path):
 
 
 async def test_revoked_link_returns_no_streets(client, ride, link_path, imported_streets):
-    read_json(await ride.passenger.delete(f"{ride.path}/share-links"))
+    assert_success(await ride.passenger.delete(f"{ride.path}/share-links"))
 
     assert get_error(await client.get(f"{link_path}/streets")) == (404, "not_found")
 

@@ -2,7 +2,7 @@ import json
 
 import pytest
 
-from tests.support.actor import read_json
+from tests.support.actor import assert_success
 from tests.support.scenario import DROP
 from tests.support.sharing import create_link_path, fetch_trip
 
@@ -66,7 +66,7 @@ async def test_driver_link_shows_areas_instead_of_addresses(client, ride):
 
 
 async def test_ended_trip_hides_the_vehicle(client, ride, link_path):
-    read_json(await ride.driver.post(f"{ride.path}/complete"))
+    assert_success(await ride.driver.post(f"{ride.path}/complete"))
 
     trip = await fetch_trip(client, link_path)
 
@@ -77,6 +77,6 @@ async def test_passenger_sos_changes_nothing_on_driver_link(client, ride):
     driver_link_path = await create_link_path(ride, ride.driver)
     trip_before = await fetch_trip(client, driver_link_path)
 
-    read_json(await ride.passenger.post(f"{ride.path}/sos"))
+    assert_success(await ride.passenger.post(f"{ride.path}/sos"))
 
     assert await fetch_trip(client, driver_link_path) == trip_before

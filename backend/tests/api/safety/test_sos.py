@@ -1,10 +1,9 @@
-import asyncio
 import re
 from dataclasses import replace
 
 import pytest
 
-from tests.support.actor import get_error, read_json
+from tests.support.actor import assert_success, get_error, read_json, send_concurrently
 from tests.support.database import hold_every_connection
 from tests.support.safety import (
     CONTACT_PHONE,
@@ -26,7 +25,7 @@ async def ride(scenario):
 
 @pytest.mark.parametrize("role", ["passenger", "driver"])
 async def test_sos_names_reporter_as_first_to_call(operator, ride, role):
-    await raise_sos(getattr(ride, role), ride)
+    assert_success(await raise_sos(getattr(ride, role), ride))
 
     [incident] = await list_open_incidents(operator)
 
@@ -35,7 +34,7 @@ async def test_sos_names_reporter_as_first_to_call(operator, ride, role):
 
 async def test_sos_texts_contact_plate_position_and_link(scenario, sms, ride):
     await add_contact(ride.passenger)
-    await raise_sos(ride.passenger, ride, position={"lat": 12.9757, "lng": 77.6066})
+    assert_success(await raise_sos(ride.passenger, ride, position={"lat": 12.9757, "lng": 77.6066}))
 
     await scenario.advance_clock(1)
 
@@ -44,7 +43,7 @@ async def test_sos_texts_contact_plate_position_and_link(scenario, sms, ride):
 
 
 async def test_repeated_sos_opens_one_incident(operator, ride):
-    await asyncio.gather(*(raise_sos(ride.passenger, ride) for _ in range(3)))
+    await send_concurrently(raise_sos(ride.passenger, ride) for _ in range(3))
 
     assert await list_open_types(operator) == ["sos"]
 
@@ -73,7 +72,7 @@ async def test_sos_queued_offline_is_accepted_late(scenario):
 async def test_sos_is_available_after_backdated_completion(scenario, operator, ride):
     await scenario.wait_with_pings(ride.driver, 5)
     await scenario.advance_clock(3600)
-    await operator.post(f"/ops{ride.path}/completion")
+    assert_success(await operator.post(f"/ops{ride.path}/completion"))
 
     assert (await raise_sos(ride.passenger, ride)).is_success
 
@@ -82,7 +81,7 @@ async def test_late_sos_texts_contact_the_drop_instead_of_the_vehicle(scenario, 
     ride = await scenario.create_paid_ride()
     await add_contact(ride.passenger)
     await scenario.advance_clock(7200)
-    await raise_sos(ride.passenger, ride, raisedAt="2027-01-11T04:31:00Z")
+    assert_success(await raise_sos(ride.passenger, ride, raisedAt="2027-01-11T04:31:00Z"))
 
     await scenario.advance_clock(1)
 
@@ -91,11 +90,11 @@ async def test_late_sos_texts_contact_the_drop_instead_of_the_vehicle(scenario, 
 
 async def test_second_alarm_texts_contact_the_current_position(scenario, sms, ride):
     await add_contact(ride.passenger)
-    await raise_sos(ride.passenger, ride, position=PICKUP)
-    await ride.passenger.post(f"{ride.path}/sos/safe")
+    assert_success(await raise_sos(ride.passenger, ride, position=PICKUP))
+    assert_success(await ride.passenger.post(f"{ride.path}/sos/safe"))
     await scenario.wait_with_pings(ride.driver, 5, DROP)
 
-    await raise_sos(ride.passenger, ride)
+    assert_success(await raise_sos(ride.passenger, ride))
     await scenario.advance_clock(120)
 
     assert "Koramangala (12.93520, 77.62450)" in sms.texts_by_phone[CONTACT_PHONE][-1]
@@ -107,16 +106,18 @@ async def test_sos_succeeds_while_other_requests_hold_every_connection(context, 
 
 
 async def test_suspended_user_can_raise_sos(operator, ride):
-    await operator.post(f"/ops/users/{ride.passenger.id}/suspension", {"reason": "Review"})
+    assert_success(
+        await operator.post(f"/ops/users/{ride.passenger.id}/suspension", {"reason": "Review"})
+    )
 
     assert (await raise_sos(ride.passenger, ride)).is_success
 
 
-async def test_sos_outlives_trip_and_safe_answer(operator, ride):
-    await raise_sos(ride.passenger, ride)
-    await ride.driver.post(f"{ride.path}/complete")
+async def test_sos_stays_open_after_trip_and_safe_answer(operator, ride):
+    assert_success(await raise_sos(ride.passenger, ride))
+    assert_success(await ride.driver.post(f"{ride.path}/complete"))
 
-    await ride.passenger.post(f"{ride.path}/sos/safe")
+    assert_success(await ride.passenger.post(f"{ride.path}/sos/safe"))
 
     [incident] = await list_open_incidents(operator)
     assert incident["markedSafeAt"] == "2027-01-11T04:30:00Z"
@@ -124,10 +125,10 @@ async def test_sos_outlives_trip_and_safe_answer(operator, ride):
 
 async def test_sos_after_safe_answer_alarms_again(operator, ride):
     incident = read_json(await raise_sos(ride.passenger, ride))
-    await operator.post(f"/ops/incidents/{incident['id']}/ownership")
-    await ride.passenger.post(f"{ride.path}/sos/safe")
+    assert_success(await operator.post(f"/ops/incidents/{incident['id']}/ownership"))
+    assert_success(await ride.passenger.post(f"{ride.path}/sos/safe"))
 
-    await raise_sos(ride.passenger, ride)
+    assert_success(await raise_sos(ride.passenger, ride))
 
     assert (await operator.fetch_json("/ops/workload"))["untakenUrgentIncidentCount"] == 1
 
@@ -135,25 +136,25 @@ async def test_sos_after_safe_answer_alarms_again(operator, ride):
 async def test_ownership_shows_reporter_that_sos_was_seen(operator, ride):
     incident = read_json(await raise_sos(ride.passenger, ride))
 
-    await operator.post(f"/ops/incidents/{incident['id']}/ownership")
+    assert_success(await operator.post(f"/ops/incidents/{incident['id']}/ownership"))
 
     assert (await ride.passenger.fetch_json("/safety"))["sos"]["status"] == "acknowledged"
 
 
 @pytest.mark.parametrize(("elapsed_s", "expected_count"), [(59, 0), (60, 1)])
-async def test_untaken_sos_is_texted_to_operations(
+async def test_unacknowledged_sos_is_texted_to_operations(
     scenario, sms, operator, ride, elapsed_s, expected_count
 ):
-    await raise_sos(ride.passenger, ride)
+    assert_success(await raise_sos(ride.passenger, ride))
 
     await scenario.advance_clock(elapsed_s)
 
     assert len(sms.texts_by_phone[operator.phone]) == expected_count
 
 
-async def test_taken_sos_is_not_texted_to_operations(scenario, sms, operator, ride):
+async def test_acknowledged_sos_is_not_texted_to_operations(scenario, sms, operator, ride):
     incident = read_json(await raise_sos(ride.passenger, ride))
-    await operator.post(f"/ops/incidents/{incident['id']}/ownership")
+    assert_success(await operator.post(f"/ops/incidents/{incident['id']}/ownership"))
 
     await scenario.advance_clock(60)
 
@@ -161,7 +162,7 @@ async def test_taken_sos_is_not_texted_to_operations(scenario, sms, operator, ri
 
 
 async def test_dashboard_lists_sos_before_newer_alert(scenario, operator, ride):
-    await raise_sos(ride.passenger, ride)
+    assert_success(await raise_sos(ride.passenger, ride))
 
     await scenario.advance_clock(90)
 
@@ -170,7 +171,7 @@ async def test_dashboard_lists_sos_before_newer_alert(scenario, operator, ride):
 
 async def test_outbox_claims_sos_first(context, ride):
     await add_contact(ride.passenger)
-    await raise_sos(ride.passenger, ride)
+    assert_success(await raise_sos(ride.passenger, ride))
 
     messages = await claim_due_messages(context)
 
@@ -179,9 +180,11 @@ async def test_outbox_claims_sos_first(context, ride):
 
 async def test_late_safe_answer_does_not_cover_newer_press(scenario, operator, ride):
     await scenario.advance_clock(60)
-    await raise_sos(ride.passenger, ride)
+    assert_success(await raise_sos(ride.passenger, ride))
 
-    await ride.passenger.post("/safety/sos/safe", {"markedAt": "2027-01-11T04:30:30Z"})
+    assert_success(
+        await ride.passenger.post("/safety/sos/safe", {"markedAt": "2027-01-11T04:30:30Z"})
+    )
 
     [incident] = await list_open_incidents(operator)
     assert incident["markedSafeAt"] is None
@@ -203,16 +206,16 @@ async def test_sos_reaches_dashboard_while_smtp_is_down(scenario, operator, ride
     await add_contact(ride.passenger)
     socket = await scenario.open_socket(operator)
 
-    await raise_sos(ride.passenger, ride)
+    assert_success(await raise_sos(ride.passenger, ride))
 
     await socket.receive_event("data.changed")
     [incident] = await list_open_incidents(operator)
     assert incident["contactAlertStatus"] == "queued"
 
 
-async def test_sos_sms_is_sent_when_smtp_returns(scenario, ride, smtp_port):
+async def test_sos_sms_is_sent_after_smtp_recovers(scenario, ride, smtp_port):
     await add_contact(ride.passenger)
-    await raise_sos(ride.passenger, ride)
+    assert_success(await raise_sos(ride.passenger, ride))
     await scenario.advance_clock(1)
 
     with run_smtp_server(smtp_port) as inbox:

@@ -1,9 +1,9 @@
-"""An SOS follows the person who raised it, not a vehicle."""
+"""An SOS tracks the position of its reporter, not of a vehicle."""
 
 import pytest
 from sqlalchemy import select
 
-from tests.support.actor import get_error, read_json
+from tests.support.actor import assert_success, get_error, read_json
 from tests.support.safety import (
     CONTACT_PHONE,
     add_contact,
@@ -28,16 +28,16 @@ async def arriving_ride(scenario):
 
 
 async def send_own_position(scenario, actor, point, **overrides):
-    read_json(await actor.put("/safety/sos/position", scenario.build_ping(point, **overrides)))
+    assert_success(await actor.put("/safety/sos/position", scenario.build_ping(point, **overrides)))
 
 
 async def replace_driver(scenario, ride):
-    read_json(await ride.driver.post(f"{ride.path}/cancel"))
+    assert_success(await ride.driver.post(f"{ride.path}/cancel"))
     await scenario.match_waiting_ride(distance_m=700, name="Kavya Shetty")
 
 
 async def test_operations_sees_reporter_apart_from_vehicle(scenario, operator, ride):
-    await raise_sos(ride.passenger, ride)
+    assert_success(await raise_sos(ride.passenger, ride))
     await scenario.advance_clock(10)
 
     await send_own_position(scenario, ride.passenger, DROP)
@@ -62,7 +62,7 @@ async def test_contact_sees_reporter_position(scenario, ride):
 
 
 async def test_older_position_does_not_replace_newer_one(scenario, operator, ride):
-    await raise_sos(ride.passenger, ride, position=DROP)
+    assert_success(await raise_sos(ride.passenger, ride, position=DROP))
 
     await send_own_position(scenario, ride.passenger, PICKUP, at="2027-01-11T04:29:00Z")
 
@@ -71,7 +71,7 @@ async def test_older_position_does_not_replace_newer_one(scenario, operator, rid
 
 async def test_position_is_not_stored_after_resolution(scenario, operator, ride):
     path = f"/ops/incidents/{read_json(await raise_sos(ride.passenger, ride))['id']}"
-    await operator.post(f"{path}/resolution")
+    assert_success(await operator.post(f"{path}/resolution"))
 
     await send_own_position(scenario, ride.passenger, DROP)
 
@@ -91,7 +91,7 @@ async def test_sos_after_early_ending_names_end_of_trip(scenario, operator, ride
     await scenario.complete_trip(ride)
     await scenario.wait_with_pings(ride.driver, 60, DROP)
 
-    await raise_sos(ride.passenger, ride)
+    assert_success(await raise_sos(ride.passenger, ride))
 
     location = (await fetch_open_incident(operator))["reporterLocation"]
     assert (location["source"], location["lat"]) == ("trip_end", move_north(400)["lat"])
@@ -107,7 +107,7 @@ async def test_sos_link_shows_vehicle_of_replacement(scenario, arriving_ride):
 
 
 async def test_operations_sees_vehicle_of_replacement(scenario, operator, arriving_ride):
-    await raise_sos(arriving_ride.passenger, arriving_ride)
+    assert_success(await raise_sos(arriving_ride.passenger, arriving_ride))
 
     await replace_driver(scenario, arriving_ride)
 
@@ -117,22 +117,22 @@ async def test_operations_sees_vehicle_of_replacement(scenario, operator, arrivi
 
 async def test_sos_is_marked_safe_through_replacement_ride(scenario, operator, arriving_ride):
     passenger = arriving_ride.passenger
-    await raise_sos(passenger, arriving_ride)
+    assert_success(await raise_sos(passenger, arriving_ride))
     await replace_driver(scenario, arriving_ride)
     replacement = await passenger.fetch_json("/rides/current")
 
-    await passenger.post(f"/rides/{replacement['id']}/sos/safe")
+    assert_success(await passenger.post(f"/rides/{replacement['id']}/sos/safe"))
 
     assert (await fetch_open_incident(operator))["markedSafeAt"] == "2027-01-11T04:30:01Z"
 
 
 async def test_press_on_replacement_ride_moves_the_sos(scenario, operator, arriving_ride):
     passenger = arriving_ride.passenger
-    await raise_sos(passenger, arriving_ride)
+    assert_success(await raise_sos(passenger, arriving_ride))
     await replace_driver(scenario, arriving_ride)
     replacement = await passenger.fetch_json("/rides/current")
 
-    await passenger.post(f"/rides/{replacement['id']}/sos")
+    assert_success(await passenger.post(f"/rides/{replacement['id']}/sos"))
 
     [incident] = await list_open_incidents(operator)
     assert incident["otherParty"]["name"] == "Kavya Shetty"
@@ -140,7 +140,9 @@ async def test_press_on_replacement_ride_moves_the_sos(scenario, operator, arriv
 
 async def test_sos_during_replacement_search_names_reported_ride(arriving_ride):
     passenger = arriving_ride.passenger
-    await passenger.post(f"{arriving_ride.path}/cancel", {"reason": "different_driver"})
+    assert_success(
+        await passenger.post(f"{arriving_ride.path}/cancel", {"reason": "different_driver"})
+    )
     search = await passenger.fetch_json("/rides/current")
 
     sos = read_json(await passenger.post(f"/rides/{search['id']}/sos"))
@@ -172,7 +174,7 @@ async def test_sos_raised_after_ride_hides_vehicle_from_contact(scenario):
 
 async def test_operations_sees_vehicle_hours_after_ride(scenario, operator):
     ride = await scenario.create_paid_ride()
-    await raise_sos(ride.passenger, ride)
+    assert_success(await raise_sos(ride.passenger, ride))
     await scenario.advance_clock(6 * 3600)
 
     await scenario.send_ping(ride.driver, DROP)
@@ -180,11 +182,11 @@ async def test_operations_sees_vehicle_hours_after_ride(scenario, operator):
     assert (await fetch_open_incident(operator))["position"]["lat"] == 12.9352
 
 
-async def test_sos_link_says_when_sos_was_raised_and_marked_safe(scenario, ride):
+async def test_sos_link_has_raised_and_marked_safe_times(scenario, ride):
     link_path = await create_sos_link_path(scenario, ride)
     await scenario.advance_clock(30)
 
-    await ride.passenger.post("/safety/sos/safe")
+    assert_success(await ride.passenger.post("/safety/sos/safe"))
 
     sos = (await fetch_trip(scenario.client, link_path))["sos"]
     assert (sos["raisedAt"], sos["markedSafeAt"]) == (
@@ -197,7 +199,7 @@ async def test_resolved_sos_link_hides_reporter(scenario, operator, ride):
     link_path = await create_sos_link_path(scenario, ride, position=PICKUP)
     incident = await fetch_open_incident(operator)
 
-    await operator.post(f"/ops/incidents/{incident['id']}/resolution")
+    assert_success(await operator.post(f"/ops/incidents/{incident['id']}/resolution"))
 
     assert (await fetch_trip(scenario.client, link_path))["sos"]["location"] is None
 
@@ -205,7 +207,7 @@ async def test_resolved_sos_link_hides_reporter(scenario, operator, ride):
 async def test_manual_link_does_not_reveal_sos(client, ride):
     link_path = await create_link_path(ride, ride.passenger)
 
-    await raise_sos(ride.passenger, ride)
+    assert_success(await raise_sos(ride.passenger, ride))
 
     assert (await fetch_trip(client, link_path))["sos"] is None
 
@@ -224,7 +226,7 @@ async def test_sos_link_is_read_while_incident_is_locked(scenario, context, ride
 async def test_waiting_driver_raises_sos_without_ride(scenario, operator):
     driver = await scenario.create_online_driver()
 
-    await driver.post("/driver/sos")
+    assert_success(await driver.post("/driver/sos"))
 
     incident = await fetch_open_incident(operator)
     assert (incident["reporter"]["id"], incident["ride"]) == (driver.id, None)
@@ -234,7 +236,7 @@ async def test_waiting_driver_raises_sos_without_ride(scenario, operator):
 async def test_contact_of_waiting_driver_follows_the_driver(scenario, sms):
     driver = await scenario.create_online_driver()
     await add_contact(driver)
-    await driver.post("/driver/sos")
+    assert_success(await driver.post("/driver/sos"))
 
     await scenario.wait_with_pings(driver, 5, DROP)
 
@@ -247,16 +249,16 @@ async def test_driver_sos_lasts_thirty_minutes_after_going_offline(
     scenario, elapsed_s, expected_status
 ):
     driver = await scenario.create_online_driver()
-    await driver.put("/driver/availability", {"online": False})
+    assert_success(await driver.put("/driver/availability", {"online": False}))
     await scenario.advance_clock(elapsed_s)
 
     assert (await driver.post("/driver/sos")).status_code == expected_status
 
 
-async def test_safety_state_says_when_driver_sos_ends(scenario):
+async def test_safety_state_has_end_time_of_driver_sos(scenario):
     driver = await scenario.create_online_driver()
 
-    await driver.put("/driver/availability", {"online": False})
+    assert_success(await driver.put("/driver/availability", {"online": False}))
 
     assert (await driver.fetch_json("/safety"))["rideFreeSosUntil"] == "2027-01-11T05:00:00Z"
 

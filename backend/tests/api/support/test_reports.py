@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.actor import read_json
+from tests.support.actor import assert_success, read_json
 
 REPORT = {"reason": "harassment", "text": "Rude remarks"}
 
@@ -12,7 +12,7 @@ async def ride(scenario):
 
 @pytest.mark.parametrize(("role", "other_role"), [("driver", "passenger"), ("passenger", "driver")])
 async def test_report_names_other_participant(operator, ride, role, other_role):
-    await getattr(ride, role).post(f"{ride.path}/reports", REPORT)
+    assert_success(await getattr(ride, role).post(f"{ride.path}/reports", REPORT))
 
     [report] = (await operator.fetch_json("/ops/reports?status=open"))["items"]
 
@@ -20,15 +20,15 @@ async def test_report_names_other_participant(operator, ride, role, other_role):
 
 
 async def test_report_retry_stores_one_report(operator, ride):
-    await ride.driver.post(f"{ride.path}/reports", REPORT)
+    assert_success(await ride.driver.post(f"{ride.path}/reports", REPORT))
 
-    await ride.driver.post(f"{ride.path}/reports", REPORT)
+    assert_success(await ride.driver.post(f"{ride.path}/reports", REPORT))
 
     assert (await operator.fetch_json("/ops/workload"))["openReportCount"] == 1
 
 
 async def test_report_blocks_pair(scenario, ride):
-    await ride.driver.post(f"{ride.path}/reports", REPORT)
+    assert_success(await ride.driver.post(f"{ride.path}/reports", REPORT))
 
     await scenario.book_ride(ride.passenger)
 
@@ -37,7 +37,7 @@ async def test_report_blocks_pair(scenario, ride):
 
 @pytest.mark.parametrize(("stars", "is_blocked"), [(1, True), (2, False)])
 async def test_one_star_blocks_pair(scenario, ride, stars, is_blocked):
-    await ride.passenger.put(f"{ride.path}/rating", {"stars": stars})
+    assert_success(await ride.passenger.put(f"{ride.path}/rating", {"stars": stars}))
 
     await scenario.book_ride(ride.passenger)
 
@@ -47,15 +47,17 @@ async def test_one_star_blocks_pair(scenario, ride, stars, is_blocked):
 async def test_decision_notifies_reporter(operator, ride):
     report = read_json(await ride.driver.post(f"{ride.path}/reports", REPORT))
 
-    await operator.put(f"/ops/reports/{report['id']}/status", {"status": "actioned"})
+    assert_success(
+        await operator.put(f"/ops/reports/{report['id']}/status", {"status": "actioned"})
+    )
 
     [notice] = (await ride.driver.fetch_json("/notices"))["items"]
     assert notice["kind"] == "report_reviewed"
 
 
 async def test_block_follows_number_to_new_account(scenario, ride):
-    await ride.driver.post(f"{ride.path}/reports", REPORT)
-    await ride.passenger.delete("/me")
+    assert_success(await ride.driver.post(f"{ride.path}/reports", REPORT))
+    assert_success(await ride.passenger.delete("/me"))
 
     await scenario.book_ride(await scenario.sign_up("passenger", ride.passenger.phone))
 
@@ -63,9 +65,9 @@ async def test_block_follows_number_to_new_account(scenario, ride):
 
 
 async def test_late_report_blocks_new_account_of_number(scenario, ride):
-    await ride.passenger.delete("/me")
+    assert_success(await ride.passenger.delete("/me"))
     new_account = await scenario.sign_up("passenger", ride.passenger.phone)
-    await ride.driver.post(f"{ride.path}/reports", REPORT)
+    assert_success(await ride.driver.post(f"{ride.path}/reports", REPORT))
 
     await scenario.book_ride(new_account)
 
@@ -76,7 +78,7 @@ async def test_late_report_blocks_new_account_of_number(scenario, ride):
 async def actioned_status_path(operator, ride):
     report = read_json(await ride.driver.post(f"{ride.path}/reports", REPORT))
     path = f"/ops/reports/{report['id']}/status"
-    await operator.put(path, {"status": "actioned"})
+    assert_success(await operator.put(path, {"status": "actioned"}))
     return path
 
 

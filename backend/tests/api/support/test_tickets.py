@@ -1,9 +1,8 @@
-import asyncio
 from uuid import uuid4
 
 import pytest
 
-from tests.support.actor import read_json
+from tests.support.actor import assert_success, read_json, send_concurrently
 
 TICKET = {"category": "trip", "text": "I left my bag"}
 
@@ -29,7 +28,7 @@ async def test_ticket_keeps_longest_text_whole(passenger):
     assert ticket["messages"][0]["text"] == text
 
 
-async def test_ticket_cannot_link_ride_of_another(scenario, passenger):
+async def test_ticket_cannot_link_ride_of_other_user(scenario, passenger):
     ride = await scenario.book_ride()
 
     assert (await passenger.post("/tickets", TICKET | {"rideId": ride.id})).status_code == 404
@@ -38,36 +37,36 @@ async def test_ticket_cannot_link_ride_of_another(scenario, passenger):
 async def test_ticket_retry_stores_one_ticket(passenger):
     body = TICKET | {"requestId": str(uuid4())}
 
-    await asyncio.gather(passenger.post("/tickets", body), passenger.post("/tickets", body))
+    await send_concurrently(passenger.post("/tickets", body) for _ in range(2))
 
     assert len((await passenger.fetch_json("/tickets"))["items"]) == 1
 
 
 async def test_reply_retry_stores_one_message(passenger, ticket_path):
     body = {"text": "Any news?", "requestId": str(uuid4())}
-    await passenger.post(f"{ticket_path}/messages", body)
+    assert_success(await passenger.post(f"{ticket_path}/messages", body))
 
     ticket = read_json(await passenger.post(f"{ticket_path}/messages", body))
 
     assert [message["text"] for message in ticket["messages"]] == ["I left my bag", "Any news?"]
 
 
-async def test_support_reply_reaches_owner_live(scenario, operator, passenger, ticket_path):
+async def test_support_reply_publishes_event_to_owner(scenario, operator, passenger, ticket_path):
     socket = await scenario.open_socket(passenger)
 
-    await operator.post(f"{ticket_path}/messages", {"text": "We found it"})
+    assert_success(await operator.post(f"{ticket_path}/messages", {"text": "We found it"}))
 
     assert (await socket.receive_event("data.changed"))["topic"] == "tickets"
 
 
 async def test_closed_ticket_leaves_open_queue(operator, ticket_path):
-    await operator.post(f"{ticket_path}/closure")
+    assert_success(await operator.post(f"{ticket_path}/closure"))
 
     assert (await operator.fetch_json("/tickets?status=open"))["items"] == []
 
 
 async def test_owner_reply_reopens_ticket(operator, passenger, ticket_path):
-    await operator.post(f"{ticket_path}/closure")
+    assert_success(await operator.post(f"{ticket_path}/closure"))
 
     ticket = read_json(await passenger.post(f"{ticket_path}/messages", {"text": "Not solved"}))
 
@@ -86,14 +85,14 @@ async def test_workload_counts_ticket_only_while_it_awaits_support(
 ):
     author = {"operator": operator, "passenger": passenger}[role]
 
-    await author.post(f"{ticket_path}/messages", {"text": "Hello"})
+    assert_success(await author.post(f"{ticket_path}/messages", {"text": "Hello"}))
 
     assert (await operator.fetch_json("/ops/workload"))["openTicketCount"] == expected_count
 
 
 async def test_retry_with_changed_category_updates_ticket(passenger):
     body = TICKET | {"requestId": str(uuid4())}
-    await passenger.post("/tickets", body)
+    assert_success(await passenger.post("/tickets", body))
 
     ticket = read_json(await passenger.post("/tickets", body | {"category": "safety"}))
 
@@ -102,7 +101,7 @@ async def test_retry_with_changed_category_updates_ticket(passenger):
 
 async def test_retry_with_changed_text_appends_message(passenger):
     body = TICKET | {"requestId": str(uuid4())}
-    await passenger.post("/tickets", body)
+    assert_success(await passenger.post("/tickets", body))
 
     ticket = read_json(await passenger.post("/tickets", body | {"text": "A red bag"}))
 
@@ -111,7 +110,7 @@ async def test_retry_with_changed_text_appends_message(passenger):
 
 async def test_request_id_of_another_user_amends_nothing(scenario, passenger):
     body = TICKET | {"requestId": str(uuid4())}
-    await passenger.post("/tickets", body)
+    assert_success(await passenger.post("/tickets", body))
     other_passenger = await scenario.create_passenger()
 
     assert (await other_passenger.post("/tickets", body)).status_code == 404
@@ -133,8 +132,12 @@ async def fetch_previews(actor, query="status=open"):
 
 
 async def test_queue_orders_by_awaiting_reply_then_safety_then_age(operator, open_ticket):
-    await operator.post(f"{await open_ticket('other', 'Hi')}/messages", {"text": "Answered"})
-    await operator.post(f"{await open_ticket('safety', 'Hi')}/messages", {"text": "Safe now"})
+    assert_success(
+        await operator.post(f"{await open_ticket('other', 'Hi')}/messages", {"text": "Answered"})
+    )
+    assert_success(
+        await operator.post(f"{await open_ticket('safety', 'Hi')}/messages", {"text": "Safe now"})
+    )
     await open_ticket("trip", "Older")
     await open_ticket("safety", "Followed")
     await open_ticket("payment", "Newer")
@@ -146,7 +149,7 @@ async def test_follow_up_keeps_queue_position(operator, passenger, open_ticket):
     older_path = await open_ticket("trip", "Older")
     await open_ticket("trip", "Newer")
 
-    await passenger.post(f"{older_path}/messages", {"text": "Any news?"})
+    assert_success(await passenger.post(f"{older_path}/messages", {"text": "Any news?"}))
 
     assert await fetch_previews(operator) == ["Any news?", "Newer"]
 
@@ -173,7 +176,7 @@ async def test_owner_list_starts_with_latest_update(passenger, open_ticket):
 
 
 async def test_ticket_of_deleted_account_refuses_reply(operator, passenger, ticket_path):
-    await passenger.delete("/me")
+    assert_success(await passenger.delete("/me"))
 
     response = await operator.post(f"{ticket_path}/messages", {"text": "We found it"})
 
@@ -181,13 +184,13 @@ async def test_ticket_of_deleted_account_refuses_reply(operator, passenger, tick
 
 
 async def test_ticket_of_deleted_account_can_be_closed(operator, passenger, ticket_path):
-    await passenger.delete("/me")
+    assert_success(await passenger.delete("/me"))
 
     assert read_json(await operator.post(f"{ticket_path}/closure"))["status"] == "closed"
 
 
 async def test_support_reply_is_stored_after_closure(operator, ticket_path):
-    await operator.post(f"{ticket_path}/closure")
+    assert_success(await operator.post(f"{ticket_path}/closure"))
 
     ticket = read_json(await operator.post(f"{ticket_path}/messages", {"text": "We found it"}))
 

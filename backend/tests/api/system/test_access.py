@@ -15,7 +15,7 @@ ROUTES = [
 ]
 
 
-def list_refusals(route):
+def list_refused_callers(route):
     """Yield each caller who must be refused, with the status."""
     roles = RULES[route].roles
     if roles is None:
@@ -56,7 +56,7 @@ def test_every_route_has_exactly_one_rule():
 
 @pytest.mark.parametrize(
     ("route", "role", "expected_status"),
-    [error for route in RULES for error in list_refusals(route)],
+    [error for route in RULES for error in list_refused_callers(route)],
 )
 async def test_route_refuses_anonymous_wrong_role_and_other_user(
     scenario, route, role, expected_status

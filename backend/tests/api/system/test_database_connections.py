@@ -7,7 +7,7 @@ from vahini.models.account import User
 from vahini.services.common.context import Context
 
 SHOW_LOCK_TIMEOUT = text("SHOW lock_timeout")
-# Spares the LISTEN connection, which the session's other tests share. Waits for each exit.
+# Excludes the LISTEN connection, which the session's other tests share. Waits for each exit.
 TERMINATE_POOLED_BACKENDS = text(
     "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
     " WHERE datname = current_database() AND backend_type = 'client backend'"
@@ -50,7 +50,7 @@ async def test_command_connection_has_no_lock_timeout(settings):
 
 
 @pytest.mark.usefixtures("short_lock_timeout")
-async def test_lock_timeout_answers_service_unavailable(context, passenger):
+async def test_lock_timeout_returns_service_unavailable(context, passenger):
     async with context.begin_transaction() as session:
         await session.execute(select(User).with_for_update())
 

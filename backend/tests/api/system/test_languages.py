@@ -4,6 +4,7 @@ from importlib.resources import files
 
 import pytest
 
+from tests.support.actor import assert_success
 from tests.support.safety import CONTACT_PHONE, add_contact
 
 KANNADA_LETTER = re.compile("[\u0c80-\u0cff]")
@@ -23,7 +24,9 @@ def test_translation_has_every_key_and_placeholder(file_pattern, language):
 
 
 async def test_sign_in_code_is_sent_in_requested_language(client, sms):
-    await client.post("/auth/otp/request", json={"phone": CONTACT_PHONE, "language": "kn"})
+    assert_success(
+        await client.post("/auth/otp/request", json={"phone": CONTACT_PHONE, "language": "kn"})
+    )
 
     assert KANNADA_LETTER.search(sms.texts_by_phone[CONTACT_PHONE][0])
 
@@ -31,7 +34,7 @@ async def test_sign_in_code_is_sent_in_requested_language(client, sms):
 async def test_sos_text_follows_reporter_language(scenario, sms):
     ride = await scenario.create_started_ride()
     await add_contact(ride.passenger, language="hi")
-    await ride.passenger.post(f"{ride.path}/sos")
+    assert_success(await ride.passenger.post(f"{ride.path}/sos"))
 
     await scenario.advance_clock(1)
 

@@ -47,7 +47,7 @@ async def test_health_fails_while_listener_is_down(client, restore_listener):
     assert get_error(await client.get("/health")) == (503, "service_unavailable")
 
 
-async def test_health_passes_once_listener_is_back(client, restore_listener):
+async def test_health_passes_after_listener_reconnects(client, restore_listener):
     await restore_listener()
 
     assert (await client.get("/health")).status_code == 200

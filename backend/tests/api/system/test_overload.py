@@ -8,10 +8,10 @@ from tests.support.actor import get_error
 
 @pytest.fixture
 def overload_worker(context, monkeypatch):
-    def take_all_slots():
+    def acquire_all_slots():
         monkeypatch.setattr(context, "authentication_slots", asyncio.Semaphore(0))
 
-    return take_all_slots
+    return acquire_all_slots
 
 
 async def test_overloaded_worker_refuses_request(passenger, overload_worker):

@@ -8,7 +8,7 @@ from tests.support.documents import upload_application
 from vahini.services.accounts.sessions import decode_session_id
 
 
-def take_tokens(context, buckets, key, count):
+def consume_tokens(context, buckets, key, count):
     """Has the effect of `count` requests on the limit, without their cost."""
     for _ in range(count):
         buckets.get_bucket(key).take_token(context.get_now().timestamp())
@@ -18,14 +18,14 @@ def take_tokens(context, buckets, key, count):
 def count_session_requests(app, context):
     def count_requests(actor, count):
         session_id = decode_session_id(context, actor.token)
-        take_tokens(context, app.state.rate_limits.requests_by_session, session_id, count)
+        consume_tokens(context, app.state.rate_limits.requests_by_session, session_id, count)
 
     return count_requests
 
 
 @pytest.fixture
 def exhausted_address(app, context):
-    take_tokens(context, app.state.rate_limits.requests_by_address, "127.0.0.1", 3000)
+    consume_tokens(context, app.state.rate_limits.requests_by_address, "127.0.0.1", 3000)
 
 
 async def test_thousandth_request_of_session_is_last_allowed(passenger, count_session_requests):
@@ -36,7 +36,7 @@ async def test_thousandth_request_of_session_is_last_allowed(passenger, count_se
     assert [response.status_code for response in responses] == [200, 429]
 
 
-async def test_refusal_states_when_to_retry(passenger, count_session_requests):
+async def test_rate_limit_error_has_retry_time(passenger, count_session_requests):
     count_session_requests(passenger, 1000)
 
     response = await passenger.get("/me")
@@ -95,7 +95,7 @@ async def test_session_is_not_limited_by_address(passenger, exhausted_address):
 
 async def test_twentieth_upload_of_driver_is_last_allowed(app, context, scenario):
     driver = await scenario.sign_up("driver", "+919876500001")
-    take_tokens(context, app.state.rate_limits.uploads_by_driver, UUID(driver.id), 19)
+    consume_tokens(context, app.state.rate_limits.uploads_by_driver, UUID(driver.id), 19)
 
     responses = [await upload_application(driver), await upload_application(driver)]
 

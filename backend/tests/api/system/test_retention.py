@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.actor import assert_success
 from tests.support.database import fetch_column
 from tests.support.safety import CONTACT_PHONE
 from tests.support.scenario import PICKUP
@@ -34,7 +35,7 @@ async def test_pings_of_ride_with_incident_or_report_are_kept(
     scenario, context, ride, action, body
 ):
     await scenario.send_ping(ride.driver, PICKUP)
-    await ride.passenger.post(f"{ride.path}/{action}", body)
+    assert_success(await ride.passenger.post(f"{ride.path}/{action}", body))
 
     await scenario.advance_clock(90 * DAY_S)
 
@@ -42,10 +43,10 @@ async def test_pings_of_ride_with_incident_or_report_are_kept(
 
 
 @pytest.mark.parametrize("column", [Quote.id, ShareLink.token_hash, SignInChallenge.phone])
-async def test_spent_quotes_links_and_codes_are_deleted(scenario, context, ride, column):
-    await scenario.client.post("/auth/otp/request", json={"phone": CONTACT_PHONE})
-    await ride.passenger.post(f"{ride.path}/share-links")
-    await ride.passenger.post(f"{ride.path}/cancel")
+async def test_expired_quotes_links_and_codes_are_deleted(scenario, context, ride, column):
+    assert_success(await scenario.client.post("/auth/otp/request", json={"phone": CONTACT_PHONE}))
+    assert_success(await ride.passenger.post(f"{ride.path}/share-links"))
+    assert_success(await ride.passenger.post(f"{ride.path}/cancel"))
 
     await scenario.advance_clock(2 * DAY_S)
 

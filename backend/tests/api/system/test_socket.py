@@ -5,7 +5,7 @@ from sqlalchemy import func, select, text
 from websockets import InvalidStatus
 from websockets.asyncio.client import connect
 
-from tests.support.actor import read_json
+from tests.support.actor import assert_success
 from tests.support.scenario import PICKUP, move_north
 from vahini.models.ride import LocationPing
 from vahini.schemas.events import DriverPingEvent
@@ -76,7 +76,7 @@ async def test_batch_larger_than_one_notification_arrives_in_order(scenario, con
     context.adapters.clock.advance_time(1)
     pings = [scenario.build_ping(move_north(7), heading=1 / 3, at=at.isoformat()) for at in times]
 
-    read_json(await ride.driver.post("/driver/pings", pings))
+    assert_success(await ride.driver.post("/driver/pings", pings))
 
     events = [await socket.receive_event("driver.ping") for _ in times]
     assert [datetime.fromisoformat(event["at"]) for event in events] == times
@@ -85,15 +85,15 @@ async def test_batch_larger_than_one_notification_arrives_in_order(scenario, con
 async def test_repeated_pings_are_stored_once(scenario, context):
     ride = await scenario.create_started_ride()
     pings = [scenario.build_ping(PICKUP)] * 2
-    await ride.driver.post("/driver/pings", pings)
+    assert_success(await ride.driver.post("/driver/pings", pings))
 
-    read_json(await ride.driver.post("/driver/pings", pings))
+    assert_success(await ride.driver.post("/driver/pings", pings))
 
     async with context.begin_transaction() as session:
         assert await session.scalar(select(func.count()).select_from(LocationPing)) == 1
 
 
-async def test_future_ping_does_not_outrank_later_ones(scenario):
+async def test_future_ping_does_not_override_later_pings(scenario):
     ride = await scenario.create_started_ride()
     await scenario.send_ping(ride.driver, move_north(500), at="2030-01-01T00:00:00Z")
     await scenario.advance_clock(5)

@@ -4,7 +4,7 @@ from collections import Counter
 import httpx
 import pytest
 
-from tests.support.actor import EVENT_TIMEOUT_S, read_json
+from tests.support.actor import EVENT_TIMEOUT_S, assert_success
 
 FLOOD_REQUEST_COUNT = 150
 
@@ -37,7 +37,7 @@ async def raise_sos_at_once(app, client):
             async with engine.connect(), engine.connect():
                 tasks = [await start_request(flood_client, ride) for ride in rides]
                 # A round trip, during which the server reads the last request.
-                await client.get("/health")
+                assert_success(await client.get("/health"))
             return [response.status_code for response in await asyncio.gather(*tasks)]
 
     return raise_sos
@@ -55,7 +55,7 @@ async def test_flood_of_one_session_refuses_no_sos(scenario, raise_sos_at_once):
 async def test_flood_of_signed_out_token_does_not_refuse_other_sos(scenario, raise_sos_at_once):
     flooded_ride = await scenario.create_started_ride()
     other_ride = await scenario.create_started_ride()
-    read_json(await flooded_ride.passenger.post("/auth/sign-out"))
+    assert_success(await flooded_ride.passenger.post("/auth/sign-out"))
 
     statuses = await raise_sos_at_once([flooded_ride] * FLOOD_REQUEST_COUNT + [other_ride])
 

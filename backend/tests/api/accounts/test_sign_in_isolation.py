@@ -4,10 +4,10 @@ from contextlib import asynccontextmanager
 
 import pytest
 
-from tests.support.actor import get_error, read_json
+from tests.support.actor import assert_success, get_error
 from tests.support.smtp import build_sender
 from vahini.adapters import sms as sms_adapter
-from vahini.errors import SignInCodeExpiredError, SignInLockedError
+from vahini.errors import SignInCodeExpiredError, SignInLockedError, VahiniError
 from vahini.services.accounts import sign_in
 
 PHONE = "+919876501234"
@@ -20,20 +20,21 @@ async def request_code(client, phone=PHONE):
     return await client.post("/auth/otp/request", json={"phone": phone})
 
 
-async def guess_wrongly(context, count):
+async def submit_wrong_codes(context, count):
     guesses = [sign_in.verify_code(context, PHONE, "wrong") for _ in range(count)]
-    await asyncio.gather(*guesses, return_exceptions=True)
+    errors = await asyncio.gather(*guesses, return_exceptions=True)
+    assert all(isinstance(error, VahiniError) for error in errors), errors
 
 
 @pytest.fixture
 async def code(client, sms):
-    read_json(await request_code(client))
+    assert_success(await request_code(client))
     return sms.texts_by_phone[PHONE][-1][:6]
 
 
 @pytest.fixture
 def hang_sign_in_requests(client, sms, monkeypatch):
-    """Within the block, sign-in requests wait for an SMTP server that accepts and never answers."""
+    """Within the block, sign-in requests wait for an SMTP server that never responds."""
     monkeypatch.setattr(sms_adapter, "SMTP_TIMEOUT_S", 60)
 
     @asynccontextmanager
@@ -74,21 +75,23 @@ def connection_counts(context, monkeypatch):
     return counts
 
 
-async def test_silent_smtp_server_does_not_block_api(passenger, hang_sign_in_requests):
+async def test_unresponsive_smtp_server_does_not_block_api(passenger, hang_sign_in_requests):
     async with hang_sign_in_requests() as requests:
         response = await passenger.get("/me")
 
         assert (response.status_code, requests.done()) == (200, False)
 
 
-async def test_silent_smtp_server_does_not_block_verification(client, code, hang_sign_in_requests):
+async def test_unresponsive_smtp_server_does_not_block_verification(
+    client, code, hang_sign_in_requests
+):
     async with hang_sign_in_requests() as requests:
         response = await client.post("/auth/otp/verify", json={"phone": PHONE, "code": code})
 
         assert (response.status_code, requests.done()) == (200, False)
 
 
-async def test_silent_smtp_server_fails_code_requests(hang_sign_in_requests):
+async def test_unresponsive_smtp_server_fails_code_requests(hang_sign_in_requests):
     async with hang_sign_in_requests() as requests:
         pass
 
@@ -96,7 +99,7 @@ async def test_silent_smtp_server_fails_code_requests(hang_sign_in_requests):
 
 
 async def test_request_hashes_without_connection(client, connection_counts):
-    read_json(await request_code(client))
+    assert_success(await request_code(client))
 
     assert connection_counts == [0]
 
@@ -107,8 +110,8 @@ async def test_verification_hashes_without_connection(context, code, connection_
     assert connection_counts == [0]
 
 
-async def test_guesses_past_limit_cost_no_hash(context, code, connection_counts):
-    await guess_wrongly(context, 12)
+async def test_guesses_past_limit_are_not_hashed(context, code, connection_counts):
+    await submit_wrong_codes(context, 12)
 
     assert len(connection_counts) == 5
 
@@ -139,7 +142,7 @@ def other_worker(app):
 async def test_correct_code_is_refused_if_other_worker_locks_phone_meanwhile(
     context, other_worker, code, run_during_next_hash
 ):
-    run_during_next_hash(guess_wrongly(other_worker, 5))
+    run_during_next_hash(submit_wrong_codes(other_worker, 5))
 
     with pytest.raises(SignInLockedError):
         await sign_in.verify_code(context, PHONE, code)

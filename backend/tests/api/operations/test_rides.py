@@ -1,4 +1,4 @@
-from tests.support.actor import read_json
+from tests.support.actor import assert_success, read_json
 from tests.support.bank import report_result, start_checkout
 
 PROPOSED_RULE = {"base": 50, "perKm": 120, "perMin": 1, "minimum": 80, "cancelFee": 30}
@@ -6,7 +6,7 @@ PROPOSED_RULE = {"base": 50, "perKm": 120, "perMin": 1, "minimum": 80, "cancelFe
 
 async def create_upi_paid_ride(scenario, client):
     ride = await scenario.create_completed_ride(paymentMethod="digital")
-    await report_result(client, await start_checkout(ride), providerRef="UTR401")
+    assert_success(await report_result(client, await start_checkout(ride), providerRef="UTR401"))
     return ride
 
 
@@ -34,6 +34,6 @@ async def test_fare_preview_prices_sample_under_both_rules(operator):
 
 
 async def test_fare_preview_saves_nothing(operator):
-    await operator.post("/ops/fare-rules/mini/preview", PROPOSED_RULE)
+    assert_success(await operator.post("/ops/fare-rules/mini/preview", PROPOSED_RULE))
 
     assert (await operator.fetch_json("/ops/fare-rules"))[1]["perKm"] == 12

@@ -4,7 +4,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.actor import read_json
+from tests.support.actor import assert_success, read_json
 from tests.support.database import fetch_column
 from tests.support.fakes import START_TIME
 from tests.support.safety import CONTACT_PHONE, add_contact, list_open_incidents
@@ -45,7 +45,7 @@ def press_sos(scenario, ride):
 @pytest.fixture
 def mark_safe(context, ride):
     async def send_safe():
-        assert (await ride.passenger.post("/safety/sos/safe")).is_success
+        assert_success(await ride.passenger.post("/safety/sos/safe"))
         await send_due_messages(context)
 
     return send_safe
@@ -241,7 +241,7 @@ async def test_safe_text_follows_sos_text_that_was_in_flight(
 async def test_resolution_is_texted(scenario, sms, operator, press_sos):
     sos = await press_sos()
 
-    read_json(await operator.post(f"/ops/incidents/{sos['id']}/resolution", {}))
+    assert_success(await operator.post(f"/ops/incidents/{sos['id']}/resolution", {}))
     await scenario.advance_clock(0)
 
     assert list_text_kinds(sms) == ["sos", "resolved"]
@@ -262,7 +262,11 @@ async def twelve_queued_texts(context, ride):
     for index in range(12):
         await add_contact(ride.passenger, emergencyContactPhone=f"+9198765020{index:02d}")
         context.adapters.clock.advance_time(1)
-        await ride.passenger.post(f"{ride.path}/sos", {"raisedAt": context.get_now().isoformat()})
+        assert_success(
+            await ride.passenger.post(
+                f"{ride.path}/sos", {"raisedAt": context.get_now().isoformat()}
+            )
+        )
 
 
 @pytest.mark.usefixtures("twelve_queued_texts")
@@ -281,7 +285,7 @@ async def test_daily_limit_covers_low_battery_text(ride):
     assert handover["wasContactTexted"] is False
 
 
-async def test_number_already_reached_is_not_refused(scenario, sms, ten_contacts, press_sos):
+async def test_daily_limit_exempts_existing_recipient(scenario, sms, ten_contacts, press_sos):
     await scenario.advance_clock(120)
 
     await press_sos()
@@ -309,7 +313,7 @@ async def test_recipient_is_kept_while_sos_is_open(scenario, context, press_sos)
 
 async def test_recipient_is_deleted_a_day_after_last_text(scenario, context, operator, press_sos):
     sos = await press_sos()
-    await operator.post(f"/ops/incidents/{sos['id']}/resolution", {})
+    assert_success(await operator.post(f"/ops/incidents/{sos['id']}/resolution", {}))
     await scenario.advance_clock(0)
 
     await scenario.advance_clock(DAY_S)

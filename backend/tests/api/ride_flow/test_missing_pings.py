@@ -1,9 +1,9 @@
-"""Prices while the driver's phone sends nothing. The clock starts at 10:00 on a weekday."""
+"""Fares while the driver sends no pings. The clock starts at 10:00 on a weekday."""
 
 import pytest
 from sqlalchemy import select
 
-from tests.support.actor import get_error, read_json
+from tests.support.actor import assert_success, get_error, read_json
 from tests.support.scenario import PICKUP, move_north
 from vahini.models.ride import TripMeter
 
@@ -35,11 +35,11 @@ async def test_cancelling_at_drop_costs_fare_to_passenger_position(scenario, rid
     assert (view["cancellationFee"], view["isDistanceEstimated"]) == (112, True)
 
 
-async def test_cancelling_without_position_costs_silent_time_at_quoted_speed(ride):
+async def test_cancelling_without_position_prices_ping_gap_at_quoted_speed(ride):
     assert (await cancel_trip(ride))["cancellationFee"] == 86
 
 
-async def test_silent_time_never_passes_drop(scenario, ride):
+async def test_ping_gap_estimate_is_capped_at_drop(scenario, ride):
     await scenario.advance_clock(2700)
 
     quote = read_json(await quote_destination(ride, move_north(5500)))
@@ -48,7 +48,7 @@ async def test_silent_time_never_passes_drop(scenario, ride):
 
 
 async def test_reported_position_sets_displayed_fee(scenario, ride):
-    await report_position(ride, scenario.build_ping(move_north(5000)))
+    assert_success(await report_position(ride, scenario.build_ping(move_north(5000))))
 
     assert (await ride.fetch_view())["cancellationFee"] == 112
 
@@ -64,14 +64,14 @@ async def test_implausible_passenger_position_is_ignored(scenario, ride, north_m
     assert (await cancel_trip(ride, position=position))["cancellationFee"] == 86
 
 
-async def test_silent_time_continues_from_old_passenger_position(scenario, ride):
-    await report_position(ride, scenario.build_ping(move_north(1000)))
+async def test_ping_gap_estimate_continues_from_stale_passenger_position(scenario, ride):
+    assert_success(await report_position(ride, scenario.build_ping(move_north(1000))))
     await scenario.advance_clock(300)
 
     assert (await cancel_trip(ride))["cancellationFee"] == 78
 
 
-async def test_driver_ping_outranks_passenger_position(scenario, ride):
+async def test_driver_ping_overrides_passenger_position(scenario, ride):
     await scenario.send_ping(ride.driver, move_north(5000))
 
     view = await cancel_trip(ride, position=scenario.build_ping(PICKUP))
@@ -88,7 +88,7 @@ async def test_destination_quote_includes_distance_to_passenger_position(scenari
 
 
 async def test_position_before_destination_change_counts_on_return_trip(scenario, ride):
-    await report_position(ride, scenario.build_ping(move_north(5000)))
+    assert_success(await report_position(ride, scenario.build_ping(move_north(5000))))
     await scenario.change_destination(ride, PICKUP)
     await scenario.advance_clock(900)
 
