@@ -3,7 +3,7 @@ import pytest
 from tests.support.actor import assert_success, read_json
 from tests.support.safety import CONTACT_PHONE, add_contact
 from vahini.messages import list_sms_templates
-from vahini.services.notifications.stale_sms import TRUTH_CONDITIONS
+from vahini.services.notifications.stale_sms import VALIDITY_CONDITIONS
 
 
 @pytest.fixture
@@ -100,7 +100,7 @@ def test_every_queued_template_has_a_condition():
     keys = {name.partition(".")[2] for name in list_sms_templates("https://vahini.test")}
 
     # The sign-in code is not queued, and the other two are queued as `sos_to_contact`.
-    assert keys - set(TRUTH_CONDITIONS) == {
+    assert keys - set(VALIDITY_CONDITIONS) == {
         "sign_in_code",
         "sos_with_position_time",
         "sos_without_position",

@@ -71,7 +71,7 @@ async def fetch_alert_status(ride):
 
 
 @pytest.mark.parametrize(
-    ("whereabouts", "expected_position"),
+    ("location", "expected_position"),
     [
         (
             Location(POINT, LocationSource.PHONE, START_TIME),
