@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { createStartedRide, PICKUP } from './support/rides';
+import { answerSafetyCheck, createStartedRide, PICKUP } from './support/rides';
 
 test('acceptance check 7: the trip shows "Last seen" 15 s after the pings stop', async ({
   api,
@@ -27,6 +27,7 @@ test('acceptance check 12: History lists a completed ride with its route, times 
   const { totalAmount } = await api.postRideAction(driver, ride, 'cash-confirmation');
   const page = await openApp(passenger);
 
+  await answerSafetyCheck(page);
   await page.getByRole('tab', { name: 'Rides' }).click();
   await page.getByRole('button', { name: /Forum Mall.*Paid/ }).click();
 

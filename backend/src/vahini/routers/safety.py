@@ -58,8 +58,8 @@ async def revoke_links(context: AppContext, user: CurrentParticipant, ride_id: U
     await share_links.revoke_links(context, user, ride_id)
 
 
-@router.post("/rides/{ride_id}/battery-handover")
-async def hand_over_ride(
+@router.post("/rides/{ride_id}/battery-handover", name="hand_over_ride")
+async def send_low_battery_sms(
     context: AppContext, passenger: CurrentPassenger, ride_id: UUID
 ) -> BatteryHandoverView:
     """Text the passenger the code and plate, and the contact the live link, once per ride."""

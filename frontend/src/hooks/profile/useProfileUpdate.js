@@ -33,10 +33,10 @@ export function useProfileUpdate({ successMessage, onSuccess }) {
 
 /** Refetches the user, the saved places and the driver profile. */
 export function refetchProfile() {
-  return     Promise.all([
-      queryClient.invalidateQueries({ queryKey: accountKeys.all }),
-      queryClient.invalidateQueries({ queryKey: driverKeys.all }),
-    ]);
+  return Promise.all([
+    queryClient.invalidateQueries({ queryKey: accountKeys.all }),
+    queryClient.invalidateQueries({ queryKey: driverKeys.all }),
+  ]);
 }
 
 /** Not optimistic: `sharesNightTrips` shows as on only after the server has stored it. */

@@ -11,8 +11,8 @@ import {
   Skeleton,
   SkeletonRows,
 } from '../../components/ui';
-import { useSharedTrip } from '../../hooks/safety/useSharedTrip';
 import { useEmergencyCall } from '../../hooks/safety/useEmergencyCall';
+import { useSharedTrip } from '../../hooks/safety/useSharedTrip';
 import { sizes, spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { getSosPhase, hasUnresolvedSos } from '../../utils/safety/sharedTrip';

@@ -12,9 +12,9 @@ from routingkit_cch import CCH, CCHMetric, CCHQuery
 
 from vahini.domain.geo import Point, calculate_distance_m
 from vahini.domain.route_model import Route, estimate_trip_duration_s
-from vahini.domain.street_turn_graph import TurnGraph
 from vahini.domain.streets.edge_index import EdgeIndex, Snap
 from vahini.domain.streets.graph import COST_UNITS_PER_M, Arc, Floats, StreetGraph
+from vahini.domain.streets.turn_graph import TurnGraph
 
 # Within this distance, a pin snaps to the street at no cost. Beyond it, the off-street distance is
 # added, as for a campus or private road that the graph lacks.
