@@ -21,4 +21,7 @@ function defineProject(platform) {
 module.exports = {
   projects: [defineProject('ios'), defineProject('android')],
   testTimeout: 60_000,
+  // A worker's heap grows with each test file, to over 1 GB. Under CPU load, a process of that size
+  // takes longer to exit than the 500 ms after which Jest kills it and reports a leak.
+  workerIdleMemoryLimit: '400MB',
 };

@@ -20,7 +20,7 @@ async function renderSearch(server = createFakeServer()) {
   return server;
 }
 
-describe('useRideSync', () => {
+describe('startRideSync', () => {
   it('shows a change that was missed while the socket was down', async () => {
     const server = await renderSearch();
     await server.closeSocket();
