@@ -137,6 +137,22 @@ class PlateInUseError(WrongStateError):
     code = "plate_in_use"
 
 
+class SeriesLimitReachedError(WrongStateError):
+    code = "series_limit_reached"
+
+
+class ReservationTakenError(WrongStateError):
+    code = "reservation_taken"
+
+
+class ReservationOverlapError(WrongStateError):
+    code = "reservation_overlap"
+
+
+class SmsLimitReachedError(WrongStateError):
+    code = "sms_limit_reached"
+
+
 class LimitReachedError(WrongStateError):
     """details: `limit`."""
 
@@ -207,6 +223,14 @@ class TripTooLongError(InvalidInputError):
     """details: `maximumDistanceM`."""
 
     code = "trip_too_long"
+
+
+class PickupTimeOutOfRangeError(InvalidInputError):
+    code = "pickup_time_out_of_range"
+
+
+class OwnPhoneAsGuestError(InvalidInputError):
+    code = "own_phone_as_guest"
 
 
 class WomanTravellerRequiredError(InvalidInputError):

@@ -125,6 +125,15 @@ class NoticeKind(StrEnum):
     REFUND_DUE = "refund_due"
     REFUND_SENT = "refund_sent"
     OFFERS_MISSED = "offers_missed"
+    SCHEDULE_RESERVED = "schedule_reserved"
+    SCHEDULE_WITHDRAWN = "schedule_withdrawn"
+    SCHEDULE_REMINDER = "schedule_reminder"
+    SCHEDULE_UNRESERVED = "schedule_unreserved"
+    SCHEDULE_EXPIRED = "schedule_expired"
+    SERIES_ENDED = "series_ended"
+    RESERVATION_ASSIGNED = "reservation_assigned"
+    RESERVATION_REMINDER = "reservation_reminder"
+    RESERVATION_CANCELLED = "reservation_cancelled"
     TICKET_REPLIED = "ticket_replied"
     TICKET_CLOSED = "ticket_closed"
     REPORT_REVIEWED = "report_reviewed"
@@ -202,6 +211,7 @@ class LinkPurpose(StrEnum):
     SOS = "sos"
     NIGHT = "night"
     LOW_BATTERY = "low_battery"
+    GUEST = "guest"
 
 
 class Language(StrEnum):
