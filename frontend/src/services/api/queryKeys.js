@@ -6,6 +6,7 @@ export const accountKeys = {
   all: ['account'],
   user: ['account', 'user'],
   savedPlaces: ['account', 'savedPlaces'],
+  regularDrivers: ['account', 'regularDrivers'],
 };
 
 export const driverKeys = {
@@ -29,6 +30,13 @@ export const noticeKeys = {
   unreadCount: ['notices', 'unreadCount'],
 };
 
+export const schedulingKeys = {
+  all: ['scheduling'],
+  upcomingRides: ['scheduling', 'upcomingRides'],
+  detail: (scheduledRideId) => ['scheduling', 'detail', scheduledRideId],
+  driverRides: (filter) => ['scheduling', 'driverRides', filter],
+};
+
 export const ticketKeys = {
   all: ['tickets'],
   list: (status) => ['tickets', 'list', status],
@@ -39,6 +47,8 @@ export const operationsKeys = {
   all: ['operations'],
   workload: ['operations', 'workload'],
   activeRides: ['operations', 'activeRides'],
+  scheduledRides: ['operations', 'scheduledRides'],
+  candidates: (scheduledRideId) => ['operations', 'candidates', scheduledRideId],
   fareRules: ['operations', 'fareRules'],
   accounts: (filter, query) => ['operations', 'accounts', filter, query],
   account: (userId) => ['operations', 'account', userId],
@@ -87,7 +97,7 @@ export const rideKeys = {
 // An amount must not change while the user reads it.
 export const quoteKeys = {
   allBookings: ['quote'],
-  booking: (pickup, drop) => ['quote', pickup, drop],
+  booking: (pickup, drop, pickupAt) => ['quote', pickup, drop, pickupAt],
   destination: (rideId, drop) => ['destinationQuote', rideId, drop],
   completion: (rideId) => ['completionQuote', rideId],
 };

@@ -2,7 +2,16 @@ import { queryClient } from '../api/queryClient';
 import { subscribeToEvent, subscribeToSocketStatus } from './socket';
 
 /** @type {import('../api/apiTypes').components['schemas']['Topic'][]} */
-const TOPICS = ['account', 'driver', 'fees', 'notices', 'tickets', 'operations', 'safety'];
+const TOPICS = [
+  'account',
+  'driver',
+  'fees',
+  'notices',
+  'scheduling',
+  'tickets',
+  'operations',
+  'safety',
+];
 
 function refetchTopic(topic) {
   queryClient.invalidateQueries({ queryKey: [topic] });
