@@ -4,7 +4,6 @@ import pytest
 from psycopg.errors import UniqueViolation
 from sqlalchemy.exc import IntegrityError
 
-from tests.support.actor import assert_success
 from vahini.services.system import status
 
 DUPLICATE_PHONE_ERROR = IntegrityError("INSERT", None, UniqueViolation("(phone)=(+919876501234)"))
@@ -49,7 +48,7 @@ async def test_exception_entry_has_request_id_of_response(client, read_entries):
 
 @pytest.mark.usefixtures("failing_config_route")
 async def test_exception_entry_has_stack_without_exception_text(client, read_entries):
-    assert_success(await fetch_config(client))
+    assert (await fetch_config(client)).status_code == 500
 
     entry = read_entries()[-1]
 
