@@ -33,7 +33,7 @@ UVICORN_OPTIONS: dict[str, Any] = {
 }
 
 
-def _create_production_app() -> FastAPI:
+def create_production_app() -> FastAPI:
     logging.captureWarnings(True)
     settings = ProductionSettings()
     payment_gateway = None
