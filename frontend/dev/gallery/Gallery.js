@@ -10,11 +10,13 @@ import { prepareState } from './prepareState';
 import { ACCOUNT_STATES } from './states/account';
 import { AFTER_RIDE_STATES } from './states/afterRide';
 import { DRIVER_STATES } from './states/driver';
+import { GUEST_STATES } from './states/guest';
 import { OPERATIONS_STATES } from './states/operations';
 import { PASSENGER_STATES } from './states/passenger';
 import { PAYMENT_STATES } from './states/payments';
 import { RIDE_STATES } from './states/ride';
 import { SAFETY_STATES } from './states/safety';
+import { SCHEDULING_STATES } from './states/scheduling';
 import { SHARED_TRIP_STATES } from './states/sharedTrip';
 import { SUPPORT_STATES } from './states/support';
 
@@ -22,7 +24,9 @@ import { SUPPORT_STATES } from './states/support';
 const STATES = {
   ...ACCOUNT_STATES,
   ...PASSENGER_STATES,
+  ...SCHEDULING_STATES,
   ...RIDE_STATES,
+  ...GUEST_STATES,
   ...SUPPORT_STATES,
   ...SAFETY_STATES,
   ...SHARED_TRIP_STATES,

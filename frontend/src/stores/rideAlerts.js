@@ -8,6 +8,7 @@ import { dismissNotification, notifyInBackground } from '../services/notificatio
 import { subscribeToEvent } from '../services/socket/socket';
 import { loadCacheEntry, saveCacheEntry } from '../services/storage/offlineCache';
 import { getChatText, getOtherPartyName } from '../utils/chat/chatText';
+import { buildGuestOptions } from '../utils/ride/guest';
 import { buildRideNotification } from '../utils/ride/rideNotification';
 import { isChatOpen, useRideStore } from './rideStore';
 import { useSessionStore } from './sessionStore';
@@ -63,13 +64,15 @@ export function announceDriverOffline({ offlineReason }) {
   });
 }
 
-export function announceSafetyCheck(trigger) {
+export function announceSafetyCheck(trigger, guestName) {
+  const guestOptions = buildGuestOptions(guestName);
   notifyInBackground({
     id: NOTIFICATION_IDS.safetyCheck,
     title: t(
       trigger === 'left_pickup' ? 'safety.check.vehicle.title' : 'notifications.safetyCheck.title',
+      guestOptions,
     ),
-    body: t('notifications.safetyCheck.body'),
+    body: t('notifications.safetyCheck.body', guestOptions),
   });
 }
 

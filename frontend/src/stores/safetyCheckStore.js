@@ -6,7 +6,7 @@ import { safetyKeys } from '../services/api/queryKeys';
 export const useSafetyCheckStore = create(() => ({
   /** @type {string | null} A check that was closed without an answer. */
   dismissedCheckId: null,
-  /** @type {?{rideId: string, plate: string}} Set after "Yes" to left_pickup, until it is closed. */
+  /** @type {?{rideId: string, plate: string, guestName: ?string}} Set by "Yes" to left_pickup. */
   reportedVehicle: null,
 }));
 
@@ -22,8 +22,8 @@ export function reopenSafetyCheck() {
   queryClient.invalidateQueries({ queryKey: safetyKeys.state });
 }
 
-export function showVehicleReport({ rideId, plate }) {
-  setState({ reportedVehicle: { rideId, plate } });
+export function showVehicleReport({ rideId, plate, guestName }) {
+  setState({ reportedVehicle: { rideId, plate, guestName } });
 }
 
 export function closeVehicleReport() {

@@ -40,7 +40,7 @@ let storedUserId = null;
 /** The alert for which delivery runs. */
 let pendingAlert = null;
 /** Outlives the query, which is garbage-collected while no view is mounted. */
-let hasOpenSos = false;
+let hasOwnSos = false;
 let accessTimer = null;
 
 /**
@@ -76,7 +76,7 @@ export function disconnectSos() {
   accessTimer = null;
   storedUserId = null;
   pendingAlert = null;
-  hasOpenSos = false;
+  hasOwnSos = false;
 }
 
 /** Starts the location updates that an SOS needs, if it can, and stores the outcome. */
@@ -132,10 +132,15 @@ function synchronizeDelivery(alert) {
   }
 }
 
+// The booker's phone does not locate a guest.
+function isOwnSos(sos) {
+  return Boolean(sos) && !sos.guestName;
+}
+
 function synchronizeTracking(userId) {
   const safetyState = queryClient.getQueryData(safetyKeys.state);
-  hasOpenSos = userId !== null && (safetyState ? Boolean(safetyState.sos) : hasOpenSos);
-  if (hasOpenSos) {
+  hasOwnSos = userId !== null && (safetyState ? isOwnSos(safetyState.sos) : hasOwnSos);
+  if (hasOwnSos) {
     startSosTracking();
   } else {
     stopSosTracking();
@@ -146,7 +151,7 @@ function synchronizeTracking(userId) {
 // control that can raise SOS. No position is sent before the SOS is delivered.
 function synchronizeUpdates(userId) {
   const { triggerCount } = useSosStore.getState();
-  const areUpdatesNeeded = userId !== null && (triggerCount > 0 || !!pendingAlert || hasOpenSos);
+  const areUpdatesNeeded = userId !== null && (triggerCount > 0 || !!pendingAlert || hasOwnSos);
   if (areUpdatesNeeded && accessTimer === null) {
     accessTimer = setInterval(refreshSosLocationAccess, ACCESS_CHECK_INTERVAL_MS);
     refreshSosLocationAccess();

@@ -13,6 +13,7 @@ import { loadSosAlert, saveSosAlert } from '../services/storage/sosStorage';
  * @typedef {object} SosAlert
  * @property {string} userId
  * @property {?string} rideId Null for a driver without a ride.
+ * @property {?string} [guestName] Set if the SOS is for a guest, whom this phone cannot locate.
  * @property {string} raisedAt ISO 8601
  * @property {?{lat: number, lng: number}} position The phone's own.
  * @property {string} [positionAt] ISO 8601

@@ -1,3 +1,4 @@
+import { GUEST } from '../../../test/support/factories/guest';
 import {
   buildIncident,
   buildIncidentEvent,
@@ -189,6 +190,9 @@ export const OPERATIONS_ALERT_STATES = {
   'operations-incident': () => buildIncidentState(buildSos()),
   ...buildUnloadedStates('operations-incident', buildIncidentState),
   'operations-incident-long-text': () => buildIncidentState(buildLongTextSos()),
+  'guest-incident': () => buildIncidentState(buildSos({ guest: GUEST, isRaisedByGuest: true })),
+  'guest-incident-people': () =>
+    buildIncidentState(buildSos({ guest: GUEST }), [scrollToText('Booked the ride for her')]),
   'operations-incident-taken': () => buildIncidentState(buildAcknowledgedSos()),
   'operations-incident-timeline': () =>
     buildIncidentState(buildRepeatedSos(), [scrollToText('Marked herself safe')]),

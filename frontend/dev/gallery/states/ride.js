@@ -1,4 +1,5 @@
 import { getDevice, setDevice } from '../../../src/services/device';
+import { GUEST } from '../../../test/support/factories/guest';
 import {
   buildCancelledRide,
   buildConfig,
@@ -134,6 +135,11 @@ export const RIDE_STATES = {
         driverPosition: { ...buildSampleApproach().driverPosition, at: buildTime(-18) },
       }),
     ),
+  'driver-assigned-booked-ahead': () => buildRideState(buildApproach({ pickupAt: buildTime(600) })),
+  'guest-driver-assigned': () =>
+    buildRideState(buildApproach({ guest: GUEST, pickupAt: buildTime(600) })),
+  'guest-driver-arrived': () => buildRideState(buildArrival({ guest: GUEST })),
+  'guest-in-trip': () => buildRideState(buildTrip({ guest: GUEST })),
   'driver-arrived': () => buildRideState(buildArrival()),
   crash: () => buildRideState(buildApproach({ pickup: null })),
   'cancel-ride': () => buildRideState(buildApproach(), [OPEN_CANCELLATION]),

@@ -1,5 +1,7 @@
 import { enqueueSosAlert } from '../../../src/stores/sosStore';
+import { getGuestName } from '../../../src/utils/ride/guest';
 import { getSosContact, getSosVehicle } from '../../../src/utils/safety/sos';
+import { GUEST } from '../../../test/support/factories/guest';
 import {
   buildCancelledRide,
   buildSafetyCheck,
@@ -38,6 +40,7 @@ function buildSosState({
   const alert = {
     userId: user.id,
     rideId: ride.id,
+    guestName: getGuestName(ride),
     vehicle: getSosVehicle(ride),
     position,
     contact: getSosContact(user),
@@ -71,6 +74,14 @@ function buildCheckState(trigger, remainingSeconds, steps) {
       'POST /rides/ride-1/safety-checks/okay': SERVER_ERROR,
     },
     steps,
+  };
+}
+
+function buildGuestCheckState(trigger) {
+  return {
+    user: PASSENGER,
+    ride: buildSampleTrip({ guest: GUEST }),
+    replies: buildSafetyReplies({ check: buildSafetyCheck({ trigger, guestName: 'Kamala' }) }),
   };
 }
 
@@ -119,6 +130,14 @@ export const SAFETY_STATES = {
       permission: 'denied',
     }),
   'sos-vehicle-location': () => buildSosState({ position: null, permission: 'denied' }),
+  'guest-sos': () =>
+    buildSosState({
+      sos: { guestName: 'Kamala' },
+      ride: buildSampleTrip({ guest: GUEST }),
+      position: null,
+    }),
+  'guest-safety-check': () => buildGuestCheckState('route_deviation'),
+  'guest-safety-check-in-vehicle': () => buildGuestCheckState('left_pickup'),
   'sos-contact-failed': () => buildSosState({ sos: { contactAlertStatus: 'failed' } }),
   'sos-location-interrupted': () =>
     buildSosState({ replies: { 'PUT /safety/sos/position': SERVER_ERROR } }),

@@ -2,17 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, MAX_FIXED_FONT_SCALE, radii, sizes, spacing } from '../../theme';
+import { buildGuestOptions } from '../../utils/ride/guest';
 import { Text } from '../ui/Text';
 
-export function RideCode({ code }) {
+export function RideCode({ code, guestName }) {
   const { t } = useTranslation();
   const digits = [...code];
+  const guestOptions = buildGuestOptions(guestName);
   return (
     // The spaces make screen readers say each digit instead of one number.
     <View
       accessible
       role="group"
-      aria-label={t('ride.code.label', { digits: digits.join(' ') })}
+      aria-label={t('ride.code.label', { ...guestOptions, digits: digits.join(' ') })}
       style={styles.panel}
     >
       <View style={styles.texts}>
@@ -20,7 +22,7 @@ export function RideCode({ code }) {
           {t('ride.code.title')}
         </Text>
         <Text variant="bodySmall" color="textInverse">
-          {t('ride.code.hint')}
+          {t('ride.code.hint', guestOptions)}
         </Text>
       </View>
       {digits.map((digit, index) => (

@@ -12,6 +12,7 @@ import {
 } from '../../stores/safetyCheckStore';
 import { showToast } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/errorMessage';
+import { buildGuestOptions } from '../../utils/ride/guest';
 import { useSafetyState } from './useSafetyState';
 
 // The next check can arrive before the response to the answer.
@@ -44,7 +45,9 @@ export function useInVehicleAnswer(check) {
       if (isInVehicle) {
         showVehicleReport(check);
       } else {
-        showToast({ message: t('safety.check.vehicle.notInVehicleSaved') });
+        showToast({
+          message: t('safety.check.vehicle.notInVehicleSaved', buildGuestOptions(check.guestName)),
+        });
         // This answer can start a replacement search.
         queryClient.invalidateQueries({ queryKey: rideKeys.all });
       }
@@ -64,12 +67,13 @@ export function useSafetyCheckAlert() {
   const check = useSafetyState()?.check;
   const isOpen = Boolean(check);
   const trigger = check?.trigger;
+  const guestName = check?.guestName;
 
   useEffect(() => {
     if (isOpen) {
-      announceSafetyCheck(trigger);
+      announceSafetyCheck(trigger, guestName);
     }
-  }, [isOpen, trigger]);
+  }, [isOpen, trigger, guestName]);
 }
 
 const DISMISSAL_DURATION_MS = 30_000;

@@ -8,6 +8,7 @@ import { useCurrentRide } from '../../stores/rideStore';
 import { closeVehicleReport } from '../../stores/safetyCheckStore';
 import { useSessionStore } from '../../stores/sessionStore';
 import { enqueueSosAlert, registerSosTrigger } from '../../stores/sosStore';
+import { getGuestName } from '../../utils/ride/guest';
 import { getSosContact, getSosVehicle } from '../../utils/safety/sos';
 import { useRide } from '../ride/useRide';
 import { useEmergencyCall } from './useEmergencyCall';
@@ -33,6 +34,7 @@ export function useSosTrigger(rideId) {
     enqueueSosAlert({
       userId: user.id,
       rideId,
+      guestName: getGuestName(ride),
       vehicle: getSosVehicle(ride),
       position: fix && { lat: fix.lat, lng: fix.lng },
       positionAt: fix?.at,
@@ -48,7 +50,10 @@ export function useSosTrigger(rideId) {
 // The server ranks the phone's position above the vehicle's and the pickup, so its age is limited.
 const MAX_LAST_KNOWN_AGE_MS = 10 * 60_000;
 
-/** Returns the ride with `rideId` and the phone's newest fix. Each is null until it is known. */
+/**
+ * Returns the ride with `rideId` and the phone's newest fix. Each is null until it is known. A
+ * guest's ride has no fix, because the booker's phone is elsewhere.
+ */
 export function useSosDetails(rideId) {
   const currentRide = useCurrentRide();
   const { data: fetchedRide = null } = useRide(rideId);
@@ -64,7 +69,7 @@ export function useSosDetails(rideId) {
     queryFn: () => readLastKnownFix(MAX_LAST_KNOWN_AGE_MS),
     gcTime: 0,
   });
-  const fix = currentFix ?? lastKnownFix;
+  const ride = currentRide?.id === rideId ? currentRide : fetchedRide;
 
-  return { ride: currentRide?.id === rideId ? currentRide : fetchedRide, fix };
+  return { ride, fix: ride?.guest ? null : (currentFix ?? lastKnownFix) };
 }

@@ -5,6 +5,8 @@ import { IconParagraph, Screen } from '../../components/ui';
 const SECTIONS = [
   { key: 'account', icon: 'user' },
   { key: 'rides', icon: 'clock' },
+  { key: 'scheduledRides', icon: 'calendar' },
+  { key: 'guests', icon: 'user-plus' },
   { key: 'location', icon: 'map-pin' },
   { key: 'safety', icon: 'shield' },
   { key: 'sharing', icon: 'share-2' },

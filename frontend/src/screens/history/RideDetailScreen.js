@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RideMap } from '../../components/map/RideMap';
 import { FareBreakdown } from '../../components/ride/FareBreakdown';
 import { RidePaymentBadge } from '../../components/ride/RidePaymentBadge';
 import { RideTimeline } from '../../components/ride/RideTimeline';
+import { RoutePreview } from '../../components/ride/RoutePreview';
 import { StarScore } from '../../components/ride/StarScore';
 import {
   Avatar,
@@ -22,11 +22,11 @@ import { useAuthorizedImage } from '../../hooks/common/useAuthorizedImage';
 import { useReceiptSharing } from '../../hooks/payment/useRidePayment';
 import { useRide } from '../../hooks/ride/useRide';
 import { useUser } from '../../stores/sessionStore';
-import { radii, sizes, spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatDate, formatPlate, preventWrapping } from '../../utils/format';
-import { decodePolyline } from '../../utils/geo';
 import { isAwaitingPayment } from '../../utils/payment/payment';
+import { formatPhone } from '../../utils/phone';
 import { PaymentDueNotice } from '../ride/PaymentDueNotice';
 import { StopSharingNotice } from '../safety/StopSharingNotice';
 import { ReportButton } from '../support/ReportButton';
@@ -34,6 +34,7 @@ import { CancellationCard } from './rideDetail/CancellationCard';
 import { OperationsSummary } from './rideDetail/OperationsSummary';
 import { RateRideButton } from './rideDetail/RateRideButton';
 import { RefundCards } from './rideDetail/RefundCards';
+import { RegularDriverButton } from './rideDetail/RegularDriverButton';
 import { RideFeeCard } from './rideDetail/RideFeeCard';
 
 export function RideDetailScreen({ navigation, route }) {
@@ -108,43 +109,23 @@ function RideRecord({ ride }) {
         <RoutePreview ride={ride} vehicle={role === 'ops' ? ride.driverPosition : null} />
       )}
       <RideTimeline ride={ride} />
-      {(ride.driver || role === 'ops') && (
+      {(ride.driver || ride.guest || role === 'ops') && (
         <View style={styles.person}>
           <Divider />
           {role !== 'passenger' && <PassengerRow ride={ride} />}
+          {ride.guest && <GuestRow guest={ride.guest} />}
           {role !== 'driver' && ride.driver && <DriverRow ride={ride} role={role} />}
         </View>
       )}
       {role === 'passenger' && ride.status === 'completed' && !ride.rating && (
         <RateRideButton ride={ride} />
       )}
+      {role === 'passenger' && ride.rating && <RegularDriverButton ride={ride} />}
       {ride.status === 'completed' && (
         <FareBreakdown ride={ride} totalBadge={<RidePaymentBadge isMethodShown ride={ride} />} />
       )}
       <RefundCards ride={ride} />
     </>
-  );
-}
-
-function RoutePreview({ ride: { pickup, drop, routePolyline }, vehicle }) {
-  const { t } = useTranslation();
-  const points = decodePolyline(routePolyline);
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('history.detail.map', { pickup: pickup.label, drop: drop.label })}
-      style={styles.map}
-    >
-      <RideMap
-        isInteractive={false}
-        fitTo={vehicle ? [...points, vehicle] : points}
-        vehicle={vehicle ?? undefined}
-        route={points}
-        pickup={{ lat: pickup.lat, lng: pickup.lng }}
-        drop={{ lat: drop.lat, lng: drop.lng }}
-      />
-    </View>
   );
 }
 
@@ -181,7 +162,17 @@ function PassengerRow({ ride: { passenger } }) {
   );
 }
 
+function GuestRow({ guest: { name, phone } }) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={t('guest.rideFor', { name })}
+      subtitle={formatPhone(phone)}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
-  map: { height: sizes.mapPreviewHeight, borderRadius: radii.control, overflow: 'hidden' },
   person: { gap: spacing.sm, marginBottom: -spacing.sm },
 });

@@ -6,11 +6,14 @@ import { RideCode } from '../../components/ride/RideCode';
 import { Notice, Text } from '../../components/ui';
 import { useIsShortScreen } from '../../components/ui/layout/useIsShortScreen';
 import { useAuthorizedImage } from '../../hooks/common/useAuthorizedImage';
+import { useTimeZone } from '../../hooks/common/useConfig';
 import { useRouteProgress } from '../../hooks/ride/useRouteProgress';
 import { useDriverPosition } from '../../stores/rideStore';
 import { spacing } from '../../theme';
 import { formatDuration } from '../../utils/format';
 import { getFirstName } from '../../utils/personName';
+import { buildGuestOptions, getGuestName } from '../../utils/ride/guest';
+import { formatServiceTime } from '../../utils/scheduling/serviceTime';
 import { CancellationTerms } from './ride/CancellationTerms';
 import { RideActions } from './ride/RideActions';
 import { StalePositionNotice } from './ride/StalePositionNotice';
@@ -21,11 +24,13 @@ export function DriverAssignedScreen({ ride }) {
   const photo = useAuthorizedImage(ride.driver.photoUrl);
   const isShortScreen = useIsShortScreen();
   const hasArrived = ride.status === 'arrived';
+  const guestName = getGuestName(ride);
+  const guestOptions = buildGuestOptions(guestName);
 
   // The code is pinned, so that no length of text pushes it out of view.
   const footer = (
     <View style={styles.footer}>
-      <RideCode code={ride.code} />
+      <RideCode code={ride.code} guestName={guestName} />
       <RideActions ride={ride} />
       {!hasArrived && !isShortScreen && <CancellationTerms ride={ride} />}
     </View>
@@ -36,8 +41,9 @@ export function DriverAssignedScreen({ ride }) {
       <View style={styles.heading}>
         <ArrivalTitle ride={ride} />
         <Text color="textSecondary" numberOfLines={isShortScreen ? 1 : 2}>
-          {t('ride.assigned.meetAt', { pickup: ride.pickup.label })}
+          {t('ride.assigned.meetAt', { ...guestOptions, pickup: ride.pickup.label })}
         </Text>
+        {ride.pickupAt && <BookedTime pickupAt={ride.pickupAt} />}
       </View>
       <DriverCard
         driver={ride.driver}
@@ -46,7 +52,11 @@ export function DriverAssignedScreen({ ride }) {
         isCompact={isShortScreen}
       />
       {hasArrived && (
-        <Notice tone="accent" icon="shield-check" message={t('ride.assigned.checkPlate')} />
+        <Notice
+          tone="accent"
+          icon="shield-check"
+          message={t('ride.assigned.checkPlate', guestOptions)}
+        />
       )}
       {ride.previousRideId && (
         <Notice tone="accent" icon="refresh-cw" message={t('cancellation.newSearch.assigned')} />
@@ -68,6 +78,12 @@ function ArrivalTitle({ ride }) {
         : t('ride.assigned.away', { name, duration: formatDuration(remainingDurationS) })}
     </Text>
   );
+}
+
+function BookedTime({ pickupAt }) {
+  const { t } = useTranslation();
+  const time = formatServiceTime(pickupAt, useTimeZone());
+  return <Notice tone="accent" icon="clock" message={t('ride.assigned.bookedFor', { time })} />;
 }
 
 const styles = StyleSheet.create({

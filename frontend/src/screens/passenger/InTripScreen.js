@@ -9,6 +9,7 @@ import { useRouteProgress } from '../../hooks/ride/useRouteProgress';
 import { useDriverPosition } from '../../stores/rideStore';
 import { spacing } from '../../theme';
 import { ChangeDestinationButton } from './destination/ChangeDestinationButton';
+import { GuestNotice } from './ride/GuestNotice';
 import { RideActions } from './ride/RideActions';
 import { StalePositionNotice } from './ride/StalePositionNotice';
 import { TrackingLayout } from './ride/TrackingLayout';
@@ -19,7 +20,9 @@ export function InTripScreen({ ride }) {
   return (
     <TrackingLayout ride={ride} footer={<RideActions ride={ride} />}>
       <LiveTripProgress ride={ride} />
-      <StalePositionNotice tripId={ride.id} />
+      <GuestNotice ride={ride} />
+      {/* The booker of a guest's ride is not in the vehicle, so that position is never sent. */}
+      <StalePositionNotice tripId={ride.guest ? null : ride.id} />
       <DriverRow driver={ride.driver} />
       <ChangeDestinationButton />
     </TrackingLayout>

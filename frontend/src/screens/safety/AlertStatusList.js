@@ -18,12 +18,18 @@ const BADGES = {
 };
 
 /** The app cannot know whether the emergency call connected, so that row has no badge. */
-export function AlertStatusList({ number, contactName, contactStatus, teamStatus }) {
+export function AlertStatusList({
+  number,
+  contactName,
+  contactStatus,
+  teamStatus,
+  isLocationShown,
+}) {
   const { t } = useTranslation();
   // A row that requires a press comes first: on a small screen the third row is outside the
   // viewport.
   const isLocationBlocked = ['denied', 'servicesOff'].includes(useSosTrackingStatus());
-  const locationRow = (
+  const locationRow = isLocationShown && (
     <>
       <LocationStatusRow />
       <Divider />

@@ -6,6 +6,7 @@ import { useRepeatingAlert } from '../../hooks/common/useRepeatingAlert';
 import { useCountdown } from '../../hooks/common/useServerClock';
 import { dismissSafetyCheck } from '../../stores/safetyCheckStore';
 import { spacing } from '../../theme';
+import { buildGuestOptions } from '../../utils/ride/guest';
 import { SafetySheet } from './SafetySheet';
 
 const ALERT_INTERVAL_MS = 5000;
@@ -18,6 +19,7 @@ const ALERT_INTERVAL_MS = 5000;
  */
 export function CheckSheet({ check, title, errorMessage, actions, children }) {
   const { t } = useTranslation();
+  const guestOptions = buildGuestOptions(check.guestName);
   const remainingSeconds = useCountdown(check.expiresAt);
   const totalSeconds = (Date.parse(check.expiresAt) - Date.parse(check.createdAt)) / 1000;
   useRepeatingAlert({ intervalMs: ALERT_INTERVAL_MS });
@@ -34,7 +36,7 @@ export function CheckSheet({ check, title, errorMessage, actions, children }) {
       {children}
       <View style={styles.reason}>
         <Text color="textSecondary" style={styles.reasonText}>
-          {t(`safety.check.reason.${check.trigger}`)}
+          {t(`safety.check.reason.${check.trigger}`, guestOptions)}
         </Text>
         {remainingSeconds > 0 && (
           <CountdownRing remainingSeconds={remainingSeconds} totalSeconds={totalSeconds} />
@@ -43,7 +45,10 @@ export function CheckSheet({ check, title, errorMessage, actions, children }) {
       <Card isMuted>
         <Notice
           icon="shield-check"
-          message={t(remainingSeconds > 0 ? 'safety.check.consequence' : 'safety.check.expired')}
+          message={t(
+            remainingSeconds > 0 ? 'safety.check.consequence' : 'safety.check.expired',
+            guestOptions,
+          )}
         />
       </Card>
     </SafetySheet>

@@ -5,12 +5,14 @@ import { Plate } from '../../components/ride/Plate';
 import { Button } from '../../components/ui';
 import { useInVehicleAnswer } from '../../hooks/safety/useSafetyCheck';
 import { spacing } from '../../theme';
+import { buildGuestOptions } from '../../utils/ride/guest';
 import { CheckSheet } from './CheckSheet';
 import { NeedHelpButton } from './NeedHelpButton';
 
 /** Asks whether the passenger is in the vehicle that left the pickup without the ride code. */
 export function InVehicleCheckSheet({ check }) {
   const { t } = useTranslation();
+  const guestOptions = buildGuestOptions(check.guestName);
   const { pendingAnswer, errorMessage, sendAnswer } = useInVehicleAnswer(check);
 
   function renderAnswer(label, isInVehicle) {
@@ -29,17 +31,17 @@ export function InVehicleCheckSheet({ check }) {
   const actions = (
     <>
       <View style={styles.row}>
-        {renderAnswer(t('safety.check.vehicle.yes'), true)}
-        {renderAnswer(t('safety.check.vehicle.no'), false)}
+        {renderAnswer(t('safety.check.vehicle.yes', guestOptions), true)}
+        {renderAnswer(t('safety.check.vehicle.no', guestOptions), false)}
       </View>
-      <NeedHelpButton rideId={check.rideId} />
+      <NeedHelpButton rideId={check.rideId} guestName={check.guestName} />
     </>
   );
 
   return (
     <CheckSheet
       check={check}
-      title={t('safety.check.vehicle.title')}
+      title={t('safety.check.vehicle.title', guestOptions)}
       errorMessage={errorMessage}
       actions={actions}
     >

@@ -11,12 +11,14 @@ import { useActiveSos } from '../../hooks/safety/useActiveSos';
 import { useEmergencyCall } from '../../hooks/safety/useEmergencyCall';
 import { closeSosScreen, markSafe } from '../../stores/sosStore';
 import { colors, spacing } from '../../theme';
+import { buildGuestOptions } from '../../utils/ride/guest';
 import { AlertStatusList } from './AlertStatusList';
 import { OperatorCard } from './OperatorCard';
 import { SosHeader } from './SosHeader';
 
 export function SosScreen({ alert }) {
   const { t } = useTranslation();
+  const guestOptions = buildGuestOptions(alert.guestName);
   const paddingBottom = useBottomPadding();
   const { isOverflowing, scrollViewProps } = useScrollOverflow();
   const { number, openDialler } = useEmergencyCall();
@@ -36,12 +38,18 @@ export function SosScreen({ alert }) {
         onBack={closeSosScreen}
       />
       <ScrollView contentContainerStyle={styles.content} {...scrollViewProps}>
-        <OperatorCard place={sos.place} location={sos.location} vehicle={sos.vehicle} />
+        <OperatorCard
+          place={sos.place}
+          location={sos.location}
+          vehicle={sos.vehicle}
+          guestName={alert.guestName}
+        />
         <AlertStatusList
           number={number}
           contactName={alert.contact?.name}
           contactStatus={sos.contactStatus}
           teamStatus={sos.teamStatus}
+          isLocationShown={!alert.guestName}
         />
       </ScrollView>
       <PinnedFooter isContentOverflowing={isOverflowing}>
@@ -63,7 +71,7 @@ export function SosScreen({ alert }) {
           )}
           <Button
             variant="secondary"
-            label={t('safety.safe.open')}
+            label={t('safety.safe.open', guestOptions)}
             onPress={() => setIsConfirmingSafe(true)}
             style={styles.action}
           />
@@ -71,9 +79,9 @@ export function SosScreen({ alert }) {
       </PinnedFooter>
       <ConfirmSheet
         isVisible={isConfirmingSafe}
-        title={t('safety.safe.title')}
-        message={t('safety.safe.message')}
-        confirmLabel={t('safety.safe.confirm')}
+        title={t('safety.safe.title', guestOptions)}
+        message={t('safety.safe.message', guestOptions)}
+        confirmLabel={t('safety.safe.confirm', guestOptions)}
         cancelLabel={t('safety.safe.keepActive')}
         onConfirm={() => markSafe(alert)}
         onCancel={() => setIsConfirmingSafe(false)}

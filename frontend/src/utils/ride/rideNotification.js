@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import { formatPlate } from '../format';
 import { getFirstName } from '../personName';
 import { getCancellationExplanation } from './cancellationText';
+import { buildGuestOptions, getGuestName } from './guest';
 
 const PASSENGER_ANNOUNCEMENT_KEYS = {
   requested: 'ride.searching.title',
@@ -17,8 +18,14 @@ function translateNotification(key, values) {
   };
 }
 
-function buildDriverNotification(key, { name, vehicleModel, plate }) {
-  const values = { name: getFirstName(name), vehicle: vehicleModel, plate: formatPlate(plate) };
+function buildDriverNotification(key, ride) {
+  const { name, vehicleModel, plate } = ride.driver;
+  const values = {
+    ...buildGuestOptions(getGuestName(ride)),
+    name: getFirstName(name),
+    vehicle: vehicleModel,
+    plate: formatPlate(plate),
+  };
   return translateNotification(key, values);
 }
 
@@ -48,9 +55,9 @@ export function buildRideNotification(ride, role) {
       return ride.previousRideId ? translateNotification('newSearch') : null;
     case 'matched':
     case 'arriving':
-      return buildDriverNotification('matched', ride.driver);
+      return buildDriverNotification('matched', ride);
     case 'arrived':
-      return buildDriverNotification('arrived', ride.driver);
+      return buildDriverNotification('arrived', ride);
     default:
       return null;
   }
@@ -68,5 +75,5 @@ export function buildRideAnnouncement(ride, role) {
     return `${notification.title}. ${notification.body}`;
   }
   const key = PASSENGER_ANNOUNCEMENT_KEYS[ride.status];
-  return role === 'passenger' && key ? t(key) : null;
+  return role === 'passenger' && key ? t(key, buildGuestOptions(getGuestName(ride))) : null;
 }

@@ -11,6 +11,19 @@ export function isActiveSos({ priority, status }) {
   return priority === PRIORITY.sos && status !== 'resolved';
 }
 
+/** Returns the first person to call: the guest of a passenger's incident, or else the reporter. */
+export function getPersonAtRisk({ reporter, guest }) {
+  return guest && reporter.role === 'passenger' ? { ...guest, role: 'guest' } : reporter;
+}
+
+/** Returns the i18next context that names who raised a guest's incident; otherwise undefined. */
+export function getRaiserContext(incident) {
+  if (getPersonAtRisk(incident).role !== 'guest') {
+    return undefined;
+  }
+  return incident.isRaisedByGuest ? 'guest' : 'booker';
+}
+
 /** Whether the alarm sounds for the incident. */
 export function isUnacknowledgedUrgent({ priority, status }) {
   return priority !== PRIORITY.low && status === 'open';

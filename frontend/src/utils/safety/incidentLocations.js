@@ -4,6 +4,7 @@ import { formatDateAndTime } from '../chat/messageTime';
 import { formatElapsedTime } from '../elapsedTime';
 import { formatPlate, preventWrapping } from '../format';
 import { formatPhone } from '../phone';
+import { getPersonAtRisk } from './incident';
 
 /**
  * A person or a vehicle that an incident tracks.
@@ -34,11 +35,12 @@ export function formatIncidentPlace({ placeLabel, reporterLocation }) {
   return `${t(`incidents.map.person.${reporterLocation.source}`)}: ${reporterLocation.label}`;
 }
 
-function buildPersonLocation({ reporter, reporterLocation }) {
+function buildPersonLocation(incident) {
+  const { reporterLocation } = incident;
   const source = reporterLocation?.source;
   return {
     id: 'person',
-    title: reporter.name,
+    title: getPersonAtRisk(incident).name,
     mapLabel: source && t(`incidents.map.person.${source}`),
     point: reporterLocation,
     placeLabel: reporterLocation?.label,
@@ -107,12 +109,13 @@ function formatSharedLocation({ title, point, placeLabel, source }) {
 
 /** The message for the police. Its times are absolute, because it is read later. */
 export function buildLocationShareText(incident) {
-  const { incidentType, raisedAt, reporter } = incident;
+  const { incidentType, raisedAt } = incident;
+  const { name, phone } = getPersonAtRisk(incident);
   const heading = t('incidents.location.shareHeading', {
     cause: t(`incidents.type.${incidentType}`),
     time: formatDateAndTime(raisedAt),
-    name: reporter.name,
-    phone: formatPhone(reporter.phone),
+    name,
+    phone: formatPhone(phone),
   });
   return [heading, ...listIncidentLocations(incident).map(formatSharedLocation)].join('\n\n');
 }

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import { Platform } from 'react-native';
 
 import { formatPlate, formatTime } from '../format';
+import { buildGuestOptions } from '../ride/guest';
 
 /** @typedef {{plate: string, model: string, driverName: string, rideType: string}} SosVehicle */
 /** @typedef {{name: string, phone: ?string}} SosContact `phone` is null if it cannot receive SMS. */
@@ -53,6 +54,7 @@ function convertToAlert(sos, user) {
   return {
     userId: user.id,
     rideId: sos.rideId,
+    guestName: sos.guestName,
     // A state that an earlier release has cached has no `raisedAt`.
     raisedAt: sos.raisedAt ?? sos.createdAt,
     position: null,
@@ -68,12 +70,14 @@ export function formatCoordinates({ lat, lng }) {
 }
 
 /** Returns the URL of a prepared SMS. Without a contact's phone, the user chooses the recipient. */
-export function buildSosSmsUrl({ alert: { rideId, contact }, vehicle, location }) {
+export function buildSosSmsUrl({ alert: { rideId, contact, guestName }, vehicle, location }) {
+  const guestOptions = buildGuestOptions(guestName);
   const sentences = [
-    t(rideId ? 'safety.sms.help' : 'safety.sms.helpWithoutRide'),
+    t(rideId ? 'safety.sms.help' : 'safety.sms.helpWithoutRide', guestOptions),
     vehicle && t('safety.sms.vehicle', { plate: formatPlate(vehicle.plate), model: vehicle.model }),
     location &&
       t(`safety.sms.location.${location.source}`, {
+        ...guestOptions,
         coordinates: formatCoordinates(location),
         time: location.at && formatTime(location.at),
       }),

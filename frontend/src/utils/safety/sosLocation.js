@@ -22,7 +22,7 @@ function getPressPosition({ position, positionAt, raisedAt }) {
 }
 
 /**
- * Returns the best known location of the person who raised `alert`, or null.
+ * Returns the best known location of the person whom `alert` concerns, or null.
  *
  * @param {object} sources
  * @param {import('../../stores/sosStore').SosAlert} sources.alert
@@ -33,7 +33,7 @@ function getPressPosition({ position, positionAt, raisedAt }) {
  * @returns {SosLocation | null}
  */
 export function getSosLocation({ alert, fix, ride, vehiclePosition, now }) {
-  const phonePosition = fix ?? getPressPosition(alert);
+  const phonePosition = alert.guestName ? null : (fix ?? getPressPosition(alert));
   const tripPosition = ride?.status === 'in_trip' ? vehiclePosition : null;
 
   if (isCurrent(phonePosition, now)) {

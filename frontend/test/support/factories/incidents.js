@@ -80,6 +80,8 @@ export function buildIncident(overrides) {
     contactAlertStatus: 'sent',
     markedSafeAt: null,
     reporter: REPORTER,
+    guest: null,
+    isRaisedByGuest: false,
     otherParty: OTHER_PARTY,
     plate: 'KA03MX4821',
     owner: null,

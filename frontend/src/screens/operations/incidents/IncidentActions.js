@@ -7,6 +7,7 @@ import { useDialler } from '../../../hooks/common/useExternalApps';
 import { useIncidentOwnership } from '../../../hooks/operations/useIncidents';
 import { useUser } from '../../../stores/sessionStore';
 import { spacing } from '../../../theme';
+import { getPersonAtRisk } from '../../../utils/safety/incident';
 import { ResolutionSheet } from './ResolutionSheet';
 
 export function IncidentActions({ incident }) {
@@ -14,7 +15,7 @@ export function IncidentActions({ incident }) {
   const user = useUser();
   const ownership = useIncidentOwnership(incident.id);
   const openDialler = useDialler();
-  const { reporter } = incident;
+  const person = getPersonAtRisk(incident);
   const isOwner = incident.owner?.id === user?.id;
 
   return (
@@ -28,8 +29,8 @@ export function IncidentActions({ incident }) {
       {isOwner ? (
         <Button
           icon="phone"
-          label={t(`incidents.call.${reporter.role}`)}
-          onPress={() => openDialler(reporter.phone)}
+          label={t(`incidents.call.${person.role}`)}
+          onPress={() => openDialler(person.phone)}
           style={styles.mainAction}
         />
       ) : (

@@ -6,7 +6,7 @@ import { Card, ListRow } from '../../../components/ui';
 import { useDialler } from '../../../hooks/common/useExternalApps';
 import { spacing } from '../../../theme';
 import { formatTimeOrDate } from '../../../utils/chat/messageTime';
-import { isActiveSos } from '../../../utils/safety/incident';
+import { getPersonAtRisk, isActiveSos } from '../../../utils/safety/incident';
 import { formatIncidentPlace } from '../../../utils/safety/incidentLocations';
 import { CardButton } from '../RecordCard';
 import { IncidentFrame } from './IncidentFrame';
@@ -32,7 +32,8 @@ export function IncidentCard({ incident, isFirst }) {
 function UnresolvedCard({ incident, isFirst, onOpen }) {
   const { t } = useTranslation();
   const openDialler = useDialler();
-  const { reporter, otherParty, contactAlertStatus } = incident;
+  const { otherParty, contactAlertStatus } = incident;
+  const person = getPersonAtRisk(incident);
   const isSos = isActiveSos(incident);
   const otherPartyLabel = otherParty
     ? t(`incidents.otherParty.${otherParty.role}`, { name: otherParty.name })
@@ -45,13 +46,13 @@ function UnresolvedCard({ incident, isFirst, onOpen }) {
       caption={`${formatIncidentPlace(incident)} · ${otherPartyLabel}`}
     >
       <IncidentProgress incident={incident} />
-      {contactAlertStatus === 'failed' && <ContactAlertNotice status={contactAlertStatus} />}
+      {contactAlertStatus === 'failed' && <ContactAlertNotice incident={incident} />}
       <View style={styles.actions}>
         <CardButton
           icon="phone"
           variant={isSos ? 'primary' : 'secondary'}
-          label={t(`incidents.call.${reporter.role}`)}
-          onPress={() => openDialler(reporter.phone)}
+          label={t(`incidents.call.${person.role}`)}
+          onPress={() => openDialler(person.phone)}
         />
         <CardButton label={t('incidents.open')} onPress={onOpen} />
       </View>
@@ -59,15 +60,16 @@ function UnresolvedCard({ incident, isFirst, onOpen }) {
   );
 }
 
-function ResolvedCard({ incident: { reporter, incidentType, resolvedAt }, onOpen }) {
+function ResolvedCard({ incident, onOpen }) {
   const { t } = useTranslation();
+  const { incidentType, resolvedAt } = incident;
   const resolution = t('incidents.resolvedAt', { time: formatTimeOrDate(resolvedAt) });
 
   return (
     <Card style={styles.resolvedCard}>
       <ListRow
         icon="check"
-        title={reporter.name}
+        title={getPersonAtRisk(incident).name}
         subtitle={`${t(`incidents.type.${incidentType}`)}\n${resolution}`}
         onPress={onOpen}
       />

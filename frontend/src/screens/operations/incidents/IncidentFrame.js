@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Plate } from '../../../components/ride/Plate';
 import { Card, Text } from '../../../components/ui';
 import { colors, sizes, spacing } from '../../../theme';
-import { isActiveSos } from '../../../utils/safety/incident';
+import { getPersonAtRisk, isActiveSos } from '../../../utils/safety/incident';
 import { IncidentHeader } from './IncidentHeader';
 
 /** The card that the list and the detail screen share. `map` is optional. */
@@ -20,12 +20,13 @@ export function IncidentFrame({ incident, map, caption, children }) {
   );
 }
 
-export function IncidentTitle({ incident: { reporter, plate }, caption }) {
+export function IncidentTitle({ incident, caption }) {
+  const { plate } = incident;
   return (
     <>
       <View style={styles.titleRow}>
         <Text variant="heading" style={styles.name}>
-          {reporter.name}
+          {getPersonAtRisk(incident).name}
         </Text>
         {plate && <Plate isCompact plate={plate} />}
       </View>

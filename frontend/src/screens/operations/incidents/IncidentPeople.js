@@ -7,22 +7,38 @@ import { useDialler } from '../../../hooks/common/useExternalApps';
 import { spacing } from '../../../theme';
 import { getFirstName } from '../../../utils/personName';
 import { formatPhone } from '../../../utils/phone';
+import { getPersonAtRisk } from '../../../utils/safety/incident';
 import { IncidentSection } from './IncidentSection';
 
-/** In calling order: the reporter, the emergency contact, the other party, the current driver. */
-export function IncidentPeople({ incident: { reporter, otherParty, currentVehicle } }) {
+/**
+ * In calling order: the person at risk, a guest's booker, the emergency contact, the other party,
+ * the current driver.
+ */
+export function IncidentPeople({ incident }) {
   const { t } = useTranslation();
+  const { reporter, guest, otherParty, currentVehicle } = incident;
+  const isGuestAtRisk = getPersonAtRisk(incident).role === 'guest';
   const navigation = useNavigation();
   const openAccount = ({ id }) => navigation.navigate('Account', { userId: id });
-  const contactLabel = t('incidents.detail.emergencyContact');
+  const contactLabel = t(
+    isGuestAtRisk ? 'incidents.detail.bookerContact' : 'incidents.detail.emergencyContact',
+  );
+  const describeFirstCall = (roleLabel) => `${roleLabel} · ${t('incidents.detail.callFirst')}`;
+  const describeRole = ({ role }) =>
+    t(guest && role === 'passenger' ? 'incidents.detail.booker' : `operations.role.${role}`);
 
   return (
     <IncidentSection title={t('incidents.detail.people')}>
       <View>
+        {isGuestAtRisk && (
+          <CallRow {...guest} description={describeFirstCall(t('incidents.detail.guest'))} />
+        )}
         <CallRow
           name={reporter.name}
           phone={reporter.phone}
-          description={`${t(`operations.role.${reporter.role}`)} · ${t('incidents.detail.callFirst')}`}
+          description={
+            isGuestAtRisk ? describeRole(reporter) : describeFirstCall(describeRole(reporter))
+          }
           onPress={() => openAccount(reporter)}
         />
         {reporter.emergencyContactPhone && (
@@ -32,11 +48,14 @@ export function IncidentPeople({ incident: { reporter, otherParty, currentVehicl
             description={contactLabel}
           />
         )}
+        {guest && !isGuestAtRisk && (
+          <CallRow {...guest} description={t('incidents.detail.guest')} />
+        )}
         {otherParty && (
           <CallRow
             name={otherParty.name}
             phone={otherParty.phone}
-            description={t(`operations.role.${otherParty.role}`)}
+            description={describeRole(otherParty)}
             onPress={() => openAccount(otherParty)}
           />
         )}

@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/ui';
 import { useUser } from '../../../stores/sessionStore';
 import { formatTime } from '../../../utils/format';
-import { formatDeliveryDelay, isAlertedAgain } from '../../../utils/safety/incident';
+import {
+  formatDeliveryDelay,
+  getRaiserContext,
+  isAlertedAgain,
+} from '../../../utils/safety/incident';
 
 /** The status of an unresolved incident since its latest alarm. */
 export function IncidentProgress({ incident }) {
@@ -27,7 +31,10 @@ export function IncidentProgress({ incident }) {
         <Notice
           tone="success"
           icon="check-circle"
-          message={t('incidents.markedSafe', { time: formatTime(markedSafeAt) })}
+          message={t('incidents.markedSafe', {
+            context: getRaiserContext(incident),
+            time: formatTime(markedSafeAt),
+          })}
         />
       )}
       {owner && <Notice tone="accent" icon="user" message={t(ownerKey, { name: owner.name })} />}
@@ -35,13 +42,14 @@ export function IncidentProgress({ incident }) {
   );
 }
 
-export function ContactAlertNotice({ status }) {
+export function ContactAlertNotice({ incident }) {
   const { t } = useTranslation();
+  const status = incident.contactAlertStatus;
   return (
     <Notice
       tone={status === 'failed' ? 'danger' : 'neutral'}
       icon="message-square"
-      message={t(`incidents.contactAlert.${status}`)}
+      message={t(`incidents.contactAlert.${status}`, { context: getRaiserContext(incident) })}
     />
   );
 }

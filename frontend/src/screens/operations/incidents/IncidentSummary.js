@@ -27,7 +27,7 @@ export function IncidentSummary({ incident }) {
       ) : (
         <IncidentProgress incident={incident} />
       )}
-      {incidentType === 'sos' && <ContactAlertNotice status={incident.contactAlertStatus} />}
+      {incidentType === 'sos' && <ContactAlertNotice incident={incident} />}
     </IncidentFrame>
   );
 }

@@ -5,6 +5,7 @@ import { Timeline } from '../../../components/ride/Timeline';
 import { Button, ConfirmSheet, ModalSheet, Notice } from '../../../components/ui';
 import { useIncidentResolution } from '../../../hooks/operations/useIncidents';
 import { getErrorMessage } from '../../../utils/errorMessage';
+import { getPersonAtRisk } from '../../../utils/safety/incident';
 import { buildEventEntry } from '../../../utils/safety/incidentEvents';
 
 export function ResolutionSheet({ incident, onClose }) {
@@ -23,7 +24,7 @@ export function ResolutionSheet({ incident, onClose }) {
       title={t('incidents.resolution.title')}
       message={t('incidents.resolution.message', {
         context: incident.incidentType,
-        name: incident.reporter.name,
+        name: getPersonAtRisk(incident).name,
         otherName: incident.otherParty?.name,
       })}
       errorMessage={getErrorMessage(resolution.error)}

@@ -7,7 +7,7 @@ export function TrackingLayout({ ride, footer, children }) {
   return (
     <RideMapScreen ride={ride} MapComponent={TrackingMap} footer={footer}>
       {children}
-      <LowBatteryOffer rideId={ride.id} />
+      {!ride.guest && <LowBatteryOffer rideId={ride.id} />}
     </RideMapScreen>
   );
 }

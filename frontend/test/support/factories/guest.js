@@ -1,0 +1,1 @@
+export const GUEST = { name: 'Kamala Rao', phone: '+919845012345' };
