@@ -19,12 +19,14 @@ import { SAFETY_STATES } from './states/safety';
 import { SCHEDULING_STATES } from './states/scheduling';
 import { SHARED_TRIP_STATES } from './states/sharedTrip';
 import { SUPPORT_STATES } from './states/support';
+import { UPCOMING_STATES } from './states/upcoming';
 
 // Each value is a function, so that its deadlines are relative to the time of display.
 const STATES = {
   ...ACCOUNT_STATES,
   ...PASSENGER_STATES,
   ...SCHEDULING_STATES,
+  ...UPCOMING_STATES,
   ...RIDE_STATES,
   ...GUEST_STATES,
   ...SUPPORT_STATES,

@@ -11,7 +11,7 @@ import { useFormValidation } from '../common/useFormValidation';
 export function useGuestForm({ onDone }) {
   const { t } = useTranslation();
   const user = useUser();
-  const { guest, setGuest } = useBookingStore();
+  const { guest, setGuest, pickup, pickupChosenAt } = useBookingStore();
   const [edits, setEdits] = useState({});
 
   const nameText = edits.nameText ?? guest?.name ?? '';
@@ -58,5 +58,6 @@ export function useGuestForm({ onDone }) {
     setPhoneText: (text) => applyEdit({ phoneText: text }),
     phoneError: validation.getFieldError('phone'),
     submitGuest,
+    isPickupAtPhone: pickup !== null && pickupChosenAt === null,
   };
 }

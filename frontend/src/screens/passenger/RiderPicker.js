@@ -112,6 +112,9 @@ function GuestFields({ form }) {
         error={form.phoneError}
         inputMode="tel"
       />
+      {form.isPickupAtPhone && (
+        <Notice tone="accent" icon="map-pin" message={t('guest.picker.ownPickup')} />
+      )}
     </>
   );
 }

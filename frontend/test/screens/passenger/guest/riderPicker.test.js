@@ -63,6 +63,12 @@ describe('RiderPicker', () => {
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
+  it('warns that the pickup follows the booker’s phone', async () => {
+    await openGuestForm();
+
+    expect(screen.getByText(/^The pickup is where you are/)).toBeOnTheScreen();
+  });
+
   it('sends no guest after Me is selected', async () => {
     const server = await openGuestForm();
     await submitGuest();
