@@ -17,7 +17,9 @@ import { PinPickerScreen } from '../screens/passenger/PinPickerScreen';
 import { PlaceSearchScreen } from '../screens/passenger/PlaceSearchScreen';
 import { RideCancelledScreen } from '../screens/passenger/RideCancelledScreen';
 import { RideOptionsScreen } from '../screens/passenger/RideOptionsScreen';
+import { RideScheduledScreen } from '../screens/passenger/scheduling/RideScheduledScreen';
 import { SearchingScreen } from '../screens/passenger/SearchingScreen';
+import { UpcomingRideScreen } from '../screens/passenger/upcoming/UpcomingRideScreen';
 import { SavedPlacePinScreen } from '../screens/profile/SavedPlacePinScreen';
 import { SavedPlaceScreen } from '../screens/profile/SavedPlaceScreen';
 import { useCurrentRide } from '../stores/rideStore';
@@ -64,7 +66,9 @@ export function PassengerNavigator() {
           </Stack.Group>
           <Stack.Screen name="SavedPlace" component={SavedPlaceScreen} />
           <Stack.Screen name="RideOptions" component={RideOptionsScreen} />
+          <Stack.Screen name="UpcomingRide" component={UpcomingRideScreen} />
           <Stack.Group screenOptions={{ animation: 'fade' }}>
+            <Stack.Screen name="RideScheduled" component={RideScheduledScreen} />
             <Stack.Screen name="NoDrivers" component={NoDriversScreen} />
             <Stack.Screen name="RideCancelled" component={RideCancelledScreen} />
           </Stack.Group>

@@ -4,6 +4,8 @@ import { hasEnded, useRideStore } from './rideStore';
 
 /** @typedef {import('../services/api/apiTypes').components['schemas']['Place']} Place */
 
+/** @typedef {{pickupAt: string, weekdays: number[] | null}} Schedule */
+
 const CHOSEN_PICKUP_TTL_MS = 15 * 60_000;
 
 const EMPTY_STOPS = {
@@ -19,6 +21,10 @@ const EMPTY_STOPS = {
 
 const EMPTY_DRAFT = {
   ...EMPTY_STOPS,
+  /** @type {Schedule | null} Null for a ride now. */
+  schedule: null,
+  /** @type {{name: string, phone: string} | null} Null when the passenger rides. */
+  guest: null,
   rideType: 'mini',
   choices: { paymentMethod: 'cash', womanTravellerConfirmed: false, hasMaleCompanion: false },
 };
@@ -39,19 +45,33 @@ export const useBookingStore = create((set, get) => {
     setSearchText: (field, searchText) => updateField(field, { searchText }),
     /** Sets a pickup that follows the phone's position from then on. `place` may be null. */
     setCurrentPickup: (place) => updateField('pickup', { place, isChosen: false }),
+    setSchedule: (schedule) => set({ schedule }),
+    setGuest: (guest) => set({ guest }),
     setRideType: (rideType) => set({ rideType }),
     updateChoices: (changes) => set(({ choices }) => ({ choices: { ...choices, ...changes } })),
 
-    /** Clears the stops, except a chosen pickup. */
+    /** Clears the guest and the stops, except a chosen pickup. */
     startBooking() {
       const { pickup, pickupChosenAt } = get();
-      set({ ...EMPTY_STOPS, ...(selectChosenPickup(get()) && { pickup, pickupChosenAt }) });
+      set({
+        ...EMPTY_STOPS,
+        guest: null,
+        ...(selectChosenPickup(get()) && { pickup, pickupChosenAt }),
+      });
     },
 
     discardExpiredPickup() {
       const { pickupChosenAt, setCurrentPickup } = get();
       if (pickupChosenAt !== null && Date.now() - pickupChosenAt >= CHOSEN_PICKUP_TTL_MS) {
         setCurrentPickup(null);
+      }
+    },
+
+    /** `earliestPickupAt` is in epoch milliseconds. */
+    discardScheduleBefore(earliestPickupAt) {
+      const { schedule } = get();
+      if (schedule && Date.parse(schedule.pickupAt) < earliestPickupAt) {
+        set({ schedule: null });
       }
     },
 

@@ -87,7 +87,7 @@ function buildQuoteWith(optionOverrides) {
   return { ...quote, options: quote.options.map((option) => ({ ...option, ...optionOverrides })) };
 }
 
-function buildOptionsState({ quote = buildSampleQuote(), steps = [], replies }) {
+export function buildOptionsState({ quote = buildSampleQuote(), steps = [], replies }) {
   return {
     user,
     replies: { ...UPI_REPLIES, 'GET /me/recent-places': [DROP], 'POST /quotes': quote, ...replies },

@@ -11,12 +11,15 @@ import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 
 /** The terms that the passenger accepts by booking. `maximumFare` excludes `carriedFee`. */
-export function FareTerms({ maximumFare, carriedFee, carriedFeeSince, onOpenFees }) {
+export function FareTerms({ maximumFare, carriedFee, carriedFeeSince, isScheduled, onOpenFees }) {
   const { t } = useTranslation();
   const hasCarriedFee = carriedFee > 0;
   const maximumMessage = t(
     hasCarriedFee ? 'booking.options.maximumFareWithFee' : 'booking.options.maximumFare',
-    { amount: formatRupees(maximumFare + carriedFee) },
+    {
+      amount: formatRupees(maximumFare + carriedFee),
+      context: isScheduled ? 'scheduled' : undefined,
+    },
   );
 
   return (

@@ -13,9 +13,13 @@ import { VehicleImage } from '../ui/VehicleImage';
 
 const TILE_HEIGHT = 108;
 
-/** The ride types of a quote: rows, or on a short screen tiles side by side, so that all are visible. */
+/**
+ * The ride types of a quote: rows, or on a short screen tiles side by side, so that all are visible.
+ * `dropTime`, the formatted arrival of a scheduled ride, replaces the pickup estimates.
+ */
 export function RideOptionList({
   options,
+  dropTime,
   hasMaleCompanion,
   selectedRideType,
   onSelect,
@@ -25,25 +29,31 @@ export function RideOptionList({
   const isShortScreen = useIsShortScreen();
   const RideOption = isShortScreen ? RideOptionTile : RideOptionRow;
 
+  function describeTiming(option) {
+    if (dropTime) {
+      return isShortScreen ? null : t('scheduling.dropAround', { time: dropTime });
+    }
+    const pickupEtaS = getPickupEta(option, hasMaleCompanion);
+    return pickupEtaS === null
+      ? t('booking.options.noDriverNearby')
+      : t('booking.options.pickupEta', { duration: formatDuration(pickupEtaS) });
+  }
+
   function renderOption(option) {
     const { rideType, seats, estimatedFare } = option;
-    const pickupEtaS = getPickupEta(option, hasMaleCompanion);
     const isSelected = rideType === selectedRideType;
     const name = t(`common.rideType.${rideType}`);
     const fare = formatRupees(estimatedFare);
     const seatCount = t('booking.options.seats', { count: seats });
-    const availability =
-      pickupEtaS === null
-        ? t('booking.options.noDriverNearby')
-        : t('booking.options.pickupEta', { duration: formatDuration(pickupEtaS) });
+    const timing = describeTiming(option);
 
     return (
       <RideOption
         key={rideType}
         option={option}
-        texts={{ name, fare, availability }}
+        texts={{ name, fare, timing }}
         role="radio"
-        aria-label={[name, fare, seatCount, availability].join(', ')}
+        aria-label={[name, fare, seatCount, timing].filter(Boolean).join(', ')}
         aria-checked={isSelected}
         isSelected={isSelected}
         disabled={disabled}
@@ -84,7 +94,7 @@ function RideOptionRow({ option, texts, ...cardProps }) {
       <View style={styles.rowTexts}>
         <NameWithSeats name={texts.name} seats={option.seats} variant="heading" />
         <Text variant="bodySmall" color="textSecondary">
-          {texts.availability}
+          {texts.timing}
         </Text>
       </View>
       <Text variant="heading">{texts.fare}</Text>
@@ -94,13 +104,15 @@ function RideOptionRow({ option, texts, ...cardProps }) {
 
 function RideOptionTile({ option, texts, ...cardProps }) {
   return (
-    <Card style={styles.tile} {...cardProps}>
+    <Card style={[styles.tile, texts.timing && styles.tileWithTiming]} {...cardProps}>
       <VehicleImage rideType={option.rideType} width={sizes.vehicleImageSmall} />
       <NameWithSeats name={texts.name} seats={option.seats} variant="bodySmallStrong" />
       <Text variant="heading">{texts.fare}</Text>
-      <Text variant="caption" color="textSecondary" align="center">
-        {texts.availability}
-      </Text>
+      {texts.timing && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {texts.timing}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -132,7 +144,8 @@ const styles = StyleSheet.create({
   },
   rowTexts: { flex: 1 },
   tiles: { flexDirection: 'row', gap: spacing.sm },
-  tile: { flex: 1, minHeight: TILE_HEIGHT, alignItems: 'center', padding: spacing.xs },
+  tile: { flex: 1, alignItems: 'center', padding: spacing.xs },
+  tileWithTiming: { minHeight: TILE_HEIGHT },
   tileSkeleton: { flex: 1, borderRadius: radii.control },
   nameWithSeats: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xxs },
   name: { marginRight: spacing.xs },

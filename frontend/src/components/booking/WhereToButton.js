@@ -6,38 +6,38 @@ import { Touchable } from '../ui/controls/Touchable';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-export function WhereToButton({ onPress }) {
+/** `trailing` is a separate control at the end of the bar. */
+export function WhereToButton({ trailing, onPress }) {
   const { t } = useTranslation();
   return (
-    <Touchable onPress={onPress} style={styles.button}>
-      <Icon name="search" color="textInverse" />
-      <Text variant="heading" color="textInverse" style={styles.label}>
-        {t('booking.home.whereTo')}
-      </Text>
-      <View style={styles.arrow}>
-        <Icon name="arrow-right" />
-      </View>
-    </Touchable>
+    <View style={styles.bar}>
+      <Touchable onPress={onPress} style={styles.button}>
+        <Icon name="search" color="textInverse" />
+        <Text variant="heading" color="textInverse" style={styles.label}>
+          {t('booking.home.whereTo')}
+        </Text>
+      </Touchable>
+      {trailing}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceInverse,
+  },
   button: {
+    flex: 1,
+    minHeight: sizes.touchTarget + 2 * spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.sm,
     paddingLeft: spacing.lg,
-    borderRadius: radii.control,
-    backgroundColor: colors.surfaceInverse,
   },
   label: { flex: 1 },
-  arrow: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.compact,
-    backgroundColor: colors.surface,
-  },
 });

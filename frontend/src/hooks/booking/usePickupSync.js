@@ -29,9 +29,10 @@ function useHasTimedOut(isWaiting) {
  * @param {{isPaused?: boolean, onFill?: () => void}} [options] `onFill`: an empty pickup was set.
  */
 export function usePickupSync({ isPaused = false, onFill } = {}) {
-  const { pickup, pickupChosenAt, setCurrentPickup } = useBookingStore();
-  const isChosen = pickupChosenAt !== null;
-  const isSyncing = useIsFocused() && !isChosen && !isPaused;
+  const { pickup, pickupChosenAt, schedule, setCurrentPickup } = useBookingStore();
+  // The phone's position says nothing about a later time, so it only fills an empty pickup.
+  const isFixed = pickupChosenAt !== null || (schedule !== null && pickup !== null);
+  const isSyncing = useIsFocused() && !isFixed && !isPaused;
   const { position, place, failure, isFresh } = useCurrentPlace({
     refetchInterval: isSyncing && POSITION_REFETCH_INTERVAL_MS,
   });
@@ -49,7 +50,7 @@ export function usePickupSync({ isPaused = false, onFill } = {}) {
     }
   }, [isSyncing, place, isAtPosition]);
 
-  const isReady = isChosen || (isFresh && isAtPosition);
+  const isReady = isFixed || (isFresh && isAtPosition);
   const hasTimedOut = useHasTimedOut(!isReady);
   const waitingStatus = failure || hasTimedOut ? 'unavailable' : 'locating';
 

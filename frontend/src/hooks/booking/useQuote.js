@@ -15,10 +15,11 @@ export function useQuote({ queryKey, queryFn, enabled }) {
   };
 }
 
-export function useBookingQuote(pickup, drop) {
+/** Without `pickupAt`, the quote is for a ride now. */
+export function useBookingQuote(pickup, drop, pickupAt) {
   return useQuote({
-    queryKey: quoteKeys.booking(pickup, drop),
-    queryFn: () => createQuote({ pickup, drop }),
+    queryKey: quoteKeys.booking(pickup, drop, pickupAt),
+    queryFn: () => createQuote({ pickup, drop, pickupAt }),
     enabled: Boolean(pickup && drop),
   });
 }

@@ -1,65 +1,28 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { appKeys } from '../../services/api/queryKeys';
 import { isQuoteOutdated } from '../../services/api/quotes';
-import { bookRide } from '../../services/api/rides';
 import { getDevice } from '../../services/device';
-import { requestNotificationPermission } from '../../services/notifications/notifications';
 import { useBookingStore } from '../../stores/bookingStore';
-import { applyRide, isRideActive, refreshRide, useRideStore } from '../../stores/rideStore';
+import { refreshRide } from '../../stores/rideStore';
 import { reopenSafetyCheck } from '../../stores/safetyCheckStore';
 import { getPickupEta } from '../../utils/ride/pickup';
 import { usePaymentMethods } from '../common/useConfig';
 import { useSafetyState } from '../safety/useSafetyState';
+import { useBookingRequest } from './useBookingRequest';
 import { usePickupSync } from './usePickupSync';
 import { useBookingQuote } from './useQuote';
 
-const OUTCOME_RETRY_INTERVAL_MS = 3000;
-
-/** Shows the ride that a booking created, if any. Resolves to whether there is one. */
-async function loadBookedRide() {
-  await refreshRide();
-  const isBooked = isRideActive(useRideStore.getState().ride);
-  if (isBooked) {
-    requestNotificationPermission();
-  }
-  return isBooked;
-}
-
-/** After the mutation `booking` lost its response, polls the current ride until the server answers. */
-function useBookingOutcome(booking) {
-  const isOutcomeUnknown = Boolean(booking.error?.isOutcomeUnknown);
-  const { data: isBooked } = useQuery({
-    queryKey: appKeys.bookingOutcome(booking.submittedAt),
-    queryFn: loadBookedRide,
-    enabled: isOutcomeUnknown,
-    retry: true,
-    retryDelay: OUTCOME_RETRY_INTERVAL_MS,
-    gcTime: 0,
-  });
-  return {
-    isCheckingOutcome: isOutcomeUnknown && isBooked === undefined,
-    isNotBooked: isOutcomeUnknown && isBooked === false,
-  };
-}
-
 /**
  * Quotes the booking draft and books the selected option. A retry sends the same quoteId, for
- * which the server returns the same ride.
+ * which the server returns the same ride. `onScheduled` receives a ride that was booked ahead.
  */
-export function useRideBooking() {
+export function useRideBooking({ onScheduled }) {
   const draft = useBookingStore();
-  const { pickup, drop, rideType, choices } = draft;
+  const { pickup, drop, schedule, guest, rideType, choices } = draft;
   const { haptics } = getDevice();
   const paymentMethods = usePaymentMethods();
-  const { quote, quoteError, refetchQuote } = useBookingQuote(pickup, drop);
+  const { quote, quoteError, refetchQuote } = useBookingQuote(pickup, drop, schedule?.pickupAt);
 
-  const booking = useMutation({
-    mutationFn: bookRide,
-    onSuccess: (ride) => {
-      applyRide(ride);
-      // Requested during the driver search, so that the prompt never delays the booking.
-      requestNotificationPermission();
-    },
+  const { booking, isCheckingOutcome, isNotBooked } = useBookingRequest({
+    onScheduled,
     onError: (error) => {
       // After `unpaid_trips`, the new quote has the amount, until the trips are paid.
       if (isQuoteOutdated(error) || error.code === 'unpaid_trips') {
@@ -74,7 +37,6 @@ export function useRideBooking() {
       }
     },
   });
-  const { isCheckingOutcome, isNotBooked } = useBookingOutcome(booking);
   // The choices stay locked during the check: a ride that already exists would ignore a change.
   const isBooking = booking.isPending || isCheckingOutcome;
   const { pickupStatus } = usePickupSync({ isPaused: isBooking });
@@ -82,8 +44,15 @@ export function useRideBooking() {
   const hasCheck = Boolean(useSafetyState()?.check);
   const isCheckAnswered = booking.error?.code === 'safety_check_unanswered' && !hasCheck;
   const hasUnpaidTrips = booking.error?.code === 'unpaid_trips';
+  const isTimeCorrected =
+    booking.error?.code === 'pickup_time_out_of_range' &&
+    booking.variables.quote.pickupAt !== quote?.pickupAt;
   const isErrorHandled =
-    isQuoteRefreshed || isCheckAnswered || hasUnpaidTrips || booking.error?.isOutcomeUnknown;
+    isTimeCorrected ||
+    isQuoteRefreshed ||
+    isCheckAnswered ||
+    hasUnpaidTrips ||
+    booking.error?.isOutcomeUnknown;
 
   function selectRideType(selectedRideType) {
     haptics.playSelection();
@@ -95,10 +64,22 @@ export function useRideBooking() {
     draft.updateChoices(changes);
   }
 
+  function submitBooking() {
+    const body = {
+      quoteId: quote.id,
+      rideType,
+      ...choices,
+      guest: guest ?? undefined,
+      weekdays: schedule?.weekdays ?? undefined,
+    };
+    booking.mutate({ quote, body });
+  }
+
   return {
     pickup,
     pickupStatus: isBooking ? 'ready' : pickupStatus,
     drop,
+    schedule,
     rideType,
     selectRideType,
     paymentMethods,
@@ -109,7 +90,7 @@ export function useRideBooking() {
     quoteError,
     retryQuote: refetchQuote,
     isQuoteRefreshed,
-    submitBooking: () => booking.mutate({ quoteId: quote.id, rideType, ...choices }),
+    submitBooking,
     isBooking,
     isCheckingOutcome,
     isNotBooked,
@@ -125,13 +106,14 @@ function findAlternativeOption(options, ride) {
 
 /** Prepares another booking of the trip of `ride`, whose search found no driver. */
 export function useRebooking(ride) {
-  const { setPlace, setRideType } = useBookingStore();
+  const { setPlace, setRideType, setGuest } = useBookingStore();
   const { latestQuote, isPending } = useBookingQuote(ride.pickup, ride.drop);
 
   function restoreBooking(rideType) {
     setPlace('pickup', ride.pickup);
     setPlace('drop', ride.drop);
     setRideType(rideType);
+    setGuest(ride.guest);
   }
 
   return {

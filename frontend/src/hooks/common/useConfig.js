@@ -4,6 +4,7 @@ import { appKeys } from '../../services/api/queryKeys';
 
 // A process can live for days, and must still fetch a new minAppVersion.
 const STALE_TIME_MS = 60 * 60_000;
+const DEFAULT_TIME_ZONE = 'Asia/Kolkata';
 
 /** Returns the server's public settings, or undefined until they have loaded. */
 export function useConfig() {
@@ -18,4 +19,9 @@ export function useConfig() {
 /** Cash needs no service, so it is offered even before the server's settings have loaded. */
 export function usePaymentMethods() {
   return useConfig()?.paymentMethods ?? ['cash'];
+}
+
+/** Returns the service's IANA time zone, or the server's default until its settings have loaded. */
+export function useTimeZone() {
+  return useConfig()?.timeZone ?? DEFAULT_TIME_ZONE;
 }

@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FareTerms, FareTermsSkeleton } from '../../components/booking/FareTerms';
 import { PaymentMethodPicker } from '../../components/payment/PaymentMethodPicker';
 import { Button, Checkbox, Notice } from '../../components/ui';
 import { useIsOffline } from '../../stores/connectionStore';
+import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatRupees } from '../../utils/format';
 import { UnpaidTripsFooter } from './payment/UnpaidTripsFooter';
+import { RiderPicker } from './RiderPicker';
+import { BookLaterButton, ScheduleButton, ScheduleRow } from './scheduling/ScheduleButtons';
 
 /**
  * The fare limit and any carried fee are pinned with Book, so they cannot scroll out of view.
@@ -15,29 +18,42 @@ import { UnpaidTripsFooter } from './payment/UnpaidTripsFooter';
  */
 export function BookingFooter({ booking, onOpenFees, onConfirmPickup }) {
   const { t } = useTranslation();
-  const { quote, selectedOption, choices, updateChoices, bookingError } = booking;
+  const { quote, selectedOption, schedule, choices, updateChoices, bookingError } = booking;
 
   if (quote?.unpaidTripsAmount) {
     return <UnpaidTripsFooter amount={quote.unpaidTripsAmount} onOpenFees={onOpenFees} />;
   }
   return (
     <>
+      {schedule && (
+        <ScheduleButton
+          ButtonComponent={ScheduleRow}
+          schedule={schedule}
+          disabled={booking.isBooking}
+        />
+      )}
       {selectedOption ? (
         <FareTerms
           maximumFare={selectedOption.maximumFare}
           carriedFee={quote.carriedFee}
           carriedFeeSince={quote.carriedFeeSince}
+          isScheduled={schedule !== null}
           onOpenFees={onOpenFees}
         />
       ) : (
         <FareTermsSkeleton />
       )}
-      <PaymentMethodPicker
-        methods={booking.paymentMethods}
-        selectedMethod={choices.paymentMethod}
-        onSelect={(paymentMethod) => updateChoices({ paymentMethod })}
-        disabled={booking.isBooking}
-      />
+      <View style={styles.row}>
+        <View style={styles.fill}>
+          <PaymentMethodPicker
+            methods={booking.paymentMethods}
+            selectedMethod={choices.paymentMethod}
+            onSelect={(paymentMethod) => updateChoices({ paymentMethod })}
+            disabled={booking.isBooking}
+          />
+        </View>
+        <RiderPicker disabled={booking.isBooking} />
+      </View>
       <View>
         <Checkbox
           label={t('booking.options.womanTraveller')}
@@ -59,16 +75,23 @@ export function BookingFooter({ booking, onOpenFees, onConfirmPickup }) {
         <Notice tone="accent" icon="refresh-cw" message={t('booking.options.checkingBooking')} />
       )}
       {booking.isNotBooked && <Notice tone="danger" message={t('booking.options.notBooked')} />}
-      {bookingError && <Notice tone="danger" message={getErrorMessage(bookingError)} />}
+      {bookingError && <BookingErrorNotice error={bookingError} />}
       <BookButton booking={booking} onConfirmPickup={onConfirmPickup} />
     </>
   );
 }
 
+function BookingErrorNotice({ error }) {
+  const { t } = useTranslation();
+  const message =
+    error.code === 'limit_reached' ? t('scheduling.limitReached') : getErrorMessage(error);
+  return <Notice tone="danger" message={message} />;
+}
+
 function BookButton({ booking, onConfirmPickup }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const { quote, selectedOption, choices, pickupStatus } = booking;
+  const { quote, selectedOption, schedule, choices, pickupStatus } = booking;
 
   if (pickupStatus === 'locating') {
     return <Button disabled label={t('booking.options.locating')} />;
@@ -82,14 +105,27 @@ function BookButton({ booking, onConfirmPickup }) {
     );
   }
   return (
-    <Button
-      label={t('booking.options.book', { rideType: t(`common.rideType.${booking.rideType}`) })}
-      trailingLabel={
-        selectedOption && formatRupees(selectedOption.estimatedFare + quote.carriedFee)
-      }
-      disabled={isOffline || !selectedOption || !choices.womanTravellerConfirmed}
-      isLoading={booking.isBooking}
-      onPress={booking.submitBooking}
-    />
+    <View style={styles.row}>
+      <Button
+        style={styles.fill}
+        label={t(schedule ? 'scheduling.book' : 'booking.options.book', {
+          rideType: t(`common.rideType.${booking.rideType}`),
+        })}
+        trailingLabel={
+          selectedOption && formatRupees(selectedOption.estimatedFare + quote.carriedFee)
+        }
+        disabled={isOffline || !selectedOption || !choices.womanTravellerConfirmed}
+        isLoading={booking.isBooking}
+        onPress={booking.submitBooking}
+      />
+      {!schedule && (
+        <ScheduleButton ButtonComponent={BookLaterButton} disabled={booking.isBooking} />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
+});

@@ -30,6 +30,8 @@ import { RecentRideSosButton } from '../safety/SosButton';
 import { LocationNotice } from './home/LocationNotice';
 import { OfflineHome } from './home/OfflineHome';
 import { PickupRow } from './home/PickupRow';
+import { PickupTimeChip, ScheduleButton } from './scheduling/ScheduleButtons';
+import { NextRideCard } from './upcoming/NextRideCard';
 
 const GREETING_REFRESH_INTERVAL_MS = 60_000;
 
@@ -41,7 +43,9 @@ export function HomeScreen({ navigation }) {
   const { position, place, isLoading, failure, refreshPosition, enableServices } =
     useCurrentPlace();
   const chosenPickup = useBookingStore(selectChosenPickup);
-  const { startBooking, setCurrentPickup, discardExpiredPickup } = useBookingStore.getState();
+  const { startBooking, setCurrentPickup, discardExpiredPickup, discardScheduleBefore } =
+    useBookingStore.getState();
+  const isScheduling = useBookingStore(({ schedule }) => schedule !== null);
   const pickupPoint = chosenPickup ?? position;
   const pickupEtaS = usePickupEta(pickupPoint);
   const isFocused = useIsFocused();
@@ -57,8 +61,9 @@ export function HomeScreen({ navigation }) {
   useEffect(() => {
     if (isFocused) {
       discardExpiredPickup();
+      discardScheduleBefore(now);
     }
-  }, [isFocused, now, discardExpiredPickup]);
+  }, [isFocused, now, discardExpiredPickup, discardScheduleBefore]);
 
   const pickup = chosenPickup ?? place;
   const isLocationUnknown = failure !== null;
@@ -66,7 +71,7 @@ export function HomeScreen({ navigation }) {
   const pickupMarker = pickupPoint && {
     ...pickupPoint,
     label: t('booking.home.pickupHere'),
-    badge: pickupEtaS === null ? undefined : formatDuration(pickupEtaS),
+    badge: pickupEtaS === null || isScheduling ? undefined : formatDuration(pickupEtaS),
   };
 
   function openBooking(screenName, field) {
@@ -118,11 +123,13 @@ export function HomeScreen({ navigation }) {
           onEnter={() => openBooking('PlaceSearch', 'pickup')}
         />
         <WhereToButton
+          trailing={<ScheduleButton ButtonComponent={PickupTimeChip} />}
           onPress={() =>
             openBooking('PlaceSearch', isLocationUnknown && !pickup ? 'pickup' : 'drop')
           }
         />
       </View>
+      <NextRideCard />
       {dueUpiRide && <PaymentDueNotice ride={dueUpiRide} />}
       {isLocationUnknown && (
         <LocationNotice

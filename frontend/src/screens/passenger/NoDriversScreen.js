@@ -6,11 +6,13 @@ import { RideTypeRow } from '../../components/ride/RideTypeRow';
 import { Button, Card, Illustration, MapScreen, Skeleton, Text } from '../../components/ui';
 import { useIsShortScreen } from '../../components/ui/layout/useIsShortScreen';
 import { useRebooking } from '../../hooks/booking/useRideBooking';
-import { useConfig } from '../../hooks/common/useConfig';
+import { useConfig, useTimeZone } from '../../hooks/common/useConfig';
 import { radii, sizes, spacing } from '../../theme';
 import { formatDuration, formatRupees } from '../../utils/format';
+import { formatServiceTime } from '../../utils/scheduling/serviceTime';
 import { RecentRideSosButton } from '../safety/SosButton';
 import { StopSharingNotice } from '../safety/StopSharingNotice';
+import { ScheduleButton } from './scheduling/ScheduleButtons';
 
 export function NoDriversScreen({ navigation, route }) {
   const { ride } = route.params;
@@ -42,16 +44,26 @@ export function NoDriversScreen({ navigation, route }) {
             label={t('common.retry')}
             onPress={() => openRideOptions(ride.rideType)}
           />
-          <Button
-            isCompact
-            variant="text"
-            label={t('ride.noDrivers.changePickup')}
-            onPress={changePickup}
-          />
+          <View style={styles.actions}>
+            <ScheduleButton
+              isCompact
+              variant="secondary"
+              style={styles.action}
+              label={t('scheduling.bookForLater')}
+              onSaved={() => openRideOptions(ride.rideType)}
+            />
+            <Button
+              isCompact
+              variant="secondary"
+              style={styles.action}
+              label={t('ride.noDrivers.changePickup')}
+              onPress={changePickup}
+            />
+          </View>
         </>
       }
     >
-      <SearchOutcome rideType={ride.rideType} />
+      <SearchOutcome ride={ride} />
       {isLoadingAlternative && <Skeleton height={sizes.rideOption} style={styles.skeleton} />}
       {alternativeOption && (
         <AlternativeOption
@@ -65,9 +77,10 @@ export function NoDriversScreen({ navigation, route }) {
   );
 }
 
-function SearchOutcome({ rideType }) {
+function SearchOutcome({ ride: { rideType, pickupAt } }) {
   const { t } = useTranslation();
   const config = useConfig();
+  const timeZone = useTimeZone();
   const isShortScreen = useIsShortScreen();
 
   return (
@@ -80,7 +93,12 @@ function SearchOutcome({ rideType }) {
         {t('ride.noDrivers.title')}
       </Text>
       <View>
-        {config && (
+        {pickupAt && (
+          <Text color="textSecondary" align="center">
+            {t('scheduling.noDriverFound', { time: formatServiceTime(pickupAt, timeZone) })}
+          </Text>
+        )}
+        {config && !pickupAt && (
           <Text color="textSecondary" align="center">
             {t('ride.noDrivers.message', {
               rideType: t(`common.rideType.${rideType}`),
@@ -123,6 +141,8 @@ function AlternativeOption({ option, carriedFee, onPress }) {
 
 const styles = StyleSheet.create({
   outcome: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
   skeleton: { borderRadius: radii.control },
   alternative: { minHeight: sizes.rideOption, justifyContent: 'center', padding: spacing.md },
 });

@@ -13,6 +13,7 @@ import { useRecentPlaces, useSavedPlaces } from '../../hooks/profile/useSavedPla
 import { useBookingStore } from '../../stores/bookingStore';
 import { spacing } from '../../theme';
 import { getSavedPlaceName, PLACE_KIND_ICONS } from '../../utils/place';
+import { RiderPicker } from './RiderPicker';
 
 /** The route parameter `field` ('pickup' or 'drop') is the stop that is being chosen. */
 export function PlaceSearchScreen({ navigation, route }) {
@@ -35,7 +36,12 @@ export function PlaceSearchScreen({ navigation, route }) {
   const selectPlace = (place) => selectStop(field, place);
 
   return (
-    <Screen title={t('booking.search.title')} onBack={navigation.goBack} isScrollable={false}>
+    <Screen
+      title={t('booking.search.title')}
+      onBack={navigation.goBack}
+      headerRight={<RiderPicker />}
+      isScrollable={false}
+    >
       <StopFields
         places={{ pickup, drop }}
         searchTexts={searchTexts}

@@ -9,16 +9,24 @@ import { Button, ErrorState, MapScreen, Text } from '../../components/ui';
 import { BannerContext } from '../../components/ui/layout/BannerContext';
 import { useIsShortScreen } from '../../components/ui/layout/useIsShortScreen';
 import { useRideBooking } from '../../hooks/booking/useRideBooking';
+import { useTimeZone } from '../../hooks/common/useConfig';
 import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatRouteSummary } from '../../utils/format';
 import { decodePolyline } from '../../utils/geo';
+import { formatServiceTime } from '../../utils/scheduling/serviceTime';
 import { OfflinePill } from '../app/OfflinePill';
 import { BookingFooter } from './BookingFooter';
+import { ScheduleButton } from './scheduling/ScheduleButtons';
 
 /** On a short screen, one header row replaces the title, the map's labels and the offline banner. */
 export function RideOptionsScreen({ navigation }) {
-  const booking = useRideBooking();
+  const booking = useRideBooking({
+    onScheduled: (scheduledRide) =>
+      navigation.reset({
+        routes: [{ name: 'Tabs' }, { name: 'RideScheduled', params: { scheduledRide } }],
+      }),
+  });
   const { pickup, drop, quote } = booking;
   const route = useMemo(() => decodePolyline(quote?.polyline), [quote]);
   const isShortScreen = useIsShortScreen();
@@ -76,7 +84,20 @@ function TitleRow({ quote }) {
 function QuoteOptions({ booking, onAdjustStop }) {
   const { t } = useTranslation();
   const { quote, quoteError } = booking;
+  const timeZone = useTimeZone();
 
+  if (quoteError?.code === 'pickup_time_out_of_range') {
+    return (
+      <>
+        <ErrorState
+          isCompact
+          title={t('scheduling.timeUnavailable')}
+          message={getErrorMessage(quoteError)}
+        />
+        <ScheduleButton label={t('scheduling.changeTime')} />
+      </>
+    );
+  }
   if (quoteError) {
     return (
       <>
@@ -108,9 +129,11 @@ function QuoteOptions({ booking, onAdjustStop }) {
   if (!quote) {
     return <RideOptionSkeleton />;
   }
+  const dropAt = quote.pickupAt && Date.parse(quote.pickupAt) + quote.durationS * 1000;
   return (
     <RideOptionList
       options={quote.options}
+      dropTime={dropAt && formatServiceTime(dropAt, timeZone)}
       hasMaleCompanion={booking.choices.hasMaleCompanion}
       selectedRideType={booking.rideType}
       onSelect={booking.selectRideType}

@@ -2,30 +2,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RideMap } from '../../components/map/RideMap';
-import { RideTypeRow } from '../../components/ride/RideTypeRow';
-import { RouteStops } from '../../components/ride/RouteStops';
-import { Button, Card, Divider, MapScreen, Notice, ProgressBar, Text } from '../../components/ui';
+import { RideSummaryCard } from '../../components/ride/RideSummaryCard';
+import { Button, MapScreen, Notice, ProgressBar, Text } from '../../components/ui';
+import { useTimeZone } from '../../hooks/common/useConfig';
 import { useCountdown } from '../../hooks/common/useServerClock';
 import { useCancelRide } from '../../hooks/ride/useCancellation';
 import { spacing } from '../../theme';
-import { formatCountdown, formatRupees } from '../../utils/format';
+import { formatCountdown } from '../../utils/format';
+import { formatServiceTime } from '../../utils/scheduling/serviceTime';
 import { RecentRideSosButton } from '../safety/SosButton';
 import { StopSharingNotice } from '../safety/StopSharingNotice';
+import { GuestNotice } from './ride/GuestNotice';
 import { NewSearchNotice } from './ride/NewSearchNotice';
 
 export function SearchingScreen({ ride }) {
   const { t } = useTranslation();
   const { cancelRide, isCancelling, errorMessage } = useCancelRide(ride.id);
   const pickupPoint = { lat: ride.pickup.lat, lng: ride.pickup.lng };
-  const rideTypeName = t(`common.rideType.${ride.rideType}`);
-  const paymentMethodName = t(`common.paymentMethod.${ride.paymentMethod}`);
-  const fareNote =
-    ride.carriedFee > 0
-      ? t('ride.searching.estimateWithFee', {
-          fare: formatRupees(ride.estimatedFare),
-          fee: formatRupees(ride.carriedFee),
-        })
-      : t('ride.searching.estimate');
 
   return (
     <MapScreen
@@ -50,25 +43,24 @@ export function SearchingScreen({ ride }) {
     >
       <SearchProgress ride={ride} />
       {ride.previousRideId && <NewSearchNotice previousRideId={ride.previousRideId} />}
-      <Card style={styles.card}>
-        <RideTypeRow
-          rideType={ride.rideType}
-          title={`${rideTypeName} · ${paymentMethodName}`}
-          subtitle={fareNote}
-          fare={ride.estimatedFare + ride.carriedFee}
-        />
-        <Divider />
-        <RouteStops pickup={{ title: ride.pickup.label }} drop={{ title: ride.drop.label }} />
-      </Card>
+      <GuestNotice ride={ride} />
+      <RideSummaryCard ride={ride} />
       {ride.previousRideId && <StopSharingNotice rideId={ride.id} />}
     </MapScreen>
   );
 }
 
-function SearchProgress({ ride: { searchExpiresAt, statusTimes } }) {
+function SearchProgress({ ride: { searchExpiresAt, statusTimes, pickupAt } }) {
+  const timeZone = useTimeZone();
   const { t } = useTranslation();
   const totalS = (Date.parse(searchExpiresAt) - Date.parse(statusTimes.requested)) / 1000;
   const elapsedS = totalS - useCountdown(searchExpiresAt);
+  const message = pickupAt
+    ? t('scheduling.searching', {
+        pickupTime: formatServiceTime(pickupAt, timeZone),
+        deadline: formatServiceTime(searchExpiresAt, timeZone),
+      })
+    : t('ride.searching.message');
 
   return (
     <View style={styles.progress}>
@@ -76,11 +68,13 @@ function SearchProgress({ ride: { searchExpiresAt, statusTimes } }) {
         <Text variant="title" style={styles.title}>
           {t('ride.searching.title')}
         </Text>
-        <Text role="timer" variant="label" color="textSecondary" style={styles.timer}>
-          {formatCountdown(elapsedS)}
-        </Text>
+        {!pickupAt && (
+          <Text role="timer" variant="label" color="textSecondary" style={styles.timer}>
+            {formatCountdown(elapsedS)}
+          </Text>
+        )}
       </View>
-      <Text color="textSecondary">{t('ride.searching.message')}</Text>
+      <Text color="textSecondary">{message}</Text>
       <ProgressBar
         progress={elapsedS / totalS}
         label={t('ride.searching.progress')}
@@ -91,7 +85,6 @@ function SearchProgress({ ride: { searchExpiresAt, statusTimes } }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
   progress: { gap: spacing.xs },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },

@@ -4,8 +4,8 @@ import { requestJson } from './apiClient';
 /** @typedef {import('./apiTypes').components['schemas']} Schemas */
 
 /** @returns {Promise<Schemas['QuoteView']>} */
-export function createQuote({ pickup, drop }) {
-  const data = { pickup: convertToPlaceInput(pickup), drop: convertToPlaceInput(drop) };
+export function createQuote({ pickup, drop, pickupAt }) {
+  const data = { pickup: convertToPlaceInput(pickup), drop: convertToPlaceInput(drop), pickupAt };
   return requestJson({ method: 'post', url: '/quotes', data, isReadOnly: true });
 }
 
