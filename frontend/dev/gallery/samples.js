@@ -49,6 +49,7 @@ function buildSampleDriver() {
 export function buildSampleQuote() {
   return {
     id: 'quote-1',
+    pickupAt: null,
     pickup: PICKUP,
     drop: DROP,
     polyline: ROUTE_POLYLINE,

@@ -49,8 +49,33 @@ export function createApi(request) {
     return newestMessage.text;
   }
 
+  async function cancelScheduledRides(account) {
+    const { items } = await requestJson('GET', '/scheduled-rides', { account });
+    const seriesIds = new Set(items.filter(({ series }) => series).map(({ series }) => series.id));
+    for (const seriesId of seriesIds) {
+      await requestJson('DELETE', `/ride-series/${seriesId}`, { account });
+    }
+    // A dispatched ride is the account's current ride, which cancelCurrentRide() cancels.
+    for (const { id } of items.filter(({ series, status }) => !series && status !== 'dispatched')) {
+      await requestJson('DELETE', `/scheduled-rides/${id}`, { account });
+    }
+  }
+
+  async function cancelCurrentRide(account) {
+    const ride = await requestJson('GET', '/rides/current', { account });
+    if (REMATCHABLE_STATUSES.includes(ride?.status)) {
+      const data = { acceptedFee: ride.lateCancellationFee };
+      await requestJson('POST', `/rides/${ride.id}/cancel`, { account, data });
+    }
+  }
+
+  async function advanceClock(seconds) {
+    await requestJson('POST', '/dev/clock/advance', { data: { seconds } });
+  }
+
   return {
     requestJson,
+    advanceClock,
     waitForSms,
     postPing,
 
@@ -85,18 +110,22 @@ export function createApi(request) {
     postRideAction: (account, ride, action, data = {}) =>
       requestJson('POST', `/rides/${ride.id}/${action}`, { account, data }),
 
-    advanceClock: (seconds) => requestJson('POST', '/dev/clock/advance', { data: { seconds } }),
+    /** @param {number} time Epoch milliseconds, later than the server's time. */
+    async advanceClockTo(time) {
+      await advanceClock(Math.ceil((time - Date.parse(await readServerTime())) / 1000));
+    },
 
     /**
-     * Keeps later tests from being matched with these accounts. A matched ride is cancelled too,
-     * because it starts a new search once its driver has sent no ping for 3 minutes.
+     * Keeps later tests from being matched with these accounts. A scheduled ride is cancelled,
+     * because a later clock advance would dispatch it. A matched ride is cancelled too, because it
+     * starts a new search once its driver has sent no ping for 3 minutes.
      */
     async releaseAccounts() {
       for (const account of accounts) {
-        const ride = await (await sendRequest('GET', '/rides/current', { account })).json();
-        if (account.user.role === 'passenger' && REMATCHABLE_STATUSES.includes(ride?.status)) {
-          const data = { acceptedFee: ride.lateCancellationFee };
-          await requestJson('POST', `/rides/${ride.id}/cancel`, { account, data });
+        const isSignedIn = (await sendRequest('GET', '/me', { account })).ok();
+        if (isSignedIn && account.user.role === 'passenger') {
+          await cancelScheduledRides(account);
+          await cancelCurrentRide(account);
         }
         await sendRequest('POST', '/auth/sign-out', { account });
       }

@@ -1,7 +1,13 @@
 import { hashKey } from '@tanstack/react-query';
 
 import { queryClient } from '../services/api/queryClient';
-import { appKeys, driverKeys, rideKeys, safetyKeys } from '../services/api/queryKeys';
+import {
+  appKeys,
+  driverKeys,
+  rideKeys,
+  safetyKeys,
+  schedulingKeys,
+} from '../services/api/queryKeys';
 import { loadCacheEntry, saveCacheEntry } from '../services/storage/offlineCache';
 import { restoreCachedRide, RIDE_ENTRY, saveCachedRide, useRideStore } from './rideStore';
 import { useSnapshotStore } from './serverSync';
@@ -10,6 +16,7 @@ import { useSnapshotStore } from './serverSync';
 const CACHED_QUERY_KEYS = [
   appKeys.config,
   rideKeys.history('all'),
+  schedulingKeys.upcomingRides,
   driverKeys.profile,
   safetyKeys.state,
 ];

@@ -7,6 +7,7 @@ import { rateRide } from '../../services/api/rides';
 import { getDevice } from '../../services/device';
 import { showToast } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/errorMessage';
+import { useRegularDriverAddition } from '../scheduling/useRegularDrivers';
 
 /** The optional rating of a completed ride. `submitForm` calls `onDone` unless it fails. */
 export function useRatingForm(ride, onDone) {
@@ -16,6 +17,8 @@ export function useRatingForm(ride, onDone) {
   const [stars, setStars] = useState(ride.rating?.stars ?? 0);
   const [comment, setComment] = useState(ride.rating?.comment ?? '');
   const [errorMessage, setErrorMessage] = useState(null);
+  const [isRegularChecked, setIsRegularChecked] = useState(false);
+  const regularDriver = useRegularDriverAddition(ride, stars);
   const trimmedComment = comment.trim();
 
   const { mutate, isPending } = useMutation({
@@ -23,6 +26,10 @@ export function useRatingForm(ride, onDone) {
     onSuccess: () => {
       queryClient.invalidateQueries({ queryKey: rideKeys.all });
       showToast({ message: t('ride.rating.thanks') });
+      // The server requires the stored rating. A failure here does not keep the form open.
+      if (regularDriver.canAdd && isRegularChecked) {
+        regularDriver.addDriver();
+      }
       onDone();
     },
     onError: (error) => setErrorMessage(getErrorMessage(error)),
@@ -50,6 +57,9 @@ export function useRatingForm(ride, onDone) {
     selectStars,
     comment,
     setComment,
+    canAddRegular: regularDriver.canAdd,
+    isRegularChecked,
+    setIsRegularChecked,
     submitForm,
     skipRating: () => onDone(),
     isSubmitting: isPending,

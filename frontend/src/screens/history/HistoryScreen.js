@@ -6,11 +6,13 @@ import { HistoryItem } from '../../components/ride/HistoryItem';
 import { EmptyState, FilterPills, PagedList, Screen, Text } from '../../components/ui';
 import { useServerNow } from '../../hooks/common/useServerClock';
 import { useRideHistory } from '../../hooks/ride/useRide';
+import { useUpcomingRides } from '../../hooks/scheduling/useUpcomingRides';
 import { useUser } from '../../stores/sessionStore';
 import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { getHistoryGroup } from '../../utils/ride/historyGroups';
 import { InboxBell } from '../inbox/InboxBell';
+import { UpcomingRideList } from '../passenger/upcoming/UpcomingRideList';
 
 const FILTERS = ['all', 'completed', 'cancelled'];
 const GROUP_REFRESH_MS = 60_000;
@@ -21,6 +23,8 @@ export function HistoryScreen({ navigation }) {
   const isDriver = useUser().role === 'driver';
   const [filter, setFilter] = useState('all');
   const query = useRideHistory(filter);
+  const isUpcomingShown = !isDriver && filter === 'all';
+  const upcomingQuery = useUpcomingRides({ enabled: !isDriver });
   const now = useServerNow(GROUP_REFRESH_MS);
   const areFiltersShown = filter !== 'all' || query.data?.pages[0].items.length > 0;
 
@@ -50,18 +54,27 @@ export function HistoryScreen({ navigation }) {
     );
   }
 
-  const emptyState =
-    filter === 'all' ? (
-      <NoRides onAction={() => navigation.popTo('Tabs', { screen: 'Home' })} />
-    ) : (
-      <EmptyState
-        illustration="emptyHistory"
-        title={t(`history.noMatches.${filter}`)}
-        message={t('history.noMatches.message')}
-        actionLabel={t('history.noMatches.action')}
-        onAction={() => setFilter('all')}
-      />
-    );
+  function renderEmptyState() {
+    if (filter !== 'all') {
+      return (
+        <EmptyState
+          illustration="emptyHistory"
+          title={t(`history.noMatches.${filter}`)}
+          message={t('history.noMatches.message')}
+          actionLabel={t('history.noMatches.action')}
+          onAction={() => setFilter('all')}
+        />
+      );
+    }
+    if (upcomingQuery.data?.length > 0) {
+      return (
+        <Text variant="bodySmall" color="textSecondary" align="center" style={styles.note}>
+          {t('upcoming.noPastRides')}
+        </Text>
+      );
+    }
+    return <NoRides onAction={() => navigation.popTo('Tabs', { screen: 'Home' })} />;
+  }
 
   return (
     <Screen
@@ -85,7 +98,9 @@ export function HistoryScreen({ navigation }) {
         key={filter}
         query={query}
         errorMessage={getErrorMessage(query.error)}
-        emptyState={emptyState}
+        emptyState={renderEmptyState()}
+        ListHeaderComponent={isUpcomingShown ? <UpcomingRideList query={upcomingQuery} /> : null}
+        onRefresh={isUpcomingShown ? upcomingQuery.refetch : undefined}
         renderItem={renderRide}
       />
     </Screen>
@@ -108,6 +123,7 @@ function NoRides({ onAction }) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.xs },
+  note: { marginTop: spacing.xl },
   item: { marginBottom: spacing.sm },
   heading: { marginTop: spacing.md, marginBottom: spacing.sm },
 });

@@ -12,19 +12,28 @@ const TABS_BY_NOTICE_KIND = {
   account_suspended: { screen: 'Home' },
   account_restored: { screen: 'Home' },
   offers_missed: { screen: 'Home' },
+  reservation_reminder: { screen: 'Home' },
+  series_ended: { screen: 'Rides' },
   driver_applied: { screen: 'Drivers' },
   report_filed: { screen: 'Tickets', params: { queue: 'reports' } },
 };
 
 const FEE_NOTICE_KINDS = ['fee_charged', 'fee_waived', 'fee_upheld'];
+const RESERVATION_NOTICE_KINDS = ['reservation_assigned', 'reservation_cancelled'];
 
 /** Returns the function that opens the subject of `notice`, or undefined if it has none. */
-function getNoticeAction({ kind, ticketId, rideId }, navigation) {
+function getNoticeAction({ kind, ticketId, rideId, scheduledRideId }, navigation) {
   if (kind in TABS_BY_NOTICE_KIND) {
     return () => navigation.popTo('Tabs', TABS_BY_NOTICE_KIND[kind]);
   }
   if (FEE_NOTICE_KINDS.includes(kind)) {
     return () => navigation.navigate('Fees');
+  }
+  if (RESERVATION_NOTICE_KINDS.includes(kind)) {
+    return () => navigation.navigate('Reservations', { filter: 'reserved' });
+  }
+  if (scheduledRideId) {
+    return () => navigation.navigate('UpcomingRide', { scheduledRideId });
   }
   if (ticketId) {
     return () => navigation.navigate('Ticket', { ticketId });

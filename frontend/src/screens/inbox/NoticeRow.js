@@ -2,9 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconCircle, Text, Touchable } from '../../components/ui';
+import { useTimeZone } from '../../hooks/common/useConfig';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { formatTimeOrDate } from '../../utils/chat/messageTime';
 import { formatRupees } from '../../utils/format';
+import { formatPickupTime } from '../../utils/scheduling/serviceTime';
 
 const ICONS = {
   ride_matched: 'user-check',
@@ -34,6 +36,15 @@ const ICONS = {
   driver_applied: 'user-plus',
   ticket_opened: 'message-circle',
   report_filed: 'flag',
+  schedule_reserved: 'user-check',
+  schedule_withdrawn: 'user-x',
+  schedule_reminder: 'clock',
+  schedule_unreserved: 'alert-circle',
+  schedule_expired: 'x',
+  series_ended: 'repeat',
+  reservation_assigned: 'calendar',
+  reservation_reminder: 'clock',
+  reservation_cancelled: 'x',
   unknown: 'bell',
 };
 
@@ -44,19 +55,22 @@ function getMessageContext({ reason, ride }) {
   return ride?.isCompletedByOperations ? 'operations' : undefined;
 }
 
-/** Returns the person and the route, or an empty string for a notice that has neither. */
-function formatSubject({ kind, personName, ride }, t) {
+/** Returns the person, the route and the booked time, or an empty string without any. */
+function formatSubject({ kind, personName, ride, pickupAt }, timeZone, t) {
   const person =
     personName && kind === 'report_filed'
       ? t('inbox.reportedPerson', { name: personName })
       : personName;
   const route = ride && t('earnings.route', { pickup: ride.pickupArea, drop: ride.dropArea });
-  return [person, route].filter(Boolean).join(' · ');
+  const pickupTime =
+    pickupAt && t('inbox.pickupTime', { time: formatPickupTime(pickupAt, timeZone) });
+  return [person, route, pickupTime].filter(Boolean).join(' · ');
 }
 
 /** @param {{notice: import('../../services/api/notices').Notice, isUnread: boolean, onPress?: () => void}} props */
 export function NoticeRow({ notice, isUnread, onPress }) {
   const { t } = useTranslation();
+  const timeZone = useTimeZone();
   // A newer server can send a kind that this version of the app lacks.
   const kind = notice.kind in ICONS ? notice.kind : 'unknown';
   const title = t(`inbox.notice.${kind}.title`);
@@ -65,7 +79,7 @@ export function NoticeRow({ notice, isUnread, onPress }) {
     reason: notice.reason,
     amount: formatRupees(notice.amount ?? 0),
   });
-  const subject = formatSubject(notice, t);
+  const subject = formatSubject(notice, timeZone, t);
   const time = formatTimeOrDate(notice.createdAt);
   const label = [isUnread && t('inbox.unread'), title, message, subject, time]
     .filter(Boolean)

@@ -9,6 +9,7 @@ import { useRatingForm } from '../../hooks/ride/useRatingForm';
 import { dismissRide } from '../../stores/rideStore';
 import { sizes, spacing } from '../../theme';
 import { formatRouteSummary, formatRupees, preventWrapping } from '../../utils/format';
+import { getFirstName } from '../../utils/personName';
 import { RatingFields } from '../ride/RatingFields';
 import { SosButton } from '../safety/SosButton';
 import { StopSharingNotice } from '../safety/StopSharingNotice';
@@ -25,7 +26,11 @@ export function PayAndRateScreen({ ride }) {
 
   return (
     <Screen
-      title={t('ride.payment.title')}
+      title={
+        ride.guest
+          ? t('guest.arrived', { name: getFirstName(ride.guest.name) })
+          : t('ride.payment.title')
+      }
       headerRight={<SosButton rideId={ride.id} />}
       footer={<PaymentFooter ride={ride} payment={payment} form={form} />}
     >

@@ -12,6 +12,7 @@ import { EmergencyContact } from './EmergencyContact';
 import { Identity } from './Identity';
 import { LanguageRow } from './LanguageButton';
 import { ProfileSection } from './ProfileSection';
+import { RegularDriverList } from './RegularDriverList';
 import { SavedPlaceList } from './SavedPlaceList';
 
 /** A tab for passengers and drivers. Operations opens it from the header, on top of its tabs. */
@@ -32,6 +33,7 @@ export function ProfileScreen({ navigation }) {
       {!isOperator && <EmergencyContact user={user} />}
       {!isOperator && <EmergencyCallRow />}
       {user.role === 'passenger' && <SavedPlaceList />}
+      {user.role === 'passenger' && <RegularDriverList />}
       {user.role === 'driver' && <DriverPreferences />}
       {user.role === 'driver' && <DriverVehicle />}
       <ProfileSection>

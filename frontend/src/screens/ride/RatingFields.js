@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { StarInput } from '../../components/ride/StarInput';
-import { Avatar, ListRow, TextField } from '../../components/ui';
+import { Avatar, Checkbox, ListRow, Text, TextField } from '../../components/ui';
 import { useAuthorizedImage } from '../../hooks/common/useAuthorizedImage';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
+import { getFirstName } from '../../utils/personName';
 
 // Equal to the maxLength of RatingRequest.comment in openapi.json.
 const MAX_COMMENT_LENGTH = 500;
@@ -23,6 +24,18 @@ export function RatingFields({ driver, form }) {
         subtitle={prompt}
       />
       <StarInput label={prompt} value={form.stars} onValueChange={form.selectStars} />
+      {form.canAddRegular && (
+        <View>
+          <Checkbox
+            label={t('upcoming.regulars.add', { name: getFirstName(driver.name) })}
+            value={form.isRegularChecked}
+            onValueChange={form.setIsRegularChecked}
+          />
+          <Text variant="bodySmall" color="textSecondary" style={styles.benefit}>
+            {t('upcoming.regulars.benefit')}
+          </Text>
+        </View>
+      )}
       <TextField
         multiline
         isLabelHidden
@@ -39,5 +52,6 @@ export function RatingFields({ driver, form }) {
 
 const styles = StyleSheet.create({
   rating: { gap: spacing.xs },
+  benefit: { marginTop: -spacing.sm, marginLeft: sizes.checkbox + spacing.md },
   comment: { marginTop: spacing.md },
 });

@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { allowViolations } from '../../contract/recordedViolations';
-import { buildCancelledRide, buildPage, buildTime } from '../../support/factories/index';
+import { buildCancelledRide, buildPage, buildTime, buildUser } from '../../support/factories/index';
 import { buildNotice, buildNoticeRide } from '../../support/factories/messages';
+import { buildScheduledRide } from '../../support/factories/scheduling';
 import { buildAnsweredTicket } from '../../support/factories/tickets';
 import { createFakeServer } from '../../support/fakeServer';
 import { pressButton, pressByRole } from '../../support/interactions';
@@ -14,13 +15,13 @@ function buildInboxNotice(overrides) {
   return buildNotice({ kind: 'ticket_replied', createdAt: '2026-01-11T15:00:00Z', ...overrides });
 }
 
-async function renderInbox(notice) {
+async function renderInbox(notice, user) {
   const server = createFakeServer();
   server.setRide(buildCancelledRide());
   server.setReply('GET /tickets/ticket-1', buildAnsweredTicket('We found your bag.'));
   server.setReply('GET /notices', buildPage([notice]));
   server.setReply(READ_ROUTE, null);
-  await renderApp({ server });
+  await renderApp({ server, user });
   await pressByRole('tab', 'Support');
   await pressButton('Inbox');
   return server;
@@ -140,6 +141,40 @@ describe('notices about payments and missed offers', () => {
     await renderInbox(buildInboxNotice({ kind: 'offers_missed' }));
 
     await pressButton(/You were taken offline/);
+
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+});
+
+describe('notices about scheduled rides', () => {
+  const scheduledFields = { scheduledRideId: 'scheduled-1', pickupAt: '2026-01-13T03:00:00Z' };
+
+  it('names the driver and the booked time', async () => {
+    await renderInbox(
+      buildInboxNotice({ kind: 'schedule_reserved', personName: 'Lakshmi', ...scheduledFields }),
+    );
+
+    expect(await screen.findByText('Lakshmi · Pickup: Tue 13 Jan, 8:30 am')).toBeOnTheScreen();
+  });
+
+  it('opens the scheduled ride for a passenger', async () => {
+    const server = await renderInbox(
+      buildInboxNotice({ kind: 'schedule_withdrawn', ...scheduledFields }),
+    );
+    server.setReply('GET /scheduled-rides/scheduled-1', buildScheduledRide());
+
+    await pressButton(/Your driver can’t make it/);
+
+    expect(await screen.findByText('Looking for a driver')).toBeOnTheScreen();
+  });
+
+  it('opens Home for a driver who is reminded to go online', async () => {
+    await renderInbox(
+      buildInboxNotice({ kind: 'reservation_reminder', ...scheduledFields }),
+      buildUser({ role: 'driver' }),
+    );
+
+    await pressButton(/Your reserved ride is coming up/);
 
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
   });

@@ -20,6 +20,9 @@ export function buildConfig(overrides) {
   return {
     minAppVersion: '0.0.0',
     cityName: 'Bengaluru',
+    timeZone: 'Asia/Kolkata',
+    minScheduleLeadS: 1800,
+    maxScheduleLeadS: 1_209_600,
     cityCenter: { lat: 12.9716, lng: 77.5946 },
     usesOpenStreetMap: false,
     emergencyNumber: '112',
@@ -85,6 +88,7 @@ export function buildSos(overrides) {
     raisedAt: buildTime(),
     contactAlertStatus: 'sent',
     markedSafeAt: null,
+    guestName: null,
     ...overrides,
   };
 }
@@ -94,6 +98,7 @@ export function buildSafetyCheck(overrides) {
     id: 'check-1',
     rideId: 'ride-1',
     trigger: 'long_stop',
+    guestName: null,
     plate: 'KA01AB1234',
     createdAt: buildTime(),
     expiresAt: buildTime(180),
@@ -131,6 +136,7 @@ export function buildWorkload(overrides) {
     dueRefundCount: 0,
     unresolvedIncidentCount: 0,
     untakenUrgentIncidentCount: 0,
+    unreservedSoonCount: 0,
     ...overrides,
   };
 }
@@ -146,6 +152,7 @@ export function buildOffer(overrides) {
     carriedFee: 0,
     hasMaleCompanion: false,
     pickupArea: PICKUP.area,
+    pickupAt: null,
     pickupDistanceM: 2000,
     pickupDurationS: 360,
     dropArea: DROP.area,
@@ -162,9 +169,11 @@ export function buildRide(overrides) {
     version: 1,
     status: 'requested',
     statusTimes: { requested: buildTime() },
+    pickupAt: null,
     rideType: 'mini',
     passengerId: 'user-1',
     passenger: { firstName: 'Ananya' },
+    guest: null,
     womanTravellerConfirmed: true,
     hasMaleCompanion: false,
     pickup: PICKUP,

@@ -19,6 +19,8 @@ export function buildNotice(overrides) {
     amount: null,
     rideId: null,
     ticketId: null,
+    scheduledRideId: null,
+    pickupAt: null,
     ride: null,
     personName: null,
     createdAt: buildTime(),

@@ -46,6 +46,7 @@ export function buildSharedTrip(overrides) {
       completedFraction: 0.1,
     },
     sos: null,
+    guest: null,
     mapLabels: [],
     usesOpenStreetMap: false,
     streetArea: null,
