@@ -2,6 +2,7 @@
 
 import json
 from collections import defaultdict
+from datetime import datetime, tzinfo
 from importlib.resources import files
 
 from vahini.domain.enums import Language
@@ -23,6 +24,11 @@ def render_message(language: Language, key: str, *, url: str = "", **values: obj
     """`url` stays whole: its token is the variable, and the rest is part of the template."""
     variables = {name: _format_variable(value) for name, value in values.items()}
     return TEMPLATES[language][key].format(url=url, **variables)
+
+
+def format_sms_time(at: datetime, time_zone: tzinfo) -> str:
+    """Include the date, because an SMS can arrive late. Digits need no translation."""
+    return f"{at.astimezone(time_zone):%d/%m/%Y %H:%M}"
 
 
 def _format_variable(value: object) -> str:

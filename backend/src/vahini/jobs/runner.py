@@ -17,6 +17,9 @@ from vahini.services.safety.checks import advance_unanswered_checks
 from vahini.services.safety.incidents import escalate_unacknowledged_incidents
 from vahini.services.safety.pickup_monitoring import monitor_pickups
 from vahini.services.safety.trip_monitoring import monitor_trips
+from vahini.services.scheduling.dispatch import dispatch_due_rides
+from vahini.services.scheduling.reminders import send_due_reminders
+from vahini.services.scheduling.series import extend_due_series, record_due_attendance
 from vahini.services.system.retention import delete_expired_rows
 
 Job = Callable[[Context], Awaitable[None]]
@@ -24,6 +27,10 @@ Job = Callable[[Context], Awaitable[None]]
 # Every worker runs every job. A job selects its rows by deadline and must be concurrency-safe.
 JOB_INTERVALS_S: dict[Job, int] = {
     advance_due_searches: 1,
+    dispatch_due_rides: 1,
+    send_due_reminders: 5,
+    record_due_attendance: 5,
+    extend_due_series: 5,
     replace_unresponsive_drivers: 5,
     fail_overdue_checkouts: 5,
     end_overdue_collections: 5,

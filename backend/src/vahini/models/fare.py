@@ -34,6 +34,8 @@ class Quote(Base):
     passenger_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     # Set when the quote is for a new destination of this ride.
     ride_id: Mapped[UUID | None] = mapped_column(ForeignKey("rides.id"))
+    # Set when the quote is for a scheduled ride.
+    pickup_at: Mapped[datetime | None]
     pickup: Mapped[Stop] = mapped_column(TypedJson(Stop))
     drop: Mapped[Stop] = mapped_column(TypedJson(Stop))
     distance_m: Mapped[int]

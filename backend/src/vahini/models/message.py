@@ -22,6 +22,9 @@ class Notice(Base):
     amount: Mapped[Decimal | None]
     ride_id: Mapped[UUID | None]
     ticket_id: Mapped[UUID | None]
+    # No foreign key, and a copy of the time: a notice outlives its scheduled ride.
+    scheduled_ride_id: Mapped[UUID | None]
+    pickup_at: Mapped[datetime | None]
     # The user whom a notice to operations is about, unless `ticket_id` identifies that user.
     subject_user_id: Mapped[UUID | None]
     created_at: Mapped[datetime]

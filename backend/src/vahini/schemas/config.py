@@ -29,6 +29,10 @@ class ConfigView(Schema):
     ride_ping_interval_s: int
     stale_position_age_s: int
     min_app_version: str
+    # An IANA name.
+    time_zone: str
+    min_schedule_lead_s: int
+    max_schedule_lead_s: int
 
 
 class ClientErrorReport(Schema):

@@ -47,6 +47,7 @@ class Topic(StrEnum):
     FEES = "fees"
     NOTICES = "notices"
     TICKETS = "tickets"
+    SCHEDULING = "scheduling"
     # Everything under /ops.
     OPERATIONS = "operations"
 

@@ -21,9 +21,12 @@ class NoticeView(Schema):
     amount: float | None
     ride_id: UUID | None
     ticket_id: UUID | None
+    scheduled_ride_id: UUID | None
+    pickup_at: datetime | None
     # The ride of the notice, or of its ticket.
     ride: NoticeRideView | None
-    # For a participant, the other one in `ride`. For operations, the user whom the notice is about.
+    # For a participant, the other one in `ride`, or the driver who reserved the scheduled ride.
+    # For operations, the user whom the notice is about.
     person_name: str | None
     created_at: datetime
     read_at: datetime | None

@@ -1,6 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import AwareDatetime
+
 from vahini.domain.enums import RideType
 from vahini.schemas.base import Schema
 from vahini.schemas.places import Coordinates, Place, PlaceInput
@@ -20,10 +22,12 @@ class RouteView(Schema):
 class QuoteRequest(Schema):
     pickup: PlaceInput
     drop: PlaceInput
+    # Set to quote a scheduled ride.
+    pickup_at: AwareDatetime | None = None
 
 
 class PickupEstimateView(Schema):
-    # Null when no driver nearby could be offered this passenger's ride.
+    # Null when no driver nearby could be offered this passenger's ride, and for a scheduled one.
     pickup_eta_s: int | None
 
 
@@ -40,6 +44,7 @@ class QuoteView(RouteView):
     id: UUID
     pickup: Place
     drop: Place
+    pickup_at: datetime | None
     expires_at: datetime
     carried_fee: float
     carried_fee_since: datetime | None

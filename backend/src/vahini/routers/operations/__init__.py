@@ -8,6 +8,7 @@ from vahini.routers.operations import (
     payments,
     reports,
     rides,
+    scheduled_rides,
     workload,
 )
 
@@ -19,4 +20,5 @@ router.include_router(incidents.router)
 router.include_router(payments.router)
 router.include_router(reports.router)
 router.include_router(rides.router)
+router.include_router(scheduled_rides.router)
 router.include_router(workload.router)

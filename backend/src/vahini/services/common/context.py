@@ -59,6 +59,8 @@ class Context:
     def get_local_now(self) -> datetime:
         return self.get_now().astimezone(self.settings.time_zone)
 
-    async def plan_route(self, origin: Point, destination: Point) -> Route:
-        planner = self.adapters.route_planner
-        return await planner.plan_route(origin, destination, self.get_local_now())
+    async def plan_route(
+        self, origin: Point, destination: Point, departure_at: datetime | None = None
+    ) -> Route:
+        local_time = (departure_at or self.get_now()).astimezone(self.settings.time_zone)
+        return await self.adapters.route_planner.plan_route(origin, destination, local_time)

@@ -13,10 +13,12 @@ from vahini.models.message import OutboxMessage
 from vahini.models.monitoring import SafetyCheck
 from vahini.models.ride import Ride
 from vahini.models.safety import INCIDENT_IS_OPEN_SOS, INCIDENT_IS_UNRESOLVED, Incident
+from vahini.models.scheduling import SCHEDULED_RIDE_IS_PENDING, ScheduledRide
 
 Condition = ColumnElement[bool]
 
 TRIGGERS_WITH_OWN_SMS = (IncidentType.REACHED_SAFELY, IncidentType.LEFT_PICKUP)
+RECIPIENT_HOLDS_RESERVATION = ScheduledRide.driver_id == OutboxMessage.user_id
 HAS_NO_OPEN_SOS = ~exists().where(
     Incident.reporter_id == OutboxMessage.user_id, INCIDENT_IS_OPEN_SOS
 )
@@ -24,6 +26,16 @@ HAS_NO_OPEN_SOS = ~exists().where(
 
 def _build_ride_condition(*statuses: RideStatus) -> Condition:
     return exists().where(Ride.id == OutboxMessage.subject_id, Ride.status.in_(statuses))
+
+
+def _build_schedule_condition(condition: Condition) -> Condition:
+    """`condition` must hold for a scheduled ride that is pending, or whose search is running."""
+    is_searching = (Ride.id == ScheduledRide.ride_id) & (Ride.status == RideStatus.REQUESTED)
+    return exists().where(
+        ScheduledRide.id == OutboxMessage.subject_id,
+        SCHEDULED_RIDE_IS_PENDING | exists().where(is_searching),
+        condition,
+    )
 
 
 def _build_check_condition(has_trigger: Condition) -> Condition:
@@ -53,6 +65,9 @@ def _build_verification_condition(verification: Verification) -> Condition:
 # By `OutboxMessage.subject_key`.
 VALIDITY_CONDITIONS: dict[str, Condition] = {
     "ride_matched": _build_ride_condition(RideStatus.MATCHED, RideStatus.ARRIVING),
+    "guest_matched": _build_ride_condition(
+        RideStatus.MATCHED, RideStatus.ARRIVING, RideStatus.ARRIVED
+    ),
     "driver_arrived": _build_ride_condition(RideStatus.ARRIVED),
     # After the next match, the passenger would take it to mean that ride.
     "ride_cancelled": ~exists().where(
@@ -78,6 +93,16 @@ VALIDITY_CONDITIONS: dict[str, Condition] = {
     "verification_approved": _build_verification_condition(Verification.APPROVED),
     "verification_rejected": _build_verification_condition(Verification.REJECTED),
     "approval_withdrawn": _build_verification_condition(Verification.REJECTED),
+    "schedule_reserved": _build_schedule_condition(ScheduledRide.driver_id.is_not(None)),
+    "schedule_reminder": _build_schedule_condition(ScheduledRide.driver_id.is_not(None)),
+    "schedule_withdrawn": _build_schedule_condition(ScheduledRide.driver_id.is_(None)),
+    "schedule_unreserved": _build_schedule_condition(ScheduledRide.driver_id.is_(None)),
+    "reservation_assigned": _build_schedule_condition(RECIPIENT_HOLDS_RESERVATION),
+    "reservation_reminder": _build_schedule_condition(RECIPIENT_HOLDS_RESERVATION),
+    "reservation_cancelled": ~_build_schedule_condition(RECIPIENT_HOLDS_RESERVATION),
+    # Never stale: neither can be undone.
+    "schedule_expired": true(),
+    "series_ended": true(),
 }
 
 

@@ -19,6 +19,7 @@ from vahini.services.common.context import Context
 from vahini.services.ride_flow.drivers import take_driver_offline
 from vahini.services.rides.access import build_participant_condition
 from vahini.services.rides.locking import lock_user_after_ride
+from vahini.services.scheduling.release import release_scheduled_rides
 
 
 async def sign_out(context: Context, caller: Caller) -> None:
@@ -41,6 +42,7 @@ async def delete_account(context: Context, user: User) -> None:
         if blockers := await _list_deletion_blockers(session, user):
             raise DeletionBlockedError(f"blocked by: {', '.join(blockers)}", blockers=blockers)
 
+        await release_scheduled_rides(context, session, user)
         if user.status is UserStatus.SUSPENDED:
             await insert_suspended_phone(context, session, user.phone)
         await deactivate_account(session, user, context.get_now())

@@ -6,6 +6,7 @@ from sqlalchemy import delete, exists, select, union, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.enums import ReportStatus, Role, TicketStatus
+from vahini.domain.guest import ERASED_GUEST
 from vahini.domain.incident import IncidentEventKind
 from vahini.models.account import USER_AWAITS_ERASURE, SavedPlace, User
 from vahini.models.audit import AuditEntry
@@ -15,6 +16,7 @@ from vahini.models.message import ChatMessage, Notice, OutboxMessage
 from vahini.models.payment import Payment, Refund
 from vahini.models.ride import LocationPing, Rating, Ride
 from vahini.models.safety import INCIDENT_IS_UNRESOLVED, Incident, IncidentEvent, ShareLink
+from vahini.models.scheduling import RegularDriver, RideSeries, ScheduledRide
 from vahini.models.support import Report, Ticket, TicketMessage
 from vahini.services.common.context import Context
 from vahini.services.ride_flow.drivers import lock_driver_profile
@@ -65,6 +67,10 @@ async def _erase_account(context: Context, session: AsyncSession, user: User) ->
         OutboxMessage.user_id,
         Quote.passenger_id,
         DriverPosition.driver_id,
+        ScheduledRide.passenger_id,
+        RideSeries.passenger_id,
+        RegularDriver.passenger_id,
+        RegularDriver.driver_id,
     ):
         await session.execute(delete(owner_column.class_).where(owner_column == user.id))
     user.name = user.phone = ""
@@ -85,6 +91,7 @@ async def _erase_rides(session: AsyncSession, user: User) -> None:
             ride.pickup = ride.pickup.reduce_to_area()
             ride.drop = ride.drop.reduce_to_area()
             ride.route_polyline = None
+            ride.guest = ride.guest and ERASED_GUEST
 
 
 async def _erase_text(session: AsyncSession, user: User) -> None:

@@ -1,29 +1,36 @@
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.enums import RideType
 from vahini.domain.fare import SEAT_COUNTS, calculate_fare, calculate_maximum_fare
 from vahini.domain.geo import Point, calculate_distance_m
 from vahini.domain.route_model import Route
-from vahini.errors import TripTooLongError, TripTooShortError
+from vahini.domain.scheduled_ride import MAX_LEAD, MIN_LEAD
+from vahini.errors import PickupTimeOutOfRangeError, TripTooLongError, TripTooShortError
 from vahini.models.account import User
 from vahini.models.fare import FareRule, Quote
+from vahini.models.payment import PendingFee
+from vahini.models.scheduling import SCHEDULED_RIDE_IS_PENDING, ScheduledRide
 from vahini.schemas.quotes import QuoteOptionView, QuoteRequest, QuoteView
 from vahini.services.common.context import Context
 from vahini.services.maps.places import resolve_stop
 from vahini.services.payments.fee_transitions import list_open_fees, sum_fees
 from vahini.services.payments.unpaid_trips import find_unpaid_trips_amount
-from vahini.services.ride_flow.nearby_drivers import estimate_pickup_times
+from vahini.services.ride_flow.nearby_drivers import PickupTimes, estimate_pickup_times
 
 QUOTE_LIFETIME = timedelta(minutes=5)
 MIN_TRIP_DISTANCE_M = 100
 MAX_TRIP_DISTANCE_M = 150_000
 
 
-async def plan_trip(context: Context, pickup: Point, drop: Point) -> Route:
+async def plan_trip(
+    context: Context, pickup: Point, drop: Point, pickup_at: datetime | None = None
+) -> Route:
     check_minimum_distance(pickup, drop)
-    route = await context.plan_route(pickup, drop)
+    route = await context.plan_route(pickup, drop, pickup_at)
     check_maximum_distance(route.distance_m)
     return route
 
@@ -44,13 +51,44 @@ def check_maximum_distance(distance_m: int) -> None:
         )
 
 
+def _check_pickup_time(pickup_at: datetime, now: datetime) -> None:
+    if not now + MIN_LEAD <= pickup_at <= now + MAX_LEAD:
+        raise PickupTimeOutOfRangeError(
+            f"pickupAt={pickup_at.isoformat()} must be between {MIN_LEAD} and {MAX_LEAD} ahead"
+        )
+
+
+async def list_unassigned_fees(session: AsyncSession, passenger_id: UUID) -> list[PendingFee]:
+    """Return the open fees that neither an active ride nor a pending scheduled ride carries."""
+    fees = await list_open_fees(session, passenger_id)
+    fee_id_lists = await session.scalars(
+        select(ScheduledRide.fee_ids).where(
+            ScheduledRide.passenger_id == passenger_id, SCHEDULED_RIDE_IS_PENDING
+        )
+    )
+    assigned_ids = {fee_id for fee_ids in fee_id_lists for fee_id in fee_ids}
+    return [fee for fee in fees if fee.reserved_by_ride_id is None and fee.id not in assigned_ids]
+
+
 async def create_quote(context: Context, passenger: User, request: QuoteRequest) -> QuoteView:
-    route = await plan_trip(context, request.pickup.point, request.drop.point)
+    pickup_at = None
+    if request.pickup_at is not None:
+        _check_pickup_time(request.pickup_at, context.get_now())
+        pickup_at = request.pickup_at.astimezone(UTC)
+    route = await plan_trip(context, request.pickup.point, request.drop.point, pickup_at)
     async with context.begin_transaction() as session:
         fare_rules = await session.scalars(select(FareRule))
-        fees = await list_open_fees(session, passenger.id)
+        if pickup_at is None:
+            fees = await list_open_fees(session, passenger.id)
+            pickup_times = await estimate_pickup_times(
+                context, session, passenger, request.pickup.point
+            )
+        else:
+            fees = await list_unassigned_fees(session, passenger.id)
+            pickup_times = PickupTimes({}, {})
         quote = Quote(
             passenger_id=passenger.id,
+            pickup_at=pickup_at,
             pickup=await resolve_stop(session, request.pickup),
             drop=await resolve_stop(session, request.drop),
             distance_m=route.distance_m,
@@ -63,9 +101,6 @@ async def create_quote(context: Context, passenger: User, request: QuoteRequest)
         )
         session.add(quote)
         unpaid_trips_amount = await find_unpaid_trips_amount(session, passenger.id)
-        pickup_times = await estimate_pickup_times(
-            context, session, passenger, request.pickup.point
-        )
     return QuoteView(
         id=quote.id,
         pickup=quote.pickup,
@@ -73,6 +108,7 @@ async def create_quote(context: Context, passenger: User, request: QuoteRequest)
         distance_m=quote.distance_m,
         duration_s=quote.duration_s,
         polyline=quote.polyline,
+        pickup_at=quote.pickup_at,
         expires_at=quote.expires_at,
         carried_fee=sum_fees(fees),
         carried_fee_since=fees[0].created_at if fees else None,

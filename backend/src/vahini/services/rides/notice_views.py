@@ -5,7 +5,9 @@ from typing import Any
 from sqlalchemy import Row, func, select
 
 from vahini.domain.enums import Role
-from vahini.models.account import User
+from vahini.domain.text import get_first_name
+from vahini.models.account import USER_IS_NOT_DELETED, User
+from vahini.models.driver import DriverProfile
 from vahini.models.message import Notice
 from vahini.models.support import Ticket
 from vahini.schemas.base import Page
@@ -24,9 +26,11 @@ NOTICE_ROW_QUERY = (
         func.coalesce(Notice.ride_id, Ticket.ride_id).label("subject_ride_id"),
         # Erasure empties the name.
         func.nullif(User.name, "").label("subject_name"),
+        DriverProfile.verified_name.label("subject_driver_name"),
     )
     .outerjoin(Ticket, Ticket.id == Notice.ticket_id)
     .outerjoin(User, User.id == func.coalesce(Notice.subject_user_id, Ticket.user_id))
+    .outerjoin(DriverProfile, (DriverProfile.user_id == User.id) & USER_IS_NOT_DELETED)
 )
 
 
@@ -53,6 +57,8 @@ def _build_notice_view(notice: NoticeRow, ride: RideRow | None, viewer: User) ->
         amount=notice.amount,
         ride_id=notice.ride_id,
         ticket_id=notice.ticket_id,
+        scheduled_ride_id=notice.scheduled_ride_id,
+        pickup_at=notice.pickup_at,
         ride=None if ride is None else _build_notice_ride_view(ride),
         person_name=_get_person_name(notice, ride, viewer),
         created_at=notice.created_at,
@@ -74,7 +80,7 @@ def _get_person_name(notice: NoticeRow, ride: RideRow | None, viewer: User) -> s
         subject_name: str | None = notice.subject_name
         return subject_name
     if ride is None:
-        return None
+        return get_first_name(notice.subject_driver_name) if notice.subject_driver_name else None
     if viewer.role is Role.DRIVER:
         return build_passenger_view(ride, viewer).first_name
     driver = build_driver_view(ride, viewer)

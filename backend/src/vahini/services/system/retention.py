@@ -1,15 +1,17 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Delete, delete, exists, func, inspect, select, tuple_
+from sqlalchemy import ColumnElement, Delete, delete, exists, func, inspect, select, tuple_, update
 from sqlalchemy.orm import InstrumentedAttribute
 
+from vahini.domain.guest import ERASED_GUEST
 from vahini.models.account import AuthSession, SignInChallenge, SignInCodeSend
 from vahini.models.base import Base
 from vahini.models.fare import Quote
 from vahini.models.message import ChatMessage, OpenSocket, SmsRecipient
-from vahini.models.ride import LocationPing
+from vahini.models.ride import LocationPing, Ride
 from vahini.models.safety import IncidentEvent, ShareLink
+from vahini.models.scheduling import ScheduledRide
 from vahini.models.support import Report
 from vahini.services.accounts.sign_in import SEND_LIMIT_WINDOW
 from vahini.services.common.context import Context
@@ -39,6 +41,21 @@ async def delete_expired_rows(context: Context) -> None:
                 deleted_count = (await connection.execute(statement)).rowcount
             if deleted_count < BATCH_SIZE:
                 break
+    await _erase_expired_guests(context)
+
+
+async def _erase_expired_guests(context: Context) -> None:
+    async with context.begin_transaction() as session:
+        await session.execute(
+            update(Ride)
+            .where(
+                Ride.guest.is_not(None),
+                Ride.guest != ERASED_GUEST,
+                Ride.requested_at <= context.get_now() - RIDE_DETAIL_RETENTION,
+                ~_build_evidence_condition(Ride.id),
+            )
+            .values(guest=ERASED_GUEST)
+        )
 
 
 def _build_batch_delete(model: type[Base], is_expired: ColumnElement[bool]) -> Delete:
@@ -63,6 +80,7 @@ def _build_expiry_conditions(now: datetime) -> dict[type[Base], ColumnElement[bo
         # By then a lockout has expired, and one idle hour resets the failed attempt count.
         SignInChallenge: SignInChallenge.code_expires_at <= now - SEND_LIMIT_WINDOW,
         Quote: Quote.expires_at <= now - QUOTE_RETENTION,
+        ScheduledRide: ScheduledRide.pickup_at <= cutoff,
         ShareLink: build_expired_link_condition(now),
         SmsRecipient: build_expired_recipient_condition(now),
         OpenSocket: WORKER_LOCK_IS_RELEASED,

@@ -1,6 +1,7 @@
 from sqlalchemy import select
 
 from vahini.domain.safety_triggers import NIGHT_END_HOUR, NIGHT_START_HOUR
+from vahini.domain.scheduled_ride import MAX_LEAD, MIN_LEAD
 from vahini.errors import ServiceUnavailableError
 from vahini.realtime.listener import EventListener
 from vahini.schemas.config import ConfigView, HealthView
@@ -44,4 +45,7 @@ async def get_config(context: Context) -> ConfigView:
         ride_ping_interval_s=RIDE_PING_INTERVAL_S,
         stale_position_age_s=STALE_POSITION_AGE_S,
         min_app_version=settings.min_app_version,
+        time_zone=str(settings.time_zone),
+        min_schedule_lead_s=MIN_LEAD.total_seconds(),
+        max_schedule_lead_s=MAX_LEAD.total_seconds(),
     )
