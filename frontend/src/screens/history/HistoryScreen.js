@@ -12,7 +12,7 @@ import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { getHistoryGroup } from '../../utils/ride/historyGroups';
 import { InboxBell } from '../inbox/InboxBell';
-import { UpcomingRideList } from '../passenger/upcoming/UpcomingRideList';
+import { UpcomingRideList } from './UpcomingRideList';
 
 const FILTERS = ['all', 'completed', 'cancelled'];
 const GROUP_REFRESH_MS = 60_000;

@@ -2,6 +2,7 @@ import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DriverSummary } from '../../components/ride/DriverStatus';
 import {
   Avatar,
   ConfirmSheet,
@@ -18,7 +19,6 @@ import {
 } from '../../hooks/scheduling/useRegularDrivers';
 import { sizes, spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
-import { DriverSummary } from '../passenger/upcoming/DriverStatus';
 import { ProfileSection } from './ProfileSection';
 
 export function RegularDriverList() {

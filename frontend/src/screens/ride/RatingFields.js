@@ -52,6 +52,6 @@ export function RatingFields({ driver, form }) {
 
 const styles = StyleSheet.create({
   rating: { gap: spacing.xs },
-  benefit: { marginTop: -spacing.sm, marginLeft: sizes.checkbox + spacing.md },
+  benefit: { marginLeft: sizes.checkbox + spacing.md },
   comment: { marginTop: spacing.md },
 });

@@ -1,5 +1,5 @@
 import { useUpcomingRides } from '../../../hooks/scheduling/useUpcomingRides';
-import { UpcomingRideCard } from './UpcomingRideCard';
+import { UpcomingRideCard } from '../../history/UpcomingRideCard';
 
 /** The soonest upcoming ride, if any. A failed request is reported by UpcomingRideList. */
 export function NextRideCard() {

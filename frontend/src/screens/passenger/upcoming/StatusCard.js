@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DriverSummary, formatDriverStatus } from '../../../components/ride/DriverStatus';
 import { Avatar, Card, IconCircle, Text } from '../../../components/ui';
 import { spacing } from '../../../theme';
-import { DriverSummary, formatDriverStatus } from './DriverStatus';
 
 const STATUS_ICONS = { open: 'search', dispatched: 'navigation', cancelled: 'x', expired: 'clock' };
 

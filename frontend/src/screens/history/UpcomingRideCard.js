@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Divider, Icon, Text, VehicleImage } from '../../../components/ui';
-import { useTimeZone } from '../../../hooks/common/useConfig';
-import { useServerNow } from '../../../hooks/common/useServerClock';
-import { colors, radii, sizes, spacing } from '../../../theme';
-import { formatRupees } from '../../../utils/format';
-import { getFirstName } from '../../../utils/personName';
-import { formatPickupTime, formatWeekdays } from '../../../utils/scheduling/serviceTime';
-import { DriverStatus } from './DriverStatus';
+import { DriverStatus } from '../../components/ride/DriverStatus';
+import { Card, Divider, Icon, Text, VehicleImage } from '../../components/ui';
+import { useTimeZone } from '../../hooks/common/useConfig';
+import { useServerNow } from '../../hooks/common/useServerClock';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { formatRupees } from '../../utils/format';
+import { getFirstName } from '../../utils/personName';
+import { formatPickupTime, formatWeekdays } from '../../utils/scheduling/serviceTime';
 
 const DAY_REFRESH_INTERVAL_MS = 60_000;
 

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { StarScore } from '../../../components/ride/StarScore';
-import { Icon, Text } from '../../../components/ui';
-import { sizes, spacing } from '../../../theme';
-import { getFirstName } from '../../../utils/personName';
+import { sizes, spacing } from '../../theme';
+import { getFirstName } from '../../utils/personName';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { StarScore } from './StarScore';
 
 /** Returns "Looking for a driver", or names the driver who has reserved a scheduled ride. */
 export function formatDriverStatus({ driver, guest }, t) {

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ErrorState, Text, TextLink } from '../../../components/ui';
-import { spacing } from '../../../theme';
+import { ErrorState, Text, TextLink } from '../../components/ui';
+import { spacing } from '../../theme';
 import { UpcomingRideCard } from './UpcomingRideCard';
 
 const COLLAPSED_RIDE_COUNT = 2;
