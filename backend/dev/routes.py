@@ -7,9 +7,11 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Query, Request
 
 from dev.accounts import create_account
+from dev.clock_jump import find_next_scheduled_ride, jump_to_dispatch
 from dev.schemas import (
     AccountRequest,
     ClockAdvanceRequest,
+    ClockJumpView,
     ClockView,
     FixedRouteRequest,
     PaymentOutcomeRequest,
@@ -19,10 +21,10 @@ from dev.schemas import (
     SmsView,
 )
 from dev.seed import TEST_ACCOUNTS
-from dev.simulation.passengers import book_ride_near_driver
+from dev.simulation.passengers import book_ride_near_driver, schedule_ride_near_driver
 from vahini.errors import ForbiddenError, NotFoundError
 from vahini.models.ride import Ride
-from vahini.routers.dependencies import AppContext, CurrentDriver
+from vahini.routers.dependencies import AppContext, CurrentDriver, CurrentUser
 from vahini.schemas.accounts import SessionView
 from vahini.services.accounts.profiles import find_user_by_phone
 from vahini.services.accounts.sessions import create_session
@@ -70,6 +72,17 @@ async def advance_clock(
     return ClockView(now=context.get_now())
 
 
+@router.get("/clock/jump")
+async def get_clock_jump(context: AppContext, user: CurrentUser) -> ClockJumpView:
+    return ClockJumpView(is_available=await find_next_scheduled_ride(context, user) is not None)
+
+
+@router.post("/clock/jump")
+async def jump_clock(context: AppContext, request: Request, user: CurrentUser) -> ClockView:
+    await jump_to_dispatch(context, request.app.state.job_runner, user)
+    return ClockView(now=context.get_now())
+
+
 @router.put("/payment-outcome", status_code=204)
 async def set_payment_outcome(context: AppContext, body: PaymentOutcomeRequest) -> None:
     await context.adapters.payment_gateway.set_outcome(body.outcome)
@@ -86,6 +99,11 @@ async def fix_route(context: AppContext, body: FixedRouteRequest) -> None:
 async def request_ride(context: AppContext, driver: CurrentDriver) -> RideCodeView:
     ride = await book_ride_near_driver(context, driver)
     return RideCodeView(ride_id=ride.id, code=ride.code)
+
+
+@router.post("/scheduled-ride-requests", status_code=204)
+async def request_scheduled_ride(context: AppContext, driver: CurrentDriver) -> None:
+    await schedule_ride_near_driver(context, driver)
 
 
 @router.get("/rides/{ride_id}/code")

@@ -42,6 +42,10 @@ class ClockView(Schema):
     now: datetime
 
 
+class ClockJumpView(Schema):
+    is_available: bool
+
+
 class FixedRouteRequest(RouteRequest):
     distance_m: Annotated[int, Field(gt=0, le=1_000_000)]
     duration_s: Annotated[int, Field(gt=0, le=100_000)]

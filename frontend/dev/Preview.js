@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { App } from '../src/App';
 import { queryClient } from '../src/services/api/queryClient';
 import { colors } from '../src/theme';
+import { ClockJumpControl } from './ClockJumpControl';
 import { TestCheckout } from './TestCheckout';
 import { TestDriverControl } from './TestDriverControl';
 import { TestLogins } from './TestLogins';
@@ -18,6 +19,7 @@ export function Preview() {
         <QueryClientProvider client={queryClient}>
           <TestLogins />
           <TestDriverControl />
+          <ClockJumpControl />
         </QueryClientProvider>
         <App />
         <TestCheckout />

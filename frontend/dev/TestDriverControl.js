@@ -5,14 +5,16 @@ import { Pill } from '../src/components/ui';
 import { useDriverProfile } from '../src/hooks/driver/useDriverProfile';
 import { useRouteProgress } from '../src/hooks/ride/useRouteProgress';
 import { requestJson } from '../src/services/api/apiClient';
+import { queryClient } from '../src/services/api/queryClient';
 import { getDevice } from '../src/services/device';
 import { postRecentPings } from '../src/services/tracking/tracking';
 import { hasEnded, useCurrentRide, useOpenOffer } from '../src/stores/rideStore';
 import { useUser } from '../src/stores/sessionStore';
 import { showError } from '../src/stores/toastStore';
+import { ClockJumpButton, useIsJumpAvailable } from './ClockJumpControl';
 import { ControlBar } from './ControlBar';
 import { driveAlongPath } from './driveAlongPath';
-import { useTestAccounts } from './useTestAccounts';
+import { useIsTestAccount } from './useTestAccounts';
 
 /** Sends the test driver a request, shows the passenger's code and moves the vehicle. */
 export function TestDriverControl() {
@@ -22,7 +24,7 @@ export function TestDriverControl() {
 
 function DriverControl({ phone }) {
   const ride = useCurrentRide();
-  const isTestAccount = useTestAccounts()?.some((account) => account.phone === phone);
+  const isTestAccount = useIsTestAccount(phone);
   if (!isTestAccount) {
     return null;
   }
@@ -33,21 +35,36 @@ function DriverControl({ phone }) {
   );
 }
 
-async function requestRide() {
+async function requestRide(url) {
   // The simulated passenger books near the driver's stored position.
   await postRecentPings();
-  return requestJson({ method: 'post', url: '/dev/ride-requests' });
+  return requestJson({ method: 'post', url });
 }
 
 function RequestBar({ isBusy }) {
   const offer = useOpenOffer();
   const isOnline = useDriverProfile().data?.online;
-  const request = useMutation({ mutationFn: requestRide, onError: showError });
+  const request = useMutation({
+    mutationFn: requestRide,
+    onSuccess: () => queryClient.invalidateQueries(),
+    onError: showError,
+  });
+  const isJumpAvailable = useIsJumpAvailable();
 
   return (
-    <ControlBar label={isOnline ? 'Preview' : 'Preview: go online to get a test request'}>
+    <ControlBar label={isOnline ? undefined : 'Preview: go online to get a test request'}>
       {isOnline && !isBusy && !offer && !request.isPending && (
-        <Pill label="Send a request" onPress={() => request.mutate()} />
+        <>
+          <Pill label="Send a request" onPress={() => request.mutate('/dev/ride-requests')} />
+          {isJumpAvailable ? (
+            <ClockJumpButton />
+          ) : (
+            <Pill
+              label="Book ahead"
+              onPress={() => request.mutate('/dev/scheduled-ride-requests')}
+            />
+          )}
+        </>
       )}
     </ControlBar>
   );

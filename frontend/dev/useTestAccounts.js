@@ -17,3 +17,7 @@ export function useTestAccounts() {
   };
   return useQuery(query, testAccountClient).data;
 }
+
+export function useIsTestAccount(phone) {
+  return Boolean(useTestAccounts()?.some((account) => account.phone === phone));
+}

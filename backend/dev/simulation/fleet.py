@@ -12,6 +12,7 @@ from dev.accounts import SELFIE_PATH
 from dev.seed import SeedAccount, find_or_create_user
 from dev.simulation import SIMULATED_PHONE_PREFIX, USER_IS_SIMULATED
 from dev.simulation.driving import advance_ride, send_position
+from dev.simulation.reserving import list_reservable_rides, reserve_for_first_driver
 from vahini.domain.enums import OfferStatus, RideType, Role
 from vahini.domain.geo import Point, move_point
 from vahini.errors import WrongStateError
@@ -97,6 +98,7 @@ class Fleet:
                     await self._advance_driver(driver, demand)
                 except WrongStateError as error:
                     logger.info("Ride changed during the step, as on a cancellation: %s", error)
+            await self._reserve_open_rides()
 
     async def move_to_pickup(self, pickup: Point) -> None:
         if self._drivers and pickup != self._latest_pickup:
@@ -131,6 +133,13 @@ class Fleet:
             await self._answer_offer(driver, offer)
         else:
             await advance_ride(self._context, driver.user, offer.ride)
+
+    async def _reserve_open_rides(self) -> None:
+        for scheduled_ride in await list_reservable_rides(self._context):
+            ride_type = scheduled_ride.ride_type
+            if not await self._has_real_candidate(Demand(scheduled_ride.pickup.point), ride_type):
+                users = [driver.user for driver in self._drivers if driver.ride_type is ride_type]
+                await reserve_for_first_driver(self._context, users, scheduled_ride)
 
     async def _wait_near_pickup(self, driver: SimulatedDriver, demand: Demand) -> None:
         """Go offline instead of declining: a driver who declines is not offered the ride again."""
