@@ -14,6 +14,7 @@ from vahini.domain.enums import (
     RideType,
 )
 from vahini.domain.fare import FareLine, Tariff
+from vahini.domain.guest import Guest
 from vahini.domain.ride_status import ACTIVE_STATUSES, RideStatus
 from vahini.domain.stop import Stop
 from vahini.domain.trip_progress import Track
@@ -39,6 +40,8 @@ BOOKING_COLUMNS = (
     "estimated_fare",
     "maximum_fare",
     "was_handed_over",
+    "pickup_at",
+    "guest",
 )
 
 STATUS_TIME_COLUMNS = {status: f"{status}_at" for status in RideStatus}
@@ -86,6 +89,8 @@ class Ride(Base):
     payment_method: Mapped[PaymentMethod]
     woman_traveller_confirmed: Mapped[bool]
     has_male_companion: Mapped[bool]
+    # The traveller, if not the passenger, who is then the booker.
+    guest: Mapped[Guest | None] = mapped_column(TypedJson(Guest))
     previous_ride_id: Mapped[UUID | None] = mapped_column(ForeignKey("rides.id"))
     skipped_driver_ids: Mapped[list[UUID]] = mapped_column(TypedJson(list[UUID]), default=list)
 
@@ -98,6 +103,10 @@ class Ride(Base):
     follows_streets: Mapped[bool]
     destination_changed_at: Mapped[datetime | None]
     search_expires_at: Mapped[datetime]
+    # The booked time of a scheduled ride. Null for an on-demand ride.
+    pickup_at: Mapped[datetime | None]
+    # Gets the first offer, at any distance. Cleared when that offer ends without acceptance.
+    reserved_driver_id: Mapped[UUID | None]
 
     driver_id: Mapped[UUID | None] = mapped_column(ForeignKey("driver_profiles.user_id"))
     vehicle_model: Mapped[str | None]
@@ -225,6 +234,7 @@ Index(
     Ride.id,
     postgresql_where=RIDE_IS_CANCELLED,
 )
+Index("ix_rides_with_guest", Ride.requested_at, postgresql_where=Ride.guest.is_not(None))
 Index("ix_rides_searching", Ride.requested_at, postgresql_where=RIDE_IS_SEARCHING)
 
 

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKey, Index, SmallInteger, UniqueConstraint
+from sqlalchemy import Computed, ForeignKey, Index, SmallInteger, UniqueConstraint, false
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from vahini.domain.enums import LinkPurpose
@@ -73,6 +73,8 @@ class Incident(Base):
     )
     # For an automatic incident, the passenger.
     reporter_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    # An SOS from the guest's page. `reporter_id` is then the booker.
+    is_raised_by_guest: Mapped[bool] = mapped_column(default=False, server_default=false())
     owner_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     # A driver who cannot go online until the incident is resolved.
     held_driver_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
@@ -114,6 +116,7 @@ Index(
     "uq_incidents_open_sos",
     Incident.ride_id,
     Incident.reporter_id,
+    Incident.is_raised_by_guest,
     unique=True,
     postgresql_where=INCIDENT_IS_OPEN_SOS,
 )

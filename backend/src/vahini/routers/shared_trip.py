@@ -15,8 +15,11 @@ from fastapi.responses import HTMLResponse
 
 from vahini.domain.enums import Language
 from vahini.routers.dependencies import AppContext
+from vahini.schemas.safety import SosRequest, SosView
+from vahini.schemas.safety_checks import InVehicleAnswer, OkayAnswer
 from vahini.schemas.shared_trip import SharedTripView, StreetLayerView
-from vahini.services.safety import shared_trip
+from vahini.services.ride_flow import check_answers
+from vahini.services.safety import shared_trip, sos
 
 PAGE_DIRECTORY = files("vahini").joinpath("data/shared_trip")
 PRIVATE_HEADERS = {
@@ -41,8 +44,11 @@ MEDIA_TYPES = {
 AssetName = Literal[
     "page.css",
     "sos.css",
+    "guest.css",
     "page.js",
+    "guest.js",
     "dom.js",
+    "requests.js",
     "sos.js",
     "map.js",
     "format.js",
@@ -103,6 +109,30 @@ async def list_street_layers(
     """The streets in the trip's `streetArea`, most important class first."""
     response.headers.update(PRIVATE_HEADERS)
     return await shared_trip.list_street_layers(context, token)
+
+
+@router.post("/trip/{token}/sos")
+async def raise_guest_sos(
+    context: AppContext, token: str, body: SosRequest | None = None
+) -> SosView:
+    """Only for a guest's link. A repeated `raisedAt` is a retry, and updates the position."""
+    return await sos.raise_guest_sos(context, token, body or SosRequest())
+
+
+@router.post("/trip/{token}/safety-checks/okay", status_code=204)
+async def answer_checks_as_guest(
+    context: AppContext, token: str, body: OkayAnswer | None = None
+) -> None:
+    """Only for a guest's link."""
+    await check_answers.answer_okay_as_guest(context, token, body.check_id if body else None)
+
+
+@router.post("/trip/{token}/safety-checks/in-vehicle", status_code=204)
+async def answer_in_vehicle_as_guest(
+    context: AppContext, token: str, body: InVehicleAnswer
+) -> None:
+    """Only for a guest's link."""
+    await check_answers.answer_in_vehicle_as_guest(context, token, is_in_vehicle=body.is_in_vehicle)
 
 
 @router.get("/trip-assets/{name}", include_in_schema=False)

@@ -13,7 +13,7 @@ from vahini.schemas.base import Schema
 from vahini.schemas.fields import MessageText
 from vahini.schemas.pings import PositionView
 from vahini.schemas.places import Coordinates
-from vahini.schemas.rides import RideView
+from vahini.schemas.rides import GuestView, RideView
 from vahini.schemas.safety import LocationView, SosView
 from vahini.schemas.support import TicketMessageRequest
 
@@ -61,8 +61,13 @@ class IncidentView(SosView):
     priority: Priority
     # When the server received the alarm of `raised_at`.
     received_at: datetime
-    # The first person to call.
+    # The first person to call, unless this is the booker of `guest`.
     reporter: IncidentPersonView
+    # The traveller of the incident's ride. If `reporter` is the booker, the guest is the first to
+    # call, the reporter's locations are the guest's, and the guest's events have no actor.
+    guest: GuestView | None
+    # `contact_alert_status` is then that of the SMS to the booker.
+    is_raised_by_guest: bool
     owner: PersonView | None
     resolved_at: datetime | None
 

@@ -15,11 +15,21 @@ from vahini.domain.enums import (
 from vahini.domain.fare import FareLineKind
 from vahini.domain.ride_status import RideStatus
 from vahini.schemas.base import Schema
-from vahini.schemas.fields import Comment, RideCode
+from vahini.schemas.fields import Comment, MobilePhone, PersonName, RideCode
 from vahini.schemas.payments import CancellationCreditView, FeeView, PaymentView, RideRefundView
 from vahini.schemas.pings import DeviceTime, Ping, PositionView
 from vahini.schemas.places import Place, PlaceInput
 from vahini.schemas.quotes import RouteView
+
+
+class GuestRequest(Schema):
+    name: PersonName
+    phone: MobilePhone
+
+
+class GuestView(Schema):
+    name: str
+    phone: str
 
 
 class BookingRequest(Schema):
@@ -28,6 +38,8 @@ class BookingRequest(Schema):
     payment_method: PaymentMethod
     woman_traveller_confirmed: StrictBool
     has_male_companion: StrictBool = False
+    # The traveller, if not the account holder.
+    guest: GuestRequest | None = None
 
 
 class ArrivalRequest(Schema):
@@ -138,7 +150,9 @@ class RideView(Schema):
     status_times: dict[RideStatus, datetime]
     ride_type: RideType
     passenger_id: UUID
+    # For the driver of a guest, `passenger` is the guest and `guest` is null.
     passenger: RidePassengerView
+    guest: GuestView | None
     woman_traveller_confirmed: bool
     has_male_companion: bool
     # The cancelled ride that this one's search replaces.
@@ -151,6 +165,8 @@ class RideView(Schema):
     route_polyline: str | None
     destination_changed_at: datetime | None
     search_expires_at: datetime
+    # The booked time of a scheduled ride.
+    pickup_at: datetime | None
 
     driver_id: UUID | None
     driver: RideDriverView | None

@@ -35,6 +35,8 @@ class SosView(Schema):
     raised_at: datetime
     contact_alert_status: ContactAlertStatus
     marked_safe_at: datetime | None
+    # The first name of the guest whom a booker's SOS is about.
+    guest_name: str | None = None
 
 
 class SafetyStateView(Schema):

@@ -10,6 +10,8 @@ class SafetyCheckView(Schema):
     ride_id: UUID
     trigger: IncidentType
     plate: str
+    # The first name of the guest whom the check is about.
+    guest_name: str | None = None
     created_at: datetime
     # An incident opens at this time. The check can still be answered afterwards.
     expires_at: datetime

@@ -10,7 +10,8 @@ from vahini.domain.streets.classes import StreetClass
 from vahini.schemas.base import Schema
 from vahini.schemas.pings import PositionView
 from vahini.schemas.places import Coordinates
-from vahini.schemas.safety import LocationView
+from vahini.schemas.safety import LocationView, SosView
+from vahini.schemas.safety_checks import SafetyCheckView
 
 
 class SharedProgressView(Schema):
@@ -52,6 +53,16 @@ class SharedSosView(Schema):
     location: LocationView | None
 
 
+class SharedGuestView(Schema):
+    booker_name: str
+    # From matching until the trip starts.
+    code: str | None
+    check: SafetyCheckView | None
+    can_raise_sos: bool
+    # The guest's own unresolved SOS.
+    sos: SosView | None
+
+
 class SharedRideSummary(Schema):
     model_config = ConfigDict(json_schema_serialization_defaults_required=True)
 
@@ -71,7 +82,10 @@ class SharedRideSummary(Schema):
 
 class SharedTripView(SharedRideSummary):
     sharer_role: Role
+    # On a link of the booker or the guest, the guest's name.
     sharer_name: str
+    # Only on a link that the server texted to the guest.
+    guest: SharedGuestView | None
     # Only on a link that the server texted to the emergency contact.
     sos: SharedSosView | None
     # Null once the ride has ended.

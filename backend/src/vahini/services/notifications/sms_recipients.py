@@ -1,4 +1,4 @@
-"""Limits on SMS to emergency contacts, whose numbers an account chooses freely."""
+"""Limits on SMS to emergency contacts and guests, whose numbers an account chooses freely."""
 
 from datetime import datetime, timedelta
 
@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.sms import SOS_KEY, SOS_UPDATE_KEYS
 from vahini.domain.text import can_receive_sms
+from vahini.models.account import User
 from vahini.models.message import OutboxMessage, SmsRecipient
 from vahini.models.safety import INCIDENT_IS_UNRESOLVED, Incident
 
@@ -19,15 +20,26 @@ LEASE_POLL_INTERVAL = timedelta(seconds=1)
 async def can_send_to_recipient(
     session: AsyncSession, sender_phone: str, phone: str, now: datetime
 ) -> bool:
+    recent_phones = await _list_recent_phones(session, sender_phone, now)
+    is_within_limit = phone in recent_phones or len(recent_phones) < MAX_RECIPIENT_COUNT
+    return is_within_limit and can_receive_sms(phone)
+
+
+async def can_send_to_guest(session: AsyncSession, booker: User, phone: str, now: datetime) -> bool:
+    """Guests leave one recipient of the limit free, so that an SOS can reach the contact."""
+    recent_phones = await _list_recent_phones(session, booker.phone, now)
+    other_phones = {*recent_phones, phone} - {booker.emergency_contact_phone}
+    return phone in recent_phones or len(other_phones) < MAX_RECIPIENT_COUNT
+
+
+async def _list_recent_phones(session: AsyncSession, sender_phone: str, now: datetime) -> set[str]:
     result = await session.scalars(
         select(SmsRecipient.phone).where(
             SmsRecipient.sender_phone == sender_phone,
             SmsRecipient.last_attempt_at > now - RECIPIENT_WINDOW,
         )
     )
-    recent_phones = result.all()
-    is_within_limit = phone in recent_phones or len(recent_phones) < MAX_RECIPIENT_COUNT
-    return is_within_limit and can_receive_sms(phone)
+    return set(result)
 
 
 async def lock_recipient(

@@ -24,20 +24,24 @@ from vahini.services.payments.fee_transitions import list_open_fees
 from vahini.services.payments.unpaid_trips import check_unpaid_trips
 from vahini.services.ride_flow.dispatch import start_search
 from vahini.services.rides.access import find_active_ride_row
+from vahini.services.rides.guests import validate_guest
 from vahini.services.rides.views import build_live_ride_view, load_ride_view
 from vahini.services.safety.checks import IS_PICKUP_CHECK, find_unanswered_check
 
 
 async def book_ride(context: Context, passenger: User, request: BookingRequest) -> RideView:
     """Book a quote. A retry, while that quote's ride is active, returns the same ride."""
-    if not request.woman_traveller_confirmed:
-        raise WomanTravellerRequiredError("womanTravellerConfirmed must be true")
-    check_payment_method(context, request.payment_method)
+    check_booking_request(context, request)
 
     async with context.begin_transaction() as session:
         passenger = await lock_active_user(session, passenger.id)
         quote = await session.get(Quote, request.quote_id)
-        if quote is None or quote.passenger_id != passenger.id or quote.ride_id is not None:
+        if (
+            quote is None
+            or quote.passenger_id != passenger.id
+            or quote.ride_id is not None
+            or quote.pickup_at is not None
+        ):
             raise NotFoundError(f"quote_id={request.quote_id} was not found")
 
         if active_ride := await find_active_ride_row(session, passenger):
@@ -47,16 +51,27 @@ async def book_ride(context: Context, passenger: User, request: BookingRequest) 
                 )
             return await build_live_ride_view(context, session, active_ride, passenger)
 
-        _check_booking_not_paused(passenger, context.get_now())
-        await _require_pickup_answer(session, passenger, context.get_now())
-        await check_unpaid_trips(session, passenger.id)
+        await check_may_book(session, passenger, context.get_now())
         mark_quote_booked(quote, context.get_now())
         ride = _build_ride(quote, request)
+        ride.guest = await validate_guest(session, passenger, request.guest, context.get_now())
         await start_search(context, session, ride, await _list_quoted_fees(session, quote))
         return await load_ride_view(context, session, ride, passenger)
 
 
-def _check_booking_not_paused(passenger: User, now: datetime) -> None:
+def check_booking_request(context: Context, request: BookingRequest) -> None:
+    if not request.woman_traveller_confirmed:
+        raise WomanTravellerRequiredError("womanTravellerConfirmed must be true")
+    check_payment_method(context, request.payment_method)
+
+
+async def check_may_book(session: AsyncSession, passenger: User, now: datetime) -> None:
+    check_booking_not_paused(passenger, now)
+    await _require_pickup_answer(session, passenger, now)
+    await check_unpaid_trips(session, passenger.id)
+
+
+def check_booking_not_paused(passenger: User, now: datetime) -> None:
     if passenger.booking_paused_until is not None and passenger.booking_paused_until > now:
         raise BookingPausedError(
             "booking is paused after repeated cancellations",

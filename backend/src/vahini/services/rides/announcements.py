@@ -14,14 +14,27 @@ from vahini.models.account import User
 from vahini.models.message import Notice
 from vahini.models.ride import Ride
 from vahini.services.notifications.notices import add_notice
-from vahini.services.notifications.outbox import queue_sms
+from vahini.services.notifications.outbox import build_message, queue_sms
 from vahini.services.notifications.presence import has_open_socket
+from vahini.services.notifications.sms_recipients import can_send_to_guest
 
 NOTICE_KINDS = {
     RideStatus.MATCHED: NoticeKind.RIDE_MATCHED,
     RideStatus.ARRIVED: NoticeKind.DRIVER_ARRIVED,
     RideStatus.COMPLETED: NoticeKind.RIDE_COMPLETED,
     RideStatus.CANCELLED: NoticeKind.RIDE_CANCELLED,
+}
+# These replace the templates that address the traveller, on a ride with a guest.
+BOOKER_TEMPLATE_KEYS = {
+    "ride_matched": "booker_ride_matched",
+    "driver_arrived": "booker_driver_arrived",
+    "safety_check": "booker_safety_check",
+    "left_pickup": "booker_left_pickup",
+}
+# The match is announced by safety/guest_texts.py, because its SMS holds a link.
+GUEST_TEMPLATE_KEYS = {
+    RideStatus.ARRIVED: "driver_arrived",
+    RideStatus.CANCELLED: "guest_ride_cancelled",
 }
 
 
@@ -37,6 +50,8 @@ async def announce_ride_status(session: AsyncSession, ride: Ride, at: datetime) 
         add_notice(session, notice)
     if ride.passenger_id in recipient_ids and ride.status is not RideStatus.COMPLETED:
         await queue_sms_if_disconnected(session, ride, kind, at)
+    if ride.guest and ride.driver_id and (template_key := GUEST_TEMPLATE_KEYS.get(ride.status)):
+        await queue_guest_sms(session, ride, template_key, SmsSubject(kind, ride.id), at)
 
 
 def _list_recipients(ride: Ride) -> list[UUID]:
@@ -59,14 +74,42 @@ async def queue_sms_if_disconnected(
 async def queue_passenger_sms(
     session: AsyncSession, ride: Ride, message_key: str, now: datetime
 ) -> None:
+    template_key = BOOKER_TEMPLATE_KEYS.get(message_key, message_key) if ride.guest else message_key
+    await queue_ride_sms(session, ride, template_key, SmsSubject(message_key, ride.id), now)
+
+
+async def queue_ride_sms(
+    session: AsyncSession, ride: Ride, template_key: str, subject: SmsSubject, now: datetime
+) -> None:
+    """Queue an SMS to the account that booked `ride`."""
     passenger = await session.get_one(User, ride.passenger_id)
-    text = render_message(
+    text = _render_ride_sms(passenger, ride, template_key)
+    queue_sms(session, passenger, text, now, Priority.URGENT, subject=subject)
+
+
+async def queue_guest_sms(
+    session: AsyncSession,
+    ride: Ride,
+    template_key: str,
+    subject: SmsSubject,
+    now: datetime,
+    **values: str,
+) -> None:
+    """The SMS is in the booker's language, and counts towards the booker's daily limit."""
+    booker = await session.get_one(User, ride.passenger_id)
+    if ride.guest is not None and await can_send_to_guest(session, booker, ride.guest.phone, now):
+        text = _render_ride_sms(booker, ride, template_key, **values)
+        session.add(build_message(booker, ride.guest.phone, text, now, Priority.URGENT, subject))
+
+
+def _render_ride_sms(passenger: User, ride: Ride, template_key: str, **values: str) -> str:
+    return render_message(
         passenger.language,
-        message_key,
+        template_key,
+        name=passenger.name,
+        guest=ride.guest.name if ride.guest else "",
         vehicle=ride.vehicle_model,
         plate=ride.vehicle_plate,
         code=ride.code,
-    )
-    queue_sms(
-        session, passenger, text, now, Priority.URGENT, subject=SmsSubject(message_key, ride.id)
+        **values,
     )

@@ -48,8 +48,9 @@ async def delete_meter(session: AsyncSession, ride: Ride) -> None:
 async def record_passenger_position(
     session: AsyncSession, ride: Ride, position: Ping | None, now: datetime
 ) -> None:
-    """Ignores a position outside a trip, an unusable one, and one older than the stored one."""
-    if position is None:
+    """Ignores a position outside a trip, an unusable one, and one older than the stored one.
+    A booker's phone is not in the guest's vehicle, so its position is ignored too."""
+    if position is None or ride.guest is not None:
         return
     meter = await session.get(TripMeter, ride.id, with_for_update=True)
     fix = Fix(position.point, min(position.at, now), position.accuracy_m)

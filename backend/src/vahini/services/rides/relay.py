@@ -2,7 +2,7 @@
 
 import hmac
 
-from sqlalchemy import or_, select
+from sqlalchemy import func, or_, select
 from sqlalchemy.orm import aliased
 
 from vahini.domain.ride_status import ACTIVE_STATUSES
@@ -21,20 +21,23 @@ def verify_secret(context: Context, secret: str) -> None:
 
 
 async def find_callee_phone(context: Context, caller_phone: str) -> str:
+    """The driver of a guest reaches the guest; both guest and booker reach the driver."""
     passenger, driver = aliased(User), aliased(User)
+    guest_phone = Ride.guest["phone"].astext
+    is_participant = or_(passenger.phone == caller_phone, driver.phone == caller_phone)
     query = (
-        select(passenger.phone, driver.phone)
+        select(func.coalesce(guest_phone, passenger.phone), driver.phone)
         .select_from(Ride)
         .join(passenger, passenger.id == Ride.passenger_id)
         .join(driver, driver.id == Ride.driver_id)
-        .where(
-            Ride.status.in_(ACTIVE_STATUSES),
-            or_(passenger.phone == caller_phone, driver.phone == caller_phone),
-        )
+        .where(Ride.status.in_(ACTIVE_STATUSES), is_participant | (guest_phone == caller_phone))
+        # Anyone can name any number as a guest, which must not redirect that number's own calls.
+        .order_by(is_participant.desc(), Ride.matched_at)
+        .limit(1)
     )
     async with context.begin_transaction() as session:
         phones = (await session.execute(query)).one_or_none()
     if phones is None:
         raise NotFoundError("caller has no active ride with a driver")
-    passenger_phone, driver_phone = phones
-    return driver_phone if caller_phone == passenger_phone else passenger_phone
+    traveller_phone, driver_phone = phones
+    return str(traveller_phone if caller_phone == driver_phone else driver_phone)

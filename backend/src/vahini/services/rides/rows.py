@@ -18,6 +18,7 @@ from vahini.domain.enums import (
     RideType,
     Verification,
 )
+from vahini.domain.guest import Guest
 from vahini.domain.ride_status import RideStatus
 from vahini.models.account import User
 from vahini.models.driver import DriverProfile
@@ -59,6 +60,7 @@ class RideRow:
     passenger_name: str
     passenger_deleted_at: datetime | None
     passenger_erased_at: datetime | None
+    guest: Guest | None
 
     pickup: StopJson
     drop: StopJson
@@ -67,6 +69,7 @@ class RideRow:
     route_polyline: str | None
     destination_changed_at: datetime | None
     search_expires_at: datetime
+    pickup_at: datetime | None
 
     driver_id: UUID | None
     driver_name: str | None

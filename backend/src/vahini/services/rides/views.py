@@ -5,8 +5,13 @@ from datetime import datetime
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from vahini.domain.cancellation import CONFIDENTIAL_CAUSES, NO_SHOW_WAIT, get_free_period_end
+from vahini.domain.cancellation import (
+    CONFIDENTIAL_CAUSES,
+    calculate_no_show_time,
+    get_free_period_end,
+)
 from vahini.domain.enums import CancelCause, Role, Verification
+from vahini.domain.guest import ERASED_GUEST
 from vahini.domain.ride_status import ACTIVE_STATUSES, RideStatus
 from vahini.domain.text import get_first_name
 from vahini.messages import render_message
@@ -88,6 +93,7 @@ def build_ride_view(ride: RideRow, viewer: User) -> RideView:
         ride_type=ride.ride_type,
         passenger_id=ride.passenger_id,
         passenger=build_passenger_view(ride, viewer),
+        guest=None if is_driver or ride.guest == ERASED_GUEST else ride.guest,
         woman_traveller_confirmed=ride.woman_traveller_confirmed,
         has_male_companion=ride.has_male_companion,
         previous_ride_id=ride.previous_ride_id,
@@ -98,6 +104,7 @@ def build_ride_view(ride: RideRow, viewer: User) -> RideView:
         route_polyline=ride.route_polyline if shows_exact_stops else None,
         destination_changed_at=ride.destination_changed_at,
         search_expires_at=ride.search_expires_at,
+        pickup_at=ride.pickup_at,
         driver_id=ride.driver_id,
         driver=build_driver_view(ride, viewer),
         driver_position=None,
@@ -129,7 +136,9 @@ def build_ride_view(ride: RideRow, viewer: User) -> RideView:
         cancellation_fee=ride.fee["amount"] if ride.fee and ride.cancelled_at else 0,
         free_cancellation_until=get_free_period_end(status_times) if is_active else None,
         late_cancellation_fee=ride.late_cancellation_fee,
-        no_show_allowed_at=ride.arrived_at + NO_SHOW_WAIT if ride.arrived_at else None,
+        no_show_allowed_at=(
+            calculate_no_show_time(ride.arrived_at, ride.pickup_at) if ride.arrived_at else None
+        ),
         distant_arrival_m=ride.distant_arrival_m,
         cancel_cause=_get_visible_cause(ride, viewer),
         cancelled_by=ride.cancelled_by,
@@ -159,9 +168,10 @@ def _is_anonymous(deleted_at: datetime | None, erased_at: datetime | None, viewe
 
 
 def build_passenger_view(ride: RideRow, viewer: User) -> RidePassengerView:
-    if _is_anonymous(ride.passenger_deleted_at, ride.passenger_erased_at, viewer):
+    name = ride.guest.name if ride.guest and viewer.role is Role.DRIVER else ride.passenger_name
+    if not name or _is_anonymous(ride.passenger_deleted_at, ride.passenger_erased_at, viewer):
         return RidePassengerView(first_name=render_message(viewer.language, "deleted_passenger"))
-    return RidePassengerView(first_name=get_first_name(ride.passenger_name))
+    return RidePassengerView(first_name=get_first_name(name))
 
 
 def build_driver_view(ride: RideRow, viewer: User) -> RideDriverView | None:

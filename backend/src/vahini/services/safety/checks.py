@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, exists, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.incident import IncidentType
+from vahini.domain.text import get_first_name
 from vahini.models.monitoring import SafetyCheck
 from vahini.models.ride import Ride
 from vahini.realtime.publisher import publish_change
@@ -15,6 +16,7 @@ from vahini.schemas.safety_checks import SafetyCheckView
 from vahini.services.common.context import Context
 from vahini.services.rides.announcements import queue_passenger_sms, queue_sms_if_disconnected
 from vahini.services.rides.locking import process_due_rides
+from vahini.services.safety.guest_texts import queue_guest_check_sms
 from vahini.services.safety.incidents import open_automatic_incident
 
 REMINDER_DELAY = timedelta(seconds=60)
@@ -62,7 +64,8 @@ async def create_check(
         trigger=trigger,
         created_at=now,
         expires_at=expires_at,
-        next_step_at=now + REMINDER_DELAY,
+        # The guest's SMS needs a link, which the job creates.
+        next_step_at=now if ride.guest else now + REMINDER_DELAY,
     )
     session.add(check)
     publish_change(session, ride.passenger_id, Topic.SAFETY)
@@ -82,7 +85,12 @@ async def advance_unanswered_checks(context: Context) -> None:
             select(SafetyCheck).where(SafetyCheck.ride_id == ride.id, is_due)
         )
         for check in checks.all():
+            reminder_at = check.created_at + REMINDER_DELAY
             if check.next_step_at != check.expires_at:
+                await queue_guest_check_sms(context, session, ride, _get_message_key(check))
+                if now < reminder_at:
+                    check.next_step_at = reminder_at
+                    continue
                 await queue_passenger_sms(session, ride, _get_message_key(check), now)
                 check.next_step_at = check.expires_at
             if check.expires_at <= now:
@@ -124,16 +132,18 @@ async def find_unanswered_check(
 
 
 async def find_check_view(
-    session: AsyncSession, passenger_id: UUID, now: datetime
+    session: AsyncSession, passenger_id: UUID, now: datetime, *conditions: ColumnElement[bool]
 ) -> SafetyCheckView | None:
-    check = await find_unanswered_check(session, passenger_id, now)
+    check = await find_unanswered_check(session, passenger_id, now, *conditions)
     if check is None:
         return None
+    ride = await session.get_one(Ride, check.ride_id)
     return SafetyCheckView(
         id=check.id,
         ride_id=check.ride_id,
         trigger=check.trigger,
-        plate=await session.scalar(select(Ride.vehicle_plate).where(Ride.id == check.ride_id)),
+        plate=ride.vehicle_plate,
+        guest_name=get_first_name(ride.guest.name) if ride.guest else None,
         created_at=check.created_at,
         expires_at=check.expires_at,
     )

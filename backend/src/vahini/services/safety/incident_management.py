@@ -26,7 +26,7 @@ from vahini.services.safety.incident_views import (
     load_detail_view,
 )
 from vahini.services.safety.incidents import close_incident, record_event
-from vahini.services.safety.sos_texts import queue_sos_update
+from vahini.services.safety.sos_texts import load_sos_sender, queue_sos_update
 
 
 async def list_incidents(
@@ -95,8 +95,8 @@ async def resolve_incident(
             close_incident(session, incident, operator.id, context.get_now())
             _audit_incident(context, session, operator, incident, "resolve_incident")
             if incident.incident_type is IncidentType.SOS:
-                reporter = await session.get_one(User, incident.reporter_id)
-                await queue_sos_update(context, session, incident, reporter, "sos_resolved")
+                sender = await load_sos_sender(session, incident)
+                await queue_sos_update(context, session, incident, sender, "sos_resolved")
         return await load_detail_view(context, session, operator, incident_id)
 
 

@@ -6,6 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from vahini.domain.guest import ERASED_GUEST
 from vahini.domain.incident import IncidentEventKind, IncidentType
 from vahini.errors import NotFoundError
 from vahini.models.account import User
@@ -103,6 +104,8 @@ async def build_incident_view(session: AsyncSession, incident: Incident) -> Inci
         priority=incident.priority,
         received_at=incident.received_at,
         reporter=incident.reporter,
+        guest=ride.guest if ride and ride.guest != ERASED_GUEST else None,
+        is_raised_by_guest=incident.is_raised_by_guest,
         owner=incident.owner,
         resolved_at=incident.resolved_at,
         other_party=_get_other_party(incident),

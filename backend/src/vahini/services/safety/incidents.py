@@ -4,9 +4,10 @@ the other party would see."""
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import Select, select
+from sqlalchemy import ColumnElement, Select, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from vahini.domain.guest import Guest
 from vahini.domain.incident import (
     ContactAlertStatus,
     IncidentEventKind,
@@ -32,6 +33,7 @@ from vahini.services.common.context import Context
 from vahini.services.maps.places import reverse_geocode
 from vahini.services.notifications.notices import list_operators
 from vahini.services.notifications.outbox import queue_sms
+from vahini.services.rides.guests import get_booked_guest
 
 ESCALATION_DELAY = timedelta(seconds=60)
 
@@ -104,11 +106,15 @@ async def open_automatic_incident(
 
 
 async def report_incident(
-    session: AsyncSession, ride: Ride, incident_type: IncidentType, now: datetime
+    session: AsyncSession,
+    ride: Ride,
+    incident_type: IncidentType,
+    actor_id: UUID | None,
+    now: datetime,
 ) -> None:
-    """Like open_automatic_incident, for a check that the passenger's answer confirms."""
+    """Like open_automatic_incident, for a check that an answer confirms."""
     alarm = await _build_alarm(session, ride, IncidentEventKind.RAISED, incident_type, now)
-    alarm.actor_id = ride.passenger_id
+    alarm.actor_id = actor_id
     await _record_ride_alarm(session, ride, incident_type, alarm)
 
 
@@ -136,15 +142,19 @@ async def _record_ride_alarm(
     record_alarm(session, incident, alarm)
 
 
-async def mark_ride_incident_safe(session: AsyncSession, ride: Ride, now: datetime) -> None:
+async def mark_ride_incident_safe(
+    session: AsyncSession, ride: Ride, actor_id: UUID | None, now: datetime
+) -> None:
     incident = await _lock_automatic_incident(session, ride.id)
     if incident is not None and incident.marked_safe_at is None:
-        mark_incident_safe(session, incident, now)
+        mark_incident_safe(session, incident, actor_id, now)
 
 
-def mark_incident_safe(session: AsyncSession, incident: Incident, now: datetime) -> None:
+def mark_incident_safe(
+    session: AsyncSession, incident: Incident, actor_id: UUID | None, now: datetime
+) -> None:
     incident.marked_safe_at = now
-    event = IncidentEvent(kind=IncidentEventKind.MARKED_SAFE, at=now, actor_id=incident.reporter_id)
+    event = IncidentEvent(kind=IncidentEventKind.MARKED_SAFE, at=now, actor_id=actor_id)
     record_event(session, incident, event)
 
 
@@ -195,13 +205,28 @@ async def _lock_automatic_incident(session: AsyncSession, ride_id: UUID) -> Inci
     return (await session.scalars(query.with_for_update(key_share=True))).one_or_none()
 
 
-def select_open_sos(reporter_id: UUID) -> Select[Incident]:
+def select_open_sos(reporter_id: UUID, *, is_raised_by_guest: bool = False) -> Select[Incident]:
     """Newest first. Schema 0001 allowed a reporter one for each ride."""
     return (
         select(Incident)
         .where(Incident.reporter_id == reporter_id, INCIDENT_IS_OPEN_SOS)
+        .where(Incident.is_raised_by_guest == is_raised_by_guest)
         .order_by(Incident.received_at.desc())
     )
+
+
+def build_sos_traveller_condition(guest: Guest | None) -> ColumnElement[bool]:
+    """Match the incidents that are about `guest`; for None, about the reporter."""
+    is_booked_ride = (Ride.id == Incident.ride_id) & (Ride.passenger_id == Incident.reporter_id)
+    if guest is None:
+        return ~exists().where(is_booked_ride, Ride.guest.is_not(None))
+    return exists().where(is_booked_ride, Ride.guest == guest)
+
+
+async def find_incident_guest(session: AsyncSession, incident: Incident) -> Guest | None:
+    """Return the guest whom `incident` is about."""
+    ride = await session.get(Ride, incident.ride_id) if incident.ride_id else None
+    return get_booked_guest(ride, incident.reporter_id)
 
 
 def _publish_incident_change(session: AsyncSession, incident: Incident) -> None:

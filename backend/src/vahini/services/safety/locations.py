@@ -14,12 +14,19 @@ from vahini.models.safety import Incident
 from vahini.schemas.safety import LocationView
 from vahini.services.maps.places import reverse_geocode
 from vahini.services.rides.access import build_participant_condition, find_active_ride
+from vahini.services.rides.guests import build_traveller_condition, get_booked_guest
+from vahini.services.safety.incidents import find_incident_guest
 
 
 async def find_sos_ride(session: AsyncSession, sos: Incident, reporter: User) -> Ride | None:
     """An open SOS follows its reporter to later rides. One that was raised during a trip returns
-    to that trip whenever the reporter has no other vehicle."""
+    to that trip whenever the reporter has no other vehicle. It never follows a ride of another
+    traveller of the same account."""
+    guest = await find_incident_guest(session, sos)
+    is_same_traveller = (Ride.driver_id == reporter.id) | build_traveller_condition(guest)
     active_ride = await find_active_ride(session, reporter)
+    if get_booked_guest(active_ride, reporter.id) != guest:
+        active_ride = None
     if active_ride is not None and active_ride.driver_id is not None:
         return active_ride
     if sos.ride_id is None:
@@ -28,7 +35,7 @@ async def find_sos_ride(session: AsyncSession, sos: Incident, reporter: User) ->
         return await session.get_one(Ride, sos.ride_id)
     return active_ride or await session.scalar(
         select(Ride)
-        .where(build_participant_condition(reporter))
+        .where(build_participant_condition(reporter), is_same_traveller)
         .order_by(Ride.requested_at.desc())
         .limit(1)
     )

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from vahini.domain.enums import LinkPurpose
+from vahini.errors import WrongStateError
 from vahini.models.account import User
 from vahini.schemas.safety import BatteryHandoverView
 from vahini.services.common.context import Context
@@ -20,6 +21,8 @@ async def send_low_battery_sms(
     async with context.begin_transaction() as session:
         ride = await lock_own_ride(session, passenger, ride_id)
         check_matched_and_active(ride)
+        if ride.guest is not None:
+            raise WrongStateError(f"ride_id={ride_id} has a guest, who does not use this phone")
         can_send_contact_sms = contact_phone is not None and await can_send_to_recipient(
             session, passenger.phone, contact_phone, context.get_now()
         )

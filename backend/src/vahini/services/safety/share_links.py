@@ -9,14 +9,14 @@ from sqlalchemy import ColumnElement, and_, delete, exists, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.enums import LinkPurpose
-from vahini.errors import LimitReachedError, WrongStateError
+from vahini.errors import LimitReachedError, NotFoundError, WrongStateError
 from vahini.models.account import User
 from vahini.models.ride import Ride
 from vahini.models.safety import INCIDENT_IS_UNRESOLVED, Incident, ShareLink
 from vahini.schemas.safety import ShareLinkView, ShareStateView
 from vahini.services.common.context import Context
 from vahini.services.rides.access import get_visible_ride
-from vahini.services.rides.locking import lock_own_ride
+from vahini.services.rides.locking import lock_own_ride, lock_ride
 
 MAX_LINK_COUNT = 20
 TOKEN_BYTES = 18
@@ -89,6 +89,14 @@ async def find_live_link(session: AsyncSession, token: str, now: datetime) -> Sh
     return (await session.scalars(query)).one_or_none()
 
 
+async def lock_guest_ride(session: AsyncSession, token: str, now: datetime) -> Ride:
+    """Lock the ride of a guest's link. Any other link is not found."""
+    link = await find_live_link(session, token, now)
+    if link is None or link.purpose is not LinkPurpose.GUEST or link.ride_id is None:
+        raise NotFoundError("token names no live link with purpose=guest")
+    return await lock_ride(session, link.ride_id)
+
+
 def build_expired_link_condition(now: datetime) -> ColumnElement[bool]:
     has_current_ride = exists().where(
         Ride.id == ShareLink.ride_id, Ride.safety_ends_at.is_(None) | (Ride.safety_ends_at > now)
@@ -102,9 +110,15 @@ def build_expired_link_condition(now: datetime) -> ColumnElement[bool]:
 
 
 def _build_revocable_link_condition(sharer_id: UUID, ride_id: UUID) -> ColumnElement[bool]:
-    """An open SOS's link is irrevocable, because an attacker may hold the sharer's phone."""
+    """An open SOS's link is irrevocable, because an attacker may hold the sharer's phone.
+    So is a guest's link, which is the guest's only way to raise SOS."""
     serves_sos = exists().where(Incident.id == ShareLink.incident_id, INCIDENT_IS_UNRESOLVED)
-    return and_(ShareLink.ride_id == ride_id, ShareLink.sharer_id == sharer_id, ~serves_sos)
+    return and_(
+        ShareLink.ride_id == ride_id,
+        ShareLink.sharer_id == sharer_id,
+        ShareLink.purpose != LinkPurpose.GUEST,
+        ~serves_sos,
+    )
 
 
 async def _count_own_links(session: AsyncSession, user: User, ride_id: UUID, now: datetime) -> int:

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.enums import Language, LinkPurpose, Role
 from vahini.domain.geo import BoundingBox, Point
+from vahini.domain.guest import Guest
 from vahini.domain.map_area import calculate_map_area
 from vahini.domain.place import LOCALITY, STREET
 from vahini.domain.ride_status import RideStatus
@@ -35,10 +36,12 @@ from vahini.services.common.context import Context
 from vahini.services.maps.map_loading import is_map_imported
 from vahini.services.maps.places import reverse_geocode
 from vahini.services.maps.street_lines import find_street_lines
+from vahini.services.rides.guests import get_booked_guest
 from vahini.services.rides.pings import RIDE_PING_INTERVAL_S, STALE_POSITION_AGE_S
 from vahini.services.rides.rows import load_ride_row
 from vahini.services.rides.views import build_ride_view
-from vahini.services.safety.incidents import select_open_sos
+from vahini.services.safety.guest_views import build_guest_view
+from vahini.services.safety.incidents import build_sos_traveller_condition, select_open_sos
 from vahini.services.safety.locations import build_location_view, find_sos_ride, locate_reporter
 from vahini.services.safety.share_links import find_live_link
 
@@ -60,12 +63,12 @@ async def get_shared_trip(context: Context, token: str) -> SharedTripView:
         if link is None:
             raise NotFoundError("token names no share link, or the link is revoked or expired")
         sharer = await session.get_one(User, link.sharer_id)
-        sos = await _find_visible_sos(session, link)
+        ride = await session.get(Ride, link.ride_id) if link.ride_id else None
+        guest = get_booked_guest(ride, sharer.id)
+        sos = await _find_visible_sos(session, link, guest)
         open_sos = sos if sos is not None and sos.resolved_at is None else None
         if open_sos is not None:
             ride = await find_sos_ride(session, open_sos, sharer)
-        else:
-            ride = await session.get(Ride, link.ride_id) if link.ride_id else None
 
         location = None
         if open_sos is not None:
@@ -85,7 +88,12 @@ async def get_shared_trip(context: Context, token: str) -> SharedTripView:
         return SharedTripView(
             **dict(summary),
             sharer_role=sharer.role,
-            sharer_name=get_first_name(sharer.name),
+            sharer_name=get_first_name(guest.name if guest else sharer.name),
+            guest=(
+                await build_guest_view(session, ride, sharer, now)
+                if ride and link.purpose is LinkPurpose.GUEST
+                else None
+            ),
             sos=_build_sos_view(sos, location) if sos else None,
             progress=progress,
             position=await _build_position_view(session, position) if position else None,
@@ -98,14 +106,19 @@ async def get_shared_trip(context: Context, token: str) -> SharedTripView:
         )
 
 
-async def _find_visible_sos(session: AsyncSession, link: ShareLink) -> Incident | None:
-    """Anyone can hold a manually shared link, including the other party."""
-    if link.purpose is LinkPurpose.MANUAL:
+async def _find_visible_sos(
+    session: AsyncSession, link: ShareLink, guest: Guest | None
+) -> Incident | None:
+    """Anyone can hold a manually shared link, including the other party. The page attributes an
+    SOS to the traveller, so it does not show a booker's."""
+    if link.purpose in (LinkPurpose.MANUAL, LinkPurpose.GUEST):
         return None
-    open_sos = await session.scalar(select_open_sos(link.sharer_id).limit(1))
-    if open_sos is None and link.incident_id is not None:
-        return await session.get_one(Incident, link.incident_id)
-    return open_sos
+    link_sos = await session.get(Incident, link.incident_id) if link.incident_id else None
+    if guest is not None and not (link_sos and link_sos.is_raised_by_guest):
+        return None
+    query = select_open_sos(link.sharer_id, is_raised_by_guest=guest is not None)
+    open_sos = await session.scalar(query.where(build_sos_traveller_condition(guest)).limit(1))
+    return open_sos or link_sos
 
 
 def _is_vehicle_visible(ride: Ride, open_sos: Incident | None, now: datetime) -> bool:
@@ -142,7 +155,7 @@ async def _summarize_ride(session: AsyncSession, ride: Ride, sharer: User) -> Sh
     return SharedRideSummary(
         status=RideStatus.CANCELLED if is_searching and ride.previous_ride_id else ride.status,
         is_replacing_driver=is_searching,
-        passenger_name=view.passenger.first_name,
+        passenger_name=get_first_name(view.guest.name) if view.guest else view.passenger.first_name,
         # A driver's link must not expose the passenger's addresses.
         pickup_label=view.pickup.label if is_passenger else view.pickup.area,
         drop_label=view.drop.label if is_passenger else view.drop.area,

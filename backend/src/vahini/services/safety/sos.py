@@ -3,15 +3,17 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.enums import Role
 from vahini.domain.incident import ContactAlertStatus, IncidentEventKind, IncidentType
 from vahini.domain.location import Location
+from vahini.domain.text import get_first_name
 from vahini.errors import SosUnavailableError
 from vahini.models.account import User
 from vahini.models.driver import DriverProfile, Vehicle
+from vahini.models.monitoring import SafetyCheck
 from vahini.models.ride import Ride
 from vahini.models.safety import Incident, IncidentEvent
 from vahini.schemas.pings import Ping
@@ -20,17 +22,25 @@ from vahini.schemas.safety import SafetyStateView, SosRequest, SosView
 from vahini.services.accounts.profiles import lock_user
 from vahini.services.common.context import Context
 from vahini.services.rides.access import build_participant_condition, get_visible_ride
+from vahini.services.rides.guests import build_traveller_condition, get_booked_guest
 from vahini.services.rides.locking import lock_active_ride, lock_own_ride
 from vahini.services.safety.checks import close_unanswered_checks, find_check_view
 from vahini.services.safety.incidents import (
     add_incident,
+    build_sos_traveller_condition,
+    find_incident_guest,
     mark_incident_safe,
     record_alarm,
     select_open_sos,
 )
 from vahini.services.safety.locations import locate_reporter_now, reverse_geocode_location
-from vahini.services.safety.share_links import create_sos_link
-from vahini.services.safety.sos_texts import SosText, queue_sos_text, queue_sos_update
+from vahini.services.safety.share_links import create_sos_link, lock_guest_ride
+from vahini.services.safety.sos_texts import (
+    SosText,
+    load_sos_sender,
+    queue_sos_text,
+    queue_sos_update,
+)
 from vahini.services.safety.trip_events import SAFETY_GRACE_PERIOD
 
 # A phone estimates the server's time, so two phones can disagree by a few seconds.
@@ -40,10 +50,32 @@ CLOCK_TOLERANCE = timedelta(seconds=10)
 async def raise_sos(context: Context, user: User, ride_id: UUID, request: SosRequest) -> SosView:
     async with context.begin_transaction() as session:
         ride = await lock_own_ride(session, user, ride_id)
-        if ride.driver_id is None and ride.previous_ride_id is not None:
-            # A search for a replacement has no vehicle yet; the cancelled ride has one.
-            ride = await session.get_one(Ride, ride.previous_ride_id)
+        ride = await load_vehicle_ride(session, ride)
+        if get_booked_guest(ride, user.id):
+            # The booker's phone is not where the guest is.
+            request = SosRequest(raised_at=request.raised_at)
         return await _record_sos_request(context, session, user, ride, request)
+
+
+async def raise_guest_sos(context: Context, token: str, request: SosRequest) -> SosView:
+    """The page sends the alert at once, and each later position as a retry of that alert."""
+    async with context.begin_transaction() as session:
+        now = context.get_now()
+        ride = await load_vehicle_ride(session, await lock_guest_ride(session, token, now))
+        booker = await session.get_one(User, ride.passenger_id)
+        view = await _record_sos_request(context, session, booker, ride, request, is_guest=True)
+        incident = await session.get_one(Incident, view.id)
+        if request.position is not None and incident.resolved_at is None:
+            measured_at = request.position_at or request.raised_at or now
+            _store_position(incident, request.position, min(measured_at, now))
+        return view
+
+
+async def load_vehicle_ride(session: AsyncSession, ride: Ride) -> Ride:
+    """A search for a replacement has no vehicle yet; the cancelled ride has one."""
+    if ride.driver_id is None and ride.previous_ride_id is not None:
+        return await session.get_one(Ride, ride.previous_ride_id)
+    return ride
 
 
 async def raise_driver_sos(context: Context, driver: User, request: SosRequest) -> SosView:
@@ -55,16 +87,25 @@ async def raise_driver_sos(context: Context, driver: User, request: SosRequest) 
 
 
 async def _record_sos_request(
-    context: Context, session: AsyncSession, user: User, ride: Ride | None, request: SosRequest
+    context: Context,
+    session: AsyncSession,
+    user: User,
+    ride: Ride | None,
+    request: SosRequest,
+    *,
+    is_guest: bool = False,
 ) -> SosView:
-    if retried_incident := await _find_retried_incident(session, user, request.raised_at):
-        return SosView.model_validate(retried_incident)
+    """With `is_guest`, the guest of `ride` has pressed SOS, and `user` is the booker."""
+    actor_id = None if is_guest else user.id
+    if retried_incident := await _find_retried_incident(session, user, actor_id, request.raised_at):
+        return await _build_sos_view(session, retried_incident)
     now = context.get_now()
     pressed_at = min(request.raised_at or now, now)
-    incident = await _lock_open_sos(session, user, ride)
+    incident = await _lock_open_sos(session, user, ride, is_guest=is_guest)
     if incident is None:
         await _check_sos_available(session, user, ride, pressed_at)
         incident = add_incident(session, user.id, IncidentType.SOS, now)
+        incident.is_raised_by_guest = is_guest
     if ride is not None and ride.driver_id is not None:
         _attach_ride(incident, ride, pressed_at)
     if request.position is not None:
@@ -76,7 +117,7 @@ async def _record_sos_request(
         alarm = IncidentEvent(
             kind=IncidentEventKind.RAISED,
             at=now,
-            actor_id=user.id,
+            actor_id=actor_id,
             incident_type=IncidentType.SOS,
             ride_id=incident.ride_id,
             pressed_at=request.raised_at or now,
@@ -84,25 +125,42 @@ async def _record_sos_request(
             place_label=await reverse_geocode_location(session, location),
         )
     record_alarm(session, incident, alarm)
-    await _alert_contact(context, session, incident, user, location)
+    await _alert_contact(context, session, incident, location)
     if user.role is Role.PASSENGER:
-        await close_unanswered_checks(session, user.id, now)
-    return SosView.model_validate(incident)
+        is_same_traveller = exists().where(
+            Ride.id == SafetyCheck.ride_id,
+            build_traveller_condition(get_booked_guest(ride, user.id)),
+        )
+        await close_unanswered_checks(session, user.id, now, is_same_traveller)
+    return await _build_sos_view(session, incident)
+
+
+async def _build_sos_view(session: AsyncSession, incident: Incident) -> SosView:
+    view = SosView.model_validate(incident)
+    if guest := await find_incident_guest(session, incident):
+        view.guest_name = get_first_name(guest.name)
+    return view
 
 
 async def _find_retried_incident(
-    session: AsyncSession, user: User, pressed_at: datetime | None
+    session: AsyncSession, user: User, actor_id: UUID | None, pressed_at: datetime | None
 ) -> Incident | None:
     if pressed_at is None:
         return None
-    query = select(Incident).join(IncidentEvent)
-    query = query.where(IncidentEvent.actor_id == user.id, IncidentEvent.pressed_at == pressed_at)
+    query = select(Incident).join(IncidentEvent).where(Incident.reporter_id == user.id)
+    query = query.where(IncidentEvent.actor_id == actor_id, IncidentEvent.pressed_at == pressed_at)
     return (await session.scalars(query.limit(1))).first()
 
 
-async def _lock_open_sos(session: AsyncSession, user: User, ride: Ride | None) -> Incident | None:
+async def _lock_open_sos(
+    session: AsyncSession, user: User, ride: Ride | None, *, is_guest: bool
+) -> Incident | None:
     """Prefer the open SOS of `ride`; a ride has at most one per reporter."""
-    result = await session.scalars(select_open_sos(user.id).with_for_update(key_share=True))
+    result = await session.scalars(
+        select_open_sos(user.id, is_raised_by_guest=is_guest)
+        .where(build_sos_traveller_condition(get_booked_guest(ride, user.id)))
+        .with_for_update(key_share=True)
+    )
     incidents = result.all()
     ride_incidents = [incident for incident in incidents if ride and incident.ride_id == ride.id]
     return next(iter(ride_incidents or incidents), None)
@@ -146,12 +204,9 @@ def _store_position(incident: Incident, position: Coordinates, at: datetime) -> 
 
 
 async def _alert_contact(
-    context: Context,
-    session: AsyncSession,
-    incident: Incident,
-    user: User,
-    location: Location | None,
+    context: Context, session: AsyncSession, incident: Incident, location: Location | None
 ) -> None:
+    user = await load_sos_sender(session, incident)
     if user.emergency_contact_phone is None:
         incident.contact_alert_status = ContactAlertStatus.NO_CONTACT
         return
@@ -159,12 +214,14 @@ async def _alert_contact(
         plate = await session.scalar(select(Vehicle.plate).where(Vehicle.driver_id == user.id))
     else:
         plate = (await session.get_one(Ride, incident.ride_id)).vehicle_plate
+    guest = None if incident.is_raised_by_guest else await find_incident_guest(session, incident)
     text = SosText(
         pressed_at=incident.raised_at,
         location=location,
         place_label=incident.place_label,
         plate=plate or "",
         url=create_sos_link(context, session, incident),
+        guest_name=guest.name if guest else None,
     )
     await queue_sos_text(context, session, incident, user, text)
 
@@ -172,7 +229,9 @@ async def _alert_contact(
 async def update_position(context: Context, user: User, ping: Ping) -> None:
     async with context.begin_transaction() as session:
         for incident in await session.scalars(
-            select_open_sos(user.id).with_for_update(key_share=True)
+            select_open_sos(user.id)
+            .where(build_sos_traveller_condition(None))
+            .with_for_update(key_share=True)
         ):
             _store_position(incident, ping, min(ping.at, context.get_now()))
 
@@ -184,7 +243,7 @@ async def mark_safe(context: Context, user: User, marked_at: datetime | None = N
         if marked_at is not None:
             query = query.where(Incident.raised_at <= marked_at + CLOCK_TOLERANCE)
         for incident in (await session.scalars(query.with_for_update(key_share=True))).all():
-            mark_incident_safe(session, incident, context.get_now())
+            mark_incident_safe(session, incident, user.id, context.get_now())
             await queue_sos_update(context, session, incident, user, "sos_marked_safe")
 
 
@@ -205,6 +264,7 @@ async def get_safety_state(context: Context, user: User) -> SafetyStateView:
             .limit(1)
         )
         incident = await session.scalar(select_open_sos(user.id).limit(1))
+        sos = await _build_sos_view(session, incident) if incident else None
         profile = await session.get(DriverProfile, user.id) if is_driver else None
         check = None if is_driver else await find_check_view(session, user.id, now)
     sos_ride = ride if ride is not None and ride.has_safety_features_at(now) else None
@@ -212,6 +272,6 @@ async def get_safety_state(context: Context, user: User) -> SafetyStateView:
         sos_ride_id=sos_ride.id if sos_ride else None,
         sos_available_until=sos_ride.safety_ends_at if sos_ride else None,
         ride_free_sos_until=_get_offline_sos_end(profile, now) if profile else None,
-        sos=incident,
+        sos=sos,
         check=check,
     )

@@ -21,6 +21,7 @@ from vahini.services.notifications.outbox import (
     queue_contact_sms,
 )
 from vahini.services.notifications.sms_recipients import can_send_to_recipient
+from vahini.services.safety.incidents import find_incident_guest
 
 
 @dataclass(frozen=True)
@@ -31,6 +32,24 @@ class SosText:
     place_label: str
     plate: str
     url: str
+    # Set when a booker presses SOS on the ride of a guest.
+    guest_name: str | None = None
+
+
+async def load_sos_sender(session: AsyncSession, incident: Incident) -> User:
+    """Return the person who pressed SOS. A guest has no account, and is represented by a
+    transient User whose emergency contact is the booker."""
+    reporter = await session.get_one(User, incident.reporter_id)
+    guest = await find_incident_guest(session, incident) if incident.is_raised_by_guest else None
+    if guest is None:
+        return reporter
+    return User(
+        id=reporter.id,
+        name=guest.name,
+        phone=guest.phone,
+        language=reporter.language,
+        emergency_contact_phone=reporter.phone,
+    )
 
 
 async def queue_sos_text(
@@ -62,6 +81,9 @@ def render_sos_text(context: Context, user: User, sos: SosText) -> str:
         "plate": sos.plate,
         "emergency_number": context.settings.emergency_number,
     }
+    if sos.guest_name is not None:
+        values["guest"] = sos.guest_name
+        return render_message(user.language, "sos_for_guest", url=sos.url, **values)
     key = "sos_without_position"
     if location := sos.location:
         values |= {

@@ -33,7 +33,8 @@ async def begin_trip_safety(context: Context, session: AsyncSession, ride: Ride)
     )
     passenger = await session.get_one(User, ride.passenger_id)
     has_night_sharing = (
-        passenger.shares_night_trips
+        ride.guest is None
+        and passenger.shares_night_trips
         and passenger.emergency_contact_phone is not None
         and passenger.can_text_emergency_contact
     )
