@@ -12,6 +12,7 @@ import { DocumentsScreen } from '../screens/driver/onboarding/DocumentsScreen';
 import { OnboardingScreen } from '../screens/driver/onboarding/OnboardingScreen';
 import { PastOffersScreen } from '../screens/driver/PastOffersScreen';
 import { PickupScreen } from '../screens/driver/PickupScreen';
+import { ReservationsScreen } from '../screens/driver/reservations/ReservationsScreen';
 import { RideCodeScreen } from '../screens/driver/RideCodeScreen';
 import { TripScreen } from '../screens/driver/TripScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
@@ -64,6 +65,7 @@ export function DriverNavigator() {
           </Stack.Screen>
           <Stack.Screen name="Rides" component={HistoryScreen} />
           <Stack.Screen name="PastOffers" component={PastOffersScreen} />
+          <Stack.Screen name="Reservations" component={ReservationsScreen} />
           <Stack.Screen name="Documents" component={DocumentsScreen} />
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         </>

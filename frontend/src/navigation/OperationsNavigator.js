@@ -44,7 +44,7 @@ const TABS = [
     name: 'Rides',
     component: RideQueueScreen,
     icon: 'navigation',
-    countFields: ['dueRefundCount'],
+    countFields: ['unreservedSoonCount', 'dueRefundCount'],
   },
   {
     name: 'Tickets',

@@ -8,6 +8,7 @@ import { DRIVER_ONBOARDING_STATES } from './driverOnboarding';
 import { DRIVER_REVIEW_STATES } from './driverReview';
 import { DRIVER_RIDE_STATES } from './driverRide';
 import { buildDriverState, REJECTED, UNREGISTERED } from './driverSamples';
+import { DRIVER_RESERVATION_STATES } from './reservations';
 
 const LOCATION_OFF = { areServicesEnabled: false };
 const PAID = { status: 'finished', rideStatus: 'completed', paymentStatus: 'paid' };
@@ -129,6 +130,7 @@ export const DRIVER_STATES = {
   ...DRIVER_ONBOARDING_STATES,
   ...DRIVER_REVIEW_STATES,
   ...DRIVER_RIDE_STATES,
+  ...DRIVER_RESERVATION_STATES,
 
   'driver-earnings': () => buildEarningsState(),
   'driver-earnings-empty': () => buildEarningsState({ week: EMPTY_WEEK, entries: buildPage() }),

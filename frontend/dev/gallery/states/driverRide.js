@@ -66,6 +66,16 @@ function buildUpiState(paymentOverrides) {
 
 export const DRIVER_RIDE_STATES = {
   'driver-offer': () => buildOfferState(),
+  'driver-offer-booked': () =>
+    buildOfferState({ pickupAt: buildTime(900), hasMaleCompanion: true }),
+  'driver-pickup-booked': () =>
+    buildPickupState({ ride: { ...buildSampleApproach(), pickupAt: buildTime(900) } }),
+  'driver-code-booked': () => buildCodeState({ ride: { pickupAt: buildTime(300) } }),
+  'driver-code-booked-no-woman': () =>
+    buildCodeState({
+      ride: { pickupAt: buildTime(300) },
+      steps: [pressControl('No woman traveller')],
+    }),
   'driver-offer-long-text': () =>
     buildOfferState({
       pickupArea: LONG_PLACE.area,

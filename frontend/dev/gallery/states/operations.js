@@ -24,6 +24,7 @@ import { PENDING, SERVER_ERROR } from '../stubServer';
 import { OPERATIONS_ACCOUNT_STATES } from './operationsAccounts';
 import { OPERATIONS_ALERT_STATES } from './operationsAlerts';
 import { buildConsoleState, buildUnloadedStates, OPERATOR } from './operationsSamples';
+import { OPERATIONS_UPCOMING_STATES } from './reservations';
 
 const FARE_RULES = [
   { rideType: 'auto', base: 30, perKm: 10, perMin: 1, minimum: 50, cancelFee: 20 },
@@ -95,6 +96,7 @@ function buildFaresState(reply, steps = []) {
 export const OPERATIONS_STATES = {
   ...OPERATIONS_ALERT_STATES,
   ...OPERATIONS_ACCOUNT_STATES,
+  ...OPERATIONS_UPCOMING_STATES,
 
   ...buildListStates('operations-rides', {
     user: OPERATOR,

@@ -13,11 +13,12 @@ import {
   searchAccounts,
 } from '../../services/api/operations';
 import { operationsKeys } from '../../services/api/queryKeys';
+import { fetchAllScheduledRides, fetchCandidates } from '../../services/api/reservations';
 import { usePagedQuery } from '../common/usePagedQuery';
 import { useWeekEarnings } from '../driver/useEarnings';
 
 const SEARCH_DEBOUNCE_MS = 250;
-const ACTIVE_RIDES_POLL_MS = 10_000;
+const RIDES_POLL_MS = 10_000;
 const WORKLOAD_POLL_MS = 15_000;
 
 /** Also polled: the alarm depends on it and must sound while the socket is down. */
@@ -69,7 +70,23 @@ export function useActiveRides() {
   const isFocused = useIsFocused();
   return usePagedQuery(operationsKeys.activeRides, fetchActiveRides, {
     subscribed: isFocused,
-    refetchInterval: ACTIVE_RIDES_POLL_MS,
+    refetchInterval: RIDES_POLL_MS,
+  });
+}
+
+/** Polled like the active rides. */
+export function useAllScheduledRides() {
+  const isFocused = useIsFocused();
+  return usePagedQuery(operationsKeys.scheduledRides, fetchAllScheduledRides, {
+    subscribed: isFocused,
+    refetchInterval: RIDES_POLL_MS,
+  });
+}
+
+export function useCandidates(scheduledRideId) {
+  return useQuery({
+    queryKey: operationsKeys.candidates(scheduledRideId),
+    queryFn: () => fetchCandidates(scheduledRideId),
   });
 }
 

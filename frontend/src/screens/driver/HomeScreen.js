@@ -12,6 +12,7 @@ import { UnreachableContactNotice } from '../profile/UnreachableContactNotice';
 import { RecentRideSosButton, useIsSosButtonShown } from '../safety/SosButton';
 import { AvailabilityToggle, AvailabilityToggleSkeleton } from './home/AvailabilityToggle';
 import { CancellationNotice } from './home/CancellationNotice';
+import { NextReservation } from './home/NextReservation';
 import { RecentOffers } from './home/RecentOffers';
 import { TodaySummary } from './home/TodaySummary';
 import { VerificationAction, VerificationStatus } from './home/VerificationStatus';
@@ -84,6 +85,7 @@ function HomeContent({ profileQuery: { data: profile, error, refetch } }) {
       <TrackingNotice />
       <UnreachableContactNotice />
       <TodaySummary ratingAvg={profile?.ratingAvg} />
+      {profile && <NextReservation />}
       <RecentOffers isOnline={profile?.online} />
     </>
   );

@@ -10,6 +10,8 @@ import { formatDistance, formatDuration, formatRupees } from '../../utils/format
 import { isPickupNearby } from '../../utils/ride/pickup';
 import { RecentRideSosButton } from '../safety/SosButton';
 import { OwnPositionMap } from './OwnPositionMap';
+import { BookedTimeNotice } from './ride/BookedTimeNotice';
+import { PaymentMethodBadge } from './ride/PaymentMethodBadge';
 
 /** Shows areas only, also on the map: the exact points follow acceptance. */
 export function OfferScreen({ offer }) {
@@ -38,12 +40,10 @@ export function OfferScreen({ offer }) {
       </View>
       <View style={styles.badges}>
         <Badge label={t(`common.rideType.${offer.rideType}`)} />
-        <Badge
-          icon={isCash ? 'cash' : 'smartphone'}
-          label={t(`common.paymentMethod.${offer.paymentMethod}`)}
-        />
+        <PaymentMethodBadge method={offer.paymentMethod} />
         <Badge icon="shield-check" tone="accent" label={t('driver.offer.womanTraveller')} />
       </View>
+      {offer.pickupAt && <BookedTimeNotice pickupAt={offer.pickupAt} />}
       {offer.hasMaleCompanion && (
         <Notice icon="users" tone="accent" message={t('driver.offer.maleCompanion')} />
       )}

@@ -7,6 +7,7 @@ import { useArrival } from '../../hooks/driver/useTripSteps';
 import { spacing } from '../../theme';
 import { formatDistance, formatRouteSummary } from '../../utils/format';
 import { isPickupNearby } from '../../utils/ride/pickup';
+import { BookedTimeNotice } from './ride/BookedTimeNotice';
 import { DrivingLayout } from './ride/DrivingLayout';
 
 export function PickupScreen({ ride }) {
@@ -47,6 +48,7 @@ export function PickupScreen({ ride }) {
         <Text color="textSecondary" numberOfLines={2}>
           {ride.pickup.label}
         </Text>
+        {ride.pickupAt && <BookedTimeNotice pickupAt={ride.pickupAt} />}
       </View>
       <Divider />
     </DrivingLayout>

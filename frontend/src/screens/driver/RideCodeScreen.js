@@ -7,6 +7,7 @@ import { RIDE_CODE_LENGTH, useRideCodeForm } from '../../hooks/driver/useTripSte
 import { spacing } from '../../theme';
 import { formatCountdown } from '../../utils/format';
 import { SosButton } from '../safety/SosButton';
+import { BookedTimeNotice } from './ride/BookedTimeNotice';
 import { NoWomanTravellerButton } from './ride/NoWomanTravellerButton';
 import { PassengerRow } from './ride/PassengerRow';
 import { SecondaryActions } from './ride/SecondaryActions';
@@ -21,6 +22,7 @@ export function RideCodeScreen({ ride }) {
   const passengerCard = (
     <Card style={styles.passenger}>
       <PassengerRow ride={ride} />
+      {ride.pickupAt && <BookedTimeNotice pickupAt={ride.pickupAt} />}
     </Card>
   );
 
@@ -81,7 +83,7 @@ function CodeField({ form, isCompact }) {
 
 const styles = StyleSheet.create({
   shortContent: { gap: spacing.md, paddingBottom: 0 },
-  passenger: { padding: spacing.md },
+  passenger: { gap: spacing.sm, padding: spacing.md },
   field: { gap: spacing.md },
   instructions: { gap: spacing.xs },
 });

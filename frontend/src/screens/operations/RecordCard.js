@@ -5,7 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Card, Text } from '../../components/ui';
 import { spacing } from '../../theme';
 
-/** The card of a ride, a fee, a refund or a report. `actions` are CardButtons after "Open ride". */
+/**
+ * The card of a ride, a fee, a refund or a report. `actions` are CardButtons; with `rideId`,
+ * "Open ride" precedes them.
+ */
 export function RecordCard({ title, caption, badge, rideId, actions, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -25,10 +28,12 @@ export function RecordCard({ title, caption, badge, rideId, actions, children })
       </View>
       {children}
       <View style={styles.actions}>
-        <CardButton
-          label={t('operations.openRide')}
-          onPress={() => navigation.navigate('RideDetail', { rideId })}
-        />
+        {rideId && (
+          <CardButton
+            label={t('operations.openRide')}
+            onPress={() => navigation.navigate('RideDetail', { rideId })}
+          />
+        )}
         {actions}
       </View>
     </Card>

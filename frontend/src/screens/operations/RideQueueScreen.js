@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, FilterPills, PagedList } from '../../components/ui';
 import { useSingleSelection } from '../../hooks/common/useSelection';
 import {
   useActiveRides,
+  useAllScheduledRides,
   useRefunds,
   useWorkload,
 } from '../../hooks/operations/useOperationsQueries';
@@ -11,14 +13,17 @@ import { getErrorMessage } from '../../utils/errorMessage';
 import { formatFilterLabel } from '../../utils/format';
 import { ConsoleScreen } from './ConsoleScreen';
 import { ActiveRideCard } from './rides/ActiveRideCard';
+import { AssignmentSheet } from './rides/AssignmentSheet';
 import { RefundCard } from './rides/RefundCard';
+import { ScheduledRideCard } from './rides/ScheduledRideCard';
 
-const FILTERS = ['active', 'due', 'refunded'];
+const FILTERS = ['active', 'upcoming', 'due', 'refunded'];
 
 export function RideQueueScreen() {
   const { t } = useTranslation();
   const [filter, setFilter] = useSingleSelection('active');
-  const dueRefundCount = useWorkload()?.dueRefundCount;
+  const workload = useWorkload();
+  const filterCounts = { upcoming: workload?.unreservedSoonCount, due: workload?.dueRefundCount };
   const emptyState = (
     <EmptyState
       illustration="emptyHistory"
@@ -28,8 +33,7 @@ export function RideQueueScreen() {
   );
 
   function getFilterLabel(value) {
-    const label = t(`operations.rides.${value}.title`);
-    return value === 'due' ? formatFilterLabel(label, dueRefundCount) : label;
+    return formatFilterLabel(t(`operations.rides.${value}.title`), filterCounts[value]);
   }
 
   return (
@@ -40,9 +44,9 @@ export function RideQueueScreen() {
         getLabel={getFilterLabel}
         onSelect={setFilter}
       />
-      {filter === 'active' ? (
-        <ActiveRideList emptyState={emptyState} />
-      ) : (
+      {filter === 'active' && <ActiveRideList emptyState={emptyState} />}
+      {filter === 'upcoming' && <ScheduledRideList emptyState={emptyState} />}
+      {(filter === 'due' || filter === 'refunded') && (
         <RefundList key={filter} status={filter} emptyState={emptyState} />
       )}
     </ConsoleScreen>
@@ -58,6 +62,27 @@ function ActiveRideList({ emptyState }) {
       emptyState={emptyState}
       renderItem={({ item }) => <ActiveRideCard ride={item} />}
     />
+  );
+}
+
+function ScheduledRideList({ emptyState }) {
+  const query = useAllScheduledRides();
+  // Not in the card: a refetch can remove the card while its sheet is open.
+  const [selectedRide, setSelectedRide] = useState(null);
+  return (
+    <>
+      <PagedList
+        query={query}
+        errorMessage={getErrorMessage(query.error)}
+        emptyState={emptyState}
+        renderItem={({ item }) => (
+          <ScheduledRideCard ride={item} onAssign={() => setSelectedRide(item)} />
+        )}
+      />
+      {selectedRide && (
+        <AssignmentSheet ride={selectedRide} onClose={() => setSelectedRide(null)} />
+      )}
+    </>
   );
 }
 

@@ -51,6 +51,14 @@ describe('active rides', () => {
     expect(screen.queryByRole('button', { name: /Complete trip|no woman/ })).not.toBeOnTheScreen();
   });
 
+  it('states no fee for no woman traveller before pickupAt', async () => {
+    await openRides([{ ...buildActiveRide('arrived'), pickupAt: buildTime(600) }]);
+
+    await pressButton('Record no woman traveller');
+
+    expect(screen.getByText(/no fee before the booked time/)).toBeOnTheScreen();
+  });
+
   it('shows that a cancellation is unconfirmed', async () => {
     await openRides([buildActiveRide('arriving')], { 'POST /rides/ride-1/cancel': failConnection });
     await pressButton('Cancel ride');

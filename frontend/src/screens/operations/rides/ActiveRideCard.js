@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Divider } from '../../../components/ui';
+import { useCountdown } from '../../../hooks/common/useServerClock';
 import { formatDateAndTime, formatTimeOrDate } from '../../../utils/chat/messageTime';
 import { formatPlate } from '../../../utils/format';
 import { ConfirmedAction } from '../ConfirmedAction';
@@ -13,7 +14,8 @@ import { CompleteTripAction } from './CompleteTripAction';
 export function ActiveRideCard({ ride }) {
   const { t } = useTranslation();
   const { id, status, passenger } = ride;
-  const actionProps = { recordId: id, textValues: { name: passenger.firstName } };
+  const context = useCountdown(ride.pickupAt) > 0 ? 'early' : undefined;
+  const actionProps = { recordId: id, textValues: { name: passenger.firstName, context } };
 
   return (
     <RecordCard
