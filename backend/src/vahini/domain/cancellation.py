@@ -49,6 +49,7 @@ class RideProgress:
     uptime: timedelta
     has_left_pickup: bool
     is_approach_stalled: bool
+    pickup_at: datetime | None = None
     driven_distance_m: int = 0
     driven_fare: Decimal = Decimal(0)
 
@@ -84,9 +85,15 @@ def is_in_free_period(status_times: Mapping[RideStatus, datetime], now: datetime
     return free_period_end is not None and now <= free_period_end
 
 
+def calculate_no_show_time(arrived_at: datetime, pickup_at: datetime | None) -> datetime:
+    """The wait does not start before the booked time."""
+    return max(arrived_at, pickup_at or arrived_at) + NO_SHOW_WAIT
+
+
 def _is_driver_late(progress: RideProgress, now: datetime) -> bool:
     approach_duration = timedelta(seconds=progress.approach_duration_s)
-    return now >= progress.status_times[RideStatus.MATCHED] + approach_duration + LATE_DRIVER_MARGIN
+    due_at = progress.pickup_at or progress.status_times[RideStatus.MATCHED] + approach_duration
+    return now >= due_at + LATE_DRIVER_MARGIN
 
 
 def _has_ping_timeout_after_arrival(progress: RideProgress, now: datetime) -> bool:

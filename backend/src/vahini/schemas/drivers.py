@@ -68,6 +68,8 @@ class OfferView(Schema):
     drop_area: str
     distance_m: int
     duration_s: int
+    # The booked time of a scheduled ride.
+    pickup_at: datetime | None
 
 
 class PastOfferView(Schema):

@@ -17,6 +17,8 @@ class WorkloadView(Schema):
     open_ticket_count: int
     open_report_count: int
     due_refund_count: int
+    # Scheduled rides without a driver whose pickup is within 2 hours.
+    unreserved_soon_count: int
     unresolved_incident_count: int
     # Unacknowledged SOS and urgent incidents: the alarm sounds while this is above 0.
     untaken_urgent_incident_count: int

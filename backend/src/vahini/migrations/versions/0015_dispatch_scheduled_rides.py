@@ -1,8 +1,12 @@
 """Dispatch scheduled rides"""
 
+import sqlalchemy as sa
+from alembic import op
+
 revision = "0015"
 down_revision = "0014"
 
 
 def upgrade() -> None:
-    pass
+    op.add_column("rides", sa.Column("pickup_at", sa.DateTime(timezone=True), nullable=True))
+    op.add_column("rides", sa.Column("reserved_driver_id", sa.Uuid(), nullable=True))

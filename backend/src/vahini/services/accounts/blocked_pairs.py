@@ -10,7 +10,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from vahini.domain.enums import Role
 from vahini.models.account import USER_AWAITS_ERASURE, USER_IS_NOT_DELETED, User
 from vahini.models.ride import Ride
+from vahini.models.scheduling import ScheduledRide
 from vahini.models.support import BlockedPair
+from vahini.services.accounts.dispatch_checks import request_dispatch_check
 
 
 async def block_pair(session: AsyncSession, ride: Ride) -> None:
@@ -22,6 +24,11 @@ async def block_pair(session: AsyncSession, ride: Ride) -> None:
         for passenger_id, driver_id in product(passenger_ids, driver_ids)
     ]
     await session.execute(insert(BlockedPair).values(pairs).on_conflict_do_nothing())
+    await request_dispatch_check(
+        session,
+        ScheduledRide.passenger_id.in_(passenger_ids),
+        ScheduledRide.driver_id.in_(driver_ids),
+    )
 
 
 async def _list_account_ids(session: AsyncSession, user_id: UUID | None) -> list[UUID]:

@@ -13,6 +13,7 @@ from sqlalchemy import Integer, Select, asc, desc, literal_column, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
+from vahini.domain.scheduled_ride import ScheduledRideStatus
 from vahini.errors import InvalidInputError
 from vahini.schemas.base import Page
 
@@ -24,10 +25,13 @@ PAGE_LIMIT = literal_column(str(PAGE_SIZE + 1), Integer)
 Rank = Annotated[int, Field(ge=0, lt=2**31)]
 TimeCursor = tuple[AwareDatetime, UUID]
 RankedCursor = tuple[Rank, AwareDatetime, UUID]
+StatusCursor = tuple[ScheduledRideStatus, AwareDatetime, UUID]
+SortKey = TimeCursor | RankedCursor | StatusCursor
 # By the Python types of the sort columns.
-CURSOR_ADAPTERS: dict[tuple[type, ...], TypeAdapter[TimeCursor] | TypeAdapter[RankedCursor]] = {
+CURSOR_ADAPTERS: dict[tuple[type, ...], TypeAdapter[SortKey]] = {
     (datetime, UUID): TypeAdapter(TimeCursor),
     (int, datetime, UUID): TypeAdapter(RankedCursor),
+    (ScheduledRideStatus, datetime, UUID): TypeAdapter(StatusCursor),
 }
 
 Query = TypeVar("Query", bound=Select[*tuple[Any, ...]])
@@ -69,7 +73,7 @@ def build_page(
     return Page(items=[build_view(row) for row in rows[:PAGE_SIZE]], next_cursor=next_cursor)
 
 
-def _decode_cursor(cursor: str, sort_columns: SortColumns) -> TimeCursor | RankedCursor:
+def _decode_cursor(cursor: str, sort_columns: SortColumns) -> SortKey:
     adapter = CURSOR_ADAPTERS[tuple(column.type.python_type for column in sort_columns)]
     try:
         return adapter.validate_json(urlsafe_b64decode(cursor))

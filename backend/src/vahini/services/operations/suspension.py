@@ -15,6 +15,7 @@ from vahini.services.ride_flow.cancellation import replace_driver
 from vahini.services.ride_flow.drivers import take_driver_offline
 from vahini.services.ride_flow.ending import cancel_ride
 from vahini.services.rides.locking import lock_active_ride, lock_user_after_ride
+from vahini.services.scheduling.release import release_scheduled_rides
 
 
 async def suspend_account(context: Context, operator: User, user_id: UUID, reason: str) -> UserView:
@@ -66,11 +67,12 @@ async def _lock_customer(session: AsyncSession, user_id: UUID) -> User:
 
 
 async def stop_user_activity(context: Context, session: AsyncSession, user: User) -> None:
-    """Take `user` offline and cancel a ride that has not started. A trip under way finishes.
+    """Take `user` offline and off every ride that has not started. A trip under way finishes.
 
     The caller must have locked `user` with `lock_user_after_ride`.
     """
     await take_driver_offline(context, session, user.id)
+    await release_scheduled_rides(context, session, user)
     ride = await lock_active_ride(session, user)
     if ride is None or not ride.is_active or ride.status is RideStatus.IN_TRIP:
         return

@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 from sqlalchemy import func, select
 
 from vahini.domain.enums import ReportStatus, TicketStatus, Verification
@@ -6,9 +8,12 @@ from vahini.models.account import USER_AWAITS_SUSPENSION_REVIEW, USER_IS_NOT_DEL
 from vahini.models.driver import DriverProfile
 from vahini.models.payment import Refund
 from vahini.models.safety import INCIDENT_IS_RANKED, INCIDENT_IS_UNACKNOWLEDGED, Incident
+from vahini.models.scheduling import SCHEDULED_RIDE_IS_OPEN, ScheduledRide
 from vahini.models.support import Report, Ticket
 from vahini.schemas.operations import WorkloadView
 from vahini.services.common.context import Context
+
+UNRESERVED_ALERT_LEAD = timedelta(hours=2)
 
 
 async def get_workload(context: Context) -> WorkloadView:
@@ -23,6 +28,10 @@ async def get_workload(context: Context) -> WorkloadView:
         ),
         "open_report_count": select(func.count()).where(Report.status == ReportStatus.OPEN),
         "due_refund_count": select(func.count()).where(Refund.refunded_at.is_(None)),
+        "unreserved_soon_count": select(func.count()).where(
+            SCHEDULED_RIDE_IS_OPEN,
+            ScheduledRide.pickup_at <= context.get_now() + UNRESERVED_ALERT_LEAD,
+        ),
         "unresolved_incident_count": select(func.count()).where(INCIDENT_IS_RANKED),
         "untaken_urgent_incident_count": select(func.count()).where(
             INCIDENT_IS_UNACKNOWLEDGED, Incident.priority < Priority.LOW

@@ -1,13 +1,14 @@
+from decimal import Decimal
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import and_, exists
+from sqlalchemy import and_, exists, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.cancellation import (
     CAUSES_BY_ROLE,
     DRIVER_PING_TIMEOUT,
-    NO_SHOW_WAIT,
+    calculate_no_show_time,
     is_in_free_period,
 )
 from vahini.domain.enums import CancelCause, CancelledBy, Role, UserStatus
@@ -18,6 +19,7 @@ from vahini.models.account import User
 from vahini.models.driver import DriverPosition
 from vahini.models.payment import PendingFee
 from vahini.models.ride import RIDE_IS_ACTIVE, Ride
+from vahini.models.scheduling import ScheduledRide
 from vahini.schemas.rides import CancellationRequest, RideView
 from vahini.services.accounts.blocked_pairs import block_pair
 from vahini.services.common.audit import record_operator_action
@@ -100,7 +102,7 @@ async def _cancel_by_driver(
         await _cancel_for_driver_safety(context, session, ride)
     elif cause is CancelCause.NO_SHOW:
         check_status(ride, RideStatus.ARRIVED)
-        allowed_at = ride.status_times[RideStatus.ARRIVED] + NO_SHOW_WAIT
+        allowed_at = calculate_no_show_time(ride.status_times[RideStatus.ARRIVED], ride.pickup_at)
         if now < allowed_at:
             raise NoShowTooEarlyError("no-show wait has not ended", retry_at=allowed_at)
         await cancel_ride(session, ride, CancelledBy.DRIVER, cause, now)
@@ -123,8 +125,11 @@ async def cancel_for_no_woman_traveller(
     context: Context, session: AsyncSession, ride: Ride
 ) -> None:
     check_status(ride, RideStatus.ARRIVED)
-    cause, fee = CancelCause.NO_WOMAN_TRAVELLER, ride.tariff.cancel_fee
-    await cancel_ride(session, ride, CancelledBy.DRIVER, cause, context.get_now(), fee)
+    now = context.get_now()
+    # The traveller does not have to be at the pickup before the booked time.
+    is_early = ride.pickup_at is not None and now < ride.pickup_at
+    fee = Decimal(0) if is_early else ride.tariff.cancel_fee
+    await cancel_ride(session, ride, CancelledBy.DRIVER, CancelCause.NO_WOMAN_TRAVELLER, now, fee)
     await suspend_if_repeatedly_refused(context, session, ride.passenger_id)
 
 
@@ -191,6 +196,12 @@ async def _start_replacement(
     replacement = ride.copy_booking()
     await start_search(context, session, replacement, carried_fees)
     await move_links(session, ride, replacement)
+    if ride.pickup_at is not None:
+        await session.execute(
+            update(ScheduledRide)
+            .where(ScheduledRide.ride_id == ride.id)
+            .values(ride_id=replacement.id)
+        )
 
 
 async def replace_unresponsive_drivers(context: Context) -> None:

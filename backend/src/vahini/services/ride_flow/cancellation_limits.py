@@ -12,6 +12,8 @@ from vahini.messages import render_message
 from vahini.models.account import User
 from vahini.models.payment import PendingFee
 from vahini.models.ride import Ride
+from vahini.models.scheduling import ScheduledRide
+from vahini.services.accounts.dispatch_checks import request_dispatch_check
 from vahini.services.accounts.profiles import lock_user
 from vahini.services.accounts.status import suspend_user
 from vahini.services.common.context import Context
@@ -23,6 +25,7 @@ BOOKING_PAUSE = timedelta(minutes=30)
 MAX_REFUSING_DRIVER_COUNT = 2
 REFUSAL_WINDOW = timedelta(days=30)
 REFUSAL_CAUSES = [CancelCause.NO_WOMAN_TRAVELLER, CancelCause.FELT_UNSAFE]
+IS_SAFETY_REFUSAL = Ride.cancel_cause == CancelCause.FELT_UNSAFE
 
 MAX_DIFFERENT_DRIVER_REPORT_COUNT = 2
 DIFFERENT_DRIVER_REPORT_WINDOW = timedelta(days=30)
@@ -76,6 +79,8 @@ async def suspend_if_repeatedly_refused(
             # The passenger may have been in the vehicle, which contradicts cancel_cause.
             Ride.left_pickup_at.is_(None) | Ride.in_trip_at.is_not(None),
             Ride.cancelled_at > max(window_start, passenger.restored_at or window_start),
+            # The traveller does not have to be at the pickup before the booked time.
+            Ride.pickup_at.is_(None) | (Ride.cancelled_at >= Ride.pickup_at) | IS_SAFETY_REFUSAL,
             ~is_fee_waived,
         )
     )
@@ -83,3 +88,4 @@ async def suspend_if_repeatedly_refused(
         await suspend_user(
             context, session, passenger, render_message(passenger.language, "suspended_for_review")
         )
+        await request_dispatch_check(session, ScheduledRide.passenger_id == passenger_id)

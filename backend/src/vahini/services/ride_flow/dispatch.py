@@ -8,6 +8,7 @@ from sqlalchemy import Select, and_, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from vahini.domain.dispatch_timing import calculate_search_deadline
 from vahini.domain.enums import CancelCause, CancelledBy, OfferStatus
 from vahini.domain.ride_status import RideStatus
 from vahini.models.driver import DriverPosition, DriverProfile, Vehicle
@@ -20,28 +21,37 @@ from vahini.schemas.events import OfferEvent
 from vahini.services.common.context import Context
 from vahini.services.payments.fee_transitions import reserve_fees
 from vahini.services.ride_flow.ending import cancel_ride
-from vahini.services.ride_flow.nearby_drivers import build_rank_columns, select_candidates
+from vahini.services.ride_flow.nearby_drivers import (
+    SCHEDULED_SEARCH_RADIUS_M,
+    SEARCH_RADIUS_M,
+    build_rank_columns,
+    build_reservation_conflict,
+    select_candidates,
+)
 from vahini.services.rides.locking import process_due_rides
 from vahini.services.rides.offer_state import OFFER_TIMEOUT, expire_offer, find_occupying_offer
 from vahini.services.rides.state import publish_ride_update
 
 MIN_OFFER_DURATION = timedelta(seconds=5)
-SEARCH_TIMEOUT = timedelta(seconds=120)
 
 
 async def start_search(
     context: Context, session: AsyncSession, ride: Ride, carried_fees: list[PendingFee]
 ) -> None:
-    """Store a new ride and offer it at once."""
+    """Store a new ride and offer it at once. A reserved driver must be free and locked."""
     now = context.get_now()
     ride.set_status(RideStatus.REQUESTED, now)
-    ride.search_expires_at = now + SEARCH_TIMEOUT
+    ride.search_expires_at = calculate_search_deadline(ride.pickup_at, now)
     ride.code = f"{secrets.randbelow(10**4):04d}"
     session.add(ride)
     await session.flush()
     reserve_fees(ride, carried_fees)
     publish_ride_update(session, ride)
-    await _offer_to_next_driver(context, session, ride)
+    if ride.reserved_driver_id is None:
+        await _offer_to_next_driver(context, session, ride)
+    else:
+        position = await session.get_one(DriverPosition, ride.reserved_driver_id)
+        await _open_offer(context, session, ride, position, now)
 
 
 async def advance_due_searches(context: Context) -> None:
@@ -63,6 +73,7 @@ async def advance_search(context: Context, session: AsyncSession, ride: Ride) ->
             return
         await expire_offer(session, offer, now)
 
+    ride.reserved_driver_id = None
     if ride.search_expires_at <= now:
         await cancel_ride(session, ride, CancelledBy.SYSTEM, CancelCause.NO_DRIVER, now)
     elif ride.search_expires_at - now >= MIN_OFFER_DURATION:
@@ -118,13 +129,18 @@ async def _lock_next_driver(
 def select_ride_candidates(ride: Ride, now: datetime) -> Select[DriverPosition]:
     """Select the drivers who may be offered `ride`, outer-joined to their earlier Offer of it."""
     candidates = select_candidates(
-        ride.passenger_id, ride.pickup.point, now, has_male_companion=ride.has_male_companion
+        ride.passenger_id,
+        ride.pickup.point,
+        now,
+        has_male_companion=ride.has_male_companion,
+        radius_m=SEARCH_RADIUS_M if ride.pickup_at is None else SCHEDULED_SEARCH_RADIUS_M,
     )
     is_earlier_offer = and_(Offer.ride_id == ride.id, Offer.driver_id == DriverPosition.driver_id)
     return candidates.outerjoin(Offer, is_earlier_offer).where(
         Vehicle.type == ride.ride_type,
         DriverPosition.driver_id.not_in(ride.skipped_driver_ids),
         Offer.status.is_(None) | (Offer.status == OfferStatus.EXPIRED),
+        ~build_reservation_conflict(ride, now),
     )
 
 
@@ -144,4 +160,5 @@ def build_offer_view(offer: Offer, ride: Ride) -> OfferView:
         drop_area=ride.drop.area,
         distance_m=ride.distance_m,
         duration_s=ride.duration_s,
+        pickup_at=ride.pickup_at,
     )

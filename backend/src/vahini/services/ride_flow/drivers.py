@@ -16,7 +16,9 @@ from vahini.models.driver import DriverProfile, Vehicle
 from vahini.models.offer import OFFER_OCCUPIES_DRIVER, Offer
 from vahini.models.ride import RIDE_IS_ACTIVE, Ride
 from vahini.models.safety import INCIDENT_IS_UNRESOLVED, Incident
+from vahini.models.scheduling import ScheduledRide
 from vahini.schemas.drivers import DriverPreferencesRequest, DriverProfileView
+from vahini.services.accounts.dispatch_checks import request_dispatch_check
 from vahini.services.accounts.profiles import lock_active_user
 from vahini.services.common.context import Context
 from vahini.services.ride_flow.dispatch import advance_search
@@ -87,6 +89,7 @@ async def set_preferences(
         if profile is None:
             raise DriverNotApprovedError("preferences require submitted documents")
         profile.accepts_male_companion = request.accepts_male_companion
+        await request_dispatch_check(session, ScheduledRide.driver_id == driver.id)
         return build_profile_view(profile)
 
 

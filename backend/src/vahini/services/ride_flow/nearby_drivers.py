@@ -4,20 +4,38 @@ from datetime import datetime, timedelta
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, func, select, true
-from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy import (
+    ColumnElement,
+    Interval,
+    Select,
+    SQLColumnExpression,
+    and_,
+    exists,
+    func,
+    literal,
+    select,
+    true,
+    type_coerce,
+)
+from sqlalchemy.dialects.postgresql import JSONB, distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from vahini.domain.dispatch_timing import ARRIVAL_MARGIN, OPEN_SEARCH_LEAD
 from vahini.domain.enums import RideType, Verification
 from vahini.domain.geo import EARTH_RADIUS_M, Point, get_bounding_box
 from vahini.models.account import User
 from vahini.models.driver import DriverPosition, DriverProfile, Vehicle
 from vahini.models.offer import OFFER_OCCUPIES_DRIVER, Offer
+from vahini.models.ride import Ride
+from vahini.models.scheduling import SCHEDULED_RIDE_IS_RESERVED, ScheduledRide
 from vahini.models.support import BlockedPair
 from vahini.schemas.quotes import PickupEstimateView
 from vahini.services.common.context import Context
 
 SEARCH_RADIUS_M = 5000
+SCHEDULED_SEARCH_RADIUS_M = 10_000
+# Driving time per metre of straight line, at a detour factor of 1.4 and the rush hour's 17 km/h.
+RUSH_HOUR_PACE = timedelta(seconds=0.3)
 MAX_POSITION_AGE = timedelta(seconds=60)
 # About 1 km. Estimates use the rounded position, so that probing them cannot locate a driver.
 ESTIMATE_POSITION_DECIMALS = 2
@@ -32,18 +50,59 @@ class PickupTimes:
     with_companion_s: dict[RideType, int]
 
 
-def _build_distance_column(origin: Point) -> ColumnElement[float]:
+def _build_distance_column(
+    origin: Point,
+    lat: SQLColumnExpression[float] = DriverPosition.lat,
+    lng: SQLColumnExpression[float] = DriverPosition.lng,
+) -> ColumnElement[float]:
     """The equirectangular approximation, exact to a metre within the search radius."""
-    north_degrees = DriverPosition.lat - origin.lat
-    east_degrees = (DriverPosition.lng - origin.lng) * math.cos(math.radians(origin.lat))
+    north_degrees = lat - origin.lat
+    east_degrees = (lng - origin.lng) * math.cos(math.radians(origin.lat))
     degrees = func.sqrt(north_degrees * north_degrees + east_degrees * east_degrees)
     return degrees * math.radians(EARTH_RADIUS_M)
 
 
-def select_free_drivers(pickup: Point, now: datetime) -> Select[DriverPosition]:
-    """Select the positions of the drivers who could take a ride from `pickup`."""
-    box = get_bounding_box(pickup, SEARCH_RADIUS_M)
+def build_availability_condition(now: datetime) -> ColumnElement[bool]:
+    """Over DriverPosition and DriverProfile: the driver can be sent an offer at `now`."""
     is_occupied = exists().where(Offer.driver_id == DriverPosition.driver_id, OFFER_OCCUPIES_DRIVER)
+    return and_(
+        DriverPosition.at > now - MAX_POSITION_AGE,
+        DriverProfile.online,
+        DriverProfile.verification == Verification.APPROVED,
+        ~is_occupied.correlate(DriverPosition),
+    )
+
+
+def build_reservation_conflict(ride: Ride, now: datetime) -> ColumnElement[bool]:
+    """Over DriverPosition: after `ride`, the driver would be too late for a reservation."""
+    arrival_at = literal(now) + _build_travel_time(_build_distance_column(ride.pickup.point))
+    drop_at = func.greatest(arrival_at, ride.pickup_at or now) + timedelta(seconds=ride.duration_s)
+    pickup = type_coerce(ScheduledRide.pickup, JSONB)
+    distance_m = _build_distance_column(
+        ride.drop.point, pickup["lat"].as_float(), pickup["lng"].as_float()
+    )
+    # A driver who is busy at OPEN_SEARCH_LEAD loses the reservation, however near its pickup is.
+    lead = func.greatest(_build_travel_time(distance_m) + ARRIVAL_MARGIN, OPEN_SEARCH_LEAD)
+    return (
+        exists()
+        .where(
+            ScheduledRide.driver_id == DriverPosition.driver_id,
+            SCHEDULED_RIDE_IS_RESERVED,
+            ScheduledRide.pickup_at < drop_at + lead,
+        )
+        .correlate(DriverPosition)
+    )
+
+
+def _build_travel_time(distance_m: ColumnElement[float]) -> ColumnElement[timedelta]:
+    return type_coerce(distance_m * literal(RUSH_HOUR_PACE), Interval)
+
+
+def select_free_drivers(
+    pickup: Point, now: datetime, radius_m: int = SEARCH_RADIUS_M
+) -> Select[DriverPosition]:
+    """Select the positions of the drivers who could take a ride from `pickup`."""
+    box = get_bounding_box(pickup, radius_m)
     return (
         select(DriverPosition)
         .join(DriverProfile, DriverProfile.user_id == DriverPosition.driver_id)
@@ -51,23 +110,25 @@ def select_free_drivers(pickup: Point, now: datetime) -> Select[DriverPosition]:
         .where(
             DriverPosition.lat.between(box.south, box.north),
             DriverPosition.lng.between(box.west, box.east),
-            _build_distance_column(pickup) <= SEARCH_RADIUS_M,
-            DriverPosition.at > now - MAX_POSITION_AGE,
-            DriverProfile.online,
-            DriverProfile.verification == Verification.APPROVED,
-            ~is_occupied.correlate(DriverPosition),
+            _build_distance_column(pickup) <= radius_m,
+            build_availability_condition(now),
         )
     )
 
 
 def select_candidates(
-    passenger_id: UUID, pickup: Point, now: datetime, *, has_male_companion: bool
+    passenger_id: UUID,
+    pickup: Point,
+    now: datetime,
+    *,
+    has_male_companion: bool,
+    radius_m: int = SEARCH_RADIUS_M,
 ) -> Select[DriverPosition]:
     """Select the free drivers who may serve this passenger, for dispatch and for availability."""
     is_blocked = exists().where(
         BlockedPair.passenger_id == passenger_id, BlockedPair.driver_id == DriverPosition.driver_id
     )
-    return select_free_drivers(pickup, now).where(
+    return select_free_drivers(pickup, now, radius_m).where(
         DriverProfile.accepts_male_companion if has_male_companion else true(), ~is_blocked
     )
 

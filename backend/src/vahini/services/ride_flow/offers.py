@@ -23,6 +23,7 @@ from vahini.services.rides.locking import lock_ride
 from vahini.services.rides.offer_state import close_offer, reset_missed_offers
 from vahini.services.rides.state import transition_ride
 from vahini.services.rides.views import load_ride_view
+from vahini.services.safety.guest_texts import queue_guest_match_sms
 
 
 async def find_open_offer(context: Context, driver: User) -> OfferView | None:
@@ -88,6 +89,7 @@ async def _accept_offer(context: Context, session: AsyncSession, offer: Offer, r
     ride.approach_duration_s = approach.duration_s
     await transition_ride(session, ride, RideStatus.MATCHED, now)
     await transition_ride(session, ride, RideStatus.ARRIVING, now)
+    await queue_guest_match_sms(context, session, ride)
     if ride.was_handed_over:
         # This ride replaces the one whose code and plate the passenger got by SMS.
         await queue_passenger_sms(session, ride, "low_battery", now)

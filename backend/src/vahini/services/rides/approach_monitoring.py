@@ -25,7 +25,7 @@ async def is_approach_stalled(context: Context, session: AsyncSession, ride: Rid
     window_start = now - STALL_WINDOW
     if ride.status is not RideStatus.ARRIVING:
         return False
-    if ride.status_times[RideStatus.MATCHED] > window_start:
+    if _calculate_departure_time(ride) > window_start:
         return False
     if await get_uptime(session, now) < STALL_WINDOW:
         return False
@@ -34,6 +34,14 @@ async def is_approach_stalled(context: Context, session: AsyncSession, ride: Rid
         return False
     earlier_point = await _find_point_at(session, ride.id, window_start) or point
     return not await _has_distance_decreased(context, earlier_point, point, ride.pickup.point)
+
+
+def _calculate_departure_time(ride: Ride) -> datetime:
+    """The driver of a scheduled ride need not leave earlier than the booked time requires."""
+    matched_at = ride.status_times[RideStatus.MATCHED]
+    if ride.pickup_at is None:
+        return matched_at
+    return max(matched_at, ride.pickup_at - timedelta(seconds=ride.approach_duration_s or 0))
 
 
 async def _find_point_at(session: AsyncSession, ride_id: UUID, at: datetime) -> Point | None:

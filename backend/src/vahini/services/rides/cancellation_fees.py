@@ -70,6 +70,7 @@ async def _calculate_current_fee(
         uptime=await get_uptime(session, now),
         has_left_pickup=ride.left_pickup_at is not None,
         is_approach_stalled=await is_approach_stalled(context, session, ride),
+        pickup_at=ride.pickup_at,
         driven_distance_m=trip.distance_m,
         driven_fare=min(driven_fare, ride.maximum_fare),
     )

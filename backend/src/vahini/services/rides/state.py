@@ -7,8 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from vahini.domain.ride_status import RideStatus, is_transition_allowed
 from vahini.errors import WrongStateError
 from vahini.models.ride import Ride
-from vahini.realtime.publisher import publish_events
-from vahini.schemas.events import RideUpdateEvent, ServerEvent
+from vahini.realtime.publisher import publish_change, publish_events
+from vahini.schemas.events import RideUpdateEvent, ServerEvent, Topic
 from vahini.services.rides.announcements import announce_ride_status
 
 
@@ -42,6 +42,8 @@ async def transition_ride(
     check_transition(ride, next_status)
     ride.set_status(next_status, at)
     publish_ride_update(session, ride)
+    if ride.pickup_at is not None:
+        publish_change(session, ride.passenger_id, Topic.SCHEDULING)
     await announce_ride_status(session, ride, at)
 
 
