@@ -39,7 +39,7 @@ def calculate_busy_until(pickup_at: datetime, duration_s: int) -> datetime:
 def calculate_next_occurrence(
     after: datetime, weekdays: Collection[int], local_time: time, time_zone: tzinfo
 ) -> datetime:
-    """Return the first `local_time` on one of the ISO `weekdays` after the local date of `after`."""
+    """Return the first `local_time` on ISO `weekdays` that follows the local date of `after`."""
     local_date = after.astimezone(time_zone).date()
     dates = (local_date + timedelta(days=day_count) for day_count in range(1, 8))
     next_date = next(date for date in dates if date.isoweekday() in weekdays)

@@ -1,9 +1,9 @@
 """Ride locks. The order in every transaction is passenger, ride, driver, fees, payment."""
 
-from collections.abc import Awaitable, Callable
+from collections.abc import Awaitable, Callable, Iterable
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, true
+from sqlalchemy import ColumnElement, Row, select, true
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -77,31 +77,37 @@ async def process_due_rides(
     is_due: ColumnElement[bool],
     handle_ride: Callable[[AsyncSession, Ride], Awaitable[None]],
 ) -> None:
-    """Handle each due ride in its own transaction. A locked ride is skipped until the next run."""
     async with context.begin_transaction() as session:
-        due_rides = await session.execute(
+        due_keys = await session.execute(
             select(Ride.id, Ride.passenger_id).where(is_due).order_by(Ride.requested_at)
         )
+
+    async def handle_if_due(session: AsyncSession, ride_id: UUID) -> None:
+        query = select(Ride).where(Ride.id == ride_id, is_due)
+        if ride := await session.scalar(query.with_for_update(of=Ride, key_share=True)):
+            await handle_ride(session, ride)
+
+    await process_with_passenger_lock(context, due_keys, handle_if_due)
+
+
+async def process_with_passenger_lock(
+    context: Context,
+    keys: Iterable[Row[UUID, UUID]],
+    handle_row: Callable[[AsyncSession, UUID], Awaitable[None]],
+) -> None:
+    """Handle each (row ID, passenger ID) in its own transaction. Skip a locked passenger."""
     failures = []
-    for ride_id, passenger_id in due_rides:
+    for row_id, passenger_id in keys:
+        lock_query = select(User.id).where(User.id == passenger_id)
+        lock_query = lock_query.with_for_update(key_share=True, skip_locked=True)
         try:
             async with context.begin_transaction() as session:
-                if ride := await _try_lock_due_ride(session, ride_id, passenger_id, is_due):
-                    await handle_ride(session, ride)
+                if await session.scalar(lock_query):
+                    await handle_row(session, row_id)
         except (OperationalError, PoolTimeoutError):
             raise
         except Exception as error:
-            # One ride's failure must not block the remaining rides.
+            # One row's failure must not block the remaining rows.
             failures.append(error)
     if failures:
         raise failures[0]
-
-
-async def _try_lock_due_ride(
-    session: AsyncSession, ride_id: UUID, passenger_id: UUID, is_due: ColumnElement[bool]
-) -> Ride | None:
-    passenger_query = select(User.id).where(User.id == passenger_id)
-    if not await session.scalar(passenger_query.with_for_update(key_share=True, skip_locked=True)):
-        return None
-    ride_query = select(Ride).where(Ride.id == ride_id, is_due)
-    return (await session.scalars(ride_query.with_for_update(of=Ride, key_share=True))).first()

@@ -6,8 +6,6 @@ from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -15,6 +13,7 @@ from vahini.errors import NotFoundError
 from vahini.models.account import User
 from vahini.models.scheduling import RideSeries, ScheduledRide
 from vahini.services.common.context import Context
+from vahini.services.rides.locking import process_with_passenger_lock
 
 Row = TypeVar("Row", ScheduledRide, RideSeries)
 
@@ -50,27 +49,13 @@ async def process_due_rows(
     """Handle each due row in its own transaction. A locked passenger is left to the next run."""
     is_due = deadline <= context.get_now()
     async with context.open_autocommit_session() as session:
-        due_rows = await session.execute(
+        due_keys = await session.execute(
             select(model.id, model.passenger_id).where(is_due).order_by(deadline).limit(BATCH_SIZE)
         )
-    failures = []
-    for row_id, passenger_id in due_rows:
-        row_query = select(model).where(model.id == row_id, is_due)
-        try:
-            async with context.begin_transaction() as session:
-                if await _try_lock_passenger(session, passenger_id) and (
-                    row := await session.scalar(row_query.with_for_update(key_share=True))
-                ):
-                    await handle_row(context, session, row)
-        except (OperationalError, PoolTimeoutError):
-            raise
-        except Exception as error:
-            # One row's failure must not block the remaining rows.
-            failures.append(error)
-    if failures:
-        raise failures[0]
 
+    async def handle_if_due(session: AsyncSession, row_id: UUID) -> None:
+        query = select(model).where(model.id == row_id, is_due)
+        if row := await session.scalar(query.with_for_update(key_share=True)):
+            await handle_row(context, session, row)
 
-async def _try_lock_passenger(session: AsyncSession, passenger_id: UUID) -> bool:
-    query = select(User.id).where(User.id == passenger_id)
-    return await session.scalar(query.with_for_update(key_share=True, skip_locked=True)) is not None
+    await process_with_passenger_lock(context, due_keys, handle_if_due)
