@@ -18,7 +18,7 @@ test('a passenger books a weekly ride in the service’s time zone', async ({ ap
 
   await getButton(page, /^Schedule Mini/).click();
 
-  await expect(page.getByRole('heading', { name: /8:30 am$/ })).toBeVisible();
+  await expect(page.getByRole('heading', { name: /8:30\sam$/ })).toBeVisible();
   const { items } = await api.requestJson('GET', '/scheduled-rides', { account });
   expect(new Date(items[0].pickupAt).toISOString()).toContain('T03:00:00');
   expect(items[0].series.weekdays).toHaveLength(1);

@@ -6,7 +6,12 @@ import { Button, IconCircle, Notice, Screen, Text } from '../../../components/ui
 import { useAnnouncement } from '../../../components/ui/useAnnouncement';
 import { useTimeZone } from '../../../hooks/common/useConfig';
 import { spacing } from '../../../theme';
-import { formatPickupTime, formatWeekdays } from '../../../utils/scheduling/serviceTime';
+import { preventWrapping } from '../../../utils/format';
+import {
+  formatServiceDay,
+  formatServiceTime,
+  formatWeekdays,
+} from '../../../utils/scheduling/serviceTime';
 
 /** Confirms the route parameter `scheduledRide`, which has just been booked. */
 export function RideScheduledScreen({ navigation, route }) {
@@ -42,7 +47,8 @@ export function RideScheduledScreen({ navigation, route }) {
           {title}
         </Text>
         <Text role="heading" variant="display" align="center">
-          {formatPickupTime(pickupAt, timeZone)}
+          {formatServiceDay(pickupAt, timeZone)},{' '}
+          {preventWrapping(formatServiceTime(pickupAt, timeZone))}
         </Text>
         {series && <Text color="textSecondary">{formatWeekdays(series.weekdays)}</Text>}
       </View>

@@ -52,7 +52,7 @@ export function PickupTimeChip({ onPress }) {
           {schedule ? formatServiceTime(schedule.pickupAt, timeZone) : time}
         </Text>
       </View>
-      <Icon name="chevron-down" size={sizes.iconSmall} />
+      {!schedule && <Icon name="chevron-down" size={sizes.iconSmall} />}
     </Touchable>
   );
 }

@@ -23,7 +23,7 @@ export function WeekdayPicker({ selectedWeekdays, requiredWeekday, onToggle }) {
           color={isSelected ? 'textInverse' : 'textPrimary'}
           maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         >
-          {formatWeekday(weekday, 'EEEEEE')}
+          {formatWeekday(weekday, 'EEEEE')}
         </Text>
       </Touchable>
     );
