@@ -9,6 +9,9 @@ from vahini.messages import render_message
 URL = f"https://rides.long-example.com/trip?t={'t' * 24}"
 LONGEST_VALUES = {
     "name": "N" * 50,
+    "driver": "D" * 50,
+    "guest": "G" * 50,
+    "code": "1234",
     "plate": "P" * 12,
     "place": "L" * 200,
     "source": "S" * 30,
@@ -28,6 +31,10 @@ LONGEST_VALUES = {
         "sos_without_position",
         "night_to_contact",
         "low_battery_to_contact",
+        "guest_matched",
+        "guest_safety_check",
+        "guest_left_pickup",
+        "sos_for_guest",
     ],
 )
 def test_link_is_within_first_160_characters(language, key):

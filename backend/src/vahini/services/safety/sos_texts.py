@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from vahini.domain.incident import ContactAlertStatus, Priority
 from vahini.domain.location import Location
 from vahini.domain.sms import SOS_KEY, SmsSubject
-from vahini.messages import render_message
+from vahini.messages import format_sms_time, render_message
 from vahini.models.account import User
 from vahini.models.message import OutboxMessage, SmsRecipient
 from vahini.models.safety import Incident
@@ -77,7 +77,7 @@ async def queue_sos_text(
 def render_sos_text(context: Context, user: User, sos: SosText) -> str:
     values = {
         "name": user.name,
-        "pressed_at": _format_time(context, sos.pressed_at),
+        "pressed_at": format_sms_time(sos.pressed_at, context.settings.time_zone),
         "plate": sos.plate,
         "emergency_number": context.settings.emergency_number,
     }
@@ -90,7 +90,9 @@ def render_sos_text(context: Context, user: User, sos: SosText) -> str:
             "source": render_message(user.language, f"source_{location.source}"),
             "place": sos.place_label,
             "coordinates": f"{location.point.lat:.5f}, {location.point.lng:.5f}",
-            "position_at": _format_time(context, location.at or sos.pressed_at),
+            "position_at": format_sms_time(
+                location.at or sos.pressed_at, context.settings.time_zone
+            ),
         }
         key = SOS_KEY if values["position_at"] == values["pressed_at"] else "sos_with_position_time"
     return render_message(user.language, key, url=sos.url, **values)
@@ -117,13 +119,10 @@ async def queue_sos_update(
             SmsRecipient.sender_phone == user.phone, SmsRecipient.sos_incident_id == incident.id
         )
     )
-    text = render_message(user.language, key, name=user.name, at=_format_time(context, now))
+    text = render_message(
+        user.language, key, name=user.name, at=format_sms_time(now, context.settings.time_zone)
+    )
     for phone in {*pending_phones, *recipient_phones}:
         session.add(
             build_message(user, phone, text, now, Priority.SOS, SmsSubject(key, incident.id))
         )
-
-
-def _format_time(context: Context, at: datetime) -> str:
-    """Include the date, because an SMS can arrive late. Digits need no translation."""
-    return f"{at.astimezone(context.settings.time_zone):%d/%m/%Y %H:%M}"
