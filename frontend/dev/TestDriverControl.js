@@ -51,20 +51,19 @@ function RequestBar({ isBusy }) {
   });
   const isJumpAvailable = useIsJumpAvailable();
 
+  if (!isOnline) {
+    return <ControlBar label="Preview: go online to get a test request" />;
+  }
+  if (isBusy || offer || request.isPending) {
+    return <ControlBar label="Preview" />;
+  }
   return (
-    <ControlBar label={isOnline ? undefined : 'Preview: go online to get a test request'}>
-      {isOnline && !isBusy && !offer && !request.isPending && (
-        <>
-          <Pill label="Send a request" onPress={() => request.mutate('/dev/ride-requests')} />
-          {isJumpAvailable ? (
-            <ClockJumpButton />
-          ) : (
-            <Pill
-              label="Book ahead"
-              onPress={() => request.mutate('/dev/scheduled-ride-requests')}
-            />
-          )}
-        </>
+    <ControlBar>
+      <Pill label="Send a request" onPress={() => request.mutate('/dev/ride-requests')} />
+      {isJumpAvailable ? (
+        <ClockJumpButton />
+      ) : (
+        <Pill label="Book ahead" onPress={() => request.mutate('/dev/scheduled-ride-requests')} />
       )}
     </ControlBar>
   );

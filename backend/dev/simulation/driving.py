@@ -6,13 +6,14 @@ Progress is derived from the ride's status times, so it survives a server restar
 from datetime import timedelta
 
 import polyline
+from sqlalchemy import update
 
 from vahini.domain.driven_distance import MAX_ACCURACY_M
 from vahini.domain.enums import PaymentMethod
 from vahini.domain.geo import Point, calculate_bearing, calculate_distance_m, move_point
 from vahini.domain.ride_status import RideStatus
 from vahini.models.account import User
-from vahini.models.ride import STATUS_TIME_COLUMNS, Ride
+from vahini.models.ride import STATUS_TIME_COLUMNS, LocationPing, Ride
 from vahini.schemas.pings import Ping
 from vahini.schemas.rides import ArrivalRequest, TripCompletionRequest
 from vahini.services.common.context import Context
@@ -47,6 +48,7 @@ async def advance_ride(context: Context, driver: User, ride: Ride) -> None:
             await trip_steps.start_trip(context, driver, ride.id, ride.code)
         case RideStatus.IN_TRIP:
             await _backdate_ride(context, ride, timedelta(seconds=ride.duration_s) - elapsed_time)
+            await send_position(context, driver, *_locate_driver(ride, fraction))
             await trip_steps.complete_trip(context, driver, ride.id, TripCompletionRequest())
         case RideStatus.COMPLETED if ride.payment_method is PaymentMethod.CASH:
             await collection.confirm_cash(context, driver, ride.id)
@@ -64,12 +66,19 @@ async def send_position(context: Context, driver: User, point: Point, heading: f
 
 
 async def _backdate_ride(context: Context, ride: Ride, offset: timedelta) -> None:
-    """Give the trip its quoted duration: the meter allows no distance above MAX_SPEED_KMH."""
+    """Give the trip its quoted duration: the meter allows no distance above MAX_SPEED_KMH.
+
+    The pings move too, so that a ping at the drop is reachable and the ending is not early.
+    """
+    offset = max(offset, timedelta(0))
     async with context.begin_transaction() as session:
         locked_ride = await lock_ride(session, ride.id)
         check_status(locked_ride, RideStatus.IN_TRIP)
         for status, at in ride.status_times.items():
-            setattr(locked_ride, STATUS_TIME_COLUMNS[status], at - max(offset, timedelta(0)))
+            setattr(locked_ride, STATUS_TIME_COLUMNS[status], at - offset)
+        await session.execute(
+            update(LocationPing).filter_by(ride_id=ride.id).values(at=LocationPing.at - offset)
+        )
 
 
 def _locate_driver(ride: Ride, fraction: float) -> tuple[Point, float]:

@@ -59,6 +59,14 @@ async def test_trip_is_charged_for_quoted_distance(scenario, simulate_time):
     assert (view["distanceM"], view["drivenDistanceM"], view["finalFare"]) == (6048, 6048, 145)
 
 
+async def test_completed_trip_opens_no_safety_check(scenario, simulate_time):
+    ride = await scenario.book_ride()
+
+    await simulate_time(75)
+
+    assert (await ride.passenger.fetch_json("/safety"))["check"] is None
+
+
 async def test_passenger_sees_driver_approach(scenario, simulate_time):
     ride = await scenario.book_ride()
     await simulate_time(10)
