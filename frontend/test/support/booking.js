@@ -21,6 +21,7 @@ export function buildQuoteOption(overrides) {
 export function buildQuote(overrides) {
   return {
     id: 'quote-1',
+    pickupAt: null,
     pickup: PICKUP,
     drop: DROP,
     distanceM: 5000,

@@ -12,6 +12,7 @@ export const OPERATOR = buildUser(OPERATOR_PERSON);
 
 export const WORKLOAD = {
   pendingDriverCount: 6,
+  unreservedSoonCount: 0,
   suspensionReviewCount: 1,
   openTicketCount: 2,
   openReportCount: 1,
