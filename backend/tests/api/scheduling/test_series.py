@@ -174,8 +174,17 @@ async def test_outage_creates_no_past_occurrences(scenario, passenger):
     await scenario.advance_clock(16 * DAY_S)
 
     assert await list_upcoming(passenger, "pickupAt") == ["2027-02-02T04:30:00Z"]
-    assert await list_notice_values(passenger, "schedule_expired", "pickupAt") == [
-        "2027-01-12T04:30:00Z"
+
+
+async def test_occurrence_that_was_never_created_is_announced(scenario, passenger):
+    await book_ahead(scenario, passenger, weekdays=[2])
+
+    await scenario.advance_clock(16 * DAY_S)
+
+    assert sorted(await list_notice_values(passenger, "schedule_expired", "pickupAt")) == [
+        "2027-01-12T04:30:00Z",
+        "2027-01-19T04:30:00Z",
+        "2027-01-26T04:30:00Z",
     ]
 
 

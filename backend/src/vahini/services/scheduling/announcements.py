@@ -1,5 +1,6 @@
 """Notifies the passenger and the driver of a scheduled ride, by notice and by SMS."""
 
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import delete, func, select
@@ -54,6 +55,20 @@ async def announce_to_driver(
     notice = Notice(user_id=driver_id, kind=kind)
     await _send_notice(context, session, scheduled_ride, notice, area=scheduled_ride.pickup.area)
     publish_change(session, driver_id, Topic.SCHEDULING, Topic.DRIVER)
+
+
+def announce_missed_occurrence(
+    context: Context, session: AsyncSession, passenger: User, pickup_at: datetime
+) -> None:
+    """For an occurrence that could not be created in time, and so has no ScheduledRide."""
+    now, kind = context.get_now(), NoticeKind.SCHEDULE_EXPIRED
+    add_notice(
+        session, Notice(user_id=passenger.id, kind=kind, pickup_at=pickup_at, created_at=now)
+    )
+    pickup_time = format_sms_time(pickup_at, context.settings.time_zone)
+    queue_sms(
+        session, passenger, render_message(passenger.language, kind, pickup_at=pickup_time), now
+    )
 
 
 async def _send_notice(

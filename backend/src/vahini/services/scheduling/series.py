@@ -16,7 +16,10 @@ from vahini.models.scheduling import RideSeries, ScheduledRide
 from vahini.services.common.context import Context
 from vahini.services.payments.unpaid_trips import check_unpaid_trips
 from vahini.services.ride_flow.booking import check_booking_not_paused
-from vahini.services.scheduling.announcements import announce_to_passenger
+from vahini.services.scheduling.announcements import (
+    announce_missed_occurrence,
+    announce_to_passenger,
+)
 from vahini.services.scheduling.cancellation import cancel_upcoming_rides, end_series
 from vahini.services.scheduling.creation import (
     MAX_UPCOMING_RIDE_COUNT,
@@ -92,6 +95,7 @@ async def _extend_series(context: Context, session: AsyncSession, series: RideSe
         return
     while series.extend_at <= now:
         if series.next_pickup_at < now + MIN_LEAD:
+            announce_missed_occurrence(context, session, passenger, series.next_pickup_at)
             _advance_series(context, series, series.next_pickup_at)
         elif await _can_add_occurrence(session, passenger, now):
             await _create_next_occurrence(context, session, series)
