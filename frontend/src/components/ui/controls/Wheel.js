@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
@@ -18,16 +18,19 @@ export function Wheel({ label, options, selectedIndex, visibleRowCount, onSelect
   const scrollViewRef = useRef(null);
   const selectedOffset = selectedIndex * ROW_HEIGHT;
 
-  useEffect(() => {
-    scrollViewRef.current.scrollTo({ y: selectedOffset });
-  }, [selectedOffset]);
-
   const selectAtOffset = useDebouncedCallback((offset) => {
     const index = Math.min(Math.max(Math.round(offset / ROW_HEIGHT), 0), options.length - 1);
     if (index !== selectedIndex) {
       onSelect(index);
     }
   }, SCROLL_END_DELAY_MS);
+
+  // Not animated, and cancels a pending selection: an outdated offset would override a tap.
+  const scrollToSelection = useCallback(() => {
+    selectAtOffset.cancel();
+    scrollViewRef.current?.scrollTo({ y: selectedOffset, animated: false });
+  }, [selectAtOffset, selectedOffset]);
+  useEffect(scrollToSelection, [scrollToSelection]);
 
   return (
     <ScrollView
@@ -40,9 +43,7 @@ export function Wheel({ label, options, selectedIndex, visibleRowCount, onSelect
       decelerationRate="fast"
       scrollEventThrottle={16}
       onScroll={(event) => selectAtOffset(event.nativeEvent.contentOffset.y)}
-      onContentSizeChange={() =>
-        scrollViewRef.current.scrollTo({ y: selectedOffset, animated: false })
-      }
+      onContentSizeChange={scrollToSelection}
       style={[{ height: visibleRowCount * ROW_HEIGHT }, style]}
       contentContainerStyle={{ paddingVertical: ((visibleRowCount - 1) / 2) * ROW_HEIGHT }}
     >

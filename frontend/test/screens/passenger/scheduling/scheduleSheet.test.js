@@ -42,6 +42,16 @@ describe('the day and time picker', () => {
     expect(screen.getByText('Wed 13 Jan, 6:20 pm')).toBeOnTheScreen();
   });
 
+  it('prefers a tap to the scroll that preceded it', async () => {
+    const event = { nativeEvent: { contentOffset: { y: 88 } } };
+    await fireEventAsync.scroll(screen.getByLabelText('Day'), event);
+
+    await fireEventAsync.press(getOptions('Day')[1]);
+    await advanceTime(120);
+
+    expect(screen.getByText('Tomorrow, 6:20 pm')).toBeOnTheScreen();
+  });
+
   it('keeps the weekday of the first ride selected', async () => {
     await pressByRole('switch', 'Repeat weekly');
 
