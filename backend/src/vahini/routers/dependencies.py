@@ -81,7 +81,7 @@ async def _acquire_sos_context(
 ) -> AsyncIterator[Context]:
     """Admit one request per session to the SOS pool. The others wait and are never refused."""
     context: Context = connection.app.state.sos_context
-    async with context.sos_locks_by_session.get_lock(session_id):
+    async with context.sos_locks_by_caller.get_lock(session_id):
         yield context
 
 
@@ -106,3 +106,13 @@ async def _get_sos_driver(user: SosUser) -> User:
 
 SosParticipant = Annotated[User, Depends(_get_sos_participant)]
 SosDriver = Annotated[User, Depends(_get_sos_driver)]
+
+
+async def _acquire_guest_sos_context(connection: HTTPConnection) -> AsyncIterator[Context]:
+    """A guest has no session and a token can be invented, so requests queue by client address."""
+    context: Context = connection.app.state.sos_context
+    async with context.sos_locks_by_caller.get_lock(connection.client and connection.client.host):
+        yield context
+
+
+GuestSosContext = Annotated[Context, Depends(_acquire_guest_sos_context, scope="function")]

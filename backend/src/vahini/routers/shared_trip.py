@@ -14,7 +14,7 @@ from fastapi import APIRouter, Header, Query, Response
 from fastapi.responses import HTMLResponse
 
 from vahini.domain.enums import Language
-from vahini.routers.dependencies import AppContext
+from vahini.routers.dependencies import AppContext, GuestSosContext
 from vahini.schemas.safety import SosRequest, SosView
 from vahini.schemas.safety_checks import InVehicleAnswer, OkayAnswer
 from vahini.schemas.shared_trip import SharedTripView, StreetLayerView
@@ -113,7 +113,7 @@ async def list_street_layers(
 
 @router.post("/trip/{token}/sos")
 async def raise_guest_sos(
-    context: AppContext, token: str, body: SosRequest | None = None
+    context: GuestSosContext, token: str, body: SosRequest | None = None
 ) -> SosView:
     """Only for a guest's link. A repeated `raisedAt` is a retry, and updates the position."""
     return await sos.raise_guest_sos(context, token, body or SosRequest())

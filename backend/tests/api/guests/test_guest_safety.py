@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.actor import assert_success, get_error
+from tests.support.database import hold_every_connection
 from tests.support.guests import GUEST, list_texts
 from tests.support.safety import (
     CONTACT_PHONE,
@@ -95,6 +96,11 @@ async def test_guest_raises_sos_while_driver_is_replaced(client, operator, ride,
     assert_success(await client.post(f"{link_path}/sos"))
 
     assert (await fetch_open_incident(operator))["plate"] == plate
+
+
+async def test_guest_sos_succeeds_while_request_pool_is_exhausted(context, client, link_path):
+    async with hold_every_connection(context):
+        assert (await client.post(f"{link_path}/sos")).is_success
 
 
 async def test_incident_names_guest(operator, guest_sos):

@@ -38,7 +38,7 @@ class Context:
         self.file_storage = FileStorage(settings.upload_directory)
         self.engine = engine
         self.authentication_slots = asyncio.Semaphore(MAX_PENDING_AUTHENTICATION_COUNT)
-        self.sos_locks_by_session = LockTable()
+        self.sos_locks_by_caller = LockTable()
         self.sign_in_locks_by_phone = LockTable()
         self._session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
         self._autocommit_session_factory = async_sessionmaker(
