@@ -25,7 +25,7 @@ it('books to a saved place in three taps from Home', async () => {
 
   await pressButton(/^Work/);
   await pressByRole('checkbox', 'A woman traveller will ride');
-  await pressButton(/^Book /);
+  await pressButton(/^Book Mini/);
 
   expect(await screen.findByText('Finding your driver')).toBeOnTheScreen();
   expect(server.getRequests('POST /quotes')[0].body.drop).toEqual({
