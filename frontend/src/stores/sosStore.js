@@ -3,8 +3,8 @@ import { create } from 'zustand';
 import { queryClient } from '../services/api/queryClient';
 import { safetyKeys } from '../services/api/queryKeys';
 import { postSafeStatus, postSos } from '../services/api/sos';
-import { getServerNow } from '../services/serverClock';
 import { loadSosAlert, saveSosAlert } from '../services/storage/sosStorage';
+import { getServerNow } from '../utils/serverClock';
 
 /**
  * A press of SOS. It holds all that the SOS screen needs, so that the screen works without a server

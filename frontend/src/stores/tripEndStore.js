@@ -4,12 +4,12 @@ import { create } from 'zustand';
 import { queryClient } from '../services/api/queryClient';
 import { rideKeys } from '../services/api/queryKeys';
 import { completeTrip } from '../services/api/rides';
-import { getServerNow } from '../services/serverClock';
 import {
   getNewestPing,
   postRecentPings,
   subscribeToSentPings,
 } from '../services/tracking/tracking';
+import { getServerNow } from '../utils/serverClock';
 import { applyRide, useRideStore } from './rideStore';
 import { showError } from './toastStore';
 

@@ -1,7 +1,7 @@
 import { renderHook } from '@testing-library/react-native';
 
 import { useCountdown } from '../../src/hooks/common/useServerClock';
-import { getServerNow } from '../../src/services/serverClock';
+import { getServerNow } from '../../src/utils/serverClock';
 import { advanceTime } from '../support/timers';
 
 describe('useCountdown', () => {

@@ -1,6 +1,5 @@
 import { queryClient } from '../../src/services/api/queryClient';
 import { resetCrashReports } from '../../src/services/crashReports';
-import { syncServerClock } from '../../src/services/serverClock';
 import { useBatteryOfferStore } from '../../src/stores/batteryOfferStore';
 import { useBookingStore } from '../../src/stores/bookingStore';
 import { useConnectionStore } from '../../src/stores/connectionStore';
@@ -12,6 +11,7 @@ import { disconnectSos } from '../../src/stores/sosLifecycle';
 import { useSosStore } from '../../src/stores/sosStore';
 import { hideToast } from '../../src/stores/toastStore';
 import { useTripEndStore } from '../../src/stores/tripEndStore';
+import { syncServerClock } from '../../src/utils/serverClock';
 import { buildTime } from './factories/index';
 
 /** Clears the module state that a process restart would clear. */

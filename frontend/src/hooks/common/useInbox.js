@@ -3,7 +3,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { fetchNotices, fetchUnreadCount, markNoticesRead } from '../../services/api/notices';
 import { noticeKeys } from '../../services/api/queryKeys';
-import { getServerNow } from '../../services/serverClock';
+import { getServerNow } from '../../utils/serverClock';
 import { usePagedQuery } from './usePagedQuery';
 
 /** Loads the notices and marks them read. `isUnread` holds until the inbox closes. */

@@ -1,5 +1,5 @@
 import { useEffect, useReducer } from 'react';
-import { getServerNow } from '../../services/serverClock';
+import { getServerNow } from '../../utils/serverClock';
 
 const TICK_INTERVAL_MS = 1000;
 

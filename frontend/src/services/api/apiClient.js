@@ -1,8 +1,8 @@
 import { AxiosError, create } from 'axios';
 
+import { syncServerClock } from '../../utils/serverClock';
 import { APP_VERSION } from '../appVersion';
 import { getDevice } from '../device';
-import { syncServerClock } from '../serverClock';
 import { loadSessionToken } from '../storage/sessionToken';
 import { ApiError } from './ApiError';
 

@@ -1,5 +1,5 @@
+import { syncServerClock } from '../../utils/serverClock';
 import { getDevice } from '../device';
-import { syncServerClock } from '../serverClock';
 
 const HEARTBEAT_INTERVAL_MS = 10_000;
 const MIN_RECONNECT_DELAY_MS = 1000;

@@ -1,4 +1,4 @@
-import { getServerNow } from '../serverClock';
+import { getServerNow } from '../../utils/serverClock';
 
 // Covers the delivery of a current fix and the error of the server clock's offset.
 const CLOCK_TOLERANCE_MS = 3000;

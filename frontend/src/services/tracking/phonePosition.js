@@ -1,5 +1,5 @@
+import { getServerNow } from '../../utils/serverClock';
 import { getDevice } from '../device';
-import { getServerNow } from '../serverClock';
 import { calculateFixAgeMs } from './fixAge';
 
 /** @typedef {{lat: number, lng: number, accuracyM: ?number, at: string}} PhoneFix */

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { t } from 'i18next';
 
-import { getServerNow, syncServerClock } from '../serverClock';
+import { getServerNow, syncServerClock } from '../../utils/serverClock';
 import { sendMessage } from '../socket/socket';
 import { calculateFixAgeMs } from './fixAge';
 import {

@@ -3,8 +3,8 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import { t } from 'i18next';
 
-import { getServerNow } from '../../services/serverClock';
 import { formatDate, formatDateTime, formatTime } from '../format';
+import { getServerNow } from '../serverClock';
 
 // Times booked ahead are in the service's time zone, which can differ from the phone's.
 // `timeZone` is an IANA name from useTimeZone(); `day` is a calendar date such as "2027-01-11".

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { syncServerClock } from '../../../src/services/serverClock';
+import { syncServerClock } from '../../../src/utils/serverClock';
 import { renderDriverApp } from '../../support/driver';
 import { buildAssignedRide, buildOffer, buildTime } from '../../support/factories/index';
 import { ErrorReply, failConnection } from '../../support/fakeServer';

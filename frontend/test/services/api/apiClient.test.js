@@ -5,8 +5,8 @@ import {
   requestJson,
   subscribeToUnauthorized,
 } from '../../../src/services/api/apiClient';
-import { getServerNow } from '../../../src/services/serverClock';
 import { saveSessionToken } from '../../../src/services/storage/sessionToken';
+import { getServerNow } from '../../../src/utils/serverClock';
 import { installFakeDevice } from '../../support/fakeDevice';
 import { createFakeServer, ErrorReply } from '../../support/fakeServer';
 

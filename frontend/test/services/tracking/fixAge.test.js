@@ -1,5 +1,5 @@
-import { syncServerClock } from '../../../src/services/serverClock';
 import { calculateFixAgeMs } from '../../../src/services/tracking/fixAge';
+import { syncServerClock } from '../../../src/utils/serverClock';
 
 const TRUE_TIME = Date.parse('2027-01-10T10:00:00.000Z');
 

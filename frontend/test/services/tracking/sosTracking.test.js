@@ -1,10 +1,10 @@
 import { createFakeLocation } from '../../../dev/fakes/location';
-import { syncServerClock } from '../../../src/services/serverClock';
 import {
   getSosTrackingStatus,
   startSosTracking,
   stopSosTracking,
 } from '../../../src/services/tracking/sosTracking';
+import { syncServerClock } from '../../../src/utils/serverClock';
 import { installFakeDevice } from '../../support/fakeDevice';
 import { createFakeServer } from '../../support/fakeServer';
 

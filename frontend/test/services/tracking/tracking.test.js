@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createFakeLocation } from '../../../dev/fakes/location';
-import { syncServerClock } from '../../../src/services/serverClock';
 import { connectSocket, disconnectSocket } from '../../../src/services/socket/socket';
 import { connectLocationUpdates } from '../../../src/services/tracking/locationUpdates';
 import {
@@ -12,6 +11,7 @@ import {
   stopTracking,
 } from '../../../src/services/tracking/tracking';
 import { endSession } from '../../../src/stores/sessionStore';
+import { syncServerClock } from '../../../src/utils/serverClock';
 import { createAndroidLocation, installFakeDevice } from '../../support/fakeDevice';
 import { createFakeServer, ErrorReply, failConnection } from '../../support/fakeServer';
 
