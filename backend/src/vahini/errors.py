@@ -20,6 +20,10 @@ class UnauthenticatedError(VahiniError):
     code = "unauthenticated"
 
 
+class SignedInElsewhereError(UnauthenticatedError):
+    code = "signed_in_elsewhere"
+
+
 class ForbiddenError(VahiniError):
     status_code = 403
     code = "forbidden"
@@ -41,6 +45,16 @@ class AccountSuspendedError(ForbiddenError):
 
 class DriverUnderReviewError(ForbiddenError):
     code = "driver_under_review"
+
+
+class DocumentExpiredError(ForbiddenError):
+    """details: `document`."""
+
+    code = "document_expired"
+
+
+class SelfieRequiredError(ForbiddenError):
+    code = "selfie_required"
 
 
 class NotFoundError(VahiniError):
@@ -231,6 +245,10 @@ class PickupTimeOutOfRangeError(InvalidInputError):
 
 class OwnPhoneAsGuestError(InvalidInputError):
     code = "own_phone_as_guest"
+
+
+class DuplicateContactError(InvalidInputError):
+    code = "duplicate_contact"
 
 
 class WomanTravellerRequiredError(InvalidInputError):

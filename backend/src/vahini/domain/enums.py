@@ -112,6 +112,11 @@ class NoticeKind(StrEnum):
     VERIFICATION_APPROVED = "verification_approved"
     VERIFICATION_REJECTED = "verification_rejected"
     APPROVAL_WITHDRAWN = "approval_withdrawn"
+    DOCUMENT_EXPIRING = "document_expiring"
+    DOCUMENT_EXPIRED = "document_expired"
+    RENEWAL_APPROVED = "renewal_approved"
+    RENEWAL_REJECTED = "renewal_rejected"
+    SELFIE_MISMATCH = "selfie_mismatch"
     FEE_CHARGED = "fee_charged"
     FEE_WAIVED = "fee_waived"
     FEE_CREDITED = "fee_credited"
@@ -218,3 +223,22 @@ class Language(StrEnum):
     ENGLISH = "en"
     HINDI = "hi"
     KANNADA = "kn"
+
+
+class ExpiringDocument(StrEnum):
+    LICENCE = "licence"
+    INSURANCE = "insurance"
+    POLICE_CHECK = "police_check"
+
+
+class VehicleColour(StrEnum):
+    WHITE = "white"
+    SILVER = "silver"
+    GREY = "grey"
+    BLACK = "black"
+    RED = "red"
+    BLUE = "blue"
+    GREEN = "green"
+    YELLOW = "yellow"
+    BROWN = "brown"
+    OTHER = "other"

@@ -1,0 +1,8 @@
+"""Store daily check-ins"""
+
+revision = "0017"
+down_revision = "0016"
+
+
+def upgrade() -> None:
+    pass

@@ -1,0 +1,8 @@
+"""Record document expiry and vehicle colour"""
+
+revision = "0018"
+down_revision = "0017"
+
+
+def upgrade() -> None:
+    pass
