@@ -18,6 +18,8 @@ class Rule:
 
     roles: frozenset[str] | None
     body: dict | None = None
+    # The route deletes only the caller's own link to the resource, so it is 204 without one.
+    is_unlink: bool = False
 
 
 PUBLIC = Rule(None)
@@ -147,10 +149,10 @@ RULES = {
     "DELETE /ride-series/{series_id}": Rule(PASSENGER),
     "GET /me/regular-drivers": Rule(PASSENGER),
     "POST /me/regular-drivers": Rule(PASSENGER),
-    "DELETE /me/regular-drivers/{driver_id}": Rule(PASSENGER),
+    "DELETE /me/regular-drivers/{driver_id}": Rule(PASSENGER, is_unlink=True),
     "GET /driver/scheduled-rides": Rule(DRIVER),
     "PUT /driver/scheduled-rides/{scheduled_ride_id}/reservation": Rule(DRIVER),
-    "DELETE /driver/scheduled-rides/{scheduled_ride_id}/reservation": Rule(DRIVER),
+    "DELETE /driver/scheduled-rides/{scheduled_ride_id}/reservation": Rule(DRIVER, is_unlink=True),
     "GET /ops/scheduled-rides": Rule(OPS),
     "GET /ops/scheduled-rides/{scheduled_ride_id}/candidates": Rule(OPS),
     "PUT /ops/scheduled-rides/{scheduled_ride_id}/driver": Rule(OPS),

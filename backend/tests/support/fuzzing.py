@@ -16,6 +16,7 @@ from tests.support.actor import assert_success, read_json
 from tests.support.bank import report_result
 from tests.support.documents import upload_application
 from tests.support.scenario import PICKUP
+from tests.support.upcoming import book_ahead
 from vahini.app import create_api
 
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "3"))
@@ -93,7 +94,10 @@ async def create_resources(scenario, create_ride, operator):
     assert_success(
         await passenger.post(f"{ride.path}/reports", {"reason": "other", "text": "Late"})
     )
+    scheduled_ride = await book_ahead(scenario, passenger, weekdays=[2])
     return ride, {
+        "scheduled_ride_id": scheduled_ride["id"],
+        "series_id": scheduled_ride["series"]["id"],
         "ride_id": ride.id,
         "user_id": passenger.id,
         "driver_id": applicant.id,
@@ -101,7 +105,7 @@ async def create_resources(scenario, create_ride, operator):
         "ticket_id": read_json(ticket)["id"],
         "place_id": read_json(place)["id"],
         "incident_id": read_json(incident)["id"],
-        "token": read_json(share_link)["url"].rpartition("/")[2],
+        "token": read_json(share_link)["url"].rpartition("=")[2],
         "fee_id": await fetch_first_id(passenger, "/fees"),
         "report_id": await fetch_first_id(operator, "/ops/reports"),
         "refund_id": await fetch_first_id(operator, "/ops/refunds"),

@@ -99,9 +99,18 @@ async def test_suspension_text_is_dropped_once_account_is_restored(
 def test_every_queued_template_has_a_condition():
     keys = {name.partition(".")[2] for name in list_sms_templates("https://vahini.test")}
 
-    # The sign-in code is not queued, and the other two are queued as `sos_to_contact`.
+    # The sign-in code is not queued. The others are queued under the key of the text they vary.
     assert keys - set(VALIDITY_CONDITIONS) == {
         "sign_in_code",
         "sos_with_position_time",
         "sos_without_position",
+        "sos_for_guest",
+        "guest_not_texted",
+        "guest_ride_cancelled",
+        "guest_safety_check",
+        "guest_left_pickup",
+        "booker_ride_matched",
+        "booker_driver_arrived",
+        "booker_safety_check",
+        "booker_left_pickup",
     }

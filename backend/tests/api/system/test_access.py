@@ -6,6 +6,7 @@ import pytest
 from tests.api.access_rules import EVERY_ROLE, PARTICIPANTS, RULES
 from tests.support.actor import read_json
 from tests.support.scenario import PICKUP
+from tests.support.upcoming import book_ahead
 from vahini.app import create_api
 
 ROUTES = [
@@ -22,7 +23,7 @@ def list_refused_callers(route):
         return
     yield route, "anonymous", 401
     yield from ((route, role, 403 if roles else 401) for role in sorted(EVERY_ROLE - roles))
-    if "{" in route:
+    if "{" in route and not RULES[route].is_unlink:
         yield from ((route, role, 404) for role in sorted(roles & PARTICIPANTS))
 
 
@@ -32,7 +33,11 @@ async def create_owned_resources(scenario):
     ride = await scenario.create_arrived_ride(passenger=owner)
     ticket = await owner.post("/tickets", {"category": "other", "text": "Hello"})
     place = await owner.put(f"/me/saved-places/{uuid4()}", {"kind": "home", "place": PICKUP})
+    # The calling driver has a Mini, so this ride is not in that driver's list.
+    scheduled_ride = await book_ahead(scenario, owner, weekdays=[2], rideType="sedan")
     return {
+        "scheduled_ride_id": scheduled_ride["id"],
+        "series_id": scheduled_ride["series"]["id"],
         "ride_id": ride.id,
         "fee_id": (await cancelled_ride.fetch_fee())["id"],
         "ticket_id": read_json(ticket)["id"],
