@@ -18,13 +18,25 @@ describe('parsePhone', () => {
     expect(parsePhone('+44 7400 123456', 'IN')).toBe('+447400123456');
   });
 
-  it.each(['', '12345', '90000123456789', 'phone'])('rejects "%s"', (text) => {
+  it.each([
+    ['GB', '07400 123456', '+447400123456'],
+    ['US', '(415) 555-2671', '+14155552671'],
+    ['AE', '050 123 4567', '+971501234567'],
+  ])('parses a national number of %s', (countryCode, text, expected) => {
+    expect(parsePhone(text, countryCode)).toBe(expected);
+  });
+
+  it.each(['', '12345', '90000123456789', '+91 90000 123456', 'phone'])('rejects "%s"', (text) => {
     expect(parsePhone(text, 'IN')).toBeNull();
   });
 });
 
 describe('formatPhone', () => {
-  it('groups the digits as the country does', () => {
+  it('separates the calling code of a foreign number', () => {
+    expect(formatPhone('+447400123456')).toBe('+44 7400123456');
+  });
+
+  it('groups the digits of an Indian number', () => {
     expect(formatPhone('+919000012345')).toBe('+91 90000 12345');
   });
 });
