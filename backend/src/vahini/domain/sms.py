@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
+NIGHT_KEY = "night_to_contact"
 SOS_KEY = "sos_to_contact"
 SOS_UPDATE_KEYS = ("sos_marked_safe", "sos_resolved")
 

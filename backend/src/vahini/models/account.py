@@ -5,9 +5,9 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from vahini.domain.emergency_contact import EmergencyContact
 from vahini.domain.enums import Language, Role, SavedPlaceKind, UserStatus
 from vahini.domain.stop import Stop
-from vahini.domain.text import can_receive_sms
 from vahini.models.base import Base, TypedJson, UuidPrimaryKey, build_substring_index, inline_values
 
 if TYPE_CHECKING:
@@ -23,7 +23,7 @@ class User(Base):
     name: Mapped[str]
     role: Mapped[Role]
     status: Mapped[UserStatus] = mapped_column(default=UserStatus.ACTIVE)
-    # The language of SMS to the user and the emergency contact, and of shared trip pages.
+    # The language of SMS to the user and the emergency contacts, and of shared trip pages.
     language: Mapped[Language] = mapped_column(
         default=Language.ENGLISH, server_default=Language.ENGLISH.value
     )
@@ -34,19 +34,34 @@ class User(Base):
     # When the account was last unsuspended.
     restored_at: Mapped[datetime | None]
     booking_paused_until: Mapped[datetime | None]
-    emergency_contact_name: Mapped[str | None]
-    emergency_contact_phone: Mapped[str | None]
-    shares_night_trips: Mapped[bool] = mapped_column(default=False)
+    emergency_contacts: Mapped[tuple[EmergencyContact, ...]] = mapped_column(
+        TypedJson(tuple[EmergencyContact, ...]), default=(), server_default="[]"
+    )
+    # An `emergencyContactName` that PATCH /me has stored while there is no contact's number.
+    pending_contact_name: Mapped[str | None]
     created_at: Mapped[datetime]
     deleted_at: Mapped[datetime | None]
     erased_at: Mapped[datetime | None]
 
     driver_profile: Mapped["DriverProfile | None"] = relationship(lazy="raise", viewonly=True)
 
+    # The API's single-contact fields describe the first contact.
+    @property
+    def emergency_contact_name(self) -> str | None:
+        contacts = self.emergency_contacts
+        return contacts[0].name if contacts else self.pending_contact_name
+
+    @property
+    def emergency_contact_phone(self) -> str | None:
+        return self.emergency_contacts[0].phone if self.emergency_contacts else None
+
+    @property
+    def shares_night_trips(self) -> bool:
+        return bool(self.emergency_contacts) and self.emergency_contacts[0].shares_night_trips
+
     @property
     def can_text_emergency_contact(self) -> bool:
-        """False only for a stored number that cannot receive SMS: old accounts can have one."""
-        return self.emergency_contact_phone is None or can_receive_sms(self.emergency_contact_phone)
+        return not self.emergency_contacts or self.emergency_contacts[0].can_receive_sms
 
 
 USER_IS_NOT_DELETED = User.status.in_(inline_values([UserStatus.ACTIVE, UserStatus.SUSPENDED]))

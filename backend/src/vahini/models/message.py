@@ -71,6 +71,8 @@ class SmsRecipient(Base):
     sos_update_key: Mapped[str | None]
     # Set while a text about an SOS is being sent, because the next depends on its outcome.
     leased_until: Mapped[datetime | None]
+    # The last night trip whose link the gateway accepted.
+    night_ride_id: Mapped[UUID | None]
 
 
 class ChatMessage(Base):

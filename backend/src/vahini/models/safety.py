@@ -1,9 +1,11 @@
+from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import Computed, ForeignKey, Index, SmallInteger, UniqueConstraint, false
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from vahini.domain.emergency_contact import ContactAlert, summarize_alerts
 from vahini.domain.enums import LinkPurpose
 from vahini.domain.geo import Point
 from vahini.domain.incident import (
@@ -84,6 +86,11 @@ class Incident(Base):
     was_raised_in_trip: Mapped[bool] = mapped_column(default=False)
     # The location of the newest alarm.
     place_label: Mapped[str]
+    # One per contact at the newest press.
+    contact_alerts: Mapped[tuple[ContactAlert, ...]] = mapped_column(
+        TypedJson(tuple[ContactAlert, ...]), default=(), server_default="[]"
+    )
+    # Their summary. Stored, because erased and older incidents have no `contact_alerts`.
     contact_alert_status: Mapped[ContactAlertStatus] = mapped_column(
         default=ContactAlertStatus.NO_CONTACT
     )
@@ -99,6 +106,10 @@ class Incident(Base):
     ride: Mapped[Ride | None] = relationship(lazy="raise", viewonly=True)
     reporter: Mapped[User] = relationship(lazy="raise", viewonly=True, foreign_keys=reporter_id)
     owner: Mapped[User | None] = relationship(lazy="raise", viewonly=True, foreign_keys=owner_id)
+
+    def set_contact_alerts(self, alerts: Iterable[ContactAlert]) -> None:
+        self.contact_alerts = tuple(alerts)
+        self.contact_alert_status = summarize_alerts(self.contact_alerts)
 
 
 INCIDENT_IS_UNRESOLVED = Incident.resolved_at.is_(None)

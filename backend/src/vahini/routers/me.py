@@ -1,7 +1,9 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Body
 
+from vahini.domain.emergency_contact import MAX_CONTACT_COUNT
 from vahini.routers.dependencies import (
     AppContext,
     CurrentCaller,
@@ -11,6 +13,7 @@ from vahini.routers.dependencies import (
 )
 from vahini.schemas.accounts import (
     DeletionBlockersView,
+    EmergencyContactRequest,
     ProfileUpdateRequest,
     RegistrationRequest,
     UserView,
@@ -39,6 +42,15 @@ async def update_profile(
     context: AppContext, user: CurrentUser, body: ProfileUpdateRequest
 ) -> UserView:
     return await profiles.update_profile(context, user, body)
+
+
+@router.put("/emergency-contacts")
+async def replace_emergency_contacts(
+    context: AppContext,
+    user: CurrentParticipant,
+    body: Annotated[list[EmergencyContactRequest], Body(max_length=MAX_CONTACT_COUNT)],
+) -> UserView:
+    return await profiles.replace_emergency_contacts(context, user, body)
 
 
 @router.delete("", status_code=204)

@@ -32,13 +32,28 @@ class RegistrationRequest(Schema):
 
 
 class ProfileUpdateRequest(Schema):
-    """Fields that are absent stay as they are. Null removes the emergency contact."""
+    """Fields that are absent stay as they are. The contact fields and `shares_night_trips` apply
+    to the first emergency contact, and a null `emergency_contact_phone` removes it."""
 
     name: PersonName | None = None
     emergency_contact_name: ContactName | None = None
     emergency_contact_phone: MobilePhone | None = None
     language: Language | None = None
     shares_night_trips: StrictBool | None = None
+
+
+class EmergencyContactRequest(Schema):
+    name: ContactName | None
+    # Must be able to receive SMS, unless it is already one of the account's contacts.
+    phone: Phone
+    shares_night_trips: StrictBool = False
+
+
+class EmergencyContactView(Schema):
+    name: str | None
+    phone: str
+    shares_night_trips: bool
+    can_receive_sms: bool
 
 
 class PersonView(Schema):
@@ -60,6 +75,8 @@ class UserView(Schema):
     status: UserStatus
     suspension_reason: str | None
     suspended_at: datetime | None
+    emergency_contacts: list[EmergencyContactView]
+    # These four describe the first contact.
     emergency_contact_name: str | None
     emergency_contact_phone: str | None
     can_text_emergency_contact: bool

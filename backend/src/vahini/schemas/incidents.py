@@ -8,7 +8,7 @@ from pydantic import Field
 
 from vahini.domain.incident import IncidentEventKind, IncidentType, Priority
 from vahini.domain.ride_status import RideStatus
-from vahini.schemas.accounts import PersonView
+from vahini.schemas.accounts import EmergencyContactView, PersonView
 from vahini.schemas.base import Schema
 from vahini.schemas.fields import MessageText
 from vahini.schemas.pings import PositionView
@@ -20,6 +20,8 @@ from vahini.schemas.support import TicketMessageRequest
 
 class IncidentPersonView(PersonView):
     phone: str
+    emergency_contacts: list[EmergencyContactView]
+    # These two describe the first contact.
     emergency_contact_name: str | None
     emergency_contact_phone: str | None
 

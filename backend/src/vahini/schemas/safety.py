@@ -1,4 +1,5 @@
 from datetime import datetime
+from typing import Self
 from uuid import UUID
 
 from vahini.domain.incident import ContactAlertStatus, IncidentStatus, IncidentType
@@ -22,6 +23,12 @@ class SafeAnswerRequest(Schema):
     marked_at: DeviceTime | None = None
 
 
+class ContactAlertView(Schema):
+    name: str | None
+    phone: str
+    status: ContactAlertStatus
+
+
 class SosView(Schema):
     """`status=acknowledged` means that an operator has acknowledged the incident."""
 
@@ -33,10 +40,16 @@ class SosView(Schema):
     created_at: datetime
     # The newest press; for another type of incident, the newest alarm.
     raised_at: datetime
+    contact_alerts: list[ContactAlertView]
+    # `sent` if any of `contact_alerts` was sent, and `failed` only if all have failed.
     contact_alert_status: ContactAlertStatus
     marked_safe_at: datetime | None
     # The first name of the guest whom a booker's SOS is about.
     guest_name: str | None = None
+
+    def omit_contact_alerts(self) -> Self:
+        """For the guest's page: a share link never reveals a phone number."""
+        return self.model_copy(update={"contact_alerts": []})
 
 
 class SafetyStateView(Schema):
@@ -67,4 +80,5 @@ class ShareStateView(Schema):
 
 
 class BatteryHandoverView(Schema):
+    # True if at least one contact is texted.
     was_contact_texted: bool

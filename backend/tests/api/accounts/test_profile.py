@@ -2,7 +2,7 @@ import pytest
 
 from tests.support.actor import assert_success, get_error, read_json
 from tests.support.safety import add_contact
-from tests.support.sms import LANDLINE_PHONE, update_user
+from tests.support.sms import LANDLINE_PHONE, store_contact
 
 
 async def test_update_normalizes_contact_phone(passenger):
@@ -48,7 +48,7 @@ async def test_sign_in_refuses_phone_that_cannot_receive_sms(client):
 async def test_profile_flags_stored_contact_that_cannot_receive_sms(
     context, passenger, phone, expected_flag
 ):
-    await update_user(context, passenger, emergency_contact_phone=phone)
+    await store_contact(context, passenger, phone)
 
     assert (await passenger.fetch_json("/me"))["canTextEmergencyContact"] is expected_flag
 

@@ -60,8 +60,8 @@ async def test_own_phone_is_refused_as_guest(scenario, booker):
     assert get_error(response) == (422, "own_phone_as_guest")
 
 
-@pytest.mark.parametrize(("recipient_count", "expected_status"), [(8, 200), (9, 409)])
-async def test_guest_leaves_one_daily_recipient_for_contact(
+@pytest.mark.parametrize(("recipient_count", "expected_status"), [(6, 200), (7, 409)])
+async def test_guest_leaves_three_daily_recipients_for_contacts(
     scenario, context, booker, recipient_count, expected_status
 ):
     await add_recipients(context, booker, recipient_count)
@@ -104,7 +104,7 @@ async def test_match_sms_has_link_driver_plate_and_code(scenario, context, ride,
 
     assert await list_texts(scenario) == [
         f"Vahini: Asha Rao booked you a ride. Live trip and SOS: {url} Your driver is Lakshmi,"
-        f" in {plate}. Check the plate, then tell her the code {ride.code}."
+        f" in a Maruti Swift, {plate}. Check the plate, then tell her the code {ride.code}."
     ]
 
 

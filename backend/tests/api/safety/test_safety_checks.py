@@ -202,6 +202,7 @@ async def test_night_trip_texts_link(scenario, sms, night_ride):
 
 
 async def test_answer_to_reached_safely_is_texted(scenario, sms, night_ride):
+    await scenario.advance_clock(0)
     await scenario.complete_trip(night_ride)
 
     assert_success(await night_ride.passenger.post(f"{night_ride.path}/safety-checks/okay"))

@@ -8,7 +8,7 @@ from tests.support.actor import assert_success, read_json
 from tests.support.database import fetch_column
 from tests.support.fakes import START_TIME
 from tests.support.safety import CONTACT_PHONE, add_contact, list_open_incidents
-from tests.support.sms import LANDLINE_PHONE, update_user
+from tests.support.sms import LANDLINE_PHONE, store_contact
 from vahini.domain.geo import Point
 from vahini.domain.location import Location, LocationSource
 from vahini.models.account import User
@@ -108,7 +108,7 @@ def test_sos_text_is_dated_and_names_position_source(context, location, expected
 
 
 async def test_sos_to_stored_landline_fails(context, sms, ride, press_sos):
-    await update_user(context, ride.passenger, emergency_contact_phone=LANDLINE_PHONE)
+    await store_contact(context, ride.passenger, LANDLINE_PHONE)
 
     sos = await press_sos()
 

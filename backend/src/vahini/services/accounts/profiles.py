@@ -1,21 +1,30 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from vahini.domain.emergency_contact import EmergencyContact
 from vahini.domain.enums import UserStatus
 from vahini.errors import (
     AccountSuspendedError,
     AlreadyRegisteredError,
+    DuplicateContactError,
     NotFoundError,
+    NotMobileNumberError,
     OwnPhoneAsContactError,
     UnauthenticatedError,
 )
 from vahini.messages import render_message
 from vahini.models.account import USER_IS_NOT_DELETED, User
 from vahini.realtime.publisher import publish_change
-from vahini.schemas.accounts import ProfileUpdateRequest, RegistrationRequest, UserView
+from vahini.schemas.accounts import (
+    EmergencyContactRequest,
+    ProfileUpdateRequest,
+    RegistrationRequest,
+    UserView,
+)
 from vahini.schemas.events import Topic
 from vahini.services.accounts.blocked_pairs import inherit_blocked_pairs
 from vahini.services.accounts.status import is_phone_suspended, suspend_user
@@ -47,22 +56,54 @@ async def _inherit_restrictions(context: Context, session: AsyncSession, new_use
 
 
 async def update_profile(context: Context, user: User, request: ProfileUpdateRequest) -> UserView:
-    if request.emergency_contact_phone == user.phone:
-        raise OwnPhoneAsContactError("emergencyContactPhone is the account's own number")
     async with context.begin_transaction() as session:
         user = await lock_user(session, user.id)
         user.name = request.name or user.name
         user.language = request.language or user.language
-        if "emergency_contact_name" in request.model_fields_set:
-            user.emergency_contact_name = request.emergency_contact_name
-        if "emergency_contact_phone" in request.model_fields_set:
-            user.emergency_contact_phone = request.emergency_contact_phone
-        if request.shares_night_trips is not None:
-            user.shares_night_trips = request.shares_night_trips
-        if user.emergency_contact_phone is None:
-            user.shares_night_trips = False
+        _update_first_contact(user, request)
         publish_change(session, user.id, Topic.ACCOUNT)
         return UserView.model_validate(user)
+
+
+def _update_first_contact(user: User, request: ProfileUpdateRequest) -> None:
+    changes = request.model_dump(exclude_unset=True, by_alias=False)
+    name = changes.get("emergency_contact_name", user.emergency_contact_name)
+    phone = changes.get("emergency_contact_phone", user.emergency_contact_phone)
+    shares_night_trips = request.shares_night_trips
+    if shares_night_trips is None:
+        shares_night_trips = user.shares_night_trips
+    contacts = list(user.emergency_contacts[1:])
+    if phone is not None:
+        contacts.insert(0, EmergencyContact(name, phone, shares_night_trips))
+    _set_contacts(user, contacts)
+    if not contacts:
+        user.pending_contact_name = name
+
+
+async def replace_emergency_contacts(
+    context: Context, user: User, requests: Sequence[EmergencyContactRequest]
+) -> UserView:
+    async with context.begin_transaction() as session:
+        user = await lock_user(session, user.id)
+        _set_contacts(user, [EmergencyContact(**dict(request)) for request in requests])
+        publish_change(session, user.id, Topic.ACCOUNT)
+        return UserView.model_validate(user)
+
+
+def _set_contacts(user: User, contacts: Sequence[EmergencyContact]) -> None:
+    """Only new numbers are validated, so that a stored landline blocks no other change."""
+    if len({contact.phone for contact in contacts}) < len(contacts):
+        raise DuplicateContactError("two contacts have the same phone")
+    stored_phones = {contact.phone for contact in user.emergency_contacts}
+    for contact in contacts:
+        if contact.phone in stored_phones:
+            continue
+        if contact.phone == user.phone:
+            raise OwnPhoneAsContactError("a contact's phone is the account's own number")
+        if not contact.can_receive_sms:
+            raise NotMobileNumberError("a contact's phone cannot receive SMS")
+    user.emergency_contacts = tuple(contacts)
+    user.pending_contact_name = None
 
 
 async def find_user_by_phone(session: AsyncSession, phone: str) -> User | None:

@@ -2,7 +2,8 @@
 
 import asyncio
 import logging
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
+from dataclasses import replace
 from datetime import datetime, timedelta
 from enum import Enum, auto
 from uuid import UUID
@@ -81,14 +82,14 @@ def queue_sms(
 def queue_contact_sms(
     session: AsyncSession,
     user: User,
+    phones: Iterable[str],
     text: str,
     now: datetime,
     priority: Priority,
     *,
-    subject: SmsSubject | None = None,
+    subject: SmsSubject,
 ) -> None:
-    if user.emergency_contact_phone is not None:
-        session.add(build_message(user, user.emergency_contact_phone, text, now, priority, subject))
+    session.add_all(build_message(user, phone, text, now, priority, subject) for phone in phones)
 
 
 def build_message(
@@ -201,14 +202,20 @@ async def _update_contact_alert_status(
 ) -> None:
     incident = await session.get(Incident, message.subject_id, with_for_update={"key_share": True})
     message_ids = await session.scalars(
-        select(OutboxMessage.id).where(build_sos_text_condition(message.subject_id))
+        select(OutboxMessage.id).where(
+            build_sos_text_condition(message.subject_id), OutboxMessage.phone == message.phone
+        )
     )
-    # The last queued SOS message sets the status. A stale one duplicates one that was sent.
+    # A number's last queued SOS message sets its status. A stale one duplicates one that was sent.
     if incident is None or message_ids.all() != [message.id]:
         return
-    incident.contact_alert_status = (
-        ContactAlertStatus.FAILED if outcome is Outcome.FAILED else ContactAlertStatus.SENT
-    )
+    status = ContactAlertStatus.FAILED if outcome is Outcome.FAILED else ContactAlertStatus.SENT
+    alerts = incident.contact_alerts
+    if any(alert.phone == message.phone for alert in alerts):
+        incident.set_contact_alerts(
+            replace(alert, status=status) if alert.phone == message.phone else alert
+            for alert in alerts
+        )
     publish_change(session, message.user_id, Topic.SAFETY)
     publish_change(session, OPERATORS, Topic.OPERATIONS)
 

@@ -1,17 +1,20 @@
 """Limits on SMS to emergency contacts and guests, whose numbers an account chooses freely."""
 
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from vahini.domain.sms import SOS_KEY, SOS_UPDATE_KEYS
+from vahini.domain.emergency_contact import MAX_CONTACT_COUNT
+from vahini.domain.sms import NIGHT_KEY, SOS_KEY, SOS_UPDATE_KEYS
 from vahini.domain.text import can_receive_sms
 from vahini.models.account import User
 from vahini.models.message import OutboxMessage, SmsRecipient
 from vahini.models.safety import INCIDENT_IS_UNRESOLVED, Incident
 
 MAX_RECIPIENT_COUNT = 10
+MAX_GUEST_COUNT = MAX_RECIPIENT_COUNT - MAX_CONTACT_COUNT
 RECIPIENT_WINDOW = timedelta(days=1)
 SOS_INTERVAL = timedelta(minutes=2)
 LEASE_POLL_INTERVAL = timedelta(seconds=1)
@@ -26,10 +29,33 @@ async def can_send_to_recipient(
 
 
 async def can_send_to_guest(session: AsyncSession, booker: User, phone: str, now: datetime) -> bool:
-    """Guests leave one recipient of the limit free, so that an SOS can reach the contact."""
+    """Guests leave MAX_CONTACT_COUNT recipients free, so that an SOS can reach every contact."""
     recent_phones = await _list_recent_phones(session, booker.phone, now)
-    other_phones = {*recent_phones, phone} - {booker.emergency_contact_phone}
-    return phone in recent_phones or len(other_phones) < MAX_RECIPIENT_COUNT
+    contact_phones = {contact.phone for contact in booker.emergency_contacts}
+    other_phones = {*recent_phones, phone} - contact_phones
+    return phone in recent_phones or len(other_phones) <= MAX_GUEST_COUNT
+
+
+async def list_reachable_contact_phones(
+    session: AsyncSession, user: User, now: datetime
+) -> list[str]:
+    return [
+        contact.phone
+        for contact in user.emergency_contacts
+        if await can_send_to_recipient(session, user.phone, contact.phone, now)
+    ]
+
+
+async def list_night_link_phones(session: AsyncSession, user: User, ride_id: UUID) -> list[str]:
+    """Return the numbers that were sent the night link of `ride_id` and are still contacts."""
+    result = await session.scalars(
+        select(SmsRecipient.phone).where(
+            SmsRecipient.sender_phone == user.phone,
+            SmsRecipient.phone.in_([contact.phone for contact in user.emergency_contacts]),
+            SmsRecipient.night_ride_id == ride_id,
+        )
+    )
+    return list(result)
 
 
 async def _list_recent_phones(session: AsyncSession, sender_phone: str, now: datetime) -> set[str]:
@@ -110,13 +136,16 @@ async def release_recipient(
     session: AsyncSession, message: OutboxMessage, sent_at: datetime | None
 ) -> None:
     """`sent_at` is None when the gateway did not accept `message`."""
-    if not _is_sos_related(message):
+    if not _is_sos_related(message) and message.subject_key != NIGHT_KEY:
         return
     recipient = await session.get_one(SmsRecipient, (message.sender_phone, message.phone))
-    recipient.leased_until = None
+    if _is_sos_related(message):
+        recipient.leased_until = None
     if sent_at is None:
         return
-    if message.subject_key == SOS_KEY:
+    if message.subject_key == NIGHT_KEY:
+        recipient.night_ride_id = message.subject_id
+    elif message.subject_key == SOS_KEY:
         recipient.sos_incident_id = message.subject_id
         recipient.sos_sent_at = sent_at
         recipient.sos_update_key = None

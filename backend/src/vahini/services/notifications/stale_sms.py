@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from vahini.domain.enums import UserStatus, Verification
 from vahini.domain.incident import IncidentStatus, IncidentType
 from vahini.domain.ride_status import ACTIVE_STATUSES, RideStatus
-from vahini.domain.sms import SOS_KEY
+from vahini.domain.sms import NIGHT_KEY, SOS_KEY
 from vahini.models.account import User
 from vahini.models.driver import DriverProfile
 from vahini.models.message import OutboxMessage
@@ -77,7 +77,7 @@ VALIDITY_CONDITIONS: dict[str, Condition] = {
     ),
     "low_battery": _build_ride_condition(*ACTIVE_STATUSES),
     "low_battery_to_contact": _build_ride_condition(*ACTIVE_STATUSES),
-    "night_to_contact": _build_ride_condition(RideStatus.IN_TRIP),
+    NIGHT_KEY: _build_ride_condition(RideStatus.IN_TRIP),
     "safety_check": _build_check_condition(SafetyCheck.trigger.not_in(TRIGGERS_WITH_OWN_SMS)),
     "reached_safely": _build_check_condition(SafetyCheck.trigger == IncidentType.REACHED_SAFELY),
     "left_pickup": _build_check_condition(SafetyCheck.trigger == IncidentType.LEFT_PICKUP),

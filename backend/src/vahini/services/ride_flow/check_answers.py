@@ -14,6 +14,7 @@ from vahini.models.monitoring import SafetyCheck
 from vahini.models.ride import Ride
 from vahini.services.common.context import Context
 from vahini.services.notifications.outbox import queue_contact_sms
+from vahini.services.notifications.sms_recipients import list_night_link_phones
 from vahini.services.ride_flow.cancellation import start_deferred_replacement
 from vahini.services.rides.locking import lock_own_ride
 from vahini.services.safety.checks import (
@@ -72,7 +73,8 @@ async def _record_okay(
     if confirms_arrival:
         subject = SmsSubject("reached_safely_to_contact", ride.id)
         text = render_message(passenger.language, subject.key, name=passenger.name)
-        queue_contact_sms(session, passenger, text, now, Priority.LOW, subject=subject)
+        phones = await list_night_link_phones(session, passenger, ride.id)
+        queue_contact_sms(session, passenger, phones, text, now, Priority.LOW, subject=subject)
 
 
 async def _record_in_vehicle(

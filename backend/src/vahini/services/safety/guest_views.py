@@ -8,6 +8,7 @@ from vahini.domain.text import get_first_name
 from vahini.models.account import User
 from vahini.models.monitoring import SafetyCheck
 from vahini.models.ride import Ride
+from vahini.schemas.safety import SosView
 from vahini.schemas.shared_trip import SharedGuestView
 from vahini.services.safety.checks import find_check_view
 from vahini.services.safety.incidents import build_sos_traveller_condition, select_open_sos
@@ -29,5 +30,5 @@ async def build_guest_view(
         code=ride.code if is_code_needed else None,
         check=await find_check_view(session, booker.id, now, SafetyCheck.ride_id == ride.id),
         can_raise_sos=sos is not None or vehicle_ride.has_safety_features_at(now),
-        sos=sos,
+        sos=SosView.model_validate(sos).omit_contact_alerts() if sos else None,
     )

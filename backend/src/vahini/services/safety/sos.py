@@ -7,7 +7,7 @@ from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.enums import Role
-from vahini.domain.incident import ContactAlertStatus, IncidentEventKind, IncidentType
+from vahini.domain.incident import IncidentEventKind, IncidentType
 from vahini.domain.location import Location
 from vahini.domain.text import get_first_name
 from vahini.errors import SosUnavailableError
@@ -68,7 +68,7 @@ async def raise_guest_sos(context: Context, token: str, request: SosRequest) -> 
         if request.position is not None and incident.resolved_at is None:
             measured_at = request.position_at or request.raised_at or now
             _store_position(incident, request.position, min(measured_at, now))
-        return view
+        return view.omit_contact_alerts()
 
 
 async def load_vehicle_ride(session: AsyncSession, ride: Ride) -> Ride:
@@ -125,7 +125,7 @@ async def _record_sos_request(
             place_label=await reverse_geocode_location(session, location),
         )
     record_alarm(session, incident, alarm)
-    await _alert_contact(context, session, incident, location)
+    await _alert_contacts(context, session, incident, location)
     if user.role is Role.PASSENGER:
         is_same_traveller = exists().where(
             Ride.id == SafetyCheck.ride_id,
@@ -203,12 +203,12 @@ def _store_position(incident: Incident, position: Coordinates, at: datetime) -> 
         incident.reporter_position_at = at
 
 
-async def _alert_contact(
+async def _alert_contacts(
     context: Context, session: AsyncSession, incident: Incident, location: Location | None
 ) -> None:
     user = await load_sos_sender(session, incident)
-    if user.emergency_contact_phone is None:
-        incident.contact_alert_status = ContactAlertStatus.NO_CONTACT
+    if not user.emergency_contacts:
+        incident.set_contact_alerts([])
         return
     if incident.ride_id is None:
         plate = await session.scalar(select(Vehicle.plate).where(Vehicle.driver_id == user.id))

@@ -1,4 +1,4 @@
-"""Renders and queues the SOS SMS for an emergency contact."""
+"""Renders and queues the SOS SMS for the emergency contacts."""
 
 from dataclasses import dataclass
 from datetime import datetime
@@ -7,6 +7,7 @@ from typing import Literal
 from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from vahini.domain.emergency_contact import ContactAlert, EmergencyContact
 from vahini.domain.incident import ContactAlertStatus, Priority
 from vahini.domain.location import Location
 from vahini.domain.sms import SOS_KEY, SmsSubject
@@ -20,7 +21,7 @@ from vahini.services.notifications.outbox import (
     build_sos_text_condition,
     queue_contact_sms,
 )
-from vahini.services.notifications.sms_recipients import can_send_to_recipient
+from vahini.services.notifications.sms_recipients import list_reachable_contact_phones
 from vahini.services.safety.incidents import find_incident_guest
 
 
@@ -48,7 +49,7 @@ async def load_sos_sender(session: AsyncSession, incident: Incident) -> User:
         name=guest.name,
         phone=guest.phone,
         language=reporter.language,
-        emergency_contact_phone=reporter.phone,
+        emergency_contacts=(EmergencyContact(reporter.name, reporter.phone),),
     )
 
 
@@ -57,21 +58,25 @@ async def queue_sos_text(
 ) -> None:
     """Called on every press while `user` has a contact. `incident` must be locked."""
     now = context.get_now()
-    phone = user.emergency_contact_phone
-    if phone is None or not await can_send_to_recipient(session, user.phone, phone, now):
-        incident.contact_alert_status = ContactAlertStatus.FAILED
-        return
+    phones = await list_reachable_contact_phones(session, user, now)
     # The new SMS supersedes this incident's pending SMS to the same number.
     await session.execute(
         delete(OutboxMessage).where(
-            OutboxMessage.subject_id == incident.id, OutboxMessage.phone == phone
+            OutboxMessage.subject_id == incident.id, OutboxMessage.phone.in_(phones)
         )
     )
     text = render_sos_text(context, user, sos)
     queue_contact_sms(
-        session, user, text, now, Priority.SOS, subject=SmsSubject(SOS_KEY, incident.id)
+        session, user, phones, text, now, Priority.SOS, subject=SmsSubject(SOS_KEY, incident.id)
     )
-    incident.contact_alert_status = ContactAlertStatus.QUEUED
+    incident.set_contact_alerts(
+        ContactAlert(
+            contact.name,
+            contact.phone,
+            ContactAlertStatus.QUEUED if contact.phone in phones else ContactAlertStatus.FAILED,
+        )
+        for contact in user.emergency_contacts
+    )
 
 
 def render_sos_text(context: Context, user: User, sos: SosText) -> str:

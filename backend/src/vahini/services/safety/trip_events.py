@@ -1,5 +1,6 @@
 """Safety handlers for a locked ride's trip start, destination change and end."""
 
+from collections.abc import Iterable
 from datetime import datetime, timedelta
 
 from sqlalchemy import delete
@@ -32,15 +33,14 @@ async def begin_trip_safety(context: Context, session: AsyncSession, ride: Ride)
         TripMonitor(ride_id=ride.id, state=TripState(), last_ping_at=now, next_check_at=now)
     )
     passenger = await session.get_one(User, ride.passenger_id)
-    has_night_sharing = (
-        ride.guest is None
-        and passenger.shares_night_trips
-        and passenger.emergency_contact_phone is not None
-        and passenger.can_text_emergency_contact
-    )
-    if has_night_sharing and is_night(context.get_local_now()):
+    phones = [
+        contact.phone
+        for contact in passenger.emergency_contacts
+        if contact.shares_night_trips and contact.can_receive_sms
+    ]
+    if phones and ride.guest is None and is_night(context.get_local_now()):
         ride.is_night_shared = True
-        queue_live_link_sms(context, session, ride, passenger, LinkPurpose.NIGHT)
+        queue_live_link_sms(context, session, ride, passenger, phones, LinkPurpose.NIGHT)
 
 
 async def reset_route_monitoring(session: AsyncSession, ride: Ride) -> None:
@@ -63,7 +63,12 @@ async def end_ride_safety(session: AsyncSession, ride: Ride, now: datetime) -> N
 
 
 def queue_live_link_sms(
-    context: Context, session: AsyncSession, ride: Ride, passenger: User, purpose: LinkPurpose
+    context: Context,
+    session: AsyncSession,
+    ride: Ride,
+    passenger: User,
+    phones: Iterable[str],
+    purpose: LinkPurpose,
 ) -> None:
     url = create_link(context, session, ride, passenger, purpose)
     message_key = f"{purpose}_to_contact"
@@ -75,4 +80,6 @@ def queue_live_link_sms(
         url=url,
     )
     subject = SmsSubject(message_key, ride.id)
-    queue_contact_sms(session, passenger, text, context.get_now(), Priority.URGENT, subject=subject)
+    queue_contact_sms(
+        session, passenger, phones, text, context.get_now(), Priority.URGENT, subject=subject
+    )
