@@ -49,3 +49,16 @@ test('a restart during the trip returns to the trip', async ({ api, openApp }) =
 
   await expect(page.getByRole('progressbar', { name: 'Trip progress' })).toBeVisible();
 });
+
+test('the verified badge shows the approval date and no unrecorded check', async ({
+  api,
+  openApp,
+}) => {
+  const { passenger } = await createStartedRide(api);
+  const page = await openApp(passenger);
+
+  await page.getByRole('button', { name: /Verified woman driver/ }).click();
+
+  await expect(page.getByText(/^Approved on \d+ \w+ \d{4}$/)).toBeVisible();
+  await expect(page.getByText('Police check')).toBeHidden();
+});

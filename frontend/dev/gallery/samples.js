@@ -43,7 +43,18 @@ const ROUTE_POLYLINE = buildPolyline(
 );
 
 function buildSampleDriver() {
-  return { ...buildAssignedRide().driver, photoUrl: '/selfies/avatar-1.jpg' };
+  return {
+    ...buildAssignedRide().driver,
+    photoUrl: '/selfies/avatar-1.jpg',
+    vehicleColour: 'white',
+    checkIn: { at: buildTime(-600), isConfirmed: true },
+    checks: {
+      approvedAt: '2026-03-12T06:30:00Z',
+      licenceValidUntil: '2031-08-14',
+      insuranceValidUntil: '2028-02-29',
+      policeCheckValidUntil: '2028-03-01',
+    },
+  };
 }
 
 export function buildSampleQuote() {
@@ -110,7 +121,7 @@ export function buildSampleTrip(overrides) {
 }
 
 export function buildLongTextRide() {
-  const { driver } = buildAssignedRide();
+  const driver = buildSampleDriver();
   return buildAssignedRide({
     pickup: { ...PICKUP, label: LONG_PLACE.label },
     drop: LONG_PLACE,

@@ -82,6 +82,14 @@ export function formatPlate(plate) {
   return plate.match(/\d+|[^\d\s]+/g).join(' ');
 }
 
+/** ("Maruti Swift", "white") → "White Maruti Swift". A missing `colour` or "other" is left out. */
+export function formatVehicle(model, colour) {
+  if (!colour || colour === 'other') {
+    return model;
+  }
+  return t('common.colouredVehicle', { model, colour: t(`common.vehicleColour.${colour}`) });
+}
+
 /** "Ananya Devi Rao" → "AR"; "Ananya" → "A". */
 export function getInitials(name) {
   const [firstWord, ...otherWords] = splitName(name);

@@ -25,6 +25,11 @@ describe('the screen reader', () => {
   it.each([
     ['a match', buildAssignedRide(), 'Lakshmi is on her way. Maruti Swift, KA 01 AB 1234'],
     [
+      'a match with the vehicle colour',
+      buildAssignedRide({ driver: { ...buildAssignedRide().driver, vehicleColour: 'red' } }),
+      'Lakshmi is on her way. Red Maruti Swift, KA 01 AB 1234',
+    ],
+    [
       'an arrival',
       buildAssignedRide({ status: 'arrived' }),
       'Lakshmi has arrived. Check that the plate is KA 01 AB 1234 before you get in.',

@@ -36,6 +36,8 @@ export function buildDefaultReplies() {
     'GET /ops/workload': buildWorkload(),
     'GET /ops/incidents': buildPage(),
     'GET /ops/drivers': buildPage(),
+    'GET /ops/check-ins': buildPage(),
+    'GET /ops/expiring-documents': buildPage(),
     'PUT /safety/sos/position': null,
     'PUT /rides/ride-1/passenger-position': null,
     'POST /driver/pings': null,

@@ -23,6 +23,7 @@ import { PENDING, SERVER_ERROR } from '../stubServer';
 const MESSAGES_ROUTE = 'GET /rides/ride-1/messages';
 const SHARE_STATE_ROUTE = 'GET /rides/ride-1/share-links';
 const OPEN_CANCELLATION = pressControl('Cancel ride');
+const OPEN_CHECKS = pressControl('Verified woman driver');
 const OPEN_CHAT = pressControl('Message');
 const OPEN_DESTINATION_SEARCH = pressControl('Change destination');
 const MIDWAY_POINT = { lat: 12.9515, lng: 77.6255, heading: 200 };
@@ -42,6 +43,13 @@ function buildRideState(ride, steps = [], replies = {}) {
 
 function buildApproach(overrides) {
   return { ...buildSampleApproach(), ...overrides };
+}
+
+function buildUnconfirmedApproach() {
+  const { driver } = buildSampleApproach();
+  const checkIn = { ...driver.checkIn, isConfirmed: false };
+  const checks = { ...driver.checks, insuranceValidUntil: null, policeCheckValidUntil: null };
+  return buildApproach({ driver: { ...driver, checkIn, checks } });
 }
 
 function buildArrival(overrides) {
@@ -122,6 +130,9 @@ function setLowBattery() {
 export const RIDE_STATES = {
   'driver-assigned': () => buildRideState(buildApproach()),
   'driver-assigned-long-text': () => buildRideState(buildLongTextRide()),
+  'driver-assigned-unconfirmed': () => buildRideState(buildUnconfirmedApproach()),
+  'driver-checks': () => buildRideState(buildApproach(), [OPEN_CHECKS]),
+  'driver-checks-partial': () => buildRideState(buildUnconfirmedApproach(), [OPEN_CHECKS]),
   'driver-assigned-offline': () =>
     buildRideState(buildApproach(), [waitForText('Ride code'), disconnectServer()]),
   'driver-assigned-replacement': () =>

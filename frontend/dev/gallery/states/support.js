@@ -6,7 +6,7 @@ import {
   buildTicketMessage,
   summarizeTicket,
 } from '../../../test/support/factories/tickets';
-import { buildListStates, buildPastRides, PASSENGER } from '../samples';
+import { buildListStates, buildPastRides, DRIVER, PASSENGER } from '../samples';
 import {
   disconnectServer,
   pressControl,
@@ -38,6 +38,16 @@ function buildNotices() {
       ...notice,
     }),
   );
+}
+
+function buildVerificationNotices() {
+  return [
+    { kind: 'selfie_mismatch' },
+    { kind: 'renewal_approved', reason: 'licence' },
+    { kind: 'renewal_rejected', reason: 'police_check' },
+    { kind: 'document_expired', reason: 'insurance' },
+    { kind: 'document_expiring', reason: 'licence' },
+  ].map((notice) => buildNotice({ id: notice.kind, ...notice }));
 }
 
 function buildAnsweredRideTicket(overrides) {
@@ -119,6 +129,11 @@ export const SUPPORT_STATES = {
     steps: [pressControl('Inbox')],
     route: 'GET /notices',
     buildItems: buildNotices,
+  }),
+  'inbox-verification': () => ({
+    user: DRIVER,
+    steps: [selectTab('Support'), pressControl('Inbox')],
+    replies: { 'GET /notices': buildPage(buildVerificationNotices()) },
   }),
   ...buildListStates('support', {
     user: PASSENGER,

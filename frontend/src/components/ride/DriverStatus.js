@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../theme';
+import { formatVehicle } from '../../utils/format';
 import { getFirstName } from '../../utils/personName';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -39,11 +40,11 @@ export function DriverStatus({ scheduledRide }) {
 }
 
 /** The vehicle model and the rating, which a driver without rated rides lacks. */
-export function DriverSummary({ driver: { vehicleModel, ratingAvg } }) {
+export function DriverSummary({ driver: { vehicleModel, vehicleColour, ratingAvg } }) {
   return (
     <View style={styles.group}>
       <Text variant="bodySmall" color="textSecondary" numberOfLines={1} style={styles.title}>
-        {vehicleModel}
+        {formatVehicle(vehicleModel, vehicleColour)}
       </Text>
       {ratingAvg !== null && <StarScore score={ratingAvg.toFixed(1)} />}
     </View>

@@ -45,8 +45,21 @@ const ICONS = {
   reservation_assigned: 'calendar',
   reservation_reminder: 'clock',
   reservation_cancelled: 'x',
+  document_expiring: 'clock',
+  document_expired: 'alert-circle',
+  renewal_approved: 'check-circle',
+  renewal_rejected: 'file-text',
+  selfie_mismatch: 'camera',
   unknown: 'bell',
 };
+
+// The `reason` of these kinds is an ExpiringDocument.
+const DOCUMENT_NOTICE_KINDS = [
+  'document_expiring',
+  'document_expired',
+  'renewal_approved',
+  'renewal_rejected',
+];
 
 function getMessageContext({ reason, ride }) {
   if (reason) {
@@ -73,7 +86,9 @@ export function NoticeRow({ notice, isUnread, onPress }) {
   const timeZone = useTimeZone();
   // A newer server can send a kind that this version of the app lacks.
   const kind = notice.kind in ICONS ? notice.kind : 'unknown';
-  const title = t(`inbox.notice.${kind}.title`);
+  const title = t(`inbox.notice.${kind}.title`, {
+    document: DOCUMENT_NOTICE_KINDS.includes(kind) && t(`inbox.document.${notice.reason}`),
+  });
   const message = t(`inbox.notice.${kind}.message`, {
     context: getMessageContext(notice),
     reason: notice.reason,

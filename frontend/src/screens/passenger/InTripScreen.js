@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { DriverVerification } from '../../components/ride/DriverVerification';
 import { Plate } from '../../components/ride/Plate';
 import { TripProgress } from '../../components/ride/TripProgress';
 import { Avatar, Text } from '../../components/ui';
@@ -8,6 +9,7 @@ import { useServerNow } from '../../hooks/common/useServerClock';
 import { useRouteProgress } from '../../hooks/ride/useRouteProgress';
 import { useDriverPosition } from '../../stores/rideStore';
 import { spacing } from '../../theme';
+import { formatVehicle } from '../../utils/format';
 import { ChangeDestinationButton } from './destination/ChangeDestinationButton';
 import { GuestNotice } from './ride/GuestNotice';
 import { RideActions } from './ride/RideActions';
@@ -35,20 +37,23 @@ function LiveTripProgress({ ride }) {
   return <TripProgress progress={progress} now={now} destination={ride.drop.label} />;
 }
 
-function DriverRow({ driver: { name, vehicleModel, plate, photoUrl } }) {
-  const photo = useAuthorizedImage(photoUrl);
+function DriverRow({ driver }) {
+  const photo = useAuthorizedImage(driver.photoUrl);
   return (
     <View style={styles.driver}>
-      <Avatar isVerified name={name} source={photo} />
+      <Avatar name={driver.name} source={photo} />
       <View style={styles.texts}>
         <Text variant="label" numberOfLines={2}>
-          {name}
+          {driver.name}
         </Text>
-        <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
-          {vehicleModel}
-        </Text>
+        <View style={styles.vehicle}>
+          <Plate isCompact plate={driver.plate} />
+          <Text variant="bodySmall" color="textSecondary">
+            {formatVehicle(driver.vehicleModel, driver.vehicleColour)}
+          </Text>
+        </View>
+        <DriverVerification driver={driver} />
       </View>
-      <Plate isCompact plate={plate} />
     </View>
   );
 }
@@ -56,9 +61,16 @@ function DriverRow({ driver: { name, vehicleModel, plate, photoUrl } }) {
 const styles = StyleSheet.create({
   driver: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.md,
     marginVertical: spacing.xs,
   },
-  texts: { flex: 1, gap: spacing.xxs },
+  texts: { flex: 1, gap: spacing.xs },
+  vehicle: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xxs,
+  },
 });

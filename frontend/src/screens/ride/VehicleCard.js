@@ -4,16 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { Plate } from '../../components/ride/Plate';
 import { Card, Text, VehicleImage } from '../../components/ui';
 import { sizes, spacing } from '../../theme';
+import { formatVehicle } from '../../utils/format';
 
 /** The plate moves below the model when both do not fit on one line. */
-export function VehicleCard({ vehicle: { type, model, seats, plate } }) {
+export function VehicleCard({ vehicle: { type, model, colour, seats, plate } }) {
   const { t } = useTranslation();
   return (
     <Card accessible style={styles.card}>
       <VehicleImage rideType={type} width={sizes.vehicleThumbnail} />
       <View style={styles.details}>
         <View style={styles.texts}>
-          <Text variant="label">{model}</Text>
+          <Text variant="label">{formatVehicle(model, colour)}</Text>
           <Text variant="bodySmall" color="textSecondary">
             {t('driver.vehicleSummary', { type: t(`common.rideType.${type}`), seats })}
           </Text>

@@ -5,7 +5,7 @@ import { RouteStops } from '../../components/ride/RouteStops';
 import { TripProgress } from '../../components/ride/TripProgress';
 import { Divider, ListRow, Notice, Text } from '../../components/ui';
 import { useServerNow } from '../../hooks/common/useServerClock';
-import { formatTime } from '../../utils/format';
+import { formatTime, formatVehicle } from '../../utils/format';
 import { hasUnresolvedSos } from '../../utils/safety/sharedTrip';
 import { SosLocations } from './SosLocations';
 import { SosSummary } from './SosSummary';
@@ -108,7 +108,7 @@ function Participants({ trip }) {
   return (
     <ListRow
       title={passenger ? t('sharing.viewer.people', { driver, passenger }) : driver}
-      subtitle={trip.vehicleModel}
+      subtitle={formatVehicle(trip.vehicleModel, trip.vehicleColour)}
       trailing={plate ? <Plate isCompact plate={plate} /> : null}
     />
   );
@@ -120,7 +120,7 @@ function SosParticipants({ trip }) {
   const { passengerName: passenger, driverName: driver } = trip;
   const facts = [
     t('sharing.viewer.driver', { driver }),
-    trip.vehicleModel,
+    formatVehicle(trip.vehicleModel, trip.vehicleColour),
     trip.sharerRole === 'driver' && passenger && t('sharing.viewer.passenger', { passenger }),
   ];
   return <Text>{facts.filter(Boolean).join(' · ')}</Text>;

@@ -58,6 +58,8 @@ export const operationsKeys = {
   weekEarnings: (driverId) => ['operations', 'earnings', driverId],
   applications: (verification) => ['operations', 'applications', verification],
   application: (driverId) => ['operations', 'application', driverId],
+  checkIns: ['operations', 'checkIns'],
+  expiringDocuments: ['operations', 'expiringDocuments'],
   incidents: (status) => ['operations', 'incidents', status],
   incident: (incidentId) => ['operations', 'incident', incidentId],
   chat: (rideId) => ['operations', 'chat', rideId],

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import { formatPlate } from '../format';
+import { formatPlate, formatVehicle } from '../format';
 import { getFirstName } from '../personName';
 import { getCancellationExplanation } from './cancellationText';
 import { buildGuestOptions, getGuestName } from './guest';
@@ -19,11 +19,11 @@ function translateNotification(key, values) {
 }
 
 function buildDriverNotification(key, ride) {
-  const { name, vehicleModel, plate } = ride.driver;
+  const { name, vehicleModel, vehicleColour, plate } = ride.driver;
   const values = {
     ...buildGuestOptions(getGuestName(ride)),
     name: getFirstName(name),
-    vehicle: vehicleModel,
+    vehicle: formatVehicle(vehicleModel, vehicleColour),
     plate: formatPlate(plate),
   };
   return translateNotification(key, values);

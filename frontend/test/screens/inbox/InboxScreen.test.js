@@ -55,6 +55,18 @@ describe('InboxScreen', () => {
     ).toBeOnTheScreen();
   });
 
+  it.each([
+    ['document_expiring', 'licence', 'Driving licence expires soon'],
+    ['document_expired', 'insurance', 'Vehicle insurance has expired'],
+    ['renewal_approved', 'police_check', 'Police check renewed'],
+    ['renewal_rejected', 'licence', 'Driving licence renewal wasn’t approved'],
+    ['selfie_mismatch', null, 'Your selfie didn’t match'],
+  ])('shows the title of %s with reason %s', async (kind, reason, expectedTitle) => {
+    await renderInbox(buildInboxNotice({ kind, reason }));
+
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  });
+
   it('marks the notices as read up to the newest one shown', async () => {
     const server = await renderInbox(buildInboxNotice());
 

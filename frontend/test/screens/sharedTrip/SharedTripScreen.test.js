@@ -42,6 +42,12 @@ describe('SharedTripScreen', () => {
     expect(await screen.findByText('Ananya is on her way')).toBeOnTheScreen();
   });
 
+  it('shows the vehicle colour before the model', async () => {
+    await openLink(buildSharedTrip({ vehicleColour: 'red' }));
+
+    expect(await screen.findByText('Red Maruti Swift')).toBeOnTheScreen();
+  });
+
   it.each([
     'https://vahini.test/trip?t=abc-123',
     'https://vahini.test/trip?source=sms&t=abc-123#map',

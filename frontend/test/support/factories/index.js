@@ -39,8 +39,19 @@ export function buildConfig(overrides) {
   };
 }
 
+/** Returns the contact list that the single-contact fields of `user` describe. */
+function buildEmergencyContacts(user) {
+  const contact = {
+    name: user.emergencyContactName,
+    phone: user.emergencyContactPhone,
+    sharesNightTrips: user.sharesNightTrips,
+    canReceiveSms: user.canTextEmergencyContact,
+  };
+  return contact.phone ? [contact] : [];
+}
+
 export function buildUser(overrides) {
-  return {
+  const user = {
     id: 'user-1',
     phone: '+919000000001',
     name: 'Ananya Rao',
@@ -56,6 +67,7 @@ export function buildUser(overrides) {
     createdAt: '2026-01-05T04:30:00Z',
     ...overrides,
   };
+  return { emergencyContacts: buildEmergencyContacts(user), ...user };
 }
 
 export function buildSentCode(overrides) {
@@ -79,6 +91,7 @@ export function buildSafetyState(overrides) {
 }
 
 export function buildSos(overrides) {
+  const status = overrides?.contactAlertStatus ?? 'sent';
   return {
     id: 'incident-1',
     rideId: 'ride-1',
@@ -86,7 +99,9 @@ export function buildSos(overrides) {
     status: 'open',
     createdAt: buildTime(),
     raisedAt: buildTime(),
-    contactAlertStatus: 'sent',
+    contactAlertStatus: status,
+    contactAlerts:
+      status === 'no_contact' ? [] : [{ name: 'Meera', phone: '+919000000009', status }],
     markedSafeAt: null,
     guestName: null,
     ...overrides,

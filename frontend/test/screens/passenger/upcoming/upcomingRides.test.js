@@ -66,6 +66,13 @@ describe('the next ride on Home', () => {
     );
   });
 
+  it('shows the vehicle colour before the model', async () => {
+    const driver = { ...buildReservedRide().driver, vehicleColour: 'red' };
+    await openHome(buildReservedRide({ driver }));
+
+    expect(await screen.findByText('Red Maruti Swift')).toBeOnTheScreen();
+  });
+
   it('names the guest as the traveller', async () => {
     await openHome(buildReservedRide({ guest: { name: 'Meera Rao', phone: '+919000000007' } }));
 
