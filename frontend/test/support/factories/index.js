@@ -136,8 +136,16 @@ export function buildDriverProfile(overrides) {
     offlineReason: null,
     acceptsMaleCompanion: true,
     ratingAvg: 4.9,
-    vehicle: { type: 'mini', model: 'Maruti Swift', plate: 'KA01AB1234', seats: 4 },
+    vehicle: { type: 'mini', model: 'Maruti Swift', colour: null, plate: 'KA01AB1234', seats: 4 },
     selfieUrl: null,
+    documents: ['licence', 'insurance', 'police_check'].map((document) => ({
+      document,
+      validUntil: null,
+      status: 'not_recorded',
+      renewal: null,
+    })),
+    isSelfieRequired: false,
+    selfieValidUntil: buildTime(72_000),
     ...overrides,
   };
 }
@@ -145,6 +153,8 @@ export function buildDriverProfile(overrides) {
 export function buildWorkload(overrides) {
   return {
     pendingDriverCount: 0,
+    pendingCheckInCount: 0,
+    pendingRenewalCount: 0,
     suspensionReviewCount: 0,
     openTicketCount: 0,
     openReportCount: 0,
@@ -251,6 +261,9 @@ export function buildAssignedRide(overrides) {
       vehicleModel: 'Maruti Swift',
       ratingAvg: 4.9,
       photoUrl: null,
+      vehicleColour: null,
+      checkIn: null,
+      checks: null,
     },
     driverPosition: { ...driverStart, heading: 180, at: buildTime() },
     approachPolyline: buildPolyline(driverStart, PICKUP),

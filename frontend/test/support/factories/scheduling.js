@@ -8,6 +8,7 @@ export function buildRegularDriver(overrides) {
     name: 'Lakshmi',
     ratingAvg: 4.9,
     vehicleModel: 'Maruti Swift',
+    vehicleColour: null,
     ...overrides,
   };
 }
@@ -40,7 +41,7 @@ export function buildScheduledRide(overrides) {
 export function buildReservedRide(overrides) {
   return buildScheduledRide({
     status: 'reserved',
-    driver: { name: 'Lakshmi', ratingAvg: 4.9, vehicleModel: 'Maruti Swift' },
+    driver: { name: 'Lakshmi', ratingAvg: 4.9, vehicleModel: 'Maruti Swift', vehicleColour: null },
     ...overrides,
   });
 }

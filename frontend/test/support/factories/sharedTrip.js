@@ -27,6 +27,7 @@ export function buildSharedTrip(overrides) {
     passengerName: 'Ananya',
     driverName: 'Lakshmi',
     vehicleModel: 'Maruti Swift',
+    vehicleColour: null,
     plate: 'KA03MX4821',
     pickupLabel: PICKUP.label,
     dropLabel: DROP.label,
