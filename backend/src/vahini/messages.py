@@ -2,17 +2,17 @@
 
 import json
 from collections import defaultdict
-from datetime import datetime, tzinfo
+from datetime import date, datetime, tzinfo
 from importlib.resources import files
 
-from vahini.domain.enums import Language
+from vahini.domain.enums import Language, VehicleColour
 from vahini.domain.text import break_links
 
 # Indian carriers deliver only texts that match a registered (DLT) template.
 MAX_VARIABLE_LENGTH = 30
 DLT_VARIABLE = "{#var#}"
 # Shown in the app, or used as a variable. Every other key is an SMS.
-NON_SMS_KEY_PREFIXES = ("deleted_", "suspended_", "source_")
+NON_SMS_KEY_PREFIXES = ("deleted_", "suspended_", "source_", "colour_", "name_of_")
 
 TEMPLATES: dict[Language, dict[str, str]] = {
     language: json.loads(files("vahini").joinpath(f"data/messages.{language}.json").read_bytes())
@@ -29,6 +29,17 @@ def render_message(language: Language, key: str, *, url: str = "", **values: obj
 def format_sms_time(at: datetime, time_zone: tzinfo) -> str:
     """Include the date, because an SMS can arrive late. Digits need no translation."""
     return f"{at.astimezone(time_zone):%d/%m/%Y %H:%M}"
+
+
+def format_sms_date(local_date: date) -> str:
+    return f"{local_date:%d/%m/%Y}"
+
+
+def describe_vehicle(language: Language, model: str, colour: VehicleColour | None) -> str:
+    """The colour comes first, so that truncating a long variable cannot remove it."""
+    if colour in (None, VehicleColour.OTHER):
+        return model
+    return f"{render_message(language, f'colour_{colour}')} {model}"
 
 
 def _format_variable(value: object) -> str:

@@ -1,10 +1,17 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import Double, ForeignKey, Index
+from sqlalchemy import ColumnElement, Double, ForeignKey, Index, SQLColumnExpression
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from vahini.domain.enums import DocumentPart, RideType, Verification
+from vahini.domain.document_expiry import RenewalStatus
+from vahini.domain.enums import (
+    DocumentPart,
+    ExpiringDocument,
+    RideType,
+    VehicleColour,
+    Verification,
+)
 from vahini.domain.fare import SEAT_COUNTS
 from vahini.domain.geo import Point
 from vahini.models.account import User
@@ -25,6 +32,7 @@ class Vehicle(Base):
     driver_id: Mapped[UUID] = mapped_column(ForeignKey("driver_profiles.user_id"), unique=True)
     type: Mapped[RideType]
     model: Mapped[str]
+    colour: Mapped[VehicleColour | None]
     plate: Mapped[str]
 
     @property
@@ -64,6 +72,24 @@ class DriverProfile(Base):
     photo_paths: Mapped[dict[DocumentPart, str]] = mapped_column(TypedJson(dict[DocumentPart, str]))
     # Kept until erasure, so that a new upload cannot destroy evidence.
     replaced_photo_paths: Mapped[list[str]] = mapped_column(TypedJson(list[str]), default=list)
+    # The newest approval.
+    approved_at: Mapped[datetime | None]
+    # The newest daily selfie, and whether operations has confirmed it.
+    checked_in_at: Mapped[datetime | None]
+    is_check_in_confirmed: Mapped[bool] = mapped_column(default=False, server_default="false")
+    # Null when a selfie is required.
+    selfie_valid_until: Mapped[datetime | None]
+    # Inclusive local dates. Null means not recorded.
+    licence_valid_until: Mapped[date | None]
+    insurance_valid_until: Mapped[date | None]
+    police_check_valid_until: Mapped[date | None]
+    # The end of the earliest of those dates, so that queries need no time zone.
+    documents_expire_at: Mapped[datetime | None]
+    # Each document's next reminder, and the earliest of them.
+    reminder_times: Mapped[dict[ExpiringDocument, datetime]] = mapped_column(
+        TypedJson(dict[ExpiringDocument, datetime]), default=dict, server_default="{}"
+    )
+    next_reminder_at: Mapped[datetime | None] = mapped_column(index=True)
     online: Mapped[bool] = mapped_column(default=False)
     went_offline_at: Mapped[datetime | None]
     # Consecutive expired offers. An answer, or going online, resets it.
@@ -92,6 +118,52 @@ class DriverProfile(Base):
     @property
     def rating_avg(self) -> float | None:
         return calculate_rating_avg(self.rating_sum, self.rating_count)
+
+    @property
+    def validity_dates(self) -> dict[ExpiringDocument, date | None]:
+        return {
+            document: getattr(self, column.key) for document, column in VALIDITY_COLUMNS.items()
+        }
+
+    def set_validity_date(self, document: ExpiringDocument, valid_until: date) -> None:
+        setattr(self, VALIDITY_COLUMNS[document].key, valid_until)
+
+    def set_reminder_time(self, document: ExpiringDocument, at: datetime | None) -> None:
+        times = {**self.reminder_times, document: at}
+        self.reminder_times = {key: value for key, value in times.items() if value is not None}
+        self.next_reminder_at = min(self.reminder_times.values(), default=None)
+
+
+VALIDITY_COLUMNS = {
+    ExpiringDocument.LICENCE: DriverProfile.licence_valid_until,
+    ExpiringDocument.INSURANCE: DriverProfile.insurance_valid_until,
+    ExpiringDocument.POLICE_CHECK: DriverProfile.police_check_valid_until,
+}
+
+
+def build_valid_documents_condition(
+    at: datetime | SQLColumnExpression[datetime],
+) -> ColumnElement[bool]:
+    """Over DriverProfile: no document has expired by `at`."""
+    return DriverProfile.documents_expire_at.is_(None) | (DriverProfile.documents_expire_at > at)
+
+
+class DocumentRenewal(Base):
+    """A photo of a renewed document. At most one per driver and document is open."""
+
+    __tablename__ = "document_renewals"
+
+    id: Mapped[UuidPrimaryKey]
+    driver_id: Mapped[UUID] = mapped_column(ForeignKey("driver_profiles.user_id"), index=True)
+    document: Mapped[ExpiringDocument]
+    photo_path: Mapped[str]
+    submitted_at: Mapped[datetime]
+    status: Mapped[RenewalStatus] = mapped_column(default=RenewalStatus.PENDING, index=True)
+    # The reason for a rejection.
+    reason: Mapped[str | None]
+
+
+RENEWAL_IS_OPEN = DocumentRenewal.status.in_([RenewalStatus.PENDING, RenewalStatus.REJECTED])
 
 
 class DriverPosition(Base):

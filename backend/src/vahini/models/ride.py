@@ -12,6 +12,7 @@ from vahini.domain.enums import (
     CancelReason,
     PaymentMethod,
     RideType,
+    VehicleColour,
 )
 from vahini.domain.fare import FareLine, Tariff
 from vahini.domain.guest import Guest
@@ -110,6 +111,7 @@ class Ride(Base):
 
     driver_id: Mapped[UUID | None] = mapped_column(ForeignKey("driver_profiles.user_id"))
     vehicle_model: Mapped[str | None]
+    vehicle_colour: Mapped[VehicleColour | None]
     vehicle_plate: Mapped[str | None]
     approach_polyline: Mapped[str | None]
     approach_distance_m: Mapped[int | None]

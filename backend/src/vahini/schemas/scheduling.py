@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from vahini.domain.enums import PaymentMethod, RideType
+from vahini.domain.enums import PaymentMethod, RideType, VehicleColour
 from vahini.domain.scheduled_ride import ScheduledRideStatus
 from vahini.schemas.base import Schema
 from vahini.schemas.places import Place
@@ -24,6 +24,7 @@ class ReservedDriverView(Schema):
     name: str
     rating_avg: float | None
     vehicle_model: str
+    vehicle_colour: VehicleColour | None
 
 
 class RideSeriesView(Schema):

@@ -4,7 +4,7 @@ from datetime import datetime
 
 from pydantic import ConfigDict
 
-from vahini.domain.enums import Role
+from vahini.domain.enums import Role, VehicleColour
 from vahini.domain.ride_status import RideStatus
 from vahini.domain.streets.classes import StreetClass
 from vahini.schemas.base import Schema
@@ -73,9 +73,10 @@ class SharedRideSummary(Schema):
     drop_label: str | None = None
     # `status` is that of the cancelled ride until the search for its replacement finds a driver.
     is_replacing_driver: bool = False
-    # These three are null while a passenger has no driver.
+    # These four are null while a passenger has no driver.
     driver_name: str | None
     vehicle_model: str | None
+    vehicle_colour: VehicleColour | None
     plate: str | None
     ended_at: datetime | None = None
 

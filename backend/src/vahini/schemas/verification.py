@@ -4,9 +4,10 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, Field
 
-from vahini.domain.enums import DocumentPart, RideType, Verification
+from vahini.domain.enums import DocumentPart, RideType, VehicleColour, Verification
 from vahini.domain.ride_status import RideStatus
 from vahini.schemas.base import Schema
+from vahini.schemas.documents import DocumentView, ValidityDate
 from vahini.schemas.drivers import VehicleView
 from vahini.schemas.fields import Plate, Reason, ShortName
 
@@ -14,6 +15,7 @@ from vahini.schemas.fields import Plate, Reason, ShortName
 class VehicleInput(Schema):
     vehicle_type: RideType
     vehicle_model: ShortName
+    vehicle_colour: VehicleColour | None = None
     plate: Plate
 
 
@@ -31,6 +33,10 @@ class ApprovalRequest(ReviewRequest):
     selfie_matches: Literal[True]
     woman_confirmed: Literal[True]
     plate_matches: Literal[True]
+    # An omitted date keeps the recorded one. An approved driver's dates can be recorded too.
+    licence_valid_until: ValidityDate | None = None
+    insurance_valid_until: ValidityDate | None = None
+    police_check_valid_until: ValidityDate | None = None
 
 
 class RejectionRequest(ReviewRequest):
@@ -67,5 +73,6 @@ class DriverApplicationView(Schema):
     active_ride_status: RideStatus | None
     same_plate_drivers: list[SamePlateDriverView]
     vehicle: VehicleView
+    documents: list[DocumentView]
     # Each fetch of a document is written to the audit log.
     document_urls: dict[DocumentPart, str]

@@ -12,6 +12,7 @@ LONGEST_VALUES = {
     "driver": "D" * 50,
     "guest": "G" * 50,
     "code": "1234",
+    "vehicle": "V" * 50,
     "plate": "P" * 12,
     "place": "L" * 200,
     "source": "S" * 30,

@@ -145,7 +145,10 @@ async def test_reserved_ride_shows_only_first_name_rating_and_model(scenario, pa
 
     [driver] = await list_upcoming(passenger, "driver")
 
-    assert (driver["name"], sorted(driver)) == ("Lakshmi", ["name", "ratingAvg", "vehicleModel"])
+    assert (driver["name"], sorted(driver)) == (
+        "Lakshmi",
+        ["name", "ratingAvg", "vehicleColour", "vehicleModel"],
+    )
 
 
 @pytest.mark.parametrize("method", ["GET", "DELETE"])

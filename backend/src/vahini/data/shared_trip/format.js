@@ -11,6 +11,11 @@ export function joinParts(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
+export function formatVehicle({ vehicleColour, vehicleModel }) {
+  const colour = texts[`colour_${vehicleColour}`];
+  return colour ? `${colour} ${vehicleModel}` : vehicleModel;
+}
+
 export function formatMinutes(durationS) {
   const totalMinutes = Math.max(1, Math.round(durationS / 60));
   const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);

@@ -6,6 +6,7 @@ import {
   formatMinutes,
   formatText,
   formatTimeSince,
+  formatVehicle,
   joinParts,
   spacePlate,
 } from "./format.js";
@@ -132,7 +133,7 @@ function showVehicle() {
       formatWithNames("noDriver"),
   );
   setText("people", formatPeople());
-  setText("model", trip.vehicleModel);
+  setText("model", formatVehicle(trip));
   setText("plate", trip.plate && spacePlate(trip.plate));
 }
 

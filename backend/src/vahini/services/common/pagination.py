@@ -12,6 +12,7 @@ from pydantic_core import to_json
 from sqlalchemy import Integer, Select, asc, desc, literal_column, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy.sql.elements import KeyedColumnElement
 
 from vahini.domain.scheduled_ride import ScheduledRideStatus
 from vahini.errors import InvalidInputError
@@ -37,7 +38,7 @@ CURSOR_ADAPTERS: dict[tuple[type, ...], TypeAdapter[SortKey]] = {
 Query = TypeVar("Query", bound=Select[*tuple[Any, ...]])
 Row = TypeVar("Row")
 View = TypeVar("View")
-SortColumns = tuple[InstrumentedAttribute[Any], ...]
+SortColumns = tuple[InstrumentedAttribute[Any] | KeyedColumnElement[Any], ...]
 
 
 async def fetch_page(

@@ -5,7 +5,8 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
-from vahini.domain.enums import DocumentPart, NoticeKind, Verification
+from vahini.domain.check_in import SELFIE_VALIDITY
+from vahini.domain.enums import DocumentPart, ExpiringDocument, NoticeKind, Verification
 from vahini.domain.ride_status import RideStatus
 from vahini.domain.sms import SmsSubject
 from vahini.errors import ApplicationChangedError, NotFoundError, WrongStateError
@@ -16,6 +17,7 @@ from vahini.models.message import Notice
 from vahini.models.ride import RIDE_IS_ACTIVE, Ride
 from vahini.realtime.publisher import publish_change
 from vahini.schemas.base import Page
+from vahini.schemas.documents import DocumentView
 from vahini.schemas.events import Topic
 from vahini.schemas.verification import (
     ApprovalRequest,
@@ -23,6 +25,11 @@ from vahini.schemas.verification import (
     RejectionRequest,
     ReviewRequest,
     SamePlateDriverView,
+)
+from vahini.services.accounts.documents import (
+    build_document_views,
+    list_open_renewals,
+    record_validity_date,
 )
 from vahini.services.common.audit import record_audit_entry, record_operator_action
 from vahini.services.common.context import Context
@@ -49,14 +56,16 @@ async def list_applications(
     query = limit_to_page(query, sort_columns, cursor, oldest_first=True)
     async with context.open_autocommit_session() as session:
         profiles = (await session.scalars(query)).all()
-        return build_page(profiles, sort_columns, await _load_view_builder(session, profiles))
+        return build_page(
+            profiles, sort_columns, await _load_view_builder(context, session, profiles)
+        )
 
 
 async def get_application(context: Context, driver_id: UUID) -> DriverApplicationView:
     async with context.begin_transaction() as session:
         profile = await _load_application(session, driver_id)
         profile.last_read_name = profile.user.name
-        return await _load_application_view(session, profile)
+        return await _load_application_view(context, session, profile)
 
 
 async def read_document(
@@ -81,10 +90,34 @@ async def approve_driver(
             if (request.name or profile.last_read_name) not in (None, profile.user.name):
                 raise ApplicationChangedError(f"driver_id={driver_id} has changed name")
             profile.verified_name = profile.user.name
+            profile.approved_at = context.get_now()
+            profile.selfie_valid_until = profile.approved_at + SELFIE_VALIDITY
             _set_decision(profile, Verification.APPROVED, None, [])
             _notify_decision(context, session, profile, NoticeKind.VERIFICATION_APPROVED)
             record_operator_action(context, session, operator, "approve_driver", driver_id)
-        return await _load_application_view(session, profile)
+        await _record_changed_dates(context, session, operator, profile, request)
+        return await _load_application_view(context, session, profile)
+
+
+async def _record_changed_dates(
+    context: Context,
+    session: AsyncSession,
+    operator: User,
+    profile: DriverProfile,
+    request: ApprovalRequest,
+) -> None:
+    requested_dates = {
+        ExpiringDocument.LICENCE: request.licence_valid_until,
+        ExpiringDocument.INSURANCE: request.insurance_valid_until,
+        ExpiringDocument.POLICE_CHECK: request.police_check_valid_until,
+    }
+    for document, valid_until in requested_dates.items():
+        if valid_until is not None and valid_until != profile.validity_dates[document]:
+            await record_validity_date(context, session, profile, document, valid_until)
+            detail = f"{document}={valid_until}"
+            record_operator_action(
+                context, session, operator, "record_validity", profile.user_id, detail
+            )
 
 
 async def reject_driver(
@@ -106,7 +139,7 @@ async def reject_driver(
             record_operator_action(
                 context, session, operator, "reject_driver", driver_id, request.reason
             )
-        return await _load_application_view(session, profile)
+        return await _load_application_view(context, session, profile)
 
 
 def _check_reviewed_submission(
@@ -153,16 +186,16 @@ def _notify_decision(
 
 
 async def _load_application_view(
-    session: AsyncSession, profile: DriverProfile
+    context: Context, session: AsyncSession, profile: DriverProfile
 ) -> DriverApplicationView:
-    build_view = await _load_view_builder(session, [profile])
+    build_view = await _load_view_builder(context, session, [profile])
     return build_view(profile)
 
 
 async def _load_view_builder(
-    session: AsyncSession, profiles: Sequence[DriverProfile]
+    context: Context, session: AsyncSession, profiles: Sequence[DriverProfile]
 ) -> Callable[[DriverProfile], DriverApplicationView]:
-    """Load the rides and plates of all `profiles` at once, so that a page costs two queries."""
+    """Load the rides, plates and renewals of all `profiles` at once, in three queries."""
     driver_ids = [profile.user_id for profile in profiles]
     rides = await session.execute(
         select(Ride.driver_id, Ride.status).where(Ride.driver_id.in_(driver_ids), RIDE_IS_ACTIVE)
@@ -172,13 +205,20 @@ async def _load_view_builder(
     has_plate = DriverProfile.vehicle.has(Vehicle.plate.in_(plates))
     query = APPLICATION_QUERY.where(has_plate, USER_IS_NOT_DELETED).order_by(User.name)
     plate_holders = (await session.scalars(query)).all()
+    renewals = await list_open_renewals(session, *driver_ids)
     return lambda profile: _build_application_view(
-        profile, ride_statuses.get(profile.user_id), plate_holders
+        profile,
+        ride_statuses.get(profile.user_id),
+        plate_holders,
+        build_document_views(context, profile, renewals),
     )
 
 
 def _build_application_view(
-    profile: DriverProfile, ride_status: RideStatus | None, plate_holders: Sequence[DriverProfile]
+    profile: DriverProfile,
+    ride_status: RideStatus | None,
+    plate_holders: Sequence[DriverProfile],
+    documents: list[DocumentView],
 ) -> DriverApplicationView:
     version = profile.photo_version
     return DriverApplicationView(
@@ -204,6 +244,7 @@ def _build_application_view(
             if other.vehicle.plate == profile.vehicle.plate and other.user_id != profile.user_id
         ],
         vehicle=profile.vehicle,
+        documents=documents,
         document_urls={
             part: f"/ops/drivers/{profile.user_id}/documents/{part}?version={version}"
             for part in DocumentPart

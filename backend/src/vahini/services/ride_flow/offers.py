@@ -83,6 +83,7 @@ async def _accept_offer(context: Context, session: AsyncSession, offer: Offer, r
     offer.status = OfferStatus.ACCEPTED
     ride.driver_id = offer.driver_id
     ride.vehicle_model = profile.vehicle.model
+    ride.vehicle_colour = profile.vehicle.colour
     ride.vehicle_plate = profile.vehicle.plate
     ride.approach_polyline = approach.polyline
     ride.approach_distance_m = approach.distance_m

@@ -17,7 +17,7 @@ from vahini.schemas.events import Topic
 from vahini.schemas.verification import VehicleInput
 from vahini.services.common.context import Context
 from vahini.services.notifications.notices import notify_operators
-from vahini.services.ride_flow.drivers import build_profile_view, take_driver_offline
+from vahini.services.ride_flow.drivers import get_driver_profile, take_driver_offline
 from vahini.services.rides.access import find_active_ride
 from vahini.services.rides.locking import lock_user_after_ride
 
@@ -31,16 +31,17 @@ async def submit_documents(
     vehicle: VehicleInput | None,
 ) -> DriverProfileView:
     """Store the documents and set verification=pending. An invalid submission stores nothing."""
-    jpegs = {part: await _convert_photo(part, content) for part, content in photos.items()}
+    jpegs = {part: await convert_photo(part, content) for part, content in photos.items()}
     paths = {part: await context.file_storage.save_image(jpeg) for part, jpeg in jpegs.items()}
     try:
-        return await _store_submission(context, driver, paths, vehicle)
+        await _store_submission(context, driver, paths, vehicle)
     except VahiniError:
         await context.file_storage.delete_images(paths.values())
         raise
+    return await get_driver_profile(context, driver)
 
 
-async def _convert_photo(part: DocumentPart, content: bytes) -> bytes:
+async def convert_photo(part: str, content: bytes) -> bytes:
     if len(content) > MAX_PHOTO_BYTES:
         raise TooLargeError(
             f"{part} exceeds {MAX_PHOTO_BYTES} bytes", part=part, maximum_bytes=MAX_PHOTO_BYTES
@@ -53,7 +54,7 @@ async def _convert_photo(part: DocumentPart, content: bytes) -> bytes:
 
 async def _store_submission(
     context: Context, driver: User, paths: dict[DocumentPart, str], vehicle: VehicleInput | None
-) -> DriverProfileView:
+) -> None:
     async with context.begin_transaction() as session:
         driver = await lock_user_after_ride(session, driver.id)
         profile = await take_driver_offline(context, session, driver.id)
@@ -72,9 +73,7 @@ async def _store_submission(
         profile.replaced_photo_paths = profile.replaced_photo_paths + replaced_paths
         profile.photo_paths = profile.photo_paths | paths
         if vehicle is not None:
-            profile.vehicle.type = vehicle.vehicle_type
-            profile.vehicle.model = vehicle.vehicle_model
-            profile.vehicle.plate = vehicle.plate
+            _update_vehicle(profile.vehicle, vehicle)
         profile.verification = Verification.PENDING
         profile.submitted_at = context.get_now()
         profile.rejection_reason = None
@@ -86,7 +85,15 @@ async def _store_submission(
             session, NoticeKind.DRIVER_APPLIED, profile.submitted_at, subject_user_id=driver.id
         )
         publish_change(session, driver.id, Topic.DRIVER)
-        return build_profile_view(profile)
+
+
+def _update_vehicle(vehicle: Vehicle, details: VehicleInput) -> None:
+    """An omitted colour keeps the stored one, unless the plate shows that it is another vehicle."""
+    if details.vehicle_colour is not None or details.plate != vehicle.plate:
+        vehicle.colour = details.vehicle_colour
+    vehicle.type = details.vehicle_type
+    vehicle.model = details.vehicle_model
+    vehicle.plate = details.plate
 
 
 def _record_resubmission(profile: DriverProfile, parts: set[DocumentPart]) -> None:

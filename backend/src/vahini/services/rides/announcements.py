@@ -9,7 +9,7 @@ from vahini.domain.enums import CancelledBy, NoticeKind
 from vahini.domain.incident import Priority
 from vahini.domain.ride_status import RideStatus
 from vahini.domain.sms import SmsSubject
-from vahini.messages import render_message
+from vahini.messages import describe_vehicle, render_message
 from vahini.models.account import User
 from vahini.models.message import Notice
 from vahini.models.ride import Ride
@@ -108,7 +108,7 @@ def _render_ride_sms(passenger: User, ride: Ride, template_key: str, **values: s
         template_key,
         name=passenger.name,
         guest=ride.guest.name if ride.guest else "",
-        vehicle=ride.vehicle_model,
+        vehicle=describe_vehicle(passenger.language, ride.vehicle_model or "", ride.vehicle_colour),
         plate=ride.vehicle_plate,
         code=ride.code,
         **values,

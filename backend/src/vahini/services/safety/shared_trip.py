@@ -141,7 +141,10 @@ def _build_sos_view(sos: Incident, location: LocationView | None) -> SharedSosVi
 async def _summarize_driver(session: AsyncSession, driver: User) -> SharedRideSummary:
     vehicle = (await session.scalars(select(Vehicle).where(Vehicle.driver_id == driver.id))).one()
     return SharedRideSummary(
-        driver_name=get_first_name(driver.name), vehicle_model=vehicle.model, plate=vehicle.plate
+        driver_name=get_first_name(driver.name),
+        vehicle_model=vehicle.model,
+        vehicle_colour=vehicle.colour,
+        plate=vehicle.plate,
     )
 
 
@@ -161,6 +164,7 @@ async def _summarize_ride(session: AsyncSession, ride: Ride, sharer: User) -> Sh
         drop_label=view.drop.label if is_passenger else view.drop.area,
         driver_name=get_first_name(driver.name) if driver else None,
         vehicle_model=driver.vehicle_model if driver else None,
+        vehicle_colour=ride.vehicle_colour if driver else None,
         plate=driver.plate if driver else None,
         ended_at=ride.ended_at,
     )

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.enums import UserStatus, Verification
 from vahini.models.account import User
-from vahini.models.driver import DriverProfile, Vehicle
+from vahini.models.driver import DriverProfile, Vehicle, build_valid_documents_condition
 from vahini.models.scheduling import ScheduledRide
 from vahini.models.support import BlockedPair
 
@@ -29,6 +29,7 @@ ACTIVE_DRIVER_QUERY = (
 DRIVER_MATCHES_RIDE = (
     (Vehicle.type == ScheduledRide.ride_type)
     & (DriverProfile.accepts_male_companion | ~ScheduledRide.has_male_companion)
+    & build_valid_documents_condition(ScheduledRide.pickup_at)
     & ~PAIR_IS_BLOCKED
 )
 

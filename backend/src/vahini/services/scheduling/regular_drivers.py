@@ -10,7 +10,7 @@ from sqlalchemy.orm import contains_eager
 from vahini.domain.enums import UserStatus, Verification
 from vahini.errors import WrongStateError
 from vahini.models.account import USER_IS_NOT_DELETED, User
-from vahini.models.driver import DriverProfile, Vehicle
+from vahini.models.driver import DriverProfile, Vehicle, build_valid_documents_condition
 from vahini.models.ride import Rating
 from vahini.models.scheduling import RegularDriver, ScheduledRide
 from vahini.models.support import BlockedPair
@@ -42,6 +42,7 @@ async def has_regular_driver(session: AsyncSession, scheduled_ride: ScheduledRid
         User.status == UserStatus.ACTIVE,
         DriverProfile.verification == Verification.APPROVED,
         Vehicle.type == scheduled_ride.ride_type,
+        build_valid_documents_condition(scheduled_ride.pickup_at),
     )
     if scheduled_ride.has_male_companion:
         query = query.where(DriverProfile.accepts_male_companion)

@@ -20,7 +20,7 @@ from vahini.errors import (
     WrongStateError,
 )
 from vahini.models.account import User
-from vahini.models.driver import Vehicle
+from vahini.models.driver import DriverProfile, Vehicle
 from vahini.models.scheduling import (
     SCHEDULED_RIDE_IS_OPEN,
     SCHEDULED_RIDE_IS_RESERVED,
@@ -29,6 +29,7 @@ from vahini.models.scheduling import (
 )
 from vahini.schemas.base import Page
 from vahini.schemas.reservations import DriverScheduledRideView
+from vahini.services.accounts.documents import check_documents_unexpired
 from vahini.services.accounts.profiles import lock_user
 from vahini.services.common.context import Context
 from vahini.services.common.pagination import build_page, limit_to_page
@@ -109,6 +110,7 @@ async def reserve_ride(
             raise DriverNotApprovedError(
                 "a reservation requires verification=approved and status=active"
             )
+        await _check_documents(context, session, driver.id, scheduled_ride_id)
         is_own = ScheduledRide.driver_id == driver.id
         scheduled_ride = await lock_scheduled_ride(
             session, scheduled_ride_id, is_own | _build_visibility_condition(driver.id, now)
@@ -119,6 +121,16 @@ async def reserve_ride(
         if scheduled_ride.driver_id is None:
             await store_reservation(context, session, scheduled_ride, driver.id)
         return _build_view(scheduled_ride, now)
+
+
+async def _check_documents(
+    context: Context, session: AsyncSession, driver_id: UUID, scheduled_ride_id: UUID
+) -> None:
+    """Name the document that has expired by the pickup. Eligibility would only hide the ride."""
+    pickup_at = await session.scalar(
+        select(ScheduledRide.pickup_at).where(ScheduledRide.id == scheduled_ride_id)
+    )
+    check_documents_unexpired(context, await session.get_one(DriverProfile, driver_id), pickup_at)
 
 
 async def withdraw_reservation(context: Context, driver: User, scheduled_ride_id: UUID) -> None:

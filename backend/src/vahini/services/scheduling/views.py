@@ -123,4 +123,5 @@ def build_reserved_driver_view(driver: DriverProfile) -> ReservedDriverView:
         name=get_first_name(driver.verified_name),
         rating_avg=driver.rating_avg,
         vehicle_model=driver.vehicle.model,
+        vehicle_colour=driver.vehicle.colour,
     )
