@@ -1,8 +1,13 @@
 import itertools
 import secrets
+from datetime import timedelta
 from pathlib import Path
+from uuid import UUID
 
-from vahini.domain.enums import DocumentPart, RideType, Role, Verification
+from sqlalchemy import update
+
+from vahini.domain.check_in import SELFIE_VALIDITY
+from vahini.domain.enums import DocumentPart, RideType, Role, VehicleColour, Verification
 from vahini.models.account import User
 from vahini.models.driver import DriverProfile, Vehicle
 from vahini.schemas.accounts import SessionView, UserView
@@ -11,11 +16,17 @@ from vahini.services.common.context import Context
 
 SELFIE_PATH = Path(__file__).parent / "selfies" / "avatar-1.jpg"
 DOCUMENT_DIRECTORY = Path(__file__).parent / "documents"
+SELFIE_WAIVER_PERIOD = timedelta(days=3650)
 DEFAULT_NAMES = {Role.PASSENGER: "Test Passenger", Role.DRIVER: "Test Driver", Role.OPS: "Test Ops"}
 VEHICLE_MODELS = {
     RideType.AUTO: "Bajaj RE",
     RideType.MINI: "Maruti Swift",
     RideType.SEDAN: "Honda Amaze",
+}
+VEHICLE_COLOURS = {
+    RideType.AUTO: VehicleColour.GREEN,
+    RideType.MINI: VehicleColour.WHITE,
+    RideType.SEDAN: VehicleColour.SILVER,
 }
 
 # A driver's plate ends with these digits, and two drivers with one plate cannot both be online.
@@ -52,6 +63,16 @@ async def create_account(
     return SessionView(token=token, user=UserView.model_validate(user))
 
 
+async def waive_selfie(context: Context, user_id: UUID) -> None:
+    """No restart or clock jump then makes a selfie due."""
+    async with context.begin_transaction() as session:
+        await session.execute(
+            update(DriverProfile)
+            .where(DriverProfile.user_id == user_id)
+            .values(selfie_valid_until=context.get_now() + SELFIE_WAIVER_PERIOD)
+        )
+
+
 async def build_profile(
     context: Context, user: User, ride_type: RideType, verification: Verification, selfie_path: Path
 ) -> DriverProfile:
@@ -60,15 +81,21 @@ async def build_profile(
         source = selfie_path if part is DocumentPart.SELFIE else DOCUMENT_DIRECTORY / f"{part}.jpg"
         photo_paths[part] = await context.file_storage.save_image(source.read_bytes())
     is_rejected = verification is Verification.REJECTED
+    approved_at = context.get_now() if verification is Verification.APPROVED else None
     return DriverProfile(
         user_id=user.id,
         verification=verification,
         verified_name=user.name,
         submitted_at=context.get_now(),
+        approved_at=approved_at,
+        selfie_valid_until=approved_at and approved_at + SELFIE_VALIDITY,
         rejection_reason="The licence photo is blurred." if is_rejected else None,
         rejected_parts=[DocumentPart.LICENCE] if is_rejected else [],
         photo_paths=photo_paths,
         vehicle=Vehicle(
-            type=ride_type, model=VEHICLE_MODELS[ride_type], plate=f"KA01TS{user.phone[-4:]}"
+            type=ride_type,
+            model=VEHICLE_MODELS[ride_type],
+            plate=f"KA01TS{user.phone[-4:]}",
+            colour=VEHICLE_COLOURS[ride_type],
         ),
     )

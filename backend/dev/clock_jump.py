@@ -9,7 +9,7 @@ from vahini.domain.scheduled_ride import REMINDER_LEAD
 from vahini.errors import NotFoundError
 from vahini.jobs.runner import JobRunner
 from vahini.models.account import User
-from vahini.models.driver import DriverPosition
+from vahini.models.driver import DriverPosition, DriverProfile
 from vahini.models.monitoring import Heartbeat
 from vahini.models.scheduling import SCHEDULED_RIDE_IS_PENDING, ScheduledRide
 from vahini.services.common.context import Context
@@ -54,9 +54,14 @@ async def _estimate_dispatch_time(context: Context, scheduled_ride: ScheduledRid
 
 
 async def _jump_to_time(context: Context, target_time: datetime) -> None:
-    """Shift the positions and the heartbeat before the clock, so that no job sees them stale."""
+    """Shift positions, selfies and the heartbeat before the clock, so that none is stale."""
     offset = max(target_time - context.get_now(), timedelta())
     async with context.begin_transaction() as session:
         await session.execute(update(DriverPosition).values(at=DriverPosition.at + offset))
+        await session.execute(
+            update(DriverProfile).values(
+                selfie_valid_until=DriverProfile.selfie_valid_until + offset
+            )
+        )
         await session.execute(update(Heartbeat).values(recorded_at=Heartbeat.recorded_at + offset))
     context.adapters.clock.advance_time(offset.total_seconds())

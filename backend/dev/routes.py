@@ -6,7 +6,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query, Request
 
-from dev.accounts import create_account
+from dev.accounts import create_account, waive_selfie
 from dev.clock_jump import find_next_scheduled_ride, jump_to_dispatch
 from dev.schemas import (
     AccountRequest,
@@ -54,7 +54,10 @@ async def list_test_accounts() -> list[SeedAccountView]:
 async def create_dev_session(context: AppContext, body: PhoneRequest) -> SessionView:
     async with context.begin_transaction() as session:
         user = await find_user_by_phone(session, body.phone)
-        return SessionView(token=create_session(context, session, body.phone), user=user)
+        token = create_session(context, session, body.phone)
+    if user is not None and any(account.phone == user.phone for account in TEST_ACCOUNTS):
+        await waive_selfie(context, user.id)
+    return SessionView(token=token, user=user)
 
 
 @router.get("/sms")

@@ -3,9 +3,11 @@
 from dataclasses import dataclass
 from pathlib import Path
 
-from dev.accounts import SELFIE_PATH, create_account
+from sqlalchemy import delete
+
+from dev.accounts import SELFIE_PATH, create_account, waive_selfie
 from vahini.domain.enums import RideType, Role
-from vahini.models.account import User
+from vahini.models.account import AuthSession, User
 from vahini.services.accounts.profiles import find_user_by_phone
 from vahini.services.common.context import Context
 
@@ -30,6 +32,7 @@ async def find_or_create_user(context: Context, account: SeedAccount) -> User:
     async with context.begin_transaction() as session:
         user = await find_user_by_phone(session, account.phone)
     if user is not None:
+        await waive_selfie(context, user.id)
         return user
     await create_account(
         context,
@@ -39,6 +42,9 @@ async def find_or_create_user(context: Context, account: SeedAccount) -> User:
         ride_type=account.ride_type,
         selfie_path=account.selfie_path,
     )
+    # A newcomer's first sign-in must not count as a second phone.
+    async with context.begin_transaction() as session:
+        await session.execute(delete(AuthSession).where(AuthSession.phone == account.phone))
     return await find_or_create_user(context, account)
 
 

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from websockets.asyncio.client import connect
 
-from dev.accounts import create_account
+from dev.accounts import create_account, waive_selfie
 from tests.support.actor import Actor, EventSocket, assert_success, read_json
 from vahini.domain.enums import RideType, Role, Verification
 from vahini.domain.geo import Point, move_point
@@ -87,13 +87,19 @@ class Scenario:
         user = read_json(await Actor(self.client, token, None).post("/me", body))
         return Actor(self.client, token, UserView.model_validate(user))
 
-    async def create_driver(self, ride_type="mini", verification="approved", **options):
-        return await self.create_actor(
+    async def create_driver(
+        self, ride_type="mini", verification="approved", *, is_selfie_waived=True, **options
+    ):
+        """The waiver lets a test move the clock by days."""
+        driver = await self.create_actor(
             "driver",
             ride_type=RideType(ride_type),
             verification=Verification(verification),
             **options,
         )
+        if is_selfie_waived:
+            await waive_selfie(self.context, driver.id)
+        return driver
 
     async def create_online_driver(self, distance_m=1000, **options):
         driver = await self.create_driver(**options)

@@ -7,6 +7,10 @@ class IncidentType(StrEnum):
     DIFFERENT_DRIVER = "different_driver"
     # A different_driver report over the passenger's limit. Operations reviews the passenger.
     REPEATED_REPORTS = "repeated_reports"
+    # An operator found that a daily selfie shows someone else. The driver is the reporter.
+    SELFIE_MISMATCH = "selfie_mismatch"
+    # The driver signed in during a ride, and is the reporter.
+    DRIVER_PHONE_CHANGED = "driver_phone_changed"
     # The rest are automatic. All but SIGNAL_LOST begin as a safety check of the same name.
     ROUTE_DEVIATION = "route_deviation"
     LEFT_PICKUP = "left_pickup"
@@ -53,15 +57,17 @@ REPORTED_TYPES = (
     IncidentType.DRIVER_FELT_UNSAFE,
     IncidentType.DIFFERENT_DRIVER,
     IncidentType.REPEATED_REPORTS,
+    IncidentType.SELFIE_MISMATCH,
+    IncidentType.DRIVER_PHONE_CHANGED,
 )
 AUTOMATIC_TYPES = tuple(kind for kind in IncidentType if kind not in REPORTED_TYPES)
 LOW_PRIORITY_TYPES = (IncidentType.LONG_STOP, IncidentType.REACHED_SAFELY, IncidentType.SIGNAL_LOST)
 
 
-def get_priority(incident_type: IncidentType) -> Priority:
+def get_priority(incident_type: IncidentType, *, has_ride: bool = True) -> Priority:
     if incident_type is IncidentType.SOS:
         return Priority.SOS
-    return Priority.LOW if incident_type in LOW_PRIORITY_TYPES else Priority.URGENT
+    return Priority.URGENT if has_ride and incident_type not in LOW_PRIORITY_TYPES else Priority.LOW
 
 
 def should_replace_type(

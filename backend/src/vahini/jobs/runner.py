@@ -8,10 +8,12 @@ from vahini.services.common.context import Context
 from vahini.services.common.uptime import HeartbeatRecorder
 from vahini.services.maps.map_loading import load_current_map
 from vahini.services.notifications.outbox import send_due_messages
+from vahini.services.operations.document_expiry import send_document_reminders
 from vahini.services.operations.erasure import erase_due_accounts
 from vahini.services.payments.checkouts import fail_overdue_checkouts
 from vahini.services.payments.collection import end_overdue_collections
 from vahini.services.ride_flow.cancellation import replace_unresponsive_drivers
+from vahini.services.ride_flow.check_ins import request_due_selfies
 from vahini.services.ride_flow.dispatch import advance_due_searches
 from vahini.services.safety.checks import advance_unanswered_checks
 from vahini.services.safety.incidents import escalate_unacknowledged_incidents
@@ -34,6 +36,8 @@ JOB_INTERVALS_S: dict[Job, int] = {
     replace_unresponsive_drivers: 5,
     fail_overdue_checkouts: 5,
     end_overdue_collections: 5,
+    request_due_selfies: 5,
+    send_document_reminders: 60,
     monitor_pickups: 5,
     monitor_trips: 1,
     advance_unanswered_checks: 1,

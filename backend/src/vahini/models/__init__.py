@@ -3,6 +3,7 @@
 from vahini.models import (
     account,
     audit,
+    check_in,
     driver,
     fare,
     message,
@@ -21,6 +22,7 @@ from vahini.models import (
 __all__ = [
     "account",
     "audit",
+    "check_in",
     "driver",
     "fare",
     "message",

@@ -3,7 +3,7 @@ from collections import defaultdict
 from collections.abc import Iterator
 from contextlib import contextmanager
 
-from vahini.realtime.publisher import REVOCATION, Recipient
+from vahini.realtime.publisher import REPLACEMENT, REVOCATION, Recipient
 
 MAX_QUEUED_MESSAGE_COUNT = 2000
 CLOSE_CODE_LIMIT_EXCEEDED = 1008
@@ -17,20 +17,24 @@ class Subscription:
     def __init__(self) -> None:
         self.recipients: list[str] = []
         self.close_code: int | None = None
+        self.close_reason = ""
         self._messages: list[str] = []
         self._has_work = asyncio.Event()
 
     def queue_message(self, message: str) -> None:
         if message == REVOCATION:
             self.request_close(CLOSE_CODE_REVOKED)
+        elif message == REPLACEMENT:
+            self.request_close(CLOSE_CODE_REVOKED, REPLACEMENT)
         elif len(self._messages) >= MAX_QUEUED_MESSAGE_COUNT:
             self.request_close(CLOSE_CODE_TRY_AGAIN)
         else:
             self._messages.append(message)
             self._has_work.set()
 
-    def request_close(self, close_code: int) -> None:
+    def request_close(self, close_code: int, reason: str = "") -> None:
         self.close_code = close_code
+        self.close_reason = reason
         self._has_work.set()
 
     async def take_messages(self) -> list[str]:

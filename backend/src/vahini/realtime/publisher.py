@@ -21,6 +21,8 @@ MAX_PAYLOAD_BYTES = 7999
 OPERATORS = "operators"
 # Sent instead of a message: close the recipient's sockets.
 REVOCATION = "revoked"
+# Like REVOCATION, for a session that a newer sign-in ended. Also the socket's close reason.
+REPLACEMENT = "signed_in_elsewhere"
 QUEUED_LINES_KEY = "queued_event_lines"
 
 NOTIFY_STATEMENT = select(
@@ -47,6 +49,10 @@ def publish_change(session: AsyncSession, recipient: Recipient, *topics: Topic) 
 
 def publish_revocation(session: AsyncSession, recipient: Recipient) -> None:
     _queue_lines(session, [f"{recipient} {REVOCATION}"])
+
+
+def publish_replacement(session: AsyncSession, session_id: UUID) -> None:
+    _queue_lines(session, [f"{session_id} {REPLACEMENT}"])
 
 
 def _queue_lines(session: AsyncSession, lines: list[str]) -> None:

@@ -4,6 +4,7 @@ from vahini.routers.dependencies import AppContext, CurrentCaller
 from vahini.schemas.accounts import CodeRequest, CodeSentView, CodeVerificationRequest, SessionView
 from vahini.services.accounts import sign_in
 from vahini.services.operations import deletion
+from vahini.services.ride_flow import driver_sign_in
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
@@ -16,7 +17,7 @@ async def request_code(context: AppContext, request: Request, body: CodeRequest)
 
 @router.post("/otp/verify")
 async def verify_code(context: AppContext, body: CodeVerificationRequest) -> SessionView:
-    return await sign_in.verify_code(context, body.phone, body.code)
+    return await driver_sign_in.sign_in_user(context, body.phone, body.code)
 
 
 @router.post("/sign-out", status_code=204)

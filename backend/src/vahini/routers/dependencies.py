@@ -9,7 +9,12 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from vahini.domain.enums import Role
 from vahini.errors import ForbiddenError, RegistrationRequiredError
 from vahini.models.account import User
-from vahini.services.accounts.sessions import Caller, authenticate_session, decode_session_id
+from vahini.services.accounts.sessions import (
+    Caller,
+    authenticate_session,
+    authenticate_sos_session,
+    decode_session_id,
+)
 from vahini.services.common.context import Context
 
 # Every dependency is async: FastAPI would run a plain function in a thread.
@@ -90,7 +95,7 @@ SosContext = Annotated[Context, Depends(_acquire_sos_context, scope="function")]
 
 
 async def _get_sos_user(context: SosContext, session_id: SessionId) -> User:
-    return await get_user(await authenticate_session(context, session_id))
+    return await get_user(await authenticate_sos_session(context, session_id))
 
 
 SosUser = Annotated[User, Depends(_get_sos_user)]

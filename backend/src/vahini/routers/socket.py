@@ -90,7 +90,7 @@ async def _write_messages(websocket: WebSocket, subscription: Subscription) -> N
         while subscription.close_code is None:
             for message in await subscription.take_messages():
                 await websocket.send_text(message)
-        await websocket.close(subscription.close_code)
+        await websocket.close(subscription.close_code, subscription.close_reason)
 
 
 async def _read_messages(

@@ -10,10 +10,12 @@ from vahini.domain.enums import (
     PaymentMethod,
     PaymentStatus,
     RideType,
+    VehicleColour,
     Verification,
 )
 from vahini.domain.ride_status import RideStatus
 from vahini.schemas.base import Schema
+from vahini.schemas.documents import DocumentView
 
 
 class AvailabilityRequest(Schema):
@@ -21,7 +23,9 @@ class AvailabilityRequest(Schema):
 
 
 class DriverPreferencesRequest(Schema):
-    accepts_male_companion: StrictBool
+    # An omitted field keeps its value.
+    accepts_male_companion: StrictBool | None = None
+    vehicle_colour: VehicleColour | None = None
 
 
 class OfferAnswer(Schema):
@@ -34,6 +38,7 @@ class VehicleView(Schema):
     model: str
     plate: str
     seats: int
+    colour: VehicleColour | None
 
 
 class DriverProfileView(Schema):
@@ -51,6 +56,10 @@ class DriverProfileView(Schema):
     rating_avg: float | None
     vehicle: VehicleView | None
     selfie_url: str | None
+    # For an approved driver: going online, and the next offer, need a new selfie.
+    is_selfie_required: bool
+    selfie_valid_until: datetime | None
+    documents: list[DocumentView]
 
 
 class OfferView(Schema):

@@ -13,6 +13,8 @@ AccountFilter = Literal["all", "awaiting_review", "suspended"]
 
 class WorkloadView(Schema):
     pending_driver_count: int
+    pending_check_in_count: int
+    pending_renewal_count: int
     suspension_review_count: int
     open_ticket_count: int
     open_report_count: int

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from decimal import Decimal
 from typing import Annotated, Literal
 from uuid import UUID
@@ -11,6 +11,7 @@ from vahini.domain.enums import (
     CancelReason,
     PaymentMethod,
     RideType,
+    VehicleColour,
 )
 from vahini.domain.fare import FareLineKind
 from vahini.domain.ride_status import RideStatus
@@ -117,6 +118,21 @@ class StopView(Schema):
     area: str
 
 
+class DriverCheckInView(Schema):
+    at: datetime
+    # Operations has compared the selfie with the approved one.
+    is_confirmed: bool
+
+
+class DriverChecksView(Schema):
+    """Null stands for a date that was not recorded."""
+
+    approved_at: datetime | None
+    licence_valid_until: date | None
+    insurance_valid_until: date | None
+    police_check_valid_until: date | None
+
+
 class RideDriverView(Schema):
     """A deleted driver has a generic name and an empty plate."""
 
@@ -125,6 +141,11 @@ class RideDriverView(Schema):
     vehicle_model: str
     rating_avg: float | None
     photo_url: str | None
+    vehicle_colour: VehicleColour | None
+    # Null once the ride has ended, so that a past passenger cannot follow the driver's shifts.
+    check_in: DriverCheckInView | None
+    # Null whenever `photo_url` is.
+    checks: DriverChecksView | None
 
 
 class RidePassengerView(Schema):

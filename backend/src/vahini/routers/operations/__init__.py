@@ -2,10 +2,12 @@ from fastapi import APIRouter
 
 from vahini.routers.operations import (
     accounts,
+    check_ins,
     drivers,
     fare_rules,
     incidents,
     payments,
+    renewals,
     reports,
     rides,
     scheduled_rides,
@@ -14,10 +16,12 @@ from vahini.routers.operations import (
 
 router = APIRouter()
 router.include_router(accounts.router)
+router.include_router(check_ins.router)
 router.include_router(drivers.router)
 router.include_router(fare_rules.router)
 router.include_router(incidents.router)
 router.include_router(payments.router)
+router.include_router(renewals.router)
 router.include_router(reports.router)
 router.include_router(rides.router)
 router.include_router(scheduled_rides.router)

@@ -3,15 +3,19 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from vahini.errors import ServiceUnavailableError, UnauthenticatedError
+from vahini.errors import ServiceUnavailableError, SignedInElsewhereError, UnauthenticatedError
 from vahini.models.account import USER_IS_NOT_DELETED, AuthSession, User
+from vahini.models.check_in import ReplacedSession
+from vahini.realtime.publisher import publish_replacement
 from vahini.services.common.context import TOKEN_ALGORITHM, Context
 
 SESSION_LIFETIME = timedelta(days=60)
 SESSION_RENEWAL_INTERVAL = timedelta(days=1)
+# How long a replaced session can still deliver an SOS.
+REPLACED_SESSION_SOS_PERIOD = timedelta(hours=24)
 
 SELECT_CALLER = (
     select(AuthSession.phone, AuthSession.expires_at, User)
@@ -54,6 +58,8 @@ async def authenticate_session(context: Context, session_id: UUID) -> Caller:
     now = context.get_now()
     async with context.authentication_slots, context.open_autocommit_session() as session:
         row = (await session.execute(SELECT_CALLER, {"session_id": session_id})).one_or_none()
+        if row is None and await session.get(ReplacedSession, session_id) is not None:
+            raise SignedInElsewhereError("session was ended by a newer sign-in")
         if row is None or row.expires_at <= now:
             raise UnauthenticatedError("session has expired or was revoked")
         if row.expires_at < now + SESSION_LIFETIME - SESSION_RENEWAL_INTERVAL:
@@ -63,3 +69,42 @@ async def authenticate_session(context: Context, session_id: UUID) -> Caller:
                 .values(expires_at=now + SESSION_LIFETIME)
             )
     return Caller(session_id, row.phone, row.User)
+
+
+async def authenticate_sos_session(context: Context, session_id: UUID) -> Caller:
+    """Also accept a replaced session: whoever took over the account must not silence an SOS."""
+    try:
+        return await authenticate_session(context, session_id)
+    except SignedInElsewhereError:
+        query = (
+            select(User)
+            .join(ReplacedSession, ReplacedSession.user_id == User.id)
+            .where(
+                ReplacedSession.id == session_id,
+                ReplacedSession.replaced_at > context.get_now() - REPLACED_SESSION_SOS_PERIOD,
+                USER_IS_NOT_DELETED,
+            )
+        )
+        async with context.open_autocommit_session() as session:
+            user = await session.scalar(query)
+        if user is None:
+            raise
+        return Caller(session_id, user.phone, user)
+
+
+async def replace_other_sessions(
+    context: Context, session: AsyncSession, user: User, kept_session_id: UUID
+) -> int:
+    """End every session of `user` but `kept_session_id`, and return their count."""
+    now = context.get_now()
+    result = await session.scalars(
+        delete(AuthSession)
+        .where(AuthSession.phone == user.phone, AuthSession.id != kept_session_id)
+        .where(AuthSession.expires_at > now)
+        .returning(AuthSession.id)
+    )
+    session_ids = result.all()
+    for session_id in session_ids:
+        session.add(ReplacedSession(id=session_id, user_id=user.id, replaced_at=now))
+        publish_replacement(session, session_id)
+    return len(session_ids)

@@ -10,6 +10,7 @@ from vahini.domain.guest import ERASED_GUEST
 from vahini.domain.incident import IncidentEventKind
 from vahini.models.account import USER_AWAITS_ERASURE, SavedPlace, User
 from vahini.models.audit import AuditEntry
+from vahini.models.check_in import CheckIn, ReplacedSession
 from vahini.models.driver import DriverPosition
 from vahini.models.fare import Quote
 from vahini.models.message import ChatMessage, Notice, OutboxMessage
@@ -18,7 +19,9 @@ from vahini.models.ride import LocationPing, Rating, Ride
 from vahini.models.safety import INCIDENT_IS_UNRESOLVED, Incident, IncidentEvent, ShareLink
 from vahini.models.scheduling import RegularDriver, RideSeries, ScheduledRide
 from vahini.models.support import Report, Ticket, TicketMessage
+from vahini.services.accounts.documents import erase_renewals
 from vahini.services.common.context import Context
+from vahini.services.ride_flow.check_ins import delete_check_ins
 from vahini.services.ride_flow.drivers import lock_driver_profile
 from vahini.services.rides.access import build_participant_condition
 from vahini.services.support.reports import build_report_party_condition
@@ -64,6 +67,7 @@ async def _erase_account(context: Context, session: AsyncSession, user: User) ->
     for owner_column in (
         SavedPlace.user_id,
         Notice.user_id,
+        ReplacedSession.user_id,
         OutboxMessage.user_id,
         Quote.passenger_id,
         DriverPosition.driver_id,
@@ -74,7 +78,8 @@ async def _erase_account(context: Context, session: AsyncSession, user: User) ->
     ):
         await session.execute(delete(owner_column.class_).where(owner_column == user.id))
     user.name = user.phone = ""
-    user.emergency_contact_name = user.emergency_contact_phone = user.suspension_reason = None
+    user.emergency_contacts = ()
+    user.pending_contact_name = user.suspension_reason = None
     user.erased_at = context.get_now()
 
 
@@ -124,7 +129,9 @@ async def _erase_safety_records(session: AsyncSession, user: User) -> None:
         update(IncidentEvent).where(is_own_event).values(position=None, place_label=None),
         update(Incident)
         .where(Incident.id.in_(incident_ids))
-        .values(reporter_position=None, reporter_position_at=None, place_label=""),
+        .values(
+            reporter_position=None, reporter_position_at=None, place_label="", contact_alerts=()
+        ),
     ):
         await session.execute(statement)
 
@@ -149,6 +156,9 @@ async def _erase_driver_profile(context: Context, session: AsyncSession, user: U
     await context.file_storage.delete_images(
         [*profile.photo_paths.values(), *profile.replaced_photo_paths]
     )
+    await erase_renewals(context, session, user.id)
+    await delete_check_ins(context, session, CheckIn.driver_id == user.id)
+    profile.checked_in_at = None
     profile.photo_paths = {}
     profile.replaced_photo_paths = []
     profile.verified_name = profile.vehicle.plate = ""

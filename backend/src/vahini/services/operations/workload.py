@@ -11,7 +11,9 @@ from vahini.models.safety import INCIDENT_IS_RANKED, INCIDENT_IS_UNACKNOWLEDGED,
 from vahini.models.scheduling import SCHEDULED_RIDE_IS_OPEN, ScheduledRide
 from vahini.models.support import Report, Ticket
 from vahini.schemas.operations import WorkloadView
+from vahini.services.accounts.documents import PENDING_RENEWAL_COUNT_QUERY
 from vahini.services.common.context import Context
+from vahini.services.operations.check_in_review import PENDING_CHECK_INS
 
 UNRESERVED_ALERT_LEAD = timedelta(hours=2)
 
@@ -22,6 +24,8 @@ async def get_workload(context: Context) -> WorkloadView:
         .select_from(DriverProfile)
         .join(DriverProfile.user)
         .where(DriverProfile.verification == Verification.PENDING, USER_IS_NOT_DELETED),
+        "pending_check_in_count": PENDING_CHECK_INS.with_only_columns(func.count()),
+        "pending_renewal_count": PENDING_RENEWAL_COUNT_QUERY,
         "suspension_review_count": select(func.count()).where(USER_AWAITS_SUSPENSION_REVIEW),
         "open_ticket_count": select(func.count()).where(
             Ticket.status == TicketStatus.OPEN, Ticket.is_awaiting_support

@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import exists, func, select
@@ -10,6 +11,7 @@ from vahini.errors import (
     DriverUnderReviewError,
     NotFoundError,
     PlateInUseError,
+    SelfieRequiredError,
 )
 from vahini.models.account import User
 from vahini.models.driver import DriverProfile, Vehicle
@@ -19,6 +21,7 @@ from vahini.models.safety import INCIDENT_IS_UNRESOLVED, Incident
 from vahini.models.scheduling import ScheduledRide
 from vahini.schemas.drivers import DriverPreferencesRequest, DriverProfileView
 from vahini.services.accounts.dispatch_checks import request_dispatch_check
+from vahini.services.accounts.documents import check_documents_unexpired, load_document_views
 from vahini.services.accounts.profiles import lock_active_user
 from vahini.services.common.context import Context
 from vahini.services.ride_flow.dispatch import advance_search
@@ -30,7 +33,8 @@ WITH_VEHICLE = [joinedload(DriverProfile.vehicle, innerjoin=True)]
 
 async def get_driver_profile(context: Context, driver: User) -> DriverProfileView:
     async with context.begin_transaction() as session:
-        return build_profile_view(await session.get(DriverProfile, driver.id, options=WITH_VEHICLE))
+        profile = await session.get(DriverProfile, driver.id, options=WITH_VEHICLE)
+        return await load_profile_view(context, session, profile)
 
 
 async def read_own_selfie(context: Context, driver: User) -> bytes:
@@ -50,11 +54,18 @@ async def go_online(context: Context, driver: User) -> DriverProfileView:
         is_held = exists().where(Incident.held_driver_id == driver.id, INCIDENT_IS_UNRESOLVED)
         if await session.scalar(select(is_held)):
             raise DriverUnderReviewError("operations must review an incident first")
+        check_documents_unexpired(context, profile)
+        if not _has_valid_selfie(profile, context.get_now()):
+            raise SelfieRequiredError("going online requires a selfie; call POST /driver/check-ins")
         if not profile.online:
             await _lock_unused_plate(session, profile.vehicle)
             profile.online = True
             profile.missed_offer_count = 0
-        return build_profile_view(profile)
+        return await load_profile_view(context, session, profile)
+
+
+def _has_valid_selfie(profile: DriverProfile, now: datetime) -> bool:
+    return profile.selfie_valid_until is not None and profile.selfie_valid_until > now
 
 
 async def _lock_unused_plate(session: AsyncSession, vehicle: Vehicle) -> None:
@@ -78,7 +89,8 @@ async def _lock_unused_plate(session: AsyncSession, vehicle: Vehicle) -> None:
 
 async def go_offline(context: Context, driver: User) -> DriverProfileView:
     async with context.begin_transaction() as session:
-        return build_profile_view(await take_driver_offline(context, session, driver.id))
+        profile = await take_driver_offline(context, session, driver.id)
+        return await load_profile_view(context, session, profile)
 
 
 async def set_preferences(
@@ -88,9 +100,11 @@ async def set_preferences(
         profile = await lock_driver_profile(session, driver.id)
         if profile is None:
             raise DriverNotApprovedError("preferences require submitted documents")
-        profile.accepts_male_companion = request.accepts_male_companion
+        if request.accepts_male_companion is not None:
+            profile.accepts_male_companion = request.accepts_male_companion
+        profile.vehicle.colour = request.vehicle_colour or profile.vehicle.colour
         await request_dispatch_check(session, ScheduledRide.driver_id == driver.id)
-        return build_profile_view(profile)
+        return await load_profile_view(context, session, profile)
 
 
 async def take_driver_offline(
@@ -127,7 +141,9 @@ async def lock_driver_profile(session: AsyncSession, driver_id: UUID) -> DriverP
     )
 
 
-def build_profile_view(profile: DriverProfile | None) -> DriverProfileView:
+async def load_profile_view(
+    context: Context, session: AsyncSession, profile: DriverProfile | None
+) -> DriverProfileView:
     if profile is None:
         return DriverProfileView(
             verification=None,
@@ -140,7 +156,11 @@ def build_profile_view(profile: DriverProfile | None) -> DriverProfileView:
             rating_avg=None,
             vehicle=None,
             selfie_url=None,
+            is_selfie_required=False,
+            selfie_valid_until=None,
+            documents=[],
         )
+    has_valid_selfie = _has_valid_selfie(profile, context.get_now())
     return DriverProfileView(
         verification=profile.verification,
         submitted_at=profile.submitted_at,
@@ -153,4 +173,7 @@ def build_profile_view(profile: DriverProfile | None) -> DriverProfileView:
         rating_avg=profile.rating_avg,
         vehicle=profile.vehicle,
         selfie_url=f"/driver/selfie?version={profile.photo_version}",
+        is_selfie_required=profile.verification is Verification.APPROVED and not has_valid_selfie,
+        selfie_valid_until=profile.selfie_valid_until if has_valid_selfie else None,
+        documents=await load_document_views(context, session, profile),
     )

@@ -24,7 +24,12 @@ from vahini.domain.dispatch_timing import ARRIVAL_MARGIN, OPEN_SEARCH_LEAD
 from vahini.domain.enums import RideType, Verification
 from vahini.domain.geo import EARTH_RADIUS_M, Point, get_bounding_box
 from vahini.models.account import User
-from vahini.models.driver import DriverPosition, DriverProfile, Vehicle
+from vahini.models.driver import (
+    DriverPosition,
+    DriverProfile,
+    Vehicle,
+    build_valid_documents_condition,
+)
 from vahini.models.offer import OFFER_OCCUPIES_DRIVER, Offer
 from vahini.models.ride import Ride
 from vahini.models.scheduling import SCHEDULED_RIDE_IS_RESERVED, ScheduledRide
@@ -69,6 +74,8 @@ def build_availability_condition(now: datetime) -> ColumnElement[bool]:
         DriverPosition.at > now - MAX_POSITION_AGE,
         DriverProfile.online,
         DriverProfile.verification == Verification.APPROVED,
+        DriverProfile.selfie_valid_until > now,
+        build_valid_documents_condition(now),
         ~is_occupied.correlate(DriverPosition),
     )
 

@@ -1,7 +1,7 @@
 """Loads a ride and the related data of its view in one Core query, without ORM overhead."""
 
 from dataclasses import dataclass, fields
-from datetime import datetime
+from datetime import date, datetime
 from decimal import Decimal
 from typing import Any, TypedDict
 from uuid import UUID
@@ -16,6 +16,7 @@ from vahini.domain.enums import (
     CancelReason,
     PaymentMethod,
     RideType,
+    VehicleColour,
     Verification,
 )
 from vahini.domain.guest import Guest
@@ -78,6 +79,13 @@ class RideRow:
     driver_rating_count: int
     driver_deleted_at: datetime | None
     driver_erased_at: datetime | None
+    driver_checked_in_at: datetime | None
+    is_check_in_confirmed: bool | None
+    driver_approved_at: datetime | None
+    licence_valid_until: date | None
+    insurance_valid_until: date | None
+    police_check_valid_until: date | None
+    vehicle_colour: VehicleColour | None
     vehicle_model: str | None
     vehicle_plate: str | None
     approach_polyline: str | None
@@ -142,6 +150,12 @@ DERIVED_COLUMNS: dict[str, ColumnElement[Any]] = {
     "driver_verification": profiles.c.verification,
     "driver_rating_sum": func.coalesce(profiles.c.rating_sum, literal_column("0")),
     "driver_rating_count": func.coalesce(profiles.c.rating_count, literal_column("0")),
+    "driver_checked_in_at": profiles.c.checked_in_at,
+    "is_check_in_confirmed": profiles.c.is_check_in_confirmed,
+    "driver_approved_at": profiles.c.approved_at,
+    "licence_valid_until": profiles.c.licence_valid_until,
+    "insurance_valid_until": profiles.c.insurance_valid_until,
+    "police_check_valid_until": profiles.c.police_check_valid_until,
     "driver_deleted_at": drivers.c.deleted_at,
     "driver_erased_at": drivers.c.erased_at,
     "payment": func.to_json(payments.table_valued()),

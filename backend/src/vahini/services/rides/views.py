@@ -19,7 +19,14 @@ from vahini.models.account import User
 from vahini.models.driver import DriverPosition, calculate_rating_avg
 from vahini.models.ride import Ride, calculate_total_amount, collect_status_times
 from vahini.schemas.pings import PositionView
-from vahini.schemas.rides import RideDriverView, RidePassengerView, RideView, StopView
+from vahini.schemas.rides import (
+    DriverCheckInView,
+    DriverChecksView,
+    RideDriverView,
+    RidePassengerView,
+    RideView,
+    StopView,
+)
 from vahini.services.common.context import Context
 from vahini.services.rides.cancellation_fees import quote_cancellation_fee
 from vahini.services.rides.meter import read_running_meter
@@ -185,6 +192,24 @@ def build_driver_view(ride: RideRow, viewer: User) -> RideDriverView | None:
         vehicle_model=ride.vehicle_model,
         rating_avg=None if is_hidden else rating_avg,
         photo_url=f"/rides/{ride.id}/driver-photo" if is_driver_photo_visible(ride) else None,
+        vehicle_colour=ride.vehicle_colour,
+        check_in=_build_check_in_view(ride),
+        checks=_build_checks_view(ride) if is_driver_photo_visible(ride) else None,
+    )
+
+
+def _build_check_in_view(ride: RideRow) -> DriverCheckInView | None:
+    if ride.driver_checked_in_at is None or ride.status not in ACTIVE_STATUSES:
+        return None
+    return DriverCheckInView(at=ride.driver_checked_in_at, is_confirmed=ride.is_check_in_confirmed)
+
+
+def _build_checks_view(ride: RideRow) -> DriverChecksView:
+    return DriverChecksView(
+        approved_at=ride.driver_approved_at,
+        licence_valid_until=ride.licence_valid_until,
+        insurance_valid_until=ride.insurance_valid_until,
+        police_check_valid_until=ride.police_check_valid_until,
     )
 
 

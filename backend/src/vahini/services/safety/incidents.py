@@ -69,7 +69,7 @@ def record_alarm(session: AsyncSession, incident: Incident, alarm: IncidentEvent
     """Alert operations, and reset the incident to unassigned and not marked safe."""
     assert alarm.incident_type is not None, "an alarm has an incident_type"
     record_event(session, incident, alarm)
-    priority = get_priority(alarm.incident_type)
+    priority = get_priority(alarm.incident_type, has_ride=alarm.ride_id is not None)
     if should_replace_type(incident.status, incident.incident_type, alarm.incident_type):
         incident.incident_type = alarm.incident_type
         incident.priority = priority
@@ -92,6 +92,24 @@ async def open_incident(
     alarm.actor_id = reporter_id
     incident = add_incident(session, reporter_id, incident_type, now)
     incident.ride_id = ride.id
+    record_alarm(session, incident, alarm)
+    return incident
+
+
+async def open_driver_incident(
+    session: AsyncSession,
+    driver_id: UUID,
+    ride: Ride | None,
+    incident_type: IncidentType,
+    now: datetime,
+) -> Incident:
+    """Open an incident about a driver's identity. `ride` must be locked."""
+    if ride is None:
+        alarm = IncidentEvent(kind=IncidentEventKind.RAISED, at=now, incident_type=incident_type)
+    else:
+        alarm = await _build_alarm(session, ride, IncidentEventKind.RAISED, incident_type, now)
+    incident = add_incident(session, driver_id, incident_type, now)
+    incident.ride_id = alarm.ride_id
     record_alarm(session, incident, alarm)
     return incident
 
