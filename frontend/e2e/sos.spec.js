@@ -4,8 +4,12 @@ import { expect, test } from './support/fixtures';
 import { getButton, getSharedTripUrl } from './support/pages';
 import { createStartedRide, PICKUP } from './support/rides';
 
+function createPhone() {
+  return `+9198${randomInt(1e7, 1e8)}`;
+}
+
 async function addEmergencyContact(api, account) {
-  const phone = `+9198${randomInt(1e7, 1e8)}`;
+  const phone = createPhone();
   const data = { emergencyContactName: 'Amma', emergencyContactPhone: phone };
   await api.requestJson('PATCH', '/me', { account, data });
   return phone;
@@ -73,4 +77,29 @@ test('an SOS is raised, marked safe, raised again and resolved', async ({
     await expect(passengerPage.getByText('The safety team has closed your SOS.')).toBeVisible();
     await expect(getPageTitle(contactPage)).toHaveText('Ananya’s SOS is closed');
   });
+});
+
+async function submitContact(page, name) {
+  const phone = createPhone();
+  await page.getByRole('textbox', { name: 'Contact’s name' }).fill(name);
+  await page.getByRole('textbox', { name: 'Contact’s mobile number' }).fill(phone);
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Emergency contact saved')).toBeVisible();
+  return phone;
+}
+
+test('an SOS reaches the invited contact and two more', async ({ api, openApp }) => {
+  const { passenger } = await createStartedRide(api, { name: 'Ananya Rao' });
+  const page = await openApp(passenger, PICKUP);
+  await getButton(page, 'Add a contact to alert in an SOS').click();
+  const firstContact = { name: 'Amma', phone: await submitContact(page, 'Amma') };
+  const lastContact = { name: 'Ravi', phone: createPhone() };
+  const data = [firstContact, { name: 'Kavya', phone: createPhone() }, lastContact];
+  await api.requestJson('PUT', '/me/emergency-contacts', { account: passenger, data });
+
+  await raiseSos(page);
+
+  await api.waitForSms(firstContact.phone);
+  await api.waitForSms(lastContact.phone);
+  await expect(page.getByText('SOS link sent by SMS')).toHaveCount(3);
 });

@@ -17,7 +17,7 @@ import { getServerNow } from '../utils/serverClock';
  * @property {string} raisedAt ISO 8601
  * @property {?{lat: number, lng: number}} position The phone's own.
  * @property {string} [positionAt] ISO 8601
- * @property {?import('../utils/safety/sos').SosContact} contact
+ * @property {import('../utils/safety/sos').SosContact[]} contacts
  * @property {?import('../utils/safety/sos').SosVehicle} vehicle
  * @property {'queued' | 'delivered' | 'refused'} delivery
  * @property {boolean} isMarkedSafe

@@ -1,6 +1,10 @@
 import { getErrorMessage } from './errorMessage';
 
-const FIELD_BY_ERROR_CODE = { link_in_name: 'name', not_mobile_number: 'phone' };
+const FIELD_BY_ERROR_CODE = {
+  link_in_name: 'name',
+  not_mobile_number: 'phone',
+  duplicate_contact: 'phone',
+};
 
 /**
  * Returns the text of a failed account request under the field that it concerns, or else under

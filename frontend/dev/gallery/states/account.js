@@ -1,3 +1,4 @@
+import { KAVYA, LANDLINE_CONTACT, MEERA, RAVI } from '../../../test/support/factories/contacts';
 import {
   buildCompletedRide,
   buildConfig,
@@ -21,11 +22,8 @@ import {
 import { PENDING, ErrorReply, SERVER_ERROR } from '../stubServer';
 
 const OPERATOR = buildUser({ name: 'Kavya Shetty', role: 'ops' });
-const UNREACHABLE_CONTACT = {
-  emergencyContactName: 'Meera Rao',
-  emergencyContactPhone: '+918022221111',
-  canTextEmergencyContact: false,
-};
+const UNREACHABLE_CONTACT = { emergencyContacts: [LANDLINE_CONTACT] };
+const THREE_CONTACTS = { emergencyContacts: [{ ...MEERA, sharesNightTrips: true }, KAVYA, RAVI] };
 const NOT_MOBILE_NUMBER = new ErrorReply(422, 'not_mobile_number');
 const REQUEST_CODE = [typeText('Mobile number', '9000000001'), pressControl('Send code')];
 const ENTER_CODE = typeText('6-digit code', '482916');
@@ -128,7 +126,9 @@ const PROFILE_STATES = {
   'profile-empty': () =>
     buildProfileState({ user: buildUser(), replies: { 'GET /me/saved-places': [] } }),
   'profile-long-text': () =>
-    buildProfileState({ user: { ...PASSENGER, name: LONG_NAME, emergencyContactName: LONG_NAME } }),
+    buildProfileState({
+      user: { ...PASSENGER, name: LONG_NAME, emergencyContacts: [{ ...MEERA, name: LONG_NAME }] },
+    }),
   'profile-offline': () =>
     buildProfileState({ steps: [waitForText('Add a place'), disconnectServer()] }),
   'profile-places-loading': () => buildSavedPlacesState(PENDING),
@@ -152,19 +152,25 @@ const PROFILE_STATES = {
         pressControl('Save'),
       ],
     }),
+  'profile-contacts': () => buildProfileState({ user: { ...PASSENGER, ...THREE_CONTACTS } }),
+  'profile-night-sharing': () =>
+    buildProfileState({
+      user: { ...PASSENGER, ...THREE_CONTACTS },
+      steps: [scrollToText('Share with Ravi')],
+    }),
   'profile-contact': () => buildProfileState({ steps: [EDIT_CONTACT] }),
   'profile-contact-invalid': () =>
     buildProfileState({
       user: buildUser(),
       replies: { 'GET /me/saved-places': PENDING },
-      steps: [pressControl('Add'), pressControl('Save')],
+      steps: [pressControl('Add a contact'), pressControl('Save')],
     }),
   'profile-contact-unreachable': () =>
     buildProfileState({ user: { ...PASSENGER, ...UNREACHABLE_CONTACT } }),
   'profile-contact-landline': () =>
     buildProfileState({
       user: { ...PASSENGER, ...UNREACHABLE_CONTACT },
-      replies: { 'PATCH /me': NOT_MOBILE_NUMBER },
+      replies: { 'PUT /me/emergency-contacts': NOT_MOBILE_NUMBER },
       steps: [EDIT_CONTACT, pressControl('Save')],
     }),
   'home-unreachable-contact': () => ({ user: { ...PASSENGER, ...UNREACHABLE_CONTACT } }),

@@ -1,6 +1,8 @@
 import { enqueueSosAlert } from '../../../src/stores/sosStore';
 import { getGuestName } from '../../../src/utils/ride/guest';
-import { getSosContact, getSosVehicle } from '../../../src/utils/safety/sos';
+import { getEmergencyContacts } from '../../../src/utils/safety/emergencyContact';
+import { getSosVehicle } from '../../../src/utils/safety/sos';
+import { buildContactAlert, KAVYA, MEERA, RAVI } from '../../../test/support/factories/contacts';
 import { GUEST } from '../../../test/support/factories/guest';
 import {
   buildCancelledRide,
@@ -43,7 +45,7 @@ function buildSosState({
     guestName: getGuestName(ride),
     vehicle: getSosVehicle(ride),
     position,
-    contact: getSosContact(user),
+    contacts: getEmergencyContacts(user),
   };
   const incident = buildSos(sos);
   return {
@@ -138,6 +140,26 @@ export const SAFETY_STATES = {
     }),
   'guest-safety-check': () => buildGuestCheckState('route_deviation'),
   'guest-safety-check-in-vehicle': () => buildGuestCheckState('left_pickup'),
+  'sos-three-contacts': () =>
+    buildSosState({
+      sos: {
+        contactAlerts: [
+          buildContactAlert(MEERA, 'sent'),
+          buildContactAlert(KAVYA, 'queued'),
+          buildContactAlert(RAVI, 'failed'),
+        ],
+      },
+    }),
+  'contact-invitation': () => ({
+    user: buildUser(),
+    ride: buildSampleApproach(),
+    replies: buildSafetyReplies(),
+  }),
+  'contact-invitation-in-trip': () => ({
+    user: buildUser(),
+    ride: buildSampleTrip(),
+    replies: buildSafetyReplies(),
+  }),
   'sos-contact-failed': () => buildSosState({ sos: { contactAlertStatus: 'failed' } }),
   'sos-location-interrupted': () =>
     buildSosState({ replies: { 'PUT /safety/sos/position': SERVER_ERROR } }),
@@ -161,7 +183,7 @@ export const SAFETY_STATES = {
   }),
   'sos-long-text': () =>
     buildSosState({
-      user: { ...PASSENGER, emergencyContactName: LONG_NAME },
+      user: { ...PASSENGER, emergencyContacts: [{ ...MEERA, name: LONG_NAME }] },
       ride: buildLongTextRide(),
       replies: { 'GET /places/nearest': LONG_PLACE },
     }),

@@ -1,23 +1,30 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { saveEmergencyContacts } from '../../services/api/account';
 import { DEFAULT_COUNTRY_CODE, formatPhone, parsePhone } from '../../utils/phone';
+import { getEmergencyContacts, updateContact } from '../../utils/safety/emergencyContact';
 import { useFormValidation } from '../common/useFormValidation';
 import { useProfileUpdate } from './useProfileUpdate';
 
-export function useEmergencyContactForm({ user, onDone }) {
+/** Edits `contact`, or adds a contact if it is undefined. */
+export function useEmergencyContactForm({ user, contact, onDone }) {
   const { t } = useTranslation();
   const [edits, setEdits] = useState({});
   const saving = useProfileUpdate({
+    mutationFn: saveEmergencyContacts,
     successMessage: t('profile.contact.saved'),
     onSuccess: closeForm,
   });
   const removal = useProfileUpdate({
+    mutationFn: saveEmergencyContacts,
     successMessage: t('profile.contact.removed'),
     onSuccess: closeForm,
   });
 
-  const nameText = edits.nameText ?? user.emergencyContactName ?? '';
-  const phoneText = edits.phoneText ?? formatPhone(user.emergencyContactPhone ?? '');
+  const contacts = getEmergencyContacts(user);
+  const otherContacts = contacts.filter((other) => other.phone !== contact?.phone);
+  const nameText = edits.nameText ?? contact?.name ?? '';
+  const phoneText = edits.phoneText ?? formatPhone(contact?.phone ?? '');
   const name = nameText.trim();
   const phone = parsePhone(phoneText, DEFAULT_COUNTRY_CODE);
   const validation = useFormValidation({
@@ -28,6 +35,9 @@ export function useEmergencyContactForm({ user, onDone }) {
   function getPhoneError() {
     if (!phone) {
       return t('auth.welcome.invalidPhone');
+    }
+    if (otherContacts.some((other) => other.phone === phone)) {
+      return t('errors.duplicate_contact');
     }
     return phone === user.phone ? t('profile.contact.ownPhone') : null;
   }
@@ -47,12 +57,16 @@ export function useEmergencyContactForm({ user, onDone }) {
 
   function submitContact() {
     if (validation.validateForm()) {
-      saving.updateProfile({ emergencyContactName: name, emergencyContactPhone: phone });
+      saving.updateProfile(
+        contact
+          ? updateContact(contacts, contact.phone, { name, phone })
+          : [...contacts, { name, phone, sharesNightTrips: false }],
+      );
     }
   }
 
   function removeContact() {
-    removal.updateProfile({ emergencyContactName: null, emergencyContactPhone: null });
+    removal.updateProfile(otherContacts);
   }
 
   return {

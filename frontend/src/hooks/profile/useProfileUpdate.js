@@ -1,14 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
-import { updateUser } from '../../services/api/account';
+import { saveEmergencyContacts, updateUser } from '../../services/api/account';
 import { queryClient } from '../../services/api/queryClient';
 import { accountKeys, driverKeys } from '../../services/api/queryKeys';
 import { applyUser } from '../../stores/sessionStore';
 import { showError, showToast } from '../../stores/toastStore';
 import { getAccountErrors } from '../../utils/accountErrors';
+import { updateContact } from '../../utils/safety/emergencyContact';
 
-export function useProfileUpdate({ successMessage, onSuccess }) {
+export function useProfileUpdate({ mutationFn = updateUser, successMessage, onSuccess }) {
   const update = useMutation({
-    mutationFn: updateUser,
+    mutationFn,
     onSuccess: (user) => {
       applyUser(user);
       showToast({ message: successMessage });
@@ -40,9 +41,10 @@ export function refetchProfile() {
 }
 
 /** Not optimistic: `sharesNightTrips` shows as on only after the server has stored it. */
-export function useNightSharing() {
+export function useNightSharing(contacts) {
   const update = useMutation({
-    mutationFn: (sharesNightTrips) => updateUser({ sharesNightTrips }),
+    mutationFn: ({ phone, sharesNightTrips }) =>
+      saveEmergencyContacts(updateContact(contacts, phone, { sharesNightTrips })),
     onSuccess: (user) => applyUser(user),
     onError: showError,
   });

@@ -16,9 +16,10 @@ import { coarsenPoint } from '../../utils/geo';
 import {
   buildSosSmsUrl,
   getActiveSosAlert,
-  getContactAlertStatus,
+  getContactAlerts,
   getSosVehicle,
   getTeamAlertStatus,
+  getUnreachedPhones,
 } from '../../utils/safety/sos';
 import { getSosLocation } from '../../utils/safety/sosLocation';
 import { useServerNow } from '../common/useServerClock';
@@ -48,16 +49,20 @@ export function useActiveSos(alert) {
     enabled: location !== null,
     placeholderData: (previousPlace) => previousPlace,
   });
+  const contactAlerts = getContactAlerts({ alert, sos });
 
   function openPreparedSms() {
-    Linking.openURL(buildSosSmsUrl({ alert, vehicle, location })).catch(() =>
+    const phones = getUnreachedPhones({ alert, contactAlerts });
+    Linking.openURL(buildSosSmsUrl({ alert, phones, vehicle, location })).catch(() =>
       showToast({ message: t('safety.sms.failed'), tone: 'error' }),
     );
   }
 
   return {
     teamStatus: getTeamAlertStatus({ alert, sos, isSignedIn, locationAccess }),
-    contactStatus: getContactAlertStatus({ alert, sos }),
+    contactAlerts,
+    isSmsOffered:
+      contactAlerts.length === 0 || contactAlerts.some(({ status }) => status !== 'sent'),
     vehicle,
     location,
     place: location && nearestPlace.data,

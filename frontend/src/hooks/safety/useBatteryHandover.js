@@ -8,7 +8,7 @@ import { closeBatteryOffer, useBatteryOfferStore } from '../../stores/batteryOff
 import { useUser } from '../../stores/sessionStore';
 import { showToast } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/errorMessage';
-import { hasUnreachableContact } from '../../utils/safety/emergencyContact';
+import { getSmsRecipientNames } from '../../utils/safety/emergencyContact';
 import { useConfig } from '../common/useConfig';
 
 // Polled, because Android reports a level change only at its own low and okay thresholds.
@@ -28,23 +28,31 @@ export function useBatteryHandover(rideId) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const user = useUser();
-  const contactName = hasUnreachableContact(user) ? null : user.emergencyContactName;
+  const contactNames = getSmsRecipientNames(user);
   const percent = useLowBatteryPercent();
   const isAnswered = useBatteryOfferStore((state) => state.answeredRideId === rideId);
   const handover = useMutation({
     mutationFn: () => requestBatteryHandover(rideId),
     onSuccess({ wasContactTexted }) {
-      const messageKey = wasContactTexted ? 'sentWithContact' : 'sent';
-      showToast({ message: t(`sharing.battery.${messageKey}`, { name: contactName }) });
+      showToast({
+        message: wasContactTexted ? getContactsTextedMessage() : t('sharing.battery.sent'),
+      });
       closeBatteryOffer(rideId);
       queryClient.invalidateQueries({ queryKey: safetyKeys.shareLinks(rideId) });
     },
   });
 
+  // `wasContactTexted` does not say which of several contacts were texted, so none is named.
+  function getContactsTextedMessage() {
+    return contactNames.length === 1
+      ? t('sharing.battery.sentWithContact', { name: contactNames[0] })
+      : t('safety.battery.sentWithContacts');
+  }
+
   return {
     isOffered: percent !== null && !isAnswered,
     percent,
-    contactName,
+    contactNames,
     acceptOffer: () => handover.mutate(),
     dismissOffer: () => closeBatteryOffer(rideId),
     isSending: handover.isPending,

@@ -9,7 +9,8 @@ import { closeVehicleReport } from '../../stores/safetyCheckStore';
 import { useSessionStore } from '../../stores/sessionStore';
 import { enqueueSosAlert, registerSosTrigger } from '../../stores/sosStore';
 import { getGuestName } from '../../utils/ride/guest';
-import { getSosContact, getSosVehicle } from '../../utils/safety/sos';
+import { getEmergencyContacts, getSmsRecipientNames } from '../../utils/safety/emergencyContact';
+import { getSosVehicle } from '../../utils/safety/sos';
 import { useRide } from '../ride/useRide';
 import { useEmergencyCall } from './useEmergencyCall';
 
@@ -25,7 +26,6 @@ export function useSosTrigger(rideId) {
   const { ride, fix } = useSosDetails(rideId);
   const { number, openDialler } = useEmergencyCall();
   const { haptics } = getDevice();
-  const contact = getSosContact(user);
 
   useEffect(() => registerSosTrigger(), []);
 
@@ -38,13 +38,13 @@ export function useSosTrigger(rideId) {
       vehicle: getSosVehicle(ride),
       position: fix && { lat: fix.lat, lng: fix.lng },
       positionAt: fix?.at,
-      contact,
+      contacts: getEmergencyContacts(user),
     });
     closeVehicleReport();
     haptics.playHeavyImpact();
   }
 
-  return { number, textedContactName: contact?.phone ? contact.name : null, raiseSos };
+  return { number, textedContactNames: getSmsRecipientNames(user), raiseSos };
 }
 
 // The server ranks the phone's position above the vehicle's and the pickup, so its age is limited.

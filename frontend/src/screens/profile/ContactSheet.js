@@ -6,12 +6,12 @@ import { useEmergencyContactForm } from '../../hooks/profile/useEmergencyContact
 import { NAME_LENGTH } from '../../utils/personName';
 
 /** Keeps the form's state while hidden, so closing the sheet by accident loses no text. */
-export function ContactSheet({ user, isVisible, onClose }) {
+export function ContactSheet({ user, contact, isVisible, onClose }) {
   const { t } = useTranslation();
-  const form = useEmergencyContactForm({ user, onDone: onClose });
+  const form = useEmergencyContactForm({ user, contact, onDone: onClose });
   return (
     <ModalSheet isVisible={isVisible} title={t('profile.contact.title')} onClose={onClose}>
-      <ContactForm form={form} hasContact={Boolean(user.emergencyContactPhone)} />
+      <ContactForm form={form} hasContact={Boolean(contact)} />
     </ModalSheet>
   );
 }

@@ -8,7 +8,7 @@ import { AccountActions } from './AccountActions';
 import { DriverIdentity, DriverVehicle } from './DriverDetails';
 import { DriverPreferences } from './DriverPreferences';
 import { EmergencyCallRow } from './EmergencyCallRow';
-import { EmergencyContact } from './EmergencyContact';
+import { EmergencyContacts } from './EmergencyContacts';
 import { Identity } from './Identity';
 import { LanguageRow } from './LanguageButton';
 import { ProfileSection } from './ProfileSection';
@@ -30,7 +30,7 @@ export function ProfileScreen({ navigation }) {
       headerRight={<InboxBell />}
     >
       {user.role === 'driver' ? <DriverIdentity user={user} /> : <Identity user={user} />}
-      {!isOperator && <EmergencyContact user={user} />}
+      {!isOperator && <EmergencyContacts user={user} />}
       {!isOperator && <EmergencyCallRow />}
       {user.role === 'passenger' && <SavedPlaceList />}
       {user.role === 'passenger' && <RegularDriverList />}

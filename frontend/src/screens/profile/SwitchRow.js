@@ -16,9 +16,11 @@ export function SwitchRow({ label, description, onValueChange, ...switchProps })
     <View style={styles.row}>
       <View style={styles.texts}>
         <Text variant="label">{label}</Text>
-        <Text variant="bodySmall" color="textSecondary">
-          {description}
-        </Text>
+        {description ? (
+          <Text variant="bodySmall" color="textSecondary">
+            {description}
+          </Text>
+        ) : null}
       </View>
       <Switch label={label} onValueChange={changeValue} {...switchProps} />
     </View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionNotice } from '../../components/ui/ActionNotice';
 import { useUser } from '../../stores/sessionStore';
-import { hasUnreachableContact } from '../../utils/safety/emergencyContact';
+import { getContactName, getEmergencyContacts } from '../../utils/safety/emergencyContact';
 import { ContactSheet } from './ContactSheet';
 
 /** Asks the user to replace an emergency contact whose number cannot receive SMS. */
@@ -11,8 +11,9 @@ export function UnreachableContactNotice() {
   const { t } = useTranslation();
   const user = useUser();
   const [isEditing, setIsEditing] = useState(false);
+  const contact = getEmergencyContacts(user).find(({ canReceiveSms }) => !canReceiveSms);
 
-  if (!hasUnreachableContact(user)) {
+  if (!contact) {
     return null;
   }
   return (
@@ -20,11 +21,16 @@ export function UnreachableContactNotice() {
       <ActionNotice
         icon="shield-off"
         tone="danger"
-        message={t('profile.contact.unreachable', { name: user.emergencyContactName })}
+        message={t('profile.contact.unreachable', { name: getContactName(contact) })}
         actionLabel={t('profile.contact.replace')}
         onAction={() => setIsEditing(true)}
       />
-      <ContactSheet user={user} isVisible={isEditing} onClose={() => setIsEditing(false)} />
+      <ContactSheet
+        user={user}
+        contact={contact}
+        isVisible={isEditing}
+        onClose={() => setIsEditing(false)}
+      />
     </>
   );
 }

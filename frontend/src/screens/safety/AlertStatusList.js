@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Badge, Divider, ListRow } from '../../components/ui';
 import { useSosTrackingStatus } from '../../hooks/safety/useActiveSos';
+import { getContactName } from '../../utils/safety/emergencyContact';
 import { LocationStatusRow } from './LocationStatusRow';
 
 const UNSENT_BADGE = { labelKey: 'unsent', tone: 'danger' };
@@ -18,13 +19,7 @@ const BADGES = {
 };
 
 /** The app cannot know whether the emergency call connected, so that row has no badge. */
-export function AlertStatusList({
-  number,
-  contactName,
-  contactStatus,
-  teamStatus,
-  isLocationShown,
-}) {
+export function AlertStatusList({ number, contactAlerts, teamStatus, isLocationShown }) {
   const { t } = useTranslation();
   // A row that requires a press comes first: on a small screen the third row is outside the
   // viewport.
@@ -46,13 +41,16 @@ export function AlertStatusList({
         trailing={<AlertBadge status={teamStatus} />}
       />
       <Divider />
-      <ListRow
-        icon="user"
-        title={contactName ?? t('profile.contact.title')}
-        subtitle={t(`safety.sos.contactStatus.${contactStatus}`)}
-        trailing={<AlertBadge status={contactStatus} />}
-      />
-      <Divider />
+      {contactAlerts.length === 0 && (
+        <ContactAlertRow name={t('profile.contact.title')} status="no_contact" />
+      )}
+      {contactAlerts.map((contact) => (
+        <ContactAlertRow
+          key={contact.phone}
+          name={getContactName(contact)}
+          status={contact.status}
+        />
+      ))}
       {!isLocationBlocked && locationRow}
       <ListRow
         icon="phone-call"
@@ -60,6 +58,21 @@ export function AlertStatusList({
         subtitle={t('safety.sos.servicesHint')}
       />
     </View>
+  );
+}
+
+function ContactAlertRow({ name, status }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ListRow
+        icon="user"
+        title={name}
+        subtitle={t(`safety.sos.contactStatus.${status}`)}
+        trailing={<AlertBadge status={status} />}
+      />
+      <Divider />
+    </>
   );
 }
 

@@ -9,10 +9,11 @@ import { SafetySheet } from './SafetySheet';
 
 export function SosConfirmationSheet({ rideId }) {
   const { t } = useTranslation();
-  const { number, textedContactName, raiseSos } = useSosTrigger(rideId);
-  const message = textedContactName
-    ? t('safety.confirm.messageWithContact', { number, name: textedContactName })
-    : t('safety.confirm.message', { number });
+  const { number, textedContactNames, raiseSos } = useSosTrigger(rideId);
+  const message =
+    textedContactNames.length > 0
+      ? t('safety.confirm.messageWithContact', { number, name: textedContactNames.join(', ') })
+      : t('safety.confirm.message', { number });
 
   const footer = (
     <>

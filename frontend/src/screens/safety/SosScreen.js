@@ -46,8 +46,7 @@ export function SosScreen({ alert }) {
         />
         <AlertStatusList
           number={number}
-          contactName={alert.contact?.name}
-          contactStatus={sos.contactStatus}
+          contactAlerts={sos.contactAlerts}
           teamStatus={sos.teamStatus}
           isLocationShown={!alert.guestName}
         />
@@ -61,7 +60,7 @@ export function SosScreen({ alert }) {
           onPress={openDialler}
         />
         <View style={styles.secondaryActions}>
-          {sos.contactStatus !== 'sent' && (
+          {sos.isSmsOffered && (
             <Button
               isEmergency
               label={t('safety.sms.open')}

@@ -30,6 +30,21 @@ export function updateUser(changes) {
   return requestJson({ method: 'patch', url: '/me', data: changes });
 }
 
+/**
+ * Replaces the whole list.
+ *
+ * @param {import('../../utils/safety/emergencyContact').EmergencyContact[]} contacts
+ * @returns {Promise<Schemas['UserView']>}
+ */
+export function saveEmergencyContacts(contacts) {
+  const data = contacts.map(({ name, phone, sharesNightTrips }) => ({
+    name,
+    phone,
+    sharesNightTrips,
+  }));
+  return requestJson({ method: 'put', url: '/me/emergency-contacts', data });
+}
+
 /** @returns {Promise<Schemas['DeletionBlockersView']>} */
 export function fetchDeletionBlockers() {
   return requestJson({ url: '/me/deletion-blockers' });

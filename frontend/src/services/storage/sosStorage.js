@@ -3,10 +3,17 @@ import { getDevice } from '../device';
 // In the secure store, because the end of a session erases AsyncStorage.
 const STORAGE_KEY = 'sosAlert';
 
+// An earlier release stored a single `contact`, whose `phone` is null if it cannot receive SMS.
+function migrateAlert({ contact, ...alert }) {
+  const contacts = contact ? [{ ...contact, canReceiveSms: contact.phone !== null }] : [];
+  return { contacts, ...alert };
+}
+
 /** Resolves to null if the alert is missing or unreadable. */
 export async function loadSosAlert() {
   try {
-    return JSON.parse(await getDevice().secureStorage.getItem(STORAGE_KEY));
+    const alert = JSON.parse(await getDevice().secureStorage.getItem(STORAGE_KEY));
+    return alert && migrateAlert(alert);
   } catch {
     return null;
   }

@@ -1,11 +1,12 @@
 import { t } from 'i18next';
 import { Platform } from 'react-native';
 
-import { formatPlate, formatTime } from '../format';
+import { formatPlate, formatTime, formatVehicle } from '../format';
 import { buildGuestOptions } from '../ride/guest';
+import { getEmergencyContacts } from './emergencyContact';
 
 /** @typedef {{plate: string, model: string, driverName: string, rideType: string}} SosVehicle */
-/** @typedef {{name: string, phone: ?string}} SosContact `phone` is null if it cannot receive SMS. */
+/** @typedef {{name: ?string, phone: ?string, canReceiveSms: boolean}} SosContact */
 /** @typedef {import('../../stores/sosStore').SosAlert} SosAlert */
 
 // Five decimal places are about 1 m.
@@ -16,18 +17,13 @@ export function getSosVehicle(ride) {
   if (!ride?.driver) {
     return null;
   }
-  const { plate, vehicleModel, name } = ride.driver;
-  return { plate, model: vehicleModel, driverName: name, rideType: ride.rideType };
-}
-
-/** @returns {SosContact | null} */
-export function getSosContact(user) {
-  if (!user.emergencyContactPhone) {
-    return null;
-  }
-  // The field is absent from a user that an earlier release has cached.
-  const phone = user.canTextEmergencyContact === false ? null : user.emergencyContactPhone;
-  return { name: user.emergencyContactName, phone };
+  const { plate, vehicleModel, vehicleColour, name } = ride.driver;
+  return {
+    plate,
+    model: formatVehicle(vehicleModel, vehicleColour),
+    driverName: name,
+    rideType: ride.rideType,
+  };
 }
 
 /**
@@ -58,7 +54,7 @@ function convertToAlert(sos, user) {
     // A state that an earlier release has cached has no `raisedAt`.
     raisedAt: sos.raisedAt ?? sos.createdAt,
     position: null,
-    contact: getSosContact(user),
+    contacts: getEmergencyContacts(user),
     vehicle: null,
     delivery: 'delivered',
     isMarkedSafe: false,
@@ -69,8 +65,8 @@ export function formatCoordinates({ lat, lng }) {
   return `${lat.toFixed(COORDINATE_DECIMALS)}, ${lng.toFixed(COORDINATE_DECIMALS)}`;
 }
 
-/** Returns the URL of a prepared SMS. Without a contact's phone, the user chooses the recipient. */
-export function buildSosSmsUrl({ alert: { rideId, contact, guestName }, vehicle, location }) {
+/** Returns the URL of a prepared SMS. If `phones` is empty, the user chooses the recipient. */
+export function buildSosSmsUrl({ alert: { rideId, guestName }, phones = [], vehicle, location }) {
   const guestOptions = buildGuestOptions(guestName);
   const sentences = [
     t(rideId ? 'safety.sms.help' : 'safety.sms.helpWithoutRide', guestOptions),
@@ -83,8 +79,14 @@ export function buildSosSmsUrl({ alert: { rideId, contact, guestName }, vehicle,
       }),
   ];
   const body = encodeURIComponent(sentences.filter(Boolean).join(' '));
-  const separator = Platform.OS === 'ios' ? '&' : '?';
-  return `sms:${contact?.phone ?? ''}${separator}body=${body}`;
+  const recipients = phones.join(',');
+  if (Platform.OS !== 'ios') {
+    return `sms:${recipients}?body=${body}`;
+  }
+  // Messages on iOS takes several recipients only in the `addresses` parameter.
+  return phones.length > 1
+    ? `sms:/open?addresses=${recipients}&body=${body}`
+    : `sms:${recipients}&body=${body}`;
 }
 
 /** `sos` is the server's incident, if it is known. */
@@ -102,12 +104,28 @@ export function getTeamAlertStatus({ alert, sos, isSignedIn, locationAccess }) {
   return locationAccess && locationAccess !== 'background' ? 'unsentInForeground' : 'unsent';
 }
 
-export function getContactAlertStatus({ alert, sos }) {
-  if (alert.delivery === 'delivered' && sos) {
-    return sos.contactAlertStatus;
+/** Returns each contact with the `status` of the server's SMS to it. */
+export function getContactAlerts({ alert, sos }) {
+  const applyStatus = (status) => alert.contacts.map((contact) => ({ ...contact, status }));
+  if (alert.delivery !== 'delivered') {
+    return applyStatus('unsent');
   }
-  if (!alert.contact) {
-    return 'no_contact';
+  if (!sos) {
+    return applyStatus('unknown');
   }
-  return alert.delivery === 'delivered' ? 'unknown' : 'unsent';
+  if (sos.contactAlertStatus === 'no_contact') {
+    return [];
+  }
+  // An incident from an earlier release can have only the summary status.
+  return sos.contactAlerts?.length > 0 ? sos.contactAlerts : applyStatus(sos.contactAlertStatus);
+}
+
+/** Returns the numbers that can receive SMS and to which the server has not sent its own. */
+export function getUnreachedPhones({ alert, contactAlerts }) {
+  const unreachablePhones = alert.contacts
+    .filter((contact) => !contact.canReceiveSms)
+    .map((contact) => contact.phone);
+  return contactAlerts
+    .filter(({ phone, status }) => status !== 'sent' && !unreachablePhones.includes(phone))
+    .map(({ phone }) => phone);
 }

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { KAVYA, MEERA, RAVI } from '../../support/factories/contacts';
 import { buildUser } from '../../support/factories/index';
 import { ErrorReply, failConnection } from '../../support/fakeServer';
 import { enterText, pressButton } from '../../support/interactions';
-import { openProfile } from '../../support/profile';
+import { openContacts, openProfile } from '../../support/profile';
 
 async function submitName(name) {
   await pressButton('Edit name');
@@ -12,7 +13,7 @@ async function submitName(name) {
 }
 
 async function submitContact(phone) {
-  await pressButton('Add');
+  await pressButton(/^Add (a|another) contact/);
   await enterText('Contact’s name', 'Meera Rao');
   await enterText('Contact’s mobile number', phone);
   await pressButton('Save');
@@ -60,8 +61,7 @@ describe('name', () => {
 
 describe('emergency contact', () => {
   it.each(['090000 12345', '९००००१२३४५'])('saves %s in the international form', async (phone) => {
-    const { server } = await openProfile();
-    server.setReply('PATCH /me', ({ body }) => buildUser(body));
+    await openContacts([]);
 
     await submitContact(phone);
 
@@ -70,6 +70,7 @@ describe('emergency contact', () => {
 
   it.each([
     ['12345', 'Enter a valid mobile number.'],
+    ['1800 425 1111', 'Enter a valid mobile number.'],
     ['9000000001', 'That’s your own number. Enter someone else’s.'],
   ])('rejects %s', async (phone, expectedMessage) => {
     await openProfile();
@@ -79,21 +80,18 @@ describe('emergency contact', () => {
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
-  it.each(['080 2222 1111', '1800 425 1111'])(
-    'explains that %s cannot receive SMS',
-    async (phone) => {
-      const { server } = await openProfile();
-      server.setReply('PATCH /me', new ErrorReply(422, 'not_mobile_number'));
+  it('explains that a landline cannot receive SMS', async () => {
+    const { server } = await openProfile();
+    server.setReply('PUT /me/emergency-contacts', new ErrorReply(422, 'not_mobile_number'));
 
-      await submitContact(phone);
+    await submitContact('080 2222 1111');
 
-      expect(await screen.findByRole('alert')).toHaveTextContent(/can’t receive SMS/);
-    },
-  );
+    expect(await screen.findByRole('alert')).toHaveTextContent(/can’t receive SMS/);
+  });
 
   it('clears the server error when the number is edited', async () => {
     const { server } = await openProfile();
-    server.setReply('PATCH /me', new ErrorReply(422, 'not_mobile_number'));
+    server.setReply('PUT /me/emergency-contacts', new ErrorReply(422, 'not_mobile_number'));
     await submitContact('080 2222 1111');
     await screen.findByRole('alert');
 
@@ -102,17 +100,40 @@ describe('emergency contact', () => {
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
-  it('removes the contact', async () => {
-    const user = buildUser({
-      emergencyContactName: 'Meera',
-      emergencyContactPhone: '+919000012345',
-    });
-    const { server } = await openProfile({ user });
-    server.setReply('PATCH /me', ({ body }) => ({ ...user, ...body }));
+  it('rejects the number of another contact', async () => {
+    await openContacts([MEERA]);
 
-    await pressButton('Change');
+    await submitContact('9000000009');
+
+    expect(screen.getByText('That number is already one of your contacts.')).toBeOnTheScreen();
+  });
+
+  it('offers no fourth contact', async () => {
+    await openContacts([MEERA, KAVYA, RAVI]);
+
+    await screen.findByText('Ravi');
+    expect(screen.queryByText('Add another contact')).not.toBeOnTheScreen();
+  });
+
+  it('edits only the chosen contact', async () => {
+    await openContacts([MEERA, KAVYA]);
+    await pressButton('Change Kavya');
+    await enterText('Contact’s name', 'Amma');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Amma')).toBeOnTheScreen();
+    expect(screen.getByText('Meera')).toBeOnTheScreen();
+  });
+
+  it('removes only the chosen contact', async () => {
+    await openContacts([MEERA, KAVYA]);
+    await pressButton('Change Meera');
+
     await pressButton('Remove contact');
 
-    expect(await screen.findByText('No contact yet')).toBeOnTheScreen();
+    await screen.findByText('Emergency contact removed');
+    expect(screen.queryByText('Meera')).not.toBeOnTheScreen();
+    expect(screen.getByText('Kavya')).toBeOnTheScreen();
   });
 });

@@ -1,56 +1,45 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildUser } from '../../support/factories/index';
+import { KAVYA, LANDLINE_CONTACT, MEERA } from '../../support/factories/contacts';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
-import { openProfile } from '../../support/profile';
-
-const CONTACT = { emergencyContactName: 'Meera', emergencyContactPhone: '+919000000009' };
-const SWITCH_NAME = 'Share night trips';
+import { openContacts } from '../../support/profile';
 
 describe('night sharing', () => {
-  it('is disabled without an emergency contact', async () => {
-    await openProfile({ user: buildUser() });
+  it('asks for an emergency contact first', async () => {
+    await openContacts([]);
 
-    expect(await screen.findByRole('switch', { name: SWITCH_NAME })).toBeDisabled();
+    expect(await screen.findByText(/Add an emergency contact first/)).toBeOnTheScreen();
   });
 
-  it('names the hours and the contact', async () => {
-    await openProfile({ user: buildUser(CONTACT) });
+  it('names the hours', async () => {
+    await openContacts([MEERA]);
 
-    expect(await screen.findByText(/From 9:00 pm to 6:00 am, we text Meera/)).toBeOnTheScreen();
+    expect(await screen.findByText(/From 9:00 pm to 6:00 am, we text/)).toBeOnTheScreen();
   });
 
-  it('omits the SMS description for an unreachable contact', async () => {
-    await openProfile({ user: buildUser({ ...CONTACT, canTextEmergencyContact: false }) });
+  it('warns about an unreachable contact', async () => {
+    await openContacts([LANDLINE_CONTACT]);
 
     expect(await screen.findByText(/We can’t text Meera your live link/)).toBeOnTheScreen();
   });
 
-  it('is off for the contact that follows a removed one', async () => {
-    const { server } = await openProfile({
-      user: buildUser({ ...CONTACT, sharesNightTrips: true }),
-    });
-    server.setReply('PATCH /me', ({ body }) => buildUser({ ...body, sharesNightTrips: false }));
-    await pressButton('Change');
-    await pressButton('Remove contact');
-
-    await pressButton('Add');
+  it('is off for a new contact', async () => {
+    await openContacts([{ ...MEERA, sharesNightTrips: true }]);
+    await pressButton('Add another contact');
     await enterText('Contact’s name', 'Kavya');
     await enterText('Contact’s mobile number', '90000 12345');
+
     await pressButton('Save');
 
-    await screen.findByText(/we text Kavya/);
-    expect(screen.getByRole('switch', { name: SWITCH_NAME })).not.toBeChecked();
+    expect(await screen.findByRole('switch', { name: 'Share with Kavya' })).not.toBeChecked();
   });
 
-  it('turns on once the server has stored the choice', async () => {
-    const { server } = await openProfile({ user: buildUser(CONTACT) });
-    server.setReply('PATCH /me', ({ body }) => buildUser({ ...CONTACT, ...body }));
+  it('turns on for the chosen contact only', async () => {
+    await openContacts([MEERA, KAVYA]);
 
-    await pressByRole('switch', SWITCH_NAME);
+    await pressByRole('switch', 'Share with Kavya');
 
-    expect(
-      await screen.findByRole('switch', { name: SWITCH_NAME, checked: true }),
-    ).toBeOnTheScreen();
+    await screen.findByRole('switch', { name: 'Share with Kavya', checked: true });
+    expect(screen.getByRole('switch', { name: 'Share with Meera' })).not.toBeChecked();
   });
 });

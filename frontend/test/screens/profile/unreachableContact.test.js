@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeBattery } from '../../../dev/fakes/battery';
+import { KAVYA, LANDLINE_CONTACT } from '../../support/factories/contacts';
 import { buildStartedRide, buildUser } from '../../support/factories/index';
 import { enterText, pressButton } from '../../support/interactions';
-import { openProfile } from '../../support/profile';
+import { acceptContacts, openProfile } from '../../support/profile';
 import { renderApp } from '../../support/renderApp';
 
-const CONTACT = { emergencyContactName: 'Meera', emergencyContactPhone: '+918022221111' };
-const UNREACHABLE_CONTACT = { ...CONTACT, canTextEmergencyContact: false };
+const UNREACHABLE_CONTACT = { emergencyContacts: [KAVYA, LANDLINE_CONTACT] };
 const WARNING = /Meera’s number can’t receive SMS/;
 
 describe('an emergency contact that cannot receive SMS', () => {
@@ -20,15 +20,13 @@ describe('an emergency contact that cannot receive SMS', () => {
   it('is reported in Profile', async () => {
     await openProfile({ user: buildUser(UNREACHABLE_CONTACT) });
 
-    await screen.findByRole('button', { name: 'Change' });
+    await screen.findByRole('button', { name: 'Change Meera' });
     expect(screen.getByText(WARNING)).toBeOnTheScreen();
   });
 
   it('is replaced from Home', async () => {
     const { server } = await renderApp({ user: buildUser(UNREACHABLE_CONTACT) });
-    server.setReply('PATCH /me', ({ body }) =>
-      buildUser({ ...body, canTextEmergencyContact: true }),
-    );
+    acceptContacts(server);
     await pressButton('Replace contact');
     await enterText('Contact’s mobile number', '90000 12345');
 
@@ -40,7 +38,7 @@ describe('an emergency contact that cannot receive SMS', () => {
 
   it('is omitted from the low-battery offer', async () => {
     await renderApp({
-      user: buildUser(UNREACHABLE_CONTACT),
+      user: buildUser({ emergencyContacts: [LANDLINE_CONTACT] }),
       ride: buildStartedRide(),
       device: { battery: createFakeBattery({ percent: 10 }) },
     });
@@ -48,12 +46,5 @@ describe('an emergency contact that cannot receive SMS', () => {
     await pressButton(/^Battery/);
 
     expect(await screen.findByRole('button', { name: 'Text me' })).toBeOnTheScreen();
-  });
-
-  it('is not assumed for a user without canTextEmergencyContact', async () => {
-    await openProfile({ user: buildUser(CONTACT) });
-
-    await screen.findByRole('button', { name: 'Change' });
-    expect(screen.queryByText(WARNING)).not.toBeOnTheScreen();
   });
 });

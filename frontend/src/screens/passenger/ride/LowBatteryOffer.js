@@ -6,15 +6,26 @@ import { Card, ConfirmSheet, Icon, Text } from '../../../components/ui';
 import { useAnnouncement } from '../../../components/ui/useAnnouncement';
 import { useBatteryHandover } from '../../../hooks/safety/useBatteryHandover';
 import { radii, sizes, spacing } from '../../../theme';
+import { formatNameList } from '../../../utils/safety/emergencyContact';
 
 const HIT_SLOP = (sizes.touchTarget - sizes.pill) / 2;
+
+function getAcceptLabelKey(contactCount) {
+  if (contactCount === 0) {
+    return 'sharing.battery.accept';
+  }
+  return contactCount === 1
+    ? 'sharing.battery.acceptWithContact'
+    : 'safety.battery.acceptWithContacts';
+}
 
 /** A row that opens the offer. An automatic sheet would cover the plate and the ride code. */
 export function LowBatteryOffer({ rideId }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const handover = useBatteryHandover(rideId);
-  const { isOffered, percent, contactName: name } = handover;
+  const { isOffered, percent, contactNames } = handover;
+  const name = formatNameList(contactNames);
   const title = t('sharing.battery.title', { percent });
   useAnnouncement(isOffered && title);
 
@@ -35,7 +46,7 @@ export function LowBatteryOffer({ rideId }) {
         title={title}
         message={t(name ? 'sharing.battery.offerWithContact' : 'sharing.battery.offer', { name })}
         errorMessage={handover.errorMessage}
-        confirmLabel={t(name ? 'sharing.battery.acceptWithContact' : 'sharing.battery.accept')}
+        confirmLabel={t(getAcceptLabelKey(contactNames.length))}
         cancelLabel={t('sharing.battery.dismiss')}
         isLoading={handover.isSending}
         onConfirm={handover.acceptOffer}

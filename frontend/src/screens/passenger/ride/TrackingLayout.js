@@ -1,4 +1,5 @@
 import { RideMapScreen } from '../../ride/RideMapScreen';
+import { ContactInvitation } from './ContactInvitation';
 import { LowBatteryOffer } from './LowBatteryOffer';
 import { TrackingMap } from './TrackingMap';
 
@@ -8,6 +9,7 @@ export function TrackingLayout({ ride, footer, children }) {
     <RideMapScreen ride={ride} MapComponent={TrackingMap} footer={footer}>
       {children}
       {!ride.guest && <LowBatteryOffer rideId={ride.id} />}
+      {!ride.guest && <ContactInvitation rideId={ride.id} />}
     </RideMapScreen>
   );
 }

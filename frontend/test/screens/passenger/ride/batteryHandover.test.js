@@ -2,14 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeBattery } from '../../../../dev/fakes/battery';
 import { useBatteryOfferStore } from '../../../../src/stores/batteryOfferStore';
+import { KAVYA, MEERA, RAVI } from '../../../support/factories/contacts';
 import { buildStartedRide, buildUser } from '../../../support/factories/index';
 import { pressButton } from '../../../support/interactions';
 import { renderApp } from '../../../support/renderApp';
 import { advanceTime } from '../../../support/timers';
 
-async function renderTrip(batteryStatus) {
+async function renderTrip(batteryStatus, emergencyContacts = [MEERA]) {
   const app = await renderApp({
-    user: buildUser({ emergencyContactName: 'Meera', emergencyContactPhone: '+919000000009' }),
+    user: buildUser({ emergencyContacts }),
     ride: buildStartedRide(),
     device: { battery: createFakeBattery(batteryStatus) },
   });
@@ -38,6 +39,14 @@ describe('low-battery SMS', () => {
       expect(screen.queryByText(/^Battery/)).not.toBeOnTheScreen();
     },
   );
+
+  it('names every contact in the offer', async () => {
+    await renderTrip({ percent: 10 }, [MEERA, KAVYA, RAVI]);
+
+    await pressButton(/^Battery/);
+
+    expect(screen.getByText(/send Meera, Kavya and Ravi your live link/)).toBeOnTheScreen();
+  });
 
   it('confirms both messages when the passenger accepts', async () => {
     const { server } = await renderTrip({ percent: 10 });
