@@ -22,6 +22,7 @@ async function submitApplication(page) {
   await acceptNewPhoto(page);
   await acceptNewPhoto(page);
   await page.getByRole('radio', { name: 'Sedan' }).click();
+  await page.getByRole('radio', { name: 'White' }).click();
   await page.getByLabel('Make and model').fill('Honda Amaze');
   await page.getByLabel('Number plate').fill(`ka 05 mn ${randomInt(1000, 10_000)}`);
   await getButton(page, 'Continue').click();

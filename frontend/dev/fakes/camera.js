@@ -1,6 +1,12 @@
 const WIDTH_PX = 960;
 const HEIGHT_PX = 690;
-const TITLES = { licence: 'DRIVING LICENCE', id: 'IDENTITY CARD', registration: 'REGISTRATION' };
+const TITLES = {
+  licence: 'DRIVING LICENCE',
+  id: 'IDENTITY CARD',
+  registration: 'REGISTRATION',
+  insurance: 'INSURANCE',
+  police_check: 'POLICE CHECK',
+};
 
 const PORTRAIT = `
   <rect width="100" height="100" fill="#F3EEF3"/>

@@ -15,6 +15,8 @@ import { PickupScreen } from '../screens/driver/PickupScreen';
 import { ReservationsScreen } from '../screens/driver/reservations/ReservationsScreen';
 import { RideCodeScreen } from '../screens/driver/RideCodeScreen';
 import { TripScreen } from '../screens/driver/TripScreen';
+import { CheckInScreen } from '../screens/driver/verification/CheckInScreen';
+import { RenewalScreen } from '../screens/driver/verification/RenewalScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { useCurrentRide, useOpenOffer } from '../stores/rideStore';
 import { buildRideAnnouncement } from '../utils/ride/rideNotification';
@@ -68,6 +70,8 @@ export function DriverNavigator() {
           <Stack.Screen name="Reservations" component={ReservationsScreen} />
           <Stack.Screen name="Documents" component={DocumentsScreen} />
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          <Stack.Screen name="CheckIn" component={CheckInScreen} />
+          <Stack.Screen name="Renewal" component={RenewalScreen} />
         </>
       )}
       {renderChatScreen(Stack, ride)}

@@ -1,5 +1,5 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
-import { shallow } from 'zustand/shallow';
 import { deleteUser, fetchUser } from '../services/api/account';
 import { requestSessionRevocation } from '../services/socket/sessionRevocation';
 import { clearLocalData } from '../services/storage/localData';
@@ -33,6 +33,8 @@ export const useSessionStore = create(() => ({
   isSigningOut: false,
   /** Whether a deletion request got no response. A later 401 then means that it succeeded. */
   isDeletionUnconfirmed: false,
+  /** True from a sign-out that another phone's sign-in caused, until the driver has read why. */
+  isSignedInElsewhere: false,
 }));
 
 const { setState } = useSessionStore;
@@ -88,7 +90,7 @@ export function completeRegistration(user) {
 /** @param {User | null} user Ignored unless it is the current user: a response can outlive its session. */
 export function applyUser(user) {
   const currentUser = useSessionStore.getState().user;
-  if (user && user.id === currentUser?.id && !shallow(user, currentUser)) {
+  if (user && user.id === currentUser?.id && replaceEqualDeep(currentUser, user) !== currentUser) {
     setState({ user });
   }
 }
@@ -108,6 +110,10 @@ export async function endSession() {
   await clearPendingLanguage();
   await stopTracking();
   await clearLocalData();
+}
+
+export function setSignedInElsewhere(isSignedInElsewhere) {
+  setState({ isSignedInElsewhere });
 }
 
 export async function signOut() {

@@ -14,7 +14,10 @@ export function getErrorMessage(error) {
   if (!error) {
     return null;
   }
-  const { attemptsLeft, retryAt, reason } = error.details ?? {};
+  const { attemptsLeft, retryAt, reason, document } = error.details ?? {};
+  if (error.code === 'document_expired' && document) {
+    return t('renewal.notice.expired', { name: t(`renewal.documents.${document}`) });
+  }
   return t([`errors.${error.code}`, 'errors.unknown'], {
     context: error.isOutcomeUnknown ? 'action' : undefined,
     count: attemptsLeft,

@@ -20,9 +20,9 @@ export class FakeSocket {
     this.onopen?.();
   }
 
-  close(code) {
+  close(code, reason) {
     this.isOpen = false;
-    this.onclose?.({ code });
+    this.onclose?.({ code, reason });
   }
 
   send(data) {

@@ -108,9 +108,9 @@ export function createFakeServer() {
       await act(async () => events.forEach((event) => socket.receive(event)));
     },
 
-    async closeSocket(code = 1006) {
+    async closeSocket(code = 1006, reason = '') {
       const socket = await waitForSocket();
-      await act(async () => socket.close(code));
+      await act(async () => socket.close(code, reason));
     },
 
     getRequests(route) {

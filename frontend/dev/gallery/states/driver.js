@@ -8,6 +8,7 @@ import { DRIVER_ONBOARDING_STATES } from './driverOnboarding';
 import { DRIVER_REVIEW_STATES } from './driverReview';
 import { DRIVER_RIDE_STATES } from './driverRide';
 import { buildDriverState, REJECTED, UNREGISTERED } from './driverSamples';
+import { DRIVER_VERIFICATION_STATES } from './driverVerification';
 import { DRIVER_RESERVATION_STATES } from './reservations';
 
 const LOCATION_OFF = { areServicesEnabled: false };
@@ -128,6 +129,7 @@ export const DRIVER_STATES = {
   'driver-past-offers': () => buildWorkdayState([pressControl('See all')]),
 
   ...DRIVER_ONBOARDING_STATES,
+  ...DRIVER_VERIFICATION_STATES,
   ...DRIVER_REVIEW_STATES,
   ...DRIVER_RIDE_STATES,
   ...DRIVER_RESERVATION_STATES,

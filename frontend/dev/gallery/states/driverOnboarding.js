@@ -10,6 +10,7 @@ const STEPS_TO_VEHICLE = [...STEPS_TO_SELFIE, ...PHOTO_STEPS, waitForText('Your 
 const STEPS_TO_REGISTRATION = [
   ...STEPS_TO_VEHICLE,
   pressControl('Mini'),
+  pressControl('White'),
   typeText('Make and model', 'Maruti Swift'),
   typeText('Number plate', 'KA 01 AB 1234'),
   pressControl('Continue'),

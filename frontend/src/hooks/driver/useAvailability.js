@@ -4,7 +4,9 @@ import { setAvailability } from '../../services/api/driver';
 import { deviceKeys } from '../../services/api/queryKeys';
 import { getDevice } from '../../services/device';
 import { requestNotificationPermission } from '../../services/notifications/notifications';
+import { showError } from '../../stores/toastStore';
 import { useOpenSettings } from '../common/useExternalApps';
+import { useOpenCheckIn } from './useCheckIn';
 import { useDriverProfileUpdate } from './useDriverProfile';
 
 // Both systems offer the background permission only after the foreground one is granted.
@@ -25,7 +27,10 @@ export function useAvailability() {
   const { haptics } = getDevice();
   const openSettings = useOpenSettings();
   const [permissionPrompt, setPermissionPrompt] = useState(null);
-  const availability = useDriverProfileUpdate(setAvailability);
+  const openCheckIn = useOpenCheckIn();
+  const availability = useDriverProfileUpdate(setAvailability, (error) =>
+    error.code === 'selfie_required' ? openCheckIn() : showError(error),
+  );
 
   // A refusal of notifications does not prevent going online: Home shows a warning.
   async function goOnline() {

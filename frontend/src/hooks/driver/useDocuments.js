@@ -1,15 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { uploadDocuments } from '../../services/api/documents';
+import { useTranslation } from 'react-i18next';
+import { uploadDocuments, uploadRenewal } from '../../services/api/documents';
 import { shouldRetryRequest } from '../../services/api/queryClient';
 import { driverKeys } from '../../services/api/queryKeys';
 import { getDevice } from '../../services/device';
 import {
   captureDraftPhoto,
   discardDraft,
+  discardDraftPhoto,
+  getDraftPhotoId,
+  RENEWAL_PART_PREFIX,
   setRecentSubmission,
   useOnboardingStore,
 } from '../../stores/onboardingStore';
+import { showToast } from '../../stores/toastStore';
 import { useOpenSettings } from '../common/useExternalApps';
 
 /** Returns the URI of the draft's photo of `part`, or null. */
@@ -18,17 +24,25 @@ export function useDocumentPhotoUri(part) {
   return photoId ? getDevice().camera.getPhotoUri(photoId) : null;
 }
 
-export function useDocumentCapture(part) {
+/** `onCaptured` runs after a new photo, and not when the camera is cancelled. */
+export function useDocumentCapture(part, { subject = part, onCaptured } = {}) {
   const openSettings = useOpenSettings();
   const capture = useMutation({
     async mutationFn() {
       const permission = await getDevice().camera.requestPermission();
       if (permission === 'granted') {
-        await captureDraftPhoto(part);
+        await captureDraftPhoto(part, subject);
       }
       return permission;
     },
   });
+
+  function capturePhoto() {
+    const previousPhotoId = getDraftPhotoId(part);
+    capture.mutate(undefined, {
+      onSuccess: () => getDraftPhotoId(part) !== previousPhotoId && onCaptured?.(),
+    });
+  }
 
   function continueInSettings() {
     capture.reset();
@@ -36,7 +50,7 @@ export function useDocumentCapture(part) {
   }
 
   return {
-    capturePhoto: () => capture.mutate(),
+    capturePhoto,
     isCapturing: capture.isPending,
     hasFailed: capture.isError,
     isPermissionDenied: capture.data === 'denied',
@@ -45,31 +59,68 @@ export function useDocumentCapture(part) {
   };
 }
 
-/** The draft and its photos are discarded only once the server has stored them. */
-export function useDocumentUpload() {
+/**
+ * An upload that retries after a transient error. `requestUpload` receives a progress callback and
+ * resolves to the updated profile. `onStored` runs even if the screen has closed by then.
+ */
+export function usePhotoUpload(requestUpload, onStored) {
   const queryClient = useQueryClient();
   const { haptics } = getDevice();
   const [progress, setProgress] = useState(0);
 
   const upload = useMutation({
-    mutationFn(draft) {
+    mutationFn() {
       setProgress(0);
-      return uploadDocuments(draft, setProgress);
+      return requestUpload(setProgress);
     },
     retry: shouldRetryRequest,
     onSuccess(profile) {
       haptics.playSuccess();
       queryClient.setQueryData(driverKeys.profile, profile);
-      discardDraft();
-      setRecentSubmission(true);
+      onStored();
     },
   });
 
   return {
-    sendDocuments: () => upload.mutate(useOnboardingStore.getState()),
+    /** `onSent` receives the profile, and runs only while the screen is open. */
+    startUpload: (onSent) => upload.mutate(undefined, { onSuccess: onSent }),
+    clearError: upload.reset,
     isSending: upload.isPending,
     isRetrying: upload.isPending && upload.failureCount > 0,
     progress,
     error: upload.error,
+  };
+}
+
+/** The draft and its photos are discarded only once the server has stored them. */
+export function useDocumentUpload() {
+  return usePhotoUpload(
+    (onProgress) => uploadDocuments(useOnboardingStore.getState(), onProgress),
+    () => {
+      discardDraft();
+      setRecentSubmission(true);
+    },
+  );
+}
+
+/** The photo stays in the draft until it is sent, because an offer closes the screen. */
+export function useRenewal(document) {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const part = RENEWAL_PART_PREFIX + document;
+  const upload = usePhotoUpload(
+    (onProgress) => uploadRenewal(document, getDraftPhotoId(part), onProgress),
+    () => {
+      discardDraftPhoto(part);
+      showToast({ message: t('renewal.sent') });
+    },
+  );
+  const capture = useDocumentCapture(part, { subject: document, onCaptured: upload.clearError });
+
+  return {
+    uri: useDocumentPhotoUri(part),
+    capture,
+    upload,
+    sendPhoto: () => upload.startUpload(() => navigation.goBack()),
   };
 }

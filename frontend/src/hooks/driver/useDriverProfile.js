@@ -7,15 +7,15 @@ export function useDriverProfile() {
   return useQuery({ queryKey: driverKeys.profile, queryFn: fetchDriverProfile });
 }
 
-/** A mutation whose `requestUpdate` resolves to the updated profile. A failure shows a toast. */
-export function useDriverProfileUpdate(requestUpdate) {
+/** A mutation whose `requestUpdate` resolves to the updated profile. `reportError` shows a failure. */
+export function useDriverProfileUpdate(requestUpdate, reportError = showError) {
   const queryClient = useQueryClient();
 
   return useMutation({
     mutationFn: requestUpdate,
     onSuccess: (profile) => queryClient.setQueryData(driverKeys.profile, profile),
     onError(error) {
-      showError(error);
+      reportError(error);
       // After a timeout the server may have applied the change.
       queryClient.invalidateQueries({ queryKey: driverKeys.profile });
     },

@@ -2,7 +2,9 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  CHECK_IN_PART,
   openDraft,
+  RENEWAL_PART_PREFIX,
   restoreDraft,
   setRecentSubmission,
   showStep,
@@ -14,13 +16,23 @@ import { listPartsToSubmit, listSteps } from '../../utils/onboardingSteps';
 import { parseVehicle, PLATE_LENGTH } from '../../utils/ride/vehicle';
 import { useFormValidation } from '../common/useFormValidation';
 
+function getCaptureRoute(part) {
+  if (part === CHECK_IN_PART) {
+    return ['CheckIn'];
+  }
+  if (part.startsWith(RENEWAL_PART_PREFIX)) {
+    return ['Renewal', { document: part.slice(RENEWAL_PART_PREFIX.length) }];
+  }
+  return ['Onboarding'];
+}
+
 /** Loads the draft at launch, and returns to it if the app was killed during a capture. */
 export function useDraftRestoration() {
   const navigation = useNavigation();
 
   useEffect(() => {
     restoreDraft()
-      .then((wasCapturing) => wasCapturing && navigation.navigate('Onboarding'))
+      .then((part) => part && navigation.navigate(...getCaptureRoute(part)))
       .catch(showError);
   }, [navigation]);
 }
@@ -80,7 +92,7 @@ export function useIsNewlyApproved(profile) {
 export function useVehicleForm(onValid) {
   const { t } = useTranslation();
   const vehicle = useOnboardingStore((state) => state.vehicle);
-  const parsedVehicle = parseVehicle(vehicle);
+  const parsedVehicle = { ...parseVehicle(vehicle), colour: vehicle.colour };
   const { getFieldError, validateForm } = useFormValidation(
     Object.fromEntries(
       Object.entries(parsedVehicle).map(([field, value]) => [

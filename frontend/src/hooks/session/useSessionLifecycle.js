@@ -5,7 +5,12 @@ import { AppState } from 'react-native';
 import { subscribeToUnauthorized } from '../../services/api/apiClient';
 import { retrySessionRevocation } from '../../services/socket/sessionRevocation';
 import { SESSION_REVOKED_EVENT, subscribeToEvent } from '../../services/socket/socket';
-import { endSession, restoreSession, useSessionStore } from '../../stores/sessionStore';
+import {
+  endSession,
+  restoreSession,
+  setSignedInElsewhere,
+  useSessionStore,
+} from '../../stores/sessionStore';
 import { showToast } from '../../stores/toastStore';
 
 /** Restores the stored session at launch, and ends it when the server no longer accepts it. */
@@ -23,16 +28,19 @@ export function useSessionLifecycle() {
   }, [token]);
 
   useEffect(() => {
-    function handleRevocation() {
+    function handleRevocation({ reason }) {
       const { status, isSigningOut, isDeletionUnconfirmed } = useSessionStore.getState();
-      if (status !== 'signedOut' && !isSigningOut) {
-        showToast(
-          isDeletionUnconfirmed
-            ? { message: t('profile.deletion.deleted') }
-            : { message: t('auth.sessionEnded'), tone: 'error' },
-        );
-        endSession();
+      if (status === 'signedOut' || isSigningOut) {
+        return;
       }
+      if (reason === 'signed_in_elsewhere') {
+        setSignedInElsewhere(true);
+      } else if (isDeletionUnconfirmed) {
+        showToast({ message: t('profile.deletion.deleted') });
+      } else {
+        showToast({ message: t('auth.sessionEnded'), tone: 'error' });
+      }
+      endSession();
     }
     const unsubscribeFromApi = subscribeToUnauthorized(handleRevocation);
     const unsubscribeFromSocket = subscribeToEvent(SESSION_REVOKED_EVENT, handleRevocation);

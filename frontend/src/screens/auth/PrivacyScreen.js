@@ -12,6 +12,7 @@ const SECTIONS = [
   { key: 'sharing', icon: 'share-2' },
   { key: 'chat', icon: 'phone' },
   { key: 'drivers', icon: 'file-text' },
+  { key: 'checkIns', icon: 'camera' },
   { key: 'support', icon: 'message-circle' },
   { key: 'phone', icon: 'smartphone' },
   { key: 'deletion', icon: 'trash-2' },

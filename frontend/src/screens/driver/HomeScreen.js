@@ -18,6 +18,7 @@ import { TodaySummary } from './home/TodaySummary';
 import { VerificationAction, VerificationStatus } from './home/VerificationStatus';
 import { OwnPositionMap } from './OwnPositionMap';
 import { TrackingNotice } from './TrackingNotice';
+import { VerificationNotices } from './verification/VerificationNotices';
 
 export function HomeScreen() {
   const profileQuery = useDriverProfile();
@@ -82,6 +83,7 @@ function HomeContent({ profileQuery: { data: profile, error, refetch } }) {
       {profile?.offlineReason === 'offers_missed' && (
         <Notice tone="accent" icon="bell-off" message={t('driver.home.offersMissed')} />
       )}
+      {profile && <VerificationNotices profile={profile} />}
       <TrackingNotice />
       <UnreachableContactNotice />
       <TodaySummary ratingAvg={profile?.ratingAvg} />

@@ -1,11 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Divider, ListRow, VehicleImage } from '../../components/ui';
+import { Badge, Divider, ListRow, ModalSheet, VehicleImage } from '../../components/ui';
 import { useAuthorizedImage } from '../../hooks/common/useAuthorizedImage';
-import { useDriverProfile } from '../../hooks/driver/useDriverProfile';
+import { useDriverPreferences, useDriverProfile } from '../../hooks/driver/useDriverProfile';
 import { sizes } from '../../theme';
 import { formatPlate } from '../../utils/format';
+import { VehicleColourPicker } from '../driver/onboarding/VehicleColourPicker';
+import {
+  formatValidity,
+  getRenewalStage,
+  STAGE_APPEARANCES,
+} from '../driver/verification/documentStatus';
 import { Identity } from './Identity';
 import { ProfileSection } from './ProfileSection';
 
@@ -19,25 +26,92 @@ export function DriverIdentity({ user }) {
 export function DriverVehicle() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const vehicle = useDriverProfile().data?.vehicle;
+  const { data: profile } = useDriverProfile();
+  const vehicle = profile?.vehicle;
 
   if (!vehicle) {
     return null;
   }
   return (
-    <ProfileSection title={t('profile.vehicle.title')}>
+    <>
+      <ProfileSection title={t('profile.vehicle.title')}>
+        <ListRow
+          leading={<VehicleImage rideType={vehicle.type} width={sizes.vehicleImageSmall} />}
+          title={vehicle.model}
+          subtitle={`${t(`common.rideType.${vehicle.type}`)} · ${formatPlate(vehicle.plate)}`}
+        />
+        <Divider />
+        <VehicleColourRow />
+        <Divider />
+        <ListRow
+          icon="file-text"
+          title={t('profile.vehicle.documents')}
+          subtitle={t('profile.vehicle.documentsHint')}
+          onPress={() => navigation.navigate('Documents')}
+        />
+      </ProfileSection>
+      {profile.verification === 'approved' && <DocumentValidity documents={profile.documents} />}
+    </>
+  );
+}
+
+function VehicleColourRow() {
+  const { t } = useTranslation();
+  const { profile, savePreferences, isSaving } = useDriverPreferences();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { colour } = profile.vehicle;
+
+  function saveColour(vehicleColour) {
+    setIsPickerOpen(false);
+    savePreferences({ vehicleColour });
+  }
+
+  return (
+    <>
       <ListRow
-        leading={<VehicleImage rideType={vehicle.type} width={sizes.vehicleImageSmall} />}
-        title={vehicle.model}
-        subtitle={`${t(`common.rideType.${vehicle.type}`)} · ${formatPlate(vehicle.plate)}`}
+        icon="droplet"
+        title={t('onboarding.vehicle.colour')}
+        subtitle={t(colour ? `common.vehicleColour.${colour}` : 'onboarding.vehicle.colourMissing')}
+        disabled={isSaving}
+        onPress={() => setIsPickerOpen(true)}
       />
-      <Divider />
-      <ListRow
-        icon="file-text"
-        title={t('profile.vehicle.documents')}
-        subtitle={t('profile.vehicle.documentsHint')}
-        onPress={() => navigation.navigate('Documents')}
-      />
+      <ModalSheet
+        isVisible={isPickerOpen}
+        title={t('onboarding.vehicle.colour')}
+        onClose={() => setIsPickerOpen(false)}
+      >
+        <VehicleColourPicker selectedColour={colour} onSelect={saveColour} />
+      </ModalSheet>
+    </>
+  );
+}
+
+function DocumentValidity({ documents }) {
+  const { t } = useTranslation();
+  return (
+    <ProfileSection title={t('renewal.section')}>
+      {documents.map((record, index) => (
+        <Fragment key={record.document}>
+          {index > 0 && <Divider />}
+          <DocumentRow record={record} />
+        </Fragment>
+      ))}
     </ProfileSection>
+  );
+}
+
+function DocumentRow({ record }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const stage = getRenewalStage(record);
+  return (
+    <ListRow
+      title={t(`renewal.documents.${record.document}`)}
+      subtitle={formatValidity(record)}
+      trailing={
+        stage && <Badge tone={STAGE_APPEARANCES[stage].tone} label={t(`renewal.badge.${stage}`)} />
+      }
+      onPress={() => navigation.navigate('Renewal', { document: record.document })}
+    />
   );
 }

@@ -36,7 +36,7 @@ apiClient.interceptors.response.use(
   async (error) => {
     syncServerClock(error.response?.headers[SERVER_TIME_HEADER]);
     if (error.response?.status === 401 && (await usesCurrentToken(error.config))) {
-      unauthorizedListeners.forEach((listener) => listener());
+      unauthorizedListeners.forEach((listener) => listener({ reason: error.response.data?.code }));
     }
     const apiError = convertToApiError(error);
     reportOutcome({ isAnswered: !apiError.isTransient });
@@ -89,7 +89,7 @@ export async function requestJson(config) {
   return response.data;
 }
 
-/** Calls `listener` when the server refuses the stored session. Returns the unsubscribe function. */
+/** Calls `listener` with `{reason}` when the server refuses the session. Returns the unsubscribe function. */
 export function subscribeToUnauthorized(listener) {
   unauthorizedListeners.add(listener);
   return () => unauthorizedListeners.delete(listener);

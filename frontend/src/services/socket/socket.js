@@ -87,10 +87,10 @@ function openSocket(token, failedAttemptCount) {
     syncServerClock(event.serverTime);
     dispatchEvent(event);
   };
-  socket.onclose = ({ code }) => {
+  socket.onclose = ({ code, reason }) => {
     if (code === SESSION_REVOKED_CLOSE_CODE) {
       disconnectSocket();
-      dispatchEvent({ type: SESSION_REVOKED_EVENT });
+      dispatchEvent({ type: SESSION_REVOKED_EVENT, reason });
     } else {
       scheduleReconnect();
     }

@@ -54,6 +54,7 @@ async function openVehicleStep() {
 
 async function enterVehicle(plate) {
   await pressByRole('radio', 'Mini');
+  await pressByRole('radio', 'White');
   await enterText('Make and model', ' Tata Tiago ');
   await enterText('Number plate', plate);
   await pressButton('Continue');
@@ -92,6 +93,42 @@ describe('application', () => {
       id: 'id-2',
       selfie: 'selfie-3',
       registration: 'registration-4',
+      vehicleType: 'mini',
+      vehicleModel: 'Tata Tiago',
+      plate: 'KA05MN4821',
+      vehicleColour: 'white',
+    });
+  });
+
+  it('requires a colour', async () => {
+    await launchApp();
+    await openVehicleStep();
+
+    await pressButton('Continue');
+
+    expect(screen.getByText('Choose your vehicle’s colour.')).toBeOnTheScreen();
+  });
+
+  it('uploads a released draft, which has no colour', async () => {
+    const state = {
+      parts: ['registration'],
+      stepIndex: 2,
+      photoIds: { registration: 'registration-1' },
+      vehicle: { type: 'mini', model: 'Tata Tiago', plate: 'KA05MN4821' },
+      capturingPart: null,
+      hasRecentSubmission: false,
+    };
+    await AsyncStorage.setItem('onboardingDraft', JSON.stringify({ state, version: 0 }));
+    const { server } = await launchApp({
+      profile: { ...REJECTED, rejectedParts: ['registration'] },
+    });
+    await pressButton('Fix and send again');
+
+    await pressButton('Send for review');
+
+    await screen.findByText('We’re checking your documents');
+    expect(server.getRequests(UPLOAD_ROUTE)[0].body).toEqual({
+      registration: 'registration-1',
       vehicleType: 'mini',
       vehicleModel: 'Tata Tiago',
       plate: 'KA05MN4821',

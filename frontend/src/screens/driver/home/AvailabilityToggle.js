@@ -7,19 +7,22 @@ import { useIsOffline } from '../../../stores/connectionStore';
 import { colors, radii, shadows, sizes, spacing } from '../../../theme';
 import { LocationDisclosureSheet } from './LocationDisclosureSheet';
 
-function getStatus({ online, isServerUnreachable }) {
+function getStatus({ online, isSelfieRequired, isServerUnreachable }) {
   if (!online) {
     return 'offline';
   }
-  // Offers require a connection, so the toggle must not show the online state without one.
-  return isServerUnreachable ? 'reconnecting' : 'online';
+  // Offers require a connection and a valid selfie, so the online state must not show without them.
+  if (isServerUnreachable) {
+    return 'reconnecting';
+  }
+  return isSelfieRequired ? 'selfieDue' : 'online';
 }
 
-export function AvailabilityToggle({ profile: { online, verification } }) {
+export function AvailabilityToggle({ profile: { online, verification, isSelfieRequired } }) {
   const { t } = useTranslation();
   const availability = useAvailability();
   const { permissionPrompt, isSaving } = availability;
-  const status = getStatus({ online, isServerUnreachable: useIsOffline() });
+  const status = getStatus({ online, isSelfieRequired, isServerUnreachable: useIsOffline() });
 
   return (
     <View style={styles.toggle}>

@@ -6,7 +6,8 @@ import { colors, radii, sizes, spacing } from '../../../theme';
 
 const TIP_ICONS = { framing: 'maximize', light: 'sun', detail: 'eye' };
 
-export function CaptureTips({ part }) {
+/** `texts` replaces the text of a tip, by its key in TIP_ICONS. */
+export function CaptureTips({ part, texts = {} }) {
   const { t } = useTranslation();
   return (
     <View style={styles.tips}>
@@ -16,7 +17,8 @@ export function CaptureTips({ part }) {
             <Icon name={icon} size={sizes.iconSmall} />
           </View>
           <Text style={styles.text}>
-            {t([`onboarding.parts.${part}.tips.${tip}`, `onboarding.cardTips.${tip}`])}
+            {texts[tip] ??
+              t([`onboarding.parts.${part}.tips.${tip}`, `onboarding.cardTips.${tip}`])}
           </Text>
         </View>
       ))}

@@ -12,6 +12,8 @@ const GUIDE_IMAGES = {
   id: cardGuide,
   selfie: faceGuide,
   registration: certificateGuide,
+  insurance: certificateGuide,
+  police_check: certificateGuide,
 };
 
 /** Shows the uncropped photo for review, or a framing guide without a photo. */

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmSheet, Notice, Text } from '../../../components/ui';
+import { Button, Notice, Text } from '../../../components/ui';
 import { useDocumentCapture, useDocumentPhotoUri } from '../../../hooks/driver/useDocuments';
 import { useOnboardingStore } from '../../../stores/onboardingStore';
+import { CameraPermissionSheet } from './CameraPermissionSheet';
 import { CaptureTips } from './CaptureTips';
 import { PhotoFrame } from './PhotoFrame';
 import { StepLayout } from './StepLayout';
@@ -40,15 +41,7 @@ export function PhotoStep({ part, onContinue }) {
       <PhotoFrame uri={uri} label={t(`onboarding.parts.${part}.photo`)} part={part} />
       <CaptureTips part={part} />
       <RemainingParts part={part} />
-      <ConfirmSheet
-        isVisible={capture.isPermissionDenied}
-        title={t('onboarding.permission.title')}
-        message={t('onboarding.permission.message')}
-        confirmLabel={t('driver.permission.openSettings')}
-        cancelLabel={t('driver.permission.notNow')}
-        onConfirm={capture.continueInSettings}
-        onCancel={capture.closePermissionPrompt}
-      />
+      <CameraPermissionSheet capture={capture} message={t('onboarding.permission.message')} />
     </StepLayout>
   );
 }

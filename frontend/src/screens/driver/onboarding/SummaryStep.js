@@ -2,14 +2,15 @@ import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ListRow, Notice, ProgressBar, Text, VehicleImage } from '../../../components/ui';
+import { Button, ListRow, Notice, VehicleImage } from '../../../components/ui';
 import { useDocumentPhotoUri, useDocumentUpload } from '../../../hooks/driver/useDocuments';
 import { useDriverProfile } from '../../../hooks/driver/useDriverProfile';
 import { useOnboardingStore } from '../../../stores/onboardingStore';
-import { colors, radii, sizes, spacing } from '../../../theme';
+import { colors, radii, sizes } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errorMessage';
-import { formatPlate } from '../../../utils/format';
+import { formatPlate, formatVehicle } from '../../../utils/format';
 import { StepLayout } from './StepLayout';
+import { UploadProgress } from './UploadProgress';
 
 export function SummaryStep({ onEditStep }) {
   const { t } = useTranslation();
@@ -23,11 +24,12 @@ export function SummaryStep({ onEditStep }) {
       subtitle={t(isApproved ? 'onboarding.summary.goesOffline' : 'onboarding.summary.subtitle')}
       footer={
         <>
-          <UploadStatus upload={upload} />
+          {upload.error && <UploadError error={upload.error} />}
+          {upload.isSending && <UploadProgress upload={upload} />}
           <Button
             label={t(upload.error ? 'common.retry' : 'onboarding.summary.send')}
             isLoading={upload.isSending}
-            onPress={upload.sendDocuments}
+            onPress={() => upload.startUpload()}
           />
         </>
       }
@@ -44,7 +46,7 @@ export function SummaryStep({ onEditStep }) {
         {parts.includes('registration') && (
           <ListRow
             leading={<VehicleImage rideType={vehicle.type} width={sizes.vehicleImageSmall} />}
-            title={vehicle.model}
+            title={formatVehicle(vehicle.model, vehicle.colour)}
             subtitle={`${t(`common.rideType.${vehicle.type}`)} · ${formatPlate(vehicle.plate)}`}
             disabled={upload.isSending}
             onPress={() => onEditStep('vehicle')}
@@ -68,28 +70,13 @@ function PhotoRow({ part, ...rowProps }) {
   );
 }
 
-function UploadStatus({ upload: { isSending, isRetrying, progress, error } }) {
+function UploadError({ error }) {
   const { t } = useTranslation();
-
-  if (error) {
-    const { part } = error.details ?? {};
-    const message = part
-      ? t('onboarding.upload.unreadable', { name: t(`onboarding.parts.${part}.name`) })
-      : t('onboarding.upload.failed', { reason: getErrorMessage(error) });
-    return <Notice tone="danger" message={message} />;
-  }
-  return (
-    isSending && (
-      <View style={styles.progress}>
-        <Text variant="bodySmall" color="textSecondary">
-          {t(isRetrying ? 'onboarding.upload.retrying' : 'onboarding.upload.sending', {
-            percentage: Math.round(progress * 100),
-          })}
-        </Text>
-        <ProgressBar progress={progress} label={t('onboarding.upload.label')} />
-      </View>
-    )
-  );
+  const { part } = error.details ?? {};
+  const message = part
+    ? t('onboarding.upload.unreadable', { name: t(`onboarding.parts.${part}.name`) })
+    : t('onboarding.upload.failed', { reason: getErrorMessage(error) });
+  return <Notice tone="danger" message={message} />;
 }
 
 const styles = StyleSheet.create({
@@ -99,5 +86,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.plate,
     backgroundColor: colors.surfaceMuted,
   },
-  progress: { gap: spacing.sm },
 });

@@ -8,12 +8,14 @@ import { getDevice } from '../../../services/device';
 import { sizes, spacing } from '../../../theme';
 import { MAX_MODEL_LENGTH } from '../../../utils/ride/vehicle';
 import { StepLayout } from './StepLayout';
+import { VehicleColourPicker } from './VehicleColourPicker';
 
 const RIDE_TYPES = ['auto', 'mini', 'sedan'];
 
 export function VehicleStep({ onContinue }) {
   const { t } = useTranslation();
   const { vehicle, updateVehicle, getFieldError, submitVehicle } = useVehicleForm(onContinue);
+  const colourError = getFieldError('colour');
   const plateInputRef = useRef(null);
 
   return (
@@ -28,6 +30,14 @@ export function VehicleStep({ onContinue }) {
         onSelect={(type) => updateVehicle({ type })}
         error={getFieldError('type')}
       />
+      <View style={styles.field}>
+        <Text variant="bodySmallStrong">{t('onboarding.vehicle.colour')}</Text>
+        <VehicleColourPicker
+          selectedColour={vehicle.colour}
+          onSelect={(colour) => updateVehicle({ colour })}
+        />
+        {colourError && <Notice tone="danger" message={colourError} />}
+      </View>
       <TextField
         label={t('onboarding.vehicle.model')}
         placeholder={t('onboarding.vehicle.modelExample')}
