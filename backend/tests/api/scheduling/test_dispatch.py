@@ -70,10 +70,52 @@ async def test_ride_carries_only_quoted_fees(scenario, passenger):
 
 
 @pytest.mark.parametrize(("offset_min", "expected_status"), [(-20.1, "open"), (-20, "dispatched")])
-async def test_unreserved_search_starts_20_minutes_ahead(open_booking, offset_min, expected_status):
+async def test_search_without_candidates_starts_20_minutes_ahead(
+    open_booking, offset_min, expected_status
+):
     await open_booking.advance_to(offset_min)
 
     assert await open_booking.fetch_status() == expected_status
+
+
+@pytest.mark.parametrize(
+    ("distance_m", "offset_min", "expected_status"),
+    [
+        (100, -20.1, "open"),
+        (100, -20, "dispatched"),
+        (4000, -24, "open"),
+        (4000, -21, "dispatched"),
+        (10_100, -21, "open"),
+    ],
+)
+async def test_unreserved_dispatch_time_follows_candidate_travel_time(
+    scenario, open_booking, distance_m, offset_min, expected_status
+):
+    driver = await scenario.create_online_driver()
+
+    await open_booking.advance_to(offset_min, driver, distance_m=distance_m)
+
+    assert await open_booking.fetch_status() == expected_status
+
+
+async def test_unreserved_ride_is_dispatched_when_distant_candidate_appears(scenario, open_booking):
+    driver = await scenario.create_online_driver()
+    await open_booking.advance_to(-45)
+
+    await open_booking.advance_to(-30, driver, distance_m=9000)
+
+    assert await has_offer(driver)
+
+
+async def test_unreserved_ride_is_not_dispatched_during_head_start(scenario, passenger):
+    ride = await scenario.create_paid_ride(passenger=passenger)
+    assert_success(await passenger.put(f"{ride.path}/rating", {"stars": 5}))
+    assert_success(await passenger.post("/me/regular-drivers", {"rideId": ride.id}))
+    booking = await schedule_ride(scenario, 40, passenger)
+
+    await booking.advance_to(-31, await scenario.create_online_driver(), distance_m=9000)
+
+    assert await booking.fetch_status() == "open"
 
 
 @pytest.mark.parametrize(("distance_m", "expects_offer"), [(9900, True), (10_100, False)])

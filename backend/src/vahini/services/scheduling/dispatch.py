@@ -19,8 +19,11 @@ from vahini.models.scheduling import ScheduledRide
 from vahini.services.common.context import Context
 from vahini.services.payments.fee_transitions import list_open_fees
 from vahini.services.payments.unpaid_trips import find_unpaid_trips_amount
-from vahini.services.ride_flow.dispatch import start_search
-from vahini.services.ride_flow.nearby_drivers import build_availability_condition
+from vahini.services.ride_flow.dispatch import select_ride_candidates, start_search
+from vahini.services.ride_flow.nearby_drivers import (
+    build_availability_condition,
+    build_rank_columns,
+)
 from vahini.services.rides.access import find_active_ride
 from vahini.services.safety.checks import IS_PICKUP_CHECK, find_unanswered_check
 from vahini.services.scheduling.announcements import announce_to_passenger, publish_schedule_change
@@ -72,8 +75,9 @@ async def _advance_ride(
 
     position = await _find_available_position(session, scheduled, now)
     if position is not None:
-        approach = await context.plan_route(position.point, scheduled.pickup.point)
-        start_at = calculate_dispatch_time(scheduled.pickup_at, approach.duration_s)
+        start_at = await _calculate_departure_time(context, scheduled, position)
+    elif scheduled.driver_id is None:
+        start_at = await _calculate_open_search_time(context, session, scheduled, now)
     else:
         start_at = scheduled.pickup_at - OPEN_SEARCH_LEAD
     if now < start_at:
@@ -95,10 +99,33 @@ def _has_expired(scheduled: ScheduledRide, now: datetime) -> bool:
     )
 
 
+async def _calculate_departure_time(
+    context: Context, scheduled: ScheduledRide, position: DriverPosition
+) -> datetime:
+    approach = await context.plan_route(position.point, scheduled.pickup.point)
+    return calculate_dispatch_time(scheduled.pickup_at, approach.duration_s)
+
+
+async def _calculate_open_search_time(
+    context: Context, session: AsyncSession, scheduled: ScheduledRide, now: datetime
+) -> datetime:
+    """Start before OPEN_SEARCH_LEAD if the first candidate would otherwise arrive late."""
+    latest_start_at = scheduled.pickup_at - OPEN_SEARCH_LEAD
+    # Until public_at, only regular drivers may see the ride.
+    if now < scheduled.public_at:
+        return latest_start_at
+    position = await session.scalar(
+        select_ride_candidates(_build_ride(scheduled), now)
+        .order_by(*build_rank_columns(scheduled.pickup.point))
+        .limit(1)
+    )
+    if position is None:
+        return latest_start_at
+    return min(await _calculate_departure_time(context, scheduled, position), latest_start_at)
+
+
 def _calculate_next_check(scheduled: ScheduledRide, start_at: datetime, now: datetime) -> datetime:
-    """A reserved driver is polled, since the position and the availability keep changing."""
-    if scheduled.driver_id is None:
-        return start_at
+    """Drivers are polled, since their positions and availability keep changing."""
     open_search_at = scheduled.pickup_at - OPEN_SEARCH_LEAD
     return min(at for at in (start_at, open_search_at, now + DRIVER_POLL_INTERVAL) if at > now)
 
@@ -134,8 +161,8 @@ async def _can_start_ride(session: AsyncSession, passenger: User, now: datetime)
     )
 
 
-async def _start_ride(context: Context, session: AsyncSession, scheduled: ScheduledRide) -> None:
-    ride = Ride(
+def _build_ride(scheduled: ScheduledRide) -> Ride:
+    return Ride(
         passenger_id=scheduled.passenger_id,
         quote_id=scheduled.quote_id,
         ride_type=scheduled.ride_type,
@@ -154,7 +181,12 @@ async def _start_ride(context: Context, session: AsyncSession, scheduled: Schedu
         maximum_fare=scheduled.maximum_fare,
         pickup_at=scheduled.pickup_at,
         reserved_driver_id=scheduled.driver_id,
+        skipped_driver_ids=[],
     )
+
+
+async def _start_ride(context: Context, session: AsyncSession, scheduled: ScheduledRide) -> None:
+    ride = _build_ride(scheduled)
     open_fees = await list_open_fees(session, scheduled.passenger_id)
     quoted_fees = [fee for fee in open_fees if fee.id in scheduled.fee_ids]
     await start_search(context, session, ride, quoted_fees)
