@@ -104,7 +104,7 @@ async def test_match_sms_has_link_driver_plate_and_code(scenario, context, ride,
 
     assert await list_texts(scenario) == [
         f"Vahini: Asha Rao booked you a ride. Live trip and SOS: {url} Your driver is Lakshmi,"
-        f" in a Maruti Swift, {plate}. Check the plate, then tell her the code {ride.code}."
+        f" in a white Maruti Swift, {plate}. Check the plate, then tell her the code {ride.code}."
     ]
 
 

@@ -14,7 +14,7 @@ async def test_passenger_without_socket_is_texted_the_match(scenario, sms, ride)
     await scenario.advance_clock(1)
 
     [text] = sms.texts_by_phone[ride.passenger.phone]
-    assert "on her way in a Maruti Swift" in text
+    assert "on her way in a white Maruti Swift" in text
 
 
 @pytest.mark.parametrize(
