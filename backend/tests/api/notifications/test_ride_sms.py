@@ -71,4 +71,4 @@ async def test_low_battery_sms_has_code_of_replacement(scenario, sms, ride):
 
     replacement = await ride.passenger.fetch_json("/rides/current")
     texts = " ".join(sms.texts_by_phone[ride.passenger.phone])
-    assert f"{replacement['code']}. Your vehicle is a Maruti Swift, " in texts
+    assert f"{replacement['code']}. Your vehicle is a white Maruti Swift, " in texts
