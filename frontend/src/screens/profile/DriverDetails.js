@@ -6,13 +6,9 @@ import { Badge, Divider, ListRow, ModalSheet, VehicleImage } from '../../compone
 import { useAuthorizedImage } from '../../hooks/common/useAuthorizedImage';
 import { useDriverPreferences, useDriverProfile } from '../../hooks/driver/useDriverProfile';
 import { sizes } from '../../theme';
+import { formatValidity, getRenewalStage, STAGE_APPEARANCES } from '../../utils/documentStatus';
 import { formatPlate } from '../../utils/format';
-import { VehicleColourPicker } from '../driver/onboarding/VehicleColourPicker';
-import {
-  formatValidity,
-  getRenewalStage,
-  STAGE_APPEARANCES,
-} from '../driver/verification/documentStatus';
+import { VehicleColourPicker } from '../ride/VehicleColourPicker';
 import { Identity } from './Identity';
 import { ProfileSection } from './ProfileSection';
 

@@ -7,8 +7,8 @@ import { useVehicleForm } from '../../../hooks/driver/useOnboarding';
 import { getDevice } from '../../../services/device';
 import { sizes, spacing } from '../../../theme';
 import { MAX_MODEL_LENGTH } from '../../../utils/ride/vehicle';
+import { VehicleColourPicker } from '../../ride/VehicleColourPicker';
 import { StepLayout } from './StepLayout';
-import { VehicleColourPicker } from './VehicleColourPicker';
 
 const RIDE_TYPES = ['auto', 'mini', 'sedan'];
 

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/ui';
 import { useRenewal } from '../../../hooks/driver/useDocuments';
 import { useDriverProfile } from '../../../hooks/driver/useDriverProfile';
+import { buildDocumentNotice } from '../../../utils/documentStatus';
 import { CameraPermissionSheet } from '../onboarding/CameraPermissionSheet';
 import { CaptureTips } from '../onboarding/CaptureTips';
 import { PhotoFrame } from '../onboarding/PhotoFrame';
 import { StepLayout } from '../onboarding/StepLayout';
-import { buildDocumentNotice } from './documentStatus';
 import { PhotoActions } from './PhotoActions';
 
 export function RenewalScreen({ route }) {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/ui';
 import { ActionNotice } from '../../../components/ui/ActionNotice';
 import { useOpenCheckIn } from '../../../hooks/driver/useCheckIn';
-import { buildDocumentNotice, getRenewalStage } from './documentStatus';
+import { buildDocumentNotice, getRenewalStage } from '../../../utils/documentStatus';
 
 /** What an approved driver must do to keep getting offers. An offline driver's switch asks for the selfie. */
 export function VerificationNotices({ profile: { online, isSelfieRequired, documents } }) {

@@ -1,9 +1,9 @@
 import { parseISO } from 'date-fns';
 import { t } from 'i18next';
 
-import { formatDateTime } from '../../../utils/format';
+import { formatDateTime } from './format';
 
-/** @typedef {import('../../../services/api/apiTypes').components['schemas']['DocumentView']} DocumentView */
+/** @typedef {import('../services/api/apiTypes').components['schemas']['DocumentView']} DocumentView */
 
 export const STAGE_APPEARANCES = {
   expiring: { tone: 'accent', icon: 'calendar' },

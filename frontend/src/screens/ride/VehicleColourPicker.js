@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Pill } from '../../../components/ui';
-import { getDevice } from '../../../services/device';
-import { spacing } from '../../../theme';
+import { Pill } from '../../components/ui';
+import { getDevice } from '../../services/device';
+import { spacing } from '../../theme';
 
 const VEHICLE_COLOURS = [
   'white',
