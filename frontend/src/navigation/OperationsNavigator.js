@@ -10,6 +10,8 @@ import { DocumentViewerScreen } from '../screens/operations/DocumentViewerScreen
 import { DriverEarningsScreen } from '../screens/operations/DriverEarningsScreen';
 import { DriverQueueScreen } from '../screens/operations/DriverQueueScreen';
 import { DriverReviewScreen } from '../screens/operations/DriverReviewScreen';
+import { PhotoViewerScreen } from '../screens/operations/drivers/PhotoViewerScreen';
+import { RenewalReviewScreen } from '../screens/operations/drivers/RenewalReviewScreen';
 import { FaresScreen } from '../screens/operations/FaresScreen';
 import { IncidentMapScreen } from '../screens/operations/IncidentMapScreen';
 import { IncidentQueueScreen } from '../screens/operations/IncidentQueueScreen';
@@ -25,6 +27,9 @@ import { TabBar } from './TabBar';
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 
+// The back swipe would conflict with panning the image.
+const VIEWER_OPTIONS = { animation: 'fade', gestureEnabled: false };
+
 // The tab's badge shows the sum of the workload counts that `countFields` names.
 const TABS = [
   {
@@ -38,7 +43,7 @@ const TABS = [
     name: 'Drivers',
     component: DriverQueueScreen,
     icon: 'user-check',
-    countFields: ['pendingDriverCount'],
+    countFields: ['pendingDriverCount', 'pendingCheckInCount', 'pendingRenewalCount'],
   },
   {
     name: 'Rides',
@@ -73,11 +78,12 @@ export function OperationsNavigator() {
       <Stack.Screen name="Incident" component={IncidentScreen} />
       <Stack.Screen name="IncidentMap" component={IncidentMapScreen} />
       <Stack.Screen name="DriverReview" component={DriverReviewScreen} />
-      {/* The back swipe would conflict with panning the document. */}
+      <Stack.Screen name="RenewalReview" component={RenewalReviewScreen} />
+      <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={VIEWER_OPTIONS} />
       <Stack.Screen
         name="DocumentViewer"
         component={DocumentViewerScreen}
-        options={{ animation: 'fade', gestureEnabled: false }}
+        options={VIEWER_OPTIONS}
       />
       <Stack.Screen
         name="Account"

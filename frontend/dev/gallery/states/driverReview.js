@@ -1,7 +1,12 @@
 import { buildPage, buildTime } from '../../../test/support/factories/index';
-import { buildApplication } from '../../../test/support/factories/operations';
+import {
+  buildApplication,
+  buildCheckIn,
+  buildExpiringDocument,
+  DRIVER_PERSON,
+} from '../../../test/support/factories/operations';
 import { buildListStates, LONG_NAME } from '../samples';
-import { pressControl, scrollToText, selectTab } from '../steps';
+import { pressControl, scrollToText, selectTab, typeText } from '../steps';
 import { LONG_VEHICLE, REJECTED } from './driverSamples';
 import { buildConsoleState, buildUnloadedStates, OPERATOR } from './operationsSamples';
 
@@ -36,7 +41,66 @@ function buildReviewState(reply, steps = []) {
   );
 }
 
+const SELFIE_URLS = {
+  selfieUrl: '/selfies/avatar-1.jpg',
+  approvedSelfieUrl: '/selfies/avatar-1.jpg',
+};
+const LONG_NAME_DRIVER = { ...DRIVER_PERSON, id: 'driver-2', name: LONG_NAME };
+const EXPIRING_STEPS = [selectTab('Drivers'), pressControl('Expiring')];
+
+function buildRenewalState(steps = []) {
+  return buildConsoleState(
+    { 'GET /ops/expiring-documents': buildPage([buildExpiringDocument()]) },
+    [...EXPIRING_STEPS, pressControl('Review renewal'), ...steps],
+  );
+}
+
 export const DRIVER_REVIEW_STATES = {
+  ...buildListStates('operations-selfies', {
+    user: OPERATOR,
+    steps: [selectTab('Drivers'), pressControl('Selfies')],
+    route: 'GET /ops/check-ins',
+    buildItems: () => [
+      buildCheckIn({ ...SELFIE_URLS, isOnRide: true }),
+      buildCheckIn({ ...SELFIE_URLS, id: 'check-in-2', driver: LONG_NAME_DRIVER }),
+    ],
+  }),
+  ...buildListStates('operations-expiring', {
+    user: OPERATOR,
+    steps: EXPIRING_STEPS,
+    route: 'GET /ops/expiring-documents',
+    buildItems: () => [
+      buildExpiringDocument(),
+      buildExpiringDocument({
+        driver: LONG_NAME_DRIVER,
+        document: 'insurance',
+        validUntil: '2027-01-28',
+        status: 'expiring',
+        renewal: null,
+      }),
+    ],
+  }),
+  'operations-expiring-counts': () => buildConsoleState({}, EXPIRING_STEPS),
+  'operations-renewal': () => buildRenewalState([typeText('New valid-until date', '31/03/2041')]),
+  'operations-renewal-reject': () => buildRenewalState([pressControl('Reject')]),
+  'operations-renewal-photo': () => buildRenewalState([pressControl('Enlarge Driving licence')]),
+  'operations-review-dates': () =>
+    buildReviewState(APPLICANT, [
+      typeText('Insurance valid until', '1122031'),
+      typeText('Licence valid until', '4.3.41'),
+      scrollToText('Insurance valid until'),
+    ]),
+  'operations-review-recorded-dates': () =>
+    buildReviewState(
+      {
+        ...APPROVED_DRIVER,
+        documents: [
+          { ...APPLICANT.documents[0], validUntil: '2041-03-04', status: 'valid' },
+          ...APPLICANT.documents.slice(1),
+        ],
+      },
+      [scrollToText('Police check')],
+    ),
   ...buildListStates('operations-drivers', {
     user: OPERATOR,
     steps: [selectTab('Drivers')],

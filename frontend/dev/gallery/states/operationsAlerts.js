@@ -5,9 +5,11 @@ import {
   buildIncidentPage,
   buildLocation,
   CURRENT_VEHICLE,
+  DRIVER_IDENTITY_FIELDS,
   REPORTER,
   RIDE_FREE_FIELDS,
   summarizeIncident,
+  THREE_CONTACT_FIELDS,
 } from '../../../test/support/factories/incidents';
 import { buildTime } from '../../../test/support/factories/index';
 import { buildChatMessage } from '../../../test/support/factories/messages';
@@ -208,6 +210,17 @@ export const OPERATIONS_ALERT_STATES = {
     buildIncidentState(
       buildSos({ incidentType: 'repeated_reports', priority: 1, rideStatus: 'cancelled' }),
       [scrollToText('Review her account')],
+    ),
+  'operations-incident-contacts': () =>
+    buildIncidentState(buildSos(THREE_CONTACT_FIELDS), [scrollToText('Kavya')]),
+  'operations-incident-selfie-mismatch': () =>
+    buildIncidentState(buildSos({ incidentType: 'selfie_mismatch', ...DRIVER_IDENTITY_FIELDS }), [
+      scrollToText('Open the driver’s account'),
+    ]),
+  'operations-incident-phone-changed': () =>
+    buildIncidentState(
+      buildSos({ incidentType: 'driver_phone_changed', ...DRIVER_IDENTITY_FIELDS }),
+      [scrollToText('Open the driver’s account')],
     ),
   'operations-incident-late': () => buildIncidentState(buildLateSos()),
   'operations-incident-no-ride': () => buildIncidentState(buildSos(RIDE_FREE_FIELDS)),

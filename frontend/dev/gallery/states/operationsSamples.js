@@ -12,6 +12,8 @@ export const OPERATOR = buildUser(OPERATOR_PERSON);
 
 export const WORKLOAD = {
   pendingDriverCount: 6,
+  pendingCheckInCount: 3,
+  pendingRenewalCount: 1,
   unreservedSoonCount: 0,
   suspensionReviewCount: 1,
   openTicketCount: 2,

@@ -7,11 +7,12 @@ import {
   rejectDriver,
 } from '../../services/api/driverReview';
 import { operationsKeys } from '../../services/api/queryKeys';
-import { showError } from '../../stores/toastStore';
+import { showError, showToast } from '../../stores/toastStore';
 import { usePagedQuery } from '../common/usePagedQuery';
 import { useSelection } from '../common/useSelection';
 import { useOperationsAction } from './useOperationsAction';
 import { useWorkload } from './useOperationsQueries';
+import { useValidUntilField } from './useValidUntilField';
 
 export function useApplications(verification) {
   return usePagedQuery(operationsKeys.applications(verification), (cursor) =>
@@ -53,26 +54,52 @@ export const APPROVAL_CHECKS = [
   'plateMatches',
 ];
 
-/** @param {import('../../services/api/operations').Schemas['DriverApplicationView']} application */
+/**
+ * For an approved driver, `approve` only records the typed dates.
+ *
+ * @param {import('../../services/api/operations').Schemas['DriverApplicationView']} application
+ */
 export function useDriverApproval(application, onApproved) {
   const { id, name, submittedAt, verification, suspensionReason } = application;
   const { t } = useTranslation();
   const checks = useSelection();
-  const answers = Object.fromEntries(checks.selectedKeys.map((check) => [check, true]));
+  const answers = Object.fromEntries(APPROVAL_CHECKS.map((check) => [check, true]));
+  const approvedKey = suspensionReason ? 'review.approvedWhileSuspended' : 'review.approved';
+  const dateFields = {
+    licence: useValidUntilField(),
+    insurance: useValidUntilField(),
+    police_check: useValidUntilField(),
+  };
+  const dates = {
+    licenceValidUntil: dateFields.licence.date,
+    insuranceValidUntil: dateFields.insurance.date,
+    policeCheckValidUntil: dateFields.police_check.date,
+  };
 
   const approval = useOperationsAction({
-    mutationFn: () => approveDriver(id, { ...answers, name, submittedAt, verification }),
-    successMessage: t(suspensionReason ? 'review.approvedWhileSuspended' : 'review.approved', {
+    mutationFn: () => approveDriver(id, { ...answers, ...dates, name, submittedAt, verification }),
+    successMessage: t(verification === 'approved' ? 'review.validity.saved' : approvedKey, {
       name,
     }),
     onSuccess: onApproved,
     onError: showError,
   });
 
+  function submitApproval() {
+    const invalidFields = Object.values(dateFields).filter((field) => !field.validateField());
+    if (invalidFields.length > 0) {
+      // The invalid field may be scrolled out of view.
+      showToast({ message: t('review.validity.correctDate'), tone: 'error' });
+    } else {
+      approval.mutate();
+    }
+  }
+
   return {
     checks,
+    dateFields,
     remainingCheckCount: APPROVAL_CHECKS.length - checks.selectedKeys.length,
     isApproving: approval.isPending,
-    approve: () => approval.mutate(),
+    approve: submitApproval,
   };
 }

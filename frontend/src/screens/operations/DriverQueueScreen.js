@@ -1,56 +1,32 @@
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Divider, EmptyState, FilterPills, ListRow, PagedList } from '../../components/ui';
-import { useSingleSelection } from '../../hooks/common/useSelection';
-import { useApplications } from '../../hooks/operations/useDriverReview';
-import { formatDateAndTime } from '../../utils/chat/messageTime';
-import { getErrorMessage } from '../../utils/errorMessage';
-import { formatPlate } from '../../utils/format';
+import { useWorkload } from '../../hooks/operations/useOperationsQueries';
 import { ConsoleScreen } from './ConsoleScreen';
+import { ApplicationQueue } from './drivers/ApplicationQueue';
+import { CheckInQueue } from './drivers/CheckInQueue';
+import { ExpiringQueue } from './drivers/ExpiringQueue';
+import { QueueSwitch } from './QueueSwitch';
 
-const FILTERS = ['pending', 'approved', 'rejected'];
-
-export function DriverQueueScreen({ navigation }) {
+/** The route's param `queue` selects the list, so that a notice opens the applications. */
+export function DriverQueueScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const [verification, setVerification] = useSingleSelection('pending');
-  const query = useApplications(verification);
-
-  function renderApplication({ item: { id, name, vehicle, submittedAt } }) {
-    const vehicleLine = `${t(`common.rideType.${vehicle.type}`)} · ${formatPlate(vehicle.plate)}`;
-    const timeLine = t('review.appliedAt', { time: formatDateAndTime(submittedAt) });
-    // The row shows initials: each fetch of the selfie would be logged as a document view.
-    return (
-      <ListRow
-        leading={<Avatar name={name} />}
-        title={name}
-        subtitle={`${vehicleLine}\n${timeLine}`}
-        onPress={() => navigation.navigate('DriverReview', { driverId: id })}
-      />
-    );
-  }
+  const workload = useWorkload();
+  const selectedQueue = route.params?.queue ?? 'applications';
 
   return (
     <ConsoleScreen title={t('operations.tabs.drivers')}>
-      <FilterPills
-        filters={FILTERS}
-        selectedFilter={verification}
-        getLabel={(filter) => t(`operations.status.${filter}`)}
-        onSelect={setVerification}
+      <QueueSwitch
+        openCounts={{
+          applications: workload?.pendingDriverCount,
+          selfies: workload?.pendingCheckInCount,
+          expiring: workload?.pendingRenewalCount,
+        }}
+        selectedQueue={selectedQueue}
+        onSelect={(queue) => navigation.setParams({ queue })}
       />
-      <PagedList
-        key={verification}
-        query={query}
-        errorMessage={getErrorMessage(query.error)}
-        emptyState={
-          <EmptyState
-            illustration="noDrivers"
-            title={t(`review.queue.empty.${verification}`)}
-            message={t('review.queue.empty.message')}
-          />
-        }
-        renderItem={renderApplication}
-        ItemSeparatorComponent={Divider}
-      />
+      {selectedQueue === 'applications' && <ApplicationQueue />}
+      {selectedQueue === 'selfies' && <CheckInQueue />}
+      {selectedQueue === 'expiring' && <ExpiringQueue />}
     </ConsoleScreen>
   );
 }

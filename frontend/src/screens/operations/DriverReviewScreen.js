@@ -16,6 +16,7 @@ import { VehicleCard } from '../ride/VehicleCard';
 import { ApplicationNotes, SamePlateDrivers } from './drivers/ApplicationNotes';
 import { CheckboxGroup } from './drivers/CheckboxGroup';
 import { DocumentGrid } from './drivers/DocumentGrid';
+import { RecordedValidity, ValidityForm } from './drivers/DocumentValidity';
 import { RejectionSheet } from './drivers/RejectionSheet';
 import { LoadingScreen } from './LoadingScreen';
 import { PersonHeader } from './PersonHeader';
@@ -46,6 +47,9 @@ function ApplicationReview({ application, onRefresh, onClose }) {
   const selfie = useAuthorizedImage(application.documentUrls.selfie);
   const approval = useDriverApproval(application, onClose);
   const [isRejecting, setIsRejecting] = useState(false);
+  const isApproved = verification === 'approved';
+  const hasRecordedDate = application.documents.some(({ validUntil }) => validUntil);
+  const hasTypedDate = Object.values(approval.dateFields).some(({ text }) => text !== '');
   const openRejection = () => setIsRejecting(true);
 
   const footers = {
@@ -63,7 +67,15 @@ function ApplicationReview({ application, onRefresh, onClose }) {
         onReject={openRejection}
       />
     ),
-    approved: <Button label={t('review.withdraw')} variant="secondary" onPress={openRejection} />,
+    approved: hasTypedDate ? (
+      <Button
+        label={t('review.validity.save')}
+        isLoading={approval.isApproving}
+        onPress={approval.approve}
+      />
+    ) : (
+      <Button label={t('review.withdraw')} variant="secondary" onPress={openRejection} />
+    ),
   };
 
   return (
@@ -84,7 +96,8 @@ function ApplicationReview({ application, onRefresh, onClose }) {
       <VehicleCard vehicle={application.vehicle} />
       {samePlateDrivers.length > 0 && <SamePlateDrivers drivers={samePlateDrivers} />}
       <DocumentGrid application={application} />
-      {verification !== 'approved' && (
+      {(isApproved || hasRecordedDate) && <RecordedValidity documents={application.documents} />}
+      {!isApproved && (
         <CheckboxGroup
           title={t('review.checklist')}
           keys={APPROVAL_CHECKS}
@@ -92,6 +105,7 @@ function ApplicationReview({ application, onRefresh, onClose }) {
           selection={approval.checks}
         />
       )}
+      <ValidityForm dateFields={approval.dateFields} />
       <RejectionSheet
         application={application}
         isVisible={isRejecting}

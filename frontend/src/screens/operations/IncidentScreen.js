@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Notice, Screen } from '../../components/ui';
 import { useIncident } from '../../hooks/operations/useIncidents';
 import { getErrorMessage } from '../../utils/errorMessage';
+import { isDriverIdentityIncident } from '../../utils/safety/incident';
 import { AlarmBannerProvider } from './incidents/AlarmBannerProvider';
 import { ChatTranscript } from './incidents/ChatTranscript';
+import { DriverIdentityNotice } from './incidents/DriverIdentityNotice';
 import { IncidentActions } from './incidents/IncidentActions';
 import { IncidentLocations } from './incidents/IncidentLocations';
 import { IncidentPeople } from './incidents/IncidentPeople';
@@ -39,6 +41,9 @@ export function IncidentScreen({ navigation, route }) {
         {query.error && <Notice tone="danger" message={getErrorMessage(query.error)} />}
         <IncidentSummary incident={incident} />
         {needsReview && <PassengerReviewNotice passenger={incident.reporter} />}
+        {isUnresolved && isDriverIdentityIncident(incident) && (
+          <DriverIdentityNotice incident={incident} />
+        )}
         {isUnresolved && <IncidentLocations incident={incident} />}
         <IncidentPeople incident={incident} />
         <IncidentTimeline incident={incident} />

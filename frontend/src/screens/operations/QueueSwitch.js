@@ -2,11 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, Text, Touchable } from '../../components/ui';
+import { getDevice } from '../../services/device';
 import { colors, sizes, spacing } from '../../theme';
 
 /** `openCounts` maps the name of each queue to its number of open items. */
 export function QueueSwitch({ openCounts, selectedQueue, onSelect }) {
   const { t } = useTranslation();
+
+  function selectQueue(queue) {
+    getDevice().haptics.playSelection();
+    onSelect(queue);
+  }
 
   return (
     <View role="radiogroup" style={styles.row}>
@@ -19,7 +25,7 @@ export function QueueSwitch({ openCounts, selectedQueue, onSelect }) {
             role="radio"
             aria-label={count > 0 ? t('common.tabWithBadge', { title, count }) : title}
             aria-checked={isSelected}
-            onPress={() => onSelect(queue)}
+            onPress={() => selectQueue(queue)}
             style={[styles.option, isSelected && styles.selectedOption]}
           >
             <Text variant="label" color={isSelected ? 'accent' : 'textSecondary'}>
@@ -34,14 +40,14 @@ export function QueueSwitch({ openCounts, selectedQueue, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', marginBottom: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', marginBottom: spacing.xs },
   option: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
+    gap: spacing.xs,
     borderBottomWidth: sizes.borderSelected,
     borderBottomColor: colors.border,
   },

@@ -46,3 +46,35 @@ export function formatDeliveryDelay(pressedAt, receivedAt) {
     delay: preventWrapping(formatDuration(delayS)),
   });
 }
+
+/**
+ * Returns the reporter's current contacts, then those who were alerted and have since been removed.
+ * `status` is the SMS delivery status; undefined if the incident sent that contact none.
+ */
+export function listEmergencyContacts({ reporter, contactAlerts }) {
+  const contacts = reporter.emergencyContacts.map(({ name, phone }) => ({
+    name,
+    phone,
+    status: contactAlerts.find((alert) => alert.phone === phone)?.status,
+  }));
+  // A guest's SOS alerts the booker, who is the reporter.
+  const listedPhones = [reporter.phone, ...contacts.map(({ phone }) => phone)];
+  return [...contacts, ...contactAlerts.filter(({ phone }) => !listedPhones.includes(phone))];
+}
+
+export function hasFailedContactAlert({ contactAlertStatus, contactAlerts }) {
+  return contactAlertStatus === 'failed' || contactAlerts.some(({ status }) => status === 'failed');
+}
+
+/** Whether the incident doubts the driver's identity; the driver is its `reporter`. */
+export function isDriverIdentityIncident({ incidentType }) {
+  return incidentType === 'selfie_mismatch' || incidentType === 'driver_phone_changed';
+}
+
+/** Returns the traveller who is called before a doubted driver; null for any other incident. */
+export function getAffectedTraveller(incident) {
+  if (!isDriverIdentityIncident(incident)) {
+    return null;
+  }
+  return incident.guest ? { ...incident.guest, role: 'guest' } : incident.otherParty;
+}

@@ -2,7 +2,7 @@ import { isToday } from 'date-fns/isToday';
 import { t } from 'i18next';
 
 import { formatDate, formatPlate, formatTime } from '../format';
-import { formatDeliveryDelay } from './incident';
+import { formatDeliveryDelay, getPersonAtRisk } from './incident';
 import { formatCoordinates } from './incidentLocations';
 
 const EVENT_ICONS = {
@@ -17,7 +17,11 @@ const EVENT_ICONS = {
 };
 const KINDS_TITLED_BY_CAUSE = ['raised', 'check_unanswered'];
 
-function formatEventTitle({ kind, incidentType }) {
+function formatEventTitle({ kind, incidentType, actor }, incident) {
+  // A guest's own events have no actor.
+  if (kind === 'marked_safe' && actor && getPersonAtRisk(incident).role === 'guest') {
+    return t('incidents.event.marked_safe', { context: 'booker' });
+  }
   return KINDS_TITLED_BY_CAUSE.includes(kind)
     ? t(`incidents.type.${incidentType}`, { context: kind })
     : t(`incidents.event.${kind}`);
@@ -28,7 +32,7 @@ function joinParts(parts, separator) {
 }
 
 /** @returns {import('../../components/ride/Timeline').TimelineEntry} */
-export function buildEventEntry(event) {
+export function buildEventEntry(event, incident) {
   const { kind, at, pressedAt, position, placeLabel, plate, actor, text } = event;
   const date = !isToday(at) && formatDate(at);
   const deliveryDelay = pressedAt && formatDeliveryDelay(pressedAt, at);
@@ -36,7 +40,7 @@ export function buildEventEntry(event) {
   return {
     type: 'milestone',
     icon: EVENT_ICONS[kind],
-    title: formatEventTitle(event),
+    title: formatEventTitle(event, incident),
     subtitle: joinParts([date, actor?.name, plate && formatPlate(plate), placeLabel], ' · '),
     text: joinParts([deliveryDelay, position && formatCoordinates(position), text], '\n'),
     trailing: formatTime(at),

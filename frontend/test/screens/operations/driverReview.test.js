@@ -121,6 +121,27 @@ describe('DriverReviewScreen', () => {
     });
   });
 
+  it('sends a valid-until date with the approval', async () => {
+    const server = await openApplication();
+    await checkAllBoxes();
+    await enterText('Insurance valid until', '4/3/2041');
+
+    await pressButton('Approve');
+
+    expect(server.getRequests(APPROVAL_ROUTE)[0].body.insuranceValidUntil).toBe('2041-03-04');
+  });
+
+  it('does not approve with an ambiguous date', async () => {
+    const server = await openApplication();
+    await checkAllBoxes();
+    await enterText('Licence valid until', '1122041');
+
+    await pressButton('Approve');
+
+    await screen.findByText(/That could be more than one date/);
+    expect(server.getRequests(APPROVAL_ROUTE)).toEqual([]);
+  });
+
   it('clears the checklist when the driver submits new documents', async () => {
     const server = await openReview();
     await checkAllBoxes();

@@ -1,5 +1,9 @@
 import { buildAssignedRide, buildPage, buildTime } from './index';
 
+function buildContact(name, phone) {
+  return { name, phone, sharesNightTrips: false, canReceiveSms: true };
+}
+
 export const REPORTER = {
   id: 'user-1',
   name: 'Ananya Rao',
@@ -8,6 +12,7 @@ export const REPORTER = {
   phone: '+919000000001',
   emergencyContactName: 'Amma',
   emergencyContactPhone: '+919000000009',
+  emergencyContacts: [buildContact('Amma', '+919000000009')],
 };
 const OTHER_PARTY = {
   id: 'driver-1',
@@ -17,6 +22,7 @@ const OTHER_PARTY = {
   phone: '+919000000002',
   emergencyContactName: null,
   emergencyContactPhone: null,
+  emergencyContacts: [],
 };
 
 export const CURRENT_VEHICLE = {
@@ -36,6 +42,26 @@ export const RIDE_FREE_FIELDS = {
   rideStatus: null,
   routePolyline: null,
   ride: null,
+};
+
+/** The fields that differ when the incident doubts the driver's identity during a ride. */
+export const DRIVER_IDENTITY_FIELDS = { reporter: OTHER_PARTY, otherParty: REPORTER, priority: 1 };
+
+/** The fields of an SOS that alerted three contacts, one in each delivery status. */
+export const THREE_CONTACT_FIELDS = {
+  reporter: {
+    ...REPORTER,
+    emergencyContacts: [
+      ...REPORTER.emergencyContacts,
+      buildContact('Kavya', '+919000000008'),
+      buildContact('Rohan', '+919000000007'),
+    ],
+  },
+  contactAlerts: [
+    { name: 'Amma', phone: '+919000000009', status: 'sent' },
+    { name: 'Kavya', phone: '+919000000008', status: 'failed' },
+    { name: 'Rohan', phone: '+919000000007', status: 'queued' },
+  ],
 };
 
 export function buildLocation(overrides) {
@@ -78,6 +104,7 @@ export function buildIncident(overrides) {
     raisedAt: createdAt,
     receivedAt: createdAt,
     contactAlertStatus: 'sent',
+    contactAlerts: [],
     markedSafeAt: null,
     reporter: REPORTER,
     guest: null,

@@ -1,5 +1,36 @@
 import { buildDriverProfile, buildTime, buildUser } from './index';
 
+export const DRIVER_PERSON = {
+  id: 'driver-1',
+  name: 'Shobha Naik',
+  role: 'driver',
+  status: 'active',
+};
+
+export function buildCheckIn(overrides) {
+  return {
+    id: 'check-in-1',
+    driver: DRIVER_PERSON,
+    online: true,
+    isOnRide: false,
+    takenAt: buildTime(-300),
+    selfieUrl: '/new-selfie',
+    approvedSelfieUrl: '/selfie',
+    ...overrides,
+  };
+}
+
+export function buildExpiringDocument(overrides) {
+  return {
+    driver: DRIVER_PERSON,
+    document: 'licence',
+    validUntil: '2026-01-04',
+    status: 'expired',
+    renewal: { id: 'renewal-1', photoUrl: '/documents/licence.jpg', submittedAt: buildTime(-600) },
+    ...overrides,
+  };
+}
+
 export function buildApplication(overrides) {
   return {
     id: 'driver-1',
@@ -18,6 +49,12 @@ export function buildApplication(overrides) {
     activeRideStatus: null,
     samePlateDrivers: [],
     vehicle: buildDriverProfile().vehicle,
+    documents: ['licence', 'insurance', 'police_check'].map((document) => ({
+      document,
+      validUntil: null,
+      status: 'not_recorded',
+      renewal: null,
+    })),
     documentUrls: { licence: '/licence', id: '/id', selfie: '/selfie', registration: '/rc' },
     ...overrides,
   };
@@ -64,7 +101,7 @@ export function buildReport(overrides) {
 /** A report queue item, with the reporter and the reported user. */
 export function buildReportDetail(overrides) {
   return buildReport({
-    reporter: { id: 'driver-1', name: 'Shobha Naik', role: 'driver', status: 'active' },
+    reporter: DRIVER_PERSON,
     reportedUser: { id: 'user-1', name: 'Ananya Rao', role: 'passenger', status: 'active' },
     ...overrides,
   });

@@ -2,40 +2,31 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Card, Icon, Text } from '../../../components/ui';
-import { colors, sizes, spacing } from '../../../theme';
+import { Badge, Text } from '../../../components/ui';
+import { spacing } from '../../../theme';
 import { DOCUMENT_PARTS } from '../../../utils/onboardingSteps';
-import { DocumentImage } from './DocumentImage';
-
-const THUMBNAIL_ASPECT_RATIO = 3 / 2;
+import { DocumentTile } from './DocumentTile';
 
 export function DocumentGrid({ application: { id, documentUrls, rejectedParts, resentParts } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   function renderDocument(part) {
-    const name = t(`review.documents.${part}`);
     return (
-      <Card
+      <DocumentTile
         key={part}
-        aria-label={t('review.documents.enlarge', { name })}
+        name={t(`review.documents.${part}`)}
+        url={documentUrls[part]}
         onPress={() => navigation.navigate('DocumentViewer', { driverId: id, part })}
         style={styles.tile}
       >
-        <DocumentImage alt="" url={documentUrls[part]} style={styles.thumbnail} />
         {rejectedParts.includes(part) && (
           <Badge tone="danger" label={t('operations.status.rejected')} style={styles.badge} />
         )}
         {resentParts.includes(part) && (
           <Badge tone="accent" label={t('review.documents.resent')} style={styles.badge} />
         )}
-        <View style={styles.caption}>
-          <Text variant="bodySmallStrong" style={styles.fill}>
-            {name}
-          </Text>
-          <Icon name="maximize-2" size={sizes.iconSmall} color="textMuted" />
-        </View>
-      </Card>
+      </DocumentTile>
     );
   }
 
@@ -61,9 +52,7 @@ const styles = StyleSheet.create({
   section: { gap: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  tile: { flexGrow: 1, flexBasis: '40%', padding: 0, overflow: 'hidden' },
-  thumbnail: { aspectRatio: THUMBNAIL_ASPECT_RATIO, backgroundColor: colors.surfaceInverseMuted },
-  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, padding: spacing.md },
+  tile: { flexGrow: 1, flexBasis: '40%' },
   badge: { position: 'absolute', top: spacing.sm, left: spacing.sm },
   fill: { flex: 1 },
 });

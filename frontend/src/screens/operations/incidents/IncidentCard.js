@@ -6,7 +6,12 @@ import { Card, ListRow } from '../../../components/ui';
 import { useDialler } from '../../../hooks/common/useExternalApps';
 import { spacing } from '../../../theme';
 import { formatTimeOrDate } from '../../../utils/chat/messageTime';
-import { getPersonAtRisk, isActiveSos } from '../../../utils/safety/incident';
+import {
+  getAffectedTraveller,
+  getPersonAtRisk,
+  hasFailedContactAlert,
+  isActiveSos,
+} from '../../../utils/safety/incident';
 import { formatIncidentPlace } from '../../../utils/safety/incidentLocations';
 import { CardButton } from '../RecordCard';
 import { IncidentFrame } from './IncidentFrame';
@@ -32,8 +37,8 @@ export function IncidentCard({ incident, isFirst }) {
 function UnresolvedCard({ incident, isFirst, onOpen }) {
   const { t } = useTranslation();
   const openDialler = useDialler();
-  const { otherParty, contactAlertStatus } = incident;
-  const person = getPersonAtRisk(incident);
+  const { otherParty } = incident;
+  const person = getAffectedTraveller(incident) ?? getPersonAtRisk(incident);
   const isSos = isActiveSos(incident);
   const otherPartyLabel = otherParty
     ? t(`incidents.otherParty.${otherParty.role}`, { name: otherParty.name })
@@ -43,10 +48,10 @@ function UnresolvedCard({ incident, isFirst, onOpen }) {
     <IncidentFrame
       incident={incident}
       map={isSos && isFirst && <IncidentMapPreview incident={incident} />}
-      caption={`${formatIncidentPlace(incident)} · ${otherPartyLabel}`}
+      caption={[formatIncidentPlace(incident), otherPartyLabel].filter(Boolean).join(' · ')}
     >
       <IncidentProgress incident={incident} />
-      {contactAlertStatus === 'failed' && <ContactAlertNotice incident={incident} />}
+      {hasFailedContactAlert(incident) && <ContactAlertNotice incident={incident} />}
       <View style={styles.actions}>
         <CardButton
           icon="phone"

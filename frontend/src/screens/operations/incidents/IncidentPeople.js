@@ -7,17 +7,29 @@ import { useDialler } from '../../../hooks/common/useExternalApps';
 import { spacing } from '../../../theme';
 import { getFirstName } from '../../../utils/personName';
 import { formatPhone } from '../../../utils/phone';
-import { getPersonAtRisk } from '../../../utils/safety/incident';
+import {
+  getAffectedTraveller,
+  getPersonAtRisk,
+  listEmergencyContacts,
+} from '../../../utils/safety/incident';
 import { IncidentSection } from './IncidentSection';
 
+const DELIVERY_APPEARANCES = {
+  queued: { tone: 'neutral', icon: 'clock' },
+  sent: { tone: 'success', icon: 'check' },
+  failed: { tone: 'danger', icon: 'alert-circle' },
+};
+
 /**
- * In calling order: the person at risk, a guest's booker, the emergency contact, the other party,
- * the current driver.
+ * In calling order: the person at risk, a guest's booker, the emergency contacts, the other party,
+ * the current driver. When the driver's identity is in doubt, the traveller comes first.
  */
 export function IncidentPeople({ incident }) {
   const { t } = useTranslation();
   const { reporter, guest, otherParty, currentVehicle } = incident;
   const isGuestAtRisk = getPersonAtRisk(incident).role === 'guest';
+  const isTravellerFirst = getAffectedTraveller(incident) !== null;
+  const guestLabel = t('incidents.detail.guest');
   const navigation = useNavigation();
   const openAccount = ({ id }) => navigation.navigate('Account', { userId: id });
   const contactLabel = t(
@@ -27,38 +39,60 @@ export function IncidentPeople({ incident }) {
   const describeRole = ({ role }) =>
     t(guest && role === 'passenger' ? 'incidents.detail.booker' : `operations.role.${role}`);
 
+  const reporterRows = (
+    <>
+      {' '}
+      {isGuestAtRisk && <CallRow {...guest} description={describeFirstCall(guestLabel)} />}
+      <CallRow
+        name={reporter.name}
+        phone={reporter.phone}
+        description={
+          isGuestAtRisk || isTravellerFirst
+            ? describeRole(reporter)
+            : describeFirstCall(describeRole(reporter))
+        }
+        onPress={() => openAccount(reporter)}
+      />
+      {listEmergencyContacts(incident).map(({ name, phone, status }) => (
+        <CallRow
+          key={phone}
+          name={name ?? contactLabel}
+          phone={phone}
+          description={contactLabel}
+          deliveryStatus={status}
+        />
+      ))}
+    </>
+  );
+  const otherPartyRows = (
+    <>
+      {' '}
+      {guest && !isGuestAtRisk && (
+        <CallRow
+          {...guest}
+          description={isTravellerFirst ? describeFirstCall(guestLabel) : guestLabel}
+        />
+      )}
+      {otherParty && (
+        <CallRow
+          name={otherParty.name}
+          phone={otherParty.phone}
+          description={
+            isTravellerFirst && !guest
+              ? describeFirstCall(describeRole(otherParty))
+              : describeRole(otherParty)
+          }
+          onPress={() => openAccount(otherParty)}
+        />
+      )}
+    </>
+  );
+
   return (
     <IncidentSection title={t('incidents.detail.people')}>
       <View>
-        {isGuestAtRisk && (
-          <CallRow {...guest} description={describeFirstCall(t('incidents.detail.guest'))} />
-        )}
-        <CallRow
-          name={reporter.name}
-          phone={reporter.phone}
-          description={
-            isGuestAtRisk ? describeRole(reporter) : describeFirstCall(describeRole(reporter))
-          }
-          onPress={() => openAccount(reporter)}
-        />
-        {reporter.emergencyContactPhone && (
-          <CallRow
-            name={reporter.emergencyContactName ?? contactLabel}
-            phone={reporter.emergencyContactPhone}
-            description={contactLabel}
-          />
-        )}
-        {guest && !isGuestAtRisk && (
-          <CallRow {...guest} description={t('incidents.detail.guest')} />
-        )}
-        {otherParty && (
-          <CallRow
-            name={otherParty.name}
-            phone={otherParty.phone}
-            description={describeRole(otherParty)}
-            onPress={() => openAccount(otherParty)}
-          />
-        )}
+        {isTravellerFirst ? otherPartyRows : reporterRows}
+        {isTravellerFirst ? reporterRows : otherPartyRows}
         {currentVehicle && (
           <CallRow
             name={currentVehicle.driver.name}
@@ -68,7 +102,7 @@ export function IncidentPeople({ incident }) {
           />
         )}
       </View>
-      {otherParty && (
+      {otherParty && !isTravellerFirst && (
         <Notice
           icon="eye-off"
           message={t('incidents.detail.confidential', { name: getFirstName(otherParty.name) })}
@@ -78,7 +112,7 @@ export function IncidentPeople({ incident }) {
   );
 }
 
-function CallRow({ name, phone, description, onPress }) {
+function CallRow({ name, phone, description, deliveryStatus, onPress }) {
   const { t } = useTranslation();
   const openDialler = useDialler();
 
@@ -98,6 +132,13 @@ function CallRow({ name, phone, description, onPress }) {
           onPress={() => openDialler(phone)}
         />
       </View>
+      {deliveryStatus && (
+        <Notice
+          {...DELIVERY_APPEARANCES[deliveryStatus]}
+          message={t(`incidents.delivery.${deliveryStatus}`)}
+          style={styles.delivery}
+        />
+      )}
       <Divider />
     </>
   );
@@ -106,4 +147,5 @@ function CallRow({ name, phone, description, onPress }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   person: { flex: 1 },
+  delivery: { marginBottom: spacing.md },
 });

@@ -6,6 +6,7 @@ import { formatTime } from '../../../utils/format';
 import {
   formatDeliveryDelay,
   getRaiserContext,
+  hasFailedContactAlert,
   isAlertedAgain,
 } from '../../../utils/safety/incident';
 
@@ -44,12 +45,18 @@ export function IncidentProgress({ incident }) {
 
 export function ContactAlertNotice({ incident }) {
   const { t } = useTranslation();
-  const status = incident.contactAlertStatus;
+  const { contactAlertStatus, contactAlerts } = incident;
+  const hasFailure = hasFailedContactAlert(incident);
+  const message =
+    contactAlerts.length > 1
+      ? t('incidents.contactsTexted', {
+          context: hasFailure ? 'failed' : undefined,
+          sentCount: contactAlerts.filter(({ status }) => status === 'sent').length,
+          contactCount: contactAlerts.length,
+        })
+      : t(`incidents.contactAlert.${contactAlertStatus}`, { context: getRaiserContext(incident) });
+
   return (
-    <Notice
-      tone={status === 'failed' ? 'danger' : 'neutral'}
-      icon="message-square"
-      message={t(`incidents.contactAlert.${status}`, { context: getRaiserContext(incident) })}
-    />
+    <Notice tone={hasFailure ? 'danger' : 'neutral'} icon="message-square" message={message} />
   );
 }

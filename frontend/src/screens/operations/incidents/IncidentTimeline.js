@@ -17,7 +17,7 @@ export function IncidentTimeline({ incident }) {
   return (
     <IncidentSection title={t('incidents.detail.timeline')}>
       <View style={styles.events}>
-        <Timeline entries={incident.events.map(buildEventEntry)} />
+        <Timeline entries={incident.events.map((event) => buildEventEntry(event, incident))} />
       </View>
       <MessageField
         form={form}

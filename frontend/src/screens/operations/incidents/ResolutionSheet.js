@@ -16,7 +16,8 @@ export function ResolutionSheet({ incident, onClose }) {
 
   if (resolution.error?.code === 'incident_changed') {
     const newEvents = incident.events.filter(({ version }) => version > reviewedVersion);
-    return <ChangedIncidentSheet events={newEvents} onClose={onClose} />;
+    const entries = newEvents.map((event) => buildEventEntry(event, incident));
+    return <ChangedIncidentSheet entries={entries} onClose={onClose} />;
   }
   return (
     <ConfirmSheet
@@ -37,7 +38,7 @@ export function ResolutionSheet({ incident, onClose }) {
   );
 }
 
-function ChangedIncidentSheet({ events, onClose }) {
+function ChangedIncidentSheet({ entries, onClose }) {
   const { t } = useTranslation();
 
   return (
@@ -48,7 +49,7 @@ function ChangedIncidentSheet({ events, onClose }) {
       onClose={onClose}
     >
       <Notice tone="danger" message={t('incidents.changed.message')} />
-      <Timeline entries={events.map(buildEventEntry)} />
+      <Timeline entries={entries} />
     </ModalSheet>
   );
 }
