@@ -41,7 +41,6 @@ export function IncidentPeople({ incident }) {
 
   const reporterRows = (
     <>
-      {' '}
       {isGuestAtRisk && <CallRow {...guest} description={describeFirstCall(guestLabel)} />}
       <CallRow
         name={reporter.name}
@@ -66,7 +65,6 @@ export function IncidentPeople({ incident }) {
   );
   const otherPartyRows = (
     <>
-      {' '}
       {guest && !isGuestAtRisk && (
         <CallRow
           {...guest}
