@@ -7,7 +7,7 @@ from dataclasses import dataclass, replace
 from scipy.spatial import KDTree
 
 from vahini.domain.geo import Point, calculate_distance_m
-from vahini.domain.place_search import join_words
+from vahini.domain.search.matching import join_words
 
 CITY = "city"
 LOCALITY = "locality"

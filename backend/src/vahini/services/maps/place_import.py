@@ -21,7 +21,7 @@ from vahini.domain.place import (
     assign_areas,
     merge_duplicates,
 )
-from vahini.domain.place_search import (
+from vahini.domain.search.matching import (
     build_search_terms,
     build_spelling_keys,
     normalize_name,

@@ -6,7 +6,7 @@ from sqlalchemy import bindparam, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.geo import Point, calculate_distance_m
-from vahini.domain.place_search import (
+from vahini.domain.search.matching import (
     build_spelling_keys,
     build_whole_name_term,
     count_typing_errors,

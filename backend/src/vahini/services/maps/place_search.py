@@ -7,14 +7,14 @@ from sqlalchemy.orm import aliased
 
 from vahini.domain.geo import Point, calculate_distance_m
 from vahini.domain.place import CITY, LOCALITY, SUBLOCALITY
-from vahini.domain.place_address import (
+from vahini.domain.search.addresses import (
     is_distinctive,
     list_clauses,
     list_distinctive_words,
     list_phrases,
 )
-from vahini.domain.place_kinds import PlaceKind, split_kind
-from vahini.domain.place_search import build_whole_name_term, count_typing_errors, split_query
+from vahini.domain.search.kinds import PlaceKind, split_kind
+from vahini.domain.search.matching import build_whole_name_term, count_typing_errors, split_query
 from vahini.models.place import MapPlace
 from vahini.schemas.places import PlaceResult
 from vahini.services.common.context import Context

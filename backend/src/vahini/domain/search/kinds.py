@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from typing import NamedTuple
 
-from vahini.domain.place_search import join_words, split_words
+from vahini.domain.search.matching import join_words, split_words
 
 # Comma-separated terms, by the categories that they ask for. The first word is also a word of such
 # places' names, which is searched for when the map has no place of these categories.

@@ -3,8 +3,8 @@
 from collections.abc import Sequence
 from itertools import groupby
 
-from vahini.domain.place_kinds import PROXIMITY_WORDS
-from vahini.domain.place_search import LANDMARK_PREPOSITIONS, split_words
+from vahini.domain.search.kinds import PROXIMITY_WORDS
+from vahini.domain.search.matching import LANDMARK_PREPOSITIONS, split_words
 
 MAX_PHRASE_WORD_COUNT = 6
 CONNECTING_WORDS = PROXIMITY_WORDS | LANDMARK_PREPOSITIONS
