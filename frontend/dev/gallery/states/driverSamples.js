@@ -19,6 +19,7 @@ export const LONG_VEHICLE = {
   model: 'Maruti Suzuki Swift Dzire Tour S CNG',
   plate: 'KA01MW123456',
   seats: 4,
+  colour: 'silver',
 };
 
 /** `profile` replaces fields of an approved, online driver. */
