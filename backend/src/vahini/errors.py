@@ -251,6 +251,10 @@ class DuplicateContactError(InvalidInputError):
     code = "duplicate_contact"
 
 
+class OutsideServiceAreaError(InvalidInputError):
+    code = "outside_service_area"
+
+
 class WomanTravellerRequiredError(InvalidInputError):
     code = "woman_traveller_required"
 

@@ -129,6 +129,8 @@ class NoticeKind(StrEnum):
     PAYMENT_RECORDED = "payment_recorded"
     REFUND_DUE = "refund_due"
     REFUND_SENT = "refund_sent"
+    FARE_REDUCED = "fare_reduced"
+    SETTLEMENT_RECORDED = "settlement_recorded"
     OFFERS_MISSED = "offers_missed"
     SCHEDULE_RESERVED = "schedule_reserved"
     SCHEDULE_WITHDRAWN = "schedule_withdrawn"
@@ -191,12 +193,16 @@ class EarningKind(StrEnum):
     # A carried fee that the driver collected in cash. It is owed to the operator, and is not
     # income.
     FEE_COLLECTED = "fee_collected"
+    COMMISSION = "commission"
+    FARE_REDUCTION = "fare_reduction"
+    SETTLEMENT = "settlement"
 
 
 class RefundReason(StrEnum):
     DUPLICATE_PAYMENT = "duplicate_payment"
     WRONG_AMOUNT = "wrong_amount"
     WAIVED_FEE = "waived_fee"
+    FARE_REDUCTION = "fare_reduction"
 
 
 class ChatPreset(StrEnum):

@@ -1,0 +1,8 @@
+"""Record settlements and commission"""
+
+revision = "0020"
+down_revision = "0019"
+
+
+def upgrade() -> None:
+    pass
