@@ -71,7 +71,8 @@ export const DRIVER_RESERVATION_STATES = {
   ...buildUnloadedStates('driver-upcoming', (open) =>
     buildReservationsState({ open, steps: [OPEN_LIST] }),
   ),
-  'driver-upcoming-reserve': () => buildReserveState(null, []),
+  'driver-upcoming-reserve': () =>
+    buildReserveState(buildDriverScheduledRide({ isReserved: true }), []),
   'driver-upcoming-reserve-overlap': () => buildReserveState(OVERLAP),
   'driver-upcoming-reserve-error': () => buildReserveState(SERVER_ERROR),
   'driver-upcoming-reserved': () =>

@@ -23,6 +23,7 @@ const LONG_DRIVER = {
   name: 'Venkatalakshmi',
   ratingAvg: 4.8,
   vehicleModel: 'Maruti Suzuki Swift Dzire Tour S CNG',
+  vehicleColour: 'silver',
 };
 const LONG_TEXT = {
   drop: LONG_PLACE,
