@@ -9,6 +9,10 @@ import {
   saveSessionToken,
 } from '../services/storage/sessionToken';
 import { deleteSessionUser, loadSessionUser } from '../services/storage/sessionUser';
+import {
+  loadSignedInElsewhere,
+  saveSignedInElsewhere,
+} from '../services/storage/signedInElsewhere';
 import { stopTracking } from '../services/tracking/tracking';
 import { useBookingStore } from './bookingStore';
 import { adoptAccountLanguage, clearPendingLanguage } from './languageStore';
@@ -16,7 +20,7 @@ import { resetMessageDrafts } from './messageDraftStore';
 import { discardDraft } from './onboardingStore';
 import { resetRideStore } from './rideStore';
 import { closeVehicleReport } from './safetyCheckStore';
-import { cancelSosConfirmation, discardSosAlert } from './sosStore';
+import { cancelSosConfirmation, discardSosAlert, setSosReplacedToken } from './sosStore';
 import { discardPendingEnd } from './tripEndStore';
 
 /** @typedef {import('../services/api/apiTypes').components['schemas']['UserView']} User */
@@ -61,7 +65,7 @@ export async function restoreSession() {
     if (token) {
       await resumeSession(token);
     } else {
-      setState({ status: 'signedOut' });
+      setState({ status: 'signedOut', isSignedInElsewhere: await loadSignedInElsewhere() });
     }
   } catch (error) {
     // useSessionLifecycle ends the session on any 401.
@@ -78,6 +82,7 @@ export async function startSession({ token, user }) {
   await saveSessionToken(token);
   if (user) {
     await adoptAccountLanguage(user.language);
+    await setSosReplacedToken(undefined);
   }
   setSession({ token, user });
 }
@@ -112,8 +117,20 @@ export async function endSession() {
   await clearLocalData();
 }
 
+/** Ends a session that another phone's sign-in replaced. A queued SOS keeps its token. */
+export async function endReplacedSession() {
+  await setSignedInElsewhere(true);
+  const token = await loadSessionToken();
+  // The socket and a request can both report the replacement, and the first deletes the token.
+  if (token) {
+    await setSosReplacedToken(token);
+  }
+  await endSession();
+}
+
 export function setSignedInElsewhere(isSignedInElsewhere) {
   setState({ isSignedInElsewhere });
+  return saveSignedInElsewhere(isSignedInElsewhere);
 }
 
 export async function signOut() {

@@ -115,7 +115,8 @@ function synchronizeSos() {
     discardSosAlert();
     return;
   }
-  synchronizeDelivery(userId && hasPendingRequest(alert) ? alert : null);
+  const hasToken = Boolean(userId || alert?.replacedToken);
+  synchronizeDelivery(hasToken && hasPendingRequest(alert) ? alert : null);
   synchronizeTracking(userId);
   synchronizeUpdates(userId);
 }

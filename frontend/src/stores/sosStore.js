@@ -22,6 +22,8 @@ import { getServerNow } from '../utils/serverClock';
  * @property {'queued' | 'delivered' | 'refused'} delivery
  * @property {boolean} isMarkedSafe
  * @property {string} [markedSafeAt] ISO 8601
+ * @property {string} [replacedToken] Set only while the alert is queued: the token of a session
+ *   that another phone's sign-in ended. The server accepts it for an SOS for 24 hours.
  */
 
 const RETRY_INTERVAL_MS = 3000;
@@ -45,7 +47,23 @@ const { getState, setState } = useSosStore;
 
 function setAlert(alert) {
   setState({ alert });
-  saveSosAlert(alert);
+  return saveSosAlert(alert);
+}
+
+function settleDelivery(delivery) {
+  setAlert({ ...getState().alert, delivery, replacedToken: undefined });
+}
+
+/**
+ * Does nothing unless an alert is queued. Resolves once the alert is stored.
+ *
+ * @param {string | undefined} replacedToken Undefined removes the token.
+ */
+export async function setSosReplacedToken(replacedToken) {
+  const { alert } = getState();
+  if (alert?.delivery === 'queued' && alert.replacedToken !== replacedToken) {
+    await setAlert({ ...alert, replacedToken });
+  }
 }
 
 export function requestSosConfirmation(rideId) {
@@ -118,8 +136,11 @@ async function sendAlert(alert) {
   // An older response has no `sos`, which would read as a resolved incident.
   await queryClient.cancelQueries({ queryKey: safetyKeys.state });
   if (isCurrentAlert(alert)) {
-    queryClient.setQueryData(safetyKeys.state, (state) => ({ ...state, sos, check: null }));
-    setAlert({ ...getState().alert, delivery: 'delivered' });
+    // Without a session the cache stays empty, so that the phone's next user cannot read it.
+    if (!getState().alert.replacedToken) {
+      queryClient.setQueryData(safetyKeys.state, (state) => ({ ...state, sos, check: null }));
+    }
+    settleDelivery('delivered');
   }
   queryClient.invalidateQueries({ queryKey: safetyKeys.state });
 }
@@ -155,7 +176,9 @@ export async function sendPendingRequest() {
     await (alert.delivery === 'queued' ? sendAlert(alert) : sendSafeStatus(alert));
   } catch (error) {
     if (error.isRefusal && isCurrentAlert(alert)) {
-      setAlert({ ...getState().alert, delivery: 'refused' });
+      settleDelivery('refused');
+    } else if (error.status === 401 && alert.replacedToken) {
+      setSosReplacedToken(undefined);
     }
   } finally {
     setState({ isSending: false });

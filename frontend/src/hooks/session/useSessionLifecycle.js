@@ -6,9 +6,9 @@ import { subscribeToUnauthorized } from '../../services/api/apiClient';
 import { retrySessionRevocation } from '../../services/socket/sessionRevocation';
 import { SESSION_REVOKED_EVENT, subscribeToEvent } from '../../services/socket/socket';
 import {
+  endReplacedSession,
   endSession,
   restoreSession,
-  setSignedInElsewhere,
   useSessionStore,
 } from '../../stores/sessionStore';
 import { showToast } from '../../stores/toastStore';
@@ -34,8 +34,10 @@ export function useSessionLifecycle() {
         return;
       }
       if (reason === 'signed_in_elsewhere') {
-        setSignedInElsewhere(true);
-      } else if (isDeletionUnconfirmed) {
+        endReplacedSession();
+        return;
+      }
+      if (isDeletionUnconfirmed) {
         showToast({ message: t('profile.deletion.deleted') });
       } else {
         showToast({ message: t('auth.sessionEnded'), tone: 'error' });

@@ -7,6 +7,7 @@ import { getContactName } from '../../utils/safety/emergencyContact';
 import { LocationStatusRow } from './LocationStatusRow';
 
 const UNSENT_BADGE = { labelKey: 'unsent', tone: 'danger' };
+const SENT_BADGE = { labelKey: 'sent', icon: 'check' };
 const BADGES = {
   unsent: UNSENT_BADGE,
   unsentInForeground: UNSENT_BADGE,
@@ -14,7 +15,8 @@ const BADGES = {
   refused: UNSENT_BADGE,
   failed: UNSENT_BADGE,
   queued: { labelKey: 'sending' },
-  sent: { labelKey: 'sent', icon: 'check' },
+  sent: SENT_BADGE,
+  sentSignedOut: SENT_BADGE,
   seen: { labelKey: 'seen', icon: 'check', tone: 'success' },
 };
 

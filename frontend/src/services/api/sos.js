@@ -1,4 +1,4 @@
-import { requestJson } from './apiClient';
+import { buildAuthorizationHeader, requestJson } from './apiClient';
 
 /** @typedef {import('./apiTypes').components['schemas']} Schemas */
 
@@ -9,12 +9,14 @@ export function fetchSafetyState() {
 
 /**
  * A request with the same `raisedAt` is a retry. `rideId` is null for a driver without a ride.
+ * `replacedToken`, if set, authenticates the request instead of the session's token.
  *
  * @returns {Promise<Schemas['SosView']>}
  */
-export function postSos({ rideId, raisedAt, position, positionAt }) {
+export function postSos({ rideId, raisedAt, position, positionAt, replacedToken }) {
   const url = rideId ? `/rides/${rideId}/sos` : '/driver/sos';
-  return requestJson({ method: 'post', url, data: { raisedAt, position, positionAt } });
+  const headers = replacedToken ? buildAuthorizationHeader(replacedToken) : {};
+  return requestJson({ method: 'post', url, headers, data: { raisedAt, position, positionAt } });
 }
 
 export function postSafeStatus(markedAt) {

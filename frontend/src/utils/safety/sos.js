@@ -91,6 +91,9 @@ export function buildSosSmsUrl({ alert: { rideId, guestName }, phones = [], vehi
 
 /** `sos` is the server's incident, if it is known. */
 export function getTeamAlertStatus({ alert, sos, isSignedIn, locationAccess }) {
+  if (alert.delivery === 'delivered' && !isSignedIn) {
+    return 'sentSignedOut';
+  }
   if (alert.delivery === 'delivered') {
     return sos?.status === 'acknowledged' ? 'seen' : 'sent';
   }
@@ -98,7 +101,8 @@ export function getTeamAlertStatus({ alert, sos, isSignedIn, locationAccess }) {
     return 'refused';
   }
   if (!isSignedIn) {
-    return 'signedOut';
+    // The end of a session stops the location updates.
+    return alert.replacedToken ? 'unsentInForeground' : 'signedOut';
   }
   // Only location updates keep the retries running in the background.
   return locationAccess && locationAccess !== 'background' ? 'unsentInForeground' : 'unsent';
