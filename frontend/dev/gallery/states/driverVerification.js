@@ -1,6 +1,10 @@
+import { endReplacedSession } from '../../../src/stores/sessionStore';
+import { enqueueSosAlert } from '../../../src/stores/sosStore';
 import { buildDocument, buildRenewal } from '../../../test/support/factories/documents';
+import { buildSos } from '../../../test/support/factories/index';
+import { DRIVER } from '../samples';
 import { pressControl, scrollToText, selectTab, waitForText } from '../steps';
-import { ErrorReply, PENDING } from '../stubServer';
+import { ErrorReply, PENDING, SERVER_ERROR } from '../stubServer';
 import { buildDriverState } from './driverSamples';
 
 const EXPIRING = { status: 'expiring', validUntil: '2027-01-28' };
@@ -30,6 +34,14 @@ function buildLicenceState(licence, steps) {
   return buildDriverState({ profile: { documents, online: licence.status !== 'expired' }, steps });
 }
 
+function buildReplacedSosState(reply) {
+  const alert = { userId: DRIVER.id, rideId: null, position: null, contacts: [], vehicle: null };
+  return buildDriverState({
+    replies: { 'POST /driver/sos': reply },
+    steps: [waitForText('SOS'), () => enqueueSosAlert(alert), endReplacedSession],
+  });
+}
+
 export const DRIVER_VERIFICATION_STATES = {
   'driver-check-in': () => buildCheckInState(),
   'driver-check-in-due': () => buildDriverState({ profile: { isSelfieRequired: true } }),
@@ -56,4 +68,6 @@ export const DRIVER_VERIFICATION_STATES = {
       replies: { 'GET /me': new ErrorReply(401, 'signed_in_elsewhere') },
       steps: [waitForText('You’re signed out on this phone')],
     }),
+  'driver-signed-in-elsewhere-sos-unsent': () => buildReplacedSosState(SERVER_ERROR),
+  'driver-signed-in-elsewhere-sos-sent': () => buildReplacedSosState(buildSos({ rideId: null })),
 };
