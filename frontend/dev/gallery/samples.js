@@ -13,6 +13,7 @@ import {
   DROP,
   PICKUP,
 } from '../../test/support/factories/index';
+import { NO_CHARGES } from '../../test/support/factories/tariffs';
 import { PENDING, SERVER_ERROR } from './stubServer';
 
 export const LONG_NAME = 'Venkatalakshmi Ananthapadmanabhan Subramaniam';
@@ -95,7 +96,7 @@ export function buildSampleQuote() {
         pickupEtaS: 420,
         pickupEtaWithCompanionS: 420,
       },
-    ],
+    ].map((option) => ({ ...option, ...NO_CHARGES })),
   };
 }
 

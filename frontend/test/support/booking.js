@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildConfig, buildPolyline, buildTime, DROP, PICKUP } from './factories/index';
+import { NO_CHARGES } from './factories/tariffs';
 import { createFakeServer } from './fakeServer';
 import { enterText, pressButton } from './interactions';
 
@@ -14,6 +15,7 @@ export function buildQuoteOption(overrides) {
     maximumFare: 150,
     pickupEtaS: 240,
     pickupEtaWithCompanionS: 240,
+    ...NO_CHARGES,
     ...overrides,
   };
 }

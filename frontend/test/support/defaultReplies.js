@@ -29,7 +29,12 @@ export function buildDefaultReplies() {
     'GET /pickup-estimate': { pickupEtaS: 240 },
     'GET /driver/profile': buildDriverProfile(),
     'GET /driver/offer': null,
-    'GET /driver/earnings/today': { amount: 0, tripCount: 0 },
+    'GET /driver/earnings/today': { amount: 0, netAmount: 0, tripCount: 0 },
+    'GET /driver/balance': {
+      driver: { id: 'driver-1', name: 'Lakshmi Devi', role: 'driver', status: 'active' },
+      balance: 0,
+      lastSettledAt: null,
+    },
     'GET /driver/requests': buildPage(),
     'GET /driver/scheduled-rides': buildPage(),
     'GET /ops/scheduled-rides': buildPage(),

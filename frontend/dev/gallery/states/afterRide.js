@@ -7,6 +7,7 @@ import {
   buildTime,
 } from '../../../test/support/factories/index';
 import { buildFee } from '../../../test/support/factories/payments';
+import { NIGHT_RIDE_FARE } from '../../../test/support/factories/tariffs';
 import {
   buildListStates,
   buildLongTextRide,
@@ -147,6 +148,8 @@ export const AFTER_RIDE_STATES = {
     buildDetailState(buildPastRide(0, { drop: LONG_PLACE, driver: buildLongTextRide().driver })),
   'ride-detail-receipt': () =>
     buildDetailState(buildPastRide(0), undefined, [scrollToText('Report driver')]),
+  'ride-detail-tax-receipt': () =>
+    buildDetailState(buildPastRide(0, NIGHT_RIDE_FARE), undefined, [scrollToText('Total')]),
   'ride-detail-cancelled': () => buildDetailState(buildLateCancellation()),
   'ride-detail-loading': () => buildDetailState(buildPastRide(0), PENDING),
   'ride-detail-error': () =>

@@ -13,24 +13,38 @@ import {
   buildReportDetail,
 } from '../../../test/support/factories/operations';
 import { buildFee } from '../../../test/support/factories/payments';
+import { buildFareRule } from '../../../test/support/factories/tariffs';
 import {
   buildTicket,
   buildTicketMessage,
   summarizeTicket,
 } from '../../../test/support/factories/tickets';
 import { buildListStates, buildLongTextRide, LONG_NAME } from '../samples';
-import { pressControl, selectTab, typeText } from '../steps';
+import { pressControl, scrollToText, selectTab, typeText } from '../steps';
 import { PENDING, SERVER_ERROR } from '../stubServer';
 import { OPERATIONS_ACCOUNT_STATES } from './operationsAccounts';
 import { OPERATIONS_ALERT_STATES } from './operationsAlerts';
 import { buildConsoleState, buildUnloadedStates, OPERATOR } from './operationsSamples';
+import { TODAY_STATES } from './today';
 import { OPERATIONS_UPCOMING_STATES } from './reservations';
 
 const FARE_RULES = [
-  { rideType: 'auto', base: 30, perKm: 10, perMin: 1, minimum: 50, cancelFee: 20 },
-  { rideType: 'mini', base: 50, perKm: 12, perMin: 1, minimum: 80, cancelFee: 30 },
+  {
+    rideType: 'auto',
+    base: 36,
+    includedKm: 2,
+    perKm: 18,
+    perMin: 0,
+    minimum: 36,
+    cancelFee: 20,
+    nightSurchargePercent: 50,
+    waitingPerMin: 10,
+    waitingIntervalMin: 15,
+    commissionPercent: 10,
+  },
+  { rideType: 'mini' },
   { rideType: 'sedan', base: 70, perKm: 16, perMin: 2, minimum: 120, cancelFee: 40 },
-].map((rule) => ({ ...rule, currency: 'INR' }));
+].map(buildFareRule);
 
 function buildActiveRide(status, ride = buildAssignedRide()) {
   return { ...ride, id: `ride-${status}`, status, statusTimes: { [status]: buildTime(-240) } };
@@ -83,19 +97,20 @@ function buildDisputeState(steps = []) {
     'GET /rides/ride-1': buildCancelledRide({ fee }),
   };
   return buildConsoleState(replies, [
-    selectTab('Tickets'),
+    selectTab('Support'),
     pressControl(ticket.user.name),
     ...steps,
   ]);
 }
 
 function buildFaresState(reply, steps = []) {
-  return buildConsoleState({ 'GET /ops/fare-rules': reply }, [pressControl('Fares'), ...steps]);
+  return buildConsoleState({ 'GET /ops/fare-rules': reply }, [pressControl('Manage'), pressControl('Fares'), ...steps]);
 }
 
 export const OPERATIONS_STATES = {
   ...OPERATIONS_ALERT_STATES,
   ...OPERATIONS_ACCOUNT_STATES,
+  ...TODAY_STATES,
   ...OPERATIONS_UPCOMING_STATES,
 
   ...buildListStates('operations-rides', {
@@ -140,7 +155,7 @@ export const OPERATIONS_STATES = {
 
   ...buildListStates('operations-tickets', {
     user: OPERATOR,
-    steps: [selectTab('Tickets')],
+    steps: [selectTab('Support')],
     route: 'GET /tickets',
     buildItems: buildTickets,
   }),
@@ -148,7 +163,7 @@ export const OPERATIONS_STATES = {
   'operations-tickets-dispute-close': () => buildDisputeState([pressControl('Close ticket')]),
   ...buildListStates('operations-reports', {
     user: OPERATOR,
-    steps: [selectTab('Tickets'), pressControl('Reports')],
+    steps: [selectTab('Support'), pressControl('Reports')],
     route: 'GET /ops/reports',
     buildItems: () => [buildReportDetail()],
   }),
@@ -156,6 +171,8 @@ export const OPERATIONS_STATES = {
   'operations-fares': () => buildFaresState(FARE_RULES),
   ...buildUnloadedStates('operations-fares', buildFaresState),
   'operations-fares-edit': () => buildFaresState(FARE_RULES, [pressControl('Edit Mini')]),
+  'operations-fares-edit-night': () =>
+    buildFaresState(FARE_RULES, [pressControl('Edit Auto'), scrollToText('Night surcharge (%)')]),
   'operations-fares-invalid': () =>
     buildFaresState(FARE_RULES, [
       pressControl('Edit Mini'),
@@ -174,7 +191,7 @@ export const OPERATIONS_STATES = {
         },
       },
       [
-        pressControl('Fares'),
+        pressControl('Manage'), pressControl('Fares'),
         pressControl('Edit Mini'),
         typeText('Per kilometre', '0'),
         pressControl('Review change'),

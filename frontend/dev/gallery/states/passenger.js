@@ -10,6 +10,7 @@ import {
   PICKUP,
 } from '../../../test/support/factories/index';
 import { buildFeeDetail } from '../../../test/support/factories/payments';
+import { ALL_CHARGES } from '../../../test/support/factories/tariffs';
 import {
   buildListStates,
   buildSampleQuote,
@@ -166,6 +167,10 @@ export const PASSENGER_STATES = {
   'ride-options': () => buildOptionsState({ steps: [CONFIRM_TRAVELLER] }),
   'ride-options-carried-fee': () =>
     buildOptionsState({ quote: { ...buildSampleQuote(), ...CARRIED_FEE } }),
+  'ride-options-night': () =>
+    buildOptionsState({ quote: buildQuoteWith(ALL_CHARGES), steps: [CONFIRM_TRAVELLER] }),
+  'ride-options-outside-area': () =>
+    buildOptionsState({ quote: new ErrorReply(422, 'outside_service_area') }),
   'ride-options-no-drivers': () =>
     buildOptionsState({ quote: buildQuoteWith({ pickupEtaS: null }) }),
   'ride-options-companion': () =>

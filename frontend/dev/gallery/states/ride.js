@@ -7,6 +7,7 @@ import {
   PICKUP,
 } from '../../../test/support/factories/index';
 import { buildChatMessage } from '../../../test/support/factories/messages';
+import { ALL_CHARGES, NO_CHARGES } from '../../../test/support/factories/tariffs';
 import { createFakeBattery } from '../../fakes/battery';
 import {
   buildLongTextRide,
@@ -67,6 +68,12 @@ function buildArrival(overrides) {
   });
 }
 
+function buildWaitingState(freeWaitingUntil) {
+  return buildRideState(
+    buildArrival({ freeWaitingUntil, waitingPerMin: 10, waitingIntervalMin: 15 }),
+  );
+}
+
 function buildTrip(overrides) {
   return buildSampleTrip({ driverPosition: { ...MIDWAY_POINT, at: buildTime() }, ...overrides });
 }
@@ -98,6 +105,7 @@ function buildDestinationQuote() {
     drop: LONG_PLACE,
     estimatedFare: 168,
     maximumFare: 202,
+    ...NO_CHARGES,
   };
 }
 
@@ -152,6 +160,8 @@ export const RIDE_STATES = {
   'guest-driver-arrived': () => buildRideState(buildArrival({ guest: GUEST })),
   'guest-in-trip': () => buildRideState(buildTrip({ guest: GUEST })),
   'driver-arrived': () => buildRideState(buildArrival()),
+  'driver-arrived-free-waiting': () => buildWaitingState(buildTime(240)),
+  'driver-arrived-charged-waiting': () => buildWaitingState(buildTime(-60)),
   crash: () => buildRideState(buildApproach({ pickup: null })),
   'cancel-ride': () => buildRideState(buildApproach(), [OPEN_CANCELLATION]),
   'cancel-ride-fee': () =>
@@ -209,6 +219,8 @@ export const RIDE_STATES = {
   'destination-pin': () =>
     buildRideState(buildTrip(), [OPEN_DESTINATION_SEARCH, pressControl('Choose on map')]),
   'destination-quote': () => buildDestinationQuoteState(buildDestinationQuote()),
+  'destination-quote-night': () =>
+    buildDestinationQuoteState({ ...buildDestinationQuote(), ...ALL_CHARGES }),
   'destination-quote-loading': () => buildDestinationQuoteState(PENDING),
   'destination-quote-error': () => buildDestinationQuoteState(SERVER_ERROR),
 };

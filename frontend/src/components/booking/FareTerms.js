@@ -4,20 +4,21 @@ import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '../../theme';
 import { formatRupees } from '../../utils/format';
 import { describeCarriedFee } from '../../utils/payment/payment';
+import { listTariffCharges } from '../../utils/payment/tariffCharges';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 
-/** The terms that the passenger accepts by booking. `maximumFare` excludes `carriedFee`. */
-export function FareTerms({ maximumFare, carriedFee, carriedFeeSince, isScheduled, onOpenFees }) {
+/** The terms that the passenger accepts by booking. `option.maximumFare` excludes `carriedFee`. */
+export function FareTerms({ option, carriedFee, carriedFeeSince, isScheduled, onOpenFees }) {
   const { t } = useTranslation();
   const hasCarriedFee = carriedFee > 0;
   const maximumMessage = t(
     hasCarriedFee ? 'booking.options.maximumFareWithFee' : 'booking.options.maximumFare',
     {
-      amount: formatRupees(maximumFare + carriedFee),
+      amount: formatRupees(option.maximumFare + carriedFee),
       context: isScheduled ? 'scheduled' : undefined,
     },
   );
@@ -34,7 +35,21 @@ export function FareTerms({ maximumFare, carriedFee, carriedFeeSince, isSchedule
         </View>
       )}
       <Notice tone="accent" icon="shield-check" message={maximumMessage} />
+      <TariffCharges quote={option} />
     </Card>
+  );
+}
+
+/** Renders nothing for a tariff without optional charges. */
+export function TariffCharges({ quote }) {
+  const charges = listTariffCharges(quote);
+  if (charges.length === 0) {
+    return null;
+  }
+  return (
+    <Text variant="caption" color="textSecondary">
+      {charges.join(' · ')}
+    </Text>
   );
 }
 

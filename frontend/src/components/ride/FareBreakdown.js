@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { formatRupees } from '../../utils/format';
-import { listFareRows } from '../../utils/payment/fareRows';
+import { listFareRows, listTaxRows } from '../../utils/payment/fareRows';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Notice } from '../ui/Notice';
@@ -39,14 +39,39 @@ export function FareBreakdown({ ride, totalBadge, children }) {
         </View>
         <Text variant="heading">{formatRupees(ride.totalAmount)}</Text>
       </View>
+      {ride.receipt && <TaxDetails ride={ride} />}
       {children && <Divider />}
       {children}
     </Card>
   );
 }
 
+function TaxDetails({ ride }) {
+  return (
+    <View style={styles.taxDetails}>
+      {listTaxRows(ride).map(({ label, value }) => (
+        <View key={label} accessible style={styles.taxRow}>
+          <Text variant="caption" color="textSecondary">
+            {label}
+          </Text>
+          <Text selectable variant="caption">
+            {value}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { gap: spacing.md, paddingVertical: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  taxDetails: { gap: spacing.xs },
+  taxRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   description: { flex: 1, flexWrap: 'wrap' },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { fetchFareRules, previewFareRule, updateFareRule } from '../../services/api/fareRules';
 import { operationsKeys } from '../../services/api/queryKeys';
 import { getErrorMessage } from '../../utils/errorMessage';
-import { parseAmount } from '../../utils/payment/amount';
+import { FARE_FIELDS, FIELD_UNITS, listChangedFields } from '../../utils/payment/fareRuleFields';
 import { useFormValidation } from '../common/useFormValidation';
 import { useOperationsAction } from './useOperationsAction';
 
@@ -12,10 +12,12 @@ export function useFareRules() {
   return useQuery({ queryKey: operationsKeys.fareRules, queryFn: fetchFareRules });
 }
 
-export const FARE_FIELDS = ['base', 'perKm', 'perMin', 'minimum', 'cancelFee'];
-
-export function listChangedFields(rule, amounts) {
-  return FARE_FIELDS.filter((field) => amounts[field] !== rule[field]);
+function validateField(field, values, t) {
+  if (values[field] === null) {
+    return t(`fares.invalid.${FIELD_UNITS[field].name}`);
+  }
+  const isNightEmpty = field === 'nightEnd' && values.nightEnd === values.nightStart;
+  return isNightEmpty ? t('fares.sameNightTimes') : null;
 }
 
 /** @param {import('../../services/api/operations').Schemas['FareRuleView']} rule */
@@ -23,20 +25,18 @@ export function useFareRuleForm(rule, onSaved) {
   const { t } = useTranslation();
   const [editedTexts, setEditedTexts] = useState({});
   const getText = (field) => editedTexts[field] ?? String(rule[field]);
-  const amounts = Object.fromEntries(
-    FARE_FIELDS.map((field) => [field, parseAmount(getText(field))]),
+  const values = Object.fromEntries(
+    FARE_FIELDS.map((field) => [field, FIELD_UNITS[field].parseText(getText(field))]),
   );
   const validation = useFormValidation(
-    Object.fromEntries(
-      FARE_FIELDS.map((field) => [field, amounts[field] === null && t('fares.invalidAmount')]),
-    ),
+    Object.fromEntries(FARE_FIELDS.map((field) => [field, validateField(field, values, t)])),
   );
 
   const preview = useMutation({
-    mutationFn: (proposedAmounts) => previewFareRule(rule.rideType, proposedAmounts),
+    mutationFn: (proposedValues) => previewFareRule(rule.rideType, proposedValues),
   });
   const update = useOperationsAction({
-    // The previewed amounts: a field can change while the preview loads.
+    // The previewed values: a field can change while the preview loads.
     mutationFn: () => updateFareRule(rule.rideType, preview.variables),
     successMessage: t('fares.saved', { type: t(`common.rideType.${rule.rideType}`) }),
     onSuccess: onSaved,
@@ -49,13 +49,16 @@ export function useFareRuleForm(rule, onSaved) {
     return validation.getFieldError(field) ?? serverError;
   }
 
+  // The invalid field can be scrolled out of view, so the footer names it.
+  const invalidField = FARE_FIELDS.find((field) => validation.getFieldError(field));
+
   function setText(field, text) {
     setEditedTexts((texts) => ({ ...texts, [field]: text }));
   }
 
   function reviewChange() {
     if (validation.validateForm()) {
-      preview.mutate(amounts);
+      preview.mutate(values);
     }
   }
 
@@ -68,9 +71,11 @@ export function useFareRuleForm(rule, onSaved) {
     getText,
     setText,
     getFieldError,
-    hasChanges: listChangedFields(rule, amounts).length > 0,
-    errorMessage: getErrorMessage(error),
-    proposal: preview.isSuccess ? { amounts: preview.variables, sample: preview.data } : null,
+    hasChanges: listChangedFields(rule, values).length > 0,
+    errorMessage: invalidField
+      ? t('fares.checkField', { field: t(`fares.fields.${invalidField}`) })
+      : getErrorMessage(error),
+    proposal: preview.isSuccess ? { values: preview.variables, sample: preview.data } : null,
     isPreviewing: preview.isPending,
     isSaving: update.isPending,
     reviewChange,

@@ -34,7 +34,7 @@ export function BookingFooter({ booking, onOpenFees, onConfirmPickup }) {
       )}
       {selectedOption ? (
         <FareTerms
-          maximumFare={selectedOption.maximumFare}
+          option={selectedOption}
           carriedFee={quote.carriedFee}
           carriedFeeSince={quote.carriedFeeSince}
           isScheduled={schedule !== null}

@@ -18,6 +18,7 @@ import { CancellationTerms } from './ride/CancellationTerms';
 import { RideActions } from './ride/RideActions';
 import { StalePositionNotice } from './ride/StalePositionNotice';
 import { TrackingLayout } from './ride/TrackingLayout';
+import { WaitingTerms } from './ride/WaitingTerms';
 
 export function DriverAssignedScreen({ ride }) {
   const { t } = useTranslation();
@@ -44,6 +45,7 @@ export function DriverAssignedScreen({ ride }) {
           {t('ride.assigned.meetAt', { ...guestOptions, pickup: ride.pickup.label })}
         </Text>
         {ride.pickupAt && <BookedTime pickupAt={ride.pickupAt} />}
+        {hasArrived && ride.freeWaitingUntil && <WaitingTerms ride={ride} />}
       </View>
       <DriverCard
         driver={ride.driver}

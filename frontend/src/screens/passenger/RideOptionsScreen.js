@@ -33,6 +33,12 @@ export function RideOptionsScreen({ navigation }) {
   const banner = useContext(BannerContext);
 
   const openPin = (field) => navigation.navigate('PinPicker', { field });
+  function openPickupSearch() {
+    // Typing clears the pickup, so this screen must not remain below the search.
+    navigation.popToTop();
+    navigation.navigate('PlaceSearch', { field: 'pickup' });
+  }
+
   const buildMarker = (place) => (isShortScreen && place ? { ...place, label: null } : place);
   const header = banner ? <OfflinePill /> : <RouteBar pickup={pickup} drop={drop} quote={quote} />;
 
@@ -61,7 +67,7 @@ export function RideOptionsScreen({ navigation }) {
         }
       >
         {!isShortScreen && <TitleRow quote={quote} />}
-        <QuoteOptions booking={booking} onAdjustStop={openPin} />
+        <QuoteOptions booking={booking} onAdjustStop={openPin} onSearchPickup={openPickupSearch} />
       </MapScreen>
     </BannerContext>
   );
@@ -81,7 +87,7 @@ function TitleRow({ quote }) {
   );
 }
 
-function QuoteOptions({ booking, onAdjustStop }) {
+function QuoteOptions({ booking, onAdjustStop, onSearchPickup }) {
   const { t } = useTranslation();
   const { quote, quoteError } = booking;
   const timeZone = useTimeZone();
@@ -97,6 +103,9 @@ function QuoteOptions({ booking, onAdjustStop }) {
         <ScheduleButton label={t('scheduling.changeTime')} />
       </>
     );
+  }
+  if (quoteError?.code === 'outside_service_area') {
+    return <OutsideServiceArea onSearchPickup={onSearchPickup} />;
   }
   if (quoteError) {
     return (
@@ -139,6 +148,20 @@ function QuoteOptions({ booking, onAdjustStop }) {
       onSelect={booking.selectRideType}
       disabled={booking.isBooking}
     />
+  );
+}
+
+function OutsideServiceArea({ onSearchPickup }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ErrorState
+        isCompact
+        title={t('booking.outsideArea.title')}
+        message={t('booking.outsideArea.message')}
+      />
+      <Button label={t('booking.outsideArea.action')} onPress={onSearchPickup} />
+    </>
   );
 }
 

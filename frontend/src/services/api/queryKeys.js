@@ -16,6 +16,9 @@ export const driverKeys = {
   todayEarnings: ['driver', 'earnings', 'today'],
   // useWeekEarnings appends `weeksAgo`.
   weekEarnings: ['driver', 'earnings', 'week'],
+  monthEarnings: (monthsAgo) => ['driver', 'earnings', 'month', monthsAgo],
+  balance: ['driver', 'balance'],
+  statement: ['driver', 'statement'],
   earningEntries: (day) => ['driver', 'earnings', 'entries', day],
 };
 
@@ -46,6 +49,8 @@ export const ticketKeys = {
 export const operationsKeys = {
   all: ['operations'],
   workload: ['operations', 'workload'],
+  today: ['operations', 'today'],
+  fleet: ['operations', 'fleet'],
   activeRides: ['operations', 'activeRides'],
   scheduledRides: ['operations', 'scheduledRides'],
   candidates: (scheduledRideId) => ['operations', 'candidates', scheduledRideId],
@@ -56,6 +61,9 @@ export const operationsKeys = {
   accountFees: (userId) => ['operations', 'fees', userId],
   // useWeekEarnings appends `weeksAgo`.
   weekEarnings: (driverId) => ['operations', 'earnings', driverId],
+  balances: ['operations', 'balances'],
+  balance: (driverId) => ['operations', 'balance', driverId],
+  statement: (driverId) => ['operations', 'statement', driverId],
   applications: (verification) => ['operations', 'applications', verification],
   application: (driverId) => ['operations', 'application', driverId],
   checkIns: ['operations', 'checkIns'],

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 
 import { formatDateTime, formatRouteSummary, formatRupees, formatTime } from '../format';
-import { listFareRows } from './fareRows';
+import { listFareRows, listTaxRows } from './fareRows';
 import { getPaymentStage, listRefundRows } from './payment';
 
 const REFERENCE_LENGTH = 8;
@@ -31,8 +31,12 @@ export function buildReceiptText(ride) {
     formatRow({ label: t('ride.fare.total'), amount: ride.totalAmount }),
     describePayment(ride),
   ];
+  const tax = listTaxRows(ride).map(({ label, value }) => `${label}: ${value}`);
   const refunds = listRefundRows(ride).map((row) => [formatRow(row), ...row.details]);
-  return [heading, trip, fare, total, ...refunds].map((lines) => lines.join('\n')).join('\n\n');
+  return [heading, trip, fare, total, tax, ...refunds]
+    .filter((lines) => lines.length > 0)
+    .map((lines) => lines.join('\n'))
+    .join('\n\n');
 }
 
 function formatRow({ label, amount }) {

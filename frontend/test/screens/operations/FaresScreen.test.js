@@ -1,41 +1,43 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { allowViolations } from '../../contract/recordedViolations';
+import { buildFareRule } from '../../support/factories/tariffs';
 import { ErrorReply } from '../../support/fakeServer';
 import { enterText, pressButton } from '../../support/interactions';
 import { renderConsole } from '../../support/operations';
 
 const UPDATE_ROUTE = 'PUT /ops/fare-rules/mini';
 const PREVIEW_ROUTE = 'POST /ops/fare-rules/mini/preview';
-const MINI_RULE = {
-  rideType: 'mini',
-  base: 50,
-  perKm: 12,
-  perMin: 1,
-  minimum: 80,
-  cancelFee: 30,
-  currency: 'INR',
-};
-
+const MINI_RULE = buildFareRule();
 const PREVIEW = { distanceM: 5000, durationS: 900, currentFare: 125, proposedFare: 133 };
 
-async function editPerKmRate(text, replies) {
+async function openFares(replies) {
   const server = await renderConsole({
     'GET /ops/fare-rules': [MINI_RULE],
     [PREVIEW_ROUTE]: PREVIEW,
     [UPDATE_ROUTE]: MINI_RULE,
     ...replies,
   });
+  await pressButton('Manage');
   await pressButton('Fares');
-  await pressButton('Edit Mini fares');
-  await enterText('Per kilometre (₹)', text);
   return server;
 }
 
-async function reviewPerKmRate(text, replies) {
-  const server = await editPerKmRate(text, replies);
+async function editField(label, text, replies) {
+  const server = await openFares(replies);
+  await pressButton('Edit Mini fares');
+  await enterText(label, text);
+  return server;
+}
+
+async function reviewField(label, text, replies) {
+  const server = await editField(label, text, replies);
   await pressButton('Review change');
   return server;
+}
+
+function reviewPerKmRate(text, replies) {
+  return reviewField('Per kilometre (₹)', text, replies);
 }
 
 describe('FaresScreen', () => {
@@ -51,6 +53,14 @@ describe('FaresScreen', () => {
       perMin: 1,
       minimum: 80,
       cancelFee: 30,
+      includedKm: 0,
+      nightSurchargePercent: 0,
+      nightStart: '22:00',
+      nightEnd: '05:00',
+      freeWaitingMin: 5,
+      waitingPerMin: 0,
+      waitingIntervalMin: 1,
+      commissionPercent: 0,
     });
   });
 
@@ -99,11 +109,52 @@ describe('FaresScreen', () => {
   });
 
   it('discards an edit that the back button dismissed', async () => {
-    await editPerKmRate('1200');
+    await editField('Per kilometre (₹)', '1200');
     await fireEventAsync(screen.getByLabelText('Per kilometre (₹)'), 'requestClose');
 
     await pressButton('Edit Mini fares');
 
     expect(screen.getByLabelText('Per kilometre (₹)')).toHaveDisplayValue('12');
+  });
+});
+
+describe('the optional charges of a fare rule', () => {
+  it.each([
+    ['Included distance (km)', '1.5 km', '0 km to 1.5 km'],
+    ['Night surcharge (%)', '50%', '0% to 50%'],
+    ['Night starts', '11 pm', '10:00 pm to 11:00 pm'],
+    ['Night ends', '6', '5:00 am to 6:00 am'],
+    ['Free waiting (min)', '3', '5 min to 3 min'],
+    ['Waiting charge (₹)', 'Rs 10', '₹0 to ₹10'],
+    ['Charged every (min)', '15', '1 min to 15 min'],
+    ['Commission (%)', '12,5', '0% to 12.5%'],
+  ])('lists a change of "%s" in the confirmation', async (label, text, expectedChange) => {
+    await reviewField(label, text);
+
+    expect(await screen.findByText(expectedChange)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Night starts', '25:00', 'Enter a time, like 22:00 or 10 pm.'],
+    ['Night ends', '10 pm', 'Night must end at a different time.'],
+    ['Free waiting (min)', '2.5', 'Enter whole minutes, like 5.'],
+    ['Commission (%)', 'ten', 'Check “Commission”.'],
+  ])('rejects %s="%s"', async (label, text, expectedMessage) => {
+    await reviewField(label, text);
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('lists the night hours of a rule with a surcharge', async () => {
+    await openFares({ 'GET /ops/fare-rules': [buildFareRule({ nightSurchargePercent: 10 })] });
+
+    expect(await screen.findByText('10:00 pm')).toBeOnTheScreen();
+  });
+
+  it('omits the night hours of a rule without a surcharge', async () => {
+    await openFares();
+
+    await screen.findByText('Base fare');
+    expect(screen.queryByText('Night starts')).not.toBeOnTheScreen();
   });
 });

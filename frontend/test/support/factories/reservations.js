@@ -18,6 +18,7 @@ export function buildDriverScheduledRide(overrides) {
     distanceM: 5000,
     durationS: 900,
     estimatedFare: 125,
+    driverEarning: overrides?.estimatedFare ?? 125,
     paymentMethod: 'cash',
     hasMaleCompanion: false,
     isReserved: false,

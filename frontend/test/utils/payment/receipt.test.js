@@ -1,6 +1,7 @@
 import { buildReceiptText } from '../../../src/utils/payment/receipt';
 import { buildCompletedRide, buildPayment } from '../../support/factories/index';
 import { buildFee, buildRideRefund } from '../../support/factories/payments';
+import { NIGHT_RIDE_FARE } from '../../support/factories/tariffs';
 
 describe('buildReceiptText', () => {
   it('itemises the total, with areas and without names', () => {
@@ -29,6 +30,31 @@ describe('buildReceiptText', () => {
       'Total: ₹155',
       'Paid by UPI',
     ]);
+  });
+
+  it.each([
+    'Extra distance, 3 km × ₹18: ₹54',
+    'Night surcharge, 50%: ₹45',
+    'Extra waiting, 4 min: ₹10',
+  ])('has the line "%s"', (expectedLine) => {
+    const lines = buildReceiptText(buildCompletedRide(NIGHT_RIDE_FARE)).split('\n');
+
+    expect(lines).toContain(expectedLine);
+  });
+
+  it('ends with the tax details', () => {
+    const lines = buildReceiptText(buildCompletedRide(NIGHT_RIDE_FARE)).split('\n');
+
+    expect(lines.slice(-4)).toEqual([
+      'Tax included in the fare (5%): ₹6.90',
+      'Issued by: Vahini Mobility Pvt Ltd',
+      'Tax number: 29ABCDE1234F1Z5',
+      'Receipt number: 1042',
+    ]);
+  });
+
+  it('omits the tax details of a cached ride without the receipt field', () => {
+    expect(buildReceiptText(buildCompletedRide({ receipt: undefined }))).not.toContain('Tax');
   });
 
   it('shows when part of the distance is estimated', () => {

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, Text } from '../../../components/ui';
-import { listChangedFields } from '../../../hooks/operations/useFareRules';
 import { colors, spacing } from '../../../theme';
 import { formatRouteSummary, formatRupees } from '../../../utils/format';
+import { formatFieldValue, listChangedFields } from '../../../utils/payment/fareRuleFields';
 import { ValueRow } from '../../ride/ValueRow';
 
-export function FareChangeSummary({ rule, proposal: { amounts, sample } }) {
+export function FareChangeSummary({ rule, proposal: { values, sample } }) {
   const { t } = useTranslation();
   const trip = formatRouteSummary(sample.distanceM, sample.durationS);
 
@@ -28,13 +28,13 @@ export function FareChangeSummary({ rule, proposal: { amounts, sample } }) {
         </View>
       </Card>
       <View>
-        {listChangedFields(rule, amounts).map((field) => (
+        {listChangedFields(rule, values).map((field) => (
           <ValueRow
             key={field}
             label={t(`fares.fields.${field}`)}
             value={t('fares.confirm.change', {
-              before: formatRupees(rule[field]),
-              after: formatRupees(amounts[field]),
+              before: formatFieldValue(field, rule),
+              after: formatFieldValue(field, values),
             })}
           />
         ))}

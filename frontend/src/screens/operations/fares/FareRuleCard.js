@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Divider, IconButton, Text, VehicleImage } from '../../../components/ui';
-import { FARE_FIELDS } from '../../../hooks/operations/useFareRules';
 import { sizes, spacing } from '../../../theme';
-import { formatRupees } from '../../../utils/format';
+import { formatFieldValue, listActiveFields } from '../../../utils/payment/fareRuleFields';
 import { ValueRow } from '../../ride/ValueRow';
 import { FareRuleSheet } from './FareRuleSheet';
 
@@ -28,11 +27,11 @@ export function FareRuleCard({ rule }) {
         />
       </View>
       <Divider style={styles.divider} />
-      {FARE_FIELDS.map((field) => (
+      {listActiveFields(rule).map((field) => (
         <ValueRow
           key={field}
           label={t(`fares.fields.${field}`)}
-          value={formatRupees(rule[field])}
+          value={formatFieldValue(field, rule)}
         />
       ))}
       {isEditing && <FareRuleSheet rule={rule} onClose={() => setIsEditing(false)} />}

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ModalSheet, Notice, TextField } from '../../../components/ui';
-import { FARE_FIELDS, useFareRuleForm } from '../../../hooks/operations/useFareRules';
+import { Button, ModalSheet, Notice, Text, TextField } from '../../../components/ui';
+import { useFareRuleForm } from '../../../hooks/operations/useFareRules';
 import { spacing } from '../../../theme';
+import { FARE_SECTIONS, FIELD_UNITS } from '../../../utils/payment/fareRuleFields';
 import { FareChangeSummary } from './FareChangeSummary';
 
 /** Mounted only while it is open, so that closing it in any way discards the edit. */
@@ -12,28 +13,51 @@ export function FareRuleSheet({ rule, onClose }) {
   const form = useFareRuleForm(rule, onClose);
   const type = t(`common.rideType.${rule.rideType}`);
   const title = t(form.proposal ? 'fares.confirm.title' : 'fares.edit', { type });
+  const footer = (
+    <>
+      {form.errorMessage && <Notice tone="danger" message={form.errorMessage} />}
+      {form.proposal ? (
+        <ConfirmationButtons form={form} />
+      ) : (
+        <EditButtons form={form} onCancel={onClose} />
+      )}
+    </>
+  );
 
   return (
-    <ModalSheet isVisible title={title} onClose={onClose}>
+    <ModalSheet isVisible title={title} footer={footer} onClose={onClose}>
       {form.proposal ? (
-        <ConfirmationStep rule={rule} form={form} />
+        <FareChangeSummary rule={rule} proposal={form.proposal} />
       ) : (
-        <EditStep form={form} onCancel={onClose} />
+        FARE_SECTIONS.map((section) => (
+          <FieldSection key={section.name} section={section} form={form} />
+        ))
       )}
     </ModalSheet>
   );
 }
 
-function EditStep({ form, onCancel }) {
+function FieldSection({ section: { name, fields }, form }) {
   const { t } = useTranslation();
   return (
-    <>
+    <View style={styles.section}>
+      <View>
+        <Text role="heading" variant="heading">
+          {t(`fares.sections.${name}.title`)}
+        </Text>
+        <Text variant="bodySmall" color="textSecondary">
+          {t(`fares.sections.${name}.hint`)}
+        </Text>
+      </View>
       <View style={styles.fields}>
-        {FARE_FIELDS.map((field) => (
+        {fields.map((field) => (
           <TextField
             key={field}
-            label={t('fares.inRupees', { field: t(`fares.fields.${field}`) })}
-            inputMode="decimal"
+            label={t(`fares.label.${FIELD_UNITS[field].name}`, {
+              field: t(`fares.fields.${field}`),
+            })}
+            inputMode={FIELD_UNITS[field].inputMode}
+            autoCorrect={false}
             value={form.getText(field)}
             error={form.getFieldError(field)}
             onChangeText={(text) => form.setText(field, text)}
@@ -41,24 +65,29 @@ function EditStep({ form, onCancel }) {
           />
         ))}
       </View>
-      {form.errorMessage && <Notice tone="danger" message={form.errorMessage} />}
+    </View>
+  );
+}
+
+function EditButtons({ form, onCancel }) {
+  const { t } = useTranslation();
+  return (
+    <>
       <Button
         label={t('fares.review')}
         disabled={!form.hasChanges}
         isLoading={form.isPreviewing}
         onPress={form.reviewChange}
       />
-      <Button label={t('common.cancel')} variant="secondary" onPress={onCancel} />
+      <Button isCompact label={t('common.cancel')} variant="text" onPress={onCancel} />
     </>
   );
 }
 
-function ConfirmationStep({ rule, form }) {
+function ConfirmationButtons({ form }) {
   const { t } = useTranslation();
   return (
     <>
-      <FareChangeSummary rule={rule} proposal={form.proposal} />
-      {form.errorMessage && <Notice tone="danger" message={form.errorMessage} />}
       <Button label={t('fares.save')} isLoading={form.isSaving} onPress={form.saveChange} />
       <Button
         label={t('fares.confirm.back')}
@@ -71,6 +100,7 @@ function ConfirmationStep({ rule, form }) {
 }
 
 const styles = StyleSheet.create({
+  section: { gap: spacing.md, paddingBottom: spacing.sm },
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   field: { flexGrow: 1, flexBasis: '40%' },
 });

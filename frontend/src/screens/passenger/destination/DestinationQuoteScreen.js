@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { TariffCharges } from '../../../components/booking/FareTerms';
 import { RideMap } from '../../../components/map/RideMap';
 import {
   Button,
@@ -94,6 +95,7 @@ function NewFare({ quote, previousEstimate }) {
         })}
       </Text>
       <Notice tone="accent" icon="shield-check" message={maximumMessage} />
+      <TariffCharges quote={quote} />
     </Card>
   );
 }

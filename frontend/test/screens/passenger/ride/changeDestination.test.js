@@ -7,6 +7,7 @@ import {
   buildUser,
   PICKUP,
 } from '../../../support/factories/index';
+import { ALL_CHARGES, NO_CHARGES } from '../../../support/factories/tariffs';
 import { createFakeServer, ErrorReply, failConnection, timeOut } from '../../../support/fakeServer';
 import { pressButton } from '../../../support/interactions';
 import { renderApp } from '../../../support/renderApp';
@@ -27,6 +28,7 @@ function buildDestinationQuote(overrides) {
     estimatedFare: 170,
     maximumFare: 204,
     carriedFee: 0,
+    ...NO_CHARGES,
     ...overrides,
   };
 }
@@ -56,6 +58,12 @@ async function openQuote(quoteReply) {
 }
 
 describe('changing the destination', () => {
+  it('shows the night surcharge of the new estimate', async () => {
+    await openQuote(buildDestinationQuote(ALL_CHARGES));
+
+    expect(await screen.findByText(/Includes ₹42 night surcharge/)).toBeOnTheScreen();
+  });
+
   it('shows the new estimate and a cap that includes the carried fee', async () => {
     await openQuote(buildDestinationQuote({ carriedFee: 30 }));
 
