@@ -37,23 +37,20 @@ describe('phone number', () => {
     expect(await screen.findByText('Sent by SMS to +91 90000 12345')).toBeOnTheScreen();
   });
 
-  it('explains an invalid number without sending it', async () => {
-    await submitPhone('9000');
+  it.each(['9000', '1800 425 1111'])('rejects %s without sending it', async (phone) => {
+    await submitPhone(phone);
 
     expect(await screen.findByRole('alert')).toHaveTextContent('Enter a valid mobile number.');
     expect(server.getRequests('POST /auth/otp/request')).toEqual([]);
   });
 
-  it.each(['080 2222 1111', '1800 425 1111'])(
-    'explains that %s cannot receive SMS',
-    async (phone) => {
-      server.setReply('POST /auth/otp/request', new ErrorReply(422, 'not_mobile_number'));
+  it('explains that a landline cannot receive SMS', async () => {
+    server.setReply('POST /auth/otp/request', new ErrorReply(422, 'not_mobile_number'));
 
-      await submitPhone(phone);
+    await submitPhone('080 2222 1111');
 
-      expect(await screen.findByRole('alert')).toHaveTextContent(/can’t receive SMS/);
-    },
-  );
+    expect(await screen.findByRole('alert')).toHaveTextContent(/can’t receive SMS/);
+  });
 
   it('applies the chosen country code to the typed number', async () => {
     await renderApp({ server, user: null });
