@@ -1,4 +1,5 @@
 import re
+from decimal import Decimal
 from pathlib import Path
 from typing import Annotated, Literal
 from zoneinfo import ZoneInfo
@@ -24,6 +25,7 @@ def _reject_placeholder(secret: SecretStr) -> SecretStr:
     return secret
 
 
+RadiusKm = Annotated[float, Field(gt=0, allow_inf_nan=False)]
 DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?(\+psycopg)?://")]
 Secret = Annotated[
     SecretStr, Field(min_length=MIN_SECRET_LENGTH), AfterValidator(_reject_placeholder)
@@ -53,8 +55,20 @@ class Settings(DatabaseSettings):
     city_name: str = "Bengaluru"
     city_lat: float = 12.9716
     city_lng: float = 77.5946
+    service_radius_km: RadiusKm | None = None
     emergency_number: str = "112"
     min_app_version: Annotated[str, Field(pattern=APP_VERSION_PATTERN)] = "0.0.0"
+    operator_name: str | None = None
+    tax_number: str | None = None
+    tax_rate_percent: Annotated[Decimal, Field(ge=0, le=100)] | None = None
+
+    @field_validator("tax_rate_percent")
+    @classmethod
+    def require_all_tax_details(cls, rate: Decimal | None, info: ValidationInfo) -> Decimal | None:
+        details = [info.data.get("operator_name"), info.data.get("tax_number"), rate]
+        if 0 < details.count(None) < len(details):
+            raise ValueError("OPERATOR_NAME, TAX_NUMBER and TAX_RATE_PERCENT must be set together")
+        return rate
 
 
 class SmtpSettings(BaseSettings):
@@ -71,6 +85,7 @@ class SmtpSettings(BaseSettings):
 
 
 class ProductionSettings(Settings, SmtpSettings):
+    service_radius_km: RadiusKm = 60
     upi_merchant_address: Annotated[str, Field(pattern=r"^[\w.-]+@[\w.-]+$")] | None = None
     upi_merchant_name: str = "Vahini"
     upi_merchant_code: Annotated[str, Field(pattern=r"^[0-9]{4}$")] | None = None

@@ -14,7 +14,7 @@ from vahini.domain.enums import (
     RideType,
     VehicleColour,
 )
-from vahini.domain.fare import FareLine, Tariff
+from vahini.domain.fare import FareLine, Receipt, Tariff
 from vahini.domain.guest import Guest
 from vahini.domain.ride_status import ACTIVE_STATUSES, RideStatus
 from vahini.domain.stop import Stop
@@ -133,6 +133,7 @@ class Ride(Base):
     carried_fee_since: Mapped[datetime | None]
     final_fare: Mapped[Decimal | None]
     fare_lines: Mapped[list[FareLine]] = mapped_column(TypedJson(list[FareLine]), default=list)
+    receipt: Mapped[Receipt | None] = mapped_column(TypedJson(Receipt))
     driven_distance_m: Mapped[int | None]
     driven_duration_s: Mapped[int | None]
     is_distance_estimated: Mapped[bool] = mapped_column(default=False, server_default=false())
@@ -179,6 +180,21 @@ class Ride(Base):
     @property
     def ended_at(self) -> datetime | None:
         return self.completed_at or self.cancelled_at
+
+    @property
+    def waiting_since(self) -> datetime | None:
+        """None unless the vehicle arrived at the pickup and stayed there."""
+        was_at_pickup = self.distant_arrival_m is None and self.left_pickup_at is None
+        if self.arrived_at is None or not was_at_pickup:
+            return None
+        return max(self.arrived_at, self.pickup_at or self.arrived_at)
+
+    @property
+    def waiting_s(self) -> int:
+        """0 until the trip starts."""
+        if self.waiting_since is None or self.in_trip_at is None:
+            return 0
+        return max(int((self.in_trip_at - self.waiting_since).total_seconds()), 0)
 
     @property
     def amount_due(self) -> Decimal:

@@ -69,6 +69,8 @@ class OfferView(Schema):
     ride_type: RideType
     payment_method: PaymentMethod
     estimated_fare: float
+    # estimated_fare less the commission.
+    driver_earning: float
     carried_fee: float
     has_male_companion: bool
     pickup_area: str

@@ -1,4 +1,5 @@
 from datetime import datetime
+from decimal import Decimal
 from typing import Annotated, Literal
 
 from pydantic import Field
@@ -9,6 +10,8 @@ from vahini.schemas.base import Schema
 from vahini.schemas.fields import Phone, Reason, Rupees
 
 AccountFilter = Literal["all", "awaiting_review", "suspended"]
+ClockTime = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
+Percent = Annotated[Decimal, Field(ge=0, le=100, decimal_places=2)]
 
 
 class WorkloadView(Schema):
@@ -57,6 +60,16 @@ class FareRuleRequest(Schema):
     per_min: Rupees
     minimum: Annotated[Rupees, Field(ge=1)]
     cancel_fee: Rupees
+    # An omitted field keeps its value.
+    included_km: Annotated[Decimal, Field(ge=0, le=50, decimal_places=2)] | None = None
+    night_surcharge_percent: Percent | None = None
+    night_start: ClockTime | None = None
+    night_end: ClockTime | None = None
+    free_waiting_min: Annotated[int, Field(ge=0, le=60)] | None = None
+    # Charged for each started waiting_interval_min.
+    waiting_per_min: Rupees | None = None
+    waiting_interval_min: Annotated[int, Field(ge=1, le=60)] | None = None
+    commission_percent: Annotated[Decimal, Field(ge=0, le=50, decimal_places=2)] | None = None
 
 
 class FareRuleView(Schema):
@@ -67,3 +80,11 @@ class FareRuleView(Schema):
     minimum: float
     cancel_fee: float
     currency: str
+    included_km: float
+    night_surcharge_percent: float
+    night_start: str
+    night_end: str
+    free_waiting_min: int
+    waiting_per_min: float
+    waiting_interval_min: int
+    commission_percent: float

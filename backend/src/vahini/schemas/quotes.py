@@ -31,13 +31,24 @@ class PickupEstimateView(Schema):
     pickup_eta_s: int | None
 
 
-class QuoteOptionView(PickupEstimateView):
+class FareTermsView(Schema):
+    estimated_fare: float
+    maximum_fare: float
+    included_km: float
+    # Part of estimated_fare. Both are 0 unless the pickup is within the night hours.
+    night_surcharge: float
+    night_surcharge_percent: float
+    free_waiting_min: int
+    # Charged for each started waiting_interval_min after the free minutes.
+    waiting_per_min: float
+    waiting_interval_min: int
+
+
+class QuoteOptionView(PickupEstimateView, FareTermsView):
     # Like pickup_eta_s, among the drivers who accept a male companion.
     pickup_eta_with_companion_s: int | None
     ride_type: RideType
     seats: int
-    estimated_fare: float
-    maximum_fare: float
 
 
 class QuoteView(RouteView):

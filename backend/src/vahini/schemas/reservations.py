@@ -16,6 +16,8 @@ class DriverScheduledRideView(Schema):
     distance_m: int
     duration_s: int
     estimated_fare: float
+    # estimated_fare less the commission.
+    driver_earning: float
     payment_method: PaymentMethod
     has_male_companion: bool
     # Reserved by the caller.

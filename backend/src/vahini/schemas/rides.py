@@ -20,7 +20,7 @@ from vahini.schemas.fields import Comment, MobilePhone, PersonName, RideCode
 from vahini.schemas.payments import CancellationCreditView, FeeView, PaymentView, RideRefundView
 from vahini.schemas.pings import DeviceTime, Ping, PositionView
 from vahini.schemas.places import Place, PlaceInput
-from vahini.schemas.quotes import RouteView
+from vahini.schemas.quotes import FareTermsView, RouteView
 
 
 class GuestRequest(Schema):
@@ -64,14 +64,12 @@ class DestinationQuoteRequest(Schema):
     position: Ping | None = None
 
 
-class DestinationQuoteView(RouteView):
+class DestinationQuoteView(RouteView, FareTermsView):
     """The whole trip: the driven distance plus the remaining route to `drop`."""
 
     id: UUID
     drop: Place
     expires_at: datetime
-    estimated_fare: float
-    maximum_fare: float
     carried_fee: float
 
 
@@ -155,8 +153,19 @@ class RidePassengerView(Schema):
 class FareLineView(Schema):
     kind: FareLineKind
     amount: float
-    # Rupees per kilometre or per minute, on the distance and time lines.
+    # Rupees per kilometre or per minute on the distance and time lines; the night percentage.
     rate: float | None
+    # The kilometres beyond the included ones, or the waiting minutes beyond the free ones.
+    quantity: float | None = Field(default=None, exclude_if=lambda value: value is None)
+
+
+class ReceiptView(Schema):
+    number: int
+    operator_name: str
+    tax_number: str
+    tax_rate_percent: float
+    # Included in the ride's final_fare.
+    tax_amount: float
 
 
 class RatingView(Schema):
@@ -209,6 +218,8 @@ class RideView(Schema):
     final_fare: float | None
     total_amount: float | None
     fare_lines: list[FareLineView]
+    # Null unless the operator's tax details were set when the trip ended.
+    receipt: ReceiptView | None
     driven_distance_m: int | None
     driven_duration_s: int | None
     # Part of driven_distance_m, or of the distance behind a trip's cancellation fee, is estimated.
@@ -235,6 +246,10 @@ class RideView(Schema):
     # The fee once the free period has ended.
     late_cancellation_fee: float
     no_show_allowed_at: datetime | None
+    # All three are set only while the driver waits at the pickup under a waiting charge.
+    free_waiting_until: datetime | None = None
+    waiting_per_min: float | None = None
+    waiting_interval_min: int | None = None
     # Set when the driver confirmed an arrival far from the pickup.
     distant_arrival_m: int | None
     cancel_cause: CancelCause | None

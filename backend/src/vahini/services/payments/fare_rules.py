@@ -1,7 +1,8 @@
-from sqlalchemy import select, update
+from sqlalchemy import select
 
 from vahini.domain.enums import RideType
-from vahini.domain.fare import Tariff, calculate_fare
+from vahini.domain.fare import calculate_fare
+from vahini.errors import InvalidInputError
 from vahini.models.account import User
 from vahini.models.fare import FareRule
 from vahini.schemas.fares import FarePreviewView
@@ -24,12 +25,14 @@ async def preview_fare_rule(
 ) -> FarePreviewView:
     async with context.open_autocommit_session() as session:
         rule = await session.get_one(FareRule, ride_type)
-    proposed_tariff = Tariff(**dict(request))
+    # The session is closed, so the changes are not saved.
+    current_tariff = rule.tariff
+    _apply_changes(rule, request)
     return FarePreviewView(
         distance_m=SAMPLE_DISTANCE_M,
         duration_s=SAMPLE_DURATION_S,
-        current_fare=calculate_fare(rule.tariff, SAMPLE_DISTANCE_M, SAMPLE_DURATION_S),
-        proposed_fare=calculate_fare(proposed_tariff, SAMPLE_DISTANCE_M, SAMPLE_DURATION_S),
+        current_fare=calculate_fare(current_tariff, SAMPLE_DISTANCE_M, SAMPLE_DURATION_S),
+        proposed_fare=calculate_fare(rule.tariff, SAMPLE_DISTANCE_M, SAMPLE_DURATION_S),
     )
 
 
@@ -38,12 +41,15 @@ async def update_fare_rule(
 ) -> FareRuleView:
     """Existing quotes and rides keep the rule that they were priced under."""
     async with context.begin_transaction() as session:
-        rules = await session.scalars(
-            update(FareRule)
-            .where(FareRule.ride_type == ride_type)
-            .values(dict(request))
-            .returning(FareRule)
-        )
-        detail = f"{ride_type} {request.model_dump_json()}"
+        rule = await session.get_one(FareRule, ride_type, with_for_update=True)
+        _apply_changes(rule, request)
+        detail = f"{ride_type} {request.model_dump_json(exclude_none=True)}"
         record_operator_action(context, session, operator, "update_fare_rule", None, detail)
-        return FareRuleView.model_validate(rules.one())
+        return FareRuleView.model_validate(rule)
+
+
+def _apply_changes(rule: FareRule, request: FareRuleRequest) -> None:
+    for name, value in request.model_dump(by_alias=False, exclude_none=True).items():
+        setattr(rule, name, value)
+    if rule.night_start == rule.night_end:
+        raise InvalidInputError(f"nightStart and nightEnd are both {rule.night_start}")

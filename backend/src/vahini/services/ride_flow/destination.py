@@ -3,7 +3,6 @@ from uuid import UUID
 import polyline
 
 from vahini.domain.driven_distance import is_inaccurate
-from vahini.domain.fare import calculate_fare, calculate_maximum_fare
 from vahini.domain.geo import Point
 from vahini.errors import NotFoundError
 from vahini.models.account import User
@@ -14,6 +13,7 @@ from vahini.services.maps.places import resolve_stop
 from vahini.services.ride_flow.booking import apply_quote, mark_quote_booked
 from vahini.services.ride_flow.quotes import (
     QUOTE_LIFETIME,
+    build_fare_terms,
     check_maximum_distance,
     check_minimum_distance,
 )
@@ -56,7 +56,6 @@ async def quote_destination(
     async with context.begin_transaction() as session:
         session.add(quote)
 
-    estimated_fare = calculate_fare(ride.tariff, quote.distance_m, quote.duration_s)
     return DestinationQuoteView(
         id=quote.id,
         drop=quote.drop,
@@ -64,9 +63,8 @@ async def quote_destination(
         duration_s=quote.duration_s,
         polyline=quote.polyline,
         expires_at=quote.expires_at,
-        estimated_fare=estimated_fare,
-        maximum_fare=calculate_maximum_fare(estimated_fare),
         carried_fee=ride.carried_fee,
+        **dict(build_fare_terms(quote, ride.ride_type)),
     )
 
 

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.dispatch_timing import calculate_search_deadline
 from vahini.domain.enums import CancelCause, CancelledBy, OfferStatus
+from vahini.domain.fare import calculate_driver_earning
 from vahini.domain.ride_status import RideStatus
 from vahini.models.driver import DriverPosition, DriverProfile, Vehicle
 from vahini.models.offer import OFFER_OCCUPIES_DRIVER, Offer
@@ -152,6 +153,7 @@ def build_offer_view(offer: Offer, ride: Ride) -> OfferView:
         ride_type=ride.ride_type,
         payment_method=ride.payment_method,
         estimated_fare=ride.estimated_fare,
+        driver_earning=calculate_driver_earning(ride.tariff, ride.estimated_fare),
         carried_fee=ride.carried_fee,
         has_male_companion=ride.has_male_companion,
         pickup_area=ride.pickup.area,

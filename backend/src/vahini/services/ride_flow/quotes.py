@@ -5,16 +5,26 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.enums import RideType
-from vahini.domain.fare import SEAT_COUNTS, calculate_fare, calculate_maximum_fare
+from vahini.domain.fare import (
+    SEAT_COUNTS,
+    calculate_fare,
+    calculate_maximum_fare,
+    calculate_night_surcharge,
+)
 from vahini.domain.geo import Point, calculate_distance_m
 from vahini.domain.route_model import Route
 from vahini.domain.scheduled_ride import MAX_LEAD, MIN_LEAD
-from vahini.errors import PickupTimeOutOfRangeError, TripTooLongError, TripTooShortError
+from vahini.errors import (
+    OutsideServiceAreaError,
+    PickupTimeOutOfRangeError,
+    TripTooLongError,
+    TripTooShortError,
+)
 from vahini.models.account import User
 from vahini.models.fare import FareRule, Quote
 from vahini.models.payment import PendingFee
 from vahini.models.scheduling import SCHEDULED_RIDE_IS_PENDING, ScheduledRide
-from vahini.schemas.quotes import QuoteOptionView, QuoteRequest, QuoteView
+from vahini.schemas.quotes import FareTermsView, QuoteOptionView, QuoteRequest, QuoteView
 from vahini.services.common.context import Context
 from vahini.services.maps.places import resolve_stop
 from vahini.services.payments.fee_transitions import list_open_fees, sum_fees
@@ -51,6 +61,17 @@ def check_maximum_distance(distance_m: int) -> None:
         )
 
 
+def _check_service_area(context: Context, pickup: Point) -> None:
+    settings = context.settings
+    radius_km = settings.service_radius_km
+    distance_km = calculate_distance_m(Point(settings.city_lat, settings.city_lng), pickup) / 1000
+    if radius_km is not None and distance_km > radius_km:
+        raise OutsideServiceAreaError(
+            f"pickup is {distance_km:.1f} km from the city centre; service_radius_km={radius_km}",
+            service_radius_km=radius_km,
+        )
+
+
 def _check_pickup_time(pickup_at: datetime, now: datetime) -> None:
     if not now + MIN_LEAD <= pickup_at <= now + MAX_LEAD:
         raise PickupTimeOutOfRangeError(
@@ -71,6 +92,7 @@ async def list_unassigned_fees(session: AsyncSession, passenger_id: UUID) -> lis
 
 
 async def create_quote(context: Context, passenger: User, request: QuoteRequest) -> QuoteView:
+    _check_service_area(context, request.pickup.point)
     pickup_at = None
     if request.pickup_at is not None:
         _check_pickup_time(request.pickup_at, context.get_now())
@@ -95,7 +117,12 @@ async def create_quote(context: Context, passenger: User, request: QuoteRequest)
             duration_s=route.duration_s,
             polyline=route.polyline,
             follows_streets=route.follows_streets,
-            tariffs={rule.ride_type: rule.tariff for rule in fare_rules},
+            tariffs={
+                rule.ride_type: rule.build_tariff_at(
+                    pickup_at or context.get_now(), context.settings.time_zone
+                )
+                for rule in fare_rules
+            },
             fee_ids=[fee.id for fee in fees],
             expires_at=context.get_now() + QUOTE_LIFETIME,
         )
@@ -131,12 +158,25 @@ def _build_option_view(
     pickup_eta_s: int | None,
     pickup_eta_with_companion_s: int | None = None,
 ) -> QuoteOptionView:
-    estimated_fare = calculate_fare(quote.tariffs[ride_type], quote.distance_m, quote.duration_s)
     return QuoteOptionView(
         ride_type=ride_type,
         seats=SEAT_COUNTS[ride_type],
-        estimated_fare=estimated_fare,
-        maximum_fare=calculate_maximum_fare(estimated_fare),
         pickup_eta_s=pickup_eta_s,
         pickup_eta_with_companion_s=pickup_eta_with_companion_s,
+        **dict(build_fare_terms(quote, ride_type)),
+    )
+
+
+def build_fare_terms(quote: Quote, ride_type: RideType) -> FareTermsView:
+    tariff = quote.tariffs[ride_type]
+    estimated_fare = calculate_fare(tariff, quote.distance_m, quote.duration_s)
+    return FareTermsView(
+        estimated_fare=estimated_fare,
+        maximum_fare=calculate_maximum_fare(estimated_fare),
+        included_km=tariff.included_km,
+        night_surcharge=calculate_night_surcharge(tariff, quote.distance_m, quote.duration_s),
+        night_surcharge_percent=tariff.night_surcharge_percent,
+        free_waiting_min=tariff.free_waiting_min,
+        waiting_per_min=tariff.waiting_per_min,
+        waiting_interval_min=tariff.waiting_interval_min,
     )

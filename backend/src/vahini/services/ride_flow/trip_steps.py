@@ -35,6 +35,7 @@ from vahini.services.rides.meter import (
     record_passenger_position,
     start_meter,
 )
+from vahini.services.rides.receipts import issue_receipt
 from vahini.services.rides.state import check_status, check_transition, transition_ride
 from vahini.services.rides.views import load_ride_view
 from vahini.services.safety.checks import create_check
@@ -146,7 +147,9 @@ def _build_final_fix(ride: Ride, request: TripCompletionRequest, ended_at: datet
 
 def itemize_trip(ride: Ride, meter: MeterReading) -> list[FareLine]:
     progress = meter.progress
-    return itemize_fare(ride.tariff, progress.distance_m, progress.duration_s, ride.maximum_fare)
+    return itemize_fare(
+        ride.tariff, progress.distance_m, progress.duration_s, ride.maximum_fare, ride.waiting_s
+    )
 
 
 async def finish_trip(
@@ -170,6 +173,7 @@ async def finish_trip(
     await end_ride_safety(session, ride, now)
     if has_ended_early(_build_start_fix(ride), meter.fixes, ride.drop.point, ended_at):
         await create_check(session, ride, IncidentType.EARLY_ENDING, now)
+    await issue_receipt(context, session, ride)
 
 
 def _build_start_fix(ride: Ride) -> Fix:

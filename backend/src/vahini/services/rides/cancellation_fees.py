@@ -61,7 +61,7 @@ async def _calculate_current_fee(
 ) -> Decimal:
     now = context.get_now()
     position = await session.get(DriverPosition, ride.driver_id) if ride.driver_id else None
-    driven_fare = calculate_fare(ride.tariff, trip.distance_m, trip.duration_s)
+    driven_fare = calculate_fare(ride.tariff, trip.distance_m, trip.duration_s, ride.waiting_s)
     progress = RideProgress(
         status=ride.status,
         status_times=ride.status_times,

@@ -19,6 +19,7 @@ from vahini.domain.enums import (
     VehicleColour,
     Verification,
 )
+from vahini.domain.fare import Receipt
 from vahini.domain.guest import Guest
 from vahini.domain.ride_status import RideStatus
 from vahini.models.account import User
@@ -102,6 +103,7 @@ class RideRow:
     carried_fee_since: datetime | None
     final_fare: Decimal | None
     fare_lines: list[dict[str, object]]
+    receipt: Receipt | None
     driven_distance_m: int | None
     driven_duration_s: int | None
     is_distance_estimated: bool

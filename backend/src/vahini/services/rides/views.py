@@ -1,6 +1,6 @@
 """What each participant may see of a ride."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -34,6 +34,7 @@ from vahini.services.rides.payment_views import (
     build_cancellation_credit_view,
     build_driver_fee_view,
 )
+from vahini.services.rides.receipts import build_receipt_view
 from vahini.services.rides.rows import RideRow, load_ride_row
 
 
@@ -84,6 +85,11 @@ async def _set_live_fields(
     progress = await read_running_meter(context, session, ride)
     view.cancellation_fee = float(await quote_cancellation_fee(context, session, ride, progress))
     view.is_distance_estimated = progress.is_estimated
+    tariff = ride.tariff
+    if ride.status is RideStatus.ARRIVED and ride.waiting_since and tariff.waiting_per_min:
+        view.free_waiting_until = ride.waiting_since + timedelta(minutes=tariff.free_waiting_min)
+        view.waiting_per_min = float(tariff.waiting_per_min)
+        view.waiting_interval_min = tariff.waiting_interval_min
 
 
 def build_ride_view(ride: RideRow, viewer: User) -> RideView:
@@ -127,6 +133,7 @@ def build_ride_view(ride: RideRow, viewer: User) -> RideView:
         final_fare=ride.final_fare,
         total_amount=calculate_total_amount(ride.final_fare, ride.carried_fee),
         fare_lines=ride.fare_lines,
+        receipt=build_receipt_view(ride.receipt, ride.final_fare),
         driven_distance_m=ride.driven_distance_m,
         driven_duration_s=ride.driven_duration_s,
         is_distance_estimated=ride.is_distance_estimated,

@@ -11,6 +11,7 @@ from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.enums import NoticeKind, RideType
+from vahini.domain.fare import calculate_driver_earning
 from vahini.domain.scheduled_ride import MAX_DISPATCH_LEAD, ScheduledRideStatus
 from vahini.errors import (
     DriverNotApprovedError,
@@ -185,6 +186,9 @@ def _build_view(scheduled_ride: ScheduledRide, now: datetime) -> DriverScheduled
         distance_m=scheduled_ride.distance_m,
         duration_s=scheduled_ride.duration_s,
         estimated_fare=scheduled_ride.estimated_fare,
+        driver_earning=calculate_driver_earning(
+            scheduled_ride.tariff, scheduled_ride.estimated_fare
+        ),
         payment_method=scheduled_ride.payment_method,
         has_male_companion=scheduled_ride.has_male_companion,
         is_reserved=scheduled_ride.driver_id is not None,

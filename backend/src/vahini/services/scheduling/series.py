@@ -76,7 +76,7 @@ async def _create_next_occurrence(
         series_id=series.id,
         quote_id=uuid4(),
         pickup_at=pickup_at,
-        tariff=fare_rule.tariff,
+        tariff=fare_rule.build_tariff_at(pickup_at, context.settings.time_zone),
         **series.get_trip_request(),
     )
     await insert_scheduled_ride(session, occurrence, route, context.get_now())
