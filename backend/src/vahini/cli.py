@@ -1,8 +1,10 @@
 import asyncio
 import json
 from collections.abc import Coroutine
+from datetime import datetime
 from pathlib import Path
-from typing import TypeVar
+from typing import BinaryIO, TypeVar
+from zoneinfo import ZoneInfo
 
 import click
 import uvicorn
@@ -19,14 +21,20 @@ from vahini.main import UVICORN_OPTIONS
 from vahini.messages import list_sms_templates
 from vahini.schemas.fields import PersonName, check_mobile_number
 from vahini.services.maps.map_import import import_map
+from vahini.services.operations.exports import Export, ExportKind, write_export
 from vahini.services.operations.staff import create_operator, delete_operator
 from vahini.services.system.database_setup import is_database_migrated, prepare_database
-from vahini.settings import DatabaseSettings, ProductionSettings
+from vahini.settings import DatabaseSettings, ProductionSettings, Settings
 
 SettingsType = TypeVar("SettingsType", bound=BaseSettings)
 Result = TypeVar("Result")
 
 cli = click.Group(help="The Vahini server. Settings come from the environment.")
+DAY = click.DateTime(["%Y-%m-%d"])
+
+
+class ExportSettings(DatabaseSettings):
+    time_zone: ZoneInfo = Settings.model_fields["time_zone"].default
 
 
 def load_settings(settings_type: type[SettingsType]) -> SettingsType:
@@ -100,6 +108,32 @@ def import_map_file(path: Path) -> None:
     click.echo(f"Street names: {counts.places.street_name_count:,}")
     click.echo(f"Places: {counts.places.place_count:,}")
     click.echo("The map is imported. Running servers load it within seconds.")
+
+
+@cli.command("export")
+@click.argument("kind", type=click.Choice(ExportKind, case_sensitive=False))
+@click.option("--from", "first_day", required=True, type=DAY, help="Inclusive, in TIME_ZONE.")
+@click.option("--to", "last_day", required=True, type=DAY, help="Inclusive, in TIME_ZONE.")
+@click.option(
+    "--operator",
+    "operator_phone",
+    required=True,
+    type=normalize_phone,
+    metavar="NUMBER",
+    help="The operations account that the audit log names.",
+)
+@click.option("--output", default="-", type=click.File("wb"), help="Default: standard output.")
+def export_csv(
+    kind: ExportKind, first_day: datetime, last_day: datetime, operator_phone: str, output: BinaryIO
+) -> None:
+    """Write the rides, ledger lines or audit log of a range of dates as CSV."""
+    settings = load_settings(ExportSettings)
+    try:
+        export = Export(kind, first_day.date(), last_day.date(), settings.time_zone)
+    except VahiniError as error:
+        raise click.UsageError(error.message) from error
+    now = SystemClock().get_now()
+    _run_on_database(write_export(settings.database_url, operator_phone, export, output, now))
 
 
 @cli.command("serve")
