@@ -1,9 +1,12 @@
-from sqlalchemy import ColumnElement, Double, Index, Text, func, text
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Double, ForeignKey, Index, Text, func, text
 from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from vahini.domain.geo import Point
-from vahini.models.base import Base
+from vahini.models.base import Base, UuidPrimaryKey
 
 
 class Located:
@@ -18,6 +21,17 @@ class Located:
     def build_distance_order(cls, point: Point) -> ColumnElement[float]:
         """The distance in degrees, written so that the position index can order by it."""
         return func.point(cls.lng, cls.lat).op("<->")(func.point(point.lng, point.lat))
+
+
+class AddedPlace(Located, Base):
+    """A place that operations added. Each rebuild of `map_places` copies it there again."""
+
+    __tablename__ = "added_places"
+
+    id: Mapped[UuidPrimaryKey]
+    name: Mapped[str]
+    area: Mapped[str]
+    added_at: Mapped[datetime]
 
 
 class MapPlace(Located, Base):
@@ -35,6 +49,9 @@ class MapPlace(Located, Base):
     importance: Mapped[int]
     normalized_names: Mapped[list[str]] = mapped_column(ARRAY(Text))
     search_terms: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
+    added_place_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("added_places.id", ondelete="CASCADE"), index=True
+    )
 
 
 class MapPlaceWord(Base):

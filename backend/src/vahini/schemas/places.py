@@ -1,7 +1,12 @@
+from datetime import datetime
+from typing import Annotated
 from uuid import UUID
+
+from pydantic import AfterValidator, Field
 
 from vahini.domain.enums import SavedPlaceKind
 from vahini.domain.geo import Point
+from vahini.domain.search.matching import split_query
 from vahini.schemas.base import Schema
 from vahini.schemas.fields import Latitude, Longitude, PlaceLabel, SearchQuery, ShortName
 
@@ -39,6 +44,26 @@ class Place(Schema):
 class PlaceResult(Place):
     # Straight-line distance from the search's `lat` and `lng`, when they were given.
     distance_m: int | None
+
+
+def _check_searchable(name: str) -> str:
+    if not split_query(name):
+        raise ValueError("name must contain a letter or a digit")
+    return name
+
+
+class AddedPlaceRequest(Coordinates):
+    name: Annotated[PlaceLabel, Field(max_length=80), AfterValidator(_check_searchable)]
+
+
+class AddedPlaceView(Schema):
+    id: UUID
+    name: str
+    # Empty when the map has no place within 10 km.
+    area: str
+    lat: float
+    lng: float
+    added_at: datetime
 
 
 class SavedPlaceRequest(Schema):

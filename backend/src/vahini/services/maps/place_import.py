@@ -10,6 +10,7 @@ from pathlib import Path
 
 from sqlalchemy import cast, delete, func, insert, select, text
 from sqlalchemy.dialects.postgresql import REGCLASS
+from sqlalchemy.dialects.postgresql import insert as upsert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.adapters.osm_places import read_osm_places
@@ -28,9 +29,10 @@ from vahini.domain.search.matching import (
     split_words,
 )
 from vahini.models.base import Base
-from vahini.models.place import MapPlace, MapPlaceWord, MapStreetPoint
+from vahini.models.place import AddedPlace, MapPlace, MapPlaceWord, MapStreetPoint
 from vahini.services.maps.map_loading import is_map_imported
 
+ADDED_CATEGORY = "added"
 OVERLAP_SAMPLE_SIZE = 500
 GIN_INDEX_NAMES = (
     "ix_map_places_search_terms",
@@ -90,20 +92,31 @@ async def replace_places_from_osm(session: AsyncSession, path: Path) -> PlaceCou
 
 
 async def replace_places(session: AsyncSession, records: Iterable[PlaceRecord]) -> None:
+    """Replace all places with `records` and those that operations added."""
+    await lock_added_places(session)
     records = sorted(records, key=lambda record: -record.importance)
-    # With fixed IDs, two concurrent loads conflict instead of doubling the list.
     rows = [_build_place_row(place_id, record) for place_id, record in enumerate(records, start=1)]
     await _replace_rows(session, MapPlace, rows)
-    texts = {name for record in records for name in (record.name, record.area, *record.other_names)}
-    words = {word for name in texts for word in split_words(name)}
-    await _replace_rows(
-        session,
-        MapPlaceWord,
-        [{"word": word, "spelling_keys": build_spelling_keys(word)} for word in words],
-    )
+    await _replace_rows(session, MapPlaceWord, _build_word_rows(records))
+    for added_place in await session.scalars(select(AddedPlace).order_by(AddedPlace.added_at)):
+        await index_added_place(session, added_place)
     # New GIN entries wait in an unsorted list, which every search would scan until a vacuum.
     for index_name in GIN_INDEX_NAMES:
         await session.execute(select(func.gin_clean_pending_list(cast(index_name, REGCLASS))))
+
+
+async def lock_added_places(session: AsyncSession) -> None:
+    """Serializes all writers of the place tables until the commit. Readers are not blocked."""
+    await session.execute(text(f"LOCK TABLE {AddedPlace.__tablename__} IN EXCLUSIVE MODE"))
+
+
+async def index_added_place(session: AsyncSession, place: AddedPlace) -> None:
+    """Copy `place` into the search tables. Requires lock_added_places."""
+    record = PlaceRecord(place.name, ADDED_CATEGORY, place.point, place.area)
+    last_id = await session.scalar(select(func.max(MapPlace.id))) or 0
+    row = _build_place_row(last_id + 1, record)
+    await session.execute(insert(MapPlace), [{**row, "added_place_id": place.id}])
+    await session.execute(upsert(MapPlaceWord).on_conflict_do_nothing(), _build_word_rows([record]))
 
 
 def _is_same_city(records: Sequence[PlaceRecord], other_records: Sequence[PlaceRecord]) -> bool:
@@ -127,6 +140,12 @@ def _build_place_row(place_id: int, record: PlaceRecord) -> dict[str, object]:
         "lat": record.point.lat,
         "lng": record.point.lng,
     }
+
+
+def _build_word_rows(records: Iterable[PlaceRecord]) -> list[dict[str, object]]:
+    texts = {name for record in records for name in (record.name, record.area, *record.other_names)}
+    words = {word for name in texts for word in split_words(name)}
+    return [{"word": word, "spelling_keys": build_spelling_keys(word)} for word in words]
 
 
 async def _replace_rows(

@@ -57,13 +57,18 @@ async def reverse_geocode(session: AsyncSession, point: Point) -> str:
 
 
 async def find_area_name(session: AsyncSession, point: Point) -> str:
+    area_name = await find_mapped_area_name(session, point)
+    return area_name or _format_coordinates(point, AREA_DECIMAL_COUNT)
+
+
+async def find_mapped_area_name(session: AsyncSession, point: Point) -> str:
+    """Return an empty string when no place within AREA_RADIUS_M gives `point` an area."""
     place = await session.scalar(
         select(MapPlace).order_by(MapPlace.build_distance_order(point)).limit(1)
     )
-    coordinates = _format_coordinates(point, AREA_DECIMAL_COUNT)
     if place is None or calculate_distance_m(place.point, point) > AREA_RADIUS_M:
-        return coordinates
-    return _get_area_name(place) or coordinates
+        return ""
+    return _get_area_name(place)
 
 
 def _format_coordinates(point: Point, decimal_count: int) -> str:
