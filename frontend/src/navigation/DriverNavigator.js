@@ -17,6 +17,8 @@ import { RideCodeScreen } from '../screens/driver/RideCodeScreen';
 import { TripScreen } from '../screens/driver/TripScreen';
 import { CheckInScreen } from '../screens/driver/verification/CheckInScreen';
 import { RenewalScreen } from '../screens/driver/verification/RenewalScreen';
+import { MonthEarningsScreen } from '../screens/earnings/MonthEarningsScreen';
+import { StatementScreen } from '../screens/earnings/StatementScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { useCurrentRide, useOpenOffer } from '../stores/rideStore';
 import { buildRideAnnouncement } from '../utils/ride/rideNotification';
@@ -66,6 +68,8 @@ export function DriverNavigator() {
             {() => <RoleTabs homeScreen={HomeScreen} />}
           </Stack.Screen>
           <Stack.Screen name="Rides" component={HistoryScreen} />
+          <Stack.Screen name="MonthEarnings" component={MonthEarningsScreen} />
+          <Stack.Screen name="Statement" component={StatementScreen} />
           <Stack.Screen name="PastOffers" component={PastOffersScreen} />
           <Stack.Screen name="Reservations" component={ReservationsScreen} />
           <Stack.Screen name="Documents" component={DocumentsScreen} />

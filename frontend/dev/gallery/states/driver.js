@@ -1,13 +1,21 @@
 import { setRecentSubmission } from '../../../src/stores/onboardingStore';
-import { buildEarning, buildWeekEarnings } from '../../../test/support/factories/earnings';
+import {
+  buildBalance,
+  buildDayEarnings,
+  buildEarning,
+  buildMonthEarnings,
+  buildWeekEarnings,
+} from '../../../test/support/factories/earnings';
 import { buildPage, buildTime } from '../../../test/support/factories/index';
 import { buildSafetyReplies, LONG_PLACE } from '../samples';
 import { disconnectServer, pressControl, scrollToText, selectTab, waitForText } from '../steps';
 import { PENDING, SERVER_ERROR } from '../stubServer';
+import { BALANCE_STATES, STATEMENT } from './balances';
 import { DRIVER_ONBOARDING_STATES } from './driverOnboarding';
 import { DRIVER_REVIEW_STATES } from './driverReview';
 import { DRIVER_RIDE_STATES } from './driverRide';
 import { buildDriverState, REJECTED, UNREGISTERED } from './driverSamples';
+import { buildUnloadedStates } from './operationsSamples';
 import { DRIVER_VERIFICATION_STATES } from './driverVerification';
 import { DRIVER_RESERVATION_STATES } from './reservations';
 
@@ -31,11 +39,9 @@ const PAST_OFFERS = [
 
 const DAY_AMOUNTS = [1420, 1685, 1240, 1810, 2160, 1935, 1284];
 const FULL_WEEK = buildWeekEarnings({
-  days: buildWeekEarnings().days.map(({ day }, index) => ({
-    day,
-    amount: DAY_AMOUNTS[index],
-    tripCount: 8,
-  })),
+  days: buildWeekEarnings().days.map(({ day }, index) =>
+    buildDayEarnings(day, DAY_AMOUNTS[index], 8),
+  ),
   today: '2027-01-10',
   tripCount: 56,
   amount: 11_534,
@@ -44,7 +50,7 @@ const FULL_WEEK = buildWeekEarnings({
   balance: 6674,
 });
 const EMPTY_WEEK = buildWeekEarnings({
-  days: FULL_WEEK.days.map(({ day }) => ({ day, amount: 0, tripCount: 0 })),
+  days: FULL_WEEK.days.map(({ day }) => buildDayEarnings(day, 0)),
   tripCount: 0,
   amount: 0,
   cashAmount: 0,
@@ -61,7 +67,7 @@ const ENTRIES = buildPage([
 
 function buildWorkdayState(steps, extraReplies) {
   const replies = {
-    'GET /driver/earnings/today': { amount: 1121, tripCount: 7 },
+    'GET /driver/earnings/today': { amount: 1121, netAmount: 1121, tripCount: 7 },
     'GET /driver/requests': buildPage(PAST_OFFERS),
     ...extraReplies,
   };
@@ -85,10 +91,29 @@ function buildGoOnlineState(permission, steps = []) {
   });
 }
 
-function buildEarningsState({ week = FULL_WEEK, entries = ENTRIES, steps = [] } = {}) {
+function buildEarningsState({ week = FULL_WEEK, entries = ENTRIES, steps = [], replies } = {}) {
   return buildDriverState({
-    replies: { 'GET /driver/earnings': week, 'GET /driver/earnings/entries': entries },
+    replies: {
+      'GET /driver/earnings': week,
+      'GET /driver/earnings/entries': entries,
+      'GET /driver/balance': buildBalance(6674),
+      ...replies,
+    },
     steps: [selectTab('Earnings'), ...steps],
+  });
+}
+
+function buildMonthState(reply) {
+  return buildEarningsState({
+    replies: { 'GET /driver/earnings/month': reply },
+    steps: [pressControl('Month')],
+  });
+}
+
+function buildStatementState(reply) {
+  return buildEarningsState({
+    replies: { 'GET /driver/balance': buildBalance(95), 'GET /driver/statement': reply },
+    steps: [pressControl('Vahini owes you')],
   });
 }
 
@@ -133,6 +158,7 @@ export const DRIVER_STATES = {
   ...DRIVER_REVIEW_STATES,
   ...DRIVER_RIDE_STATES,
   ...DRIVER_RESERVATION_STATES,
+  ...BALANCE_STATES,
 
   'driver-earnings': () => buildEarningsState(),
   'driver-earnings-empty': () => buildEarningsState({ week: EMPTY_WEEK, entries: buildPage() }),
@@ -143,5 +169,18 @@ export const DRIVER_STATES = {
   'driver-earnings-offline': () =>
     buildEarningsState({ steps: [waitForText('Vahini owes you'), disconnectServer()] }),
   'driver-earnings-last-week': () => buildEarningsState({ steps: [pressControl('Last week')] }),
-  'driver-earnings-balance': () => buildEarningsState({ steps: [pressControl('Vahini owes you')] }),
+  'driver-earnings-commission': () =>
+    buildEarningsState({
+      week: { ...FULL_WEEK, commission: 1149, fareReductions: 25, netAmount: 10_360 },
+      steps: [scrollToText('You keep')],
+    }),
+  'driver-earnings-month': () => buildMonthState(buildMonthEarnings()),
+  'driver-earnings-month-empty': () =>
+    buildMonthState({
+      ...EMPTY_WEEK,
+      days: buildMonthEarnings().days.map(({ day }) => buildDayEarnings(day, 0)),
+    }),
+  ...buildUnloadedStates('driver-earnings-month', buildMonthState),
+  'driver-statement': () => buildStatementState(STATEMENT),
+  ...buildUnloadedStates('driver-statement', buildStatementState),
 };

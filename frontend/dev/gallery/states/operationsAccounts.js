@@ -1,4 +1,4 @@
-import { buildWeekEarnings } from '../../../test/support/factories/earnings';
+import { buildBalance, buildWeekEarnings } from '../../../test/support/factories/earnings';
 import { buildPage, buildTime } from '../../../test/support/factories/index';
 import { buildAccount, summarizeAccount } from '../../../test/support/factories/operations';
 import { buildFeeDetail } from '../../../test/support/factories/payments';
@@ -7,6 +7,7 @@ import { pressControl, scrollToText, selectTab, typeText } from '../steps';
 import { SERVER_ERROR } from '../stubServer';
 import { buildConsoleState, buildUnloadedStates, OPERATOR, WORKLOAD } from './operationsSamples';
 
+const OPEN_ACCOUNTS = [selectTab('Support'), pressControl('Accounts')];
 const DRIVER_ACCOUNT = buildAccount({
   name: 'Lakshmi Devi',
   verifiedName: 'Lakshmi Narayan',
@@ -50,15 +51,16 @@ function buildAccountState(reply, steps = []) {
     'GET /ops/users/user-1/fees': buildPage([DISPUTED_FEE]),
     'GET /ops/reports': buildPage(),
     'GET /ops/drivers/user-1/earnings': buildWeekEarnings(),
+    'GET /ops/drivers/user-1/balance': buildBalance(690),
     'POST /ops/users/user-1/suspension': SERVER_ERROR,
   };
-  return buildConsoleState(replies, [selectTab('Accounts'), pressControl('Ananya Rao'), ...steps]);
+  return buildConsoleState(replies, [...OPEN_ACCOUNTS, pressControl('Ananya Rao'), ...steps]);
 }
 
 export const OPERATIONS_ACCOUNT_STATES = {
   ...buildListStates('operations-accounts', {
     user: OPERATOR,
-    steps: [selectTab('Accounts')],
+    steps: OPEN_ACCOUNTS,
     route: 'GET /ops/users',
     buildItems: () =>
       [
@@ -73,7 +75,7 @@ export const OPERATIONS_ACCOUNT_STATES = {
         'GET /ops/workload': { ...WORKLOAD, suspensionReviewCount: 0 },
         'GET /ops/users': buildPage(),
       },
-      [selectTab('Accounts'), pressControl('To review')],
+      [...OPEN_ACCOUNTS, pressControl('To review')],
     ),
   'operations-account-to-review': () => buildAccountState(ACCOUNT_AWAITING_REVIEW),
   'operations-account-uphold': () =>

@@ -1,6 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { fetchTodayEarnings } from '../../services/api/driver';
-import { fetchEarningEntries, fetchWeekEarnings } from '../../services/api/earnings';
+import {
+  fetchEarningEntries,
+  fetchMonthEarnings,
+  fetchOwnBalance,
+  fetchOwnStatement,
+  fetchWeekEarnings,
+} from '../../services/api/earnings';
 import { driverKeys } from '../../services/api/queryKeys';
 import { usePagedQuery } from '../common/usePagedQuery';
 import { useSingleSelection } from '../common/useSelection';
@@ -21,6 +27,23 @@ export function useWeekEarnings(queryKey, fetchWeek) {
 
 export function useOwnWeekEarnings() {
   return useWeekEarnings(driverKeys.weekEarnings, fetchWeekEarnings);
+}
+
+export function useMonthEarnings() {
+  const [monthsAgo, selectMonth] = useSingleSelection(0);
+  const query = useQuery({
+    queryKey: driverKeys.monthEarnings(monthsAgo),
+    queryFn: () => fetchMonthEarnings(monthsAgo),
+  });
+  return { query, monthsAgo, selectMonth };
+}
+
+export function useOwnBalance() {
+  return useQuery({ queryKey: driverKeys.balance, queryFn: fetchOwnBalance });
+}
+
+export function useOwnStatement() {
+  return usePagedQuery(driverKeys.statement, fetchOwnStatement);
 }
 
 /** Sends no request while `day` is undefined. */

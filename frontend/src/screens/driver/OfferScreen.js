@@ -9,6 +9,7 @@ import { spacing } from '../../theme';
 import { formatDistance, formatDuration, formatRupees } from '../../utils/format';
 import { isPickupNearby } from '../../utils/ride/pickup';
 import { RecentRideSosButton } from '../safety/SosButton';
+import { DriverEarningText } from './DriverEarningText';
 import { OwnPositionMap } from './OwnPositionMap';
 import { BookedTimeNotice } from './ride/BookedTimeNotice';
 import { PaymentMethodBadge } from './ride/PaymentMethodBadge';
@@ -32,6 +33,7 @@ export function OfferScreen({ offer }) {
             {t('driver.offer.title')}
           </Text>
           <Text variant="amount">{formatRupees(offer.estimatedFare)}</Text>
+          <DriverEarningText ride={offer} />
         </View>
         <CountdownRing
           remainingSeconds={response.remainingSeconds}

@@ -6,7 +6,7 @@ import { formatRupees } from '../../utils/format';
 import { formatDaySummary, formatWeekday } from '../../utils/payment/earnings';
 
 export function DayBars({ week: { days, today }, selectedDay, onSelectDate }) {
-  const highestAmount = Math.max(...days.map(({ amount }) => amount));
+  const highestAmount = Math.max(...days.map(({ netAmount }) => netAmount));
 
   return (
     <View style={styles.bars}>
@@ -15,7 +15,7 @@ export function DayBars({ week: { days, today }, selectedDay, onSelectDate }) {
           key={day.day}
           day={day}
           today={today}
-          heightFraction={day.amount > 0 ? day.amount / highestAmount : 0}
+          heightFraction={day.netAmount > 0 ? day.netAmount / highestAmount : 0}
           isSelected={day === selectedDay}
           onPress={() => onSelectDate(day.day)}
         />
@@ -35,7 +35,7 @@ function DayBar({ day, today, heightFraction, isSelected, onPress }) {
 
   return (
     <Touchable
-      aria-label={`${formatDaySummary(day, today)}, ${formatRupees(day.amount)}`}
+      aria-label={`${formatDaySummary(day, today)}, ${formatRupees(day.netAmount)}`}
       aria-selected={isSelected}
       disabled={isFuture}
       onPress={onPress}
@@ -43,7 +43,7 @@ function DayBar({ day, today, heightFraction, isSelected, onPress }) {
     >
       {!isFuture && (
         <Text adjustsFontSizeToFit {...textProps}>
-          {Math.round(day.amount).toLocaleString('en-IN')}
+          {Math.round(day.netAmount).toLocaleString('en-IN')}
         </Text>
       )}
       <View

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, Text } from '../../components/ui';
 import { formatRupees, formatTime } from '../../utils/format';
+import { getEntryKind } from '../../utils/payment/earnings';
 
 const ICONS = {
   cash_fare: 'cash',
@@ -11,15 +12,14 @@ const ICONS = {
   fee_reversed: 'rotate-ccw',
   fare_reversed: 'rotate-ccw',
   fee_collected: 'repeat',
+  commission: 'percent',
+  fare_reduction: 'minus-circle',
 };
-
-// A waiver reverses a credit with a negative entry of the same kind.
-const REVERSAL_KINDS = { fee_credited: 'fee_reversed', late_fare: 'fare_reversed' };
 
 /** A collected fee is shown muted, because it is not part of the day's total. */
 export function EarningRow({ entry, onPress }) {
   const { t } = useTranslation();
-  const kind = entry.amount < 0 ? (REVERSAL_KINDS[entry.kind] ?? entry.kind) : entry.kind;
+  const kind = getEntryKind(entry);
 
   return (
     <ListRow

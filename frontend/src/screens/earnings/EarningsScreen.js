@@ -7,16 +7,22 @@ import {
   ErrorState,
   ListRow,
   PagedList,
+  Pill,
   Screen,
   SkeletonRows,
   Text,
 } from '../../components/ui';
-import { useEarningEntries, useOwnWeekEarnings } from '../../hooks/driver/useEarnings';
+import {
+  useEarningEntries,
+  useOwnBalance,
+  useOwnWeekEarnings,
+} from '../../hooks/driver/useEarnings';
 import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatRupees } from '../../utils/format';
 import { formatDaySummary } from '../../utils/payment/earnings';
 import { InboxBell } from '../inbox/InboxBell';
+import { BalanceCard } from './BalanceCard';
 import { EarningRow } from './EarningRow';
 import { WeekSummary } from './WeekSummary';
 
@@ -41,12 +47,14 @@ export function EarningsScreen({ navigation }) {
         </View>
       }
     >
-      <EntryList onOpenRide={(rideId) => navigation.navigate('RideDetail', { rideId })} />
+      <EntryList navigation={navigation} />
     </Screen>
   );
 }
 
-function EntryList({ onOpenRide }) {
+function EntryList({ navigation }) {
+  const { t } = useTranslation();
+  const balanceQuery = useOwnBalance();
   const earnings = useOwnWeekEarnings();
   const { query: weekQuery, selectedDay } = earnings;
   const query = useEarningEntries(selectedDay?.day);
@@ -54,23 +62,37 @@ function EntryList({ onOpenRide }) {
   return (
     <PagedList
       query={query}
-      onRefresh={weekQuery.refetch}
+      onRefresh={() => Promise.all([weekQuery.refetch(), balanceQuery.refetch()])}
       errorMessage={getErrorMessage(query.error)}
       ListHeaderComponent={
-        <>
-          <WeekSummary earnings={earnings} />
+        <View style={styles.header}>
+          <WeekSummary
+            earnings={earnings}
+            monthLink={
+              <Pill
+                label={t('earnings.month.open')}
+                onPress={() => navigation.navigate('MonthEarnings')}
+              />
+            }
+          />
+          <BalanceCard query={balanceQuery} onPress={() => navigation.navigate('Statement')} />
           {selectedDay && (
             <View style={styles.day}>
               <Text role="heading" variant="heading" style={styles.dayTitle}>
                 {formatDaySummary(selectedDay, weekQuery.data.today)}
               </Text>
-              <Text variant="heading">{formatRupees(selectedDay.amount)}</Text>
+              <Text variant="heading">{formatRupees(selectedDay.netAmount)}</Text>
             </View>
           )}
-        </>
+        </View>
       }
       ListEmptyComponent={selectedDay && <NoEntries query={query} />}
-      renderItem={({ item }) => <EarningRow entry={item} onPress={() => onOpenRide(item.rideId)} />}
+      renderItem={({ item }) => (
+        <EarningRow
+          entry={item}
+          onPress={() => navigation.navigate('RideDetail', { rideId: item.rideId })}
+        />
+      )}
       ItemSeparatorComponent={Divider}
     />
   );
@@ -96,6 +118,7 @@ function NoEntries({ query: { isPending, error, refetch } }) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row' },
-  day: { flexDirection: 'row', gap: spacing.md, marginTop: spacing.lg, marginBottom: spacing.xs },
+  header: { gap: spacing.sm },
+  day: { flexDirection: 'row', gap: spacing.md, marginTop: spacing.sm, marginBottom: spacing.xs },
   dayTitle: { flex: 1 },
 });

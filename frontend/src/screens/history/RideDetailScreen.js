@@ -31,6 +31,7 @@ import { PaymentDueNotice } from '../ride/PaymentDueNotice';
 import { StopSharingNotice } from '../safety/StopSharingNotice';
 import { ReportButton } from '../support/ReportButton';
 import { CancellationCard } from './rideDetail/CancellationCard';
+import { FareReductionAction } from './rideDetail/FareReductionAction';
 import { OperationsSummary } from './rideDetail/OperationsSummary';
 import { RateRideButton } from './rideDetail/RateRideButton';
 import { RefundCards } from './rideDetail/RefundCards';
@@ -125,6 +126,7 @@ function RideRecord({ ride }) {
         <FareBreakdown ride={ride} totalBadge={<RidePaymentBadge isMethodShown ride={ride} />} />
       )}
       <RefundCards ride={ride} />
+      {role === 'ops' && ride.status === 'completed' && <FareReductionAction ride={ride} />}
     </>
   );
 }

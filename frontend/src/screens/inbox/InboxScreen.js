@@ -20,7 +20,7 @@ const TABS_BY_NOTICE_KIND = {
   selfie_mismatch: { screen: 'Home' },
   series_ended: { screen: 'Rides' },
   driver_applied: { screen: 'Drivers' },
-  report_filed: { screen: 'Tickets', params: { queue: 'reports' } },
+  report_filed: { screen: 'Support', params: { queue: 'reports' } },
 };
 
 const FEE_NOTICE_KINDS = ['fee_charged', 'fee_waived', 'fee_upheld'];
@@ -33,6 +33,9 @@ function getNoticeAction({ kind, ticketId, rideId, scheduledRideId }, navigation
   }
   if (FEE_NOTICE_KINDS.includes(kind)) {
     return () => navigation.navigate('Fees');
+  }
+  if (kind === 'settlement_recorded') {
+    return () => navigation.navigate('Statement');
   }
   if (RESERVATION_NOTICE_KINDS.includes(kind)) {
     return () => navigation.navigate('Reservations', { filter: 'reserved' });

@@ -6,6 +6,7 @@ import { useTimeZone } from '../../hooks/common/useConfig';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { formatTimeOrDate } from '../../utils/chat/messageTime';
 import { formatRupees } from '../../utils/format';
+import { getCreditor } from '../../utils/payment/earnings';
 import { formatPickupTime } from '../../utils/scheduling/serviceTime';
 
 const ICONS = {
@@ -27,6 +28,8 @@ const ICONS = {
   payment_recorded: 'check-circle',
   refund_due: 'clock',
   refund_sent: 'rotate-ccw',
+  fare_reduced: 'minus-circle',
+  settlement_recorded: 'check-circle',
   offers_missed: 'power',
   ticket_replied: 'message-circle',
   ticket_closed: 'check-circle',
@@ -61,7 +64,10 @@ const DOCUMENT_NOTICE_KINDS = [
   'renewal_rejected',
 ];
 
-function getMessageContext({ reason, ride }) {
+function getMessageContext({ kind, amount, reason, ride }) {
+  if (kind === 'settlement_recorded') {
+    return getCreditor(amount);
+  }
   if (reason) {
     return 'reason';
   }
@@ -92,7 +98,7 @@ export function NoticeRow({ notice, isUnread, onPress }) {
   const message = t(`inbox.notice.${kind}.message`, {
     context: getMessageContext(notice),
     reason: notice.reason,
-    amount: formatRupees(notice.amount ?? 0),
+    amount: formatRupees(Math.abs(notice.amount ?? 0)),
   });
   const subject = formatSubject(notice, timeZone, t);
   const time = formatTimeOrDate(notice.createdAt);

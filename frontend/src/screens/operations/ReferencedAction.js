@@ -6,7 +6,7 @@ import { useRecordAction } from '../../hooks/operations/useOperationsDecisions';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { CardButton } from './RecordCard';
 
-const MAX_REFERENCE_LENGTH = 100;
+export const MAX_REFERENCE_LENGTH = 100;
 
 /** A `ConfirmedAction` that records a transfer of money, and so requires its reference. */
 export function ReferencedAction({ name, recordId, textValues }) {

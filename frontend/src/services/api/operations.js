@@ -87,7 +87,7 @@ export function markRefunded(refundId, bankReference) {
   });
 }
 
-/** @returns {Promise<Schemas['WeekEarningsView']>} */
+/** @returns {Promise<Schemas['PeriodEarningsView']>} */
 export function fetchDriverWeekEarnings(driverId, weeksAgo) {
   return requestJson({ url: `/ops/drivers/${driverId}/earnings`, params: { weeksAgo } });
 }

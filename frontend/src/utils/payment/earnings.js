@@ -2,7 +2,10 @@ import { isSameMonth } from 'date-fns/isSameMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { t } from 'i18next';
 
-import { formatDate, formatDateTime } from '../format';
+import { formatDate, formatDateTime, formatMonth } from '../format';
+
+// A waiver reverses a credit with a negative entry of the same kind.
+const REVERSAL_KINDS = { fee_credited: 'fee_reversed', late_fare: 'fare_reversed' };
 
 // Days are dates without a time. parseISO reads them as local midnight; new Date would use UTC.
 
@@ -14,6 +17,16 @@ export function formatWeekRange(days) {
     start: formatDateTime(start, isSameMonth(start, end) ? 'd' : 'd MMMM'),
     end: formatDateTime(end, 'd MMMM'),
   });
+}
+
+/** "January 2027". */
+export function formatMonthOfDays(days) {
+  return formatMonth(parseISO(days[0].day));
+}
+
+/** "2027-01-04" → "4 Jan". */
+export function formatDayOfMonth(day) {
+  return formatDateTime(parseISO(day), 'd MMM');
 }
 
 /** "2027-01-04" → "Mon". */
@@ -29,10 +42,20 @@ export function formatDaySummary({ day, tripCount }, today) {
   });
 }
 
-/** The party that a week's `balance` is due to. */
+/** The party that `balance` is due to. */
 export function getCreditor(balance) {
   if (balance === 0) {
     return 'nobody';
   }
   return balance > 0 ? 'driver' : 'operator';
+}
+
+/** "Vahini owes you" if `role` is 'driver'; "Vahini owes her" if it is 'ops'. */
+export function describeBalance(balance, role) {
+  return t(`earnings.balance.${role}.dueTo.${getCreditor(balance)}`);
+}
+
+/** The entry's EarningKind, or the reversal of that kind. */
+export function getEntryKind({ kind, amount }) {
+  return amount < 0 ? (REVERSAL_KINDS[kind] ?? kind) : kind;
 }

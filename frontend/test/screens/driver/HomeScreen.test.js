@@ -119,7 +119,7 @@ describe('driver Home', () => {
 
   it('shows today’s earnings', async () => {
     await renderDriverApp({
-      replies: { 'GET /driver/earnings/today': { amount: 1121, tripCount: 7 } },
+      replies: { 'GET /driver/earnings/today': { amount: 1245, netAmount: 1121, tripCount: 7 } },
     });
 
     expect(await screen.findByText('₹1,121')).toBeOnTheScreen();
@@ -138,7 +138,7 @@ describe('driver Home', () => {
       replies: { 'GET /driver/earnings/today': failConnection },
     });
     await screen.findByText('Today’s earnings didn’t load');
-    server.setReply('GET /driver/earnings/today', { amount: 90, tripCount: 1 });
+    server.setReply('GET /driver/earnings/today', { amount: 90, netAmount: 90, tripCount: 1 });
 
     await pressButton('Try again');
 

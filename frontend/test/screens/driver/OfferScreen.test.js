@@ -27,6 +27,18 @@ describe('incoming request', () => {
     },
   );
 
+  it('shows the earning after commission', async () => {
+    await receiveOffer({ offer: buildOffer({ driverEarning: 112.5 }) });
+
+    expect(screen.getByText('You keep ₹112.50 after commission')).toBeOnTheScreen();
+  });
+
+  it('does not mention a commission of 0', async () => {
+    await receiveOffer({ offer: buildOffer({ driverEarning: 125 }) });
+
+    expect(screen.queryByText(/commission/)).toBeNull();
+  });
+
   it('states no distance for a pickup within 50 m', async () => {
     await receiveOffer({ offer: buildOffer({ pickupDistanceM: 4 }) });
 

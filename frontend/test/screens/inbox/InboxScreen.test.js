@@ -120,12 +120,22 @@ describe('InboxScreen', () => {
 });
 
 describe('notices about payments and missed offers', () => {
+  it('describes a negative settlement as received from the driver', async () => {
+    await renderInbox(buildInboxNotice({ kind: 'settlement_recorded', amount: -8, reason: 'R7' }));
+
+    expect(
+      await screen.findByText('We recorded ₹8 received from you. Reference R7.'),
+    ).toBeOnTheScreen();
+  });
+
   it.each([
     ['payment_failed', null, 'Your ₹125 UPI payment didn’t go through.'],
     ['payment_recorded', null, 'We recorded your payment of ₹125.'],
     ['refund_due', null, 'We owe you ₹125. We’ll tell you when it’s sent.'],
     ['refund_sent', null, 'We sent you ₹125.'],
     ['refund_sent', 'UTR42', 'We sent you ₹125. Bank reference UTR42.'],
+    ['fare_reduced', 'Detour', 'We lowered this trip’s fare by ₹125. Reason: Detour'],
+    ['settlement_recorded', 'UTR42', 'We recorded ₹125 paid to you. Reference UTR42.'],
     ['fee_upheld', null, 'We reviewed your dispute, and the ₹125 fee stands.'],
     ['fare_credited', null, 'An unpaid trip was paid. Your ₹125 fare was added to your earnings.'],
     ['credit_reversed', null, '₹125 was waived and taken out of your earnings.'],

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { buildWeekEarnings } from '../../support/factories/earnings';
+import { buildBalance, buildWeekEarnings } from '../../support/factories/earnings';
 import {
   buildCancelledRide,
   buildCompletedRide,
@@ -28,7 +28,8 @@ async function openAccount(account, replies) {
     'GET /ops/users/user-1/rides': buildPage(),
     ...replies,
   });
-  await pressByRole('tab', 'Accounts');
+  await pressByRole('tab', 'Support');
+  await pressByRole('radio', 'Accounts');
   await pressButton(/Ananya Rao/);
   return server;
 }
@@ -40,7 +41,8 @@ describe('AccountSearchScreen', () => {
       'KA 01': buildPage([summarizeAccount(buildAccount({ name: 'Shobha Naik' }))]),
     };
     await renderConsole({ 'GET /ops/users': ({ params }) => pages[params.q] });
-    await pressByRole('tab', 'Accounts');
+    await pressByRole('tab', 'Support');
+    await pressByRole('radio', 'Accounts');
 
     await enterText('Search by name, phone or plate', ' KA 01 ');
 
@@ -53,7 +55,8 @@ describe('AccountSearchScreen', () => {
   ])('lists the accounts of the filter %s', async (label, filter) => {
     const pages = { all: buildPage(), [filter]: buildPage([summarizeAccount(buildAccount())]) };
     await renderConsole({ 'GET /ops/users': ({ params }) => pages[params.filter] });
-    await pressByRole('tab', 'Accounts');
+    await pressByRole('tab', 'Support');
+    await pressByRole('radio', 'Accounts');
 
     await pressButton(label);
 
@@ -63,14 +66,15 @@ describe('AccountSearchScreen', () => {
   it('counts the suspensions to review on the tab', async () => {
     await renderConsole({ 'GET /ops/workload': buildWorkload({ suspensionReviewCount: 3 }) });
 
-    expect(await screen.findByRole('tab', { name: /Accounts.*3/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('tab', { name: /Support.*3/ })).toBeOnTheScreen();
   });
 
   it('lists a driver with the verified name', async () => {
     const account = summarizeAccount(buildAccount({ verifiedName: 'Shobha Naik' }));
     await renderConsole({ 'GET /ops/users': buildPage([account]) });
 
-    await pressByRole('tab', 'Accounts');
+    await pressByRole('tab', 'Support');
+    await pressByRole('radio', 'Accounts');
 
     expect(await screen.findByText(/Verified as Shobha Naik/)).toBeOnTheScreen();
   });
@@ -189,13 +193,16 @@ describe('AccountScreen', () => {
     expect(await screen.findByText(/listed as a refund due/)).toBeOnTheScreen();
   });
 
-  it('shows a driver’s weekly balance', async () => {
+  it('shows a driver’s running balance', async () => {
     const driver = buildAccount({ role: 'driver', verification: 'approved', plate: 'KA01AB1234' });
-    await openAccount(driver, { 'GET /ops/drivers/user-1/earnings': buildWeekEarnings() });
+    await openAccount(driver, {
+      'GET /ops/drivers/user-1/earnings': buildWeekEarnings(),
+      'GET /ops/drivers/user-1/balance': buildBalance(95),
+    });
 
     await pressButton('Earnings and balance');
 
-    expect(await screen.findByRole('button', { name: 'Vahini owes her, ₹690' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Vahini owes her, ₹95' })).toBeOnTheScreen();
   });
 
   it('disables Suspend while the reason is blank', async () => {

@@ -32,7 +32,7 @@ export function TodaySummary({ ratingAvg }) {
             {t('driver.home.earnings')}
           </Text>
           {earnings ? (
-            <Text variant="amount">{formatRupees(earnings.amount)}</Text>
+            <Text variant="amount">{formatRupees(earnings.netAmount)}</Text>
           ) : (
             <Skeleton width="40%" height={typography.amount.fontSize} style={styles.skeleton} />
           )}

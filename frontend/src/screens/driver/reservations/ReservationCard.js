@@ -7,6 +7,7 @@ import { useTimeZone } from '../../../hooks/common/useConfig';
 import { spacing } from '../../../theme';
 import { formatRouteSummary, formatRupees } from '../../../utils/format';
 import { formatPickupTime } from '../../../utils/scheduling/serviceTime';
+import { DriverEarningText } from '../DriverEarningText';
 import { PaymentMethodBadge } from '../ride/PaymentMethodBadge';
 import { OnlineDeadlineNotice } from './OnlineDeadlineNotice';
 
@@ -32,6 +33,7 @@ export function ReservationCard({ ride, onSelect }) {
         </View>
         <Text variant="title">{formatRupees(ride.estimatedFare)}</Text>
       </View>
+      <DriverEarningText ride={ride} />
       <RouteStops pickup={{ title: ride.pickupArea }} drop={{ title: ride.dropArea }} />
       <View style={styles.badges}>
         <Badge label={t(`common.rideType.${ride.rideType}`)} />

@@ -6,7 +6,7 @@ import { sizes, spacing, typography } from '../../theme';
 
 const BAR_HEIGHT_FRACTIONS = [0.7, 0.9, 0.6, 1, 1.2, 1.1, 0.8];
 
-export function WeekTotalSkeleton() {
+export function PeriodTotalSkeleton() {
   return (
     <View style={styles.total}>
       <Skeleton width="40%" />
@@ -15,7 +15,7 @@ export function WeekTotalSkeleton() {
   );
 }
 
-export function WeekCardSkeleton() {
+export function PeriodCardSkeleton() {
   const { t } = useTranslation();
   return (
     <Card accessible role="progressbar" aria-label={t('common.loading')} style={styles.card}>
@@ -30,8 +30,6 @@ export function WeekCardSkeleton() {
       </View>
       <Divider />
       <Skeleton height={sizes.touchTarget} />
-      <Divider />
-      <Skeleton width="50%" />
     </Card>
   );
 }

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Avatar,
+  Divider,
+  EmptyState,
+  ListRow,
+  PagedList,
+  Screen,
+  Text,
+} from '../../../components/ui';
+import { useBalances } from '../../../hooks/operations/useBalances';
+import { spacing } from '../../../theme';
+import { getErrorMessage } from '../../../utils/errorMessage';
+import { formatRupees } from '../../../utils/format';
+import { describeBalance } from '../../../utils/payment/earnings';
+import { StatusBadge } from '../StatusBadge';
+
+export function BalancesScreen({ navigation }) {
+  const { t } = useTranslation();
+  const query = useBalances();
+
+  return (
+    <Screen isScrollable={false} title={t('balances.title')} onBack={() => navigation.goBack()}>
+      <PagedList
+        query={query}
+        errorMessage={getErrorMessage(query.error)}
+        emptyState={
+          <EmptyState
+            illustration="emptyHistory"
+            title={t('balances.empty.title')}
+            message={t('balances.empty.message')}
+          />
+        }
+        keyExtractor={({ driver }) => driver.id}
+        renderItem={({ item }) => <BalanceRow {...item} navigation={navigation} />}
+        ItemSeparatorComponent={Divider}
+      />
+    </Screen>
+  );
+}
+
+function BalanceRow({ driver, balance, navigation }) {
+  const { t } = useTranslation();
+  // The name is empty once the account is erased.
+  const name = driver.name || t('balances.erasedDriver');
+
+  return (
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={describeBalance(balance, 'ops')}
+      trailing={
+        <View style={styles.trailing}>
+          <Text variant="heading">{formatRupees(Math.abs(balance))}</Text>
+          {driver.status !== 'active' && <StatusBadge status={driver.status} />}
+        </View>
+      }
+      onPress={() => navigation.navigate('DriverStatement', { driverId: driver.id, name })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ trailing: { alignItems: 'flex-end', gap: spacing.xxs } });

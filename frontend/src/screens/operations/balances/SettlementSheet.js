@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, FilterPills, ModalSheet, Notice, Text, TextField } from '../../../components/ui';
+import { useSettlementForm } from '../../../hooks/operations/useBalances';
+import { MAX_REFERENCE_LENGTH } from '../ReferencedAction';
+
+const PAYEES = ['driver', 'operator'];
+
+export function SettlementSheet({ driverId, name, balance, onClose }) {
+  const { t } = useTranslation();
+  const form = useSettlementForm({ driverId, balance, onRecorded: onClose });
+
+  return (
+    <ModalSheet isVisible title={t('balances.settlement.title', { name })} onClose={onClose}>
+      <Text color="textSecondary">{t('balances.settlement.message')}</Text>
+      <FilterPills
+        filters={PAYEES}
+        selectedFilter={form.payee}
+        getLabel={(payee) => t(`balances.settlement.paidTo.${payee}`)}
+        onSelect={form.selectPayee}
+      />
+      <TextField
+        selectTextOnFocus
+        label={t('balances.settlement.amount')}
+        inputMode="decimal"
+        value={form.amountText}
+        error={form.getFieldError('amount')}
+        onChangeText={form.setAmountText}
+      />
+      <TextField
+        label={t('balances.settlement.reference')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        maxLength={MAX_REFERENCE_LENGTH}
+        value={form.referenceText}
+        error={form.getFieldError('reference')}
+        onChangeText={form.setReferenceText}
+      />
+      {form.sendError && <Notice tone="danger" message={form.sendError} />}
+      <Button
+        label={t(
+          form.isOverpayment
+            ? 'balances.settlement.confirmOverpayment'
+            : 'balances.settlement.confirm',
+        )}
+        isLoading={form.isSending}
+        onPress={form.submitForm}
+      />
+      <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
+    </ModalSheet>
+  );
+}
