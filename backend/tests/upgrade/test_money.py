@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.actor import assert_success
+from tests.support.balances import list_statement, record_settlement
 from tests.support.bank import report_result
 from tests.support.debts import list_due_refunds, list_notice_values, send_refund
 from vahini.database import open_direct_connection
@@ -80,3 +81,11 @@ async def test_cash_ride_under_collection_is_paid_by_timeout(cash_collection, up
 
 async def test_waived_fee_leaves_unpaid_total(waived_fee_inside_total, upgraded):
     assert (await fetch_only_fee(upgraded, "Passenger Unpaid"))["amount"] == 93
+
+
+async def test_earlier_settlement_clears_released_balance(upgraded):
+    driver = await upgraded.sign_in("Driver Late")
+
+    assert_success(await record_settlement(await upgraded.sign_in("Night Desk"), driver, 123))
+
+    assert await list_statement(driver) == [("settlement", -123, 0), ("late_fare", 123, 123)]

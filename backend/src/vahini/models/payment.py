@@ -3,7 +3,7 @@ from decimal import Decimal
 from typing import TYPE_CHECKING
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Identity, Index, case
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from vahini.domain.enums import (
@@ -93,19 +93,44 @@ class PendingFee(Base):
 
 
 class Earning(Base):
-    """An entry of a driver's append-only ledger."""
+    """An entry of a driver's append-only ledger.
+
+    `amount` is negative when it is taken from the driver, except on a FEE_COLLECTED line.
+    """
 
     __tablename__ = "earnings"
     __table_args__ = (Index(None, "driver_id", "at", "id"),)
 
     id: Mapped[UuidPrimaryKey]
     driver_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    ride_id: Mapped[UUID] = mapped_column(ForeignKey("rides.id"))
+    # Null on a settlement.
+    ride_id: Mapped[UUID | None] = mapped_column(ForeignKey("rides.id"))
     kind: Mapped[EarningKind]
     amount: Mapped[Decimal]
     at: Mapped[datetime]
+    # Orders lines that have the same `at`.
+    line_number: Mapped[int] = mapped_column(Identity())
+    # A settlement's transfer reference, which erasure clears, and its idempotency key.
+    reference: Mapped[str | None]
+    request_id: Mapped[str | None]
 
     ride: Mapped["Ride"] = relationship(lazy="raise", viewonly=True)
+
+
+# A line's effect on what the operator owes the driver, who already holds the cash fares.
+BALANCE_CHANGE = case(
+    (Earning.kind == EarningKind.CASH_FARE, Decimal(0)),
+    (Earning.kind == EarningKind.FEE_COLLECTED, -Earning.amount),
+    else_=Earning.amount,
+)
+
+Index(
+    "uq_earnings_settlement_request",
+    Earning.driver_id,
+    Earning.request_id,
+    unique=True,
+    postgresql_where=Earning.request_id.is_not(None),
+)
 
 
 class Refund(Base):

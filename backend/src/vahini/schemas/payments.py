@@ -8,7 +8,7 @@ from pydantic import Field
 from vahini.domain.enums import FeeKind, FeeStatus, PaymentMethod, PaymentStatus, RefundReason
 from vahini.schemas.accounts import PersonView
 from vahini.schemas.base import Schema
-from vahini.schemas.fields import MessageText, constrain_text
+from vahini.schemas.fields import MessageText, Reason, constrain_text
 
 BankReference = Annotated[str, constrain_text(1, 100)]
 
@@ -74,6 +74,12 @@ class DisputeRequest(Schema):
 
 class FeePaymentRequest(Schema):
     reference: BankReference
+
+
+class FareReductionRequest(Schema):
+    fare: Annotated[int, Field(ge=1, lt=100_000_000)]
+    # Shown to the passenger and the driver.
+    reason: Reason
 
 
 class CancellationCreditView(Schema):

@@ -3,7 +3,7 @@ async def test_today_counts_paid_ride(scenario):
 
     earnings = await ride.driver.fetch_json("/driver/earnings/today")
 
-    assert earnings == {"amount": (await ride.fetch_view())["finalFare"], "tripCount": 1}
+    assert earnings == {"amount": 80, "netAmount": 80, "tripCount": 1}
 
 
 async def test_today_omits_unpaid_ride(scenario):
@@ -74,3 +74,19 @@ async def test_operations_sees_same_week(scenario, operator):
     week = await operator.fetch_json(f"/ops/drivers/{ride.driver.id}/earnings")
 
     assert week == await ride.driver.fetch_json("/driver/earnings")
+
+
+async def test_month_counts_paid_ride(scenario):
+    ride = await scenario.create_paid_ride()
+
+    month = await ride.driver.fetch_json("/driver/earnings/month")
+
+    assert (month["tripCount"], month["amount"]) == (1, 80)
+
+
+async def test_earlier_month_covers_calendar_month(scenario):
+    driver = await scenario.create_driver()
+
+    days = (await driver.fetch_json("/driver/earnings/month?monthsAgo=13"))["days"]
+
+    assert (days[0]["day"], days[-1]["day"]) == ("2025-12-01", "2025-12-31")

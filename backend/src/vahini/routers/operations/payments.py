@@ -6,13 +6,14 @@ from fastapi import APIRouter
 from vahini.routers.dependencies import AppContext, CurrentOperator, Cursor
 from vahini.schemas.base import Page
 from vahini.schemas.payments import (
+    FareReductionRequest,
     FeeDetailView,
     FeePaymentRequest,
     FeeView,
     RefundCompletionRequest,
     RefundView,
 )
-from vahini.services.payments import fee_requests, refunds
+from vahini.services.payments import fare_reductions, fee_requests, refunds
 
 router = APIRouter(prefix="/ops", tags=["operations"])
 
@@ -42,6 +43,14 @@ async def record_fee_payment(
 ) -> FeeView:
     """Record that an open fee was paid to the operator outside the app."""
     return await fee_requests.record_fee_payment(context, operator, fee_id, body.reference)
+
+
+@router.post("/rides/{ride_id}/fare-reduction", status_code=204)
+async def reduce_fare(
+    context: AppContext, operator: CurrentOperator, ride_id: UUID, body: FareReductionRequest
+) -> None:
+    """Lower a completed ride's fare. If it was paid, the difference is listed for refund."""
+    await fare_reductions.reduce_fare(context, operator, ride_id, body)
 
 
 @router.get("/refunds")

@@ -27,10 +27,12 @@ Rank = Annotated[int, Field(ge=0, lt=2**31)]
 TimeCursor = tuple[AwareDatetime, UUID]
 RankedCursor = tuple[Rank, AwareDatetime, UUID]
 StatusCursor = tuple[ScheduledRideStatus, AwareDatetime, UUID]
-SortKey = TimeCursor | RankedCursor | StatusCursor
+NumberedCursor = tuple[AwareDatetime, Rank]
+SortKey = TimeCursor | NumberedCursor | RankedCursor | StatusCursor
 # By the Python types of the sort columns.
 CURSOR_ADAPTERS: dict[tuple[type, ...], TypeAdapter[SortKey]] = {
     (datetime, UUID): TypeAdapter(TimeCursor),
+    (datetime, int): TypeAdapter(NumberedCursor),
     (int, datetime, UUID): TypeAdapter(RankedCursor),
     (ScheduledRideStatus, datetime, UUID): TypeAdapter(StatusCursor),
 }

@@ -5,7 +5,7 @@ from datetime import timedelta
 from sqlalchemy import delete, exists, select, union, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from vahini.domain.enums import ReportStatus, Role, TicketStatus
+from vahini.domain.enums import NoticeKind, ReportStatus, Role, TicketStatus
 from vahini.domain.guest import ERASED_GUEST
 from vahini.domain.incident import IncidentEventKind
 from vahini.models.account import USER_AWAITS_ERASURE, SavedPlace, User
@@ -14,7 +14,7 @@ from vahini.models.check_in import CheckIn, ReplacedSession
 from vahini.models.driver import DriverPosition
 from vahini.models.fare import Quote
 from vahini.models.message import ChatMessage, Notice, OutboxMessage
-from vahini.models.payment import Payment, Refund
+from vahini.models.payment import Earning, Payment, Refund
 from vahini.models.ride import LocationPing, Rating, Ride
 from vahini.models.safety import INCIDENT_IS_UNRESOLVED, Incident, IncidentEvent, ShareLink
 from vahini.models.scheduling import RegularDriver, RideSeries, ScheduledRide
@@ -103,6 +103,7 @@ async def _erase_text(session: AsyncSession, user: User) -> None:
     """Also erase text that others wrote to or about the user: it can contain the user's name."""
     is_own_ticket = Ticket.user_id == user.id
     ticket_ids = select(Ticket.id).where(is_own_ticket)
+    ride_ids = select(Ride.id).where(build_participant_condition(user))
     for statement in (
         update(TicketMessage).where(TicketMessage.ticket_id.in_(ticket_ids)).values(text=""),
         update(Ticket)
@@ -110,6 +111,9 @@ async def _erase_text(session: AsyncSession, user: User) -> None:
         .values(last_message_preview="", status=TicketStatus.CLOSED),
         update(Report).where(build_report_party_condition(user.id)).values(text=""),
         update(AuditEntry).where(AuditEntry.user_id == user.id).values(detail=None),
+        update(Notice)
+        .where(Notice.kind == NoticeKind.FARE_REDUCED, Notice.ride_id.in_(ride_ids))
+        .values(reason=None),
     ):
         await session.execute(statement)
 
@@ -145,6 +149,11 @@ async def _erase_bank_references(session: AsyncSession, user: User) -> None:
     )
     await session.execute(
         update(Refund).where(was_refunded).values(provider_ref=None, bank_reference=None)
+    )
+    await session.execute(
+        update(Earning)
+        .where(Earning.driver_id == user.id, Earning.reference.is_not(None))
+        .values(reference=None)
     )
 
 

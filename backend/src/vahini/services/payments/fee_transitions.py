@@ -144,7 +144,7 @@ async def _write_off_fee(session: AsyncSession, fee: PendingFee, now: datetime) 
     fee.is_held = False
     ride = await lock_ride(session, fee.ride_id)
     await fail_pending_payment(session, ride)
-    own_share, included_fees = await split_fee(session, fee)
+    own_share, included_fees = await split_fee(session, ride, fee)
     if fee.paid_at is None:
         notify_driver(session, fee, NoticeKind.FEE_DROPPED, own_share, now)
         publish_ride_update(session, ride)
@@ -161,10 +161,10 @@ async def _remove_from_unpaid_total(session: AsyncSession, fee: PendingFee, now:
     if ride_id is not None and fee.paid_at is None:
         fee.reserved_by_ride_id = fee.settled_on_ride_id = None
         fee.status = FeeStatus.OPEN
-        await _recalculate_total(session, ride_id, now)
+        await recalculate_total(session, ride_id, now)
 
 
-async def _recalculate_total(session: AsyncSession, ride_id: UUID, now: datetime) -> None:
+async def recalculate_total(session: AsyncSession, ride_id: UUID, now: datetime) -> None:
     ride = await lock_ride(session, ride_id)
     is_carried = (PendingFee.reserved_by_ride_id == ride_id) | (
         PendingFee.settled_on_ride_id == ride_id
@@ -175,7 +175,7 @@ async def _recalculate_total(session: AsyncSession, ride_id: UUID, now: datetime
     for unpaid_ride_fee in await list_fees_where(session, PendingFee.ride_id == ride_id):
         unpaid_ride_fee.amount = ride.amount_due
         if unpaid_ride_fee.carrying_ride_id is not None:
-            await _recalculate_total(session, unpaid_ride_fee.carrying_ride_id, now)
+            await recalculate_total(session, unpaid_ride_fee.carrying_ride_id, now)
 
 
 async def _reprice_pending_payment(session: AsyncSession, ride: Ride, now: datetime) -> None:

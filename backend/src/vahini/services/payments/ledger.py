@@ -1,4 +1,4 @@
-"""Allocates received payments: every amount is credited to a driver or due for refund."""
+"""Allocates received payments: every amount is earnings, commission or due for refund."""
 
 from datetime import datetime
 from decimal import Decimal
@@ -8,6 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.enums import EarningKind, FeeKind, NoticeKind, PaymentMethod, RefundReason
+from vahini.domain.fare import calculate_commission
 from vahini.models.message import Notice
 from vahini.models.payment import Earning, Payment, PendingFee
 from vahini.models.ride import Ride
@@ -24,27 +25,26 @@ async def credit_ride(
     session: AsyncSession, ride: Ride, method: PaymentMethod, now: datetime
 ) -> None:
     is_cash = method is PaymentMethod.CASH
+    fare = _get_final_fare(ride)
     amounts = {
-        EarningKind.CASH_FARE if is_cash else EarningKind.DIGITAL_FARE: ride.final_fare,
-        EarningKind.FEE_COLLECTED: ride.carried_fee if is_cash else 0,
+        EarningKind.CASH_FARE if is_cash else EarningKind.DIGITAL_FARE: fare,
+        EarningKind.COMMISSION: -calculate_commission(ride.tariff, fare),
+        EarningKind.FEE_COLLECTED: ride.carried_fee if is_cash else Decimal(0),
     }
-    session.add_all(
-        Earning(driver_id=ride.driver_id, ride_id=ride.id, kind=kind, amount=amount, at=now)
-        for kind, amount in amounts.items()
-        if amount
-    )
+    _add_lines(session, ride, amounts, now)
     for fee in await _list_fees_settled_on(session, ride.id):
         await credit_fee(session, fee, now)
 
 
 async def credit_fee(session: AsyncSession, fee: PendingFee, now: datetime) -> None:
     fee.paid_at = now
-    own_share, included_fees = await split_fee(session, fee)
-    _add_fee_earning(session, fee, own_share, now)
+    ride = await lock_ride(session, fee.ride_id)
+    own_share, included_fees = await split_fee(session, ride, fee)
+    _add_lines(session, ride, _itemize_fee_credit(ride, fee, own_share), now)
     is_fare = fee.kind is FeeKind.UNPAID_RIDE
     notice_kind = NoticeKind.FARE_CREDITED if is_fare else NoticeKind.FEE_CREDITED
     notify_driver(session, fee, notice_kind, own_share, now)
-    publish_ride_update(session, await lock_ride(session, fee.ride_id))
+    publish_ride_update(session, ride)
     for included_fee in included_fees:
         await credit_fee(session, included_fee, now)
 
@@ -53,10 +53,26 @@ async def reverse_fee_credit(
     session: AsyncSession, ride: Ride, fee: PendingFee, amount: Decimal, now: datetime
 ) -> None:
     """Move `amount` from the driver's ledger to a refund. `ride` is the ride that created `fee`."""
-    _add_fee_earning(session, fee, -amount, now)
+    credits = _itemize_fee_credit(ride, fee, amount)
+    _add_lines(session, ride, {kind: -credit for kind, credit in credits.items()}, now)
     notify_driver(session, fee, NoticeKind.CREDIT_REVERSED, amount, now)
     payment = await _get_settling_payment(session, ride.id)
     add_refund(session, ride, build_refund(payment, RefundReason.WAIVED_FEE, amount, now))
+
+
+async def refund_fare_reduction(
+    session: AsyncSession, ride: Ride, reduction: Decimal, now: datetime
+) -> None:
+    """`ride.final_fare` is already lowered by `reduction`. The operator refunds cash fares too."""
+    fare = _get_final_fare(ride)
+    charged_commission = calculate_commission(ride.tariff, fare + reduction)
+    amounts = {
+        EarningKind.FARE_REDUCTION: -reduction,
+        EarningKind.COMMISSION: charged_commission - calculate_commission(ride.tariff, fare),
+    }
+    _add_lines(session, ride, amounts, now)
+    payment = await _get_settling_payment(session, ride.id)
+    add_refund(session, ride, build_refund(payment, RefundReason.FARE_REDUCTION, reduction, now))
 
 
 async def _get_settling_payment(session: AsyncSession, ride_id: UUID) -> Payment:
@@ -71,10 +87,18 @@ async def _get_settling_payment(session: AsyncSession, ride_id: UUID) -> Payment
     return payment
 
 
-async def split_fee(session: AsyncSession, fee: PendingFee) -> tuple[Decimal, list[PendingFee]]:
-    """An unpaid ride's fee includes the fees that the ride carried for other drivers."""
-    included_fees = await _list_fees_settled_on(session, fee.ride_id)
-    return fee.amount - sum(included.amount for included in included_fees), included_fees
+async def split_fee(
+    session: AsyncSession, ride: Ride, fee: PendingFee
+) -> tuple[Decimal, list[PendingFee]]:
+    """Return the share of `ride`'s driver, and the fees that `fee` includes for other drivers."""
+    if fee.kind is not FeeKind.UNPAID_RIDE:
+        return fee.amount, []
+    return _get_final_fare(ride), await _list_fees_settled_on(session, ride.id)
+
+
+def _get_final_fare(ride: Ride) -> Decimal:
+    assert ride.final_fare is not None, f"ride_id={ride.id} is not completed"
+    return ride.final_fare
 
 
 async def _list_fees_settled_on(session: AsyncSession, ride_id: UUID) -> list[PendingFee]:
@@ -82,14 +106,26 @@ async def _list_fees_settled_on(session: AsyncSession, ride_id: UUID) -> list[Pe
     return list(await session.scalars(query))
 
 
-def _add_fee_earning(
-    session: AsyncSession, fee: PendingFee, amount: Decimal, now: datetime
+def _itemize_fee_credit(ride: Ride, fee: PendingFee, amount: Decimal) -> dict[EarningKind, Decimal]:
+    """Commission applies to a late fare, but not to a cancellation fee."""
+    if fee.kind is not FeeKind.UNPAID_RIDE:
+        return {EarningKind.FEE_CREDITED: amount}
+    return {
+        EarningKind.LATE_FARE: amount,
+        EarningKind.COMMISSION: -calculate_commission(ride.tariff, amount),
+    }
+
+
+def _add_lines(
+    session: AsyncSession, ride: Ride, amounts: dict[EarningKind, Decimal], now: datetime
 ) -> None:
-    kind = EarningKind.LATE_FARE if fee.kind is FeeKind.UNPAID_RIDE else EarningKind.FEE_CREDITED
-    session.add(
-        Earning(driver_id=fee.driver_id, ride_id=fee.ride_id, kind=kind, amount=amount, at=now)
+    assert ride.driver_id is not None, f"ride_id={ride.id} has no driver"
+    session.add_all(
+        Earning(driver_id=ride.driver_id, ride_id=ride.id, kind=kind, amount=amount, at=now)
+        for kind, amount in amounts.items()
+        if amount
     )
-    publish_change(session, fee.driver_id, Topic.DRIVER)
+    publish_change(session, ride.driver_id, Topic.DRIVER)
 
 
 def notify_driver(
