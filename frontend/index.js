@@ -7,6 +7,7 @@ import { resolveApiUrl } from './src/device/apiUrl';
 import { phoneBattery } from './src/device/battery';
 import { phoneCamera } from './src/device/camera';
 import { openPhoneCheckout } from './src/device/checkout';
+import { phoneFileSharing } from './src/device/fileSharing';
 import { phoneHaptics } from './src/device/haptics';
 import { createPhoneLocation } from './src/device/location';
 import { phoneNotifications } from './src/device/notifications';
@@ -28,6 +29,7 @@ startApp({
   battery: phoneBattery,
   secureStorage: phoneSecureStorage,
   createSocket: createPhoneSocket,
+  fileSharing: phoneFileSharing,
   haptics: phoneHaptics,
   alarm: phoneAlarm,
   openCheckout: openPhoneCheckout,

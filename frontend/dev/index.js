@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { startApp } from '../src/startApp';
 import { createFakeBattery } from './fakes/battery';
 import {
+  browserFileSharing,
   browserSecureStorage,
   createBrowserSocket,
   silentAlarm,
@@ -29,6 +30,7 @@ startApp({
   createSocket: createBrowserSocket,
   haptics: silentHaptics,
   alarm: silentAlarm,
+  fileSharing: browserFileSharing,
   openCheckout: openFakeCheckout,
   notifications: createFakeNotifications({
     permission: searchParams.get('notifications') ?? 'granted',

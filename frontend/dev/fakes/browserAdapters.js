@@ -23,3 +23,19 @@ export const silentAlarm = {
   startSound() {},
   stopSound() {},
 };
+
+/** A browser download replaces the share sheet. */
+export const browserFileSharing = {
+  async downloadFile({ url, headers, fileName }) {
+    const response = await fetch(url, { headers });
+    if (!response.ok) {
+      const { status } = response;
+      throw Object.assign(new Error(`GET ${url} returned status=${status}`), { status });
+    }
+    return { uri: URL.createObjectURL(await response.blob()), fileName };
+  },
+  async shareCsvFile({ uri, fileName }) {
+    Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
+  },
+  deleteAllFiles() {},
+};

@@ -11,9 +11,11 @@ import { ACCOUNT_STATES } from './states/account';
 import { AFTER_RIDE_STATES } from './states/afterRide';
 import { DRIVER_STATES } from './states/driver';
 import { GUEST_STATES } from './states/guest';
+import { EXPORT_STATES } from './states/exports';
 import { OPERATIONS_STATES } from './states/operations';
 import { PASSENGER_STATES } from './states/passenger';
 import { PAYMENT_STATES } from './states/payments';
+import { PLACE_STATES } from './states/places';
 import { RIDE_STATES } from './states/ride';
 import { SAFETY_STATES } from './states/safety';
 import { SCHEDULING_STATES } from './states/scheduling';
@@ -36,6 +38,8 @@ const STATES = {
   ...PAYMENT_STATES,
   ...DRIVER_STATES,
   ...OPERATIONS_STATES,
+  ...EXPORT_STATES,
+  ...PLACE_STATES,
 };
 const STATE_NAMES = Object.keys(STATES);
 const MAX_PHONE_WIDTH = 430;

@@ -1,5 +1,10 @@
 import { createFakeBattery } from '../fakes/battery';
-import { browserSecureStorage, silentAlarm, silentHaptics } from '../fakes/browserAdapters';
+import {
+  browserFileSharing,
+  browserSecureStorage,
+  silentAlarm,
+  silentHaptics,
+} from '../fakes/browserAdapters';
 import { sampleCamera } from '../fakes/camera';
 import { FakeMap } from '../fakes/FakeMap';
 import { createFakeLocation } from '../fakes/location';
@@ -7,7 +12,7 @@ import { createFakeNotifications } from '../fakes/notifications';
 import { createIdleSocket } from './stubServer';
 
 /** @param {import('./prepareState').GalleryState} state */
-export function createGalleryDevice({ permission = 'granted', location }) {
+export function createGalleryDevice({ permission = 'granted', location, fileSharing }) {
   return {
     apiUrl: window.location.origin,
     MapView: FakeMap,
@@ -18,6 +23,7 @@ export function createGalleryDevice({ permission = 'granted', location }) {
     createSocket: createIdleSocket,
     haptics: silentHaptics,
     alarm: silentAlarm,
+    fileSharing: { ...browserFileSharing, ...fileSharing },
     openCheckout: async () => {},
     notifications: createFakeNotifications({ permission }),
   };

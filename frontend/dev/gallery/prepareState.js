@@ -14,6 +14,7 @@ import { setReplies } from './stubServer';
  * @property {object} [replies] Response bodies by route, such as `GET /rides`.
  * @property {import('../../src/services/device').Permission} [permission] For every permission.
  * @property {object} [location] Options of createFakeLocation().
+ * @property {object} [fileSharing] Methods that replace those of browserFileSharing.
  * @property {string} [linkPath] The path of the link that opens the app.
  * @property {(() => Promise<unknown>)[]} [steps] Interactions that lead from the first screen to the state.
  */

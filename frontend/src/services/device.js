@@ -13,6 +13,7 @@
  * @property {Alarm} alarm
  * @property {(checkoutUrl: string) => Promise<unknown>} openCheckout Rejects without a UPI app.
  * @property {NotificationAdapter} notifications
+ * @property {FileSharingAdapter} fileSharing
  *
  * @typedef {'granted' | 'denied' | 'undetermined'} Permission
  *
@@ -55,6 +56,14 @@
  * @property {(options: {channelName: string}) => Promise<Permission>} requestPermission
  * @property {(notification: {id: string, title: string, body: string}) => Promise<void>} showNotification
  * @property {(id: string) => Promise<void>} dismissNotification
+ *
+ * @typedef {{uri: string, fileName: string}} DownloadedFile
+ *
+ * @typedef {object} FileSharingAdapter
+ * @property {(request: {url: string, headers: object, fileName: string}) => Promise<DownloadedFile>} downloadFile
+ *   Rejects with an error that has `status` if the server answered.
+ * @property {(file: DownloadedFile) => Promise<void>} shareCsvFile Opens the share sheet.
+ * @property {() => void} deleteAllFiles
  *
  * @typedef {object} BatteryAdapter
  * @property {() => Promise<{percent: ?number, isCharging: boolean}>} getStatus

@@ -16,12 +16,11 @@ const CENTURY_PREFIX = '20';
 const MAX_VALIDITY_YEARS = 30;
 
 /**
- * Parses a day-first date that is not before the day of `now`. Blank `text` returns `{}`.
+ * Blank `text` returns `{}`.
  *
- * @returns {{date?: string, error?: 'format' | 'ambiguous' | 'nonexistent' | 'past' | 'distant'}}
- *   `date` is in ISO 8601.
+ * @returns {{date?: string, error?: 'format' | 'ambiguous' | 'nonexistent'}} `date` is in ISO 8601.
  */
-export function parseValidUntil(text, now) {
+export function parseDayFirstDate(text) {
   const input = convertIndicDigits(text).trim();
   if (input === '') {
     return {};
@@ -35,14 +34,23 @@ export function parseValidUntil(text, now) {
   if (!isExists(...dateParts)) {
     return { error: 'nonexistent' };
   }
-  const date = new Date(...dateParts);
+  return { date: format(new Date(...dateParts), 'yyyy-MM-dd') };
+}
+
+/** `parseDayFirstDate`, with the errors 'past' (before the day of `now`) and 'distant'. */
+export function parseValidUntil(text, now) {
+  const result = parseDayFirstDate(text);
+  if (!result.date) {
+    return result;
+  }
+  const date = parseISO(result.date);
   if (date < startOfDay(now)) {
     return { error: 'past' };
   }
   if (date > addYears(now, MAX_VALIDITY_YEARS)) {
     return { error: 'distant' };
   }
-  return { date: format(date, 'yyyy-MM-dd') };
+  return result;
 }
 
 /** "2031-03-04" → "4 March 2031", in any time zone. */

@@ -39,6 +39,11 @@ export function installFakeDevice(server, overrides) {
       playHeavyImpact: jest.fn(),
     },
     alarm: { startSound: jest.fn(), stopSound: jest.fn() },
+    fileSharing: {
+      downloadFile: jest.fn(async ({ fileName }) => ({ uri: `file:///${fileName}`, fileName })),
+      shareCsvFile: jest.fn(),
+      deleteAllFiles: jest.fn(),
+    },
     openCheckout: jest.fn(),
     ...overrides,
   };
