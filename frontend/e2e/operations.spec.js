@@ -30,7 +30,8 @@ test('operations records the payment of an unpaid ride', async ({ api, openApp }
   const { passenger, driver, ride } = await createCompletedRide(api, { name });
   await api.postRideAction(driver, ride, 'non-payment');
   const page = await openApp(await api.createOperator());
-  await page.getByRole('tab', { name: 'Accounts' }).click();
+  await page.getByRole('tab', { name: 'Support' }).click();
+  await page.getByRole('radio', { name: 'Accounts' }).click();
   await page.getByLabel('Search by name, phone or plate').fill(name);
   await page.getByRole('button', { name }).click();
   await getButton(page, 'Fees').click();
@@ -46,6 +47,7 @@ test('operations records the payment of an unpaid ride', async ({ api, openApp }
 
 test('operations sees a sample fare before a change of fares', async ({ api, openApp }) => {
   const page = await openApp(await api.createOperator());
+  await getButton(page, 'Manage').click();
   await getButton(page, 'Fares').click();
   await getButton(page, 'Edit Mini fares').click();
 

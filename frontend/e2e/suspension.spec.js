@@ -15,7 +15,7 @@ async function reportPassenger(page) {
 }
 
 async function suspendFromReport(page, name) {
-  await page.getByRole('tab', { name: 'Tickets' }).click();
+  await page.getByRole('tab', { name: 'Support' }).click();
   await page.getByRole('radio', { name: 'Reports' }).click();
   await page.getByRole('button', { name }).click();
   await getButton(page, 'Suspend account').click();
@@ -66,7 +66,8 @@ test('an operator finds an automatic suspension under To review and unsuspends t
   await createFeltUnsafeCancellation(api, passenger);
   await createFeltUnsafeCancellation(api, passenger);
   const page = await openApp(await api.createOperator());
-  await page.getByRole('tab', { name: 'Accounts' }).click();
+  await page.getByRole('tab', { name: 'Support' }).click();
+  await page.getByRole('radio', { name: 'Accounts' }).click();
   await page.getByRole('button', { name: 'To review' }).click();
   await page.getByRole('button', { name }).click();
 

@@ -29,7 +29,7 @@ test('a typed reply is sent after another operator closes the ticket', async ({ 
   const data = { category: 'safety', text: 'The street light was out.' };
   const { id } = await api.requestJson('POST', '/tickets', { account, data });
   const page = await openApp(await api.createOperator());
-  await page.getByRole('tab', { name: 'Tickets' }).click();
+  await page.getByRole('tab', { name: 'Support' }).click();
   await page.getByRole('button', { name }).click();
   await page.getByRole('textbox', { name: 'Reply' }).fill('We told the city.');
   await api.requestJson('POST', `/tickets/${id}/closure`, { account: await api.createOperator() });

@@ -5,20 +5,27 @@ import { useTranslation } from 'react-i18next';
 import { useIncidentAlarm } from '../hooks/operations/useIncidents';
 import { useWorkload } from '../hooks/operations/useOperationsQueries';
 import { AccountScreen } from '../screens/operations/AccountScreen';
-import { AccountSearchScreen } from '../screens/operations/AccountSearchScreen';
+import { BalancesScreen } from '../screens/operations/balances/BalancesScreen';
+import { DriverStatementScreen } from '../screens/operations/balances/DriverStatementScreen';
 import { DocumentViewerScreen } from '../screens/operations/DocumentViewerScreen';
 import { DriverEarningsScreen } from '../screens/operations/DriverEarningsScreen';
 import { DriverQueueScreen } from '../screens/operations/DriverQueueScreen';
 import { DriverReviewScreen } from '../screens/operations/DriverReviewScreen';
 import { PhotoViewerScreen } from '../screens/operations/drivers/PhotoViewerScreen';
 import { RenewalReviewScreen } from '../screens/operations/drivers/RenewalReviewScreen';
+import { ExportsScreen } from '../screens/operations/exports/ExportsScreen';
 import { FaresScreen } from '../screens/operations/FaresScreen';
 import { IncidentMapScreen } from '../screens/operations/IncidentMapScreen';
 import { IncidentQueueScreen } from '../screens/operations/IncidentQueueScreen';
 import { AlarmBannerProvider } from '../screens/operations/incidents/AlarmBannerProvider';
 import { IncidentScreen } from '../screens/operations/IncidentScreen';
+import { ManageScreen } from '../screens/operations/ManageScreen';
+import { AddPlaceScreen } from '../screens/operations/places/AddPlaceScreen';
+import { PlacesScreen } from '../screens/operations/places/PlacesScreen';
 import { RideQueueScreen } from '../screens/operations/RideQueueScreen';
 import { SupportQueueScreen } from '../screens/operations/SupportQueueScreen';
+import { FleetMapScreen } from '../screens/operations/today/FleetMapScreen';
+import { TodayScreen } from '../screens/operations/today/TodayScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { colors } from '../theme';
 import { renderSharedScreens } from './sharedScreens';
@@ -39,6 +46,7 @@ const TABS = [
     countFields: ['unresolvedIncidentCount'],
     badgeStyle: { backgroundColor: colors.danger },
   },
+  { name: 'Today', component: TodayScreen, icon: 'bar-chart-2', countFields: [] },
   {
     name: 'Drivers',
     component: DriverQueueScreen,
@@ -52,16 +60,10 @@ const TABS = [
     countFields: ['unreservedSoonCount', 'dueRefundCount'],
   },
   {
-    name: 'Tickets',
+    name: 'Support',
     component: SupportQueueScreen,
     icon: 'inbox',
-    countFields: ['openTicketCount', 'openReportCount'],
-  },
-  {
-    name: 'Accounts',
-    component: AccountSearchScreen,
-    icon: 'users',
-    countFields: ['suspensionReviewCount'],
+    countFields: ['openTicketCount', 'openReportCount', 'suspensionReviewCount'],
   },
 ];
 
@@ -91,7 +93,14 @@ export function OperationsNavigator() {
         getId={({ params }) => params.userId}
       />
       <Stack.Screen name="DriverEarnings" component={DriverEarningsScreen} />
+      <Stack.Screen name="FleetMap" component={FleetMapScreen} />
+      <Stack.Screen name="Manage" component={ManageScreen} />
       <Stack.Screen name="Fares" component={FaresScreen} />
+      <Stack.Screen name="Balances" component={BalancesScreen} />
+      <Stack.Screen name="DriverStatement" component={DriverStatementScreen} />
+      <Stack.Screen name="Places" component={PlacesScreen} />
+      <Stack.Screen name="AddPlace" component={AddPlaceScreen} />
+      <Stack.Screen name="Exports" component={ExportsScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       {renderSharedScreens(Stack)}
     </Stack.Navigator>

@@ -16,4 +16,4 @@ class AuditEntry(Base):
     # The subject of the action. Erasing that account clears `detail`.
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     detail: Mapped[str | None]
-    at: Mapped[datetime]
+    at: Mapped[datetime] = mapped_column(index=True)

@@ -136,7 +136,10 @@ const PROFILE_STATES = {
   'profile-driver': () => buildProfileState({ user: DRIVER }),
   'profile-driver-end': () =>
     buildProfileState({ user: DRIVER, steps: [scrollToText('Your vehicle')] }),
-  'profile-operations': () => ({ user: OPERATOR, steps: [pressControl('Profile')] }),
+  'profile-operations': () => ({
+    user: OPERATOR,
+    steps: [pressControl('Manage'), pressControl('Profile')],
+  }),
   'profile-name': () => buildProfileState({ steps: [pressControl('Edit name')] }),
   'profile-name-error': () =>
     buildProfileState({

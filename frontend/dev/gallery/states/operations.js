@@ -25,8 +25,8 @@ import { PENDING, SERVER_ERROR } from '../stubServer';
 import { OPERATIONS_ACCOUNT_STATES } from './operationsAccounts';
 import { OPERATIONS_ALERT_STATES } from './operationsAlerts';
 import { buildConsoleState, buildUnloadedStates, OPERATOR } from './operationsSamples';
-import { TODAY_STATES } from './today';
 import { OPERATIONS_UPCOMING_STATES } from './reservations';
+import { TODAY_STATES } from './today';
 
 const FARE_RULES = [
   {
@@ -104,7 +104,11 @@ function buildDisputeState(steps = []) {
 }
 
 function buildFaresState(reply, steps = []) {
-  return buildConsoleState({ 'GET /ops/fare-rules': reply }, [pressControl('Manage'), pressControl('Fares'), ...steps]);
+  return buildConsoleState({ 'GET /ops/fare-rules': reply }, [
+    pressControl('Manage'),
+    pressControl('Fares'),
+    ...steps,
+  ]);
 }
 
 export const OPERATIONS_STATES = {
@@ -191,7 +195,8 @@ export const OPERATIONS_STATES = {
         },
       },
       [
-        pressControl('Manage'), pressControl('Fares'),
+        pressControl('Manage'),
+        pressControl('Fares'),
         pressControl('Edit Mini'),
         typeText('Per kilometre', '0'),
         pressControl('Review change'),

@@ -187,7 +187,7 @@ export const OPERATIONS_ALERT_STATES = {
     ]),
   'operations-alarm-banner': () =>
     buildConsoleState({ 'GET /ops/workload': { ...WORKLOAD, untakenUrgentIncidentCount: 1 } }, [
-      selectTab('Tickets'),
+      selectTab('Support'),
     ]),
   'operations-incident': () => buildIncidentState(buildSos()),
   ...buildUnloadedStates('operations-incident', buildIncidentState),

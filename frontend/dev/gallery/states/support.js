@@ -119,7 +119,7 @@ function buildDeletedOwnerState(steps) {
       'GET /tickets': buildPage([ticket, buildTicket()].map(summarizeTicket)),
       'GET /tickets/ticket-4': ticket,
     },
-    [selectTab('Tickets'), ...steps],
+    [selectTab('Support'), ...steps],
   );
 }
 
@@ -174,7 +174,7 @@ export const SUPPORT_STATES = {
   'operations-ticket-deleted-owner': () => buildDeletedOwnerState([pressControl('Meera Iyer')]),
   'operations-report-dismissal': () =>
     buildConsoleState({ 'GET /ops/reports': buildPage([buildReportDetail()]) }, [
-      selectTab('Tickets'),
+      selectTab('Support'),
       pressControl('Reports'),
       // Until the card's buttons are enabled, 'Dismiss' matches only the 'Dismissed' filter.
       waitForControl('Mark actioned'),

@@ -72,6 +72,14 @@ function buildVehicleMarkers({ vehicle, secondVehicle, person, viewport, animati
   );
 }
 
+function buildFleetMarker(vehicle) {
+  return {
+    id: vehicle.id,
+    point: vehicle,
+    view: <VehicleMarker {...getVehicleAppearance(vehicle)} isLabelBelow />,
+  };
+}
+
 function buildPersonMarker(person, vehicle) {
   const isLabelBelow = Boolean(vehicle) && vehicle.lat > person.lat;
   return {
@@ -104,7 +112,7 @@ function useStableViewport({ southWest, northEast, padding }, recenterCount) {
  * Fills its parent with the device's map. The camera fits `fitTo` into the area above
  * `bottomInset`, again when those values change and on `ref.recenter()`. While `isSearching`, it
  * stays centred on `pickup`. `person` is a point with a `label`; `secondVehicle` is the vehicle that
- * replaced `vehicle`.
+ * replaced `vehicle`; `fleet` lists further vehicles, each with an `id`.
  */
 export function RideMap({
   ref,
@@ -117,6 +125,7 @@ export function RideMap({
   vehicle,
   secondVehicle,
   person,
+  fleet = [],
   isSearching = false,
   isCloseUp = false,
   isInteractive = true,
@@ -146,6 +155,7 @@ export function RideMap({
   const markers = [
     ...buildStopMarkers({ pickup, drop, vehicle, isTall }),
     ...buildVehicleMarkers({ vehicle, secondVehicle, person, viewport, animationDurationMs }),
+    ...fleet.map(buildFleetMarker),
     person && buildPersonMarker(person, secondVehicle ?? vehicle),
   ].filter(Boolean);
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, Screen } from '../../components/ui';
+import { Pill, Screen } from '../../components/ui';
 import { spacing } from '../../theme';
 import { InboxBell } from '../inbox/InboxBell';
 
@@ -19,16 +19,11 @@ export function ConsoleScreen({ title, children }) {
       contentStyle={styles.content}
       headerRight={
         <View style={styles.actions}>
-          <IconButton
-            icon="tag"
-            label={t('fares.title')}
-            onPress={() => navigation.navigate('Fares')}
-          />
           <InboxBell />
-          <IconButton
-            icon="user"
-            label={t('common.tabs.profile')}
-            onPress={() => navigation.navigate('Profile')}
+          <Pill
+            icon="sliders"
+            label={t('operations.manage.title')}
+            onPress={() => navigation.navigate('Manage')}
           />
         </View>
       }
@@ -40,5 +35,5 @@ export function ConsoleScreen({ title, children }) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm },
-  actions: { flexDirection: 'row', gap: spacing.sm },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

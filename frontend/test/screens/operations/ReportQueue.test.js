@@ -18,7 +18,7 @@ async function openReports() {
     'GET /ops/reports': ({ params }) => pages[params.status],
     [DECISION_ROUTE]: buildReport(),
   });
-  await pressByRole('tab', 'Tickets');
+  await pressByRole('tab', 'Support');
   await pressByRole('radio', 'Reports');
   await screen.findByText('She shouted at me.');
   return server;
@@ -30,7 +30,7 @@ describe('ReportQueue', () => {
       'GET /ops/workload': buildWorkload({ openTicketCount: 2, openReportCount: 3 }),
     });
 
-    expect(await screen.findByRole('tab', { name: 'Tickets, 5 waiting' })).toBeOnTheScreen();
+    expect(await screen.findByRole('tab', { name: 'Support, 5 waiting' })).toBeOnTheScreen();
   });
 
   it('marks a report actioned and names the status that was read', async () => {

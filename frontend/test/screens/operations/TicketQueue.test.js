@@ -14,7 +14,7 @@ async function renderTicketQueue(replies) {
     'GET /tickets/ticket-1': buildTicket(),
     ...replies,
   });
-  await pressByRole('tab', /Tickets/);
+  await pressByRole('tab', /Support/);
   return server;
 }
 

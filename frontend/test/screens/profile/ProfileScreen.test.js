@@ -41,6 +41,7 @@ describe('ProfileScreen', () => {
 
   it('offers no deletion to an operations account', async () => {
     await renderApp({ user: buildUser({ role: 'ops' }) });
+    await pressButton('Manage');
 
     await pressButton('Profile');
 

@@ -1,20 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Divider, EmptyState, FilterPills, PagedList, TextField } from '../../components/ui';
-import { useSingleSelection } from '../../hooks/common/useSelection';
-import { useAccountSearch, useWorkload } from '../../hooks/operations/useOperationsQueries';
-import { getErrorMessage } from '../../utils/errorMessage';
-import { formatFilterLabel, formatPlate } from '../../utils/format';
-import { formatPhone } from '../../utils/phone';
-import { hasDifferentVerifiedName } from './accounts/verifiedName';
-import { ConsoleScreen } from './ConsoleScreen';
-import { PersonRow } from './PersonRow';
+import { Divider, EmptyState, FilterPills, PagedList, TextField } from '../../../components/ui';
+import { useSingleSelection } from '../../../hooks/common/useSelection';
+import { useAccountSearch, useWorkload } from '../../../hooks/operations/useOperationsQueries';
+import { getErrorMessage } from '../../../utils/errorMessage';
+import { formatFilterLabel, formatPlate } from '../../../utils/format';
+import { formatPhone } from '../../../utils/phone';
+import { PersonRow } from '../PersonRow';
+import { hasDifferentVerifiedName } from './verifiedName';
 
 const MAX_QUERY_LENGTH = 100;
 const FILTERS = ['all', 'awaiting_review', 'suspended'];
 
-export function AccountSearchScreen() {
+export function AccountSearch() {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useSingleSelection('all');
@@ -39,7 +38,7 @@ export function AccountSearchScreen() {
   }
 
   return (
-    <ConsoleScreen title={t('operations.tabs.accounts')}>
+    <>
       <TextField
         isLabelHidden
         label={t('operations.accounts.search')}
@@ -70,6 +69,6 @@ export function AccountSearchScreen() {
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />
-    </ConsoleScreen>
+    </>
   );
 }
