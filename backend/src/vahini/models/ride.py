@@ -153,7 +153,7 @@ class Ride(Base):
     cancel_reason: Mapped[CancelReason | None]
 
     # One column for each RideStatus, named "<status>_at".
-    requested_at: Mapped[datetime]
+    requested_at: Mapped[datetime] = mapped_column(index=True)
     matched_at: Mapped[datetime | None]
     arriving_at: Mapped[datetime | None]
     arrived_at: Mapped[datetime | None]
