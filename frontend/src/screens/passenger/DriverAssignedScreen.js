@@ -27,6 +27,14 @@ export function DriverAssignedScreen({ ride }) {
   const hasArrived = ride.status === 'arrived';
   const guestName = getGuestName(ride);
   const guestOptions = buildGuestOptions(guestName);
+  const hasWaitingTerms = hasArrived && Boolean(ride.freeWaitingUntil);
+  const plateReminder = hasArrived && (
+    <Notice
+      tone="accent"
+      icon="shield-check"
+      message={t('ride.assigned.checkPlate', guestOptions)}
+    />
+  );
 
   // The code is pinned, so that no length of text pushes it out of view.
   const footer = (
@@ -45,21 +53,17 @@ export function DriverAssignedScreen({ ride }) {
           {t('ride.assigned.meetAt', { ...guestOptions, pickup: ride.pickup.label })}
         </Text>
         {ride.pickupAt && <BookedTime pickupAt={ride.pickupAt} />}
-        {hasArrived && ride.freeWaitingUntil && <WaitingTerms ride={ride} />}
+        {hasWaitingTerms && <WaitingTerms ride={ride} />}
       </View>
+      {/* Below the card, the waiting terms would push the reminder off a short screen. */}
+      {hasWaitingTerms && plateReminder}
       <DriverCard
         driver={ride.driver}
         photo={photo}
         rideType={ride.rideType}
         isCompact={isShortScreen}
       />
-      {hasArrived && (
-        <Notice
-          tone="accent"
-          icon="shield-check"
-          message={t('ride.assigned.checkPlate', guestOptions)}
-        />
-      )}
+      {!hasWaitingTerms && plateReminder}
       {ride.previousRideId && (
         <Notice tone="accent" icon="refresh-cw" message={t('cancellation.newSearch.assigned')} />
       )}

@@ -55,6 +55,7 @@ export const operationsKeys = {
   scheduledRides: ['operations', 'scheduledRides'],
   candidates: (scheduledRideId) => ['operations', 'candidates', scheduledRideId],
   fareRules: ['operations', 'fareRules'],
+  addedPlaces: ['operations', 'addedPlaces'],
   accounts: (filter, query) => ['operations', 'accounts', filter, query],
   account: (userId) => ['operations', 'account', userId],
   accountRides: (userId, cancelCause) => ['operations', 'rides', userId, cancelCause],
