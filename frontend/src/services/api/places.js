@@ -18,3 +18,16 @@ export function fetchNearestPlace({ lat, lng }) {
 export function fetchPickupEstimate({ lat, lng }) {
   return requestJson({ url: '/pickup-estimate', params: { lat, lng } });
 }
+
+export function fetchAddedPlaces(cursor) {
+  return requestJson({ url: '/ops/places', params: { cursor } });
+}
+
+/** The server ignores a repeat, so a retry adds no duplicate. */
+export function addPlace({ name, lat, lng }) {
+  return requestJson({ method: 'post', url: '/ops/places', data: { name, lat, lng } });
+}
+
+export function removeAddedPlace(placeId) {
+  return requestJson({ method: 'delete', url: `/ops/places/${placeId}` });
+}

@@ -18,7 +18,7 @@ async def list_added_places(
     return await added_places.list_added_places(context, cursor)
 
 
-@router.post("", status_code=201)
+@router.post("")
 async def add_place(
     context: AppContext, operator: CurrentOperator, body: AddedPlaceRequest
 ) -> AddedPlaceView:
