@@ -36,7 +36,8 @@ async def test_list_has_no_exact_point_or_name(scenario, driver):
 
     assert set(item) == {
         *("id", "pickupAt", "rideType", "pickupArea", "dropArea", "distanceM", "durationS"),
-        *("estimatedFare", "paymentMethod", "hasMaleCompanion", "isReserved", "isForRegulars"),
+        *("estimatedFare", "driverEarning", "paymentMethod", "hasMaleCompanion"),
+        *("isReserved", "isForRegulars"),
     }
 
 
