@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { View } from 'react-native';
 
 import { buildAssignedRide, buildPage } from '../../support/factories/index';
 import {
@@ -11,12 +12,20 @@ import { failConnection } from '../../support/fakeServer';
 import { pressButton, pressByRole } from '../../support/interactions';
 import { renderConsole } from '../../support/operations';
 
+// PhoneMap renders no marker until its native view is ready.
+const device = {
+  MapView: ({ markers }) => markers.map(({ id, view }) => <View key={id}>{view}</View>),
+};
+
 async function openToday({ today = buildToday(), drivers = [] } = {}) {
-  const server = await renderConsole({
-    'GET /ops/today': today,
-    'GET /ops/fleet': buildPage(drivers),
-    'GET /rides/ride-1': buildAssignedRide(),
-  });
+  const server = await renderConsole(
+    {
+      'GET /ops/today': today,
+      'GET /ops/fleet': buildPage(drivers),
+      'GET /rides/ride-1': buildAssignedRide(),
+    },
+    device,
+  );
   await pressByRole('tab', 'Today');
   return server;
 }
@@ -65,8 +74,8 @@ describe('TodayScreen', () => {
 
     await pressButton('Silent · 1');
 
-    expect(screen.getByText('Farah', { hidden: true })).toBeOnTheScreen();
-    expect(screen.queryByText('Lakshmi', { hidden: true })).toBeNull();
+    expect(screen.getByText('Farah')).toBeOnTheScreen();
+    expect(screen.queryByText('Lakshmi')).toBeNull();
   });
 
   it('does not request the audited fleet before the tab is opened', async () => {
