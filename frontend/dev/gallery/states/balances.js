@@ -11,7 +11,7 @@ import {
   buildTime,
 } from '../../../test/support/factories/index';
 import { buildListStates, LONG_NAME } from '../samples';
-import { pressControl, selectTab, typeText } from '../steps';
+import { pressControl, selectTab, typeText, waitForControl } from '../steps';
 import { ErrorReply } from '../stubServer';
 import { buildDriverState } from './driverSamples';
 import { buildConsoleState, OPERATOR } from './operationsSamples';
@@ -59,9 +59,11 @@ export const BALANCE_STATES = {
   'operations-settlement-overpayment': () =>
     buildStatementState([
       pressControl('Record a settlement'),
-      typeText('Amount', '950'),
+      pressControl('She paid us'),
       typeText('reference', 'UTR402918837465'),
+      waitForControl('Cancel'),
       pressControl('Record'),
+      waitForControl('Record anyway'),
     ]),
   'operations-fare-reduction': () =>
     buildConsoleState(

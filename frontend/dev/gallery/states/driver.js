@@ -15,8 +15,8 @@ import { DRIVER_ONBOARDING_STATES } from './driverOnboarding';
 import { DRIVER_REVIEW_STATES } from './driverReview';
 import { DRIVER_RIDE_STATES } from './driverRide';
 import { buildDriverState, REJECTED, UNREGISTERED } from './driverSamples';
-import { buildUnloadedStates } from './operationsSamples';
 import { DRIVER_VERIFICATION_STATES } from './driverVerification';
+import { buildUnloadedStates } from './operationsSamples';
 import { DRIVER_RESERVATION_STATES } from './reservations';
 
 const LOCATION_OFF = { areServicesEnabled: false };

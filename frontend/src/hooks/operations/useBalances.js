@@ -18,7 +18,10 @@ import { parseAmount } from '../../utils/payment/amount';
 import { useFormValidation } from '../common/useFormValidation';
 import { usePagedQuery } from '../common/usePagedQuery';
 import { useSingleSelection } from '../common/useSelection';
+import { useMessageForm } from '../support/useMessageForm';
 import { useOperationsAction } from './useOperationsAction';
+
+export const MAX_REDUCTION_REASON_LENGTH = 500;
 
 export function useBalances() {
   return usePagedQuery(operationsKeys.balances, fetchBalances);
@@ -92,7 +95,7 @@ export function useSettlementForm({ driverId, balance, onRecorded }) {
   };
 }
 
-/** `action` takes the reason. `reduction` is null until the entered fare is valid. */
+/** `text` is the reason. `reduction` is null until the entered fare is valid. */
 export function useFareReductionForm(ride, onReduced) {
   const { t } = useTranslation();
   const [fareText, setFareText] = useState('');
@@ -111,12 +114,16 @@ export function useFareReductionForm(ride, onReduced) {
       onReduced();
     },
   });
+  const reasonForm = useMessageForm({
+    draftKey: `fareReduction:${ride.id}`,
+    sendMessage: ({ text }) => action.mutateAsync(text.trim()),
+  });
 
   return {
+    ...reasonForm,
     fareText,
     setFareText,
     fareError: fareText === '' || isValid ? null : invalidFareMessage,
     reduction: isValid ? ride.finalFare - fare : null,
-    action,
   };
 }

@@ -48,6 +48,14 @@ beforeEach(() => {
   jest.setSystemTime(Date.parse(NOW));
 });
 
+describe('a ride with commission', () => {
+  it('shows the driver’s earning', async () => {
+    await openList([{ ...OPEN_RIDE, estimatedFare: 200, driverEarning: 180 }]);
+
+    expect(await screen.findByText('You keep ₹180')).toBeOnTheScreen();
+  });
+});
+
 describe('open rides', () => {
   it.each(['Tomorrow, 8:30 am', 'Indiranagar', 'Koramangala', '5.0 km · 15 min', '₹125'])(
     'shows %s',

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Notice, TextField } from '../../../components/ui';
-import { useFareReductionForm } from '../../../hooks/operations/useBalances';
+import { Button, ModalSheet, Notice, Text, TextField } from '../../../components/ui';
+import {
+  MAX_REDUCTION_REASON_LENGTH,
+  useFareReductionForm,
+} from '../../../hooks/operations/useBalances';
 import { formatRupees } from '../../../utils/format';
-import { ReasonSheet } from '../../operations/ReasonSheet';
 
 export function FareReductionAction({ ride }) {
   const { t } = useTranslation();
@@ -19,17 +21,12 @@ export function FareReductionAction({ ride }) {
         label={t('balances.reduction.open')}
         onPress={() => setIsSheetVisible(true)}
       />
-      <ReasonSheet
+      <ModalSheet
         isVisible={isSheetVisible}
         title={t('balances.reduction.title', { amount: formatRupees(ride.finalFare) })}
-        message={t('balances.reduction.message')}
-        confirmLabel={t('balances.reduction.confirm')}
-        confirmVariant="primary"
-        isComplete={form.reduction !== null}
-        draftKey={`fareReduction:${ride.id}`}
-        action={form.action}
         onClose={closeSheet}
       >
+        <Text color="textSecondary">{t('balances.reduction.message')}</Text>
         <TextField
           label={t('balances.reduction.fare')}
           inputMode="numeric"
@@ -44,7 +41,23 @@ export function FareReductionAction({ ride }) {
             message={t('balances.reduction.effect', { amount: formatRupees(form.reduction) })}
           />
         )}
-      </ReasonSheet>
+        <TextField
+          multiline
+          label={t('operations.reason')}
+          maxLength={MAX_REDUCTION_REASON_LENGTH}
+          value={form.text}
+          error={form.textError}
+          onChangeText={form.setText}
+        />
+        {form.sendError && <Notice tone="danger" message={form.sendError} />}
+        <Button
+          label={t('balances.reduction.confirm')}
+          disabled={form.reduction === null || form.text.trim() === ''}
+          isLoading={form.isSending}
+          onPress={form.submitForm}
+        />
+        <Button label={t('common.cancel')} variant="secondary" onPress={closeSheet} />
+      </ModalSheet>
     </>
   );
 }
