@@ -50,7 +50,7 @@ export function getCreditor(balance) {
   return balance > 0 ? 'driver' : 'operator';
 }
 
-/** "Vahini owes you" if `role` is 'driver'; "Vahini owes her" if it is 'ops'. */
+/** Names the debtor of `balance`, worded for a reader with `role` 'driver' or 'ops'. */
 export function describeBalance(balance, role) {
   return t(`earnings.balance.${role}.dueTo.${getCreditor(balance)}`);
 }
