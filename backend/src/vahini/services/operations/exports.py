@@ -119,7 +119,7 @@ def _build_area_expression(stop: SQLColumnExpression[Stop]) -> ColumnElement[str
     return area
 
 
-def _build_rides_query(export: Export) -> Select[Any]:
+def _build_rides_query(export: Export) -> Select[*tuple[Any, ...]]:
     receipt = type_coerce(Ride.receipt, JSONB)
     tax_rate = receipt["tax_rate_percent"].as_string().cast(Numeric)
     return (
@@ -160,7 +160,7 @@ def _build_rides_query(export: Export) -> Select[Any]:
     )
 
 
-def _build_ledger_query(export: Export) -> Select[Any]:
+def _build_ledger_query(export: Export) -> Select[*tuple[Any, ...]]:
     return (
         select(
             Earning.id.label("line_id"),
@@ -179,7 +179,7 @@ def _build_ledger_query(export: Export) -> Select[Any]:
     )
 
 
-def _build_audit_query(export: Export) -> Select[Any]:
+def _build_audit_query(export: Export) -> Select[*tuple[Any, ...]]:
 
     return (
         select(
