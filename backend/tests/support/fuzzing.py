@@ -14,7 +14,8 @@ from pydantic.alias_generators import to_snake
 
 from tests.support.actor import assert_success, read_json
 from tests.support.bank import report_result
-from tests.support.documents import upload_application
+from tests.support.check_ins import upload_selfie
+from tests.support.documents import upload_application, upload_renewal
 from tests.support.scenario import PICKUP
 from tests.support.upcoming import book_ahead
 from vahini.app import create_api
@@ -95,7 +96,12 @@ async def create_resources(scenario, create_ride, operator):
         await passenger.post(f"{ride.path}/reports", {"reason": "other", "text": "Late"})
     )
     scheduled_ride = await book_ahead(scenario, passenger, weekdays=[2])
+    assert_success(await upload_selfie(ride.driver))
+    assert_success(await upload_renewal(ride.driver))
+    [expiring_document] = (await operator.fetch_json("/ops/expiring-documents"))["items"]
     return ride, {
+        "check_in_id": await fetch_first_id(operator, "/ops/check-ins"),
+        "renewal_id": expiring_document["renewal"]["id"],
         "scheduled_ride_id": scheduled_ride["id"],
         "series_id": scheduled_ride["series"]["id"],
         "ride_id": ride.id,

@@ -150,6 +150,18 @@ async def test_reminders_at_30_and_7_days_are_sent_once(
     assert await list_notices(driver) == [LICENCE_REMINDER] * expected_count
 
 
+async def test_queued_reminder_is_dropped_after_renewal(scenario, sms, operator, driver):
+    sms.is_available = False
+    await record_dates(operator, driver, licenceValidUntil=TODAY)
+    await scenario.advance_clock(0)
+    await record_dates(operator, driver, licenceValidUntil="2030-01-11")
+    sms.is_available = True
+
+    await scenario.advance_clock(60)
+
+    assert [text for text in sms.texts_by_phone[driver.phone] if "2027" in text] == []
+
+
 async def test_concurrent_workers_send_one_reminder(context, operator, driver):
     await record_dates(operator, driver, licenceValidUntil=TODAY)
 

@@ -1,8 +1,11 @@
 """A queued SMS is sent only while the condition that it reports still holds."""
 
+from datetime import timedelta
+
 from sqlalchemy import ColumnElement, exists, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from vahini.domain.document_expiry import FIRST_REMINDER_LEAD
 from vahini.domain.enums import UserStatus, Verification
 from vahini.domain.incident import IncidentStatus, IncidentType
 from vahini.domain.ride_status import ACTIVE_STATUSES, RideStatus
@@ -62,6 +65,14 @@ def _build_verification_condition(verification: Verification) -> Condition:
     )
 
 
+def _build_expiry_condition(lead: timedelta) -> Condition:
+    """A document still expires within `lead` of the message's creation."""
+    return exists().where(
+        DriverProfile.user_id == OutboxMessage.subject_id,
+        DriverProfile.documents_expire_at <= OutboxMessage.created_at + lead,
+    )
+
+
 # By `OutboxMessage.subject_key`.
 VALIDITY_CONDITIONS: dict[str, Condition] = {
     "ride_matched": _build_ride_condition(RideStatus.MATCHED, RideStatus.ARRIVING),
@@ -93,6 +104,11 @@ VALIDITY_CONDITIONS: dict[str, Condition] = {
     "verification_approved": _build_verification_condition(Verification.APPROVED),
     "verification_rejected": _build_verification_condition(Verification.REJECTED),
     "approval_withdrawn": _build_verification_condition(Verification.REJECTED),
+    "document_expiring": _build_expiry_condition(FIRST_REMINDER_LEAD + timedelta(days=1)),
+    "document_expired": _build_expiry_condition(timedelta()),
+    # Never stale: each states a decision about one photo.
+    "renewal_approved": true(),
+    "renewal_rejected": true(),
     "schedule_reserved": _build_schedule_condition(ScheduledRide.driver_id.is_not(None)),
     "schedule_reminder": _build_schedule_condition(ScheduledRide.driver_id.is_not(None)),
     "schedule_withdrawn": _build_schedule_condition(ScheduledRide.driver_id.is_(None)),

@@ -27,6 +27,7 @@ from vahini.domain.document_expiry import (
     list_reminder_times,
 )
 from vahini.domain.enums import ExpiringDocument, NoticeKind
+from vahini.domain.sms import SmsSubject
 from vahini.messages import format_sms_date, render_message
 from vahini.models.account import User
 from vahini.models.driver import VALIDITY_COLUMNS, DocumentRenewal, DriverProfile
@@ -98,7 +99,7 @@ async def notify_driver(
         document=render_message(driver.language, f"name_of_{document}"),
         valid_until=format_sms_date(valid_until) if valid_until else "",
     )
-    queue_sms(session, driver, text, now)
+    queue_sms(session, driver, text, now, subject=SmsSubject(kind, driver.id))
     publish_change(session, driver.id, Topic.DRIVER)
 
 
