@@ -6,7 +6,7 @@ import {
   fetchCheckIns,
   fetchExpiringDocuments,
   rejectRenewal,
-} from '../../services/api/driverReview';
+} from '../../services/api/operations/driverReview';
 import { operationsKeys } from '../../services/api/queryKeys';
 import { showError } from '../../stores/toastStore';
 import { usePagedQuery } from '../common/usePagedQuery';

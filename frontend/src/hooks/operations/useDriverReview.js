@@ -5,7 +5,7 @@ import {
   fetchApplication,
   fetchApplications,
   rejectDriver,
-} from '../../services/api/driverReview';
+} from '../../services/api/operations/driverReview';
 import { operationsKeys } from '../../services/api/queryKeys';
 import { showError, showToast } from '../../stores/toastStore';
 import { usePagedQuery } from '../common/usePagedQuery';
@@ -57,7 +57,7 @@ export const APPROVAL_CHECKS = [
 /**
  * For an approved driver, `approve` only records the typed dates.
  *
- * @param {import('../../services/api/operations').Schemas['DriverApplicationView']} application
+ * @param {import('../../services/api/operations/index').Schemas['DriverApplicationView']} application
  */
 export function useDriverApproval(application, onApproved) {
   const { id, name, submittedAt, verification, suspensionReason } = application;

@@ -7,7 +7,7 @@ import { subMonths } from 'date-fns/subMonths';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { downloadExport } from '../../services/api/exports';
+import { downloadExport } from '../../services/api/operations/exports';
 import { getDevice } from '../../services/device';
 import { convertToLocalTime } from '../../utils/scheduling/serviceTime';
 import { getServerNow } from '../../utils/serverClock';

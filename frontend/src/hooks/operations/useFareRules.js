@@ -1,7 +1,11 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { fetchFareRules, previewFareRule, updateFareRule } from '../../services/api/fareRules';
+import {
+  fetchFareRules,
+  previewFareRule,
+  updateFareRule,
+} from '../../services/api/operations/fareRules';
 import { operationsKeys } from '../../services/api/queryKeys';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { FARE_FIELDS, FIELD_UNITS, listChangedFields } from '../../utils/payment/fareRuleFields';
@@ -20,7 +24,7 @@ function validateField(field, values, t) {
   return isNightEmpty ? t('fares.sameNightTimes') : null;
 }
 
-/** @param {import('../../services/api/operations').Schemas['FareRuleView']} rule */
+/** @param {import('../../services/api/operations/index').Schemas['FareRuleView']} rule */
 export function useFareRuleForm(rule, onSaved) {
   const { t } = useTranslation();
   const [editedTexts, setEditedTexts] = useState({});

@@ -11,7 +11,7 @@ import {
   fetchIncidents,
   resolveIncident,
   takeIncident,
-} from '../../services/api/incidents';
+} from '../../services/api/operations/incidents';
 import { operationsKeys } from '../../services/api/queryKeys';
 import { getDevice } from '../../services/device';
 import { showError, showToast } from '../../stores/toastStore';

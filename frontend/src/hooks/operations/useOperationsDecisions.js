@@ -12,7 +12,7 @@ import {
   unlockSignIn,
   upholdFee,
   waiveFee,
-} from '../../services/api/operations';
+} from '../../services/api/operations/index';
 import { queryClient } from '../../services/api/queryClient';
 import { quoteKeys, rideKeys } from '../../services/api/queryKeys';
 import { cancelRide } from '../../services/api/rides';

@@ -11,7 +11,7 @@ import {
   fetchRefunds,
   fetchWorkload,
   searchAccounts,
-} from '../../services/api/operations';
+} from '../../services/api/operations/index';
 import { operationsKeys } from '../../services/api/queryKeys';
 import { fetchAllScheduledRides, fetchCandidates } from '../../services/api/reservations';
 import { usePagedQuery } from '../common/usePagedQuery';

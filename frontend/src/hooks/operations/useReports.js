@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { decideReport, fetchReports } from '../../services/api/operations/reports';
 import { operationsKeys } from '../../services/api/queryKeys';
-import { decideReport, fetchReports } from '../../services/api/reports';
 import { showError, showToast } from '../../stores/toastStore';
 import { usePagedQuery } from '../common/usePagedQuery';
 import { useOperationsAction } from './useOperationsAction';

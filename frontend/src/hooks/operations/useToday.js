@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
+import { fetchFleet, fetchToday } from '../../services/api/operations/today';
 import { operationsKeys } from '../../services/api/queryKeys';
-import { fetchFleet, fetchToday } from '../../services/api/today';
 
 const POLL_INTERVAL_MS = 10_000;
 

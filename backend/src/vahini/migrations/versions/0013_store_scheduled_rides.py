@@ -6,8 +6,8 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects.postgresql import JSONB
 
-revision = "0014"
-down_revision = "0013"
+revision = "0013"
+down_revision = "0012"
 
 TIMESTAMP = sa.DateTime(timezone=True)
 ADD_OVERLAP_CONSTRAINT = """

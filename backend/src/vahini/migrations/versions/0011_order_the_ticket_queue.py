@@ -3,8 +3,8 @@
 import sqlalchemy as sa
 from alembic import op
 
-revision = "0012"
-down_revision = "0011"
+revision = "0011"
+down_revision = "0010"
 
 QUEUE_RANK = (
     "CASE WHEN is_awaiting_support THEN 0 ELSE 2 END"

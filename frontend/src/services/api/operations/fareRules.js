@@ -1,6 +1,6 @@
-import { requestJson } from './apiClient';
+import { requestJson } from '../apiClient';
 
-/** @typedef {import('./apiTypes').components['schemas']} Schemas */
+/** @typedef {import('../apiTypes').components['schemas']} Schemas */
 
 /** @returns {Promise<Schemas['FareRuleView'][]>} */
 export function fetchFareRules() {

@@ -3,8 +3,8 @@
 import sqlalchemy as sa
 from alembic import op
 
-revision = "0010"
-down_revision = "0009"
+revision = "0009"
+down_revision = "0008"
 
 # An operator's suspension has an audit entry with the same reason.
 QUEUE_AUTOMATIC_SUSPENSIONS = """

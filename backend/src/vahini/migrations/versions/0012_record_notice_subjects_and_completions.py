@@ -3,8 +3,8 @@
 import sqlalchemy as sa
 from alembic import op
 
-revision = "0013"
-down_revision = "0012"
+revision = "0012"
+down_revision = "0011"
 
 # A released notice shares only its time with its application or report. It gets no subject if
 # that time is ambiguous, or if a later submission has replaced it.

@@ -1,6 +1,6 @@
-import { requestJson } from './apiClient';
+import { requestJson } from '../apiClient';
 
-/** @typedef {import('./apiTypes').components['schemas']} Schemas */
+/** @typedef {import('../apiTypes').components['schemas']} Schemas */
 
 /** @returns {Promise<Schemas['Page_ReportDetailView_']>} `userId` selects those by or about that user. */
 export function fetchReports({ status, userId, cursor }) {

@@ -4,8 +4,8 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects import postgresql
 
-revision = "0019"
-down_revision = "0018"
+revision = "0018"
+down_revision = "0017"
 
 # The contact can have changed since the press, so the number that was texted takes precedence.
 COPY_OPEN_ALERTS = """

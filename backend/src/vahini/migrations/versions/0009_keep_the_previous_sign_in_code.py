@@ -1,8 +1,0 @@
-"""Keep the previous sign-in code"""
-
-revision = "0009"
-down_revision = "0008"
-
-
-def upgrade() -> None:
-    pass
