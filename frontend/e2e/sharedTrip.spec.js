@@ -120,6 +120,14 @@ test('a change of language keeps the trip', async ({ api, page }) => {
   await expect(page.getByRole('heading')).toHaveText('Ananya रास्ते में हैं');
 });
 
+test('the arrival time has a Hindi day period', async ({ api, page }) => {
+  await openSharedTrip({ api, page }, await createStartedRide(api, PASSENGER));
+
+  await page.getByRole('link', { name: 'हिन्दी' }).click();
+
+  await expect(page.getByText(/\d:\d\d (पूर्वाह्न|अपराह्न)/)).toBeVisible();
+});
+
 test('the shared page keeps the trip while the connection is down', async ({ api, page }) => {
   await openSharedTrip({ api, page }, await createStartedRide(api, PASSENGER));
   await expect(page.getByRole('heading')).toHaveText('Ananya is on her way');

@@ -1,4 +1,5 @@
 const MINUTES_PER_HOUR = 60;
+const NOON_HOUR = 12;
 const MAX_AGE_IN_SECONDS_FORMAT_S = 120;
 
 const texts = JSON.parse(document.body.dataset.texts);
@@ -23,8 +24,13 @@ export function formatMinutes(durationS) {
   return formatText(hours > 0 ? 'hoursAndMinutes' : 'minutes', { hours, minutes });
 }
 
+/** Browsers' own formats write a Latin "am" and "pm" in Hindi and Kannada. */
 export function formatClockTime(time) {
-  return new Date(time).toLocaleTimeString(texts.locale, { hour: 'numeric', minute: '2-digit' });
+  const date = new Date(time);
+  const hour = date.getHours() % NOON_HOUR || NOON_HOUR;
+  const minute = String(date.getMinutes()).padStart(2, '0');
+  const key = date.getHours() < NOON_HOUR ? 'timeBeforeNoon' : 'timeAfterNoon';
+  return formatText(key, { time: `${hour}:${minute}` });
 }
 
 export function formatAge(ageS) {
