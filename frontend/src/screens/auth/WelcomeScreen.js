@@ -59,6 +59,9 @@ export function WelcomeScreen({ navigation, route }) {
                 onPress={() => navigation.navigate('Country', { countryCode })}
               />
             }
+            placeholder={
+              countryCode === DEFAULT_COUNTRY_CODE ? t('auth.welcome.phoneExample') : undefined
+            }
             value={form.phoneText}
             onChangeText={form.changePhoneText}
             onSubmitEditing={form.submitPhone}

@@ -31,6 +31,12 @@ beforeEach(() => {
 });
 
 describe('phone number', () => {
+  it('shows an example number', async () => {
+    await renderApp({ server, user: null });
+
+    expect(await screen.findByPlaceholderText('e.g. 98765 43210')).toBeOnTheScreen();
+  });
+
   it('shows where the code was sent', async () => {
     await submitPhone();
 
