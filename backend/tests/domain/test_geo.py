@@ -3,7 +3,9 @@ import pytest
 from vahini.domain.geo import (
     Point,
     calculate_bearing,
+    calculate_coarse_bearing,
     calculate_distance_m,
+    coarsen_point,
     get_bounding_box,
     move_point,
 )
@@ -53,3 +55,13 @@ def test_bounding_box_spans_all_longitudes_at_pole_or_antimeridian(center):
     box = get_bounding_box(center, 5_000)
 
     assert (box.west, box.east) == (-180, 180)
+
+
+@pytest.mark.parametrize("point", [Point(12.9651, 77.6351), Point(12.9749, 77.6449)])
+def test_points_of_one_grid_cell_share_a_coarse_point(point):
+    assert coarsen_point(point) == Point(12.97, 77.64)
+
+
+@pytest.mark.parametrize(("bearing", "expected"), [(22, 0), (23, 45), (200, 180), (350, 0)])
+def test_coarse_bearing_is_nearest_compass_direction(bearing, expected):
+    assert calculate_coarse_bearing(MG_ROAD, move_point(MG_ROAD, bearing, 5000)) == expected

@@ -6,6 +6,9 @@ from itertools import pairwise
 from math import asin, atan2, cos, degrees, radians, sin, sqrt
 
 EARTH_RADIUS_M = 6_371_008.8
+# Two decimal places make a grid of about 1.1 km.
+COARSE_POINT_DECIMALS = 2
+COARSE_BEARING_STEP = 45
 
 
 @dataclass(frozen=True, slots=True)
@@ -37,6 +40,16 @@ def calculate_bearing(a: Point, b: Point) -> float:
     east = sin(lng_delta) * cos(lat_b)
     north = cos(lat_a) * sin(lat_b) - sin(lat_a) * cos(lat_b) * cos(lng_delta)
     return (degrees(atan2(east, north)) + 360) % 360
+
+
+def calculate_coarse_bearing(a: Point, b: Point) -> int:
+    """Return the bearing from a to b, rounded to one of the eight compass directions."""
+    return round(calculate_bearing(a, b) / COARSE_BEARING_STEP) * COARSE_BEARING_STEP % 360
+
+
+def coarsen_point(point: Point) -> Point:
+    """Return the centre of point's grid cell. Unlike random noise, it cannot be averaged out."""
+    return Point(round(point.lat, COARSE_POINT_DECIMALS), round(point.lng, COARSE_POINT_DECIMALS))
 
 
 def move_point(point: Point, bearing: float, distance_m: float) -> Point:

@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Literal
+from typing import Literal, Self
 from uuid import UUID
 
 from pydantic import StrictBool
@@ -13,6 +13,7 @@ from vahini.domain.enums import (
     VehicleColour,
     Verification,
 )
+from vahini.domain.geo import Point, calculate_coarse_bearing, coarsen_point
 from vahini.domain.ride_status import RideStatus
 from vahini.schemas.base import Schema
 from vahini.schemas.documents import DocumentView
@@ -62,6 +63,20 @@ class DriverProfileView(Schema):
     documents: list[DocumentView]
 
 
+class TripOutline(Schema):
+    """The centre of the pickup's grid cell, about 1.1 km wide, and the trip's direction."""
+
+    lat: float
+    lng: float
+    # Degrees clockwise from north, a multiple of 45.
+    bearing: int
+
+    @classmethod
+    def from_stops(cls, pickup: Point, drop: Point) -> Self:
+        center = coarsen_point(pickup)
+        return cls(lat=center.lat, lng=center.lng, bearing=calculate_coarse_bearing(pickup, drop))
+
+
 class OfferView(Schema):
     ride_id: UUID
     offered_at: datetime
@@ -81,6 +96,7 @@ class OfferView(Schema):
     duration_s: int
     # The booked time of a scheduled ride.
     pickup_at: datetime | None
+    outline: TripOutline | None = None
 
 
 class PastOfferView(Schema):

@@ -181,6 +181,7 @@ export function buildOffer(overrides) {
     pickupAt: null,
     pickupDistanceM: 2000,
     pickupDurationS: 360,
+    outline: { lat: 12.97, lng: 77.64, bearing: 225 },
     dropArea: DROP.area,
     distanceM: 5000,
     durationS: 900,
