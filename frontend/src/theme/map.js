@@ -8,6 +8,8 @@ export const mapSizes = {
   vehicleWidth: 24,
   vehicleHeight: 42,
   halo: 60,
+  area: 72,
+  areaArrow: 26,
   person: 28,
   personIcon: 16,
   labelHeight: 30,

@@ -18,6 +18,7 @@ import { disconnectServer, pressControl, typeText, waitForText } from '../steps'
 import { ErrorReply, SERVER_ERROR } from '../stubServer';
 import { buildDriverState } from './driverSamples';
 
+const BEFORE_OFFER = { lat: 12.9835, lng: 77.6295, heading: 140 };
 const ON_APPROACH = { lat: 12.9806, lng: 77.6365, heading: 190 };
 const ON_TRIP = { lat: 12.9605, lng: 77.632, heading: 270 };
 
@@ -27,7 +28,10 @@ function setPosition(position) {
 
 function buildOfferState(overrides) {
   const offer = buildOffer({ offeredAt: buildTime(-4), expiresAt: buildTime(16), ...overrides });
-  return buildDriverState({ replies: { 'GET /driver/offer': offer } });
+  return buildDriverState({
+    replies: { 'GET /driver/offer': offer },
+    steps: [setPosition(BEFORE_OFFER)],
+  });
 }
 
 function buildJobState(ride, { replies, ...state } = {}) {

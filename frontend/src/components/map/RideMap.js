@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, mapColors, mapSizes, motion, spacing } from '../../theme';
 import { MapContext } from './MapContext';
 import { MapCredit } from './MapCredit';
-import { DropMarker, PersonMarker, PickupMarker, VehicleMarker } from './markers';
+import { AreaMarker, DropMarker, PersonMarker, PickupMarker, VehicleMarker } from './markers';
 import { SearchRings } from './SearchRings';
 import { calculateViewport, isTallMap } from './viewport';
 
@@ -48,6 +48,14 @@ function buildStopMarkers({ pickup, drop, vehicle, isTall }) {
       view: <DropMarker {...getStopLabelProps(drop, { otherStop: pickup, vehicle, isTall })} />,
     },
   ];
+}
+
+function buildAreaMarker(area, { vehicle, isTall }) {
+  return {
+    id: 'area',
+    point: area,
+    view: <AreaMarker bearing={area.bearing} {...getStopLabelProps(area, { vehicle, isTall })} />,
+  };
 }
 
 function getVehicleAppearance({ heading, isStale, isAvailable, hasAlert, label, labelIcon }) {
@@ -112,7 +120,8 @@ function useStableViewport({ southWest, northEast, padding }, recenterCount) {
  * Fills its parent with the device's map. The camera fits `fitTo` into the area above
  * `bottomInset`, again when those values change and on `ref.recenter()`. While `isSearching`, it
  * stays centred on `pickup`. `person` is a point with a `label`; `secondVehicle` is the vehicle that
- * replaced `vehicle`; `fleet` lists further vehicles, each with an `id`.
+ * replaced `vehicle`; `fleet` lists further vehicles, each with an `id`. `area` is an approximate
+ * pickup, with a `label` and the trip's `bearing`.
  */
 export function RideMap({
   ref,
@@ -120,6 +129,7 @@ export function RideMap({
   bottomInset = 0,
   pickup,
   drop,
+  area,
   route,
   travelledRoute,
   vehicle,
@@ -153,6 +163,7 @@ export function RideMap({
     recenterCount,
   );
   const markers = [
+    area && buildAreaMarker(area, { vehicle, isTall }),
     ...buildStopMarkers({ pickup, drop, vehicle, isTall }),
     ...buildVehicleMarkers({ vehicle, secondVehicle, person, viewport, animationDurationMs }),
     ...fleet.map(buildFleetMarker),

@@ -40,6 +40,23 @@ export function DropMarker(labelProps) {
   return <StopSymbol {...labelProps} shapeStyle={styles.drop} />;
 }
 
+/** A disc without a centre point. The arrow on its edge points along `bearing`. */
+export function AreaMarker({ bearing, label, isLabelBelow }) {
+  return (
+    <MarkerFrame
+      symbolHeight={mapSizes.area}
+      label={label ? <MapLabel text={label} /> : null}
+      isLabelBelow={isLabelBelow}
+    >
+      <View style={[styles.area, { transform: [{ rotate: `${bearing}deg` }] }]}>
+        <View style={styles.areaArrow}>
+          <Icon name="arrow-up" size={sizes.iconSmall} color="textInverse" />
+        </View>
+      </View>
+    </MarkerFrame>
+  );
+}
+
 export function PersonMarker({ label, isLabelBelow }) {
   return (
     // The label clears the halo of a vehicle at the same point.
@@ -108,6 +125,25 @@ const styles = StyleSheet.create({
   round: { borderRadius: radii.pill },
   pickup: { borderRadius: radii.pill, backgroundColor: colors.accent },
   drop: { borderRadius: mapSizes.stopRadius, backgroundColor: colors.textPrimary },
+  area: {
+    alignItems: 'center',
+    width: mapSizes.area,
+    height: mapSizes.area,
+    borderRadius: radii.pill,
+    borderWidth: sizes.border,
+    borderColor: colors.accent,
+    backgroundColor: colors.accentRing,
+  },
+  areaArrow: {
+    ...centered,
+    width: mapSizes.areaArrow,
+    height: mapSizes.areaArrow,
+    marginTop: -spacing.xs,
+    borderRadius: radii.pill,
+    borderWidth: mapSizes.stopCasing,
+    borderColor: colors.surface,
+    backgroundColor: colors.textPrimary,
+  },
   person: {
     ...centered,
     width: mapSizes.person,

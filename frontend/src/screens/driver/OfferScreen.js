@@ -10,7 +10,7 @@ import { formatDistance, formatDuration, formatRupees } from '../../utils/format
 import { isPickupNearby } from '../../utils/ride/pickup';
 import { RecentRideSosButton } from '../safety/SosButton';
 import { DriverEarningText } from './DriverEarningText';
-import { OwnPositionMap } from './OwnPositionMap';
+import { OfferMap } from './OfferMap';
 import { BookedTimeNotice } from './ride/BookedTimeNotice';
 import { PaymentMethodBadge } from './ride/PaymentMethodBadge';
 
@@ -24,7 +24,7 @@ export function OfferScreen({ offer }) {
   return (
     <MapScreen
       header={<RecentRideSosButton />}
-      renderMap={(bottomInset) => <OwnPositionMap isAvailable bottomInset={bottomInset} />}
+      renderMap={(bottomInset) => <OfferMap outline={offer.outline} bottomInset={bottomInset} />}
       footer={<OfferActions {...response} />}
     >
       <View style={styles.row}>

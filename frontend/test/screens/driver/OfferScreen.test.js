@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { syncServerClock } from '../../../src/utils/serverClock';
 import { renderDriverApp } from '../../support/driver';
@@ -17,6 +17,10 @@ async function receiveOffer({ offer = buildOffer(), reply = null } = {}) {
   return app;
 }
 
+function loadMap() {
+  fireEvent(screen.getByTestId('phone-map'), 'mapReady', { nativeEvent: {} });
+}
+
 describe('incoming request', () => {
   it.each(['₹125', '2.0 km to pickup · 6 min', '5.0 km trip · 15 min', 'Indiranagar', 'Cash'])(
     'shows %s',
@@ -26,6 +30,22 @@ describe('incoming request', () => {
       expect(screen.getByText(text)).toBeOnTheScreen();
     },
   );
+
+  it('marks the pickup area on the map', async () => {
+    await receiveOffer();
+
+    loadMap();
+
+    expect(screen.getByText('Pickup area')).toBeOnTheScreen();
+  });
+
+  it('marks no area for an offer without an outline', async () => {
+    await receiveOffer({ offer: buildOffer({ outline: undefined }) });
+
+    loadMap();
+
+    expect(screen.queryByText('Pickup area')).toBeNull();
+  });
 
   it('shows the earning after commission', async () => {
     await receiveOffer({ offer: buildOffer({ driverEarning: 112.5 }) });
