@@ -50,6 +50,10 @@ module.exports = defineConfig([
     rules: {
       curly: 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'no-restricted-imports': [
+        'error',
+        { name: 'date-fns', message: 'Import date-fns/<function>: Metro bundles the whole index.' },
+      ],
       'import/no-default-export': 'error',
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_ZONES }],
       'import/order': [

@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { t } from 'i18next';
 
 import { formatDateTime } from './format';
