@@ -69,6 +69,7 @@ class JobRunner:
                 self._run_job,
                 "interval",
                 [job],
+                name=job.__name__,
                 seconds=interval_s,
                 start_date=now + timedelta(seconds=index / len(self._intervals_s)),
                 misfire_grace_time=None,

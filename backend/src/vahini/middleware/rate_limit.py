@@ -12,7 +12,10 @@ from vahini.services.common.rate_limits import RateLimits, check_rate
 
 
 class RateLimitMiddleware:
-    """Counts requests and socket handshakes per session, or per address without a valid token."""
+    """Counts requests and socket handshakes per session, or per address without a valid token.
+
+    Sets `state.session_id` to the token's session ID or None, so that routes need not decode it.
+    """
 
     def __init__(self, app: ASGIApp) -> None:
         self._app = app
@@ -36,8 +39,10 @@ def _check_request_rate(connection: HTTPConnection) -> None:
     try:
         session_id = decode_session_id(context, read_token(connection))
     except UnauthenticatedError:
+        connection.state.session_id = None
         address = connection.client.host if connection.client else None
         check_rate(limits.requests_by_address, address, context.get_now())
     else:
+        connection.state.session_id = session_id
         if not _is_sos_request(connection.scope):
             check_rate(limits.requests_by_session, session_id, context.get_now())

@@ -15,11 +15,11 @@ from sqlalchemy import (
     Numeric,
     Text,
     TypeDecorator,
-    literal,
+    literal_column,
 )
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, mapped_column
-from sqlalchemy.sql.elements import BindParameter
+from sqlalchemy.sql.elements import ColumnClause
 
 NAMING_CONVENTION = {
     "pk": "pk_%(table_name)s",
@@ -73,7 +73,7 @@ def build_substring_index(column_name: str) -> Index:
     )
 
 
-def inline_values(members: Iterable[StrEnum]) -> list[BindParameter[str]]:
+def inline_values(members: Iterable[StrEnum]) -> list[ColumnClause[str]]:
     """Render `members` into the SQL text: a prepared statement with bound values for them
     cannot use a partial index."""
-    return [literal(member.value, literal_execute=True) for member in members]
+    return [literal_column(f"'{member.value}'") for member in members]

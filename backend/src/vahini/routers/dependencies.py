@@ -7,13 +7,12 @@ from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from vahini.domain.enums import Role
-from vahini.errors import ForbiddenError, RegistrationRequiredError
+from vahini.errors import ForbiddenError, RegistrationRequiredError, UnauthenticatedError
 from vahini.models.account import User
 from vahini.services.accounts.sessions import (
     Caller,
     authenticate_session,
     authenticate_sos_session,
-    decode_session_id,
 )
 from vahini.services.common.context import Context
 
@@ -29,8 +28,12 @@ AppContext = Annotated[Context, Depends(_get_context)]
 BearerToken = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-async def _get_session_id(context: AppContext, bearer: BearerToken) -> UUID:
-    return decode_session_id(context, bearer.credentials if bearer else "")
+async def _get_session_id(connection: HTTPConnection, bearer: BearerToken) -> UUID:
+    """RateLimitMiddleware has verified the token's signature."""
+    session_id: UUID | None = connection.state.session_id
+    if bearer is None or session_id is None:
+        raise UnauthenticatedError("token is missing, malformed or wrongly signed")
+    return session_id
 
 
 SessionId = Annotated[UUID, Depends(_get_session_id)]

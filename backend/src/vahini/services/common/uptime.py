@@ -17,6 +17,8 @@ from vahini.services.common.context import Context
 
 MAX_HEARTBEAT_GAP = timedelta(seconds=15)
 
+SELECT_HEARTBEAT = select(Heartbeat.recorded_at, Heartbeat.outage_ended_at)
+
 
 class HeartbeatRecorder:
     """One per worker. An outage is a gap in the heartbeats of all workers together."""
@@ -44,14 +46,20 @@ class HeartbeatRecorder:
 
 
 async def get_uptime(session: AsyncSession, now: datetime) -> timedelta:
+    recorded_at, outage_ended_at = (await session.execute(SELECT_HEARTBEAT)).first() or (None, None)
+    return calculate_uptime(recorded_at, outage_ended_at, now)
+
+
+def calculate_uptime(
+    heartbeat_at: datetime | None, outage_ended_at: datetime | None, now: datetime
+) -> timedelta:
     """Return the time since the last outage, or `timedelta.max` if there was none."""
-    heartbeat = (await session.scalars(select(Heartbeat))).one_or_none()
-    if heartbeat is None:
+    if heartbeat_at is None:
         return timedelta.max
-    if now - heartbeat.recorded_at > MAX_HEARTBEAT_GAP:
+    if now - heartbeat_at > MAX_HEARTBEAT_GAP:
         # The outage has only just ended, and no worker has recorded that yet.
         return timedelta(0)
-    return timedelta.max if heartbeat.outage_ended_at is None else now - heartbeat.outage_ended_at
+    return timedelta.max if outage_ended_at is None else now - outage_ended_at
 
 
 async def has_uptime(context: Context, duration: timedelta, now: datetime) -> bool:

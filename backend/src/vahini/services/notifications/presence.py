@@ -8,7 +8,7 @@ from contextlib import asynccontextmanager, suppress
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import Boolean, Select, delete, func, select
+from sqlalchemy import Boolean, Select, bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -20,6 +20,18 @@ from vahini.services.common.context import Context
 
 WORKER_LOCK_IS_RELEASED = func.pg_try_advisory_xact_lock_shared(
     OpenSocket.worker_key, type_=Boolean
+)
+# No autoflush: the result does not depend on pending changes, and a flush would split their UPDATE.
+SELECT_DISCONNECTED_USER = (
+    select(User)
+    .where(
+        User.id == bindparam("user_id"),
+        select(func.bool_and(WORKER_LOCK_IS_RELEASED))
+        .where(OpenSocket.user_id == bindparam("user_id"))
+        .scalar_subquery()
+        .is_not(False),
+    )
+    .execution_options(autoflush=False)
 )
 
 
@@ -52,11 +64,10 @@ async def _delete_open_socket(context: Context, socket_id: UUID) -> None:
                 return
 
 
-async def has_open_socket(session: AsyncSession, user_id: UUID) -> bool:
-    lock_released_flags = await session.scalars(
-        select(WORKER_LOCK_IS_RELEASED).where(OpenSocket.user_id == user_id)
-    )
-    return not all(lock_released_flags)
+async def find_disconnected_user(session: AsyncSession, user_id: UUID) -> User | None:
+    """Return None if the user has an open socket."""
+    result = await session.scalars(SELECT_DISCONNECTED_USER, {"user_id": user_id})
+    return result.one_or_none()
 
 
 def select_socket_count() -> Select[Any]:

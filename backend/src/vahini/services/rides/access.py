@@ -2,18 +2,33 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, true
+from sqlalchemy import ColumnElement, bindparam, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
 from vahini.domain.enums import Role
 from vahini.errors import NotFoundError
 from vahini.models.account import User
 from vahini.models.ride import RIDE_IS_ACTIVE, Ride
-from vahini.services.rides.rows import RideRow, find_ride_row
+from vahini.services.rides.rows import RIDE_ROW_QUERY, RideRow, fetch_ride_rows, find_ride_row
+
+
+def _get_participant_column(role: Role) -> InstrumentedAttribute[UUID | None]:
+    return Ride.driver_id if role is Role.DRIVER else Ride.passenger_id
+
+
+# For statements that are built once. Each takes the parameter user_id.
+PARTICIPANT_CONDITIONS = {
+    role: _get_participant_column(role) == bindparam("user_id") for role in Role
+}
+ACTIVE_RIDE_ROW_BY_ROLE = {
+    role: RIDE_ROW_QUERY.where(condition, RIDE_IS_ACTIVE)
+    for role, condition in PARTICIPANT_CONDITIONS.items()
+}
 
 
 def build_participant_condition(user: User) -> ColumnElement[bool]:
-    return (Ride.driver_id if user.role is Role.DRIVER else Ride.passenger_id) == user.id
+    return _get_participant_column(user.role) == user.id
 
 
 def build_visibility_condition(user: User) -> ColumnElement[bool]:
@@ -28,7 +43,8 @@ async def find_active_ride(session: AsyncSession, user: User) -> Ride | None:
 
 
 async def find_active_ride_row(session: AsyncSession, user: User) -> RideRow | None:
-    return await find_ride_row(session, build_participant_condition(user), RIDE_IS_ACTIVE)
+    rows = await fetch_ride_rows(session, ACTIVE_RIDE_ROW_BY_ROLE[user.role], user_id=user.id)
+    return rows[0] if rows else None
 
 
 async def get_visible_ride(session: AsyncSession, user: User, ride_id: UUID) -> Ride:

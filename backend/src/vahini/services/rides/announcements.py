@@ -15,7 +15,7 @@ from vahini.models.message import Notice
 from vahini.models.ride import Ride
 from vahini.services.notifications.notices import add_notice
 from vahini.services.notifications.outbox import build_message, queue_sms
-from vahini.services.notifications.presence import has_open_socket
+from vahini.services.notifications.presence import find_disconnected_user
 from vahini.services.notifications.sms_recipients import can_send_to_guest
 
 NOTICE_KINDS = {
@@ -67,15 +67,21 @@ def _list_recipients(ride: Ride) -> list[UUID]:
 async def queue_sms_if_disconnected(
     session: AsyncSession, ride: Ride, message_key: str, now: datetime
 ) -> None:
-    if not await has_open_socket(session, ride.passenger_id):
-        await queue_passenger_sms(session, ride, message_key, now)
+    if passenger := await find_disconnected_user(session, ride.passenger_id):
+        template_key = _get_template_key(ride, message_key)
+        subject = SmsSubject(message_key, ride.id)
+        _queue_booker_sms(session, passenger, ride, template_key, subject, now)
 
 
 async def queue_passenger_sms(
     session: AsyncSession, ride: Ride, message_key: str, now: datetime
 ) -> None:
-    template_key = BOOKER_TEMPLATE_KEYS.get(message_key, message_key) if ride.guest else message_key
+    template_key = _get_template_key(ride, message_key)
     await queue_ride_sms(session, ride, template_key, SmsSubject(message_key, ride.id), now)
+
+
+def _get_template_key(ride: Ride, message_key: str) -> str:
+    return BOOKER_TEMPLATE_KEYS.get(message_key, message_key) if ride.guest else message_key
 
 
 async def queue_ride_sms(
@@ -83,8 +89,19 @@ async def queue_ride_sms(
 ) -> None:
     """Queue an SMS to the account that booked `ride`."""
     passenger = await session.get_one(User, ride.passenger_id)
-    text = _render_ride_sms(passenger, ride, template_key)
-    queue_sms(session, passenger, text, now, Priority.URGENT, subject=subject)
+    _queue_booker_sms(session, passenger, ride, template_key, subject, now)
+
+
+def _queue_booker_sms(
+    session: AsyncSession,
+    booker: User,
+    ride: Ride,
+    template_key: str,
+    subject: SmsSubject,
+    now: datetime,
+) -> None:
+    text = _render_ride_sms(booker, ride, template_key)
+    queue_sms(session, booker, text, now, Priority.URGENT, subject=subject)
 
 
 async def queue_guest_sms(

@@ -15,8 +15,8 @@ from vahini.schemas.rides import RideView
 from vahini.services.common.audit import record_audit_entry
 from vahini.services.common.context import Context
 from vahini.services.rides.access import (
+    ACTIVE_RIDE_ROW_BY_ROLE,
     build_participant_condition,
-    find_active_ride_row,
     get_visible_ride_row,
 )
 from vahini.services.rides.rows import (
@@ -25,8 +25,13 @@ from vahini.services.rides.rows import (
 )
 from vahini.services.rides.views import (
     build_live_ride_view,
+    build_loaded_ride_view,
     is_driver_photo_visible,
 )
+
+ACTIVE_RIDE_AND_ROW_BY_ROLE = {
+    role: query.add_columns(Ride) for role, query in ACTIVE_RIDE_ROW_BY_ROLE.items()
+}
 
 
 async def get_ride(context: Context, user: User, ride_id: UUID) -> RideView:
@@ -38,9 +43,12 @@ async def get_ride(context: Context, user: User, ride_id: UUID) -> RideView:
 async def find_current_ride(context: Context, user: User) -> RideView | None:
     """Return the active ride of `user`, or else the latest one if it is completed and unpaid."""
     async with context.open_autocommit_session() as session:
-        active_ride = await find_active_ride_row(session, user)
-        ride = active_ride or await _find_ride_awaiting_payment(session, user)
-        return None if ride is None else await build_live_ride_view(context, session, ride, user)
+        result = await session.execute(ACTIVE_RIDE_AND_ROW_BY_ROLE[user.role], {"user_id": user.id})
+        if active := result.first():
+            *values, ride = active
+            return await build_loaded_ride_view(context, session, RideRow(*values), ride, user)
+        row = await _find_ride_awaiting_payment(session, user)
+        return None if row is None else await build_live_ride_view(context, session, row, user)
 
 
 async def _find_ride_awaiting_payment(session: AsyncSession, user: User) -> RideRow | None:

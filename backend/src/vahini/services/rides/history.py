@@ -64,5 +64,5 @@ async def fetch_ride_page(
     async with context.open_autocommit_session() as session:
         rides = await fetch_ride_rows(session, query)
         page = build_page(rides, RIDE_SORT_COLUMNS, lambda ride: build_ride_view(ride, viewer))
-        await add_live_fields(context, session, page.items)
+        await add_live_fields(context, session, page.items, rides)
     return page

@@ -3,7 +3,7 @@
 from collections.abc import Awaitable, Callable, Iterable
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, select, true
+from sqlalchemy import ColumnElement, Row, Select, bindparam, select, true
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -15,7 +15,35 @@ from vahini.models.offer import OFFER_OCCUPIES_DRIVER, Offer
 from vahini.models.ride import Ride
 from vahini.services.accounts.profiles import lock_user
 from vahini.services.common.context import Context
-from vahini.services.rides.access import build_participant_condition, find_active_ride
+from vahini.services.rides.access import PARTICIPANT_CONDITIONS, find_active_ride
+
+
+def _build_lock_query(condition: ColumnElement[bool]) -> Select[Ride]:
+    """The ride matches only once the subquery has returned, so its passenger is locked first.
+
+    Under READ COMMITTED, FOR UPDATE returns the ride's newest version, also after waiting.
+    """
+    has_ride_id = Ride.id == bindparam("ride_id")
+    locked_passenger_id = (
+        select(User.id)
+        .join(Ride, Ride.passenger_id == User.id)
+        .where(has_ride_id, condition)
+        .with_for_update(of=User, key_share=True)
+        .correlate(None)
+        .scalar_subquery()
+    )
+    return (
+        select(Ride)
+        .where(has_ride_id, Ride.passenger_id == locked_passenger_id)
+        .with_for_update(of=Ride, key_share=True)
+        .execution_options(populate_existing=True)
+    )
+
+
+LOCK_RIDE = _build_lock_query(true())
+LOCK_OWN_RIDE_BY_ROLE = {
+    role: _build_lock_query(condition) for role, condition in PARTICIPANT_CONDITIONS.items()
+}
 
 
 async def lock_active_ride(session: AsyncSession, user: User) -> Ride | None:
@@ -25,24 +53,26 @@ async def lock_active_ride(session: AsyncSession, user: User) -> Ride | None:
 
 
 async def lock_own_ride(session: AsyncSession, user: User, ride_id: UUID) -> Ride:
-    return await lock_ride(session, ride_id, build_participant_condition(user))
+    return await _fetch_locked_ride(
+        session, LOCK_OWN_RIDE_BY_ROLE[user.role], ride_id, user_id=user.id
+    )
 
 
 async def lock_ride(
     session: AsyncSession, ride_id: UUID, condition: ColumnElement[bool] | None = None
 ) -> Ride:
     """Lock the ride's passenger, then the ride. `condition` restricts which rides match."""
-    passenger_id = await session.scalar(
-        select(User.id)
-        .join(Ride, Ride.passenger_id == User.id)
-        .where(Ride.id == ride_id, true() if condition is None else condition)
-        .with_for_update(of=User, key_share=True)
-    )
-    if passenger_id is None:
+    query = LOCK_RIDE if condition is None else _build_lock_query(condition)
+    return await _fetch_locked_ride(session, query, ride_id)
+
+
+async def _fetch_locked_ride(
+    session: AsyncSession, query: Select[Ride], ride_id: UUID, **parameters: UUID
+) -> Ride:
+    ride = await session.scalar(query, {"ride_id": ride_id, **parameters})
+    if ride is None:
         raise NotFoundError(f"ride_id={ride_id} was not found")
-    return await session.get_one(
-        Ride, ride_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    return ride
 
 
 async def lock_user_after_ride(session: AsyncSession, user_id: UUID) -> User:

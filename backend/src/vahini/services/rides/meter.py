@@ -5,7 +5,7 @@ from datetime import datetime
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.driven_distance import Fix
@@ -29,6 +29,15 @@ from vahini.services.common.context import Context
 MIN_ROUTED_GAP_M = 300
 # Long enough for the stop and outlier filters, which see one checkpoint's fixes at a time.
 CHECKPOINT_FIX_COUNT = 60
+
+SELECT_FIXES = (
+    select(LocationPing.lat, LocationPing.lng, LocationPing.at, LocationPing.accuracy_m)
+    .where(
+        LocationPing.ride_id == bindparam("ride_id"),
+        LocationPing.at.between(bindparam("since"), bindparam("until")),
+    )
+    .order_by(LocationPing.at)
+)
 
 
 @dataclass(frozen=True)
@@ -130,11 +139,7 @@ async def _estimate_ride_progress(
 async def load_fixes(
     session: AsyncSession, ride_id: UUID, since: datetime, until: datetime
 ) -> list[Fix]:
-    rows = await session.execute(
-        select(LocationPing.lat, LocationPing.lng, LocationPing.at, LocationPing.accuracy_m)
-        .where(LocationPing.ride_id == ride_id, LocationPing.at.between(since, until))
-        .order_by(LocationPing.at)
-    )
+    rows = await session.execute(SELECT_FIXES, {"ride_id": ride_id, "since": since, "until": until})
     return [Fix(Point(lat, lng), at, accuracy_m) for lat, lng, at, accuracy_m in rows]
 
 

@@ -1,7 +1,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.enums import NoticeKind, OfferStatus
@@ -16,13 +16,15 @@ from vahini.services.notifications.notices import add_notice
 
 OFFER_TIMEOUT = timedelta(seconds=20)
 
+SELECT_OCCUPYING_OFFER = (
+    select(Offer)
+    .where(Offer.ride_id == bindparam("ride_id"), OFFER_OCCUPIES_DRIVER)
+    .execution_options(populate_existing=True)
+)
+
 
 async def find_occupying_offer(session: AsyncSession, ride_id: UUID) -> Offer | None:
-    result = await session.scalars(
-        select(Offer)
-        .where(Offer.ride_id == ride_id, OFFER_OCCUPIES_DRIVER)
-        .execution_options(populate_existing=True)
-    )
+    result = await session.scalars(SELECT_OCCUPYING_OFFER, {"ride_id": ride_id})
     return result.one_or_none()
 
 

@@ -23,9 +23,10 @@ from vahini.domain.fare import Receipt
 from vahini.domain.guest import Guest
 from vahini.domain.ride_status import RideStatus
 from vahini.models.account import User
-from vahini.models.driver import DriverProfile
+from vahini.models.driver import DriverPosition, DriverProfile
+from vahini.models.monitoring import Heartbeat
 from vahini.models.payment import Payment, PendingFee
-from vahini.models.ride import Rating, Ride
+from vahini.models.ride import RIDE_IS_ACTIVE, Rating, Ride
 from vahini.services.rides.payment_views import RIDE_REFUNDS_COLUMN, FeeJson
 
 
@@ -128,6 +129,11 @@ class RideRow:
     completed_at: datetime | None
     cancelled_at: datetime | None
 
+    # None once the ride has ended.
+    driver_position: dict[str, object] | None
+    heartbeat_at: datetime | None
+    outage_ended_at: datetime | None
+
 
 RideRowQuery = Select[*tuple[Any, ...]]
 
@@ -137,6 +143,8 @@ drivers = User.__table__.alias("drivers")
 profiles = DriverProfile.__table__
 payments = Payment.__table__.alias()
 fees = PendingFee.__table__.alias()
+positions = DriverPosition.__table__.alias()
+heartbeats = Heartbeat.__table__
 ratings = Rating.__table__.alias()
 
 # JSON values stay dictionaries and lists, since the view validates them anyway.
@@ -164,6 +172,9 @@ DERIVED_COLUMNS: dict[str, ColumnElement[Any]] = {
     "fee": func.to_json(fees.table_valued()),
     "rating": func.to_json(ratings.table_valued()),
     "refunds": RIDE_REFUNDS_COLUMN,
+    "driver_position": func.to_json(positions.table_valued()),
+    "heartbeat_at": select(heartbeats.c.recorded_at).scalar_subquery(),
+    "outage_ended_at": select(heartbeats.c.outage_ended_at).scalar_subquery(),
 }
 
 
@@ -180,6 +191,7 @@ RIDE_ROW_QUERY: RideRowQuery = select(
     .outerjoin(payments, (payments.c.ride_id == rides.c.id) & payments.c.is_current)
     .outerjoin(fees, fees.c.ride_id == rides.c.id)
     .outerjoin(ratings, ratings.c.ride_id == rides.c.id)
+    .outerjoin(positions, (positions.c.driver_id == rides.c.driver_id) & RIDE_IS_ACTIVE)
 )
 # Built once: SQLAlchemy computes a cache key over all columns for each new statement object.
 RIDE_ROW_BY_ID = RIDE_ROW_QUERY.where(rides.c.id == bindparam("ride_id"))

@@ -16,7 +16,7 @@ from vahini.domain.ride_status import ACTIVE_STATUSES, RideStatus
 from vahini.domain.text import get_first_name
 from vahini.messages import render_message
 from vahini.models.account import User
-from vahini.models.driver import DriverPosition, calculate_rating_avg
+from vahini.models.driver import calculate_rating_avg
 from vahini.models.ride import Ride, calculate_total_amount, collect_status_times
 from vahini.schemas.pings import PositionView
 from vahini.schemas.rides import (
@@ -28,7 +28,8 @@ from vahini.schemas.rides import (
     StopView,
 )
 from vahini.services.common.context import Context
-from vahini.services.rides.cancellation_fees import quote_cancellation_fee
+from vahini.services.common.uptime import calculate_uptime
+from vahini.services.rides.cancellation_fees import PingStatus, quote_cancellation_fee
 from vahini.services.rides.meter import read_running_meter
 from vahini.services.rides.payment_views import (
     build_cancellation_credit_view,
@@ -41,49 +42,56 @@ from vahini.services.rides.rows import RideRow, load_ride_row
 async def load_ride_view(
     context: Context, session: AsyncSession, ride: Ride, viewer: User
 ) -> RideView:
-    view = build_ride_view(await load_ride_row(session, ride), viewer)
-    if _has_live_fields(view):
-        position = await session.get(DriverPosition, ride.driver_id)
-        await _set_live_fields(context, session, view, ride, position)
+    return await build_loaded_ride_view(
+        context, session, await load_ride_row(session, ride), ride, viewer
+    )
+
+
+async def build_loaded_ride_view(
+    context: Context, session: AsyncSession, row: RideRow, ride: Ride, viewer: User
+) -> RideView:
+    view = build_ride_view(row, viewer)
+    if _has_live_fields(row):
+        await _set_live_fields(context, session, view, row, ride)
     return view
 
 
 async def build_live_ride_view(
-    context: Context, session: AsyncSession, ride: RideRow, viewer: User
+    context: Context, session: AsyncSession, row: RideRow, viewer: User
 ) -> RideView:
-    view = build_ride_view(ride, viewer)
-    await add_live_fields(context, session, [view])
+    view = build_ride_view(row, viewer)
+    await add_live_fields(context, session, [view], [row])
     return view
 
 
-async def add_live_fields(context: Context, session: AsyncSession, views: list[RideView]) -> None:
+async def add_live_fields(
+    context: Context, session: AsyncSession, views: list[RideView], rows: list[RideRow]
+) -> None:
     """Set the position, cancellation fee and meter fields of each matched, active ride."""
-    live_views = {view.id: view for view in views if _has_live_fields(view)}
+    rows_by_id = {row.id: row for row in rows}
+    live_views = {view.id: view for view in views if _has_live_fields(rows_by_id[view.id])}
     if not live_views:
         return
-    rows = await session.execute(
-        select(Ride, DriverPosition)
-        .outerjoin(DriverPosition, DriverPosition.driver_id == Ride.driver_id)
-        .where(Ride.id.in_(live_views))
-    )
-    for ride, position in rows:
-        await _set_live_fields(context, session, live_views[ride.id], ride, position)
+    for ride in await session.scalars(select(Ride).where(Ride.id.in_(live_views))):
+        await _set_live_fields(context, session, live_views[ride.id], rows_by_id[ride.id], ride)
 
 
-def _has_live_fields(view: RideView) -> bool:
-    return view.status in ACTIVE_STATUSES and view.driver_id is not None
+def _has_live_fields(row: RideRow) -> bool:
+    return row.status in ACTIVE_STATUSES and row.driver_id is not None
 
 
 async def _set_live_fields(
-    context: Context,
-    session: AsyncSession,
-    view: RideView,
-    ride: Ride,
-    position: DriverPosition | None,
+    context: Context, session: AsyncSession, view: RideView, row: RideRow, ride: Ride
 ) -> None:
-    view.driver_position = None if position is None else PositionView.model_validate(position)
+    if row.driver_position is not None:
+        view.driver_position = PositionView.model_validate(row.driver_position)
+    ping_status = PingStatus(
+        last_ping_at=view.driver_position.at if view.driver_position else None,
+        uptime=calculate_uptime(row.heartbeat_at, row.outage_ended_at, context.get_now()),
+    )
     progress = await read_running_meter(context, session, ride)
-    view.cancellation_fee = float(await quote_cancellation_fee(context, session, ride, progress))
+    fee = await quote_cancellation_fee(context, session, ride, progress, ping_status)
+    view.cancellation_fee = float(fee)
     view.is_distance_estimated = progress.is_estimated
     tariff = ride.tariff
     if ride.status is RideStatus.ARRIVED and ride.waiting_since and tariff.waiting_per_min:
