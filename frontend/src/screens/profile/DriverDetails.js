@@ -46,7 +46,10 @@ export function DriverVehicle() {
           onPress={() => navigation.navigate('Documents')}
         />
       </ProfileSection>
-      {profile.verification === 'approved' && <DocumentValidity documents={profile.documents} />}
+      {/* A profile that an earlier release cached has no `documents`. */}
+      {profile.verification === 'approved' && profile.documents && (
+        <DocumentValidity documents={profile.documents} />
+      )}
     </>
   );
 }

@@ -7,7 +7,9 @@ import { useOpenCheckIn } from '../../../hooks/driver/useCheckIn';
 import { buildDocumentNotice, getRenewalStage } from '../../../utils/documentStatus';
 
 /** What an approved driver must do to keep getting offers. An offline driver's switch asks for the selfie. */
-export function VerificationNotices({ profile: { online, isSelfieRequired, documents } }) {
+export function VerificationNotices({ profile }) {
+  // A profile that an earlier release cached has no `documents`.
+  const { online, isSelfieRequired, documents = [] } = profile;
   const { t } = useTranslation();
   const openCheckIn = useOpenCheckIn();
 

@@ -26,7 +26,8 @@ export function ScheduleSheet({ onClose, onSaved }) {
     onSaved?.();
   }
 
-  if (!config) {
+  // A config that an earlier release cached has no scheduling fields.
+  if (!config?.maxScheduleLeadS) {
     return (
       <ModalSheet isVisible title={t('scheduling.picker.title')} onClose={onClose}>
         <SkeletonRows rowHeight={sizes.touchTarget} />
