@@ -1,9 +1,13 @@
+import asyncio
 from contextlib import AsyncExitStack, asynccontextmanager
 
-from sqlalchemy import select
+from sqlalchemy import select, text
 
 from vahini.database import POOL_SIZE
 from vahini.models.base import Base
+
+LOCK_WAITER_QUERY = text("""
+    SELECT EXISTS (SELECT FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid)))""")
 
 
 async def dump_tables(context):
@@ -32,3 +36,9 @@ async def hold_every_connection(context):
         for _ in range(POOL_SIZE):
             await stack.enter_async_context(context.engine.connect())
         yield
+
+
+async def wait_for_lock_waiter(session):
+    async with asyncio.timeout(10):
+        while not await session.scalar(LOCK_WAITER_QUERY):
+            pass

@@ -8,6 +8,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from vahini.domain.geo import Point
 from vahini.models.base import Base, UuidPrimaryKey
 
+Coordinate = float | ColumnElement[float]
+
 
 class Located:
     lat: Mapped[float] = mapped_column(Double)
@@ -18,9 +20,9 @@ class Located:
         return Point(self.lat, self.lng)
 
     @classmethod
-    def build_distance_order(cls, point: Point) -> ColumnElement[float]:
+    def build_distance_order(cls, lat: Coordinate, lng: Coordinate) -> ColumnElement[float]:
         """The distance in degrees, written so that the position index can order by it."""
-        return func.point(cls.lng, cls.lat).op("<->")(func.point(point.lng, point.lat))
+        return func.point(cls.lng, cls.lat).op("<->")(func.point(lng, lat))
 
 
 class AddedPlace(Located, Base):

@@ -1,14 +1,12 @@
 import asyncio
 
 import pytest
-from sqlalchemy import select, text
+from sqlalchemy import select
 
 from tests.support.actor import assert_success, read_json
+from tests.support.database import wait_for_lock_waiter
 from vahini.models.account import User
 from vahini.services.accounts.profiles import lock_user
-
-LOCK_WAITER_QUERY = text("""
-    SELECT EXISTS (SELECT FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid)))""")
 
 
 async def refuse_passenger(scenario, passenger):
@@ -23,12 +21,6 @@ async def suspend_user(operator, user, reason="Abuse"):
 async def list_account_ids(operator, account_filter):
     page = read_json(await operator.get("/ops/users", params={"filter": account_filter}))
     return [account["id"] for account in page["items"]]
-
-
-async def wait_for_lock_waiter(session):
-    async with asyncio.timeout(10):
-        while not await session.scalar(LOCK_WAITER_QUERY):
-            pass
 
 
 @pytest.fixture

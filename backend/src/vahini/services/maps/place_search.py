@@ -136,7 +136,11 @@ async def _load_nearest(
         .cte()
         .prefix_with("MATERIALIZED")
     )
-    order = aliased(MapPlace, matches).build_distance_order(near) if near else matches.c.id
+    order = (
+        aliased(MapPlace, matches).build_distance_order(near.lat, near.lng)
+        if near
+        else matches.c.id
+    )
     rows = await session.execute(select(matches).order_by(order).limit(MAX_CANDIDATE_COUNT))
     return [Candidate(*row) for row in rows]
 

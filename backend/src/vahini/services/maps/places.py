@@ -3,13 +3,15 @@
 Labels hold only map names and coordinates: passenger and driver may use different languages.
 """
 
-from sqlalchemy import select
+from typing import TypeVar
+
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.geo import Point, calculate_distance_m
 from vahini.domain.place import AREA_RADIUS_M, LOCALITY, STREET
 from vahini.domain.stop import Stop
-from vahini.models.place import MapPlace, MapStreetPoint
+from vahini.models.place import Located, MapPlace, MapStreetPoint
 from vahini.schemas.places import Place, PlaceInput
 from vahini.services.common.context import Context
 
@@ -20,6 +22,18 @@ IN_AREA_RADIUS_M = 2_000
 # About 10 m for a pin, and 10 km for an area, which must not reveal an address.
 PIN_DECIMAL_COUNT = 4
 AREA_DECIMAL_COUNT = 1
+
+Model = TypeVar("Model", bound=Located)
+
+
+def _select_nearest(model: type[Model]) -> Select[Model]:
+    distance = model.build_distance_order(bindparam("lat"), bindparam("lng"))
+    return select(model).order_by(distance).limit(1)
+
+
+NEAREST_PLACE = _select_nearest(MapPlace)
+NEAREST_NON_STREET_PLACE = NEAREST_PLACE.where(MapPlace.category != STREET)
+NEAREST_STREET_POINT = _select_nearest(MapStreetPoint)
 
 
 async def find_nearest_place(context: Context, point: Point) -> Place:
@@ -36,12 +50,7 @@ async def resolve_stop(session: AsyncSession, place: PlaceInput) -> Stop:
 
 async def reverse_geocode(session: AsyncSession, point: Point) -> str:
     street_name = await _find_street_name(session, point)
-    place = await session.scalar(
-        select(MapPlace)
-        .where(MapPlace.category != STREET)
-        .order_by(MapPlace.build_distance_order(point))
-        .limit(1)
-    )
+    place = await session.scalar(NEAREST_NON_STREET_PLACE, {"lat": point.lat, "lng": point.lng})
     if place is None:
         return street_name or _format_coordinates(point, PIN_DECIMAL_COUNT)
     distance_m = calculate_distance_m(place.point, point)
@@ -63,9 +72,7 @@ async def find_area_name(session: AsyncSession, point: Point) -> str:
 
 async def find_mapped_area_name(session: AsyncSession, point: Point) -> str:
     """Return an empty string when no place within AREA_RADIUS_M gives `point` an area."""
-    place = await session.scalar(
-        select(MapPlace).order_by(MapPlace.build_distance_order(point)).limit(1)
-    )
+    place = await session.scalar(NEAREST_PLACE, {"lat": point.lat, "lng": point.lng})
     if place is None or calculate_distance_m(place.point, point) > AREA_RADIUS_M:
         return ""
     return _get_area_name(place)
@@ -81,9 +88,7 @@ def _get_area_name(place: MapPlace) -> str:
 
 
 async def _find_street_name(session: AsyncSession, point: Point) -> str | None:
-    street = await session.scalar(
-        select(MapStreetPoint).order_by(MapStreetPoint.build_distance_order(point)).limit(1)
-    )
+    street = await session.scalar(NEAREST_STREET_POINT, {"lat": point.lat, "lng": point.lng})
     if street is None or calculate_distance_m(street.point, point) > ON_STREET_RADIUS_M:
         return None
     return street.name
