@@ -22,9 +22,8 @@ from vahini.models.offer import OFFER_OCCUPIES_DRIVER, Offer
 from vahini.models.ride import RIDE_IS_SEARCHING, Ride
 from vahini.schemas.drivers import OfferAnswer
 from vahini.services.common.context import Context
-from vahini.services.ride_flow.dispatch import select_ride_candidates
 from vahini.services.ride_flow.drivers import go_offline, go_online
-from vahini.services.ride_flow.nearby_drivers import select_free_drivers
+from vahini.services.ride_flow.nearby_drivers import select_free_drivers, select_ride_candidates
 from vahini.services.ride_flow.offers import answer_offer
 
 STEP_INTERVAL_S = 1

@@ -85,7 +85,8 @@ async def test_offer_holds_no_exact_stop(scenario, near_driver):
 
     assert response.json()["pickupArea"] == "Indiranagar"
     assert "Jasmine" not in response.text
-    assert "12.97" not in response.text
+    assert "12.971" not in response.text
+    assert response.json()["outline"] == {"lat": 12.97, "lng": 77.64, "bearing": 225}
 
 
 async def test_decline_moves_to_next_driver_at_once(scenario, near_driver, far_driver):

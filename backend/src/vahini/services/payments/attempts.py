@@ -38,6 +38,13 @@ async def open_payment(
     session: AsyncSession, ride: Ride, method: PaymentMethod, amount: Decimal, now: datetime
 ) -> Payment:
     await clear_current_payment(session, ride)
+    return add_payment(session, ride, method, amount, now)
+
+
+def add_payment(
+    session: AsyncSession, ride: Ride, method: PaymentMethod, amount: Decimal, now: datetime
+) -> Payment:
+    """`ride` must have no current payment."""
     payment = Payment(
         id=uuid4(),
         ride_id=ride.id,

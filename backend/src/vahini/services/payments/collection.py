@@ -16,6 +16,7 @@ from vahini.schemas.rides import RideView
 from vahini.services.common.context import Context
 from vahini.services.common.uptime import has_uptime
 from vahini.services.payments.attempts import (
+    add_payment,
     fail_pending_payment,
     find_current_payment,
     open_payment,
@@ -54,20 +55,22 @@ def check_collection_open(ride: Ride) -> None:
         raise CollectionClosedError(f"ride_id={ride.id} is paid, or its total has become a fee")
 
 
-async def start_collection(session: AsyncSession, ride: Ride, now: datetime) -> None:
-    payment = await _restart_collection(session, ride, now)
+def start_collection(session: AsyncSession, ride: Ride, now: datetime) -> None:
+    """A ride has no payment before it ends."""
+    ride.collection_due_at = now + COLLECTION_TIMEOUT
+    payment = add_payment(session, ride, ride.payment_method, ride.amount_due, now)
     payment.is_first_attempt = True
 
 
-async def _restart_collection(session: AsyncSession, ride: Ride, now: datetime) -> Payment:
+async def _restart_collection(session: AsyncSession, ride: Ride, now: datetime) -> None:
     ride.collection_due_at = now + COLLECTION_TIMEOUT
-    return await open_payment(session, ride, ride.payment_method, ride.amount_due, now)
+    await open_payment(session, ride, ride.payment_method, ride.amount_due, now)
 
 
 async def end_collection(session: AsyncSession, ride: Ride) -> None:
     ride.collection_due_at = None
-    await release_driver(session, ride)
     publish_ride_update(session, ride)
+    await release_driver(session, ride)
 
 
 async def _collect_cash(session: AsyncSession, ride: Ride, now: datetime) -> None:
@@ -108,12 +111,18 @@ async def confirm_cash(context: Context, driver: User, ride_id: UUID) -> RideVie
     async with context.begin_transaction() as session:
         ride = await lock_own_ride(session, driver, ride_id)
         check_status(ride, RideStatus.COMPLETED)
-        payment = await find_current_payment(session, ride.id)
-        confirmed_state = (PaymentMethod.CASH, PaymentStatus.PAID)
-        if payment is None or (payment.method, payment.status) != confirmed_state:
+        if not await _is_cash_confirmed(session, ride):
             check_collection_open(ride)
             await _collect_cash(session, ride, context.get_now())
         return await load_ride_view(context, session, ride, driver)
+
+
+async def _is_cash_confirmed(session: AsyncSession, ride: Ride) -> bool:
+    if ride.collection_due_at is not None:
+        return False
+    payment = await find_current_payment(session, ride.id)
+    confirmed_state = (PaymentMethod.CASH, PaymentStatus.PAID)
+    return payment is not None and (payment.method, payment.status) == confirmed_state
 
 
 async def report_non_payment(context: Context, driver: User, ride_id: UUID) -> RideView:

@@ -81,12 +81,11 @@ def sum_fees(fees: Iterable[PendingFee]) -> Decimal:
 
 
 def reserve_fees(ride: Ride, fees: list[PendingFee]) -> None:
-    _set_carried_fee(ride, fees)
     for fee in fees:
         fee.reserved_by_ride_id = ride.id
 
 
-def _set_carried_fee(ride: Ride, fees: list[PendingFee]) -> None:
+def set_carried_fee(ride: Ride, fees: list[PendingFee]) -> None:
     ride.carried_fee = sum_fees(fees)
     ride.carried_fee_since = fees[0].created_at if fees else None
 
@@ -169,7 +168,7 @@ async def recalculate_total(session: AsyncSession, ride_id: UUID, now: datetime)
     is_carried = (PendingFee.reserved_by_ride_id == ride_id) | (
         PendingFee.settled_on_ride_id == ride_id
     )
-    _set_carried_fee(ride, await list_fees_where(session, is_carried))
+    set_carried_fee(ride, await list_fees_where(session, is_carried))
     publish_ride_update(session, ride)
     await _reprice_pending_payment(session, ride, now)
     for unpaid_ride_fee in await list_fees_where(session, PendingFee.ride_id == ride_id):

@@ -32,8 +32,10 @@ async def credit_ride(
         EarningKind.FEE_COLLECTED: ride.carried_fee if is_cash else Decimal(0),
     }
     _add_lines(session, ride, amounts, now)
-    for fee in await _list_fees_settled_on(session, ride.id):
-        await credit_fee(session, fee, now)
+    # A carried fee that was reduced to 0 leaves only carried_fee_since.
+    if ride.carried_fee or ride.carried_fee_since:
+        for fee in await _list_fees_settled_on(session, ride.id):
+            await credit_fee(session, fee, now)
 
 
 async def credit_fee(session: AsyncSession, fee: PendingFee, now: datetime) -> None:

@@ -1,5 +1,6 @@
 from datetime import datetime
 
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.fare import calculate_fare, calculate_maximum_fare
@@ -14,6 +15,7 @@ from vahini.errors import (
 )
 from vahini.models.account import User
 from vahini.models.fare import Quote
+from vahini.models.monitoring import SafetyCheck
 from vahini.models.payment import PendingFee
 from vahini.models.ride import Ride
 from vahini.schemas.rides import BookingRequest, RideView
@@ -21,12 +23,22 @@ from vahini.services.accounts.profiles import lock_active_user
 from vahini.services.common.context import Context
 from vahini.services.payments.collection import check_payment_method
 from vahini.services.payments.fee_transitions import list_open_fees
-from vahini.services.payments.unpaid_trips import check_unpaid_trips
+from vahini.services.payments.unpaid_trips import REACHES_UNPAID_TRIP_LIMIT, check_unpaid_trips
 from vahini.services.ride_flow.dispatch import start_search
 from vahini.services.rides.access import find_active_ride_row
 from vahini.services.rides.guests import validate_guest
 from vahini.services.rides.views import build_live_ride_view, load_ride_view
 from vahini.services.safety.checks import IS_PICKUP_CHECK, find_unanswered_check
+
+# False for most passengers, which saves the statements of the exact checks.
+MAY_BE_REFUSED = select(
+    exists().where(
+        SafetyCheck.passenger_id == bindparam("passenger_id"),
+        SafetyCheck.answered_at.is_(None),
+        IS_PICKUP_CHECK,
+    )
+    | REACHES_UNPAID_TRIP_LIMIT
+)
 
 
 async def book_ride(context: Context, passenger: User, request: BookingRequest) -> RideView:
@@ -67,8 +79,9 @@ def check_booking_request(context: Context, request: BookingRequest) -> None:
 
 async def check_may_book(session: AsyncSession, passenger: User, now: datetime) -> None:
     check_booking_not_paused(passenger, now)
-    await _require_pickup_answer(session, passenger, now)
-    await check_unpaid_trips(session, passenger.id)
+    if await session.scalar(MAY_BE_REFUSED, {"passenger_id": passenger.id}):
+        await _require_pickup_answer(session, passenger, now)
+        await check_unpaid_trips(session, passenger.id)
 
 
 def check_booking_not_paused(passenger: User, now: datetime) -> None:

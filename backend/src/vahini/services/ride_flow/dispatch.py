@@ -3,8 +3,9 @@
 import secrets
 from datetime import datetime, timedelta
 from functools import partial
+from uuid import uuid4
 
-from sqlalchemy import Select, and_, exists, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,28 +13,36 @@ from vahini.domain.dispatch_timing import calculate_search_deadline
 from vahini.domain.enums import CancelCause, CancelledBy, OfferStatus
 from vahini.domain.fare import calculate_driver_earning
 from vahini.domain.ride_status import RideStatus
-from vahini.models.driver import DriverPosition, DriverProfile, Vehicle
+from vahini.models.driver import DriverPosition, DriverProfile
 from vahini.models.offer import OFFER_OCCUPIES_DRIVER, Offer
 from vahini.models.payment import PendingFee
 from vahini.models.ride import RIDE_IS_SEARCHING, Ride
 from vahini.realtime.publisher import publish_event
-from vahini.schemas.drivers import OfferView
+from vahini.schemas.drivers import OfferView, TripOutline
 from vahini.schemas.events import OfferEvent
 from vahini.services.common.context import Context
-from vahini.services.payments.fee_transitions import reserve_fees
+from vahini.services.payments.fee_transitions import reserve_fees, set_carried_fee
 from vahini.services.ride_flow.ending import cancel_ride
 from vahini.services.ride_flow.nearby_drivers import (
-    SCHEDULED_SEARCH_RADIUS_M,
-    SEARCH_RADIUS_M,
-    build_rank_columns,
-    build_reservation_conflict,
-    select_candidates,
+    RANK_COLUMNS,
+    RIDE_CANDIDATES,
+    build_ride_parameters,
 )
 from vahini.services.rides.locking import process_due_rides
 from vahini.services.rides.offer_state import OFFER_TIMEOUT, expire_offer, find_occupying_offer
 from vahini.services.rides.state import publish_ride_update
 
 MIN_OFFER_DURATION = timedelta(seconds=5)
+
+# Expired offers are repeated, oldest first, once every other candidate has had one.
+LOCK_NEXT_DRIVER = (
+    RIDE_CANDIDATES.order_by(Offer.offered_at.nulls_first(), *RANK_COLUMNS)
+    .limit(1)
+    .with_for_update(of=DriverProfile, key_share=True, skip_locked=True)
+)
+DRIVER_IS_OCCUPIED = select(
+    exists().where(Offer.driver_id == bindparam("driver_id"), OFFER_OCCUPIES_DRIVER)
+)
 
 
 async def start_search(
@@ -44,10 +53,14 @@ async def start_search(
     ride.set_status(RideStatus.REQUESTED, now)
     ride.search_expires_at = calculate_search_deadline(ride.pickup_at, now)
     ride.code = f"{secrets.randbelow(10**4):04d}"
+    ride.id = uuid4()
+    ride.version = 0
+    set_carried_fee(ride, carried_fees)
+    publish_ride_update(session, ride)
     session.add(ride)
+    # The fees' foreign key needs the ride's row.
     await session.flush()
     reserve_fees(ride, carried_fees)
-    publish_ride_update(session, ride)
     if ride.reserved_driver_id is None:
         await _offer_to_next_driver(context, session, ride)
     else:
@@ -83,10 +96,9 @@ async def advance_search(context: Context, session: AsyncSession, ride: Ride) ->
 
 async def _offer_to_next_driver(context: Context, session: AsyncSession, ride: Ride) -> None:
     now = context.get_now()
-    while position := await _lock_next_driver(session, ride, now):
+    while position := await session.scalar(LOCK_NEXT_DRIVER, build_ride_parameters(ride, now)):
         # Another search can commit an offer to the driver between the query's snapshot and lock.
-        is_occupied = exists().where(Offer.driver_id == position.driver_id, OFFER_OCCUPIES_DRIVER)
-        if not await session.scalar(select(is_occupied)):
+        if not await session.scalar(DRIVER_IS_OCCUPIED, {"driver_id": position.driver_id}):
             await _open_offer(context, session, ride, position, now)
             return
 
@@ -114,37 +126,6 @@ async def _open_offer(
     publish_event(session, position.driver_id, event)
 
 
-async def _lock_next_driver(
-    session: AsyncSession, ride: Ride, now: datetime
-) -> DriverPosition | None:
-    """Expired offers are repeated, oldest first, once every other candidate has had one."""
-    result = await session.scalars(
-        select_ride_candidates(ride, now)
-        .order_by(Offer.offered_at.nulls_first(), *build_rank_columns(ride.pickup.point))
-        .limit(1)
-        .with_for_update(of=DriverProfile, key_share=True, skip_locked=True)
-    )
-    return result.one_or_none()
-
-
-def select_ride_candidates(ride: Ride, now: datetime) -> Select[DriverPosition]:
-    """Select the drivers who may be offered `ride`, outer-joined to their earlier Offer of it."""
-    candidates = select_candidates(
-        ride.passenger_id,
-        ride.pickup.point,
-        now,
-        has_male_companion=ride.has_male_companion,
-        radius_m=SEARCH_RADIUS_M if ride.pickup_at is None else SCHEDULED_SEARCH_RADIUS_M,
-    )
-    is_earlier_offer = and_(Offer.ride_id == ride.id, Offer.driver_id == DriverPosition.driver_id)
-    return candidates.outerjoin(Offer, is_earlier_offer).where(
-        Vehicle.type == ride.ride_type,
-        DriverPosition.driver_id.not_in(ride.skipped_driver_ids),
-        Offer.status.is_(None) | (Offer.status == OfferStatus.EXPIRED),
-        ~build_reservation_conflict(ride, now),
-    )
-
-
 def build_offer_view(offer: Offer, ride: Ride) -> OfferView:
     return OfferView(
         ride_id=ride.id,
@@ -163,4 +144,5 @@ def build_offer_view(offer: Offer, ride: Ride) -> OfferView:
         distance_m=ride.distance_m,
         duration_s=ride.duration_s,
         pickup_at=ride.pickup_at,
+        outline=TripOutline.from_stops(ride.pickup.point, ride.drop.point),
     )

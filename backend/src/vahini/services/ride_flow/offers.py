@@ -1,12 +1,12 @@
 """Reading, accepting and declining a driver's offers."""
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from vahini.domain.enums import OfferStatus
 from vahini.domain.ride_status import RideStatus
-from vahini.errors import NotFoundError, OfferUnavailableError
+from vahini.errors import OfferUnavailableError
 from vahini.models.account import User
 from vahini.models.driver import DriverPosition
 from vahini.models.offer import OFFER_OCCUPIES_DRIVER, Offer
@@ -44,14 +44,11 @@ async def find_open_offer(context: Context, driver: User) -> OfferView | None:
 async def answer_offer(context: Context, driver: User, answer: OfferAnswer) -> RideView | None:
     """Return the ride if `driver` has accepted it. Idempotent."""
     async with context.begin_transaction() as session:
-        offer = await session.get(Offer, (answer.ride_id, driver.id))
-        if offer is None:
-            raise NotFoundError(f"ride_id={answer.ride_id} was not offered to this driver")
-        ride = await lock_ride(session, answer.ride_id)
-        await session.refresh(offer)
-
-        await reset_missed_offers(session, driver.id)
+        was_offered = exists().where(Offer.ride_id == Ride.id, Offer.driver_id == driver.id)
+        ride = await lock_ride(session, answer.ride_id, was_offered)
+        offer = await session.get_one(Offer, (ride.id, driver.id))
         if not answer.accepted:
+            await reset_missed_offers(session, driver.id)
             await _decline_offer(context, session, offer, ride)
             return None
         if offer.status is not OfferStatus.ACCEPTED:
@@ -81,6 +78,7 @@ async def _accept_offer(context: Context, session: AsyncSession, offer: Offer, r
     position = await session.get_one(DriverPosition, offer.driver_id)
     approach = await context.plan_route(position.point, ride.pickup.point)
     offer.status = OfferStatus.ACCEPTED
+    profile.missed_offer_count = 0
     ride.driver_id = offer.driver_id
     ride.vehicle_model = profile.vehicle.model
     ride.vehicle_colour = profile.vehicle.colour

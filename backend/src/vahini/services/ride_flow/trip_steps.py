@@ -167,7 +167,7 @@ async def finish_trip(
     ride.fare_lines = fare_lines
     ride.final_fare = sum_fare_lines(fare_lines)
     await settle_carried_fees(session, ride)
-    await start_collection(session, ride, now)
+    start_collection(session, ride, now)
     await transition_ride(session, ride, RideStatus.COMPLETED, ended_at)
 
     await end_ride_safety(session, ride, now)

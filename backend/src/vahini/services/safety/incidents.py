@@ -218,6 +218,11 @@ def close_incident(
     record_event(session, incident, event)
 
 
+async def has_automatic_incident(session: AsyncSession, ride_id: UUID) -> bool:
+    is_open = exists().where(Incident.ride_id == ride_id, INCIDENT_IS_OPEN_AUTOMATIC)
+    return bool(await session.scalar(select(is_open)))
+
+
 async def _lock_automatic_incident(session: AsyncSession, ride_id: UUID) -> Incident | None:
     query = select(Incident).where(Incident.ride_id == ride_id, INCIDENT_IS_OPEN_AUTOMATIC)
     return (await session.scalars(query.with_for_update(key_share=True))).one_or_none()

@@ -19,7 +19,7 @@ from vahini.services.common.context import Context
 from vahini.services.notifications.outbox import queue_contact_sms
 from vahini.services.rides.meter import delete_meter, load_fixes
 from vahini.services.safety.checks import create_check
-from vahini.services.safety.incidents import close_signal_incident
+from vahini.services.safety.incidents import close_signal_incident, has_automatic_incident
 from vahini.services.safety.pickup_monitoring import close_pickup_check
 from vahini.services.safety.share_links import create_link
 
@@ -54,10 +54,11 @@ async def end_ride_safety(session: AsyncSession, ride: Ride, now: datetime) -> N
         return
     await session.execute(delete(TripMonitor).where(TripMonitor.ride_id == ride.id))
     await delete_meter(session, ride)
-    # A phone that reconnects sends its pings and ends the trip before the monitor's next run.
-    recent_fixes = await load_fixes(session, ride.id, now - SIGNAL_TIMEOUT, now)
-    if any(is_usable(fix) for fix in recent_fixes):
-        await close_signal_incident(session, ride.id, now)
+    if await has_automatic_incident(session, ride.id):
+        # A phone that reconnects sends its pings and ends the trip before the monitor's next run.
+        recent_fixes = await load_fixes(session, ride.id, now - SIGNAL_TIMEOUT, now)
+        if any(is_usable(fix) for fix in recent_fixes):
+            await close_signal_incident(session, ride.id, now)
     if ride.is_night_shared:
         await create_check(session, ride, IncidentType.REACHED_SAFELY, now)
 

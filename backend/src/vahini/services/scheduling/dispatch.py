@@ -19,10 +19,11 @@ from vahini.models.scheduling import ScheduledRide
 from vahini.services.common.context import Context
 from vahini.services.payments.fee_transitions import list_open_fees
 from vahini.services.payments.unpaid_trips import find_unpaid_trips_amount
-from vahini.services.ride_flow.dispatch import select_ride_candidates, start_search
+from vahini.services.ride_flow.dispatch import start_search
 from vahini.services.ride_flow.nearby_drivers import (
+    RANK_COLUMNS,
     build_availability_condition,
-    build_rank_columns,
+    select_ride_candidates,
 )
 from vahini.services.rides.access import find_active_ride
 from vahini.services.safety.checks import IS_PICKUP_CHECK, find_unanswered_check
@@ -115,9 +116,7 @@ async def _calculate_open_search_time(
     if now < scheduled.public_at:
         return latest_start_at
     position = await session.scalar(
-        select_ride_candidates(_build_ride(scheduled), now)
-        .order_by(*build_rank_columns(scheduled.pickup.point))
-        .limit(1)
+        select_ride_candidates(_build_ride(scheduled), now).order_by(*RANK_COLUMNS).limit(1)
     )
     if position is None:
         return latest_start_at
