@@ -124,6 +124,14 @@ async def test_guest_is_texted_on_cancellation(scenario, ride, plate, link_path)
     assert (await list_texts(scenario))[-1].startswith(f"Vahini: your ride in {plate} was cancel")
 
 
+async def test_guest_link_is_still_sent_once_trip_has_started(scenario):
+    await scenario.create_started_ride(guest=GUEST)
+
+    [text] = await list_texts(scenario)
+
+    assert "https://vahini.test/trip?t=" in text
+
+
 async def test_guest_is_not_texted_about_unmatched_ride(scenario):
     ride = await scenario.book_ride(guest=GUEST)
 

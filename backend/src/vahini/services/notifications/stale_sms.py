@@ -76,9 +76,8 @@ def _build_expiry_condition(lead: timedelta) -> Condition:
 # By `OutboxMessage.subject_key`.
 VALIDITY_CONDITIONS: dict[str, Condition] = {
     "ride_matched": _build_ride_condition(RideStatus.MATCHED, RideStatus.ARRIVING),
-    "guest_matched": _build_ride_condition(
-        RideStatus.MATCHED, RideStatus.ARRIVING, RideStatus.ARRIVED
-    ),
+    # Also during the trip: it holds the guest's only link to SOS.
+    "guest_matched": _build_ride_condition(*ACTIVE_STATUSES),
     "driver_arrived": _build_ride_condition(RideStatus.ARRIVED),
     # After the next match, the passenger would take it to mean that ride.
     "ride_cancelled": ~exists().where(
