@@ -2,10 +2,7 @@
 <html lang="$locale">
   <head>
     <meta charset="utf-8" />
-    <meta
-      name="viewport"
-      content="width=device-width, initial-scale=1, viewport-fit=cover"
-    />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>$pageTitle</title>
     <link rel="icon" href="trip-assets/logo.svg" />
     <link rel="stylesheet" href="trip-assets/page.css" />
@@ -31,30 +28,9 @@
         <svg id="map" role="img" aria-label="$map">
           <defs>
             <g id="vehicle-symbol">
-              <rect
-                class="vehicle-body"
-                x="-10"
-                y="-19"
-                width="20"
-                height="38"
-                rx="7"
-              />
-              <rect
-                class="vehicle-glass"
-                x="-7.5"
-                y="-10"
-                width="15"
-                height="24"
-                rx="4"
-              />
-              <rect
-                class="vehicle-roof"
-                x="-7"
-                y="-3"
-                width="14"
-                height="12"
-                rx="2"
-              />
+              <rect class="vehicle-body" x="-10" y="-19" width="20" height="38" rx="7" />
+              <rect class="vehicle-glass" x="-7.5" y="-10" width="15" height="24" rx="4" />
+              <rect class="vehicle-roof" x="-7" y="-3" width="14" height="12" rx="2" />
             </g>
           </defs>
           <g id="map-layers"></g>
@@ -83,17 +59,11 @@
           <p id="check-error" class="error" hidden></p>
           <div id="okay-answers" class="answers">
             <button id="answer-okay" class="button primary">$answerOkay</button>
-            <button id="answer-help" class="button danger-outline">
-              $answerHelp
-            </button>
+            <button id="answer-help" class="button danger-outline">$answerHelp</button>
           </div>
           <div id="pickup-answers" class="answers">
-            <button id="answer-in-vehicle" class="button danger-outline">
-              $answerInVehicle
-            </button>
-            <button id="answer-not-in-vehicle" class="button">
-              $answerNotInVehicle
-            </button>
+            <button id="answer-in-vehicle" class="button danger-outline">$answerInVehicle</button>
+            <button id="answer-not-in-vehicle" class="button">$answerNotInVehicle</button>
           </div>
         </div>
         <div class="heading">

@@ -1,4 +1,4 @@
-import { getElement, setText } from "./dom.js";
+import { getElement, setText } from './dom.js';
 import {
   formatAge,
   formatClockTime,
@@ -9,18 +9,18 @@ import {
   formatVehicle,
   joinParts,
   spacePlate,
-} from "./format.js";
-import { getGuestTitleKey, showGuest } from "./guest.js";
-import { drawMap } from "./map.js";
-import { fetchTrip, getServerTimeMs } from "./requests.js";
+} from './format.js';
+import { getGuestTitleKey, showGuest } from './guest.js';
+import { drawMap } from './map.js';
+import { fetchTrip, getServerTimeMs } from './requests.js';
 import {
   formatMarkerCaptions,
   formatSosHeading,
   getSosState,
   hasUnresolvedSos,
   showSos,
-} from "./sos.js";
-import { getStreetLayers, refreshStreetLayers } from "./streets.js";
+} from './sos.js';
+import { getStreetLayers, refreshStreetLayers } from './streets.js';
 
 const RETRY_INTERVAL_S = 5;
 const AGE_REFRESH_MS = 1000;
@@ -31,11 +31,11 @@ let trip = null;
 let isConnected = true;
 
 function showMessage(state) {
-  getElement("trip").hidden = true;
-  getElement("message").hidden = false;
-  setText("badge", null);
-  setText("message-title", formatText(`${state}Title`));
-  setText("message-text", formatText(`${state}Message`));
+  getElement('trip').hidden = true;
+  getElement('message').hidden = false;
+  setText('badge', null);
+  setText('message-title', formatText(`${state}Title`));
+  setText('message-text', formatText(`${state}Message`));
 }
 
 function getTitleKey({ status, sharerRole, isReplacingDriver, sos, guest }) {
@@ -43,25 +43,25 @@ function getTitleKey({ status, sharerRole, isReplacingDriver, sos, guest }) {
     return getGuestTitleKey({ status, isReplacingDriver });
   }
   if (isReplacingDriver) {
-    return "replacingDriver";
+    return 'replacingDriver';
   }
-  if (status === "matched" || status === "arriving") {
+  if (status === 'matched' || status === 'arriving') {
     return `${sharerRole}Waiting`;
   }
-  if (status === "in_trip") {
-    return sos ? "tripInProgress" : "inTrip";
+  if (status === 'in_trip') {
+    return sos ? 'tripInProgress' : 'inTrip';
   }
   return status;
 }
 
 function formatSubtitle({ isReplacingDriver, endedAt, position, guest }) {
   if (isReplacingDriver) {
-    return formatText("replacingDriverHint");
+    return formatText('replacingDriverHint');
   }
   if (guest && !endedAt) {
-    return formatText("bookedBy", { booker: guest.bookerName });
+    return formatText('bookedBy', { booker: guest.bookerName });
   }
-  const key = position ? "endedAtWithPosition" : "endedAt";
+  const key = position ? 'endedAtWithPosition' : 'endedAt';
   return endedAt && formatText(key, { time: formatClockTime(endedAt) });
 }
 
@@ -81,105 +81,89 @@ function showHeading() {
         title: formatWithNames(getTitleKey(trip)),
         subtitle: formatSubtitle(trip),
       };
-  setText("title", title);
-  setText("subtitle", subtitle);
+  setText('title', title);
+  setText('subtitle', subtitle);
 }
 
 function showArrival() {
-  const isMoving =
-    trip.progress !== null &&
-    trip.status !== "arrived" &&
-    !hasUnresolvedSos(trip);
-  getElement("arrival").hidden = !isMoving;
+  const isMoving = trip.progress !== null && trip.status !== 'arrived' && !hasUnresolvedSos(trip);
+  getElement('arrival').hidden = !isMoving;
   if (!isMoving) {
     return;
   }
-  const { remainingDurationS, remainingDistanceM, completedFraction } =
-    trip.progress;
+  const { remainingDurationS, remainingDistanceM, completedFraction } = trip.progress;
   const kilometres = (remainingDistanceM / 1000).toFixed(1);
-  setText("duration", formatMinutes(remainingDurationS));
-  setText(
-    "arrival-time",
-    formatClockTime(getServerTimeMs() + remainingDurationS * 1000),
-  );
-  setText("leg", formatText(trip.status === "in_trip" ? "toDrop" : "toPickup"));
-  setText("distance", formatText("distanceLeft", { kilometres }));
-  getElement("progress").value = completedFraction;
+  setText('duration', formatMinutes(remainingDurationS));
+  setText('arrival-time', formatClockTime(getServerTimeMs() + remainingDurationS * 1000));
+  setText('leg', formatText(trip.status === 'in_trip' ? 'toDrop' : 'toPickup'));
+  setText('distance', formatText('distanceLeft', { kilometres }));
+  getElement('progress').value = completedFraction;
 }
 
 /** An SOS does not imply that the passenger is with the driver. */
 function formatPeople() {
   if (trip.guest) {
-    return formatWithNames("driverName");
+    return formatWithNames('driverName');
   }
   if (!trip.sos) {
-    return formatWithNames("people");
+    return formatWithNames('people');
   }
-  const passenger = trip.passengerName && formatWithNames("passengerName");
-  return joinParts(
-    formatWithNames("driverName"),
-    trip.sharerRole === "driver" && passenger,
-  );
+  const passenger = trip.passengerName && formatWithNames('passengerName');
+  return joinParts(formatWithNames('driverName'), trip.sharerRole === 'driver' && passenger);
 }
 
 function showVehicle() {
-  getElement("vehicle").hidden = !trip.plate;
-  getElement("verified").hidden = Boolean(trip.sos);
+  getElement('vehicle').hidden = !trip.plate;
+  getElement('verified').hidden = Boolean(trip.sos);
   setText(
-    "no-driver",
-    !trip.plate &&
-      !trip.guest &&
-      trip.sharerRole === "passenger" &&
-      formatWithNames("noDriver"),
+    'no-driver',
+    !trip.plate && !trip.guest && trip.sharerRole === 'passenger' && formatWithNames('noDriver'),
   );
-  setText("people", formatPeople());
-  setText("model", formatVehicle(trip));
-  setText("plate", trip.plate && spacePlate(trip.plate));
+  setText('people', formatPeople());
+  setText('model', formatVehicle(trip));
+  setText('plate', trip.plate && spacePlate(trip.plate));
 }
 
 /** A driver's SOS can have no ride. */
 function showRide() {
-  getElement("stops").hidden = !trip.status;
-  getElement("ride-status-row").hidden = !trip.sos;
-  setText("ride-status", trip.status && formatWithNames(getTitleKey(trip)));
-  setText("pickup", trip.pickupLabel);
-  setText("drop", trip.dropLabel);
+  getElement('stops').hidden = !trip.status;
+  getElement('ride-status-row').hidden = !trip.sos;
+  setText('ride-status', trip.status && formatWithNames(getTitleKey(trip)));
+  setText('pickup', trip.pickupLabel);
+  setText('drop', trip.dropLabel);
 }
 
 function showPositions() {
   const { position } = trip;
   const nowMs = getServerTimeMs();
   showSos(trip, nowMs);
-  getElement("positions").hidden = !position && !hasUnresolvedSos(trip);
-  getElement("position-row").hidden = !position;
+  getElement('positions').hidden = !position && !hasUnresolvedSos(trip);
+  getElement('position-row').hidden = !position;
   setText(
-    "position-name",
-    joinParts(formatText("vehicleNow"), formatTimeSince(position?.at, nowMs)),
+    'position-name',
+    joinParts(formatText('vehicleNow'), formatTimeSince(position?.at, nowMs)),
   );
-  setText("position", position?.label);
-  setText("coordinates", position && formatCoordinates(position));
+  setText('position', position?.label);
+  setText('coordinates', position && formatCoordinates(position));
 }
 
 function showLinks() {
   const number = trip.emergencyNumber;
-  const key = getSosState(trip) === "active" ? "callNumber" : "callEmergency";
-  setText("emergency", formatText(key, { number }));
-  getElement("emergency").href = `tel:${number}`;
-  getElement("app-link").href = `vahini://trip/${token}`;
+  const key = getSosState(trip) === 'active' ? 'callNumber' : 'callEmergency';
+  setText('emergency', formatText(key, { number }));
+  getElement('emergency').href = `tel:${number}`;
+  getElement('app-link').href = `vahini://trip/${token}`;
 }
 
 function showMap() {
   const hasMap = Boolean(
     trip.position || trip.sos?.location || trip.progress?.remainingRoute.length,
   );
-  getElement("map-frame").hidden = !hasMap;
-  getElement("map-credit").hidden = !trip.usesOpenStreetMap;
+  getElement('map-frame').hidden = !hasMap;
+  getElement('map-credit').hidden = !trip.usesOpenStreetMap;
   if (hasMap) {
     const streetLayers = getStreetLayers();
-    getElement("map-frame").classList.toggle(
-      "has-streets",
-      streetLayers.length > 0,
-    );
+    getElement('map-frame').classList.toggle('has-streets', streetLayers.length > 0);
     drawMap(trip, streetLayers, formatMarkerCaptions(trip, getServerTimeMs()));
   }
 }
@@ -187,26 +171,23 @@ function showMap() {
 function getTrackingState(ageS) {
   const expectsVehicle = Boolean(trip.position || trip.progress);
   if (expectsVehicle) {
-    return isConnected && ageS <= trip.stalePositionAgeS ? "live" : "delayed";
+    return isConnected && ageS <= trip.stalePositionAgeS ? 'live' : 'delayed';
   }
   if (trip.isReplacingDriver || hasUnresolvedSos(trip)) {
-    return isConnected ? "live" : "delayed";
+    return isConnected ? 'live' : 'delayed';
   }
-  return "ended";
+  return 'ended';
 }
 
 function showFreshness() {
   const ageS = (getServerTimeMs() - Date.parse(trip.position?.at)) / 1000;
   const state = getTrackingState(ageS);
-  const noticeKey = isConnected ? "waitingForPosition" : "reconnecting";
+  const noticeKey = isConnected ? 'waitingForPosition' : 'reconnecting';
   document.body.dataset.state = state;
-  setText("badge", formatText(getSosState(trip) === "active" ? "sos" : state));
+  setText('badge', formatText(getSosState(trip) === 'active' ? 'sos' : state));
   // Beside the person's marker, an age that names no marker would be ambiguous.
-  setText(
-    "last-seen",
-    !trip.sos?.location && ageS > trip.stalePositionAgeS && formatAge(ageS),
-  );
-  setText("notice", state === "delayed" && formatText(noticeKey));
+  setText('last-seen', !trip.sos?.location && ageS > trip.stalePositionAgeS && formatAge(ageS));
+  setText('notice', state === 'delayed' && formatText(noticeKey));
 }
 
 /** Shows every text that depends on the current time. */
@@ -217,8 +198,8 @@ function showAges() {
 }
 
 function showTrip() {
-  getElement("message").hidden = true;
-  getElement("trip").hidden = false;
+  getElement('message').hidden = true;
+  getElement('trip').hidden = false;
   showAges();
   showArrival();
   showVehicle();
@@ -239,7 +220,7 @@ async function pollTrip() {
     isConnected = false;
   }
   if (isConnected && !trip) {
-    showMessage("expired");
+    showMessage('expired');
     return;
   }
   setTimeout(pollTrip, (trip?.refreshIntervalS ?? RETRY_INTERVAL_S) * 1000);
@@ -247,10 +228,10 @@ async function pollTrip() {
     showTrip();
     refreshStreetLayers(token, trip.streetArea, () => trip && showMap());
   } else {
-    showMessage("unreachable");
+    showMessage('unreachable');
   }
 }
 
 setInterval(() => trip && showAges(), AGE_REFRESH_MS);
-addEventListener("resize", () => trip && showMap());
+addEventListener('resize', () => trip && showMap());
 pollTrip();
