@@ -1,12 +1,12 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Icon, ModalSheet, Notice, Text, TextField } from '../../components/ui';
+import { NameAndPhoneFields } from '../../components/NameAndPhoneFields';
+import { Button, Card, Icon, ModalSheet, Notice, Text } from '../../components/ui';
 import { useGuestForm } from '../../hooks/booking/useGuestForm';
 import { useBookingStore } from '../../stores/bookingStore';
 import { radii, sizes, spacing } from '../../theme';
-import { NAME_LENGTH } from '../../utils/personName';
 import { getGuestName } from '../../utils/ride/guest';
 
 const MAX_BUTTON_WIDTH = 148;
@@ -88,29 +88,13 @@ function RiderOption({ icon, label, isSelected, onPress }) {
 
 function GuestFields({ form }) {
   const { t } = useTranslation();
-  const phoneInputRef = useRef(null);
   return (
     <>
-      <TextField
-        label={t('guest.picker.nameLabel')}
-        value={form.nameText}
-        onChangeText={form.setNameText}
-        error={form.nameError}
-        maxLength={NAME_LENGTH.max}
-        autoCapitalize="words"
-        autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => phoneInputRef.current.focus()}
-      />
-      <TextField
-        ref={phoneInputRef}
-        label={t('guest.picker.phoneLabel')}
-        value={form.phoneText}
-        onChangeText={form.setPhoneText}
-        onSubmitEditing={form.submitGuest}
-        error={form.phoneError}
-        inputMode="tel"
+      <NameAndPhoneFields
+        form={form}
+        nameLabel={t('guest.picker.nameLabel')}
+        phoneLabel={t('guest.picker.phoneLabel')}
+        onSubmit={form.submitGuest}
       />
       {form.isPickupAtPhone && (
         <Notice tone="accent" icon="map-pin" message={t('guest.picker.ownPickup')} />

@@ -1,9 +1,8 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ModalSheet, Notice, TextField } from '../../components/ui';
+import { NameAndPhoneFields } from '../../components/NameAndPhoneFields';
+import { Button, ModalSheet, Notice } from '../../components/ui';
 import { useEmergencyContactForm } from '../../hooks/profile/useEmergencyContactForm';
-import { NAME_LENGTH } from '../../utils/personName';
 
 /** Keeps the form's state while hidden, so closing the sheet by accident loses no text. */
 export function ContactSheet({ user, contact, isVisible, onClose }) {
@@ -18,29 +17,13 @@ export function ContactSheet({ user, contact, isVisible, onClose }) {
 
 function ContactForm({ form, hasContact }) {
   const { t } = useTranslation();
-  const phoneInputRef = useRef(null);
   return (
     <>
-      <TextField
-        label={t('profile.contact.nameLabel')}
-        value={form.nameText}
-        onChangeText={form.setNameText}
-        error={form.nameError}
-        maxLength={NAME_LENGTH.max}
-        autoCapitalize="words"
-        autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => phoneInputRef.current.focus()}
-      />
-      <TextField
-        ref={phoneInputRef}
-        label={t('profile.contact.phoneLabel')}
-        value={form.phoneText}
-        onChangeText={form.setPhoneText}
-        onSubmitEditing={form.submitContact}
-        error={form.phoneError}
-        inputMode="tel"
+      <NameAndPhoneFields
+        form={form}
+        nameLabel={t('profile.contact.nameLabel')}
+        phoneLabel={t('profile.contact.phoneLabel')}
+        onSubmit={form.submitContact}
       />
       <Notice icon="info" message={t('profile.contact.phoneHint')} />
       {form.requestError && <Notice tone="danger" message={form.requestError} />}
