@@ -31,6 +31,12 @@ MESSAGE_KEYS = {
     IncidentType.LEFT_PICKUP: "left_pickup",
 }
 
+TRIP_END_TRIGGERS = (
+    IncidentType.EARLY_ENDING,
+    IncidentType.TRIP_CANCELLED,
+    IncidentType.REACHED_SAFELY,
+)
+
 IS_PICKUP_CHECK = SafetyCheck.trigger == IncidentType.LEFT_PICKUP
 
 
@@ -117,7 +123,10 @@ async def close_unanswered_checks(
 async def find_unanswered_check(
     session: AsyncSession, passenger_id: UUID, now: datetime, *conditions: ColumnElement[bool]
 ) -> SafetyCheck | None:
-    """Return the check that expires next; among expired checks, the earliest."""
+    """Return the check that expires next; among expired checks, the earliest.
+
+    At equal deadlines, a check that was raised during the trip precedes one raised by its end.
+    """
     checks = await session.scalars(
         select(SafetyCheck)
         .where(
@@ -126,7 +135,12 @@ async def find_unanswered_check(
             SafetyCheck.expires_at > now - LATE_ANSWER_PERIOD,
             *conditions,
         )
-        .order_by(SafetyCheck.expires_at <= now, SafetyCheck.expires_at)
+        .order_by(
+            SafetyCheck.expires_at <= now,
+            SafetyCheck.expires_at,
+            SafetyCheck.trigger.in_(TRIP_END_TRIGGERS),
+            SafetyCheck.trigger,
+        )
     )
     return checks.first()
 
