@@ -4,6 +4,7 @@ from datetime import UTC, datetime, timedelta
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from vahini.jobs.claims import claim_job_run
 from vahini.services.common.context import Context
 from vahini.services.common.uptime import HeartbeatRecorder
 from vahini.services.maps.map_loading import load_current_map
@@ -26,7 +27,7 @@ from vahini.services.system.retention import delete_expired_rows
 
 Job = Callable[[Context], Awaitable[None]]
 
-# Every worker runs every job. A job selects its rows by deadline and must be concurrency-safe.
+# Every worker schedules every job. A job selects its rows by deadline and must be concurrency-safe.
 JOB_INTERVALS_S: dict[Job, int] = {
     advance_due_searches: 1,
     dispatch_due_rides: 1,
@@ -47,6 +48,8 @@ JOB_INTERVALS_S: dict[Job, int] = {
     erase_due_accounts: 600,
     delete_expired_rows: 600,
 }
+# A search without candidates stays due, so every worker would repeat it in each interval.
+CLAIMED_JOBS = {advance_due_searches}
 HEARTBEAT_INTERVAL_S = 1
 
 
@@ -66,7 +69,7 @@ class JobRunner:
         now = datetime.now(UTC)
         for index, (job, interval_s) in enumerate(self._intervals_s.items()):
             self._scheduler.add_job(
-                self._run_job,
+                self.run_scheduled_job,
                 "interval",
                 [job],
                 name=job.__name__,
@@ -85,8 +88,12 @@ class JobRunner:
 
     async def run_all_jobs(self) -> None:
         for job in self._intervals_s:
-            await self._run_job(job)
+            async with self._locks[job]:
+                await job(self._context)
 
-    async def _run_job(self, job: Job) -> None:
+    async def run_scheduled_job(self, job: Job) -> None:
         async with self._locks[job]:
-            await job(self._context)
+            if job not in CLAIMED_JOBS or await claim_job_run(
+                self._context, job.__name__, self._intervals_s[job]
+            ):
+                await job(self._context)

@@ -46,6 +46,15 @@ class Heartbeat(Base):
     outage_ended_at: Mapped[datetime | None]
 
 
+class JobRun(Base):
+    """The latest run of each job that one worker at a time claims."""
+
+    __tablename__ = "job_runs"
+
+    job_name: Mapped[str] = mapped_column(primary_key=True)
+    started_at: Mapped[datetime]
+
+
 class ClientError(Base):
     """One row per recent crash report, for the metrics. The report's content is in the log."""
 
