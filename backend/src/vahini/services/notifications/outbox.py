@@ -9,6 +9,8 @@ from enum import Enum, auto
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, exists, select, update
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -31,6 +33,7 @@ from vahini.services.notifications.sms_recipients import (
     lock_recipient,
     record_attempt,
     release_recipient,
+    renew_recipient_lease,
 )
 from vahini.services.notifications.stale_sms import is_stale
 
@@ -41,8 +44,9 @@ MESSAGE_LIFETIMES = {
     Priority.LOW: timedelta(days=1),
 }
 BATCH_SIZE = OUTBOX_THREAD_COUNT
-# If a worker exits while sending, another can claim the message after this timeout.
-SEND_LEASE = timedelta(seconds=60)
+# A worker renews the lease while it sends. If it exits, another claims the message after this.
+SEND_LEASE = timedelta(seconds=15)
+LEASE_RENEWAL_INTERVAL_S = 3
 FIRST_RETRY_DELAY = timedelta(seconds=5)
 MAX_RETRY_DELAY = timedelta(seconds=30)
 
@@ -137,7 +141,7 @@ async def send_message(context: Context, message: OutboxMessage) -> None:
         if outcome is not None:
             await _record_outcome(session, message, outcome)
             return
-    outcome = await _attempt_delivery(context, message)
+    outcome = await _deliver_under_lease(context, message)
     async with context.begin_transaction() as session:
         await _record_outcome(session, message, outcome)
         sent_at = context.get_now() if outcome is Outcome.SENT else None
@@ -170,6 +174,26 @@ async def _check_message(
     return None
 
 
+async def _deliver_under_lease(context: Context, message: OutboxMessage) -> Outcome | RetryAt:
+    """A slow gateway can take longer than SEND_LEASE, because its timeout applies per reply."""
+    delivery = asyncio.create_task(_attempt_delivery(context, message))
+    while True:
+        await asyncio.wait([delivery], timeout=LEASE_RENEWAL_INTERVAL_S)
+        if delivery.done():
+            return delivery.result()
+        try:
+            await _renew_lease(context, message)
+        except (OperationalError, PoolTimeoutError) as error:
+            logger.warning("Lease of outbox message_id=%s was not renewed: %s", message.id, error)
+
+
+async def _renew_lease(context: Context, message: OutboxMessage) -> None:
+    leased_until = context.get_now() + SEND_LEASE
+    async with context.begin_transaction() as session:
+        await _postpone_message(session, message, leased_until)
+        await renew_recipient_lease(session, message, leased_until)
+
+
 async def _attempt_delivery(context: Context, message: OutboxMessage) -> Outcome | RetryAt:
     try:
         await context.adapters.sms_sender.send_sms(message.phone, message.text)
@@ -185,16 +209,19 @@ async def _attempt_delivery(context: Context, message: OutboxMessage) -> Outcome
 async def _record_outcome(
     session: AsyncSession, message: OutboxMessage, outcome: Outcome | RetryAt
 ) -> None:
-    is_same_message = OutboxMessage.id == message.id
     if isinstance(outcome, datetime):
-        await session.execute(
-            update(OutboxMessage).where(is_same_message).values(next_attempt_at=outcome)
-        )
+        await _postpone_message(session, message, outcome)
         return
     # Before the message's row, in the order in which an SOS request locks them.
     if message.subject_key == SOS_KEY:
         await _update_contact_alert_status(session, message, outcome)
-    await session.execute(delete(OutboxMessage).where(is_same_message))
+    await session.execute(delete(OutboxMessage).where(OutboxMessage.id == message.id))
+
+
+async def _postpone_message(session: AsyncSession, message: OutboxMessage, until: datetime) -> None:
+    await session.execute(
+        update(OutboxMessage).where(OutboxMessage.id == message.id).values(next_attempt_at=until)
+    )
 
 
 async def _update_contact_alert_status(

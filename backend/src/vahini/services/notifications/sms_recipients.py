@@ -132,6 +132,14 @@ async def record_attempt(session: AsyncSession, message: OutboxMessage, now: dat
         recipient.leased_until = message.next_attempt_at
 
 
+async def renew_recipient_lease(
+    session: AsyncSession, message: OutboxMessage, leased_until: datetime
+) -> None:
+    if _is_sos_related(message):
+        recipient = await session.get_one(SmsRecipient, (message.sender_phone, message.phone))
+        recipient.leased_until = leased_until
+
+
 async def release_recipient(
     session: AsyncSession, message: OutboxMessage, sent_at: datetime | None
 ) -> None:
