@@ -62,7 +62,7 @@ def _queue_lines(session: AsyncSession, lines: list[str]) -> None:
 @listens_for(Session, "before_commit")
 def send_queued_lines(session: Session) -> None:
     if lines := session.info.pop(QUEUED_LINES_KEY, None):
-        session.execute(NOTIFY_STATEMENT, {"payloads": list(pack_payloads(lines))})
+        session.connection().execute(NOTIFY_STATEMENT, {"payloads": list(pack_payloads(lines))})
 
 
 def pack_payloads(lines: list[str]) -> Iterator[str]:

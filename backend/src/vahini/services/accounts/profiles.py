@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -29,6 +29,13 @@ from vahini.schemas.events import Topic
 from vahini.services.accounts.blocked_pairs import inherit_blocked_pairs
 from vahini.services.accounts.status import is_phone_suspended, suspend_user
 from vahini.services.common.context import Context
+
+LOCK_USER = (
+    select(User)
+    .where(User.id == bindparam("user_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 async def register_user(context: Context, phone: str, request: RegistrationRequest) -> UserView:
@@ -112,9 +119,7 @@ async def find_user_by_phone(session: AsyncSession, phone: str) -> User | None:
 
 
 async def lock_user(session: AsyncSession, user_id: UUID) -> User:
-    user = await session.get(
-        User, user_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    user = await session.scalar(LOCK_USER, {"user_id": user_id})
     if user is None or user.erased_at is not None:
         raise NotFoundError(f"user_id={user_id} was not found")
     return user

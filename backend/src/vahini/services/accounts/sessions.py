@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 import jwt
@@ -16,6 +17,7 @@ SESSION_LIFETIME = timedelta(days=60)
 SESSION_RENEWAL_INTERVAL = timedelta(days=1)
 # How long a replaced session can still deliver an SOS.
 REPLACED_SESSION_SOS_PERIOD = timedelta(hours=24)
+TOKEN_CACHE_SIZE = 20_000
 
 SELECT_CALLER = (
     select(AuthSession.phone, AuthSession.expires_at, User)
@@ -40,7 +42,9 @@ def create_session(context: Context, session: AsyncSession, phone: str) -> str:
     return jwt.encode({"sid": str(session_id)}, context.token_key, TOKEN_ALGORITHM)
 
 
+@lru_cache(maxsize=TOKEN_CACHE_SIZE)
 def decode_session_id(context: Context, token: str) -> UUID:
+    """Only a validly signed token is cached. Expiry and revocation are in the session's row."""
     try:
         claims = jwt.decode(
             token, context.token_key, [TOKEN_ALGORITHM], options={"require": ["sid"]}

@@ -5,8 +5,9 @@ Labels hold only map names and coordinates: passenger and driver may use differe
 
 from typing import TypeVar
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import Select, bindparam, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from vahini.domain.geo import Point, calculate_distance_m
 from vahini.domain.place import AREA_RADIUS_M, LOCALITY, STREET
@@ -32,13 +33,16 @@ def _select_nearest(model: type[Model]) -> Select[Model]:
 
 
 NEAREST_PLACE = _select_nearest(MapPlace)
-NEAREST_NON_STREET_PLACE = NEAREST_PLACE.where(MapPlace.category != STREET)
-NEAREST_STREET_POINT = _select_nearest(MapStreetPoint)
+nearest_place = aliased(MapPlace, NEAREST_PLACE.where(MapPlace.category != STREET).subquery())
+nearest_street = aliased(MapStreetPoint, _select_nearest(MapStreetPoint).subquery())
+NEAREST_PLACE_AND_STREET = select(nearest_place, nearest_street).join(
+    nearest_street, true(), full=True
+)
 
 
 async def find_nearest_place(context: Context, point: Point) -> Place:
     """Return the label and area of `point`, with its coordinates unchanged."""
-    async with context.begin_transaction() as session:
+    async with context.open_autocommit_session() as session:
         label = await reverse_geocode(session, point)
         area = await find_area_name(session, point)
     return Place(lat=point.lat, lng=point.lng, label=label, area=area)
@@ -49,8 +53,9 @@ async def resolve_stop(session: AsyncSession, place: PlaceInput) -> Stop:
 
 
 async def reverse_geocode(session: AsyncSession, point: Point) -> str:
-    street_name = await _find_street_name(session, point)
-    place = await session.scalar(NEAREST_NON_STREET_PLACE, {"lat": point.lat, "lng": point.lng})
+    result = await session.execute(NEAREST_PLACE_AND_STREET, {"lat": point.lat, "lng": point.lng})
+    place, street = result.first() or (None, None)
+    street_name = _get_street_name(street, point)
     if place is None:
         return street_name or _format_coordinates(point, PIN_DECIMAL_COUNT)
     distance_m = calculate_distance_m(place.point, point)
@@ -87,8 +92,7 @@ def _get_area_name(place: MapPlace) -> str:
     return place.name if place.category == LOCALITY else place.area
 
 
-async def _find_street_name(session: AsyncSession, point: Point) -> str | None:
-    street = await session.scalar(NEAREST_STREET_POINT, {"lat": point.lat, "lng": point.lng})
+def _get_street_name(street: MapStreetPoint | None, point: Point) -> str | None:
     if street is None or calculate_distance_m(street.point, point) > ON_STREET_RADIUS_M:
         return None
     return street.name

@@ -18,15 +18,15 @@ from vahini.services.payments.fee_transitions import sum_fees
 UNPAID_TRIP_LIMIT = 2
 TRIP_FEE_KINDS = (FeeKind.UNPAID_RIDE, FeeKind.TRIP_CANCELLATION)
 
-# These take the parameter passenger_id.
+# These take the parameter user_id.
 IS_UNPAID_TRIP_FEE = and_(
-    PendingFee.passenger_id == bindparam("passenger_id"),
+    PendingFee.passenger_id == bindparam("user_id"),
     PendingFee.kind.in_(inline_values(TRIP_FEE_KINDS)),
     PendingFee.status != FeeStatus.WAIVED,
     PendingFee.paid_at.is_(None),
 )
 IS_UNPAID_RIDE = and_(
-    Ride.passenger_id == bindparam("passenger_id"),
+    Ride.passenger_id == bindparam("user_id"),
     Ride.collection_due_at.is_not(None),
     ~RIDE_IS_PAID_BY_TIMEOUT,
 )
@@ -52,7 +52,7 @@ async def _find_blocking_trips(session: AsyncSession, passenger_id: UUID) -> Unp
 
     A trip that a later unpaid total includes adds to `count`, but only once to `amount`.
     """
-    parameters = {"passenger_id": passenger_id}
+    parameters = {"user_id": passenger_id}
     if not await session.scalar(UNPAID_TRIP_LIMIT_QUERY, parameters):
         return None
     fees = (await session.scalars(UNPAID_TRIP_FEES, parameters)).all()

@@ -1,6 +1,7 @@
 from datetime import datetime
+from uuid import UUID
 
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import bindparam, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.fare import calculate_fare, calculate_maximum_fare
@@ -17,7 +18,7 @@ from vahini.models.account import User
 from vahini.models.fare import Quote
 from vahini.models.monitoring import SafetyCheck
 from vahini.models.payment import PendingFee
-from vahini.models.ride import Ride
+from vahini.models.ride import RIDE_IS_ACTIVE, Ride
 from vahini.schemas.rides import BookingRequest, RideView
 from vahini.services.accounts.profiles import lock_active_user
 from vahini.services.common.context import Context
@@ -27,17 +28,34 @@ from vahini.services.payments.unpaid_trips import REACHES_UNPAID_TRIP_LIMIT, che
 from vahini.services.ride_flow.dispatch import start_search
 from vahini.services.rides.access import find_active_ride_row
 from vahini.services.rides.guests import validate_guest
+from vahini.services.rides.rows import RideRow
 from vahini.services.rides.views import build_live_ride_view, load_ride_view
 from vahini.services.safety.checks import IS_PICKUP_CHECK, find_unanswered_check
 
+# These take the parameters user_id and quote_id.
+IS_ON_DEMAND_QUOTE = (
+    (Quote.id == bindparam("quote_id"))
+    & (Quote.passenger_id == bindparam("user_id"))
+    & Quote.ride_id.is_(None)
+    & Quote.pickup_at.is_(None)
+)
 # False for most passengers, which saves the statements of the exact checks.
-MAY_BE_REFUSED = select(
-    exists().where(
-        SafetyCheck.passenger_id == bindparam("passenger_id"),
+MAY_BE_REFUSED = (
+    exists().where(Ride.passenger_id == bindparam("user_id"), RIDE_IS_ACTIVE)
+    | exists().where(
+        SafetyCheck.passenger_id == bindparam("user_id"),
         SafetyCheck.answered_at.is_(None),
         IS_PICKUP_CHECK,
     )
     | REACHES_UNPAID_TRIP_LIMIT
+)
+# A refusal rolls the update back.
+BOOK_QUOTE = (
+    update(Quote)
+    .where(IS_ON_DEMAND_QUOTE, ~Quote.is_booked)
+    .values(is_booked=True)
+    .returning(Quote, MAY_BE_REFUSED)
+    .execution_options(synchronize_session=False)
 )
 
 
@@ -47,28 +65,43 @@ async def book_ride(context: Context, passenger: User, request: BookingRequest) 
 
     async with context.begin_transaction() as session:
         passenger = await lock_active_user(session, passenger.id)
-        quote = await session.get(Quote, request.quote_id)
-        if (
-            quote is None
-            or quote.passenger_id != passenger.id
-            or quote.ride_id is not None
-            or quote.pickup_at is not None
-        ):
-            raise NotFoundError(f"quote_id={request.quote_id} was not found")
+        parameters = {"user_id": passenger.id, "quote_id": request.quote_id}
+        booking = (await session.execute(BOOK_QUOTE, parameters)).first()
+        if booking is None:
+            return await _load_booked_ride(context, session, passenger, request.quote_id)
 
-        if active_ride := await find_active_ride_row(session, passenger):
-            if active_ride.quote_id != quote.id:
-                raise ActiveRideExistsError(
-                    f"ride_id={active_ride.id} is still active", ride_id=active_ride.id
-                )
-            return await build_live_ride_view(context, session, active_ride, passenger)
-
-        await check_may_book(session, passenger, context.get_now())
-        mark_quote_booked(quote, context.get_now())
+        quote, may_be_refused = booking
+        now = context.get_now()
+        if may_be_refused:
+            _check_no_other_ride(await find_active_ride_row(session, passenger), quote.id)
+            await check_may_book(session, passenger, now)
+        check_booking_not_paused(passenger, now)
+        _check_quote_unexpired(quote, now)
         ride = _build_ride(quote, request)
-        ride.guest = await validate_guest(session, passenger, request.guest, context.get_now())
+        ride.guest = await validate_guest(session, passenger, request.guest, now)
         await start_search(context, session, ride, await _list_quoted_fees(session, quote))
         return await load_ride_view(context, session, ride, passenger)
+
+
+async def _load_booked_ride(
+    context: Context, session: AsyncSession, passenger: User, quote_id: UUID
+) -> RideView:
+    """For a `quote_id` that cannot be booked: return its active ride, or raise the reason."""
+    parameters = {"user_id": passenger.id, "quote_id": quote_id}
+    if await session.scalar(select(Quote.id).where(IS_ON_DEMAND_QUOTE), parameters) is None:
+        raise NotFoundError(f"quote_id={quote_id} was not found")
+    active_ride = await find_active_ride_row(session, passenger)
+    _check_no_other_ride(active_ride, quote_id)
+    if active_ride is None:
+        raise QuoteSpentError(f"quote_id={quote_id} was already booked")
+    return await build_live_ride_view(context, session, active_ride, passenger)
+
+
+def _check_no_other_ride(active_ride: RideRow | None, quote_id: UUID) -> None:
+    if active_ride is not None and active_ride.quote_id != quote_id:
+        raise ActiveRideExistsError(
+            f"ride_id={active_ride.id} is still active", ride_id=active_ride.id
+        )
 
 
 def check_booking_request(context: Context, request: BookingRequest) -> None:
@@ -79,9 +112,8 @@ def check_booking_request(context: Context, request: BookingRequest) -> None:
 
 async def check_may_book(session: AsyncSession, passenger: User, now: datetime) -> None:
     check_booking_not_paused(passenger, now)
-    if await session.scalar(MAY_BE_REFUSED, {"passenger_id": passenger.id}):
-        await _require_pickup_answer(session, passenger, now)
-        await check_unpaid_trips(session, passenger.id)
+    await _require_pickup_answer(session, passenger, now)
+    await check_unpaid_trips(session, passenger.id)
 
 
 def check_booking_not_paused(passenger: User, now: datetime) -> None:
@@ -102,9 +134,13 @@ async def _require_pickup_answer(session: AsyncSession, passenger: User, now: da
 def mark_quote_booked(quote: Quote, now: datetime) -> None:
     if quote.is_booked:
         raise QuoteSpentError(f"quote_id={quote.id} was already booked")
+    _check_quote_unexpired(quote, now)
+    quote.is_booked = True
+
+
+def _check_quote_unexpired(quote: Quote, now: datetime) -> None:
     if quote.expires_at <= now:
         raise QuoteExpiredError(f"quote_id={quote.id} expired at {quote.expires_at.isoformat()}")
-    quote.is_booked = True
 
 
 async def _list_quoted_fees(session: AsyncSession, quote: Quote) -> list[PendingFee]:

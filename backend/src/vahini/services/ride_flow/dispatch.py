@@ -40,8 +40,25 @@ LOCK_NEXT_DRIVER = (
     .limit(1)
     .with_for_update(of=DriverProfile, key_share=True, skip_locked=True)
 )
-DRIVER_IS_OCCUPIED = select(
-    exists().where(Offer.driver_id == bindparam("driver_id"), OFFER_OCCUPIES_DRIVER)
+OFFER_COLUMNS = Offer.__table__.columns
+DRIVER_IS_OCCUPIED = exists().where(
+    Offer.driver_id == bindparam("driver_id"), OFFER_OCCUPIES_DRIVER
+)
+# Takes a parameter for each column. Another search can commit an offer to the driver between the
+# snapshot and the lock of LOCK_NEXT_DRIVER, and nothing is inserted then.
+INSERT_OFFER = insert(Offer).from_select(
+    OFFER_COLUMNS.keys(),
+    select(*(bindparam(column.key, type_=column.type) for column in OFFER_COLUMNS)).where(
+        ~DRIVER_IS_OCCUPIED
+    ),
+)
+# A repeated offer replaces the expired one.
+UPSERT_OFFER = (
+    INSERT_OFFER.on_conflict_do_update(
+        index_elements=[Offer.ride_id, Offer.driver_id], set_=dict(INSERT_OFFER.excluded)
+    )
+    .returning(Offer.driver_id)
+    .execution_options(dml_strategy="raw")
 )
 
 
@@ -97,33 +114,29 @@ async def advance_search(context: Context, session: AsyncSession, ride: Ride) ->
 async def _offer_to_next_driver(context: Context, session: AsyncSession, ride: Ride) -> None:
     now = context.get_now()
     while position := await session.scalar(LOCK_NEXT_DRIVER, build_ride_parameters(ride, now)):
-        # Another search can commit an offer to the driver between the query's snapshot and lock.
-        if not await session.scalar(DRIVER_IS_OCCUPIED, {"driver_id": position.driver_id}):
-            await _open_offer(context, session, ride, position, now)
+        if await _open_offer(context, session, ride, position, now):
             return
 
 
 async def _open_offer(
     context: Context, session: AsyncSession, ride: Ride, position: DriverPosition, now: datetime
-) -> None:
-    """A repeated offer replaces the expired one. The driver's profile must be locked."""
+) -> bool:
+    """Return False if the driver is occupied. The driver's profile must be locked."""
     approach = await context.plan_route(position.point, ride.pickup.point)
     values = {
+        "ride_id": ride.id,
+        "driver_id": position.driver_id,
         "status": OfferStatus.OPEN,
         "pickup_distance_m": approach.distance_m,
         "pickup_duration_s": approach.duration_s,
         "offered_at": now,
         "expires_at": min(now + OFFER_TIMEOUT, ride.search_expires_at),
     }
-    result = await session.scalars(
-        insert(Offer)
-        .values(ride_id=ride.id, driver_id=position.driver_id, **values)
-        .on_conflict_do_update(index_elements=[Offer.ride_id, Offer.driver_id], set_=values)
-        .returning(Offer)
-        .execution_options(populate_existing=True)
-    )
-    event = OfferEvent.model_validate(build_offer_view(result.one(), ride))
+    if await session.scalar(UPSERT_OFFER, values) is None:
+        return False
+    event = OfferEvent.model_validate(build_offer_view(Offer(**values), ride))
     publish_event(session, position.driver_id, event)
+    return True
 
 
 def build_offer_view(offer: Offer, ride: Ride) -> OfferView:

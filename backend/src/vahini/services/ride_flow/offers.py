@@ -1,14 +1,14 @@
 """Reading, accepting and declining a driver's offers."""
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import contains_eager, joinedload
 
 from vahini.domain.enums import OfferStatus
 from vahini.domain.ride_status import RideStatus
 from vahini.errors import OfferUnavailableError
 from vahini.models.account import User
-from vahini.models.driver import DriverPosition
+from vahini.models.driver import DriverPosition, DriverProfile
 from vahini.models.offer import OFFER_OCCUPIES_DRIVER, Offer
 from vahini.models.ride import Ride
 from vahini.schemas.base import Page
@@ -17,17 +17,27 @@ from vahini.schemas.rides import RideView
 from vahini.services.common.context import Context
 from vahini.services.common.pagination import fetch_page
 from vahini.services.ride_flow.dispatch import advance_search, build_offer_view
-from vahini.services.ride_flow.drivers import lock_driver_profile
 from vahini.services.rides.announcements import queue_passenger_sms
-from vahini.services.rides.locking import lock_ride
+from vahini.services.rides.locking import lock_offered_ride
 from vahini.services.rides.offer_state import close_offer, reset_missed_offers
 from vahini.services.rides.state import transition_ride
 from vahini.services.rides.views import load_ride_view
 from vahini.services.safety.guest_texts import queue_guest_match_sms
 
+# Locks the driver's profile. The ride's lock guards the offer.
+LOCK_OFFERED_DRIVER = (
+    select(Offer, DriverProfile, DriverPosition)
+    .join(DriverProfile, DriverProfile.user_id == Offer.driver_id)
+    .join(DriverProfile.vehicle)
+    .join(DriverPosition, DriverPosition.driver_id == Offer.driver_id)
+    .options(contains_eager(DriverProfile.vehicle))
+    .where(Offer.ride_id == bindparam("ride_id"), Offer.driver_id == bindparam("driver_id"))
+    .with_for_update(of=DriverProfile, key_share=True)
+)
+
 
 async def find_open_offer(context: Context, driver: User) -> OfferView | None:
-    async with context.begin_transaction() as session:
+    async with context.open_autocommit_session() as session:
         offer = await session.scalar(
             select(Offer)
             .options(joinedload(Offer.ride))
@@ -44,19 +54,17 @@ async def find_open_offer(context: Context, driver: User) -> OfferView | None:
 async def answer_offer(context: Context, driver: User, answer: OfferAnswer) -> RideView | None:
     """Return the ride if `driver` has accepted it. Idempotent."""
     async with context.begin_transaction() as session:
-        was_offered = exists().where(Offer.ride_id == Ride.id, Offer.driver_id == driver.id)
-        ride = await lock_ride(session, answer.ride_id, was_offered)
-        offer = await session.get_one(Offer, (ride.id, driver.id))
+        ride = await lock_offered_ride(session, driver, answer.ride_id)
         if not answer.accepted:
-            await reset_missed_offers(session, driver.id)
-            await _decline_offer(context, session, offer, ride)
+            await _decline_offer(context, session, driver, ride)
             return None
-        if offer.status is not OfferStatus.ACCEPTED:
-            await _accept_offer(context, session, offer, ride)
+        await _accept_offer(context, session, driver, ride)
         return await load_ride_view(context, session, ride, driver)
 
 
-async def _decline_offer(context: Context, session: AsyncSession, offer: Offer, ride: Ride) -> None:
+async def _decline_offer(context: Context, session: AsyncSession, driver: User, ride: Ride) -> None:
+    offer = await session.get_one(Offer, (ride.id, driver.id))
+    await reset_missed_offers(session, driver.id)
     if offer.status is OfferStatus.ACCEPTED:
         raise OfferUnavailableError(f"offer for ride_id={ride.id} was already accepted")
     if offer.status is OfferStatus.OPEN:
@@ -67,15 +75,22 @@ async def _decline_offer(context: Context, session: AsyncSession, offer: Offer, 
         offer.status = OfferStatus.DECLINED
 
 
-async def _accept_offer(context: Context, session: AsyncSession, offer: Offer, ride: Ride) -> None:
-    profile = await lock_driver_profile(session, offer.driver_id)
+async def _accept_offer(context: Context, session: AsyncSession, driver: User, ride: Ride) -> None:
+    result = await session.execute(
+        LOCK_OFFERED_DRIVER, {"ride_id": ride.id, "driver_id": driver.id}
+    )
+    row = result.first()
+    if row is None:
+        raise OfferUnavailableError(f"driver_id={driver.id} has no profile or no position")
+    offer, profile, position = row
+    if offer.status is OfferStatus.ACCEPTED:
+        return
     now = context.get_now()
     if offer.status is not OfferStatus.OPEN or offer.expires_at <= now:
         raise OfferUnavailableError(f"offer for ride_id={ride.id} is no longer open")
-    if profile is None or not profile.online or profile.vehicle.type is not ride.ride_type:
+    if not profile.online or profile.vehicle.type is not ride.ride_type:
         raise OfferUnavailableError(f"driver_id={offer.driver_id} is no longer eligible")
 
-    position = await session.get_one(DriverPosition, offer.driver_id)
     approach = await context.plan_route(position.point, ride.pickup.point)
     offer.status = OfferStatus.ACCEPTED
     profile.missed_offer_count = 0

@@ -35,6 +35,8 @@ QUOTE_LIFETIME = timedelta(minutes=5)
 MIN_TRIP_DISTANCE_M = 100
 MAX_TRIP_DISTANCE_M = 150_000
 
+SELECT_FARE_RULES = select(FareRule)
+
 
 async def plan_trip(
     context: Context, pickup: Point, drop: Point, pickup_at: datetime | None = None
@@ -98,8 +100,8 @@ async def create_quote(context: Context, passenger: User, request: QuoteRequest)
         _check_pickup_time(request.pickup_at, context.get_now())
         pickup_at = request.pickup_at.astimezone(UTC)
     route = await plan_trip(context, request.pickup.point, request.drop.point, pickup_at)
-    async with context.begin_transaction() as session:
-        fare_rules = await session.scalars(select(FareRule))
+    async with context.open_autocommit_session() as session:
+        fare_rules = await session.scalars(SELECT_FARE_RULES)
         if pickup_at is None:
             fees = await list_open_fees(session, passenger.id)
             pickup_times = await estimate_pickup_times(
@@ -127,6 +129,7 @@ async def create_quote(context: Context, passenger: User, request: QuoteRequest)
             expires_at=context.get_now() + QUOTE_LIFETIME,
         )
         session.add(quote)
+        await session.flush()
         unpaid_trips_amount = await find_unpaid_trips_amount(session, passenger.id)
     return QuoteView(
         id=quote.id,

@@ -3,7 +3,7 @@
 from collections.abc import Awaitable, Callable, Iterable
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, bindparam, select, true
+from sqlalchemy import ColumnElement, Row, Select, bindparam, exists, select, true
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -41,6 +41,9 @@ def _build_lock_query(condition: ColumnElement[bool]) -> Select[Ride]:
 
 
 LOCK_RIDE = _build_lock_query(true())
+LOCK_OFFERED_RIDE = _build_lock_query(
+    exists().where(Offer.ride_id == Ride.id, Offer.driver_id == bindparam("user_id"))
+)
 LOCK_OWN_RIDE_BY_ROLE = {
     role: _build_lock_query(condition) for role, condition in PARTICIPANT_CONDITIONS.items()
 }
@@ -56,6 +59,11 @@ async def lock_own_ride(session: AsyncSession, user: User, ride_id: UUID) -> Rid
     return await _fetch_locked_ride(
         session, LOCK_OWN_RIDE_BY_ROLE[user.role], ride_id, user_id=user.id
     )
+
+
+async def lock_offered_ride(session: AsyncSession, driver: User, ride_id: UUID) -> Ride:
+    """The offer to `driver` may have any status."""
+    return await _fetch_locked_ride(session, LOCK_OFFERED_RIDE, ride_id, user_id=driver.id)
 
 
 async def lock_ride(
@@ -107,7 +115,7 @@ async def process_due_rides(
     is_due: ColumnElement[bool],
     handle_ride: Callable[[AsyncSession, Ride], Awaitable[None]],
 ) -> None:
-    async with context.begin_transaction() as session:
+    async with context.open_autocommit_session() as session:
         due_keys = await session.execute(
             select(Ride.id, Ride.passenger_id).where(is_due).order_by(Ride.requested_at)
         )

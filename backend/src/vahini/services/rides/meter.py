@@ -24,6 +24,7 @@ from vahini.domain.trip_progress import (
 from vahini.models.ride import LocationPing, Ride, TripMeter
 from vahini.schemas.pings import Ping
 from vahini.services.common.context import Context
+from vahini.services.rides.meter_snapshot import MeterSnapshot
 
 # Across a shorter gap, a fix on the wrong side of a divided road would add a long U-turn.
 MIN_ROUTED_GAP_M = 300
@@ -38,6 +39,9 @@ SELECT_FIXES = (
     )
     .order_by(LocationPing.at)
 )
+HAS_RIDE_ID = TripMeter.ride_id == bindparam("ride_id")
+SELECT_PASSENGER_FIXES = select(TripMeter.passenger_fixes).where(HAS_RIDE_ID)
+DELETE_METER = delete(TripMeter).where(HAS_RIDE_ID).execution_options(dml_strategy="core_only")
 
 
 @dataclass(frozen=True)
@@ -51,7 +55,7 @@ def start_meter(session: AsyncSession, ride: Ride) -> None:
 
 
 async def delete_meter(session: AsyncSession, ride: Ride) -> None:
-    await session.execute(delete(TripMeter).where(TripMeter.ride_id == ride.id))
+    await session.execute(DELETE_METER, {"ride_id": ride.id})
 
 
 async def record_passenger_position(
@@ -86,22 +90,24 @@ async def read_full_meter(
         fixes = sorted([*fixes, final_fix], key=lambda fix: fix.at)
     track = start_track(ride.pickup.point, ride.in_trip_at)
     track = await extend_track(track, fixes, partial(_measure_gap_m, context))
-    meter = await session.get(TripMeter, ride.id)
-    return MeterReading(await _estimate_ride_progress(context, ride, meter, track, until), fixes)
+    passenger_fixes = await session.scalar(SELECT_PASSENGER_FIXES, {"ride_id": ride.id}) or []
+    progress = await _estimate_ride_progress(context, ride, passenger_fixes, track, until)
+    return MeterReading(progress, fixes)
 
 
-async def read_running_meter(context: Context, session: AsyncSession, ride: Ride) -> TripProgress:
+async def read_running_meter(
+    context: Context, session: AsyncSession, ride: Ride, meter: MeterSnapshot | None
+) -> TripProgress:
     """Measure only the pings since the checkpoint. Use this for display."""
-    if ride.in_trip_at is None:
+    if ride.in_trip_at is None or meter is None:
         return _build_initial_progress(ride)
     now = context.get_now()
-    meter = await session.get(TripMeter, ride.id)
-    track = (meter and meter.track) or start_track(ride.pickup.point, ride.in_trip_at)
-    fixes = await load_fixes(session, ride.id, track.newest_fix.at, now)
+    track = meter.track or start_track(ride.pickup.point, ride.in_trip_at)
+    fixes = [fix for fix in meter.new_fixes or [] if fix.at <= now]
     track = await extend_track(track, fixes, partial(_measure_gap_m, context))
     if len(fixes) >= CHECKPOINT_FIX_COUNT:
         await _save_checkpoint(session, ride.id, track)
-    return await _estimate_ride_progress(context, ride, meter, track, now)
+    return await _estimate_ride_progress(context, ride, meter.passenger_fixes, track, now)
 
 
 async def _save_checkpoint(session: AsyncSession, ride_id: UUID, track: Track) -> None:
@@ -121,7 +127,7 @@ def _build_initial_progress(ride: Ride) -> TripProgress:
 
 
 async def _estimate_ride_progress(
-    context: Context, ride: Ride, meter: TripMeter | None, track: Track, until: datetime
+    context: Context, ride: Ride, passenger_fixes: list[Fix], track: Track, until: datetime
 ) -> TripProgress:
     trip = QuotedTrip(
         started_at=ride.status_times[RideStatus.IN_TRIP],
@@ -130,7 +136,6 @@ async def _estimate_ride_progress(
         duration_s=ride.duration_s,
         destination_changed_at=ride.destination_changed_at,
     )
-    passenger_fixes = meter.passenger_fixes if meter else []
     return await estimate_progress(
         trip, track, passenger_fixes, until, partial(_measure_gap_m, context)
     )

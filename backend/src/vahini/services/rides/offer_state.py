@@ -21,6 +21,12 @@ SELECT_OCCUPYING_OFFER = (
     .where(Offer.ride_id == bindparam("ride_id"), OFFER_OCCUPIES_DRIVER)
     .execution_options(populate_existing=True)
 )
+FINISH_OCCUPYING_OFFER = (
+    update(Offer)
+    .where(Offer.ride_id == bindparam("offered_ride_id"), OFFER_OCCUPIES_DRIVER)
+    .values(status=OfferStatus.FINISHED)
+    .execution_options(dml_strategy="core_only")
+)
 
 
 async def find_occupying_offer(session: AsyncSession, ride_id: UUID) -> Offer | None:
@@ -79,10 +85,7 @@ def stop_offers(session: AsyncSession, profile: DriverProfile, now: datetime) ->
 
 async def release_driver(session: AsyncSession, ride: Ride) -> None:
     """End the offer by which the locked `ride` occupies a driver, if there is one."""
-    offer = await find_occupying_offer(session, ride.id)
-    if offer is None:
-        return
-    if offer.status is OfferStatus.OPEN:
+    if ride.driver_id is not None:
+        await session.execute(FINISH_OCCUPYING_OFFER, {"offered_ride_id": ride.id})
+    elif offer := await find_occupying_offer(session, ride.id):
         close_offer(session, offer, OfferStatus.WITHDRAWN)
-    else:
-        offer.status = OfferStatus.FINISHED

@@ -27,6 +27,7 @@ from vahini.models.driver import DriverPosition, DriverProfile
 from vahini.models.monitoring import Heartbeat
 from vahini.models.payment import Payment, PendingFee
 from vahini.models.ride import RIDE_IS_ACTIVE, Rating, Ride
+from vahini.services.rides.meter_snapshot import METER_SNAPSHOT_COLUMN, MeterSnapshot
 from vahini.services.rides.payment_views import RIDE_REFUNDS_COLUMN, FeeJson
 
 
@@ -131,6 +132,7 @@ class RideRow:
 
     # None once the ride has ended.
     driver_position: dict[str, object] | None
+    meter: MeterSnapshot | None
     heartbeat_at: datetime | None
     outage_ended_at: datetime | None
 
@@ -173,6 +175,7 @@ DERIVED_COLUMNS: dict[str, ColumnElement[Any]] = {
     "rating": func.to_json(ratings.table_valued()),
     "refunds": RIDE_REFUNDS_COLUMN,
     "driver_position": func.to_json(positions.table_valued()),
+    "meter": METER_SNAPSHOT_COLUMN,
     "heartbeat_at": select(heartbeats.c.recorded_at).scalar_subquery(),
     "outage_ended_at": select(heartbeats.c.outage_ended_at).scalar_subquery(),
 }

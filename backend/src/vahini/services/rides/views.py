@@ -89,7 +89,7 @@ async def _set_live_fields(
         last_ping_at=view.driver_position.at if view.driver_position else None,
         uptime=calculate_uptime(row.heartbeat_at, row.outage_ended_at, context.get_now()),
     )
-    progress = await read_running_meter(context, session, ride)
+    progress = await read_running_meter(context, session, ride, row.meter)
     fee = await quote_cancellation_fee(context, session, ride, progress, ping_status)
     view.cancellation_fee = float(fee)
     view.is_distance_estimated = progress.is_estimated

@@ -4,7 +4,7 @@ the other party would see."""
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, Select, exists, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.guest import Guest
@@ -36,6 +36,10 @@ from vahini.services.notifications.outbox import queue_sms
 from vahini.services.rides.guests import get_booked_guest
 
 ESCALATION_DELAY = timedelta(seconds=60)
+
+HAS_AUTOMATIC_INCIDENT = select(
+    exists().where(Incident.ride_id == bindparam("ride_id"), INCIDENT_IS_OPEN_AUTOMATIC)
+)
 
 
 def add_incident(
@@ -219,8 +223,7 @@ def close_incident(
 
 
 async def has_automatic_incident(session: AsyncSession, ride_id: UUID) -> bool:
-    is_open = exists().where(Incident.ride_id == ride_id, INCIDENT_IS_OPEN_AUTOMATIC)
-    return bool(await session.scalar(select(is_open)))
+    return bool(await session.scalar(HAS_AUTOMATIC_INCIDENT, {"ride_id": ride_id}))
 
 
 async def _lock_automatic_incident(session: AsyncSession, ride_id: UUID) -> Incident | None:
@@ -232,9 +235,16 @@ def select_open_sos(reporter_id: UUID, *, is_raised_by_guest: bool = False) -> S
     """Newest first. Schema 0001 allowed a reporter one for each ride."""
     return (
         select(Incident)
-        .where(Incident.reporter_id == reporter_id, INCIDENT_IS_OPEN_SOS)
-        .where(Incident.is_raised_by_guest == is_raised_by_guest)
+        .where(build_open_sos_condition(reporter_id, is_raised_by_guest=is_raised_by_guest))
         .order_by(Incident.received_at.desc())
+    )
+
+
+def build_open_sos_condition(reporter_id: UUID, *, is_raised_by_guest: bool) -> ColumnElement[bool]:
+    return and_(
+        Incident.reporter_id == reporter_id,
+        Incident.is_raised_by_guest == is_raised_by_guest,
+        INCIDENT_IS_OPEN_SOS,
     )
 
 

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import exists, false, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.enums import Role
@@ -27,6 +27,7 @@ from vahini.services.rides.locking import lock_active_ride, lock_own_ride
 from vahini.services.safety.checks import close_unanswered_checks, find_check_view
 from vahini.services.safety.incidents import (
     add_incident,
+    build_open_sos_condition,
     build_sos_traveller_condition,
     find_incident_guest,
     mark_incident_safe,
@@ -37,9 +38,9 @@ from vahini.services.safety.locations import locate_reporter_now, reverse_geocod
 from vahini.services.safety.share_links import create_sos_link, lock_guest_ride
 from vahini.services.safety.sos_texts import (
     SosText,
-    load_sos_sender,
     queue_sos_text,
     queue_sos_update,
+    resolve_sos_sender,
 )
 from vahini.services.safety.trip_events import SAFETY_GRACE_PERIOD
 
@@ -96,12 +97,11 @@ async def _record_sos_request(
     is_guest: bool = False,
 ) -> SosView:
     """With `is_guest`, the guest of `ride` has pressed SOS, and `user` is the booker."""
-    actor_id = None if is_guest else user.id
-    if retried_incident := await _find_retried_incident(session, user, actor_id, request.raised_at):
-        return await _build_sos_view(session, retried_incident)
+    incident, is_retry = await _lock_existing_sos(session, user, ride, request, is_guest=is_guest)
+    if incident is not None and is_retry:
+        return await _build_sos_view(session, incident)
     now = context.get_now()
     pressed_at = min(request.raised_at or now, now)
-    incident = await _lock_open_sos(session, user, ride, is_guest=is_guest)
     if incident is None:
         await _check_sos_available(session, user, ride, pressed_at)
         incident = add_incident(session, user.id, IncidentType.SOS, now)
@@ -117,7 +117,7 @@ async def _record_sos_request(
         alarm = IncidentEvent(
             kind=IncidentEventKind.RAISED,
             at=now,
-            actor_id=actor_id,
+            actor_id=None if is_guest else user.id,
             incident_type=IncidentType.SOS,
             ride_id=incident.ride_id,
             pressed_at=request.raised_at or now,
@@ -125,7 +125,7 @@ async def _record_sos_request(
             place_label=await reverse_geocode_location(session, location),
         )
     record_alarm(session, incident, alarm)
-    await _alert_contacts(context, session, incident, location)
+    await _alert_contacts(context, session, incident, user, location)
     if user.role is Role.PASSENGER:
         is_same_traveller = exists().where(
             Ride.id == SafetyCheck.ride_id,
@@ -142,28 +142,31 @@ async def _build_sos_view(session: AsyncSession, incident: Incident) -> SosView:
     return view
 
 
-async def _find_retried_incident(
-    session: AsyncSession, user: User, actor_id: UUID | None, pressed_at: datetime | None
-) -> Incident | None:
-    if pressed_at is None:
-        return None
-    query = select(Incident).join(IncidentEvent).where(Incident.reporter_id == user.id)
-    query = query.where(IncidentEvent.actor_id == actor_id, IncidentEvent.pressed_at == pressed_at)
-    return (await session.scalars(query.limit(1))).first()
+async def _lock_existing_sos(
+    session: AsyncSession, user: User, ride: Ride | None, request: SosRequest, *, is_guest: bool
+) -> tuple[Incident | None, bool]:
+    """Return the incident that `request` belongs to, and whether it has recorded that press.
 
-
-async def _lock_open_sos(
-    session: AsyncSession, user: User, ride: Ride | None, *, is_guest: bool
-) -> Incident | None:
-    """Prefer the open SOS of `ride`; a ride has at most one per reporter."""
-    result = await session.scalars(
-        select_open_sos(user.id, is_raised_by_guest=is_guest)
-        .where(build_sos_traveller_condition(get_booked_guest(ride, user.id)))
-        .with_for_update(key_share=True)
+    Among open incidents, prefer that of `ride`; a ride has at most one per reporter.
+    """
+    is_retry = exists().where(
+        IncidentEvent.incident_id == Incident.id,
+        IncidentEvent.actor_id == (None if is_guest else user.id),
+        IncidentEvent.pressed_at == request.raised_at if request.raised_at else false(),
     )
-    incidents = result.all()
-    ride_incidents = [incident for incident in incidents if ride and incident.ride_id == ride.id]
-    return next(iter(ride_incidents or incidents), None)
+    is_open = build_open_sos_condition(user.id, is_raised_by_guest=is_guest)
+    is_same_traveller = build_sos_traveller_condition(get_booked_guest(ride, user.id))
+    result = await session.execute(
+        select(Incident, is_retry.label("is_retry"))
+        .where(Incident.reporter_id == user.id, is_retry | (is_open & is_same_traveller))
+        .order_by(Incident.received_at.desc())
+        .with_for_update(of=Incident, key_share=True)
+    )
+    rows = result.all()
+    retried_rows = [row for row in rows if row.is_retry]
+    ride_rows = [row for row in rows if ride and row.Incident.ride_id == ride.id]
+    incident, has_press = next(iter(retried_rows or ride_rows or rows), (None, False))
+    return incident, has_press
 
 
 async def _check_sos_available(
@@ -204,9 +207,13 @@ def _store_position(incident: Incident, position: Coordinates, at: datetime) -> 
 
 
 async def _alert_contacts(
-    context: Context, session: AsyncSession, incident: Incident, location: Location | None
+    context: Context,
+    session: AsyncSession,
+    incident: Incident,
+    reporter: User,
+    location: Location | None,
 ) -> None:
-    user = await load_sos_sender(session, incident)
+    user = await resolve_sos_sender(session, incident, reporter)
     if not user.emergency_contacts:
         incident.set_contact_alerts([])
         return

@@ -38,9 +38,13 @@ class SosText:
 
 
 async def load_sos_sender(session: AsyncSession, incident: Incident) -> User:
+    reporter = await session.get_one(User, incident.reporter_id)
+    return await resolve_sos_sender(session, incident, reporter)
+
+
+async def resolve_sos_sender(session: AsyncSession, incident: Incident, reporter: User) -> User:
     """Return the person who pressed SOS. A guest has no account, and is represented by a
     transient User whose emergency contact is the booker."""
-    reporter = await session.get_one(User, incident.reporter_id)
     guest = await find_incident_guest(session, incident) if incident.is_raised_by_guest else None
     if guest is None:
         return reporter

@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from datetime import datetime, timedelta
 
-from sqlalchemy import delete
+from sqlalchemy import bindparam, delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.enums import LinkPurpose
@@ -25,6 +25,12 @@ from vahini.services.safety.share_links import create_link
 
 SAFETY_GRACE_PERIOD = timedelta(minutes=30)
 
+DELETE_MONITOR = (
+    delete(TripMonitor)
+    .where(TripMonitor.ride_id == bindparam("ride_id"))
+    .execution_options(dml_strategy="core_only")
+)
+
 
 async def begin_trip_safety(context: Context, session: AsyncSession, ride: Ride) -> None:
     now = context.get_now()
@@ -32,13 +38,18 @@ async def begin_trip_safety(context: Context, session: AsyncSession, ride: Ride)
     session.add(
         TripMonitor(ride_id=ride.id, state=TripState(), last_ping_at=now, next_check_at=now)
     )
+    if ride.guest is None and is_night(context.get_local_now()):
+        await _share_night_trip(context, session, ride)
+
+
+async def _share_night_trip(context: Context, session: AsyncSession, ride: Ride) -> None:
     passenger = await session.get_one(User, ride.passenger_id)
     phones = [
         contact.phone
         for contact in passenger.emergency_contacts
         if contact.shares_night_trips and contact.can_receive_sms
     ]
-    if phones and ride.guest is None and is_night(context.get_local_now()):
+    if phones:
         ride.is_night_shared = True
         queue_live_link_sms(context, session, ride, passenger, phones, LinkPurpose.NIGHT)
 
@@ -52,7 +63,7 @@ async def end_ride_safety(session: AsyncSession, ride: Ride, now: datetime) -> N
     ride.safety_ends_at = now + SAFETY_GRACE_PERIOD
     if ride.in_trip_at is None:
         return
-    await session.execute(delete(TripMonitor).where(TripMonitor.ride_id == ride.id))
+    await session.execute(DELETE_MONITOR, {"ride_id": ride.id})
     await delete_meter(session, ride)
     if await has_automatic_incident(session, ride.id):
         # A phone that reconnects sends its pings and ends the trip before the monitor's next run.
