@@ -10,7 +10,7 @@ from vahini.domain.enums import Role
 from vahini.errors import NotFoundError
 from vahini.models.account import User
 from vahini.models.ride import RIDE_IS_ACTIVE, Ride
-from vahini.services.rides.rows import RIDE_ROW_QUERY, RideRow, fetch_ride_rows, find_ride_row
+from vahini.services.rides.rows import RIDE_ROW_BY_ID, RIDE_ROW_QUERY, RideRow, fetch_ride_rows
 
 
 def _get_participant_column(role: Role) -> InstrumentedAttribute[UUID | None]:
@@ -23,6 +23,10 @@ PARTICIPANT_CONDITIONS = {
 }
 ACTIVE_RIDE_ROW_BY_ROLE = {
     role: RIDE_ROW_QUERY.where(condition, RIDE_IS_ACTIVE)
+    for role, condition in PARTICIPANT_CONDITIONS.items()
+}
+VISIBLE_RIDE_ROW_BY_ROLE = {
+    role: RIDE_ROW_BY_ID if role is Role.OPS else RIDE_ROW_BY_ID.where(condition)
     for role, condition in PARTICIPANT_CONDITIONS.items()
 }
 
@@ -57,7 +61,8 @@ async def get_visible_ride(session: AsyncSession, user: User, ride_id: UUID) -> 
 
 
 async def get_visible_ride_row(session: AsyncSession, user: User, ride_id: UUID) -> RideRow:
-    ride = await find_ride_row(session, Ride.id == ride_id, build_visibility_condition(user))
-    if ride is None:
+    query = VISIBLE_RIDE_ROW_BY_ROLE[user.role]
+    rows = await fetch_ride_rows(session, query, ride_id=ride_id, user_id=user.id)
+    if not rows:
         raise NotFoundError(f"ride_id={ride_id} was not found")
-    return ride
+    return rows[0]
