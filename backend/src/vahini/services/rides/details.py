@@ -19,6 +19,7 @@ from vahini.services.rides.access import (
     build_participant_condition,
     get_visible_ride_row,
 )
+from vahini.services.rides.meter_snapshot import METER_SNAPSHOT_COLUMN
 from vahini.services.rides.rows import (
     RideRow,
     find_ride_row,
@@ -26,11 +27,13 @@ from vahini.services.rides.rows import (
 from vahini.services.rides.views import (
     build_live_ride_view,
     build_loaded_ride_view,
+    build_ride_view,
     is_driver_photo_visible,
 )
 
 ACTIVE_RIDE_AND_ROW_BY_ROLE = {
-    role: query.add_columns(Ride) for role, query in ACTIVE_RIDE_ROW_BY_ROLE.items()
+    role: query.add_columns(Ride, METER_SNAPSHOT_COLUMN)
+    for role, query in ACTIVE_RIDE_ROW_BY_ROLE.items()
 }
 
 
@@ -45,10 +48,11 @@ async def find_current_ride(context: Context, user: User) -> RideView | None:
     async with context.open_autocommit_session() as session:
         result = await session.execute(ACTIVE_RIDE_AND_ROW_BY_ROLE[user.role], {"user_id": user.id})
         if active := result.first():
-            *values, ride = active
-            return await build_loaded_ride_view(context, session, RideRow(*values), ride, user)
-        row = await _find_ride_awaiting_payment(session, user)
-        return None if row is None else await build_live_ride_view(context, session, row, user)
+            *values, ride, meter = active
+            row = RideRow(*values)
+            return await build_loaded_ride_view(context, session, row, ride, meter, user)
+        unpaid_row = await _find_ride_awaiting_payment(session, user)
+        return None if unpaid_row is None else build_ride_view(unpaid_row, user)
 
 
 async def _find_ride_awaiting_payment(session: AsyncSession, user: User) -> RideRow | None:

@@ -1,4 +1,4 @@
-"""The SQL column that loads a trip's meter with the row of its ride."""
+"""The SQL column that loads a trip's meter in the statement that loads its ride."""
 
 from dataclasses import dataclass
 from itertools import chain

@@ -6,7 +6,16 @@ from decimal import Decimal
 from typing import Any, TypedDict
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, func, literal_column, select, type_coerce
+from sqlalchemy import (
+    ColumnElement,
+    Result,
+    Select,
+    bindparam,
+    func,
+    literal_column,
+    select,
+    type_coerce,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -27,7 +36,6 @@ from vahini.models.driver import DriverPosition, DriverProfile
 from vahini.models.monitoring import Heartbeat
 from vahini.models.payment import Payment, PendingFee
 from vahini.models.ride import RIDE_IS_ACTIVE, Rating, Ride
-from vahini.services.rides.meter_snapshot import METER_SNAPSHOT_COLUMN, MeterSnapshot
 from vahini.services.rides.payment_views import RIDE_REFUNDS_COLUMN, FeeJson
 
 
@@ -132,7 +140,6 @@ class RideRow:
 
     # None once the ride has ended.
     driver_position: dict[str, object] | None
-    meter: MeterSnapshot | None
     heartbeat_at: datetime | None
     outage_ended_at: datetime | None
 
@@ -175,7 +182,6 @@ DERIVED_COLUMNS: dict[str, ColumnElement[Any]] = {
     "rating": func.to_json(ratings.table_valued()),
     "refunds": RIDE_REFUNDS_COLUMN,
     "driver_position": func.to_json(positions.table_valued()),
-    "meter": METER_SNAPSHOT_COLUMN,
     "heartbeat_at": select(heartbeats.c.recorded_at).scalar_subquery(),
     "outage_ended_at": select(heartbeats.c.outage_ended_at).scalar_subquery(),
 }
@@ -200,13 +206,19 @@ RIDE_ROW_QUERY: RideRowQuery = select(
 RIDE_ROW_BY_ID = RIDE_ROW_QUERY.where(rides.c.id == bindparam("ride_id"))
 
 
-async def fetch_ride_rows(
+async def execute_row_query(
     session: AsyncSession, query: RideRowQuery, **parameters: object
-) -> list[RideRow]:
+) -> Result[*tuple[Any, ...]]:
     """The connection skips the ORM's result processing, and also its automatic flush."""
     await session.flush()
     connection = await session.connection()
-    result = await connection.execute(query, parameters)
+    return await connection.execute(query, parameters)
+
+
+async def fetch_ride_rows(
+    session: AsyncSession, query: RideRowQuery, **parameters: object
+) -> list[RideRow]:
+    result = await execute_row_query(session, query, **parameters)
     return [RideRow(*row) for row in result.all()]
 
 

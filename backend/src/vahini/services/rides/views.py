@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.cancellation import (
@@ -31,28 +31,37 @@ from vahini.services.common.context import Context
 from vahini.services.common.uptime import calculate_uptime
 from vahini.services.rides.cancellation_fees import PingStatus, quote_cancellation_fee
 from vahini.services.rides.meter import read_running_meter
+from vahini.services.rides.meter_snapshot import METER_SNAPSHOT_COLUMN, MeterSnapshot
 from vahini.services.rides.payment_views import (
     build_cancellation_credit_view,
     build_driver_fee_view,
 )
 from vahini.services.rides.receipts import build_receipt_view
-from vahini.services.rides.rows import RideRow, load_ride_row
+from vahini.services.rides.rows import RIDE_ROW_BY_ID, RideRow, execute_row_query
+
+RIDE_ROW_AND_METER_BY_ID = RIDE_ROW_BY_ID.add_columns(METER_SNAPSHOT_COLUMN)
+RIDES_AND_METERS = select(Ride, METER_SNAPSHOT_COLUMN).where(Ride.id.in_(bindparam("ride_ids")))
 
 
 async def load_ride_view(
     context: Context, session: AsyncSession, ride: Ride, viewer: User
 ) -> RideView:
-    return await build_loaded_ride_view(
-        context, session, await load_ride_row(session, ride), ride, viewer
-    )
+    result = await execute_row_query(session, RIDE_ROW_AND_METER_BY_ID, ride_id=ride.id)
+    *values, meter = result.one()
+    return await build_loaded_ride_view(context, session, RideRow(*values), ride, meter, viewer)
 
 
 async def build_loaded_ride_view(
-    context: Context, session: AsyncSession, row: RideRow, ride: Ride, viewer: User
+    context: Context,
+    session: AsyncSession,
+    row: RideRow,
+    ride: Ride,
+    meter: MeterSnapshot | None,
+    viewer: User,
 ) -> RideView:
     view = build_ride_view(row, viewer)
     if _has_live_fields(row):
-        await _set_live_fields(context, session, view, row, ride)
+        await _set_live_fields(context, session, view, row, ride, meter)
     return view
 
 
@@ -72,8 +81,9 @@ async def add_live_fields(
     live_views = {view.id: view for view in views if _has_live_fields(rows_by_id[view.id])}
     if not live_views:
         return
-    for ride in await session.scalars(select(Ride).where(Ride.id.in_(live_views))):
-        await _set_live_fields(context, session, live_views[ride.id], rows_by_id[ride.id], ride)
+    for ride, meter in await session.execute(RIDES_AND_METERS, {"ride_ids": list(live_views)}):
+        view, row = live_views[ride.id], rows_by_id[ride.id]
+        await _set_live_fields(context, session, view, row, ride, meter)
 
 
 def _has_live_fields(row: RideRow) -> bool:
@@ -81,7 +91,12 @@ def _has_live_fields(row: RideRow) -> bool:
 
 
 async def _set_live_fields(
-    context: Context, session: AsyncSession, view: RideView, row: RideRow, ride: Ride
+    context: Context,
+    session: AsyncSession,
+    view: RideView,
+    row: RideRow,
+    ride: Ride,
+    meter: MeterSnapshot | None,
 ) -> None:
     if row.driver_position is not None:
         view.driver_position = PositionView.model_validate(row.driver_position)
@@ -89,7 +104,7 @@ async def _set_live_fields(
         last_ping_at=view.driver_position.at if view.driver_position else None,
         uptime=calculate_uptime(row.heartbeat_at, row.outage_ended_at, context.get_now()),
     )
-    progress = await read_running_meter(context, session, ride, row.meter)
+    progress = await read_running_meter(context, session, ride, meter)
     fee = await quote_cancellation_fee(context, session, ride, progress, ping_status)
     view.cancellation_fee = float(fee)
     view.is_distance_estimated = progress.is_estimated
