@@ -8,11 +8,16 @@ from pydantic import TypeAdapter, ValidationError
 
 from vahini.domain.enums import Role
 from vahini.domain.rate_limit import TokenBucket
-from vahini.errors import RegistrationRequiredError, UnauthenticatedError, VahiniError
+from vahini.errors import (
+    ForbiddenError,
+    RegistrationRequiredError,
+    UnauthenticatedError,
+    VahiniError,
+)
 from vahini.models.account import User
 from vahini.realtime.hub import CLOSE_CODE_LIMIT_EXCEEDED, SocketHub, Subscription
 from vahini.realtime.publisher import OPERATORS
-from vahini.routers.dependencies import get_user, require_role
+from vahini.routers.dependencies import get_user
 from vahini.routers.error_handlers import build_error_view, build_invalid_input_error
 from vahini.schemas.events import (
     ClientMessage,
@@ -98,19 +103,23 @@ async def _read_messages(
 ) -> None:
     ping_buffer: PingBuffer = websocket.app.state.ping_buffer
     message_bucket = TokenBucket(SOCKET_MESSAGE_RATE)
+    # Read once: an ORM attribute is slow, and this loop runs for every ping.
+    user_id, is_driver = user.id, user.role is Role.DRIVER
     while (frame := await websocket.receive())["type"] == "websocket.receive":
         if not message_bucket.take_token(context.get_now().timestamp()):
             subscription.request_close(CLOSE_CODE_LIMIT_EXCEEDED)
             continue
         try:
             match _parse_message(frame.get("text") or frame.get("bytes") or ""):
-                case PingMessage() as ping:
-                    await ping_buffer.add_ping(require_role(user, Role.DRIVER).id, ping)
-                case OfferAnswerMessage() as answer:
-                    await answer_offer(context, require_role(user, Role.DRIVER), answer)
+                case PingMessage() as ping if is_driver:
+                    await ping_buffer.add_ping(user_id, ping)
+                case OfferAnswerMessage() as answer if is_driver:
+                    await answer_offer(context, user, answer)
                 case HeartbeatMessage():
                     heartbeat = HeartbeatEvent(server_time=context.get_now())
                     subscription.queue_message(heartbeat.model_dump_json())
+                case message:
+                    raise ForbiddenError(f"type={message.type} requires role={Role.DRIVER}")
         except VahiniError as error:
             event = ErrorEvent.model_validate(build_error_view(error))
             subscription.queue_message(event.model_dump_json())

@@ -93,9 +93,37 @@ async def test_repeated_pings_are_stored_once(scenario, context):
         assert await session.scalar(select(func.count()).select_from(LocationPing)) == 1
 
 
-async def test_future_ping_does_not_override_later_pings(scenario):
+async def test_batch_keeps_each_ping_with_its_own_values(scenario, context):
     ride = await scenario.create_started_ride()
-    await scenario.send_ping(ride.driver, move_north(500), at="2030-01-01T00:00:00Z")
+    context.adapters.clock.advance_time(1)
+    pings = [
+        {"lat": 1e-7, "lng": -77.5, "accuracyM": 8, "at": "2027-01-11T10:00:00.000001+05:30"},
+        {"lat": 12.5, "lng": 77.5, "heading": 90, "at": "2027-01-11T04:30:00.999999Z"},
+    ]
+
+    assert_success(await ride.driver.post("/driver/pings", pings))
+
+    async with context.begin_transaction() as session:
+        stored = await session.scalars(select(LocationPing).order_by(LocationPing.at))
+        assert [
+            (ping.lat, ping.lng, ping.heading, ping.accuracy_m, ping.at.isoformat())
+            for ping in stored
+        ] == [
+            (1e-7, -77.5, None, 8, "2027-01-11T04:30:00.000001+00:00"),
+            (12.5, 77.5, 90, None, "2027-01-11T04:30:00.999999+00:00"),
+        ]
+
+
+async def test_empty_ping_batch_is_accepted(scenario):
+    driver = await scenario.create_driver()
+
+    assert_success(await driver.post("/driver/pings", []))
+
+
+@pytest.mark.parametrize("future_time", ["2030-01-01T00:00:00Z", "9999-12-31T23:59:59-23:59"])
+async def test_future_ping_does_not_override_later_pings(scenario, future_time):
+    ride = await scenario.create_started_ride()
+    await scenario.send_ping(ride.driver, move_north(500), at=future_time)
     await scenario.advance_clock(5)
 
     await scenario.send_ping(ride.driver, PICKUP)
@@ -115,6 +143,15 @@ async def test_passenger_cannot_send_ping(scenario):
     socket = await scenario.open_socket(await scenario.create_passenger())
 
     await socket.send_message({"type": "driver.ping", **scenario.build_ping(PICKUP)})
+
+    assert (await socket.receive_event("error"))["code"] == "forbidden"
+
+
+async def test_passenger_cannot_answer_offer(scenario):
+    ride = await scenario.book_ride()
+    socket = await scenario.open_socket(ride.passenger)
+
+    await socket.send_message({"type": "offer.response", "rideId": ride.id, "accepted": True})
 
     assert (await socket.receive_event("error"))["code"] == "forbidden"
 
