@@ -1,13 +1,12 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { setAvailability } from '../../services/api/driver';
 import { deviceKeys } from '../../services/api/queryKeys';
 import { getDevice } from '../../services/device';
 import { requestNotificationPermission } from '../../services/notifications/notifications';
 import { showError } from '../../stores/toastStore';
 import { useOpenSettings } from '../common/useExternalApps';
 import { useOpenCheckIn } from './useCheckIn';
-import { useDriverProfileUpdate } from './useDriverProfile';
+import { useAvailabilityUpdate } from './useDriverProfile';
 
 // Both systems offer the background permission only after the foreground one is granted.
 async function requestTrackingPermission() {
@@ -28,7 +27,7 @@ export function useAvailability() {
   const openSettings = useOpenSettings();
   const [permissionPrompt, setPermissionPrompt] = useState(null);
   const openCheckIn = useOpenCheckIn();
-  const availability = useDriverProfileUpdate(setAvailability, (error) =>
+  const availability = useAvailabilityUpdate((error) =>
     error.code === 'selfie_required' ? openCheckIn() : showError(error),
   );
 

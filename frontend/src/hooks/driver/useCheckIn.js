@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { uploadCheckIn } from '../../services/api/documents';
-import { setAvailability } from '../../services/api/driver';
 import { CHECK_IN_PART, discardDraftPhoto, getDraftPhotoId } from '../../stores/onboardingStore';
 import { useDocumentCapture, useDocumentPhotoUri, usePhotoUpload } from './useDocuments';
-import { useDriverProfileUpdate } from './useDriverProfile';
+import { useAvailabilityUpdate } from './useDriverProfile';
 
 export function useOpenCheckIn() {
   const navigation = useNavigation();
@@ -18,11 +17,12 @@ export function useOpenCheckIn() {
 /** Uploads the selfie as soon as it is taken, then sets an offline driver online. */
 export function useCheckIn() {
   const navigation = useNavigation();
-  const availability = useDriverProfileUpdate(setAvailability);
-  const upload = usePhotoUpload(
-    (onProgress) => uploadCheckIn(getDraftPhotoId(CHECK_IN_PART), onProgress),
-    () => discardDraftPhoto(CHECK_IN_PART),
-  );
+  const availability = useAvailabilityUpdate();
+  const upload = usePhotoUpload({
+    requestUpload: (onProgress) => uploadCheckIn(getDraftPhotoId(CHECK_IN_PART), onProgress),
+    isStored: (profile) => profile.verification === 'approved' && !profile.isSelfieRequired,
+    onStored: () => discardDraftPhoto(CHECK_IN_PART),
+  });
   const capture = useDocumentCapture(CHECK_IN_PART, { subject: 'selfie', onCaptured: sendPhoto });
 
   function sendPhoto() {

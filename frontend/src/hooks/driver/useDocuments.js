@@ -3,6 +3,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { uploadDocuments, uploadRenewal } from '../../services/api/documents';
+import { recoverDriverProfile } from '../../services/api/lostResponse';
 import { shouldRetryRequest } from '../../services/api/queryClient';
 import { driverKeys } from '../../services/api/queryKeys';
 import { getDevice } from '../../services/device';
@@ -61,17 +62,23 @@ export function useDocumentCapture(part, { subject = part, onCaptured } = {}) {
 
 /**
  * An upload that retries after a transient error. `requestUpload` receives a progress callback and
- * resolves to the updated profile. `onStored` runs even if the screen has closed by then.
+ * resolves to the updated profile. After a lost response, `isStored(profile, previousProfile)`
+ * prevents a duplicate upload. `onStored` runs even if the screen has closed by then.
  */
-export function usePhotoUpload(requestUpload, onStored) {
+export function usePhotoUpload({ requestUpload, isStored, onStored }) {
   const queryClient = useQueryClient();
   const { haptics } = getDevice();
   const [progress, setProgress] = useState(0);
 
   const upload = useMutation({
-    mutationFn() {
+    mutationFn(previousProfile) {
       setProgress(0);
-      return requestUpload(setProgress);
+      return requestUpload(setProgress).catch((error) =>
+        recoverDriverProfile(
+          error,
+          (profile) => previousProfile && isStored(profile, previousProfile),
+        ),
+      );
     },
     retry: shouldRetryRequest,
     onSuccess(profile) {
@@ -83,7 +90,8 @@ export function usePhotoUpload(requestUpload, onStored) {
 
   return {
     /** `onSent` receives the profile, and runs only while the screen is open. */
-    startUpload: (onSent) => upload.mutate(undefined, { onSuccess: onSent }),
+    startUpload: (onSent) =>
+      upload.mutate(queryClient.getQueryData(driverKeys.profile), { onSuccess: onSent }),
     clearError: upload.reset,
     isSending: upload.isPending,
     isRetrying: upload.isPending && upload.failureCount > 0,
@@ -94,13 +102,22 @@ export function usePhotoUpload(requestUpload, onStored) {
 
 /** The draft and its photos are discarded only once the server has stored them. */
 export function useDocumentUpload() {
-  return usePhotoUpload(
-    (onProgress) => uploadDocuments(useOnboardingStore.getState(), onProgress),
-    () => {
+  return usePhotoUpload({
+    requestUpload: (onProgress) => uploadDocuments(useOnboardingStore.getState(), onProgress),
+    isStored: (profile, previousProfile) => profile.submittedAt !== previousProfile.submittedAt,
+    onStored() {
       discardDraft();
       setRecentSubmission(true);
     },
+  });
+}
+
+function hasNewRenewal(document, profile, previousProfile) {
+  // A profile that an earlier release cached has no `documents`.
+  const [renewal, previousRenewal] = [profile, previousProfile].map(
+    ({ documents = [] }) => documents.find((record) => record.document === document)?.renewal,
   );
+  return Boolean(renewal) && renewal.id !== previousRenewal?.id;
 }
 
 /** The photo stays in the draft until it is sent, because an offer closes the screen. */
@@ -108,13 +125,14 @@ export function useRenewal(document) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const part = RENEWAL_PART_PREFIX + document;
-  const upload = usePhotoUpload(
-    (onProgress) => uploadRenewal(document, getDraftPhotoId(part), onProgress),
-    () => {
+  const upload = usePhotoUpload({
+    requestUpload: (onProgress) => uploadRenewal(document, getDraftPhotoId(part), onProgress),
+    isStored: (profile, previousProfile) => hasNewRenewal(document, profile, previousProfile),
+    onStored() {
       discardDraftPhoto(part);
       showToast({ message: t('renewal.sent') });
     },
-  );
+  });
   const capture = useDocumentCapture(part, { subject: document, onCaptured: upload.clearError });
 
   return {

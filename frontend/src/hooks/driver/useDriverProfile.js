@@ -1,5 +1,10 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { fetchDriverProfile, updateDriverPreferences } from '../../services/api/driver';
+import {
+  fetchDriverProfile,
+  setAvailability,
+  updateDriverPreferences,
+} from '../../services/api/driver';
+import { recoverDriverProfile } from '../../services/api/lostResponse';
 import { driverKeys } from '../../services/api/queryKeys';
 import { showError } from '../../stores/toastStore';
 
@@ -7,8 +12,28 @@ export function useDriverProfile() {
   return useQuery({ queryKey: driverKeys.profile, queryFn: fetchDriverProfile });
 }
 
+function saveAvailability(online) {
+  return setAvailability(online).catch((error) =>
+    recoverDriverProfile(error, (profile) => profile.online === online),
+  );
+}
+
+function hasPreferences(profile, preferences) {
+  const stored = {
+    acceptsMaleCompanion: profile.acceptsMaleCompanion,
+    vehicleColour: profile.vehicle?.colour,
+  };
+  return Object.entries(preferences).every(([name, value]) => stored[name] === value);
+}
+
+function savePreferences(preferences) {
+  return updateDriverPreferences(preferences).catch((error) =>
+    recoverDriverProfile(error, (profile) => hasPreferences(profile, preferences)),
+  );
+}
+
 /** A mutation whose `requestUpdate` resolves to the updated profile. `reportError` shows a failure. */
-export function useDriverProfileUpdate(requestUpdate, reportError = showError) {
+function useDriverProfileUpdate(requestUpdate, reportError = showError) {
   const queryClient = useQueryClient();
 
   return useMutation({
@@ -22,9 +47,13 @@ export function useDriverProfileUpdate(requestUpdate, reportError = showError) {
   });
 }
 
+export function useAvailabilityUpdate(reportError) {
+  return useDriverProfileUpdate(saveAvailability, reportError);
+}
+
 /** `profile` holds only what the server has stored, so an unsent choice never looks saved. */
 export function useDriverPreferences() {
   const { data: profile } = useDriverProfile();
-  const update = useDriverProfileUpdate((preferences) => updateDriverPreferences(preferences));
+  const update = useDriverProfileUpdate(savePreferences);
   return { profile, savePreferences: update.mutate, isSaving: update.isPending };
 }

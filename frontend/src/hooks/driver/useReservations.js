@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
-import { queryClient } from '../../services/api/queryClient';
+import { queryClient, shouldRetryRequest } from '../../services/api/queryClient';
 import { schedulingKeys } from '../../services/api/queryKeys';
 import { fetchDriverScheduledRides } from '../../services/api/reservations';
 import { showError, showToast } from '../../stores/toastStore';
@@ -24,6 +24,8 @@ export function useDriverScheduledRides({ isReserved }) {
 export function useReservationChange({ mutationFn, successMessage, onDone }) {
   const { mutate, isPending, error } = useMutation({
     mutationFn,
+    // Both requests are idempotent, so a retry also recovers a lost response.
+    retry: shouldRetryRequest,
     onSuccess: () => {
       showToast({ message: successMessage, tone: 'success' });
       onDone();

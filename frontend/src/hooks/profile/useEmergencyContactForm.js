@@ -1,22 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { saveEmergencyContacts } from '../../services/api/account';
 import { DEFAULT_COUNTRY_CODE, formatPhone, parsePhone } from '../../utils/phone';
 import { getEmergencyContacts, updateContact } from '../../utils/safety/emergencyContact';
 import { useFormValidation } from '../common/useFormValidation';
-import { useProfileUpdate } from './useProfileUpdate';
+import { saveContacts, useProfileUpdate } from './useProfileUpdate';
 
 /** Edits `contact`, or adds a contact if it is undefined. */
 export function useEmergencyContactForm({ user, contact, onDone }) {
   const { t } = useTranslation();
   const [edits, setEdits] = useState({});
   const saving = useProfileUpdate({
-    mutationFn: saveEmergencyContacts,
+    mutationFn: saveContacts,
     successMessage: t('profile.contact.saved'),
     onSuccess: closeForm,
   });
   const removal = useProfileUpdate({
-    mutationFn: saveEmergencyContacts,
+    mutationFn: saveContacts,
     successMessage: t('profile.contact.removed'),
     onSuccess: closeForm,
   });

@@ -2,12 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NAME_LENGTH, parseName } from '../../utils/personName';
 import { useFormValidation } from '../common/useFormValidation';
-import { useProfileUpdate } from './useProfileUpdate';
+import { saveName, useProfileUpdate } from './useProfileUpdate';
 
 export function useNameForm({ user, onDone }) {
   const { t } = useTranslation();
   const [editedText, setEditedText] = useState(null);
   const saving = useProfileUpdate({
+    mutationFn: saveName,
     successMessage: t('profile.name.saved'),
     onSuccess: closeForm,
   });
@@ -30,7 +31,7 @@ export function useNameForm({ user, onDone }) {
 
   function submitName() {
     if (validation.validateForm()) {
-      saving.updateProfile({ name });
+      saving.updateProfile(name);
     }
   }
 

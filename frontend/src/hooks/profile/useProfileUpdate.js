@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { saveEmergencyContacts, updateUser } from '../../services/api/account';
+import { recoverUser } from '../../services/api/lostResponse';
 import { queryClient } from '../../services/api/queryClient';
 import { accountKeys, driverKeys } from '../../services/api/queryKeys';
 import { applyUser } from '../../stores/sessionStore';
@@ -7,7 +8,21 @@ import { showError, showToast } from '../../stores/toastStore';
 import { getAccountErrors } from '../../utils/accountErrors';
 import { updateContact } from '../../utils/safety/emergencyContact';
 
-export function useProfileUpdate({ mutationFn = updateUser, successMessage, onSuccess }) {
+export function saveName(name) {
+  return updateUser({ name }).catch((error) => recoverUser(error, (user) => user.name === name));
+}
+
+function serializeContacts(contacts) {
+  return JSON.stringify(contacts, ['name', 'phone', 'sharesNightTrips']);
+}
+
+export function saveContacts(contacts) {
+  const hasContacts = (user) =>
+    serializeContacts(user.emergencyContacts) === serializeContacts(contacts);
+  return saveEmergencyContacts(contacts).catch((error) => recoverUser(error, hasContacts));
+}
+
+export function useProfileUpdate({ mutationFn, successMessage, onSuccess }) {
   const update = useMutation({
     mutationFn,
     onSuccess: (user) => {
@@ -44,7 +59,7 @@ export function refetchProfile() {
 export function useNightSharing(contacts) {
   const update = useMutation({
     mutationFn: ({ phone, sharesNightTrips }) =>
-      saveEmergencyContacts(updateContact(contacts, phone, { sharesNightTrips })),
+      saveContacts(updateContact(contacts, phone, { sharesNightTrips })),
     onSuccess: (user) => applyUser(user),
     onError: showError,
   });

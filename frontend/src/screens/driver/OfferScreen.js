@@ -25,7 +25,12 @@ export function OfferScreen({ offer }) {
     <MapScreen
       header={<RecentRideSosButton />}
       renderMap={(bottomInset) => <OfferMap outline={offer.outline} bottomInset={bottomInset} />}
-      footer={<OfferActions {...response} />}
+      footer={
+        <>
+          {response.errorMessage && <Notice tone="danger" message={response.errorMessage} />}
+          <OfferActions {...response} />
+        </>
+      }
     >
       <View style={styles.row}>
         <View style={styles.fill}>

@@ -62,6 +62,18 @@ describe('renewal', () => {
     });
   });
 
+  it('reports a failed upload although an earlier renewal is pending', async () => {
+    await launchApp({ ...EXPIRING, renewal: buildRenewal() }, { [RENEWAL_ROUTE]: failConnection });
+    await pressByRole('tab', 'Profile');
+    await pressButton(/^Driving licence/);
+    await pressButton('Take photo');
+    await screen.findByRole('button', { name: 'Retake', busy: false });
+
+    await pressButton('Send for review');
+
+    expect(await screen.findByText(/Your photo is saved on this phone/)).toBeOnTheScreen();
+  });
+
   it('keeps the photo after a failed upload', async () => {
     await sendRenewal(failConnection);
 

@@ -130,6 +130,15 @@ describe('reserving', () => {
     expect(await screen.findByText('No open rides')).toBeOnTheScreen();
   });
 
+  it('confirms a reservation whose first response was lost', async () => {
+    const reply = jest.fn(() => RESERVED_RIDE).mockImplementationOnce(failConnection);
+    await openReserveSheet(reply);
+
+    await pressButton('Yes, reserve it');
+
+    expect(await screen.findByText('Ride reserved.')).toBeOnTheScreen();
+  });
+
   it('keeps the sheet open after a connection failure', async () => {
     await openReserveSheet(failConnection);
 

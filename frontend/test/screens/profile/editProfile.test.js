@@ -48,6 +48,18 @@ describe('name', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(/web address/);
   });
 
+  it('confirms a stored name whose response was lost', async () => {
+    const { server } = await openProfile();
+    server.setReply('PATCH /me', ({ body }) => {
+      server.setReply('GET /me', buildUser(body));
+      failConnection();
+    });
+
+    await submitName('Ananya Iyer');
+
+    expect(await screen.findByText('Name saved')).toBeOnTheScreen();
+  });
+
   it('keeps the typed name when saving fails', async () => {
     const { server } = await openProfile();
     server.setReply('PATCH /me', failConnection);
@@ -60,6 +72,28 @@ describe('name', () => {
 });
 
 describe('emergency contact', () => {
+  it('confirms a stored contact whose response was lost', async () => {
+    const { server } = await openContacts([]);
+    server.setReply('PUT /me/emergency-contacts', ({ body: [contact] }) => {
+      const emergencyContacts = [{ ...contact, canReceiveSms: true }];
+      server.setReply('GET /me', buildUser({ emergencyContacts }));
+      failConnection();
+    });
+
+    await submitContact('9000012345');
+
+    expect(await screen.findByText('Emergency contact saved')).toBeOnTheScreen();
+  });
+
+  it('reports a contact that the server did not store', async () => {
+    const { server } = await openContacts([]);
+    server.setReply('PUT /me/emergency-contacts', failConnection);
+
+    await submitContact('9000012345');
+
+    expect(await screen.findByText(/couldn’t confirm/)).toBeOnTheScreen();
+  });
+
   it.each(['090000 12345', '९००००१२३४५'])('saves %s in the international form', async (phone) => {
     await openContacts([]);
 
