@@ -1,4 +1,5 @@
 import { KAVYA, LANDLINE_CONTACT, MEERA, RAVI } from '../../../test/support/factories/contacts';
+import { buildBalance } from '../../../test/support/factories/earnings';
 import {
   buildCompletedRide,
   buildConfig,
@@ -198,6 +199,12 @@ const PROFILE_STATES = {
   'delete-account-blocked': () =>
     buildProfileState({
       replies: { 'GET /me/deletion-blockers': { blockers: ['open_fee', 'unpaid_ride'] } },
+      steps: [OPEN_DELETION],
+    }),
+  'delete-account-balance': () =>
+    buildProfileState({
+      user: DRIVER,
+      replies: { 'GET /driver/balance': buildBalance(6674) },
       steps: [OPEN_DELETION],
     }),
   'delete-account-confirmation': () =>

@@ -11,7 +11,9 @@ import {
   Text,
 } from '../../components/ui';
 import { useAccountDeletion } from '../../hooks/profile/useAccountDeletion';
+import { useUser } from '../../stores/sessionStore';
 import { colors, spacing } from '../../theme';
+import { UnsettledBalanceNotice } from './UnsettledBalanceNotice';
 
 const CONSEQUENCES = [
   { key: 'ends', icon: 'user-x' },
@@ -23,6 +25,7 @@ const CONSEQUENCES = [
 export function DeleteAccountScreen({ navigation }) {
   const { t } = useTranslation();
   const deletion = useAccountDeletion();
+  const isDriver = useUser()?.role === 'driver';
   const isBlocked = deletion.blockers.length > 0;
 
   return (
@@ -59,6 +62,7 @@ export function DeleteAccountScreen({ navigation }) {
           )}
         </Card>
       )}
+      {isDriver && <UnsettledBalanceNotice />}
       {CONSEQUENCES.map(({ key, icon }) => (
         <IconParagraph
           key={key}
