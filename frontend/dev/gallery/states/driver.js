@@ -59,6 +59,17 @@ const EMPTY_WEEK = buildWeekEarnings({
   feesCollected: 0,
   balance: 0,
 });
+const FULL_MONTH = buildMonthEarnings({
+  days: buildMonthEarnings().days.map(({ day }, index) =>
+    index < 28 ? buildDayEarnings(day, DAY_AMOUNTS[index % 7], 8) : buildDayEarnings(day, 0),
+  ),
+  today: '2027-01-28',
+  tripCount: 224,
+  amount: 46_136,
+  cashAmount: 19_320,
+  digitalAmount: 26_656,
+  feesCredited: 160,
+});
 const ENTRIES = buildPage([
   buildEarning(),
   buildEarning({ id: 'earning-2', kind: 'fee_collected', amount: 30 }),
@@ -122,7 +133,12 @@ export const DRIVER_STATES = {
   'driver-home-after-ride': () => buildWorkdayState([], buildSafetyReplies()),
   'driver-home-empty': () => buildDriverState({ profile: { online: false, ratingAvg: null } }),
   'driver-home-offers-missed': () =>
-    buildDriverState({ profile: { online: false, offlineReason: 'offers_missed' } }),
+    buildDriverState({
+      profile: { online: false, offlineReason: 'offers_missed' },
+      replies: {
+        'GET /driver/requests': buildPage(PAST_OFFERS.filter(({ status }) => status === 'expired')),
+      },
+    }),
   'driver-home-loading': () => buildUnloadedHomeState(PENDING),
   'driver-home-error': () => buildUnloadedHomeState(SERVER_ERROR),
   'driver-home-earnings-error': () =>
@@ -174,7 +190,7 @@ export const DRIVER_STATES = {
       week: { ...FULL_WEEK, commission: 1149, fareReductions: 25, netAmount: 10_360 },
       steps: [scrollToText('You keep')],
     }),
-  'driver-earnings-month': () => buildMonthState(buildMonthEarnings()),
+  'driver-earnings-month': () => buildMonthState(FULL_MONTH),
   'driver-earnings-month-empty': () =>
     buildMonthState({
       ...EMPTY_WEEK,

@@ -89,7 +89,8 @@ export function useIsNewlyApproved(profile) {
   return hasRecentSubmission && profile?.verification === 'approved' && !isOnline;
 }
 
-export function useVehicleForm(onValid) {
+/** `onInvalid` receives the vehicle, in which each invalid field is falsy. */
+export function useVehicleForm({ onValid, onInvalid }) {
   const { t } = useTranslation();
   const vehicle = useOnboardingStore((state) => state.vehicle);
   const parsedVehicle = { ...parseVehicle(vehicle), colour: vehicle.colour };
@@ -106,6 +107,8 @@ export function useVehicleForm(onValid) {
     if (validateForm()) {
       updateVehicle(parsedVehicle);
       onValid();
+    } else {
+      onInvalid(parsedVehicle);
     }
   }
 

@@ -2,11 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, Illustration, Text, VehicleImage } from '../../components/ui';
+import { useIsShortScreen } from '../../components/ui/layout/useIsShortScreen';
 import { colors, radii, sizes, spacing } from '../../theme';
 
 /** @param {{userRole: 'passenger' | 'driver', isSelected: boolean, onPress: () => void}} props */
 export function RoleOption({ userRole, isSelected, onPress }) {
   const { t } = useTranslation();
+  // A smaller picture leaves the text fewer lines, so that both roles are visible.
+  const isCompact = useIsShortScreen();
+  const pictureWidth = isCompact ? sizes.fieldCompact : sizes.avatarLarge;
+
   return (
     <Card
       role="radio"
@@ -15,11 +20,11 @@ export function RoleOption({ userRole, isSelected, onPress }) {
       onPress={onPress}
       style={styles.option}
     >
-      <View style={styles.picture}>
+      <View style={[styles.picture, isCompact && styles.compactPicture]}>
         {userRole === 'driver' ? (
-          <VehicleImage rideType="auto" width={sizes.avatarLarge} />
+          <VehicleImage rideType="auto" width={pictureWidth} />
         ) : (
-          <Illustration name="passenger" width={sizes.avatarMedium + spacing.sm} />
+          <Illustration name="passenger" width={pictureWidth - spacing.sm} />
         )}
       </View>
       <View style={styles.texts}>
@@ -45,6 +50,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.compact,
     backgroundColor: colors.surfaceMuted,
   },
+  compactPicture: { width: sizes.avatarMedium, height: sizes.avatarMedium },
   texts: { flex: 1, gap: spacing.xs },
   mark: {
     width: sizes.checkbox,

@@ -1,17 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ErrorState, MapScreen, Notice } from '../../components/ui';
+import { BannerContext } from '../../components/ui/layout/BannerContext';
 import { useDriverProfile } from '../../hooks/driver/useDriverProfile';
 import { useIsNewlyApproved } from '../../hooks/driver/useOnboarding';
-import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { listPartsToSubmit } from '../../utils/onboardingSteps';
-import { InboxBell } from '../inbox/InboxBell';
 import { UnreachableContactNotice } from '../profile/UnreachableContactNotice';
-import { RecentRideSosButton, useIsSosButtonShown } from '../safety/SosButton';
-import { AvailabilityToggle, AvailabilityToggleSkeleton } from './home/AvailabilityToggle';
 import { CancellationNotice } from './home/CancellationNotice';
+import { HomeHeader } from './home/HomeHeader';
 import { NextReservation } from './home/NextReservation';
 import { RecentOffers } from './home/RecentOffers';
 import { TodaySummary } from './home/TodaySummary';
@@ -24,8 +21,9 @@ export function HomeScreen() {
   const profileQuery = useDriverProfile();
   const profile = profileQuery.data;
 
+  // The header shows the offline state: the sheet would cover a banner below its two rows.
   return (
-    <>
+    <BannerContext value={null}>
       <MapScreen
         hasTabBar
         header={<HomeHeader profileQuery={profileQuery} />}
@@ -34,30 +32,16 @@ export function HomeScreen() {
           listPartsToSubmit(profile).length > 0 && <VerificationAction profile={profile} />
         }
         renderMap={(bottomInset) => (
-          <OwnPositionMap isAvailable={profile?.online} bottomInset={bottomInset} />
+          <OwnPositionMap
+            isAvailable={profile?.online && !profile.isSelfieRequired}
+            bottomInset={bottomInset}
+          />
         )}
       >
         <HomeContent profileQuery={profileQuery} />
       </MapScreen>
       <CancellationNotice />
-    </>
-  );
-}
-
-/** While SOS is shown, the bell moves to a second row: toasts cover that row, and not the first. */
-function HomeHeader({ profileQuery: { data: profile, isPending } }) {
-  const isSosShown = useIsSosButtonShown();
-  return (
-    <View style={styles.header}>
-      <View style={[styles.topRow, isSosShown && styles.sosRow]}>
-        <View style={styles.toggle}>
-          {profile && <AvailabilityToggle profile={profile} />}
-          {isPending && <AvailabilityToggleSkeleton />}
-        </View>
-        <RecentRideSosButton />
-      </View>
-      <InboxBell isFloating />
-    </View>
+    </BannerContext>
   );
 }
 
@@ -92,18 +76,3 @@ function HomeContent({ profileQuery: { data: profile, error, refetch } }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: spacing.sm,
-    pointerEvents: 'box-none',
-  },
-  topRow: { flexGrow: 1, flexBasis: '60%', flexDirection: 'row', gap: spacing.sm },
-  sosRow: { flexBasis: '100%' },
-  toggle: { flex: 1 },
-});

@@ -38,7 +38,7 @@ export function OfferScreen({ offer }) {
             {t('driver.offer.title')}
           </Text>
           <Text variant="amount">{formatRupees(offer.estimatedFare)}</Text>
-          <DriverEarningText ride={offer} />
+          <DriverEarningText ride={offer} style={styles.earning} />
         </View>
         <CountdownRing
           remainingSeconds={response.remainingSeconds}
@@ -110,5 +110,6 @@ function OfferActions({ acceptOffer, declineOffer, isAccepting, isDeclining }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
+  earning: { marginBottom: spacing.xs },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: -spacing.sm },
 });

@@ -12,6 +12,8 @@ import {
 } from '../../utils/payment/earnings';
 import { PeriodSummary } from './PeriodSummary';
 
+const DISABLED_OPACITY = 0.35;
+
 export function MonthEarningsScreen({ navigation }) {
   const { t } = useTranslation();
   const { query, monthsAgo, selectMonth } = useMonthEarnings();
@@ -42,13 +44,15 @@ function MonthStepper({ monthsAgo, onSelect }) {
         label={t('earnings.month.earlier')}
         onPress={() => onSelect(monthsAgo + 1)}
       />
-      {monthsAgo > 0 && (
+      {/* Always rendered: otherwise a second press on Earlier would land on Later. */}
+      <View style={monthsAgo === 0 && styles.disabledStep}>
         <IconButton
+          disabled={monthsAgo === 0}
           icon="chevron-right"
           label={t('earnings.month.later')}
           onPress={() => onSelect(monthsAgo - 1)}
         />
-      )}
+      </View>
     </>
   );
 }
@@ -113,6 +117,7 @@ function DayList({ month: { days, today } }) {
 }
 
 const styles = StyleSheet.create({
+  disabledStep: { opacity: DISABLED_OPACITY },
   chart: { gap: spacing.xs },
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xxs },
   bar: {

@@ -62,5 +62,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'flex-start',
     columnGap: spacing.sm,
+    rowGap: spacing.xs,
   },
 });

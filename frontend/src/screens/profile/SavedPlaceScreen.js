@@ -97,7 +97,13 @@ function ChosenAddress({ place, onChange, onOpenPin }) {
           icon="map-pin"
           title={place.label}
           subtitle={getDistinctArea(place)}
-          trailing={<TextLink label={t('profile.places.changeAddress')} onPress={onChange} />}
+          trailing={
+            <TextLink
+              label={t('profile.places.changeAddress')}
+              onPress={onChange}
+              style={styles.link}
+            />
+          }
         />
       </Card>
       <Pill
@@ -142,5 +148,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     overflow: 'hidden',
   },
+  link: { alignItems: 'flex-end' },
   pill: { alignSelf: 'flex-start' },
 });

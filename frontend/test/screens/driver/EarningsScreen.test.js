@@ -187,6 +187,12 @@ describe('MonthEarningsScreen', () => {
     expect(await screen.findByText('Mon 4 Jan · 2 trips')).toBeOnTheScreen();
   });
 
+  it('disables Later month for the current month', async () => {
+    await openMonth(buildMonthEarnings());
+
+    expect(await screen.findByRole('button', { name: 'Later month' })).toBeDisabled();
+  });
+
   it('loads an earlier month', async () => {
     const months = [buildMonthEarnings(), buildMonthEarnings({ amount: 41_200 })];
     await openMonth(({ params }) => months[params.monthsAgo]);

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { checkConnection } from '../../../src/stores/connectionStore';
+import { disconnectServer } from '../../support/connection';
 import { buildPastOffer, renderDriverApp } from '../../support/driver';
 import { buildDriverProfile, buildPage } from '../../support/factories/index';
 import { failConnection } from '../../support/fakeServer';
@@ -84,8 +85,16 @@ describe('driver Home', () => {
 
     await act(checkConnection);
 
-    expect(screen.getByText('Connecting…')).toBeOnTheScreen();
+    expect(screen.getByText('Can’t connect')).toBeOnTheScreen();
     expect(screen.queryByText('You’re online')).not.toBeOnTheScreen();
+  });
+
+  it('shows the lost connection in the header, where the sheet cannot cover it', async () => {
+    const { server } = await renderDriverApp();
+
+    await disconnectServer(server);
+
+    expect(screen.getByRole('button', { name: 'No connection, Retry' })).toBeOnTheScreen();
   });
 
   it('explains background location before the permission request', async () => {

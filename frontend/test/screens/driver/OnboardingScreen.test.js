@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, TextInput } from 'react-native';
 
 import { useOnboardingStore } from '../../../src/stores/onboardingStore';
 import { renderDriverApp } from '../../support/driver';
@@ -144,6 +144,16 @@ describe('application', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(
       'Enter the 4 to 12 letters and digits on your plate.',
     );
+  });
+
+  it('focuses an invalid plate', async () => {
+    await launchApp();
+    await openVehicleStep();
+
+    await enterVehicle('KA1');
+
+    const focusedInput = TextInput.prototype.focus.mock.contexts.at(-1);
+    expect(focusedInput.props['aria-label']).toBe('Number plate');
   });
 
   it('returns to the summary after one photo is replaced', async () => {

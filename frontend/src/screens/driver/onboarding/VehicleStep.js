@@ -14,9 +14,20 @@ const RIDE_TYPES = ['auto', 'mini', 'sedan'];
 
 export function VehicleStep({ onContinue }) {
   const { t } = useTranslation();
-  const { vehicle, updateVehicle, getFieldError, submitVehicle } = useVehicleForm(onContinue);
+  const { vehicle, updateVehicle, getFieldError, submitVehicle } = useVehicleForm({
+    onValid: onContinue,
+    onInvalid: focusInvalidInput,
+  });
   const colourError = getFieldError('colour');
+  const modelInputRef = useRef(null);
   const plateInputRef = useRef(null);
+
+  // On a short screen the inputs are below the visible area, and focus scrolls to them.
+  function focusInvalidInput({ type, colour, model }) {
+    if (type && colour) {
+      (model ? plateInputRef : modelInputRef).current.focus();
+    }
+  }
 
   return (
     <StepLayout
@@ -39,6 +50,7 @@ export function VehicleStep({ onContinue }) {
         {colourError && <Notice tone="danger" message={colourError} />}
       </View>
       <TextField
+        ref={modelInputRef}
         label={t('onboarding.vehicle.model')}
         placeholder={t('onboarding.vehicle.modelExample')}
         value={vehicle.model}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '../../../components/ui';
+import { Button, IconCircle, ListRow, ModalSheet, Notice, Text } from '../../../components/ui';
 import { useTimeZone } from '../../../hooks/common/useConfig';
 import { useReservationChange } from '../../../hooks/driver/useReservations';
 import { reserveRide, withdrawReservation } from '../../../services/api/reservations';
@@ -20,21 +20,32 @@ export function ReservationSheet({ ride, onClose }) {
     onDone: onClose,
   });
 
+  const deadline = formatServiceTime(getOnlineDeadline(pickupAt), timeZone);
+
   return (
-    <ConfirmSheet
+    <ModalSheet
       isVisible
       title={getText('title')}
-      message={getText('message', {
-        route: t('driver.requests.route', { pickupArea, dropArea }),
-        time: formatPickupTime(pickupAt, timeZone),
-        deadline: formatServiceTime(getOnlineDeadline(pickupAt), timeZone),
-      })}
-      errorMessage={change.errorMessage}
-      confirmLabel={getText('confirm')}
-      cancelLabel={getText('dismiss')}
-      isLoading={change.isSubmitting}
-      onConfirm={change.submitChange}
-      onCancel={onClose}
-    />
+      onClose={onClose}
+      footer={
+        <>
+          {change.errorMessage && <Notice tone="danger" message={change.errorMessage} />}
+          <Button
+            label={getText('confirm')}
+            isLoading={change.isSubmitting}
+            onPress={change.submitChange}
+          />
+          <Button variant="secondary" label={getText('dismiss')} onPress={onClose} />
+        </>
+      }
+    >
+      <ListRow
+        accessible
+        leading={<IconCircle name="calendar" tone="accent" />}
+        title={formatPickupTime(pickupAt, timeZone)}
+        subtitle={t('driver.requests.route', { pickupArea, dropArea })}
+      />
+      <Text color="textSecondary">{getText('message', { deadline })}</Text>
+    </ModalSheet>
   );
 }
