@@ -27,9 +27,9 @@ UVICORN_OPTIONS: dict[str, Any] = {
     "server_header": False,
     # Without a limit, one stalled client would block the shutdown and its last flush of pings.
     "timeout_graceful_shutdown": 10,
-    # A worker cannot answer its supervisor while it imports the app. On a loaded machine that takes
-    # longer than the default 5 s, and every replacement would be killed in turn.
-    "timeout_worker_healthcheck": 60,
+    # A worker that dies during a check is replaced only after this timeout. A starting worker must
+    # answer within it, which can take longer than the default 5 s on a loaded machine.
+    "timeout_worker_healthcheck": 15,
 }
 
 
