@@ -1,6 +1,9 @@
 from dataclasses import dataclass
 from uuid import UUID
 
+GUEST_MATCH_KEY = "guest_matched"
+# To the booker, unless the text with GUEST_MATCH_KEY is sent.
+GUEST_FALLBACK_KEY = "guest_not_texted"
 NIGHT_KEY = "night_to_contact"
 SOS_KEY = "sos_to_contact"
 SOS_UPDATE_KEYS = ("sos_marked_safe", "sos_resolved")

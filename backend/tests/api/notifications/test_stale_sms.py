@@ -105,7 +105,6 @@ def test_every_queued_template_has_a_condition():
         "sos_with_position_time",
         "sos_without_position",
         "sos_for_guest",
-        "guest_not_texted",
         "guest_ride_cancelled",
         "guest_safety_check",
         "guest_left_pickup",

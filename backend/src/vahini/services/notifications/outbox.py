@@ -17,7 +17,13 @@ from sqlalchemy.orm import aliased
 from vahini.adapters.sms import OUTBOX_THREAD_COUNT, SmsRefusedError
 from vahini.domain.enums import UserStatus
 from vahini.domain.incident import ContactAlertStatus, Priority
-from vahini.domain.sms import SOS_KEY, SOS_UPDATE_KEYS, SmsSubject
+from vahini.domain.sms import (
+    GUEST_FALLBACK_KEY,
+    GUEST_MATCH_KEY,
+    SOS_KEY,
+    SOS_UPDATE_KEYS,
+    SmsSubject,
+)
 from vahini.errors import SmsUnavailableError
 from vahini.models.account import User
 from vahini.models.message import OutboxMessage
@@ -56,6 +62,11 @@ UPDATE_AWAITS_SOS_TEXT = exists().where(
     OTHER_MESSAGE.subject_key == SOS_KEY,
     OTHER_MESSAGE.subject_id == OutboxMessage.subject_id,
     OTHER_MESSAGE.phone == OutboxMessage.phone,
+)
+FALLBACK_AWAITS_GUEST_TEXT = exists().where(
+    OutboxMessage.subject_key == GUEST_FALLBACK_KEY,
+    OTHER_MESSAGE.subject_key == GUEST_MATCH_KEY,
+    OTHER_MESSAGE.subject_id == OutboxMessage.subject_id,
 )
 
 logger = logging.getLogger(__name__)
@@ -123,7 +134,11 @@ async def claim_due_messages(context: Context) -> Sequence[OutboxMessage]:
     async with context.begin_transaction() as session:
         result = await session.scalars(
             select(OutboxMessage)
-            .where(OutboxMessage.next_attempt_at <= now, ~UPDATE_AWAITS_SOS_TEXT)
+            .where(
+                OutboxMessage.next_attempt_at <= now,
+                ~UPDATE_AWAITS_SOS_TEXT,
+                ~FALLBACK_AWAITS_GUEST_TEXT,
+            )
             .order_by(OutboxMessage.priority, OutboxMessage.next_attempt_at)
             .limit(BATCH_SIZE)
             .with_for_update(skip_locked=True)
@@ -216,6 +231,13 @@ async def _record_outcome(
     if message.subject_key == SOS_KEY:
         await _update_contact_alert_status(session, message, outcome)
     await session.execute(delete(OutboxMessage).where(OutboxMessage.id == message.id))
+    if message.subject_key == GUEST_MATCH_KEY and outcome is Outcome.SENT:
+        await session.execute(
+            delete(OutboxMessage).where(
+                OutboxMessage.subject_key == GUEST_FALLBACK_KEY,
+                OutboxMessage.subject_id == message.subject_id,
+            )
+        )
 
 
 async def _postpone_message(session: AsyncSession, message: OutboxMessage, until: datetime) -> None:

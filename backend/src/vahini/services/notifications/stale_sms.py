@@ -9,7 +9,7 @@ from vahini.domain.document_expiry import FIRST_REMINDER_LEAD
 from vahini.domain.enums import UserStatus, Verification
 from vahini.domain.incident import IncidentStatus, IncidentType
 from vahini.domain.ride_status import ACTIVE_STATUSES, RideStatus
-from vahini.domain.sms import NIGHT_KEY, SOS_KEY
+from vahini.domain.sms import GUEST_FALLBACK_KEY, GUEST_MATCH_KEY, NIGHT_KEY, SOS_KEY
 from vahini.models.account import User
 from vahini.models.driver import DriverProfile
 from vahini.models.message import OutboxMessage
@@ -77,7 +77,10 @@ def _build_expiry_condition(lead: timedelta) -> Condition:
 VALIDITY_CONDITIONS: dict[str, Condition] = {
     "ride_matched": _build_ride_condition(RideStatus.MATCHED, RideStatus.ARRIVING),
     # Also during the trip: it holds the guest's only link to SOS.
-    "guest_matched": _build_ride_condition(*ACTIVE_STATUSES),
+    GUEST_MATCH_KEY: _build_ride_condition(*ACTIVE_STATUSES),
+    GUEST_FALLBACK_KEY: _build_ride_condition(
+        RideStatus.MATCHED, RideStatus.ARRIVING, RideStatus.ARRIVED
+    ),
     "driver_arrived": _build_ride_condition(RideStatus.ARRIVED),
     # After the next match, the passenger would take it to mean that ride.
     "ride_cancelled": ~exists().where(

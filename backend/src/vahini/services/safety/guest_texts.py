@@ -3,7 +3,7 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.enums import LinkPurpose
-from vahini.domain.sms import SmsSubject
+from vahini.domain.sms import GUEST_FALLBACK_KEY, GUEST_MATCH_KEY, SmsSubject
 from vahini.domain.text import get_first_name
 from vahini.models.account import User
 from vahini.models.driver import DriverProfile
@@ -15,21 +15,21 @@ from vahini.services.safety.share_links import create_link
 
 
 async def queue_guest_match_sms(context: Context, session: AsyncSession, ride: Ride) -> None:
-    """The booker can have reached the daily SMS limit since the booking, and is then told."""
+    """Also queue the booker's fallback, which the outbox deletes once the guest's SMS is sent."""
     if ride.guest is None:
         return
     now = context.get_now()
     booker = await session.get_one(User, ride.passenger_id)
-    subject = SmsSubject("guest_matched", ride.id)
+    fallback_subject = SmsSubject(GUEST_FALLBACK_KEY, ride.id)
+    await queue_ride_sms(session, ride, GUEST_FALLBACK_KEY, fallback_subject, now)
     if not await can_send_to_guest(session, booker, ride.guest.phone, now):
-        await queue_ride_sms(session, ride, "guest_not_texted", subject, now)
         return
     driver = await session.get_one(DriverProfile, ride.driver_id)
     await queue_guest_sms(
         session,
         ride,
-        subject.key,
-        subject,
+        GUEST_MATCH_KEY,
+        SmsSubject(GUEST_MATCH_KEY, ride.id),
         now,
         driver=get_first_name(driver.verified_name),
         url=create_link(context, session, ride, booker, LinkPurpose.GUEST),
