@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 
+import { DoubleTapGuard } from '../components/ui/controls/DoubleTapGuard';
 import { BannerContext } from '../components/ui/layout/BannerContext';
 import { useServerSync } from '../hooks/session/useServerSync';
 import { LaunchScreen } from '../screens/app/LaunchScreen';
@@ -57,6 +58,7 @@ function SignedInNavigator({ user }) {
       <BannerContext value={isOffline ? <OfflineBanner /> : null}>
         <RoleNavigator />
       </BannerContext>
+      <DoubleTapGuard />
     </NavigationContainer>
   );
 }

@@ -3,6 +3,7 @@ export const motion = {
   pressScale: 0.98,
   pressOpacity: 0.8,
   pressGuardMs: 500,
+  doubleTapMs: 300,
   sheetMs: 280,
   toastMs: 200,
   toastVisibleMs: 3000,

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, motion, radii, sizes, spacing } from '../../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { startDoubleTapGuard } from './DoubleTapGuard';
 import { Touchable } from './Touchable';
 
 const PALETTES = {
@@ -53,13 +54,18 @@ export function Button({
   const name = trailingLabel ? `${label}, ${trailingLabel}` : label;
   const isGuarded = useIsNewName(name) && !isEmergency;
 
+  function handlePress(event) {
+    startDoubleTapGuard();
+    onPress?.(event);
+  }
+
   return (
     <Touchable
       aria-label={name}
       aria-busy={isLoading}
       disabled={disabled || isLoading || isGuarded}
       // `disabled` does not cancel a touch that began before the label changed.
-      onPress={isGuarded ? undefined : onPress}
+      onPress={isGuarded ? undefined : handlePress}
       style={[
         styles.button,
         isCompact && styles.compact,
