@@ -1,8 +1,10 @@
-const TEXT_SELECTOR = '[dir], input, textarea';
+const TEXT_SELECTOR = '[dir], [dir] span, input, textarea';
+// Icons do not follow the phone's text size.
+const ICON_FONT_PATTERN = /feather|material/i;
 
 function scaleNewTexts() {
-  const elements = [...document.querySelectorAll(TEXT_SELECTOR)].filter((element) =>
-    element.style.fontSize.endsWith('px'),
+  const elements = [...document.querySelectorAll(TEXT_SELECTOR)].filter(
+    ({ style }) => style.fontSize.endsWith('px') && !ICON_FONT_PATTERN.test(style.fontFamily),
   );
   for (const { style } of elements) {
     style.fontSize = `calc(${style.fontSize} * var(--font-scale))`;
