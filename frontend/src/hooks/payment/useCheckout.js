@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { getDevice } from '../../services/device';
+import { getErrorMessage } from '../../utils/errorMessage';
 
 class CheckoutAppError extends Error {
   code = 'no_upi_app';
@@ -22,7 +23,7 @@ async function openCheckoutUrl(checkoutUrl) {
  */
 export function useCheckout(startCheckout, queryKey) {
   const queryClient = useQueryClient();
-  return useMutation({
+  const checkout = useMutation({
     async mutationFn() {
       const { checkoutUrl } = await startCheckout();
       if (checkoutUrl) {
@@ -33,4 +34,7 @@ export function useCheckout(startCheckout, queryKey) {
       queryClient.invalidateQueries({ queryKey });
     },
   });
+  // Without a response no UPI app has opened, so the message must not suggest that money moved.
+  const error = checkout.error && { code: checkout.error.code, details: checkout.error.details };
+  return { ...checkout, errorMessage: getErrorMessage(error) };
 }

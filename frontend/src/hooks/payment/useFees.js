@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { disputeFee, fetchFees, startFeeCheckout } from '../../services/api/payments';
 import { feeKeys, quoteKeys, rideKeys, ticketKeys } from '../../services/api/queryKeys';
 import { showToast } from '../../stores/toastStore';
-import { getErrorMessage } from '../../utils/errorMessage';
 import { getCheckoutStage } from '../../utils/payment/payment';
 import { usePaymentMethods } from '../common/useConfig';
 import { usePagedQuery } from '../common/usePagedQuery';
@@ -36,7 +35,7 @@ export function useFeePayment(fee) {
     stage: getCheckoutStage(fee.payment),
     openCheckout: () => checkout.mutate(),
     isOpeningCheckout: checkout.isPending,
-    errorMessage: getErrorMessage(checkout.error),
+    errorMessage: checkout.errorMessage,
   };
 }
 

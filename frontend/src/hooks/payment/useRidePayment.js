@@ -23,7 +23,8 @@ export function useRidePayment(ride) {
   const methodChange = useRideAction((method) => changePaymentMethod(ride.id, method));
   const stage = getPaymentStage(ride);
   const isCollectionOpen = isAwaitingPayment(ride);
-  const error = checkout.error ?? methodChange.error;
+  // After a lost response, the reloaded ride shows that the change was applied.
+  const methodError = ride.paymentMethod === methodChange.variables ? null : methodChange.error;
 
   function openCheckout() {
     methodChange.reset();
@@ -43,7 +44,7 @@ export function useRidePayment(ride) {
     isOpeningCheckout: checkout.isPending,
     switchMethod,
     isSwitchingMethod: methodChange.isPending,
-    errorMessage: isCollectionOpen ? getErrorMessage(error) : null,
+    errorMessage: isCollectionOpen ? (checkout.errorMessage ?? getErrorMessage(methodError)) : null,
   };
 }
 

@@ -32,7 +32,11 @@ export function useRatingForm(ride, onDone) {
       }
       onDone();
     },
-    onError: (error) => setErrorMessage(getErrorMessage(error)),
+    // The message names the rating, because the button that sends it reads "Pay driver".
+    onError: (error) =>
+      setErrorMessage(
+        error.isOutcomeUnknown ? t('ride.rating.unconfirmed') : getErrorMessage(error),
+      ),
   });
 
   function selectStars(starCount) {

@@ -8,7 +8,9 @@ import {
   fetchRegularDrivers,
   removeRegularDriver,
 } from '../../services/api/scheduledRides';
-import { showError, showToast } from '../../stores/toastStore';
+import { showToast } from '../../stores/toastStore';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { getFirstName } from '../../utils/personName';
 
 const MIN_STAR_COUNT = 4;
 
@@ -29,7 +31,12 @@ export function useRegularDriverAddition(ride, starCount) {
   const { mutate, isPending } = useMutation({
     mutationFn: () => addRegularDriver(ride.id),
     onSuccess: ({ name }) => showToast({ message: t('upcoming.regulars.added', { name }) }),
-    onError: showError,
+    onError(error) {
+      const message = error.isOutcomeUnknown
+        ? t('upcoming.regulars.unconfirmed', { name: getFirstName(ride.driver.name) })
+        : getErrorMessage(error);
+      showToast({ message, tone: 'error' });
+    },
     onSettled: refetchRegularDrivers,
   });
 

@@ -28,8 +28,8 @@ function describeFareLine({ kind, rate, quantity }, { drivenDistanceM, drivenDur
   // Finer than the trip summary, so that quantity × rate can be checked against each amount.
   return t(`ride.fare.${kind}`, {
     context: hasIncludedKm ? 'extra' : undefined,
-    kilometres: Number((quantity ?? drivenDistanceM / 1000).toFixed(2)),
-    minutes: Number((quantity ?? drivenDurationS / 60).toFixed(1)),
+    kilometres: Number((quantity ?? drivenDistanceM / 1000).toFixed(3)),
+    minutes: Number((quantity ?? drivenDurationS / 60).toFixed(2)),
     rate: rate !== null && formatRupees(rate),
     percent: rate,
   });

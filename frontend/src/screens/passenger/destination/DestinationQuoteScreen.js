@@ -25,12 +25,13 @@ export function DestinationQuoteScreen({ navigation, route, ride }) {
   const { t } = useTranslation();
   const { drop } = route.params;
   const returnToRide = () => navigation.popToTop();
-  const change = useDestinationChange({ rideId: ride.id, drop, onChanged: returnToRide });
+  const change = useDestinationChange({ ride, drop, onChanged: returnToRide });
   const { quote, quoteError, acceptError } = change;
   const routePoints = quote ? decodePolyline(quote.polyline) : undefined;
 
   return (
     <MapScreen
+      isMapOptional
       onBack={navigation.goBack}
       header={<SosButton rideId={ride.id} />}
       renderMap={(bottomInset) => (

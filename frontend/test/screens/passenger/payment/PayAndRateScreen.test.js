@@ -26,10 +26,10 @@ function pressPay() {
 
 describe('PayAndRateScreen', () => {
   it('itemises the fare with quantities and rates', async () => {
-    await renderCompletedRide({ drivenDistanceM: 7034, drivenDurationS: 1770 });
+    await renderCompletedRide({ drivenDistanceM: 7034, drivenDurationS: 1771 });
 
-    expect(screen.getByText('Distance, 7.03 km × ₹12')).toBeOnTheScreen();
-    expect(screen.getByText('Time, 29.5 min × ₹1')).toBeOnTheScreen();
+    expect(screen.getByText('Distance, 7.034 km × ₹12')).toBeOnTheScreen();
+    expect(screen.getByText('Time, 29.52 min × ₹1')).toBeOnTheScreen();
   });
 
   it('shows a cap reduction as a negative line', async () => {
@@ -78,7 +78,7 @@ describe('PayAndRateScreen', () => {
     await enterText(COMMENT_LABEL, 'Careful driver');
 
     await pressPay();
-    await screen.findByText(/couldn’t confirm/);
+    await screen.findByText(/couldn’t confirm that your rating was saved/);
 
     expect(screen.getByLabelText(COMMENT_LABEL)).toHaveDisplayValue('Careful driver');
   });

@@ -8,6 +8,7 @@ import {
   buildUpiRide,
   CHECKOUT_URL,
 } from '../../../support/factories/payments';
+import { failConnection } from '../../../support/fakeServer';
 import { pressButton } from '../../../support/interactions';
 import { renderApp } from '../../../support/renderApp';
 
@@ -36,6 +37,27 @@ describe('paying for a ride', () => {
     await pressButton('Pay ₹125 by UPI');
 
     expect(await screen.findByRole('alert', { name: /couldn’t open a UPI app/ })).toBeOnTheScreen();
+  });
+
+  it('does not suggest that money moved when the checkout gets no response', async () => {
+    const { server } = await renderPayment(buildUpiRide());
+    server.setReply('POST /payments', failConnection);
+
+    await pressButton('Pay ₹125 by UPI');
+
+    expect(await screen.findByRole('alert', { name: /reach Vahini\. Check/ })).toBeOnTheScreen();
+  });
+
+  it('hides the error of a switch to cash whose response was lost', async () => {
+    const { server } = await renderPayment(buildUpiRide());
+    server.setReply(METHOD_ROUTE, failConnection);
+    await pressButton('Pay in cash');
+    await screen.findByText(/couldn’t confirm/);
+
+    await server.updateRide(buildCompletedRide({ version: 9 }));
+
+    await screen.findByRole('button', { name: 'Pay driver ₹125' });
+    expect(screen.queryByText(/couldn’t confirm/)).toBeNull();
   });
 
   it('shows the confirmation that the server sends', async () => {

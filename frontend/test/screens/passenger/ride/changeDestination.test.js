@@ -149,6 +149,17 @@ describe('changing the destination', () => {
     expect(await screen.findByRole('alert', { name: /couldn’t confirm/ })).toBeOnTheScreen();
   });
 
+  it('reports the change when only its response is lost', async () => {
+    const server = await openQuote();
+    server.setReply(CHANGE_ROUTE, failConnection);
+    await pressButton('Accept new fare');
+
+    await server.updateRide(buildChangedRide());
+
+    expect(await screen.findByText(/^Destination changed\./)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Keep my destination' })).toBeNull();
+  });
+
   it('retries with the same quote after a timeout', async () => {
     const server = await openQuote();
     server.setReply(CHANGE_ROUTE, timeOut);

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCompletedRide, buildPage, buildPayment } from '../../../support/factories/index';
 import { buildRegularDriver } from '../../../support/factories/scheduling';
-import { createFakeServer, ErrorReply } from '../../../support/fakeServer';
+import { createFakeServer, ErrorReply, failConnection } from '../../../support/fakeServer';
 import { pressButton, pressByRole } from '../../../support/interactions';
 import { openProfile } from '../../../support/profile';
 import { renderApp } from '../../../support/renderApp';
@@ -61,6 +61,16 @@ describe('a regular driver on Pay and rate', () => {
 
     await screen.findByRole('tab', { name: 'Home' });
     expect(server.getRequests(ADD_ROUTE)).toEqual([]);
+  });
+
+  it('is named in the error when the addition gets no response', async () => {
+    const server = await rateFiveStars();
+    server.setReply(ADD_ROUTE, failConnection);
+
+    await pressByRole('checkbox', ADD_LABEL);
+    await pressButton(/Pay driver/);
+
+    expect(await screen.findByText(/^We couldn’t confirm that Lakshmi/)).toBeOnTheScreen();
   });
 
   it('does not keep the screen open when the addition fails', async () => {
