@@ -1,10 +1,12 @@
 import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { NAME_LENGTH } from '../utils/personName';
 import { TextField } from './ui';
 
 /** The keyboard's Next key moves from the name to the phone field, which calls `onSubmit`. */
 export function NameAndPhoneFields({ form, nameLabel, phoneLabel, onSubmit }) {
+  const { t } = useTranslation();
   const phoneInputRef = useRef(null);
   return (
     <>
@@ -23,6 +25,7 @@ export function NameAndPhoneFields({ form, nameLabel, phoneLabel, onSubmit }) {
       <TextField
         ref={phoneInputRef}
         label={phoneLabel}
+        placeholder={t('auth.welcome.phoneExample')}
         value={form.phoneText}
         onChangeText={form.setPhoneText}
         onSubmitEditing={onSubmit}

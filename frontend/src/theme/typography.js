@@ -45,7 +45,7 @@ export const typography = {
   captionStrong: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },
   fareRow: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 28, ...tabularNumerals },
   fareRowStrong: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 28, ...tabularNumerals },
-  plate: { fontFamily: fonts.extraBold, fontSize: 22, lineHeight: 28, letterSpacing: 0.4 },
+  plate: { fontFamily: fonts.extraBold, fontSize: 21, lineHeight: 26, letterSpacing: 0 },
   plateCompact: { fontFamily: fonts.extraBold, fontSize: 14, lineHeight: 18, letterSpacing: 0.2 },
   code: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34, ...tabularNumerals },
   // No lineHeight: it shifts the text of a single-line TextInput on iOS.

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import { formatTime } from './format';
+import { formatTime, preventWrapping } from './format';
 
 const MINUTE_MS = 60_000;
 
@@ -22,7 +22,7 @@ export function getErrorMessage(error) {
     context: error.isOutcomeUnknown ? 'action' : undefined,
     count: attemptsLeft,
     reason,
-    retryTime: retryAt && formatTime(roundUpToMinute(retryAt)),
+    retryTime: retryAt && preventWrapping(formatTime(roundUpToMinute(retryAt))),
   });
 }
 

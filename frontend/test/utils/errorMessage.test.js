@@ -11,7 +11,7 @@ describe('getErrorMessage', () => {
     const retryAt = new Date(2027, 0, 10, 20, 47, 10).toISOString();
 
     expect(getErrorMessage({ code: 'sign_in_locked', details: { retryAt } })).toBe(
-      'Too many wrong codes. Try again after 8:48 pm.',
+      'Too many wrong codes. Try again after 8:48\u00A0pm.',
     );
   });
 

@@ -11,15 +11,22 @@ import { Notice } from '../ui/Notice';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 
+function getScheduleContext(schedule) {
+  if (!schedule) {
+    return undefined;
+  }
+  return schedule.weekdays ? 'weekly' : 'scheduled';
+}
+
 /** The terms that the passenger accepts by booking. `option.maximumFare` excludes `carriedFee`. */
-export function FareTerms({ option, carriedFee, carriedFeeSince, isScheduled, onOpenFees }) {
+export function FareTerms({ option, carriedFee, carriedFeeSince, schedule, onOpenFees }) {
   const { t } = useTranslation();
   const hasCarriedFee = carriedFee > 0;
   const maximumMessage = t(
     hasCarriedFee ? 'booking.options.maximumFareWithFee' : 'booking.options.maximumFare',
     {
       amount: formatRupees(option.maximumFare + carriedFee),
-      context: isScheduled ? 'scheduled' : undefined,
+      context: getScheduleContext(schedule),
     },
   );
 
@@ -35,6 +42,11 @@ export function FareTerms({ option, carriedFee, carriedFeeSince, isScheduled, on
         </View>
       )}
       <Notice tone="accent" icon="shield-check" message={maximumMessage} />
+      {schedule?.weekdays && (
+        <Text variant="caption" color="textSecondary">
+          {t('scheduling.confirmation.seriesPrices')}
+        </Text>
+      )}
       <TariffCharges quote={option} />
     </Card>
   );
@@ -48,7 +60,7 @@ export function TariffCharges({ quote }) {
   }
   return (
     <Text variant="caption" color="textSecondary">
-      {charges.join(' · ')}
+      {charges.join('\u00A0· ')}
     </Text>
   );
 }

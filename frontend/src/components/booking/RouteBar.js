@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
+    paddingVertical: spacing.xxs,
     paddingHorizontal: spacing.md,
     borderRadius: radii.compact,
     backgroundColor: colors.surface,

@@ -10,6 +10,8 @@ import { AreaMarker, DropMarker, PersonMarker, PickupMarker, VehicleMarker } fro
 import { SearchRings } from './SearchRings';
 import { calculateViewport, isTallMap } from './viewport';
 
+const LATITUDE_TOLERANCE = 1e-9;
+
 function buildPolylines(route, travelledRoute) {
   const { route: width, routeCasing } = mapSizes;
   return [
@@ -31,8 +33,9 @@ function getStopLabelProps({ lat, label, badge }, { otherStop, vehicle, isTall }
   return { label, badge, isLabelBelow: Boolean(routeEnd) && routeEnd.lat > lat };
 }
 
+/** Includes the centre, whatever its rounding error. */
 function isInUpperHalf({ lat }, { southWest, northEast }) {
-  return lat > (southWest.lat + northEast.lat) / 2;
+  return lat > (southWest.lat + northEast.lat) / 2 - LATITUDE_TOLERANCE;
 }
 
 function buildStopMarkers({ pickup, drop, vehicle, isTall }) {

@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md },
   compactCard: { gap: spacing.sm, padding: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  compactRow: { alignItems: 'flex-start' },
+  compactRow: { alignItems: 'flex-start', gap: spacing.sm },
   vehicle: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
   details: { gap: spacing.xs },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

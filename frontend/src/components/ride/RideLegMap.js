@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatDuration } from '../../utils/format';
 import { coarsenPoint } from '../../utils/geo';
 import { RideMap } from '../map/RideMap';
+import { useIsShortScreen } from '../ui/layout/useIsShortScreen';
 
 /**
  * The vehicle on its way to the pickup, at the pickup, or on its way to the drop.
@@ -15,12 +16,14 @@ export function RideLegMap({ ride, progress, vehicle, ...mapProps }) {
   const pickupPoint = { lat: ride.pickup.lat, lng: ride.pickup.lng };
   // The bounds stay the same across pings, so that a ping does not undo the user's drag or zoom.
   const vehiclePoint = vehicle && coarsenPoint(vehicle);
-  const legPoints = [...fullRoute, vehiclePoint];
+  // A short map has room for a stale vehicle's label only with the vehicle in its centre.
+  const isVehicleCentred = useIsShortScreen() && vehicle?.isStale;
+  const getPoints = (stops) => (isVehicleCentred ? [vehicle] : [...stops, vehiclePoint]);
 
   if (ride.status === 'in_trip') {
     return (
       <RideMap
-        fitTo={legPoints}
+        fitTo={getPoints(fullRoute)}
         route={remainingRoute}
         travelledRoute={travelledRoute}
         drop={ride.drop}
@@ -32,7 +35,7 @@ export function RideLegMap({ ride, progress, vehicle, ...mapProps }) {
   if (ride.status === 'arrived') {
     return (
       <RideMap
-        fitTo={[pickupPoint, vehiclePoint]}
+        fitTo={getPoints([pickupPoint])}
         pickup={pickupPoint}
         isCloseUp
         vehicle={vehicle}
@@ -42,7 +45,7 @@ export function RideLegMap({ ride, progress, vehicle, ...mapProps }) {
   }
   return (
     <RideMap
-      fitTo={[pickupPoint, ...legPoints]}
+      fitTo={getPoints([pickupPoint, ...fullRoute])}
       route={remainingRoute}
       pickup={{
         ...pickupPoint,

@@ -3,12 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme';
 import { Button } from './controls/Button';
 import { Illustration } from './Illustration';
+import { useIsShortScreen } from './layout/useIsShortScreen';
 import { Text } from './Text';
 
 export function EmptyState({ illustration, title, message, actionLabel, onAction }) {
+  const width = useIsShortScreen() ? sizes.illustrationMedium : sizes.illustration;
   return (
     <View style={styles.state}>
-      {illustration && <Illustration name={illustration} style={styles.illustration} />}
+      {illustration && (
+        <Illustration name={illustration} width={width} style={styles.illustration} />
+      )}
       <Text variant="title" align="center">
         {title}
       </Text>

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Button, EmptyState, Illustration, Logo, Screen } from '../../components/ui';
+import { Button, EmptyState, Logo, Screen } from '../../components/ui';
 import { useRidesAwaitingPayment } from '../../hooks/payment/useRidePayment';
 import { useOpenStore } from '../../hooks/session/useAppUpdate';
-import { radii, spacing } from '../../theme';
 import { PaymentDueNotice } from '../ride/PaymentDueNotice';
 import { RecentRideSosButton } from '../safety/SosButton';
 import { EmergencyCallButton } from '../support/EmergencyCallButton';
@@ -27,16 +25,12 @@ export function UpdateScreen({ role }) {
         </>
       }
     >
-      {isPaymentDue ? (
-        <PaymentDueNotice ride={dueRide} />
-      ) : (
-        <Illustration name="welcome" width="100%" style={styles.illustration} />
-      )}
-      <EmptyState title={t('common.update.title')} message={t(`common.update.message.${role}`)} />
+      {isPaymentDue && <PaymentDueNotice ride={dueRide} />}
+      <EmptyState
+        illustration={isPaymentDue ? undefined : 'emptyHistory'}
+        title={t('common.update.title')}
+        message={t(`common.update.message.${role}`)}
+      />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  illustration: { marginTop: spacing.sm, borderRadius: radii.sheet },
-});

@@ -37,7 +37,7 @@ export function BookingFooter({ booking, onOpenFees, onConfirmPickup }) {
           option={selectedOption}
           carriedFee={quote.carriedFee}
           carriedFeeSince={quote.carriedFeeSince}
-          isScheduled={schedule !== null}
+          schedule={schedule}
           onOpenFees={onOpenFees}
         />
       ) : (

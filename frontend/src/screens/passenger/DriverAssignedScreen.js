@@ -10,11 +10,12 @@ import { useTimeZone } from '../../hooks/common/useConfig';
 import { useRouteProgress } from '../../hooks/ride/useRouteProgress';
 import { useDriverPosition } from '../../stores/rideStore';
 import { spacing } from '../../theme';
-import { formatDuration } from '../../utils/format';
+import { formatDuration, preventWrapping } from '../../utils/format';
 import { getFirstName } from '../../utils/personName';
 import { buildGuestOptions, getGuestName } from '../../utils/ride/guest';
 import { formatServiceTime } from '../../utils/scheduling/serviceTime';
 import { CancellationTerms } from './ride/CancellationTerms';
+import { LowBatteryOffer } from './ride/LowBatteryOffer';
 import { RideActions } from './ride/RideActions';
 import { StalePositionNotice } from './ride/StalePositionNotice';
 import { TrackingLayout } from './ride/TrackingLayout';
@@ -27,14 +28,6 @@ export function DriverAssignedScreen({ ride }) {
   const hasArrived = ride.status === 'arrived';
   const guestName = getGuestName(ride);
   const guestOptions = buildGuestOptions(guestName);
-  const hasWaitingTerms = hasArrived && Boolean(ride.freeWaitingUntil);
-  const plateReminder = hasArrived && (
-    <Notice
-      tone="accent"
-      icon="shield-check"
-      message={t('ride.assigned.checkPlate', guestOptions)}
-    />
-  );
 
   // The code is pinned, so that no length of text pushes it out of view.
   const footer = (
@@ -53,20 +46,26 @@ export function DriverAssignedScreen({ ride }) {
           {t('ride.assigned.meetAt', { ...guestOptions, pickup: ride.pickup.label })}
         </Text>
         {ride.pickupAt && <BookedTime pickupAt={ride.pickupAt} />}
-        {hasWaitingTerms && <WaitingTerms ride={ride} />}
+        {hasArrived && ride.freeWaitingUntil && <WaitingTerms ride={ride} />}
       </View>
-      {/* Below the card, the waiting terms would push the reminder off a short screen. */}
-      {hasWaitingTerms && plateReminder}
+      {/* These precede the card, whose lower half is what scrolls out of view on a short screen. */}
+      {hasArrived && (
+        <Notice
+          tone="accent"
+          icon="shield-check"
+          message={t('ride.assigned.checkPlate', guestOptions)}
+        />
+      )}
+      {ride.previousRideId && (
+        <Notice tone="accent" icon="refresh-cw" message={t('cancellation.newSearch.assigned')} />
+      )}
+      {!ride.guest && <LowBatteryOffer rideId={ride.id} />}
       <DriverCard
         driver={ride.driver}
         photo={photo}
         rideType={ride.rideType}
         isCompact={isShortScreen}
       />
-      {!hasWaitingTerms && plateReminder}
-      {ride.previousRideId && (
-        <Notice tone="accent" icon="refresh-cw" message={t('cancellation.newSearch.assigned')} />
-      )}
       <StalePositionNotice />
     </TrackingLayout>
   );
@@ -81,7 +80,10 @@ function ArrivalTitle({ ride }) {
     <Text variant="title">
       {ride.status === 'arrived'
         ? t('ride.assigned.arrived', { name })
-        : t('ride.assigned.away', { name, duration: formatDuration(remainingDurationS) })}
+        : t('ride.assigned.away', {
+            name,
+            duration: preventWrapping(formatDuration(remainingDurationS)),
+          })}
     </Text>
   );
 }

@@ -16,6 +16,7 @@ import { useConfig } from '../../hooks/common/useConfig';
 import { useServerNow } from '../../hooks/common/useServerClock';
 import { useRidesAwaitingPayment } from '../../hooks/payment/useRidePayment';
 import { useRecentPlaces, useSavedPlaces } from '../../hooks/profile/useSavedPlaces';
+import { useUpcomingRides } from '../../hooks/scheduling/useUpcomingRides';
 import { selectChosenPickup, useBookingStore } from '../../stores/bookingStore';
 import { useIsOffline } from '../../stores/connectionStore';
 import { useUser } from '../../stores/sessionStore';
@@ -23,6 +24,8 @@ import { colors, radii, shadows, sizes, spacing } from '../../theme';
 import { getDayPeriod } from '../../utils/dayPeriod';
 import { formatDuration } from '../../utils/format';
 import { getFirstName } from '../../utils/personName';
+import { filterDestinations } from '../../utils/place';
+import { UpcomingRideCard } from '../history/UpcomingRideCard';
 import { InboxBell } from '../inbox/InboxBell';
 import { UnreachableContactNotice } from '../profile/UnreachableContactNotice';
 import { PaymentDueNotice } from '../ride/PaymentDueNotice';
@@ -31,7 +34,6 @@ import { LocationNotice } from './home/LocationNotice';
 import { OfflineHome } from './home/OfflineHome';
 import { PickupRow } from './home/PickupRow';
 import { PickupTimeChip, ScheduleButton } from './scheduling/ScheduleButtons';
-import { NextRideCard } from './upcoming/NextRideCard';
 
 const GREETING_REFRESH_INTERVAL_MS = 60_000;
 
@@ -52,7 +54,11 @@ export function HomeScreen({ navigation }) {
   const savedPlacesQuery = useSavedPlaces();
   // A short screen omits the logo and the second recent place, to keep the pickup's label visible.
   const isShortScreen = useIsShortScreen();
-  const recentPlaces = useRecentPlaces().slice(0, isShortScreen ? 1 : 2);
+  const recentPlaces = filterDestinations(useRecentPlaces(), pickupPoint).slice(
+    0,
+    isShortScreen ? 1 : 2,
+  );
+  const nextRide = useUpcomingRides().data?.[0];
   const { selectStop } = useStopSelection();
   const isOffline = useIsOffline();
   const dueUpiRide = useRidesAwaitingPayment().find(({ payment }) => payment.method === 'digital');
@@ -129,7 +135,7 @@ export function HomeScreen({ navigation }) {
           }
         />
       </View>
-      <NextRideCard />
+      {nextRide && <UpcomingRideCard scheduledRide={nextRide} />}
       {dueUpiRide && <PaymentDueNotice ride={dueUpiRide} />}
       {isLocationUnknown && (
         <LocationNotice
@@ -149,7 +155,7 @@ export function HomeScreen({ navigation }) {
           <KnownPlaces recentPlaces={recentPlaces} origin={pickupPoint} onSelect={startBookingTo} />
         </View>
       )}
-      {recentPlaces.length === 0 && !isLocationUnknown && !dueUpiRide && (
+      {recentPlaces.length === 0 && !isLocationUnknown && !dueUpiRide && !nextRide && (
         <Card isMuted style={styles.promise}>
           <Notice tone="accent" icon="check-decagram" message={t('booking.home.promise')} />
         </Card>

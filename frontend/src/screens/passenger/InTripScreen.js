@@ -12,6 +12,7 @@ import { spacing } from '../../theme';
 import { formatVehicle } from '../../utils/format';
 import { ChangeDestinationButton } from './destination/ChangeDestinationButton';
 import { GuestNotice } from './ride/GuestNotice';
+import { LowBatteryOffer } from './ride/LowBatteryOffer';
 import { RideActions } from './ride/RideActions';
 import { StalePositionNotice } from './ride/StalePositionNotice';
 import { TrackingLayout } from './ride/TrackingLayout';
@@ -25,6 +26,7 @@ export function InTripScreen({ ride }) {
       <GuestNotice ride={ride} />
       {/* The booker of a guest's ride is not in the vehicle, so that position is never sent. */}
       <StalePositionNotice tripId={ride.guest ? null : ride.id} />
+      {!ride.guest && <LowBatteryOffer rideId={ride.id} />}
       <DriverRow driver={ride.driver} />
       <ChangeDestinationButton />
     </TrackingLayout>

@@ -19,6 +19,8 @@ export function NoDriversScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { restoreBooking, alternativeOption, carriedFee, isLoadingAlternative } =
     useRebooking(ride);
+  // On a short screen, the label would reach the status bar.
+  const pickupMarker = useIsShortScreen() ? { ...ride.pickup, label: null } : ride.pickup;
 
   function openRideOptions(rideType) {
     restoreBooking(rideType);
@@ -32,9 +34,10 @@ export function NoDriversScreen({ navigation, route }) {
 
   return (
     <MapScreen
+      isMapOptional
       header={<RecentRideSosButton />}
       renderMap={(bottomInset) => (
-        <RideMap fitTo={[ride.pickup]} pickup={ride.pickup} bottomInset={bottomInset} />
+        <RideMap fitTo={[ride.pickup]} pickup={pickupMarker} bottomInset={bottomInset} />
       )}
       onBack={navigation.goBack}
       footer={

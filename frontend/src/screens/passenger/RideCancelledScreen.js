@@ -21,6 +21,7 @@ export function RideCancelledScreen({ navigation, route }) {
 
   return (
     <MapScreen
+      isMapOptional
       header={<RecentRideSosButton />}
       renderMap={(bottomInset) => (
         <RideMap fitTo={[pickupPoint]} pickup={pickupPoint} bottomInset={bottomInset} />

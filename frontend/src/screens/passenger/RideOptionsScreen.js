@@ -19,7 +19,10 @@ import { OfflinePill } from '../app/OfflinePill';
 import { BookingFooter } from './BookingFooter';
 import { ScheduleButton } from './scheduling/ScheduleButtons';
 
-/** On a short screen, one header row replaces the title, the map's labels and the offline banner. */
+/**
+ * On a short screen, one header row replaces the title and the map's labels. The offline banner
+ * would cover the route on any screen, so the header shows its small form.
+ */
 export function RideOptionsScreen({ navigation }) {
   const booking = useRideBooking({
     onScheduled: (scheduledRide) =>
@@ -40,13 +43,14 @@ export function RideOptionsScreen({ navigation }) {
   }
 
   const buildMarker = (place) => (isShortScreen && place ? { ...place, label: null } : place);
-  const header = banner ? <OfflinePill /> : <RouteBar pickup={pickup} drop={drop} quote={quote} />;
+  const routeBar = isShortScreen && <RouteBar pickup={pickup} drop={drop} quote={quote} />;
 
   return (
-    <BannerContext value={isShortScreen ? null : banner}>
+    <BannerContext value={null}>
       <MapScreen
+        isMapOptional
         onBack={navigation.goBack}
-        header={isShortScreen && header}
+        header={banner ? <OfflinePill /> : routeBar}
         renderMap={(bottomInset) => (
           <RideMap
             fitTo={[pickup, drop, ...route]}

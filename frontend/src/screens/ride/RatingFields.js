@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { StarInput } from '../../components/ride/StarInput';
-import { Avatar, Checkbox, ListRow, Text, TextField } from '../../components/ui';
+import { Avatar, Checkbox, ListRow, TextField } from '../../components/ui';
 import { useAuthorizedImage } from '../../hooks/common/useAuthorizedImage';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { getFirstName } from '../../utils/personName';
 
 // Equal to the maxLength of RatingRequest.comment in openapi.json.
@@ -25,15 +25,13 @@ export function RatingFields({ driver, form }) {
       />
       <StarInput label={prompt} value={form.stars} onValueChange={form.selectStars} />
       {form.canAddRegular && (
-        <View>
+        <View style={styles.regular}>
           <Checkbox
             label={t('upcoming.regulars.add', { name: getFirstName(driver.name) })}
+            description={t('upcoming.regulars.benefit')}
             value={form.isRegularChecked}
             onValueChange={form.setIsRegularChecked}
           />
-          <Text variant="bodySmall" color="textSecondary" style={styles.benefit}>
-            {t('upcoming.regulars.benefit')}
-          </Text>
         </View>
       )}
       <TextField
@@ -52,6 +50,6 @@ export function RatingFields({ driver, form }) {
 
 const styles = StyleSheet.create({
   rating: { gap: spacing.xs },
-  benefit: { marginLeft: sizes.checkbox + spacing.md },
+  regular: { marginTop: spacing.sm },
   comment: { marginTop: spacing.md },
 });

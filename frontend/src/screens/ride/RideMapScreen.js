@@ -8,7 +8,7 @@ import { OfflinePill } from '../app/OfflinePill';
 import { SosButton } from '../safety/SosButton';
 
 /** A MapScreen with SOS for `ride`. `MapComponent` receives `ref`, `ride` and `bottomInset`. */
-export function RideMapScreen({ ride, MapComponent, footer, children }) {
+export function RideMapScreen({ ride, MapComponent, isMapOptional, footer, children }) {
   const { t } = useTranslation();
   const mapRef = useRef(null);
   const banner = useContext(BannerContext);
@@ -28,6 +28,7 @@ export function RideMapScreen({ ride, MapComponent, footer, children }) {
   return (
     <BannerContext value={isBannerCollapsed ? null : banner}>
       <MapScreen
+        isMapOptional={isMapOptional}
         renderMap={(bottomInset) => (
           <MapComponent ref={mapRef} ride={ride} bottomInset={bottomInset} />
         )}

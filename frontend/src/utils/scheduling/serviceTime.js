@@ -3,7 +3,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import { t } from 'i18next';
 
-import { formatDate, formatDateTime, formatTime } from '../format';
+import { formatDate, formatDateTime, formatTime, preventWrapping } from '../format';
 import { getServerNow } from '../serverClock';
 
 // Times booked ahead are in the service's time zone, which can differ from the phone's.
@@ -65,9 +65,9 @@ function convertToClockDate(time, timeZone) {
   return clockDate;
 }
 
-/** "8:30 am". */
+/** "8:30 am", with a no-break space. */
 export function formatServiceTime(time, timeZone) {
-  return formatTime(convertToClockDate(time, timeZone));
+  return preventWrapping(formatTime(convertToClockDate(time, timeZone)));
 }
 
 /** Applies a date-fns `pattern` of hours and minutes to `time` in `timeZone`. */
@@ -76,7 +76,7 @@ export function formatServiceClock(time, timeZone, pattern) {
 }
 
 export function differsFromPhoneTime(time, timeZone) {
-  return formatServiceTime(time, timeZone) !== formatTime(time);
+  return formatTime(convertToClockDate(time, timeZone)) !== formatTime(time);
 }
 
 /** "Tomorrow, 8:30 am" or "Wed 13 Jan, 8:30 am". */

@@ -9,11 +9,11 @@ describe('formatPickupTime', () => {
   beforeEach(() => jest.setSystemTime(new Date('2027-01-11T18:00:00Z')));
 
   it.each([
-    ['2027-01-11T18:25:00Z', 'Asia/Kolkata', 'Today, 11:55 pm'],
-    ['2027-01-11T18:30:00Z', 'Asia/Kolkata', 'Tomorrow, 12:00 am'],
-    ['2027-01-13T03:00:00Z', 'Asia/Kolkata', 'Wed 13 Jan, 8:30 am'],
-    ['2027-01-13T03:00:00Z', 'America/New_York', 'Tomorrow, 10:00 pm'],
-    ['2027-01-10T03:00:00Z', 'Asia/Kolkata', 'Sun 10 Jan, 8:30 am'],
+    ['2027-01-11T18:25:00Z', 'Asia/Kolkata', 'Today, 11:55\u00A0pm'],
+    ['2027-01-11T18:30:00Z', 'Asia/Kolkata', 'Tomorrow, 12:00\u00A0am'],
+    ['2027-01-13T03:00:00Z', 'Asia/Kolkata', 'Wed 13 Jan, 8:30\u00A0am'],
+    ['2027-01-13T03:00:00Z', 'America/New_York', 'Tomorrow, 10:00\u00A0pm'],
+    ['2027-01-10T03:00:00Z', 'Asia/Kolkata', 'Sun 10 Jan, 8:30\u00A0am'],
   ])('formats %s in %s as "%s"', (time, timeZone, expectedText) => {
     expect(formatPickupTime(time, timeZone)).toBe(expectedText);
   });

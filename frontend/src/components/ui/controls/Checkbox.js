@@ -5,11 +5,12 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from './Touchable';
 
-export function Checkbox({ label, value, onValueChange, disabled }) {
+export function Checkbox({ label, description, value, onValueChange, disabled }) {
   return (
     <Touchable
       role="checkbox"
       aria-label={label}
+      accessibilityHint={description}
       aria-checked={value}
       disabled={disabled}
       onPress={() => onValueChange(!value)}
@@ -18,9 +19,14 @@ export function Checkbox({ label, value, onValueChange, disabled }) {
       <View style={[styles.box, value && styles.checkedBox]}>
         {value && <Icon name="check" size={sizes.iconSmall} color="textInverse" />}
       </View>
-      <Text variant="label" style={styles.label}>
-        {label}
-      </Text>
+      <View style={styles.texts}>
+        <Text variant="label">{label}</Text>
+        {description && (
+          <Text variant="bodySmall" color="textSecondary">
+            {description}
+          </Text>
+        )}
+      </View>
     </Touchable>
   );
 }
@@ -42,5 +48,5 @@ const styles = StyleSheet.create({
     borderColor: colors.borderInput,
   },
   checkedBox: { borderColor: colors.accent, backgroundColor: colors.accent },
-  label: { flex: 1 },
+  texts: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { mapColors, spacing } from '../../../theme';
+import { mapColors, sizes, spacing } from '../../../theme';
 import { IconButton } from '../controls/IconButton';
 import { BannerContext } from './BannerContext';
 import { MapSheet } from './MapSheet';
@@ -11,8 +11,18 @@ import { MapSheet } from './MapSheet';
 /**
  * A map under a sheet, with `header` floating at the top.
  * `renderMap` receives the height that the sheet covers, so that the map can fit its content above it.
+ * With `isMapOptional`, the sheet grows up to the header before its content scrolls.
  */
-export function MapScreen({ renderMap, header, onBack, onRecenter, footer, hasTabBar, children }) {
+export function MapScreen({
+  renderMap,
+  header,
+  onBack,
+  onRecenter,
+  footer,
+  hasTabBar,
+  isMapOptional,
+  children,
+}) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const banner = useContext(BannerContext);
@@ -49,7 +59,12 @@ export function MapScreen({ renderMap, header, onBack, onRecenter, footer, hasTa
           />
         </View>
       )}
-      <MapSheet footer={footer} hasTabBar={hasTabBar} onHeightChange={setBottomInset}>
+      <MapSheet
+        footer={footer}
+        hasTabBar={hasTabBar}
+        minMapHeight={isMapOptional ? sizes.mapHeaderHeight : sizes.mapMinHeight}
+        onHeightChange={setBottomInset}
+      >
         {children}
       </MapSheet>
     </View>

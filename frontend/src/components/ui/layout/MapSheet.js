@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, motion, radii, shadows, sizes, spacing } from '../../../theme';
+import { colors, motion, radii, shadows, spacing } from '../../../theme';
 import { Divider } from '../Divider';
 import { SHEET_HANDLE_HEIGHT, SheetHandle } from './SheetHandle';
 import { useBottomPadding } from './useBottomPadding';
@@ -15,14 +15,14 @@ const ANIMATION_CONFIG = { duration: motion.sheetMs, easing: Easing.out(Easing.c
  * A sheet over a map that is as tall as its content. On a short screen the content scrolls and
  * `footer` stays pinned. `onHeightChange` receives the height of the map area that is covered.
  */
-export function MapSheet({ footer, hasTabBar = false, onHeightChange, children }) {
+export function MapSheet({ footer, hasTabBar = false, minMapHeight, onHeightChange, children }) {
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding({ hasTabBar });
   const [containerHeight, setContainerHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
 
-  const maxSheetHeight = containerHeight - insets.top - sizes.mapMinHeight;
+  const maxSheetHeight = containerHeight - insets.top - minMapHeight;
   const sheetHeight = Math.min(SHEET_HANDLE_HEIGHT + contentHeight, maxSheetHeight);
   const isScrollable = SHEET_HANDLE_HEIGHT + contentHeight > maxSheetHeight;
   const coveredHeight = Math.max(0, sheetHeight) + footerHeight;

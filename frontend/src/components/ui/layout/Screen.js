@@ -1,16 +1,19 @@
-import { useContext } from 'react';
+import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '../../../theme';
 import { IconButton } from '../controls/IconButton';
+import { Divider } from '../Divider';
 import { Text } from '../Text';
 import { BannerContext } from './BannerContext';
 import { PinnedFooter } from './PinnedFooter';
 import { useBottomPadding } from './useBottomPadding';
 import { usePullToRefresh } from './usePullToRefresh';
 import { useScrollOverflow } from './useScrollOverflow';
+
+const SCROLL_THROTTLE_MS = 50;
 
 /**
  * A full-page layout: header, content and a footer that stays above the keyboard.
@@ -34,6 +37,7 @@ export function Screen({
   const paddingBottom = useBottomPadding({ hasTabBar });
   const refreshProps = usePullToRefresh(onRefresh);
   const { isOverflowing, scrollViewProps } = useScrollOverflow();
+  const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>
@@ -47,11 +51,14 @@ export function Screen({
           <ScreenHeader title={title} onBack={onBack} content={headerContent} right={headerRight} />
         )}
         {banner && <View style={styles.banner}>{banner}</View>}
+        {isScrollable && isScrolled && <Divider style={styles.scrollEdge} />}
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
             refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
             contentContainerStyle={[styles.content, styles.scrollContent, contentStyle]}
+            onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+            scrollEventThrottle={SCROLL_THROTTLE_MS}
             {...scrollViewProps}
           >
             {children}
@@ -90,6 +97,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
     paddingHorizontal: spacing.xl,
   },
+  scrollEdge: { marginBottom: -sizes.border },
   banner: { paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
   content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
   scrollContent: { flexGrow: 1, paddingBottom: spacing.lg },

@@ -1,17 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatDriverStatus } from '../../../components/ride/DriverStatus';
 import { RideSummaryCard } from '../../../components/ride/RideSummaryCard';
 import { Button, IconCircle, Notice, Screen, Text } from '../../../components/ui';
 import { useAnnouncement } from '../../../components/ui/useAnnouncement';
 import { useTimeZone } from '../../../hooks/common/useConfig';
+import { useUpcomingRides } from '../../../hooks/scheduling/useUpcomingRides';
 import { spacing } from '../../../theme';
-import { preventWrapping } from '../../../utils/format';
-import {
-  formatServiceDay,
-  formatServiceTime,
-  formatWeekdays,
-} from '../../../utils/scheduling/serviceTime';
+import { formatPickupTime, formatWeekdays } from '../../../utils/scheduling/serviceTime';
 
 /** Confirms the route parameter `scheduledRide`, which has just been booked. */
 export function RideScheduledScreen({ navigation, route }) {
@@ -47,17 +44,27 @@ export function RideScheduledScreen({ navigation, route }) {
           {title}
         </Text>
         <Text role="heading" variant="display" align="center">
-          {formatServiceDay(pickupAt, timeZone)},{' '}
-          {preventWrapping(formatServiceTime(pickupAt, timeZone))}
+          {formatPickupTime(pickupAt, timeZone)}
         </Text>
         {series && <Text color="textSecondary">{formatWeekdays(series.weekdays)}</Text>}
       </View>
       <RideSummaryCard ride={scheduledRide} />
-      <Notice tone="accent" icon="search" message={t('scheduling.confirmation.noDriverYet')} />
+      <ReservationNotice scheduledRideId={id} />
       <Notice icon="bell" message={t('scheduling.confirmation.updates')} />
       <Notice icon="check-circle" message={t('scheduling.confirmation.freeCancellation')} />
       {series && <Notice icon="repeat" message={t('scheduling.confirmation.seriesPrices')} />}
     </Screen>
+  );
+}
+
+/** A driver can reserve the ride while the confirmation is open. */
+function ReservationNotice({ scheduledRideId }) {
+  const { t } = useTranslation();
+  const listedRide = useUpcomingRides().data?.find(({ id }) => id === scheduledRideId);
+  return listedRide?.driver ? (
+    <Notice tone="accent" icon="check-decagram" message={formatDriverStatus(listedRide, t)} />
+  ) : (
+    <Notice tone="accent" icon="search" message={t('scheduling.confirmation.noDriverYet')} />
   );
 }
 

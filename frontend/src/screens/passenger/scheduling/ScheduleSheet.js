@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, ModalSheet, Notice, SkeletonRows, Text } from '../../../components/ui';
+import { Button, ModalSheet, Notice, Skeleton, Text } from '../../../components/ui';
 import { useScheduleForm } from '../../../hooks/booking/useScheduleForm';
 import { useConfig } from '../../../hooks/common/useConfig';
 import { useBookingStore } from '../../../stores/bookingStore';
-import { sizes } from '../../../theme';
 import {
   differsFromPhoneTime,
   formatPickupTime,
@@ -14,6 +13,8 @@ import {
 import { SwitchRow } from '../../profile/SwitchRow';
 import { PickupTimeWheels } from './PickupTimeWheels';
 import { WeekdayPicker } from './WeekdayPicker';
+
+const SKELETON_HEIGHT = 220;
 
 /** Edits the booking draft's `schedule`. `onSaved` follows `onClose` when a choice was saved. */
 export function ScheduleSheet({ onClose, onSaved }) {
@@ -30,7 +31,9 @@ export function ScheduleSheet({ onClose, onSaved }) {
   if (!config?.maxScheduleLeadS) {
     return (
       <ModalSheet isVisible title={t('scheduling.picker.title')} onClose={onClose}>
-        <SkeletonRows rowHeight={sizes.touchTarget} />
+        <View accessible role="progressbar" aria-label={t('common.loading')}>
+          <Skeleton height={SKELETON_HEIGHT} />
+        </View>
       </ModalSheet>
     );
   }

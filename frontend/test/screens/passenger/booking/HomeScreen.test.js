@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 
 import { createFakeLocation } from '../../../../dev/fakes/location';
 import { setAppState } from '../../../support/appState';
-import { DROP } from '../../../support/factories/index';
+import { DROP, PICKUP } from '../../../support/factories/index';
 import { createAndroidLocation } from '../../../support/fakeDevice';
 import { createFakeServer, failConnection } from '../../../support/fakeServer';
 import { pressButton } from '../../../support/interactions';
@@ -34,6 +34,17 @@ it('keeps the current location as the pickup when its name cannot be loaded', as
   await renderApp({ server });
 
   expect(await screen.findByRole('button', { name: /Pinned location/ })).toBeOnTheScreen();
+});
+
+it('omits a recent place that is at the pickup', async () => {
+  const server = createFakeServer();
+  server.setReply('GET /me/recent-places', [{ ...PICKUP, label: 'Metro Gate' }, DROP]);
+
+  await renderApp({ server });
+
+  await screen.findByText(PICKUP.label);
+  await screen.findByText('Forum Mall');
+  expect(screen.queryByText('Metro Gate')).toBeNull();
 });
 
 it('prompts for a typed pickup when the permission is denied', async () => {

@@ -41,7 +41,7 @@ describe('the quote', () => {
   it.each([
     'Auto, ₹95, 3 seats, 4 min away',
     'Mini, ₹125, 4 seats, 4 min away',
-    'Sedan, ₹180, 4 seats, None nearby right now',
+    'Sedan, ₹180, 4 seats, None nearby',
   ])('lists the option "%s"', async (name) => {
     await openRideOptions();
 
@@ -50,7 +50,7 @@ describe('the quote', () => {
 
   it.each([
     [540, 'Mini, ₹125, 4 seats, 9 min away'],
-    [null, 'Mini, ₹125, 4 seats, None nearby right now'],
+    [null, 'Mini, ₹125, 4 seats, None nearby'],
   ])(
     'follows pickupEtaWithCompanionS=%s with a companion',
     async (pickupEtaWithCompanionS, name) => {

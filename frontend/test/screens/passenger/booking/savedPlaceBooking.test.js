@@ -49,7 +49,7 @@ it('quotes the trip to a recent place after one tap', async () => {
 it('opens the ride options when the pickup loads after the tap', async () => {
   server.setReply('GET /places/nearest', buildSlowReply(PICKUP));
   await renderApp({ server });
-  await screen.findByText('Finding the address…');
+  await screen.findByText('Finding address…');
 
   await pressButton(/^Work/);
 

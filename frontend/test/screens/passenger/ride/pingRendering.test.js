@@ -50,7 +50,7 @@ describe('a driver ping', () => {
 
     await emitPing(server, { lat: 12.9809, lng: 77.6412 });
 
-    expect(listRenderedTexts()).toEqual(['Lakshmi is 3 min away']);
+    expect(listRenderedTexts()).toEqual(['Lakshmi is 3\u00A0min away']);
   });
 
   it('renders no text but the progress during the trip', async () => {

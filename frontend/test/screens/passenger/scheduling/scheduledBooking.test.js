@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildQuote, createBookingServer, openRideOptions } from '../../../support/booking';
 import { buildCancelledRide, buildPage, buildRide } from '../../../support/factories/index';
-import { buildScheduledRide } from '../../../support/factories/scheduling';
+import { buildReservedRide, buildScheduledRide } from '../../../support/factories/scheduling';
 import { createAndroidLocation } from '../../../support/fakeDevice';
 import { ErrorReply, failConnection } from '../../../support/fakeServer';
 import { pressButton, pressByRole } from '../../../support/interactions';
@@ -56,7 +56,29 @@ describe('Ride options for a later time', () => {
   });
 
   it('shows the locked fare limit', () => {
-    expect(screen.getByText('Rates locked: never more than ₹150')).toBeOnTheScreen();
+    expect(screen.getByText('Rates locked: at most ₹150')).toBeOnTheScreen();
+  });
+
+  it('limits only the first ride of a weekly series', async () => {
+    await pressButton(/^Tomorrow, 6:20 pm/);
+    await pressByRole('switch', 'Repeat weekly');
+    await pressButton('Set pickup time');
+
+    expect(await screen.findByText('First ride: at most ₹150')).toBeOnTheScreen();
+    expect(screen.getByText(/^Each repeat gets its own price/)).toBeOnTheScreen();
+  });
+
+  it('names the driver in the confirmation once the ride is reserved', async () => {
+    server.setReply(
+      'GET /scheduled-rides',
+      buildPage([buildReservedRide({ pickupAt: PICKUP_AT })]),
+    );
+
+    await submitBooking();
+
+    await screen.findByText('Your ride is booked');
+    expect(await screen.findByText('Lakshmi will drive you')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Looking for a driver\./)).toBeNull();
   });
 
   it('keeps the pickup when the phone moves', async () => {
