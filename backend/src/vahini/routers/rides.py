@@ -12,7 +12,7 @@ from vahini.routers.dependencies import (
     Cursor,
 )
 from vahini.routers.responses import PrivateImageResponse
-from vahini.schemas.base import Page
+from vahini.schemas.history import HistoryPage
 from vahini.schemas.pings import Ping
 from vahini.schemas.rides import (
     ArrivalRequest,
@@ -47,8 +47,13 @@ async def list_rides(
     user: CurrentParticipant,
     status: RideStatus | None = None,
     cursor: Cursor = None,
-) -> Page[RideView]:
-    return await history.list_rides(context, user, status, cursor)
+    *,
+    summary: bool = False,
+) -> HistoryPage:
+    """Items are RideView, unless `summary` is true and the ride is not under collection."""
+    if summary:
+        return await history.list_ride_summaries(context, user, status, cursor)
+    return HistoryPage.model_validate(await history.list_rides(context, user, status, cursor))
 
 
 @router.get("/current")

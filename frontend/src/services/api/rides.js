@@ -17,9 +17,13 @@ export function fetchRide(rideId) {
   return requestJson({ url: `/rides/${rideId}` });
 }
 
-/** @returns {Promise<{items: Ride[], nextCursor: string | null}>} */
+/**
+ * An item is a whole Ride only while its total is being collected.
+ *
+ * @returns {Promise<import('./apiTypes').components['schemas']['HistoryPage']>}
+ */
 export function fetchRides({ cursor, status } = {}) {
-  return requestJson({ url: '/rides', params: { cursor, status } });
+  return requestJson({ url: '/rides', params: { cursor, status, summary: true } });
 }
 
 /** @returns {Promise<Ride>} */

@@ -18,17 +18,16 @@ from vahini.services.common.audit import record_operator_action
 from vahini.services.common.context import Context
 from vahini.services.ride_flow.cancellation import cancel_for_no_woman_traveller
 from vahini.services.ride_flow.trip_steps import finish_trip, itemize_trip
-from vahini.services.rides.history import fetch_ride_page
+from vahini.services.rides.history import fetch_ride_page, select_ride_page
 from vahini.services.rides.locking import lock_ride
 from vahini.services.rides.meter import MeterReading, read_full_meter
-from vahini.services.rides.rows import RIDE_ROW_QUERY
 from vahini.services.rides.state import check_transition
 from vahini.services.rides.views import load_ride_view
 
 
 async def list_active_rides(context: Context, operator: User, cursor: str | None) -> Page[RideView]:
-    query = RIDE_ROW_QUERY.where(RIDE_IS_ACTIVE)
-    return await fetch_ride_page(context, query, operator, cursor, oldest_first=True)
+    query = select_ride_page(RIDE_IS_ACTIVE, cursor, oldest_first=True)
+    return await fetch_ride_page(context, query, operator)
 
 
 async def record_no_woman_traveller(context: Context, operator: User, ride_id: UUID) -> RideView:
