@@ -1,10 +1,11 @@
 import pytest
 
 from tests.support.actor import assert_success
-from tests.support.balances import list_statement, record_settlement
+from tests.support.balances import fetch_balance, list_statement, record_settlement
 from tests.support.bank import report_result
 from tests.support.debts import list_due_refunds, list_notice_values, send_refund
 from vahini.database import open_direct_connection
+from vahini.services.payments.ledger_totals import total_new_lines
 
 CHECKOUT_RIDE_ID = "2b66b21a-9839-4bbc-bd90-29d09513028d"
 CHECKOUT = {"id": "ae28f1b5-ed3f-473b-9204-e4fab4d63656", "amount": 123}
@@ -29,6 +30,20 @@ async def waived_fee_inside_total(released_database_url):
             UPDATE pending_fees
             SET status = 'waived', settled_on_ride_id = '8e3a44f1-b156-4504-a4b1-d0735a6a3ccc'
             WHERE id = '91d7ce59-ef75-46db-a4da-7ca4d30299ad'
+        """)
+
+
+@pytest.fixture
+async def released_ledger(released_database_url):
+    """Add lines that raise Driver Late's ₹123 by 200 and lower it by 10."""
+    async with await open_direct_connection(released_database_url) as connection:
+        await connection.execute("""
+            INSERT INTO earnings (id, driver_id, ride_id, kind, amount, at)
+            SELECT gen_random_uuid(), driver_id, ride_id, lines.kind, lines.amount, at
+            FROM earnings JOIN users ON users.id = driver_id,
+                (VALUES ('cash_fare', 1000), ('digital_fare', 200), ('fee_collected', 10))
+                    AS lines (kind, amount)
+            WHERE name = 'Driver Late'
         """)
 
 
@@ -89,3 +104,13 @@ async def test_earlier_settlement_clears_released_balance(upgraded):
     assert_success(await record_settlement(await upgraded.sign_in("Night Desk"), driver, 123))
 
     assert await list_statement(driver) == [("settlement", -123, 0), ("late_fare", 123, 123)]
+
+
+async def test_total_follows_sign_of_each_released_kind(released_ledger, upgraded):
+    assert await fetch_balance(await upgraded.sign_in("Driver Late")) == 313
+
+
+async def test_released_lines_are_not_totalled_twice(upgraded):
+    await total_new_lines(upgraded.context)
+
+    assert await fetch_balance(await upgraded.sign_in("Driver Late")) == 123

@@ -9,13 +9,14 @@ from vahini.domain.enums import (
     DocumentPart,
     ExpiringDocument,
     RideType,
+    Role,
     VehicleColour,
     Verification,
 )
 from vahini.domain.fare import SEAT_COUNTS
 from vahini.domain.geo import Point
 from vahini.models.account import User
-from vahini.models.base import Base, TypedJson, UuidPrimaryKey, build_substring_index
+from vahini.models.base import Base, TypedJson, UuidPrimaryKey, build_substring_index, inline_values
 
 MAX_MISSED_OFFER_COUNT = 3
 
@@ -80,9 +81,9 @@ class DriverProfile(Base):
     # Null when a selfie is required.
     selfie_valid_until: Mapped[datetime | None]
     # Inclusive local dates. Null means not recorded.
-    licence_valid_until: Mapped[date | None]
-    insurance_valid_until: Mapped[date | None]
-    police_check_valid_until: Mapped[date | None]
+    licence_valid_until: Mapped[date | None] = mapped_column(index=True)
+    insurance_valid_until: Mapped[date | None] = mapped_column(index=True)
+    police_check_valid_until: Mapped[date | None] = mapped_column(index=True)
     # The end of the earliest of those dates, so that queries need no time zone.
     documents_expire_at: Mapped[datetime | None]
     # Each document's next reminder, and the earliest of them.
@@ -133,6 +134,16 @@ class DriverProfile(Base):
         self.reminder_times = {key: value for key, value in times.items() if value is not None}
         self.next_reminder_at = min(self.reminder_times.values(), default=None)
 
+
+USER_IS_DRIVER = User.role.in_(inline_values([Role.DRIVER]))
+
+Index("ix_users_drivers", User.created_at, User.id, postgresql_where=USER_IS_DRIVER)
+Index(
+    "ix_driver_profiles_online_first",
+    DriverProfile.online.desc(),
+    DriverProfile.verified_name,
+    DriverProfile.user_id,
+)
 
 VALIDITY_COLUMNS = {
     ExpiringDocument.LICENCE: DriverProfile.licence_valid_until,

@@ -3,7 +3,7 @@ from decimal import Decimal
 from typing import TYPE_CHECKING
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Identity, Index, case
+from sqlalchemy import ForeignKey, Identity, Index, Numeric, case
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from vahini.domain.enums import (
@@ -113,6 +113,8 @@ class Earning(Base):
     # A settlement's transfer reference, which erasure clears, and its idempotency key.
     reference: Mapped[str | None]
     request_id: Mapped[str | None]
+    # Set once the driver's LedgerTotal includes this line.
+    is_in_total: Mapped[bool] = mapped_column(default=False, server_default="false")
 
     ride: Mapped["Ride"] = relationship(lazy="raise", viewonly=True)
 
@@ -123,7 +125,9 @@ BALANCE_CHANGE = case(
     (Earning.kind == EarningKind.FEE_COLLECTED, -Earning.amount),
     else_=Earning.amount,
 )
+EARNING_IS_NEW = ~Earning.is_in_total
 
+Index("ix_earnings_new", Earning.driver_id, postgresql_where=EARNING_IS_NEW)
 Index(
     "uq_earnings_settlement_request",
     Earning.driver_id,
@@ -131,6 +135,16 @@ Index(
     unique=True,
     postgresql_where=Earning.request_id.is_not(None),
 )
+
+
+class LedgerTotal(Base):
+    """The sum of a driver's lines that have `is_in_total`."""
+
+    __tablename__ = "ledger_totals"
+
+    driver_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    balance: Mapped[Decimal] = mapped_column(Numeric(14, 2))
+    last_settled_at: Mapped[datetime | None]
 
 
 class Refund(Base):

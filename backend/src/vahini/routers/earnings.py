@@ -14,7 +14,7 @@ from vahini.schemas.earnings import (
     StatementLineView,
     TodayEarningsView,
 )
-from vahini.services.payments import balances, earnings
+from vahini.services.payments import balances, earnings, statements
 
 WeeksAgo = Annotated[int, Query(alias="weeksAgo", ge=0, le=520)]
 MonthsAgo = Annotated[int, Query(alias="monthsAgo", ge=0, le=120)]
@@ -65,7 +65,7 @@ async def get_own_balance(context: AppContext, driver: CurrentDriver) -> Balance
 async def list_own_statement_lines(
     context: AppContext, driver: CurrentDriver, cursor: Cursor = None
 ) -> Page[StatementLineView]:
-    return await balances.list_statement_lines(context, driver.id, cursor)
+    return await statements.list_statement_lines(context, driver.id, cursor)
 
 
 @router.get("/ops/balances")
@@ -87,7 +87,7 @@ async def get_driver_balance(
 async def list_driver_statement_lines(
     context: AppContext, _operator: CurrentOperator, driver_id: UUID, cursor: Cursor = None
 ) -> Page[StatementLineView]:
-    return await balances.list_statement_lines(context, driver_id, cursor)
+    return await statements.list_statement_lines(context, driver_id, cursor)
 
 
 @router.post("/ops/drivers/{driver_id}/settlements")

@@ -6,6 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
+    CompoundSelect,
     DateTime,
     Row,
     Select,
@@ -107,25 +108,39 @@ async def list_expiring_documents(
     context: Context, cursor: str | None
 ) -> Page[ExpiringDocumentView]:
     today = context.get_local_now().date()
-    documents = union_all(
-        *(_select_expiring_documents(document, today) for document in ExpiringDocument)
-    ).subquery()
+    documents = _select_listed_documents(today).subquery()
     sort_columns = (documents.c.rank, documents.c.sort_time, documents.c.sort_id)
-    query = select(User, *documents.c).join(documents, documents.c.driver_id == User.id)
+    query = (
+        select(User, *documents.c)
+        .join_from(documents, User, User.id == documents.c.driver_id)
+        .join(User.driver_profile)
+        .where(DRIVER_IS_APPROVED)
+    )
     query = limit_to_page(query, sort_columns, cursor, oldest_first=True)
     async with context.open_autocommit_session() as session:
         rows = (await session.execute(query)).all()
     return build_page(rows, sort_columns, partial(_build_view, today=today))
 
 
-def _select_expiring_documents(document: ExpiringDocument, today: date) -> Select[*tuple[Any, ...]]:
+def _select_listed_documents(today: date) -> CompoundSelect[*tuple[Any, ...]]:
+    """Two queries for each document: with OR, PostgreSQL would read every driver."""
+    # On the join column, so that PostgreSQL plans the negation as an anti-join.
+    has_renewal = DocumentRenewal.driver_id.is_not(None)
+    queries = []
+    for document, valid_until in VALIDITY_COLUMNS.items():
+        query = _select_documents(document)
+        queries.append(query.where(has_renewal))
+        queries.append(query.where(~has_renewal, valid_until <= today + FIRST_REMINDER_LEAD))
+    return union_all(*queries)
+
+
+def _select_documents(document: ExpiringDocument) -> Select[*tuple[Any, ...]]:
     valid_until = VALIDITY_COLUMNS[document]
     is_pending_renewal = (
         (DocumentRenewal.driver_id == DriverProfile.user_id)
         & (DocumentRenewal.document == document)
         & (DocumentRenewal.status == RenewalStatus.PENDING)
     )
-    has_renewal = DocumentRenewal.id.is_not(None)
     sort_time = func.coalesce(
         cast(valid_until, DateTime(timezone=True)), DocumentRenewal.submitted_at
     )
@@ -138,14 +153,12 @@ def _select_expiring_documents(document: ExpiringDocument, today: date) -> Selec
             valid_until.label("valid_until"),
             DocumentRenewal.id.label("renewal_id"),
             DocumentRenewal.submitted_at,
-            case((has_renewal, 0), else_=1).label("rank"),
+            case((DocumentRenewal.id.is_(None), 1), else_=0).label("rank"),
             sort_time.label("sort_time"),
             sort_id.label("sort_id"),
         )
         .select_from(DriverProfile)
-        .join(DriverProfile.user)
         .outerjoin(DocumentRenewal, is_pending_renewal)
-        .where(DRIVER_IS_APPROVED, has_renewal | (valid_until <= today + FIRST_REMINDER_LEAD))
     )
 
 

@@ -1,51 +1,40 @@
-"""A driver's balance with the operator. It is never stored: it is the sum of the ledger."""
+"""A driver's balance with the operator, which is the sum of the ledger, and its settlements."""
 
 from datetime import datetime
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Text, func, literal, select, true
+from sqlalchemy import Row, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from vahini.domain.enums import EarningKind, NoticeKind, Role
+from vahini.domain.enums import EarningKind, NoticeKind
 from vahini.errors import InvalidInputError, NotFoundError, WrongStateError
 from vahini.models.account import User
+from vahini.models.driver import USER_IS_DRIVER
 from vahini.models.message import Notice
-from vahini.models.payment import BALANCE_CHANGE, Earning
-from vahini.models.ride import Ride
+from vahini.models.payment import Earning
 from vahini.realtime.publisher import publish_change
 from vahini.schemas.accounts import PersonView
 from vahini.schemas.base import Page
-from vahini.schemas.earnings import BalanceView, SettlementRequest, StatementLineView
+from vahini.schemas.earnings import BalanceView, SettlementRequest
 from vahini.schemas.events import Topic
 from vahini.services.common.audit import record_operator_action
 from vahini.services.common.context import Context
 from vahini.services.common.pagination import build_page, limit_to_page
 from vahini.services.notifications.notices import add_notice
+from vahini.services.payments.ledger_totals import BALANCE, BALANCE_QUERY
 
 BalanceRow = Row[*tuple[Any, ...]]
 
-LEDGER_TOTALS = (
-    select(
-        func.coalesce(func.sum(BALANCE_CHANGE), 0).label("balance"),
-        func.max(Earning.at)
-        .filter(Earning.kind == EarningKind.SETTLEMENT)
-        .label("last_settled_at"),
-    )
-    .where(Earning.driver_id == User.id)
-    .lateral()
-)
-BALANCE_QUERY = (
-    select(User.id, User.name, User.role, User.status, User.created_at, *LEDGER_TOTALS.c)
-    .join_from(User, LEDGER_TOTALS, true())
-    .where(User.role == Role.DRIVER)
-)
+DRIVER_BALANCE_QUERY = BALANCE_QUERY.add_columns(
+    User.id, User.name, User.role, User.status, User.created_at
+).where(USER_IS_DRIVER)
 
 
 async def list_balances(context: Context, cursor: str | None) -> Page[BalanceView]:
     sort_columns = (User.created_at, User.id)
-    query = BALANCE_QUERY.where(LEDGER_TOTALS.c.balance != 0)
+    query = DRIVER_BALANCE_QUERY.where(BALANCE != 0)
     query = limit_to_page(query, sort_columns, cursor, oldest_first=True)
     async with context.open_autocommit_session() as session:
         return build_page((await session.execute(query)).all(), sort_columns, _build_balance_view)
@@ -57,7 +46,8 @@ async def get_balance(context: Context, driver_id: UUID) -> BalanceView:
 
 
 async def _load_balance_row(session: AsyncSession, driver_id: UUID) -> BalanceRow:
-    row = (await session.execute(BALANCE_QUERY.where(User.id == driver_id))).one_or_none()
+    query = DRIVER_BALANCE_QUERY.where(User.id == driver_id)
+    row = (await session.execute(query)).one_or_none()
     if row is None:
         raise NotFoundError(f"driver_id={driver_id} was not found")
     return row
@@ -69,27 +59,6 @@ def _build_balance_view(row: BalanceRow) -> BalanceView:
         balance=row.balance,
         last_settled_at=row.last_settled_at,
     )
-
-
-async def list_statement_lines(
-    context: Context, driver_id: UUID, cursor: str | None
-) -> Page[StatementLineView]:
-    running_balance = func.sum(BALANCE_CHANGE).over(order_by=(Earning.at, Earning.line_number))
-    lines = (
-        select(Earning, BALANCE_CHANGE.label("balance_change"), running_balance.label("balance"))
-        .where(Earning.driver_id == driver_id)
-        .subquery()
-    )
-    query = select(
-        lines,
-        Ride.pickup.op("->>", return_type=Text)(literal("area")).label("pickup_area"),
-        Ride.drop.op("->>", return_type=Text)(literal("area")).label("drop_area"),
-    ).outerjoin_from(lines, Ride, Ride.id == lines.c.ride_id)
-    sort_columns = (lines.c.at, lines.c.line_number)
-    query = limit_to_page(query, sort_columns, cursor, oldest_first=False)
-    async with context.open_autocommit_session() as session:
-        rows = (await session.execute(query)).all()
-    return build_page(rows, sort_columns, StatementLineView.model_validate)
 
 
 async def record_settlement(
@@ -110,7 +79,7 @@ async def record_settlement(
 
 
 async def _lock_driver(session: AsyncSession, driver_id: UUID) -> User:
-    query = select(User).where(User.id == driver_id, User.role == Role.DRIVER)
+    query = select(User).where(User.id == driver_id, USER_IS_DRIVER)
     driver = await session.scalar(query.with_for_update(key_share=True))
     if driver is None:
         raise NotFoundError(f"driver_id={driver_id} was not found")

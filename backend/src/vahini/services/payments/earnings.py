@@ -32,7 +32,7 @@ LedgerLine = Row[EarningKind, Decimal, datetime, Decimal]
 
 async def get_today_earnings(context: Context, driver_id: UUID) -> TodayEarningsView:
     today = context.get_local_now().date()
-    return _summarize_day(context, today, await _load_lines(context, driver_id, today, day_count=1))
+    return _summarize_day(today, await _load_lines(context, driver_id, today, day_count=1))
 
 
 async def get_week_earnings(
@@ -57,10 +57,12 @@ async def _summarize_period(
     context: Context, driver_id: UUID, first_day: date, day_count: int
 ) -> PeriodEarningsView:
     lines = await _load_lines(context, driver_id, first_day, day_count)
-    days = [
-        _summarize_day(context, first_day + timedelta(days=offset), lines)
-        for offset in range(day_count)
-    ]
+    lines_by_day: dict[date, list[LedgerLine]] = {
+        first_day + timedelta(days=offset): [] for offset in range(day_count)
+    }
+    for line in lines:
+        lines_by_day[line.at.astimezone(context.settings.time_zone).date()].append(line)
+    days = [_summarize_day(day, day_lines) for day, day_lines in lines_by_day.items()]
     return PeriodEarningsView(
         days=days,
         today=context.get_local_now().date(),
@@ -118,9 +120,7 @@ def _sum_lines(lines: Sequence[LedgerLine], *kinds: EarningKind) -> Decimal:
     return sum((line.amount for line in lines if line.kind in kinds), Decimal(0))
 
 
-def _summarize_day(context: Context, day: date, lines: Sequence[LedgerLine]) -> DayEarningsView:
-    time_zone = context.settings.time_zone
-    day_lines = [line for line in lines if line.at.astimezone(time_zone).date() == day]
+def _summarize_day(day: date, day_lines: Sequence[LedgerLine]) -> DayEarningsView:
     return DayEarningsView(
         day=day,
         amount=_sum_lines(day_lines, *INCOME_KINDS),
