@@ -219,3 +219,13 @@ def test_phone_or_coordinate_is_removed(text):
 )
 def test_other_digits_are_kept(text):
     assert format_text(text) == text
+
+
+async def test_export_without_database_connection_is_unavailable(context, operator, monkeypatch):
+    missing_database_url = f"{context.settings.database_url}_missing"
+    settings = context.settings.model_copy(update={"database_url": missing_database_url})
+    monkeypatch.setattr(context, "settings", settings)
+
+    response = await operator.get(f"/ops/exports/rides.csv?{TODAY}")
+
+    assert get_error(response) == (503, "service_unavailable")

@@ -74,12 +74,20 @@ class Export:
 
 
 async def start_export(context: Context, operator: User, export: Export) -> AsyncIterator[bytes]:
-    """Commit the audit entry first, so that an interrupted download is audited too."""
+    """Raises if the query cannot start, so that the caller has not yet sent a success status."""
+    # Committed first, so that an interrupted download is audited too.
     async with context.begin_transaction() as session:
         record_audit_entry(
             context, session, operator, export.audit_action, detail=export.audit_detail
         )
-    return _stream_csv(context.settings.database_url, export)
+    chunks = _stream_csv(context.settings.database_url, export)
+    return _prepend_chunk(await anext(chunks), chunks)
+
+
+async def _prepend_chunk(first_chunk: bytes, chunks: AsyncIterator[bytes]) -> AsyncIterator[bytes]:
+    yield first_chunk
+    async for chunk in chunks:
+        yield chunk
 
 
 async def write_export(
@@ -104,10 +112,10 @@ async def _stream_csv(database_url: str, export: Export) -> AsyncIterator[bytes]
     """Uses its own connection: a slow download must not hold one of the pool's."""
     query = QUERY_BUILDERS[export.kind](export)
     header = format_rows([query.selected_columns.keys()], export.time_zone)
-    yield (BYTE_ORDER_MARK + header).encode()
     async with begin_standalone_transaction(database_url) as session:
         connection = await session.connection()
         async with connection.stream(query) as result:
+            yield (BYTE_ORDER_MARK + header).encode()
             async for rows in result.partitions(BATCH_ROW_COUNT):
                 yield format_rows(rows, export.time_zone).encode()
                 # The result buffers rows, so reading a batch does not always suspend.
