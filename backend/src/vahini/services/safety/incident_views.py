@@ -37,7 +37,9 @@ MAX_EVENT_COUNT = 200
 
 INCIDENT_QUERY = select(Incident).options(
     joinedload(Incident.owner),
-    joinedload(Incident.reporter).joinedload(User.driver_profile).joinedload(DriverProfile.vehicle),
+    joinedload(Incident.reporter)
+    .joinedload(User.driver_profile)
+    .options(joinedload(DriverProfile.vehicle), joinedload(DriverProfile.position)),
     joinedload(Incident.ride).options(
         joinedload(Ride.passenger),
         joinedload(Ride.driver).options(
@@ -138,9 +140,14 @@ def _get_plate(incident: Incident) -> str | None:
     return profile.vehicle.plate if profile else None
 
 
+def _get_vehicle_position(incident: Incident) -> DriverPosition | None:
+    profile = incident.ride.driver if incident.ride else incident.reporter.driver_profile
+    return profile.position if profile else None
+
+
 async def _add_live_fields(session: AsyncSession, view: IncidentView, incident: Incident) -> None:
     driver_id = incident.ride.driver_id if incident.ride else incident.reporter_id
-    if position := await session.get(DriverPosition, driver_id):
+    if position := _get_vehicle_position(incident):
         view.position = PositionView.model_validate(position)
         view.position_label = await reverse_geocode(session, position.point)
 
@@ -158,7 +165,9 @@ async def _add_live_fields(session: AsyncSession, view: IncidentView, incident: 
 
     location = await locate_reporter(session, incident, ride)
     view.reporter_location = await build_location_view(session, location)
-    newest_location = await locate_reporter_now(session, incident, ride)
+    newest_location = location
+    if ride is not None and ride.is_active:
+        newest_location = await locate_reporter_now(session, incident, ride)
     if view.reporter_location is not None and newest_location == location:
         view.place_label = view.reporter_location.label
     else:
