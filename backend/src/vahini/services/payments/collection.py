@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import and_, exists, select, update
+from sqlalchemy import and_, bindparam, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.enums import FeeKind, PaymentMethod, PaymentStatus
@@ -35,6 +35,13 @@ RIDE_IS_PAID_BY_TIMEOUT = and_(
     exists().where(
         Payment.ride_id == Ride.id, Payment.is_first_attempt, Payment.method == PaymentMethod.CASH
     ),
+)
+# Does not update a loaded Payment. find_current_payment reloads it.
+MARK_PENDING_PAYMENT_PAID = (
+    update(Payment)
+    .where(Payment.ride_id == bindparam("paid_ride_id"), PAYMENT_IS_PENDING)
+    .values(status=PaymentStatus.PAID, paid_at=bindparam("now"))
+    .execution_options(dml_strategy="core_only")
 )
 
 
@@ -77,11 +84,7 @@ async def _collect_cash(session: AsyncSession, ride: Ride, now: datetime) -> Non
     if ride.payment_method is not PaymentMethod.CASH:
         ride.payment_method = PaymentMethod.CASH
         await open_payment(session, ride, PaymentMethod.CASH, ride.amount_due, now)
-    await session.execute(
-        update(Payment)
-        .where(Payment.ride_id == ride.id, PAYMENT_IS_PENDING)
-        .values(status=PaymentStatus.PAID, paid_at=now)
-    )
+    await session.execute(MARK_PENDING_PAYMENT_PAID, {"paid_ride_id": ride.id, "now": now})
     await credit_ride(session, ride, PaymentMethod.CASH, now)
     await end_collection(session, ride)
 

@@ -8,7 +8,7 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.enums import FeeKind, FeeStatus, NoticeKind, PaymentStatus, Role
@@ -28,6 +28,15 @@ from vahini.services.payments.attempts import (
 from vahini.services.payments.ledger import credit_fee, notify_driver, reverse_fee_credit, split_fee
 from vahini.services.rides.locking import lock_ride
 from vahini.services.rides.state import publish_ride_update
+
+FEE_QUERY = (
+    select(PendingFee).order_by(PendingFee.created_at).execution_options(populate_existing=True)
+)
+OPEN_FEES = FEE_QUERY.where(
+    PendingFee.passenger_id == bindparam("passenger_id"),
+    PendingFee.status == FeeStatus.OPEN,
+    ~PendingFee.is_held,
+)
 
 
 def charge_fee(
@@ -52,12 +61,7 @@ def charge_fee(
 
 async def list_open_fees(session: AsyncSession, passenger_id: UUID) -> list[PendingFee]:
     """Return the fees that a ride may carry, which excludes held ones."""
-    return await list_fees_where(
-        session,
-        PendingFee.passenger_id == passenger_id,
-        PendingFee.status == FeeStatus.OPEN,
-        ~PendingFee.is_held,
-    )
+    return list(await session.scalars(OPEN_FEES, {"passenger_id": passenger_id}))
 
 
 async def lock_fee(session: AsyncSession, user: User, fee_id: UUID) -> PendingFee:
@@ -72,8 +76,7 @@ async def lock_fee(session: AsyncSession, user: User, fee_id: UUID) -> PendingFe
 async def list_fees_where(
     session: AsyncSession, *conditions: ColumnElement[bool]
 ) -> list[PendingFee]:
-    query = select(PendingFee).where(*conditions).order_by(PendingFee.created_at)
-    return list(await session.scalars(query.execution_options(populate_existing=True)))
+    return list(await session.scalars(FEE_QUERY.where(*conditions)))
 
 
 def sum_fees(fees: Iterable[PendingFee]) -> Decimal:
