@@ -17,7 +17,7 @@ test('operations adds a place that search then finds', async ({ api, openApp }) 
 
   await getButton(page, 'Add a place').click();
   await page.getByText('Search', { exact: true }).click();
-  await page.getByLabel('Search for somewhere nearby').fill(name.replace('Zinnia', 'zinia'));
+  await page.getByLabel('Search nearby').fill(name.replace('Zinnia', 'zinia'));
   await page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
   await getButton(page, 'Use this spot').click();
   await getButton(page, 'Cancel').click();

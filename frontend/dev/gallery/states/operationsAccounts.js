@@ -3,7 +3,7 @@ import { buildPage, buildTime } from '../../../test/support/factories/index';
 import { buildAccount, summarizeAccount } from '../../../test/support/factories/operations';
 import { buildFeeDetail } from '../../../test/support/factories/payments';
 import { buildListStates, buildPastRides, LONG_NAME } from '../samples';
-import { pressControl, scrollToText, selectTab, typeText } from '../steps';
+import { pressControl, scrollToText, selectTab, typeText, waitForControl } from '../steps';
 import { SERVER_ERROR } from '../stubServer';
 import { buildConsoleState, buildUnloadedStates, OPERATOR, WORKLOAD } from './operationsSamples';
 
@@ -104,6 +104,7 @@ export const OPERATIONS_ACCOUNT_STATES = {
   'operations-account-suspend-error': () =>
     buildAccountState(buildAccount(), [
       pressControl('Suspend account'),
+      waitForControl('Cancel'),
       typeText('Reason', SUSPENDED_ACCOUNT.suspensionReason),
       pressControl('Suspend'),
     ]),

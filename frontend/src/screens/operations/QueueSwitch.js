@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Badge, Text, Touchable } from '../../components/ui';
 import { getDevice } from '../../services/device';
@@ -15,7 +15,13 @@ export function QueueSwitch({ openCounts, selectedQueue, onSelect }) {
   }
 
   return (
-    <View role="radiogroup" style={styles.row}>
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.row}
+    >
       {Object.entries(openCounts).map(([queue, count]) => {
         const title = t(`operations.tabs.${queue}`);
         const isSelected = queue === selectedQueue;
@@ -35,12 +41,13 @@ export function QueueSwitch({ openCounts, selectedQueue, onSelect }) {
           </Touchable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', marginBottom: spacing.xs },
+  scrollView: { flexGrow: 0, flexShrink: 0, marginBottom: spacing.xs },
+  row: { flexGrow: 1 },
   option: {
     flexGrow: 1,
     minHeight: sizes.touchTarget,
@@ -48,6 +55,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
     borderBottomWidth: sizes.borderSelected,
     borderBottomColor: colors.border,
   },

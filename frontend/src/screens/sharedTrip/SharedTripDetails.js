@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Plate } from '../../components/ride/Plate';
 import { RouteStops } from '../../components/ride/RouteStops';
 import { TripProgress } from '../../components/ride/TripProgress';
-import { Divider, ListRow, Notice, Text } from '../../components/ui';
+import { Divider, Notice, Text } from '../../components/ui';
+import { WrappingRow } from '../../components/ui/WrappingRow';
 import { useServerNow } from '../../hooks/common/useServerClock';
 import { formatTime, formatVehicle } from '../../utils/format';
 import { hasUnresolvedSos } from '../../utils/safety/sharedTrip';
@@ -106,7 +107,7 @@ function Participants({ trip }) {
   const { t } = useTranslation();
   const { passengerName: passenger, driverName: driver, plate } = trip;
   return (
-    <ListRow
+    <WrappingRow
       title={passenger ? t('sharing.viewer.people', { driver, passenger }) : driver}
       subtitle={formatVehicle(trip.vehicleModel, trip.vehicleColour)}
       trailing={plate ? <Plate isCompact plate={plate} /> : null}

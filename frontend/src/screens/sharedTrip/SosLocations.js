@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Plate } from '../../components/ride/Plate';
 import { IconCircle, ListRow, Notice, Text } from '../../components/ui';
+import { WrappingRow } from '../../components/ui/WrappingRow';
 import { useServerNow } from '../../hooks/common/useServerClock';
 import { sizes, spacing } from '../../theme';
 import { formatElapsedTime } from '../../utils/elapsedTime';
@@ -64,8 +65,8 @@ function VehicleRow({ trip: { position, plate } }) {
   const { t } = useTranslation();
   const now = useServerNow();
   return (
-    <ListRow
-      icon="navigation"
+    <WrappingRow
+      leading={<IconCircle name="navigation" />}
       title={t('sharing.location.vehicle')}
       subtitle={position ? formatPlaceAndAge(position, now) : t('sharing.location.vehicleHidden')}
       trailing={plate ? <Plate isCompact plate={plate} /> : null}
@@ -74,6 +75,6 @@ function VehicleRow({ trip: { position, plate } }) {
 }
 
 const styles = StyleSheet.create({
-  locations: { gap: spacing.xs },
+  locations: { gap: spacing.md },
   details: { marginTop: -spacing.sm, marginLeft: sizes.iconCircle + spacing.md },
 });

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, ConfirmSheet } from '../../components/ui';
 import { useDisputedFee, useTicketClosure } from '../../hooks/support/useTickets';
+import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatRupees } from '../../utils/format';
 
@@ -30,6 +32,7 @@ export function CloseTicketButton({ ticket }) {
         variant="secondary"
         label={t('support.closure.action')}
         onPress={() => setIsConfirming(true)}
+        style={styles.button}
       />
       <ConfirmSheet
         isVisible={isConfirming}
@@ -45,3 +48,5 @@ export function CloseTicketButton({ ticket }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: spacing.md } });

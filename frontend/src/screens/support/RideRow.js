@@ -8,7 +8,7 @@ import { formatDateAndTime } from '../../utils/chat/messageTime';
 export function RideRow({ ride, ...rowProps }) {
   return (
     <ListRow
-      leading={<VehicleImage rideType={ride.rideType} width={sizes.vehicleThumbnail} />}
+      leading={<VehicleImage rideType={ride.rideType} width={sizes.iconCircle} />}
       title={ride.drop.label}
       subtitle={formatDateAndTime(ride.statusTimes.requested)}
       {...rowProps}

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Badge, Card, IconCircle, PagedList, Text } from '../../components/ui';
+import { WrappingRow } from '../../components/ui/WrappingRow';
 import { useTickets } from '../../hooks/support/useTickets';
 import { useUser } from '../../stores/sessionStore';
 import { spacing } from '../../theme';
@@ -28,6 +29,7 @@ function TicketCard({ ticket }) {
   const navigation = useNavigation();
   const isOwner = ticket.userId === useUser().id;
   const subject = t(`support.subject.${ticket.category}`);
+  const time = formatTimeOrDate(ticket.updatedAt);
   const isOpenSafetyTicket = ticket.category === 'safety' && ticket.status === 'open';
 
   return (
@@ -35,22 +37,17 @@ function TicketCard({ ticket }) {
       onPress={() => navigation.navigate('Ticket', { ticketId: ticket.id })}
       style={styles.card}
     >
-      <View style={styles.header}>
-        <IconCircle
-          name={CATEGORY_ICONS[ticket.category]}
-          tone={isOpenSafetyTicket ? 'danger' : 'neutral'}
-        />
-        <View style={styles.texts}>
-          <Text variant="label" numberOfLines={2}>
-            {isOwner ? subject : ticket.user.name}
-          </Text>
-          <Text variant="bodySmall" color="textSecondary">
-            {!isOwner && `${t(`support.category.${ticket.category}`)} · `}
-            {formatTimeOrDate(ticket.updatedAt)}
-          </Text>
-        </View>
-        <StatusBadge ticket={ticket} isOwner={isOwner} />
-      </View>
+      <WrappingRow
+        leading={
+          <IconCircle
+            name={CATEGORY_ICONS[ticket.category]}
+            tone={isOpenSafetyTicket ? 'danger' : 'neutral'}
+          />
+        }
+        title={isOwner ? subject : ticket.user.name}
+        subtitle={isOwner ? time : `${t(`support.category.${ticket.category}`)} · ${time}`}
+        trailing={<StatusBadge ticket={ticket} isOwner={isOwner} />}
+      />
       <Text color="textSecondary" numberOfLines={2}>
         {ticket.lastMessagePreview}
       </Text>
@@ -75,6 +72,4 @@ function StatusBadge({ ticket: { status, isAwaitingSupport, user }, isOwner }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, marginBottom: spacing.sm },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1, gap: spacing.xxs },
 });

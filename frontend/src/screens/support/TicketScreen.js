@@ -56,15 +56,16 @@ export function TicketScreen({ navigation, route }) {
 
 function TicketHeading({ ticket, isOwner }) {
   const { t } = useTranslation();
-  const subject = t(`support.subject.${ticket.category}`);
   return (
     <View>
       <Text role="heading" variant="heading" numberOfLines={2}>
-        {isOwner ? subject : ticket.user.name}
+        {t(`support.subject.${ticket.category}`)}
       </Text>
-      <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
-        {isOwner ? t('support.thread.team') : subject}
-      </Text>
+      {isOwner && (
+        <Text variant="bodySmall" color="textSecondary">
+          {t('support.thread.team')}
+        </Text>
+      )}
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar, Card, ListRow, Notice } from '../../components/ui';
 import { ThreadScrollView } from '../../components/ui/layout/ThreadScrollView';
 import { MessageBubble } from '../../components/ui/MessageBubble';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { formatDateAndTime } from '../../utils/chat/messageTime';
 import { DisputedFeeRow } from './DisputedFeeRow';
 import { LinkedRideRow } from './RideRow';
@@ -39,7 +39,7 @@ function TicketLinks({ ticket, isOwner }) {
     <Card style={styles.links}>
       {!isOwner && (
         <ListRow
-          leading={<Avatar name={user.name} />}
+          leading={<Avatar name={user.name} size={sizes.iconCircle} />}
           title={user.name}
           subtitle={t(`support.thread.role.${user.role}`)}
           onPress={() => navigation.navigate('Account', { userId: user.id })}

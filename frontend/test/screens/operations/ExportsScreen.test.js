@@ -56,7 +56,7 @@ it("calculates Last month in the service's time zone", async () => {
 });
 
 it.each([
-  ['31/2/2026', 'Enter a date as day/month/year.'],
+  ['31/2/2026', 'Enter a date, like 31/03/2027.'],
   ['31/3/2026', 'This is before the first day.'],
 ])('refuses the last day %s', async (lastDay, expectedMessage) => {
   const { downloadFile } = await openExports();

@@ -5,11 +5,12 @@ import {
   Avatar,
   Divider,
   EmptyState,
-  ListRow,
   PagedList,
   Screen,
   Text,
+  Touchable,
 } from '../../../components/ui';
+import { WrappingRow } from '../../../components/ui/WrappingRow';
 import { useBalances } from '../../../hooks/operations/useBalances';
 import { spacing } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errorMessage';
@@ -47,19 +48,26 @@ function BalanceRow({ driver, balance, navigation }) {
   const name = driver.name || t('balances.erasedDriver');
 
   return (
-    <ListRow
-      leading={<Avatar name={name} />}
-      title={name}
-      subtitle={describeBalance(balance, 'ops')}
-      trailing={
-        <View style={styles.trailing}>
-          <Text variant="heading">{formatRupees(Math.abs(balance))}</Text>
-          {driver.status !== 'active' && <StatusBadge status={driver.status} />}
-        </View>
-      }
+    <Touchable
       onPress={() => navigation.navigate('DriverStatement', { driverId: driver.id, name })}
-    />
+    >
+      <WrappingRow
+        leading={<Avatar name={name} />}
+        title={name}
+        subtitle={describeBalance(balance, 'ops')}
+        trailing={
+          <View style={styles.trailing}>
+            <Text variant="heading">{formatRupees(Math.abs(balance))}</Text>
+            {driver.status !== 'active' && <StatusBadge status={driver.status} />}
+          </View>
+        }
+        style={styles.row}
+      />
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ trailing: { alignItems: 'flex-end', gap: spacing.xxs } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
+  trailing: { alignItems: 'flex-end', gap: spacing.xxs },
+});

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ResumableZoom } from 'react-native-zoom-toolkit';
 
 import { ErrorState } from '../../../components/ui';
@@ -21,7 +21,9 @@ export function ZoomableDocument({ url, label }) {
 
   if (hasFailed) {
     return (
-      <ErrorState message={t('review.documents.failed')} onRetry={() => setHasFailed(false)} />
+      <ScrollView contentContainerStyle={styles.error}>
+        <ErrorState message={t('review.documents.failed')} onRetry={() => setHasFailed(false)} />
+      </ScrollView>
     );
   }
   return (
@@ -40,6 +42,7 @@ export function ZoomableDocument({ url, label }) {
 }
 
 const styles = StyleSheet.create({
+  error: { flexGrow: 1 },
   frame: {
     flex: 1,
     overflow: 'hidden',

@@ -38,7 +38,7 @@ export function IncidentHeader({ incident }) {
   return (
     <View style={styles.header}>
       <Badge label={cause} style={styles.badge} {...getBadgeAppearance(incident)} />
-      <Text variant="bodySmall" color="textSecondary">
+      <Text variant="bodySmall" color="textSecondary" style={styles.age}>
         {age}
       </Text>
     </View>
@@ -55,5 +55,6 @@ const styles = StyleSheet.create({
   },
   sosHeader: { backgroundColor: colors.danger },
   sosCause: { flex: 1 },
+  age: { flexShrink: 0 },
   badge: { flexShrink: 1 },
 });

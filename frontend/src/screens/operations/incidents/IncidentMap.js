@@ -25,17 +25,20 @@ export function listFocusPoints(incident) {
   return points.length > 0 ? points : decodeRoute(incident.routePolyline);
 }
 
-export function IncidentMap({ incident, ...mapProps }) {
+export function IncidentMap({ incident, isPreview = false, ...mapProps }) {
   const route = useMemo(() => decodeRoute(incident.routePolyline), [incident.routePolyline]);
   const { person, vehicle, currentVehicle } = buildLocationMarkers(incident, useServerNow());
+  // Three labels overlap in the preview, so the replaced vehicle has none.
+  const isVehicleLabelHidden = isPreview && vehicle && currentVehicle;
 
   return (
     <RideMap
       route={route}
       drop={route.at(-1)}
       person={person}
-      vehicle={vehicle}
+      vehicle={isVehicleLabelHidden ? { ...vehicle, label: undefined } : vehicle}
       secondVehicle={currentVehicle}
+      isInteractive={!isPreview}
       {...mapProps}
     />
   );
@@ -48,7 +51,7 @@ export function IncidentMapPreview({ incident }) {
   return (
     <View>
       <View aria-hidden style={styles.map}>
-        <IncidentMap incident={incident} fitTo={listFocusPoints(incident)} isInteractive={false} />
+        <IncidentMap isPreview incident={incident} fitTo={listFocusPoints(incident)} />
       </View>
       <IconButton
         isFloating

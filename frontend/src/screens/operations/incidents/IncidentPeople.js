@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Divider, IconButton, ListRow, Notice } from '../../../components/ui';
 import { useDialler } from '../../../hooks/common/useExternalApps';
-import { spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { getFirstName } from '../../../utils/personName';
 import { formatPhone } from '../../../utils/phone';
 import {
@@ -145,5 +145,9 @@ function CallRow({ name, phone, description, deliveryStatus, onPress }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   person: { flex: 1 },
-  delivery: { marginBottom: spacing.md },
+  delivery: {
+    marginTop: -spacing.xs,
+    marginBottom: spacing.sm,
+    marginLeft: sizes.avatarSmall + spacing.md,
+  },
 });

@@ -56,7 +56,7 @@ export function FleetPreview({ drivers }) {
 }
 
 const styles = StyleSheet.create({
-  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginBottom: spacing.xs },
   map: {
     height: sizes.mapPreviewHeight,
     borderRadius: radii.control,
