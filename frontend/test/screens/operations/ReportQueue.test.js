@@ -5,7 +5,8 @@ import { buildNotice } from '../../support/factories/messages';
 import { buildReport, buildReportDetail } from '../../support/factories/operations';
 import { ErrorReply } from '../../support/fakeServer';
 import { pressButton, pressByRole } from '../../support/interactions';
-import { renderConsole } from '../../support/operations';
+import { OPERATIONS_CHANGED, renderConsole } from '../../support/operations';
+import { advancePastPressGuard } from '../../support/timers';
 
 const DECISION_ROUTE = 'PUT /ops/reports/report-1/status';
 
@@ -44,6 +45,20 @@ describe('ReportQueue', () => {
       status: 'actioned',
       expectedStatus: 'open',
     });
+  });
+
+  it('guards Mark actioned on a card that moves', async () => {
+    const server = await openReports();
+    await advancePastPressGuard();
+    const newReport = buildReportDetail({ id: 'report-2', text: 'Muddy seat.' });
+    server.setReply('GET /ops/reports', buildPage([newReport, buildReportDetail()]));
+
+    await server.emit(OPERATIONS_CHANGED);
+
+    await screen.findByText('Muddy seat.');
+    expect(screen.getAllByRole('button', { name: 'Mark actioned', disabled: true })).toHaveLength(
+      2,
+    );
   });
 
   it('sends no dismissal before confirmation', async () => {

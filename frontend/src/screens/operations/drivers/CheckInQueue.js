@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,7 +26,7 @@ export function CheckInQueue() {
           message={t('review.selfies.emptyMessage')}
         />
       }
-      renderItem={({ item }) => <CheckInCard checkIn={item} />}
+      renderItem={({ item, index }) => <CheckInCard checkIn={item} index={index} />}
       // Each rendered selfie is audited as a view, so few are rendered off screen.
       initialNumToRender={2}
       windowSize={3}
@@ -33,7 +34,7 @@ export function CheckInQueue() {
   );
 }
 
-function CheckInCard({ checkIn }) {
+function CheckInCard({ checkIn, index }) {
   const { t } = useTranslation();
   const match = useCheckInDecision(checkIn, true);
   const mismatch = useCheckInDecision(checkIn, false);
@@ -46,7 +47,8 @@ function CheckInCard({ checkIn }) {
       badge={<AvailabilityBadge checkIn={checkIn} />}
       caption={t('review.selfies.takenAt', { time: formatTimeOrDate(checkIn.takenAt) })}
       actions={
-        <>
+        // The key restarts the press guard when this card moves under a finger, as after a decision.
+        <Fragment key={index}>
           <CardButton
             label={t('review.selfies.mismatch')}
             disabled={isLocked}
@@ -60,7 +62,7 @@ function CheckInCard({ checkIn }) {
             isLoading={match.isPending}
             onPress={() => match.mutate()}
           />
-        </>
+        </Fragment>
       }
     >
       <View style={styles.selfies}>

@@ -9,7 +9,7 @@ import { PersonRow } from '../PersonRow';
 import { CardButton, RecordCard } from '../RecordCard';
 import { StatusBadge } from '../StatusBadge';
 
-export function ReportCard({ report }) {
+export function ReportCard({ report, index }) {
   const { t } = useTranslation();
   const { status, reporter, reportedUser } = report;
 
@@ -23,7 +23,8 @@ export function ReportCard({ report }) {
         status === 'open' && (
           <>
             <DismissButton report={report} />
-            <MarkActionedButton report={report} />
+            {/* The key restarts the press guard when this card moves under a finger. */}
+            <MarkActionedButton key={index} report={report} />
           </>
         )
       }

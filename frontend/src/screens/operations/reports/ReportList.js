@@ -9,7 +9,7 @@ export function ReportList({ filter, ...listProps }) {
     <PagedList
       query={query}
       errorMessage={getErrorMessage(query.error)}
-      renderItem={({ item }) => <ReportCard report={item} />}
+      renderItem={({ item, index }) => <ReportCard report={item} index={index} />}
       {...listProps}
     />
   );
