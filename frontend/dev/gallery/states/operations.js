@@ -138,7 +138,7 @@ export const OPERATIONS_STATES = {
   'operations-rides-complete-error': () => buildCompletionState(SERVER_ERROR),
   ...buildListStates('operations-refunds', {
     user: OPERATOR,
-    steps: [selectTab('Rides'), pressControl('Refunds due')],
+    steps: [selectTab('Rides'), pressControl('Refunds')],
     route: 'GET /ops/refunds',
     buildItems: () => [buildRefund({ id: 'refund-2', reason: 'wrong_amount' }), buildRefund()],
   }),
@@ -149,11 +149,11 @@ export const OPERATIONS_STATES = {
           buildRefund({ refundedAt: buildTime(), bankReference: '401122334455' }),
         ]),
       },
-      [selectTab('Rides'), pressControl('Refunded')],
+      [selectTab('Rides'), pressControl('Refunds'), pressControl('Refunded')],
     ),
   'operations-refunds-confirm': () =>
     buildRidesState(buildActiveRide('arriving'), [
-      pressControl('Refunds due'),
+      pressControl('Refunds'),
       pressControl('Mark refunded'),
     ]),
 

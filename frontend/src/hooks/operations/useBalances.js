@@ -41,7 +41,7 @@ export function useDriverStatement(driverId) {
 }
 
 /** The amount is entered without a sign, and is sent with the sign that `payee` implies. */
-export function useSettlementForm({ driverId, balance, onRecorded }) {
+export function useSettlementForm({ driverId, statement: { balance, newestLineId }, onRecorded }) {
   const { t } = useTranslation();
   const [payee, selectPayee] = useSingleSelection(balance < 0 ? 'operator' : 'driver');
   const [amountText, setAmountText] = useState(balance === 0 ? '' : String(Math.abs(balance)));
@@ -55,8 +55,8 @@ export function useSettlementForm({ driverId, balance, onRecorded }) {
   });
 
   async function sendSettlement(settlement) {
-    // Every attempt against the same balance has one requestId, also after the sheet is reopened.
-    const draftKey = `settlement:${driverId}:${balance}`;
+    // Every attempt against the same statement has one requestId, also after the sheet is reopened.
+    const draftKey = `settlement:${driverId}:${balance}:${newestLineId}`;
     const requestId = reserveRequestId(draftKey);
     await recordSettlement(driverId, { ...settlement, requestId });
     releaseRequestId(draftKey);
@@ -71,6 +71,15 @@ export function useSettlementForm({ driverId, balance, onRecorded }) {
   // Editing the amount or the payee withdraws the confirmation of an overpayment.
   const error = action.variables?.amount === signedAmount ? action.error : null;
   const isOverpayment = error?.code === 'wrong_state';
+
+  function getSendError() {
+    if (isOverpayment) {
+      return t('balances.settlement.overpayment', { amount: formatRupees(error.details.balance) });
+    }
+    // Without `fields`, the server has stored this requestId with another amount.
+    const isAlreadyRecorded = error?.code === 'invalid_input' && !error.details.fields;
+    return isAlreadyRecorded ? t('balances.settlement.alreadyRecorded') : getErrorMessage(error);
+  }
 
   function submitForm() {
     if (validation.validateForm()) {
@@ -87,9 +96,7 @@ export function useSettlementForm({ driverId, balance, onRecorded }) {
     setReferenceText,
     getFieldError: validation.getFieldError,
     isOverpayment,
-    sendError: isOverpayment
-      ? t('balances.settlement.overpayment', { amount: formatRupees(error.details.balance) })
-      : getErrorMessage(error),
+    sendError: getSendError(),
     isSending: action.isPending,
     submitForm,
   };
@@ -100,30 +107,40 @@ export function useFareReductionForm(ride, onReduced) {
   const { t } = useTranslation();
   const [fareText, setFareText] = useState('');
   const fare = parseAmount(fareText);
-  const isValid = Number.isInteger(fare) && fare >= 1 && fare < ride.finalFare;
-  const invalidFareMessage = t('balances.reduction.invalidFare', {
-    amount: formatRupees(ride.finalFare),
-  });
 
+  const refetchRide = () => {
+    queryClient.invalidateQueries({ queryKey: rideKeys.detail(ride.id) });
+  };
   const action = useOperationsAction({
-    mutationFn: (reason) => reduceFare(ride.id, { fare, reason }),
+    mutationFn: ({ reason }) => reduceFare(ride.id, { fare, reason }),
     successMessage: t('balances.reduction.done'),
+    onError: refetchRide,
     onSuccess() {
-      queryClient.invalidateQueries({ queryKey: rideKeys.detail(ride.id) });
+      refetchRide();
       setFareText('');
       onReduced();
     },
   });
+  // After a lost response `ride` may already have the lowered fare, which must not block the retry.
+  const currentFare =
+    action.isPending || action.error?.isOutcomeUnknown
+      ? action.variables.currentFare
+      : ride.finalFare;
+  const isValid = Number.isInteger(fare) && fare >= 1 && fare < currentFare;
+  const invalidFareMessage = t('balances.reduction.invalidFare', {
+    amount: formatRupees(currentFare),
+  });
   const reasonForm = useMessageForm({
     draftKey: `fareReduction:${ride.id}`,
-    sendMessage: ({ text }) => action.mutateAsync(text.trim()),
+    sendMessage: ({ text }) => action.mutateAsync({ reason: text.trim(), currentFare }),
   });
 
   return {
     ...reasonForm,
+    currentFare,
     fareText,
     setFareText,
     fareError: fareText === '' || isValid ? null : invalidFareMessage,
-    reduction: isValid ? ride.finalFare - fare : null,
+    reduction: isValid ? currentFare - fare : null,
   };
 }

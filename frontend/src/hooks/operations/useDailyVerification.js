@@ -8,9 +8,8 @@ import {
   rejectRenewal,
 } from '../../services/api/operations/driverReview';
 import { operationsKeys } from '../../services/api/queryKeys';
-import { showError } from '../../stores/toastStore';
 import { usePagedQuery } from '../common/usePagedQuery';
-import { useOperationsAction } from './useOperationsAction';
+import { showActionError, useOperationsAction } from './useOperationsAction';
 import { useValidUntilField } from './useValidUntilField';
 
 export function useCheckIns() {
@@ -24,7 +23,7 @@ export function useCheckInDecision({ id, driver }, matches) {
     successMessage: t(matches ? 'review.selfies.confirmed' : 'review.selfies.held', {
       name: driver.name,
     }),
-    onError: showError,
+    onError: showActionError,
   });
 }
 
@@ -39,7 +38,7 @@ export function useRenewalApproval({ driver, renewal }, onApproved) {
     mutationFn: () => approveRenewal(renewal.id, dateField.date),
     successMessage: t('review.renewal.approved', { name: driver.name }),
     onSuccess: onApproved,
-    onError: showError,
+    onError: showActionError,
   });
 
   function submitApproval() {

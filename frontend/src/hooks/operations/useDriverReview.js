@@ -7,10 +7,10 @@ import {
   rejectDriver,
 } from '../../services/api/operations/driverReview';
 import { operationsKeys } from '../../services/api/queryKeys';
-import { showError, showToast } from '../../stores/toastStore';
+import { showToast } from '../../stores/toastStore';
 import { usePagedQuery } from '../common/usePagedQuery';
 import { useSelection } from '../common/useSelection';
-import { useOperationsAction } from './useOperationsAction';
+import { showActionError, useOperationsAction } from './useOperationsAction';
 import { useWorkload } from './useOperationsQueries';
 import { useValidUntilField } from './useValidUntilField';
 
@@ -82,7 +82,7 @@ export function useDriverApproval(application, onApproved) {
       name,
     }),
     onSuccess: onApproved,
-    onError: showError,
+    onError: showActionError,
   });
 
   function submitApproval() {

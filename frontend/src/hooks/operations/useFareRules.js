@@ -16,6 +16,12 @@ export function useFareRules() {
   return useQuery({ queryKey: operationsKeys.fareRules, queryFn: fetchFareRules });
 }
 
+/** Whether saving `change` would overwrite a colleague's, which `currentRule` already has. */
+function isChangeOutdated(change, currentRule) {
+  const differsFromCurrent = (values) => listChangedFields(currentRule, values).length > 0;
+  return differsFromCurrent(change.rule) && differsFromCurrent(change.values);
+}
+
 function validateField(field, values, t) {
   if (values[field] === null) {
     return t(`fares.invalid.${FIELD_UNITS[field].name}`);
@@ -37,14 +43,15 @@ export function useFareRuleForm(rule, onSaved) {
   );
 
   const preview = useMutation({
-    mutationFn: (proposedValues) => previewFareRule(rule.rideType, proposedValues),
+    mutationFn: (change) => previewFareRule(rule.rideType, change.values),
   });
   const update = useOperationsAction({
     // The previewed values: a field can change while the preview loads.
-    mutationFn: () => updateFareRule(rule.rideType, preview.variables),
+    mutationFn: () => updateFareRule(rule.rideType, preview.variables.values),
     successMessage: t('fares.saved', { type: t(`common.rideType.${rule.rideType}`) }),
     onSuccess: onSaved,
   });
+  const isOutdated = preview.isSuccess && isChangeOutdated(preview.variables, rule);
   const error = update.error ?? preview.error;
   const rejectedFields = error?.details?.fields ?? {};
 
@@ -56,13 +63,21 @@ export function useFareRuleForm(rule, onSaved) {
   // The invalid field can be scrolled out of view, so the footer names it.
   const invalidField = FARE_FIELDS.find((field) => validation.getFieldError(field));
 
+  function getFooterError() {
+    if (invalidField) {
+      return t('fares.checkField', { field: t(`fares.fields.${invalidField}`) });
+    }
+    return isOutdated ? t('fares.changedByColleague') : getErrorMessage(error);
+  }
+
   function setText(field, text) {
     setEditedTexts((texts) => ({ ...texts, [field]: text }));
   }
 
   function reviewChange() {
     if (validation.validateForm()) {
-      preview.mutate(values);
+      update.reset();
+      preview.mutate({ rule, values });
     }
   }
 
@@ -76,10 +91,9 @@ export function useFareRuleForm(rule, onSaved) {
     setText,
     getFieldError,
     hasChanges: listChangedFields(rule, values).length > 0,
-    errorMessage: invalidField
-      ? t('fares.checkField', { field: t(`fares.fields.${invalidField}`) })
-      : getErrorMessage(error),
-    proposal: preview.isSuccess ? { values: preview.variables, sample: preview.data } : null,
+    errorMessage: getFooterError(),
+    proposal:
+      preview.isSuccess && !isOutdated ? { ...preview.variables, sample: preview.data } : null,
     isPreviewing: preview.isPending,
     isSaving: update.isPending,
     reviewChange,

@@ -14,12 +14,12 @@ import {
 } from '../../services/api/operations/incidents';
 import { operationsKeys } from '../../services/api/queryKeys';
 import { getDevice } from '../../services/device';
-import { showError, showToast } from '../../stores/toastStore';
+import { showToast } from '../../stores/toastStore';
 import { buildLocationShareText, formatCoordinates } from '../../utils/safety/incidentLocations';
 import { usePagedQuery } from '../common/usePagedQuery';
 import { useRepeatingAlert } from '../common/useRepeatingAlert';
 import { useMessageForm } from '../support/useMessageForm';
-import { useOperationsAction } from './useOperationsAction';
+import { showActionError, useOperationsAction } from './useOperationsAction';
 
 // Operations receives no event for a new position or chat message.
 const INCIDENT_POLL_MS = 5000;
@@ -55,7 +55,7 @@ export function useIncidentOwnership(incidentId) {
   return useOperationsAction({
     mutationFn: () => takeIncident(incidentId),
     successMessage: t('incidents.ownership.done'),
-    onError: showError,
+    onError: showActionError,
   });
 }
 

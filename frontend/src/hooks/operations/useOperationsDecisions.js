@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   completeRide,
   fetchCompletionQuote,
@@ -20,7 +20,7 @@ import { showError } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatRupees } from '../../utils/format';
 import { parseAmount } from '../../utils/payment/amount';
-import { useOperationsAction } from './useOperationsAction';
+import { showActionError, useOperationsAction } from './useOperationsAction';
 
 const SUSPENSION_REQUESTS = {
   suspend: suspendAccount,
@@ -36,26 +36,44 @@ const RECORD_REQUESTS = {
   recordFeePayment,
   markRefunded,
 };
+const CONFLICT_MESSAGES = {
+  completeRide: ({ finalFare }, fare) =>
+    finalFare !== fare &&
+    t('operations.actions.completeRide.conflict', { amount: formatRupees(finalFare) }),
+  upholdFee: ({ status }) => status === 'waived' && t('operations.actions.upholdFee.conflict'),
+  // The reference of an erased passenger's refund is not stored.
+  markRefunded: ({ bankReference }, reference) =>
+    bankReference &&
+    bankReference !== reference &&
+    t('operations.actions.markRefunded.conflict', { reference: bankReference }),
+};
 
 /**
  * `name` is a key of RECORD_REQUESTS and `recordId` the id of a ride, fee or refund. `mutate` takes
- * the request's second argument, if it has one.
+ * the request's second argument, if it has one. `onClose` is called once a retry has no purpose.
  */
-export function useRecordAction(name, recordId, { successMessage, onSuccess }) {
+export function useRecordAction(name, recordId, { successMessage, onClose }) {
   return useOperationsAction({
     mutationFn: (input) => RECORD_REQUESTS[name](recordId, input),
     successMessage,
+    getConflictMessage: CONFLICT_MESSAGES[name],
     onSuccess: () => {
       // Ride detail and a dispute's ticket show the same records.
       queryClient.invalidateQueries({ queryKey: rideKeys.all });
-      onSuccess();
+      onClose();
+    },
+    onError: (error) => {
+      // A toast, because the refetch removes the record's card together with its sheet.
+      if (error.code === 'wrong_state') {
+        showActionError(error);
+        onClose();
+      }
     },
   });
 }
 
 /** `change` is a key of SUSPENSION_REQUESTS; `mutate` takes the reason. */
 export function useSuspensionChange({ id, name, status }, change, onSuccess) {
-  const { t } = useTranslation();
   return useOperationsAction({
     mutationFn: (reason) => SUSPENSION_REQUESTS[change](id, reason),
     successMessage: t(`operations.${change}.done`, { name, context: status }),
@@ -64,7 +82,6 @@ export function useSuspensionChange({ id, name, status }, change, onSuccess) {
 }
 
 export function useSignInUnlock(phone) {
-  const { t } = useTranslation();
   return useOperationsAction({
     mutationFn: () => unlockSignIn(phone),
     successMessage: t('operations.signInLock.done'),
@@ -82,11 +99,10 @@ export function useCompletionQuote(rideId) {
 
 /** Always sends the displayed fare, so a trip that is still moving is billed no more than that. */
 export function useCompletionForm({ rideId, quote, refetchQuote, onCompleted }) {
-  const { t } = useTranslation();
   const [editedText, setEditedText] = useState(null);
   const completion = useRecordAction('completeRide', rideId, {
     successMessage: t('operations.actions.completeRide.done'),
-    onSuccess: onCompleted,
+    onClose: onCompleted,
   });
   const fareText = editedText ?? String(quote.fare);
   const fare = parseAmount(fareText);

@@ -83,10 +83,11 @@ export function useAllScheduledRides() {
   });
 }
 
-export function useCandidates(scheduledRideId) {
+export function useCandidates(scheduledRideId, { enabled }) {
   return useQuery({
     queryKey: operationsKeys.candidates(scheduledRideId),
     queryFn: () => fetchCandidates(scheduledRideId),
+    enabled,
   });
 }
 

@@ -17,7 +17,7 @@ export function ConfirmedAction({ name, recordId, textValues }) {
   const closeSheet = () => setIsSheetVisible(false);
   const action = useRecordAction(name, recordId, {
     successMessage: getText('done'),
-    onSuccess: closeSheet,
+    onClose: closeSheet,
   });
 
   function openSheet() {

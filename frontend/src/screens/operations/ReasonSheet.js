@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, ModalSheet, Notice, Text, TextField } from '../../components/ui';
+import { ModalSheet, Text, TextField } from '../../components/ui';
+import { getActionErrorMessage } from '../../hooks/operations/useOperationsAction';
 import { useMessageForm } from '../../hooks/support/useMessageForm';
+import { FormSheetFooter } from './FormSheetFooter';
 
 const MAX_REASON_LENGTH = 500;
 
@@ -13,6 +15,7 @@ export function ReasonSheet({
   isVisible,
   title,
   message,
+  notice,
   confirmLabel,
   confirmVariant = 'danger',
   isComplete = true,
@@ -28,8 +31,24 @@ export function ReasonSheet({
   });
 
   return (
-    <ModalSheet isVisible={isVisible} title={title} onClose={onClose}>
+    <ModalSheet
+      isVisible={isVisible}
+      title={title}
+      onClose={onClose}
+      footer={
+        <FormSheetFooter
+          errorMessage={getActionErrorMessage(action.error)}
+          label={confirmLabel}
+          variant={confirmVariant}
+          disabled={!isComplete || form.text.trim() === ''}
+          isLoading={form.isSending}
+          onPress={form.submitForm}
+          onCancel={onClose}
+        />
+      }
+    >
       <Text color="textSecondary">{message}</Text>
+      {notice}
       <TextField
         multiline
         label={t('operations.reason')}
@@ -38,15 +57,6 @@ export function ReasonSheet({
         onChangeText={form.setText}
       />
       {children}
-      {form.sendError && <Notice tone="danger" message={form.sendError} />}
-      <Button
-        label={confirmLabel}
-        variant={confirmVariant}
-        disabled={!isComplete || form.text.trim() === ''}
-        isLoading={form.isSending}
-        onPress={form.submitForm}
-      />
-      <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
     </ModalSheet>
   );
 }

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ModalSheet, Notice, Text, TextField } from '../../components/ui';
+import { ModalSheet, Text, TextField } from '../../components/ui';
 import { useRecordAction } from '../../hooks/operations/useOperationsDecisions';
 import { getErrorMessage } from '../../utils/errorMessage';
+import { FormSheetFooter } from './FormSheetFooter';
 import { CardButton } from './RecordCard';
 
 export const MAX_REFERENCE_LENGTH = 100;
@@ -18,13 +19,32 @@ export function ReferencedAction({ name, recordId, textValues }) {
   const closeSheet = () => setIsSheetVisible(false);
   const action = useRecordAction(name, recordId, {
     successMessage: getText('done'),
-    onSuccess: closeSheet,
+    onClose: closeSheet,
   });
+
+  function openSheet() {
+    action.reset();
+    setIsSheetVisible(true);
+  }
 
   return (
     <>
-      <CardButton label={getText('open')} onPress={() => setIsSheetVisible(true)} />
-      <ModalSheet isVisible={isSheetVisible} title={getText('title')} onClose={closeSheet}>
+      <CardButton label={getText('open')} onPress={openSheet} />
+      <ModalSheet
+        isVisible={isSheetVisible}
+        title={getText('title')}
+        onClose={closeSheet}
+        footer={
+          <FormSheetFooter
+            errorMessage={getErrorMessage(action.error)}
+            label={getText('confirm')}
+            disabled={reference === ''}
+            isLoading={action.isPending}
+            onPress={() => action.mutate(reference)}
+            onCancel={closeSheet}
+          />
+        }
+      >
         <Text color="textSecondary">{getText('message')}</Text>
         <TextField
           label={getText('reference')}
@@ -34,14 +54,6 @@ export function ReferencedAction({ name, recordId, textValues }) {
           value={referenceText}
           onChangeText={setReferenceText}
         />
-        {action.error && <Notice tone="danger" message={getErrorMessage(action.error)} />}
-        <Button
-          label={getText('confirm')}
-          disabled={reference === ''}
-          isLoading={action.isPending}
-          onPress={() => action.mutate(reference)}
-        />
-        <Button label={t('operations.actions.dismiss')} variant="secondary" onPress={closeSheet} />
       </ModalSheet>
     </>
   );

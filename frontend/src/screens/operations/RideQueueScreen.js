@@ -10,62 +10,62 @@ import {
   useWorkload,
 } from '../../hooks/operations/useOperationsQueries';
 import { getErrorMessage } from '../../utils/errorMessage';
-import { formatFilterLabel } from '../../utils/format';
 import { ConsoleScreen } from './ConsoleScreen';
+import { QueueSwitch } from './QueueSwitch';
 import { ActiveRideCard } from './rides/ActiveRideCard';
 import { AssignmentSheet } from './rides/AssignmentSheet';
 import { RefundCard } from './rides/RefundCard';
 import { ScheduledRideCard } from './rides/ScheduledRideCard';
 
-const FILTERS = ['active', 'upcoming', 'due', 'refunded'];
+const REFUND_STATUSES = ['due', 'refunded'];
 
 export function RideQueueScreen() {
   const { t } = useTranslation();
-  const [filter, setFilter] = useSingleSelection('active');
+  const [selectedQueue, setSelectedQueue] = useState('active');
   const workload = useWorkload();
-  const filterCounts = { upcoming: workload?.unreservedSoonCount, due: workload?.dueRefundCount };
-  const emptyState = (
-    <EmptyState
-      illustration="emptyHistory"
-      title={t(`operations.rides.${filter}.emptyTitle`)}
-      message={t(`operations.rides.${filter}.emptyMessage`)}
-    />
-  );
-
-  function getFilterLabel(value) {
-    return formatFilterLabel(t(`operations.rides.${value}.title`), filterCounts[value]);
-  }
 
   return (
     <ConsoleScreen title={t('operations.tabs.rides')}>
-      <FilterPills
-        filters={FILTERS}
-        selectedFilter={filter}
-        getLabel={getFilterLabel}
-        onSelect={setFilter}
+      <QueueSwitch
+        openCounts={{
+          active: 0,
+          upcoming: workload?.unreservedSoonCount,
+          refunds: workload?.dueRefundCount,
+        }}
+        selectedQueue={selectedQueue}
+        onSelect={setSelectedQueue}
       />
-      {filter === 'active' && <ActiveRideList emptyState={emptyState} />}
-      {filter === 'upcoming' && <ScheduledRideList emptyState={emptyState} />}
-      {(filter === 'due' || filter === 'refunded') && (
-        <RefundList key={filter} status={filter} emptyState={emptyState} />
-      )}
+      {selectedQueue === 'active' && <ActiveRideList />}
+      {selectedQueue === 'upcoming' && <ScheduledRideList />}
+      {selectedQueue === 'refunds' && <RefundQueue />}
     </ConsoleScreen>
   );
 }
 
-function ActiveRideList({ emptyState }) {
+function EmptyList({ name }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      illustration="emptyHistory"
+      title={t(`operations.rides.${name}.emptyTitle`)}
+      message={t(`operations.rides.${name}.emptyMessage`)}
+    />
+  );
+}
+
+function ActiveRideList() {
   const query = useActiveRides();
   return (
     <PagedList
       query={query}
       errorMessage={getErrorMessage(query.error)}
-      emptyState={emptyState}
+      emptyState={<EmptyList name="active" />}
       renderItem={({ item }) => <ActiveRideCard ride={item} />}
     />
   );
 }
 
-function ScheduledRideList({ emptyState }) {
+function ScheduledRideList() {
   const query = useAllScheduledRides();
   // Not in the card: a refetch can remove the card while its sheet is open.
   const [selectedRide, setSelectedRide] = useState(null);
@@ -74,7 +74,7 @@ function ScheduledRideList({ emptyState }) {
       <PagedList
         query={query}
         errorMessage={getErrorMessage(query.error)}
-        emptyState={emptyState}
+        emptyState={<EmptyList name="upcoming" />}
         renderItem={({ item }) => (
           <ScheduledRideCard ride={item} onAssign={() => setSelectedRide(item)} />
         )}
@@ -86,14 +86,26 @@ function ScheduledRideList({ emptyState }) {
   );
 }
 
-function RefundList({ status, emptyState }) {
+function RefundQueue() {
+  const { t } = useTranslation();
+  const [status, selectStatus] = useSingleSelection('due');
   const query = useRefunds(status);
+
   return (
-    <PagedList
-      query={query}
-      errorMessage={getErrorMessage(query.error)}
-      emptyState={emptyState}
-      renderItem={({ item }) => <RefundCard refund={item} />}
-    />
+    <>
+      <FilterPills
+        filters={REFUND_STATUSES}
+        selectedFilter={status}
+        getLabel={(value) => t(`operations.status.${value}`)}
+        onSelect={selectStatus}
+      />
+      <PagedList
+        key={status}
+        query={query}
+        errorMessage={getErrorMessage(query.error)}
+        emptyState={<EmptyList name={status} />}
+        renderItem={({ item }) => <RefundCard refund={item} />}
+      />
+    </>
   );
 }

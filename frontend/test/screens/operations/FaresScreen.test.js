@@ -4,7 +4,7 @@ import { allowViolations } from '../../contract/recordedViolations';
 import { buildFareRule } from '../../support/factories/tariffs';
 import { ErrorReply } from '../../support/fakeServer';
 import { enterText, pressButton } from '../../support/interactions';
-import { renderConsole } from '../../support/operations';
+import { OPERATIONS_CHANGED, renderConsole } from '../../support/operations';
 
 const UPDATE_ROUTE = 'PUT /ops/fare-rules/mini';
 const PREVIEW_ROUTE = 'POST /ops/fare-rules/mini/preview';
@@ -98,6 +98,19 @@ describe('FaresScreen', () => {
 
     await screen.findByText('Change Mini fares?');
     expect(server.getRequests(UPDATE_ROUTE)).toEqual([]);
+  });
+
+  it('keeps a change that a colleague saved during the confirmation', async () => {
+    const server = await reviewPerKmRate('13.5');
+    await screen.findByText('Change Mini fares?');
+    server.setReply('GET /ops/fare-rules', [buildFareRule({ base: 60 })]);
+    await server.emit(OPERATIONS_CHANGED);
+    await screen.findByText(/^A colleague has just changed these fares/);
+    await pressButton('Review change');
+
+    await pressButton('Save fares');
+
+    expect(server.getRequests(UPDATE_ROUTE)[0].body).toMatchObject({ base: 60, perKm: 13.5 });
   });
 
   it('keeps the edit on returning from the confirmation', async () => {

@@ -182,6 +182,19 @@ describe('AccountScreen', () => {
     expect(await screen.findByText('Fee upheld.')).toBeOnTheScreen();
   });
 
+  it('does not confirm upholding a fee that is already waived', async () => {
+    await openAccount(buildAccount(), {
+      'GET /ops/users/user-1/fees': buildPage([buildFeeDetail({ isHeld: true })]),
+      'POST /ops/fees/fee-1/upholding': buildFee({ status: 'waived' }),
+    });
+    await pressButton('Fees');
+    await pressButton('Uphold fee');
+
+    await pressButton('Uphold ₹30');
+
+    expect(await screen.findByText('This fee was already waived.')).toBeOnTheScreen();
+  });
+
   it('warns that waiving a paid fee creates a refund', async () => {
     await openAccount(buildAccount(), {
       'GET /ops/users/user-1/fees': buildPage([buildFeeDetail({ status: 'settled' })]),

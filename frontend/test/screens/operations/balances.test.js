@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildBalance } from '../../support/factories/earnings';
+import { buildBalance, buildSettlementLine } from '../../support/factories/earnings';
 import { buildAssignedRide, buildCompletedRide, buildPage } from '../../support/factories/index';
-import { ErrorReply } from '../../support/fakeServer';
+import { ErrorReply, failConnection } from '../../support/fakeServer';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
 import { renderConsole } from '../../support/operations';
 
@@ -82,6 +82,29 @@ describe('SettlementSheet', () => {
     expect(secondBody.requestId).toBe(firstBody.requestId);
   });
 
+  it('uses a new requestId when the same balance recurs after a lost response', async () => {
+    const server = await openSettlement(95, failConnection);
+    server.setReply('GET /ops/drivers/driver-1/statement', buildPage([buildSettlementLine()]));
+    await pressButton('Record');
+    await screen.findByText('Settlement');
+    await pressButton('Cancel');
+    await pressButton('Record a settlement');
+    await enterText('Bank or receipt reference', 'UTR43');
+
+    await pressButton('Record');
+
+    const [firstBody, secondBody] = listBodies(server, SETTLEMENT_ROUTE);
+    expect(secondBody.requestId).not.toBe(firstBody.requestId);
+  });
+
+  it('says that the requestId is recorded with another amount', async () => {
+    await openSettlement(95, new ErrorReply(422, 'invalid_input'));
+
+    await pressButton('Record');
+
+    expect(await screen.findByText(/^Your earlier amount was recorded/)).toBeOnTheScreen();
+  });
+
   it('allows an overpayment after a confirmation', async () => {
     const server = await openSettlement(95, OVERPAYMENT_ERROR);
     await enterText('Amount (₹)', '950');
@@ -129,6 +152,19 @@ describe('FareReductionAction', () => {
 
     await screen.findByText('Fare lowered');
     expect(listBodies(server, REDUCTION_ROUTE)).toEqual([{ fare: 100, reason: 'Detour' }]);
+  });
+
+  it('allows a retry when a lost response has lowered the fare', async () => {
+    const server = await enterReduction('100');
+    server.setReply(REDUCTION_ROUTE, failConnection);
+    server.setReply('GET /rides/ride-1', buildCompletedRide({ finalFare: 100 }));
+    await pressButton('Confirm new fare');
+    await screen.findByText(/couldn’t confirm/);
+    server.setReply(REDUCTION_ROUTE, null);
+
+    await pressButton('Confirm new fare');
+
+    expect(await screen.findByText('Fare lowered')).toBeOnTheScreen();
   });
 
   it.each(['125', '0', '99.5'])('rejects a fare of %s', async (fareText) => {

@@ -6,9 +6,10 @@ import {
   buildCheckIn,
   buildExpiringDocument,
 } from '../../support/factories/operations';
-import { failConnection } from '../../support/fakeServer';
+import { ErrorReply, failConnection } from '../../support/fakeServer';
 import { enterText, pressButton, pressByRole } from '../../support/interactions';
-import { renderConsole } from '../../support/operations';
+import { OPERATIONS_CHANGED, renderConsole } from '../../support/operations';
+import { advancePastPressGuard } from '../../support/timers';
 
 const DECISION_ROUTE = 'POST /ops/check-ins/check-in-1/decision';
 const RENEWAL_APPROVAL_ROUTE = 'POST /ops/renewals/renewal-1/approval';
@@ -100,6 +101,20 @@ describe('CheckInQueue', () => {
     expect(await screen.findByText('Shobha Naik’s selfie is confirmed.')).toBeOnTheScreen();
   });
 
+  it('guards the buttons of a card that moves up', async () => {
+    const nextCheckIn = buildCheckIn({ id: 'check-in-2' });
+    const server = await openQueue('Selfies', {
+      'GET /ops/check-ins': buildPage([buildCheckIn(), nextCheckIn]),
+    });
+    await screen.findAllByText('Not her');
+    await advancePastPressGuard();
+    server.setReply('GET /ops/check-ins', buildPage([nextCheckIn]));
+
+    await server.emit(OPERATIONS_CHANGED);
+
+    expect(await screen.findByRole('button', { name: 'Not her' })).toBeDisabled();
+  });
+
   it('marks a driver who is on a ride', async () => {
     await openSelfies(buildCheckIn({ isOnRide: true }));
 
@@ -133,6 +148,16 @@ describe('RenewalReviewScreen', () => {
     expect(server.getRequests(RENEWAL_APPROVAL_ROUTE)[0].body).toEqual({
       validUntil: '2041-03-04',
     });
+  });
+
+  it('says that nothing was saved after another decision', async () => {
+    const server = await openRenewal();
+    server.setReply(RENEWAL_APPROVAL_ROUTE, new ErrorReply(409, 'wrong_state'));
+    await enterText('New valid-until date', '4/3/2041');
+
+    await pressButton('Approve');
+
+    expect(await screen.findByText(/so nothing was saved/)).toBeOnTheScreen();
   });
 
   it('requires the new date', async () => {

@@ -6,7 +6,7 @@ import {
   buildOperationsScheduledRide,
   RESERVED_DRIVER,
 } from '../../support/factories/reservations';
-import { ErrorReply } from '../../support/fakeServer';
+import { ErrorReply, failConnection } from '../../support/fakeServer';
 import { pressButton, pressByRole } from '../../support/interactions';
 import { renderConsole } from '../../support/operations';
 import { advancePastPressGuard } from '../../support/timers';
@@ -26,7 +26,7 @@ async function openUpcomingRides(ride, replies) {
     ...replies,
   });
   await pressByRole('tab', /Rides/);
-  await pressButton(/^Upcoming/);
+  await pressByRole('radio', /^Upcoming/);
   return server;
 }
 
@@ -91,6 +91,19 @@ describe('assigning a driver', () => {
     await pressButton('Assign this driver');
 
     expect(await screen.findByText('Reserved')).toBeOnTheScreen();
+  });
+
+  it('keeps the selection for a retry after a lost response', async () => {
+    const server = await openAssignmentSheet({ [ASSIGN_ROUTE]: failConnection });
+    await pressByRole('radio', /Lakshmi Devi/);
+    server.setReply(CANDIDATES_ROUTE, []);
+    await pressButton('Assign this driver');
+    await screen.findByText(/couldn’t confirm/);
+    server.setReply(ASSIGN_ROUTE, RESERVED_RIDE);
+
+    await pressButton('Assign this driver');
+
+    expect(await screen.findByText('Driver assigned.')).toBeOnTheScreen();
   });
 
   it('is disabled without a selection', async () => {

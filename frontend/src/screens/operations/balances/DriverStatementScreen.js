@@ -12,8 +12,9 @@ export function DriverStatementScreen({ navigation, route }) {
   const balanceQuery = useDriverBalance(driverId);
   const linesQuery = useDriverStatement(driverId);
   // A copy, so that a refetch cannot change the requestId of an open form.
-  const [balanceToSettle, setBalanceToSettle] = useState(null);
+  const [statementToSettle, setStatementToSettle] = useState(null);
   const balance = balanceQuery.data?.balance;
+  const newestLineId = linesQuery.data?.pages[0].items[0]?.id;
 
   return (
     <Screen
@@ -25,18 +26,18 @@ export function DriverStatementScreen({ navigation, route }) {
           <Button
             variant={balance === 0 ? 'secondary' : 'primary'}
             label={t('balances.settlement.open')}
-            onPress={() => setBalanceToSettle(balance)}
+            onPress={() => setStatementToSettle({ balance, newestLineId })}
           />
         )
       }
     >
       <Statement balanceQuery={balanceQuery} linesQuery={linesQuery} />
-      {balanceToSettle !== null && (
+      {statementToSettle && (
         <SettlementSheet
           driverId={driverId}
           name={name}
-          balance={balanceToSettle}
-          onClose={() => setBalanceToSettle(null)}
+          statement={statementToSettle}
+          onClose={() => setStatementToSettle(null)}
         />
       )}
     </Screen>

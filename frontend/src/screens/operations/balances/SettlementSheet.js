@@ -1,17 +1,35 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, FilterPills, ModalSheet, Notice, Text, TextField } from '../../../components/ui';
+import { FilterPills, ModalSheet, Text, TextField } from '../../../components/ui';
 import { useSettlementForm } from '../../../hooks/operations/useBalances';
+import { FormSheetFooter } from '../FormSheetFooter';
 import { MAX_REFERENCE_LENGTH } from '../ReferencedAction';
 
 const PAYEES = ['driver', 'operator'];
 
-export function SettlementSheet({ driverId, name, balance, onClose }) {
+export function SettlementSheet({ driverId, name, statement, onClose }) {
   const { t } = useTranslation();
-  const form = useSettlementForm({ driverId, balance, onRecorded: onClose });
+  const form = useSettlementForm({ driverId, statement, onRecorded: onClose });
 
   return (
-    <ModalSheet isVisible title={t('balances.settlement.title', { name })} onClose={onClose}>
+    <ModalSheet
+      isVisible
+      title={t('balances.settlement.title', { name })}
+      onClose={onClose}
+      footer={
+        <FormSheetFooter
+          errorMessage={form.sendError}
+          label={t(
+            form.isOverpayment
+              ? 'balances.settlement.confirmOverpayment'
+              : 'balances.settlement.confirm',
+          )}
+          isLoading={form.isSending}
+          onPress={form.submitForm}
+          onCancel={onClose}
+        />
+      }
+    >
       <Text color="textSecondary">{t('balances.settlement.message')}</Text>
       <FilterPills
         filters={PAYEES}
@@ -36,17 +54,6 @@ export function SettlementSheet({ driverId, name, balance, onClose }) {
         error={form.getFieldError('reference')}
         onChangeText={form.setReferenceText}
       />
-      {form.sendError && <Notice tone="danger" message={form.sendError} />}
-      <Button
-        label={t(
-          form.isOverpayment
-            ? 'balances.settlement.confirmOverpayment'
-            : 'balances.settlement.confirm',
-        )}
-        isLoading={form.isSending}
-        onPress={form.submitForm}
-      />
-      <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
     </ModalSheet>
   );
 }

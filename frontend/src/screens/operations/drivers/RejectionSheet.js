@@ -38,7 +38,9 @@ export function RejectionSheet({ application, isVisible, onClose, onRejected }) 
       isVisible={isVisible}
       title={t(`review.${decision}.title`, { name })}
       message={t(`review.${decision}.message`)}
+      notice={decision === 'withdrawal' && <RideConsequence rideStatus={activeRideStatus} />}
       confirmLabel={t(`review.${decision}.confirm`)}
+      confirmVariant={decision === 'amendment' ? 'primary' : 'danger'}
       isComplete={parts.selectedKeys.length > 0}
       draftKey={draftKey}
       action={rejection}
@@ -50,7 +52,6 @@ export function RejectionSheet({ application, isVisible, onClose, onRejected }) 
         getLabel={(part) => t(`review.documents.${part}`)}
         selection={parts}
       />
-      {decision === 'withdrawal' && <RideConsequence rideStatus={activeRideStatus} />}
     </ReasonSheet>
   );
 }

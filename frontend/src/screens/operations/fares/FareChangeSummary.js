@@ -7,7 +7,7 @@ import { formatRouteSummary, formatRupees } from '../../../utils/format';
 import { formatFieldValue, listChangedFields } from '../../../utils/payment/fareRuleFields';
 import { ValueRow } from '../../ride/ValueRow';
 
-export function FareChangeSummary({ rule, proposal: { values, sample } }) {
+export function FareChangeSummary({ proposal: { rule, values, sample } }) {
   const { t } = useTranslation();
   const trip = formatRouteSummary(sample.distanceM, sample.durationS);
 
@@ -50,7 +50,7 @@ function SampleFare({ label, fare, color }) {
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
-      <Text variant="amount" color={color}>
+      <Text variant="display" color={color}>
         {amount}
       </Text>
     </View>

@@ -5,6 +5,7 @@ import { Button, ModalSheet, Notice, Text, TextField } from '../../../components
 import { useFareRuleForm } from '../../../hooks/operations/useFareRules';
 import { spacing } from '../../../theme';
 import { FARE_SECTIONS, FIELD_UNITS } from '../../../utils/payment/fareRuleFields';
+import { FormSheetFooter } from '../FormSheetFooter';
 import { FareChangeSummary } from './FareChangeSummary';
 
 /** Mounted only while it is open, so that closing it in any way discards the edit. */
@@ -13,21 +14,23 @@ export function FareRuleSheet({ rule, onClose }) {
   const form = useFareRuleForm(rule, onClose);
   const type = t(`common.rideType.${rule.rideType}`);
   const title = t(form.proposal ? 'fares.confirm.title' : 'fares.edit', { type });
-  const footer = (
-    <>
-      {form.errorMessage && <Notice tone="danger" message={form.errorMessage} />}
-      {form.proposal ? (
-        <ConfirmationButtons form={form} />
-      ) : (
-        <EditButtons form={form} onCancel={onClose} />
-      )}
-    </>
+  const footer = form.proposal ? (
+    <ConfirmationFooter form={form} />
+  ) : (
+    <FormSheetFooter
+      errorMessage={form.errorMessage}
+      label={t('fares.review')}
+      disabled={!form.hasChanges}
+      isLoading={form.isPreviewing}
+      onPress={form.reviewChange}
+      onCancel={onClose}
+    />
   );
 
   return (
     <ModalSheet isVisible title={title} footer={footer} onClose={onClose}>
       {form.proposal ? (
-        <FareChangeSummary rule={rule} proposal={form.proposal} />
+        <FareChangeSummary proposal={form.proposal} />
       ) : (
         FARE_SECTIONS.map((section) => (
           <FieldSection key={section.name} section={section} form={form} />
@@ -69,25 +72,11 @@ function FieldSection({ section: { name, fields }, form }) {
   );
 }
 
-function EditButtons({ form, onCancel }) {
+function ConfirmationFooter({ form }) {
   const { t } = useTranslation();
   return (
     <>
-      <Button
-        label={t('fares.review')}
-        disabled={!form.hasChanges}
-        isLoading={form.isPreviewing}
-        onPress={form.reviewChange}
-      />
-      <Button isCompact label={t('common.cancel')} variant="text" onPress={onCancel} />
-    </>
-  );
-}
-
-function ConfirmationButtons({ form }) {
-  const { t } = useTranslation();
-  return (
-    <>
+      {form.errorMessage && <Notice tone="danger" message={form.errorMessage} />}
       <Button label={t('fares.save')} isLoading={form.isSaving} onPress={form.saveChange} />
       <Button
         label={t('fares.confirm.back')}
@@ -102,5 +91,6 @@ function ConfirmationButtons({ form }) {
 const styles = StyleSheet.create({
   section: { gap: spacing.md, paddingBottom: spacing.sm },
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  field: { flexGrow: 1, flexBasis: '40%' },
+  // A label that does not fit half the row takes all of it, which keeps two inputs aligned.
+  field: { flexGrow: 1, minWidth: '48%' },
 });

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ModalSheet, Notice, Screen, Text, TextField } from '../../../components/ui';
+import { ModalSheet, Screen, Text, TextField } from '../../../components/ui';
 import { useHardwareBack } from '../../../components/ui/layout/useHardwareBack';
 import { usePlaceNameForm } from '../../../hooks/operations/useAddedPlaces';
 import { AddressSearch } from '../../places/AddressSearch';
 import { PinPicker } from '../../places/PinPicker';
+import { FormSheetFooter } from '../FormSheetFooter';
 
 const MAX_NAME_LENGTH = 80;
 
@@ -67,7 +68,20 @@ function NameSheet({ point, onAdded, onClose }) {
   const isNameRefused = form.sendErrorCode === 'invalid_input';
 
   return (
-    <ModalSheet isVisible={Boolean(point)} title={t('places.nameTitle')} onClose={onClose}>
+    <ModalSheet
+      isVisible={Boolean(point)}
+      title={t('places.nameTitle')}
+      onClose={onClose}
+      footer={
+        <FormSheetFooter
+          errorMessage={isNameRefused ? null : form.sendError}
+          label={t('places.save')}
+          isLoading={form.isSending}
+          onPress={form.submitForm}
+          onCancel={onClose}
+        />
+      }
+    >
       <Text color="textSecondary">{t('places.nameMessage')}</Text>
       <TextField
         label={t('places.nameLabel')}
@@ -81,9 +95,6 @@ function NameSheet({ point, onAdded, onClose }) {
         autoCorrect={false}
         enterKeyHint="done"
       />
-      {form.sendError && !isNameRefused && <Notice tone="danger" message={form.sendError} />}
-      <Button label={t('places.save')} isLoading={form.isSending} onPress={form.submitForm} />
-      <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
     </ModalSheet>
   );
 }

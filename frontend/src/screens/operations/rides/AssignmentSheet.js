@@ -4,35 +4,38 @@ import { View } from 'react-native';
 
 import {
   Avatar,
-  Button,
   ErrorState,
   Icon,
   ListRow,
   ModalSheet,
-  Notice,
   SkeletonRows,
   Text,
 } from '../../../components/ui';
 import { useTimeZone } from '../../../hooks/common/useConfig';
-import { useOperationsAction } from '../../../hooks/operations/useOperationsAction';
+import {
+  getActionErrorMessage,
+  useOperationsAction,
+} from '../../../hooks/operations/useOperationsAction';
 import { useCandidates } from '../../../hooks/operations/useOperationsQueries';
 import { assignDriver } from '../../../services/api/reservations';
 import { getErrorMessage } from '../../../utils/errorMessage';
 import { formatPlate, preventWrapping } from '../../../utils/format';
 import { formatPickupTime } from '../../../utils/scheduling/serviceTime';
+import { FormSheetFooter } from '../FormSheetFooter';
 
 export function AssignmentSheet({ ride, onClose }) {
   const { t } = useTranslation();
   const timeZone = useTimeZone();
   const [driverId, setDriverId] = useState(null);
-  const query = useCandidates(ride.id);
-  // A refetch can remove the selected driver from the candidates.
-  const hasSelection = query.data?.some(({ id }) => id === driverId);
   const assignment = useOperationsAction({
     mutationFn: () => assignDriver(ride.id, driverId),
     successMessage: t('operations.assignment.done'),
     onSuccess: onClose,
   });
+  // An assigned driver is no candidate, so a refetch would remove the selection before a retry.
+  const isUnconfirmed = assignment.isPending || assignment.error?.isOutcomeUnknown;
+  const query = useCandidates(ride.id, { enabled: !isUnconfirmed });
+  const hasSelection = query.data?.some(({ id }) => id === driverId);
 
   function selectDriver(id) {
     assignment.reset();
@@ -45,16 +48,14 @@ export function AssignmentSheet({ ride, onClose }) {
       title={t('operations.assignment.title')}
       onClose={onClose}
       footer={
-        <>
-          {assignment.error && <Notice tone="danger" message={getErrorMessage(assignment.error)} />}
-          <Button
-            label={t('operations.assignment.confirm')}
-            disabled={!hasSelection}
-            isLoading={assignment.isPending}
-            onPress={() => assignment.mutate()}
-          />
-          <Button variant="secondary" label={t('operations.actions.dismiss')} onPress={onClose} />
-        </>
+        <FormSheetFooter
+          errorMessage={getActionErrorMessage(assignment.error)}
+          label={t('operations.assignment.confirm')}
+          disabled={!hasSelection}
+          isLoading={assignment.isPending}
+          onPress={() => assignment.mutate()}
+          onCancel={onClose}
+        />
       }
     >
       <Text color="textSecondary">

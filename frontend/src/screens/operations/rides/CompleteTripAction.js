@@ -55,7 +55,7 @@ function CompletionSheet({ ride, onClose }) {
           onCompleted={onClose}
         />
       )}
-      <Button label={t('operations.actions.dismiss')} variant="secondary" onPress={onClose} />
+      <Button isCompact label={t('common.cancel')} variant="text" onPress={onClose} />
     </ModalSheet>
   );
 }
