@@ -71,14 +71,15 @@ export function usePhotoUpload({ requestUpload, isStored, onStored }) {
   const [progress, setProgress] = useState(0);
 
   const upload = useMutation({
-    mutationFn(previousProfile) {
+    async mutationFn(previousProfile) {
+      const hasUpload = (profile) => Boolean(previousProfile) && isStored(profile, previousProfile);
+      // A reconnection reloads the profile, which can show that an earlier attempt was stored.
+      const cachedProfile = queryClient.getQueryData(driverKeys.profile);
+      if (cachedProfile !== previousProfile && hasUpload(cachedProfile)) {
+        return cachedProfile;
+      }
       setProgress(0);
-      return requestUpload(setProgress).catch((error) =>
-        recoverDriverProfile(
-          error,
-          (profile) => previousProfile && isStored(profile, previousProfile),
-        ),
-      );
+      return requestUpload(setProgress).catch((error) => recoverDriverProfile(error, hasUpload));
     },
     retry: shouldRetryRequest,
     onSuccess(profile) {
@@ -88,10 +89,16 @@ export function usePhotoUpload({ requestUpload, isStored, onStored }) {
     },
   });
 
+  /** `onSent` receives the profile, and runs only while the screen is open. */
+  function startUpload(onSent) {
+    const previousProfile = upload.error?.isOutcomeUnknown
+      ? upload.variables
+      : queryClient.getQueryData(driverKeys.profile);
+    upload.mutate(previousProfile, { onSuccess: onSent });
+  }
+
   return {
-    /** `onSent` receives the profile, and runs only while the screen is open. */
-    startUpload: (onSent) =>
-      upload.mutate(queryClient.getQueryData(driverKeys.profile), { onSuccess: onSent }),
+    startUpload,
     clearError: upload.reset,
     isSending: upload.isPending,
     isRetrying: upload.isPending && upload.failureCount > 0,

@@ -7,12 +7,7 @@ import { sizes, spacing, typography } from '../../theme';
 const BAR_HEIGHT_FRACTIONS = [0.7, 0.9, 0.6, 1, 1.2, 1.1, 0.8];
 
 export function PeriodTotalSkeleton() {
-  return (
-    <View style={styles.total}>
-      <Skeleton width="40%" />
-      <Skeleton width="55%" height={typography.amount.fontSize} />
-    </View>
-  );
+  return <Skeleton width="55%" height={typography.amount.fontSize} style={styles.total} />;
 }
 
 export function PeriodCardSkeleton() {
@@ -35,7 +30,7 @@ export function PeriodCardSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  total: { gap: spacing.sm, paddingTop: spacing.xxs },
+  total: { marginTop: spacing.sm },
   card: { gap: spacing.md },
   bars: {
     flexDirection: 'row',

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Divider, ErrorState, Text } from '../../components/ui';
+import { Card, Divider, ErrorState, Skeleton, Text } from '../../components/ui';
 import { useUser } from '../../stores/sessionStore';
 import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
@@ -16,19 +16,31 @@ export function PeriodSummary({ query, formatPeriod, stepper, renderChart }) {
 
   return (
     <View style={styles.summary}>
-      <View style={styles.header}>
-        <View style={styles.total}>
-          {period && <PeriodTotal label={formatPeriod(period.days)} amount={period.netAmount} />}
-          {query.isPending && <PeriodTotalSkeleton />}
+      <View>
+        <View style={styles.header}>
+          <View style={styles.period}>
+            {period && (
+              <Text variant="label" color="textSecondary">
+                {formatPeriod(period.days)}
+              </Text>
+            )}
+            {query.isPending && <Skeleton width="40%" />}
+          </View>
+          {stepper}
         </View>
-        {stepper}
+        {period && (
+          <Text adjustsFontSizeToFit variant="amount" numberOfLines={1}>
+            {formatRupees(period.netAmount)}
+          </Text>
+        )}
+        {query.isPending && <PeriodTotalSkeleton />}
       </View>
       {period && (
         <Card style={styles.card}>
           {renderChart(period)}
           <Divider />
           <PeriodStatistics period={period} />
-          <Deductions period={period} />
+          <Adjustments period={period} />
         </Card>
       )}
       {query.isPending && <PeriodCardSkeleton />}
@@ -43,20 +55,7 @@ export function PeriodSummary({ query, formatPeriod, stepper, renderChart }) {
   );
 }
 
-function PeriodTotal({ label, amount }) {
-  return (
-    <View accessible>
-      <Text variant="label" color="textSecondary">
-        {label}
-      </Text>
-      <Text adjustsFontSizeToFit variant="amount" numberOfLines={1}>
-        {formatRupees(amount)}
-      </Text>
-    </View>
-  );
-}
-
-function PeriodStatistics({ period: { tripCount, cashAmount, digitalAmount, feesCredited } }) {
+function PeriodStatistics({ period: { tripCount, cashAmount, digitalAmount } }) {
   const { t } = useTranslation();
 
   return (
@@ -66,20 +65,15 @@ function PeriodStatistics({ period: { tripCount, cashAmount, digitalAmount, fees
       <Statistic value={formatRupees(cashAmount)} label={t('common.paymentMethod.cash')} />
       <Divider isVertical />
       <Statistic value={formatRupees(digitalAmount)} label={t('common.paymentMethod.digital')} />
-      {feesCredited !== 0 && (
-        <>
-          <Divider isVertical />
-          <Statistic value={formatRupees(feesCredited)} label={t('earnings.fees')} />
-        </>
-      )}
     </View>
   );
 }
 
-function Deductions({ period: { netAmount, commission, fareReductions } }) {
+function Adjustments({ period: { netAmount, feesCredited, commission, fareReductions } }) {
   const { t } = useTranslation();
   const { role } = useUser();
-  if (commission === 0 && fareReductions === 0) {
+  const hasDeductions = commission !== 0 || fareReductions !== 0;
+  if (!hasDeductions && feesCredited === 0) {
     return null;
   }
 
@@ -87,13 +81,18 @@ function Deductions({ period: { netAmount, commission, fareReductions } }) {
     <>
       <Divider />
       <View>
+        {feesCredited !== 0 && (
+          <ValueRow label={t('earnings.fees')} value={formatRupees(feesCredited)} />
+        )}
         {commission !== 0 && (
           <ValueRow label={t('earnings.kind.commission')} value={formatRupees(-commission)} />
         )}
         {fareReductions !== 0 && (
           <ValueRow label={t('earnings.fareReductions')} value={formatRupees(-fareReductions)} />
         )}
-        <ValueRow label={t(`earnings.balance.${role}.keeps`)} value={formatRupees(netAmount)} />
+        {hasDeductions && (
+          <ValueRow label={t(`earnings.balance.${role}.keeps`)} value={formatRupees(netAmount)} />
+        )}
       </View>
     </>
   );
@@ -102,7 +101,7 @@ function Deductions({ period: { netAmount, commission, fareReductions } }) {
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  total: { flex: 1 },
+  period: { flex: 1 },
   card: { gap: spacing.md },
   statistics: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -8,7 +8,7 @@ import {
   buildOffer,
   buildTime,
 } from '../../support/factories/index';
-import { ErrorReply, failConnection } from '../../support/fakeServer';
+import { ErrorReply, failConnection, timeOut } from '../../support/fakeServer';
 import { pressButton, pressByRole } from '../../support/interactions';
 
 const EXPIRING = { status: 'expiring', validUntil: '2027-01-28' };
@@ -91,6 +91,26 @@ describe('a stored write whose response is lost', () => {
     await takePhoto();
 
     await pressButton('Send for review');
+
+    await screen.findByText('Sent for review.');
+    expect(server.getRequests(route)).toHaveLength(1);
+  });
+
+  it('does not repeat an upload that the profile shows only after the failure', async () => {
+    const route = 'POST /driver/renewals';
+    const { server } = await renderDriverApp({
+      profile: { documents: [buildDocument(EXPIRING)] },
+      replies: { [route]: timeOut },
+    });
+    await pressButton('Renew now');
+    await takePhoto();
+    await pressButton('Send for review');
+    await screen.findByText(/Your photo is saved on this phone/);
+    const documents = [buildDocument({ ...EXPIRING, renewal: buildRenewal() })];
+    server.setReply('GET /driver/profile', buildDriverProfile({ documents }));
+    await server.emit({ type: 'data.changed', topic: 'driver' });
+
+    await pressButton('Try again');
 
     await screen.findByText('Sent for review.');
     expect(server.getRequests(route)).toHaveLength(1);

@@ -18,7 +18,9 @@ function getStatus({ online, isSelfieRequired, isServerUnreachable }) {
   return isSelfieRequired ? 'selfieDue' : 'online';
 }
 
-export function AvailabilityToggle({ profile: { online, verification, isSelfieRequired } }) {
+/** `isCompact` omits the status text, which does not fit beside the button of an active SOS. */
+export function AvailabilityToggle({ profile, isCompact }) {
+  const { online, verification, isSelfieRequired } = profile;
   const { t } = useTranslation();
   const availability = useAvailability();
   const { permissionPrompt, isSaving } = availability;
@@ -27,15 +29,17 @@ export function AvailabilityToggle({ profile: { online, verification, isSelfieRe
   return (
     <View style={styles.toggle}>
       <View style={[styles.dot, status === 'online' && styles.onlineDot]} />
-      <Text
-        adjustsFontSizeToFit
-        numberOfLines={2}
-        variant="heading"
-        aria-live="polite"
-        style={styles.status}
-      >
-        {t(`driver.availability.${status}`)}
-      </Text>
+      {!isCompact && (
+        <Text
+          adjustsFontSizeToFit
+          numberOfLines={2}
+          variant="heading"
+          aria-live="polite"
+          style={styles.status}
+        >
+          {t(`driver.availability.${status}`)}
+        </Text>
+      )}
       {isSaving && <ActivityIndicator aria-label={t('common.loading')} color={colors.textMuted} />}
       <Switch
         label={t('driver.availability.label')}
