@@ -23,8 +23,7 @@ function getOutcome({ status, rideStatus }) {
 /** @param {{offer: import('../../services/api/apiTypes').components['schemas']['PastOfferView']}} props */
 export function PastOfferRow({ offer, isFirst }) {
   const { t } = useTranslation();
-  const { offeredAt, pickupArea, dropArea, fare, paymentMethod, paymentStatus } = offer;
-  const outcome = getOutcome(offer);
+  const { offeredAt, pickupArea, dropArea, fare, paymentMethod } = offer;
   const details = [
     isToday(offeredAt) ? formatTime(offeredAt) : formatDate(offeredAt),
     formatRupees(fare),
@@ -36,17 +35,26 @@ export function PastOfferRow({ offer, isFirst }) {
       {!isFirst && <Divider />}
       <ListRow
         accessible
-        icon={OUTCOME_ICONS[outcome]}
+        icon={OUTCOME_ICONS[getOutcome(offer)]}
         title={t('driver.requests.route', { pickupArea, dropArea })}
         subtitle={details.join(' · ')}
-        trailing={
-          paymentStatus ? (
-            <PaymentStatusBadge payment={{ status: paymentStatus, method: paymentMethod }} />
-          ) : (
-            <Badge label={t(`driver.requests.outcome.${outcome}`)} />
-          )
-        }
+        trailing={<OutcomeBadge offer={offer} />}
       />
     </>
+  );
+}
+
+function OutcomeBadge({ offer }) {
+  const { t } = useTranslation();
+  const { paymentStatus: status, paymentMethod: method } = offer;
+
+  // A fare that the driver reported as unpaid also has status 'failed'.
+  if (status === 'failed') {
+    return <Badge tone="danger" label={t('payment.collect.notPaid')} />;
+  }
+  return status ? (
+    <PaymentStatusBadge payment={{ status, method }} />
+  ) : (
+    <Badge label={t(`driver.requests.outcome.${getOutcome(offer)}`)} />
   );
 }

@@ -160,6 +160,7 @@ describe('driver Home', () => {
     [{ status: 'withdrawn' }, 'Cancelled'],
     [{ status: 'finished', rideStatus: 'cancelled' }, 'Cancelled'],
     [{ status: 'finished', rideStatus: 'completed', paymentStatus: 'paid' }, 'Paid'],
+    [{ status: 'finished', rideStatus: 'completed', paymentStatus: 'failed' }, 'Not paid'],
   ])('labels a past request with %j as %s', async (fields, label) => {
     await renderDriverApp({
       replies: { 'GET /driver/requests': buildPage([buildPastOffer(fields)]) },
