@@ -177,3 +177,20 @@ async def test_pages_split_documents_with_equal_dates(monkeypatch, operator, dri
 
     items = first_page["items"] + second_page["items"]
     assert sorted(item["document"] for item in items) == ["insurance", "licence"]
+
+
+async def test_list_has_expiring_document_with_renewal_once(operator, driver):
+    await record_dates(operator, driver, licenceValidUntil="2027-02-01")
+    assert_success(await upload_renewal(driver))
+
+    [item] = (await operator.fetch_json(LIST_PATH))["items"]
+
+    assert (item["status"], item["renewal"] is not None) == ("expiring", True)
+
+
+async def test_list_omits_deleted_driver(operator, driver):
+    await record_dates(operator, driver, licenceValidUntil="2027-02-01")
+
+    assert_success(await driver.delete("/me"))
+
+    assert (await operator.fetch_json(LIST_PATH))["items"] == []

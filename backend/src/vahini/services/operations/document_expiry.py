@@ -131,7 +131,8 @@ def _select_listed_documents(today: date) -> CompoundSelect[*tuple[Any, ...]]:
         query = _select_documents(document)
         queries.append(query.where(has_renewal))
         queries.append(query.where(~has_renewal, valid_until <= today + FIRST_REMINDER_LEAD))
-    return union_all(*queries)
+    # Sorted before the join with users, which then stops at the end of the page.
+    return union_all(*queries).order_by("rank", "sort_time", "sort_id")
 
 
 def _select_documents(document: ExpiringDocument) -> Select[*tuple[Any, ...]]:
