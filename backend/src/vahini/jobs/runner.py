@@ -13,6 +13,7 @@ from vahini.services.operations.document_expiry import send_document_reminders
 from vahini.services.operations.erasure import erase_due_accounts
 from vahini.services.payments.checkouts import fail_overdue_checkouts
 from vahini.services.payments.collection import end_overdue_collections
+from vahini.services.payments.ledger_totals import total_new_lines
 from vahini.services.ride_flow.cancellation import replace_unresponsive_drivers
 from vahini.services.ride_flow.check_ins import request_due_selfies
 from vahini.services.ride_flow.dispatch import advance_due_searches
@@ -39,6 +40,7 @@ JOB_INTERVALS_S: dict[Job, int] = {
     end_overdue_collections: 5,
     request_due_selfies: 5,
     send_document_reminders: 60,
+    total_new_lines: 60,
     monitor_pickups: 5,
     monitor_trips: 1,
     advance_unanswered_checks: 1,
