@@ -74,17 +74,27 @@ export function useChatForm(rideId) {
 }
 
 export function useChatPresets(rideId) {
-  const sending = useMutation({ mutationFn: (content) => postMessage(rideId, content) });
+  const userId = useUser().id;
+  const { data: messages = [] } = useChatMessages(rideId);
+  const countSent = (preset) =>
+    messages.filter((message) => message.senderId === userId && message.preset === preset).length;
+  const sending = useMutation({
+    mutationFn: (content) => postMessage(rideId, content),
+    onMutate: ({ preset }) => ({ previousCount: countSent(preset) }),
+  });
+  // After a lost response, the message still arrives in `messages`.
+  const hasFailed =
+    sending.isError && countSent(sending.variables.preset) === sending.context.previousCount;
 
   function sendPreset(preset) {
     // A retry keeps its requestId: the failed request may have reached the server.
-    const isRetry = sending.isError && sending.variables.preset === preset;
+    const isRetry = hasFailed && sending.variables.preset === preset;
     sending.mutate(isRetry ? sending.variables : { preset, requestId: randomUUID() });
   }
 
   return {
     sendPreset,
     pendingPreset: sending.isPending ? sending.variables.preset : null,
-    sendError: getErrorMessage(sending.error),
+    sendError: hasFailed ? getErrorMessage(sending.error) : null,
   };
 }

@@ -21,7 +21,7 @@ import { ScheduleButton } from './scheduling/ScheduleButtons';
 
 /**
  * On a short screen, one header row replaces the title and the map's labels. The offline banner
- * would cover the route on any screen, so the header shows its small form.
+ * would cover the route on any screen, so its small form replaces the labels.
  */
 export function RideOptionsScreen({ navigation }) {
   const booking = useRideBooking({
@@ -42,7 +42,8 @@ export function RideOptionsScreen({ navigation }) {
     navigation.navigate('PlaceSearch', { field: 'pickup' });
   }
 
-  const buildMarker = (place) => (isShortScreen && place ? { ...place, label: null } : place);
+  const hasHeader = isShortScreen || Boolean(banner);
+  const buildMarker = (place) => (hasHeader && place ? { ...place, label: null } : place);
   const routeBar = isShortScreen && <RouteBar pickup={pickup} drop={drop} quote={quote} />;
 
   return (

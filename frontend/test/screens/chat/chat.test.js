@@ -67,6 +67,18 @@ describe('Call', () => {
 });
 
 describe('sending a message', () => {
+  it('hides the error of a preset whose response was lost', async () => {
+    const server = await renderChat();
+    server.setReply(SEND_ROUTE, failConnection);
+    await pressButton('Where are you?');
+    await screen.findByText(/couldn’t confirm/);
+    const message = buildMessage({ senderId: 'user-1', text: null, preset: 'where_are_you' });
+
+    await receiveMessage(server, message);
+
+    await waitFor(() => expect(screen.queryByText(/couldn’t confirm/)).toBeNull());
+  });
+
   it('adds typed text to the thread', async () => {
     await renderChat();
 

@@ -160,6 +160,14 @@ describe('UpcomingRideScreen', () => {
     expect(await screen.findByText('Weekly rides stopped.')).toBeOnTheScreen();
   });
 
+  it('warns that ending a series also cancels its earlier rides', async () => {
+    await openDetail(buildScheduledRide({ series: SERIES }));
+
+    await pressButton('Stop repeating');
+
+    expect(await screen.findByText(/even those before this one/)).toBeOnTheScreen();
+  });
+
   it('shows a failed cancellation in the sheet', async () => {
     const server = await openDetail(buildScheduledRide());
     server.setReply(CANCEL_ROUTE, new ErrorReply(500, 'internal_error'));
