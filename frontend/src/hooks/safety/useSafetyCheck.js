@@ -41,6 +41,9 @@ export function useInVehicleAnswer(check) {
   const { t } = useTranslation();
   const answer = useMutation({
     mutationFn: (isInVehicle) => postInVehicleAnswer(check, isInVehicle),
+    // A stored answer closes the sheet, so the passenger cannot repeat it after a lost response.
+    retry: (retryCount, error) => retryCount === 0 && error.isOutcomeUnknown,
+    retryDelay: 0,
     onSuccess(_response, isInVehicle) {
       if (isInVehicle) {
         showVehicleReport(check);

@@ -63,6 +63,18 @@ describe('the left_pickup check', () => {
     expect(await screen.findByRole('heading', { name: 'Safety team alerted' })).toBeOnTheScreen();
   });
 
+  it('shows that the safety team is alerted after a lost response', async () => {
+    const server = await renderCheck();
+    server.setReply(ANSWER_ROUTE, () => {
+      server.setReply(ANSWER_ROUTE, null);
+      return failConnection();
+    });
+
+    await pressButton('Yes, I’m in it');
+
+    expect(await screen.findByRole('heading', { name: 'Safety team alerted' })).toBeOnTheScreen();
+  });
+
   it('stays open with an error when the answer is not saved', async () => {
     const server = await renderCheck();
     server.setReply(ANSWER_ROUTE, failConnection);
