@@ -103,7 +103,9 @@ export const OPERATIONS_ACCOUNT_STATES = {
     buildAccountState(buildAccount(), [pressControl('Reports')]),
   'operations-account-suspend-error': () =>
     buildAccountState(buildAccount(), [
+      pressControl('Reports'),
       pressControl('Suspend account'),
+      // Until the sheet's press guard ends, 'Suspend' matches only the button behind the sheet.
       waitForControl('Cancel'),
       typeText('Reason', SUSPENDED_ACCOUNT.suspensionReason),
       pressControl('Suspend'),

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge, Text, Touchable } from '../../components/ui';
 import { getDevice } from '../../services/device';
@@ -15,13 +15,7 @@ export function QueueSwitch({ openCounts, selectedQueue, onSelect }) {
   }
 
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.row}
-    >
+    <View role="radiogroup" style={styles.row}>
       {Object.entries(openCounts).map(([queue, count]) => {
         const title = t(`operations.tabs.${queue}`);
         const isSelected = queue === selectedQueue;
@@ -32,7 +26,11 @@ export function QueueSwitch({ openCounts, selectedQueue, onSelect }) {
             aria-label={count > 0 ? t('common.tabWithBadge', { title, count }) : title}
             aria-checked={isSelected}
             onPress={() => selectQueue(queue)}
-            style={[styles.option, isSelected && styles.selectedOption]}
+            style={[
+              styles.option,
+              count > 0 && styles.countedOption,
+              isSelected && styles.selectedOption,
+            ]}
           >
             <Text variant="label" color={isSelected ? 'accent' : 'textSecondary'}>
               {title}
@@ -41,13 +39,12 @@ export function QueueSwitch({ openCounts, selectedQueue, onSelect }) {
           </Touchable>
         );
       })}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0, marginBottom: spacing.xs },
-  row: { flexGrow: 1 },
+  row: { flexDirection: 'row', marginBottom: spacing.xs },
   option: {
     flexGrow: 1,
     minHeight: sizes.touchTarget,
@@ -55,9 +52,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
+    padding: spacing.xs,
     borderBottomWidth: sizes.borderSelected,
     borderBottomColor: colors.border,
   },
+  // At large text the count moves below its title.
+  countedOption: { flexShrink: 1, flexWrap: 'wrap', alignContent: 'center' },
   selectedOption: { borderBottomColor: colors.accent },
 });

@@ -36,7 +36,7 @@ export function OperatorCard({ place, location, vehicle, guestName }) {
             <Text variant="bodySmallStrong" color="danger">
               {t(`safety.operator.source.${location.source}`, {
                 ...guestOptions,
-                time: location.at && formatTime(location.at),
+                time: location.at && preventWrapping(formatTime(location.at)),
               })}
             </Text>
           )}

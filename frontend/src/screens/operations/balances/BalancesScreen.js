@@ -69,5 +69,5 @@ function BalanceRow({ driver, balance, navigation }) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
-  trailing: { alignItems: 'flex-end', gap: spacing.xxs },
+  trailing: { flexGrow: 1, alignItems: 'flex-end', gap: spacing.xxs },
 });

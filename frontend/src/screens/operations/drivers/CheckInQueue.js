@@ -66,8 +66,8 @@ function CheckInCard({ checkIn, index }) {
       }
     >
       <View style={styles.selfies}>
-        <SelfieTile name={t('review.selfies.latest')} url={checkIn.selfieUrl} />
-        <SelfieTile name={t('operations.status.approved')} url={checkIn.approvedSelfieUrl} />
+        <SelfieTile nameKey="review.selfies.latest" url={checkIn.selfieUrl} />
+        <SelfieTile nameKey="operations.status.approved" url={checkIn.approvedSelfieUrl} />
       </View>
     </RecordCard>
   );
@@ -85,14 +85,15 @@ function AvailabilityBadge({ checkIn: { online, isOnRide } }) {
   );
 }
 
-function SelfieTile({ name, url }) {
+function SelfieTile({ nameKey, url }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <DocumentTile
-      name={name}
+      name={t(nameKey)}
       url={url}
       aspectRatio={1}
-      onPress={() => navigation.navigate('PhotoViewer', { title: name, url })}
+      onPress={() => navigation.navigate('PhotoViewer', { titleKey: nameKey, url })}
       style={styles.selfie}
     />
   );

@@ -6,7 +6,8 @@ import { ZoomableDocument } from './ZoomableDocument';
 /** The selfie or renewal photo at the route's param `url`. */
 export function PhotoViewerScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { title, url } = route.params;
+  const { titleKey, url } = route.params;
+  const title = t(titleKey);
 
   return (
     <Screen

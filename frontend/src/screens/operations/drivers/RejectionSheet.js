@@ -47,6 +47,7 @@ export function RejectionSheet({ application, isVisible, onClose, onRejected }) 
       onClose={onClose}
     >
       <CheckboxGroup
+        isGrid
         title={t('review.rejection.parts')}
         keys={DOCUMENT_PARTS}
         getLabel={(part) => t(`review.documents.${part}`)}

@@ -21,7 +21,7 @@ export function RenewalReviewScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { expiringDocument } = route.params;
   const { driver, document, renewal } = expiringDocument;
-  const documentName = t(`review.validity.document.${document}`);
+  const nameKey = `review.validity.document.${document}`;
   const goBack = () => navigation.goBack();
   const { dateField, isApproving, submitApproval } = useRenewalApproval(expiringDocument, goBack);
   const rejection = useRenewalRejection(expiringDocument, goBack);
@@ -54,10 +54,10 @@ export function RenewalReviewScreen({ navigation, route }) {
         subtitle={t('review.renewal.sentAt', { time: formatTimeOrDate(renewal.submittedAt) })}
       />
       <DocumentTile
-        name={documentName}
+        name={t(nameKey)}
         url={renewal.photoUrl}
         onPress={() =>
-          navigation.navigate('PhotoViewer', { title: documentName, url: renewal.photoUrl })
+          navigation.navigate('PhotoViewer', { titleKey: nameKey, url: renewal.photoUrl })
         }
       />
       <ValidUntilField label={t('review.renewal.newDate')} field={dateField} />

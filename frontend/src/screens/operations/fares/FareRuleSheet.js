@@ -52,7 +52,7 @@ function FieldSection({ section: { name, fields }, form }) {
           {t(`fares.sections.${name}.hint`)}
         </Text>
       </View>
-      <View style={styles.fields}>
+      <View style={[styles.fields, !fields.some(form.getFieldError) && styles.validFields]}>
         {fields.map((field) => (
           <TextField
             key={field}
@@ -91,6 +91,7 @@ function ConfirmationFooter({ form }) {
 const styles = StyleSheet.create({
   section: { gap: spacing.md, paddingBottom: spacing.sm },
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  // A label that does not fit half the row takes all of it, which keeps two inputs aligned.
-  field: { flexGrow: 1, minWidth: '48%' },
+  // Aligns two inputs when one label wraps. An error message below one input would undo that.
+  validFields: { alignItems: 'flex-end' },
+  field: { flexGrow: 1, flexBasis: '40%' },
 });
