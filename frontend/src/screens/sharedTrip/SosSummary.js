@@ -7,7 +7,7 @@ import { useAnnouncement } from '../../components/ui/useAnnouncement';
 import { useEmergencyCall } from '../../hooks/safety/useEmergencyCall';
 import { colors, radii, spacing } from '../../theme';
 import { formatDateAndTime } from '../../utils/chat/messageTime';
-import { formatTime } from '../../utils/format';
+import { formatTime, preventWrapping } from '../../utils/format';
 import { getSosPhase } from '../../utils/safety/sharedTrip';
 
 const APPEARANCE_BY_PHASE = {
@@ -17,7 +17,7 @@ const APPEARANCE_BY_PHASE = {
 };
 
 function formatEventTime(time) {
-  return time && (isToday(time) ? formatTime(time) : formatDateAndTime(time));
+  return time && (isToday(time) ? preventWrapping(formatTime(time)) : formatDateAndTime(time));
 }
 
 /** The state of the sharer's SOS, its times, and what the reader should do. */

@@ -13,7 +13,7 @@ button.button {
 }
 button.primary {
   border-color: transparent;
-  background: var(--accent);
+  background: var(--text);
   color: var(--surface);
 }
 button.emergency {

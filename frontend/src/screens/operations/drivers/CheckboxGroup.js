@@ -28,6 +28,6 @@ export function CheckboxGroup({ title, keys, getLabel, selection, isGrid = false
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { minWidth: '50%', paddingRight: spacing.sm },
+  cell: { width: '50%' },
   title: { marginBottom: spacing.xs },
 });
