@@ -7,6 +7,7 @@ import {
   useFareReductionForm,
 } from '../../../hooks/operations/useBalances';
 import { formatRupees } from '../../../utils/format';
+import { FormSheetFooter } from '../../operations/FormSheetFooter';
 
 export function FareReductionAction({ ride }) {
   const { t } = useTranslation();
@@ -23,8 +24,18 @@ export function FareReductionAction({ ride }) {
       />
       <ModalSheet
         isVisible={isSheetVisible}
-        title={t('balances.reduction.title', { amount: formatRupees(ride.finalFare) })}
+        title={t('balances.reduction.title', { amount: formatRupees(form.currentFare) })}
         onClose={closeSheet}
+        footer={
+          <FormSheetFooter
+            errorMessage={form.sendError}
+            label={t('balances.reduction.confirm')}
+            disabled={form.reduction === null || form.text.trim() === ''}
+            isLoading={form.isSending}
+            onPress={form.submitForm}
+            onCancel={closeSheet}
+          />
+        }
       >
         <Text color="textSecondary">{t('balances.reduction.message')}</Text>
         <TextField
@@ -49,14 +60,6 @@ export function FareReductionAction({ ride }) {
           error={form.textError}
           onChangeText={form.setText}
         />
-        {form.sendError && <Notice tone="danger" message={form.sendError} />}
-        <Button
-          label={t('balances.reduction.confirm')}
-          disabled={form.reduction === null || form.text.trim() === ''}
-          isLoading={form.isSending}
-          onPress={form.submitForm}
-        />
-        <Button label={t('common.cancel')} variant="secondary" onPress={closeSheet} />
       </ModalSheet>
     </>
   );
