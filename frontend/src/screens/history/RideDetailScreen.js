@@ -5,7 +5,6 @@ import { FareBreakdown } from '../../components/ride/FareBreakdown';
 import { RidePaymentBadge } from '../../components/ride/RidePaymentBadge';
 import { RideTimeline } from '../../components/ride/RideTimeline';
 import { RoutePreview } from '../../components/ride/RoutePreview';
-import { StarScore } from '../../components/ride/StarScore';
 import {
   Avatar,
   Button,
@@ -18,19 +17,19 @@ import {
   Skeleton,
   SkeletonRows,
 } from '../../components/ui';
-import { useAuthorizedImage } from '../../hooks/common/useAuthorizedImage';
 import { useReceiptSharing } from '../../hooks/payment/useRidePayment';
 import { useRide } from '../../hooks/ride/useRide';
 import { useUser } from '../../stores/sessionStore';
 import { sizes, spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
-import { formatDate, formatPlate, preventWrapping } from '../../utils/format';
+import { formatDate } from '../../utils/format';
 import { isAwaitingPayment } from '../../utils/payment/payment';
 import { formatPhone } from '../../utils/phone';
 import { PaymentDueNotice } from '../ride/PaymentDueNotice';
 import { StopSharingNotice } from '../safety/StopSharingNotice';
 import { ReportButton } from '../support/ReportButton';
 import { CancellationCard } from './rideDetail/CancellationCard';
+import { DriverRow } from './rideDetail/DriverRow';
 import { FareReductionAction } from './rideDetail/FareReductionAction';
 import { OperationsSummary } from './rideDetail/OperationsSummary';
 import { RateRideButton } from './rideDetail/RateRideButton';
@@ -128,28 +127,6 @@ function RideRecord({ ride }) {
       <RefundCards ride={ride} />
       {role === 'ops' && ride.status === 'completed' && <FareReductionAction ride={ride} />}
     </>
-  );
-}
-
-function DriverRow({ ride: { driver, rideType, rating }, role }) {
-  const { t } = useTranslation();
-  const photo = useAuthorizedImage(driver.photoUrl);
-  const rideTypeLabel = t(`common.rideType.${rideType}`);
-  const ratingCaption = t(
-    role === 'passenger' ? 'history.detail.youRated' : 'history.detail.rated',
-  );
-  return (
-    <ListRow
-      leading={<Avatar isVerified name={driver.name} source={photo} />}
-      title={driver.name}
-      // The plate is empty once the driver's account is erased.
-      subtitle={
-        driver.plate
-          ? `${rideTypeLabel} · ${preventWrapping(formatPlate(driver.plate))}`
-          : rideTypeLabel
-      }
-      trailing={rating && <StarScore score={rating.stars} caption={ratingCaption} />}
-    />
   );
 }
 
