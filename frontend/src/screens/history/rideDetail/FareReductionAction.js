@@ -7,7 +7,6 @@ import {
   useFareReductionForm,
 } from '../../../hooks/operations/useBalances';
 import { formatRupees } from '../../../utils/format';
-import { FormSheetFooter } from '../../operations/FormSheetFooter';
 
 export function FareReductionAction({ ride }) {
   const { t } = useTranslation();
@@ -27,14 +26,16 @@ export function FareReductionAction({ ride }) {
         title={t('balances.reduction.title', { amount: formatRupees(form.currentFare) })}
         onClose={closeSheet}
         footer={
-          <FormSheetFooter
-            errorMessage={form.sendError}
-            label={t('balances.reduction.confirm')}
-            disabled={form.reduction === null || form.text.trim() === ''}
-            isLoading={form.isSending}
-            onPress={form.submitForm}
-            onCancel={closeSheet}
-          />
+          <>
+            {form.sendError && <Notice tone="danger" message={form.sendError} />}
+            <Button
+              label={t('balances.reduction.confirm')}
+              disabled={form.reduction === null || form.text.trim() === ''}
+              isLoading={form.isSending}
+              onPress={form.submitForm}
+            />
+            <Button isCompact label={t('common.cancel')} variant="text" onPress={closeSheet} />
+          </>
         }
       >
         <Text color="textSecondary">{t('balances.reduction.message')}</Text>
