@@ -125,7 +125,7 @@ test('the arrival time has a Hindi day period', async ({ api, page }) => {
 
   await page.getByRole('link', { name: 'हिन्दी' }).click();
 
-  await expect(page.getByText(/\d:\d\d (पूर्वाह्न|अपराह्न)/)).toBeVisible();
+  await expect(page.getByText(/\d:\d\d\s(पूर्वाह्न|अपराह्न)/)).toBeVisible();
 });
 
 test('the shared page keeps the trip while the connection is down', async ({ api, page }) => {

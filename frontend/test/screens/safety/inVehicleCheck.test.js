@@ -66,6 +66,7 @@ describe('the left_pickup check', () => {
   it('shows that the safety team is alerted after a lost response', async () => {
     const server = await renderCheck();
     server.setReply(ANSWER_ROUTE, () => {
+      server.setReply('GET /safety', buildSafetyState());
       server.setReply(ANSWER_ROUTE, null);
       return failConnection();
     });
