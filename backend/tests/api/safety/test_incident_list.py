@@ -1,4 +1,6 @@
-from tests.support.actor import assert_success
+import pytest
+
+from tests.support.actor import assert_success, read_json
 from tests.support.safety import list_open_incidents, raise_sos
 from tests.support.scenario import DROP, move_north
 
@@ -23,3 +25,23 @@ async def test_place_follows_vehicle_during_trip(scenario, operator):
         "Indiranagar",
         "Koramangala",
     )
+
+
+@pytest.mark.parametrize(
+    ("status", "expected_statuses"),
+    [
+        ("resolved", ["resolved"]),
+        ("unresolved", ["open"]),
+        ("open", ["open"]),
+        ("acknowledged", []),
+    ],
+)
+async def test_list_filters_by_status(scenario, operator, status, expected_statuses):
+    ride = await scenario.create_started_ride()
+    sos = read_json(await raise_sos(ride.passenger, ride))
+    assert_success(await operator.post(f"/ops/incidents/{sos['id']}/resolution", {}))
+    assert_success(await raise_sos(ride.driver, ride))
+
+    page = await operator.fetch_json(f"/ops/incidents?status={status}")
+
+    assert [incident["status"] for incident in page["items"]] == expected_statuses

@@ -3,7 +3,7 @@
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import exists, func, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.incident import IncidentEventKind, IncidentStatus, IncidentType
@@ -33,11 +33,13 @@ async def list_incidents(
     context: Context, status: Literal["unresolved"] | IncidentStatus | None, cursor: str | None
 ) -> Page[IncidentView]:
     query = INCIDENT_QUERY
-    if status is not None:
-        is_resolved = status is IncidentStatus.RESOLVED
-        query = query.where(Incident.rank == 0 if is_resolved else INCIDENT_IS_RANKED)
-    if isinstance(status, IncidentStatus):
-        query = query.where(Incident.status == status)
+    if status is IncidentStatus.RESOLVED:
+        # With a bound 0, PostgreSQL would plan every run anew.
+        query = query.where(Incident.rank == literal_column("0"))
+    elif isinstance(status, IncidentStatus):
+        query = query.where(INCIDENT_IS_RANKED, Incident.status == status)
+    elif status == "unresolved":
+        query = query.where(INCIDENT_IS_RANKED)
     sort_columns = (Incident.rank, Incident.created_at, Incident.id)
     async with context.open_autocommit_session() as session:
         page = await fetch_page(session, query, sort_columns, cursor, lambda incident: incident)
