@@ -65,7 +65,7 @@ test('operations assigns a driver, whose Home shows the ride', async ({
   );
   const page = await openApp(await api.createOperator());
   await page.getByRole('tab', { name: 'Rides' }).click();
-  await getButton(page, /^Upcoming/).click();
+  await page.getByRole('radio', { name: /^Upcoming/ }).click();
 
   // The list also holds the rides of other tests, so select the innermost element with both.
   const card = page
