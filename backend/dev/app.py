@@ -8,6 +8,7 @@ from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev import payments, routes
+from dev.clock_jump import resume_clock
 from dev.fakes import FakeClock, FakeRoutePlanner, FakeSmsSender
 from dev.seed import seed_test_accounts
 from dev.settings import DevSettings
@@ -48,6 +49,7 @@ def create_dev_app(settings: DevSettings) -> FastAPI:
 @asynccontextmanager
 async def run_simulation(app: FastAPI) -> AsyncIterator[None]:
     context, fleet = app.state.context, app.state.fleet
+    await resume_clock(context)
     await seed_test_accounts(context)
     await fleet.seed_drivers(context.settings.simulated_driver_count)
     task = asyncio.create_task(fleet.run_steps())

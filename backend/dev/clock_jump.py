@@ -40,6 +40,14 @@ async def jump_to_dispatch(context: Context, job_runner: JobRunner, user: User) 
     await _jump_to_time(context, dispatch_at - DISPATCH_DELAY)
 
 
+async def resume_clock(context: Context) -> None:
+    """Continue from the last heartbeat: a ping older than the stored position is ignored."""
+    async with context.open_autocommit_session() as session:
+        recorded_at = await session.scalar(select(Heartbeat.recorded_at))
+    if recorded_at is not None and recorded_at > context.get_now():
+        context.adapters.clock.advance_time((recorded_at - context.get_now()).total_seconds())
+
+
 async def _estimate_dispatch_time(context: Context, scheduled_ride: ScheduledRide) -> datetime:
     async with context.begin_transaction() as session:
         position = await session.scalar(
