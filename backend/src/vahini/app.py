@@ -4,6 +4,7 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 
 from vahini.adapters import Adapters
 from vahini.database import BACKGROUND_POOL_SIZE, SOS_POOL_SIZE, create_database_engine
@@ -47,6 +48,10 @@ from vahini.services.maps.map_loading import load_current_map
 from vahini.services.rides.ping_buffer import PingBuffer
 from vahini.settings import Settings
 
+# Above the size of one ride, so that only lists and exports pay for compression.
+MIN_COMPRESSED_BYTES = 8192
+GZIP_LEVEL = 3
+
 ROUTER_MODULES = [
     system,
     metrics,
@@ -86,6 +91,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.ping_buffer = PingBuffer(app.state.background_context)
     app.state.rate_limits = RateLimits()
     app.state.job_runner = JobRunner(app.state.background_context)
+    app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_BYTES, compresslevel=GZIP_LEVEL)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RateLimitMiddleware)
     app.add_middleware(ServerTimeMiddleware, clock=adapters.clock)

@@ -57,7 +57,7 @@ class PaymentSummaryView(Schema):
 
 
 class RideSummaryView(Schema):
-    """Has no route and no photo: without a network the app can load neither map nor image."""
+    """Has no photo URL, which the app cannot load without a network."""
 
     id: UUID
     status: RideStatus
@@ -68,6 +68,7 @@ class RideSummaryView(Schema):
     guest: Omittable[GuestView | None] = None
     pickup: StopView
     drop: StopView
+    route_polyline: Omittable[str | None] = None
     driver_id: UUID | None
     driver: DriverSummaryView | None
 

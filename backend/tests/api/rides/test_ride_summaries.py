@@ -16,7 +16,7 @@ async def test_summary_of_paid_ride_has_only_what_history_shows(scenario):
     assert set(await fetch_summary(ride.passenger)) == {
         *("id", "status", "statusTimes", "rideType", "passengerId", "passenger", "pickup", "drop"),
         *("driverId", "driver", "carriedFee", "finalFare", "totalAmount", "fareLines", "payment"),
-        *("drivenDistanceM", "drivenDurationS"),
+        *("drivenDistanceM", "drivenDurationS", "routePolyline"),
     }
 
 
@@ -67,3 +67,9 @@ async def test_list_without_summary_keeps_whole_rides(scenario):
     ride = await scenario.create_paid_ride()
 
     assert (await ride.passenger.fetch_json("/rides"))["items"] == [await ride.fetch_view()]
+
+
+async def test_summary_hides_route_from_driver(scenario):
+    ride = await scenario.create_paid_ride()
+
+    assert "routePolyline" not in await fetch_summary(ride.driver)

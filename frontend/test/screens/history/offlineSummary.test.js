@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { relaunchOffline } from '../../support/connection';
-import { buildPage, buildUser, DROP, PICKUP } from '../../support/factories/index';
+import { buildPage, buildRide, buildUser, DROP, PICKUP } from '../../support/factories/index';
 import { createFakeServer } from '../../support/fakeServer';
 import { openHistory } from '../../support/history';
 import { pressButton } from '../../support/interactions';
@@ -17,6 +17,7 @@ const PAID_SUMMARY = {
   passenger: { firstName: 'Ananya' },
   pickup: PICKUP,
   drop: DROP,
+  routePolyline: buildRide().routePolyline,
   driverId: 'driver-1',
   driver: { name: 'Kavya Shetty', plate: 'KA01AB1234', vehicleModel: 'Swift', vehicleColour: null },
   carriedFee: 0,
@@ -62,6 +63,12 @@ describe('History’s ride summaries', () => {
     await openDetailOffline(PAID_SUMMARY);
 
     expect(await screen.findByText('Paid in cash')).toBeOnTheScreen();
+  });
+
+  it('shows the route offline', async () => {
+    await openDetailOffline(PAID_SUMMARY);
+
+    expect(await screen.findByRole('img', { name: /Forum Mall/ })).toBeOnTheScreen();
   });
 
   it('shows the driver’s plate offline', async () => {
