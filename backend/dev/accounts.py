@@ -4,7 +4,8 @@ from datetime import timedelta
 from pathlib import Path
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import select, update
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.check_in import SELFIE_VALIDITY
 from vahini.domain.enums import DocumentPart, RideType, Role, VehicleColour, Verification
@@ -29,12 +30,17 @@ VEHICLE_COLOURS = {
     RideType.SEDAN: VehicleColour.SILVER,
 }
 
-# A driver's plate ends with these digits, and two drivers with one plate cannot both be online.
-PHONE_SUFFIXES = itertools.cycle(range(1000, 10_000))
+PLATES = (f"KA01TS{number}" for number in itertools.count(1000))
 
 
 def generate_phone() -> str:
-    return f"+9198{secrets.randbelow(10**4):04d}{next(PHONE_SUFFIXES)}"
+    return f"+9198{secrets.randbelow(10**8):08d}"
+
+
+async def _find_unused_plate(session: AsyncSession) -> str:
+    """Two drivers with one plate cannot both be online. PLATES restarts with the process."""
+    used_plates = set(await session.scalars(select(Vehicle.plate)))
+    return next(plate for plate in PLATES if plate not in used_plates)
 
 
 async def create_account(
@@ -58,7 +64,9 @@ async def create_account(
         session.add(user)
         await session.flush()
         if role is Role.DRIVER:
-            session.add(await build_profile(context, user, ride_type, verification, selfie_path))
+            profile = await _build_profile(context, user, ride_type, verification, selfie_path)
+            profile.vehicle.plate = await _find_unused_plate(session)
+            session.add(profile)
         token = create_session(context, session, user.phone)
     return SessionView(token=token, user=UserView.model_validate(user))
 
@@ -73,7 +81,7 @@ async def waive_selfie(context: Context, user_id: UUID) -> None:
         )
 
 
-async def build_profile(
+async def _build_profile(
     context: Context, user: User, ride_type: RideType, verification: Verification, selfie_path: Path
 ) -> DriverProfile:
     photo_paths = {}
@@ -95,7 +103,6 @@ async def build_profile(
         vehicle=Vehicle(
             type=ride_type,
             model=VEHICLE_MODELS[ride_type],
-            plate=f"KA01TS{user.phone[-4:]}",
             colour=VEHICLE_COLOURS[ride_type],
         ),
     )

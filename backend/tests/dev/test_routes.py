@@ -153,3 +153,12 @@ async def test_other_origin_is_not_allowed(dev_client):
     response = await dev_client.get("/health", headers={"Origin": "http://localhost.example"})
 
     assert "Access-Control-Allow-Origin" not in response.headers
+
+
+async def test_new_driver_skips_stored_plates_after_restart(dev_scenario, monkeypatch):
+    monkeypatch.setattr("dev.accounts.PLATES", iter(["KA01TS1000", "KA01TS1000", "KA01TS1001"]))
+    await dev_scenario.create_driver()
+
+    driver = await dev_scenario.create_driver()
+
+    assert (await driver.fetch_json("/driver/profile"))["vehicle"]["plate"] == "KA01TS1001"
