@@ -12,7 +12,9 @@ export function createApi(request) {
 
   function sendRequest(method, path, { account, data, params } = {}) {
     const headers = account && { Authorization: `Bearer ${account.token}` };
-    return request.fetch(process.env.E2E_SERVER_URL + path, { method, headers, data, params });
+    // maxRetries covers only ECONNRESET: the server can close an idle connection as it is reused.
+    const options = { method, headers, data, params, maxRetries: 1 };
+    return request.fetch(process.env.E2E_SERVER_URL + path, options);
   }
 
   /** Returns the response body, and throws unless the request succeeds. */
