@@ -5,7 +5,6 @@ from pathlib import Path
 from uuid import UUID
 
 from sqlalchemy import select, update
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from vahini.domain.check_in import SELFIE_VALIDITY
 from vahini.domain.enums import DocumentPart, RideType, Role, VehicleColour, Verification
@@ -30,17 +29,25 @@ VEHICLE_COLOURS = {
     RideType.SEDAN: VehicleColour.SILVER,
 }
 
-PLATES = (f"KA01TS{number}" for number in itertools.count(1000))
+# A driver's plate ends with these digits, and two drivers with one plate cannot both be online.
+PHONE_SUFFIX_RANGE = range(1000, 10_000)
+PHONE_SUFFIXES = itertools.cycle(PHONE_SUFFIX_RANGE)
 
 
 def generate_phone() -> str:
-    return f"+9198{secrets.randbelow(10**8):08d}"
+    return f"+9198{secrets.randbelow(10**4):04d}{next(PHONE_SUFFIXES)}"
 
 
-async def _find_unused_plate(session: AsyncSession) -> str:
-    """Two drivers with one plate cannot both be online. PLATES restarts with the process."""
-    used_plates = set(await session.scalars(select(Vehicle.plate)))
-    return next(plate for plate in PLATES if plate not in used_plates)
+def _build_plate(phone: str) -> str:
+    return f"KA01TS{phone[-4:]}"
+
+
+async def _generate_phone_with_unused_plate(context: Context) -> str:
+    """PHONE_SUFFIXES restarts with the process, while the database keeps its vehicles."""
+    async with context.open_autocommit_session() as session:
+        used_plates = set(await session.scalars(select(Vehicle.plate)))
+    phones = (generate_phone() for _ in PHONE_SUFFIX_RANGE)
+    return next(phone for phone in phones if _build_plate(phone) not in used_plates)
 
 
 async def create_account(
@@ -55,7 +62,7 @@ async def create_account(
 ) -> SessionView:
     """Create a signed-in user. A driver has submitted documents and is offline."""
     user = User(
-        phone=phone or generate_phone(),
+        phone=phone or await _generate_phone_with_unused_plate(context),
         name=name or DEFAULT_NAMES[role],
         role=role,
         created_at=context.get_now(),
@@ -64,9 +71,7 @@ async def create_account(
         session.add(user)
         await session.flush()
         if role is Role.DRIVER:
-            profile = await _build_profile(context, user, ride_type, verification, selfie_path)
-            profile.vehicle.plate = await _find_unused_plate(session)
-            session.add(profile)
+            session.add(await build_profile(context, user, ride_type, verification, selfie_path))
         token = create_session(context, session, user.phone)
     return SessionView(token=token, user=UserView.model_validate(user))
 
@@ -81,7 +86,7 @@ async def waive_selfie(context: Context, user_id: UUID) -> None:
         )
 
 
-async def _build_profile(
+async def build_profile(
     context: Context, user: User, ride_type: RideType, verification: Verification, selfie_path: Path
 ) -> DriverProfile:
     photo_paths = {}
@@ -103,6 +108,7 @@ async def _build_profile(
         vehicle=Vehicle(
             type=ride_type,
             model=VEHICLE_MODELS[ride_type],
+            plate=_build_plate(user.phone),
             colour=VEHICLE_COLOURS[ride_type],
         ),
     )

@@ -156,7 +156,7 @@ async def test_other_origin_is_not_allowed(dev_client):
 
 
 async def test_new_driver_skips_stored_plates_after_restart(dev_scenario, monkeypatch):
-    monkeypatch.setattr("dev.accounts.PLATES", iter(["KA01TS1000", "KA01TS1000", "KA01TS1001"]))
+    monkeypatch.setattr("dev.accounts.PHONE_SUFFIXES", iter([1000, 1000, 1001]))
     await dev_scenario.create_driver()
 
     driver = await dev_scenario.create_driver()
