@@ -1,8 +1,13 @@
+from uuid import UUID
+
 import pytest
 
 from tests.support.actor import assert_success
 from tests.support.safety import CONTACT_PHONE, add_contact, fetch_check_trigger, list_open_types
 from tests.support.scenario import DROP, move_north
+from vahini.domain.incident import IncidentType
+from vahini.services.rides.locking import lock_ride
+from vahini.services.safety.checks import create_check
 
 UNTIL_NIGHT_S = 11 * 3600
 DISTANT_DROP = {**move_north(30_000), "label": "Airport"}
@@ -109,6 +114,16 @@ async def test_ending_ride_leaves_check_pending(stopped_ride):
     assert_success(await stopped_ride.driver.post(f"{stopped_ride.path}/complete"))
 
     assert await fetch_check_trigger(stopped_ride) == "long_stop"
+
+
+@pytest.mark.parametrize("triggers", [("long_stop", "early_ending"), ("early_ending", "long_stop")])
+async def test_trip_check_precedes_ending_check_with_equal_deadline(context, ride, triggers):
+    async with context.begin_transaction() as session:
+        locked_ride = await lock_ride(session, UUID(ride.id))
+        await create_check(session, locked_ride, IncidentType(triggers[0]), context.get_now())
+        await create_check(session, locked_ride, IncidentType(triggers[1]), context.get_now())
+
+    assert await fetch_check_trigger(ride) == "long_stop"
 
 
 async def test_unanswered_check_is_repeated_by_sms(scenario, sms, stopped_ride):
